@@ -1,0 +1,2 @@
+export * from './schema/pattern';
+export * from './schema/section';
