@@ -1,0 +1,69 @@
+import type { Span } from '../tokenizer/token';
+
+export type IssueKind = 'unknownToken' | 'badRepeat' | 'countMismatch' | 'rowNumbering';
+
+/** What a check rule reports about one row. */
+export interface Finding {
+  kind: IssueKind;
+  /** Distinguishes the two rules that report `countMismatch`. */
+  rule: 'knownTokens' | 'repeatFits' | 'totalMatches' | 'previousRowFits' | 'sequentialNumbers';
+  expected: number | null;
+  found: number | null;
+}
+
+export interface RowCounts {
+  /** The stitches of the row below. Each count is `null` when it cannot be computed or is not stated. */
+  previousCount: number | null;
+  producedCount: number | null;
+  /** `null` also for a row that is worked into a ring, a foundation chain or chain spaces, or is partial on purpose. */
+  consumedCount: number | null;
+  statedCount: number | null;
+}
+
+export interface RowLocation {
+  sectionIndex: number;
+  rowId: string;
+  /** The designer's row number. */
+  rowIndex: number;
+}
+
+/** The counts are those of the size `sizeIndex`, the first size that has the issue. */
+export interface CheckIssue extends Finding, RowLocation, RowCounts {
+  sizeIndex: number;
+  /** Offsets into `Row.text`. Empty unless `kind` is `unknownToken`. */
+  unknownSpans: Span[];
+}
+
+/**
+ * An `unchecked` row has an `unknownToken` issue when its text cannot be counted. It has no issue when only its context
+ * is missing, as for "sc in each st" at the start of a snippet.
+ */
+export type RowStatus = 'verified' | 'issue' | 'unchecked';
+
+/** The counts are those of the pattern's selected size. */
+export interface CheckedRow extends RowLocation, RowCounts {
+  text: string;
+  status: RowStatus;
+  issue: CheckIssue | null;
+}
+
+export interface CheckSummary {
+  verifiedCount: number;
+  issueCount: number;
+  uncheckedCount: number;
+}
+
+export interface ReplacementResult {
+  /** The replaced row, or every row of its range. */
+  rows: CheckedRow[];
+  nextRow: CheckedRow | null;
+}
+
+export interface CheckResult {
+  /** One entry for each `Row`, in order. */
+  rows: CheckedRow[];
+  issues: CheckIssue[];
+  summary: CheckSummary;
+  /** Checks `text` in place of the text of the row `rowId` (and of its range), without checking the other rows again. */
+  checkReplacement: (rowId: string, text: string) => ReplacementResult;
+}
