@@ -42,8 +42,8 @@ export interface DocumentRow extends SourceText {
   unit: RowUnit | null;
   /** When set, the row `rowNumbers[n]` works `reference.targets[n % reference.targets.length]`. */
   reference: RowReference | null;
-  /** The `id` of the stored row, in a document that was built from a `PatternContent`. */
-  id?: string;
+  /** In a document that was built from a `PatternContent`, the `id` of the stored row for each of `rowNumbers`. */
+  rowIds?: string[];
 }
 
 /** A paragraph between rows: a foundation chain, a remark, or a repeat of earlier rows. */

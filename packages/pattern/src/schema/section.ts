@@ -11,6 +11,10 @@ export const rowSchema = z.object({
   expectedStitches: z.int().nonnegative().optional(),
   /** For each row after the first of a range ("Rnds 6-8"), the `index` of the first. */
   repeatOf: z.int().nonnegative().optional(),
+  /** The designer's label for a row without a number, such as "Next row". */
+  label: z.string().optional(),
+  /** The remark in the label: "RS" for "Row 3 (RS):". */
+  labelRemark: z.string().optional(),
 });
 export type Row = z.infer<typeof rowSchema>;
 
