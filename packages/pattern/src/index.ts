@@ -6,5 +6,4 @@ export type * from './expansion/expandedRow';
 export type * from './parser/syntaxTree';
 export { BASE_STITCH_IDS, STITCHES } from './stitches/stitchTable';
 export type { BaseStitchId, StitchDefinition, StitchId, StitchTerm } from './stitches/stitchTable';
-export * from './tokenizer/PatternLimitError';
 export type * from './tokenizer/token';

@@ -1,3 +1,4 @@
+import type { DocumentRow } from '../document/patternDocument';
 import type { Span } from '../tokenizer/token';
 
 export type IssueKind = 'unknownToken' | 'badRepeat' | 'countMismatch' | 'rowNumbering';
@@ -22,15 +23,16 @@ export interface RowCounts {
 
 export interface RowLocation {
   sectionIndex: number;
-  rowId: string;
   /** The designer's row number. */
   rowIndex: number;
+  /** The written instruction, which all rows of a range share. */
+  source: DocumentRow;
 }
 
 /** The counts are those of the size `sizeIndex`, the first size that has the issue. */
 export interface CheckIssue extends Finding, RowLocation, RowCounts {
   sizeIndex: number;
-  /** Offsets into `Row.text`. Empty unless `kind` is `unknownToken`. */
+  /** Offsets into `source.text`. Empty unless `kind` is `unknownToken`. */
   unknownSpans: Span[];
 }
 
@@ -42,7 +44,8 @@ export type RowStatus = 'verified' | 'issue' | 'unchecked';
 
 /** The counts are those of the pattern's selected size. */
 export interface CheckedRow extends RowLocation, RowCounts {
-  text: string;
+  /** The offsets in `source.text` of the stated number. */
+  totalSpan: Span | null;
   status: RowStatus;
   issue: CheckIssue | null;
 }
@@ -60,10 +63,10 @@ export interface ReplacementResult {
 }
 
 export interface CheckResult {
-  /** One entry for each `Row`, in order. */
+  /** In text order, with ranges expanded. */
   rows: CheckedRow[];
   issues: CheckIssue[];
   summary: CheckSummary;
-  /** Checks `text` in place of the text of the row `rowId` (and of its range), without checking the other rows again. */
-  checkReplacement: (rowId: string, text: string) => ReplacementResult;
+  /** Checks `text` in place of `source.text`, in every size, without checking the earlier rows again. */
+  checkReplacement: (source: DocumentRow, text: string) => ReplacementResult;
 }

@@ -1,10 +1,4 @@
-import type { PatternContent } from '../schema/pattern';
-
-/** The fields of a pattern that affect its counts. */
-export type CountablePattern = Pick<
-  PatternContent,
-  'termsStyle' | 'notes' | 'specialStitches' | 'colors' | 'sizes' | 'sections'
->;
+import type { TermsStyle, YarnColor } from '../schema/pattern';
 
 /** The counts of a stitch that neither the stitch table nor the pattern defines. */
 export interface ExtraStitch {
@@ -15,5 +9,10 @@ export interface ExtraStitch {
 }
 
 export interface CountOptions {
+  /** US by default. */
+  termsStyle?: TermsStyle;
+  /** The position in each size list; 0 by default. */
+  sizeIndex?: number;
+  colors?: readonly YarnColor[];
   extraStitches?: readonly ExtraStitch[];
 }
