@@ -1,0 +1,61 @@
+import { ApiError, DEFAULT_REMOTE_CONFIG, type Features } from '@crochet/contracts';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { fastify } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { openDatabase } from './database/openDatabase';
+import { registerOpenApi } from './http/registerOpenApi';
+import { sendError } from './http/sendError';
+import * as modulesByName from './modules';
+import type { ServerDependencies } from './ServerDependencies';
+import type { ModuleContext, Server, ServerModule } from './ServerModule';
+import type { Settings } from './settings/parseSettings';
+
+const SERVER_MODULES: ServerModule[] = Object.values(modulesByName);
+
+/** Returns a server on a migrated database, not yet listening. `close()` releases everything that it opened. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const server = await createHttpServer(dependencies.settings);
+  const database = await openDatabase(dependencies.settings, server.log);
+  server.decorate('database', database);
+  server.addHook('onClose', () => database.close());
+
+  const context: ModuleContext = { ...dependencies, database, features: collectFeatures(dependencies) };
+  await registerOpenApi(server);
+  for (const serverModule of SERVER_MODULES) {
+    await server.register(async (scope: Server) => serverModule.registerRoutes(scope, context));
+  }
+  return server;
+}
+
+async function createHttpServer(settings: Settings): Promise<Server> {
+  const server = fastify({
+    logger: { level: settings.logLevel },
+    trustProxy: settings.trustedProxies,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendError);
+  server.setNotFoundHandler(({ method, url }) => {
+    throw new ApiError('not_found', `No route matches ${method} ${url}`);
+  });
+  await server.register(helmet, {
+    // TLS ends at the operator's proxy, and a server on plain HTTP must still load its own scripts.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // Requests carry a bearer token and no cookie, so another origin can embed only public files.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  if (settings.corsOrigin !== undefined) {
+    await server.register(cors, { origin: settings.corsOrigin, methods: '*' });
+  }
+  return server;
+}
+
+function collectFeatures(dependencies: ServerDependencies): Features {
+  return SERVER_MODULES.reduce(
+    (features, serverModule) => ({ ...features, ...serverModule.getFeatures?.(dependencies) }),
+    DEFAULT_REMOTE_CONFIG.features,
+  );
+}

@@ -1,0 +1,18 @@
+import { errorResponseSchema } from '@crochet/contracts';
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+
+import type { Server } from '../ServerModule';
+
+/** Serves `GET /openapi.json`, generated from the schemas of the routes that are registered after this call. */
+export async function registerOpenApi(server: Server): Promise<void> {
+  await server.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Crochet Pattern Companion API', version: '1' } },
+    transform: (document) => {
+      const response = { ...(document.schema.response as object | undefined), default: errorResponseSchema };
+      return jsonSchemaTransform({ ...document, schema: { ...document.schema, response } });
+    },
+    transformObject: jsonSchemaTransformObject,
+  });
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+}

@@ -1,0 +1,10 @@
+import { createReleaseDependencies } from './adapters/createReleaseDependencies';
+import { createServer } from './createServer';
+import { runCommand } from './process/runCommand';
+import { startListening } from './process/startListening';
+
+await runCommand(async (environment) => {
+  const dependencies = createReleaseDependencies(environment);
+  const server = await createServer(dependencies);
+  await startListening(server, dependencies.settings);
+});

@@ -1,0 +1,12 @@
+import { getConfigEndpoint } from '@crochet/contracts';
+
+import type { ServerModule } from '../../ServerModule';
+
+export const configModule: ServerModule = {
+  registerRoutes(server, { settings, features }) {
+    server.route({
+      ...getConfigEndpoint,
+      handler: () => ({ freeLimits: settings.freeLimits, features }),
+    });
+  },
+};

@@ -1,0 +1,2 @@
+export { configModule } from './config/configModule';
+export { healthModule } from './health/healthModule';

@@ -1,0 +1,39 @@
+import { DEFAULT_REMOTE_CONFIG } from '@crochet/contracts';
+import { z } from 'zod';
+
+import { type Environment, parseEnvironment } from './environment';
+
+const { freeLimits } = DEFAULT_REMOTE_CONFIG;
+const TRAILING_SLASHES = /\/+$/;
+const countSchema = z.coerce.number().int().nonnegative();
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgresql:// URL' }),
+    DATABASE_POOL_SIZE: countSchema.min(2).default(10),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: countSchema.max(65_535).default(3000),
+    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }),
+    CORS_ORIGIN: z.string().optional(),
+    TRUSTED_PROXIES: z.string().optional(),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    FREE_ACTIVE_PROJECTS: countSchema.default(freeLimits.activeProjects),
+    FREE_AI_USES_PER_MONTH: countSchema.default(freeLimits.aiUsesPerMonth),
+  })
+  .transform((variables) => ({
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    host: variables.HOST,
+    port: variables.PORT,
+    publicUrl: variables.PUBLIC_URL.replace(TRAILING_SLASHES, ''),
+    corsOrigin: variables.CORS_ORIGIN,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    logLevel: variables.LOG_LEVEL,
+    freeLimits: { activeProjects: variables.FREE_ACTIVE_PROJECTS, aiUsesPerMonth: variables.FREE_AI_USES_PER_MONTH },
+  }));
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Parses the server's own variables. An adapter declares and parses its provider's variables itself. */
+export function parseSettings(environment: Environment): Settings {
+  return parseEnvironment(settingsSchema, environment);
+}

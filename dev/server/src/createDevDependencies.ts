@@ -1,0 +1,16 @@
+import { createReleaseDependencies } from '@crochet/server/adapters/createReleaseDependencies';
+import type { ServerDependencies } from '@crochet/server/ServerDependencies';
+import type { Environment } from '@crochet/server/settings/environment';
+
+import { DEFAULT_DATABASE_URL } from './databases';
+
+/** Returns the release dependencies with local defaults, and a fake for each provider that is not configured. */
+export function createDevDependencies(environment: Environment): ServerDependencies {
+  return createReleaseDependencies({
+    DATABASE_URL: DEFAULT_DATABASE_URL,
+    PUBLIC_URL: `http://127.0.0.1:${environment.PORT ?? 3000}`,
+    CORS_ORIGIN: '*',
+    LOG_LEVEL: 'warn',
+    ...environment,
+  });
+}

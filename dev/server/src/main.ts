@@ -1,0 +1,14 @@
+import { createServer } from '@crochet/server/createServer';
+import { runCommand } from '@crochet/server/process/runCommand';
+import { startListening } from '@crochet/server/process/startListening';
+
+import { createDevDependencies } from './createDevDependencies';
+import { createDatabaseIfMissing } from './databases';
+
+await runCommand(async (environment) => {
+  const dependencies = createDevDependencies(environment);
+  await createDatabaseIfMissing(dependencies.settings.databaseUrl);
+  const server = await createServer(dependencies);
+  await startListening(server, dependencies.settings);
+  console.log(`Listening at ${dependencies.settings.publicUrl}`);
+});

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+/** Every error code of the API. Clients may retry only 429 and 5xx, so an exhausted quota is a 403. */
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  invalid_request: 400,
+  not_found: 404,
+  feature_unavailable: 404,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+export type ApiErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+export const errorResponseSchema = z.object({
+  code: z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ApiErrorCode[]),
+  /** Technical English for developers. The app chooses the user's text by `code`. */
+  message: z.string(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** Thrown by a route to reject a request, and by the app's client when it receives that response. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ApiErrorCode;
+
+  constructor(code: ApiErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+  }
+}
