@@ -1,0 +1,7 @@
+import type { Clock } from '../services/Clock';
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  setTimeout: (callback, delayMs) => Number(setTimeout(callback, delayMs)),
+  clearTimeout: (timerId) => clearTimeout(timerId),
+};

@@ -1,0 +1,34 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { projectScreens } from '../features/projects/screens';
+import { Tabs } from './Tabs';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: ({ theme }) => ({
+    headerBackButtonDisplayMode: 'minimal',
+    headerShadowVisible: false,
+    headerTintColor: theme.colors.text,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { fontSize: 17 },
+  }),
+  screens: {
+    Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...projectScreens,
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    // Gives `useNavigation` the route names and parameters in every feature.
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}
+
+const StaticNavigation = createStaticNavigation(RootStack);
+
+export function Navigation(): ReactElement {
+  return <StaticNavigation theme={useNavigationTheme()} />;
+}

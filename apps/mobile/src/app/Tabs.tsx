@@ -1,0 +1,26 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Layers from 'lucide-react-native/icons/layers';
+
+import { ProjectsScreen } from '../features/projects/ProjectsScreen';
+import { DARK_COLORS, LIGHT_COLORS } from '../ui/theme';
+
+function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ color }) => <Glyph color={color} size={22} strokeWidth={1.8} /> };
+}
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: ({ theme }) => {
+    const colors = theme.dark ? DARK_COLORS : LIGHT_COLORS;
+    return {
+      headerShown: false,
+      tabBarInactiveTintColor: colors.textSecondary,
+      tabBarStyle: { backgroundColor: colors.surface },
+      tabBarIconStyle: { height: 24 },
+      tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+    };
+  },
+  screens: {
+    Projects: { screen: ProjectsScreen, options: createTabOptions('Projects', Layers) },
+  },
+});

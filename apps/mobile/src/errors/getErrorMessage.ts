@@ -1,0 +1,14 @@
+import { StorageError, type StorageErrorCode } from '../storage/StorageError';
+
+const STORAGE_MESSAGES: Record<StorageErrorCode, string> = {
+  invalid_value: 'One saved item could not be opened',
+  write_failed: 'Not saved. Free up some storage',
+};
+
+/** Returns the text that the user reads for `error`. Every coded error is mapped here. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof StorageError) {
+    return STORAGE_MESSAGES[error.code];
+  }
+  return 'Something went wrong. Please try again.';
+}

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { Stores } from '../storage/openStores';
+import { useRequiredContext } from './useRequiredContext';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+export function useStores(): Stores {
+  return useRequiredContext(StoresContext, 'StoresContext');
+}

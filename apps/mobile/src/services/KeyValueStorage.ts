@@ -1,0 +1,13 @@
+/** Synchronous, durable storage. */
+export interface KeyValueStorage {
+  getString: (key: string) => string | undefined;
+  /** Throws if the value cannot be written. */
+  set: (key: string, value: string) => void;
+  remove: (key: string) => void;
+  getAllKeys: () => string[];
+  clearAll: () => void;
+}
+
+export interface KeyValueStorageFactory {
+  openStorage: (instanceId: string) => KeyValueStorage;
+}

@@ -1,0 +1,7 @@
+export function createProject(overrides = {}) {
+  return { name: 'Scarf', status: 'active', patternId: null, createdAt: '2027-01-01T00:00:00.000Z', ...overrides };
+}
+
+export function createPosition(overrides) {
+  return { sectionId: null, copyIndex: 0, rowId: null, repeatIndex: 0, rowNumber: 1, stitchIndex: 0, ...overrides };
+}

@@ -1,0 +1,43 @@
+import { createFakeServices } from '@crochet/fakes/createFakeServices';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../app/App';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+/** Launches the whole app and waits for its tab bar. */
+export async function renderApp(services = createFakeServices()) {
+  const view = render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await view.findAllByText('Projects');
+  return view;
+}
+
+/** Simulates a force-quit and a new launch on the same device. */
+export async function restartApp(services) {
+  screen.unmount();
+  return renderApp(services);
+}
+
+export async function pressButton(name, view = screen) {
+  fireEvent.press(await view.findByRole('button', { name, disabled: false }));
+}
+
+export async function enterText(label, text, view = screen) {
+  fireEvent.changeText(await view.findByLabelText(label), text);
+}
+
+/** A tab has the role `tab` on Android and `button` on iOS. The tab bar is the last element of the screen. */
+export async function openTab(name, view = screen) {
+  const matches = await view.findAllByRole(/^(tab|button)$/, { name });
+  fireEvent.press(matches.at(-1));
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, TEXT_VARIANTS } from './theme';
+import { useColors } from './useColors';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
+  const colors = useColors();
+  return <NativeText style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]} {...props} />;
+}
+
+/** Text that screen readers offer as a navigation point. */
+export function Heading({ variant = 'heading', ...props }: TextProps): ReactElement {
+  return <Text role="heading" variant={variant} {...props} />;
+}

@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { type ColorName, SPACING } from './theme';
+import { Touchable } from './Touchable';
+
+interface ToolbarButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+}
+
+/** An icon above its label. Several of them share the width of an `HStack`. */
+export function ToolbarButton({ icon, label, onPress, color = 'primary' }: ToolbarButtonProps): ReactElement {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon icon={icon} color={color} />
+      <Text variant="captionBold" color={color} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, alignItems: 'center', gap: SPACING.xs } });

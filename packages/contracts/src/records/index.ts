@@ -1,0 +1,6 @@
+export * from './deriveRecordId';
+export * from './envelope';
+export * from './kinds';
+export * from './parseRecordData';
+export * from './project';
+export * from './settings';
