@@ -1,4 +1,4 @@
-import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -20,11 +20,11 @@ const RootStack = createNativeStackNavigator({
   },
 });
 
-declare global {
-  namespace ReactNavigation {
-    // Gives `useNavigation` the route names and parameters in every feature.
-    interface RootParamList extends StaticParamList<typeof RootStack> {}
-  }
+type RootStackType = typeof RootStack;
+
+// Gives `useNavigation` the route names and parameters in every feature.
+declare module '@react-navigation/native' {
+  interface RootNavigator extends RootStackType {}
 }
 
 const StaticNavigation = createStaticNavigation(RootStack);
