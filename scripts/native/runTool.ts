@@ -1,0 +1,20 @@
+import { execFileSync } from 'node:child_process';
+import { delimiter, join } from 'node:path';
+
+export const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
+export const APP_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile');
+
+/** Runs a program from node_modules/.bin or PATH and returns its stdout. Throws if it exits with a non-zero code. */
+export function runTool(
+  [program, ...programArguments]: [string, ...string[]],
+  workingDirectory = APP_DIRECTORY,
+): string {
+  const searchPath = [join(ROOT_DIRECTORY, 'node_modules/.bin'), process.env.PATH].join(delimiter);
+  return execFileSync(program, programArguments, {
+    cwd: workingDirectory,
+    env: { ...process.env, PATH: searchPath, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+}
