@@ -1,0 +1,1 @@
+export { getStitchSymbol } from './chart/symbols/getStitchSymbol';
