@@ -13,6 +13,8 @@ export type RowUnit = 'row' | 'round';
 
 /** An instruction to work earlier rows again, such as "Rep Rows 4-5" or "Rep last 2 rows 3 times more". */
 export interface RowReference {
+  /** The row numbers as written; `null` for "last 2 rows". */
+  rowNumbers: number[] | null;
   /** The rows of one pass, in order. None of them is a reference itself. Empty when they are not in the document. */
   targets: ReferenceTarget[];
   /** The number of rows to work, which can end within a pass; `null` when a length or the user ends the repeat. */

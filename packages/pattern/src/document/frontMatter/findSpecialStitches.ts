@@ -1,0 +1,40 @@
+import type { SpecialStitch } from '../../schema/pattern';
+import { foldText } from '../foldText';
+import { namesStitch } from '../vocabulary';
+
+const DEFINED_TERM = /^(?:\* )?([a-z\d][a-z\d' /-]{0,40}?) *(?:[([]([^()[\]]{1,40})[)\]])? *(?:[:=]| - |(?<=\))-) */;
+const METHOD_WORDING = /\b(?:yo|yoh|yrh|yarn (?:over|round)|insert|pull|draw)\b/;
+const PLACEMENT_WORDING = /\d|\b(?:same|indicated)\b/;
+const NON_STITCH_TERM =
+  /\b(?:notes?|tips?|gauge|tension|sizes?|hooks?|yarn|materials|optional|rows?|rounds?|rnds?|step|multiple|pattern|example|way|adaptation|finishing|foundation|edging|border|important)\b/;
+const SPECIAL_STITCHES_PREFIX = /^special (?:stitch(?:es)?|abbreviations?) *: */;
+
+export function parseDefinition(paragraph: string): SpecialStitch | null {
+  const text = paragraph.slice(SPECIAL_STITCHES_PREFIX.exec(foldText(paragraph))?.[0].length);
+  const foldedText = foldText(text);
+  const [prefix, foldedTerm, foldedAlias] = DEFINED_TERM.exec(foldedText) ?? [];
+  if (prefix === undefined || foldedTerm === undefined || NON_STITCH_TERM.test(foldedTerm)) {
+    return null;
+  }
+  // "sc = single crochet" expands an abbreviation; a definition says how the stitch is worked.
+  const foldedDefinition = foldedText.slice(prefix.length);
+  const isComposite = namesStitch(foldedDefinition) && PLACEMENT_WORDING.test(foldedDefinition);
+  if (!isComposite && !METHOD_WORDING.test(foldedDefinition)) {
+    return null;
+  }
+  const sliceOriginal = (foldedPart: string, start: number): string => text.slice(start, start + foldedPart.length);
+  const term = sliceOriginal(foldedTerm, prefix.indexOf(foldedTerm));
+  const definition = text.slice(prefix.length);
+  if (foldedAlias === undefined) {
+    return { name: term, definition };
+  }
+  const alias = sliceOriginal(foldedAlias, prefix.lastIndexOf(foldedAlias));
+  return alias.length < term.length
+    ? { name: term, abbreviation: alias, definition }
+    : { name: alias, abbreviation: term, definition };
+}
+
+/** Finds definitions such as "V-stitch (V-st): (dc, ch 1, dc) in the same st". */
+export function findSpecialStitches(paragraphs: string[]): SpecialStitch[] {
+  return paragraphs.flatMap((paragraph) => parseDefinition(paragraph) ?? []);
+}

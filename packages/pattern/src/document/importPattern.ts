@@ -1,0 +1,48 @@
+import type { PatternContent, TermsStyle } from '../schema/pattern';
+import { guessTermsStyle } from '../terms/detectTermsStyle';
+import { extractMaterials } from './frontMatter/extractMaterials';
+import { findColors } from './frontMatter/findColors';
+import { findMetadata } from './frontMatter/findMetadata';
+import { parseDefinition } from './frontMatter/findSpecialStitches';
+import { getStatedCount } from './getStatedCount';
+import { importSection } from './importSection';
+import { parsePattern } from './parsePattern';
+
+export interface ImportOptions {
+  /** Creates the id of each section, row and step. */
+  createId: () => string;
+  /** Replaces the title in the text. */
+  title?: string;
+  /** The user's answer when `detectTermsStyle` returns "ambiguous". Guessed from the text by default. */
+  termsStyle?: TermsStyle;
+  /** The size that the user makes; 0 by default. */
+  sizeIndex?: number;
+}
+
+const DEFAULT_TITLE = 'Untitled pattern';
+
+/**
+ * Converts pasted text to the stored form. Text that is not a row is kept as a note, a material or a step.
+ *
+ * @throws {PatternError} As `parsePattern` does.
+ */
+export function importPattern(text: string, options: ImportOptions): PatternContent {
+  const { title, notes, specialStitches, sizeNames, sections } = parsePattern(text);
+  const { createId, termsStyle = guessTermsStyle(text), sizeIndex = 0 } = options;
+  const { materials, remainingNotes } = extractMaterials(notes.filter((note) => parseDefinition(note) === null));
+  const sectionOptions = {
+    createId,
+    getStatedCount: (rowText: string) => getStatedCount(rowText, { termsStyle, sizeIndex }),
+  };
+  return {
+    title: options.title ?? title ?? DEFAULT_TITLE,
+    notes: remainingNotes,
+    termsStyle,
+    ...findMetadata(notes),
+    ...(sizeNames.length > 0 && { sizes: { names: sizeNames, selectedIndex: sizeIndex } }),
+    colors: findColors(notes),
+    materials,
+    specialStitches,
+    sections: sections.map((section) => importSection(section, sectionOptions)),
+  };
+}

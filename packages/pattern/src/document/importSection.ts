@@ -1,0 +1,110 @@
+import type { Row, Section } from '../schema/section';
+import { detectConstructionType } from './detectConstructionType';
+import { collapseWhitespace } from './foldText';
+import type { DocumentRow, DocumentSection, DocumentStep, RowReference } from './patternDocument';
+
+export interface SectionImportOptions {
+  createId: () => string;
+  getStatedCount: (rowText: string) => number | undefined;
+}
+
+const LABEL_REMARK = /[([]([^()[\]]*[a-z]{2}[^()[\]]*)[)\]]/i;
+const LABEL_TERMINATOR = /[\s:：.,–—-]+$/;
+const OPEN_RANGE_STEP_TEXT = 'Repeat the last row as needed.';
+
+function createRows(row: DocumentRow, { createId, getStatedCount }: SectionImportOptions): Row[] {
+  const text = collapseWhitespace(row.text);
+  const labelText = collapseWhitespace(row.label.text);
+  const labelRemark = LABEL_REMARK.exec(labelText)?.[1];
+  const label = row.isNumbered ? '' : labelText.replace(LABEL_REMARK, '').replace(LABEL_TERMINATOR, '');
+  const expectedStitches = getStatedCount(text);
+  return row.rowNumbers.map((index, position) => ({
+    id: createId(),
+    index,
+    text,
+    ...(expectedStitches !== undefined && { expectedStitches }),
+    ...(position > 0 && { repeatOf: row.rowNumbers[0] }),
+    ...(label !== '' && { label }),
+    ...(labelRemark !== undefined && { labelRemark }),
+  }));
+}
+
+/** Returns the stored rows that `reference` names, if they are consecutive rows of `section`. */
+function findRepeatedRows(section: Section, { rowNumbers, targets }: RowReference): Row[] {
+  if (rowNumbers === null) {
+    return section.rows.length >= targets.length && targets.length > 0 ? section.rows.slice(-targets.length) : [];
+  }
+  const firstIndex = section.rows.findLastIndex((row) => row.index === rowNumbers[0]);
+  const rows = firstIndex === -1 ? [] : section.rows.slice(firstIndex, firstIndex + rowNumbers.length);
+  return rowNumbers.every((rowNumber, position) => rows[position]?.index === rowNumber) ? rows : [];
+}
+
+function addStep(section: Section, id: string, text: string): void {
+  section.steps.push({ id, text, afterRowId: section.rows.at(-1)?.id ?? null });
+}
+
+function addRowRepeat(section: Section, stepId: string, rows: Row[], reference: RowReference | null): void {
+  const [firstRow, lastRow] = [rows[0], rows.at(-1)];
+  const { rowCount = null, untilLengthCm = null } = reference ?? {};
+  if (firstRow !== undefined && lastRow !== undefined && rowCount !== 0) {
+    const length = untilLengthCm !== null && { untilLengthCm };
+    section.rowRepeats.push({ stepId, firstRowId: firstRow.id, lastRowId: lastRow.id, rowCount, ...length });
+  }
+}
+
+function importStep(section: Section, step: DocumentStep, options: SectionImportOptions): void {
+  const stepId = options.createId();
+  addStep(section, stepId, collapseWhitespace(step.text));
+  if (step.reference !== null) {
+    addRowRepeat(section, stepId, findRepeatedRows(section, step.reference), step.reference);
+  }
+}
+
+/** "Rows 3-end" becomes row 3 and an open repeat of it. */
+function importRow(section: Section, row: DocumentRow, options: SectionImportOptions): void {
+  const { reference } = row;
+  const isOpenEnded = row.isOpenEnded || reference?.rowCount === null;
+  const referencedRows = isOpenEnded && reference !== null ? findRepeatedRows(section, reference) : [];
+  if (referencedRows.length > 0) {
+    importStep(section, { ...row, kind: 'step', text: `${row.label.text} ${row.text}` }, options);
+    return;
+  }
+  const rows = createRows(row, options);
+  section.rows.push(...rows);
+  if (isOpenEnded) {
+    const stepId = options.createId();
+    addStep(section, stepId, OPEN_RANGE_STEP_TEXT);
+    addRowRepeat(section, stepId, rows.slice(-1), reference);
+  }
+}
+
+/** A step such as "Work Rnds 1-4 of Head" that opens a piece becomes rows 1 to 4, so that they can be counted. */
+function toOpeningRows(step: DocumentStep): DocumentRow | null {
+  const { rowNumbers, rowCount, targets } = step.reference ?? {};
+  if (!rowNumbers || rowCount !== targets?.length) {
+    return null;
+  }
+  const label = { text: '', start: step.start };
+  return { ...step, kind: 'row', label, rowNumbers, isNumbered: true, isOpenEnded: false, unit: null };
+}
+
+export function importSection(documentSection: DocumentSection, options: SectionImportOptions): Section {
+  const section: Section = {
+    id: options.createId(),
+    name: documentSection.name,
+    constructionType: detectConstructionType(documentSection),
+    copyCount: documentSection.copyCount,
+    rows: [],
+    steps: [],
+    rowRepeats: [],
+  };
+  for (const block of documentSection.blocks) {
+    const rowOrStep = block.kind === 'step' && section.rows.length === 0 ? (toOpeningRows(block) ?? block) : block;
+    if (rowOrStep.kind === 'row') {
+      importRow(section, rowOrStep, options);
+    } else {
+      importStep(section, rowOrStep, options);
+    }
+  }
+  return section;
+}

@@ -1,0 +1,117 @@
+import type { RowUnit } from './patternDocument';
+import { readNumber, readRowNumbers, readUnitWord } from './readRowNumbers';
+import { Scanner } from './scanner';
+
+export interface RowLabel {
+  /** "Row 3" is `worded`, "3." is `bare`, and "Next row" is `unnumbered`. */
+  form: 'worded' | 'bare' | 'unnumbered';
+  /** Empty for an unnumbered label. */
+  rowNumbers: number[];
+  /** 3 for both "Rows 6-8" and "Next 3 rows". */
+  rowCount: number;
+  unit: RowUnit | null;
+  isOpenEnded: boolean;
+  terminator: Terminator;
+  /** The offset after the label's last character. */
+  end: number;
+}
+
+type Terminator = 'colon' | 'punctuation' | 'none';
+type LabelHead = Pick<RowLabel, 'form' | 'rowNumbers' | 'rowCount' | 'unit'>;
+
+const COLON = /\.? *:+(?:-(?= ))?/y;
+const PUNCTUATION = /\.\)|\.? ?-+>?|[.)|=,;→]/y;
+const OPEN_END = /(?:-|to\b) *(?:end|n|\?+)(?![a-z])|\+(?= *:)|(?:and )?onwards?\b|and (?:on|beyond|up)\b/y;
+/** Any bracketed text is a remark when a colon follows it. */
+const REMARKS_BEFORE_COLON = /(?:(?:\([^()]{1,60}\)|\[[^[\]]{1,60}\]|\{[^{}]{1,60}\}|[rw]s\b) *)+(?=:)/y;
+const SIDE_OR_ROW_COUNT_REMARK =
+  /[([/] *(?:[rw]s|(?:right|wrong) side|=? ?\d+ *(?:rows|rounds|rnds|rds)(?: (?:in )?total)?) *[)\]/]/y;
+const ROW_NAME =
+  /(?:(?:next|last|final|following|foundation|fdn|set[- ]?up|base|starting|prep|joining|inc|increase|dec|decrease|edging|border|finishing|eyelet|buttonhole)\b *)+/y;
+const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
+
+/** What can follow the last number of a range: punctuation, a remark, a unit or the count of the instruction. */
+const RANGE_FOLLOWER =
+  /[-:.)|=,;&+/]|$|\d|(?:and|to|rows?|rounds?|rnds?|rep|repeat|work|ch|chain|with|using|in|for)\b|[a-z]+ (?:in |a?round|across|all|even)|[a-z]+ ?\d+(?!\d*tog)/y;
+
+function isRangeEnd(scanner: Scanner): boolean {
+  return scanner.isAt(RANGE_FOLLOWER) || scanner.isAt(REMARKS_BEFORE_COLON) || scanner.isAt(SIDE_OR_ROW_COUNT_REMARK);
+}
+
+/** Reads "Row 3" or "Rnds 6-9". */
+function readUnitFirstHead(scanner: Scanner): LabelHead | null {
+  const unitWord = readUnitWord(scanner);
+  const rowNumbers = unitWord && readRowNumbers(scanner, isRangeEnd);
+  return rowNumbers && { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };
+}
+
+/** Reads "3rd rnd", "6 to 9 rows" or a bare "6-9". */
+function readNumberFirstHead(scanner: Scanner): LabelHead | null {
+  const startsWithDigit = scanner.isAt(/\d/y);
+  const rowNumbers = readRowNumbers(scanner, isRangeEnd);
+  if (rowNumbers === null) {
+    return null;
+  }
+  const numbersEnd = scanner.offset;
+  scanner.accept(/\./y);
+  const unitWord = readUnitWord(scanner);
+  if (unitWord !== null) {
+    return { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };
+  }
+  scanner.offset = numbersEnd;
+  return startsWithDigit ? { form: 'bare', rowNumbers, rowCount: rowNumbers.length, unit: null } : null;
+}
+
+/** Reads "Next row", "Next 3 rnds" or "Foundation row". */
+function readUnnumberedHead(scanner: Scanner): LabelHead | null {
+  if (!scanner.accept(ROW_NAME)) {
+    return null;
+  }
+  const rowCount = Math.max(1, readNumber(scanner) ?? 1);
+  scanner.accept(/\([\d, -]+\)/y);
+  const unitWord = readUnitWord(scanner);
+  return unitWord && { form: 'unnumbered', rowNumbers: [], rowCount, unit: unitWord.unit };
+}
+
+function readTerminator(scanner: Scanner): Terminator {
+  if (scanner.accept(COLON)) {
+    return 'colon';
+  }
+  // The unit word consumes a full stop, as in "3rd row.".
+  const followsFullStop = scanner.text[scanner.offset - 1] === '.';
+  if (!scanner.accept(REMARKS_BEFORE_COLON)) {
+    scanner.accept(SIDE_OR_ROW_COUNT_REMARK);
+  }
+  if (scanner.accept(COLON)) {
+    return 'colon';
+  }
+  return scanner.accept(PUNCTUATION) || followsFullStop ? 'punctuation' : 'none';
+}
+
+const HEAD_READERS = [readUnitFirstHead, readNumberFirstHead, readUnnumberedHead];
+
+function parseLabelAt(foldedText: string, offset: number): RowLabel | null {
+  for (const readHead of HEAD_READERS) {
+    const scanner = new Scanner(foldedText, offset);
+    const head = readHead(scanner);
+    if (head !== null) {
+      const { form, rowNumbers, rowCount, unit } = head;
+      const isOpenEnded = scanner.accept(OPEN_END);
+      const terminator = readTerminator(scanner);
+      return { form, rowNumbers, rowCount, unit, isOpenEnded, terminator, end: scanner.offset };
+    }
+  }
+  return null;
+}
+
+/** Parses text that has the form of a row label at the start of a line. The context decides whether it is one. */
+export function parseRowLabel(foldedText: string): RowLabel | null {
+  const scanner = new Scanner(foldedText);
+  if (scanner.accept(LIST_NUMBER)) {
+    const label = parseLabelAt(foldedText, scanner.offset);
+    if (label !== null && label.form !== 'bare' && label.terminator !== 'none') {
+      return label;
+    }
+  }
+  return parseLabelAt(foldedText, 0);
+}

@@ -1,0 +1,132 @@
+import { foldText } from './foldText';
+import { parseRowReference, type ParsedRowReference, type ReferenceExtent } from './parseRowReference';
+import type { DocumentBlock, DocumentRow, DocumentSection, DocumentStep, ReferenceTarget } from './patternDocument';
+import { assertRowCount } from './readRowNumbers';
+
+/** The rows that a section has worked so far. A row that is a reference is recorded as its target. */
+interface SectionHistory {
+  foldedName: string;
+  targetsByNumber: Map<number, ReferenceTarget | undefined>;
+}
+
+interface History {
+  sections: SectionHistory[];
+  /** Every row of the document in working order; `undefined` for a reference that was not found. */
+  workedRows: (ReferenceTarget | undefined)[];
+  lastRowNumber: number;
+}
+
+const ROW_WORD = /\b(?:rows?|rounds?|rnds?|rds?|r ?\d+)(?![a-z])|[^ -~]/i;
+const SENTENCE_START = /^|[.:;!] +/g;
+
+function findTargets({ rows, sectionName }: ParsedRowReference, history: History): ReferenceTarget[] {
+  if (rows.kind === 'last') {
+    const targets = history.workedRows.slice(-rows.rowCount).filter((target) => target !== undefined);
+    return targets.length === rows.rowCount ? targets : [];
+  }
+  const section = history.sections.findLast(
+    ({ foldedName, targetsByNumber }) =>
+      (sectionName === null || foldedName.includes(sectionName)) &&
+      rows.rowNumbers.every((rowNumber) => targetsByNumber.has(rowNumber)),
+  );
+  const targets = rows.rowNumbers.flatMap((rowNumber) => section?.targetsByNumber.get(rowNumber) ?? []);
+  return targets.length === rows.rowNumbers.length ? targets : [];
+}
+
+function getWrittenNumbers({ rows }: ParsedRowReference): number[] | null {
+  return rows.kind === 'numbered' ? rows.rowNumbers : null;
+}
+
+function recordRow(history: History, rowNumber: number, target: ReferenceTarget | undefined): void {
+  history.sections.at(-1)?.targetsByNumber.set(rowNumber, target);
+  history.workedRows.push(target);
+  history.lastRowNumber = rowNumber;
+  assertRowCount(history.workedRows.length);
+}
+
+function resolveRow(row: DocumentRow, history: History): void {
+  const parsed = ROW_WORD.test(row.text) ? parseRowReference(foldText(row.text)) : null;
+  const targets = parsed && findTargets(parsed, history);
+  if (parsed !== null && targets !== null) {
+    const { extent, endOffset } = parsed;
+    const isOpen = row.isOpenEnded || (extent.kind === 'open' && row.rowNumbers.length === 1);
+    const untilLengthCm = extent.kind === 'open' ? extent.lengthCm : null;
+    row.reference = {
+      rowNumbers: getWrittenNumbers(parsed),
+      targets,
+      rowCount: isOpen ? null : row.rowNumbers.length,
+      untilLengthCm,
+      endOffset,
+    };
+  }
+  row.rowNumbers.forEach((rowNumber, index) => {
+    recordRow(history, rowNumber, targets === null ? { row, rowNumber } : targets[index % targets.length]);
+  });
+}
+
+function countRepeatedRows(extent: ReferenceExtent, passLength: number, lastRowNumber: number): number | null {
+  switch (extent.kind) {
+    case 'passes':
+      return Math.max(0, extent.passCount) * passLength;
+    case 'rows':
+      return extent.rowCount;
+    case 'untilRow':
+      return extent.rowNumber > lastRowNumber ? extent.rowNumber - lastRowNumber : null;
+    case 'open':
+      return null;
+  }
+}
+
+function findReferenceInProse(text: string): ParsedRowReference | null {
+  const foldedText = foldText(text);
+  for (const match of foldedText.matchAll(SENTENCE_START)) {
+    const parsed = parseRowReference(foldedText, match.index + match[0].length);
+    if (parsed !== null) {
+      return parsed;
+    }
+  }
+  return null;
+}
+
+function resolveStep(step: DocumentStep, history: History): void {
+  const parsed = ROW_WORD.test(step.text) ? findReferenceInProse(step.text) : null;
+  if (parsed === null) {
+    return;
+  }
+  const { rows, extent, endOffset } = parsed;
+  const targets = findTargets(parsed, history);
+  const passLength = rows.kind === 'last' ? rows.rowCount : rows.rowNumbers.length;
+  const rowCount = countRepeatedRows(extent, passLength, history.lastRowNumber);
+  step.reference = {
+    rowNumbers: getWrittenNumbers(parsed),
+    targets,
+    rowCount,
+    untilLengthCm: extent.kind === 'open' ? extent.lengthCm : null,
+    endOffset,
+  };
+  for (let index = 0; index < (rowCount ?? 0); index += 1) {
+    recordRow(history, history.lastRowNumber + 1, targets[index % targets.length]);
+  }
+}
+
+/** Numbers an unnumbered row after the rows worked before it, which include those of row repeats. */
+type NumberRow = (row: DocumentRow, lastRowNumber: number, followingBlocks: DocumentBlock[]) => void;
+
+/** Sets `reference` on every block of `sections` that refers to earlier rows, and enforces the row limit. */
+export function resolveReferences(sections: DocumentSection[], numberRow?: NumberRow): void {
+  const history: History = { sections: [], workedRows: [], lastRowNumber: 0 };
+  for (const { name, blocks } of sections) {
+    history.sections.push({ foldedName: foldText(name), targetsByNumber: new Map() });
+    history.lastRowNumber = 0;
+    blocks.forEach((block, index) => {
+      if (block.kind === 'step') {
+        resolveStep(block, history);
+        return;
+      }
+      if (!block.isNumbered) {
+        numberRow?.(block, history.lastRowNumber, blocks.slice(index + 1));
+      }
+      resolveRow(block, history);
+    });
+  }
+}

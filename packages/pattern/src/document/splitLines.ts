@@ -1,0 +1,111 @@
+import { foldText } from './foldText';
+import { parseRowLabel, type RowLabel } from './parseRowLabel';
+import { usesInstructionWords } from './vocabulary';
+
+/** A non-blank line, trimmed. A line that holds several labelled rows is split before each label. */
+export interface Line {
+  foldedText: string;
+  start: number;
+  end: number;
+  followsBlankLine: boolean;
+  /** The Markdown or list marker that preceded the text. */
+  marker: 'heading' | 'bullet' | null;
+  label: RowLabel | null;
+}
+
+const LINE_BREAK = /\r\n?|\n/g;
+const HTML_TAG = /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[^<>\n]{0,300}>/gi;
+/** Bold text at the start of a line, when it is a label or the whole line. Elsewhere "**" marks a repeat. */
+const LEADING_BOLD_TEXT = /^([-*#>\d. \t]{0,8}?)(?:\*\*|__)([^*_\n,]{1,80})(?:\*\*|__)/gm;
+/** "#", bullets and emoji. A dash before a wrapped total is not a marker. */
+const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*#.,;:=&_-]) *)*/u;
+const ASTERISK_BULLET = /^\* +(?=r[a-z]* ?\d|\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
+const WORD_CHARACTER = /[\p{L}\d]/u;
+const INLINE_LABEL_START =
+  /(?<=[ .)\]])(?:(?:rows?|rounds?|rnds?|r) ?\d|\d+(?:st|nd|rd|th) |next (?:\d+ )?(?:row|round|rnd))/g;
+/** A label after one of these words is a reference to a row. */
+const REFERRING_WORD_AT_END =
+  /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|[-&]) *$/;
+const REFERRING_WORD_MAX_LENGTH = 12;
+
+/** Replaces HTML tags and the bold markers around labels and headings with spaces. */
+export function blankMarkup(source: string): string {
+  const text = source.includes('<') ? source.replace(HTML_TAG, (tag) => ' '.repeat(tag.length)) : source;
+  return text.includes('**') || text.includes('__') ? text.replace(LEADING_BOLD_TEXT, '$1  $2  ') : text;
+}
+
+/** Returns the offset of the first label with a colon at or after `offset`, or -1. */
+function findInlineLabel(foldedText: string, offset: number): number {
+  if (!foldedText.includes(':', offset)) {
+    return -1;
+  }
+  INLINE_LABEL_START.lastIndex = offset;
+  for (let match = INLINE_LABEL_START.exec(foldedText); match; match = INLINE_LABEL_START.exec(foldedText)) {
+    const precedingText = foldedText.slice(Math.max(0, match.index - REFERRING_WORD_MAX_LENGTH), match.index);
+    const label = parseRowLabel(foldedText.slice(match.index));
+    if (label?.terminator === 'colon' && !REFERRING_WORD_AT_END.test(precedingText)) {
+      return match.index;
+    }
+  }
+  return -1;
+}
+
+function getMarker(markerText: string): Line['marker'] {
+  if (markerText.includes('#')) {
+    return 'heading';
+  }
+  return markerText.trim() === '' ? null : 'bullet';
+}
+
+/** An asterisk before an instruction opens a repeat; before anything else it is a bullet. */
+function readMarkerText(foldedLine: string): string {
+  const markerText = LINE_MARKER.exec(foldedLine)?.[0] ?? '';
+  const bullet = ASTERISK_BULLET.exec(foldedLine.slice(markerText.length))?.[0];
+  if (bullet === undefined) {
+    return markerText;
+  }
+  const text = foldedLine.slice(markerText.length + bullet.length);
+  return usesInstructionWords(text) && !/[:=]|^r[a-z]* ?\d|^\d+[.)]/.test(text) ? markerText : markerText + bullet;
+}
+
+function splitAtLabels(foldedLine: string, lineStart: number, followsBlankLine: boolean): Line[] {
+  const markerText = readMarkerText(foldedLine);
+  const lines: Line[] = [];
+  let offset = markerText.length;
+  while (offset < foldedLine.length) {
+    const remainingText = foldedLine.slice(offset);
+    const label = parseRowLabel(remainingText);
+    const nextLabelOffset = findInlineLabel(remainingText, label?.end ?? 1);
+    const length = nextLabelOffset === -1 ? remainingText.length : nextLabelOffset;
+    const foldedText = remainingText.slice(0, length).trimEnd();
+    const isFirst = lines.length === 0;
+    lines.push({
+      foldedText,
+      start: lineStart + offset,
+      end: lineStart + offset + foldedText.length,
+      followsBlankLine: isFirst && followsBlankLine,
+      marker: isFirst ? getMarker(markerText) : null,
+      label,
+    });
+    offset += length;
+  }
+  return lines;
+}
+
+/** A line without a letter or a digit, such as a rule of dashes, counts as blank. */
+export function splitLines(text: string): Line[] {
+  const foldedText = `${foldText(text)}\n`;
+  const lines: Line[] = [];
+  let lineStart = 0;
+  let followsBlankLine = false;
+  for (const lineBreak of foldedText.matchAll(LINE_BREAK)) {
+    const foldedLine = foldedText.slice(lineStart, lineBreak.index);
+    const isBlank = !WORD_CHARACTER.test(foldedLine);
+    if (!isBlank) {
+      splitAtLabels(foldedLine, lineStart, followsBlankLine).forEach((line) => lines.push(line));
+    }
+    followsBlankLine = isBlank;
+    lineStart = lineBreak.index + lineBreak[0].length;
+  }
+  return lines;
+}

@@ -1,0 +1,150 @@
+import type { Paragraph } from './groupParagraphs';
+import { isFrontMatterHeading, parseHeading } from './headings';
+import { isFoundation } from './vocabulary';
+
+export interface SectionParagraphs {
+  heading: Paragraph | null;
+  body: Paragraph[];
+}
+
+export interface DocumentOutline {
+  title: Paragraph | null;
+  frontMatter: Paragraph[];
+  sections: SectionParagraphs[];
+}
+
+/** The last two row numbers of the current section, most recent first. */
+type RecentNumbers = [last: number | undefined, secondLast: number | undefined];
+
+const MAX_TITLE_LENGTH = 80;
+/** In paragraphs before the first row. */
+const MAX_FOUNDATION_DISTANCE = 3;
+const GENERIC_HEADING = /^(?:the |written |crochet )?(?:pattern|instructions|directions|method)(?: instructions)?:?$/;
+
+function getFoldedText(paragraph: Paragraph): string {
+  return paragraph.lines.map((line) => line.foldedText).join(' ');
+}
+
+function isHeadingParagraph(paragraph: Paragraph): boolean {
+  return paragraph.kind === 'heading';
+}
+
+function isFoundationParagraph(paragraph: Paragraph): boolean {
+  return paragraph.kind === 'prose' && isFoundation(getFoldedText(paragraph));
+}
+
+function hasCopyCount(paragraph: Paragraph): boolean {
+  const foldedText = getFoldedText(paragraph);
+  return isHeadingParagraph(paragraph) && parseHeading(foldedText, foldedText).copyCount !== null;
+}
+
+/** Whether `row` begins a section, given the paragraphs since the row before it. */
+function beginsSection(row: Paragraph, gap: Paragraph[], [last, secondLast]: RecentNumbers): boolean {
+  const rowNumber = row.label?.rowNumbers[0];
+  if (gap.some(isHeadingParagraph)) {
+    const continuesNumbering =
+      rowNumber === undefined ? !gap.some(isFoundationParagraph) && row.label !== null : rowNumber - 1 === last;
+    return !continuesNumbering || gap.some(hasCopyCount);
+  }
+  if (rowNumber === undefined || last === undefined || rowNumber > 1) {
+    return false;
+  }
+  const isCountingDown = last === rowNumber + 1 && secondLast === last + 1;
+  return !isCountingDown && (last > rowNumber || (last === rowNumber && gap.length > 0));
+}
+
+/** Appends `paragraphs`, starting a section at each heading. A heading directly under another is a subheading. */
+function appendByHeading(sections: SectionParagraphs[], paragraphs: Paragraph[]): void {
+  for (const paragraph of paragraphs) {
+    const section = sections.at(-1);
+    const isSubheading = section?.body.length === 0 && !hasCopyCount(paragraph);
+    if (isHeadingParagraph(paragraph) && !isSubheading) {
+      sections.push({ heading: paragraph, body: [] });
+    } else if (section === undefined) {
+      sections.push({ heading: null, body: [paragraph] });
+    } else {
+      section.body.push(paragraph);
+    }
+  }
+}
+
+function appendToLastSection(sections: SectionParagraphs[], paragraphs: Paragraph[]): void {
+  paragraphs.forEach((paragraph) => sections.at(-1)?.body.push(paragraph));
+}
+
+/** Divides the paragraphs between the last row of one section and the first row of the next. */
+function startSection(sections: SectionParagraphs[], gap: Paragraph[]): void {
+  if (gap.some(isHeadingParagraph)) {
+    appendByHeading(sections, gap);
+    return;
+  }
+  const foundationIndex = gap.findIndex(isFoundationParagraph);
+  const boundary = foundationIndex === -1 ? gap.length : foundationIndex;
+  appendToLastSection(sections, gap.slice(0, boundary));
+  sections.push({ heading: null, body: gap.slice(boundary) });
+}
+
+function groupIntoSections(opening: Paragraph[], paragraphs: Paragraph[]): SectionParagraphs[] {
+  const sections: SectionParagraphs[] = opening.length === 0 ? [{ heading: null, body: [] }] : [];
+  appendByHeading(sections, opening);
+  let gap: Paragraph[] = [];
+  let recentNumbers: RecentNumbers = [undefined, undefined];
+  for (const paragraph of paragraphs) {
+    if (paragraph.kind !== 'row') {
+      gap.push(paragraph);
+      continue;
+    }
+    if (beginsSection(paragraph, gap, recentNumbers)) {
+      startSection(sections, gap);
+      recentNumbers = [undefined, undefined];
+    } else {
+      appendToLastSection(sections, gap);
+    }
+    sections.at(-1)?.body.push(paragraph);
+    recentNumbers = [paragraph.label?.rowNumbers.at(-1) ?? recentNumbers[0], recentNumbers[0]];
+    gap = [];
+  }
+  appendByHeading(sections, gap);
+  return sections;
+}
+
+/** Returns the index in `preamble` at which the first section starts: its heading, or else its foundation. */
+function findFirstSectionStart(preamble: Paragraph[]): number {
+  const headingIndex = preamble.findLastIndex(isHeadingParagraph);
+  const heading = preamble[headingIndex];
+  const headingText = heading === undefined ? null : getFoldedText(heading);
+  if (headingText !== null && !isFrontMatterHeading(headingText) && !GENERIC_HEADING.test(headingText)) {
+    return headingIndex;
+  }
+  const searchStart = Math.max(headingIndex + 1, preamble.length - MAX_FOUNDATION_DISTANCE);
+  const foundationIndex = preamble.slice(searchStart).findIndex(isFoundationParagraph);
+  return foundationIndex === -1 ? preamble.length : searchStart + foundationIndex;
+}
+
+function isTitle(paragraph: Paragraph, preamble: Paragraph[], body: Paragraph[]): boolean {
+  const text = getFoldedText(paragraph);
+  if (!isHeadingParagraph(paragraph)) {
+    return preamble.length > 1 && text.length <= MAX_TITLE_LENGTH && !/[.:,;]$|[:=]/.test(text) && !isFoundation(text);
+  }
+  if (hasCopyCount(paragraph) || GENERIC_HEADING.test(text) || (isFrontMatterHeading(text) && /^\S+$|:/.test(text))) {
+    return false;
+  }
+  // The only heading before the first row names a piece when later pieces have headings too.
+  const lastRowIndex = body.findLastIndex(({ kind }) => kind === 'row');
+  return preamble.slice(1).some(isHeadingParagraph) || !body.slice(0, lastRowIndex).some(isHeadingParagraph);
+}
+
+/** Divides `paragraphs`, which hold at least one row, into the title, the front matter and the sections. */
+export function splitSections(paragraphs: Paragraph[]): DocumentOutline {
+  const firstRowIndex = paragraphs.findIndex(({ kind }) => kind === 'row');
+  const preamble = paragraphs.slice(0, firstRowIndex);
+  const body = paragraphs.slice(firstRowIndex);
+  const title = preamble[0] !== undefined && isTitle(preamble[0], preamble, body) ? preamble[0] : null;
+  const untitledPreamble = preamble.slice(title === null ? 0 : 1);
+  const sectionStart = findFirstSectionStart(untitledPreamble);
+  return {
+    title,
+    frontMatter: untitledPreamble.slice(0, sectionStart),
+    sections: groupIntoSections(untitledPreamble.slice(sectionStart), body),
+  };
+}

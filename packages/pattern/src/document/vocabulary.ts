@@ -1,0 +1,58 @@
+// These tests classify folded lines before any row is parsed, so they also accept rows that the row parser rejects.
+
+const STITCH_CODE =
+  /(?:^|[^a-z])(?:(?:[fb][pl]|f|e|ex|rev)?(?:sc|hdc|dc|htr|dtr|trc?|tc)s?(?:[fb][pl]o?|inc|dec)?|chs?|sl ?sts?|ss|inc|(?:inv)?dec|mr)(?![a-z])/;
+const STITCH_NAME =
+  /\b(?:chains?|(?:single|double) crochets?|trebles?|doubles|slip st(?:itch)?|(?:in|de)creases?|magic (?:ring|circle|loop)|unchanged)\b/;
+const LETTER_SHORTHAND = /(?:^|[(,.+] ?)\d*[xva] ?(?:[(),.+]|$)/;
+const WORD = /[a-z]{2,}/g;
+
+const BRACKETED_TOTAL_AT_END = /(?:[([{] *=? *\d+ *[a-z]*\.? *[)\]}]|= *\d+ *[a-z]*)[.;,]? *$/;
+const SENTENCE_TOTAL_AT_END = /[-.] *\d+ *(?:\([\d, -]+\) *)?(?:sts|stitches|sc|hdc|dc|htr|tr)(?: rem)?\.? *$/;
+
+const FOUNDATION_CHAIN =
+  /\b(?:ch|chain)(?: of)? ?\d+|\d ?(?:ch|chs|chains?)\b|\b(?:magic|adjustable) (?:ring|circle|loop)\b/;
+const WORKED_STITCH = /(?:^|[^a-z])(?:sc|hdc|dc|htr|dtr|tr|inc|dec|turn|skip|miss|rep|repeat|counts?|counted)(?![a-z])/;
+
+const INSTRUCTION_WORDS: ReadonlySet<string> = new Set(
+  `across after again all along and any are around as at back before beg beginning between blo bobble both bpdc by center
+  centre ch chain chains change chs circle cl cluster clusters corner corners count counts crochet crochets dc dcs dec
+  decrease decreases does double doubles dtr each edge end ending evenly every final first flo following for fpdc from
+  front group half hdc hook htr in inc increase increases into inv invdec join joining last loop loops made magic make
+  marker miss more mr nd next not of on once one only other over picot popcorn post previous puff rd rem remaining rep
+  repeat ring rnd rnds round rounds row rows rpt same sc scs second shell shells side single sk skip sl slip slst sp
+  space spaces sps ss st stitch stitches sts th the then third three through time times to tog together top total tr
+  treble trebles turn turning twice two until with work working`.split(/\s+/),
+);
+const MIN_INSTRUCTION_WORD_SHARE = 0.75;
+/** A remark can follow an instruction, so only its opening is examined. */
+const EXAMINED_WORD_COUNT = 12;
+
+export function namesStitch(foldedText: string): boolean {
+  return STITCH_CODE.test(foldedText) || STITCH_NAME.test(foldedText) || LETTER_SHORTHAND.test(foldedText);
+}
+
+/** Whether the opening of the text consists mostly of the words of row instructions. */
+export function usesInstructionWords(foldedText: string): boolean {
+  const words = (foldedText.match(WORD) ?? []).slice(0, EXAMINED_WORD_COUNT);
+  const knownWordCount = words.filter((word) => INSTRUCTION_WORDS.has(word) || STITCH_CODE.test(word)).length;
+  return knownWordCount >= words.length * MIN_INSTRUCTION_WORD_SHARE;
+}
+
+export function isInstruction(foldedText: string): boolean {
+  return namesStitch(foldedText) && usesInstructionWords(foldedText);
+}
+
+/** Matches "(18)", "[18 sts]" and "= 18". */
+export function endsWithBracketedTotal(foldedText: string): boolean {
+  return BRACKETED_TOTAL_AT_END.test(foldedText);
+}
+
+export function endsWithTotal(foldedText: string): boolean {
+  return endsWithBracketedTotal(foldedText) || SENTENCE_TOTAL_AT_END.test(foldedText);
+}
+
+/** Whether the text makes a foundation chain or a ring and works no stitch into it. */
+export function isFoundation(foldedText: string): boolean {
+  return FOUNDATION_CHAIN.test(foldedText) && !WORKED_STITCH.test(foldedText);
+}
