@@ -29,6 +29,10 @@ function findUnlinkedPackages(platform: 'ios' | 'android'): string[] {
 }
 
 function hasNativeCode(packageName: string, platform: string): boolean {
+  // burnt ships an unused android directory, and calls React Native's ToastAndroid instead.
+  if (packageName === 'burnt' && platform === 'android') {
+    return false;
+  }
   return [APP_DIRECTORY, ROOT_DIRECTORY].some((directory) =>
     existsSync(join(directory, 'node_modules', packageName, platform)),
   );
