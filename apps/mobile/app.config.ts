@@ -1,6 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
 
-const applicationId = process.env.APPLICATION_ID ?? 'com.example.crochet';
+/** The defaults suit a dev build. The AdMob ids are Google's sample ids; its SDK crashes at launch without one. */
+const {
+  APPLICATION_ID = 'com.example.crochet',
+  ADMOB_ANDROID_APP_ID = 'ca-app-pub-3940256099942544~3347511713',
+  ADMOB_IOS_APP_ID = 'ca-app-pub-3940256099942544~1458002511',
+} = process.env as Partial<Record<string, string>>;
+
+const PERMISSION_TEXTS = {
+  camera: 'Take progress photos, and photograph a pattern or a piece of crochet.',
+  microphone: 'Count hands-free, and ask a crochet question with your voice.',
+  photos: 'Choose photos of your projects and patterns.',
+  speechRecognition: 'Say "next", "back" or "repeat" while your hands are busy. Speech is recognised on this device.',
+  tracking: 'Show more relevant ads in the free pattern library.',
+};
 
 const config: ExpoConfig = {
   name: 'Crochet Companion',
@@ -10,9 +23,51 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: applicationId, supportsTablet: true },
-  android: { package: applicationId, blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'] },
-  plugins: ['expo-dev-client', 'expo-font'],
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#A84A32' },
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-dev-client',
+    'expo-font',
+    'expo-iap',
+    'expo-video',
+    ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.camera,
+        microphonePermission: PERMISSION_TEXTS.microphone,
+        photosPermission: PERMISSION_TEXTS.photos,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: PERMISSION_TEXTS.microphone,
+        speechRecognitionPermission: PERMISSION_TEXTS.speechRecognition,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: '#FAF6F0',
+        dark: { backgroundColor: '#1C1917' },
+      },
+    ],
+    ['expo-tracking-transparency', { userTrackingPermission: PERMISSION_TEXTS.tracking }],
+    [
+      'react-native-google-mobile-ads',
+      { androidAppId: ADMOB_ANDROID_APP_ID, iosAppId: ADMOB_IOS_APP_ID, delayAppMeasurementInit: true },
+    ],
+  ],
 };
 
 export default config;
