@@ -1,0 +1,116 @@
+import { foldText } from '../document/foldText';
+import { readNumber } from '../document/readRowNumbers';
+import { Scanner } from '../document/scanner';
+import type { Span } from '../tokenizer/token';
+import { formatStitchRun, type NotationStyle } from './notationStyle';
+
+/** A phrase that holds a count, which can be an unwritten 1. */
+export interface CountSlot extends Span {
+  value: number;
+  /** `perStitch` is the 2 of "2 sc in next st" and of "sc2tog". */
+  role: 'run' | 'perStitch' | 'total';
+  /** Writes the phrase with another count. */
+  format: (value: number) => string;
+}
+
+interface SlotForm {
+  phrase: RegExp;
+  /** `written` is the phrase as written, `folded` the same phrase folded, and `following` the folded text after it. */
+  createSlot: (texts: PhraseTexts, style: NotationStyle) => Omit<CountSlot, keyof Span>;
+}
+
+interface PhraseTexts {
+  written: string;
+  folded: string;
+  following: string;
+}
+
+const DIGITS = /\d+/;
+const SINGLE_POSITION =
+  /^(?:tog| ?[a-z]+ (?:all )?in(?:to)? (?!(?:the |a )?(?:magic|ring|mr|mc|2nd|second|adjustable)))/;
+
+function createPositionSlot({ written, folded }: PhraseTexts, style: NotationStyle): Omit<CountSlot, keyof Span> {
+  const value = Number(DIGITS.exec(folded)?.[0] ?? 1);
+  const words = written.split(/\s+/);
+  const noun = words.at(-1) ?? '';
+  const position = words.filter((word) => /^(?:the|next|first|last)$/i.test(word)).join(' ');
+  const eachOf = (value === 1 ? style.writesEachOf : folded.startsWith('each')) ? 'each of ' : '';
+  const singularNoun = noun.replace(/^(st)s$|^(stitch)es$/i, '$1$2');
+  const pluralNoun = value === 1 ? noun.replace(/^st$/i, '$&s').replace(/^stitch$/i, '$&es') : noun;
+  return {
+    value,
+    role: 'run',
+    format: (count) => (count === 1 ? `${position} ${singularNoun}` : `${eachOf}${position} ${count} ${pluralNoun}`),
+  };
+}
+
+function createStitchRunSlot({ written, folded }: PhraseTexts, style: NotationStyle): Omit<CountSlot, keyof Span> {
+  const digits = DIGITS.exec(folded);
+  if (digits === null) {
+    return { value: 1, role: 'run', format: (count) => formatStitchRun(written, count, style) };
+  }
+  const [before, after] = [written.slice(0, digits.index), written.slice(digits.index + digits[0].length)];
+  const format = (count: number): string =>
+    count === 1 && style.omitsCountOfOne ? (before + after).trim() : `${before}${count}${after}`;
+  return { value: Number(digits[0]), role: 'run', format };
+}
+
+function createTimesSlot({ folded }: PhraseTexts, style: NotationStyle): Omit<CountSlot, keyof Span> {
+  const adverbs = style.writesTwice ? ['once', 'twice'] : ['once'];
+  const value = readNumber(new Scanner(folded)) ?? (folded === 'once' ? 1 : 2);
+  return { value, role: 'run', format: (count) => adverbs[count - 1] ?? `${count} times` };
+}
+
+function createNumberSlot({ folded, following }: PhraseTexts): Omit<CountSlot, keyof Span> {
+  return { value: Number(folded), role: SINGLE_POSITION.test(following) ? 'perStitch' : 'run', format: String };
+}
+
+/** Where phrases overlap, the earlier form applies. */
+const SLOT_FORMS: readonly SlotForm[] = [
+  {
+    phrase:
+      /(?<=\bin(?:to)? {1,3})(?:each of +)?(?:the +)?(?:next|first|last) +(?:\d+ +)?(?:sts?|stitch(?:es)?|sc|hdc|dc|htr|tr)\b/g,
+    createSlot: createPositionSlot,
+  },
+  {
+    phrase:
+      /(?<=(?:^|[([*,.;]) {0,3})(?:\d+ ?)?(?:sc|hdc|dc|inc|dec|x|v|a)(?: ?\d+)?(?= *(?:[,.;)\]*]|[([]\d+[)\]]|$))/g,
+    createSlot: createStitchRunSlot,
+  },
+  {
+    phrase: /\b(?:once|twice|(?:\d+|two|three|four|five|six|seven|eight|nine|ten) times)\b/g,
+    createSlot: createTimesSlot,
+  },
+  {
+    // Excludes ordinals, chain lengths, row numbers, colors and measurements.
+    phrase:
+      /(?<!\d|\b(?:ch|chain|rows?|rnds?|rounds?|colou?r|as)[ -]?)\d+(?!\d|st\b|nd|rd|th|[ -]?(?:ch|mm|cm|rows|rnds|rounds))/g,
+    createSlot: createNumberSlot,
+  },
+];
+
+export function overlaps(first: Span, second: Span): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+/** Finds the counts of a row that a fix may change. */
+export function findCountSlots(text: string, totalSpan: Span | null, style: NotationStyle): CountSlot[] {
+  const foldedText = foldText(text);
+  const slots: CountSlot[] = [];
+  for (const { 0: digits, index } of foldedText.matchAll(/\d+/g)) {
+    const span = { start: index, end: index + digits.length };
+    if (totalSpan !== null && overlaps(span, totalSpan)) {
+      slots.push({ ...span, value: Number(digits), role: 'total', format: String });
+    }
+  }
+  for (const { phrase, createSlot } of SLOT_FORMS) {
+    for (const { 0: folded, index: start } of foldedText.matchAll(phrase)) {
+      const end = start + folded.length;
+      if (!slots.some((slot) => overlaps(slot, { start, end }))) {
+        const texts = { written: text.slice(start, end), folded, following: foldedText.slice(end) };
+        slots.push({ start, end, ...createSlot(texts, style) });
+      }
+    }
+  }
+  return slots;
+}

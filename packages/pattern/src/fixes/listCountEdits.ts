@@ -1,0 +1,66 @@
+import type { RowCounts } from '../check/checkResult';
+import { MAX_STITCHES_PER_ROW } from '../document/limits';
+import { EDIT_COSTS, MAX_COUNTED_DISTANCE, type CandidateEdit } from './editCosts';
+import type { CountSlot } from './findCountSlots';
+
+const NEARBY_OFFSETS = [-3, -2, -1, 1, 2, 3];
+
+function subtract(first: number | null, second: number | null): number {
+  return first === null || second === null ? 0 : first - second;
+}
+
+function listDivisors(value: number): number[] {
+  const magnitude = Math.min(Math.abs(value), MAX_STITCHES_PER_ROW);
+  const divisors: number[] = [];
+  for (let divisor = 1; divisor * divisor <= magnitude; divisor += 1) {
+    if (magnitude % divisor === 0) {
+      divisors.push(divisor, magnitude / divisor);
+    }
+  }
+  return divisors;
+}
+
+/** A count inside a repeat of k passes changes the row by a multiple of k, so its correction divides the row's error. */
+function listOffsets({ previousCount, producedCount, consumedCount, statedCount }: RowCounts): number[] {
+  const errors = [subtract(statedCount, producedCount), subtract(previousCount, consumedCount)];
+  return [...NEARBY_OFFSETS, ...errors.flatMap(listDivisors).flatMap((divisor) => [divisor, -divisor])];
+}
+
+/** In an open repeat with one increase or decrease, the net change is the number of passes. */
+function listOpenRepeatRunLengths({ previousCount, statedCount }: RowCounts): number[] {
+  const passCount = Math.abs(subtract(statedCount, previousCount));
+  const passLength = passCount === 0 ? 0 : Math.floor((previousCount ?? 0) / passCount);
+  return [passLength - 1, passLength - 2];
+}
+
+function isTransposition(first: number, second: number): boolean {
+  return Number(Array.from(String(first)).reverse().join('')) === second;
+}
+
+function getCost({ role, value }: CountSlot, newValue: number): number {
+  if (role === 'total') {
+    return EDIT_COSTS.total;
+  }
+  const distance = isTransposition(value, newValue) ? 1 : Math.min(Math.abs(newValue - value), MAX_COUNTED_DISTANCE);
+  return (role === 'run' ? EDIT_COSTS.runCount : EDIT_COSTS.perStitchCount) + distance * EDIT_COSTS.countDistance;
+}
+
+/** Lists the changes of one count that could make a row with these `counts` add up. */
+export function listCountEdits(slots: CountSlot[], counts: RowCounts): CandidateEdit[] {
+  const offsets = listOffsets(counts);
+  const runLengths = listOpenRepeatRunLengths(counts);
+  return slots.flatMap((slot) => {
+    const { start, end, role, value, format } = slot;
+    const newValues =
+      role === 'total' ? [counts.producedCount ?? value] : [...offsets.map((offset) => value + offset), ...runLengths];
+    return [...new Set(newValues)]
+      .filter((newValue) => newValue >= 1 && newValue !== value)
+      .map((newValue) => ({
+        start,
+        end,
+        replacement: format(newValue),
+        kind: role === 'total' ? 'total' : 'instruction',
+        cost: getCost(slot, newValue),
+      }));
+  });
+}
