@@ -19,3 +19,4 @@ export { applyFirstFixes, applyFix, applyFixToPattern } from './fixes/applyFix';
 export type * from './fixes/rowFix';
 export * from './terms/convertTerms';
 export * from './terms/detectTermsStyle';
+export { stripRowLabel } from './document/stripRowLabel';
