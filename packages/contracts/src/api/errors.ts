@@ -3,10 +3,22 @@ import { z } from 'zod';
 /** Every error code of the API. Clients may retry only 429 and 5xx, so an exhausted quota is a 403. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  /** The sign-in code is unknown, used or expired. */
+  invalid_code: 400,
+  invalid_identity_token: 400,
+  /** The bearer token is missing, revoked or expired. The client keeps its data. */
+  unauthenticated: 401,
+  /** The client clears the account's data. */
+  account_deleted: 401,
+  account_required: 403,
+  editor_required: 403,
+  pro_required: 403,
+  media_quota_exceeded: 403,
   not_found: 404,
   feature_unavailable: 404,
   payload_too_large: 413,
   unsupported_media_type: 415,
+  rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
 } as const;

@@ -1,0 +1,4 @@
+export * from './aiUsage';
+export * from './lockedContent';
+export * from './projectLimit';
+export * from './tier';
