@@ -1,0 +1,78 @@
+import type { Placement, StitchNode } from '../parser/syntaxTree';
+import type { TermsStyle } from '../schema/pattern';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import {
+  countPositions,
+  describeExtent,
+  describePlacement,
+  getQuantityValue,
+  LOOP_PHRASES,
+  type RowContext,
+} from './describePlacement';
+import { formatCount, formatTimes } from './wording';
+
+/** Returns "2 single crochet" or "2 bobbles": crocheters leave the names of plain stitches singular. */
+export function formatStitchCount(count: number, stitch: StitchDefinition, termsStyle: TermsStyle): string {
+  const { name } = stitch.terms[termsStyle];
+  return /(?:crochet|treble|together)$/.test(name) ? `${count} ${name}` : formatCount(count, name);
+}
+
+export function describeNextStitches(count: number, noun = 'stitch'): string {
+  return count === 1 ? `in the next ${noun}` : `in each of the next ${formatCount(count, noun)}`;
+}
+
+export function describePlacements(placements: Placement[], context: RowContext): string {
+  return placements.map((placement) => describePlacement(placement, context)).join(' and ');
+}
+
+function describeIncrease({ stitch, placements }: StitchNode, quantity: number, context: RowContext): string {
+  const base = STITCHES[stitch.baseId ?? context.baseId];
+  const where = placements.length > 0 ? describePlacements(placements, context) : describeNextStitches(quantity);
+  return `work ${formatStitchCount(stitch.producedCount ?? 2, base, context.termsStyle)} ${where}`;
+}
+
+function describeDecrease({ stitch, placements }: StitchNode, quantity: number, context: RowContext): string {
+  const baseName = STITCHES[stitch.baseId ?? context.baseId].terms[context.termsStyle].name;
+  const placement = placements.at(0);
+  const result = stitch.id === 'invdec' ? 'an invisible decrease' : `one ${baseName}`;
+  const phrase = `work ${stitch.consumedCount} stitches together as ${result}`;
+  if (placement?.position === 'each') {
+    return `${phrase}, again and again ${describeExtent(placement.extent ?? { kind: 'end' }, context)}`;
+  }
+  const positionCount = placement ? countPositions(placement, context) : 0;
+  if (positionCount === 1 && stitch.id.endsWith('tog')) {
+    return `work ${stitch.consumedCount} ${baseName} closed together ${describePlacements(placements, context)}`;
+  }
+  const passCount = Math.max(quantity, Math.floor(positionCount / stitch.consumedCount));
+  return passCount === 1 ? phrase : `${phrase}, ${formatTimes(passCount)}`;
+}
+
+function describeOtherStitch({ stitch, placements }: StitchNode, quantity: number, context: RowContext): string {
+  const { termsStyle } = context;
+  if (placements.length === 0) {
+    return stitch.consumedCount === 0
+      ? `make ${formatStitchCount(quantity, stitch, termsStyle)}`
+      : `work ${formatStitchCount(1, stitch, termsStyle)} ${describeNextStitches(quantity)}`;
+  }
+  // "3 sc in next 3 sts" is one in each, whereas "2 sc in next 2 sts" is two increases.
+  const isOneInEach = quantity > 2 && quantity === countPositions(placements[0], context);
+  const stitches = formatStitchCount(isOneInEach ? 1 : quantity, stitch, termsStyle);
+  return `work ${stitches} ${describePlacements(placements, context)}`;
+}
+
+function describeWithoutLoop(node: StitchNode, context: RowContext): string {
+  const quantity = node.quantity ? getQuantityValue(node.quantity, context) : 1;
+  switch (node.stitch.group) {
+    case 'increase':
+      return describeIncrease(node, quantity, context);
+    case 'decrease':
+      return describeDecrease(node, quantity, context);
+    default:
+      return describeOtherStitch(node, quantity, context);
+  }
+}
+
+export function describeStitchNode(node: StitchNode, context: RowContext): string {
+  const phrase = describeWithoutLoop(node, context);
+  return node.loop ? `${phrase} (${LOOP_PHRASES[node.loop]})` : phrase;
+}

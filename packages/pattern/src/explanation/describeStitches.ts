@@ -1,0 +1,140 @@
+import type { ExpandedRow, ExpandedStitch, StitchTarget } from '../expansion/expandedRow';
+import type { TermsStyle } from '../schema/pattern';
+import { STITCHES } from '../stitches/stitchTable';
+import { LOOP_PHRASES } from './describePlacement';
+import { describeNextStitches, formatStitchCount } from './describeStitchNode';
+import { capitalize, formatCount, formatOrdinal, formatTimes } from './wording';
+
+/** What to work next, short enough to read at a glance or to say aloud. */
+export interface StitchDescription {
+  /** "Increase" */
+  title: string;
+  /** "2 single crochet in the next stitch" */
+  instruction: string;
+}
+
+const CHAIN_PURPOSES: Partial<Record<ExpandedStitch['role'], string>> = {
+  foundation: ' to start',
+  turningChain: ' to reach the height of the row',
+  spaceChain: ' to make a space',
+};
+
+function isSameTarget(first: StitchTarget, second: StitchTarget): boolean {
+  const hasPosition = first.kind === 'ring' || first.indexes.length > 0;
+  return (
+    hasPosition &&
+    first.kind === second.kind &&
+    first.rowOffset === second.rowOffset &&
+    first.indexes[0] === second.indexes[0]
+  );
+}
+
+/** Splits `stitches` wherever the hook moves to another target. A chain stays with the stitch before it. */
+function groupByTarget(stitches: ExpandedStitch[]): ExpandedStitch[][] {
+  const groups: ExpandedStitch[][] = [];
+  for (const stitch of stitches) {
+    const group = groups.at(-1);
+    if (group && (stitch.target.kind === 'none' || isSameTarget(group[0].target, stitch.target))) {
+      group.push(stitch);
+    } else {
+      groups.push([stitch]);
+    }
+  }
+  return groups;
+}
+
+/** Returns "2 single crochet" or "1 double crochet, 1 chain, 1 double crochet". */
+function listStitches(stitches: ExpandedStitch[], termsStyle: TermsStyle): string {
+  const phrases: string[] = [];
+  let count = 0;
+  stitches.forEach(({ stitch }, index) => {
+    count += 1;
+    if (stitches.at(index + 1)?.stitch.id !== stitch.id) {
+      phrases.push(formatStitchCount(count, stitch, termsStyle));
+      count = 0;
+    }
+  });
+  return phrases.join(', ');
+}
+
+function findPreviousTarget({ stitches }: ExpandedRow, stitchIndex: number): StitchTarget | undefined {
+  let index = stitchIndex - 1;
+  while (index >= 0 && stitches[index].target.kind === 'none') {
+    index -= 1;
+  }
+  return index >= 0 ? stitches[index].target : undefined;
+}
+
+function countSkippedStitches(target: StitchTarget, previous: StitchTarget | undefined): number {
+  if (target.kind !== 'stitch' || previous?.kind !== 'stitch' || previous.rowOffset !== target.rowOffset) {
+    return 0;
+  }
+  const distances = target.indexes.flatMap((index) => previous.indexes.map((other) => Math.abs(index - other)));
+  return Math.max(0, Math.min(...distances) - 1);
+}
+
+function describeTargets(row: ExpandedRow, stitchIndex: number, targetCount: number): string {
+  const { target, stitch } = row.stitches[stitchIndex];
+  const previous = findPreviousTarget(row, stitchIndex);
+  const isInChain = target.rowOffset === 0 && row.stitches.at(target.indexes[0])?.stitch.id === 'ch';
+  switch (target.kind) {
+    case 'none':
+      return '';
+    case 'ring':
+      return 'in the ring';
+    case 'unknown':
+      return targetCount === 1 ? 'where the row says' : `in each of ${targetCount} places, as the row says`;
+    default: {
+      const noun = { stitch: isInChain ? 'chain' : 'stitch', space: 'chain space', between: 'gap' }[target.kind];
+      const others = targetCount > 1 ? ` and ${describeNextStitches(targetCount - 1, noun)}` : '';
+      if (isInChain && !previous) {
+        return `in the ${formatOrdinal(stitchIndex - target.indexes[0])} chain from the hook${others}`;
+      }
+      const phrase =
+        previous && isSameTarget(previous, target)
+          ? `in the same ${noun}${others}`
+          : describeNextStitches(targetCount, noun);
+      return stitch.post ? phrase.replace('in', 'around') : phrase;
+    }
+  }
+}
+
+function describeFabricStitches(
+  row: ExpandedRow,
+  startIndex: number,
+  endIndex: number,
+  termsStyle: TermsStyle,
+): string {
+  const { stitch, target, loop } = row.stitches[startIndex];
+  const groups = groupByTarget(row.stitches.slice(startIndex, endIndex));
+  const skippedCount = countSkippedStitches(target, findPreviousTarget(row, startIndex));
+  const isDecrease = target.kind === 'stitch' && target.indexes.length > 1;
+  const baseName = STITCHES[stitch.baseId ?? 'sc'].terms[termsStyle].name;
+  const phrases = [
+    skippedCount > 0 && `skip ${skippedCount}, then `,
+    isDecrease
+      ? `${baseName} the next ${target.indexes.length} stitches together`
+      : `${listStitches(groups[0], termsStyle)} ${describeTargets(row, startIndex, groups.length)}`.trimEnd(),
+    isDecrease && groups.length > 1 && `, ${formatTimes(groups.length)}`,
+    loop !== 'both' && `, ${LOOP_PHRASES[loop]}`,
+  ];
+  return capitalize(phrases.filter(Boolean).join(''));
+}
+
+/** Describes `row.stitches.slice(startIndex, endIndex)`, which must lie within one run. */
+export function describeStitches(
+  row: ExpandedRow,
+  startIndex: number,
+  endIndex: number,
+  termsStyle: TermsStyle,
+): StitchDescription {
+  const { run, role, stitch, target } = row.stitches[startIndex];
+  const title = capitalize(run.stitch.terms[termsStyle].name);
+  if (run.stitch.id === 'ch') {
+    return { title, instruction: formatCount(endIndex - startIndex, 'chain') + (CHAIN_PURPOSES[role] ?? '') };
+  }
+  if (role === 'join' && target.rowOffset === 0) {
+    return { title: 'Join', instruction: `1 ${stitch.terms[termsStyle].name} in the start of the round` };
+  }
+  return { title, instruction: describeFabricStitches(row, startIndex, endIndex, termsStyle) };
+}

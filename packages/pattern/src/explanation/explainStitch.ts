@@ -1,0 +1,34 @@
+import type { Loop } from '../parser/syntaxTree';
+import type { TermsStyle } from '../schema/pattern';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import type { Explanation, Topic } from './explanation';
+import { NAMED_STITCH_GUIDES } from './namedStitchGuides';
+import { getFamilyGuide } from './stitchFamilyGuides';
+import { capitalize } from './wording';
+
+export const LOOP_TOPICS: Record<Loop, Topic> = {
+  back: { title: 'Back loop only', tip: 'The top of a stitch is a V. Its back loop is the strand further from you.' },
+  front: { title: 'Front loop only', tip: 'The top of a stitch is a V. Its front loop is the strand nearer to you.' },
+  third: { title: 'Third loop', tip: 'The third loop is the bar just below the V, on the back of the stitch.' },
+  both: { title: 'Both loops', tip: 'Work under both strands of the V unless a pattern says otherwise.' },
+};
+
+function listTermsTips({ terms }: StitchDefinition, termsStyle: TermsStyle): string[] {
+  const otherStyle = termsStyle === 'US' ? 'UK' : 'US';
+  const { name, abbreviation } = terms[otherStyle];
+  return name === terms[termsStyle].name ? [] : [`${otherStyle} patterns call this ${name} (${abbreviation}).`];
+}
+
+export function explainStitch(stitch: StitchDefinition, termsStyle: TermsStyle, loop: Loop = 'both'): Explanation {
+  const baseName = STITCHES[stitch.baseId ?? 'sc'].terms[termsStyle].name;
+  const { summary, steps, tips } = NAMED_STITCH_GUIDES[stitch.id]?.(baseName) ?? getFamilyGuide(stitch, termsStyle);
+  const loopTips = loop === 'both' ? [] : [LOOP_TOPICS[loop].tip];
+  return {
+    title: capitalize(stitch.terms[termsStyle].name),
+    summary,
+    steps,
+    tips: [...loopTips, ...tips, ...listTermsTips(stitch, termsStyle)],
+    stitch,
+    loop,
+  };
+}
