@@ -20,3 +20,4 @@ export type * from './fixes/rowFix';
 export * from './terms/convertTerms';
 export * from './terms/detectTermsStyle';
 export { stripRowLabel } from './document/stripRowLabel';
+export * from './explanation';

@@ -1,4 +1,7 @@
+import { PatternError } from '@crochet/pattern';
+
 import { StorageError, type StorageErrorCode } from '../storage/StorageError';
+import { PATTERN_MESSAGES } from './patternMessages';
 
 const STORAGE_MESSAGES: Record<StorageErrorCode, string> = {
   invalid_value: 'One saved item could not be opened',
@@ -9,6 +12,9 @@ const STORAGE_MESSAGES: Record<StorageErrorCode, string> = {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageError) {
     return STORAGE_MESSAGES[error.code];
+  }
+  if (error instanceof PatternError) {
+    return PATTERN_MESSAGES[error.code];
   }
   return 'Something went wrong. Please try again.';
 }

@@ -1,0 +1,4 @@
+export { describeStitches, type StitchDescription } from './describeStitches';
+export { explainStitch } from './explainStitch';
+export type { Explanation } from './explanation';
+export { capitalize, formatCount, pluralize } from './wording';
