@@ -168,7 +168,7 @@ export function describeRow({ nodes, totals }: ParseResult, context: RowContext)
     if (node.kind === 'repeat') {
       sequences.push([node], []);
     } else {
-      sequences[sequences.length - 1].push(node);
+      sequences.at(-1)?.push(node);
     }
   }
   const phrases = sequences

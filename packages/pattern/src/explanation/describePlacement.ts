@@ -35,7 +35,7 @@ const TARGET_NOUNS: Record<TargetNoun['kind'], string> = {
 };
 
 export function getQuantityValue({ values }: Quantity, { sizeIndex }: RowContext): number {
-  return values[Math.min(sizeIndex, values.length - 1)];
+  return values[sizeIndex] ?? values.at(-1) ?? 0;
 }
 
 function describeTarget({ kind, stitch, chainLength, isCorner }: TargetNoun, context: RowContext): string {

@@ -49,13 +49,14 @@ function describeDecrease({ stitch, placements }: StitchNode, quantity: number, 
 
 function describeOtherStitch({ stitch, placements }: StitchNode, quantity: number, context: RowContext): string {
   const { termsStyle } = context;
-  if (placements.length === 0) {
+  const [firstPlacement] = placements;
+  if (!firstPlacement) {
     return stitch.consumedCount === 0
       ? `make ${formatStitchCount(quantity, stitch, termsStyle)}`
       : `work ${formatStitchCount(1, stitch, termsStyle)} ${describeNextStitches(quantity)}`;
   }
   // "3 sc in next 3 sts" is one in each, whereas "2 sc in next 2 sts" is two increases.
-  const isOneInEach = quantity > 2 && quantity === countPositions(placements[0], context);
+  const isOneInEach = quantity > 2 && quantity === countPositions(firstPlacement, context);
   const stitches = formatStitchCount(isOneInEach ? 1 : quantity, stitch, termsStyle);
   return `work ${stitches} ${describePlacements(placements, context)}`;
 }

@@ -13,6 +13,15 @@ export interface StitchDescription {
   instruction: string;
 }
 
+interface StitchRange {
+  row: ExpandedRow;
+  startIndex: number;
+  endIndex: number;
+  first: ExpandedStitch;
+  /** The last target that the row worked into before `first`. */
+  previousTarget: StitchTarget | undefined;
+}
+
 const CHAIN_PURPOSES: Partial<Record<ExpandedStitch['role'], string>> = {
   foundation: ' to start',
   turningChain: ' to reach the height of the row',
@@ -31,7 +40,7 @@ function isSameTarget(first: StitchTarget, second: StitchTarget): boolean {
 
 /** Splits `stitches` wherever the hook moves to another target. A chain stays with the stitch before it. */
 function groupByTarget(stitches: ExpandedStitch[]): ExpandedStitch[][] {
-  const groups: ExpandedStitch[][] = [];
+  const groups: [ExpandedStitch, ...ExpandedStitch[]][] = [];
   for (const stitch of stitches) {
     const group = groups.at(-1);
     if (group && (stitch.target.kind === 'none' || isSameTarget(group[0].target, stitch.target))) {
@@ -59,24 +68,22 @@ function listStitches(stitches: ExpandedStitch[], termsStyle: TermsStyle): strin
 
 function findPreviousTarget({ stitches }: ExpandedRow, stitchIndex: number): StitchTarget | undefined {
   let index = stitchIndex - 1;
-  while (index >= 0 && stitches[index].target.kind === 'none') {
+  while (stitches[index]?.target.kind === 'none') {
     index -= 1;
   }
-  return index >= 0 ? stitches[index].target : undefined;
+  return stitches[index]?.target;
 }
 
-function countSkippedStitches(target: StitchTarget, previous: StitchTarget | undefined): number {
-  if (target.kind !== 'stitch' || previous?.kind !== 'stitch' || previous.rowOffset !== target.rowOffset) {
+function countSkippedStitches({ first: { target }, previousTarget }: StitchRange): number {
+  if (target.kind !== 'stitch' || previousTarget?.kind !== 'stitch' || previousTarget.rowOffset !== target.rowOffset) {
     return 0;
   }
-  const distances = target.indexes.flatMap((index) => previous.indexes.map((other) => Math.abs(index - other)));
+  const distances = target.indexes.flatMap((index) => previousTarget.indexes.map((other) => Math.abs(index - other)));
   return Math.max(0, Math.min(...distances) - 1);
 }
 
-function describeTargets(row: ExpandedRow, stitchIndex: number, targetCount: number): string {
-  const { target, stitch } = row.stitches[stitchIndex];
-  const previous = findPreviousTarget(row, stitchIndex);
-  const isInChain = target.rowOffset === 0 && row.stitches.at(target.indexes[0])?.stitch.id === 'ch';
+function describeTargets({ row, startIndex, first, previousTarget }: StitchRange, targetCount: number): string {
+  const { target, stitch } = first;
   switch (target.kind) {
     case 'none':
       return '';
@@ -85,36 +92,31 @@ function describeTargets(row: ExpandedRow, stitchIndex: number, targetCount: num
     case 'unknown':
       return targetCount === 1 ? 'where the row says' : `in each of ${targetCount} places, as the row says`;
     default: {
+      const [targetIndex = 0] = target.indexes;
+      const isInChain = target.rowOffset === 0 && row.stitches[targetIndex]?.stitch.id === 'ch';
       const noun = { stitch: isInChain ? 'chain' : 'stitch', space: 'chain space', between: 'gap' }[target.kind];
       const others = targetCount > 1 ? ` and ${describeNextStitches(targetCount - 1, noun)}` : '';
-      if (isInChain && !previous) {
-        return `in the ${formatOrdinal(stitchIndex - target.indexes[0])} chain from the hook${others}`;
+      if (noun === 'chain' && !previousTarget) {
+        return `in the ${formatOrdinal(startIndex - targetIndex)} chain from the hook${others}`;
       }
-      const phrase =
-        previous && isSameTarget(previous, target)
-          ? `in the same ${noun}${others}`
-          : describeNextStitches(targetCount, noun);
+      const isSame = previousTarget !== undefined && isSameTarget(previousTarget, target);
+      const phrase = isSame ? `in the same ${noun}${others}` : describeNextStitches(targetCount, noun);
       return stitch.post ? phrase.replace('in', 'around') : phrase;
     }
   }
 }
 
-function describeFabricStitches(
-  row: ExpandedRow,
-  startIndex: number,
-  endIndex: number,
-  termsStyle: TermsStyle,
-): string {
-  const { stitch, target, loop } = row.stitches[startIndex];
-  const groups = groupByTarget(row.stitches.slice(startIndex, endIndex));
-  const skippedCount = countSkippedStitches(target, findPreviousTarget(row, startIndex));
+function describeFabricStitches(range: StitchRange, termsStyle: TermsStyle): string {
+  const { stitch, target, loop } = range.first;
+  const groups = groupByTarget(range.row.stitches.slice(range.startIndex, range.endIndex));
+  const skippedCount = countSkippedStitches(range);
   const isDecrease = target.kind === 'stitch' && target.indexes.length > 1;
   const baseName = STITCHES[stitch.baseId ?? 'sc'].terms[termsStyle].name;
   const phrases = [
     skippedCount > 0 && `skip ${skippedCount}, then `,
     isDecrease
       ? `${baseName} the next ${target.indexes.length} stitches together`
-      : `${listStitches(groups[0], termsStyle)} ${describeTargets(row, startIndex, groups.length)}`.trimEnd(),
+      : `${listStitches(groups[0] ?? [], termsStyle)} ${describeTargets(range, groups.length)}`.trimEnd(),
     isDecrease && groups.length > 1 && `, ${formatTimes(groups.length)}`,
     loop !== 'both' && `, ${LOOP_PHRASES[loop]}`,
   ];
@@ -128,7 +130,11 @@ export function describeStitches(
   endIndex: number,
   termsStyle: TermsStyle,
 ): StitchDescription {
-  const { run, role, stitch, target } = row.stitches[startIndex];
+  const first = row.stitches[startIndex];
+  if (!first) {
+    throw new RangeError(`startIndex must be < ${row.stitches.length}, received ${startIndex}`);
+  }
+  const { run, role, stitch, target } = first;
   const title = capitalize(run.stitch.terms[termsStyle].name);
   if (run.stitch.id === 'ch') {
     return { title, instruction: formatCount(endIndex - startIndex, 'chain') + (CHAIN_PURPOSES[role] ?? '') };
@@ -136,5 +142,6 @@ export function describeStitches(
   if (role === 'join' && target.rowOffset === 0) {
     return { title: 'Join', instruction: `1 ${stitch.terms[termsStyle].name} in the start of the round` };
   }
-  return { title, instruction: describeFabricStitches(row, startIndex, endIndex, termsStyle) };
+  const range = { row, startIndex, endIndex, first, previousTarget: findPreviousTarget(row, startIndex) };
+  return { title, instruction: describeFabricStitches(range, termsStyle) };
 }

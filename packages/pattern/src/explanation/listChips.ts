@@ -78,7 +78,7 @@ function listNodeSpans(nodes: InstructionNode[], context: RowContext): ChipSpan[
 function trimSeparators(span: ChipSpan, rowText: string): RowChip {
   const start = span.end - rowText.slice(span.start, span.end).replace(LEADING_SEPARATORS, '').length;
   let { end } = span;
-  while (end > start && TRAILING_SEPARATOR.test(rowText[end - 1])) {
+  while (end > start && TRAILING_SEPARATOR.test(rowText.charAt(end - 1))) {
     end -= 1;
   }
   return { ...span, start, end, text: rowText.slice(start, end) };
