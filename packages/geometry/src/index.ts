@@ -1,1 +1,2 @@
-export { getStitchSymbol } from './chart/symbols/getStitchSymbol';
+export * from './chart';
+export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';

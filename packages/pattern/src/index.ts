@@ -4,7 +4,7 @@ export type * from './check/checkResult';
 export type * from './counting/countOptions';
 export type * from './expansion/expandedRow';
 export type * from './parser/syntaxTree';
-export { BASE_STITCH_IDS, STITCHES } from './stitches/stitchTable';
+export { BASE_STITCH_IDS, deriveStitch, STITCHES } from './stitches/stitchTable';
 export type { BaseStitchId, StitchDefinition, StitchId, StitchTerm } from './stitches/stitchTable';
 export type * from './tokenizer/token';
 export { formatPattern, formatSection } from './document/formatPattern';

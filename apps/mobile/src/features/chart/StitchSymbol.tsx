@@ -8,7 +8,7 @@ import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 
 interface StitchSymbolProps {
-  stitch: StitchDefinition;
+  stitch: StitchDefinition | null;
   loop?: Loop;
   size?: number;
   color?: ColorName;

@@ -44,7 +44,8 @@ function placeFan({ baseId }: StitchDefinition, stitchCount: number, fanRadians:
   });
 }
 
-function placeParts(stitch: StitchDefinition, loop: Loop): SymbolPlacement[] {
+function placeParts(stitch: StitchDefinition | null, loop: Loop): SymbolPlacement[] {
+  if (stitch === null) return [{ ...placeUpright(STITCHES.sc, loop), stitch }];
   if (stitch.id === 'ch') return [placeChain(0)];
   if (stitch.id === 'vst') return [...placeFan(stitch, 2, V_STITCH_RADIANS), placeChain(-1.85)];
   if (stitch.id === 'shell' || (stitch.group === 'increase' && stitch.height > 1)) {
@@ -54,7 +55,8 @@ function placeParts(stitch: StitchDefinition, loop: Loop): SymbolPlacement[] {
   return [placeUpright(stitch, loop)];
 }
 
-export function getStitchSymbol(stitch: StitchDefinition, loop: Loop = 'both'): StitchSymbolDrawing {
+/** A `stitch` of `null` gives the dash that fills a row which the engine cannot read. */
+export function getStitchSymbol(stitch: StitchDefinition | null, loop: Loop = 'both'): StitchSymbolDrawing {
   const strokes = placeParts(stitch, loop).flatMap(drawSymbol);
   const points = strokes.flatMap((stroke) => stroke.points);
   const { left, top, right, bottom } = getBounds(points, VIEW_MARGIN);

@@ -1,0 +1,58 @@
+import { describeReadingOrder, formatYarnLabel, listLegendEntries } from '@crochet/geometry';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '../../hooks/useSettings';
+import { HStack, VStack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { useColors } from '../../ui/useColors';
+import { StitchSymbol } from './StitchSymbol';
+import type { StyledChart } from './useStyledChart';
+
+const SYMBOL_SIZE = 28;
+
+function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <HStack gap="xs" style={styles.item}>
+      {children}
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+    </HStack>
+  );
+}
+
+/** The symbols and yarn colors of a chart, named in the user's terms. */
+export function ChartLegend({ styledChart }: { styledChart: StyledChart }): ReactElement {
+  const { chart, yarnColors, isMirrored } = styledChart;
+  const colors = useColors();
+  const { termsStyle } = useSettings();
+  const entries = useMemo(() => listLegendEntries(chart, termsStyle), [chart, termsStyle]);
+  return (
+    <VStack gap="sm">
+      <Heading variant="bodyBold">{`Key · ${termsStyle} terms${isMirrored ? ' · left-handed' : ''}`}</Heading>
+      <HStack wrap gap="xs">
+        {entries.map(({ stitch, loop, label }) => (
+          <LegendItem key={label} label={label}>
+            <StitchSymbol stitch={stitch} loop={loop} size={SYMBOL_SIZE} />
+          </LegendItem>
+        ))}
+        {yarnColors.map((color) => (
+          <LegendItem key={color.key} label={formatYarnLabel(color)}>
+            <View style={[styles.swatch, { backgroundColor: color.hex, borderColor: colors.outline }]} />
+          </LegendItem>
+        ))}
+      </HStack>
+      <Text variant="caption" color="textSecondary">
+        {describeReadingOrder(chart, isMirrored)}
+      </Text>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { maxWidth: '100%', paddingRight: SPACING.sm },
+  label: { flexShrink: 1 },
+  swatch: { width: 20, height: 20, margin: SPACING.xs, borderRadius: RADIUS.pill, borderWidth: 1 },
+});

@@ -1,0 +1,156 @@
+import type { RowShape } from '../layout/rowShape';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { addScaled, getDistance, interpolatePoints } from '../point';
+import { drawSymbol } from '../symbols/drawSymbol';
+import { formatPath, roundCoordinate, type Stroke } from '../symbols/stroke';
+import { SYMBOL_STROKE_WIDTH } from '../symbols/symbolPlacement';
+import type { ChartSymbol } from './placeSymbols';
+import type { SymbolChunk } from './symbolChunks';
+
+/** A path that is stroked with round caps and joins, and not filled. */
+export interface PathLayer {
+  /** Unique within a row. */
+  id: string;
+  path: string;
+  color: string;
+  strokeWidth: number;
+}
+
+/** Colors as `#rrggbb`. */
+export interface ChartPalette {
+  workedRow: string;
+  comingRow: string;
+  band: string;
+  workedStitch: string;
+  comingStitch: string;
+  /** The marker behind the current stitch, and the symbol on it. */
+  marker: string;
+  currentStitch: string;
+  /** The tint behind the symbols by color key; empty for a piece in one color. */
+  yarnTints: ReadonlyMap<string, string>;
+}
+
+/** The entries of `ExpandedRow.stitches` that the user works next. The end is exclusive. */
+export interface StitchRange {
+  stitchIndex: number;
+  stitchEndIndex: number;
+}
+
+export type RowProgress = 'worked' | 'coming' | StitchRange;
+
+const TINT_WIDTH = 1.04;
+const SHORT_MARKER_WIDTH = 1.36;
+const TALL_MARKER_WIDTH = 1;
+const EMPHASIZED_STROKE_WIDTH = 0.1;
+
+const getSymbolPath = memoizeByIdentity((symbol: ChartSymbol) => formatPath(drawSymbol(symbol)));
+const getChunkPath = memoizeByIdentity(({ symbols }: SymbolChunk) => symbols.map(getSymbolPath).join(''));
+const getBandPath = memoizeByIdentity(({ band }: RowShape) => formatPath([{ points: band.points, isCurved: false }]));
+
+function isTall({ stitch }: ChartSymbol): boolean {
+  return (stitch?.height ?? 1) > 1;
+}
+
+/** Returns the lines that cover a symbol when they are stroked about one stitch wide. */
+function traceSymbol({ foot, top, legFeet }: ChartSymbol, inset: number): Stroke[] {
+  return (legFeet.length > 0 ? legFeet : [foot]).map((legFoot) => {
+    const fraction = Math.min(0.49, inset / getDistance(legFoot, top));
+    return {
+      points: [interpolatePoints(legFoot, top, fraction), interpolatePoints(top, legFoot, fraction)],
+      isCurved: false,
+    };
+  });
+}
+
+function traceTint(symbol: ChartSymbol): Stroke[] {
+  const { foot, top, tangent, width } = symbol;
+  if (width <= 1 || isTall(symbol)) return traceSymbol(symbol, TINT_WIDTH * 0.4);
+  const center = interpolatePoints(foot, top, 0.5);
+  return [{ points: [addScaled(center, tangent, -0.3), addScaled(center, tangent, 0.3)], isCurved: false }];
+}
+
+const getTintPaths = memoizeByIdentity(({ symbols }: SymbolChunk) => {
+  const paths = new Map<string | null, string>();
+  for (const symbol of symbols)
+    paths.set(symbol.colorKey, (paths.get(symbol.colorKey) ?? '') + formatPath(traceTint(symbol)));
+  return paths;
+});
+
+function drawTints(chunks: readonly SymbolChunk[], yarnTints: ChartPalette['yarnTints']): PathLayer[] {
+  return [...yarnTints].map(([colorKey, color]) => ({
+    id: `yarn ${colorKey}`,
+    path: chunks.map((chunk) => getTintPaths(chunk).get(colorKey) ?? '').join(''),
+    color,
+    strokeWidth: TINT_WIDTH,
+  }));
+}
+
+function hasPath({ path }: PathLayer): boolean {
+  return path !== '';
+}
+
+function isInRange(symbol: StitchRange, { stitchIndex, stitchEndIndex }: StitchRange): boolean {
+  return symbol.stitchEndIndex > stitchIndex && symbol.stitchIndex < stitchEndIndex;
+}
+
+/** Returns the highlight of a row. Among yarn tints it has an outline, since a tint alone would not stand out. */
+export function drawBand(shape: RowShape, palette: ChartPalette): PathLayer[] {
+  const band = {
+    id: 'band',
+    path: getBandPath(shape),
+    color: palette.band,
+    strokeWidth: roundCoordinate(shape.band.height),
+  };
+  const outline = {
+    ...band,
+    id: 'outline',
+    color: palette.marker,
+    strokeWidth: band.strokeWidth + 2 * SYMBOL_STROKE_WIDTH,
+  };
+  return palette.yarnTints.size > 0 ? [outline, band] : [band];
+}
+
+function drawCurrentRow(chunks: readonly SymbolChunk[], range: StitchRange, palette: ChartPalette): PathLayer[] {
+  const symbols = chunks.flatMap((chunk) => chunk.symbols);
+  const worked = symbols.filter(({ stitchEndIndex }) => stitchEndIndex <= range.stitchIndex);
+  const coming = symbols.filter(({ stitchIndex }) => stitchIndex >= range.stitchEndIndex);
+  const current = symbols.filter((symbol) => isInRange(symbol, range));
+  const drawSymbols = (id: string, layerSymbols: readonly ChartSymbol[], color: string): PathLayer => ({
+    id,
+    path: layerSymbols.map(getSymbolPath).join(''),
+    color,
+    strokeWidth: EMPHASIZED_STROKE_WIDTH,
+  });
+  const marker = {
+    id: 'marker',
+    path: formatPath(current.flatMap((symbol) => traceSymbol(symbol, isTall(symbol) ? 0.15 : Infinity))),
+    color: palette.marker,
+    strokeWidth: current.every(({ stitch }) => stitch?.height === 1) ? SHORT_MARKER_WIDTH : TALL_MARKER_WIDTH,
+  };
+  return [
+    ...drawTints(chunks, palette.yarnTints),
+    drawSymbols('worked', worked, palette.workedStitch),
+    drawSymbols('coming', coming, palette.comingStitch),
+    marker,
+    drawSymbols('current', current, palette.currentStitch),
+  ];
+}
+
+/** Returns the layers of a row that is not being worked. */
+export function drawPlainRow(
+  chunks: readonly SymbolChunk[],
+  color: string,
+  yarnTints: ChartPalette['yarnTints'],
+): PathLayer[] {
+  const path = chunks.map(getChunkPath).join('');
+  return [...drawTints(chunks, yarnTints), { id: 'symbols', path, color, strokeWidth: SYMBOL_STROKE_WIDTH }].filter(
+    hasPath,
+  );
+}
+
+/** Returns the layers of `chunks` of a row, from back to front, in the coordinates of its shape. */
+export function drawRow(chunks: readonly SymbolChunk[], progress: RowProgress, palette: ChartPalette): PathLayer[] {
+  return typeof progress === 'string'
+    ? drawPlainRow(chunks, progress === 'worked' ? palette.workedRow : palette.comingRow, palette.yarnTints)
+    : drawCurrentRow(chunks, progress, palette).filter(hasPath);
+}

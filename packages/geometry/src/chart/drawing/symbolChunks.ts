@@ -1,0 +1,35 @@
+import { getBounds, intersectsBounds, type Bounds } from '../bounds';
+import type { RowShape } from '../layout/rowShape';
+import type { Chart, ChartRow } from '../layoutChart';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { placeSymbols, type ChartSymbol } from './placeSymbols';
+
+/** Consecutive symbols of a row: the unit in which a chart is culled and its path data is cached. */
+export interface SymbolChunk {
+  symbols: readonly ChartSymbol[];
+  bounds: Bounds;
+}
+
+const CHUNK_LENGTH = 16;
+const CHUNK_MARGIN = 1.2;
+
+export const getChunks = memoizeByIdentity((shape: RowShape): SymbolChunk[] => {
+  const rowSymbols = placeSymbols(shape);
+  return Array.from({ length: Math.ceil(rowSymbols.length / CHUNK_LENGTH) }, (_, index) => {
+    const symbols = rowSymbols.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
+    const points = symbols.flatMap(({ foot, top, legFeet }) => [foot, top, ...legFeet]);
+    return { symbols, bounds: getBounds(points, CHUNK_MARGIN) };
+  });
+});
+
+export function getRowSymbols(shape: RowShape): ChartSymbol[] {
+  return getChunks(shape).flatMap(({ symbols }) => symbols);
+}
+
+export function findVisibleRows({ rows }: Chart, region: Bounds): ChartRow[] {
+  return rows.filter((row) => intersectsBounds(row.bounds, row.offsetY, region));
+}
+
+export function findVisibleChunks({ shape, offsetY }: ChartRow, region: Bounds): SymbolChunk[] {
+  return getChunks(shape).filter(({ bounds }) => intersectsBounds(bounds, offsetY, region));
+}

@@ -1,0 +1,62 @@
+import type { YarnColor } from '@crochet/pattern';
+
+import type { Chart } from '../layoutChart';
+import { getItem, interpolate } from '../numbers';
+
+const NAMED_COLORS = new Map(
+  Object.entries({
+    beige: '#d9c5a5',
+    black: '#2b2b2b',
+    blue: '#4a7fc1',
+    brown: '#8a5a3b',
+    cream: '#f4e7d5',
+    gray: '#9a9a9a',
+    green: '#5c9a62',
+    grey: '#9a9a9a',
+    navy: '#2c3e6b',
+    orange: '#e58a3a',
+    pink: '#ec9bb4',
+    purple: '#8a63b3',
+    red: '#cc4444',
+    tan: '#c39468',
+    teal: '#4f8a8e',
+    white: '#ffffff',
+    yellow: '#edc948',
+  }),
+);
+
+/** For colors that the pattern names only by a letter. */
+const FALLBACK_COLORS = ['#4f8a8e', '#e0a93b', '#8a63b3', '#5c9a62', '#dc7f9a', '#4a7fc1', '#9a9a9a', '#c39468'];
+
+/** The share of the yarn color in a tint. Symbols keep their contrast on any yarn. */
+const TINT_STRENGTH = 0.36;
+
+/** Returns the yarn colors of `chart` in order of first use; none when the piece has a single color. */
+export function listYarnColors(chart: Chart, patternColors: readonly YarnColor[]): YarnColor[] {
+  const colorKeys = new Set<string | null>();
+  for (const { nodes } of new Set(chart.rows.map(({ shape }) => shape.structure))) {
+    nodes.forEach(({ colorKey }) => colorKeys.add(colorKey));
+  }
+  if (colorKeys.size < 2) return [];
+  return [...colorKeys]
+    .filter((key) => key !== null)
+    .map((key, index) => {
+      const hex =
+        NAMED_COLORS.get(key.toLowerCase().split(' ').at(-1) ?? '') ??
+        getItem(FALLBACK_COLORS, index % FALLBACK_COLORS.length);
+      return patternColors.find((color) => color.key === key) ?? { key, name: '', hex };
+    });
+}
+
+/** Interpolates between two colors of the form `#rrggbb`. */
+export function mixColors(start: string, end: string, fraction: number): string {
+  const readChannel = (hex: string, offset: number): number => Number.parseInt(hex.slice(offset, offset + 2), 16);
+  const channels = [1, 3, 5].map((offset) =>
+    interpolate(readChannel(start, offset), readChannel(end, offset), fraction),
+  );
+  return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
+}
+
+export function getYarnTints(yarnColors: readonly YarnColor[], background: string): Map<string, string> {
+  return new Map(yarnColors.map(({ key, hex }) => [key, mixColors(background, hex, TINT_STRENGTH)]));
+}

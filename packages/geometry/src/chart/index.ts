@@ -1,0 +1,12 @@
+export type { Bounds } from './bounds';
+export * from './drawing/camera';
+export { drawBand, drawRow, type ChartPalette, type PathLayer, type RowProgress } from './drawing/drawRow';
+export { drawRowOverview } from './drawing/drawRowOverview';
+export { describeReadingOrder, formatYarnLabel, listLegendEntries } from './drawing/legend';
+export { BASELINE_OFFSET, placeRowLabel } from './drawing/placeRowLabel';
+export { findVisibleChunks, findVisibleRows, type SymbolChunk } from './drawing/symbolChunks';
+export { getYarnTints, listYarnColors, mixColors } from './drawing/yarnColors';
+export { layoutChart, type Chart, type ChartRow } from './layoutChart';
+export { layoutPhysicalFabric, type PhysicalRow, type PhysicalStitch } from './layoutPhysicalFabric';
+export { renderChartSvg } from './renderChartSvg';
+export { getStitchSymbol } from './symbols/getStitchSymbol';

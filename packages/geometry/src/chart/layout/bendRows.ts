@@ -1,0 +1,121 @@
+import { clamp, getItem, getSum } from '../numbers';
+import { getDistance, interpolatePoints, rotatePoint, type Point } from '../point';
+import { transformShape, type PlacedRow, type RowShape, type ShapeTransform } from './rowShape';
+
+/** The sideways displacement of a group for each unit of its height, at `x`. */
+interface Lean {
+  x: number;
+  slope: number;
+}
+
+interface SlopeBin {
+  slopeSum: number;
+  magnitudeSum: number;
+  rowCount: number;
+}
+
+const BIN_WIDTH = 0.5;
+const MAX_SLOPE = 1;
+/** Fabric stays straight below this mean slope, or when its rows agree less than this on the direction of the slope. */
+const MIN_MEAN_SLOPE = 0.18;
+const MIN_AGREEMENT = 0.75;
+
+function getLeans({ structure, nodes }: RowShape): Lean[] {
+  const leans = structure.groups.slice(1, -1).map(({ firstIndex, lastIndex }) => {
+    const first = getItem(nodes, firstIndex);
+    const last = getItem(nodes, lastIndex);
+    const topX = (first.top.x + last.top.x) / 2;
+    const footX = (first.foot.x + last.foot.x) / 2;
+    return { x: (topX + footX) / 2, slope: (topX - footX) / (first.foot.y - first.top.y) };
+  });
+  // The upright group at a peak or in a valley is left out, so that the slopes meet at a sharp angle.
+  return leans.filter(({ slope }, index) => {
+    const neighborProduct = (leans[index - 1]?.slope ?? 0) * (leans[index + 1]?.slope ?? 0);
+    return neighborProduct >= 0 || 4 * slope ** 2 > -neighborProduct;
+  });
+}
+
+/** Adds the slope of the nearest lean to each bin that the row covers. */
+function addLeans(bins: Map<number, SlopeBin>, leans: Lean[], rowCount: number): void {
+  leans.sort((first, second) => first.x - second.x);
+  leans.forEach(({ x, slope }, index) => {
+    const start = (x + (leans[index - 1]?.x ?? x - 1)) / 2;
+    const end = (x + (leans[index + 1]?.x ?? x + 1)) / 2;
+    for (let binIndex = Math.round(start / BIN_WIDTH); binIndex < Math.round(end / BIN_WIDTH); binIndex++) {
+      const bin = bins.get(binIndex) ?? { slopeSum: 0, magnitudeSum: 0, rowCount: 0 };
+      bin.slopeSum += slope * rowCount;
+      bin.magnitudeSum += Math.abs(slope) * rowCount;
+      bin.rowCount += rowCount;
+      bins.set(binIndex, bin);
+    }
+  });
+}
+
+/** Returns the slopes of the fabric by bin index, or `null` when it is straight. */
+function measureSlopes(rowCounts: ReadonlyMap<RowShape, number>): Map<number, SlopeBin> | null {
+  const rows = [...rowCounts].map(([shape, rowCount]) => ({ leans: getLeans(shape), rowCount }));
+  const leanCount = getSum(rows.map(({ leans, rowCount }) => leans.length * rowCount));
+  const magnitudes = rows.map(({ leans, rowCount }) => rowCount * getSum(leans.map(({ slope }) => Math.abs(slope))));
+  if (getSum(magnitudes) <= MIN_MEAN_SLOPE * leanCount) return null;
+
+  const bins = new Map<number, SlopeBin>();
+  for (const { leans, rowCount } of rows) addLeans(bins, leans, rowCount);
+  const agreedSum = getSum([...bins.values()].map(({ slopeSum }) => Math.abs(slopeSum)));
+  return agreedSum > MIN_AGREEMENT * getSum([...bins.values()].map(({ magnitudeSum }) => magnitudeSum)) ? bins : null;
+}
+
+/** Creates the transform that turns each bin by its slope. Rows move apart by `stretch` to keep their height. */
+function createBend(bins: ReadonlyMap<number, SlopeBin>): ShapeTransform & { stretch: number } {
+  const binIndexes = [...bins.keys()].sort((first, second) => first - second);
+  const firstBinIndex = getItem(binIndexes, 0);
+  const binCount = getItem(binIndexes, binIndexes.length - 1) - firstBinIndex + 1;
+  let start: Point = { x: firstBinIndex * BIN_WIDTH, y: 0 };
+  const segments = Array.from({ length: binCount }, (_, index) => {
+    const bin = bins.get(firstBinIndex + index);
+    const angle = Math.atan(clamp(bin ? bin.slopeSum / bin.rowCount : 0, -MAX_SLOPE, MAX_SLOPE));
+    const end = { x: start.x + BIN_WIDTH * Math.cos(angle), y: start.y + BIN_WIDTH * Math.sin(angle) };
+    const segment = { start, end, angle };
+    start = end;
+    return segment;
+  });
+  const stretch = segments.reduce((maximum, { angle }) => Math.max(maximum, 1 / Math.cos(angle)), 1);
+  const getSegmentIndex = (x: number): number => clamp(Math.floor(x / BIN_WIDTH) - firstBinIndex, 0, binCount - 1);
+  const getAngleAt = (x: number): number => getItem(segments, getSegmentIndex(x)).angle;
+  return {
+    stretch,
+    mapPoint: ({ x, y }) => {
+      const index = getSegmentIndex(x);
+      const segment = getItem(segments, index);
+      const point = interpolatePoints(segment.start, segment.end, x / BIN_WIDTH - firstBinIndex - index);
+      return { x: point.x, y: point.y + y * stretch };
+    },
+    mapTangent: (tangent, { x }) =>
+      rotatePoint(tangent, -(getAngleAt(x - BIN_WIDTH / 2) + getAngleAt(x + BIN_WIDTH / 2)) / 2),
+  };
+}
+
+function subdivideBand(shape: RowShape): RowShape {
+  const start = getItem(shape.band.points, 0);
+  const end = getItem(shape.band.points, shape.band.points.length - 1);
+  const stepCount = Math.max(1, Math.ceil(getDistance(start, end) / BIN_WIDTH));
+  const points = Array.from({ length: stepCount + 1 }, (_, index) => interpolatePoints(start, end, index / stepCount));
+  return { ...shape, band: { ...shape.band, points } };
+}
+
+/**
+ * Bends straight rows whose stitches lean the same way row after row, until the stitches are square to their row as
+ * they are in fabric. This turns stacked increases and decreases into chevrons, mitered squares and triangles.
+ */
+export function bendRows(placedRows: PlacedRow[]): PlacedRow[] {
+  const rowCounts = new Map<RowShape, number>();
+  for (const { shape } of placedRows) rowCounts.set(shape, (rowCounts.get(shape) ?? 0) + 1);
+  const bins = measureSlopes(rowCounts);
+  if (!bins) return placedRows;
+  const bend = createBend(bins);
+  const bentShapes = new Map([...rowCounts.keys()].map((shape) => [shape, transformShape(subdivideBand(shape), bend)]));
+  return placedRows.map(({ row, shape, offsetY }) => ({
+    row,
+    shape: bentShapes.get(shape) ?? shape,
+    offsetY: offsetY * bend.stretch,
+  }));
+}

@@ -1,0 +1,116 @@
+import { groupNodes } from '../../graph/buildRowStructure';
+import { isUncountedTurningChain, type Fabric, type GraphRow } from '../../graph/stitchGraph';
+import { getItem, getMean } from '../numbers';
+import type { Point } from '../point';
+import { bendRows } from './bendRows';
+import { getSpreadLength, layoutRows } from './layoutRows';
+import { layoutRounds, SPACING_DEPTH } from './layoutRounds';
+import { measureRow, type StitchMetrics } from './measureRow';
+import { placeFoundation, type PlacedFoundation } from './placeFoundation';
+import { getPerimeter } from './roundFrame';
+import type { PlacedRow } from './rowShape';
+import { spaceEvenly } from './spaceNodes';
+
+/** Rows that are drawn as one connected figure. */
+export interface Panel {
+  /** `tube` holds rounds that do not lie flat, drawn as if the tube were cut open at the start of the round. */
+  kind: 'rows' | 'rounds' | 'tube';
+  placedRows: PlacedRow[];
+}
+
+/** A round lies flat enough to be drawn as a ring while its stitches fill this fraction of the ring. */
+const MIN_FLAT_FILL = 0.6;
+
+function getRowHeight({ structure }: GraphRow, metrics: StitchMetrics): number {
+  const { heights } = measureRow(structure, metrics);
+  return getMean(heights.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
+}
+
+function getNodeCount({ structure }: GraphRow): number {
+  return structure.nodes.length;
+}
+
+/** Returns the number of leading rounds that form a flat base. */
+function countFlatRounds(rounds: readonly GraphRow[], foundation: PlacedFoundation, metrics: StitchMetrics): number {
+  const outline = { cornerCount: 0, spineLength: foundation.spineLength };
+  const maxNodeCount = rounds.reduce((maximum, round) => Math.max(maximum, getNodeCount(round)), 0);
+  let level = Math.abs(getItem(foundation.edge, 0).y) - SPACING_DEPTH;
+  let flatCount = 1;
+  for (const [index, round] of rounds.entries()) {
+    level += getRowHeight(round, metrics);
+    const minNodeCount = MIN_FLAT_FILL * getPerimeter(outline, level);
+    if (maxNodeCount < minNodeCount) break;
+    if (getNodeCount(round) >= minNodeCount) flatCount = index + 1;
+  }
+  if (flatCount >= rounds.length - 1) return rounds.length;
+  // The tube starts where the increases end.
+  const isIncreasing = (round: GraphRow, index: number): boolean =>
+    index === 0 || getNodeCount(round) > getNodeCount(getItem(rounds, index - 1));
+  return rounds.slice(0, flatCount).findLastIndex(isIncreasing) + 1;
+}
+
+function getTubeLength(rounds: readonly GraphRow[], metrics: StitchMetrics): number {
+  const structures = [...new Set(rounds.map(({ structure }) => structure))];
+  return structures.reduce((maximum, structure) => Math.max(maximum, measureRow(structure, metrics).length), 0);
+}
+
+/** Returns the top edge of `round` laid out in a straight line. */
+function unrollEdge({ structure, direction }: GraphRow, tubeLength: number, metrics: StitchMetrics): Point[] {
+  const measures = measureRow(structure, metrics);
+  const length = getSpreadLength(measures.length, tubeLength);
+  return spaceEvenly(measures, -length / 2, length).map((along) => ({ x: -along * direction, y: 0 }));
+}
+
+/** True for rows on a ring whose increases are spread along the row, and not stacked at its middle or its ends. */
+function isHalfCircle(rows: readonly GraphRow[]): boolean {
+  const spreadRows = rows.filter(({ structure }, index) => {
+    const widths = structure.groups.slice(1, -1).map(({ firstIndex, lastIndex }) => lastIndex - firstIndex + 1);
+    const maxWidth = Math.max(2, ...new Set(widths));
+    const isGrowing = structure.nodes.length > (rows[index - 1]?.structure.nodes.length ?? 0) + 2;
+    return isGrowing && widths.filter((width) => width === maxWidth).length > 1;
+  });
+  return spreadRows.length > 0 && spreadRows.length >= (rows.length - 1) / 2;
+}
+
+/** Makes the first row a fan on the rim of its ring, from which the other rows can be stacked. */
+function anchorOnRing(rows: readonly GraphRow[]): GraphRow[] {
+  return rows.map((row, index) => {
+    if (index > 0) return row;
+    const nodes = row.structure.nodes.map((node) =>
+      node.kind === 'chain' || isUncountedTurningChain(node) ? node : { ...node, baseIndexes: [0] },
+    );
+    return { ...row, structure: { ...row.structure, nodes, groups: groupNodes(nodes) } };
+  });
+}
+
+/** Places `fabric` as one panel, as it would lie if it were flat. */
+export function layoutFlatFabric(fabric: Fabric, isInRounds: boolean, metrics: StitchMetrics): Panel {
+  const { start, rows } = fabric;
+  const foundation = placeFoundation(fabric);
+  const isClosed = start === 'oval' || (start === 'ring' && isInRounds);
+  if (isClosed || (start === 'ring' && isHalfCircle(rows))) {
+    const rounds = layoutRounds(rows, foundation, { metrics, turnFraction: isClosed ? 1 : 0.5 });
+    return { kind: 'rounds', placedRows: [foundation.placedRow, ...rounds] };
+  }
+  const placedRows = layoutRows(start === 'ring' ? anchorOnRing(rows) : rows, foundation.edge, { metrics });
+  return { kind: 'rows', placedRows: bendRows([foundation.placedRow, ...placedRows]) };
+}
+
+/** Places `fabric` for a chart: the part that lies flat, followed by the part that forms a tube. */
+export function layoutFabric(fabric: Fabric, isInRounds: boolean, metrics: StitchMetrics): Panel[] {
+  const { start, rows } = fabric;
+  if (rows.length === 0 || (!isInRounds && start !== 'oval')) return [layoutFlatFabric(fabric, false, metrics)];
+  const foundation = placeFoundation(fabric);
+  if (start === 'line') {
+    const chainCount = foundation.edge.length;
+    const tubeLength = chainCount > 0 ? chainCount + metrics.turningChainWidth : getTubeLength(rows, metrics);
+    const placedRows = layoutRows(rows, foundation.edge, { metrics, tubeLength });
+    return [{ kind: 'tube', placedRows: bendRows([foundation.placedRow, ...placedRows]) }];
+  }
+  const flatCount = countFlatRounds(rows, foundation, metrics);
+  const base = layoutFlatFabric({ ...fabric, rows: rows.slice(0, flatCount) }, true, metrics);
+  if (flatCount === rows.length) return [base];
+  const tubeLength = getTubeLength(rows.slice(flatCount - 1), metrics);
+  const edge = unrollEdge(getItem(rows, flatCount - 1), tubeLength, metrics);
+  return [base, { kind: 'tube', placedRows: layoutRows(rows.slice(flatCount), edge, { metrics, tubeLength }) }];
+}

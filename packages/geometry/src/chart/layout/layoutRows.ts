@@ -1,0 +1,100 @@
+import { PairCache } from '../../graph/PairCache';
+import type { GraphRow, RowStructure } from '../../graph/stitchGraph';
+import { getItem, getMean } from '../numbers';
+import type { Point } from '../point';
+import { findAnchors } from './anchors';
+import { orientFrame, STRAIGHT_FRAME } from './frame';
+import { measureRow, type StitchMetrics } from './measureRow';
+import { getTopEdge, placeRow } from './placeRow';
+import type { PlacedRow, RowShape } from './rowShape';
+import { getBaseExtent, spaceFlatRow, type FlatRowInput } from './spaceFlatRow';
+import { packToLength, spaceEvenly, spaceNodes } from './spaceNodes';
+
+interface RowsOptions {
+  metrics: StitchMetrics;
+  /** For the rounds of a tube that is drawn cut open, the length of its longest round. */
+  tubeLength?: number;
+}
+
+/** A row placed on an edge whose mean y is 0. `topEdge` is translated likewise, by `rise`. */
+interface RowStep {
+  shape: RowShape;
+  topEdge: readonly Point[];
+  rise: number;
+}
+
+/** The stitches of a narrow round of a tube are spread out to stay above their bases, up to this factor. */
+const MAX_TUBE_SPREAD = 2.2;
+const EDGE_TOLERANCE = 0.02;
+const RECENT_EDGE_COUNT = 12;
+
+export function getSpreadLength(roundLength: number, tubeLength: number): number {
+  return Math.min(tubeLength, roundLength * MAX_TUBE_SPREAD);
+}
+
+function spaceTubeRound({ measures, anchors, basePositions }: FlatRowInput, tubeLength: number): number[] {
+  const length = getSpreadLength(measures.length, tubeLength);
+  if (anchors.length === 0) return spaceEvenly(measures, getBaseExtent(basePositions).center - length / 2, length);
+  return spaceNodes(anchors, packToLength(measures, length), null);
+}
+
+/** Compares rows two apart, since stitch patterns often alternate between a long and a short row. */
+function isWideningAt(rows: readonly GraphRow[], rowIndex: number): boolean {
+  const getNodeCount = (index: number): number => rows[index]?.structure.nodes.length ?? 0;
+  const index = Math.max(0, Math.min(rowIndex - 1, rows.length - 4));
+  return getNodeCount(index + 2) > getNodeCount(index) && getNodeCount(index + 3) > getNodeCount(index + 1);
+}
+
+function areEdgesEqual(first: readonly Point[], second: readonly Point[]): boolean {
+  const isNear = (point: Point, index: number): boolean => {
+    const other = getItem(second, index);
+    return Math.abs(point.x - other.x) + Math.abs(point.y - other.y) < EDGE_TOLERANCE;
+  };
+  return first.length === second.length && first.every(isNear);
+}
+
+/** Returns a function that maps an edge to an equal recent one, so that a repeating row is placed only once. */
+function createEdgeInterner(): (edge: readonly Point[]) => readonly Point[] {
+  let recentEdges: (readonly Point[])[] = [];
+  return (edge) => {
+    const interned = recentEdges.find((recent) => areEdgesEqual(recent, edge)) ?? edge;
+    recentEdges = [interned, ...recentEdges.filter((recent) => recent !== interned)].slice(0, RECENT_EDGE_COUNT);
+    return interned;
+  };
+}
+
+function placeFlatRow(
+  row: GraphRow,
+  basePoints: readonly Point[],
+  isWidening: boolean,
+  options: RowsOptions,
+): RowShape {
+  const { metrics, tubeLength } = options;
+  const frame = orientFrame(STRAIGHT_FRAME, row.direction);
+  const measures = measureRow(row.structure, metrics);
+  const basePositions = basePoints.map(frame.project);
+  const anchors = findAnchors(row.structure, basePositions, null);
+  const input = { nodes: row.structure.nodes, measures, anchors, basePositions, isWidening };
+  const alongs = tubeLength === undefined ? spaceFlatRow(input) : spaceTubeRound(input, tubeLength);
+  return placeRow({ row, frame, metrics, basePoints, basePositions, anchors, alongs, heights: measures.heights });
+}
+
+/** Stacks rows upwards from `baseEdge`. */
+export function layoutRows(rows: readonly GraphRow[], baseEdge: readonly Point[], options: RowsOptions): PlacedRow[] {
+  const internEdge = createEdgeInterner();
+  const steps = new PairCache<RowStructure, readonly Point[], RowStep>();
+  let edge = baseEdge;
+  let offsetY = 0;
+  return rows.map((row, rowIndex) => {
+    const { shape, topEdge, rise } = steps.getOrCreate(row.structure, edge, () => {
+      const placedShape = placeFlatRow(row, edge, isWideningAt(rows, rowIndex), options);
+      const points = getTopEdge(placedShape);
+      const meanY = getMean(points.map(({ y }) => y));
+      return { shape: placedShape, topEdge: internEdge(points.map(({ x, y }) => ({ x, y: y - meanY }))), rise: -meanY };
+    });
+    const placedRow = { row, shape, offsetY };
+    edge = topEdge;
+    offsetY -= rise;
+    return placedRow;
+  });
+}

@@ -1,0 +1,85 @@
+import type { Loop, StitchDefinition } from '@crochet/pattern';
+
+import { isUncountedTurningChain, type Fabric, type GraphNode } from '../graph/stitchGraph';
+import { layoutFlatFabric } from './layout/layoutFabric';
+import type { StitchMetrics } from './layout/measureRow';
+import type { PlacedRow } from './layout/rowShape';
+import { getItem } from './numbers';
+import type { Point } from './point';
+
+/** A stitch as it lies in the fabric. Coordinates are in stitch widths, with y increasing upwards. */
+export interface PhysicalStitch {
+  /** A `chain` lies along the top edge, centered on `top`. A `turningChain` stands from `base` to `top`. */
+  kind: GraphNode['kind'];
+  /** `null` in a row that the engine cannot read. */
+  stitch: StitchDefinition | null;
+  loop: Loop;
+  colorKey: string | null;
+  /** It stands for `stitchCount` entries of `ExpandedRow.stitches` from `stitchIndex`: several for a turning chain. */
+  stitchIndex: number;
+  stitchCount: number;
+  base: Point;
+  top: Point;
+  /** For a decrease, the base of each leg. */
+  legBases: Point[];
+  /** The unit direction of work along the top edge. */
+  direction: Point;
+  /** The distance to the nearer neighbor; the length of a chain. */
+  width: number;
+  hasPicot: boolean;
+}
+
+export interface PhysicalRow {
+  workedRowIndex: number;
+  isFoundation: boolean;
+  /** True for a row whose wrong side faces the viewer, who sees the right side of the first row. */
+  isReversed: boolean;
+  stitches: PhysicalStitch[];
+}
+
+/** The heights of a slip stitch, sc, hdc, dc, tr, dtr and trtr as multiples of the height of sc. */
+const RELATIVE_HEIGHTS = [0.4, 1, 1.55, 2.1, 3, 3.9, 4.8];
+const CHAIN_LENGTH = 0.85;
+
+function toPhysicalStitches({ shape, offsetY }: PlacedRow): PhysicalStitch[] {
+  const { nodes, attachments } = shape.structure;
+  const toFabricPoint = ({ x, y }: Point): Point => ({ x, y: -(y + offsetY) });
+  const picotIndexes = new Set(attachments.filter(({ kind }) => kind === 'picot').map(({ nodeIndex }) => nodeIndex));
+  return nodes.flatMap((node, index) => {
+    if (isUncountedTurningChain(node)) return [];
+    const { kind, stitch, loop, colorKey, stitchIndex, stitchCount } = node;
+    const { foot, top, legFeet, tangent, width } = getItem(shape.nodes, index);
+    return {
+      kind,
+      stitch,
+      loop,
+      colorKey,
+      stitchIndex,
+      stitchCount,
+      base: toFabricPoint(foot),
+      top: toFabricPoint(top),
+      legBases: legFeet.map(toFabricPoint),
+      direction: { x: tangent.x * shape.direction, y: -tangent.y * shape.direction },
+      width,
+      hasPicot: picotIndexes.has(index),
+    };
+  });
+}
+
+/**
+ * Places every stitch of rows, or of rounds that lie flat, in the proportions of real fabric.
+ * `stitchAspectRatio` is the width of a single crochet divided by its height.
+ */
+export function layoutPhysicalFabric(fabric: Fabric, isInRounds: boolean, stitchAspectRatio: number): PhysicalRow[] {
+  const metrics: StitchMetrics = {
+    heights: RELATIVE_HEIGHTS.map((height) => height / stitchAspectRatio),
+    chainLength: CHAIN_LENGTH,
+    turningChainWidth: 0,
+  };
+  return layoutFlatFabric(fabric, isInRounds, metrics).placedRows.map((placedRow) => ({
+    workedRowIndex: placedRow.row.workedRowIndex,
+    isFoundation: placedRow.row === fabric.foundation,
+    isReversed: placedRow.row.direction === -1,
+    stitches: toPhysicalStitches(placedRow),
+  }));
+}

@@ -1,0 +1,147 @@
+import type { TermsStyle, YarnColor } from '@crochet/pattern';
+
+import type { Bounds } from './bounds';
+import {
+  getPreviewCamera,
+  getVisibleRegion,
+  MIN_LEGIBLE_SCALE,
+  getFittingScale,
+  type ViewportSize,
+} from './drawing/camera';
+import { drawPlainRow, type ChartPalette, type PathLayer } from './drawing/drawRow';
+import { describeReadingOrder, formatYarnLabel, listLegendEntries } from './drawing/legend';
+import { BASELINE_OFFSET, placeRowLabel } from './drawing/placeRowLabel';
+import { findVisibleChunks, findVisibleRows } from './drawing/symbolChunks';
+import { getYarnTints, listYarnColors } from './drawing/yarnColors';
+import type { Chart, ChartRow } from './layoutChart';
+import { getStitchSymbol } from './symbols/getStitchSymbol';
+import { roundCoordinate } from './symbols/stroke';
+
+export interface ChartSvgOptions {
+  termsStyle: TermsStyle;
+  colors: readonly YarnColor[];
+  /** True for a left-handed user. */
+  isMirrored?: boolean;
+  /** The largest size of the chart without its legend, in pixels. A chart that would be illegible in it is cropped. */
+  maxSize?: ViewportSize;
+}
+
+/** The printable area of an A4 or US Letter page, less room for a heading and the legend. */
+const PAGE_SIZE: ViewportSize = { width: 680, height: 700 };
+const INK_COLOR = '#2e2622';
+/** Alternate rows differ in color, as in printed charts. */
+const ALTERNATE_INK_COLOR = '#a84a32';
+const PAPER_COLOR = '#ffffff';
+const FONT_SIZE = 12;
+const LINE_HEIGHT = 28;
+const LEGEND_SYMBOL_SIZE = 24;
+const LEGEND_COLUMN_WIDTH = 320;
+
+function escapeXml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function renderElement(name: string, attributes: Record<string, string | number>, children = ''): string {
+  const formatValue = (value: string | number): string =>
+    typeof value === 'number' ? `${roundCoordinate(value)}` : escapeXml(value);
+  const attributeText = Object.entries(attributes).map(([key, value]) => ` ${key}="${formatValue(value)}"`);
+  return `<${name}${attributeText.join('')}>${children}</${name}>`;
+}
+
+function renderPath({ path, color, strokeWidth }: Omit<PathLayer, 'id'>): string {
+  return renderElement('path', { d: path, fill: 'none', stroke: color, 'stroke-width': strokeWidth });
+}
+
+function renderText(text: string, x: number, middleY: number, fontSize: number): string {
+  return renderElement('text', { x, y: middleY + fontSize * BASELINE_OFFSET, 'font-size': fontSize }, escapeXml(text));
+}
+
+function renderRow(row: ChartRow, region: Bounds, yarnTints: ChartPalette['yarnTints']): string {
+  const ink = yarnTints.size === 0 && row.workedRowIndex % 2 === 1 ? ALTERNATE_INK_COLOR : INK_COLOR;
+  const paths = drawPlainRow(findVisibleChunks(row, region), ink, yarnTints).map(renderPath);
+  return renderElement('g', { transform: `translate(0 ${roundCoordinate(row.offsetY)})` }, paths.join(''));
+}
+
+function renderFigure(chart: Chart, region: Bounds, scale: number, signX: number, yarnColors: YarnColor[]): string {
+  const visibleRows = findVisibleRows(chart, region);
+  const yarnTints = getYarnTints(yarnColors, PAPER_COLOR);
+  const rows = visibleRows.map((row) => renderRow(row, region, yarnTints));
+  const numbers = visibleRows.map(({ rowNumber, shape, offsetY }) => {
+    if (rowNumber === null) return '';
+    const { center, fontSize } = placeRowLabel(shape);
+    return renderText(`${rowNumber}`, signX * center.x * scale, (center.y + offsetY) * scale, fontSize * scale);
+  });
+  return (
+    renderElement('g', { transform: `scale(${signX * scale} ${scale})` }, rows.join('')) +
+    renderElement('g', { 'text-anchor': 'middle', 'font-weight': 'bold' }, numbers.join(''))
+  );
+}
+
+/** Returns one element for each symbol and each yarn color, with its origin at the top left. */
+function renderLegendItems(chart: Chart, termsStyle: TermsStyle, yarnColors: readonly YarnColor[]): string[] {
+  const size = LEGEND_SYMBOL_SIZE;
+  const renderLabel = (label: string): string => renderText(label, size + FONT_SIZE / 2, size / 2, FONT_SIZE);
+  const stitchItems = listLegendEntries(chart, termsStyle).map(({ stitch, loop, label }) => {
+    const { viewBox, path, strokeWidth } = getStitchSymbol(stitch, loop);
+    const symbol = renderPath({ path, color: INK_COLOR, strokeWidth });
+    return renderElement('svg', { width: size, height: size, viewBox }, symbol) + renderLabel(label);
+  });
+  const colorItems = yarnColors.map((color) => {
+    const swatch = renderElement('circle', {
+      cx: size / 2,
+      cy: size / 2,
+      r: size / 3,
+      fill: color.hex,
+      stroke: INK_COLOR,
+    });
+    return swatch + renderLabel(formatYarnLabel(color));
+  });
+  return [...stitchItems, ...colorItems];
+}
+
+/** Returns a standalone SVG document of `chart` with its legend, for print and for the web. */
+export function renderChartSvg(chart: Chart, options: ChartSvgOptions): string {
+  const { termsStyle, colors, isMirrored = false, maxSize = PAGE_SIZE } = options;
+  const { width } = maxSize;
+  const { scale } = getPreviewCamera(chart, maxSize);
+  const size = { width, height: Math.min(maxSize.height, Math.ceil((chart.bounds.bottom - chart.bounds.top) * scale)) };
+  const camera = getPreviewCamera(chart, size);
+  const signX = isMirrored ? -1 : 1;
+  const yarnColors = listYarnColors(chart, colors);
+  const viewBox = [signX * camera.x * scale - width / 2, camera.y * scale - size.height / 2, width, size.height];
+  const figure = renderElement(
+    'svg',
+    { ...size, viewBox: viewBox.map(roundCoordinate).join(' ') },
+    renderFigure(chart, getVisibleRegion(camera, size), scale, signX, yarnColors),
+  );
+
+  const isCropped = getFittingScale(chart.bounds, maxSize) < MIN_LEGIBLE_SCALE;
+  const captions = [
+    ...(isCropped ? ['The chart shows the start of the piece.'] : []),
+    describeReadingOrder(chart, isMirrored),
+  ];
+  const captionLines = captions.map((text, index) =>
+    renderText(text, 0, size.height + (index + 0.5) * LINE_HEIGHT, FONT_SIZE),
+  );
+  const legendTop = size.height + captions.length * LINE_HEIGHT;
+  const columnCount = Math.max(1, Math.floor(width / LEGEND_COLUMN_WIDTH));
+  const legendItems = renderLegendItems(chart, termsStyle, yarnColors).map((item, index) => {
+    const y = legendTop + Math.floor(index / columnCount) * LINE_HEIGHT;
+    return renderElement('g', { transform: `translate(${(index % columnCount) * LEGEND_COLUMN_WIDTH} ${y})` }, item);
+  });
+  const height = legendTop + Math.ceil(legendItems.length / columnCount) * LINE_HEIGHT;
+  return renderElement(
+    'svg',
+    {
+      xmlns: 'http://www.w3.org/2000/svg',
+      width,
+      height,
+      viewBox: `0 0 ${width} ${height}`,
+      fill: INK_COLOR,
+      'font-family': 'sans-serif',
+      'stroke-linecap': 'round',
+      'stroke-linejoin': 'round',
+    },
+    [renderElement('rect', { width, height, fill: PAPER_COLOR }), figure, ...captionLines, ...legendItems].join(''),
+  );
+}

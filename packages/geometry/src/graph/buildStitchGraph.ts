@@ -1,0 +1,95 @@
+import type { ConstructionType, ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from '@crochet/pattern';
+
+import { buildRowStructure, EMPTY_STRUCTURE } from './buildRowStructure';
+import { buildFoundationStructure, getFoundationLength, isFoundationOnly, resolveStart } from './foundation';
+import { PairCache } from './PairCache';
+import type { Fabric, GraphNode, GraphRow, RowStructure, StitchGraph } from './stitchGraph';
+
+type Stitches = readonly ExpandedStitch[];
+type RowIdentity = Pick<GraphRow, 'workedRowIndex' | 'rowNumber'>;
+
+/** The width of an unreadable row when neither it nor the row below has a count. */
+const DEFAULT_PLACEHOLDER_COUNT = 8;
+
+const PLACEHOLDER_NODE: GraphNode = {
+  kind: 'stitch',
+  stitch: null,
+  loop: 'both',
+  colorKey: null,
+  isCounted: true,
+  stitchIndex: 0,
+  stitchCount: 0,
+  targetKind: 'unknown',
+  baseIndexes: [],
+};
+
+/** Returns the designer's row numbers, continued through row repeats. */
+export function getRowNumbers(workedRows: readonly WorkedRow[]): number[] {
+  let rowNumber = 0;
+  let hasRepeated = false;
+  return workedRows.map(({ row, repeatStepId }) => {
+    hasRepeated ||= repeatStepId !== null;
+    rowNumber = hasRepeated ? rowNumber + 1 : row.index;
+    return rowNumber;
+  });
+}
+
+function buildPlaceholderStructure(base: RowStructure): RowStructure {
+  const length = base.nodes.length || DEFAULT_PLACEHOLDER_COUNT;
+  return { ...EMPTY_STRUCTURE, nodes: Array.from({ length }, () => PLACEHOLDER_NODE) };
+}
+
+function buildStructure({ stitches, isReadable }: ExpandedRow, base: RowStructure, foundationLength = 0): RowStructure {
+  const structure = buildRowStructure({ stitches, isReadable, foundationLength, base });
+  return structure.nodes.length > 0 ? structure : buildPlaceholderStructure(base);
+}
+
+function addFirstRow(fabric: Fabric, row: ExpandedRow, identity: RowIdentity, foundationLength: number): void {
+  const base = fabric.foundation.structure;
+  const { start, structure } = resolveStart(buildStructure(row, base, foundationLength), base.nodes.length);
+  fabric.start = start;
+  fabric.rows.push({ ...identity, direction: 1, structure });
+}
+
+function startFabric(row: ExpandedRow, identity: RowIdentity): Fabric {
+  const isOnlyFoundation = isFoundationOnly(row.stitches);
+  const foundationLength = isOnlyFoundation ? row.stitches.length : getFoundationLength(row.stitches);
+  const structure = buildFoundationStructure(row.stitches.slice(0, foundationLength));
+  const rowNumber = isOnlyFoundation ? identity.rowNumber : null;
+  const fabric: Fabric = { start: 'line', foundation: { ...identity, rowNumber, direction: -1, structure }, rows: [] };
+  if (!isOnlyFoundation) addFirstRow(fabric, row, identity, foundationLength);
+  return fabric;
+}
+
+function isWorkedIntoRing({ stitches }: ExpandedRow): boolean {
+  return stitches.find(({ role }) => role === 'fabric')?.target.kind === 'ring';
+}
+
+/** Connects every stitch of the first `maxRowCount` rows of a section to the stitches that it is worked into. */
+export function buildStitchGraph(
+  expansion: SectionExpansion,
+  constructionType: ConstructionType,
+  maxRowCount = Infinity,
+): StitchGraph {
+  const fabrics: Fabric[] = [];
+  const structures = new PairCache<Stitches, Stitches, RowStructure>();
+  let previousStitches: Stitches = [];
+  getRowNumbers(expansion.workedRows.slice(0, maxRowCount)).forEach((rowNumber, workedRowIndex) => {
+    const row = expansion.expandRow(workedRowIndex);
+    const fabric = fabrics.at(-1);
+    const previous = fabric?.rows.at(-1);
+    if (!fabric || (previous && isWorkedIntoRing(row))) {
+      fabrics.push(startFabric(row, { workedRowIndex, rowNumber }));
+    } else if (!previous) {
+      addFirstRow(fabric, row, { workedRowIndex, rowNumber }, 0);
+    } else {
+      const structure = structures.getOrCreate(row.stitches, previousStitches, () =>
+        buildStructure(row, previous.structure),
+      );
+      const direction = row.isTurned === (previous.direction === 1) ? -1 : 1;
+      fabric.rows.push({ workedRowIndex, rowNumber, direction, structure });
+    }
+    previousStitches = row.stitches;
+  });
+  return { isInRounds: constructionType !== 'flatRows', fabrics };
+}
