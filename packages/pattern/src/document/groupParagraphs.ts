@@ -1,5 +1,12 @@
 import { isFrontMatterHeading, isHeading, measureInlineHeading } from './headings';
-import { continuesProse, continuesRow, isPageFooter, isUnfinished } from './lineContinuation';
+import {
+  continuesProse,
+  continuesRow,
+  endsWithFullStop,
+  isPageFooter,
+  isUnfinished,
+  type RowContext,
+} from './lineContinuation';
 import type { RowLabel } from './parseRowLabel';
 import { startsWithRowReference } from './parseRowReference';
 import type { Line } from './splitLines';
@@ -25,6 +32,7 @@ interface GroupingState {
 /** After a label without a colon, these words show that the line is a sentence about that row. */
 const PROSE_AFTER_LABEL =
   /^ *(?:is|are|was|will|should|has|have|forms?|sets?|makes|until|of|and|or|for (?:pat|a total)|once|twice|again|(?:\d+|[a-z]+) (?:more )?times?)\b/;
+const MIN_FULL_STOP_SHARE = 0.7;
 const NOTE_WORDING = /\b(?:counts? as|is|are|will|should|can|may)\b/;
 const MEASUREMENT = /^\d+[.,]\d+ *(?:mm|cm|m|in|inch(?:es)?|oz|g|")(?![a-z])/;
 
@@ -108,17 +116,20 @@ function isUnlabeledRow(line: Line, state: GroupingState): boolean {
   return !state.isInFrontMatter && endsWithBracketedTotal(text) && isInstruction(text) && !text.includes(':');
 }
 
-function continuesParagraph(paragraph: Paragraph, line: Line): boolean {
+function isLabelOnly({ label, lines }: Paragraph): boolean {
+  return label !== null && lines.length === 1 && label.end >= lines[0].foldedText.length;
+}
+
+function continuesParagraph(paragraph: Paragraph, line: Line, context: RowContext): boolean {
   const lastLine = getLastLine(paragraph);
   if (paragraph.kind !== 'row') {
     return paragraph.kind === 'prose' && continuesProse(lastLine, line);
   }
   if (paragraph.label === null) {
     // Without labels, each instruction on a line of its own is a row.
-    return continuesRow(lastLine, line) && (isUnfinished(lastLine) || !isInstruction(line.foldedText));
+    return continuesRow(lastLine, line, context) && (isUnfinished(lastLine) || !isInstruction(line.foldedText));
   }
-  const isLabelOnly = paragraph.lines.length === 1 && paragraph.label.end >= lastLine.foldedText.length;
-  return isLabelOnly || continuesRow(lastLine, line);
+  return isLabelOnly(paragraph) || continuesRow(lastLine, line, context);
 }
 
 function addHeading(line: Line, state: GroupingState): void {
@@ -142,6 +153,29 @@ function addUnlabeledLine(line: Line, state: GroupingState): void {
   }
 }
 
+function hasDefiniteLabel(line: Line | undefined): boolean {
+  return line?.label?.terminator === 'colon' || line?.label?.form === 'worded';
+}
+
+/** Returns the context of each line. */
+function listRowContexts(lines: Line[], hasWordedLabels: boolean): RowContext[] {
+  const rowEndings = lines.filter(
+    (_, index) => hasDefiniteLabel(lines[index + 1]) && lines[index + 1]?.label?.rowNumbers[0] !== 1,
+  );
+  const endsRowsWithFullStop = rowEndings.filter(endsWithFullStop).length > rowEndings.length * MIN_FULL_STOP_SHARE;
+  let nextLabel: RowContext['nextLabel'] = 'none';
+  return lines
+    .toReversed()
+    .map((line) => {
+      const context = { endsRowsWithFullStop, nextLabel };
+      if (hasDefiniteLabel(line) || (line.label !== null && !hasWordedLabels)) {
+        nextLabel = line.label?.rowNumbers[0] === 1 ? 'firstRow' : 'laterRow';
+      }
+      return context;
+    })
+    .toReversed();
+}
+
 function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs: Paragraph[]; footers: Line[] } {
   const state: GroupingState = {
     paragraphs: [],
@@ -151,21 +185,29 @@ function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs:
     isInFrontMatter: false,
   };
   const footers: Line[] = [];
-  for (const line of lines) {
+  const contexts = listRowContexts(lines, state.hasWordedLabels);
+  lines.forEach((line, index) => {
     const paragraph = state.paragraphs.at(-1);
+    const context = contexts[index];
     if (line.label !== null && isRowLabel(line, line.label, state)) {
       state.paragraphs.push({ kind: 'row', label: line.label, lines: [line] });
       state.lastLabel = line.label;
       state.isInFrontMatter = false;
     } else if (isPageFooter(line)) {
       footers.push(line);
-    } else if (paragraph !== undefined && continuesParagraph(paragraph, line)) {
+    } else if (paragraph && context && continuesParagraph(paragraph, line, context)) {
       paragraph.lines.push(line);
     } else {
       addUnlabeledLine(line, state);
     }
-  }
-  return { paragraphs: state.paragraphs, footers };
+  });
+  // "Next 2 rows:" directly above "Row 1:" introduces rows and is not one.
+  const paragraphs = state.paragraphs.map((paragraph): Paragraph =>
+    isLabelOnly(paragraph) && paragraph.label?.form === 'unnumbered'
+      ? { ...paragraph, kind: 'prose', label: null }
+      : paragraph,
+  );
+  return { paragraphs, footers };
 }
 
 /** Joins hard-wrapped lines and classifies them. In text without any row label, every instruction is a row. */

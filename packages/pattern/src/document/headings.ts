@@ -10,15 +10,15 @@ const COPY_COUNT_FORMS = [
   /[-,(]? *\b(?:make|work|crochet|create) +x?(\d{1,3}|[a-z]{3,6})(?: *(?:x|alike|the same|pieces|times|total))? *(?:\)|(?=[,.:;]|$| +(?:in|with|using|each|of)\b))/,
   /[-,(]? *\b(\d{1,3}|[a-z]{3,6}) *(?:pieces|parts|pcs|details)\b\.?\)?/,
   /\(? *\bx ?(\d{1,2})\b *\)?/,
-  /\( *(\d{1,2}) ?x? *\)/,
+  /\( *([2-8]|\d{1,2}(?= ?x)) ?x? *\)/,
 ];
 const BRACKETED_TEXT = /\([^()]*\)/g;
 const SENTENCE_PUNCTUATION = /[.!?;,=]$|[.!?;=] /;
 /** The opening words of short remarks such as "Stuff firmly" and "With pink yarn". */
 const REMARK_OPENING =
-  /^(?:[({*]|(?:add|and|any|attach|begin|bind|break|by|designed|change|close|continue|cut|do|don't|embroider|fasten|fill|finish off|fo|f\/o|flatten|fold|if|in|insert|join|leave|make|mark|now|or|place|pull|put|rep|repeat|set aside|sew|start|starting|stuff|switch|then|tie|turn|use|using|weave|with|work|working|you)\b)/;
+  /^(?:[({*[]|\d+ ?[a-z]|(?:add|and|any|attach|begin|bind|break|by|designed|change|close|continue|cut|do|don't|embroider|fasten|fill|finish off|fo|f\/o|flatten|fold|if|in|insert|join|leave|make|mark|now|or|place|pull|put|rep|repeat|set aside|sew|start|starting|stuff|switch|then|tie|to|turn|use|using|weave|with|work|working|you)\b)/;
 /** "sc: single crochet" and "Level: Beginner", but not "Part 1: Head". */
-const DEFINITION = /^(?!stage|part|step|section)(?:[^:]+: +[^ (]|[a-z ()]{1,6} - )/;
+const DEFINITION = /^(?!stage|part|step|section)(?:[^:(]+: +[^ (].*[^:]$|[a-z ()]{1,6} - )/;
 const COLOR_REMARK = /\b(?:yarn|colou?r(?: \w)?|change)\W*$/;
 const FRONT_MATTER_HEADING =
   /\b(?:materials?|supplies|tools|notions|need|abbreviations?|notes?|tips?|gauge|tension|measurements?|sizes?|sizing|terms|terminology|key|stitches|level|difficulty|hooks?|yarns?|scissors|needles?|stuffing|fib(?:er|re)fill|markers?|safety eyes)\b/;
@@ -60,7 +60,7 @@ export function parseHeading(text: string, foldedText: string): Heading {
   return { name: trimHeading(name), copyCount: found.copyCount };
 }
 
-function isHeadingText(foldedText: string): boolean {
+export function isHeadingText(foldedText: string): boolean {
   if (foldedText.length > MAX_HEADING_LENGTH || REMARK_OPENING.test(foldedText) || DEFINITION.test(foldedText)) {
     return false;
   }
@@ -69,7 +69,11 @@ function isHeadingText(foldedText: string): boolean {
   if (words.split(/ +/).length > MAX_HEADING_WORD_COUNT || !/\p{L}/u.test(words)) {
     return false;
   }
-  if (isFoundation(words) || (isInstruction(words) && /\d| (?:in|around|across)\b/.test(foldedText))) {
+  if (
+    startsMidSentence(foldedText) ||
+    isFoundation(words) ||
+    (isInstruction(words) && /\d| (?:in|around|across)\b/.test(foldedText))
+  ) {
     return false;
   }
   return (

@@ -1,71 +1,112 @@
-import { isHeading } from './headings';
-import { startsWithRowReference } from './parseRowReference';
+import { isHeading, measureInlineHeading } from './headings';
+import { startsRowRepeat } from './parseRowReference';
 import type { Line } from './splitLines';
-import { endsWithBracketedTotal, endsWithTotal, isFoundation, isInstruction, usesInstructionWords } from './vocabulary';
+import {
+  endsWithBracketedTotal,
+  endsWithTotal,
+  isFoundation,
+  isInstruction,
+  namesStitch,
+  startsMidSentence,
+  usesInstructionWords,
+} from './vocabulary';
+
+export interface RowContext {
+  /** In such a text, a row is unfinished until a full stop. */
+  endsRowsWithFullStop: boolean;
+  /** A chain before a `firstRow` is the foundation of a new piece. */
+  nextLabel: 'firstRow' | 'laterRow' | 'none';
+}
 
 const UNFINISHED_ENDING =
-  /(?:[-,([{&+*]|\b(?:a|and|as|at|between|each|every|first|following|for|from|in|into|last|miss|next|of|on|or|over|rep|same|sk|skip|the|then|to|until|with|work))$/;
-/** "ch" after a comma or a full stop awaits its count, and "repeat" there may await a row number. */
+  /(?:[-,([{&+*]|(?:^|\. )repeat|ﬁrst|\b(?:a|and|as|at|between|each|every|first|following|for|from|in|into|last|miss|next|of|on|or|over|rep|same|sk|skip|the|then|to|until|with|work))$/;
+/** "ch" after a comma or a full stop awaits its count. */
 const AWAITS_NUMBER = /[,.;:] *(?:ch|chain)$/;
 const TOTAL_ONLY =
-  /^[-=([{ ]*(?:total:? *|stitch count:? *)?\d[\d,()[\] -]*(?:sts?|stitches|sc|hdc|dc|htr|tr)?[)\]}.; ]*$/;
-const COUNTED_NOUN_OPENING = /^(?:sts|stitches|times|more times)\b/;
+  /^[-=([{ ]*(?:total:? *|stitch count:? *)?\d[\d,()[\] -]{0,40}(?:sts?|stitches|sc|hdc|dc|htr|tr)?[)\]}.; ]{0,4}$/;
+/** What can follow "(44)" at the end of a line: the noun of a size list, or the turn. */
+const OPENING_AFTER_TOTAL =
+  /^(?:(?:sts|stitches|times|more times|(?:ch ?\d\W+(?:and )?)?turn(?=\W*$))\b|(?:sc|hdc|dc|tr|ch)[.,;]|[,;])/;
 const FINISHING_REMARK = /\b(?:fasten off|finish off|break yarn|cut yarn)\.?$/;
-const SENTENCE_END = /[.!?]["')]?$/;
+const SENTENCE_END = /[.!?](?:["')]|\*\*)?$/;
+const BRACKET_PAIRS = [
+  ['(', ')'],
+  ['[', ']'],
+  ['{', '}'],
+] as const;
 const PAGE_FOOTER =
-  /\bpage \d+(?: of \d+|$)|^\d+ (?:of|\/) \d+$|^\d+ \| p ?a ?g ?e|©|\ball rights reserved|^copyright\b|^(?:https?:\/\/|www\.)\S+$|^advertisements?$|^continued\W*(?:on next page\W*)?$/;
+  /\bpage \d+ of \d+|^page \d+$|^\d+ (?:of|\/) \d+$|^\d+ \| p ?a ?g ?e|©|\ball rights reserved|^copyright\b|^https?:\/\/\S+$|(?:^| )www\.|^advertisements?$|^continued\W*(?:on next page\W*)?$/;
+const DEFINITION = /^[^.,]{1,40}(?:[:=]| - )/;
+const MAX_FOOTER_LENGTH = 120;
 /** Only the end of a line decides whether it is unfinished. */
 const ENDING_LENGTH = 40;
 /** A shorter line of prose was ended by its author, not by wrapping. */
-const MIN_WRAPPED_LINE_LENGTH = 30;
+const MIN_WRAPPED_LINE_LENGTH = 22;
 
-export function isPageFooter(line: Line): boolean {
-  return PAGE_FOOTER.test(line.foldedText);
+export function isPageFooter({ foldedText }: Line): boolean {
+  return foldedText.length <= MAX_FOOTER_LENGTH && PAGE_FOOTER.test(foldedText) && !isInstruction(foldedText);
+}
+
+export function endsWithFullStop({ foldedText }: Line): boolean {
+  return SENTENCE_END.test(foldedText.slice(-3));
 }
 
 /** Whether the line stops at a point where no sentence can end. */
 export function isUnfinished(line: Line): boolean {
   const ending = line.foldedText.slice(-ENDING_LENGTH);
-  return (UNFINISHED_ENDING.test(ending) || AWAITS_NUMBER.test(ending)) && !endsWithBracketedTotal(ending);
+  return (UNFINISHED_ENDING.test(ending) || AWAITS_NUMBER.test(ending)) && !endsWithFullStop(line);
 }
 
-function hasOpenBracket(foldedText: string): boolean {
-  return (
-    foldedText.lastIndexOf('(') > foldedText.lastIndexOf(')') ||
-    foldedText.lastIndexOf('[') > foldedText.lastIndexOf(']')
-  );
+function hasOpenBracket({ foldedText }: Line): boolean {
+  return BRACKET_PAIRS.some(([open, close]) => foldedText.lastIndexOf(open) > foldedText.lastIndexOf(close));
+}
+
+/** After a full stop, only a further instruction or the total belongs to the row. */
+function continuesAfterSentence(line: Line): boolean {
+  const text = line.foldedText;
+  const isShortHeading = isHeading(line) && !namesStitch(text) && !isUnfinished(line);
+  const isRowText = usesInstructionWords(text) || endsWithTotal(text) || /^\d+ sts/.test(text);
+  return isRowText && !line.followsBlankLine && !isShortHeading;
+}
+
+/** Decides for a `previousLine` that ends without punctuation, at a point where the row could be complete. */
+function continuesAfterWord(previousLine: Line, line: Line, context: RowContext): boolean {
+  const text = line.foldedText;
+  const followsTotal = endsWithTotal(previousLine.foldedText.slice(-ENDING_LENGTH));
+  if (line.followsBlankLine || line.marker === 'bullet') {
+    return isInstruction(text) && !followsTotal;
+  }
+  if (context.nextLabel !== 'laterRow' && isHeading(line)) {
+    return isInstruction(text) || isUnfinished(line);
+  }
+  const isMidSentence = context.endsRowsWithFullStop || (previousLine.foldedText.includes('. ') && !followsTotal);
+  return isMidSentence || usesInstructionWords(text) || endsWithBracketedTotal(text);
 }
 
 /** Whether `line`, which has no label, is the rest of the row whose text so far ends with `previousLine`. */
-export function continuesRow(previousLine: Line, line: Line): boolean {
+export function continuesRow(previousLine: Line, line: Line, context: RowContext): boolean {
   const ending = previousLine.foldedText.slice(-ENDING_LENGTH);
   const text = line.foldedText;
-  if (line.marker === 'heading') {
-    return false;
-  }
+  const isSeparated = line.followsBlankLine || line.marker !== null;
+  const followsSentence = endsWithFullStop(previousLine);
   if (TOTAL_ONLY.test(text)) {
-    return !endsWithBracketedTotal(ending) && !(endsWithTotal(ending) && SENTENCE_END.test(ending));
+    const isPageNumber = /^\d+$/.test(text) && context.endsRowsWithFullStop && followsSentence;
+    return !isPageNumber && !endsWithBracketedTotal(ending);
   }
-  if (isUnfinished(previousLine) || hasOpenBracket(previousLine.foldedText)) {
-    return usesInstructionWords(text) || !(line.followsBlankLine || line.marker === 'bullet');
+  if (isUnfinished(previousLine) || hasOpenBracket(previousLine)) {
+    return !isSeparated || (line.marker !== 'heading' && usesInstructionWords(text));
   }
   if (endsWithBracketedTotal(ending)) {
-    return COUNTED_NOUN_OPENING.test(text);
+    return !isSeparated && OPENING_AFTER_TOTAL.test(text);
   }
-  if (startsWithRowReference(text) || FINISHING_REMARK.test(ending)) {
+  if (!followsSentence && !isSeparated && startsMidSentence(text)) {
+    return true;
+  }
+  const isNextFoundation = context.nextLabel === 'firstRow' && isFoundation(text);
+  if (isNextFoundation || startsRowRepeat(text) || text.startsWith('note') || FINISHING_REMARK.test(ending)) {
     return false;
   }
-  if (SENTENCE_END.test(ending)) {
-    return !line.followsBlankLine && usesInstructionWords(text) && !isFoundation(text) && !isHeading(line);
-  }
-  if (line.followsBlankLine || line.marker === 'bullet') {
-    return isInstruction(text) && !isFoundation(text) && !endsWithTotal(ending);
-  }
-  if (isHeading(line)) {
-    return isInstruction(text);
-  }
-  const isMidSentence = previousLine.foldedText.includes('. ') && !endsWithTotal(ending);
-  return isMidSentence || usesInstructionWords(text);
+  return followsSentence ? continuesAfterSentence(line) : continuesAfterWord(previousLine, line, context);
 }
 
 /** Whether `line` is the rest of a hard-wrapped sentence of prose. */
@@ -73,11 +114,16 @@ export function continuesProse(previousLine: Line, line: Line): boolean {
   if (line.followsBlankLine || line.marker !== null) {
     return false;
   }
-  if (isUnfinished(previousLine) || hasOpenBracket(previousLine.foldedText)) {
+  if (isUnfinished(previousLine) || hasOpenBracket(previousLine)) {
     return true;
   }
-  const isDefinition = /^[^.,]{1,40}(?:[:=]| - )/.test(line.foldedText);
+  const text = line.foldedText;
+  if (startsMidSentence(text) && !endsWithFullStop(previousLine) && !DEFINITION.test(text)) {
+    return true;
+  }
   const isWrapped =
-    previousLine.foldedText.length >= MIN_WRAPPED_LINE_LENGTH && !/[.!?:)]$/.test(previousLine.foldedText);
-  return isWrapped && !isDefinition && !isHeading(line) && !isFoundation(line.foldedText);
+    previousLine.foldedText.length >= MIN_WRAPPED_LINE_LENGTH && !/[.!?:;)*]$/.test(previousLine.foldedText);
+  return (
+    isWrapped && !DEFINITION.test(text) && !isHeading(line) && !isFoundation(text) && measureInlineHeading(text) === 0
+  );
 }

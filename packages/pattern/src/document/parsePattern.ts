@@ -4,11 +4,12 @@ import { findSpecialStitches } from './frontMatter/findSpecialStitches';
 import { groupParagraphs, type Paragraph } from './groupParagraphs';
 import { parseHeading, type Heading } from './headings';
 import { MAX_TEXT_LENGTH } from './limits';
-import type { DocumentBlock, DocumentRow, DocumentSection, PatternDocument } from './patternDocument';
+import type { DocumentBlock, DocumentSection, PatternDocument } from './patternDocument';
 import { PatternError } from './patternError';
 import { createRange } from './readRowNumbers';
 import { resolveReferences } from './resolveReferences';
 import { blankMarkup, splitLines } from './splitLines';
+import { splitRunOnLines } from './splitRunOnLines';
 import { splitSections, type SectionParagraphs } from './splitSections';
 
 /** Joins the lines of `paragraph` with as many spaces as separate them in `source`. */
@@ -58,13 +59,6 @@ function createSection({ heading, body }: SectionParagraphs, source: string): Do
   };
 }
 
-/** A "Foundation row" before "Row 1" is row 0. */
-function numberRow(row: DocumentRow, lastRowNumber: number, followingBlocks: DocumentBlock[]): void {
-  const nextRow = followingBlocks.find((block) => block.kind === 'row');
-  const precedesFirstRow = lastRowNumber === 0 && nextRow?.isNumbered === true && nextRow.rowNumbers[0] === 1;
-  row.rowNumbers = createRange(precedesFirstRow ? 0 : lastRowNumber + 1, row.rowNumbers.length);
-}
-
 /**
  * Parses pasted text into sections, rows and prose.
  *
@@ -78,14 +72,14 @@ export function parsePattern(text: string): PatternDocument {
     throw new PatternError('emptyText', 'text is empty');
   }
   const source = blankMarkup(text);
-  const { paragraphs, footers } = groupParagraphs(splitLines(source));
+  const { paragraphs, footers } = groupParagraphs(splitRunOnLines(splitLines(source)));
   if (!paragraphs.some(({ kind }) => kind === 'row')) {
     throw new PatternError('noRows', 'text contains no rows');
   }
 
   const outline = splitSections(paragraphs);
   const sections = outline.sections.map((section) => createSection(section, source));
-  resolveReferences(sections, numberRow);
+  resolveReferences(sections);
 
   const toPlainText = (paragraph: Paragraph): string => collapseWhitespace(unwrapParagraph(paragraph, source));
   const frontMatter = outline.frontMatter.map(toPlainText);

@@ -27,15 +27,19 @@ const REMARKS_BEFORE_COLON = /(?:(?:\([^()]{1,60}\)|\[[^[\]]{1,60}\]|\{[^{}]{1,6
 const SIDE_OR_ROW_COUNT_REMARK =
   /[([/] *(?:[rw]s|(?:right|wrong) side|=? ?\d+ *(?:rows|rounds|rnds|rds)(?: (?:in )?total)?) *[)\]/]/y;
 const ROW_NAME =
-  /(?:(?:next|last|final|following|foundation|fdn|set[- ]?up|base|starting|prep|joining|inc|increase|dec|decrease|edging|border|finishing|eyelet|buttonhole)\b *)+/y;
+  /(?:[a-z]+ (?=(?:edging|border|set[- ]?up|joining) ))?(?:(?:next|last|final|following|foundation|fdn|set[- ]?up|base|starting|prep|joining|inc|increase|dec|decrease|edging|border|finishing|eyelet|buttonhole|short|turning|bobble|picot|dividing)\b *)+/y;
 const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
-/** What can follow the last number of a range: punctuation, a remark, a unit or the count of the instruction. */
+/** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
 const RANGE_FOLLOWER =
-  /[-:.)|=,;&+/]|$|\d|(?:and|to|rows?|rounds?|rnds?|rep|repeat|work|ch|chain|with|using|in|for)\b|[a-z]+ (?:in |a?round|across|all|even)|[a-z]+ ?\d+(?!\d*tog)/y;
+  /[-:.)|=,;&+/]|$|\d|(?:and|to|rows?|rounds?|rnds?|rep|repeat|work|with|using|in|for)\b|(?!x)[a-z]+ ?\d+(?!\d*tog)/y;
+/** "R6-9 sc around" is a range, and "Row 1 - 2 sc in each st" is not. */
+const PLAIN_ROW_AFTER_RANGE =
+  /(?<=(?:\d-|to |s \d+ - )\d+ +)(?:blo |flo )?[a-z]+ (?:in (?:each|every|all)|a?round|across|all|even)\b/y;
+const RANGE_FOLLOWERS = [RANGE_FOLLOWER, PLAIN_ROW_AFTER_RANGE, REMARKS_BEFORE_COLON, SIDE_OR_ROW_COUNT_REMARK];
 
 function isRangeEnd(scanner: Scanner): boolean {
-  return scanner.isAt(RANGE_FOLLOWER) || scanner.isAt(REMARKS_BEFORE_COLON) || scanner.isAt(SIDE_OR_ROW_COUNT_REMARK);
+  return RANGE_FOLLOWERS.some((token) => scanner.isAt(token));
 }
 
 /** Reads "Row 3" or "Rnds 6-9". */

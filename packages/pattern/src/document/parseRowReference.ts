@@ -7,14 +7,17 @@ export interface ParsedRowReference {
   /** "head" for "Rnds 1-4 of Head". */
   sectionName: string | null;
   extent: ReferenceExtent;
+  /** The "then Row 2 once" of "Rep Rows 2-3 twice, then Row 2 once". */
+  continuation: { rows: ReferencedRows; extent: ReferenceExtent } | null;
   endOffset: number;
 }
 
 type ReferencedRows = { kind: 'numbered'; rowNumbers: number[] } | { kind: 'last'; rowCount: number };
 
 export type ReferenceExtent =
-  | { kind: 'passes'; passCount: number }
-  | { kind: 'rows'; rowCount: number }
+  /** Each list has one count a size. */
+  | { kind: 'passes'; passCounts: number[] }
+  | { kind: 'rows'; rowCounts: number[] }
   | { kind: 'untilRow'; rowNumber: number }
   | { kind: 'open'; lengthCm: number | null };
 
@@ -25,13 +28,16 @@ const PREAMBLE =
   /\([^()]{1,30}\)[.,:]?|(?:with|using|in|change to|switch to|join|continuing (?:with|in)|working in) (?:(?!rep|work|as\b)[\w-]+ ?){1,4}[.,;:]?|(?:ch ?\d|turn|then|now|and|continue(?: to)?|keep)\b[.,;]?/y;
 const VERB =
   /(?:(?:work|rep|repeat|crochet|do) +)?(?:(?:the )?same +)?(?:as|like)(?: +(?:given )?(?:for|in))?\b|(?:rep|rpt|repeat|repeating|work|follow)\b\.?(?: +(?:instructions|pattern|steps))?(?: +(?:for|from))?/y;
+const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
+const UNNUMBERED_ROWS =
+  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
 const ARTICLE = /the\b/y;
 const LAST = /(?:last|previous|prev|preceding|these|this|above)\b/y;
 const SECTION_NAME =
   /(?:of|from|as for|for) +(?:the +)?(?!a total|pat|\d)[a-z]+(?: (?!until|once|twice|for\b)[a-z]+){0,2}(?= *(?:[-.,;:([]|$))/y;
 const STITCH_PATTERN = /(?:of|for|in) +(?:[a-z]+ )?pat(?:t|tern)?\b/y;
 const SIZE_LIST = /(?:[([][\d, -]+[)\]] *)+/y;
-const TIMES = /(?:more +)?(?:times?\b|x\b)(?: +more\b)?/y;
+const TIMES = /(?:more +)?(?:time\(s\)|times?\b|x\b)(?: +more\b)?/y;
 const MULTIPLIER = /x(?= *\d)/y;
 const TOTAL_NOUN = /(?:\([\d, -]+\) *)?(?:sts?|stitches|sc|hdc|dc|htr|tr|ch|sps|spaces|shells|clusters|v-sts)\b/y;
 const MORE = /(?:more|additional)\b/y;
@@ -58,7 +64,7 @@ function readReferencedRows(scanner: Scanner): ReferencedRows | null {
   const hasLeadingUnit = readUnitWord(scanner) !== null;
   const rowNumbers = readRowNumbers(scanner, isRowNumber);
   // "Work 5 rows" is a number of rows; "Work 5th row" is a reference.
-  const isOrdinal = /(?:st|nd|rd|th)$/.test(scanner.text.slice(0, scanner.offset));
+  const isOrdinal = /st|nd|rd|th/.test(scanner.text.slice(scanner.offset - 2, scanner.offset));
   const isReference = rowNumbers !== null && (hasLeadingUnit || (isOrdinal && readUnitWord(scanner) !== null));
   return isReference ? { kind: 'numbered', rowNumbers } : null;
 }
@@ -67,7 +73,7 @@ function readReferencedRows(scanner: Scanner): ReferencedRows | null {
 function readCountedExtent(scanner: Scanner): ReferenceExtent | null {
   const adverb = scanner.read(/(?:once|twice)\b(?: +(?:more|again)\b)?/y);
   if (adverb !== null) {
-    return { kind: 'passes', passCount: adverb.startsWith('once') ? 1 : 2 };
+    return { kind: 'passes', passCounts: [adverb.startsWith('once') ? 1 : 2] };
   }
   const hasLeadingTotal = scanner.accept(TOTAL);
   const hasMultiplier = scanner.accept(MULTIPLIER);
@@ -76,19 +82,18 @@ function readCountedExtent(scanner: Scanner): ReferenceExtent | null {
   if (count === null) {
     return null;
   }
-  if (!hasMultiplier) {
-    scanner.accept(SIZE_LIST);
-  }
+  const sizeList = hasMultiplier ? null : scanner.read(SIZE_LIST);
+  const counts = [count, ...(sizeList?.match(/\d+/g) ?? []).map(Number)];
   if (scanner.accept(TIMES) || hasMultiplier) {
     const includesFirstPass = scanner.accept(TRAILING_TOTAL) || hasLeadingTotal;
-    return { kind: 'passes', passCount: includesFirstPass ? count - 1 : count };
+    return { kind: 'passes', passCounts: includesFirstPass ? counts.map((total) => Math.max(0, total - 1)) : counts };
   }
   scanner.accept(MORE);
   if (readUnitWord(scanner) === null) {
     return null;
   }
   const isTotal = scanner.accept(TRAILING_TOTAL) || hasLeadingTotal;
-  return isTotal ? { kind: 'untilRow', rowNumber: count } : { kind: 'rows', rowCount: count };
+  return isTotal ? { kind: 'untilRow', rowNumber: count } : { kind: 'rows', rowCounts: counts };
 }
 
 /** Reads "until Row 40" or "until you have 40 rows". */
@@ -129,7 +134,17 @@ function readExtent(scanner: Scanner): ReferenceExtent {
     }
     scanner.offset = start;
   }
-  return namesStitchPattern ? { kind: 'open', lengthCm: null } : { kind: 'passes', passCount: 1 };
+  return namesStitchPattern ? { kind: 'open', lengthCm: null } : { kind: 'passes', passCounts: [1] };
+}
+
+function readContinuation(scanner: Scanner): ParsedRowReference['continuation'] {
+  const start = scanner.offset;
+  const rows = scanner.accept(THEN) ? readReferencedRows(scanner) : null;
+  if (rows === null) {
+    scanner.offset = start;
+    return null;
+  }
+  return { rows, extent: readExtent(scanner) };
 }
 
 /** Parses a reference such as "With B, rep Rows 4-5 twice" that starts at `offset`. */
@@ -147,9 +162,15 @@ export function parseRowReference(foldedText: string, offset = 0): ParsedRowRefe
   const sectionPhrase = scanner.isAt(STITCH_PATTERN) ? null : scanner.read(SECTION_NAME);
   const sectionName = sectionPhrase?.replace(/^(?:as )?\w+ +(?:the +)?/, '') ?? null;
   const extent = readExtent(scanner);
-  return { rows, sectionName, extent, endOffset: scanner.offset };
+  const continuation = readContinuation(scanner);
+  return { rows, sectionName, extent, continuation, endOffset: scanner.offset };
 }
 
 export function startsWithRowReference(foldedText: string): boolean {
   return parseRowReference(foldedText) !== null;
+}
+
+/** Also matches rows that refer to no others: "Work 3 rows even", "Cont in pat until it measures 20 cm". */
+export function startsRowRepeat(foldedText: string): boolean {
+  return UNNUMBERED_ROWS.test(foldedText) || (!/^(?:turn|ch)/.test(foldedText) && startsWithRowReference(foldedText));
 }

@@ -19,6 +19,8 @@ export interface RowReference {
   targets: ReferenceTarget[];
   /** The number of rows to work, which can end within a pass; `null` when a length or the user ends the repeat. */
   rowCount: number | null;
+  /** For a step such as "Rep last row 2 (3, 4) times", the `rowCount` of each size. */
+  rowCountsBySize?: number[];
   untilLengthCm: number | null;
   /** The offset in `text` at which the reference ends. A stated total or a remark can follow. */
   endOffset: number;

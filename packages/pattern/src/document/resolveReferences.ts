@@ -1,7 +1,7 @@
 import { foldText } from './foldText';
 import { parseRowReference, type ParsedRowReference, type ReferenceExtent } from './parseRowReference';
 import type { DocumentBlock, DocumentRow, DocumentSection, DocumentStep, ReferenceTarget } from './patternDocument';
-import { assertRowCount } from './readRowNumbers';
+import { assertRowCount, createRange } from './readRowNumbers';
 
 /** The rows that a section has worked so far. A row that is a reference is recorded as its target. */
 interface SectionHistory {
@@ -17,7 +17,7 @@ interface History {
 }
 
 const ROW_WORD = /\b(?:rows?|rounds?|rnds?|rds?|r ?\d+)(?![a-z])|[^ -~]/i;
-const SENTENCE_START = /^|[.:;!] +/g;
+const SENTENCE_START = /^|[.:;!] +|, +(?=rep)/g;
 
 function findTargets({ rows, sectionName }: ParsedRowReference, history: History): ReferenceTarget[] {
   if (rows.kind === 'last') {
@@ -64,17 +64,32 @@ function resolveRow(row: DocumentRow, history: History): void {
   });
 }
 
-function countRepeatedRows(extent: ReferenceExtent, passLength: number, lastRowNumber: number): number | null {
+/** Returns one count a size; none for an open repeat. */
+function countRepeatedRows(extent: ReferenceExtent, passLength: number, lastRowNumber: number): number[] {
   switch (extent.kind) {
     case 'passes':
-      return Math.max(0, extent.passCount) * passLength;
+      return extent.passCounts.map((passCount) => passCount * passLength);
     case 'rows':
-      return extent.rowCount;
+      return extent.rowCounts;
     case 'untilRow':
-      return extent.rowNumber > lastRowNumber ? extent.rowNumber - lastRowNumber : null;
+      return extent.rowNumber > lastRowNumber ? [extent.rowNumber - lastRowNumber] : [];
     case 'open':
-      return null;
+      return [];
   }
+}
+
+/** A continuation that is the start of another pass adds its rows. Any other leaves the number of rows open. */
+function countStepRows(parsed: ParsedRowReference, targets: ReferenceTarget[], history: History): number[] {
+  const { rows, extent, continuation } = parsed;
+  const passLength = rows.kind === 'last' ? rows.rowCount : rows.rowNumbers.length;
+  const rowCounts = countRepeatedRows(extent, passLength, history.lastRowNumber);
+  if (continuation === null) {
+    return rowCounts;
+  }
+  const extraTargets = findTargets({ ...parsed, rows: continuation.rows }, history);
+  const [extraRowCount] = countRepeatedRows(continuation.extent, extraTargets.length, history.lastRowNumber);
+  const startsPass = extraTargets.length > 0 && extraTargets.every((target, index) => target === targets[index]);
+  return startsPass && extraRowCount === extraTargets.length ? rowCounts.map((count) => count + extraRowCount) : [];
 }
 
 function findReferenceInProse(text: string): ParsedRowReference | null {
@@ -93,14 +108,16 @@ function resolveStep(step: DocumentStep, history: History): void {
   if (parsed === null) {
     return;
   }
-  const { rows, extent, endOffset } = parsed;
+  const { extent, endOffset } = parsed;
   const targets = findTargets(parsed, history);
-  const passLength = rows.kind === 'last' ? rows.rowCount : rows.rowNumbers.length;
-  const rowCount = countRepeatedRows(extent, passLength, history.lastRowNumber);
+  const rowCounts = countStepRows(parsed, targets, history);
+  const rowCount = rowCounts[0] ?? null;
+  rowCounts.forEach(assertRowCount);
   step.reference = {
     rowNumbers: getWrittenNumbers(parsed),
     targets,
     rowCount,
+    ...(rowCounts.length > 1 && { rowCountsBySize: rowCounts }),
     untilLengthCm: extent.kind === 'open' ? extent.lengthCm : null,
     endOffset,
   };
@@ -109,24 +126,32 @@ function resolveStep(step: DocumentStep, history: History): void {
   }
 }
 
-/** Numbers an unnumbered row after the rows worked before it, which include those of row repeats. */
-type NumberRow = (row: DocumentRow, lastRowNumber: number, followingBlocks: DocumentBlock[]) => void;
+/** Continues from the rows worked so far, including those of row repeats. A "Foundation row" before row 1 is row 0. */
+function numberRow(row: DocumentRow, blocks: DocumentBlock[], lastRowNumber: number): void {
+  const rows = lastRowNumber === 0 ? blocks.filter((block) => block.kind === 'row') : [];
+  const nextRow = rows[rows.indexOf(row) + 1];
+  const precedesFirstRow = nextRow?.isNumbered === true && nextRow.rowNumbers[0] === 1;
+  row.rowNumbers = createRange(precedesFirstRow ? 0 : lastRowNumber + 1, row.rowNumbers.length);
+}
 
-/** Sets `reference` on every block of `sections` that refers to earlier rows, and enforces the row limit. */
-export function resolveReferences(sections: DocumentSection[], numberRow?: NumberRow): void {
+/**
+ * Sets `reference` on every block of `sections` that refers to earlier rows, numbers the pasted rows that have no
+ * number, and enforces the row limit.
+ */
+export function resolveReferences(sections: DocumentSection[]): void {
   const history: History = { sections: [], workedRows: [], lastRowNumber: 0 };
   for (const { name, blocks } of sections) {
     history.sections.push({ foldedName: foldText(name), targetsByNumber: new Map() });
     history.lastRowNumber = 0;
-    blocks.forEach((block, index) => {
+    for (const block of blocks) {
       if (block.kind === 'step') {
         resolveStep(block, history);
-        return;
+        continue;
       }
-      if (!block.isNumbered) {
-        numberRow?.(block, history.lastRowNumber, blocks.slice(index + 1));
+      if (!block.isNumbered && block.rowIds === undefined) {
+        numberRow(block, blocks, history.lastRowNumber);
       }
       resolveRow(block, history);
-    });
+    }
   }
 }

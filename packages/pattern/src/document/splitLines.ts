@@ -18,14 +18,14 @@ const HTML_TAG = /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[
 /** Bold text at the start of a line, when it is a label or the whole line. Elsewhere "**" marks a repeat. */
 const LEADING_BOLD_TEXT = /^([-*#>\d. \t]{0,8}?)(?:\*\*|__)([^*_\n,]{1,80})(?:\*\*|__)/gm;
 /** "#", bullets and emoji. A dash before a wrapped total is not a marker. */
-const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*#.,;:=&_-]) *)*/u;
-const ASTERISK_BULLET = /^\* +(?=r[a-z]* ?\d|\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
+const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*#.,;:=&_©-]) *)*/u;
+const ASTERISK_BULLET = /^\*+ *(?=[a-z\d -]+(?:row|rnd)s?:|r[a-z]* ?\d)|^\* +(?=\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const INLINE_LABEL_START =
-  /(?<=[ .)\]])(?:(?:rows?|rounds?|rnds?|r) ?\d|\d+(?:st|nd|rd|th) |next (?:\d+ )?(?:row|round|rnd))/g;
+  /(?<=[-*: .)\]])(?:(?:rows?|rounds?|rnds?|r) ?\d|\d+(?:st|nd|rd|th) |next (?:\d+ )?(?:row|round|rnd))/g;
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
-  /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|[-&]) *$/;
+  /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
 const REFERRING_WORD_MAX_LENGTH = 12;
 
 /** Replaces HTML tags and the bold markers around labels and headings with spaces. */

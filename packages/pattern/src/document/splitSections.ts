@@ -1,6 +1,6 @@
 import type { Paragraph } from './groupParagraphs';
 import { isFrontMatterHeading, parseHeading } from './headings';
-import { isFoundation } from './vocabulary';
+import { isFoundation, startsPiece } from './vocabulary';
 
 export interface SectionParagraphs {
   heading: Paragraph | null;
@@ -19,7 +19,8 @@ type RecentNumbers = [last: number | undefined, secondLast: number | undefined];
 const MAX_TITLE_LENGTH = 80;
 /** In paragraphs before the first row. */
 const MAX_FOUNDATION_DISTANCE = 3;
-const GENERIC_HEADING = /^(?:the |written |crochet )?(?:pattern|instructions|directions|method)(?: instructions)?:?$/;
+const GENERIC_HEADING =
+  /^(?:the |written |crochet )?(?:pattern|instructions|directions|method|execution)(?: instructions)?:?$/;
 
 function getFoldedText(paragraph: Paragraph): string {
   return paragraph.lines.map((line) => line.foldedText).join(' ');
@@ -30,7 +31,7 @@ function isHeadingParagraph(paragraph: Paragraph): boolean {
 }
 
 function isFoundationParagraph(paragraph: Paragraph): boolean {
-  return paragraph.kind === 'prose' && isFoundation(getFoldedText(paragraph));
+  return paragraph.kind === 'prose' && startsPiece(getFoldedText(paragraph));
 }
 
 function hasCopyCount(paragraph: Paragraph): boolean {
@@ -57,11 +58,15 @@ function beginsSection(row: Paragraph, gap: Paragraph[], [last, secondLast]: Rec
 function appendByHeading(sections: SectionParagraphs[], paragraphs: Paragraph[]): void {
   for (const paragraph of paragraphs) {
     const section = sections.at(-1);
-    const isSubheading = section?.body.length === 0 && !hasCopyCount(paragraph);
-    if (isHeadingParagraph(paragraph) && !isSubheading) {
+    if (section === undefined) {
+      const isHeading = isHeadingParagraph(paragraph);
+      sections.push({ heading: isHeading ? paragraph : null, body: isHeading ? [] : [paragraph] });
+    } else if (isHeadingParagraph(paragraph) && section.body.length > 0) {
       sections.push({ heading: paragraph, body: [] });
-    } else if (section === undefined) {
-      sections.push({ heading: null, body: [paragraph] });
+    } else if (hasCopyCount(paragraph) && section.heading !== null) {
+      // The subheading names the piece, so the heading above it becomes a step.
+      section.body.push(section.heading);
+      section.heading = paragraph;
     } else {
       section.body.push(paragraph);
     }
@@ -114,7 +119,8 @@ function findFirstSectionStart(preamble: Paragraph[]): number {
   const heading = preamble[headingIndex];
   const headingText = heading === undefined ? null : getFoldedText(heading);
   if (headingText !== null && !isFrontMatterHeading(headingText) && !GENERIC_HEADING.test(headingText)) {
-    return headingIndex;
+    const previous = preamble[headingIndex - 1];
+    return previous !== undefined && hasCopyCount(previous) ? headingIndex - 1 : headingIndex;
   }
   const searchStart = Math.max(headingIndex + 1, preamble.length - MAX_FOUNDATION_DISTANCE);
   const foundationIndex = preamble.slice(searchStart).findIndex(isFoundationParagraph);

@@ -5,6 +5,8 @@ const STITCH_CODE =
 const STITCH_NAME =
   /\b(?:chains?|(?:single|double) crochets?|trebles?|doubles|slip st(?:itch)?|(?:in|de)creases?|magic (?:ring|circle|loop)|unchanged)\b/;
 const LETTER_SHORTHAND = /(?:^|[(,.+] ?)\d*[xva] ?(?:[(),.+]|$)/;
+const MID_SENTENCE_OPENING =
+  /^(?:(?:across|and|around|from|into|next(?! r)|of|off|sts?|through|times|to (?:end|first|last|the|top))\b|in (?:each|first|last|next|same|the|top)\b|(?:sc|hdc|dc|tr|ch|stitch|stitches)[.,;)\]]|\d+[-;,])/;
 const WORD = /[a-z]{2,}/g;
 
 const BRACKETED_TOTAL_AT_END = /(?:[([{] *=? *\d+ *[a-z]*\.? *[)\]}]|= *\d+ *[a-z]*)[.;,]? *$/;
@@ -12,17 +14,20 @@ const SENTENCE_TOTAL_AT_END = /[-.] *\d+ *(?:\([\d, -]+\) *)?(?:sts|stitches|sc|
 
 const FOUNDATION_CHAIN =
   /\b(?:ch|chain)(?: of)? ?\d+|\d ?(?:ch|chs|chains?)\b|\b(?:magic|adjustable) (?:ring|circle|loop)\b/;
-const WORKED_STITCH = /(?:^|[^a-z])(?:sc|hdc|dc|htr|dtr|tr|inc|dec|turn|skip|miss|rep|repeat|counts?|counted)(?![a-z])/;
+const WORKED_STITCH = /(?:^|[^a-z])(?:[fb]p)?(?:sc|hdc|dc|htr|dtr|tr|inc|dec)(?:[fb][pl])?(?![a-z])/;
+const ROW_WORDING = /\b(?:skip|miss|rep|repeat|counts?|counted|(?:ch|chain) ?[1-4]\W+(?:and )?turn)\b/;
+const RING_START = /\b(?:in|into) (?:a |the )?(?:magic )?(?:ring|circle|mr|mc)\b/;
 
 const INSTRUCTION_WORDS: ReadonlySet<string> = new Set(
-  `across after again all along and any are around as at back before beg beginning between blo bobble both bpdc by center
-  centre ch chain chains change chs circle cl cluster clusters corner corners count counts crochet crochets dc dcs dec
-  decrease decreases does double doubles dtr each edge end ending evenly every final first flo following for fpdc from
-  front group half hdc hook htr in inc increase increases into inv invdec join joining last loop loops made magic make
-  marker miss more mr nd next not of on once one only other over picot popcorn post previous puff rd rem remaining rep
-  repeat ring rnd rnds round rounds row rows rpt same sc scs second shell shells side single sk skip sl slip slst sp
-  space spaces sps ss st stitch stitches sts th the then third three through time times to tog together top total tr
-  treble trebles turn turning twice two until with work working`.split(/\s+/),
+  `across after again all along and any are around as at back before beg beginning below between blo bobble both bpdc
+  break by center centre ch chain chains change chs circle cl cluster clusters corner corners count counts crochet
+  crochets dc dcs dec decrease decreases do does double doubles draw dtr each edge end ending evenly every fi final
+  first flo following for fpdc from front group half hdc hook htr in inc increase increases into inv invdec join
+  joining last leave leaving loop loops made magic make marked marker mc miss more mr nd next not of on once one
+  only opposite other over pat picot popcorn post previous puff rd rem remaining rep repeat ring rnd rnds round
+  rounds row rows rpt rst same sc scs second shell shells side single sk skip skipped sl slip slst sp space spaces
+  sps ss st stitch stitches sts th the then third three through time times to tog together top total tr treble
+  trebles turn turning twice two until unworked up with work working yo yoh`.split(/\s+/),
 );
 const MIN_INSTRUCTION_WORD_SHARE = 0.75;
 /** A remark can follow an instruction, so only its opening is examined. */
@@ -39,6 +44,11 @@ export function usesInstructionWords(foldedText: string): boolean {
   return knownWordCount >= words.length * MIN_INSTRUCTION_WORD_SHARE;
 }
 
+/** Whether the text opens with words that cannot begin a sentence. */
+export function startsMidSentence(foldedText: string): boolean {
+  return MID_SENTENCE_OPENING.test(foldedText);
+}
+
 export function isInstruction(foldedText: string): boolean {
   return namesStitch(foldedText) && usesInstructionWords(foldedText);
 }
@@ -52,7 +62,17 @@ export function endsWithTotal(foldedText: string): boolean {
   return endsWithBracketedTotal(foldedText) || SENTENCE_TOTAL_AT_END.test(foldedText);
 }
 
+/** Chains and slip stitches do not qualify. */
+export function worksStitch(foldedText: string): boolean {
+  return WORKED_STITCH.test(foldedText);
+}
+
 /** Whether the text makes a foundation chain or a ring and works no stitch into it. */
 export function isFoundation(foldedText: string): boolean {
-  return FOUNDATION_CHAIN.test(foldedText) && !WORKED_STITCH.test(foldedText);
+  return FOUNDATION_CHAIN.test(foldedText) && !worksStitch(foldedText) && !ROW_WORDING.test(foldedText);
+}
+
+/** Whether the text makes a foundation or works the first stitches into a ring. */
+export function startsPiece(foldedText: string): boolean {
+  return isFoundation(foldedText) || (worksStitch(foldedText) && RING_START.test(foldedText));
 }

@@ -7,13 +7,20 @@ const METHOD_WORDING = /\b(?:yo|yoh|yrh|yarn (?:over|round)|insert|pull|draw)\b/
 const PLACEMENT_WORDING = /\d|\b(?:same|indicated)\b/;
 const NON_STITCH_TERM =
   /\b(?:notes?|tips?|gauge|tension|sizes?|hooks?|yarn|materials|optional|rows?|rounds?|rnds?|step|multiple|pattern|example|way|adaptation|finishing|foundation|edging|border|important)\b/;
+const BASIC_STITCH =
+  /^(?:ch|chain|sl ?st|ss|slip stitch|sc|hdc|dc|htr|tr|(?:single|half double|double|treble) crochet)$/;
 const SPECIAL_STITCHES_PREFIX = /^special (?:stitch(?:es)?|abbreviations?) *: */;
 
 export function parseDefinition(paragraph: string): SpecialStitch | null {
   const text = paragraph.slice(SPECIAL_STITCHES_PREFIX.exec(foldText(paragraph))?.[0].length);
   const foldedText = foldText(text);
   const [prefix, foldedTerm, foldedAlias] = DEFINED_TERM.exec(foldedText) ?? [];
-  if (prefix === undefined || foldedTerm === undefined || NON_STITCH_TERM.test(foldedTerm)) {
+  if (
+    prefix === undefined ||
+    foldedTerm === undefined ||
+    NON_STITCH_TERM.test(foldedTerm) ||
+    BASIC_STITCH.test(foldedTerm)
+  ) {
     return null;
   }
   // "sc = single crochet" expands an abbreviation; a definition says how the stitch is worked.

@@ -1,0 +1,46 @@
+import { isHeadingText, measureInlineHeading } from './headings';
+import { startsRowRepeat } from './parseRowReference';
+import type { Line } from './splitLines';
+import { endsWithBracketedTotal, usesInstructionWords, worksStitch } from './vocabulary';
+
+const SENTENCE_BOUNDARY = /\.\** +(?=[a-z])/g;
+/** Bounds the text that is examined after each sentence boundary. */
+const MAX_OPENING_LENGTH = 100;
+
+function sliceLine(line: Line, start: number, end: number): Line {
+  const foldedText = line.foldedText.slice(start, end).trimEnd();
+  const span = { start: line.start + start, end: line.start + start + foldedText.length };
+  return start === 0
+    ? { ...line, ...span, foldedText }
+    : { ...span, foldedText, followsBlankLine: true, marker: null, label: null };
+}
+
+/** Whether the sentence at `offset` is a row repeat or a heading rather than a part of the text before it. */
+function startsParagraph(line: Line, offset: number, precedesFirstRow: boolean): boolean {
+  const opening = line.foldedText.slice(offset, offset + MAX_OPENING_LENGTH);
+  if (startsRowRepeat(opening)) {
+    // In "Row 5: Change to B. Rep Row 2." the reference is the row's instruction.
+    return line.label === null || worksStitch(line.foldedText.slice(line.label.end, offset));
+  }
+  if (endsWithBracketedTotal(opening)) {
+    return false;
+  }
+  const firstSentence = opening.split('. ', 1)[0] ?? '';
+  const isTrailingHeading = precedesFirstRow && isHeadingText(opening) && !usesInstructionWords(opening);
+  return isTrailingHeading || measureInlineHeading(firstSentence) > 0;
+}
+
+function splitLine(line: Line, nextLine: Line | undefined): Line[] {
+  const precedesFirstRow = nextLine?.label?.rowNumbers[0] === 1 || line.foldedText.endsWith(':');
+  const offsets = [...line.foldedText.matchAll(SENTENCE_BOUNDARY)]
+    .map((match) => match.index + match[0].length)
+    .filter((offset) => offset > (line.label?.end ?? 0) + 1 && startsParagraph(line, offset, precedesFirstRow));
+  return [0, ...offsets].map((start, index) => sliceLine(line, start, offsets[index] ?? line.foldedText.length));
+}
+
+/** Moves a row repeat or a heading that follows other text on the same line to a line of its own. */
+export function splitRunOnLines(lines: Line[]): Line[] {
+  return lines.flatMap((line, index) =>
+    line.foldedText.search(SENTENCE_BOUNDARY) === -1 ? line : splitLine(line, lines[index + 1]),
+  );
+}
