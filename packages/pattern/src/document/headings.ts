@@ -1,7 +1,7 @@
 import { readNumber } from './readRowNumbers';
 import { Scanner } from './scanner';
 import type { Line } from './splitLines';
-import { isFoundation, isInstruction } from './vocabulary';
+import { isFoundation, isInstruction, startsMidSentence } from './vocabulary';
 
 const MAX_HEADING_WORD_COUNT = 6;
 const MAX_HEADING_LENGTH = 80;

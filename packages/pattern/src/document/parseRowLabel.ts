@@ -28,6 +28,7 @@ const SIDE_OR_ROW_COUNT_REMARK =
   /[([/] *(?:[rw]s|(?:right|wrong) side|=? ?\d+ *(?:rows|rounds|rnds|rds)(?: (?:in )?total)?) *[)\]/]/y;
 const ROW_NAME =
   /(?:[a-z]+ (?=(?:edging|border|set[- ]?up|joining) ))?(?:(?:next|last|final|following|foundation|fdn|set[- ]?up|base|starting|prep|joining|inc|increase|dec|decrease|edging|border|finishing|eyelet|buttonhole|short|turning|bobble|picot|dividing)\b *)+/y;
+const NUMBERED_ROW_NAME = /(?:inc|increase|dec|decrease|short|foundation|set[- ]?up|for)\b/y;
 const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
 /** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
@@ -42,8 +43,9 @@ function isRangeEnd(scanner: Scanner): boolean {
   return RANGE_FOLLOWERS.some((token) => scanner.isAt(token));
 }
 
-/** Reads "Row 3" or "Rnds 6-9". */
+/** Reads "Row 3", "Rnds 6-9" or "Dec Row 1". */
 function readUnitFirstHead(scanner: Scanner): LabelHead | null {
+  scanner.accept(NUMBERED_ROW_NAME);
   const unitWord = readUnitWord(scanner);
   const rowNumbers = unitWord && readRowNumbers(scanner, isRangeEnd);
   return rowNumbers && { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };
