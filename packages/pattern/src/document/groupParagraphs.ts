@@ -2,11 +2,12 @@ import { isFrontMatterHeading, isHeading, measureInlineHeading } from './heading
 import {
   continuesProse,
   continuesRow,
-  endsWithFullStop,
   isPageFooter,
+  isTotalOnly,
   isUnfinished,
   type RowContext,
 } from './lineContinuation';
+import { listRowContexts } from './listRowContexts';
 import type { RowLabel } from './parseRowLabel';
 import { startsWithRowReference } from './parseRowReference';
 import type { Line } from './splitLines';
@@ -32,7 +33,6 @@ interface GroupingState {
 /** After a label without a colon, these words show that the line is a sentence about that row. */
 const PROSE_AFTER_LABEL =
   /^ *(?:is|are|was|will|should|has|have|forms?|sets?|makes|until|of|and|or|for (?:pat|a total)|once|twice|again|(?:\d+|[a-z]+) (?:more )?times?)\b/;
-const MIN_FULL_STOP_SHARE = 0.7;
 const NOTE_WORDING = /\b(?:counts? as|is|are|will|should|can|may)\b/;
 const MEASUREMENT = /^\d+[.,]\d+ *(?:mm|cm|m|in|inch(?:es)?|oz|g|")(?![a-z])/;
 
@@ -103,7 +103,7 @@ function isRowLabel(line: Line, label: RowLabel, state: GroupingState): boolean 
 
 function isUnlabeledRow(line: Line, state: GroupingState): boolean {
   const text = line.foldedText;
-  if (startsWithRowReference(text) || isFoundation(text)) {
+  if (startsWithRowReference(text) || isFoundation(text) || (/^[([{]/.test(text) && isTotalOnly(line))) {
     return false;
   }
   if (state.acceptsUnlabeledRows) {
@@ -120,6 +120,16 @@ function isLabelOnly({ label, lines }: Paragraph): boolean {
   return label !== null && lines.length === 1 && label.end >= lines[0].foldedText.length;
 }
 
+/** A row can be a label followed by a list of bullets. */
+function continuesBulletList({ lines }: Paragraph, line: Line): boolean {
+  return (
+    line.marker === 'bullet' &&
+    lines[0].marker === null &&
+    lines[0].foldedText.endsWith(':') &&
+    lines[1]?.marker === 'bullet'
+  );
+}
+
 function continuesParagraph(paragraph: Paragraph, line: Line, context: RowContext): boolean {
   const lastLine = getLastLine(paragraph);
   if (paragraph.kind !== 'row') {
@@ -129,7 +139,7 @@ function continuesParagraph(paragraph: Paragraph, line: Line, context: RowContex
     // Without labels, each instruction on a line of its own is a row.
     return continuesRow(lastLine, line, context) && (isUnfinished(lastLine) || !isInstruction(line.foldedText));
   }
-  return isLabelOnly(paragraph) || continuesRow(lastLine, line, context);
+  return isLabelOnly(paragraph) || continuesBulletList(paragraph, line) || continuesRow(lastLine, line, context);
 }
 
 function addHeading(line: Line, state: GroupingState): void {
@@ -151,29 +161,6 @@ function addUnlabeledLine(line: Line, state: GroupingState): void {
   } else {
     state.paragraphs.push({ kind: 'prose', label: null, lines: [line] });
   }
-}
-
-function hasDefiniteLabel(line: Line | undefined): boolean {
-  return line?.label?.terminator === 'colon' || line?.label?.form === 'worded';
-}
-
-/** Returns the context of each line. */
-function listRowContexts(lines: Line[], hasWordedLabels: boolean): RowContext[] {
-  const rowEndings = lines.filter(
-    (_, index) => hasDefiniteLabel(lines[index + 1]) && lines[index + 1]?.label?.rowNumbers[0] !== 1,
-  );
-  const endsRowsWithFullStop = rowEndings.filter(endsWithFullStop).length > rowEndings.length * MIN_FULL_STOP_SHARE;
-  let nextLabel: RowContext['nextLabel'] = 'none';
-  return lines
-    .toReversed()
-    .map((line) => {
-      const context = { endsRowsWithFullStop, nextLabel };
-      if (hasDefiniteLabel(line) || (line.label !== null && !hasWordedLabels)) {
-        nextLabel = line.label?.rowNumbers[0] === 1 ? 'firstRow' : 'laterRow';
-      }
-      return context;
-    })
-    .toReversed();
 }
 
 function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs: Paragraph[]; footers: Line[] } {

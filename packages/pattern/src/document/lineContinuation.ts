@@ -16,12 +16,14 @@ export interface RowContext {
   endsRowsWithFullStop: boolean;
   /** A chain before a `firstRow` is the foundation of a new piece. */
   nextLabel: 'firstRow' | 'laterRow' | 'none';
+  /** Whether this line, or a later one before the next blank line or label, ends with a total in brackets. */
+  leadsToTotal: boolean;
 }
 
 const UNFINISHED_ENDING =
-  /(?:[-,([{&+*]|(?:^|\. )repeat|ﬁrst|\b(?:a|and|as|at|between|each|every|first|following|for|from|in|into|last|miss|next|of|on|or|over|rep|same|sk|skip|the|then|to|until|with|work))$/;
+  /(?:[-,([{&+*]|(?:^|\. )repeat|ﬁrst|\b(?:a|and|as|at|beg|between|each|every|first|following|for|from|in|into|last|miss|next|of|on|or|over|rep|same|sk|skip|the|then|to|until|with|work))$/;
 /** "ch" after a comma or a full stop awaits its count. */
-const AWAITS_NUMBER = /[,.;:] *(?:ch|chain)$/;
+const AWAITS_NUMBER = /(?:[,.;:]|\btop of(?: beg| beginning)?) *(?:ch|chain)$/;
 const TOTAL_ONLY =
   /^[-=([{ ]*(?:total:? *|stitch count:? *)?\d[\d,()[\] -]{0,40}(?:sts?|stitches|sc|hdc|dc|htr|tr)?(?: (?:worked|made|total|in all))?[)\]}.;! ]{0,4}$/;
 /** What can follow "(44)" at the end of a line: the noun of a size list, or the turn. */
@@ -36,6 +38,8 @@ const BRACKET_PAIRS = [
 ] as const;
 const PAGE_FOOTER =
   /\bpage \d+ of \d+|^page \d+$|^\d+ (?:of|\/) \d+$|^\d+ \| p ?a ?g ?e|©|\ball rights reserved|^copyright\b|^https?:\/\/\S+$|(?:^| )www\.|^advertisements?$|^continued\W*(?:on next page\W*)?$/;
+/** "Note:", "All sizes:", "Work from ** to **" and "First 4 rows are complete". */
+const STEP_OPENING = /^(?!end|work)[a-z ]{1,24}:|^work from \*\*|^(?:first|these) \d+ r/;
 const DEFINITION = /^[^.,]{1,40}(?:[:=]| - )/;
 const MAX_FOOTER_LENGTH = 120;
 /** Only the end of a line decides whether it is unfinished. */
@@ -45,6 +49,10 @@ const MIN_WRAPPED_LINE_LENGTH = 22;
 
 export function isPageFooter({ foldedText }: Line): boolean {
   return foldedText.length <= MAX_FOOTER_LENGTH && PAGE_FOOTER.test(foldedText) && !isInstruction(foldedText);
+}
+
+export function isTotalOnly({ foldedText }: Line): boolean {
+  return TOTAL_ONLY.test(foldedText);
 }
 
 export function endsWithFullStop({ foldedText }: Line): boolean {
@@ -66,7 +74,7 @@ function continuesAfterSentence(line: Line): boolean {
   const text = line.foldedText;
   const isShortHeading = isHeading(line) && !namesStitch(text) && !isUnfinished(line);
   const isRowText = usesInstructionWords(text) || endsWithTotal(text) || /^\d+ sts/.test(text);
-  return isRowText && !line.followsBlankLine && !isShortHeading;
+  return isRowText && !line.followsBlankLine && !isShortHeading && !STEP_OPENING.test(text);
 }
 
 /** Decides for a `previousLine` that ends without punctuation, at a point where the row could be complete. */
@@ -89,7 +97,7 @@ export function continuesRow(previousLine: Line, line: Line, context: RowContext
   const text = line.foldedText;
   const isSeparated = line.followsBlankLine || line.marker !== null;
   const followsSentence = endsWithFullStop(previousLine);
-  if (TOTAL_ONLY.test(text)) {
+  if (isTotalOnly(line)) {
     const isPageNumber = /^\d+$/.test(text) && context.endsRowsWithFullStop && followsSentence;
     return !isPageNumber && !endsWithBracketedTotal(ending);
   }
@@ -103,8 +111,11 @@ export function continuesRow(previousLine: Line, line: Line, context: RowContext
     return true;
   }
   const isNextFoundation = context.nextLabel === 'firstRow' && isFoundation(text);
-  if (isNextFoundation || startsRowRepeat(text) || text.startsWith('note') || FINISHING_REMARK.test(ending)) {
+  if (isNextFoundation || startsRowRepeat(text) || FINISHING_REMARK.test(ending)) {
     return false;
+  }
+  if (context.leadsToTotal && context.nextLabel !== 'firstRow' && !isSeparated && !endsWithTotal(ending)) {
+    return true;
   }
   return followsSentence ? continuesAfterSentence(line) : continuesAfterWord(previousLine, line, context);
 }

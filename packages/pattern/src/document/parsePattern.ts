@@ -1,3 +1,4 @@
+import { blankMarkup } from './blankMarkup';
 import { collapseWhitespace, foldText } from './foldText';
 import { findSizeNames } from './frontMatter/findSizeNames';
 import { findSpecialStitches } from './frontMatter/findSpecialStitches';
@@ -8,7 +9,7 @@ import type { DocumentBlock, DocumentSection, PatternDocument } from './patternD
 import { PatternError } from './patternError';
 import { createRange } from './readRowNumbers';
 import { resolveReferences } from './resolveReferences';
-import { blankMarkup, splitLines } from './splitLines';
+import { splitLines } from './splitLines';
 import { splitRunOnLines } from './splitRunOnLines';
 import { splitSections, type SectionParagraphs } from './splitSections';
 

@@ -14,9 +14,6 @@ export interface Line {
 }
 
 const LINE_BREAK = /\r\n?|\n/g;
-const HTML_TAG = /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[^<>\n]{0,300}>/gi;
-/** Bold text at the start of a line, when it is a label or the whole line. Elsewhere "**" marks a repeat. */
-const LEADING_BOLD_TEXT = /^([-*#>\d. \t]{0,8}?)(?:\*\*|__)([^*_\n,]{1,80})(?:\*\*|__)/gm;
 /** "#", bullets and emoji. A dash before a wrapped total is not a marker. */
 const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*#.,;:=&_©-]) *)*/u;
 const ASTERISK_BULLET = /^\*+ *(?=[a-z\d -]+(?:row|rnd)s?:|r[a-z]* ?\d)|^\* +(?=\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
@@ -27,12 +24,6 @@ const INLINE_LABEL_START =
 const REFERRING_WORD_AT_END =
   /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
 const REFERRING_WORD_MAX_LENGTH = 12;
-
-/** Replaces HTML tags and the bold markers around labels and headings with spaces. */
-export function blankMarkup(source: string): string {
-  const text = source.includes('<') ? source.replace(HTML_TAG, (tag) => ' '.repeat(tag.length)) : source;
-  return text.includes('**') || text.includes('__') ? text.replace(LEADING_BOLD_TEXT, '$1  $2  ') : text;
-}
 
 /** Returns the offset of the first label with a colon at or after `offset`, or -1. */
 function findInlineLabel(foldedText: string, offset: number): number {

@@ -4,6 +4,7 @@ import type { Line } from './splitLines';
 import { endsWithBracketedTotal, usesInstructionWords, worksStitch } from './vocabulary';
 
 const SENTENCE_BOUNDARY = /\.\** +(?=[a-z])/g;
+const END_OF_PIECE = /(?:fasten off|weave in)[^.]*\. +$/;
 /** Bounds the text that is examined after each sentence boundary. */
 const MAX_OPENING_LENGTH = 100;
 
@@ -27,7 +28,12 @@ function startsParagraph(line: Line, offset: number, precedesFirstRow: boolean):
   }
   const firstSentence = opening.split('. ', 1)[0] ?? '';
   const isTrailingHeading = precedesFirstRow && isHeadingText(opening) && !usesInstructionWords(opening);
-  return isTrailingHeading || measureInlineHeading(firstSentence) > 0;
+  const followsEndOfPiece = END_OF_PIECE.test(line.foldedText.slice(Math.max(0, offset - MAX_OPENING_LENGTH), offset));
+  return (
+    isTrailingHeading ||
+    (precedesFirstRow && followsEndOfPiece && isFoundation(opening)) ||
+    measureInlineHeading(firstSentence) > 0
+  );
 }
 
 function splitLine(line: Line, nextLine: Line | undefined): Line[] {

@@ -19,6 +19,7 @@ type RecentNumbers = [last: number | undefined, secondLast: number | undefined];
 const MAX_TITLE_LENGTH = 80;
 /** In paragraphs before the first row. */
 const MAX_FOUNDATION_DISTANCE = 3;
+const FASTENS_OFF = /(?<!not )fasten off/;
 const GENERIC_HEADING =
   /^(?:the |written |crochet )?(?:pattern|instructions|directions|method|execution)(?: instructions)?:?$/;
 
@@ -39,13 +40,18 @@ function hasCopyCount(paragraph: Paragraph): boolean {
   return isHeadingParagraph(paragraph) && parseHeading(foldedText, foldedText).copyCount !== null;
 }
 
+/** Whether the text between two rows fastens off or starts a piece. */
+function separatesPieces(gap: Paragraph[]): boolean {
+  return gap.some((paragraph) => isFoundationParagraph(paragraph) || FASTENS_OFF.test(getFoldedText(paragraph)));
+}
+
 /** Whether `row` begins a section, given the paragraphs since the row before it. */
 function beginsSection(row: Paragraph, gap: Paragraph[], [last, secondLast]: RecentNumbers): boolean {
   const rowNumber = row.label?.rowNumbers[0];
   if (gap.some(isHeadingParagraph)) {
-    const continuesNumbering =
-      rowNumber === undefined ? !gap.some(isFoundationParagraph) && row.label !== null : rowNumber - 1 === last;
-    return !continuesNumbering || gap.some(hasCopyCount);
+    const continuesSection =
+      rowNumber === undefined ? row.label !== null && !separatesPieces(gap) : rowNumber - 1 === last;
+    return !continuesSection || gap.some(hasCopyCount);
   }
   if (rowNumber === undefined || last === undefined || rowNumber > 1) {
     return false;
