@@ -24,8 +24,10 @@ function formatList(heading: string, items: string[]): string {
   return items.length === 0 ? '' : [heading, ...items.map((item) => `- ${item}`)].join('\n');
 }
 
-/** Omits each field that the notes already state. */
-function formatMetadata({ notes, designerName, difficulty, hookMm, gauge, sizes, colors }: PatternContent): string {
+/** Omits each field that the notes or the materials already state. */
+function formatMetadata(content: PatternContent): string {
+  const { designerName, difficulty, hookMm, gauge, sizes, colors } = content;
+  const notes = [...content.notes, ...content.materials.map(({ name }) => name)];
   const stated = findMetadata(notes);
   const lines = [
     designerName && !stated.designerName && `Designer: ${designerName}`,

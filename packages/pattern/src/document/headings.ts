@@ -18,7 +18,7 @@ const SENTENCE_PUNCTUATION = /[.!?;,=]$|[.!?;=] /;
 const REMARK_OPENING =
   /^(?:[({*[]|\d+ ?[a-z]|(?:add|and|any|attach|begin|bind|break|by|designed|change|close|continue|cut|do|don't|embroider|fasten|fill|finish off|fo|f\/o|flatten|fold|if|in|insert|join|leave|make|mark|now|or|place|pull|put|rep|repeat|set aside|sew|start|starting|stuff|switch|then|tie|to|turn|use|using|weave|with|work|working|you)\b)/;
 /** "sc: single crochet" and "Level: Beginner", but not "Part 1: Head". */
-const DEFINITION = /^(?!stage|part|step|section)(?:[^:(]+: +[^ (].*[^:]$|[a-z ()]{1,6} - )/;
+const DEFINITION = /^(?!stage|part|step|section)(?:[^:(]+: +[^ (].*[^:]$|[a-z ()]{1,6} - (?!make))/;
 const COLOR_REMARK = /\b(?:yarn|colou?r(?: \w)?|change)\W*$/;
 const FRONT_MATTER_HEADING =
   /\b(?:materials?|supplies|tools|notions|need|abbreviations?|notes?|tips?|gauge|tension|measurements?|sizes?|sizing|terms|terminology|key|stitches|level|difficulty|hooks?|yarns?|scissors|needles?|stuffing|fib(?:er|re)fill|markers?|safety eyes)\b/;

@@ -3,7 +3,7 @@ import { guessTermsStyle } from '../terms/detectTermsStyle';
 import { extractMaterials } from './frontMatter/extractMaterials';
 import { findColors } from './frontMatter/findColors';
 import { findMetadata } from './frontMatter/findMetadata';
-import { parseDefinition } from './frontMatter/findSpecialStitches';
+import { isSpecialStitchText } from './frontMatter/findSpecialStitches';
 import { getStatedCount } from './getStatedCount';
 import { importSection } from './importSection';
 import { parsePattern } from './parsePattern';
@@ -29,7 +29,7 @@ const DEFAULT_TITLE = 'Untitled pattern';
 export function importPattern(text: string, options: ImportOptions): PatternContent {
   const { title, notes, specialStitches, sizeNames, sections } = parsePattern(text);
   const { createId, termsStyle = guessTermsStyle(text), sizeIndex = 0 } = options;
-  const { materials, remainingNotes } = extractMaterials(notes.filter((note) => parseDefinition(note) === null));
+  const { materials, remainingNotes } = extractMaterials(notes.filter((note) => !isSpecialStitchText(note)));
   const sectionOptions = {
     createId,
     getStatedCount: (rowText: string) => getStatedCount(rowText, { termsStyle, sizeIndex }),

@@ -1,7 +1,7 @@
 import { isHeadingText, measureInlineHeading } from './headings';
 import { startsRowRepeat } from './parseRowReference';
 import type { Line } from './splitLines';
-import { endsWithBracketedTotal, usesInstructionWords, worksStitch } from './vocabulary';
+import { endsWithBracketedTotal, isFoundation, usesInstructionWords, worksStitch } from './vocabulary';
 
 const SENTENCE_BOUNDARY = /\.\** +(?=[a-z])/g;
 const END_OF_PIECE = /(?:fasten off|weave in)[^.]*\. +$/;

@@ -1,5 +1,6 @@
 import type { Paragraph } from './groupParagraphs';
 import { isFrontMatterHeading, parseHeading } from './headings';
+import { parseRowReference } from './parseRowReference';
 import { isFoundation, startsPiece } from './vocabulary';
 
 export interface SectionParagraphs {
@@ -45,13 +46,18 @@ function separatesPieces(gap: Paragraph[]): boolean {
   return gap.some((paragraph) => isFoundationParagraph(paragraph) || FASTENS_OFF.test(getFoldedText(paragraph)));
 }
 
+/** Matches "Work Rnds 1-4 of Head", after which the numbering can continue by coincidence. */
+function copiesAnotherPiece(paragraph: Paragraph): boolean {
+  return Boolean(parseRowReference(getFoldedText(paragraph))?.sectionName);
+}
+
 /** Whether `row` begins a section, given the paragraphs since the row before it. */
 function beginsSection(row: Paragraph, gap: Paragraph[], [last, secondLast]: RecentNumbers): boolean {
   const rowNumber = row.label?.rowNumbers[0];
   if (gap.some(isHeadingParagraph)) {
     const continuesSection =
       rowNumber === undefined ? row.label !== null && !separatesPieces(gap) : rowNumber - 1 === last;
-    return !continuesSection || gap.some(hasCopyCount);
+    return !continuesSection || gap.some(hasCopyCount) || gap.some(copiesAnotherPiece);
   }
   if (rowNumber === undefined || last === undefined || rowNumber > 1) {
     return false;

@@ -9,9 +9,9 @@ const NON_STITCH_TERM =
   /\b(?:notes?|tips?|gauge|tension|sizes?|hooks?|yarn|materials|optional|rows?|rounds?|rnds?|step|multiple|pattern|example|way|adaptation|finishing|foundation|edging|border|important)\b/;
 const BASIC_STITCH =
   /^(?:ch|chain|sl ?st|ss|slip stitch|sc|hdc|dc|htr|tr|(?:single|half double|double|treble) crochet)$/;
-const SPECIAL_STITCHES_PREFIX = /^special (?:stitch(?:es)?|abbreviations?) *: */;
+const SPECIAL_STITCHES_PREFIX = /^special (?:stitch(?:es)?|abbreviations?) *(?::|$) */;
 
-export function parseDefinition(paragraph: string): SpecialStitch | null {
+function parseDefinition(paragraph: string): SpecialStitch | null {
   const text = paragraph.slice(SPECIAL_STITCHES_PREFIX.exec(foldText(paragraph))?.[0].length);
   const foldedText = foldText(text);
   const [prefix, foldedTerm, foldedAlias] = DEFINED_TERM.exec(foldedText) ?? [];
@@ -39,6 +39,11 @@ export function parseDefinition(paragraph: string): SpecialStitch | null {
   return alias.length < term.length
     ? { name: term, abbreviation: alias, definition }
     : { name: alias, abbreviation: term, definition };
+}
+
+/** Whether `paragraph` is a definition or the heading above the definitions. */
+export function isSpecialStitchText(paragraph: string): boolean {
+  return parseDefinition(paragraph) !== null || foldText(paragraph).replace(SPECIAL_STITCHES_PREFIX, '') === '';
 }
 
 /** Finds definitions such as "V-stitch (V-st): (dc, ch 1, dc) in the same st". */
