@@ -5,7 +5,7 @@ import type { Span } from '../tokenizer/token';
 
 export type StitchRole =
   | 'fabric'
-  /** One chain of a turning or beginning chain, at either end of the row's text. */
+  /** One chain of a turning or beginning chain. One that ends a row's text ("ch 1, turn") begins the next row. */
   | 'turningChain'
   | 'spaceChain'
   /** A slip stitch that closes a round or a ring, attaches yarn, or moves to the start of the row. */
@@ -28,7 +28,7 @@ export interface StitchTarget {
 
 /** One pass through one instruction: "sc 8" is a run of 8 stitches, "inc" of 2, "ch 3" of 3. */
 export interface StitchRun {
-  /** Offsets into `Row.text`; `null` for a foundation chain that is written in the step before the row. */
+  /** Offsets into `Row.text`; `null` for a chain that is written before the row, in a step or the previous row. */
   span: Span | null;
   /** The stitch as written, such as inc or shell. */
   stitch: StitchDefinition;

@@ -67,6 +67,9 @@ export function describeRepeatCount({ count }: RepeatNode, context: RowContext):
   if (count.kind === 'open') {
     return `again and again ${describeExtent(count.extent, context)}`;
   }
+  if (count.kind === 'unstated') {
+    return 'as many times as fit your stitches';
+  }
   const value = getQuantityValue(count.quantity, context);
   switch (count.kind) {
     case 'total':

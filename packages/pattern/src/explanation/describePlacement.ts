@@ -31,6 +31,8 @@ const TARGET_NOUNS: Record<TargetNoun['kind'], string> = {
   between: 'gap between stitches',
   corner: 'corner',
   marker: 'marked stitch',
+  skipped: 'skipped stitch',
+  below: 'stitch of an earlier row',
   elsewhere: 'place',
 };
 

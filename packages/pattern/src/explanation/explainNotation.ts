@@ -74,6 +74,7 @@ const REPEAT_COUNT_TIPS: Record<RepeatNode['count']['kind'], string> = {
   total: 'The number includes the first time.',
   more: '“More” does not include the first time, so add one.',
   ambiguous: 'Some designers count the first time and some do not. The stitch total shows which is meant.',
+  unstated: 'No number is given. The stitch total shows whether to work this once or to the end.',
   open: 'If you run out of stitches part-way through a repeat, count the row below again.',
 };
 

@@ -27,6 +27,10 @@ export interface TargetNoun {
     | 'between'
     | 'corner'
     | 'marker'
+    /** "skipped st" */
+    | 'skipped'
+    /** "st 2 rows below", which normally replaces the stitch behind it. */
+    | 'below'
     /** A position outside the previous row: a row end, an earlier row or another piece. */
     | 'elsewhere';
   /** The dc of "next dc". */
@@ -48,9 +52,12 @@ export type Extent =
 
 /** Where a stitch is worked: "in each of next 6 sts", "in 2nd ch from hook", "around". */
 export interface Placement extends Span {
-  position: 'next' | 'first' | 'last' | 'same' | 'any' | 'each' | 'nth' | 'fromHook' | 'evenly';
+  /** `start` is the position at which the row began: "same st as join". */
+  position: 'next' | 'first' | 'last' | 'same' | 'start' | 'any' | 'each' | 'nth' | 'fromHook' | 'evenly';
   /** The number of positions, or the ordinal for `nth` and `fromHook`. */
   count: Quantity | null;
+  /** True for "in each of next 3 sts", which leaves no doubt that the quantity goes into each position. */
+  hasEach: boolean;
   target: TargetNoun;
   /** Set when `position` is `each`. */
   extent: Extent | null;
@@ -107,7 +114,9 @@ export type RepeatCount =
   | { kind: 'more'; quantity: Quantity }
   /** "rep from * 5 times": 5 or 6 passes, whichever fits. `likelyKind` applies when nothing decides. */
   | { kind: 'ambiguous'; quantity: Quantity; likelyKind: 'total' | 'more' }
-  | { kind: 'open'; extent: Extent };
+  | { kind: 'open'; extent: Extent }
+  /** Brackets or asterisks without a count: one pass, or as many as fit. */
+  | { kind: 'unstated' };
 
 export interface RepeatNode extends Span {
   kind: 'repeat';
@@ -181,6 +190,8 @@ export interface EvenShapingNode extends Span {
 /** Text without an effect on the count: "(RS)", "stuff firmly", "place marker". */
 export interface RemarkNode extends Span {
   kind: 'remark';
+  /** True for further instructions after the row's total, which can change the count that the next row starts from. */
+  isInstruction: boolean;
 }
 
 /** "(shell made)": names the preceding instruction for the rest of the pattern. */

@@ -2,6 +2,9 @@
 export const BASE_STITCH_IDS = ['sc', 'hdc', 'dc', 'tr', 'dtr', 'trtr'] as const;
 export type BaseStitchId = (typeof BASE_STITCH_IDS)[number];
 
+/** The turning chain of a treble. A longer chain usually has another purpose. */
+export const MAX_TURNING_CHAIN_LENGTH = 4;
+
 type CommonBaseStitchId = 'sc' | 'hdc' | 'dc' | 'tr';
 
 export type StitchId =
@@ -108,6 +111,13 @@ export function deriveTogetherStitch(base: StitchDefinition, consumedCount: numb
   const id = `${getCommonBaseId(base)}${consumedCount === 2 ? 2 : 3}tog` as const;
   const templates: TermPair = [`$ ${consumedCount} together`, `$${consumedCount}tog`];
   return deriveStitch(base, templates, { id, group: 'decrease', consumedCount });
+}
+
+/** Derives "hdc inc" or "dc dec" from `base` and the inc or dec in `shaping`. */
+export function deriveShapingStitch(base: StitchDefinition, shaping: StitchDefinition): StitchDefinition {
+  const { id, group, consumedCount, producedCount, terms } = shaping;
+  const templates: TermPair = [`$ ${terms.US.name}`, `$ ${terms.US.abbreviation}`];
+  return deriveStitch(base, templates, { id, group, consumedCount, producedCount });
 }
 
 const sc = defineBaseStitch('sc', ['single crochet', 'sc'], ['double crochet', 'dc']);

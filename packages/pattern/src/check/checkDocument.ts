@@ -1,0 +1,84 @@
+import type { CountOptions } from '../counting/countOptions';
+import { createCounters } from '../counting/createCounters';
+import type { DocumentBlock, DocumentRow, DocumentStep, PatternDocument } from '../document/patternDocument';
+import { type BlockLocation, checkBlock, type SizeState } from './checkBlock';
+import type { CheckedRow, CheckResult, ReplacementResult, RowStatus } from './checkResult';
+import { checkSequentialNumbers } from './rules/sequentialNumbers';
+
+/** What is needed to check one row again. */
+interface Checkpoint {
+  states: readonly SizeState[];
+  location: BlockLocation;
+  blocks: readonly DocumentBlock[];
+  blockIndex: number;
+}
+
+function applyStep(states: readonly SizeState[], step: DocumentStep): SizeState[] {
+  return states.map(({ counter, contexts }) => ({ counter, contexts: counter.countStep(contexts, step) }));
+}
+
+function checkReplacementAt({ states, location, blocks, blockIndex }: Checkpoint, text: string): ReplacementResult {
+  const { sectionIndex } = location;
+  const { rows, nextStates } = checkBlock(states, {
+    source: { ...location.source, text },
+    sectionIndex,
+    numberingFinding: undefined,
+  });
+  let current = nextStates;
+  for (let index = blockIndex + 1, block = blocks[index]; block; block = blocks[++index]) {
+    if (block.kind === 'row') {
+      const nextRows = checkBlock(current, { source: block, sectionIndex, numberingFinding: undefined }).rows;
+      return { rows, nextRow: nextRows.find(({ issue }) => issue) ?? nextRows[0] ?? null };
+    }
+    current = applyStep(current, block);
+  }
+  return { rows, nextRow: null };
+}
+
+/**
+ * Counts and checks every row of `document`, in every size.
+ *
+ * @throws {PatternError} `tooManyStitches` or `nestingTooDeep`.
+ */
+export function checkDocument(document: PatternDocument, options: CountOptions = {}): CheckResult {
+  const rows: CheckedRow[] = [];
+  const checkpoints = new Map<DocumentRow, Checkpoint>();
+  let states: SizeState[] = createCounters(document, options).map((counter) => ({
+    counter,
+    contexts: counter.initialContexts,
+  }));
+
+  document.sections.forEach(({ blocks }, sectionIndex) => {
+    const numberingFindings = checkSequentialNumbers(blocks);
+    states = states.map(({ counter, contexts }) => ({ counter, contexts: counter.startSection(contexts) }));
+    blocks.forEach((block, blockIndex) => {
+      if (block.kind === 'step') {
+        states = applyStep(states, block);
+        return;
+      }
+      const location = { source: block, sectionIndex, numberingFinding: numberingFindings.get(block) };
+      checkpoints.set(block, { states, location, blocks, blockIndex });
+      const result = checkBlock(states, location);
+      rows.push(...result.rows);
+      states = result.nextStates;
+    });
+  });
+
+  const countStatus = (status: RowStatus): number => rows.filter((row) => row.status === status).length;
+  return {
+    rows,
+    issues: rows.map(({ issue }) => issue).filter((issue) => issue !== null),
+    summary: {
+      verifiedCount: countStatus('verified'),
+      issueCount: countStatus('issue'),
+      uncheckedCount: countStatus('unchecked'),
+    },
+    checkReplacement: (source, text) => {
+      const checkpoint = checkpoints.get(source);
+      if (!checkpoint) {
+        throw new RangeError(`source is not a row of the checked document: "${source.text}"`);
+      }
+      return checkReplacementAt(checkpoint, text);
+    },
+  };
+}

@@ -1,0 +1,85 @@
+/** A question that the notation leaves open. Each is answered with true or false. */
+export type Choice =
+  /** An unexplained ch 2 at the start of a row is a stitch. */
+  | 'shortChainCounts'
+  /** The same for a longer chain. */
+  | 'longChainCounts'
+  /** The chains before "4th ch from hook" are a stitch. */
+  | 'skippedChainsCount'
+  /** A first row that names no starting chain skips a turning chain. */
+  | 'skipsChainsAtHook'
+  /** "Rep from * 5 times" is 6 passes. */
+  | 'timesMeansMore'
+  /** The total includes the chains of spaces. */
+  | 'totalIncludesChains'
+  | 'totalIncludesSlipStitches'
+  /** "Each st" includes the chains of the previous row. */
+  | 'chainsAreStitches'
+  /** "Next dc" passes over stitches of other kinds. */
+  | 'seeksNamedStitch'
+  /** "3 sc in next 3 sts" is one in each. */
+  | 'quantityIsSpread'
+  /** "Sc in 2nd ch from hook, sc 20" is 20 stitches that start there. */
+  | 'hookStitchStartsRun'
+  /** "3 sc in same st" means 3 sc in one stitch, the next. */
+  | 'sameMeansNext'
+  /** "First st" is the stitch that the counting chain stands in. */
+  | 'firstIsChainBase'
+  /** "Dc3tog in next st" is worked into one stitch. */
+  | 'togetherIsCluster'
+  /** A stitch worked into an earlier row replaces the stitch behind it. */
+  | 'replacesStitchBehind'
+  /** The second side of an oval works into the end chain again. */
+  | 'reusesEndChain'
+  | 'openingSlipStitchesTravel'
+  | 'closingSlipStitchJoins'
+  /** The "x 5" of "3 sc, inc x 5" applies to the whole row. */
+  | 'multiplierCoversRow'
+  /** Brackets without a count repeat to the end of the row. */
+  | 'bracketsRepeat'
+  /** A row such as "2 sc, inc" repeats to its end without saying so. */
+  | 'rowRepeats'
+  /** A bare "2 sc" is an increase. */
+  | 'pairIsIncrease';
+
+/** The answers that earlier rows of the pattern needed. */
+export type Preferences = Readonly<Partial<Record<Choice, boolean>>>;
+
+/** Choices that reflect a designer's habit, and so carry over to later rows. */
+const HABITUAL_CHOICES: ReadonlySet<Choice> = new Set([
+  'shortChainCounts',
+  'longChainCounts',
+  'skippedChainsCount',
+  'timesMeansMore',
+  'totalIncludesChains',
+  'totalIncludesSlipStitches',
+  'multiplierCoversRow',
+  'rowRepeats',
+  'pairIsIncrease',
+]);
+
+/** One way to read a row: the likely answer to every choice, except the opposite answer to those in `flips`. */
+export class Interpretation {
+  readonly flips: readonly Choice[];
+  /** The choices that the row has raised so far, with their latest answers. */
+  readonly answers = new Map<Choice, boolean>();
+  private readonly preferences: Preferences;
+
+  constructor(preferences: Preferences, flips: readonly Choice[]) {
+    this.preferences = preferences;
+    this.flips = flips;
+  }
+
+  choose(choice: Choice, likelyAnswer: boolean): boolean {
+    const answer = (this.preferences[choice] ?? likelyAnswer) !== this.flips.includes(choice);
+    this.answers.set(choice, answer);
+    return answer;
+  }
+
+  /** Returns the preferences for the rows after one that this interpretation fits. */
+  getNextPreferences(): Preferences {
+    return this.flips
+      .filter((choice) => HABITUAL_CHOICES.has(choice))
+      .reduce((preferences, choice) => ({ ...preferences, [choice]: this.answers.get(choice) }), this.preferences);
+  }
+}

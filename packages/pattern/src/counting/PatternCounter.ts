@@ -1,0 +1,170 @@
+import type {
+  DocumentBlock,
+  DocumentRow,
+  DocumentStep,
+  PatternDocument,
+  RowReference,
+} from '../document/patternDocument';
+import type { RowParser } from '../parser/createRowParser';
+import { isStitchWork } from '../parser/nodes';
+import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
+import { applyProse } from './applyProse';
+import { CountCache } from './CountCache';
+import type { CountedRow } from './countStitches';
+import { findChainRules } from './findChainRules';
+import { createStatedFabric, deduplicateContexts } from './listNextContexts';
+import { planRow, type RowPlan } from './planRow';
+import { INITIAL_CONTEXT, NO_NODES, type RowContext } from './rowContext';
+
+export type Contexts = readonly RowContext[];
+
+export interface SizeSelection {
+  sizeIndex: number;
+  sizeCount: number;
+}
+
+const SIZE_LIST_START = /\d\s*[([]\d+\s*[,)\]-]/;
+
+function markUncertain(contexts: Contexts): RowContext[] {
+  return contexts.map((context) => (context.isCertain ? { ...context, isCertain: false } : context));
+}
+
+/** Returns the row whose instructions are worked for `row.rowNumbers[position]`: itself, or a row that it refers to. */
+export function getInstructionRow(row: DocumentRow, position: number): DocumentRow {
+  const targets = row.reference?.targets;
+  return targets?.[position % targets.length]?.row ?? row;
+}
+
+/** Counts the blocks of one document in one size. Each method maps the contexts before a block to those after it. */
+export class PatternCounter {
+  readonly parser: RowParser;
+  readonly initialContexts: Contexts;
+  readonly size: SizeSelection;
+  private readonly cache = new CountCache();
+  private readonly plans = new Map<string, RowPlan>();
+
+  constructor(document: PatternDocument, parser: RowParser, size: SizeSelection, colorKey: string | null) {
+    const chainRules = document.notes.reduce(
+      (rules, note) => findChainRules(note, parser, rules),
+      INITIAL_CONTEXT.chainRules,
+    );
+    this.parser = parser;
+    this.size = size;
+    this.initialContexts = [{ ...INITIAL_CONTEXT, chainRules, recipes: parser.recipes, colorKey }];
+  }
+
+  /** A section may continue the previous one ("Shape crown"), unless that was fastened off. */
+  startSection(contexts: Contexts): Contexts {
+    return contexts.map((context) => ({
+      ...context,
+      fabric: context.isFastenedOff ? null : context.fabric,
+      pendingNodes: context.isFoundationPending ? context.pendingNodes : NO_NODES,
+      isCertain: false,
+      isTurnPending: false,
+      isRound: null,
+    }));
+  }
+
+  /** Counts `row.rowNumbers[position]`. The total of a range describes its last row, and no repetition of it. */
+  countRow(contexts: Contexts, row: DocumentRow, position: number, isRepetition = false): CountedRow {
+    const { nodes, totals } = this.parser.parse(row.text);
+    const instructionRow = nodes.some(isStitchWork) ? row : getInstructionRow(row, position);
+    const isLast = position === row.rowNumbers.length - 1;
+    // The length of "Rows 5-12 (14, 16)" is known for the first size only.
+    const isLengthUnknown = this.size.sizeIndex > 0 && SIZE_LIST_START.test(row.label.text);
+    const result = this.countPlan(
+      isLengthUnknown || row.isOpenEnded ? markUncertain(contexts) : contexts,
+      instructionRow === row ? this.getPlan(row.text) : this.getReferencePlan(instructionRow.text, nodes),
+      isLast && !isRepetition ? totals : [],
+      row.unit,
+      row.rowNumbers[position] === 1 && !isRepetition,
+    );
+    const hasAfterthought = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
+    return hasAfterthought && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
+  }
+
+  countStep(contexts: Contexts, step: DocumentStep): Contexts {
+    if (step.reference) {
+      return this.countRowRepeat(contexts, step.reference, this.parser.parse(step.text).totals);
+    }
+    const afterProse = applyProse(contexts, step.text, this.parser, this.size.sizeIndex);
+    const { nodes, totals } = this.parser.parse(step.text);
+    // An unlabeled instruction, such as "6 sc in a magic ring", is a row that the designer did not number.
+    const result = nodes.some(isStitchWork)
+      ? this.countPlan(contexts, this.getPlan(step.text), totals, null, false)
+      : null;
+    const isRow =
+      result?.isVerified &&
+      result.assessment?.cost === 0 &&
+      (totals.length > 0 || !result.assessment.execution.dependsOnPrevious);
+    return isRow
+      ? markUncertain(deduplicateContexts([...result.nextContexts, ...afterProse.filter(({ fabric }) => fabric)]))
+      : afterProse;
+  }
+
+  countBlock(contexts: Contexts, block: DocumentBlock): Contexts {
+    if (block.kind === 'step') {
+      return this.countStep(contexts, block);
+    }
+    return block.rowNumbers.reduce(
+      (current, _, position) => this.countRow(current, block, position).nextContexts,
+      contexts,
+    );
+  }
+
+  /** Counts "Rep last 2 rows 3 times more". Without a number of rows, the count stays known only if a pass keeps it. */
+  private countRowRepeat(
+    contexts: Contexts,
+    { targets, rowCount }: RowReference,
+    totals: readonly TotalNode[],
+  ): Contexts {
+    let current = contexts;
+    for (let position = 0; position < (rowCount ?? targets.length); position++) {
+      const row = targets[position % targets.length]?.row;
+      current = row ? this.countRow(current, row, 0, true).nextContexts : current;
+    }
+    const stitchCount = current[0]?.fabric?.stitchCount;
+    const statedFabric = createStatedFabric(totals, this.size.sizeIndex);
+    if (targets.length > 0 && stitchCount === (statedFabric ?? contexts[0]?.fabric)?.stitchCount) {
+      return current;
+    }
+    const isKnown = targets.length > 0 && rowCount !== null;
+    return markUncertain(current).map((context) => ({
+      ...context,
+      fabric: statedFabric ?? (isKnown ? context.fabric : null),
+    }));
+  }
+
+  private countPlan(
+    contexts: Contexts,
+    plan: RowPlan,
+    totals: readonly TotalNode[],
+    unit: DocumentRow['unit'],
+    isFirstRow: boolean,
+  ): CountedRow {
+    const { sizeIndex, sizeCount } = this.size;
+    return this.cache.count({ plan, unit, isFirstRow, sizeIndex, sizeCount }, totals, contexts);
+  }
+
+  private getPlan(text: string): RowPlan {
+    const plan = this.plans.get(text) ?? planRow(this.parser.parse(text).nodes);
+    this.plans.set(text, plan);
+    return plan;
+  }
+
+  /** In "With B, as Row 3" the color of the referring row replaces those of row 3. */
+  private getReferencePlan(text: string, referringNodes: readonly InstructionNode[]): RowPlan {
+    const referenceIndex = referringNodes.findIndex((node) => node.kind === 'reference');
+    const overrides = referringNodes.filter(
+      (node, index) => index < referenceIndex && (node.kind === 'color' || node.kind === 'loop'),
+    );
+    const closing = referringNodes.filter(
+      (node, index) => index > referenceIndex && (node.kind === 'color' || node.kind === 'directive'),
+    );
+    if (overrides.length === 0 && closing.length === 0) {
+      return this.getPlan(text);
+    }
+    const nodes = this.parser.parse(text).nodes.filter((node) => overrides.every(({ kind }) => kind !== node.kind));
+    return planRow([...overrides, ...nodes, ...closing]);
+  }
+}

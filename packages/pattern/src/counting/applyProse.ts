@@ -1,0 +1,117 @@
+import type { RowParser } from '../parser/createRowParser';
+import { isStitchWork } from '../parser/nodes';
+import type { InstructionNode } from '../parser/syntaxTree';
+import { createWordSet } from '../parser/TokenStream';
+import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
+import type { Token } from '../tokenizer/token';
+import { findChainRules } from './findChainRules';
+import { createStatedFabric, deduplicateContexts } from './listNextContexts';
+import { hasDirective } from './planRow';
+import { NO_NODES, type RowContext } from './rowContext';
+
+/** Prose with one of these may move the work to other stitches or add rows. */
+const DOUBT_WORDS = createWordSet(
+  'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick',
+);
+const RESULT_WORDS = createWordSet('to have are until total');
+
+/** Returns the chain or ring with which a step such as "With A, ch 4 and join" starts a piece. */
+function listFoundationNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
+  const firstIndex = nodes.findIndex((node) => node.kind === 'ring' || (node.kind === 'chain' && node.quantity));
+  return firstIndex === -1 || nodes.some(isStitchWork)
+    ? []
+    : nodes
+        .slice(firstIndex)
+        .filter((node) => node.kind === 'ring' || node.kind === 'join' || (node.kind === 'chain' && node.quantity));
+}
+
+/** Finds the 60 of "continue increasing until you have 60 sts". */
+function findResultingCount(tokens: readonly Token[]): Token | undefined {
+  return tokens.findLast(({ kind }, index) => {
+    const unit = tokens[index + 1];
+    const isStitchUnit = unit?.text === 'st' || Boolean(unit?.stitch?.baseId);
+    return (
+      kind === 'number' &&
+      isStitchUnit &&
+      RESULT_WORDS.has(tokens[index - 1]?.text ?? '') &&
+      tokens[index + 2]?.text !== 'apart' &&
+      tokens[index + 2]?.text !== 'between'
+    );
+  });
+}
+
+function applyFoundation(
+  context: RowContext,
+  nodes: readonly InstructionNode[],
+  foundation: InstructionNode[],
+): RowContext {
+  const [first] = foundation;
+  const isShort = first?.kind === 'chain' && (first.quantity?.values[0] ?? 1) <= MAX_TURNING_CHAIN_LENGTH;
+  const isWithinPiece = context.isRound !== null && !context.isFastenedOff;
+  if (isWithinPiece && foundation.length === 1 && first?.kind === 'chain') {
+    const isTurnPending = context.isTurnPending || hasDirective(nodes, 'turn');
+    return {
+      ...context,
+      pendingNodes: foundation,
+      isTurnPending,
+      isCertain: context.isCertain && isShort && isTurnPending,
+    };
+  }
+  if (isWithinPiece && first?.kind === 'chain') {
+    // "Ch 3 and join to the other leg"
+    return { ...context, fabric: null, pendingNodes: NO_NODES };
+  }
+  return {
+    ...context,
+    fabric: null,
+    pendingNodes: foundation,
+    isFoundationPending: true,
+    isTurnPending: false,
+    isFastenedOff: false,
+    isRound: null,
+  };
+}
+
+/** Applies a paragraph between rows, which can start a piece, change the color, or make the count uncertain. */
+export function applyProse(
+  contexts: readonly RowContext[],
+  text: string,
+  parser: RowParser,
+  sizeIndex: number,
+): RowContext[] {
+  const { nodes, totals } = parser.parse(text);
+  const tokens = parser.tokenize(text);
+  const foundation = listFoundationNodes(nodes);
+  const colorKey = nodes.findLast((node) => node.kind === 'color')?.colorKey;
+  const resultingCount = findResultingCount(tokens);
+  const namesStitch = tokens.some(({ kind }) => kind === 'stitch');
+  const isDoubtful = namesStitch || tokens.some((token) => DOUBT_WORDS.has(token.text));
+  const isShaping =
+    tokens.some(({ stitch }) => stitch && stitch.consumedCount !== stitch.producedCount) &&
+    tokens.some((token) => token.text === 'until' || token.text === 'times');
+  const resultingTotals = resultingCount
+    ? [{ ...resultingCount, quantity: resultingCount, unit: 'stitch' as const, chainLength: null }]
+    : totals;
+  const statedFabric = isDoubtful || resultingCount ? createStatedFabric(resultingTotals, sizeIndex) : null;
+
+  return deduplicateContexts(
+    contexts.flatMap((previous) => {
+      const context = {
+        ...previous,
+        colorKey: colorKey ?? previous.colorKey,
+        chainRules: findChainRules(text, parser, previous.chainRules),
+        isFastenedOff: previous.isFastenedOff || hasDirective(nodes, 'fastenOff'),
+      };
+      if (foundation.length > 0) {
+        return [applyFoundation(context, nodes, foundation)];
+      }
+      const unchanged = {
+        ...context,
+        fabric: isShaping ? null : context.fabric,
+        isCertain: context.isCertain && !isDoubtful,
+      };
+      const isChanged = statedFabric && statedFabric.stitchCount !== unchanged.fabric?.stitchCount;
+      return isChanged ? [{ ...context, fabric: statedFabric, isCertain: false }, unchanged] : [unchanged];
+    }),
+  );
+}

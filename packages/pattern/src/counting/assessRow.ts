@@ -1,0 +1,91 @@
+import type { TotalNode } from '../parser/syntaxTree';
+import { getConsumedCount, isAwkward, listStitchTotals, matchesStitchTotals, sumTotals } from './compareCounts';
+import { executeRow, type RowOutcome, type RowRequest } from './executeRow';
+import type { Choice } from './Interpretation';
+import type { RowContext } from './rowContext';
+
+/** How well one interpretation fits the previous row and the stated totals. */
+export interface Assessment extends RowOutcome {
+  context: RowContext;
+  consumedCount: number | null;
+  /** `null` when the row states no stitch total. */
+  matchesTotal: boolean | null;
+  fitsPrevious: boolean;
+  /** True for a poor fit that is not evidence of an error, such as spaces that are left over. */
+  isDoubtful: boolean;
+  /** 0 for a perfect fit. */
+  cost: number;
+}
+
+const COSTS = { partial: 0.5, doubtful: 1, misfit: 2, wrongTotal: 4, uncountable: 8 };
+const MAX_FLIP_COUNT = 2;
+const MAX_INTERPRETATION_COUNT = 24;
+
+/** True when nothing in `assessment` would be reported as an issue. */
+export function isAcceptable({ cost }: Assessment): boolean {
+  return cost < COSTS.misfit;
+}
+
+function assessInterpretation(
+  request: RowRequest,
+  totals: readonly TotalNode[],
+  context: RowContext,
+  flips: readonly Choice[],
+): Assessment {
+  const { execution, isTurned, record } = executeRow(request, context, flips);
+  const { cursor, output } = execution;
+  const stitchTotals = listStitchTotals(totals);
+  const spaceCount = sumTotals(
+    totals.filter(({ unit }) => unit === 'space'),
+    request.sizeIndex,
+  );
+  const consumedCount = getConsumedCount(execution);
+  const matchesTotal = stitchTotals.length > 0 ? matchesStitchTotals(execution, stitchTotals) : null;
+  const consumesPrevious = consumedCount === null || !cursor.track || consumedCount === cursor.track.fabric.stitchCount;
+  const fitsPrevious = consumesPrevious && execution.repeatShortfall === 0;
+  const isDoubtful = isAwkward(execution) || (spaceCount !== null && spaceCount > output.spaceCount);
+  const isPartial =
+    consumedCount === null &&
+    !cursor.hasJumped &&
+    cursor.position < cursor.end &&
+    !request.plan.leavesStitchesUnworked &&
+    !execution.isInRing;
+  const cost = execution.isCountable
+    ? (matchesTotal === false ? COSTS.wrongTotal : 0) +
+      (fitsPrevious ? 0 : COSTS.misfit) +
+      (isDoubtful ? COSTS.doubtful : 0) +
+      (isPartial ? COSTS.partial : 0)
+    : COSTS.uncountable;
+  return { execution, isTurned, record, context, consumedCount, matchesTotal, fitsPrevious, isDoubtful, cost };
+}
+
+/** These choices change a row so much that only a stated total can justify them. */
+function requiresTotal(choice: Choice, { preferences }: RowContext): boolean {
+  return (choice === 'rowRepeats' || choice === 'pairIsIncrease') && preferences[choice] === undefined;
+}
+
+/**
+ * Assesses the likely interpretation of a row and then others, the least unusual first, until one fits. Without a
+ * total to decide, every interpretation that differs in one choice is returned, since the next row may need it.
+ */
+export function assessRow(request: RowRequest, totals: readonly TotalNode[], context: RowContext): Assessment[] {
+  const assessments: Assessment[] = [];
+  const queue: Choice[][] = [[]];
+  for (const flips of queue) {
+    const isSettled = assessments.some(({ cost, matchesTotal }) => cost === 0 && (matchesTotal ?? flips.length > 1));
+    if (isSettled || assessments.length === MAX_INTERPRETATION_COUNT) {
+      break;
+    }
+    const assessment = assessInterpretation(request, totals, context, flips);
+    assessments.push(assessment);
+    for (const choice of flips.length < MAX_FLIP_COUNT
+      ? assessment.execution.setup.interpretation.answers.keys()
+      : []) {
+      const isQueued = queue.some((other) => other.includes(choice) && flips.every((flip) => other.includes(flip)));
+      if (!isQueued && (assessment.matchesTotal !== null || !requiresTotal(choice, context))) {
+        queue.push([...flips, choice]);
+      }
+    }
+  }
+  return assessments;
+}

@@ -1,0 +1,87 @@
+import type { TotalNode } from '../parser/syntaxTree';
+import { isStitchGroup } from '../parser/parseTargetNoun';
+import type { StitchDefinition } from '../stitches/stitchTable';
+import type { Execution } from './Execution';
+import { matchesStitch } from './Layout';
+import { ANY_SPACE, ANY_STITCH } from './takeTarget';
+
+/** Returns the totals that count stitches, as opposed to spaces, shells or petals. */
+export function listStitchTotals(totals: readonly TotalNode[]): TotalNode[] {
+  const stitchTotals = totals.filter(({ unit, stitch }) => unit === 'stitch' && !(stitch && isStitchGroup(stitch)));
+  const overall = stitchTotals.findLast(({ stitch }) => !stitch);
+  if (overall) {
+    return [overall];
+  }
+  return stitchTotals.some(({ stitch }) => stitch?.group !== 'special') ? stitchTotals : [];
+}
+
+export function getTotalValue({ quantity: { values } }: TotalNode, sizeIndex: number): number {
+  return values[Math.min(sizeIndex, values.length - 1)] ?? 0;
+}
+
+export function sumTotals(totals: readonly TotalNode[], sizeIndex: number): number | null {
+  return totals.length > 0 ? totals.reduce((sum, total) => sum + getTotalValue(total, sizeIndex), 0) : null;
+}
+
+/** True when the row makes the stated stitches. "18 dc" can count every stitch of the row, or only its dc. */
+export function matchesStitchTotals({ output, setup }: Execution, totals: readonly TotalNode[]): boolean {
+  const countStitches = (predicate: (stitch: StitchDefinition) => boolean): number =>
+    [...output.stitchCounts].reduce((sum, [stitch, count]) => sum + (predicate(stitch) ? count : 0), 0);
+  return (
+    sumTotals(totals, setup.sizeIndex) === output.producedCount ||
+    totals.every((total) => {
+      const { stitch: named } = total;
+      return (
+        named !== null &&
+        [
+          countStitches(({ id }) => id === named.id),
+          countStitches((stitch) => matchesStitch(stitch, named)),
+          countStitches(({ baseId }) => baseId === named.baseId),
+        ].includes(getTotalValue(total, setup.sizeIndex))
+      );
+    })
+  );
+}
+
+/** True when the row leaves the rest of the previous row unworked, and its wording shows that this is intended. */
+function isPartialOnPurpose({ setup, isRejoined }: Execution): boolean {
+  const { plan, context } = setup;
+  const endsAtLastStitch = plan.stitchNodes.some(({ placements }) =>
+    placements.some(({ position, target }) => position === 'last' || target.kind === 'turningChain'),
+  );
+  const isTurned = plan.hasClosingTurn || plan.hasOpeningTurn || context.isTurnPending;
+  const hasCountedRepeat = plan.nodes.some((node) => node.kind === 'repeat');
+  const stopsEarly =
+    (isTurned && !plan.hasClosingJoin) ||
+    (plan.isFastenedOff && !hasCountedRepeat && plan.stitchNodes.every(({ stitch }) => stitch.group !== 'decrease'));
+  return plan.leavesStitchesUnworked || (!endsAtLastStitch && (stopsEarly || (isRejoined && !setup.isRound)));
+}
+
+/** Returns the stitches of the previous row that the row consumes, or `null` when that number says nothing. */
+export function getConsumedCount(execution: Execution): number | null {
+  const { cursor } = execution;
+  if (cursor.hasJumped || execution.isInRing || execution.hasUsedChain || cursor.position === 0) {
+    return null;
+  }
+  if (!cursor.track) {
+    return cursor.position;
+  }
+  const { fabric } = cursor.track;
+  const hasUncountedChains = fabric.slotCount > fabric.stitchCount && cursor.position < cursor.end;
+  const unworkedCount = hasUncountedChains ? cursor.listFeatures(ANY_STITCH).length : cursor.end - cursor.position;
+  return unworkedCount > 0 && isPartialOnPurpose(execution) ? null : fabric.stitchCount - unworkedCount;
+}
+
+/** True when a row without a consumed count does not end where its chain or the spaces of the previous row end. */
+export function isAwkward({ cursor, isInRing, setup }: Execution): boolean {
+  if (!cursor.track || isInRing) {
+    return false;
+  }
+  if (!cursor.isWithinTrack()) {
+    return true;
+  }
+  if (setup.plan.leavesStitchesUnworked || cursor.position === cursor.end) {
+    return false;
+  }
+  return cursor.isOnChain() || (cursor.hasJumped && cursor.listFeatures(ANY_SPACE).length > 1);
+}

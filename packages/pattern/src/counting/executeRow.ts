@@ -1,0 +1,123 @@
+import type { RowUnit } from '../document/patternDocument';
+import type { InstructionNode } from '../parser/syntaxTree';
+import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
+import { Execution, type RowSetup } from './Execution';
+import { type Fabric, listSlots, memoize } from './fabric';
+import { type Choice, Interpretation } from './Interpretation';
+import { findFirstPlacement, type RowPlan } from './planRow';
+import { NO_NODES, type RowContext } from './rowContext';
+import { RowOutput } from './RowOutput';
+import { Track } from './Track';
+import { workRow } from './workRow';
+import { findStatedRule } from './workStartingChain';
+
+/** A row to count, with what its label adds. */
+export interface RowRequest {
+  plan: RowPlan;
+  unit: RowUnit | null;
+  /** True for the row numbered 1. */
+  isFirstRow: boolean;
+  sizeIndex: number;
+  sizeCount: number;
+}
+
+/** The result of one interpretation of a row in one context. */
+export interface RowOutcome {
+  execution: Execution;
+  isTurned: boolean;
+  /** Executes the row again, listing each stitch. */
+  record: () => RowOutput;
+}
+
+/** True when stitches without a placement go into a ring, which "Rnd 1: 6 sc" implies. */
+function startsInRing({ plan, isFirstRow, unit }: RowRequest, context: RowContext): boolean {
+  const hasChain = context.pendingNodes.length > 0 || plan.nodes.some((node) => node.kind === 'chain');
+  const isImplied =
+    isFirstRow &&
+    !context.fabric &&
+    plan.isTerse &&
+    plan.stitchNodes.length === 1 &&
+    unit !== 'row' &&
+    plan.stitchNodes[0]?.stitch.group === 'basic';
+  return (
+    plan.hasRing ||
+    context.pendingNodes.some((node) => node.kind === 'ring') ||
+    (isImplied && !hasChain && !plan.hasClosingTurn)
+  );
+}
+
+export function isRound(request: RowRequest, context: RowContext): boolean {
+  const { plan, unit } = request;
+  if (unit === 'round' || (plan.hasClosingJoin && unit !== 'row')) {
+    return true;
+  }
+  if (plan.hasOpeningTurn || plan.hasClosingTurn || context.isTurnPending) {
+    return plan.hasClosingJoin && context.isRound !== false;
+  }
+  const hasChainRing = [...context.pendingNodes, ...plan.nodes].some(
+    (node) => node.kind === 'join' && node.purpose === 'formRing',
+  );
+  if (hasChainRing || startsInRing(request, context)) {
+    return true;
+  }
+  const isOnChain = plan.stitchNodes.length === 0 || findFirstPlacement(plan.nodes)?.position === 'fromHook';
+  return (
+    context.isRound ??
+    (unit === null ? !isOnChain : plan.hasClosingJoin || (plan.isTerse && !isOnChain && !context.isFoundationPending))
+  );
+}
+
+/** Returns the chain at the end of the row's text if it is the turning chain of the next row. */
+export function listCarriedNodes(plan: RowPlan, isRoundRow: boolean): readonly InstructionNode[] {
+  const [chain] = plan.trailingChainNodes;
+  if (chain?.kind !== 'chain') {
+    return NO_NODES;
+  }
+  const isAfterSlipStitch = plan.stitchNodes.at(-1)?.stitch.id === 'slst';
+  const maxLength = isRoundRow && !isAfterSlipStitch ? 1 : MAX_TURNING_CHAIN_LENGTH;
+  const isShort = (chain.quantity?.values[0] ?? 1) <= maxLength && !(isRoundRow && plan.hasSpaceTarget);
+  return plan.hasClosingTurn || plan.hasClosingJoin || isShort ? plan.trailingChainNodes : NO_NODES;
+}
+
+export function executeRow(request: RowRequest, context: RowContext, flips: readonly Choice[]): RowOutcome {
+  const { plan, sizeIndex, sizeCount } = request;
+  const setup: RowSetup = {
+    plan,
+    context,
+    interpretation: new Interpretation(context.preferences, flips),
+    sizeIndex,
+    sizeCount,
+    isRound: isRound(request, context),
+    baseStitch: plan.baseStitch ?? context.baseStitch,
+  };
+  const isInRing = startsInRing(request, context);
+  const fabric = isInRing ? null : context.fabric;
+  const isTurnImplied = !setup.isRound && !context.isFastenedOff && context.isRound !== null;
+  const isTurned = context.isTurnPending || plan.hasOpeningTurn || isTurnImplied;
+  const track = fabric && new Track(fabric, fabric.isFoundation ? !context.isRound : isTurned);
+
+  const execute = (isRecording: boolean): Execution => {
+    const execution = new Execution(setup, new RowOutput(isRecording));
+    execution.output.colorKey = context.colorKey;
+    execution.cursor.enterTrack(track);
+    execution.isInRing = isInRing;
+    execution.hasUsedChain = fabric?.isFoundation ?? false;
+    workRow(execution, listCarriedNodes(plan, setup.isRound));
+    execution.isCountable &&= !execution.hasUnmeasuredRun;
+    return execution;
+  };
+  return { execution: execute(false), isTurned, record: () => execute(true).output };
+}
+
+export function createFabric({ execution, record }: RowOutcome): Fabric {
+  const { output, setup } = execution;
+  const chainStitch = findStatedRule(execution)?.stitch ?? setup.baseStitch;
+  return {
+    stitchCount: output.producedCount,
+    slotCount: output.slotCount,
+    hasChains: output.spaceChainCount > 0 || output.slotCount > output.producedCount,
+    stitches: [...output.stitchCounts.keys()].filter(({ id }) => id !== 'ch'),
+    isFoundation: setup.plan.stitchNodes.length === 0 && !execution.dependsOnPrevious,
+    getSlots: memoize(() => listSlots(record().stitches, chainStitch)),
+  };
+}

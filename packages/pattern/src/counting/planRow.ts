@@ -1,0 +1,128 @@
+import { findLastInstruction, flattenNodes, isPlaceable, isStitchWork } from '../parser/nodes';
+import type {
+  ChainRuleNode,
+  DirectiveNode,
+  EvenShapingNode,
+  InstructionNode,
+  Placement,
+  StitchNode,
+} from '../parser/syntaxTree';
+import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { NO_NODES } from './rowContext';
+
+/** The facts about a row's instructions that do not depend on the rows before it. */
+export interface RowPlan {
+  /** The nodes up to the last stitch or skip. */
+  nodes: readonly InstructionNode[];
+  /** The chains, join and turn after it. */
+  closingNodes: readonly InstructionNode[];
+  /** The chain at the end of `closingNodes` and its rule, which may be the turning chain of the next row. */
+  trailingChainNodes: readonly InstructionNode[];
+  /** The stitch nodes at any depth. */
+  stitchNodes: readonly StitchNode[];
+  /** The plain stitch of the first stitch that has one. */
+  baseStitch: StitchDefinition | null;
+  chainRule: ChainRuleNode | null;
+  evenShaping: EvenShapingNode | null;
+  /** The special stitches that the row defines, as in "(shell made)". */
+  recipes: [string, InstructionNode[]][];
+  /** True when no stitch says where it goes, as in "3 sc, inc". */
+  isTerse: boolean;
+  hasSpaceTarget: boolean;
+  /** True when a chain follows the first stitch. */
+  hasInnerChain: boolean;
+  hasRing: boolean;
+  hasOpeningTurn: boolean;
+  hasClosingTurn: boolean;
+  hasClosingJoin: boolean;
+  isFastenedOff: boolean;
+  leavesStitchesUnworked: boolean;
+  isReadable: boolean;
+}
+
+export function hasDirective(nodes: readonly InstructionNode[], directive: DirectiveNode['directive']): boolean {
+  return nodes.some((node) => node.kind === 'directive' && node.directive === directive);
+}
+
+/** True for a node that moves along the previous row. */
+export function isMovement(node: InstructionNode): boolean {
+  return isStitchWork(node) || node.kind === 'skip';
+}
+
+/** Returns the first stitch, group or skip of `nodes`, looking inside repeats. */
+export function findFirstMovement(
+  nodes: readonly InstructionNode[],
+): Extract<InstructionNode, { placements: unknown }> | undefined {
+  const node = nodes.find(isMovement);
+  if (node?.kind === 'repeat') {
+    return findFirstMovement(node.children);
+  }
+  return isPlaceable(node) || node?.kind === 'skip' ? node : undefined;
+}
+
+export function findFirstPlacement(nodes: readonly InstructionNode[]): Placement | undefined {
+  return findFirstMovement(nodes)?.placements[0];
+}
+
+function listRecipes(nodes: readonly InstructionNode[]): RowPlan['recipes'] {
+  return nodes.flatMap((node, index): RowPlan['recipes'] => {
+    if (node.kind === 'repeat') {
+      return listRecipes(node.children);
+    }
+    const preceding = node.kind === 'definition' && node.stitch.group === 'special' ? nodes.slice(0, index) : [];
+    const last = findLastInstruction(preceding);
+    if (node.kind !== 'definition' || !isPlaceable(last) || node.stitch.id === 'picot') {
+      return [];
+    }
+    const firstIndex = preceding.findLastIndex(
+      (other) => isPlaceable(other) && other.placements[0]?.position !== 'same',
+    );
+    const recipe = last.kind === 'stitch' && firstIndex !== -1 ? preceding.slice(firstIndex) : [last];
+    const isPlain = flattenNodes(recipe).every((part) => part.kind !== 'stitch' || part.stitch.group !== 'special');
+    return isPlain && firstIndex !== -1 ? [[node.stitch.terms.US.name, recipe]] : [];
+  });
+}
+
+function listTrailingChainNodes(closingNodes: readonly InstructionNode[]): readonly InstructionNode[] {
+  const joinIndex = closingNodes.findLastIndex((node) => node.kind === 'join');
+  const nodes = closingNodes.slice(joinIndex + 1).filter((node) => node.kind === 'chain' || node.kind === 'chainRule');
+  return nodes[0]?.kind === 'chain' ? nodes : NO_NODES;
+}
+
+export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
+  const descendants = flattenNodes(allNodes);
+  const bodyLength = allNodes.findLastIndex(isMovement) + 1 || allNodes.length;
+  const nodes = allNodes.slice(0, bodyLength);
+  const closingNodes = allNodes.slice(bodyLength);
+  const trailingChainNodes = listTrailingChainNodes(closingNodes);
+  const stitchNodes = descendants.filter((node) => node.kind === 'stitch');
+  const placeables = descendants.filter(isPlaceable);
+  const hasTarget = (kind: Placement['target']['kind']): boolean =>
+    placeables.some(({ placements }) => placements.some(({ target }) => target.kind === kind));
+  const baseId = stitchNodes.find(({ stitch }) => stitch.baseId !== null)?.stitch.baseId;
+  const firstMovementIndex = nodes.findIndex(isMovement);
+  const chainRule = descendants.find((node) => node.kind === 'chainRule');
+  return {
+    nodes,
+    closingNodes,
+    trailingChainNodes,
+    stitchNodes,
+    baseStitch: baseId ? STITCHES[baseId] : null,
+    chainRule: chainRule && !trailingChainNodes.includes(chainRule) ? chainRule : null,
+    evenShaping: descendants.find((node) => node.kind === 'evenShaping') ?? null,
+    recipes: descendants.some((node) => node.kind === 'definition') ? listRecipes(allNodes) : [],
+    isTerse: placeables.every(({ placements }) => placements.length === 0),
+    hasSpaceTarget: hasTarget('space') || hasTarget('chain') || hasTarget('group') || hasTarget('corner'),
+    hasInnerChain: descendants.some(
+      (node) =>
+        node.kind === 'chain' && node.start > (stitchNodes[0]?.start ?? 0) && !trailingChainNodes.includes(node),
+    ),
+    hasRing: hasTarget('ring') || allNodes.some((node) => node.kind === 'ring'),
+    hasOpeningTurn: hasDirective(firstMovementIndex === -1 ? nodes : nodes.slice(0, firstMovementIndex), 'turn'),
+    hasClosingTurn: hasDirective(closingNodes, 'turn'),
+    hasClosingJoin: closingNodes.some((node) => node.kind === 'join'),
+    isFastenedOff: hasDirective(closingNodes, 'fastenOff'),
+    leavesStitchesUnworked: hasDirective(descendants, 'leaveUnworked'),
+    isReadable: descendants.every((node) => node.kind !== 'unknown' && node.kind !== 'reference'),
+  };
+}

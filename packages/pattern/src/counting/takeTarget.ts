@@ -1,0 +1,135 @@
+import type { StitchTarget } from '../expansion/expandedRow';
+import { createTarget } from '../parser/nodes';
+import type { Placement, TargetNoun } from '../parser/syntaxTree';
+import { createUnknownTarget } from './Cursor';
+import { type Execution, RING_TARGET } from './Execution';
+import { matchesStitch } from './Layout';
+
+export const ANY_STITCH = createTarget('stitch');
+export const ANY_SPACE = createTarget('space');
+const ANY_GROUP = createTarget('group');
+
+/** True for a noun that names part of a lace or shell pattern, and so passes over the stitches before it. */
+export function isLandmark({ kind, isCenter }: TargetNoun): boolean {
+  return kind === 'space' || kind === 'group' || kind === 'corner' || kind === 'between' || isCenter;
+}
+
+/** Returns the noun to search the previous row for, or `null` when `noun` simply means the next slot. */
+export function resolveSearch(execution: Execution, noun: TargetNoun): TargetNoun | null {
+  const { cursor, setup } = execution;
+  const fabric = cursor.track?.fabric;
+  if (!fabric || fabric.isFoundation) {
+    return isLandmark(noun) ? noun : null;
+  }
+  if (isLandmark(noun)) {
+    return noun.kind === 'stitch' ? ANY_GROUP : noun;
+  }
+  if (noun.kind === 'chain' || noun.kind === 'stitchOrSpace' || noun.kind === 'stitchOrChain') {
+    return fabric.hasChains ? noun : null;
+  }
+  const { stitch: named } = noun;
+  const matchCount = named ? fabric.stitches.filter((stitch) => matchesStitch(stitch, named)).length : 0;
+  const isMixed = matchCount > 0 && matchCount < fabric.stitches.length;
+  if (isMixed && execution.choose('seeksNamedStitch', setup.plan.hasSpaceTarget || cursor.hasJumped)) {
+    return noun;
+  }
+  if (!fabric.hasChains) {
+    return null;
+  }
+  const isChainInTotal = fabric.slotCount === fabric.stitchCount;
+  const isLikely = !setup.plan.hasSpaceTarget && (!named || isChainInTotal);
+  return execution.choose('chainsAreStitches', isLikely) ? null : ANY_STITCH;
+}
+
+/** Continues along the other side of the foundation chain. */
+export function turnToOppositeSide(execution: Execution): void {
+  const { cursor } = execution;
+  if (!cursor.track || !cursor.isOnChain() || execution.isOval) {
+    cursor.leaveTrack();
+    return;
+  }
+  const skippedCount = cursor.track.fabric.slotCount - cursor.workableCount;
+  const position = execution.choose('reusesEndChain', false) ? 0 : 1;
+  cursor.enterTrack(cursor.track.reverse(), position, cursor.end - skippedCount);
+  execution.isOval = true;
+}
+
+/** Leaves a chain that is used up, or that `noun` does not name. */
+export function leaveFinishedChain(execution: Execution, noun: TargetNoun): void {
+  const { cursor } = execution;
+  if (!cursor.isOnChain()) {
+    return;
+  }
+  const isFinished = cursor.position >= cursor.end;
+  if (cursor.suspended && (isFinished || noun.stitch || isLandmark(noun))) {
+    cursor.leaveChain();
+  } else if (isFinished && !execution.isOval && cursor.track?.isReversed) {
+    turnToOppositeSide(execution);
+  }
+}
+
+function takeSearchedTarget({ cursor }: Execution, noun: TargetNoun, slotCount: number): StitchTarget {
+  const targets: StitchTarget[] = [];
+  cursor.hasJumped ||= noun !== ANY_STITCH;
+  for (let index = 0; index < slotCount; index++) {
+    const feature = cursor.findFeature(noun);
+    if (!feature && noun === ANY_STITCH) {
+      cursor.position = Math.max(cursor.position, cursor.end);
+    }
+    targets.push(feature || noun !== ANY_STITCH ? cursor.takeFeature(feature) : cursor.takeSlots(1));
+  }
+  const [first = createUnknownTarget()] = targets;
+  return slotCount === 1 ? first : cursor.setTarget({ ...first, indexes: targets.flatMap(({ indexes }) => indexes) });
+}
+
+/** Moves to the next position that `noun` names and returns it. A decrease takes a `slotCount` above 1. */
+export function takeTarget(execution: Execution, noun: TargetNoun, slotCount = 1): StitchTarget {
+  const { cursor } = execution;
+  if (noun.kind === 'ring' || execution.isInRing) {
+    return cursor.setTarget(RING_TARGET);
+  }
+  if (noun.kind === 'skipped') {
+    return cursor.setTarget(cursor.skippedTarget ?? createUnknownTarget());
+  }
+  if (noun.kind === 'elsewhere') {
+    cursor.leaveTrack();
+  }
+  leaveFinishedChain(execution, noun);
+  if (noun.kind === 'between' && noun.stitch) {
+    cursor.hasJumped = true;
+    return cursor.takeSlots(2, 'between');
+  }
+  const search = resolveSearch(execution, noun);
+  return search ? takeSearchedTarget(execution, search, slotCount) : cursor.takeSlots(slotCount);
+}
+
+/** Returns the position at which the last `count` of `noun` begin. */
+export function findLastPosition(execution: Execution, noun: TargetNoun, count: number): number {
+  const { cursor } = execution;
+  const search = resolveSearch(execution, noun);
+  return search ? (cursor.listFeatures(search).at(-count)?.start ?? cursor.position) : cursor.end - count;
+}
+
+/** Returns the target of "same st" or "same sp" at the start of a row, where the previous round was joined. */
+function takeStartingTarget(execution: Execution, noun: TargetNoun): StitchTarget {
+  const { cursor, setup } = execution;
+  if (!isLandmark(noun) || !cursor.track?.fabric.hasChains) {
+    return takeTarget(execution, ANY_STITCH);
+  }
+  const spaces = cursor.listFeatures(noun);
+  const lastSpace = spaces.at(-1);
+  if (setup.isRound && lastSpace && spaces[0]?.start !== 0 && lastSpace.start + lastSpace.length === cursor.end) {
+    const target = cursor.takeFeature(lastSpace);
+    cursor.enterTrack(cursor.track, 0, lastSpace.start);
+    cursor.hasJumped = true;
+    return target;
+  }
+  return takeTarget(execution, noun.chainLength === null && !noun.isCorner ? ANY_STITCH : noun);
+}
+
+/** Returns the target of a placement that does not advance: "same st", "same sp as join". */
+export function takeSameTarget(execution: Execution, { position, target: noun }: Placement): StitchTarget {
+  const { cursor } = execution;
+  const target = position === 'same' ? cursor.target : cursor.firstTarget;
+  return target ? cursor.setTarget(target) : takeStartingTarget(execution, noun);
+}

@@ -1,0 +1,148 @@
+import type { ExtraStitch } from '../counting/countOptions';
+import type { CountedRow } from '../counting/countStitches';
+import { createCounters } from '../counting/createCounters';
+import { type Contexts, getInstructionRow, type PatternCounter } from '../counting/PatternCounter';
+import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
+import { toPatternDocument } from '../document/toPatternDocument';
+import type { PatternContent } from '../schema/pattern';
+import type { Section } from '../schema/section';
+import type { ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from './expandedRow';
+import { listWorkedRows, type OpenRepeatRowCounts } from './listWorkedRows';
+import { type Recording, recordRow, resolveTargets } from './recordRow';
+
+export interface ExpandOptions {
+  openRepeatRowCounts?: OpenRepeatRowCounts;
+  extraStitches?: readonly ExtraStitch[];
+}
+
+/** Where a stored row is written in the document. */
+interface RowSource {
+  block: DocumentRow;
+  /** The index into `block.rowNumbers`. */
+  position: number;
+  /** The steps directly before the row, without the row repeats, which the worked rows already include. */
+  precedingSteps: DocumentStep[];
+}
+
+interface CountedWorkedRow {
+  workedRow: WorkedRow;
+  counted: CountedRow;
+  sourceText: string;
+}
+
+function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
+  const value = map.get(key) ?? create();
+  map.set(key, value);
+  return value;
+}
+
+function indexRowSources({ blocks }: DocumentSection, { rowRepeats }: Section): Map<string, RowSource> {
+  const sources = new Map<string, RowSource>();
+  let steps: DocumentStep[] = [];
+  for (const block of blocks) {
+    if (block.kind === 'row') {
+      block.rowIds?.forEach((id, position) =>
+        sources.set(id, { block, position, precedingSteps: position === 0 ? steps : [] }),
+      );
+      steps = [];
+    } else if (rowRepeats.every(({ stepId }) => stepId !== block.id)) {
+      steps.push(block);
+    }
+  }
+  return sources;
+}
+
+/** Returns a function that counts `workedRows` up to a given index, and remembers the results. */
+function createRowCounter(
+  counter: PatternCounter,
+  initialContexts: Contexts,
+  workedRows: readonly WorkedRow[],
+  sources: ReadonlyMap<string, RowSource>,
+): (workedRowIndex: number) => CountedWorkedRow | undefined {
+  const results: CountedWorkedRow[] = [];
+  return (workedRowIndex) => {
+    for (const workedRow of workedRows.slice(results.length, Math.max(0, workedRowIndex + 1))) {
+      const source = sources.get(workedRow.row.id);
+      if (!source) {
+        throw new RangeError(`Row id ${workedRow.row.id} is missing from the section's document`);
+      }
+      const isRepetition = workedRow.repeatStepId !== null;
+      const contexts = (isRepetition ? [] : source.precedingSteps).reduce(
+        (current, step) => counter.countStep(current, step),
+        results.at(-1)?.counted.nextContexts ?? initialContexts,
+      );
+      const counted = counter.countRow(contexts, source.block, source.position, isRepetition);
+      results.push({ workedRow, counted, sourceText: getInstructionRow(source.block, source.position).text });
+    }
+    return results[workedRowIndex];
+  };
+}
+
+/**
+ * Expands the rows of `content.sections[sectionIndex]` into stitches, on demand. Rows before the requested one are only
+ * counted. Equal rows on an equal previous row share one `stitches` array.
+ *
+ * @throws {PatternError} for a pattern beyond the input limits, here or in `expandRow`.
+ */
+export function expandSection(
+  content: PatternContent,
+  sectionIndex: number,
+  options: ExpandOptions = {},
+): SectionExpansion {
+  const document = toPatternDocument(content);
+  const section = content.sections[sectionIndex];
+  const documentSection = document.sections[sectionIndex];
+  if (!section || !documentSection) {
+    throw new RangeError(`sectionIndex must be below ${content.sections.length}, received ${sectionIndex}`);
+  }
+  const { termsStyle, colors, sizes } = content;
+  const [counter] = createCounters(document, {
+    termsStyle,
+    colors,
+    sizeIndex: sizes?.selectedIndex,
+    extraStitches: options.extraStitches,
+  });
+  const previousContexts = document.sections
+    .slice(0, sectionIndex)
+    .reduce(
+      (contexts, { blocks }) =>
+        blocks.reduce((current, block) => counter.countBlock(current, block), counter.startSection(contexts)),
+      counter.initialContexts,
+    );
+  const workedRows = listWorkedRows(section, options.openRepeatRowCounts);
+  const countUpTo = createRowCounter(
+    counter,
+    counter.startSection(previousContexts),
+    workedRows,
+    indexRowSources(documentSection, section),
+  );
+
+  const recordings = new Map<
+    CountedRow,
+    Recording & { stitchesByPrevious: Map<Recording | undefined, ExpandedStitch[]> }
+  >();
+  const getRecording = (row: CountedRow) =>
+    getOrCreate(recordings, row, () => ({ ...recordRow(row), stitchesByPrevious: new Map() }));
+  const expandedRows = new Map<number, ExpandedRow>();
+
+  const createExpandedRow = (workedRowIndex: number): ExpandedRow => {
+    const result = countUpTo(workedRowIndex);
+    if (!result) {
+      throw new RangeError(`workedRowIndex must be below ${workedRows.length}, received ${workedRowIndex}`);
+    }
+    const { workedRow, counted, sourceText } = result;
+    const previousRow = countUpTo(workedRowIndex - 1)?.counted;
+    const previous = previousRow && getRecording(previousRow);
+    const recording = getRecording(counted);
+    return {
+      ...workedRow,
+      isReadable: counted.assessment !== null,
+      stitches: getOrCreate(recording.stitchesByPrevious, previous, () => resolveTargets(recording, previous)),
+      runs: recording.runs,
+      producedCount: counted.producedCount,
+      isTurned: workedRowIndex > 0 && (counted.assessment?.isTurned ?? section.constructionType === 'flatRows'),
+      sourceText,
+    };
+  };
+  return { workedRows, expandRow: (index) => getOrCreate(expandedRows, index, () => createExpandedRow(index)) };
+}

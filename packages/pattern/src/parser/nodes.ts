@@ -1,0 +1,88 @@
+import type { StitchDefinition } from '../stitches/stitchTable';
+import type { Span } from '../tokenizer/token';
+import type {
+  Extent,
+  GroupNode,
+  InstructionNode,
+  Placement,
+  RemarkNode,
+  RepeatCount,
+  RepeatNode,
+  StitchNode,
+  TargetNoun,
+} from './syntaxTree';
+
+export const TO_END: Extent = { kind: 'end' };
+
+export interface Multiplier extends Span {
+  count: RepeatCount;
+}
+
+export function createTarget(kind: TargetNoun['kind']): TargetNoun {
+  return { kind, stitch: null, chainLength: null, isCorner: false, isCenter: false };
+}
+
+export function createPlacement(position: Placement['position'], kind: TargetNoun['kind'], span: Span): Placement {
+  const extent = position === 'each' ? TO_END : null;
+  return {
+    position,
+    count: null,
+    hasEach: false,
+    target: createTarget(kind),
+    extent,
+    start: span.start,
+    end: span.end,
+  };
+}
+
+export function createStitchNode(stitch: StitchDefinition, { start, end }: Span): StitchNode {
+  return { kind: 'stitch', stitch, stitchSpan: { start, end }, quantity: null, placements: [], loop: null, start, end };
+}
+
+export function createRemarkNode(start: number, end: number, isInstruction = false): RemarkNode {
+  return { kind: 'remark', isInstruction, start, end };
+}
+
+export function createRepeatNode(
+  notation: RepeatNode['notation'],
+  children: InstructionNode[],
+  multiplier: Multiplier,
+  start: number,
+): RepeatNode {
+  const { count, end } = multiplier;
+  const countSpan = { start: multiplier.start, end };
+  return { kind: 'repeat', notation, children, count, countSpan, lastPassLength: null, hasEnding: false, start, end };
+}
+
+export function isPlaceable(node: InstructionNode | undefined): node is StitchNode | GroupNode {
+  return node?.kind === 'stitch' || node?.kind === 'group';
+}
+
+/** True for a node that makes stitches other than chains and joins. */
+export function isStitchWork(node: InstructionNode): boolean {
+  return node.kind === 'stitch' || node.kind === 'group' || node.kind === 'repeat';
+}
+
+/** True for a node that involves no movement of the hook. */
+export function isAnnotation({ kind }: InstructionNode): boolean {
+  return kind === 'remark' || kind === 'color' || kind === 'loop' || kind === 'chainRule' || kind === 'definition';
+}
+
+export function findLastInstruction(nodes: readonly InstructionNode[]): InstructionNode | undefined {
+  return nodes.findLast((node) => !isAnnotation(node));
+}
+
+/** Lists `nodes` and their descendants in text order. A node that two repeats share is listed once. */
+export function flattenNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
+  const visited = new Set<InstructionNode>();
+  const visitNode = (node: InstructionNode): void => {
+    if (!visited.has(node)) {
+      visited.add(node);
+      if (node.kind === 'repeat' || node.kind === 'group') {
+        node.children.forEach(visitNode);
+      }
+    }
+  };
+  nodes.forEach(visitNode);
+  return [...visited];
+}

@@ -1,0 +1,129 @@
+import { createRemarkNode, createRepeatNode, isAnnotation, isPlaceable, isStitchWork, type Multiplier } from './nodes';
+import { parseMultiplier, parseNumericMultiplier } from './parseMultiplier';
+import { parsePlacements } from './parsePlacements';
+import type { Sequence } from './Sequence';
+import type { InstructionNode, Placement } from './syntaxTree';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+const GROUP_PREPOSITIONS = createWordSet('in all over between under on');
+
+type ParseChildren = (stream: TokenStream, parent: Sequence) => InstructionNode[];
+
+/** Parses the multiplier of "5(4 sc, inc)" or "5 x (4 sc, inc)". */
+function parseLeadingMultiplier(stream: TokenStream): Multiplier | null {
+  const startIndex = stream.index;
+  const quantity = stream.acceptNumber();
+  stream.index += stream.isAt('x') || stream.isAt('*') || stream.isAt('times') ? 1 : 0;
+  if (!quantity || !stream.isAt('(')) {
+    return stream.backtrack(startIndex);
+  }
+  return { count: { kind: 'total', quantity }, start: quantity.start, end: stream.getEnd() };
+}
+
+function parseTrailingMultiplier(stream: TokenStream, sequence: Sequence): Multiplier | null {
+  const startIndex = stream.index;
+  // After "*(sc, inc)", an asterisk closes the pair.
+  const isClosingMarker = stream.isAt('*') && sequence.findMarker('*') !== undefined;
+  stream.index += stream.isAt('-') && stream.isAt('times', 2) ? 1 : 0;
+  const multiplier = parseMultiplier(stream) ?? (isClosingMarker ? null : parseNumericMultiplier(stream));
+  return multiplier ?? stream.backtrack(startIndex);
+}
+
+function parseGroupPlacements(stream: TokenStream): Placement[] {
+  const isPost = stream.isAt('around') && (stream.isAt('next', 1) || stream.isAt('post', 1));
+  return isPost || stream.isAtAny(GROUP_PREPOSITIONS) ? parsePlacements(stream, null).placements : [];
+}
+
+/** True when `children` move along the row, so that "in each st around" after them is the extent of a repeat. */
+function isAdvancing(children: readonly InstructionNode[]): boolean {
+  return children.some(
+    (node) =>
+      node.kind === 'skip' ||
+      (node.kind === 'stitch' &&
+        (node.placements[0]?.position === 'next' ||
+          (node.stitch.baseId === null && node.stitch.height > 0 && node.stitch.group !== 'special'))),
+  );
+}
+
+/** Parses what follows the closing bracket: a placement, a multiplier, or both in either order. */
+function parseSuffixes(
+  stream: TokenStream,
+  sequence: Sequence,
+  children: InstructionNode[],
+  start: number,
+): InstructionNode | null {
+  const innerMultiplier = stream.isAt('next', 1) ? null : parseTrailingMultiplier(stream, sequence);
+  const repeat = innerMultiplier && createRepeatNode('bracket', children, innerMultiplier, start);
+  const placements = parseGroupPlacements(stream);
+  const [placement] = placements;
+  if (!placement) {
+    return repeat;
+  }
+  if (isAdvancing(children)) {
+    const { extent } = placement;
+    const count = extent ? ({ kind: 'open', extent } as const) : ({ kind: 'unstated' } as const);
+    return (
+      repeat ?? createRepeatNode('bracket', children, { count, start: placement.start, end: placement.end }, start)
+    );
+  }
+  const group: InstructionNode = {
+    kind: 'group',
+    children: repeat ? [repeat] : children,
+    placements,
+    start,
+    end: stream.getEnd(),
+  };
+  const outerMultiplier = parseMultiplier(stream);
+  return outerMultiplier ? createRepeatNode('bracket', [group], outerMultiplier, start) : group;
+}
+
+/** Classifies brackets that neither a multiplier nor a placement follows. */
+function resolvePlainBrackets(
+  children: InstructionNode[],
+  isAttached: boolean,
+  start: number,
+  end: number,
+): InstructionNode[] {
+  const instructions = children.filter((node) => !isAnnotation(node));
+  const [first] = instructions;
+  const isLabelNote =
+    first?.kind === 'stitch' && first.stitch.baseId === null && !first.quantity && first.placements.length === 0;
+  // "inc (2 sc in next st)" explains the stitch, and "(Inc)" after a label describes the row.
+  const isExplanation = instructions.length === 1 && instructions.some(isStitchWork) && (isAttached || isLabelNote);
+  const isProse = children[0]?.kind === 'remark' || first?.kind === 'unknown' || first?.kind === 'reference';
+  if (isExplanation || isProse || children.length === 0) {
+    const rule = children.find((node) => node.kind === 'chainRule');
+    return [rule ? { ...rule, start, end } : createRemarkNode(start, end)];
+  }
+  if (instructions.some(isStitchWork)) {
+    return [createRepeatNode('bracket', children, { count: { kind: 'unstated' }, start: end, end }, start)];
+  }
+  return children.length === 1 ? children.map((node) => ({ ...node, start, end })) : children;
+}
+
+/** Parses brackets as a repeat, a group or a remark, depending on their content and on what follows them. */
+export function parseBrackets(
+  stream: TokenStream,
+  sequence: Sequence,
+  parseChildren: ParseChildren,
+): InstructionNode[] | null {
+  const { start } = stream.peek();
+  const previous = sequence.nodes.at(-1);
+  const isAttached = isPlaceable(previous) && previous.end === stream.getEnd();
+  const leadingMultiplier = parseLeadingMultiplier(stream);
+  if (!stream.accept('(')) {
+    return null;
+  }
+  const children = parseChildren(stream, sequence);
+  if (!stream.accept(')') && children.some(isStitchWork)) {
+    return [{ kind: 'unknown', tokenSpan: { start, end: start + 1 }, start, end: start + 1 }, ...children];
+  }
+  const end = stream.getEnd();
+  if (leadingMultiplier) {
+    return [{ ...createRepeatNode('bracket', children, leadingMultiplier, start), end }];
+  }
+  // "sc (dc) in next st" gives one stitch in both US and UK terms.
+  const isTranslation = isAttached && previous.placements.length === 0 && children.length === 1 && stream.isAt('in');
+  const node = isTranslation || children.every(isAnnotation) ? null : parseSuffixes(stream, sequence, children, start);
+  return node ? [node] : resolvePlainBrackets(children, isAttached, start, end);
+}

@@ -1,0 +1,139 @@
+import { MAX_NESTING_DEPTH } from '../document/limits';
+import { PatternError } from '../document/patternError';
+import { isPlaceable } from './nodes';
+import { parseBrackets } from './parseBrackets';
+import { parseChain, parseChainRule } from './parseChain';
+import { parseColor } from './parseColor';
+import { parseDetachedPlacement } from './parseDetachedPlacement';
+import { parseDefinition, parseDirective, parseRing, parseRowLoop, parseSkip } from './parseDirective';
+import { isHookMovement, parseHookMovements } from './parseHookMovements';
+import { parseJoin } from './parseJoin';
+import { parseMultiplier } from './parseMultiplier';
+import { parseProse } from './parseProse';
+import { parseReference } from './parseReference';
+import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
+import { parseShaping } from './parseShaping';
+import { parsePatternStitch, parseStitchClause } from './parseStitchClause';
+import { Sequence } from './Sequence';
+import type { InstructionNode } from './syntaxTree';
+import { createWordSet, isMarker, type TokenStream } from './TokenStream';
+
+export const CLAUSE_SEPARATORS = createWordSet('. , ; : - = / and then');
+/** Words that can precede an instruction without changing it: "now loosely work 3 dc". */
+const FILLERS = createWordSet(`
+  work working make do place put now loosely next finally first continue start by with to also just simply only
+  approximately add again rep followed`);
+const MAX_FILLER_COUNT = 4;
+
+/** Parses the clauses up to the closing bracket. */
+function parseChildren(stream: TokenStream, parent: Sequence): InstructionNode[] {
+  const sequence = new Sequence(parent);
+  if (sequence.depth > MAX_NESTING_DEPTH) {
+    throw new PatternError('nestingTooDeep', `Bracket nesting depth exceeds ${MAX_NESTING_DEPTH}`);
+  }
+  stream.skipAll(CLAUSE_SEPARATORS);
+  while (!stream.isAtEnd() && !stream.isAt(')')) {
+    parseClause(stream, sequence);
+    stream.skipAll(CLAUSE_SEPARATORS);
+  }
+  closeMarkerPair(sequence);
+  return sequence.nodes;
+}
+
+/** Parses a clause that starts with a stitch or a quantity. In "(ch 3 counts as dc)" the chain is only a subject. */
+function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | null {
+  return (
+    (sequence.depth > 0 ? parseChainRule(stream) : null) ??
+    parseChain(stream) ??
+    parseShaping(stream) ??
+    parseDefinition(stream) ??
+    parseStitchClause(stream, sequence) ??
+    parseRing(stream)
+  );
+}
+
+function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNode | null {
+  // Before the first stitch, "BLO sc 3, inc" applies to the row; later it applies to one stitch.
+  const isStitchLoop = sequence.hasStitches && stream.peek(1).kind === 'stitch';
+  return (
+    parseDirective(stream) ??
+    parseSkip(stream) ??
+    parseReference(stream) ??
+    parseChainRule(stream) ??
+    (isStitchLoop ? null : parseRowLoop(stream)) ??
+    parseWork(stream, sequence) ??
+    parseColor(stream) ??
+    parsePatternStitch(stream)
+  );
+}
+
+function parseNodes(stream: TokenStream, sequence: Sequence): InstructionNode[] | null {
+  const offset = stream.isAt('(') ? 1 : 0;
+  const spelledStitch = isHookMovement(stream.peek(offset), stream.peek(offset + 1)) && parseHookMovements(stream);
+  if (spelledStitch) {
+    return [spelledStitch];
+  }
+  const isWord = stream.peek().kind === 'word' || stream.peek().kind === 'ordinal';
+  const nodes = isWord ? parseJoin(stream, sequence.hasStitches) : parseBrackets(stream, sequence, parseChildren);
+  if (nodes) {
+    return nodes;
+  }
+  const node = isWord ? parseWordClause(stream, sequence) : parseWork(stream, sequence);
+  return node && [node];
+}
+
+/** Adds `node`. A color or a loop that directly follows a stitch, as in "6 sc (tan)", applies to that stitch. */
+function addNode(sequence: Sequence, node: InstructionNode, isSuffix: boolean): void {
+  const previous = sequence.nodes.at(-1);
+  if (isSuffix && node.kind === 'color' && isPlaceable(previous)) {
+    sequence.nodes.splice(-1, 0, node);
+  } else if (isSuffix && node.kind === 'loop' && previous?.kind === 'stitch') {
+    previous.loop = node.loop;
+    previous.end = node.end;
+  } else {
+    sequence.push(node);
+  }
+}
+
+function parseBareMultiplier(stream: TokenStream, sequence: Sequence): boolean {
+  const startIndex = stream.index;
+  const multiplier = parseMultiplier(stream);
+  if (multiplier && stream.isAtClauseEnd() && applyBareMultiplier(sequence, multiplier)) {
+    return true;
+  }
+  stream.backtrack(startIndex);
+  return false;
+}
+
+function parseInstruction(stream: TokenStream, sequence: Sequence): boolean {
+  if (isMarker(stream.peek())) {
+    parseMarker(stream, sequence);
+    return true;
+  }
+  const isAttached =
+    sequence.nodes.at(-1)?.end === stream.getEnd() && !stream.isAt('change') && !stream.isAt('change', 1);
+  const nodes = parseNodes(stream, sequence);
+  if (nodes) {
+    const isSuffix = isAttached && stream.peek().kind !== 'number' && stream.peek().kind !== 'stitch';
+    nodes.forEach((node) => addNode(sequence, node, isSuffix));
+    return true;
+  }
+  return (
+    parseRepeatClause(stream, sequence) ||
+    parseRepeatEnding(stream, sequence) ||
+    parseDetachedPlacement(stream, sequence, parseClause) ||
+    parseBareMultiplier(stream, sequence)
+  );
+}
+
+/** Parses one clause into `sequence`. It always consumes a token: text that no rule matches is prose. */
+export function parseClause(stream: TokenStream, sequence: Sequence): void {
+  const startIndex = stream.index;
+  do {
+    if (parseInstruction(stream, sequence)) {
+      return;
+    }
+  } while (stream.index - startIndex < MAX_FILLER_COUNT && stream.acceptAny(FILLERS));
+  stream.backtrack(startIndex);
+  sequence.push(parseProse(stream));
+}

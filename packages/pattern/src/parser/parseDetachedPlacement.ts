@@ -1,0 +1,97 @@
+import { findLastInstruction, isPlaceable } from './nodes';
+import { appendPlacement, parsePlacements } from './parsePlacements';
+import type { Sequence } from './Sequence';
+import type { InstructionNode, Placement } from './syntaxTree';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+const START_WORDS = createWordSet('start beg working');
+const PLACEMENT_OPENERS = createWordSet('in from at on with each all around across to until');
+const INSTRUCTION_OPENERS = createWordSet(', : work make');
+
+type ParseClause = (stream: TokenStream, sequence: Sequence) => void;
+
+/** Records "starting in 2nd ch from hook" as a skip, before the run that it follows in "9 sc starting in…". */
+function addStartingPoint({ nodes }: Sequence, placement: Placement, start: number): void {
+  const skip: InstructionNode = {
+    kind: 'skip',
+    placements: [{ ...placement, position: 'fromHook' }],
+    start,
+    end: placement.end,
+  };
+  const chainIndex = nodes.findLastIndex((node) => node.kind === 'chain');
+  const stitchIndex = nodes.findIndex((node, index) => index > chainIndex && node.kind === 'stitch');
+  nodes.splice(stitchIndex === -1 ? nodes.length : stitchIndex, 0, skip);
+}
+
+/** Adds `placements` to the last stitch, from which a remark or a comma separates them. */
+function continueLastStitch({ nodes }: Sequence, placements: Placement[]): boolean {
+  const previous = findLastInstruction(nodes);
+  const [first] = placements;
+  if (!isPlaceable(previous) || !first) {
+    return false;
+  }
+  const isBareExtent = first.position === 'each' && !first.hasEach;
+  const lastPosition = previous.placements.at(-1)?.position;
+  const isOnlyStitch = nodes.filter(isPlaceable).length === 1 && lastPosition !== 'next';
+  if (isBareExtent && lastPosition !== 'each' && !isOnlyStitch) {
+    return false;
+  }
+  for (const placement of placements) {
+    appendPlacement(previous.placements, placement);
+    previous.end = placement.end;
+  }
+  return true;
+}
+
+/** Parses the instruction of "in next st work (2 dc, ch 1, 2 dc)" and gives it `placements`. */
+function placeNextInstruction(
+  stream: TokenStream,
+  sequence: Sequence,
+  placements: Placement[],
+  parseClause: ParseClause,
+): boolean {
+  const nodeCount = sequence.nodes.length;
+  stream.skipAll(INSTRUCTION_OPENERS);
+  if (stream.isAt('(') || stream.peek().kind === 'number' || stream.peek().kind === 'stitch') {
+    parseClause(stream, sequence);
+  }
+  const [node] = sequence.nodes.splice(nodeCount);
+  const start = placements[0]?.start ?? 0;
+  if (node?.kind === 'stitch' && node.placements.length === 0) {
+    sequence.push({ ...node, placements, start });
+  } else if (node?.kind === 'repeat' && node.count.kind === 'unstated') {
+    sequence.push({ kind: 'group', children: node.children, placements, start, end: node.end });
+  }
+  return sequence.nodes.length > nodeCount;
+}
+
+/** Parses a placement that does not directly follow its stitch. */
+export function parseDetachedPlacement(stream: TokenStream, sequence: Sequence, parseClause: ParseClause): boolean {
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  const isStart = stream.acceptAny(START_WORDS);
+  const isPlacement = stream.isAtAny(PLACEMENT_OPENERS) && (isStart || !stream.isAt('with'));
+  stream.accept('with');
+  const { placements } = isPlacement ? parsePlacements(stream, null) : { placements: [] };
+  const [first] = placements;
+  if (first?.position === 'fromHook' || (first?.position === 'nth' && first.target.kind === 'chain')) {
+    addStartingPoint(sequence, first, start);
+    return true;
+  }
+  if (first && first.target.kind !== 'elsewhere' && !isStart) {
+    const isContinuation = stream.isAtClauseEnd() && !stream.isAt('(') && !stream.isAt(':');
+    const endIndex = stream.index;
+    if (
+      (isContinuation && continueLastStitch(sequence, placements)) ||
+      placeNextInstruction(stream, sequence, placements, parseClause)
+    ) {
+      return true;
+    }
+    stream.backtrack(endIndex);
+    if (continueLastStitch(sequence, placements)) {
+      return true;
+    }
+  }
+  stream.backtrack(startIndex);
+  return false;
+}

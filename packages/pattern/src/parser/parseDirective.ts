@@ -1,0 +1,158 @@
+import type { Token } from '../tokenizer/token';
+import { createPlacement, createRemarkNode } from './nodes';
+import { parseLoop } from './parseLoop';
+import { parsePosition } from './parsePosition';
+import { parseStitchName } from './parseStitch';
+import type { DirectiveNode, InstructionNode, Placement } from './syntaxTree';
+import { parseExtent } from './parseExtent';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+const CONNECTIVES = createWordSet('and then');
+const TURN_SUFFIXES = createWordSet('your work piece over around');
+const RING_PREFIXES = createWordSet('start with in a an your on');
+const RING_SUFFIXES = createWordSet('with of');
+const LOOP_PREFIXES = createWordSet('working work continue this all st row rnd is for');
+const LOOP_SUFFIXES = createWordSet('for of in this each all st row rnd only previous');
+const DIRECTION_VERBS = createWordSet('working work continue rotate turn pivot on along down across in up going');
+const OPPOSITE_WORDS = createWordSet('opposite other underside bottom');
+const SIDE_WORDS = createWordSet('side edge ch');
+const FREE_LOOP_WORDS = createWordSet('rem unworked free');
+const ELSEWHERE_WORDS = createWordSet('edge side sideways end');
+const UNWORKED_WORDS = createWordSet('unworked rem');
+const USED_STITCH_WORDS = createWordSet('behind under underneath');
+
+/** Consumes the words of a clause, up to a stitch instruction that follows without punctuation. */
+function skipWords(stream: TokenStream): string[] {
+  const texts: string[] = [];
+  const isAtInstruction = ({ kind, text }: Token): boolean =>
+    kind === 'number'
+      ? stream.peek(1).kind === 'stitch'
+      : kind === 'stitch' && (text !== 'ch' || (stream.peek(1).kind === 'number' && !stream.isAt('of', -1)));
+  while (!stream.isAtClauseEnd() && !stream.isAtAny(CONNECTIVES) && !isAtInstruction(stream.peek())) {
+    texts.push(stream.next().text);
+  }
+  return texts;
+}
+
+function classifyDirection(texts: string[]): DirectiveNode['directive'] | null {
+  const hasWord = (words: ReadonlySet<string>): boolean => texts.some((text) => words.has(text));
+  const isFreeLoops = hasWord(FREE_LOOP_WORDS) && ['lp', 'flo', 'blo'].some((text) => texts.includes(text));
+  if (
+    (hasWord(OPPOSITE_WORDS) && hasWord(SIDE_WORDS) && !texts.includes('row')) ||
+    (isFreeLoops && texts.includes('ch'))
+  ) {
+    return 'oppositeSide';
+  }
+  const isEarlierRow = texts.includes('flo') || texts.includes('blo') ? texts.some((text) => Number(text) > 0) : false;
+  const isFacing = texts.includes('right') || texts.includes('wrong');
+  return isFreeLoops || isEarlierRow || (hasWord(ELSEWHERE_WORDS) && !isFacing) ? 'workElsewhere' : null;
+}
+
+function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | null {
+  const startIndex = stream.index;
+  const { text } = stream.peek();
+  if (text === 'fo') {
+    stream.skipClause(CONNECTIVES);
+    return 'fastenOff';
+  }
+  if (text === 'leave' || text === 'rem') {
+    const texts = stream.skipClause(CONNECTIVES).map((token) => token.text);
+    return texts.slice(1).some((word) => UNWORKED_WORDS.has(word) || word === 'st') ? 'leaveUnworked' : null;
+  }
+  if (stream.accept('unchanged') || stream.accept('even') || stream.acceptSequence('work', 'even')) {
+    stream.skipClause(CONNECTIVES);
+    return 'workEven';
+  }
+  const direction = DIRECTION_VERBS.has(text) && !stream.isAtClauseEnd(1) ? classifyDirection(skipWords(stream)) : null;
+  if (direction) {
+    return direction;
+  }
+  stream.backtrack(startIndex);
+  if (stream.accept('turn') || stream.acceptSequence('to', 'turn')) {
+    stream.skipAll(TURN_SUFFIXES);
+    return 'turn';
+  }
+  return null;
+}
+
+/** Parses "turn", "fasten off", "leave rem sts unworked" or "working along the other side of the chain". */
+export function parseDirective(stream: TokenStream): InstructionNode | null {
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  const directive = parseDirectiveKind(stream);
+  return directive ? { kind: 'directive', directive, start, end: stream.getEnd() } : stream.backtrack(startIndex);
+}
+
+/** Parses "magic ring", "start with a magic ring" or the "mr of" of "mr of 6 sc". */
+export function parseRing(stream: TokenStream): InstructionNode | null {
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  stream.skipAll(RING_PREFIXES);
+  if (!stream.accept('mr') && !stream.accept('ring')) {
+    return stream.backtrack(startIndex);
+  }
+  const end = stream.getEnd();
+  stream.index += stream.isAtAny(RING_SUFFIXES) && stream.peek(1).kind === 'number' ? 1 : 0;
+  return { kind: 'ring', start, end };
+}
+
+/** Parses "BLO" or "working in back loops only" as a clause of its own. */
+export function parseRowLoop(stream: TokenStream): InstructionNode | null {
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  stream.skipAll(LOOP_PREFIXES);
+  const loop = parseLoop(stream);
+  if (!loop) {
+    return stream.backtrack(startIndex);
+  }
+  stream.skipAll(LOOP_SUFFIXES);
+  return { kind: 'loop', loop, start, end: stream.getEnd() };
+}
+
+/** Parses "shell made". */
+export function parseDefinition(stream: TokenStream): InstructionNode | null {
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  stream.index += stream.peek().values.length > 0 && stream.isAt('made', 2) ? 1 : 0;
+  const isStart = stream.isAt('beg');
+  const stitch = parseStitchName(stream);
+  if (!stitch || !stream.accept('made')) {
+    return stream.backtrack(startIndex);
+  }
+  const end = stream.getEnd();
+  return isStart ? createRemarkNode(start, end) : { kind: 'definition', stitch, start, end };
+}
+
+function parseSkippedPositions(stream: TokenStream): Placement[] {
+  const placements: Placement[] = [];
+  for (let placement = parsePosition(stream); placement;) {
+    placements.push(placement);
+    const index = stream.index;
+    placement = stream.accept('and') ? parsePosition(stream) : null;
+    const isNoun = stream.isAt('sp', -1) || stream.peek(index + 1 - stream.index).text === 'next';
+    if (!placement || !isNoun) {
+      placement = stream.backtrack(index);
+    }
+  }
+  return placements;
+}
+
+/** Parses "skip next 2 sts", "sk 2" or "skip to next ch-sp". */
+export function parseSkip(stream: TokenStream): InstructionNode | null {
+  const firstToken = stream.peek();
+  if (!stream.accept('skip')) {
+    return null;
+  }
+  const { start } = firstToken;
+  stream.accept('over');
+  const placements = parseSkippedPositions(stream);
+  const extent = parseExtent(stream);
+  if (stream.isAtAny(USED_STITCH_WORDS) || stream.isAtAny(USED_STITCH_WORDS, 1)) {
+    // "Skip the st behind the post st" names a stitch that is already consumed.
+    stream.skipClause(CONNECTIVES);
+    return createRemarkNode(start, stream.getEnd());
+  }
+  const [placement = createPlacement(extent ? 'each' : 'next', 'stitch', firstToken), ...others] = placements;
+  placement.extent &&= extent ?? placement.extent;
+  return { kind: 'skip', placements: [placement, ...others], start, end: stream.getEnd() };
+}

@@ -1,0 +1,72 @@
+import { createTarget, TO_END } from './nodes';
+import { parsePosition, skipDescription } from './parsePosition';
+import type { Extent } from './syntaxTree';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+const DIRECTIONS = createWordSet('around across along down throughout rnd');
+const LIMIT_PREPOSITIONS = createWordSet('to until for');
+const LIMIT_FILLERS = createWordSet("you you've there are is have reach reached get come back to only within just");
+const WHOLE_ROW_MODIFIERS = createWordSet('end of this that your entire whole rem foundation');
+const WHOLE_ROW_NOUNS = createWordSet('row rnd ch work piece');
+const SIDE_MODIFIERS = createWordSet('this that last first next side edge top');
+const REMAINING_WORDS = createWordSet('rem left');
+
+/** Consumes "end of row", "the entire round" or "rest of the chain". */
+function acceptWholeRow(stream: TokenStream): boolean {
+  const startIndex = stream.index;
+  const isEnd = stream.isAt('end');
+  stream.skipAll(WHOLE_ROW_MODIFIERS);
+  const isChainInstruction = stream.isAt('ch') && stream.peek(1).kind === 'number' && !stream.isAt('of', -1);
+  if ((!isChainInstruction && stream.acceptAny(WHOLE_ROW_NOUNS)) || isEnd) {
+    return true;
+  }
+  stream.backtrack(startIndex);
+  return false;
+}
+
+/** Parses "to end", "to last 2 sts", "until 2 sts remain" or "to next corner". */
+function parseLimit(stream: TokenStream): Extent | null {
+  const startIndex = stream.index;
+  stream.accept('up');
+  const isDuration = stream.isAt('for');
+  if (!stream.acceptAny(LIMIT_PREPOSITIONS)) {
+    return stream.backtrack(startIndex);
+  }
+  stream.skipAll(LIMIT_FILLERS);
+  if (acceptWholeRow(stream)) {
+    return TO_END;
+  }
+  const limit = isDuration ? null : parsePosition(stream);
+  if (!limit) {
+    return stream.backtrack(startIndex);
+  }
+  const { position, count, target } = limit;
+  if (stream.acceptAny(REMAINING_WORDS) || position === 'last' || target.kind === 'turningChain') {
+    return { kind: 'toLast', count, target };
+  }
+  if (stream.accept('before')) {
+    const isBeforeEnd = acceptWholeRow(stream);
+    parsePosition(stream);
+    return isBeforeEnd ? { kind: 'toLast', count, target } : { kind: 'toNext', target: createTarget('marker') };
+  }
+  if (count) {
+    return stream.backtrack(startIndex);
+  }
+  const isRoundStart = position === 'start' || (position === 'first' && target.kind === 'stitch');
+  return isRoundStart ? TO_END : { kind: 'toNext', target };
+}
+
+/** Parses how far an instruction goes: "around", "across to last st", "until end of round". */
+export function parseExtent(stream: TokenStream): Extent | null {
+  if (stream.peek().kind !== 'word') {
+    return null;
+  }
+  const isRoundLabel = stream.isAt('rnd') && stream.peek(1).kind === 'number';
+  if (isRoundLabel || !stream.acceptAny(DIRECTIONS)) {
+    return parseLimit(stream);
+  }
+  if (!acceptWholeRow(stream) && stream.isAtAny(SIDE_MODIFIERS)) {
+    skipDescription(stream);
+  }
+  return parseLimit(stream) ?? TO_END;
+}

@@ -1,0 +1,254 @@
+import { createPlacement, createTarget, TO_END } from './nodes';
+import { parseColorName } from './parseColor';
+import { isAtDescriptor, parseTargetNoun } from './parseTargetNoun';
+import type { Placement, Quantity, TargetNoun } from './syntaxTree';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+const MODIFIERS = createWordSet(`
+  each all both of next first last same that this these those any rem center corner marked beg start turning skipped
+  unworked free empty top base foundation previous very your other joining available open corresponding indicated just`);
+const ARTICLES = createWordSet('a an');
+const ROW_NOUNS = createWordSet('row rnd');
+const BELOW_WORDS = createWordSet('below down beneath');
+const OWNER_PREPOSITIONS = createWordSet('of from on');
+const CURRENT_ROW_MODIFIERS = createWordSet('previous last this your');
+/** Words that end a descriptive phrase because they begin the next instruction or an extent. */
+export const PHRASE_END_WORDS = createWordSet('and then around across to turn rep until with work join');
+
+/** The words before a noun: "each of next 3", "2nd", "top of beginning". */
+interface Modifiers {
+  words: string[];
+  count: Quantity | null;
+  ordinal: Quantity | null;
+}
+
+function parseModifiers(stream: TokenStream): Modifiers {
+  const modifiers: Modifiers = { words: [], count: null, ordinal: null };
+  for (;;) {
+    const { kind, text } = stream.peek();
+    const isAfterCorner = modifiers.words.at(-1) === 'corner';
+    if (isAfterCorner && (text === 'of' || (kind === 'number' && !isAtDescriptor(stream)))) {
+      return modifiers;
+    } else if (MODIFIERS.has(text) || (text === 'post' && stream.isAt('of', 1))) {
+      modifiers.words.push(stream.next().text);
+    } else if (kind === 'ordinal') {
+      modifiers.ordinal = stream.nextQuantity();
+    } else if (kind === 'number' && !modifiers.count && !isAtDescriptor(stream) && !stream.isAt('times', 1)) {
+      modifiers.count = stream.nextQuantity();
+    } else if (ARTICLES.has(text) && !stream.isAtClauseEnd(1)) {
+      stream.next();
+    } else if (kind !== 'word' || text === 'st' || modifiers.words.length === 0 || parseColorName(stream) === null) {
+      return modifiers;
+    }
+  }
+}
+
+/** Returns the target of a phrase that omits its noun, such as "in next 3" or "in corner". */
+function inferTarget({ words, count, ordinal }: Modifiers): TargetNoun | null {
+  if (words.includes('corner')) {
+    return createTarget('corner');
+  }
+  const hasPosition = ['next', 'each', 'last', 'first', 'same', 'all', 'rem'].some((word) => words.includes(word));
+  return hasPosition || count || ordinal ? createTarget('stitch') : null;
+}
+
+function resolveTargetKind({ words }: Modifiers, { kind, chainLength }: TargetNoun): TargetNoun['kind'] {
+  const isStart = words.includes('beg') || words.includes('start') || words.includes('turning');
+  if (kind === 'chain' && (isStart || words.includes('top')) && !words.includes('each')) {
+    return 'turningChain';
+  }
+  if (kind === 'space' && words.includes('turning')) {
+    return 'turningChain';
+  }
+  if (kind === 'chain' && chainLength !== null) {
+    return 'space';
+  }
+  if (words.includes('skipped')) {
+    return 'skipped';
+  }
+  if (words.includes('marked')) {
+    return 'marker';
+  }
+  return kind === 'stitch' && words.includes('corner') ? 'corner' : kind;
+}
+
+function resolvePosition({ words, count, ordinal }: Modifiers, target: TargetNoun): Placement['position'] {
+  if (words.includes('same') || words.includes('that') || words.includes('this') || words.includes('base')) {
+    return 'same';
+  }
+  if (ordinal) {
+    return 'nth';
+  }
+  if (words.includes('last') || (words.includes('rem') && count)) {
+    return 'last';
+  }
+  if (words.includes('first')) {
+    return 'first';
+  }
+  if (!count && !words.includes('next') && (words.includes('each') || words.includes('all') || words.includes('rem'))) {
+    return 'each';
+  }
+  if (
+    (words.includes('beg') || words.includes('start') || words.includes('joining')) &&
+    target.kind !== 'turningChain'
+  ) {
+    return 'start';
+  }
+  return words.includes('any') ? 'any' : 'next';
+}
+
+/** Parses "from hook" after "2nd ch". */
+function parseFromHook(stream: TokenStream, placement: Placement): boolean {
+  const hookOffset = stream.isAt('your', 1) ? 2 : 1;
+  if (!stream.isAtAny(OWNER_PREPOSITIONS) || !stream.isAt('hook', hookOffset)) {
+    return false;
+  }
+  stream.index += hookOffset + 1;
+  placement.position = 'fromHook';
+  return true;
+}
+
+/** Parses "2 rows below". */
+function parseRowsBelow(stream: TokenStream, { target }: Placement): boolean {
+  const startIndex = stream.index;
+  if (!stream.acceptAny(OWNER_PREPOSITIONS)) {
+    stream.accept('in');
+  }
+  stream.index += stream.peek().values.length > 0 ? 1 : 0;
+  stream.acceptAny(ROW_NOUNS);
+  stream.accept('directly');
+  if (!stream.acceptAny(BELOW_WORDS) || (stream.isAt('down', -1) && !stream.isAtAny(ROW_NOUNS, -2))) {
+    stream.backtrack(startIndex);
+    return false;
+  }
+  stream.skipClause(PHRASE_END_WORDS);
+  target.kind = 'below';
+  return true;
+}
+
+/** Parses "as join" or "as last sl st" after "same st". */
+function parseComparison(stream: TokenStream, placement: Placement): boolean {
+  if (placement.position !== 'same' || !(stream.accept('as') || stream.accept('where'))) {
+    return false;
+  }
+  const texts = stream.skipClause(PHRASE_END_WORDS).map(({ text }) => text);
+  const isJoin = stream.accept('join') || texts.includes('joining') || texts.includes('sl st');
+  if (isJoin || texts.includes('first') || texts.includes('beg')) {
+    placement.position = texts.includes('sl st') ? 'same' : 'start';
+  }
+  if (isJoin && placement.target.kind === 'space' && placement.target.chainLength === null) {
+    placement.target.kind = 'stitch';
+  }
+  return true;
+}
+
+/** Parses "between next 2 dc" after "sp". */
+function parseBetween(stream: TokenStream, { target }: Placement): boolean {
+  if (target.kind !== 'space' || !stream.accept('between')) {
+    return false;
+  }
+  const sides = parsePosition(stream);
+  if (target.chainLength === null) {
+    target.kind = 'between';
+    target.stitch = sides?.target.kind === 'stitch' ? sides.target.stitch : null;
+  }
+  return true;
+}
+
+function applyOwner(placement: Placement, owner: Placement): void {
+  const { target } = placement;
+  const ownerKind = owner.target.kind;
+  if (ownerKind === 'group' || ownerKind === 'corner' || (ownerKind === 'stitch' && target.kind === 'space')) {
+    // "centre dc of next shell", "ch-1 sp of each V-st"
+    const isCenter = target.kind !== 'space';
+    const isWholeGroup = placement.position === 'each' || (placement.count && placement.position !== 'nth');
+    placement.target = { ...owner.target, kind: ownerKind === 'corner' ? 'corner' : 'group', isCenter };
+    if (isWholeGroup && isCenter) {
+      placement.target.kind = 'elsewhere';
+    } else if (!isWholeGroup) {
+      placement.position = owner.position;
+      placement.count = owner.count;
+      placement.extent = owner.extent;
+    }
+  } else if (placement.position === 'nth' && (ownerKind === 'turningChain' || ownerKind === 'space')) {
+    // "3rd ch of beginning ch-4"
+    placement.target = createTarget('turningChain');
+    placement.position = 'next';
+    placement.count = null;
+  } else if (ownerKind === 'space') {
+    target.kind = target.isCenter ? 'space' : 'chain';
+  } else if (ownerKind === 'elsewhere' || target.kind === 'elsewhere') {
+    placement.count ??= owner.position === 'nth' ? null : owner.count;
+    placement.position = owner.position === 'each' ? 'each' : placement.position;
+    target.kind = 'elsewhere';
+  }
+}
+
+/** Parses what the noun belongs to: "of previous row", "of next shell", "of the first leg". */
+function parseOwner(stream: TokenStream, placement: Placement): boolean {
+  if (!stream.isAtAny(OWNER_PREPOSITIONS) || stream.isAtClauseEnd(1)) {
+    return false;
+  }
+  stream.next();
+  const ownerIndex = stream.index;
+  stream.skipAll(CURRENT_ROW_MODIFIERS);
+  if (stream.acceptAny(ROW_NOUNS) && stream.peek().kind !== 'number') {
+    return true;
+  }
+  stream.backtrack(ownerIndex);
+  const owner = parsePosition(stream);
+  const isNamedPiece = !owner || (stream.peek().kind === 'word' && stream.isAtAny(MODIFIERS, -1));
+  if (owner) {
+    applyOwner(placement, owner);
+  }
+  if (isNamedPiece || (owner.position === 'nth' && owner.target.kind === 'stitch')) {
+    placement.target.kind = 'elsewhere';
+  }
+  if (placement.target.kind === 'elsewhere') {
+    skipDescription(stream);
+  }
+  return true;
+}
+
+/** Consumes words that describe a place, up to the next instruction. */
+export function skipDescription(stream: TokenStream): void {
+  for (;;) {
+    const isRowNumber = stream.peek().kind === 'number' && (stream.isAtAny(ROW_NOUNS, -1) || stream.isAt('r', -1));
+    const isWord = stream.peek().kind === 'word' && !stream.isAtAny(PHRASE_END_WORDS);
+    if (!isWord && !isRowNumber && stream.peek().kind !== 'ordinal') {
+      return;
+    }
+    stream.next();
+  }
+}
+
+const QUALIFIER_PARSERS = [parseFromHook, parseRowsBelow, parseComparison, parseBetween, parseOwner];
+
+/** Parses a position without its preposition: "each of next 6 sts", "2nd ch from hook", "top of turning ch". */
+export function parsePosition(stream: TokenStream): Placement | null {
+  const startIndex = stream.index;
+  const firstToken = stream.peek();
+  const modifiers = parseModifiers(stream);
+  const target = parseTargetNoun(stream) ?? inferTarget(modifiers);
+  if (!target) {
+    return stream.backtrack(startIndex);
+  }
+  const { words, count, ordinal } = modifiers;
+  const isChainOfTurningChain = ordinal !== null && target.kind === 'chain' && words.includes('of');
+  target.kind = isChainOfTurningChain ? 'turningChain' : resolveTargetKind(modifiers, target);
+  target.isCorner ||= words.includes('corner');
+  target.isCenter ||= words.includes('center');
+
+  const isTurningChain = target.kind === 'turningChain' && !words.includes('base');
+  const position = isTurningChain ? 'next' : resolvePosition(modifiers, target);
+  const placement = createPlacement(position, 'stitch', firstToken);
+  placement.target = words.includes('base') ? placement.target : target;
+  placement.count = isTurningChain ? null : (ordinal ?? count);
+  placement.hasEach = words.includes('each');
+  if (!stream.isAtClauseEnd()) {
+    QUALIFIER_PARSERS.forEach((parseQualifier) => parseQualifier(stream, placement));
+  }
+  placement.extent = placement.position === 'each' ? TO_END : null;
+  placement.end = stream.getEnd();
+  return placement;
+}

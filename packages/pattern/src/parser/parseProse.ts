@@ -1,0 +1,97 @@
+import type { Token } from '../tokenizer/token';
+import { SYNONYMS } from '../tokenizer/vocabulary';
+import { createRemarkNode } from './nodes';
+import type { RemarkNode, UnknownNode } from './syntaxTree';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+/** A clause that opens with one of these is a remark, even when it mentions stitches or numbers. */
+const REMARK_OPENERS = createWordSet(`
+  place pm sm mark marking move moving remove replace stuff stuffing fill weave sew embroider glue cut break drop pull
+  tighten thread secure fasten see note notes tip not no hold holding keep keeping carry carrying being be taking
+  ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws right
+  wrong with change instead so as`);
+/** A clause with one of these is a remark unless it names a stitch to make. */
+const REMARK_TOPICS = createWordSet(`
+  marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
+  inch inches " spiral continuous increased decreased color yarn thicknesses layers knot`);
+const COUNT_WORDS = createWordSet(`
+  st sp chsp rep skip each across around along evenly times until edge pat corner next chart x tog same`);
+const COMMON_WORDS = createWordSet(`
+  a an and or to of at on in by up down off out over from is are was will should can may do does all only also again
+  loosely tightly firmly lightly gently optional sure first back front left top bottom below side row rnd work working
+  make continue start end finish done but both throughout`);
+const GRAMMAR_WORDS = createWordSet(`${Object.keys(SYNONYMS).join(' ')} turn then any hook yo yoh yrh`);
+const INSTRUCTION_CONNECTIVES = createWordSet('and then');
+const NOUN_MARKERS = createWordSet('first last next each of in on this that previous center beg turning skipped same');
+
+/** True for a word that has a meaning in the grammar, or in ordinary English. */
+export function isGrammarWord(text: string): boolean {
+  return COMMON_WORDS.has(text) || COUNT_WORDS.has(text) || GRAMMAR_WORDS.has(text);
+}
+
+/** True when the clause tells the user to make a stitch, as opposed to mentioning one: "sc in", "3 dc". */
+function hasStitchInstruction(tokens: readonly Token[]): boolean {
+  return tokens.some(({ kind }, index) => {
+    const previous = tokens[index - 1];
+    const following = tokens[index + 1];
+    const marker = previous?.kind === 'number' ? tokens[index - 2] : previous;
+    if (kind !== 'stitch' || marker?.kind === 'ordinal' || NOUN_MARKERS.has(marker?.text ?? '')) {
+      return false;
+    }
+    const isPlaced = following?.text === 'in' || COUNT_WORDS.has(following?.text ?? '');
+    return previous?.kind === 'number' || following?.kind === 'number' || isPlaced;
+  });
+}
+
+function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
+  const [firstText = '', secondText = ''] = tokens.map(({ text }) => text);
+  if (secondText === 'not' || firstText === 'not' || tokens.at(-1)?.text === 'made') {
+    return true;
+  }
+  if ((firstText === 'working' && secondText === 'last') || (firstText === 'to' && secondText === 'make')) {
+    return true;
+  }
+  if (hasStitchInstruction(tokens)) {
+    return false;
+  }
+  if (REMARK_OPENERS.has(firstText) || firstText === 'count' || tokens.some(({ text }) => REMARK_TOPICS.has(text))) {
+    return !tokens.some(({ text }) => text === 'rep' || text === 'chart');
+  }
+  if (tokens.some(({ kind, text }) => kind === 'stitch' || kind === 'number' || COUNT_WORDS.has(text))) {
+    // "(inc row)", "(4 rounds)"
+    const isRowNote = secondText === 'row' || secondText === 'rnd';
+    return isRowNote || (tokens.length === 1 && firstText === 'st');
+  }
+  const isUnknownPlace = isAttached && firstText === 'in';
+  const hasWords = tokens.some(({ kind }) => kind === 'word');
+  return !isUnknownPlace && (!hasWords || tokens.some(({ text }) => COMMON_WORDS.has(text)));
+}
+
+/** True at the start of an instruction that follows a remark without punctuation: "with RS facing join yarn". */
+function isAtInstruction(stream: TokenStream): boolean {
+  const offset = stream.isAtAny(INSTRUCTION_CONNECTIVES) ? 1 : 0;
+  const { kind, text } = stream.peek(offset);
+  if (stream.isAt('not', -1) || stream.isAt('or', -1) || stream.isAtAny(NOUN_MARKERS, -1)) {
+    return false;
+  }
+  const isChain = text === 'ch' && stream.peek(offset + 1).kind === 'number' && stream.isAtClauseEnd(offset + 2);
+  const isStitch = kind === 'stitch' || (kind === 'number' && stream.peek(offset + 1).kind === 'stitch');
+  const isAfterRemark = offset === 1 || stream.isAt('facing', -1) || stream.isAt('hook', -1);
+  return isChain || (isAfterRemark && (isStitch || text === 'join' || text === 'turn' || text === 'fo'));
+}
+
+/** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
+export function parseProse(stream: TokenStream): RemarkNode | UnknownNode {
+  const isAttached = stream.index > 0 && !stream.isAtClauseEnd(-1);
+  const { start } = stream.peek();
+  const tokens = [stream.next()];
+  while (!stream.isAtClauseEnd() && !isAtInstruction(stream)) {
+    tokens.push(stream.next());
+  }
+  const end = stream.getEnd();
+  if (isRemark(tokens, isAttached)) {
+    return createRemarkNode(start, end);
+  }
+  const unknownToken = tokens.find(({ kind, text }) => kind === 'word' && !isGrammarWord(text)) ?? { start, end };
+  return { kind: 'unknown', tokenSpan: { start: unknownToken.start, end: unknownToken.end }, start, end };
+}

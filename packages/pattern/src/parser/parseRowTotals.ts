@@ -1,0 +1,87 @@
+import { findLastInstruction, isPlaceable } from './nodes';
+import { parseMultiplier } from './parseMultiplier';
+import { parseBracketedTotals, parseTotalList, type TotalList } from './parseTotals';
+import type { InstructionNode, TotalNode } from './syntaxTree';
+import { createWordSet, isMarker, type TokenStream } from './TokenStream';
+
+const SEPARATORS = createWordSet('. , ; : - = ( and then');
+const TOTAL_SEPARATORS = createWordSet('. ; - =');
+const INSTRUCTION_WORDS = createWordSet('rep skip x in all work');
+
+/** True when another stitch instruction or a total follows. */
+function isWorkAhead(stream: TokenStream): boolean {
+  const startIndex = stream.index;
+  const hasMultiplier = parseMultiplier(stream) !== null;
+  stream.skipAll(SEPARATORS);
+  const token = stream.peek();
+  const isRowCount = stream.isAt('rnd', 1) || stream.isAt('row', 1);
+  stream.backtrack(startIndex);
+  const isStitch = token.stitch !== null && token.stitch.id !== 'ch' && token.stitch.id !== 'slst';
+  const isQuantity = token.kind === 'number' && !isRowCount;
+  return hasMultiplier || isStitch || isQuantity || isMarker(token) || INSTRUCTION_WORDS.has(token.text);
+}
+
+/** True when no stitch can follow `node`, because it reaches the end of the row. */
+function isRowComplete(node: InstructionNode): boolean {
+  if (node.kind === 'repeat') {
+    return node.count.kind === 'open' && node.count.extent.kind === 'end' && !node.hasEnding;
+  }
+  if (isPlaceable(node)) {
+    const placement = node.placements.at(-1);
+    const isClosingSlipStitch = node.kind === 'stitch' && node.stitch.id === 'slst' && placement?.position === 'first';
+    return isClosingSlipStitch || (placement?.extent?.kind === 'end' && placement.target.kind !== 'chain');
+  }
+  const isRowEnd = node.kind === 'directive' && node.directive !== 'oppositeSide' && node.directive !== 'workElsewhere';
+  return isRowEnd || node.kind === 'reference' || (node.kind === 'join' && node.placement?.target.kind !== 'elsewhere');
+}
+
+/** True when `separator` also stands between the row's earlier runs, as the dashes of "2 sc - inc - 2 sc" do. */
+function isRunSeparator(stream: TokenStream, separator: string): boolean {
+  const tokens = stream.listSince(0).slice(0, -1);
+  const isTerse = tokens.every(({ text }) => text !== 'in');
+  return isTerse && tokens.some((token, index) => token.text === separator && tokens[index - 1]?.stitch?.id === 'sc');
+}
+
+function hasWork(nodes: readonly InstructionNode[]): boolean {
+  return nodes.some(
+    (node) =>
+      isPlaceable(node) ||
+      ['repeat', 'reference', 'unknown', 'evenShaping'].includes(node.kind) ||
+      (node.kind === 'directive' && node.directive === 'workEven'),
+  );
+}
+
+function parseUnbracketedTotals(stream: TokenStream, nodes: readonly InstructionNode[]): TotalList | null {
+  const startIndex = stream.index;
+  const separator = stream.peek(-1).text;
+  const isProse = stream.peek().kind === 'word';
+  const list = parseTotalList(stream);
+  const previous = findLastInstruction(nodes);
+  if (!list || !previous || !hasWork(nodes)) {
+    return list?.isDefinite && (isProse || (previous && separator !== ',')) ? list : null;
+  }
+  const endIndex = stream.index;
+  stream.backtrack(startIndex);
+  const isAmongRuns = !TOTAL_SEPARATORS.has(separator) || isRunSeparator(stream, separator);
+  stream.index = endIndex;
+  const [first] = list.totals;
+  if (first?.unit === 'chain' && separator !== '-') {
+    return null;
+  }
+  if (!isAmongRuns || isRowComplete(previous)) {
+    return list;
+  }
+  return (first?.stitch && !(isProse && list.isDefinite)) || isWorkAhead(stream) ? null : list;
+}
+
+/** Parses the stated totals at the current position, if `nodes`, the row so far, leave no other interpretation. */
+export function parseRowTotals(stream: TokenStream, nodes: readonly InstructionNode[]): TotalNode[] | null {
+  const startIndex = stream.index;
+  if (stream.peek().kind === 'stitch') {
+    return null;
+  }
+  const list = stream.isAt('(') ? parseBracketedTotals(stream) : parseUnbracketedTotals(stream, nodes);
+  const isChainTotal = list?.totals[0]?.unit === 'chain' && nodes.length > 0;
+  const isTotal = list && (list.isDefinite || ((isChainTotal || hasWork(nodes)) && !isWorkAhead(stream)));
+  return isTotal ? list.totals : stream.backtrack(startIndex);
+}

@@ -1,0 +1,56 @@
+import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { createRepeatNode, createStitchNode, TO_END } from './nodes';
+import type { InstructionNode } from './syntaxTree';
+import { createWordSet, type TokenStream } from './TokenStream';
+
+const SHAPING_END_WORDS = createWordSet('then turn');
+const INTERVAL_SEPARATORS = createWordSet('. and');
+
+/** Parses the rest of "dec 8 sts evenly across". */
+function parseEvenShaping(stream: TokenStream, { group }: StitchDefinition, start: number): InstructionNode | null {
+  const quantity = stream.acceptNumber();
+  if (!quantity || !stream.skipClause(SHAPING_END_WORDS).some(({ text }) => text === 'evenly')) {
+    return null;
+  }
+  const direction = group === 'increase' ? 'increase' : 'decrease';
+  return { kind: 'evenShaping', direction, quantity, start, end: stream.getEnd() };
+}
+
+/** Parses the rest of "increase every 5th stitch", which is "(4 sc, inc) around". */
+function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, start: number): InstructionNode | null {
+  const shaping = createStitchNode(stitch, stream.peek(-1));
+  stream.accept('in');
+  if (!stream.accept('each')) {
+    return null;
+  }
+  let interval = null;
+  while (stream.peek().kind === 'ordinal' || (stream.peek().kind === 'number' && stream.isAt('.', 1))) {
+    interval = stream.nextQuantity();
+    stream.skipAll(INTERVAL_SEPARATORS);
+  }
+  if (!interval || !(stream.accept('st') || stream.accept('sc'))) {
+    return null;
+  }
+  stream.skipClause(SHAPING_END_WORDS);
+  const values = interval.values.map((value) => Math.max(0, value - stitch.consumedCount));
+  const run = { ...createStitchNode(STITCHES.sc, interval), quantity: { ...interval, values } };
+  const multiplier = { count: { kind: 'open', extent: TO_END }, start: shaping.end, end: stream.getEnd() } as const;
+  return createRepeatNode('bare', [run, shaping], multiplier, start);
+}
+
+/** Parses shaping that is spread over the row without naming each position. */
+export function parseShaping(stream: TokenStream): InstructionNode | null {
+  const startIndex = stream.index;
+  const { stitch, start } = stream.peek();
+  if (stitch?.id !== 'inc' && stitch?.id !== 'dec') {
+    return null;
+  }
+  for (const parseRest of [parseEvenShaping, parseIntervalShaping]) {
+    stream.index = startIndex + 1;
+    const node = parseRest(stream, stitch, start);
+    if (node) {
+      return node;
+    }
+  }
+  return stream.backtrack(startIndex);
+}

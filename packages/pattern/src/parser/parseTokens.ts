@@ -1,0 +1,87 @@
+import type { Token } from '../tokenizer/token';
+import { createRemarkNode, flattenNodes, isStitchWork } from './nodes';
+import { CLAUSE_SEPARATORS, parseClause } from './parseClause';
+import { closeMarkerPair } from './parseRepeat';
+import { parseRowTotals } from './parseRowTotals';
+import { Sequence } from './Sequence';
+import type { InstructionNode, ParseResult, RemarkNode, TotalNode } from './syntaxTree';
+import { TokenStream } from './TokenStream';
+
+/** Totals in the row. `remark` stands for them among the nodes, and remains if they turn out to be a subtotal. */
+interface TotalCandidate {
+  totals: TotalNode[];
+  remark: RemarkNode;
+}
+
+function isInstruction(node: InstructionNode): boolean {
+  return isStitchWork(node) || node.kind === 'unknown' || node.kind === 'reference' || node.kind === 'skip';
+}
+
+/** Returns the candidate that ends the row's instructions, or that precedes all of them. */
+function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandidate[]): TotalCandidate | undefined {
+  const topLevel = candidates.filter(({ remark }) => nodes.includes(remark));
+  const closing = topLevel.find(({ remark }) => {
+    const index = nodes.indexOf(remark);
+    const following = nodes.slice(index + 1);
+    const workIndex = following.findIndex(isStitchWork);
+    const isBeforeProse = following
+      .slice(0, workIndex)
+      .some((node) => node.kind === 'unknown' || (node.kind === 'directive' && node.directive === 'fastenOff'));
+    return workIndex === -1 || (isBeforeProse && index > 0 && remark === topLevel.at(-1)?.remark);
+  });
+  return closing ?? topLevel.find(({ remark }) => !nodes.slice(0, nodes.indexOf(remark)).some(isInstruction));
+}
+
+/** Returns the index from which the nodes are afterthoughts: after the total, or after the yarn is fastened off. */
+function findRowEnd(nodes: readonly InstructionNode[], total: TotalCandidate | undefined): number {
+  const firstWorkIndex = nodes.findIndex(isInstruction);
+  const totalIndex = total ? nodes.indexOf(total.remark) : -1;
+  if (firstWorkIndex === -1) {
+    return nodes.length;
+  }
+  if (totalIndex > firstWorkIndex) {
+    return totalIndex;
+  }
+  const fastenIndex = nodes.findLastIndex((node) => node.kind === 'directive' && node.directive === 'fastenOff');
+  const isRejoined = nodes.slice(fastenIndex).some((node) => node.kind === 'join' || node.kind === 'color');
+  return fastenIndex > firstWorkIndex && !isRejoined ? fastenIndex : nodes.length;
+}
+
+/** Parses the `tokens` of `text`. `colorKeys` maps the pattern's color keys and names, in lower case, to the keys. */
+export function parseTokens(
+  text: string,
+  tokens: readonly Token[],
+  colorKeys: ReadonlyMap<string, string>,
+): ParseResult {
+  const stream = new TokenStream(text, tokens, colorKeys);
+  const sequence = new Sequence();
+  const candidates: TotalCandidate[] = [];
+  for (stream.skipAll(CLAUSE_SEPARATORS); !stream.isAtEnd(); stream.skipAll(CLAUSE_SEPARATORS)) {
+    const { start } = stream.peek();
+    const totals = parseRowTotals(stream, sequence.nodes);
+    if (totals) {
+      const remark = createRemarkNode(start, stream.getEnd());
+      candidates.push({ totals, remark });
+      sequence.push(remark);
+    } else if (!stream.accept(')')) {
+      parseClause(stream, sequence);
+    }
+  }
+  closeMarkerPair(sequence);
+
+  const total = selectTotals(sequence.nodes, candidates);
+  const endIndex = findRowEnd(sequence.nodes, total);
+  const nodes = sequence.nodes
+    .map((node, index) =>
+      index > endIndex && isInstruction(node) ? createRemarkNode(node.start, node.end, true) : node,
+    )
+    .filter((node) => node !== total?.remark);
+  return {
+    nodes,
+    totals: total?.totals ?? [],
+    unknownSpans: flattenNodes(nodes)
+      .filter((node) => node.kind === 'unknown')
+      .map((node) => node.tokenSpan),
+    sizeCount: tokens.reduce((sizeCount, { values }) => Math.max(sizeCount, values.length), 1),
+  };
+}

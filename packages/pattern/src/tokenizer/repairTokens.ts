@@ -1,0 +1,83 @@
+import { STITCHES } from '../stitches/stitchTable';
+import { createNumberLexeme, createStitchLexeme, createToken } from './lexicon';
+import type { Token } from './token';
+
+/** Abbreviations that cannot end a sentence. */
+const LEADING_ABBREVIATIONS = new Set(['skip', 'beg', 'previous', 'approx', 'invisible']);
+/** Words that continue the clause after an abbreviation's full stop, as in "rep. from" and "sc. in". */
+const CONTINUING_WORDS = new Set(['from', 'in', 'st', 'sp', 'of', 'tog', 'to', 'across', 'around', 'and', ',', ';']);
+const CLAUSE_SEPARATORS = new Set(['.', ',', ';', '(', '*']);
+/** Text recognition reads the digit 1 as one of these letters. */
+const MISREAD_ONES = new Set(['i', 'l']);
+
+function isAbbreviationDot(before: Token | undefined, previous: Token, next: Token): boolean {
+  if (previous.text === 'ch' && next.kind === 'number') {
+    return before === undefined || CLAUSE_SEPARATORS.has(before.text);
+  }
+  if (previous.text === 'st' || previous.text === 'sp') {
+    return CONTINUING_WORDS.has(next.text) && (next.text !== 'in' || before?.kind === 'stitch');
+  }
+  const isAbbreviation = previous.kind === 'stitch' || previous.text === 'rep' || previous.text === 'rem';
+  const isTarget = before?.text === 'next' && next.text === 'in';
+  return LEADING_ABBREVIATIONS.has(previous.text) || (isAbbreviation && !isTarget && CONTINUING_WORDS.has(next.text));
+}
+
+/** True for the hyphens of "V-st", "ch-2" and "3-dc", and false for the dash of "turn-15 sc". */
+function isWordHyphen(previous: Token, hyphen: Token, next: Token, after: Token | undefined): boolean {
+  if (next.kind === 'number') {
+    const isTotal = after !== undefined && (after.kind === 'stitch' || after.text === 'st');
+    const isJoined = previous.end === hyphen.start || after?.text === 'sp';
+    return previous.text === 'ch' && isJoined && !isTotal;
+  }
+  const isJoined = previous.end === hyphen.start && (hyphen.end === next.start || next.text === 'sp');
+  return isJoined && previous.kind !== 'punctuation' && next.kind !== 'punctuation';
+}
+
+function isInsideTerm(token: Token, index: number, tokens: readonly Token[]): boolean {
+  if (token.kind !== 'punctuation' || index === 0) {
+    return false;
+  }
+  const previous = tokens[index - 1];
+  const next = tokens[index + 1];
+  if (!previous || !next) {
+    return false;
+  }
+  const before = index > 1 ? tokens[index - 2] : undefined;
+  switch (token.text) {
+    case '.':
+      return isAbbreviationDot(before, previous, next);
+    case '-':
+      return isWordHyphen(previous, token, next, tokens[index + 2]);
+    case ',':
+      // "9, sc"
+      return previous.kind === 'number' && next.kind === 'stitch' && (!before || before.text === ',');
+    default:
+      return false;
+  }
+}
+
+/** True for the "in" of "(sc, in) 6" and "in 6", which stands alone as an instruction. */
+function isIncrease(index: number, tokens: readonly Token[]): boolean {
+  const before = tokens[tokens[index - 1]?.kind === 'number' ? index - 2 : index - 1];
+  const after = tokens[tokens[index + 1]?.kind === 'number' ? index + 2 : index + 1];
+  const isMeasurement = tokens[index - 1]?.kind === 'number' && before?.text !== ',';
+  return (
+    (!before || CLAUSE_SEPARATORS.has(before.text)) &&
+    (!after || after.kind === 'punctuation') &&
+    !(isMeasurement && before)
+  );
+}
+
+function repairWord(token: Token, index: number, tokens: readonly Token[]): Token {
+  if (token.text === 'in' && isIncrease(index, tokens)) {
+    return createToken(createStitchLexeme(STITCHES.inc), token.start, token.end);
+  }
+  const isQuantity =
+    MISREAD_ONES.has(token.text) && (tokens[index + 1]?.kind === 'stitch' || tokens[index - 1]?.text === 'ch');
+  return isQuantity ? createToken(createNumberLexeme(1), token.start, token.end) : token;
+}
+
+/** Removes punctuation that does not separate clauses, and repairs words whose neighbors show their meaning. */
+export function repairTokens(tokens: readonly Token[]): Token[] {
+  return tokens.filter((token, index) => !isInsideTerm(token, index, tokens)).map(repairWord);
+}

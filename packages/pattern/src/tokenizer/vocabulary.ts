@@ -1,0 +1,124 @@
+import type { StitchId } from '../stitches/stitchTable';
+
+/** Each canonical word with its other spellings. A spelling of several words is written in canonical words. */
+export const SYNONYMS: Readonly<Record<string, string>> = {
+  st: 'sts, stitch, stitches, stich, stiches, stitchs, stiched, stch, stchs',
+  sp: 'sps, space, spaces, gap, gaps, arch, arches, hole, holes',
+  lp: 'lps, loop, loops',
+  chsp: 'chsps, chspace, chspaces',
+  tch: 't ch',
+  row: 'rows',
+  rnd: 'rnds, round, rounds, rd, rds',
+  ring: 'circle',
+  group: 'groups, grp, grps, gr, sets',
+  corner: 'corners',
+  center: 'centre, middle, central, ctr',
+  marker: 'markers, st marker',
+  end: 'ends',
+  side: 'sides',
+  edge: 'edges',
+  post: 'posts, stem',
+  bar: 'bars, bump, bumps, ridge, ridges, hump, humps',
+  in: 'into, inside, onto, in to',
+  around: 'arnd, aroud, arround, all around, all way around, all way rnd, all rnd',
+  across: 'accross, acros, all across, all way across',
+  through: 'thru',
+  between: 'bet, btw, btwn, in between',
+  until: 'till, til, untill',
+  each: 'every, ea',
+  next: 'following, foll, nxt',
+  last: 'final',
+  rem: 'remaining, remain, remains, remainder, rest',
+  beg: 'beginning, initial',
+  start: 'starting, begin, starts, begins',
+  previous: 'prev, preceding, prior',
+  opposite: 'opp',
+  skip: 'sk, miss, skp, skipping, missing',
+  skipped: 'missed',
+  unworked: 'unused, un worked, not worked, uncrocheted, unstitched',
+  rep: 'repeat, repeats, reps, rpt, repeating, repeated',
+  times: 'time',
+  more: 'additional, extra, further',
+  tog: 'together',
+  work: 'crochet, knit, works, worked',
+  working: 'crocheting',
+  make: 'making, create, creating, form, forming',
+  made: 'formed, completed, created',
+  continue: 'cont, continuing',
+  pat: 'patt, pattern',
+  join: 'rejoin, attach, reattach, connect, re join',
+  joining: 'joined',
+  change: 'changing, switch, switching',
+  leave: 'leaving',
+  omit: 'omitting',
+  ending: 'finishing',
+  count: 'counts, counted, counting',
+  not: "don't, doesn't, dont, doesnt, won't, never",
+  with: 'using, use',
+  color: 'colour, colors, colours, col, shade, contrast',
+  fo: 'fasten off, finish off, tie off, bind off, cast off, end off, break off, f / o',
+  blo: 'bl, blp, blps, tbl, back lp only, back lp, back lp of',
+  flo: 'fl, flp, flps, tfl, front lp only, front lp, front lp of',
+  fp: 'front post',
+  bp: 'back post',
+  reverse: 'rev',
+  extended: 'ext, ex',
+  invisible: 'inv, invis',
+  foundation: 'fdn, fnd',
+  knot: 'slk, slipknot, slip knot',
+  and: '&',
+};
+
+export const NUMBER_WORDS = (
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen ' +
+  'eighteen nineteen twenty'
+).split(' ');
+
+export const ORDINAL_WORDS = 'zeroth first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
+
+/** Words that stand for a number followed by "times". */
+export const FREQUENCY_WORDS: ReadonlyMap<string, number> = new Map([
+  ['once', 1],
+  ['twice', 2],
+  ['thrice', 3],
+]);
+
+type StitchSpellings = Readonly<Partial<Record<StitchId, string>>>;
+
+/** Spellings beyond the names and abbreviations of the stitch table. */
+export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpellings>> = {
+  shared: {
+    ch: 'chn, chaining',
+    slst: 'sl, slip, slp, sls, slipstitch, slipstitches, slp st',
+    inc: 'incr, increasing',
+    dec: 'decr, decreasing',
+    invdec: 'idec, invisible dec',
+    sc2tog: 'sctog, setog',
+    revsc: 'rsc, crab st',
+    bobble: 'bob, bbl, mb',
+    popcorn: 'pop',
+    puff: 'ps',
+    cluster: 'clst',
+    vst: 'v st',
+    mr: 'magic lp, adjustable ring, adjustable lp, sliding lp, amigurumi ring, magic adjustable ring, magical ring',
+  },
+  US: {
+    sc: 'single, singles, splsc',
+    hdc: 'half dc',
+    dc: 'double, doubles',
+    tr: 'treble, trebles, triple, trc, tc, trb',
+    dtr: 'dtc',
+    esc: 'exsc',
+  },
+  UK: {
+    sc: 'double, doubles, plain',
+    hdc: 'htc',
+    dc: 'long, trc, tc, trb',
+    dtr: 'ttr',
+    fpdc: 'rtrf',
+    bpdc: 'rtrb',
+  },
+};
+
+/** Names of stitch groups that have no standard form, so that only the pattern's own definition gives their count. */
+export const UNDEFINED_STITCH_NAMES = ['fan', 'block', 'petal'];
