@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { projectScreens } from '../features/projects/screens';
+import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -17,6 +18,7 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...projectScreens,
+    ...trackerScreens,
   },
 });
 

@@ -28,10 +28,23 @@ export const rowAnchorSchema = z.object({
 });
 export type RowAnchor = z.infer<typeof rowAnchorSchema>;
 
-/** One record for each section and copy. Only the user's counting writes it. */
-export const projectPositionSchema = rowAnchorSchema.extend({
-  projectId: z.uuid(),
+/** The exact state of one copy of a section. */
+export const positionSchema = rowAnchorSchema.extend({
+  /** The number of completed steps among those that precede the row or, when `isRowComplete`, follow it. */
+  stepIndex: z.int().nonnegative(),
   /** The number of completed stitches in the row. */
   stitchIndex: z.int().nonnegative(),
+  /** True after the last row of the section, where there is no next row to anchor to. */
+  isRowComplete: z.boolean(),
+  /** For each open-ended row repeat that the user has ended, its number of rows, by `stepId`. */
+  repeatRowCounts: z.record(z.string(), z.int().nonnegative()),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+/** One record for each section and copy. Only the user's counting writes it. */
+export const projectPositionSchema = positionSchema.extend({
+  projectId: z.uuid(),
+  /** The time of the last tap. Unlike `updatedAt`, it does not change when the record is restored. */
+  countedAt: z.iso.datetime(),
 });
 export type ProjectPosition = z.infer<typeof projectPositionSchema>;

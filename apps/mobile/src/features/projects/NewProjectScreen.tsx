@@ -1,39 +1,63 @@
 import { MAX_PROJECT_NAME_LENGTH } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 
-import { useServices } from '../../hooks/useServices';
-import { useStores } from '../../hooks/useStores';
-import { getTimestamp } from '../../services/Clock';
+import { useRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { DEFAULT_PROJECT_NAME } from './createProjectRecords';
+import { useProjectActivation } from './useProjectActivation';
 
 export function NewProjectScreen(): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
-  const { recordStore } = useStores();
+  const { startProject } = useProjectActivation();
   const [name, setName] = useState('');
+  const patterns = [...useRecords('pattern')].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
 
   function startBlankProject(): void {
-    recordStore.createRecord('project', {
-      name: name.trim() || 'My project',
-      status: 'active',
-      patternId: null,
-      createdAt: getTimestamp(clock),
-    });
-    navigation.goBack();
+    startProject({ pattern: null, name });
   }
 
   return (
-    <Screen footer={<Button label="Start blank" onPress={startBlankProject} />}>
-      <TextField
-        label="Project name"
-        placeholder="My project"
-        value={name}
-        onChangeText={setName}
-        maxLength={MAX_PROJECT_NAME_LENGTH}
-      />
+    <Screen>
+      <Heading>Without a pattern</Heading>
+      <Card>
+        <Text color="textSecondary">Just count rows and stitches.</Text>
+        <TextField
+          label="Project name"
+          placeholder={DEFAULT_PROJECT_NAME}
+          value={name}
+          onChangeText={setName}
+          maxLength={MAX_PROJECT_NAME_LENGTH}
+          returnKeyType="done"
+        />
+        <Button label="Start blank" variant="secondary" onPress={startBlankProject} />
+      </Card>
+      <Heading>From a pattern</Heading>
+      <Card>
+        <ListItem
+          title="Paste a pattern"
+          description="We check it, then guide you stitch by stitch"
+          icon={ClipboardPaste}
+          onPress={() => navigation.navigate('Check')}
+        />
+        {patterns.map(({ id, data }) => (
+          <ListItem
+            key={id}
+            title={data.title}
+            description={data.designerName}
+            icon={FileText}
+            tone="neutral"
+            onPress={() => startProject({ pattern: data, name })}
+          />
+        ))}
+      </Card>
     </Screen>
   );
 }

@@ -1,62 +1,76 @@
-import type { ProjectStatus, TypedRecord } from '@crochet/contracts';
-import { useNavigation } from '@react-navigation/native';
+import type { ProjectStatus } from '@crochet/contracts';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
 
 import { useRecords } from '../../hooks/useRecords';
+import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import { IconButton } from '../../ui/IconButton';
+import { ScreenFrame } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Heading } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { ProjectActionsSheet } from './ProjectActionsSheet';
+import { ProjectCard } from './ProjectCard';
+import { sortByLastUse } from './sortByLastUse';
+import { useLastUsedProject } from './useLastUsedProject';
+import { useProjectActivation } from './useProjectActivation';
 
-const STATUS_SECTIONS: { status: ProjectStatus; title: string }[] = [
-  { status: 'active', title: 'Active' },
-  { status: 'paused', title: 'Paused' },
-  { status: 'finished', title: 'Finished' },
+const STATUS_SECTIONS: { key: ProjectStatus; title: string }[] = [
+  { key: 'active', title: 'Active' },
+  { key: 'paused', title: 'Paused' },
+  { key: 'finished', title: 'Finished' },
 ];
 
 export function ProjectsScreen(): ReactElement {
-  const navigation = useNavigation();
-  const projects = useRecords('project');
+  const { recordStore } = useStores();
+  const { openNewProject } = useProjectActivation();
+  const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
+  // Counting changes the order without changing a project record.
+  useLastUsedProject();
+  const projects = sortByLastUse(recordStore, useRecords('project'));
+  const menuProject = projects.find(({ id }) => id === menuProjectId);
+  const sections = STATUS_SECTIONS.map((section) => ({
+    ...section,
+    data: projects.filter(({ data }) => data.status === section.key),
+  }));
   return (
-    <Screen footer={<Button label="New project" icon={Plus} onPress={() => navigation.navigate('NewProject')} />}>
-      <ScreenTitle title="Projects" />
-      {projects.length === 0 && (
-        <EmptyState
-          icon={Layers}
-          title="No projects yet"
-          message="Start from a pattern, or start blank and just count rows. Your place is saved with every tap."
-        />
-      )}
-      {STATUS_SECTIONS.map(({ status, title }) => (
-        <ProjectSection key={status} title={title} projects={projects.filter(({ data }) => data.status === status)} />
-      ))}
-    </Screen>
+    <ScreenFrame footer={<Button label="New project" icon={Plus} onPress={openNewProject} />}>
+      <SectionList
+        sections={sections.filter(({ data }) => data.length > 0)}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<ScreenTitle title="Projects" />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Layers}
+            title="No projects yet"
+            message="Start from a pattern, or start blank and just count rows. Your place is saved with every tap."
+          />
+        }
+        renderSectionHeader={({ section }) => <Heading>{section.title}</Heading>}
+        renderItem={({ item }) => (
+          <ProjectCard
+            project={item}
+            action={
+              <IconButton
+                icon={Ellipsis}
+                label={`Options for ${item.data.name}`}
+                onPress={() => setMenuProjectId(item.id)}
+              />
+            }
+          />
+        )}
+      />
+      {menuProject && <ProjectActionsSheet project={menuProject} onClose={() => setMenuProjectId(null)} />}
+    </ScreenFrame>
   );
 }
 
-function ProjectSection({
-  title,
-  projects,
-}: {
-  title: string;
-  projects: TypedRecord<'project'>[];
-}): ReactElement | null {
-  if (projects.length === 0) {
-    return null;
-  }
-  return (
-    <VStack>
-      <Heading>{title}</Heading>
-      {projects.map(({ id, data }) => (
-        <Card key={id}>
-          <Text variant="bodyBold">{data.name}</Text>
-        </Card>
-      ))}
-    </VStack>
-  );
-}
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
+});

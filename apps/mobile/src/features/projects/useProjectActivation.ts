@@ -22,8 +22,11 @@ export function useProjectActivation(): ProjectActivation {
   return {
     openNewProject: () => navigation.navigate('NewProject'),
     startProject: (project) => {
-      createProjectRecords(recordStore, { ...project, projectId: createId(), createdAt: getTimestamp(clock) });
+      const projectId = createId();
+      createProjectRecords(recordStore, { ...project, projectId, createdAt: getTimestamp(clock) });
+      // Going back from the tracker leads to the project list, not to the form that started the project.
       navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
+      navigation.navigate('Tracker', { projectId });
     },
     resumeProject: (projectId) => recordStore.updateRecord('project', projectId, { status: 'active' }),
   };

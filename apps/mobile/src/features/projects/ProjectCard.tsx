@@ -1,0 +1,81 @@
+import type { TypedRecord } from '@crochet/contracts';
+import { useNavigation } from '@react-navigation/native';
+import Volleyball from 'lucide-react-native/icons/volleyball';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
+import { formatPositionLabel } from '../tracker/position/positionLabels';
+import { getCompletedFraction } from '../tracker/position/projectProgress';
+import { useProjectProgress } from '../tracker/useProjectProgress';
+
+const THUMBNAIL_SIZE = 72;
+
+interface ProjectCardProps {
+  project: TypedRecord<'project'>;
+  /** Shown above the name, such as "Continue project". */
+  caption?: string;
+  /** A control at the end of the card. */
+  action?: ReactNode;
+}
+
+/** A project with its position and progress. It opens the tracker. */
+export function ProjectCard({ project, caption, action }: ProjectCardProps): ReactElement {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { name, status } = project.data;
+  const { cursors, latestCursor } = useProjectProgress(project.id);
+  const completedFraction = status === 'finished' ? null : getCompletedFraction(cursors);
+  const positionLabel = formatPositionLabel(latestCursor);
+  return (
+    <Card gap="xs" style={styles.card}>
+      <Touchable
+        label={caption === undefined ? name : `${caption}: ${name}`}
+        accessibilityHint={positionLabel}
+        onPress={() => navigation.navigate('Tracker', { projectId: project.id })}
+        style={styles.link}
+      >
+        <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
+          <Icon icon={Volleyball} color="primary" size={32} />
+        </View>
+        <VStack flex={1} gap="xs">
+          <View>
+            {caption !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                {caption}
+              </Text>
+            )}
+            <Text variant="heading" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {positionLabel}
+            </Text>
+          </View>
+          {completedFraction !== null && <ProgressBar label="Progress" fraction={completedFraction} />}
+        </VStack>
+      </Touchable>
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  name: { fontSize: 19, lineHeight: 24 },
+});

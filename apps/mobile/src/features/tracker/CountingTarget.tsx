@@ -1,0 +1,124 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { COUNTING_TARGET_SIZE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
+import type { Prompt } from './prompts';
+import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
+
+interface CountingTargetProps {
+  prompt: Prompt;
+  onPress: () => void;
+  onUndo?: () => void;
+  /** A `TargetButton` for the lower right corner. */
+  accessory?: ReactNode;
+}
+
+const TEXT_PROPS = {
+  color: 'onPrimary',
+  align: 'center',
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+} as const;
+
+/** The one large target, which shows what to do next. */
+export function CountingTarget({ prompt, onPress, onUndo, accessory }: CountingTargetProps): ReactElement {
+  const colors = useColors();
+  const { isCompact, targetHeight } = useTrackerLayout();
+  const { status, title, instruction, actionLabel, colorHex } = prompt;
+  return (
+    <View style={{ height: targetHeight }}>
+      <Touchable
+        label={[title, instruction, status, actionLabel].filter(Boolean).join('. ')}
+        aria-live="polite"
+        onPress={() => onPress()}
+        style={[styles.target, isCompact && styles.compactTarget, { backgroundColor: colors.primary }]}
+      >
+        <HStack gap="sm" justify="center">
+          {colorHex !== undefined && (
+            <View style={[styles.swatch, { backgroundColor: colorHex, borderColor: colors.onPrimary }]} />
+          )}
+          <Text {...TEXT_PROPS} variant={isCompact ? 'caption' : 'body'} numberOfLines={1} style={styles.status}>
+            {status}
+          </Text>
+        </HStack>
+        <VStack flex={1} gap={isCompact ? 'none' : 'xs'} justify="center">
+          {title !== undefined && (
+            <Text
+              {...TEXT_PROPS}
+              variant="title"
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={!isCompact && getTitleSize(title)}
+            >
+              {title}
+            </Text>
+          )}
+          <Text {...TEXT_PROPS} variant={isCompact ? 'body' : 'bodyLarge'} numberOfLines={title === undefined ? 4 : 2}>
+            {instruction}
+          </Text>
+        </VStack>
+        <View style={styles.action}>
+          <Text {...TEXT_PROPS} variant="bodyBold" numberOfLines={1}>
+            {actionLabel}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.leftCorner}>{onUndo && <TargetButton icon={Undo2} label="Undo" onPress={onUndo} />}</View>
+      <View style={styles.rightCorner}>{accessory}</View>
+    </View>
+  );
+}
+
+/** "Increase" is as large as a counter, and "Half double crochet" still fits one line. */
+function getTitleSize(title: string): { fontSize: number; lineHeight: number } {
+  const lineWidthInHalfEms = 540;
+  const fontSize = Math.min(52, Math.max(24, lineWidthInHalfEms / title.length));
+  return { fontSize, lineHeight: fontSize * 1.2 };
+}
+
+interface TargetButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+function TargetButton({ icon, label, onPress }: TargetButtonProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+      <View style={[styles.buttonCircle, { backgroundColor: colors.onPrimary }]} />
+      <Icon icon={icon} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.screen,
+    paddingBottom: SPACING.md,
+    borderRadius: RADIUS.sheet,
+  },
+  compactTarget: { paddingTop: SPACING.md },
+  status: { flexShrink: 1 },
+  swatch: { width: 16, height: 16, borderRadius: RADIUS.pill, borderWidth: 1.5 },
+  action: { height: MIN_TARGET_SIZE, justifyContent: 'center', marginHorizontal: MIN_TARGET_SIZE + SPACING.sm },
+  leftCorner: { position: 'absolute', left: SPACING.sm, bottom: SPACING.xs },
+  rightCorner: { position: 'absolute', right: SPACING.sm, bottom: SPACING.xs },
+  button: { width: COUNTING_TARGET_SIZE, height: COUNTING_TARGET_SIZE, alignItems: 'center' },
+  buttonCircle: {
+    position: 'absolute',
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: RADIUS.pill,
+    opacity: 0.16,
+  },
+});

@@ -1,0 +1,57 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '../../ui/IconButton';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { COUNTING_TARGET_SIZE } from '../../ui/theme';
+import { type Cursor, getRowAnchor, getRowCount, isAfterLastRow } from './position/cursor';
+import { formatRowLabel, getRowNoun } from './position/positionLabels';
+import { MAX_FONT_SCALE } from './trackerLayout';
+
+interface RowCounterProps {
+  cursor: Cursor;
+  disabled: boolean;
+  onChangeRow: (offset: 1 | -1) => void;
+}
+
+export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): ReactElement {
+  const noun = getRowNoun(cursor);
+  const hasNextRow = cursor.workedRowIndex + 1 < getRowCount(cursor);
+  return (
+    <HStack gap="xs">
+      <IconButton
+        icon={Minus}
+        label={`Previous ${noun}`}
+        tone="primary"
+        size={COUNTING_TARGET_SIZE}
+        disabled={disabled || cursor.workedRowIndex === 0}
+        onPress={() => onChangeRow(-1)}
+      />
+      <VStack flex={1} gap="none" align="center">
+        <Text aria-hidden variant="counter" allowFontScaling={false}>
+          {getRowAnchor(cursor).rowNumber}
+        </Text>
+        <Text
+          aria-live="polite"
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {formatRowLabel(cursor)}
+        </Text>
+      </VStack>
+      <IconButton
+        icon={hasNextRow ? Plus : Check}
+        label={hasNextRow ? `Next ${noun}` : `Finish last ${noun}`}
+        tone="primary"
+        size={COUNTING_TARGET_SIZE}
+        disabled={disabled || isAfterLastRow(cursor)}
+        onPress={() => onChangeRow(1)}
+      />
+    </HStack>
+  );
+}

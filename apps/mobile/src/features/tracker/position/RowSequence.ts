@@ -1,0 +1,81 @@
+import type { Position, RowAnchor } from '@crochet/contracts';
+import { getRowNumbers } from '@crochet/geometry';
+import {
+  type ExpandedRow,
+  expandSection,
+  listWorkedRows,
+  type PatternContent,
+  type RowRepeat,
+  type Section,
+  type SectionExpansion,
+  type Step,
+  type WorkedRow,
+} from '@crochet/pattern';
+
+import { groupStepsByRow } from './groupStepsByRow';
+import { formatSectionCopyName, type SectionCopyKey } from './sectionCopies';
+
+/** An open-ended row repeat is unrolled to this many rows until the user ends it. */
+const OPEN_REPEAT_ROW_COUNT = 2_000;
+
+export type RepeatRowCounts = Position['repeatRowCounts'];
+
+/** The rows and steps of one copy of a section, in working order. */
+export class RowSequence {
+  readonly key: SectionCopyKey;
+  readonly name: string;
+  readonly workedRows: readonly WorkedRow[];
+  /** The number on the row counter for each of `workedRows`. */
+  readonly rowNumbers: readonly number[];
+  /** The first open-ended row repeat that the user has not ended. While there is one, the length is unknown. */
+  readonly openRepeat: RowRepeat | undefined;
+  private readonly unrolledRowCounts: RepeatRowCounts;
+  private readonly stepsByRow: ReadonlyMap<number, Step[]>;
+  private expansion: SectionExpansion | undefined;
+
+  constructor(
+    readonly pattern: PatternContent,
+    readonly section: Section,
+    copyIndex: number,
+    readonly repeatRowCounts: RepeatRowCounts,
+  ) {
+    this.key = { sectionId: section.id, copyIndex };
+    this.name = formatSectionCopyName(section, pattern.sections.indexOf(section), copyIndex);
+    this.openRepeat = section.rowRepeats.find(
+      ({ stepId, rowCount }) => rowCount === null && repeatRowCounts[stepId] === undefined,
+    );
+    this.unrolledRowCounts = this.openRepeat
+      ? { ...repeatRowCounts, [this.openRepeat.stepId]: OPEN_REPEAT_ROW_COUNT }
+      : repeatRowCounts;
+    this.workedRows = listWorkedRows(section, this.unrolledRowCounts);
+    this.rowNumbers = getRowNumbers(this.workedRows);
+    this.stepsByRow = groupStepsByRow(section, this.workedRows);
+  }
+
+  /** Returns the steps that precede the row or, for `workedRows.length`, those that follow the last row. */
+  getSteps(workedRowIndex: number): readonly Step[] {
+    return this.stepsByRow.get(workedRowIndex) ?? [];
+  }
+
+  /** Parses the section on first use, so that a list of projects parses nothing. */
+  getExpansion(): SectionExpansion {
+    this.expansion ??= expandSection(this.pattern, this.pattern.sections.indexOf(this.section), {
+      openRepeatRowCounts: this.unrolledRowCounts,
+    });
+    return this.expansion;
+  }
+
+  expandRow(workedRowIndex: number): ExpandedRow {
+    return this.getExpansion().expandRow(workedRowIndex);
+  }
+
+  /** Locates `anchor` by its row id. If that row was removed, returns the next row by number, or else the last row. */
+  findWorkedRowIndex({ rowId, repeatIndex, rowNumber }: RowAnchor): number {
+    const indexById = this.workedRows.findIndex((entry) => entry.row.id === rowId && entry.repeatIndex === repeatIndex);
+    if (indexById >= 0) {
+      return indexById;
+    }
+    const indexByNumber = this.rowNumbers.findIndex((number) => number >= rowNumber);
+    return indexByNumber >= 0 ? indexByNumber : Math.max(0, this.workedRows.length - 1);
+  }
+}

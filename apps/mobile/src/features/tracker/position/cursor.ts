@@ -1,0 +1,77 @@
+import type { Position, RowAnchor } from '@crochet/contracts';
+import type { PatternContent, Step } from '@crochet/pattern';
+
+import { getRowSequence } from './getRowSequence';
+import type { RowSequence } from './RowSequence';
+import type { SectionCopyKey } from './sectionCopies';
+
+/** A stored `Position`, resolved against the current text of the pattern. */
+export interface Cursor {
+  /** `null` in a blank project, whose rows have no instructions and no upper limit. */
+  sequence: RowSequence | null;
+  /** Equals `getRowCount(cursor)` after the last row. */
+  workedRowIndex: number;
+  /** The number of completed steps among `getSteps(cursor)`. */
+  stepIndex: number;
+  /** The number of completed stitches in the row. */
+  stitchIndex: number;
+}
+
+export function createCursor(sequence: RowSequence | null, workedRowIndex = 0): Cursor {
+  return { sequence, workedRowIndex, stepIndex: 0, stitchIndex: 0 };
+}
+
+export function getSectionCopyKey({ sequence }: Cursor): SectionCopyKey {
+  return sequence?.key ?? { sectionId: null, copyIndex: 0 };
+}
+
+export function getRowCount({ sequence }: Cursor): number {
+  return sequence?.workedRows.length ?? Infinity;
+}
+
+export function getSteps({ sequence, workedRowIndex }: Cursor): readonly Step[] {
+  return sequence?.getSteps(workedRowIndex) ?? [];
+}
+
+export function isAfterLastRow(cursor: Cursor): boolean {
+  return cursor.workedRowIndex >= getRowCount(cursor);
+}
+
+/** Returns true when every row and every closing step is done. */
+export function isComplete(cursor: Cursor): boolean {
+  return isAfterLastRow(cursor) && cursor.stepIndex >= getSteps(cursor).length;
+}
+
+/** Returns the anchor of the cursor's row or, after the last row, of that row. */
+export function getRowAnchor(cursor: Cursor): RowAnchor {
+  const { sequence } = cursor;
+  const workedRowIndex = Math.min(cursor.workedRowIndex, getRowCount(cursor) - 1);
+  const workedRow = sequence?.workedRows[workedRowIndex];
+  return {
+    ...getSectionCopyKey(cursor),
+    rowId: workedRow?.row.id ?? null,
+    repeatIndex: workedRow?.repeatIndex ?? 0,
+    rowNumber: sequence?.rowNumbers[workedRowIndex] ?? workedRowIndex + 1,
+  };
+}
+
+export function getPosition(cursor: Cursor): Position {
+  return {
+    ...getRowAnchor(cursor),
+    stepIndex: cursor.stepIndex,
+    stitchIndex: cursor.stitchIndex,
+    isRowComplete: isAfterLastRow(cursor),
+    repeatRowCounts: cursor.sequence?.repeatRowCounts ?? {},
+  };
+}
+
+/** The inverse of `getPosition`. `pattern` may have been edited since `position` was stored. */
+export function resolvePosition(pattern: PatternContent | null, position: Position): Cursor {
+  const { stepIndex, stitchIndex } = position;
+  const sequence = pattern && getRowSequence(pattern, position, position.repeatRowCounts);
+  if (!sequence) {
+    return { sequence, workedRowIndex: Math.max(0, position.rowNumber - 1), stepIndex, stitchIndex };
+  }
+  const nextIndex = sequence.findWorkedRowIndex(position) + (position.isRowComplete ? 1 : 0);
+  return { sequence, workedRowIndex: Math.min(nextIndex, sequence.workedRows.length), stepIndex, stitchIndex };
+}

@@ -1,0 +1,68 @@
+import type { ExpandedRow, Step, StitchRun } from '@crochet/pattern';
+
+import { type Cursor, getSteps, isAfterLastRow } from './cursor';
+
+/** What one tap completes: one written stitch (an increase is one), or a whole run such as "sc 8". */
+export type TapUnit = 'stitch' | 'run';
+
+/** The entries `row.stitches[startIndex]` to `row.stitches[endIndex - 1]`, all of `run`. */
+export interface StitchFocus {
+  kind: 'stitches';
+  row: ExpandedRow;
+  run: StitchRun;
+  startIndex: number;
+  endIndex: number;
+}
+
+/** What the user does next. */
+export type Focus =
+  | { kind: 'step'; step: Step }
+  | StitchFocus
+  /** A row of a blank project, or one that the engine cannot read. `stitchCount` is its stated total. */
+  | { kind: 'manual'; stitchCount: number | null }
+  | { kind: 'complete' };
+
+export function getFocus(cursor: Cursor, tapUnit: TapUnit): Focus {
+  const step = getSteps(cursor)[cursor.stepIndex];
+  if (step && cursor.stitchIndex === 0) {
+    return { kind: 'step', step };
+  }
+  if (isAfterLastRow(cursor)) {
+    return { kind: 'complete' };
+  }
+  const row = cursor.sequence?.expandRow(cursor.workedRowIndex);
+  const stitchFocus = row?.isReadable ? getStitchFocus(row, cursor.stitchIndex, tapUnit) : null;
+  return stitchFocus ?? { kind: 'manual', stitchCount: row?.stitches.length ? row.stitches.length : null };
+}
+
+/** Skips a foundation chain that is written in the step before the row, since the user has worked it in that step. */
+export function getFirstStitchIndex(row: ExpandedRow): number {
+  return row.runs.find(({ span }) => span !== null)?.firstStitchIndex ?? 0;
+}
+
+function getStitchFocus(row: ExpandedRow, completedCount: number, tapUnit: TapUnit): StitchFocus | null {
+  // A correction can make the row shorter than `completedCount`.
+  const stitchIndex = Math.min(Math.max(completedCount, getFirstStitchIndex(row)), row.stitches.length - 1);
+  const run = row.stitches[stitchIndex]?.run;
+  if (!run) {
+    return null;
+  }
+  const runEndIndex = run.firstStitchIndex + run.stitchCount;
+  const entryCount = countEntriesPerStitch(row, run);
+  const startIndex = stitchIndex - ((stitchIndex - run.firstStitchIndex) % entryCount);
+  const endIndex = tapUnit === 'run' ? runEndIndex : Math.min(startIndex + entryCount, runEndIndex);
+  return { kind: 'stitches', row, run, startIndex, endIndex };
+}
+
+/** Returns the number of `row.stitches` that one written stitch of `run` makes: 2 for inc, 5 for a five-dc shell. */
+function countEntriesPerStitch(row: ExpandedRow, { stitch, firstStitchIndex, stitchCount }: StitchRun): number {
+  if (stitch.group === 'increase') {
+    return stitch.producedCount ?? 1;
+  }
+  if (stitch.id !== 'shell' && stitch.id !== 'vst') {
+    return 1;
+  }
+  const entries = row.stitches.slice(firstStitchIndex, firstStitchIndex + stitchCount);
+  const targetCount = new Set(entries.flatMap(({ target }) => target.indexes[0] ?? [])).size;
+  return Math.ceil(stitchCount / Math.max(1, targetCount));
+}

@@ -1,0 +1,57 @@
+import { describe, expect, it } from 'vitest';
+
+import { createCursorAtRow, createPattern } from '../testing/builders';
+import { BEAR, BLANKET } from '../testing/patternTexts';
+import { getPosition } from './cursor';
+import { moveToRow } from './moves';
+import { formatPositionLabel } from './positionLabels';
+import { findNextIncompleteCursor, getCompletedFraction, getProjectProgress } from './projectProgress';
+
+/** Takes the number of completed rows by piece name, in the order that the pieces were counted. */
+function getBearProgress(completedCounts) {
+  const pattern = createPattern(BEAR);
+  const { cursors } = getProjectProgress(pattern, []);
+  const positions = Object.entries(completedCounts).map(([name, rowCount], index) => ({
+    ...getPosition(
+      moveToRow(
+        cursors.find(({ sequence }) => sequence.name === name),
+        rowCount,
+      ),
+    ),
+    countedAt: new Date(index).toISOString(),
+  }));
+  return getProjectProgress(pattern, positions);
+}
+
+describe('getProjectProgress', () => {
+  it('keeps a position for each copy of a section', () => {
+    const { cursors } = getBearProgress({ 'Arm 2 of 2': 3 });
+
+    expect(cursors.slice(1, 3).map(formatPositionLabel)).toEqual([
+      'Arm 1 of 2 · round 1 of 6',
+      'Arm 2 of 2 · round 4 of 6',
+    ]);
+  });
+
+  it('selects the piece that was counted last', () => {
+    expect(getBearProgress({ 'Leg 1 of 2': 2, 'Arm 2 of 2': 3 }).latestCursor.sequence.name).toBe('Arm 2 of 2');
+  });
+});
+
+describe('findNextIncompleteCursor', () => {
+  it('skips the pieces that are complete', () => {
+    const { cursors, latestCursor } = getBearProgress({ 'Arm 2 of 2': 6, 'Arm 1 of 2': 6 });
+
+    expect(findNextIncompleteCursor(cursors, latestCursor).sequence.name).toBe('Leg 1 of 2');
+  });
+});
+
+describe('getCompletedFraction', () => {
+  it('counts the rows of every copy and the steps of a section without rows', () => {
+    expect(getCompletedFraction(getBearProgress({ Head: 4, 'Arm 1 of 2': 3 }).cursors)).toBe(7 / 37);
+  });
+
+  it.each([BLANKET, null])('is null while the number of rows is unknown', (text) => {
+    expect(getCompletedFraction([createCursorAtRow(text, 10)])).toBeNull();
+  });
+});

@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+
+import { getFocus } from './position/focus';
+import { getPrompt } from './prompts';
+import { advanceTimes, createCursorAtRow } from './testing/builders';
+import { BALL } from './testing/patternTexts';
+
+function getPromptAt(cursor, tapUnit = 'stitch') {
+  return getPrompt(cursor, getFocus(cursor, tapUnit));
+}
+
+it('names the stitch, its repeat and the stitches made', () => {
+  expect(getPromptAt(advanceTimes(createCursorAtRow(BALL, 3), 7))).toMatchObject({
+    status: 'Repeat 2 of 3 · 8 of 15 stitches made',
+    title: 'Increase',
+    instruction: '2 single crochet in the next stitch',
+  });
+});
+
+it('says which row a step precedes', () => {
+  expect(getPromptAt(createCursorAtRow(BALL, 19))).toMatchObject({
+    status: 'Before round 19',
+    instruction: 'Stuff firmly.',
+  });
+});
+
+it('moves a long step out of the target without shortening it', () => {
+  const stepText = 'Insert the safety eyes six stitches apart, then stuff the head firmly and keep stuffing as you go.';
+
+  expect(getPromptAt(createCursorAtRow(BALL.replace('Stuff firmly.', stepText), 19)).longText).toBe(stepText);
+});
+
+it('asks the user to count an unreadable row by hand', () => {
+  const cursor = createCursorAtRow('Rnd 1: 6 sc in magic ring (6)\nRnd 2: zigzag flourish all the way (9)', 2);
+
+  expect(getPromptAt(advanceTimes(cursor, 4))).toMatchObject({
+    status: 'Count this round by hand',
+    title: '4',
+    instruction: 'of 9 stitches made',
+  });
+});
+
+it('offers to finish the project after the last piece', () => {
+  expect(getPromptAt(advanceTimes(createCursorAtRow(BALL, 20), 1)).actionLabel).toBe('Finish project');
+});

@@ -1,0 +1,5 @@
+import { TrackerScreen } from './TrackerScreen';
+
+export const trackerScreens = {
+  Tracker: { screen: TrackerScreen, options: { title: '' } },
+};

@@ -1,0 +1,45 @@
+import { useServices } from '../../hooks/useServices';
+import type { HapticFeedback } from '../../services/Haptics';
+import { type Cursor, isComplete } from './position/cursor';
+import { advanceCursor, moveToRow } from './position/moves';
+import { usePositionStore } from './usePositionStore';
+import { useTapUnit } from './useTapUnit';
+
+export interface Counting {
+  advance: () => void;
+  changeRow: (offset: 1 | -1) => void;
+  undo: () => void;
+}
+
+/**
+ * Returns the moves of the piece that `shownCursor` is in. Each move starts from the stored position, so two taps
+ * within one frame count twice.
+ */
+export function useCounting(projectId: string, shownCursor: Cursor, onMove: (cursor: Cursor) => void): Counting {
+  const { haptics } = useServices();
+  const positionStore = usePositionStore(projectId);
+  const [tapUnit] = useTapUnit();
+
+  function applyMove(saveMove: (origin: Cursor) => Cursor | null): void {
+    const origin = positionStore.reloadCursor(shownCursor);
+    const destination = saveMove(origin);
+    if (destination) {
+      haptics.playFeedback(getFeedback(origin, destination));
+      onMove(destination);
+    }
+  }
+
+  return {
+    advance: () => applyMove((origin) => positionStore.saveCursor(advanceCursor(origin, tapUnit))),
+    changeRow: (offset) =>
+      applyMove((origin) => positionStore.saveJump(moveToRow(origin, origin.workedRowIndex + offset))),
+    undo: () => applyMove((origin) => positionStore.undoMove(origin, tapUnit)),
+  };
+}
+
+function getFeedback(origin: Cursor, destination: Cursor): HapticFeedback {
+  if (isComplete(destination)) {
+    return 'success';
+  }
+  return origin.workedRowIndex === destination.workedRowIndex ? 'light' : 'medium';
+}
