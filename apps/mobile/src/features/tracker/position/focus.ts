@@ -37,7 +37,10 @@ export function getFocus(cursor: Cursor, tapUnit: TapUnit): Focus {
 
 /** Skips a foundation chain that is written in the step before the row, since the user has worked it in that step. */
 export function getFirstStitchIndex(row: ExpandedRow): number {
-  return row.runs.find(({ span }) => span !== null)?.firstStitchIndex ?? 0;
+  return Math.max(
+    0,
+    row.stitches.findIndex(({ run, role }) => run.span !== null || role === 'turningChain'),
+  );
 }
 
 function getStitchFocus(row: ExpandedRow, completedCount: number, tapUnit: TapUnit): StitchFocus | null {

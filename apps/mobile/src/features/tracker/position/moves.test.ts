@@ -36,6 +36,12 @@ describe('advanceCursor', () => {
     expect(advanceTimes(createCursorAtRow(BLANKET), 1 + 20).workedRowIndex).toBe(1);
   });
 
+  it('counts a turning chain that is written at the end of the previous row', () => {
+    const text = 'Ch 4.\nRow 1: sc in 2nd ch from hook and in each ch across, ch 1, turn (3)\nRow 2: sc 3 (3)';
+
+    expect(getFocus(createCursorAtRow(text, 2), 'stitch').run.stitch.id).toBe('ch');
+  });
+
   it('completes the section after its closing step', () => {
     const afterLastRow = createCursorAtRow(BALL, 20);
 
