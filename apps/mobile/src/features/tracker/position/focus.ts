@@ -37,10 +37,8 @@ export function getFocus(cursor: Cursor, tapUnit: TapUnit): Focus {
 
 /** Skips a foundation chain that is written in the step before the row, since the user has worked it in that step. */
 export function getFirstStitchIndex(row: ExpandedRow): number {
-  return Math.max(
-    0,
-    row.stitches.findIndex(({ run, role }) => run.span !== null || role === 'turningChain'),
-  );
+  const firstWrittenRun = row.runs.find(({ span }) => span !== null);
+  return firstWrittenRun && row.stitches[0]?.role === 'foundation' ? firstWrittenRun.firstStitchIndex : 0;
 }
 
 function getStitchFocus(row: ExpandedRow, completedCount: number, tapUnit: TapUnit): StitchFocus | null {
