@@ -46,8 +46,8 @@ const TRAILING_TOTAL = /(?:in )?total\b|in all\b/y;
 const UNTIL_ROW_COUNT = /(?:until|till|through|up to|to)\b[a-z' ]*?(?=\d|(?:row|round|rnd) *\d)/y;
 const OPEN_EXTENT =
   /(?:until|till|to (?:the )?desired|for (?:the )?desired|as many|as (?:needed|desired)|for (?=\d))(?:[^.]|\.\d)*/y;
-const LENGTH_CM = /(\d+(?:[.,]\d+)?) *(?:\([^()]*\) *)?cm\b/;
-const LENGTH_INCHES = /(\d+(?:\.\d+)?) *(?:\([^()]*\) *)?(?:"|''|in\b|ins\b|inch)/;
+const LENGTH_CM = /\b(\d{1,4}(?:[.,]\d{1,2})?) *(?:\([^()]*\) *)?cm\b/;
+const LENGTH_INCHES = /\b(\d{1,4}(?:\.\d{1,2})?) *(?:\([^()]*\) *)?(?:"|''|in\b|ins\b|inch)/;
 
 /** In "Rep Row 2, 5 times" and in "Rep Row 2—15 sc" the second number is not a row number. */
 function isRowNumber(scanner: Scanner): boolean {
@@ -115,7 +115,7 @@ export function findLengthCm(foldedText: string): number | null {
   const centimeters = LENGTH_CM.exec(foldedText)?.[1];
   const inches = LENGTH_INCHES.exec(foldedText)?.[1];
   const lengthCm = centimeters === undefined ? Number(inches) * CM_PER_INCH : Number(centimeters.replace(',', '.'));
-  return lengthCm > 0 && Number.isFinite(lengthCm) ? lengthCm : null;
+  return lengthCm > 0 ? lengthCm : null;
 }
 
 function readOpenExtent(scanner: Scanner): ReferenceExtent | null {
