@@ -27,3 +27,4 @@ export * from './expansion/expandSection';
 export * from './expansion/listWorkedRows';
 export { parseRow } from './parser/parseRow';
 export { tokenizeRow } from './tokenizer/tokenizeRow';
+export * from './fixes/checkPattern';

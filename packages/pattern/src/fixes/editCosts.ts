@@ -9,10 +9,14 @@ export interface CandidateEdit extends TextEdit {
 export const EDIT_COSTS = {
   misspelledCode: 0.9,
   runCount: 1,
+  /** A count that becomes the 2 of "2 sc in next st". */
+  restoredIncrease: 1,
+  /** The total of a row that uses exactly the stitches of the previous row. */
+  totalOfFittingRow: 1.08,
   oppositeShaping: 1.1,
   total: 1.35,
   missingMultiplier: 1.4,
-  extraClause: 1.45,
+  extraClause: 1.38,
   otherCode: 1.5,
   perStitchCount: 1.5,
   missingClause: 1.6,
@@ -22,6 +26,7 @@ export const EDIT_COSTS = {
   secondEditOfTotal: 0.6,
   /** Added when the corrected row is accepted without using every stitch of the previous row. */
   partialRow: 1,
+  nextRowUnverified: 0.8,
   nextRowMismatch: 2.5,
 } as const;
 

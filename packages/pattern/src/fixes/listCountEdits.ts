@@ -37,9 +37,13 @@ function isTransposition(first: number, second: number): boolean {
   return Number(Array.from(String(first)).reverse().join('')) === second;
 }
 
-function getCost({ role, value }: CountSlot, newValue: number): number {
+function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts): number {
   if (role === 'total') {
-    return EDIT_COSTS.total;
+    const fitsPreviousRow = counts.previousCount !== null && counts.consumedCount === counts.previousCount;
+    return fitsPreviousRow ? EDIT_COSTS.totalOfFittingRow : EDIT_COSTS.total;
+  }
+  if (role === 'perStitch' && value > 2 && newValue === 2) {
+    return EDIT_COSTS.restoredIncrease;
   }
   const distance = isTransposition(value, newValue) ? 1 : Math.min(Math.abs(newValue - value), MAX_COUNTED_DISTANCE);
   return (role === 'run' ? EDIT_COSTS.runCount : EDIT_COSTS.perStitchCount) + distance * EDIT_COSTS.countDistance;
@@ -60,7 +64,7 @@ export function listCountEdits(slots: CountSlot[], counts: RowCounts): Candidate
         end,
         replacement: format(newValue),
         kind: role === 'total' ? 'total' : 'instruction',
-        cost: getCost(slot, newValue),
+        cost: getCost(slot, newValue, counts),
       }));
   });
 }

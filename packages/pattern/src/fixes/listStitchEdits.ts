@@ -14,7 +14,7 @@ interface RewriteRule {
 const { misspelledCode, oppositeShaping, otherCode, missingMultiplier, missingClause, extraClause } = EDIT_COSTS;
 
 const REWRITE_RULES: readonly RewriteRule[] = [
-  { phrase: /(?<![a-z])dc\b(?! +in)/g, replacements: ['dec'], cost: misspelledCode },
+  { phrase: /(?<=(?:^|[([*,.;]) ?\d* ?)dc\b(?! +in)/g, replacements: ['dec'], cost: misspelledCode },
   { phrase: /(?<![a-z])inc(?=(?:reases?)?\b)/g, replacements: ['dec'], cost: oppositeShaping },
   { phrase: /(?<![a-z])(?:inv ?)?dec(?=(?:reases?)?\b)/g, replacements: ['inc'], cost: oppositeShaping },
   { phrase: /(?<![a-z])v(?![a-z-])/g, replacements: ['a', 'x'], cost: oppositeShaping },
@@ -22,7 +22,11 @@ const REWRITE_RULES: readonly RewriteRule[] = [
   { phrase: /\b[a-z]{2,3}2tog\b/g, replacements: ['2 {code} in next st'], cost: oppositeShaping },
   { phrase: /\b2 ?[a-z]{2,3} in (?:the )?next [a-z]+\b/g, replacements: ['{code}2tog'], cost: oppositeShaping },
   { phrase: /(?<![a-z])(?:inc|dec)\b/g, replacements: ['{code}'], cost: otherCode },
-  { phrase: /(?<![a-z])(?:sc|hdc|dc)\b/g, replacements: ['inc', 'dec'], cost: otherCode },
+  {
+    phrase: /(?<=(?:^|[([*,.;]) ?\d* ?)(?:sc|hdc|dc)\b(?! +(?:in|a?round|across))/g,
+    replacements: ['inc', 'dec'],
+    cost: otherCode,
+  },
   // "sc in next st" for "2 sc in next st".
   { phrase: /(?<=(?:^|[,;*([]) ?)(?=(?:sc|hdc|dc|tr) in)/g, replacements: ['2 '], cost: otherCode },
   // The end of a repeat that the total follows directly.
@@ -74,7 +78,9 @@ export function listStitchEdits(text: string, totalSpan: Span | null, style: Not
       }),
     ),
   );
-  return totalSpan === null ? edits : edits.filter((edit) => !overlaps(edit, totalSpan));
+  // The span is extended over the code in "(18 dc)".
+  const protectedSpan = totalSpan && { start: totalSpan.start, end: totalSpan.end + 2 };
+  return protectedSpan === null ? edits : edits.filter((edit) => !overlaps(edit, protectedSpan));
 }
 
 function listDeletions(word: string): string[] {

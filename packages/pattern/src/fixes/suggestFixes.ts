@@ -49,7 +49,11 @@ function applyEdit(base: Candidate | { text: string; cost: 0 }, edit: CandidateE
 function getFitPenalty({ rows, nextRow }: ReplacementResult): number {
   const isPartial = rows.some((row) => row.previousCount !== null && row.consumedCount !== row.previousCount);
   const breaksNextRow = nextRow?.status === 'issue' && nextRow.issue?.kind !== 'rowNumbering';
-  return (isPartial ? EDIT_COSTS.partialRow : 0) + (breaksNextRow ? EDIT_COSTS.nextRowMismatch : 0);
+  return (
+    (isPartial ? EDIT_COSTS.partialRow : 0) +
+    (nextRow?.status === 'unchecked' ? EDIT_COSTS.nextRowUnverified : 0) +
+    (breaksNextRow ? EDIT_COSTS.nextRowMismatch : 0)
+  );
 }
 
 /** Returns `null` for a candidate that exceeds an input limit. */
