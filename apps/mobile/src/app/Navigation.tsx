@@ -2,6 +2,8 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { checkScreens } from '../features/check/screens';
+import { explainScreens } from '../features/explain/screens';
 import { projectScreens } from '../features/projects/screens';
 import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
@@ -17,6 +19,8 @@ const RootStack = createNativeStackNavigator({
   }),
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...checkScreens,
+    ...explainScreens,
     ...projectScreens,
     ...trackerScreens,
   },

@@ -1,8 +1,10 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Layers from 'lucide-react-native/icons/layers';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { ProjectsScreen } from '../features/projects/ProjectsScreen';
+import { StudioScreen } from '../features/studio/StudioScreen';
 import { DARK_COLORS, LIGHT_COLORS } from '../ui/theme';
 
 function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
@@ -21,6 +23,7 @@ export const Tabs = createBottomTabNavigator({
     };
   },
   screens: {
+    Studio: { screen: StudioScreen, options: createTabOptions('AI Studio', Sparkles) },
     Projects: { screen: ProjectsScreen, options: createTabOptions('Projects', Layers) },
   },
 });

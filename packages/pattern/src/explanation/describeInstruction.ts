@@ -29,6 +29,8 @@ const DIRECTIVE_PHRASES: Record<DirectiveNode['directive'], string> = {
   workEven: 'work 1 stitch in each stitch, without increasing or decreasing',
 };
 
+const YARN_LETTER = /^[A-Z]{1,2}\d?$/;
+
 export function quoteSpan({ start, end }: Span, { text }: RowContext): string {
   return `“${text.slice(start, end)}”`;
 }
@@ -63,7 +65,12 @@ function describeReferencedRows({ rows }: ReferenceNode): string {
 }
 
 /** Returns "6 times" or "again and again to the end". */
-export function describeRepeatCount({ count }: RepeatNode, context: RowContext): string {
+export function describeRepeatCount(node: RepeatNode, context: RowContext): string {
+  const { count } = node;
+  const passCount = context.passCounts.get(node);
+  if (passCount && count.kind !== 'total') {
+    return `${formatTimes(passCount)} in all`;
+  }
   if (count.kind === 'open') {
     return `again and again ${describeExtent(count.extent, context)}`;
   }
@@ -121,7 +128,7 @@ export function describeInstruction(node: InstructionNode, context: RowContext):
     case 'ring':
       return 'make a magic ring';
     case 'color':
-      return `use yarn ${node.colorKey}`;
+      return YARN_LETTER.test(node.colorKey) ? `use yarn ${node.colorKey}` : `use ${node.colorKey}`;
     case 'loop':
       return `work the following stitches ${LOOP_PHRASES[node.loop]}`;
     case 'directive':

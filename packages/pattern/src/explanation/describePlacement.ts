@@ -1,4 +1,4 @@
-import type { Extent, Loop, Placement, Quantity, TargetNoun } from '../parser/syntaxTree';
+import type { Extent, InstructionNode, Loop, Placement, Quantity, TargetNoun } from '../parser/syntaxTree';
 import type { TermsStyle } from '../schema/pattern';
 import type { BaseStitchId } from '../stitches/stitchTable';
 import { formatCount, formatOrdinal } from './wording';
@@ -10,6 +10,10 @@ export interface RowContext {
   sizeIndex: number;
   /** The plain stitch that inc and dec are made of in this row. */
   baseId: BaseStitchId;
+  /** Where a stitch goes when the text does not say: "mr, 6 sc" is in the ring, and "inc (12)" in each stitch. */
+  defaultPosition: 'next' | 'ring' | 'each';
+  /** The number of passes of each repeat that could be counted. */
+  passCounts: ReadonlyMap<InstructionNode, number>;
 }
 
 export const LOOP_PHRASES: Record<Loop, string> = {
@@ -87,6 +91,8 @@ export function describePositions(placement: Placement, context: RowContext): st
       return `the ${formatOrdinal(value)} ${noun}`;
     case 'fromHook':
       return `the ${formatOrdinal(value)} ${noun} from the hook`;
+    case 'start':
+      return `the ${noun} where this row began`;
     case 'any':
       return `any ${nouns}`;
     case 'evenly':

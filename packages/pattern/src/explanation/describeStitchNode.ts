@@ -25,9 +25,14 @@ export function describePlacements(placements: Placement[], context: RowContext)
   return placements.map((placement) => describePlacement(placement, context)).join(' and ');
 }
 
+function describeDefaultPosition(quantity: number, { defaultPosition }: RowContext): string {
+  return defaultPosition === 'each' ? 'in each stitch to the end' : describeNextStitches(quantity);
+}
+
 function describeIncrease({ stitch, placements }: StitchNode, quantity: number, context: RowContext): string {
   const base = STITCHES[stitch.baseId ?? context.baseId];
-  const where = placements.length > 0 ? describePlacements(placements, context) : describeNextStitches(quantity);
+  const where =
+    placements.length > 0 ? describePlacements(placements, context) : describeDefaultPosition(quantity, context);
   return `work ${formatStitchCount(stitch.producedCount ?? 2, base, context.termsStyle)} ${where}`;
 }
 
@@ -36,8 +41,8 @@ function describeDecrease({ stitch, placements }: StitchNode, quantity: number, 
   const placement = placements.at(0);
   const result = stitch.id === 'invdec' ? 'an invisible decrease' : `one ${baseName}`;
   const phrase = `work ${stitch.consumedCount} stitches together as ${result}`;
-  if (placement?.position === 'each') {
-    return `${phrase}, again and again ${describeExtent(placement.extent ?? { kind: 'end' }, context)}`;
+  if ((placement?.position ?? context.defaultPosition) === 'each') {
+    return `${phrase}, again and again ${describeExtent(placement?.extent ?? { kind: 'end' }, context)}`;
   }
   const positionCount = placement ? countPositions(placement, context) : 0;
   if (positionCount === 1 && stitch.id.endsWith('tog')) {
@@ -50,13 +55,16 @@ function describeDecrease({ stitch, placements }: StitchNode, quantity: number, 
 function describeOtherStitch({ stitch, placements }: StitchNode, quantity: number, context: RowContext): string {
   const { termsStyle } = context;
   const [firstPlacement] = placements;
+  if (!firstPlacement && context.defaultPosition === 'ring') {
+    return `work ${formatStitchCount(quantity, stitch, termsStyle)} in the ring`;
+  }
   if (!firstPlacement) {
     return stitch.consumedCount === 0
       ? `make ${formatStitchCount(quantity, stitch, termsStyle)}`
-      : `work ${formatStitchCount(1, stitch, termsStyle)} ${describeNextStitches(quantity)}`;
+      : `work ${formatStitchCount(1, stitch, termsStyle)} ${describeDefaultPosition(quantity, context)}`;
   }
   // "3 sc in next 3 sts" is one in each, whereas "2 sc in next 2 sts" is two increases.
-  const isOneInEach = quantity > 2 && quantity === countPositions(firstPlacement, context);
+  const isOneInEach = !firstPlacement.hasEach && quantity > 2 && quantity === countPositions(firstPlacement, context);
   const stitches = formatStitchCount(isOneInEach ? 1 : quantity, stitch, termsStyle);
   return `work ${stitches} ${describePlacements(placements, context)}`;
 }
@@ -74,6 +82,7 @@ function describeWithoutLoop(node: StitchNode, context: RowContext): string {
 }
 
 export function describeStitchNode(node: StitchNode, context: RowContext): string {
-  const phrase = describeWithoutLoop(node, context);
+  const plainPhrase = describeWithoutLoop(node, context);
+  const phrase = node.stitch.post ? plainPhrase.replaceAll(' in ', ' around ') : plainPhrase;
   return node.loop ? `${phrase} (${LOOP_PHRASES[node.loop]})` : phrase;
 }

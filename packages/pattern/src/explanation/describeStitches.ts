@@ -1,4 +1,5 @@
-import type { ExpandedRow, ExpandedStitch, StitchTarget } from '../expansion/expandedRow';
+import type { ExpandedRow, ExpandedStitch, StitchRun, StitchTarget } from '../expansion/expandedRow';
+import { parseRow } from '../parser/parseRow';
 import type { TermsStyle } from '../schema/pattern';
 import { STITCHES } from '../stitches/stitchTable';
 import { LOOP_PHRASES } from './describePlacement';
@@ -74,8 +75,20 @@ function findPreviousTarget({ stitches }: ExpandedRow, stitchIndex: number): Sti
   return stitches[index]?.target;
 }
 
-function countSkippedStitches({ first: { target }, previousTarget }: StitchRange): number {
-  if (target.kind !== 'stitch' || previousTarget?.kind !== 'stitch' || previousTarget.rowOffset !== target.rowOffset) {
+/** Counts the stitches that the row's text skips before its first target, which the targets alone do not show. */
+function countLeadingSkips({ sourceText }: ExpandedRow, { span }: StitchRun): number {
+  const skips = parseRow(sourceText.slice(0, span?.start ?? 0)).nodes.filter((node) => node.kind === 'skip');
+  return skips.reduce((sum, { placements }) => sum + (placements[0]?.count?.values[0] ?? 1), 0);
+}
+
+function countSkippedStitches({ row, first: { target, run }, previousTarget }: StitchRange): number {
+  if (target.kind !== 'stitch') {
+    return 0;
+  }
+  if (!previousTarget) {
+    return target.rowOffset === 1 ? countLeadingSkips(row, run) : 0;
+  }
+  if (previousTarget.indexes.length === 0 || previousTarget.rowOffset !== target.rowOffset) {
     return 0;
   }
   const distances = target.indexes.flatMap((index) => previousTarget.indexes.map((other) => Math.abs(index - other)));
@@ -107,7 +120,8 @@ function describeTargets({ row, startIndex, first, previousTarget }: StitchRange
 }
 
 function describeFabricStitches(range: StitchRange, termsStyle: TermsStyle): string {
-  const { stitch, target, loop } = range.first;
+  const { stitch, target, run } = range.first;
+  const loop = run.stitch.id === 'invdec' ? 'front' : range.first.loop;
   const groups = groupByTarget(range.row.stitches.slice(range.startIndex, range.endIndex));
   const skippedCount = countSkippedStitches(range);
   const isDecrease = target.kind === 'stitch' && target.indexes.length > 1;

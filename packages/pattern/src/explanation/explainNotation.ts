@@ -59,6 +59,7 @@ const POSITION_TIPS: Partial<Record<Placement['position'], string>> = {
   first: 'The first stitch is at the base of the turning chain.',
   last: 'The last stitch often slopes down at the edge and is easy to miss.',
   same: 'Go back into the place that you have just used.',
+  start: 'That is the place at the base of the starting chain, where the last round was joined.',
   each: 'In rounds, mark the first stitch so that you know where to stop.',
   fromHook: 'Count from the chain next to the hook. The loop on the hook does not count.',
   evenly: 'Mark the edge into quarters, and work a quarter of the stitches in each.',
@@ -119,7 +120,7 @@ export function explainInstruction(node: InstructionNode, context: RowContext): 
     case 'remark':
       return explainTopic(
         { title: 'Designer’s note', tip: '“RS” is the right side of the fabric, and “WS” the wrong side.' },
-        `${quoteSpan(node, context)} does not change the stitch count.`,
+        `${quoteSpan(node, context)} is not part of this row’s stitch count.`,
       );
     case 'unknown':
       return explainTopic(

@@ -2,3 +2,5 @@ export { describeStitches, type StitchDescription } from './describeStitches';
 export { explainStitch } from './explainStitch';
 export type { Explanation } from './explanation';
 export { capitalize, formatCount, pluralize } from './wording';
+export { explainRow, type RowExplanation } from './explainRow';
+export type { ChipKind, RowChip } from './listChips';

@@ -55,15 +55,23 @@ function listInnerSpans(node: InstructionNode, context: RowContext): ChipSpan[] 
   }
 }
 
-/** Returns `innerSpans` in text order and without overlaps, with the parts of `outer` that lie around them. */
+/** Sorts `spans`, drops the empty ones, and ends each where the next begins. */
+function sortWithoutOverlaps(spans: ChipSpan[]): ChipSpan[] {
+  return spans
+    .filter(({ start, end }) => start < end)
+    .sort((first, second) => first.start - second.start)
+    .map((span, index, sorted) => ({ ...span, end: Math.min(span.end, sorted[index + 1]?.start ?? span.end) }));
+}
+
+/** Returns `innerSpans` with the parts of `outer` that lie around them. */
 function splitAround(outer: ChipSpan, innerSpans: ChipSpan[]): ChipSpan[] {
   const spans: ChipSpan[] = [];
   let offset = outer.start;
-  for (const inner of [...innerSpans].sort((first, second) => first.start - second.start)) {
-    spans.push({ ...outer, start: offset, end: inner.start }, { ...inner, start: Math.max(offset, inner.start) });
-    offset = Math.max(offset, inner.end);
+  for (const inner of sortWithoutOverlaps(innerSpans)) {
+    spans.push({ ...outer, start: offset, end: inner.start }, inner);
+    offset = inner.end;
   }
-  return [...spans, { ...outer, start: offset }].filter(({ start, end }) => start < end);
+  return [...spans, { ...outer, start: offset }];
 }
 
 function listNodeSpans(nodes: InstructionNode[], context: RowContext): ChipSpan[] {
@@ -87,8 +95,7 @@ function trimSeparators(span: ChipSpan, rowText: string): RowChip {
 /** Returns the chips of a row in text order. Commas and conjunctions between them belong to no chip. */
 export function listChips({ nodes, totals }: ParseResult, context: RowContext): RowChip[] {
   const totalSpans = totals.map((total) => createChipSpan(total, 'total', explainTotal(total, context)));
-  return [...listNodeSpans(nodes, context), ...totalSpans]
+  return sortWithoutOverlaps([...listNodeSpans(nodes, context), ...totalSpans])
     .map((span) => trimSeparators(span, context.text))
-    .filter(({ text }) => text !== '')
-    .sort((first, second) => first.start - second.start);
+    .filter(({ text }) => text !== '');
 }

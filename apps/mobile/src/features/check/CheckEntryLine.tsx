@@ -1,0 +1,40 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
+import { describeIssue } from './describeIssue';
+import type { CheckEntry } from './listCheckEntries';
+
+/** A row that is verified or could not be checked. */
+export function CheckEntryLine({ entry }: { entry: CheckEntry }): ReactElement {
+  const { row, issue, unit, label, text } = entry;
+  const isVerified = row.status === 'verified';
+  const reason = issue ? describeIssue(issue, unit) : 'The text does not give enough to count it.';
+  const status = isVerified ? 'Adds up.' : `Not checked. ${reason}`;
+  return (
+    <HStack accessible aria-label={`${label}: ${text}. ${status}`} gap="sm" align="flex-start" style={styles.line}>
+      <Icon icon={isVerified ? Check : CircleDashed} color={isVerified ? 'success' : 'textSecondary'} size={20} />
+      <Text variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <VStack flex={1} gap="none">
+        <Text>{text}</Text>
+        {!isVerified && (
+          <Text variant="caption" color="textSecondary">
+            {status}
+          </Text>
+        )}
+      </VStack>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: SPACING.xs },
+  label: { minWidth: 64, maxWidth: '30%', lineHeight: TEXT_VARIANTS.body.lineHeight },
+});

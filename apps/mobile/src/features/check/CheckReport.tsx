@@ -1,0 +1,82 @@
+import type { PatternCheck } from '@crochet/pattern';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
+
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { VStack } from '../../ui/Stack';
+import { SwitchField } from '../../ui/SwitchField';
+import { Heading } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { CheckEntryLine } from './CheckEntryLine';
+import { formatSummaryCounts, getSummaryTitle } from './describeSummary';
+import { type FixHandler, IssueCard } from './IssueCard';
+import { type CheckEntry, listCheckEntries } from './listCheckEntries';
+
+/** In a longer list an issue can be off the screen, so the list starts with only the issues. */
+const MAX_UNFILTERED_ENTRY_COUNT = 8;
+
+interface CheckReportProps {
+  check: PatternCheck;
+  onApplyFix?: FixHandler;
+  /** Shown between the summary and the rows. */
+  children?: ReactNode;
+}
+
+/** The summary of a check and a virtualized list of its rows. Place it in a `ScreenFrame`. */
+export function CheckReport({ check, onApplyFix, children }: CheckReportProps): ReactElement {
+  const [showsAllRows, setShowsAllRows] = useState(false);
+  const entries = useMemo(() => listCheckEntries(check), [check]);
+  const unit = entries.every((entry) => entry.unit === 'round') ? 'round' : 'row';
+  const canFilter = check.summary.issueCount > 0 && entries.length > MAX_UNFILTERED_ENTRY_COUNT;
+  const visibleEntries = canFilter && !showsAllRows ? entries.filter(isIssueOrContext) : entries;
+
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<CheckEntry>): ReactElement {
+    const { row, issue, sectionName } = entry;
+    const startsSection = visibleEntries[index - 1]?.row.sectionIndex !== row.sectionIndex;
+    return (
+      <VStack gap="sm" style={styles.entry}>
+        {startsSection && sectionName !== '' && <Heading>{sectionName}</Heading>}
+        {issue && row.status === 'issue' ? (
+          <IssueCard
+            issue={issue}
+            unit={entry.unit}
+            sizeName={check.document.sizeNames[issue.sizeIndex]}
+            onApplyFix={onApplyFix}
+          />
+        ) : (
+          <CheckEntryLine entry={entry} />
+        )}
+      </VStack>
+    );
+  }
+
+  return (
+    <FlatList
+      data={visibleEntries}
+      renderItem={renderEntry}
+      initialNumToRender={16}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <VStack style={styles.entry}>
+          <ScreenTitle
+            title={getSummaryTitle(check.summary, unit)}
+            subtitle={`${formatSummaryCounts(check.summary)}\nRead as ${check.termsStyle} terms`}
+          />
+          {children}
+          {canFilter && <SwitchField label={`Show every ${unit}`} value={showsAllRows} onChange={setShowsAllRows} />}
+        </VStack>
+      }
+    />
+  );
+}
+
+/** The row before an issue is its context, since the issue's counts refer to it. */
+function isIssueOrContext({ row }: CheckEntry, index: number, entries: CheckEntry[]): boolean {
+  return row.status === 'issue' || entries[index + 1]?.row.status === 'issue';
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  entry: { paddingBottom: SPACING.sm },
+});

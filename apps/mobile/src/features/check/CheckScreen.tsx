@@ -1,0 +1,73 @@
+import { importPattern, type TermsStyle } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import type { ValueKey } from '../../storage/ValueStore';
+import { Button } from '../../ui/Button';
+import { HeaderAction } from '../../ui/HeaderAction';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { createUserPattern } from '../patterns/createUserPattern';
+import { useProjectActivation } from '../projects/useProjectActivation';
+import { DraftReport } from './DraftReport';
+import { type PatternTextDraft, patternTextDraftSchema } from './patternTextDraft';
+import { PatternTextField } from './PatternTextField';
+import { useDraftCheck } from './useDraftCheck';
+
+const DRAFT_KEY: ValueKey<PatternTextDraft> = {
+  name: 'checkDraft',
+  schema: patternTextDraftSchema,
+  defaultValue: { text: '' },
+};
+
+export function CheckScreen(): ReactElement {
+  const { createId } = useServices();
+  const { recordStore } = useStores();
+  const { startProject } = useProjectActivation();
+  const { draft, check, errorMessage, editDraft, submitDraft } = useDraftCheck(DRAFT_KEY);
+
+  function saveAndStartProject(termsStyle: TermsStyle): void {
+    const content = importPattern(draft.text, { createId, termsStyle, sizeIndex: draft.sizeIndex });
+    const pattern = createUserPattern(content, createId(), 'imported');
+    recordStore.saveRecord('pattern', pattern.id, pattern);
+    editDraft(DRAFT_KEY.defaultValue);
+    startProject({ pattern });
+  }
+
+  if (!check) {
+    return (
+      <Screen footer={<Button label="Check pattern" onPress={submitDraft} />}>
+        <Text color="textSecondary">
+          Paste a whole pattern, notes and all. Every row is counted on your phone, even offline.
+        </Text>
+        <PatternTextField
+          label="Pattern text"
+          placeholder={'Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc in each st around (12)'}
+          value={draft.text}
+          onChangeText={(text) => editDraft(text === '' ? DRAFT_KEY.defaultValue : { ...draft, text })}
+          error={errorMessage}
+          style={styles.input}
+        />
+      </Screen>
+    );
+  }
+  const footer = (
+    <Button
+      label="Save and start project"
+      variant={check.summary.issueCount > 0 ? 'secondary' : 'primary'}
+      onPress={() => saveAndStartProject(check.termsStyle)}
+    />
+  );
+  return (
+    <>
+      <HeaderAction>
+        <Button label="Edit" variant="text" onPress={() => editDraft(draft)} />
+      </HeaderAction>
+      <DraftReport draft={draft} check={check} onChange={submitDraft} footer={footer} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 220 } });

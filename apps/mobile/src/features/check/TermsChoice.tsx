@@ -1,0 +1,27 @@
+import type { TermsStyle } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+
+import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+const TERMS_CHOICES: Choice<TermsStyle>[] = [
+  { value: 'US', label: 'US terms' },
+  { value: 'UK', label: 'UK terms' },
+];
+
+interface TermsChoiceProps {
+  value: TermsStyle;
+  onChange: (termsStyle: TermsStyle) => void;
+}
+
+export function TermsChoice({ value, onChange }: TermsChoiceProps): ReactElement {
+  return (
+    <VStack gap="xs">
+      <ChoiceGroup label="Which terms is it written in?" choices={TERMS_CHOICES} value={value} onChange={onChange} />
+      <Text variant="caption" color="textSecondary">
+        “dc” is a tall stitch in US patterns, and a short one in British and Australian patterns.
+      </Text>
+    </VStack>
+  );
+}

@@ -1,0 +1,16 @@
+import { checkPatternText, type PatternCheck, termsStyleSchema } from '@crochet/pattern';
+import { z } from 'zod';
+
+/** Pattern text with the user's answers about how to read it. */
+export const patternTextDraftSchema = z.object({
+  text: z.string(),
+  /** Detected from the text until the user chooses. */
+  termsStyle: termsStyleSchema.optional(),
+  sizeIndex: z.int().nonnegative().optional(),
+});
+export type PatternTextDraft = z.infer<typeof patternTextDraftSchema>;
+
+/** @throws {PatternError} If the text is not a pattern or exceeds a limit. */
+export function checkDraft({ text, termsStyle, sizeIndex }: PatternTextDraft): PatternCheck {
+  return checkPatternText(text, { termsStyle, sizeIndex });
+}

@@ -1,0 +1,91 @@
+import type { RowChip } from '@crochet/pattern';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { useSettings } from '../../hooks/useSettings';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import type { ValueKey } from '../../storage/ValueStore';
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { VStack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { PatternTextField } from '../check/PatternTextField';
+import { TermsChoice } from '../check/TermsChoice';
+import { explainDraft, type RowDraft, rowDraftSchema } from './explainDraft';
+import { ExplanationSheet } from './ExplanationSheet';
+import { RowChips } from './RowChips';
+import { RowCountNotice } from './RowCountNotice';
+
+const DRAFT_KEY: ValueKey<RowDraft> = {
+  name: 'explainDraft',
+  schema: rowDraftSchema,
+  defaultValue: { text: '', previousCountText: '' },
+};
+
+export function ExplainScreen(): ReactElement {
+  const settings = useSettings();
+  const [draft, setDraft] = useStoredValue(DRAFT_KEY);
+  const [selectedChip, setSelectedChip] = useState<RowChip>();
+  const { explanation, assumedTermsStyle, textError, previousCountError } = useMemo(
+    () => explainDraft(draft, settings.termsStyle),
+    [draft, settings.termsStyle],
+  );
+  return (
+    <Screen>
+      <VStack gap="none">
+        <PatternTextField
+          label="Row"
+          placeholder="[sc, inc] × 6 (18)"
+          value={draft.text}
+          onChangeText={(text) => setDraft({ ...draft, text })}
+          error={textError}
+          style={styles.input}
+        />
+        <TextField
+          label="Stitches in the row before (optional)"
+          inputMode="numeric"
+          returnKeyType="done"
+          value={draft.previousCountText}
+          onChangeText={(previousCountText) => setDraft({ ...draft, previousCountText })}
+          error={previousCountError}
+        />
+      </VStack>
+      {assumedTermsStyle && (
+        <TermsChoice value={assumedTermsStyle} onChange={(termsStyle) => setDraft({ ...draft, termsStyle })} />
+      )}
+      {explanation ? (
+        <>
+          <VStack gap="sm">
+            <Heading>Tap any part</Heading>
+            <RowChips
+              chips={explanation.chips}
+              onSelect={(chip) => {
+                Keyboard.dismiss();
+                setSelectedChip(chip);
+              }}
+            />
+          </VStack>
+          {explanation.description !== '' && (
+            <Card gap="xs">
+              <Heading variant="captionBold" color="textSecondary">
+                In plain English
+              </Heading>
+              <Text>{explanation.description}</Text>
+            </Card>
+          )}
+          <RowCountNotice explanation={explanation} />
+        </>
+      ) : (
+        <Text color="textSecondary">
+          Paste or type one row. It is split into parts that you can tap for steps, tips and the chart symbol.
+        </Text>
+      )}
+      {selectedChip && (
+        <ExplanationSheet explanation={selectedChip.explanation} onClose={() => setSelectedChip(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 72, maxHeight: 160 } });
