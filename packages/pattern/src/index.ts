@@ -28,3 +28,5 @@ export * from './expansion/listWorkedRows';
 export { parseRow } from './parser/parseRow';
 export { tokenizeRow } from './tokenizer/tokenizeRow';
 export * from './fixes/checkPattern';
+export { detectConstructionType } from './document/detectConstructionType';
+export { collapseWhitespace } from './document/foldText';
