@@ -39,8 +39,9 @@ export interface Chart {
 /** Symbols are a little taller than real stitches, which leaves room between them in a round. */
 const CHART_METRICS: StitchMetrics = {
   heights: [0.6, 1.15, 1.7, 2.25, 3, 3.7, 4.4],
-  chainLength: 0.8,
+  chainLength: 0.76,
   turningChainWidth: 0.7,
+  maxSag: 1.2,
 };
 
 const SYMBOL_MARGIN = 1;

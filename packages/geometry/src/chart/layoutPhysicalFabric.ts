@@ -75,6 +75,7 @@ export function layoutPhysicalFabric(fabric: Fabric, isInRounds: boolean, stitch
     heights: RELATIVE_HEIGHTS.map((height) => height / stitchAspectRatio),
     chainLength: CHAIN_LENGTH,
     turningChainWidth: 0,
+    maxSag: Infinity,
   };
   return layoutFlatFabric(fabric, isInRounds, metrics).placedRows.map((placedRow) => ({
     workedRowIndex: placedRow.row.workedRowIndex,

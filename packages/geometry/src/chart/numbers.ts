@@ -7,6 +7,11 @@ export function interpolate(start: number, end: number, fraction: number): numbe
   return start + (end - start) * fraction;
 }
 
+/** Returns the remainder in [0, divisor), also for a negative `value`. */
+export function getModulo(value: number, divisor: number): number {
+  return ((value % divisor) + divisor) % divisor;
+}
+
 export function getSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

@@ -118,7 +118,7 @@ export function renderChartSvg(chart: Chart, options: ChartSvgOptions): string {
   const isCropped = getFittingScale(chart.bounds, maxSize) < MIN_LEGIBLE_SCALE;
   const captions = [
     ...(isCropped ? ['The chart shows the start of the piece.'] : []),
-    describeReadingOrder(chart, isMirrored),
+    ...describeReadingOrder(chart, isMirrored),
   ];
   const captionLines = captions.map((text, index) =>
     renderText(text, 0, size.height + (index + 0.5) * LINE_HEIGHT, FONT_SIZE),

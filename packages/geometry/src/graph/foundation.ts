@@ -50,8 +50,9 @@ export function buildFoundationStructure(stitches: readonly ExpandedStitch[]): R
 function findReturnIndex({ nodes, groups }: RowStructure): number {
   const chainIndexes = groups.map(({ firstIndex }) => nodes[firstIndex]?.baseIndexes[0] ?? 0);
   const endGroupIndex = chainIndexes.findIndex((chainIndex, index) => chainIndex < (chainIndexes[index + 1] ?? -1));
+  const returnsPastMiddle = 2 * (chainIndexes.at(-1) ?? 0) > (chainIndexes[0] ?? 0);
   const reusesChains = new Set(chainIndexes).size < chainIndexes.length;
-  return endGroupIndex > 0 && reusesChains ? (groups[endGroupIndex + 1]?.firstIndex ?? -1) : -1;
+  return endGroupIndex > 0 && returnsPastMiddle && reusesChains ? (groups[endGroupIndex + 1]?.firstIndex ?? -1) : -1;
 }
 
 /**

@@ -45,7 +45,7 @@ export function ChartLegend({ styledChart }: { styledChart: StyledChart }): Reac
         ))}
       </HStack>
       <Text variant="caption" color="textSecondary">
-        {describeReadingOrder(chart, isMirrored)}
+        {describeReadingOrder(chart, isMirrored).join(' ')}
       </Text>
     </VStack>
   );

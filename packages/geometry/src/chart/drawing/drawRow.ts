@@ -4,7 +4,7 @@ import { addScaled, getDistance, interpolatePoints } from '../point';
 import { drawSymbol } from '../symbols/drawSymbol';
 import { formatPath, roundCoordinate, type Stroke } from '../symbols/stroke';
 import { SYMBOL_STROKE_WIDTH } from '../symbols/symbolPlacement';
-import type { ChartSymbol } from './placeSymbols';
+import type { ChartSymbol } from './chartSymbol';
 import type { SymbolChunk } from './symbolChunks';
 
 /** A path that is stroked with round caps and joins, and not filled. */

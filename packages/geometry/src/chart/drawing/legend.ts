@@ -38,13 +38,13 @@ export function formatYarnLabel({ key, name }: YarnColor): string {
   return name === '' || name.toLowerCase() === key.toLowerCase() ? key : `${name} (${key})`;
 }
 
-/** Returns how to read `chart`, in the user's words. */
-export function describeReadingOrder({ panels, isInRounds }: Chart, isMirrored: boolean): string {
-  if (!isInRounds) return 'Start each row at its number and work from the foundation upwards.';
-  const hasPanel = (kind: string): boolean => panels.some((panel) => panel.kind === kind);
-  const sentences = [
-    hasPanel('rounds') && `Start in the centre and work ${isMirrored ? 'clockwise' : 'anticlockwise'}.`,
-    hasPanel('tube') && 'Rounds that form a tube are drawn opened out: start each one at its number.',
-  ];
-  return sentences.filter(Boolean).join(' ');
+/** Returns sentences on how to read `chart`. */
+export function describeReadingOrder({ panels, isInRounds }: Chart, isMirrored: boolean): string[] {
+  const rowSentence = 'Work from the foundation upwards, and start each row at its number.';
+  const sentences = {
+    rows: rowSentence,
+    rounds: `Start in the centre and work ${isMirrored ? 'clockwise' : 'anticlockwise'}.`,
+    tube: 'Rounds that form a tube are drawn opened out: start each one at its number.',
+  };
+  return isInRounds ? [...new Set(panels.map(({ kind }) => sentences[kind]))] : [rowSentence];
 }

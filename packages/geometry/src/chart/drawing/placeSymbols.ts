@@ -1,7 +1,8 @@
 import { deriveStitch, STITCHES, type StitchDefinition } from '@crochet/pattern';
 
-import type { Attachment, GraphNode, NodeGroup } from '../../graph/stitchGraph';
+import type { GraphNode, NodeGroup } from '../../graph/stitchGraph';
 import { getArcLength, getHalfAngle, sampleArc } from '../layout/arc';
+import { CHAIN_THICKNESS } from '../layout/measureRow';
 import { MAGIC_RING_RADIUS } from '../layout/placeFoundation';
 import type { PlacedNode, RowShape } from '../layout/rowShape';
 import { getItem } from '../numbers';
@@ -9,31 +10,28 @@ import {
   addScaled,
   getDirection,
   getDistance,
+  getDistanceAlong,
   getPerpendicular,
   interpolatePoints,
   ORIGIN,
+  UP,
   type Point,
 } from '../point';
-import type { SymbolPlacement } from '../symbols/symbolPlacement';
-
-export interface ChartSymbol extends SymbolPlacement {
-  colorKey: string | null;
-  /** The symbol stands for the entries of `ExpandedRow.stitches` from `stitchIndex` up to `stitchEndIndex`. */
-  stitchIndex: number;
-  stitchEndIndex: number;
-}
-
-type SymbolSource = Pick<GraphNode, 'stitch' | 'loop' | 'colorKey' | 'stitchIndex'>;
+import {
+  createCenteredSymbol,
+  createSymbol,
+  FOOT_GAP,
+  MAX_CHAIN_LENGTH,
+  SYMBOL_GAP,
+  type ChartSymbol,
+  type SymbolSource,
+} from './chartSymbol';
+import { placeAttachment } from './placeAttachment';
 
 const SHORT_SYMBOL_LENGTH = 0.86;
-const MAX_CHAIN_LENGTH = 0.74;
-const MIN_TURNING_CHAIN_LENGTH = 0.55;
-/** The gap between consecutive chains, and between a stem and the row below. */
-const SYMBOL_GAP = 0.13;
-const FOOT_GAP = 0.2;
-const JOIN_DISTANCE = 0.42;
-const UP: Point = { x: 0, y: -1 };
-const NO_LEGS: readonly Point[] = [];
+const MIN_TURNING_CHAIN_LENGTH = 0.5;
+/** A turning chain that shares its base starts this far up, where the stems of the fan have parted. */
+const FAN_FOOT_GAP = 0.3;
 
 /** The symbols for two and for three single crochets in one stitch. */
 const SHORT_INCREASES: Readonly<Record<number, StitchDefinition>> = {
@@ -41,39 +39,31 @@ const SHORT_INCREASES: Readonly<Record<number, StitchDefinition>> = {
   3: deriveStitch(STITCHES.sc, ['3 $ in one stitch', '3 $ in 1'], { id: 'inc', group: 'increase', producedCount: 3 }),
 };
 
-function createSymbol(source: SymbolSource, foot: Point, top: Point, tangent: Point): ChartSymbol {
-  const { stitch, loop, colorKey, stitchIndex } = source;
-  return {
-    stitch,
-    loop,
-    colorKey,
-    stitchIndex,
-    stitchEndIndex: stitchIndex + 1,
-    foot,
-    top,
-    tangent,
-    legFeet: NO_LEGS,
-    width: 1,
-  };
-}
-
-function createCenteredSymbol(source: SymbolSource, center: Point, axis: Point, length: number): ChartSymbol {
-  return createSymbol(
-    source,
-    addScaled(center, axis, -length / 2),
-    addScaled(center, axis, length / 2),
-    getPerpendicular(axis),
-  );
-}
-
 function getChainLength(spacing: number): number {
   return Math.min(MAX_CHAIN_LENGTH, spacing - SYMBOL_GAP);
 }
 
+function getTurningChainStart(node: GraphNode, index: number, { nodes, structure, direction }: RowShape): Point {
+  const { foot, top, tangent } = getItem(nodes, index);
+  if (node.baseIndexes.length > 0) {
+    const firstGroup = structure.groups[0];
+    const isInFan = firstGroup?.firstIndex === index && firstGroup.lastIndex > index;
+    const start = addScaled(foot, getDirection(foot, top), isInFan ? FAN_FOOT_GAP : SYMBOL_GAP);
+    return isInFan ? addScaled(start, tangent, -direction * SYMBOL_GAP) : start;
+  }
+  // A chain that is worked into nothing is square to its row, or parallel to the outer leg of a tall decrease.
+  const next = nodes[index + 1];
+  const outerLegFoot = (structure.nodes[index + 1]?.stitch?.height ?? 1) > 1 ? next?.legFeet[0] : undefined;
+  const up = next && outerLegFoot ? getDirection(outerLegFoot, next.top) : getPerpendicular(tangent);
+  return addScaled(top, up, SYMBOL_GAP - getDistanceAlong(foot, top, getPerpendicular(tangent)));
+}
+
 /** Stacks the chains of a turning chain. Too many for the height of the row curve outwards. */
-function placeTurningChain(node: GraphNode, { foot, top }: PlacedNode, outwardSign: number): ChartSymbol[] {
+function placeTurningChain(node: GraphNode, nodeIndex: number, shape: RowShape): ChartSymbol[] {
   const { stitchCount, stitchIndex } = node;
-  const start = addScaled(foot, getDirection(foot, top), SYMBOL_GAP);
+  const start = getTurningChainStart(node, nodeIndex, shape);
+  const { top } = getItem(shape.nodes, nodeIndex);
+  const outwardSign = nodeIndex === 0 ? shape.direction : -shape.direction;
   const halfAngle = outwardSign * getHalfAngle(getDistance(start, top), stitchCount * MIN_TURNING_CHAIN_LENGTH);
   const arc = { start, end: top, halfAngle };
   const length = getChainLength(getArcLength(arc) / stitchCount);
@@ -95,14 +85,35 @@ function placeTallStitch(node: GraphNode, { top, foot, legFeet, tangent, width }
   return { ...createSymbol(node, raiseFoot(foot), top, tangent), legFeet: legFeet.map(raiseFoot), width };
 }
 
+/** Returns the distance from the top edge to the middle of a chain, which is level with the symbols beside it. */
+function getChainDepth({ structure: { nodes }, basePoints }: RowShape, index: number): number {
+  if (basePoints.length === 0) return CHAIN_THICKNESS / 2;
+  const isBetweenShortStitches = nodes[index - 1]?.stitch?.height === 1 && nodes[index + 1]?.stitch?.height === 1;
+  return isBetweenShortStitches ? SHORT_SYMBOL_LENGTH / 2 : SYMBOL_GAP / 2;
+}
+
+function getChainCenter(shape: RowShape, index: number): Point {
+  const { top, tangent } = getItem(shape.nodes, index);
+  return addScaled(top, getPerpendicular(tangent), -getChainDepth(shape, index));
+}
+
+function placeChain(node: GraphNode, index: number, shape: RowShape): ChartSymbol {
+  const { tangent, width } = getItem(shape.nodes, index);
+  const center = getChainCenter(shape, index);
+  // Chains on either side of a sharp corner are closer together than their distance along the edge.
+  const getSpacing = (otherIndex: number): number =>
+    shape.structure.nodes[otherIndex]?.kind === 'chain'
+      ? getDistance(center, getChainCenter(shape, otherIndex))
+      : width;
+  const length = getChainLength(Math.min(getSpacing(index - 1), getSpacing(index + 1)));
+  return createCenteredSymbol({ ...node, loop: 'both' }, center, tangent, length);
+}
+
 function placeNode(node: GraphNode, index: number, shape: RowShape): ChartSymbol | ChartSymbol[] {
+  if (node.kind === 'turningChain') return placeTurningChain(node, index, shape);
+  if (node.kind === 'chain') return placeChain(node, index, shape);
   const placed = getItem(shape.nodes, index);
-  if (node.kind === 'turningChain')
-    return placeTurningChain(node, placed, index === 0 ? shape.direction : -shape.direction);
-  if (node.kind === 'stitch')
-    return (node.stitch?.height ?? 1) > 1 ? placeTallStitch(node, placed) : placeShortStitch(node, placed);
-  const center = interpolatePoints(placed.top, placed.foot, shape.basePoints.length > 0 ? 0.2 : 0.5);
-  return createCenteredSymbol({ ...node, loop: 'both' }, center, placed.tangent, getChainLength(placed.width));
+  return (node.stitch?.height ?? 1) > 1 ? placeTallStitch(node, placed) : placeShortStitch(node, placed);
 }
 
 /** Returns the one symbol for single crochets that share a stitch, or `null` for any other group. */
@@ -122,37 +133,15 @@ function placeShortIncrease({ firstIndex, lastIndex }: NodeGroup, shape: RowShap
   return { ...symbol, stitchEndIndex: symbol.stitchIndex + members.length, width: members.length };
 }
 
-function placeAttachment({ kind, nodeIndex, stitchIndex, colorKey }: Attachment, shape: RowShape): ChartSymbol {
-  const createAt = (stitch: StitchDefinition, center: Point, axis: Point, length = MAX_CHAIN_LENGTH): ChartSymbol =>
-    createCenteredSymbol({ stitch, loop: 'both', colorKey, stitchIndex }, center, axis, length);
-  const { top, foot, tangent } = getItem(shape.nodes, kind === 'openingJoin' ? 0 : nodeIndex);
-  const up = getPerpendicular(tangent);
-  switch (kind) {
-    case 'picot':
-      return createAt(STITCHES.picot, addScaled(top, up, (MAX_CHAIN_LENGTH + SYMBOL_GAP) / 2), up);
-    case 'extensionChain':
-      return createAt(STITCHES.ch, addScaled(foot, up, -FOOT_GAP), tangent);
-    case 'openingJoin':
-      return createAt(STITCHES.slst, addScaled(shape.basePoints[nodeIndex] ?? foot, up, FOOT_GAP), up, FOOT_GAP);
-    case 'closingJoin': {
-      // A round that is cut open is joined at its far end.
-      const center = shape.band.isClosed
-        ? addScaled(top, tangent, -shape.direction * JOIN_DISTANCE)
-        : addScaled(getItem(shape.nodes, shape.nodes.length - 1).top, tangent, shape.direction * MAX_CHAIN_LENGTH);
-      return createAt(STITCHES.slst, addScaled(center, up, -FOOT_GAP), up, FOOT_GAP);
-    }
-  }
-}
-
-function placeMagicRing(): ChartSymbol {
+function placeMagicRing(center: Point): ChartSymbol {
   const source = { stitch: STITCHES.mr, loop: 'both', colorKey: null, stitchIndex: -1 } as const;
-  return createCenteredSymbol(source, ORIGIN, UP, 2 * MAGIC_RING_RADIUS - SYMBOL_GAP);
+  return createCenteredSymbol(source, center, UP, 2 * MAGIC_RING_RADIUS - SYMBOL_GAP);
 }
 
 /** Returns the symbols of a row in working order. */
 export function placeSymbols(shape: RowShape): ChartSymbol[] {
   const { nodes, groups, attachments } = shape.structure;
-  if (nodes.length === 0) return [placeMagicRing()];
+  if (nodes.length === 0) return [placeMagicRing(getItem(shape.band.points, 0))];
   const symbolsByNode = nodes.map((node, index) => placeNode(node, index, shape));
   for (const group of groups) {
     const increase = placeShortIncrease(group, shape);

@@ -2,7 +2,8 @@ import { getBounds, intersectsBounds, type Bounds } from '../bounds';
 import type { RowShape } from '../layout/rowShape';
 import type { Chart, ChartRow } from '../layoutChart';
 import { memoizeByIdentity } from '../memoizeByIdentity';
-import { placeSymbols, type ChartSymbol } from './placeSymbols';
+import type { ChartSymbol } from './chartSymbol';
+import { placeSymbols } from './placeSymbols';
 
 /** Consecutive symbols of a row: the unit in which a chart is culled and its path data is cached. */
 export interface SymbolChunk {

@@ -1,5 +1,5 @@
-import { clamp, getItem, getSum } from '../numbers';
-import { getDistance, interpolatePoints, rotatePoint, type Point } from '../point';
+import { clamp, getItem, getMean, getSum } from '../numbers';
+import { getDistance, interpolatePoints, ORIGIN, rotatePoint, type Point } from '../point';
 import { transformShape, type PlacedRow, type RowShape, type ShapeTransform } from './rowShape';
 
 /** The sideways displacement of a group for each unit of its height, at `x`. */
@@ -16,8 +16,9 @@ interface SlopeBin {
 
 const BIN_WIDTH = 0.5;
 const MAX_SLOPE = 1;
-/** Fabric stays straight below this mean slope, or when its rows agree less than this on the direction of the slope. */
+/** A row leans from this mean slope. Fabric bends when enough of its rows lean, and they agree on the direction. */
 const MIN_MEAN_SLOPE = 0.18;
+const MIN_LEANING_SHARE = 0.3;
 const MIN_AGREEMENT = 0.75;
 
 function getLeans({ structure, nodes }: RowShape): Lean[] {
@@ -54,18 +55,18 @@ function addLeans(bins: Map<number, SlopeBin>, leans: Lean[], rowCount: number):
 /** Returns the slopes of the fabric by bin index, or `null` when it is straight. */
 function measureSlopes(rowCounts: ReadonlyMap<RowShape, number>): Map<number, SlopeBin> | null {
   const rows = [...rowCounts].map(([shape, rowCount]) => ({ leans: getLeans(shape), rowCount }));
-  const leanCount = getSum(rows.map(({ leans, rowCount }) => leans.length * rowCount));
-  const magnitudes = rows.map(({ leans, rowCount }) => rowCount * getSum(leans.map(({ slope }) => Math.abs(slope))));
-  if (getSum(magnitudes) <= MIN_MEAN_SLOPE * leanCount) return null;
+  const leaningRows = rows.filter(({ leans }) => getMean(leans.map(({ slope }) => Math.abs(slope))) > MIN_MEAN_SLOPE);
+  const leaningRowCount = getSum(leaningRows.map(({ rowCount }) => rowCount));
+  if (leaningRowCount < Math.max(2, MIN_LEANING_SHARE * getSum([...rowCounts.values()]))) return null;
 
   const bins = new Map<number, SlopeBin>();
-  for (const { leans, rowCount } of rows) addLeans(bins, leans, rowCount);
+  for (const { leans, rowCount } of leaningRows) addLeans(bins, leans, rowCount);
   const agreedSum = getSum([...bins.values()].map(({ slopeSum }) => Math.abs(slopeSum)));
   return agreedSum > MIN_AGREEMENT * getSum([...bins.values()].map(({ magnitudeSum }) => magnitudeSum)) ? bins : null;
 }
 
 /** Creates the transform that turns each bin by its slope. Rows move apart by `stretch` to keep their height. */
-function createBend(bins: ReadonlyMap<number, SlopeBin>): ShapeTransform & { stretch: number } {
+function createBend(bins: ReadonlyMap<number, SlopeBin>, pivot: Point): ShapeTransform & { stretch: number } {
   const binIndexes = [...bins.keys()].sort((first, second) => first - second);
   const firstBinIndex = getItem(binIndexes, 0);
   const binCount = getItem(binIndexes, binIndexes.length - 1) - firstBinIndex + 1;
@@ -81,13 +82,17 @@ function createBend(bins: ReadonlyMap<number, SlopeBin>): ShapeTransform & { str
   const stretch = segments.reduce((maximum, { angle }) => Math.max(maximum, 1 / Math.cos(angle)), 1);
   const getSegmentIndex = (x: number): number => clamp(Math.floor(x / BIN_WIDTH) - firstBinIndex, 0, binCount - 1);
   const getAngleAt = (x: number): number => getItem(segments, getSegmentIndex(x)).angle;
+  const getBaselinePoint = (x: number): Point => {
+    const index = getSegmentIndex(x);
+    const segment = getItem(segments, index);
+    return interpolatePoints(segment.start, segment.end, x / BIN_WIDTH - firstBinIndex - index);
+  };
+  const bentPivot = getBaselinePoint(pivot.x);
   return {
     stretch,
     mapPoint: ({ x, y }) => {
-      const index = getSegmentIndex(x);
-      const segment = getItem(segments, index);
-      const point = interpolatePoints(segment.start, segment.end, x / BIN_WIDTH - firstBinIndex - index);
-      return { x: point.x, y: point.y + y * stretch };
+      const point = getBaselinePoint(x);
+      return { x: pivot.x + point.x - bentPivot.x, y: pivot.y + point.y - bentPivot.y + (y - pivot.y) * stretch };
     },
     mapTangent: (tangent, { x }) =>
       rotatePoint(tangent, -(getAngleAt(x - BIN_WIDTH / 2) + getAngleAt(x + BIN_WIDTH / 2)) / 2),
@@ -105,13 +110,14 @@ function subdivideBand(shape: RowShape): RowShape {
 /**
  * Bends straight rows whose stitches lean the same way row after row, until the stitches are square to their row as
  * they are in fabric. This turns stacked increases and decreases into chevrons, mitered squares and triangles.
+ * `pivot` stays where it is.
  */
-export function bendRows(placedRows: PlacedRow[]): PlacedRow[] {
+export function bendRows(placedRows: PlacedRow[], pivot: Point = ORIGIN): PlacedRow[] {
   const rowCounts = new Map<RowShape, number>();
   for (const { shape } of placedRows) rowCounts.set(shape, (rowCounts.get(shape) ?? 0) + 1);
   const bins = measureSlopes(rowCounts);
   if (!bins) return placedRows;
-  const bend = createBend(bins);
+  const bend = createBend(bins, pivot);
   const bentShapes = new Map([...rowCounts.keys()].map((shape) => [shape, transformShape(subdivideBand(shape), bend)]));
   return placedRows.map(({ row, shape, offsetY }) => ({
     row,

@@ -1,4 +1,4 @@
-import type { Point } from '../point';
+import { LEFT, type Point } from '../point';
 
 export interface FramePosition {
   /** The distance along the row, in the working direction of a right-handed first row: leftwards, or anticlockwise. */
@@ -18,8 +18,6 @@ export interface Frame {
   /** The distance between samples at which a polyline along the frame looks smooth. */
   sampleSpacing: number;
 }
-
-const LEFT: Point = { x: -1, y: 0 };
 
 export const STRAIGHT_FRAME: Frame = {
   toPoint: (along, level) => ({ x: -along, y: -level }),

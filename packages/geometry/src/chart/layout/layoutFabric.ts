@@ -92,8 +92,14 @@ export function layoutFlatFabric(fabric: Fabric, isInRounds: boolean, metrics: S
     const rounds = layoutRounds(rows, foundation, { metrics, turnFraction: isClosed ? 1 : 0.5 });
     return { kind: 'rounds', placedRows: [foundation.placedRow, ...rounds] };
   }
-  const placedRows = layoutRows(start === 'ring' ? anchorOnRing(rows) : rows, foundation.edge, { metrics });
-  return { kind: 'rows', placedRows: bendRows([foundation.placedRow, ...placedRows]) };
+  if (start === 'ring') {
+    const placedRows = layoutRows(anchorOnRing(rows), foundation.edge, { metrics });
+    return { kind: 'rows', placedRows: [foundation.placedRow, ...bendRows(placedRows, foundation.edge[0])] };
+  }
+  return {
+    kind: 'rows',
+    placedRows: bendRows([foundation.placedRow, ...layoutRows(rows, foundation.edge, { metrics })]),
+  };
 }
 
 /** Places `fabric` for a chart: the part that lies flat, followed by the part that forms a tube. */

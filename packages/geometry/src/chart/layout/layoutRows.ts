@@ -8,7 +8,7 @@ import { measureRow, type StitchMetrics } from './measureRow';
 import { getTopEdge, placeRow } from './placeRow';
 import type { PlacedRow, RowShape } from './rowShape';
 import { getBaseExtent, spaceFlatRow, type FlatRowInput } from './spaceFlatRow';
-import { packToLength, spaceEvenly, spaceNodes } from './spaceNodes';
+import { packWidths, spaceEvenly, spaceNodes, squeezeWidths } from './spaceNodes';
 
 interface RowsOptions {
   metrics: StitchMetrics;
@@ -23,19 +23,20 @@ interface RowStep {
   rise: number;
 }
 
-/** The stitches of a narrow round of a tube are spread out to stay above their bases, up to this factor. */
-const MAX_TUBE_SPREAD = 2.2;
+/** The stitches of a narrow round of a tube stay above their bases while they are at most this far apart. */
+const MAX_TUBE_SPACING = 5;
 const EDGE_TOLERANCE = 0.02;
 const RECENT_EDGE_COUNT = 12;
 
 export function getSpreadLength(roundLength: number, tubeLength: number): number {
-  return Math.min(tubeLength, roundLength * MAX_TUBE_SPREAD);
+  return Math.min(tubeLength, roundLength * MAX_TUBE_SPACING);
 }
 
 function spaceTubeRound({ measures, anchors, basePositions }: FlatRowInput, tubeLength: number): number[] {
   const length = getSpreadLength(measures.length, tubeLength);
   if (anchors.length === 0) return spaceEvenly(measures, getBaseExtent(basePositions).center - length / 2, length);
-  return spaceNodes(anchors, packToLength(measures, length), null);
+  const tight = packWidths(squeezeWidths(measures, length));
+  return spaceNodes(anchors, { tight, loose: tight.map((along) => along * MAX_TUBE_SPACING) }, null);
 }
 
 /** Compares rows two apart, since stitch patterns often alternate between a long and a short row. */

@@ -1,4 +1,4 @@
-import { isUncountedTurningChain, type GraphNode } from '../../graph/stitchGraph';
+import type { GraphNode } from '../../graph/stitchGraph';
 import { clamp, getItem, interpolate } from '../numbers';
 import { getGroupCenter, type Anchor } from './anchors';
 import type { FramePosition } from './frame';
@@ -16,6 +16,7 @@ export interface LevelInput {
   elasticity: number;
   /** Added to every top, in a round that has too many stitches to lie flat. */
   lift: number;
+  maxSag: number;
 }
 
 /** A node in frame coordinates. */
@@ -68,7 +69,7 @@ function isScallop({ firstIndex, lastIndex }: Anchor, { nodes }: LevelInput): bo
 
 /** Returns the nodes that are worked into the row below; the other entries are `undefined`. */
 function levelAnchoredNodes(input: LevelInput): (LeveledNode | undefined)[] {
-  const { nodes, heights, anchors, alongs, skyline, elasticity, lift } = input;
+  const { nodes, heights, anchors, alongs, skyline, elasticity, lift, maxSag } = input;
   const leveled = nodes.map((): LeveledNode | undefined => undefined);
   let levelSum = 0;
   let anchoredCount = 0;
@@ -83,12 +84,14 @@ function levelAnchoredNodes(input: LevelInput): (LeveledNode | undefined)[] {
       anchoredCount++;
     }
   }
+  const meanLevel = levelSum / anchoredCount;
   leveled.forEach((node, index) => {
     if (!node) return;
     const { foot } = node;
     const along = getItem(alongs, index);
     const height = node.topLevel - foot.level;
-    let rise = clamp(levelSum / anchoredCount - foot.level, height * (1 - elasticity), height * (1 + elasticity));
+    const evenRise = meanLevel - foot.level;
+    let rise = Math.max(clamp(evenRise, height * (1 - elasticity), height * (1 + elasticity)), evenRise - maxSag);
     if (node.isInScallop) {
       rise = Math.sqrt(
         Math.max(rise ** 2 - SCALLOP_ROUNDNESS * (along - foot.along) ** 2, (rise * MIN_SCALLOP_RISE) ** 2),
@@ -104,18 +107,12 @@ export function levelNodes(input: LevelInput): LeveledNode[] {
   const { nodes, heights, alongs, defaultLevel, lift } = input;
   const anchoredNodes = levelAnchoredNodes(input);
   let neighbor = anchoredNodes.find((node) => node !== undefined);
-  let previousTopLevel = defaultLevel;
-  return nodes.map((node, index) => {
-    let leveled = anchoredNodes[index];
-    neighbor = leveled ?? neighbor;
-    if (!leveled) {
-      const height = getItem(heights, index);
-      // A turning chain at the end of a row stands beside the next row.
-      const startsNextRow = index > 0 && index === nodes.length - 1 && isUncountedTurningChain(node);
-      const topLevel = startsNextRow ? previousTopLevel + height : (neighbor?.topLevel ?? defaultLevel + height + lift);
-      leveled = { foot: { along: getItem(alongs, index), level: topLevel - height }, topLevel, isInScallop: false };
-    }
-    previousTopLevel = leveled.topLevel;
-    return leveled;
+  return nodes.map((_, index) => {
+    const anchoredNode = anchoredNodes[index];
+    neighbor = anchoredNode ?? neighbor;
+    if (anchoredNode) return anchoredNode;
+    const height = getItem(heights, index);
+    const topLevel = neighbor?.topLevel ?? defaultLevel + height + lift;
+    return { foot: { along: getItem(alongs, index), level: topLevel - height }, topLevel, isInScallop: false };
   });
 }

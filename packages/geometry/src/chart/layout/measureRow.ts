@@ -9,6 +9,8 @@ export interface StitchMetrics {
   chainLength: number;
   /** The width of a turning chain that does not count as a stitch. */
   turningChainWidth: number;
+  /** The furthest that the top of a stitch can be below the mean of its row, where short stitches are stacked. */
+  maxSag: number;
 }
 
 /** The size of each node of a row. A node is narrowed as far as its minimum width where the row is crowded. */
@@ -69,7 +71,9 @@ export function forEachChainRun(
 
 export function measureRow({ nodes, groups }: RowStructure, metrics: StitchMetrics): RowMeasures {
   const widths = nodes.map((node) => (isUncountedTurningChain(node) ? metrics.turningChainWidth : 1));
-  const minWidths = widths.map((width) => width * MIN_STITCH_WIDTH);
+  const minWidths = widths.map((width, index) =>
+    nodes[index]?.stitch?.group === 'decrease' ? width : width * MIN_STITCH_WIDTH,
+  );
   for (const { firstIndex, lastIndex } of groups) {
     for (let index = firstIndex; lastIndex > firstIndex && index <= lastIndex; index++) {
       const stitch = nodes[index]?.stitch;

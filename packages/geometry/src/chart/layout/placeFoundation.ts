@@ -1,6 +1,5 @@
 import type { Fabric, GraphRow } from '../../graph/stitchGraph';
-import { ORIGIN, rotatePoint, type Point } from '../point';
-import { STRAIGHT_FRAME } from './frame';
+import { LEFT, ORIGIN, rotatePoint, type Point } from '../point';
 import { CHAIN_THICKNESS } from './measureRow';
 import { placeChain } from './placeRow';
 import type { PlacedNode, PlacedRow } from './rowShape';
@@ -15,7 +14,6 @@ export interface PlacedFoundation {
 export const MAGIC_RING_RADIUS = 0.6;
 
 const RING_CHAIN_LENGTH = 0.8;
-const LEFT = STRAIGHT_FRAME.getTangent(0);
 const HALF_THICKNESS = CHAIN_THICKNESS / 2;
 
 function createPlacedRow(row: GraphRow, nodes: PlacedNode[], bandPoints: Point[], bandHeight = 1): PlacedRow {

@@ -129,6 +129,7 @@ export function placeRow(input: PlacementInput): RowShape {
     defaultLevel,
     elasticity,
     lift,
+    maxSag: input.metrics.maxSag,
   });
   const nodes = placeNodes(input, leveled);
   archChains(input, leveled, skyline, nodes);

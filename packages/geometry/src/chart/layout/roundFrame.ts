@@ -1,4 +1,5 @@
-import { addScaled, getDirection, rotatePoint, type Point } from '../point';
+import { getModulo } from '../numbers';
+import { addScaled, getDirection, rotatePoint, UP, type Point } from '../point';
 import type { Frame, FramePosition } from './frame';
 
 /** A circle or a regular polygon, cut in half and extended by a horizontal spine for an oval or a rectangle. */
@@ -14,7 +15,6 @@ export interface RoundFrame extends Frame {
 }
 
 const FULL_TURN = 2 * Math.PI;
-const UP: Point = { x: 0, y: -1 };
 /** Half of the distance over which the tangent turns at a corner. */
 const TANGENT_STEP = 0.45;
 
@@ -64,7 +64,7 @@ export function createRoundFrame(outline: Outline, referenceLevel: number): Roun
   const endX = spineLength / 2;
 
   const toPoint = (along: number, level: number): Point => {
-    const distance = along - Math.floor(along / period) * period;
+    const distance = getModulo(along, period);
     const side = distance < period / 2 ? -1 : 1;
     const spineDistance = (distance % (period / 2)) - endLength;
     if (spineDistance > 0) return { x: side * (endX - spineDistance), y: -side * level };

@@ -1,3 +1,4 @@
+import { getModulo } from '../numbers';
 import type { FramePosition } from './frame';
 
 /** Returns the highest level of the row below near `along`, or -Infinity beyond its ends. */
@@ -8,7 +9,7 @@ export function createSkyline(basePositions: readonly FramePosition[], period: n
   const binCount = period === null ? null : Math.max(1, Math.min(basePositions.length, Math.floor(period)));
   const getBinIndex = (along: number): number => {
     if (period === null || binCount === null) return Math.round(along + 0.25);
-    return ((Math.round((along / period) * binCount) % binCount) + binCount) % binCount;
+    return getModulo(Math.round((along / period) * binCount), binCount);
   };
   const levels = new Map<number, number>();
   for (const { along, level } of basePositions) {

@@ -51,6 +51,19 @@ function getFullness({ nodes, measures, anchors, basePositions, isWidening }: Fl
   return Math.max(0, Math.min(length * innerExcessShare, length - getBaseExtent(basePositions).length));
 }
 
+function replaceWidthsBetweenGroups(
+  widths: readonly number[],
+  replacements: readonly number[],
+  anchors: readonly Anchor[],
+): number[] {
+  const replaced = [...widths];
+  anchors.forEach(({ lastIndex }, anchorIndex) => {
+    const nextIndex = anchors[anchorIndex + 1]?.firstIndex ?? lastIndex;
+    for (let index = lastIndex + 1; index < nextIndex; index++) replaced[index] = getItem(replacements, index);
+  });
+  return replaced;
+}
+
 function loosenAtSkips(widths: readonly number[], anchors: readonly Anchor[]): number[] {
   const loose = packWidths(widths);
   let slack = 0;
@@ -91,13 +104,17 @@ function getRowDrift({ nodes, anchors, basePositions }: FlatRowInput, alongs: re
 /** Returns the `along` of each node of a row with two free ends. */
 export function spaceFlatRow(input: FlatRowInput): number[] {
   const { nodes, measures, anchors, basePositions } = input;
-  const widths = squeezeWidths(measures, measures.length - getFullness(input));
-  const tight = packWidths(widths);
+  const fullness = getFullness(input);
+  const widths = squeezeWidths(measures, measures.length - fullness);
+  // In lace, the chains between groups arch as far as it takes for each group to stand on its base.
+  const isLace = fullness > TOLERANCE;
+  const tight = packWidths(isLace ? replaceWidthsBetweenGroups(widths, measures.minWidths, anchors) : widths);
+  const loose = loosenAtSkips(isLace ? replaceWidthsBetweenGroups(widths, measures.widths, anchors) : widths, anchors);
   if (anchors.length === 0) {
     const shift = getBaseExtent(basePositions).center - getRowExtent(nodes, tight).center;
     return tight.slice(0, -1).map((along) => along + shift);
   }
-  const alongs = spaceNodes(releaseEdges(anchors, tight), { tight, loose: loosenAtSkips(widths, anchors) }, null);
+  const alongs = spaceNodes(releaseEdges(anchors, tight), { tight, loose }, null);
   const drift = getRowDrift(input, alongs);
   return drift === 0 ? alongs : alongs.map((along) => along - drift);
 }

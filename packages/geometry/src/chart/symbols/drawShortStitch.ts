@@ -5,6 +5,7 @@ import type { GlyphAxes, Stroke } from './stroke';
 const CROSS_RADIUS = 0.25;
 const SHAPING_CROSS_RADIUS = 0.13;
 const SHAPING_HALF_WIDTH = 0.46;
+const TRIPLE_INCREASE_HALF_WIDTH = 0.62;
 const SHAPING_HALF_HEIGHT = 0.36;
 
 function drawCross({ drawLine }: GlyphAxes, up: number, radius: number): Stroke[] {
@@ -17,11 +18,12 @@ function drawCross({ drawLine }: GlyphAxes, up: number, radius: number): Stroke[
 /** Draws a small cross within a V (`openingSign` 1) or an inverted V (-1). A third leg is a line through the middle. */
 function drawShaping(axes: GlyphAxes, length: number, openingSign: 1 | -1, legCount: number): Stroke[] {
   const halfHeight = Math.min(SHAPING_HALF_HEIGHT, length / 2);
+  const halfWidth = legCount > 2 && openingSign === 1 ? TRIPLE_INCREASE_HALF_WIDTH : SHAPING_HALF_WIDTH;
   const opening = length / 2 + openingSign * halfHeight;
   const apex = length / 2 - openingSign * halfHeight;
   const crossCenter = opening - openingSign * SHAPING_CROSS_RADIUS;
   return [
-    axes.drawLine([-SHAPING_HALF_WIDTH, opening], [0, apex], [SHAPING_HALF_WIDTH, opening]),
+    axes.drawLine([-halfWidth, opening], [0, apex], [halfWidth, opening]),
     ...drawCross(axes, crossCenter, SHAPING_CROSS_RADIUS),
     ...(legCount > 2 ? [axes.drawLine([0, apex], [0, crossCenter])] : []),
   ];
