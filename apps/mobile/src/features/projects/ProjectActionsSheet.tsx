@@ -76,7 +76,7 @@ export function ProjectActionsSheet({ project, onClose, onDeleted, children }: P
   if (page === 'delete') {
     return (
       <Sheet title="Delete this project?" onClose={onClose}>
-        <Text>“{name}” and your place in it will be removed. Its pattern stays in your patterns.</Text>
+        <Text>“{name}” and your place in it will be removed. </Text>
         <Button label="Delete project" variant="destructive" onPress={deleteProject} />
         <Button label="Keep project" variant="text" onPress={onClose} />
       </Sheet>

@@ -32,6 +32,7 @@ export function CountingTarget({ prompt, onPress, onUndo, accessory }: CountingT
   const colors = useColors();
   const { isCompact, targetHeight } = useTrackerLayout();
   const { status, title, instruction, actionLabel, colorHex } = prompt;
+  const instructionVariant = title === undefined ? 'heading' : 'bodyLarge';
   return (
     <View style={{ height: targetHeight }}>
       <Touchable
@@ -60,7 +61,11 @@ export function CountingTarget({ prompt, onPress, onUndo, accessory }: CountingT
               {title}
             </Text>
           )}
-          <Text {...TEXT_PROPS} variant={isCompact ? 'body' : 'bodyLarge'} numberOfLines={title === undefined ? 4 : 2}>
+          <Text
+            {...TEXT_PROPS}
+            variant={isCompact ? 'body' : instructionVariant}
+            numberOfLines={title === undefined ? 4 : 2}
+          >
             {instruction}
           </Text>
         </VStack>
@@ -78,8 +83,9 @@ export function CountingTarget({ prompt, onPress, onUndo, accessory }: CountingT
 
 /** "Increase" is as large as a counter, and "Half double crochet" still fits one line. */
 function getTitleSize(title: string): { fontSize: number; lineHeight: number } {
-  const lineWidthInHalfEms = 540;
-  const fontSize = Math.min(52, Math.max(24, lineWidthInHalfEms / title.length));
+  const lineWidth = 290;
+  const characterWidthEm = 0.54;
+  const fontSize = Math.min(52, Math.max(24, lineWidth / (title.length * characterWidthEm)));
   return { fontSize, lineHeight: fontSize * 1.2 };
 }
 

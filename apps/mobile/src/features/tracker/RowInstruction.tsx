@@ -3,10 +3,13 @@ import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import { Text } from '../../ui/Text';
-import { FONTS, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { splitRowText } from './splitRowText';
+
+/** A longer row is set in smaller type. */
+const MAX_SHORT_ROW_LENGTH = 32;
 
 interface RowInstructionProps {
   row: ExpandedRow;
@@ -23,6 +26,7 @@ export const RowInstruction = memo(function RowInstruction({
 }: RowInstructionProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const segments = useMemo(() => splitRowText(row), [row]);
+  const variant = row.sourceText.length > MAX_SHORT_ROW_LENGTH ? 'body' : 'bodyLarge';
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
@@ -33,7 +37,7 @@ export const RowInstruction = memo(function RowInstruction({
       {segments.map(({ start, end, text, run }) => {
         if (!run) {
           return (
-            <Text key={start} variant="bodyLarge">
+            <Text key={start} variant={variant}>
               {text}
             </Text>
           );
@@ -44,6 +48,7 @@ export const RowInstruction = memo(function RowInstruction({
           <InstructionChip
             key={isActive ? `active-${start}` : start}
             text={text}
+            variant={variant}
             isActive={isActive}
             onLayout={isActive ? scrollToChip : undefined}
             onPress={() => onPressRun(row, run)}
@@ -56,12 +61,13 @@ export const RowInstruction = memo(function RowInstruction({
 
 interface InstructionChipProps {
   text: string;
+  variant: 'body' | 'bodyLarge';
   isActive: boolean;
   onPress: () => void;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function InstructionChip({ text, isActive, onPress, onLayout }: InstructionChipProps): ReactElement {
+function InstructionChip({ text, variant, isActive, onPress, onLayout }: InstructionChipProps): ReactElement {
   const colors = useColors();
   const stateStyle = isActive
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
@@ -73,9 +79,9 @@ function InstructionChip({ text, isActive, onPress, onLayout }: InstructionChipP
       aria-selected={isActive}
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.chip, stateStyle]}
+      style={[styles.chip, isActive && styles.activeChip, stateStyle]}
     >
-      <Text variant="bodyLarge" color={isActive ? 'primary' : 'text'} style={isActive && styles.activeText}>
+      <Text variant={variant} color={isActive ? 'primary' : 'text'}>
         {text}
       </Text>
     </Touchable>
@@ -86,5 +92,6 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
   segments: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   chip: { maxWidth: '100%', paddingHorizontal: SPACING.md, borderRadius: RADIUS.control, borderWidth: 1 },
-  activeText: { fontFamily: FONTS.bold },
+  /** The same outer size as `chip`, so that a tap does not reflow the row. */
+  activeChip: { paddingHorizontal: SPACING.md - 1, borderWidth: 2 },
 });

@@ -1,5 +1,5 @@
 import type { ProjectStatus } from '@crochet/contracts';
-import { describeStitches, formatCount, type PatternContent } from '@crochet/pattern';
+import { capitalize, describeStitches, formatCount, type PatternContent } from '@crochet/pattern';
 
 import { type Cursor, getRowCount, getSteps, isAfterLastRow } from './position/cursor';
 import type { Focus, StitchFocus } from './position/focus';
@@ -49,7 +49,7 @@ function getStepPrompt(cursor: Cursor, text: string): Prompt {
   const content =
     text.length > MAX_INLINE_STEP_LENGTH
       ? { instruction: 'Follow the step above.', longText: text }
-      : { instruction: text };
+      : { instruction: capitalize(text) };
   return { status, ...content, actionLabel: 'Tap when done' };
 }
 
