@@ -1,4 +1,6 @@
 import { MAX_PROJECT_NAME_LENGTH } from '@crochet/contracts';
+import { useNavigation } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 
@@ -13,6 +15,7 @@ import { DEFAULT_PROJECT_NAME } from './createProjectRecords';
 import { useProjectActivation } from './useProjectActivation';
 
 export function NewProjectScreen(): ReactElement {
+  const navigation = useNavigation();
   const { startProject } = useProjectActivation();
   const [name, setName] = useState('');
   const patterns = [...useRecords('pattern')].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
@@ -38,6 +41,12 @@ export function NewProjectScreen(): ReactElement {
       </Card>
       <Heading>From a pattern</Heading>
       <Card>
+        <ListItem
+          title="Paste a pattern"
+          description="We check it, then guide you stitch by stitch"
+          icon={ClipboardPaste}
+          onPress={() => navigation.navigate('Check')}
+        />
         {patterns.map(({ id, data }) => (
           <ListItem
             key={id}
