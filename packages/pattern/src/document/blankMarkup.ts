@@ -3,7 +3,7 @@ const HTML_TAG = /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[
 const LEADING_BOLD_TEXT = /^([-*#>\d. \t]{0,8}?)(?:\*\*|__)([^*_\n,]{1,80})(?:\*\*|__)/gm;
 /** The line break in "9th⏎rnd:", "Next⏎row:" and "Row⏎3:". */
 const LINE_BREAK_IN_LABEL =
-  /\r?\n(?:(?=(?:rows?|rnds?|rounds?):)(?<=(?:\d(?:st|nd|rd|th)|next|next \d+)\s{1,3})|(?=\d+(?: \([a-z ]+\))?:)(?<=[.:)] (?:row|rnd|round)\s{1,3}))/gi;
+  /\r?\n(?:(?=(?:rows?|rnds?|rounds?):)(?<=(?:\d(?:st|nd|rd|th)|next|next \d+)\s{1,3})|(?=\d+(?: \([a-z ]+\))?:)(?<=(?:[.:)] |\n|^)(?:row|rnd|round)\s{1,3}))/gi;
 
 function toSpaces(text: string): string {
   return ' '.repeat(text.length);

@@ -16,6 +16,13 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
   '”': '"',
   '″': '"',
   '×': 'x',
+  // Cyrillic letters that replace their Latin lookalikes in translated patterns.
+  а: 'a',
+  е: 'e',
+  і: 'i',
+  о: 'o',
+  р: 'p',
+  с: 'c',
   х: 'x',
   Х: 'x',
   '。': '.',

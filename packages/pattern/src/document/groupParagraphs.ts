@@ -1,17 +1,10 @@
 import { isFrontMatterHeading, isHeading, measureInlineHeading } from './headings';
-import {
-  continuesProse,
-  continuesRow,
-  isPageFooter,
-  isTotalOnly,
-  isUnfinished,
-  type RowContext,
-} from './lineContinuation';
+import { continuesProse, continuesRow, isPageFooter, isUnfinished, type RowContext } from './lineContinuation';
 import { listRowContexts } from './listRowContexts';
 import type { RowLabel } from './parseRowLabel';
-import { startsWithRowReference } from './parseRowReference';
+import { createRecognitionState, isRowLabel, isUnlabeledRow, type RecognitionState } from './recognizeRows';
 import type { Line } from './splitLines';
-import { endsWithBracketedTotal, isFoundation, isInstruction, namesStitch } from './vocabulary';
+import { isInstruction } from './vocabulary';
 
 /** The lines of one row, heading or piece of prose. */
 export interface Paragraph {
@@ -21,27 +14,12 @@ export interface Paragraph {
   lines: [Line, ...Line[]];
 }
 
-interface GroupingState {
+interface GroupingState extends RecognitionState {
   paragraphs: Paragraph[];
-  /** The forms of label that the text uses beyond doubt. */
-  hasWordedLabels: boolean;
-  acceptsUnlabeledRows: boolean;
-  lastLabel: RowLabel | null;
-  isInFrontMatter: boolean;
 }
-
-/** After a label without a colon, these words show that the line is a sentence about that row. */
-const PROSE_AFTER_LABEL =
-  /^ *(?:is|are|was|will|should|has|have|forms?|sets?|makes|until|of|and|or|for (?:pat|a total)|once|twice|again|(?:\d+|[a-z]+) (?:more )?times?)\b/;
-const NOTE_WORDING = /\b(?:counts? as|is|are|will|should|can|may)\b/;
-const MEASUREMENT = /^\d+[.,]\d+ *(?:mm|cm|m|in|inch(?:es)?|oz|g|")(?![a-z])/;
 
 function getLastLine(paragraph: Paragraph): Line {
   return paragraph.lines.at(-1) ?? paragraph.lines[0];
-}
-
-function isNextInSequence(label: RowLabel, lastLabel: RowLabel | null): boolean {
-  return label.rowNumbers[0] === (lastLabel?.rowNumbers.at(-1) ?? 0) + 1;
 }
 
 function followsUnfinishedLine(line: Line, state: GroupingState): boolean {
@@ -52,68 +30,6 @@ function followsUnfinishedLine(line: Line, state: GroupingState): boolean {
     !line.followsBlankLine &&
     isUnfinished(getLastLine(paragraph))
   );
-}
-
-/** Notes, captions and assembly steps are numbered too, and a wrapped "ch 1." puts "1." at the start of a line. */
-function isBareRowLabel(line: Line, label: RowLabel, state: GroupingState): boolean {
-  const instruction = line.foldedText.slice(label.end);
-  const isInSequence = isNextInSequence(label, state.lastLabel);
-  if (label.terminator === 'none') {
-    // A table row, as in "3  (sc, inc) x 6  18".
-    return (
-      isInSequence &&
-      !state.hasWordedLabels &&
-      /^ +(?:\d+ ?[a-z]|[([*])/.test(instruction) &&
-      isInstruction(instruction)
-    );
-  }
-  if (MEASUREMENT.test(line.foldedText)) {
-    return false;
-  }
-  const continuesBareRows = isInSequence && state.lastLabel?.form === 'bare';
-  if (!continuesBareRows && state.lastLabel !== null && state.hasWordedLabels && followsUnfinishedLine(line, state)) {
-    return false;
-  }
-  if (endsWithBracketedTotal(instruction)) {
-    return continuesBareRows || namesStitch(instruction) || !isHeading(line);
-  }
-  if (continuesBareRows) {
-    return instruction === '' || namesStitch(instruction) || startsWithRowReference(instruction);
-  }
-  const isNote = state.isInFrontMatter && NOTE_WORDING.test(instruction);
-  return !state.hasWordedLabels && !isNote && isInstruction(instruction);
-}
-
-function isRowLabel(line: Line, label: RowLabel, state: GroupingState): boolean {
-  if (label.form === 'bare') {
-    return isBareRowLabel(line, label, state);
-  }
-  if (label.terminator === 'colon') {
-    return true;
-  }
-  const instruction = line.foldedText.slice(label.end);
-  const isInSequence = isNextInSequence(label, state.lastLabel) || label.rowNumbers[0] === 1;
-  const isWrappedReference = followsUnfinishedLine(line, state) && !(isInSequence && isInstruction(instruction));
-  if (isWrappedReference || PROSE_AFTER_LABEL.test(instruction)) {
-    return false;
-  }
-  const isSelfEvident = isInSequence && (label.terminator === 'punctuation' || instruction === '');
-  return isSelfEvident || namesStitch(instruction) || startsWithRowReference(instruction);
-}
-
-function isUnlabeledRow(line: Line, state: GroupingState): boolean {
-  const text = line.foldedText;
-  if (startsWithRowReference(text) || isFoundation(text) || (/^[([{]/.test(text) && isTotalOnly(line))) {
-    return false;
-  }
-  if (state.acceptsUnlabeledRows) {
-    const isDefinition = /^[a-z ]+(?:[:=]| - ) *[a-z ]+$/.test(text);
-    return (
-      (isInstruction(text) && !isDefinition) ||
-      (endsWithBracketedTotal(text) && (namesStitch(text) || /[,\d].*\(/.test(text)))
-    );
-  }
-  return !state.isInFrontMatter && endsWithBracketedTotal(text) && isInstruction(text) && !text.includes(':');
 }
 
 function isLabelOnly({ label, lines }: Paragraph): boolean {
@@ -164,19 +80,13 @@ function addUnlabeledLine(line: Line, state: GroupingState): void {
 }
 
 function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs: Paragraph[]; footers: Line[] } {
-  const state: GroupingState = {
-    paragraphs: [],
-    hasWordedLabels: lines.some(({ label }) => label?.form === 'worded' && label.terminator === 'colon'),
-    acceptsUnlabeledRows,
-    lastLabel: null,
-    isInFrontMatter: false,
-  };
+  const state: GroupingState = { ...createRecognitionState(lines, acceptsUnlabeledRows), paragraphs: [] };
   const footers: Line[] = [];
   const contexts = listRowContexts(lines, state.hasWordedLabels);
   lines.forEach((line, index) => {
     const paragraph = state.paragraphs.at(-1);
     const context = contexts[index];
-    if (line.label !== null && isRowLabel(line, line.label, state)) {
+    if (line.label !== null && isRowLabel(line, line.label, state, followsUnfinishedLine(line, state))) {
       state.paragraphs.push({ kind: 'row', label: line.label, lines: [line] });
       state.lastLabel = line.label;
       state.isInFrontMatter = false;
@@ -201,4 +111,19 @@ function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs:
 export function groupParagraphs(lines: Line[]): { paragraphs: Paragraph[]; footers: Line[] } {
   const result = groupLines(lines, false);
   return result.paragraphs.some(({ label }) => label !== null) ? result : groupLines(lines, true);
+}
+
+function classifyEachLine(lines: Line[], acceptsUnlabeledRows: boolean): Paragraph[] {
+  const state = createRecognitionState(lines, acceptsUnlabeledRows);
+  return lines.map((line) => {
+    const label = line.label !== null && isRowLabel(line, line.label, state, false) ? line.label : null;
+    state.lastLabel = label ?? state.lastLabel;
+    return { kind: label !== null || isUnlabeledRow(line, state) ? 'row' : 'prose', label, lines: [line] };
+  });
+}
+
+/** Like `groupParagraphs`, for text in which each line is a row or a step. */
+export function classifyLines(lines: Line[]): Paragraph[] {
+  const paragraphs = classifyEachLine(lines, false);
+  return paragraphs.some(({ label }) => label !== null) ? paragraphs : classifyEachLine(lines, true);
 }

@@ -7,7 +7,7 @@ const MAX_HEADING_WORD_COUNT = 6;
 const MAX_HEADING_LENGTH = 80;
 
 const COPY_COUNT_FORMS = [
-  /[-,(]? *\b(?:make|work|crochet|create) +x?(\d{1,3}|[a-z]{3,6})(?: *(?:x|alike|the same|pieces|times|total))? *(?:\)|(?=[-,.:;]|$|(?:in|with|using|each|of)\b))/,
+  /[-,(]? *\b(?:make|work|crochet|create)(?: and join)? +x?(\d{1,3}|[a-z]{3,6})(?: *(?:x|alike|the same|pieces|times|total))? *(?:\)|(?=[-,.:;]|$|(?:in|with|using|each|of)\b))/,
   /[-,(]? *\b(\d{1,3}|[a-z]{3,6}) *(?:pieces|parts|pcs|details)\b\.?\)?/,
   /\(? *\bx ?(\d{1,2})\b *\)?/,
   /\( *([2-8]|\d{1,2}(?= ?x)) ?x? *\)/,
@@ -23,7 +23,7 @@ const COLOR_REMARK = /\b(?:yarn|colou?r(?: \w)?|change)\W*$/;
 const FRONT_MATTER_HEADING =
   /\b(?:materials?|supplies|tools|notions|need|abbreviations?|notes?|tips?|gauge|tension|measurements?|sizes?|sizing|terms|terminology|key|stitches|level|difficulty|hooks?|yarns?|scissors|needles?|stuffing|fib(?:er|re)fill|markers?|safety eyes)\b/;
 /** "Ears (make 2): " or "HEAD: " before an instruction on the same line. */
-const INLINE_HEADING = /^[a-z][a-z' &/-]{1,40}(?:\([^()]{1,40}\) *:?|:) *(?=\S)/;
+const INLINE_HEADING = /^[a-z][a-z' &/-]{1,40}(?::? *\([^()]{1,40}\) *[:.]?|:) *(?=\S)/;
 
 export interface Heading {
   name: string;

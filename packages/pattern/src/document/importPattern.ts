@@ -4,19 +4,13 @@ import { extractMaterials } from './frontMatter/extractMaterials';
 import { findColors } from './frontMatter/findColors';
 import { findMetadata } from './frontMatter/findMetadata';
 import { isSpecialStitchText } from './frontMatter/findSpecialStitches';
-import { getStatedCount } from './getStatedCount';
-import { importSection } from './importSection';
+import { importSection, type SectionImportOptions } from './importSection';
 import { parsePattern } from './parsePattern';
 
-export interface ImportOptions {
-  /** Creates the id of each section, row and step. */
-  createId: () => string;
+/** Pass `termsStyle` when the user has chosen it; by default it is guessed from the text. */
+export interface ImportOptions extends SectionImportOptions {
   /** Replaces the title in the text. */
   title?: string;
-  /** The user's answer when `detectTermsStyle` returns "ambiguous". Guessed from the text by default. */
-  termsStyle?: TermsStyle;
-  /** The size that the user makes; 0 by default. */
-  sizeIndex?: number;
 }
 
 const DEFAULT_TITLE = 'Untitled pattern';
@@ -30,10 +24,6 @@ export function importPattern(text: string, options: ImportOptions): PatternCont
   const { title, notes, specialStitches, sizeNames, sections } = parsePattern(text);
   const { createId, termsStyle = guessTermsStyle(text), sizeIndex = 0 } = options;
   const { materials, remainingNotes } = extractMaterials(notes.filter((note) => !isSpecialStitchText(note)));
-  const sectionOptions = {
-    createId,
-    getStatedCount: (rowText: string) => getStatedCount(rowText, { termsStyle, sizeIndex }),
-  };
   return {
     title: options.title ?? title ?? DEFAULT_TITLE,
     notes: remainingNotes,
@@ -43,6 +33,6 @@ export function importPattern(text: string, options: ImportOptions): PatternCont
     colors: findColors(notes),
     materials,
     specialStitches,
-    sections: sections.map((section) => importSection(section, sectionOptions)),
+    sections: sections.map((section) => importSection(section, { createId, termsStyle, sizeIndex })),
   };
 }

@@ -1,23 +1,28 @@
+import type { TermsStyle } from '../schema/pattern';
 import type { Row, Section } from '../schema/section';
 import { detectConstructionType } from './detectConstructionType';
 import { collapseWhitespace } from './foldText';
-import type { DocumentRow, DocumentSection, DocumentStep, RowReference } from './patternDocument';
+import { getStatedCount } from './getStatedCount';
+import type { DocumentBlock, DocumentRow, DocumentSection, DocumentStep, RowReference } from './patternDocument';
 
 export interface SectionImportOptions {
+  /** Creates the id of each section, row and step. */
   createId: () => string;
-  getStatedCount: (rowText: string) => number | undefined;
+  termsStyle?: TermsStyle;
+  /** The size that the user makes; 0 by default. */
+  sizeIndex?: number;
 }
 
 const LABEL_REMARK = /[([]([^()[\]]*[a-z]{2}[^()[\]]*)[)\]]/i;
 const LABEL_TERMINATOR = /[\s:：.,–—-]+$/;
 const OPEN_RANGE_STEP_TEXT = 'Repeat the last row as needed.';
 
-function createRows(row: DocumentRow, { createId, getStatedCount }: SectionImportOptions): Row[] {
+function createRows(row: DocumentRow, { createId, termsStyle, sizeIndex }: SectionImportOptions): Row[] {
   const text = collapseWhitespace(row.text);
   const labelText = collapseWhitespace(row.label.text);
   const labelRemark = LABEL_REMARK.exec(labelText)?.[1];
   const label = row.isNumbered ? '' : labelText.replace(LABEL_REMARK, '').replace(LABEL_TERMINATOR, '');
-  const expectedStitches = getStatedCount(text);
+  const expectedStitches = getStatedCount(text, { termsStyle, sizeIndex });
   return row.rowNumbers.map((index, position) => ({
     id: createId(),
     index,
@@ -56,7 +61,8 @@ function importStep(section: Section, step: DocumentStep, options: SectionImport
   const stepId = options.createId();
   addStep(section, stepId, collapseWhitespace(step.text));
   if (step.reference !== null) {
-    addRowRepeat(section, stepId, findRepeatedRows(section, step.reference), step.reference);
+    const rowCount = step.reference.rowCountsBySize?.[options.sizeIndex ?? 0] ?? step.reference.rowCount;
+    addRowRepeat(section, stepId, findRepeatedRows(section, step.reference), { ...step.reference, rowCount });
   }
 }
 
@@ -88,6 +94,23 @@ function toOpeningRows(step: DocumentStep): DocumentRow | null {
   return { ...step, kind: 'row', label, rowNumbers, isNumbered: true, isOpenEnded: false, unit: null };
 }
 
+/** Inserts the rows that a label such as "2nd and alt rows" implies. */
+function insertAlternateRows(blocks: DocumentBlock[]): DocumentBlock[] {
+  let alternateRow: DocumentRow | null = null;
+  let lastRowNumber = 0;
+  return blocks.flatMap((block): DocumentBlock[] => {
+    if (block.kind === 'step') {
+      return [block];
+    }
+    const isOneOmitted = block.rowNumbers[0] === lastRowNumber + 2;
+    const omittedRows =
+      alternateRow !== null && isOneOmitted ? [{ ...alternateRow, rowNumbers: [lastRowNumber + 1] }] : [];
+    alternateRow = block.isAlternating ? block : alternateRow;
+    lastRowNumber = block.rowNumbers.at(-1) ?? 0;
+    return [...omittedRows, block];
+  });
+}
+
 export function importSection(documentSection: DocumentSection, options: SectionImportOptions): Section {
   const section: Section = {
     id: options.createId(),
@@ -98,7 +121,7 @@ export function importSection(documentSection: DocumentSection, options: Section
     steps: [],
     rowRepeats: [],
   };
-  for (const block of documentSection.blocks) {
+  for (const block of insertAlternateRows(documentSection.blocks)) {
     const rowOrStep = block.kind === 'step' && section.rows.length === 0 ? (toOpeningRows(block) ?? block) : block;
     if (rowOrStep.kind === 'row') {
       importRow(section, rowOrStep, options);

@@ -11,6 +11,7 @@ export interface RowLabel {
   rowCount: number;
   unit: RowUnit | null;
   isOpenEnded: boolean;
+  isAlternating: boolean;
   terminator: Terminator;
   /** The offset after the label's last character. */
   end: number;
@@ -29,6 +30,9 @@ const SIDE_OR_ROW_COUNT_REMARK =
 const ROW_NAME =
   /(?:[a-z]+ (?=(?:edging|border|set[- ]?up|joining) ))?(?:(?:next|last|final|following|foundation|fdn|set[- ]?up|base|starting|prep|joining|inc|increase|dec|decrease|edging|border|finishing|eyelet|buttonhole|short|turning|bobble|picot|dividing)\b *)+/y;
 const NUMBERED_ROW_NAME = /(?:inc|increase|dec|decrease|short|foundation|set[- ]?up|for)\b/y;
+const ALTERNATE_ROWS = /(?:and|&) +(?:(?:all|every|each|following|foll) +)*(?:alt|alternate|other|even|odd|[rw]s)\b/y;
+const ALTERNATE_ROWS_AFTER_UNIT = new RegExp(`${ALTERNATE_ROWS.source}[a-z -]* (?:row|round|rnd)s?\\b`, 'y');
+const ALTERNATE_WORD = / (?:alt|other|even|odd|[rw]s )/;
 const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
 /** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
@@ -60,6 +64,7 @@ function readNumberFirstHead(scanner: Scanner): LabelHead | null {
   }
   const numbersEnd = scanner.offset;
   scanner.accept(/\./y);
+  scanner.accept(ALTERNATE_ROWS);
   const unitWord = readUnitWord(scanner);
   if (unitWord !== null) {
     return { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };
@@ -102,9 +107,11 @@ function parseLabelAt(foldedText: string, offset: number): RowLabel | null {
     const head = readHead(scanner);
     if (head !== null) {
       const { form, rowNumbers, rowCount, unit } = head;
+      const isAlternating =
+        scanner.accept(ALTERNATE_ROWS_AFTER_UNIT) || ALTERNATE_WORD.test(foldedText.slice(offset, scanner.offset));
       const isOpenEnded = scanner.accept(OPEN_END);
       const terminator = readTerminator(scanner);
-      return { form, rowNumbers, rowCount, unit, isOpenEnded, terminator, end: scanner.offset };
+      return { form, rowNumbers, rowCount, unit, isOpenEnded, isAlternating, terminator, end: scanner.offset };
     }
   }
   return null;

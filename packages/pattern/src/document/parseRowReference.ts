@@ -1,4 +1,4 @@
-import { readNumber, readRowNumbers, readUnitWord } from './readRowNumbers';
+import { createRange, readNumber, readRowNumbers, readUnitWord } from './readRowNumbers';
 import { Scanner } from './scanner';
 
 /** A reference as written, before its rows are looked up. */
@@ -31,6 +31,11 @@ const VERB =
 const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
 const UNNUMBERED_ROWS =
   /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
+const THROUGH = /through|to (?:the )?end of|up to/y;
+const PIECE_BEFORE_LAST_ROW = new RegExp(
+  `(?!r(?:ow|ound|nd)|even)[a-z][\\w# ]{1,30}?(?= +(?:${THROUGH.source}) +r[a-z]* ?\\d)`,
+  'y',
+);
 const ARTICLE = /the\b/y;
 const LAST = /(?:last|previous|prev|preceding|these|this|above)\b/y;
 const SECTION_NAME =
@@ -147,6 +152,22 @@ function readContinuation(scanner: Scanner): ParsedRowReference['continuation'] 
   return { rows, extent: readExtent(scanner) };
 }
 
+/** Reads the "Head through Round 4" of "Work same as Head through Round 4". */
+function readPieceReference(scanner: Scanner): ParsedRowReference {
+  scanner.accept(ARTICLE);
+  const sectionName = scanner.read(PIECE_BEFORE_LAST_ROW);
+  scanner.accept(THROUGH);
+  readUnitWord(scanner);
+  const rows: ReferencedRows = { kind: 'numbered', rowNumbers: createRange(1, readNumber(scanner) ?? 1) };
+  return {
+    rows,
+    sectionName,
+    extent: { kind: 'passes', passCounts: [1] },
+    continuation: null,
+    endOffset: scanner.offset,
+  };
+}
+
 /** Parses a reference such as "With B, rep Rows 4-5 twice" that starts at `offset`. */
 export function parseRowReference(foldedText: string, offset = 0): ParsedRowReference | null {
   const scanner = new Scanner(foldedText, offset);
@@ -154,6 +175,9 @@ export function parseRowReference(foldedText: string, offset = 0): ParsedRowRefe
     if (!scanner.accept(PREAMBLE)) {
       return null;
     }
+  }
+  if (scanner.isAt(PIECE_BEFORE_LAST_ROW)) {
+    return readPieceReference(scanner);
   }
   const rows = readReferencedRows(scanner);
   if (rows === null) {

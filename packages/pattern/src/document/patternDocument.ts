@@ -42,6 +42,8 @@ export interface DocumentRow extends SourceText {
   isNumbered: boolean;
   /** `true` for a range without a last number, such as "Rows 3-end". */
   isOpenEnded: boolean;
+  /** `true` for "2nd and alt rows", after which every other row number is omitted. */
+  isAlternating?: boolean;
   /** `null` when the label names neither, as in "3)" or "R3". */
   unit: RowUnit | null;
   /** When set, the row `rowNumbers[n]` works `reference.targets[n % reference.targets.length]`. */
