@@ -30,6 +30,4 @@ export { tokenizeRow } from './tokenizer/tokenizeRow';
 export * from './fixes/checkPattern';
 export { detectConstructionType } from './document/detectConstructionType';
 export { collapseWhitespace } from './document/foldText';
-export { detectConstructionType } from './document/detectConstructionType';
-export { collapseWhitespace } from './document/foldText';
 export { importSectionText, type SectionBody } from './document/importSectionText';
