@@ -46,7 +46,7 @@ export function CheckScreen(): ReactElement {
           label="Pattern text"
           placeholder={'Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc in each st around (12)'}
           value={draft.text}
-          onChangeText={(text) => editDraft(text === '' ? DRAFT_KEY.defaultValue : { ...draft, text })}
+          onChangeText={(text) => editDraft({ text })}
           error={errorMessage}
           style={styles.input}
         />

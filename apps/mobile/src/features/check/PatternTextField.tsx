@@ -14,7 +14,7 @@ interface PatternTextFieldProps extends TextFieldProps {
 }
 
 /** A field for crochet notation, which the keyboard must not correct. */
-export function NotationField(props: TextFieldProps): ReactElement {
+function NotationField(props: TextFieldProps): ReactElement {
   return <TextField multiline autoCapitalize="none" autoCorrect={false} spellCheck={false} {...props} />;
 }
 
