@@ -8,6 +8,7 @@ function createProject(platform) {
   const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
   const babelTransform = [babelJest, { ...babelOptions, presets: ['babel-preset-expo'] }];
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['apps/mobile/src', 'test'],
     testMatch: ['**/*.test.tsx'],
