@@ -33,6 +33,7 @@ export class Cursor {
   layoutReadCount = 0;
   /** True once slots were passed over without an instruction, after which the consumed count has no meaning. */
   hasJumped = false;
+  hasLeftTrack = false;
   /** True once a named position was not found. */
   hasFailed = false;
 
@@ -67,6 +68,7 @@ export class Cursor {
     this.track = null;
     this.suspended = null;
     this.hasJumped = true;
+    this.hasLeftTrack = true;
   }
 
   isOnChain(): boolean {

@@ -8,11 +8,12 @@ import type {
 import type { RowParser } from '../parser/createRowParser';
 import { isStitchWork } from '../parser/nodes';
 import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
-import { applyProse } from './applyProse';
+import { applyProse, findStatedFabric } from './applyProse';
 import { CountCache } from './CountCache';
 import type { CountedRow } from './countStitches';
+import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
-import { createStatedFabric, deduplicateContexts } from './listNextContexts';
+import { deduplicateContexts } from './listNextContexts';
 import { planRow, type RowPlan } from './planRow';
 import { INITIAL_CONTEXT, NO_NODES, type RowContext } from './rowContext';
 
@@ -53,11 +54,10 @@ export class PatternCounter {
     this.initialContexts = [{ ...INITIAL_CONTEXT, chainRules, recipes: parser.recipes, colorKey }];
   }
 
-  /** A section may continue the previous one ("Shape crown"), unless that was fastened off. */
+  /** A section may continue the previous one ("Shape crown") or begin a new piece. */
   startSection(contexts: Contexts): Contexts {
     return contexts.map((context) => ({
       ...context,
-      fabric: context.isFastenedOff ? null : context.fabric,
       pendingNodes: context.isFoundationPending ? context.pendingNodes : NO_NODES,
       isCertain: false,
       isTurnPending: false,
@@ -85,7 +85,11 @@ export class PatternCounter {
 
   countStep(contexts: Contexts, step: DocumentStep): Contexts {
     if (step.reference) {
-      return this.countRowRepeat(contexts, step.reference, this.parser.parse(step.text).totals);
+      return this.countRowRepeat(
+        contexts,
+        step.reference,
+        findStatedFabric(step.text, this.parser, this.size.sizeIndex),
+      );
     }
     const afterProse = applyProse(contexts, step.text, this.parser, this.size.sizeIndex);
     const { nodes, totals } = this.parser.parse(step.text);
@@ -113,18 +117,15 @@ export class PatternCounter {
   }
 
   /** Counts "Rep last 2 rows 3 times more". Without a number of rows, the count stays known only if a pass keeps it. */
-  private countRowRepeat(
-    contexts: Contexts,
-    { targets, rowCount }: RowReference,
-    totals: readonly TotalNode[],
-  ): Contexts {
+  private countRowRepeat(contexts: Contexts, reference: RowReference, statedFabric: Fabric | null): Contexts {
+    const { targets } = reference;
+    const rowCount = reference.rowCountsBySize?.[this.size.sizeIndex] ?? reference.rowCount;
     let current = contexts;
     for (let position = 0; position < (rowCount ?? targets.length); position++) {
       const row = targets[position % targets.length]?.row;
       current = row ? this.countRow(current, row, 0, true).nextContexts : current;
     }
     const stitchCount = current[0]?.fabric?.stitchCount;
-    const statedFabric = createStatedFabric(totals, this.size.sizeIndex);
     if (targets.length > 0 && stitchCount === (statedFabric ?? contexts[0]?.fabric)?.stitchCount) {
       return current;
     }

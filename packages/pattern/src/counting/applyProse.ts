@@ -4,16 +4,18 @@ import type { InstructionNode } from '../parser/syntaxTree';
 import { createWordSet } from '../parser/TokenStream';
 import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
+import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
 import { createStatedFabric, deduplicateContexts } from './listNextContexts';
 import { hasDirective } from './planRow';
 import { NO_NODES, type RowContext } from './rowContext';
 
 /** Prose with one of these may move the work to other stitches or add rows. */
-const DOUBT_WORDS = createWordSet(
-  'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick',
-);
-const RESULT_WORDS = createWordSet('to have are until total');
+const DOUBT_WORDS = createWordSet('rep continue join skip unworked rem other opposite fold flatten tog pick');
+const CONTINUATION_WORDS = createWordSet('until times continue each');
+const SIZE_WORDS = createWordSet('size sizes');
+const SIZE_SCOPES = createWordSet('only all');
+const RESULT_WORDS = createWordSet('to have are until total rem on over');
 
 /** Returns the chain or ring with which a step such as "With A, ch 4 and join" starts a piece. */
 function listFoundationNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
@@ -72,6 +74,23 @@ function applyFoundation(
   };
 }
 
+/** Returns the fabric whose count a paragraph states: "Rep last row 4 times. 30 sts.", "… until 4 sts remain". */
+export function findStatedFabric(text: string, parser: RowParser, sizeIndex: number): Fabric | null {
+  const quantity = findResultingCount(parser.tokenize(text));
+  const stated = createStatedFabric(parser.parse(text).totals, sizeIndex);
+  return (
+    stated ??
+    (quantity ? createStatedFabric([{ ...quantity, quantity, unit: 'stitch', chainLength: null }], sizeIndex) : null)
+  );
+}
+
+/** True when the count after the paragraph cannot be derived: "Continue increasing until…", "Sizes L and XL only". */
+function changesCount(tokens: readonly Token[]): boolean {
+  const hasWord = (words: ReadonlySet<string>): boolean => tokens.some(({ text }) => words.has(text));
+  const isShaping = tokens.some(({ stitch }) => stitch?.group === 'increase' || stitch?.group === 'decrease');
+  return (isShaping && hasWord(CONTINUATION_WORDS)) || (hasWord(SIZE_WORDS) && hasWord(SIZE_SCOPES));
+}
+
 /** Applies a paragraph between rows, which can start a piece, change the color, or make the count uncertain. */
 export function applyProse(
   contexts: readonly RowContext[],
@@ -79,20 +98,12 @@ export function applyProse(
   parser: RowParser,
   sizeIndex: number,
 ): RowContext[] {
-  const { nodes, totals } = parser.parse(text);
+  const { nodes } = parser.parse(text);
   const tokens = parser.tokenize(text);
   const foundation = listFoundationNodes(nodes);
   const colorKey = nodes.findLast((node) => node.kind === 'color')?.colorKey;
-  const resultingCount = findResultingCount(tokens);
-  const namesStitch = tokens.some(({ kind }) => kind === 'stitch');
-  const isDoubtful = namesStitch || tokens.some((token) => DOUBT_WORDS.has(token.text));
-  const isShaping =
-    tokens.some(({ stitch }) => stitch && stitch.consumedCount !== stitch.producedCount) &&
-    tokens.some((token) => token.text === 'until' || token.text === 'times');
-  const resultingTotals = resultingCount
-    ? [{ ...resultingCount, quantity: resultingCount, unit: 'stitch' as const, chainLength: null }]
-    : totals;
-  const statedFabric = isDoubtful || resultingCount ? createStatedFabric(resultingTotals, sizeIndex) : null;
+  const isDoubtful = tokens.some((token) => token.kind === 'stitch' || DOUBT_WORDS.has(token.text));
+  const statedFabric = findStatedFabric(text, parser, sizeIndex);
 
   return deduplicateContexts(
     contexts.flatMap((previous) => {
@@ -107,7 +118,7 @@ export function applyProse(
       }
       const unchanged = {
         ...context,
-        fabric: isShaping ? null : context.fabric,
+        fabric: changesCount(tokens) ? null : context.fabric,
         isCertain: context.isCertain && !isDoubtful,
       };
       const isChanged = statedFabric && statedFabric.stitchCount !== unchanged.fabric?.stitchCount;

@@ -13,6 +13,8 @@ export interface Assessment extends RowOutcome {
   fitsPrevious: boolean;
   /** True for a poor fit that is not evidence of an error, such as spaces that are left over. */
   isDoubtful: boolean;
+  /** True when the row leaves stitches of the previous row unworked, apparently on purpose. */
+  isPartial: boolean;
   /** 0 for a perfect fit. */
   cost: number;
 }
@@ -48,20 +50,26 @@ function assessInterpretation(
     consumedCount === null &&
     !cursor.hasJumped &&
     cursor.position < cursor.end &&
-    !request.plan.leavesStitchesUnworked &&
-    !execution.isInRing;
+    !execution.isInRing &&
+    !execution.hasUsedChain;
   const cost = execution.isCountable
     ? (matchesTotal === false ? COSTS.wrongTotal : 0) +
       (fitsPrevious ? 0 : COSTS.misfit) +
       (isDoubtful ? COSTS.doubtful : 0) +
-      (isPartial ? COSTS.partial : 0)
+      (isPartial && !request.plan.leavesStitchesUnworked ? COSTS.partial : 0)
     : COSTS.uncountable;
-  return { execution, isTurned, record, context, consumedCount, matchesTotal, fitsPrevious, isDoubtful, cost };
-}
-
-/** These choices change a row so much that only a stated total can justify them. */
-function requiresTotal(choice: Choice, { preferences }: RowContext): boolean {
-  return (choice === 'rowRepeats' || choice === 'pairIsIncrease') && preferences[choice] === undefined;
+  return {
+    execution,
+    isTurned,
+    record,
+    context,
+    consumedCount,
+    matchesTotal,
+    fitsPrevious,
+    isDoubtful,
+    isPartial,
+    cost,
+  };
 }
 
 /**
@@ -82,7 +90,7 @@ export function assessRow(request: RowRequest, totals: readonly TotalNode[], con
       ? assessment.execution.setup.interpretation.answers.keys()
       : []) {
       const isQueued = queue.some((other) => other.includes(choice) && flips.every((flip) => other.includes(flip)));
-      if (!isQueued && (assessment.matchesTotal !== null || !requiresTotal(choice, context))) {
+      if (!isQueued) {
         queue.push([...flips, choice]);
       }
     }

@@ -5,6 +5,7 @@ import { type Assessment, assessRow, isAcceptable } from './assessRow';
 import { listStitchTotals, sumTotals } from './compareCounts';
 import type { RowRequest } from './executeRow';
 import { createContextFromTotals, isReliable, listNextContexts } from './listNextContexts';
+import { prepareContext } from './prepareContext';
 import { INITIAL_CONTEXT, type RowContext } from './rowContext';
 
 /** The counts of one row, and the evidence that the check rules report. */
@@ -20,11 +21,6 @@ export interface CountedRow extends RowCounts {
   isVerified: boolean;
   /** The contexts from which the next row may continue. Never empty. */
   nextContexts: readonly RowContext[];
-}
-
-function addRecipes(context: RowContext, { plan }: RowRequest): RowContext {
-  const isKnown = plan.recipes.every(([name, recipe]) => context.recipes.get(name) === recipe);
-  return isKnown ? context : { ...context, recipes: new Map([...context.recipes, ...plan.recipes]) };
 }
 
 /** An interpretation other than the likely one is chosen only when it leaves nothing to report. */
@@ -46,7 +42,7 @@ export function countStitches(
   previousContexts: readonly RowContext[],
 ): CountedRow {
   const { plan, sizeIndex, sizeCount } = request;
-  const contexts = previousContexts.map((context) => addRecipes(context, request));
+  const contexts = previousContexts.map((context) => prepareContext(context, plan));
   const [likelyContext = INITIAL_CONTEXT] = contexts;
   const stitchTotals =
     plan.stitchNodes.length === 0 && totals[0]?.unit === 'chain'

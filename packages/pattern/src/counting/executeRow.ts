@@ -103,6 +103,7 @@ export function executeRow(request: RowRequest, context: RowContext, flips: read
     execution.isInRing = isInRing;
     execution.hasUsedChain = fabric?.isFoundation ?? false;
     workRow(execution, listCarriedNodes(plan, setup.isRound));
+    execution.isGuess ||= execution.cursor.hasLeftTrack;
     execution.isCountable &&= !execution.hasUnmeasuredRun;
     return execution;
   };

@@ -49,7 +49,9 @@ export function findLimit(execution: Execution, extent: Extent, tail: Tail): num
   if (!cursor.track || cursor.hasFailed) {
     return null;
   }
-  if (extent.kind === 'end') {
+  // The only marker of a round without further stitches marks its end.
+  const isEndMarker = extent.kind === 'toNext' && extent.target.kind === 'marker' && execution.setup.isRound;
+  if (extent.kind === 'end' || (isEndMarker && !tail.nodes.some(isMovement))) {
     return findEndLimit(execution, tail);
   }
   if (extent.target.kind === 'elsewhere' || extent.target.kind === 'marker') {

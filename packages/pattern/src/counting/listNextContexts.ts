@@ -43,6 +43,7 @@ function advanceContext(
   return {
     fabric,
     isCertain,
+    unworkedCount: context.unworkedCount,
     pendingNodes: listCarriedNodes(plan, isRoundRow),
     isFoundationPending: false,
     isTurnPending: plan.hasClosingTurn,
@@ -94,6 +95,11 @@ function createContextFromStitches(request: RowRequest, assessment: Assessment, 
   next.isRound = next.fabric?.isFoundation
     ? request.plan.nodes.some((node) => node.kind === 'join')
     : next.isRound === true || (isClosed && !next.isTurnPending);
+  const { cursor } = execution;
+  if (assessment.isPartial || execution.isInRing || execution.hasUsedChain) {
+    // Later short rows shape the same side, so the largest remainder is the other side.
+    next.unworkedCount = assessment.isPartial ? Math.max(context.unworkedCount, cursor.end - cursor.position) : 0;
+  }
   next.colorKey = execution.output.colorKey;
   next.preferences = execution.setup.interpretation.getNextPreferences();
   addChainRule(next, execution.turningChainLength, findStatedRule(execution)?.isCounted);

@@ -13,6 +13,8 @@ export interface RowContext {
   fabric: Fabric | null;
   /** False when `fabric` is a guess, so that a row that does not fit it is not reported. */
   isCertain: boolean;
+  /** The stitches that the latest partial row left unworked, where a later row may rejoin the yarn. */
+  unworkedCount: number;
   /** Chains and rings that are written before the row, in a step or at the end of the previous row. */
   pendingNodes: readonly InstructionNode[];
   /** True when `pendingNodes` start a piece. */
@@ -34,6 +36,7 @@ export const NO_NODES: readonly InstructionNode[] = [];
 export const INITIAL_CONTEXT: RowContext = {
   fabric: null,
   isCertain: false,
+  unworkedCount: 0,
   pendingNodes: NO_NODES,
   isFoundationPending: false,
   isTurnPending: false,

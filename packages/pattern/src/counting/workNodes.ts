@@ -99,7 +99,6 @@ function workDirective(
     (directive === 'workElsewhere' || (isInterruption && execution.phase === 'body'))
   ) {
     cursor.leaveTrack();
-    execution.isGuess = true;
   }
 }
 

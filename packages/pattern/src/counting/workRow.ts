@@ -67,24 +67,22 @@ function slipTo(execution: Execution, placement: Placement | null, count: number
 }
 
 function attachYarn(execution: Execution, node: JoinNode): number {
-  const { cursor, output, setup } = execution;
-  const { placement } = node;
-  const isAtRowStart =
-    !placement ||
-    ['first', 'any', 'same', 'start'].includes(placement.position) ||
-    isLandmark(placement.target) ||
-    placement.target.kind === 'turningChain';
-  // "Skip 12 sts, join yarn in next st" continues on stitches that an earlier row left unworked.
-  if (cursor.position > 0 || placement?.target.kind === 'marker' || (!isAtRowStart && !setup.isRound)) {
+  const { cursor, output } = execution;
+  if (node.placement?.target.kind === 'marker') {
     cursor.leaveTrack();
   }
   execution.isRejoined = true;
   output.startRun(node, STITCHES.slst);
-  return slipTo(execution, placement, 1);
+  return slipTo(execution, node.placement, 1);
 }
 
 function travel(execution: Execution, node: StitchNode): number {
-  execution.output.startRun(node, node.stitch);
+  const { cursor, output, setup } = execution;
+  output.startRun(node, node.stitch);
+  // After a join the hook is at the round's first stitch, so "next" is the second.
+  if (setup.isRound && cursor.position === 0 && node.placements[0]?.position === 'next') {
+    cursor.position = 1;
+  }
   const starts = node.placements.map((placement) =>
     placement.extent?.kind === 'toNext'
       ? slipTo(execution, { ...placement, target: placement.extent.target }, 1)

@@ -1,3 +1,4 @@
+import { isStitchGroup } from '../parser/parseTargetNoun';
 import type { ChainNode, ChainRule, InstructionNode, Placement } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
@@ -52,7 +53,9 @@ function isTurningChainCounted(execution: Execution, length: number, body: reado
 function workTurningChain(execution: Execution, chain: ChainNode, body: readonly InstructionNode[]): void {
   const { cursor, output, setup } = execution;
   const length = execution.getValue(chain.quantity);
-  const rule = findStatedRule(execution);
+  const statedRule = findStatedRule(execution);
+  // "Ch 4, dc in same st (counts as V-st)" describes more than the chain.
+  const rule = statedRule?.stitch && isStitchGroup(statedRule.stitch) ? undefined : statedRule;
   const first = findFirstMovement(body);
   startChainRun(execution, chain);
   execution.turningChainLength = length;
@@ -76,7 +79,13 @@ function workTurningChain(execution: Execution, chain: ChainNode, body: readonly
   const impliedSpaceLength = length > DC_HEIGHT ? length - Math.max(stitch.height, 2) : 0;
   const spaceLength = Math.max(0, Math.min(length - 1, rule?.spaceLength ?? impliedSpaceLength));
   // In "ch 2, dc in next st (counts as dc2tog)" the chain is one leg of the next stitch.
-  if (stitch.group !== 'basic' && first && setup.plan.chainRule && setup.plan.chainRule.start > first.start) {
+  if (
+    stitch.group !== 'basic' &&
+    stitch.producedCount === 1 &&
+    first &&
+    setup.plan.chainRule &&
+    setup.plan.chainRule.start > first.start
+  ) {
     output.addChains(length, 'turningChain');
   } else {
     addCountingChain(execution, length - spaceLength, target, stitch);

@@ -191,6 +191,19 @@ function workPlacement(execution: Execution, node: PlaceableNode, placement: Pla
   }
 }
 
+/** True when `node` is in a repeat of one plain stitch, "(sc, 2 sc) x 6", which is pointless unless it increases. */
+function isPlainRepeat(nodes: readonly InstructionNode[], node: StitchNode): boolean {
+  const isPlain = (child: InstructionNode): boolean =>
+    child.kind === 'stitch' &&
+    child.stitch === node.stitch &&
+    !child.loop &&
+    (child === node || child.quantity?.values[0] !== 2) &&
+    !(child.placements.length > 0 && (child.quantity?.values[0] ?? 1) > 1);
+  return nodes.some(
+    (other) => other.kind === 'repeat' && other.children.includes(node) && other.children.every(isPlain),
+  );
+}
+
 function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail): void {
   const { stitchNodes, nodes } = execution.setup.plan;
   const isAlone =
@@ -202,7 +215,7 @@ function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail):
     workInTarget(execution, node, execution.cursor.setTarget(RING_TARGET), execution.getValue(node.quantity));
   } else if (isAlone && node.stitch.consumedCount > 0) {
     workEach(execution, node, createPlacement('each', 'stitch', node), tail);
-  } else if (isPair && execution.choose('pairIsIncrease', false)) {
+  } else if (isPair && execution.choose('pairIsIncrease', isPlainRepeat(nodes, node))) {
     workInTarget(execution, node, takeTarget(execution, ANY_STITCH), 2);
   } else {
     workRun(execution, node);

@@ -3,14 +3,14 @@ import type { ChainNode, ChainRule, ChainRuleNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const CHAIN_ADJECTIVES = createWordSet('a more loose foundation turning start beg base');
-const CHAIN_SUFFIXES = createWordSet('st more loosely tightly');
+const CHAIN_SUFFIXES = createWordSet('st more');
 const LENGTH_PREFIXES = createWordSet('of another');
 const SPACE_NOUNS = createWordSet('sp lp');
 /** The words of a subject such as "the 3 skipped ch at beg of row do not". */
 const RULE_SUBJECT_WORDS = createWordSet(`
   ch tch st this these that which it beg start turning first skipped at of each all row rnd does do will not is are be
   always now here and throughout in on`);
-const COUNTED_NOUN_PREFIXES = createWordSet('a an first your 1');
+const COUNTED_NOUN_PREFIXES = createWordSet('a an first your');
 const SPACE_CONNECTIVES = createWordSet('and , plus a first corner');
 const MAX_SUBJECT_LENGTH = 14;
 
@@ -48,6 +48,7 @@ function parseSpaceLength(stream: TokenStream): number {
 
 function parseCountedStitch(stream: TokenStream): ChainRule | null {
   stream.skipAll(COUNTED_NOUN_PREFIXES);
+  stream.acceptNumber();
   const stitch = parseStitchName(stream);
   return stitch || stream.accept('st') ? { isCounted: true, stitch, spaceLength: parseSpaceLength(stream) } : null;
 }

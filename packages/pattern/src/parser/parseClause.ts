@@ -1,6 +1,6 @@
 import { MAX_NESTING_DEPTH } from '../document/limits';
 import { PatternError } from '../document/patternError';
-import { isPlaceable } from './nodes';
+import { createRemarkNode, findLastInstruction, isPlaceable } from './nodes';
 import { parseBrackets } from './parseBrackets';
 import { parseChain, parseChainRule } from './parseChain';
 import { parseColor } from './parseColor';
@@ -9,7 +9,7 @@ import { parseDefinition, parseDirective, parseRing, parseRowLoop, parseSkip } f
 import { isHookMovement, parseHookMovements } from './parseHookMovements';
 import { parseJoin } from './parseJoin';
 import { parseMultiplier } from './parseMultiplier';
-import { parseProse } from './parseProse';
+import { parseProse, parseProseSentence } from './parseProse';
 import { parseReference } from './parseReference';
 import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
 import { parseShaping } from './parseShaping';
@@ -19,9 +19,9 @@ import type { InstructionNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
 export const CLAUSE_SEPARATORS = createWordSet('. , ; : - = / and then');
-/** Words that can precede an instruction without changing it: "now loosely work 3 dc". */
+/** Words that can precede an instruction without changing it: "now work 3 dc". */
 const FILLERS = createWordSet(`
-  work working make do place put now loosely next finally first continue start by with to also just simply only
+  work working make do place put now next finally first continue start by with to also just simply only
   approximately add again rep followed`);
 const MAX_FILLER_COUNT = 4;
 
@@ -69,9 +69,11 @@ function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNo
 
 function parseNodes(stream: TokenStream, sequence: Sequence): InstructionNode[] | null {
   const offset = stream.isAt('(') ? 1 : 0;
+  // "Dec as follows: draw up a loop…" spells out the stitch before it.
+  const isExplanation = stream.isAt(':', -1) && findLastInstruction(sequence.nodes)?.kind === 'stitch';
   const spelledStitch = isHookMovement(stream.peek(offset), stream.peek(offset + 1)) && parseHookMovements(stream);
   if (spelledStitch) {
-    return [spelledStitch];
+    return [isExplanation ? createRemarkNode(spelledStitch.start, spelledStitch.end) : spelledStitch];
   }
   const isWord = stream.peek().kind === 'word' || stream.peek().kind === 'ordinal';
   const nodes = isWord ? parseJoin(stream, sequence.hasStitches) : parseBrackets(stream, sequence, parseChildren);
@@ -110,6 +112,9 @@ function parseInstruction(stream: TokenStream, sequence: Sequence): boolean {
     parseMarker(stream, sequence);
     return true;
   }
+  if (stream.isAt('(') && (parseRepeatClause(stream, sequence) || parseBareMultiplier(stream, sequence))) {
+    return true;
+  }
   const isAttached =
     sequence.nodes.at(-1)?.end === stream.getEnd() && !stream.isAt('change') && !stream.isAt('change', 1);
   const nodes = parseNodes(stream, sequence);
@@ -129,6 +134,11 @@ function parseInstruction(stream: TokenStream, sequence: Sequence): boolean {
 /** Parses one clause into `sequence`. It always consumes a token: text that no rule matches is prose. */
 export function parseClause(stream: TokenStream, sequence: Sequence): void {
   const startIndex = stream.index;
+  const sentence = sequence.depth === 0 ? parseProseSentence(stream) : null;
+  if (sentence) {
+    sequence.push(sentence);
+    return;
+  }
   do {
     if (parseInstruction(stream, sequence)) {
       return;

@@ -12,7 +12,8 @@ const TURN_SUFFIXES = createWordSet('your work piece over around');
 const RING_PREFIXES = createWordSet('start with in a an your on');
 const RING_SUFFIXES = createWordSet('with of');
 const LOOP_PREFIXES = createWordSet('working work continue this all st row rnd is for');
-const LOOP_SUFFIXES = createWordSet('for of in this each all st row rnd only previous');
+const LOOP_SUFFIXES = createWordSet('for of in this each all st row rnd only previous foundation');
+const LOOP_OWNERS = createWordSet('st row rnd only');
 const DIRECTION_VERBS = createWordSet('working work continue rotate turn pivot on along down across in up going');
 const OPPOSITE_WORDS = createWordSet('opposite other underside bottom');
 const SIDE_WORDS = createWordSet('side edge ch');
@@ -106,6 +107,12 @@ export function parseRowLoop(stream: TokenStream): InstructionNode | null {
     return stream.backtrack(startIndex);
   }
   stream.skipAll(LOOP_SUFFIXES);
+  const isOwnerNext = stream.source.slice(start, stream.getEnd()).toLowerCase().includes(' of');
+  if (isOwnerNext && stream.peek().kind === 'stitch' && !stream.isAtAny(LOOP_OWNERS, -1)) {
+    // "in 3rd loop of hdc"
+    stream.next();
+    stream.skipAll(LOOP_OWNERS);
+  }
   return { kind: 'loop', loop, start, end: stream.getEnd() };
 }
 

@@ -8,7 +8,7 @@ const LIMIT_PREPOSITIONS = createWordSet('to until for');
 const LIMIT_FILLERS = createWordSet("you you've there are is have reach reached get come back to only within just");
 const WHOLE_ROW_MODIFIERS = createWordSet('end of this that your entire whole rem foundation');
 const WHOLE_ROW_NOUNS = createWordSet('row rnd ch work piece');
-const SIDE_MODIFIERS = createWordSet('this that last first next side edge top');
+const SIDE_MODIFIERS = createWordSet('this that last first next side edge top leg arm foot body head');
 const REMAINING_WORDS = createWordSet('rem left');
 
 /** Consumes "end of row", "the entire round" or "rest of the chain". */

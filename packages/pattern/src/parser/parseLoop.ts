@@ -26,5 +26,9 @@ export function parseLoop(stream: TokenStream): Loop | null {
     return stream.backtrack(startIndex);
   }
   stream.accept('only');
+  if (stream.isAt('made')) {
+    // "in horizontal bar created below st in previous row"
+    stream.skipClause();
+  }
   return loop;
 }

@@ -48,10 +48,12 @@ export function parseRepeatCount(stream: TokenStream): RepeatCount | null {
 
 /** Parses the multiplier directly after a bracket, a closing asterisk or a stitch, where "6 times" is 6 passes. */
 export function parseMultiplier(stream: TokenStream): Multiplier | null {
-  const { start, kind } = stream.peek();
-  const count = kind === 'punctuation' ? null : parseRepeatCount(stream);
-  if (!count) {
-    return null;
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  const isBracketed = stream.accept('(');
+  const count = stream.peek().kind === 'punctuation' ? null : parseRepeatCount(stream);
+  if (!count || (isBracketed && !stream.accept(')'))) {
+    return stream.backtrack(startIndex);
   }
   const end = stream.getEnd();
   return { count: count.kind === 'ambiguous' ? { kind: 'total', quantity: count.quantity } : count, start, end };

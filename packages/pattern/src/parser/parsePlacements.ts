@@ -11,10 +11,12 @@ const PREPOSITIONS = createWordSet('in over on at under through from');
 const WEAK_PREPOSITIONS = createWordSet('around across for along');
 const POSITION_WORDS = createWordSet('each next first last same post all rem');
 const EDGE_PREPOSITIONS = createWordSet('along down up across around on');
+const PIECE_MODIFIERS = createWordSet('next other right left');
+const PIECE_NOUNS = createWordSet('leg arm foot body head ear piece finger thumb sleeve');
 const EVENLY_WORDS = createWordSet('evenly spaced');
-const EDGE_END_WORDS = createWordSet('then turn working having join');
+const EDGE_END_WORDS = createWordSet('then turn working join');
 const NON_EDGE_WORDS = createWordSet(`
-  to until row rnd ch and then turn join in with entire whole ending end working rep change for blo flo fo x foundation`);
+  to until row rnd ch and then turn join in with entire whole ending end working rep change for blo flo fo x foundation st sp ring a at do not leave make place stuff but while`);
 
 export interface PlacementList {
   placements: Placement[];
@@ -24,10 +26,14 @@ export interface PlacementList {
 /** Parses "evenly along the edge" or "down side of ribbing", which name no stitch of the previous row. */
 function parseEdgePlacement(stream: TokenStream): Placement | null {
   const { start } = stream.peek();
-  const isEvenly = stream.isAtAny(EVENLY_WORDS);
+  const nounOffset = stream.isAtAny(PIECE_MODIFIERS, 1) || stream.peek(1).kind === 'ordinal' ? 2 : 1;
+  const isPiece = stream.isAtAny(PIECE_NOUNS, nounOffset) && (stream.isAtAny(EDGE_PREPOSITIONS) || stream.isAt('in'));
   const isEdge =
-    stream.isAtAny(EDGE_PREPOSITIONS) && stream.peek(1).kind === 'word' && !stream.isAtAny(NON_EDGE_WORDS, 1);
-  if (!isEvenly && !isEdge) {
+    stream.isAtAny(EDGE_PREPOSITIONS) &&
+    stream.peek(1).kind === 'word' &&
+    !stream.isAtAny(NON_EDGE_WORDS, 1) &&
+    !stream.isAtAny(POSITION_WORDS, 1);
+  if (!stream.isAtAny(EVENLY_WORDS) && !isEdge && !isPiece) {
     return null;
   }
   stream.skipClause(EDGE_END_WORDS);
@@ -160,9 +166,9 @@ export function parsePlacements(stream: TokenStream, stitch: StitchDefinition | 
     const placement =
       previous && !isAfterBareExtent
         ? parseConjoinedPlacement(stream, previous, list)
-        : (parsePositionPlacement(stream, stitch, list) ??
+        : (parseEdgePlacement(stream) ??
+          parsePositionPlacement(stream, stitch, list) ??
           parseBetweenPlacement(stream) ??
-          parseEdgePlacement(stream) ??
           parseExtentPlacement(stream));
     if (!placement) {
       break;

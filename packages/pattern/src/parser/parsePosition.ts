@@ -116,7 +116,6 @@ function parseRowsBelow(stream: TokenStream, { target }: Placement): boolean {
   }
   stream.index += stream.peek().values.length > 0 ? 1 : 0;
   stream.acceptAny(ROW_NOUNS);
-  stream.accept('directly');
   if (!stream.acceptAny(BELOW_WORDS) || (stream.isAt('down', -1) && !stream.isAtAny(ROW_NOUNS, -2))) {
     stream.backtrack(startIndex);
     return false;

@@ -1,15 +1,16 @@
 import type { Token } from '../tokenizer/token';
 import { SYNONYMS } from '../tokenizer/vocabulary';
 import { createRemarkNode } from './nodes';
+import { isHookMovement } from './parseHookMovements';
 import type { RemarkNode, UnknownNode } from './syntaxTree';
-import { createWordSet, type TokenStream } from './TokenStream';
+import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
 /** A clause that opens with one of these is a remark, even when it mentions stitches or numbers. */
 const REMARK_OPENERS = createWordSet(`
   place pm sm mark marking move moving remove replace stuff stuffing fill weave sew embroider glue cut break drop pull
   tighten thread secure fasten see note notes tip not no hold holding keep keeping carry carrying being be taking
   ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws right
-  wrong with change instead so as`);
+  wrong with change instead so as draw align fold flatten push insert inserting`);
 /** A clause with one of these is a remark unless it names a stitch to make. */
 const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
@@ -18,9 +19,13 @@ const COUNT_WORDS = createWordSet(`
   st sp chsp rep skip each across around along evenly times until edge pat corner next chart x tog same`);
 const COMMON_WORDS = createWordSet(`
   a an and or to of at on in by up down off out over from is are was will should can may do does all only also again
-  loosely tightly firmly lightly gently optional sure first back front left top bottom below side row rnd work working
+  firmly lightly gently optional sure first back front left top bottom below side row rnd work working
   make continue start end finish done but both throughout`);
 const GRAMMAR_WORDS = createWordSet(`${Object.keys(SYNONYMS).join(' ')} turn then any hook yo yoh yrh`);
+const ASIDE_OPENERS = createWordSet('if note tip alternate alternatively alternative optional');
+const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
+const MAX_SUBJECT_LENGTH = 8;
+const INSTRUCTION_VERBS = createWordSet('join turn fo working skip');
 const INSTRUCTION_CONNECTIVES = createWordSet('and then');
 const NOUN_MARKERS = createWordSet('first last next each of in on this that previous center beg turning skipped same');
 
@@ -51,7 +56,10 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
   if ((firstText === 'working' && secondText === 'last') || (firstText === 'to' && secondText === 'make')) {
     return true;
   }
-  if (hasStitchInstruction(tokens)) {
+  if (
+    hasStitchInstruction(tokens) ||
+    (tokens[0] && isHookMovement(tokens[0], tokens[1]) && tokens.some(({ text }) => text === 'next'))
+  ) {
     return false;
   }
   if (REMARK_OPENERS.has(firstText) || firstText === 'count' || tokens.some(({ text }) => REMARK_TOPICS.has(text))) {
@@ -77,7 +85,7 @@ function isAtInstruction(stream: TokenStream): boolean {
   const isChain = text === 'ch' && stream.peek(offset + 1).kind === 'number' && stream.isAtClauseEnd(offset + 2);
   const isStitch = kind === 'stitch' || (kind === 'number' && stream.peek(offset + 1).kind === 'stitch');
   const isAfterRemark = offset === 1 || stream.isAt('facing', -1) || stream.isAt('hook', -1);
-  return isChain || (isAfterRemark && (isStitch || text === 'join' || text === 'turn' || text === 'fo'));
+  return isChain || (isAfterRemark && (isStitch || INSTRUCTION_VERBS.has(text)));
 }
 
 /** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
@@ -94,4 +102,34 @@ export function parseProse(stream: TokenStream): RemarkNode | UnknownNode {
   }
   const unknownToken = tokens.find(({ kind, text }) => kind === 'word' && !isGrammarWord(text)) ?? { start, end };
   return { kind: 'unknown', tokenSpan: { start: unknownToken.start, end: unknownToken.end }, start, end };
+}
+
+function measureSentence(stream: TokenStream): number {
+  let length = 0;
+  while (!stream.isAt('', length) && !stream.isAt('.', length) && !isMarker(stream.peek(length))) {
+    length += 1;
+  }
+  return length;
+}
+
+/** Consumes a sentence of commentary, whose later clauses can look like instructions: "If you prefer, ch 2, 6 sc…". */
+export function parseProseSentence(stream: TokenStream): RemarkNode | null {
+  const { kind, start } = stream.peek();
+  const isSentenceStart = stream.isAt('.', -1) || stream.isAt(')', -1) || stream.isAtAny(ASIDE_OPENERS);
+  if (!isSentenceStart || kind === 'stitch' || kind === 'number' || stream.index === 0) {
+    return null;
+  }
+  let isCommentary = stream.isAtAny(ASIDE_OPENERS);
+  for (let offset = 0; offset < MAX_SUBJECT_LENGTH && !stream.isAtClauseEnd(offset); offset++) {
+    if (stream.isAt('count', offset) || stream.isAt('until', offset) || stream.isAt('rep', offset)) {
+      return null;
+    }
+    isCommentary ||= stream.isAtAny(COMMENTARY_VERBS, offset);
+  }
+  if (!isCommentary) {
+    return null;
+  }
+  const startIndex = stream.index;
+  stream.index += measureSentence(stream);
+  return createRemarkNode(start, stream.getEnd(), hasStitchInstruction(stream.listSince(startIndex)));
 }

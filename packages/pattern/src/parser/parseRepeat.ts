@@ -110,7 +110,8 @@ function applyRepeat(sequence: Sequence, range: MarkerRange | null, multiplier: 
 export function parseRepeatClause(stream: TokenStream, sequence: Sequence): boolean {
   const startIndex = stream.index;
   const { start } = stream.peek();
-  if (!stream.accept('rep') && !(stream.isAt('from') && isMarker(stream.peek(1)))) {
+  const isBracketed = stream.acceptSequence('(', 'rep');
+  if (!isBracketed && !stream.accept('rep') && !(stream.isAt('from') && isMarker(stream.peek(1)))) {
     return false;
   }
   stream.skipAll(REPEAT_FILLERS);
@@ -118,7 +119,9 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
   stream.index += stream.isAt(',') && (stream.isAt('times', 2) || stream.isAt('times', 3)) ? 1 : 0;
   const count = parseRepeatCount(stream) ?? { kind: 'unstated' };
   const range = leadingRange ?? (stream.isAt('from') ? parseMarkerRange(stream) : null);
-  const isComplete = count.kind !== 'unstated' || range !== null || stream.isAtClauseEnd();
+  const isComplete = isBracketed
+    ? stream.accept(')')
+    : count.kind !== 'unstated' || range !== null || stream.isAtClauseEnd();
   if (isComplete && applyRepeat(sequence, range, { count, start, end: stream.getEnd() })) {
     return true;
   }

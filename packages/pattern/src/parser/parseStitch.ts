@@ -46,6 +46,12 @@ export function parseStitchName(stream: TokenStream): StitchDefinition | null {
 
 /** Parses the 4 of "sc 4", unless it belongs to what follows, as in "inc 4 sc" and "dec 4 times". */
 function parseTrailingQuantity(stream: TokenStream, stitch: StitchDefinition): Quantity | null {
+  if (stream.isAt('times', 1) && stream.isAt('in', 2) && !stream.isAt('total', 3) && !stream.isAt('a', 3)) {
+    // "hdc twice in each st"
+    const quantity = stream.acceptNumber();
+    stream.accept('times');
+    return quantity;
+  }
   if (stream.peek().kind !== 'number' || stream.isAtAny(MULTIPLIER_WORDS, 1)) {
     return null;
   }
@@ -87,7 +93,9 @@ export function parseStitch(stream: TokenStream, impliedStitch: StitchDefinition
   const nameStart = stream.peek().start;
   const namedStitch = parseStitchName(stream);
   const isImplied =
-    !namedStitch && quantity !== null && (stream.accept('st') || (stream.isAt('in') && !stream.isAtClauseEnd(1)));
+    !namedStitch &&
+    (quantity !== null || stream.isAt('in', 1)) &&
+    (stream.accept('st') || (quantity !== null && stream.isAt('in') && !stream.isAtClauseEnd(1)));
   if (!namedStitch && !isImplied) {
     return stream.backtrack(startIndex);
   }

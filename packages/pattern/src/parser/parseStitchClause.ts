@@ -1,4 +1,4 @@
-import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
+import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import { defineCustomStitch } from '../tokenizer/lexicon';
 import { createRemarkNode, createRepeatNode, createStitchNode } from './nodes';
 import { parseJoinPurpose } from './parseJoin';
@@ -76,6 +76,20 @@ function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: st
   return { kind: 'group', children, placements, start: first.start, end };
 }
 
+/** Turns "ch 3, sl st in 3rd ch from hook", whose slip stitch is `node`, into a picot. */
+function collectPicot({ stitch, placements, end }: StitchNode, sequence: Sequence): StitchNode | null {
+  const chain = sequence.nodes.at(-1);
+  const [placement, other] = placements;
+  if (stitch.id !== 'slst' || chain?.kind !== 'chain' || placement?.position !== 'fromHook' || other) {
+    return null;
+  }
+  if (!sequence.hasStitches || placement.count?.values[0] !== chain.quantity?.values[0]) {
+    return null;
+  }
+  sequence.nodes.pop();
+  return createStitchNode(STITCHES.picot, { start: chain.start, end });
+}
+
 /** Parses "pat to last 2 sts" or "work in pattern across", which keep the count. */
 export function parsePatternStitch(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
@@ -112,6 +126,10 @@ export function parseStitchClause(stream: TokenStream, sequence: Sequence): Inst
     isBeforeFoundation
   ) {
     return createRemarkNode(start, node.end);
+  }
+  const picot = collectPicot(node, sequence);
+  if (picot) {
+    return picot;
   }
   const isSlipStitchJoin = stitch.id === 'slst' && placements.length === 0 && stream.isAt('join');
   const canJoin = (quantity?.values[0] ?? 1) === 1 && !placements[0]?.extent && !placements[0]?.count;

@@ -10,6 +10,8 @@ const SIMPLE_NOUNS = new Map<string, TargetNoun['kind']>([
   ['st', 'stitch'],
   ['lp', 'stitch'],
   ['place', 'stitch'],
+  ['point', 'stitch'],
+  ['spot', 'stitch'],
   ['post', 'stitch'],
   ['sp', 'space'],
   ['chsp', 'space'],

@@ -6,8 +6,8 @@ const TOTAL_PREFIXES = createWordSet(`
   you you'll we there will should now still have be are is a for total of st count : = making make giving`);
 const TOTAL_KEYWORDS = createWordSet('have be are total count =');
 const TOTAL_SUFFIXES = createWordSet(`
-  rem total in all each per row rnd around across at end of on side altogether left last after this`);
-const DEFINITE_SUFFIXES = createWordSet('rem total all altogether end');
+  rem total in all each per row rnd around across at end of on side altogether left last after this work`);
+const DEFINITE_SUFFIXES = createWordSet('rem total all altogether end after');
 const QUALIFIER_OPENERS = createWordSet('including not count excluding plus for');
 const LIST_SEPARATORS = createWordSet(', and ; / plus with');
 const UNIT_ADJECTIVES = createWordSet('corner total small large big half full complete');
@@ -84,7 +84,7 @@ export function parseTotalList(stream: TokenStream): TotalList | null {
     if (!stream.isAtClauseEnd() && !stream.isAtAny(LIST_SEPARATORS) && !stream.isAtAny(WORDS_AFTER_TOTAL)) {
       break;
     }
-    totals.push(total);
+    totals.push(stream.isAt('side', -1) ? { ...total, unit: 'other' } : total);
     isDefinite ||= hasDefiniteSuffix || (total.unit !== 'chain' && !total.stitch);
     endIndex = stream.index;
     stream.skipAll(LIST_SEPARATORS);

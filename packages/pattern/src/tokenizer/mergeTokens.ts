@@ -53,9 +53,12 @@ function matchStitch(stitch: StitchDefinition, tokenCount: number): TokenMatch {
   return { lexeme: createStitchLexeme(stitch), tokenCount };
 }
 
-/** Matches "front post dc", "sc2tog", "sc 2 sts tog" and "2 sc tog". */
+/** Matches "front post dc", "sc2tog", "scbl2tog", "sc 2 sts tog" and "2 sc tog". */
 export function matchDerivedStitch(token: Token, index: number, tokens: readonly Token[]): TokenMatch | null {
   const next = tokens[index + 1];
+  if (token.stitch?.baseId && (next?.text === 'blo' || next?.text === 'flo') && tokens[index + 3]?.text === 'tog') {
+    return matchStitch(deriveTogetherStitch(token.stitch, tokens[index + 2]?.values[0] ?? 2), 4);
+  }
   const base = token.stitch?.baseId && next?.kind === 'number' ? token.stitch : next?.stitch;
   if (!next || !base?.baseId) {
     return null;

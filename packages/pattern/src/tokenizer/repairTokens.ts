@@ -1,5 +1,5 @@
 import { STITCHES } from '../stitches/stitchTable';
-import { createNumberLexeme, createStitchLexeme, createToken } from './lexicon';
+import { createNumberLexeme, createStitchLexeme, createToken, defineCustomStitch, type Lexicon } from './lexicon';
 import type { Token } from './token';
 
 /** Abbreviations that cannot end a sentence. */
@@ -9,6 +9,9 @@ const CONTINUING_WORDS = new Set(['from', 'in', 'st', 'sp', 'of', 'tog', 'to', '
 const CLAUSE_SEPARATORS = new Set(['.', ',', ';', '(', '*']);
 /** Text recognition reads the digit 1 as one of these letters. */
 const MISREAD_ONES = new Set(['i', 'l']);
+
+/** A designer's own variant of a plain stitch, such as "splsc", "ldc" or "scp". */
+const VARIANT_ABBREVIATION = /^(?:[b-df-hj-np-tv-z]{0,3}?|ex)(hdc|sc|dc)[b-df-hj-np-tv-z]{0,3}$/;
 
 function isAbbreviationDot(before: Token | undefined, previous: Token, next: Token): boolean {
   if (previous.text === 'ch' && next.kind === 'number') {
@@ -68,7 +71,12 @@ function isIncrease(index: number, tokens: readonly Token[]): boolean {
   );
 }
 
-function repairWord(token: Token, index: number, tokens: readonly Token[]): Token {
+function repairWord(token: Token, index: number, tokens: readonly Token[], lexicon: Lexicon): Token {
+  const isPlaced = token.kind === 'word' && (tokens[index + 1]?.text === 'in' || tokens[index + 1]?.text === 'around');
+  const base = isPlaced ? lexicon.words.get(VARIANT_ABBREVIATION.exec(token.text)?.[1] ?? '')?.stitch : null;
+  if (base) {
+    return createToken(createStitchLexeme(defineCustomStitch(token.text, base)), token.start, token.end);
+  }
   if (token.text === 'in' && isIncrease(index, tokens)) {
     return createToken(createStitchLexeme(STITCHES.inc), token.start, token.end);
   }
@@ -78,6 +86,8 @@ function repairWord(token: Token, index: number, tokens: readonly Token[]): Toke
 }
 
 /** Removes punctuation that does not separate clauses, and repairs words whose neighbors show their meaning. */
-export function repairTokens(tokens: readonly Token[]): Token[] {
-  return tokens.filter((token, index) => !isInsideTerm(token, index, tokens)).map(repairWord);
+export function repairTokens(tokens: readonly Token[], lexicon: Lexicon): Token[] {
+  return tokens
+    .filter((token, index) => !isInsideTerm(token, index, tokens))
+    .map((token, index, kept) => repairWord(token, index, kept, lexicon));
 }

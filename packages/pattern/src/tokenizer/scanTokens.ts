@@ -1,7 +1,7 @@
 import { createNumberLexeme, createToken, createWordLexeme, type Lexeme, type Lexicon } from './lexicon';
 import { normalizeCharacters } from './normalizeCharacters';
 import type { Token } from './token';
-import { FREQUENCY_WORDS } from './vocabulary';
+import { FREQUENCY_WORDS, IGNORED_WORDS } from './vocabulary';
 
 const WORD = /[a-zà-öø-ž\u0307\u0400-\u04ff\u3040-\u9fff\uac00-\ud7afﬁﬂ]+(?:'[a-z]+)?(?:\(e?s\))?|&/y;
 const NUMBER = /\d+(?:\.\d+(?= ?(?:mm|cm|inch|")))?/y;
@@ -46,7 +46,7 @@ function pushWord(tokens: Token[], spelling: string, start: number, lexicon: Lex
   } else if (firstPart !== undefined) {
     pushWord(tokens, firstPart, start, lexicon);
     pushWord(tokens, word.slice(firstPart.length), start + firstPart.length, lexicon);
-  } else if (word !== 'the') {
+  } else if (!IGNORED_WORDS.has(word)) {
     tokens.push(createToken(createWordLexeme(word), start, end));
   }
 }
@@ -63,7 +63,7 @@ function pushNumber(tokens: Token[], text: string, start: number): number {
   return end;
 }
 
-/** Splits `source` into single words, numbers and punctuation marks. The article "the" is omitted. */
+/** Splits `source` into single words, numbers and punctuation marks. `IGNORED_WORDS` are omitted. */
 export function scanTokens(source: string, lexicon: Lexicon): Token[] {
   const text = normalizeCharacters(source);
   const tokens: Token[] = [];

@@ -20,7 +20,7 @@ export interface TokenizeOptions {
 export function tokenizeRow(text: string, options: TokenizeOptions = {}): Token[] {
   const { termsStyle = 'US', sizeCount = 1, customPhrases } = options;
   const lexicon = LEXICONS[termsStyle];
-  const words = repairTokens(scanTokens(text, lexicon));
+  const words = repairTokens(scanTokens(text, lexicon), lexicon);
   const standardTerms = mergeTokens(mergePhrases(words, lexicon.phrases), matchDerivedStitch);
   const terms = customPhrases?.size ? mergePhrases(standardTerms, customPhrases) : standardTerms;
   return mergeSizeLists(resolveShorthand(terms), sizeCount);

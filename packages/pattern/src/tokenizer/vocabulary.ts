@@ -14,12 +14,12 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   corner: 'corners',
   center: 'centre, middle, central, ctr',
   marker: 'markers, st marker',
-  end: 'ends',
+  end: 'ends, eor',
   side: 'sides',
   edge: 'edges',
   post: 'posts, stem',
   bar: 'bars, bump, bumps, ridge, ridges, hump, humps',
-  in: 'into, inside, onto, in to',
+  in: 'into, inside, onto, in to, in in',
   around: 'arnd, aroud, arround, all around, all way around, all way rnd, all rnd',
   across: 'accross, acros, all across, all way across',
   through: 'thru',
@@ -28,7 +28,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   each: 'every, ea',
   next: 'following, foll, nxt',
   last: 'final',
-  rem: 'remaining, remain, remains, remainder, rest',
+  rem: 'remaining, remain, remains, remainder, rest, subsequent',
   beg: 'beginning, initial',
   start: 'starting, begin, starts, begins',
   previous: 'prev, preceding, prior',
@@ -36,12 +36,12 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   skip: 'sk, miss, skp, skipping, missing',
   skipped: 'missed',
   unworked: 'unused, un worked, not worked, uncrocheted, unstitched',
-  rep: 'repeat, repeats, reps, rpt, repeating, repeated',
+  rep: 'repeat, repear, repete, repeats, reps, rpt, repeating, repeated',
   times: 'time',
   more: 'additional, extra, further',
   tog: 'together',
   work: 'crochet, knit, works, worked',
-  working: 'crocheting',
+  working: 'crocheting, having, work ing',
   make: 'making, create, creating, form, forming',
   made: 'formed, completed, created',
   continue: 'cont, continuing',
@@ -69,6 +69,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   and: '&',
 };
 
+/** Words that can stand anywhere in an instruction and never affect it. */
+export const IGNORED_WORDS: ReadonlySet<string> = new Set(['the', 'loosely', 'tightly', 'directly', 'normally']);
+
 export const NUMBER_WORDS = (
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen ' +
   'eighteen nineteen twenty'
@@ -89,7 +92,7 @@ type StitchSpellings = Readonly<Partial<Record<StitchId, string>>>;
 export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpellings>> = {
   shared: {
     ch: 'chn, chaining',
-    slst: 'sl, slip, slp, sls, slipstitch, slipstitches, slp st',
+    slst: 'ss, sl, slip, slp, sls, slipstitch, slipstitches, slp st',
     inc: 'incr, increasing',
     dec: 'decr, decreasing',
     invdec: 'idec, invisible dec',
@@ -103,7 +106,7 @@ export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpe
     mr: 'magic lp, adjustable ring, adjustable lp, sliding lp, amigurumi ring, magic adjustable ring, magical ring',
   },
   US: {
-    sc: 'single, singles, splsc',
+    sc: 'single, singles',
     hdc: 'half dc',
     dc: 'double, doubles',
     tr: 'treble, trebles, triple, trc, tc, trb',

@@ -1,0 +1,39 @@
+import { isStitchWork } from '../parser/nodes';
+import { createAssumedFabric } from './fabric';
+import { findFirstPlacement, type RowPlan } from './planRow';
+import type { RowContext } from './rowContext';
+import { isLandmark } from './takeTarget';
+
+function addRecipes(context: RowContext, { recipes }: RowPlan): RowContext {
+  const isKnown = recipes.every(([name, recipe]) => context.recipes.get(name) === recipe);
+  return isKnown ? context : { ...context, recipes: new Map([...context.recipes, ...recipes]) };
+}
+
+/** Decides which stitches a row is worked into when it attaches new yarn, or starts a section after a finished piece. */
+function selectFabric(context: RowContext, { nodes }: RowPlan): RowContext {
+  const opening = nodes.slice(0, Math.max(0, nodes.findIndex(isStitchWork)));
+  const join = opening.find((node) => node.kind === 'join');
+  const placement = join?.purpose === 'attachYarn' ? (findFirstPlacement(opening) ?? join.placement) : null;
+  if (
+    placement?.position === 'next' &&
+    placement.target.kind === 'stitch' &&
+    !isLandmark(placement.target) &&
+    context.isRound !== true
+  ) {
+    // "Skip next 12 sts, join yarn in next st" continues on the stitches that an earlier row left unworked.
+    const fabric = context.unworkedCount > 0 ? createAssumedFabric(context.unworkedCount) : null;
+    return { ...context, fabric, isCertain: false, unworkedCount: 0 };
+  }
+  if (placement && placement !== join?.placement) {
+    return { ...context, isCertain: false };
+  }
+  const isAfterFinishedPiece = context.isFastenedOff && context.isRound === null;
+  const isElsewhere =
+    placement?.position === 'nth' || placement?.position === 'last' || placement?.target.kind === 'skipped';
+  return isAfterFinishedPiece || (isElsewhere && context.isRound !== true) ? { ...context, fabric: null } : context;
+}
+
+/** Adapts the context after the previous row to the row that `plan` describes. */
+export function prepareContext(context: RowContext, plan: RowPlan): RowContext {
+  return selectFabric(addRecipes(context, plan), plan);
+}
