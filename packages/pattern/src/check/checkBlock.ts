@@ -73,6 +73,10 @@ function findIssue(sizes: readonly SizeCounts[], location: BlockLocation): Check
     : null;
 }
 
+function getInterpretationCost({ assessment }: CountedRow): number {
+  return assessment ? assessment.cost + assessment.execution.setup.interpretation.flips.length : 0;
+}
+
 function getStatus(row: CountedRow, issue: CheckIssue | null): RowStatus {
   if (issue) {
     return issue.kind === 'unknownToken' ? 'unchecked' : 'issue';
@@ -107,6 +111,7 @@ export function checkBlock(
       consumedCount,
       statedCount,
       totalSpan,
+      interpretationCost: getInterpretationCost(row),
       status: getStatus(row, issue),
       issue,
     };

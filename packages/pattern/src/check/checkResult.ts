@@ -46,6 +46,8 @@ export type RowStatus = 'verified' | 'issue' | 'unchecked';
 export interface CheckedRow extends RowLocation, RowCounts {
   /** The offsets in `source.text` of the stated number. */
   totalSpan: Span | null;
+  /** 0 when the plain interpretation of the row fits; higher for each unusual interpretation or poor fit. */
+  interpretationCost: number;
   status: RowStatus;
   issue: CheckIssue | null;
 }

@@ -31,6 +31,12 @@ export type Choice =
   | 'replacesStitchBehind'
   /** The second side of an oval works into the end chain again. */
   | 'reusesEndChain'
+  /** "In 3rd st" within a repeat skips two stitches. */
+  | 'ordinalSkips'
+  /** "(hdc, dc, hdc)" without a placement goes into one stitch. */
+  | 'bracketsAreGroup'
+  /** "Inc3" and "dec3" are one increase or decrease of three stitches. */
+  | 'quantityIsSize'
   | 'openingSlipStitchesTravel'
   | 'closingSlipStitchJoins'
   /** The "x 5" of "3 sc, inc x 5" applies to the whole row. */

@@ -23,6 +23,7 @@ interface Group extends Feature {
   writtenStitch: StitchDefinition;
 }
 
+const SQUARE_CORNER_COUNT = 4;
 const MIN_CORNER_STITCH_COUNT = 3;
 
 function createFeature(kind: Feature['kind'], start: number, length: number): Feature {
@@ -45,11 +46,13 @@ export function matchesStitch(stitch: StitchDefinition, named: StitchDefinition)
 
 /** The features of a row, in the direction in which the next row meets them. */
 export class Layout {
-  readonly slots: readonly Slot[];
+  private readonly slots: readonly Slot[];
+  private readonly isRound: boolean;
   private readonly featuresByNoun = new Map<TargetNoun, Feature[]>();
 
-  constructor(slots: readonly Slot[]) {
+  constructor(slots: readonly Slot[], isRound: boolean) {
     this.slots = slots;
+    this.isRound = isRound;
   }
 
   /** Lists the features that `noun` names, in order. */
@@ -76,7 +79,9 @@ export class Layout {
       case 'stitchOrSpace':
         return [...this.findSlots((slot) => !slot.isChain), ...this.listSpaces()].sort((a, b) => a.start - b.start);
       default:
-        return this.findSlots((slot) => !slot.isChain && (!noun.stitch || matchesStitch(slot.stitch, noun.stitch)));
+        return noun.isCenter
+          ? this.findCenters()
+          : this.findSlots((slot) => !slot.isChain && (!noun.stitch || matchesStitch(slot.stitch, noun.stitch)));
     }
   }
 
@@ -153,23 +158,44 @@ export class Layout {
     if (!named) {
       return groups;
     }
-    const sameSize = preferFeatures(groups, (group) => (group.stitchCount === 2) === (named.id === 'vst'));
-    return preferFeatures(sameSize, (group) => group.writtenStitch.id === named.id);
+    const example = groups.find((group) => group.writtenStitch.id === named.id);
+    return preferFeatures(groups, ({ stitchCount }) =>
+      example ? stitchCount === example.stitchCount : (stitchCount === 2) === (named.id === 'vst'),
+    );
+  }
+
+  private findGroupCenters(): Feature[] {
+    return this.findGroups(null)
+      .filter((group) => group.stitchCount >= MIN_CORNER_STITCH_COUNT)
+      .map((group) => createFeature(group.kind, group.targetStart, group.targetLength));
+  }
+
+  /** "Center st" is that of a group, or else of the row. */
+  private findCenters(): Feature[] {
+    const centers = this.findGroupCenters();
+    return centers.length > 0 ? centers : [createFeature('stitch', Math.floor(this.slots.length / 2), 1)];
   }
 
   private findCorners(noun: TargetNoun): Feature[] {
     const spaces = noun.stitch ? [] : this.findSpaces({ ...noun, isCorner: true });
-    return spaces.length > 0
-      ? spaces
-      : this.findGroups(null)
-          .filter((group) => group.stitchCount >= MIN_CORNER_STITCH_COUNT)
-          .map((group) => createFeature(group.kind, group.targetStart, group.targetLength));
+    const corners = spaces.length > 0 ? spaces : this.findGroupCenters();
+    if (corners.length > 0 || !this.isRound || this.slots.length < 2 * SQUARE_CORNER_COUNT) {
+      return corners;
+    }
+    // Only the total of the previous round is known, so it is taken for a square.
+    const sideLength = this.slots.length / SQUARE_CORNER_COUNT;
+    return Array.from({ length: SQUARE_CORNER_COUNT }, (_, index) =>
+      createFeature('stitch', Math.floor((index + 0.5) * sideLength), 1),
+    );
   }
 
   /** Lists the chain spaces between groups, and the gaps where two groups touch. */
   private findGaps(): Feature[] {
     const gaps = this.findGroups(null)
-      .filter((group, index, groups) => group.start + group.length === groups[index + 1]?.start)
+      .filter(
+        (group, index, groups) =>
+          group.start + group.length === (groups[index + 1]?.start ?? (this.isRound ? this.slots.length : -1)),
+      )
       .map(({ start, length }) => ({ ...createFeature('between', start + length - 1, 2), length: 1 }));
     return [...this.listSpaces().filter((space) => !space.isInGroup), ...gaps].sort((a, b) => a.start - b.start);
   }

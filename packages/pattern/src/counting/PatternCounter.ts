@@ -42,6 +42,10 @@ export class PatternCounter {
   readonly initialContexts: Contexts;
   readonly size: SizeSelection;
   private readonly cache = new CountCache();
+  /** The latest fabric with each row number. */
+  private readonly fabricsByRowNumber = new Map<number | undefined, Fabric | null>();
+  /** By the label of the row that is worked into it, so that a replacement of that row's text finds the same fabric. */
+  private readonly baseFabrics = new Map<DocumentRow['label'], Fabric | null>();
   private readonly plans = new Map<string, RowPlan>();
 
   constructor(document: PatternDocument, parser: RowParser, size: SizeSelection, colorKey: string | null) {
@@ -66,8 +70,12 @@ export class PatternCounter {
   }
 
   /** Counts `row.rowNumbers[position]`. The total of a range describes its last row, and no repetition of it. */
-  countRow(contexts: Contexts, row: DocumentRow, position: number, isRepetition = false): CountedRow {
-    const { nodes, totals } = this.parser.parse(row.text);
+  countRow(previousContexts: Contexts, row: DocumentRow, position: number, isRepetition = false): CountedRow {
+    const { nodes, totals, baseRowNumber } = this.parser.parse(row.text);
+    const contexts =
+      baseRowNumber === null || position > 0 || isRepetition
+        ? previousContexts
+        : this.returnToRow(previousContexts, row, baseRowNumber);
     const instructionRow = nodes.some(isStitchWork) ? row : getInstructionRow(row, position);
     const isLast = position === row.rowNumbers.length - 1;
     // The length of "Rows 5-12 (14, 16)" is known for the first size only.
@@ -79,6 +87,7 @@ export class PatternCounter {
       row.unit,
       row.rowNumbers[position] === 1 && !isRepetition,
     );
+    this.fabricsByRowNumber.set(row.rowNumbers[position], result.nextContexts[0]?.fabric ?? null);
     const hasAfterthought = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
     return hasAfterthought && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
   }
@@ -134,6 +143,15 @@ export class PatternCounter {
       ...context,
       fabric: statedFabric ?? (isKnown ? context.fabric : null),
     }));
+  }
+
+  /** Returns `contexts` with the fabric of the earlier row `rowNumber`, whose free loops `row` is worked into. */
+  private returnToRow(contexts: Contexts, { label }: DocumentRow, rowNumber: number): Contexts {
+    if (!this.baseFabrics.has(label)) {
+      this.baseFabrics.set(label, this.fabricsByRowNumber.get(rowNumber) ?? null);
+    }
+    const fabric = this.baseFabrics.get(label) ?? null;
+    return contexts.slice(0, 1).map((context) => ({ ...context, fabric, isCertain: false, isFastenedOff: false }));
   }
 
   private countPlan(

@@ -15,7 +15,9 @@ export class Track {
     this.fabric = fabric;
     this.isReversed = isReversed;
     this.ownRowIndex = ownRowIndex;
-    this.getLayout = memoize(() => new Layout(isReversed ? [...fabric.getSlots()].reverse() : fabric.getSlots()));
+    this.getLayout = memoize(
+      () => new Layout(isReversed ? [...fabric.getSlots()].reverse() : fabric.getSlots(), fabric.isRound),
+    );
   }
 
   /** Creates the track of `length` chains that the row itself made, starting at its stitch `firstIndex`. */

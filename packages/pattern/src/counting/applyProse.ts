@@ -11,20 +11,29 @@ import { hasDirective } from './planRow';
 import { NO_NODES, type RowContext } from './rowContext';
 
 /** Prose with one of these may move the work to other stitches or add rows. */
-const DOUBT_WORDS = createWordSet('rep continue join skip unworked rem other opposite fold flatten tog pick');
+const DOUBT_WORDS = createWordSet(
+  'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick',
+);
 const CONTINUATION_WORDS = createWordSet('until times continue each');
-const SIZE_WORDS = createWordSet('size sizes');
-const SIZE_SCOPES = createWordSet('only all');
 const RESULT_WORDS = createWordSet('to have are until total rem on over');
 
+/** True for a chain that is made, and false for one that a sentence is about: "Ch 3 at beg of rnd counts as dc". */
+function isChainInstruction(node: InstructionNode, following: InstructionNode | undefined, text: string): boolean {
+  const isContinued =
+    following !== undefined &&
+    text.slice(node.end, following.start + 1).trim().length === 1 &&
+    text[following.start] !== '(';
+  const isSubject = isContinued && (following.kind === 'chainRule' || following.kind === 'unknown');
+  return node.kind === 'chain' && node.quantity !== null && !isSubject;
+}
+
 /** Returns the chain or ring with which a step such as "With A, ch 4 and join" starts a piece. */
-function listFoundationNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
-  const firstIndex = nodes.findIndex((node) => node.kind === 'ring' || (node.kind === 'chain' && node.quantity));
-  return firstIndex === -1 || nodes.some(isStitchWork)
-    ? []
-    : nodes
-        .slice(firstIndex)
-        .filter((node) => node.kind === 'ring' || node.kind === 'join' || (node.kind === 'chain' && node.quantity));
+function listFoundationNodes(nodes: readonly InstructionNode[], text: string): InstructionNode[] {
+  const parts = nodes.filter(
+    (node, index) => node.kind === 'ring' || node.kind === 'join' || isChainInstruction(node, nodes[index + 1], text),
+  );
+  const firstIndex = parts.findIndex((node) => node.kind !== 'join');
+  return firstIndex === -1 || nodes.some(isStitchWork) ? [] : parts.slice(firstIndex);
 }
 
 /** Finds the 60 of "continue increasing until you have 60 sts". */
@@ -49,6 +58,9 @@ function applyFoundation(
 ): RowContext {
   const [first] = foundation;
   const isShort = first?.kind === 'chain' && (first.quantity?.values[0] ?? 1) <= MAX_TURNING_CHAIN_LENGTH;
+  if (context.isFoundationPending && isShort && foundation.length === 1) {
+    return { ...context, pendingNodes: [...context.pendingNodes, ...foundation] };
+  }
   const isWithinPiece = context.isRound !== null && !context.isFastenedOff;
   if (isWithinPiece && foundation.length === 1 && first?.kind === 'chain') {
     const isTurnPending = context.isTurnPending || hasDirective(nodes, 'turn');
@@ -84,11 +96,14 @@ export function findStatedFabric(text: string, parser: RowParser, sizeIndex: num
   );
 }
 
-/** True when the count after the paragraph cannot be derived: "Continue increasing until…", "Sizes L and XL only". */
+/** True when the count after the paragraph cannot be derived: "Continue increasing until…", "All sizes:". */
 function changesCount(tokens: readonly Token[]): boolean {
   const hasWord = (words: ReadonlySet<string>): boolean => tokens.some(({ text }) => words.has(text));
   const isShaping = tokens.some(({ stitch }) => stitch?.group === 'increase' || stitch?.group === 'decrease');
-  return (isShaping && hasWord(CONTINUATION_WORDS)) || (hasWord(SIZE_WORDS) && hasWord(SIZE_SCOPES));
+  return (
+    (isShaping && hasWord(CONTINUATION_WORDS)) ||
+    tokens.some(({ text }, index) => text === 'all' && tokens[index + 1]?.text === 'sizes')
+  );
 }
 
 /** Applies a paragraph between rows, which can start a piece, change the color, or make the count uncertain. */
@@ -100,7 +115,7 @@ export function applyProse(
 ): RowContext[] {
   const { nodes } = parser.parse(text);
   const tokens = parser.tokenize(text);
-  const foundation = listFoundationNodes(nodes);
+  const foundation = listFoundationNodes(nodes, text);
   const colorKey = nodes.findLast((node) => node.kind === 'color')?.colorKey;
   const isDoubtful = tokens.some((token) => token.kind === 'stitch' || DOUBT_WORDS.has(token.text));
   const statedFabric = findStatedFabric(text, parser, sizeIndex);

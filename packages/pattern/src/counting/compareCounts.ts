@@ -72,6 +72,22 @@ export function getConsumedCount(execution: Execution): number | null {
   return unworkedCount > 0 && isPartialOnPurpose(execution) ? null : fabric.stitchCount - unworkedCount;
 }
 
+/** The chains that a first row can be worked into, and those that it consumes. */
+export interface ChainUse {
+  availableCount: number;
+  consumedCount: number;
+}
+
+/** Returns `null` unless the row is worked straight along a foundation chain of known length. */
+export function getChainUse(execution: Execution): ChainUse | null {
+  const { cursor, setup } = execution;
+  const isStraight = cursor.isOnChain() && !cursor.suspended && !execution.isOval && !execution.isInRing;
+  if (!isStraight || cursor.hasJumped || cursor.hasFailed || execution.isGuess || setup.plan.leavesStitchesUnworked) {
+    return null;
+  }
+  return { availableCount: cursor.workableCount, consumedCount: cursor.workableCount + cursor.position - cursor.end };
+}
+
 /** True when a row without a consumed count does not end where its chain or the spaces of the previous row end. */
 export function isAwkward({ cursor, isInRing, setup }: Execution): boolean {
   if (!cursor.track || isInRing) {

@@ -1,12 +1,13 @@
 import type { RowCounts } from '../check/checkResult';
 import type { TotalNode } from '../parser/syntaxTree';
 import type { Span } from '../tokenizer/token';
-import { type Assessment, assessRow, isAcceptable } from './assessRow';
-import { listStitchTotals, sumTotals } from './compareCounts';
+import { type Assessment, assessRow } from './assessRow';
+import { getChainUse, listStitchTotals, sumTotals } from './compareCounts';
 import type { RowRequest } from './executeRow';
 import { createContextFromTotals, isReliable, listNextContexts } from './listNextContexts';
 import { prepareContext } from './prepareContext';
 import { INITIAL_CONTEXT, type RowContext } from './rowContext';
+import { selectBest } from './selectBest';
 
 /** The counts of one row, and the evidence that the check rules report. */
 export interface CountedRow extends RowCounts {
@@ -23,32 +24,64 @@ export interface CountedRow extends RowCounts {
   nextContexts: readonly RowContext[];
 }
 
-/** An interpretation other than the likely one is chosen only when it leaves nothing to report. */
-function selectBest(assessments: readonly Assessment[]): Assessment | undefined {
-  let best: Assessment | undefined;
-  for (const assessment of assessments) {
-    const isEligible = isAcceptable(assessment) || assessment.execution.setup.interpretation.flips.length === 0;
-    if (isEligible && assessment.cost < (best?.cost ?? Infinity)) {
-      best = assessment;
-    }
-  }
-  return best;
+type Verdict = Omit<CountedRow, 'statedCount' | 'undefinedSpans' | 'nextContexts'>;
+
+function createUncountedVerdict(previousCount: number | null, requiredCount: number | null = null): Verdict {
+  return {
+    previousCount,
+    producedCount: null,
+    consumedCount: null,
+    assessment: null,
+    requiredCount,
+    hasWrongTotal: false,
+    hasWrongConsumedCount: false,
+    isVerified: false,
+  };
 }
 
-/** Counts a row under each of `contexts`, the possible states after the previous row, and keeps the best fit. */
+/** Decides which misfits of `best` are evidence of an error. One that rests on a guess only leaves the row unchecked. */
+function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): Verdict {
+  const { context, execution, matchesTotal, fitsPrevious } = best;
+  const { sizeIndex, sizeCount } = execution.setup;
+  const chainUse = getChainUse(execution);
+  const previousCount = execution.isInRing ? null : (context.fabric?.stitchCount ?? null);
+  const isFitCheckable = context.isCertain && !execution.isGuess && !execution.hasUsedChain;
+  if (execution.repeatShortfall !== 0) {
+    const availableCount = chainUse?.availableCount ?? (isFitCheckable ? previousCount : null);
+    return createUncountedVerdict(
+      availableCount ?? previousCount,
+      availableCount === null ? null : availableCount + execution.repeatShortfall,
+    );
+  }
+  const hasEverySize = stitchTotals.every(({ quantity }) => quantity.values.length === sizeCount);
+  const isTotalComparable = hasEverySize || (sizeIndex === 0 && !execution.dependsOnPrevious);
+  if (matchesTotal === false && !(isReliable(best) && isTotalComparable)) {
+    return createUncountedVerdict(previousCount);
+  }
+  const isChainTooShort =
+    matchesTotal !== false && chainUse !== null && chainUse.consumedCount > chainUse.availableCount;
+  return {
+    previousCount: isChainTooShort ? chainUse.availableCount : previousCount,
+    producedCount: execution.output.producedCount,
+    consumedCount: isChainTooShort ? chainUse.consumedCount : best.consumedCount,
+    assessment: best,
+    requiredCount: null,
+    hasWrongTotal: matchesTotal === false,
+    hasWrongConsumedCount: isChainTooShort || (!fitsPrevious && isFitCheckable),
+    isVerified: matchesTotal ?? fitsPrevious,
+  };
+}
+
+/** Counts a row under each of `previousContexts`, the possible states after the previous row, and keeps the best fit. */
 export function countStitches(
   request: RowRequest,
   totals: readonly TotalNode[],
   previousContexts: readonly RowContext[],
 ): CountedRow {
-  const { plan, sizeIndex, sizeCount } = request;
+  const { plan, sizeIndex } = request;
   const contexts = previousContexts.map((context) => prepareContext(context, plan));
   const [likelyContext = INITIAL_CONTEXT] = contexts;
-  const stitchTotals =
-    plan.stitchNodes.length === 0 && totals[0]?.unit === 'chain'
-      ? [{ ...totals[0], unit: 'stitch' as const }]
-      : listStitchTotals(totals);
-  const statedCount = sumTotals(stitchTotals, sizeIndex);
+  const stitchTotals = listStitchTotals(totals);
   const undefinedSpans = plan.stitchNodes
     .filter(({ stitch }) => stitch.producedCount === null && !likelyContext.recipes.has(stitch.terms.US.name))
     .map(({ stitchSpan }) => stitchSpan);
@@ -57,45 +90,15 @@ export function countStitches(
     assessments.push(...assessRow(request, totals, context));
   }
   const best = selectBest(assessments);
-  if (!best?.execution.isCountable) {
-    return {
-      previousCount: likelyContext.fabric?.stitchCount ?? null,
-      producedCount: null,
-      consumedCount: null,
-      statedCount,
-      assessment: null,
+  const isCounted = best?.execution.isCountable;
+  return Object.assign(
+    isCounted ? judgeAssessment(best, stitchTotals) : createUncountedVerdict(likelyContext.fabric?.stitchCount ?? null),
+    {
+      statedCount: sumTotals(stitchTotals, sizeIndex),
       undefinedSpans,
-      requiredCount: null,
-      hasWrongTotal: false,
-      hasWrongConsumedCount: false,
-      isVerified: false,
-      nextContexts: [createContextFromTotals(request, totals, likelyContext)],
-    };
-  }
-
-  const { context, execution, matchesTotal, fitsPrevious } = best;
-  const previousCount = execution.isInRing ? null : (context.fabric?.stitchCount ?? null);
-  const isFitCheckable = context.isCertain && !execution.isGuess;
-  const hasEverySize = stitchTotals.every(
-    ({ quantity }) => quantity.values.length === sizeCount || (sizeIndex === 0 && !execution.dependsOnPrevious),
+      nextContexts: isCounted
+        ? listNextContexts(request, totals, best, assessments)
+        : [createContextFromTotals(request, totals, likelyContext)],
+    },
   );
-  const hasWrongTotal = matchesTotal === false && isReliable(best) && hasEverySize && !execution.cursor.hasFailed;
-  const isBadRepeat = execution.repeatShortfall !== 0;
-  const isContradicted = isBadRepeat || (matchesTotal === false && !hasWrongTotal);
-  return {
-    previousCount,
-    producedCount: isContradicted ? null : execution.output.producedCount,
-    consumedCount: isContradicted ? null : best.consumedCount,
-    statedCount,
-    assessment: isContradicted ? null : best,
-    undefinedSpans,
-    requiredCount:
-      isBadRepeat && isFitCheckable && !execution.hasUsedChain && previousCount !== null
-        ? previousCount + execution.repeatShortfall
-        : null,
-    hasWrongTotal: hasWrongTotal && !isBadRepeat,
-    hasWrongConsumedCount: !fitsPrevious && isFitCheckable && !isContradicted,
-    isVerified: !isContradicted && (matchesTotal ?? fitsPrevious),
-    nextContexts: listNextContexts(request, totals, best, assessments),
-  };
 }

@@ -103,7 +103,7 @@ export function executeRow(request: RowRequest, context: RowContext, flips: read
     execution.isInRing = isInRing;
     execution.hasUsedChain = fabric?.isFoundation ?? false;
     workRow(execution, listCarriedNodes(plan, setup.isRound));
-    execution.isGuess ||= execution.cursor.hasLeftTrack;
+    execution.isGuess ||= execution.cursor.hasLeftTrack || plan.hasInstructiveRemark;
     execution.isCountable &&= !execution.hasUnmeasuredRun;
     return execution;
   };
@@ -118,6 +118,7 @@ export function createFabric({ execution, record }: RowOutcome): Fabric {
     slotCount: output.slotCount,
     hasChains: output.spaceChainCount > 0 || output.slotCount > output.producedCount,
     stitches: [...output.stitchCounts.keys()].filter(({ id }) => id !== 'ch'),
+    isRound: setup.isRound,
     isFoundation: setup.plan.stitchNodes.length === 0 && !execution.dependsOnPrevious,
     getSlots: memoize(() => listSlots(record().stitches, chainStitch)),
   };

@@ -19,6 +19,8 @@ export interface Fabric {
   hasChains: boolean;
   /** The distinct stitches of the row. Empty when only a stated total is known. */
   stitches: readonly StitchDefinition[];
+  /** True when the last slot is next to the first. */
+  isRound: boolean;
   /** True for a row of chains only. */
   isFoundation: boolean;
   /** In working order. Computed on demand, since most rows need only the counts of the row below. */
@@ -65,6 +67,7 @@ export function createAssumedFabric(stitchCount: number, spaceCount = 0, chainLe
     slotCount: stitchCount + spaceCount * chainLength,
     hasChains: spaceCount > 0,
     stitches: [],
+    isRound: false,
     isFoundation: false,
     getSlots: memoize(() => Array.from({ length: runCount }, (_, runIndex) => listRunSlots(runIndex)).flat()),
   };
@@ -75,6 +78,7 @@ export function hasSameCounts(a: Fabric, b: Fabric): boolean {
     a.stitchCount === b.stitchCount &&
     a.slotCount === b.slotCount &&
     a.hasChains === b.hasChains &&
+    a.isRound === b.isRound &&
     a.isFoundation === b.isFoundation &&
     a.stitches.length === b.stitches.length &&
     a.stitches.every((stitch) => b.stitches.includes(stitch))

@@ -62,5 +62,7 @@ export function findLimit(execution: Execution, extent: Extent, tail: Tail): num
   }
   const search = resolveSearch(execution, extent.target);
   const isFindable = search !== null || cursor.track.fabric.stitches.length > 1;
-  return isFindable ? (cursor.findFeature(extent.target)?.start ?? null) : null;
+  // After a round's last corner, "to next corner" ends at the join.
+  const fallback = execution.setup.isRound && cursor.hasJumped ? cursor.end : null;
+  return isFindable ? (cursor.findFeature(extent.target)?.start ?? fallback) : null;
 }

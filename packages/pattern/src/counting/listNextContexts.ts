@@ -76,8 +76,14 @@ export function createContextFromTotals(
     !total?.stitch ||
     plan.stitchNodes.every(({ stitch }) => (stitch.baseId ?? total.stitch?.baseId) === total.stitch?.baseId);
   const hasEverySize = total?.quantity.values.length === sizeCount;
-  const isCertain = totals.length === 1 && isWholeRow && hasEverySize && !plan.hasInnerChain;
-  const next = advanceContext(request, context, createStatedFabric(totals, sizeIndex), isCertain);
+  const isCertain =
+    totals.length === 1 &&
+    isWholeRow &&
+    hasEverySize &&
+    !plan.hasInnerChain &&
+    (plan.isReadable || plan.trailingChainNodes.length === 0);
+  const fabric = createStatedFabric(totals, sizeIndex);
+  const next = advanceContext(request, context, fabric && { ...fabric, isRound: isRound(request, context) }, isCertain);
   const colorNode = [...plan.nodes, ...plan.closingNodes].findLast((node) => node.kind === 'color');
   next.colorKey = colorNode?.colorKey ?? context.colorKey;
   addChainRule(
@@ -109,7 +115,7 @@ function createContextFromStitches(request: RowRequest, assessment: Assessment, 
 /** True when the count of `assessment` can be relied on without a total that confirms it. */
 export function isReliable({ execution, context, isDoubtful }: Assessment): boolean {
   const isPreviousReliable = context.isCertain && !isDoubtful;
-  return !execution.isGuess && (!execution.dependsOnPrevious || isPreviousReliable);
+  return !execution.isGuess && !execution.cursor.hasFailed && (!execution.dependsOnPrevious || isPreviousReliable);
 }
 
 /**
@@ -125,7 +131,12 @@ export function listNextContexts(
   const { context, consumedCount, execution, matchesTotal } = best;
   if (isAcceptable(best)) {
     const alternatives = matchesTotal ? [] : assessments.filter((other) => other !== best && isAcceptable(other));
-    const isCertain = matchesTotal ?? isReliable(best);
+    const spaceCount = sumTotals(
+      totals.filter(({ unit }) => unit === 'space'),
+      request.sizeIndex,
+    );
+    const hasOtherSpaces = spaceCount !== null && spaceCount !== execution.output.spaceCount;
+    const isCertain = (matchesTotal ?? isReliable(best)) && !hasOtherSpaces;
     return deduplicateContexts(
       [best, ...alternatives].map((other) => createContextFromStitches(request, other, isCertain)),
     );

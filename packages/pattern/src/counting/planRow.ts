@@ -37,6 +37,8 @@ export interface RowPlan {
   hasClosingJoin: boolean;
   isFastenedOff: boolean;
   leavesStitchesUnworked: boolean;
+  /** True when a remark among the stitches may change what they are worked into. */
+  hasInstructiveRemark: boolean;
   isReadable: boolean;
 }
 
@@ -123,6 +125,7 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     hasClosingJoin: closingNodes.some((node) => node.kind === 'join'),
     isFastenedOff: hasDirective(closingNodes, 'fastenOff'),
     leavesStitchesUnworked: hasDirective(descendants, 'leaveUnworked'),
+    hasInstructiveRemark: nodes.some((node) => node.kind === 'remark' && node.isInstruction),
     isReadable: descendants.every((node) => node.kind !== 'unknown' && node.kind !== 'reference'),
   };
 }

@@ -7,7 +7,6 @@ import { matchesStitch } from './Layout';
 
 export const ANY_STITCH = createTarget('stitch');
 export const ANY_SPACE = createTarget('space');
-const ANY_GROUP = createTarget('group');
 
 /** True for a noun that names part of a lace or shell pattern, and so passes over the stitches before it. */
 export function isLandmark({ kind, isCenter }: TargetNoun): boolean {
@@ -22,7 +21,9 @@ export function resolveSearch(execution: Execution, noun: TargetNoun): TargetNou
     return isLandmark(noun) ? noun : null;
   }
   if (isLandmark(noun)) {
-    return noun.kind === 'stitch' ? ANY_GROUP : noun;
+    // Only a chain space is identified beyond doubt.
+    execution.isGuess ||= noun.kind !== 'space' || !fabric.hasChains;
+    return noun;
   }
   if (noun.kind === 'chain' || noun.kind === 'stitchOrSpace' || noun.kind === 'stitchOrChain') {
     return fabric.hasChains ? noun : null;
@@ -63,7 +64,12 @@ export function leaveFinishedChain(execution: Execution, noun: TargetNoun): void
   const isFinished = cursor.position >= cursor.end;
   if (cursor.suspended && (isFinished || noun.stitch || isLandmark(noun))) {
     cursor.leaveChain();
-  } else if (isFinished && !execution.isOval && cursor.track?.isReversed) {
+  } else if (
+    isFinished &&
+    !execution.isOval &&
+    cursor.track?.isReversed &&
+    (cursor.isTargetShared || execution.setup.isRound)
+  ) {
     turnToOppositeSide(execution);
   }
 }

@@ -123,6 +123,7 @@ function addStitches(
 
 /** Works `count` of the stitch of `node`, or the members of its group, into one `target`. */
 export function workInTarget(execution: Execution, node: PlaceableNode, target: StitchTarget, count: number): void {
+  execution.cursor.isTargetShared = node.kind === 'group' || count > 1 || node.stitch.producedCount !== 1;
   if (node.kind === 'group') {
     addMembers(execution, node.children, target, false);
   } else {

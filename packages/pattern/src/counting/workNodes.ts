@@ -1,4 +1,4 @@
-import { isAnnotation, TO_END } from '../parser/nodes';
+import { createPlacement, isAnnotation, TO_END } from '../parser/nodes';
 import type { ChainNode, DirectiveNode, InstructionNode, JoinNode, RepeatNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import { countPasses, type Passes } from './countPasses';
@@ -13,14 +13,33 @@ import { addCountingChain, addSpace } from './workInTarget';
 import { findCompanion } from './workOpenRun';
 import { workSkip, workStitch } from './workStitch';
 
+function isWholeRow({ setup }: Execution, node: InstructionNode): boolean {
+  return setup.plan.nodes.every((other) => other === node || !isMovement(other));
+}
+
+function isImplicitGroup(execution: Execution, node: RepeatNode): boolean {
+  const isPlain = (child: InstructionNode): boolean =>
+    child.kind === 'chain' ||
+    (child.kind === 'stitch' &&
+      child.stitch.consumedCount <= 1 &&
+      child.stitch.group !== 'increase' &&
+      child.placements.length === 0);
+  return (
+    node.count.kind === 'unstated' &&
+    node.notation === 'bracket' &&
+    node.children.every(isPlain) &&
+    !isWholeRow(execution, node) &&
+    execution.choose('bracketsAreGroup', true)
+  );
+}
+
 function resolvePasses(execution: Execution, node: RepeatNode, tail: Tail): Passes | null {
   const { count, lastPassLength } = node;
   if (count.kind === 'open') {
     return countPasses(execution, node, count.extent, tail);
   }
   if (count.kind === 'unstated') {
-    const isWholeRow = execution.setup.plan.nodes.every((other) => other === node || !isMovement(other));
-    const repeats = !execution.isInRing && execution.choose('bracketsRepeat', isWholeRow);
+    const repeats = !execution.isInRing && execution.choose('bracketsRepeat', isWholeRow(execution, node));
     return repeats ? countPasses(execution, node, TO_END, tail) : { fullCount: 1, partialLength: 0 };
   }
   const isMore =
@@ -32,6 +51,20 @@ function resolvePasses(execution: Execution, node: RepeatNode, tail: Tail): Pass
 }
 
 function workRepeat(execution: Execution, node: RepeatNode, tail: Tail): void {
+  if (isImplicitGroup(execution, node)) {
+    workStitch(
+      execution,
+      {
+        kind: 'group',
+        children: node.children,
+        placements: [createPlacement('next', 'stitch', node)],
+        start: node.start,
+        end: node.end,
+      },
+      tail,
+    );
+    return;
+  }
   const passes = resolvePasses(execution, node, tail);
   if (!passes) {
     execution.isCountable = false;

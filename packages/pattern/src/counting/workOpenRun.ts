@@ -1,5 +1,5 @@
 import { isPlaceable, TO_END } from '../parser/nodes';
-import type { Extent, InstructionNode, Placement, StitchNode, TargetNoun } from '../parser/syntaxTree';
+import type { EvenShapingNode, Extent, InstructionNode, Placement, StitchNode, TargetNoun } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { findLimit, type Tail } from './findLimit';
@@ -42,15 +42,16 @@ function inferExtent({ extent, target }: Placement, tail: Tail): Extent {
 }
 
 /** Works `node` over `slotCount` slots with the row's "dec 8 sts evenly" spread over them. */
-function workEvenShaping(execution: Execution, node: StitchNode, slotCount: number): void {
-  const { evenShaping } = execution.setup.plan;
-  const stitch = evenShaping?.direction === 'increase' ? STITCHES.inc : STITCHES.dec;
-  const shapingCount = execution.getValue(evenShaping?.quantity ?? null);
+function workEvenShaping(execution: Execution, node: StitchNode, shaping: EvenShapingNode, slotCount: number): void {
+  const stitch = shaping.direction === 'increase' ? STITCHES.inc : STITCHES.dec;
+  const shapingCount = execution.getValue(shaping.quantity);
   const targetCount = slotCount - shapingCount * (stitch.consumedCount - 1);
+  const countShapingsBefore = (index: number): number => Math.round((index * shapingCount) / targetCount);
   execution.isCountable &&= targetCount >= shapingCount;
   for (let index = 0; index < targetCount; index++) {
-    const isShaping =
-      Math.round(((index + 1) * shapingCount) / targetCount) > Math.round((index * shapingCount) / targetCount);
+    const isShaping = shaping.isAtBothEnds
+      ? Math.min(index, targetCount - 1 - index) < shapingCount / 2
+      : countShapingsBefore(index + 1) > countShapingsBefore(index);
     const current = isShaping ? { ...node, stitch } : node;
     workInTarget(execution, current, execution.cursor.takeSlots(current.stitch.consumedCount), 1);
   }
@@ -61,7 +62,7 @@ function workEverySlot(execution: Execution, run: OpenRun, limit: number): void 
   const { node, countPerTarget, slotsPerTarget } = run;
   const slotCount = Math.max(0, limit - cursor.position);
   if (setup.plan.evenShaping && node.kind === 'stitch') {
-    workEvenShaping(execution, node, slotCount);
+    workEvenShaping(execution, node, setup.plan.evenShaping, slotCount);
     return;
   }
   const targetCount = Math.round(slotCount / slotsPerTarget);

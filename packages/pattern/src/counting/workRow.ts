@@ -2,7 +2,7 @@ import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_E
 import type { ChainNode, InstructionNode, JoinNode, Placement, StitchNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
-import { findFirstPlacement, hasDirective, isMovement } from './planRow';
+import { findFirstMovement, findFirstPlacement, hasDirective, isMovement } from './planRow';
 import { NO_TARGET } from './RowOutput';
 import { ANY_STITCH, isLandmark, takeTarget } from './takeTarget';
 import { Track } from './Track';
@@ -125,9 +125,18 @@ function workOpening(
   }
   workStartingChain(execution, chains, body);
   const placement = findFirstPlacement(body);
-  const isStartUsed = execution.phase !== 'start' || placement?.position === 'same' || placement?.position === 'start';
+  const first = findFirstMovement(body);
+  const isDecrease = first?.kind === 'stitch' && first.placements.length > 1 && first.stitch.consumedCount > 1;
+  const isStartUsed =
+    execution.phase !== 'start' || (!isDecrease && (placement?.position === 'same' || placement?.position === 'start'));
   const isNextSpace = placement?.position === 'next' && isLandmark(placement.target);
-  if (start !== null && !isStartUsed && !isNextSpace && (setup.isRound || execution.isRejoined)) {
+  if (
+    start !== null &&
+    !execution.hasUsedChain &&
+    !isStartUsed &&
+    !isNextSpace &&
+    (setup.isRound || execution.isRejoined)
+  ) {
     cursor.position = start;
   }
 }

@@ -172,7 +172,8 @@ export function workStartingChain(
   const isAtChain =
     placement?.position === 'fromHook' || (placement?.position === 'nth' && placement.target.kind === 'chain');
   const skippedCount = isAtChain ? Math.max(0, execution.getValue(placement.count) - 1) : 0;
-  const isOnStitches = cursor.track !== null && !cursor.isOnChain() && placement?.target.kind !== 'chain';
+  const isOnStitches =
+    cursor.track !== null && !cursor.isOnChain() && (placement?.target.kind !== 'chain' || first?.kind === 'skip');
   if (isAtChain && !(isOnStitches && sumLengths(execution, chains) <= skippedCount)) {
     workFoundation(execution, chains, skippedCount);
     return;

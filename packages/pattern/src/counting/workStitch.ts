@@ -1,5 +1,6 @@
-import { createPlacement, flattenNodes, isPlaceable } from '../parser/nodes';
-import type { InstructionNode, Placement, SkipNode, StitchNode } from '../parser/syntaxTree';
+import { createPlacement, createRepeatNode, flattenNodes, isPlaceable } from '../parser/nodes';
+import type { InstructionNode, Placement, RepeatCount, SkipNode, StitchNode } from '../parser/syntaxTree';
+import { STITCHES } from '../stitches/stitchTable';
 import { createUnknownTarget } from './Cursor';
 import { type Execution, RING_TARGET } from './Execution';
 import { findLimit, type Tail } from './findLimit';
@@ -14,6 +15,13 @@ const MAX_LIKELY_COUNT_PER_STITCH = 4;
 
 function getQuantity(execution: Execution, node: PlaceableNode): number {
   return node.kind === 'stitch' ? execution.getValue(node.quantity) : 1;
+}
+
+/** True for "2 sc inc in next st", where the 2 describes one increase. */
+function isDescribedIncrease(node: PlaceableNode): boolean {
+  return (
+    node.kind === 'stitch' && node.stitch.id === 'inc' && node.stitch.baseId !== null && node.quantity?.values[0] === 2
+  );
 }
 
 /** Returns the slots that one stitch of `node` consumes. "Dc3tog in next sp" is a cluster in one position. */
@@ -39,7 +47,9 @@ function workTargets(execution: Execution, node: PlaceableNode, placement: Place
   const canBeSpread = quantity === positionCount && quantity > (placement.hasEach ? 2 : 1);
   const isSpread = isShaping || (canBeSpread && execution.choose('quantityIsSpread', quantity > maxLikelyCount));
   const targetCount =
-    slotsPerTarget > 1 ? Math.max(quantity, Math.floor(positionCount / slotsPerTarget)) : positionCount;
+    isShaping && !isDescribedIncrease(node)
+      ? Math.max(quantity, Math.floor(positionCount / slotsPerTarget))
+      : positionCount;
   execution.repeat(targetCount, () => {
     workInTarget(execution, node, takeTarget(execution, placement.target, slotsPerTarget), isSpread ? 1 : quantity);
   });
@@ -63,7 +73,7 @@ function workEach(execution: Execution, node: PlaceableNode, placement: Placemen
   const canBeSpread = quantity > (placement.hasEach ? MAX_LIKELY_COUNT_PER_STITCH : 1) && !isLandmark(placement.target);
   // "24 sc around" and "6 inc in each st" give the number of positions.
   if (
-    (quantity > 1 && isShaping && !placement.hasEach) ||
+    (quantity > 1 && isShaping && !isDescribedIncrease(node)) ||
     (!isShaping && canBeSpread && execution.choose('quantityIsSpread', isLikelySpread))
   ) {
     workRun(execution, node);
@@ -154,13 +164,18 @@ function workBelow(execution: Execution, node: PlaceableNode, placement: Placeme
   });
 }
 
-/** Moves to just before "the 9th sc", counted from the start of the row, or from the hook once that is passed. */
+/** Moves to just before "the 9th sc". Once that is passed, the ordinal counts from the hook or names the next stitch. */
 export function moveToOrdinal(execution: Execution, placement: Placement): void {
-  const { cursor } = execution;
+  const { cursor, setup } = execution;
+  const { position } = cursor;
   const skippedCount = Math.max(0, execution.getValue(placement.count) - 1);
-  cursor.position = skippedCount >= cursor.position ? skippedCount : cursor.position + skippedCount;
-  cursor.layoutReadCount += 1;
-  execution.isGuess ||= execution.phase === 'body';
+  if (skippedCount >= position) {
+    cursor.position = skippedCount;
+  } else if (execution.choose('ordinalSkips', setup.plan.hasInnerChain)) {
+    cursor.position += skippedCount;
+  }
+  cursor.layoutReadCount += cursor.position === position ? 0 : 1;
+  execution.isGuess ||= execution.phase === 'body' && cursor.position !== position;
 }
 
 function workPlacement(execution: Execution, node: PlaceableNode, placement: Placement, tail: Tail): void {
@@ -173,6 +188,14 @@ function workPlacement(execution: Execution, node: PlaceableNode, placement: Pla
     workSame(execution, node, placement);
   } else if (target.kind === 'below') {
     workBelow(execution, node, placement, tail);
+  } else if (
+    position === 'evenly' &&
+    target.kind === 'stitch' &&
+    execution.setup.context.isRound &&
+    getQuantity(execution, node) === 1
+  ) {
+    execution.isGuess = true;
+    workEach(execution, node, createPlacement('each', 'stitch', placement), tail);
   } else if (position === 'evenly') {
     execution.cursor.leaveTrack();
     execution.isCountable &&= node.kind === 'stitch' && node.quantity !== null;
@@ -204,6 +227,10 @@ function isPlainRepeat(nodes: readonly InstructionNode[], node: StitchNode): boo
   );
 }
 
+function isTripleShaping({ stitch, stitchSpan, quantity }: StitchNode): boolean {
+  return (stitch.id === 'inc' || stitch.id === 'dec') && quantity?.values[0] === 3 && quantity.start === stitchSpan.end;
+}
+
 function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail): void {
   const { stitchNodes, nodes } = execution.setup.plan;
   const isAlone =
@@ -217,6 +244,9 @@ function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail):
     workEach(execution, node, createPlacement('each', 'stitch', node), tail);
   } else if (isPair && execution.choose('pairIsIncrease', isPlainRepeat(nodes, node))) {
     workInTarget(execution, node, takeTarget(execution, ANY_STITCH), 2);
+  } else if (isTripleShaping(node) && execution.choose('quantityIsSize', false)) {
+    const stitch = node.stitch.id === 'inc' ? { ...node.stitch, producedCount: 3 } : STITCHES.sc3tog;
+    workRun(execution, { ...node, stitch, quantity: null });
   } else {
     workRun(execution, node);
   }
@@ -228,8 +258,22 @@ function isSequence(recipe: readonly InstructionNode[]): boolean {
   const advances = nodes.filter((node) => isPlaceable(node) && node.placements[0]?.position === 'next');
   return (
     advances.length > 1 ||
-    nodes.some((node) => node.kind === 'skip' || (isPlaceable(node) && node.placements[0]?.count))
+    nodes.some(
+      (node) => node.kind === 'skip' || (advances.includes(node) && isPlaceable(node) && node.placements[0]?.count),
+    )
   );
+}
+
+function workSequence(execution: Execution, node: StitchNode, recipe: readonly InstructionNode[], tail: Tail): void {
+  const { quantity, placements, start, end } = node;
+  const extent = placements[0]?.extent;
+  const count: RepeatCount = extent
+    ? { kind: 'open', extent }
+    : { kind: 'total', quantity: quantity ?? { values: [1], start, end } };
+  execution.isGuess = true;
+  execution.output.isRunLocked = true;
+  tail.workNodes(execution, [createRepeatNode('bare', [...recipe], { count, start, end }, start)]);
+  execution.output.isRunLocked = false;
 }
 
 export function workStitch(execution: Execution, node: PlaceableNode, tail: Tail): void {
@@ -237,11 +281,7 @@ export function workStitch(execution: Execution, node: PlaceableNode, tail: Tail
     const recipe = findRecipe(execution, node.stitch);
     execution.output.startRun(node, node.stitch);
     if (recipe && isSequence(recipe) && !execution.output.isRunLocked) {
-      execution.isGuess = true;
-      execution.isCountable &&= node.placements[0]?.position !== 'each';
-      execution.output.isRunLocked = true;
-      execution.repeat(execution.getValue(node.quantity), () => tail.workNodes(execution, recipe));
-      execution.output.isRunLocked = false;
+      workSequence(execution, node, recipe, tail);
       return;
     }
     // "Sc2tog in same st and next st" names the legs of one decrease.

@@ -30,6 +30,13 @@ function findStandardStitch(nameTokens: readonly Token[]): StitchDefinition | nu
   return nameTokens.findLast(({ stitch }) => stitch && stitch.id !== 'ch')?.stitch ?? null;
 }
 
+/** Rows write "berry" as well as "berry st". "X-st" keeps its suffix, since "x" alone is a multiplier. */
+function omitStitchSuffix(nameTokens: Token[]): Token[] {
+  const isOptional =
+    nameTokens.length > 1 && nameTokens.at(-1)?.text === 'st' && !isGrammarWord(nameTokens[0]?.text ?? '');
+  return isOptional ? nameTokens.slice(0, -1) : nameTokens;
+}
+
 function defineSpecialStitch(
   name: string,
   standard: StitchDefinition | null,
@@ -93,9 +100,7 @@ export function createRowParser(
         parseTokens(definition, tokens, colorKeys),
       );
       if (recipe || stitch.producedCount !== null) {
-        spellings.forEach((spelling) =>
-          addName(spelling.length > 1 && spelling.at(-1)?.text === 'st' ? spelling.slice(0, -1) : spelling, stitch),
-        );
+        spellings.forEach((spelling) => addName(omitStitchSuffix(spelling), stitch));
       }
       if (recipe) {
         recipes.set(name, recipe);

@@ -4,7 +4,7 @@ import { createWordSet, type TokenStream } from './TokenStream';
 
 const CHAIN_ADJECTIVES = createWordSet('a more loose foundation turning start beg base');
 const CHAIN_SUFFIXES = createWordSet('st more');
-const LENGTH_PREFIXES = createWordSet('of another');
+const LENGTH_PREFIXES = createWordSet('of another :');
 const SPACE_NOUNS = createWordSet('sp lp');
 /** The words of a subject such as "the 3 skipped ch at beg of row do not". */
 const RULE_SUBJECT_WORDS = createWordSet(`
@@ -14,7 +14,7 @@ const COUNTED_NOUN_PREFIXES = createWordSet('a an first your');
 const SPACE_CONNECTIVES = createWordSet('and , plus a first corner');
 const MAX_SUBJECT_LENGTH = 14;
 
-/** Parses "ch 3", "3ch", "2 more ch" or "a foundation chain of 25". */
+/** Parses "ch 3", "3ch", "ch 20 + 1", "2 more ch" or "a foundation chain of 25". */
 export function parseChain(stream: TokenStream): ChainNode | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
@@ -26,6 +26,18 @@ export function parseChain(stream: TokenStream): ChainNode | null {
   if (!quantity) {
     stream.index += stream.isAtAny(LENGTH_PREFIXES) && stream.peek(1).kind === 'number' ? 1 : 0;
     quantity = stream.acceptNumber();
+  }
+  const isSum =
+    stream.source.charAt(stream.peek().start) === '+' &&
+    stream.peek(1).kind === 'number' &&
+    stream.peek(2).kind !== 'stitch';
+  if (quantity && isSum) {
+    stream.next();
+    const {
+      values: [addend = 0],
+      end,
+    } = stream.nextQuantity();
+    quantity = { values: quantity.values.map((value) => value + addend), start: quantity.start, end };
   }
   if (stream.isAtAny(SPACE_NOUNS)) {
     return stream.backtrack(startIndex);

@@ -9,7 +9,7 @@ import { parseDefinition, parseDirective, parseRing, parseRowLoop, parseSkip } f
 import { isHookMovement, parseHookMovements } from './parseHookMovements';
 import { parseJoin } from './parseJoin';
 import { parseMultiplier } from './parseMultiplier';
-import { parseProse, parseProseSentence } from './parseProse';
+import { parseProse, parseProseSentence, parseRowCount } from './parseProse';
 import { parseReference } from './parseReference';
 import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
 import { parseShaping } from './parseShaping';
@@ -48,7 +48,8 @@ function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | n
     parseShaping(stream) ??
     parseDefinition(stream) ??
     parseStitchClause(stream, sequence) ??
-    parseRing(stream)
+    parseRing(stream) ??
+    parseRowCount(stream)
   );
 }
 
@@ -57,7 +58,7 @@ function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNo
   const isStitchLoop = sequence.hasStitches && stream.peek(1).kind === 'stitch';
   return (
     parseDirective(stream) ??
-    parseSkip(stream) ??
+    parseSkip(stream, sequence.hasStitches) ??
     parseReference(stream) ??
     parseChainRule(stream) ??
     (isStitchLoop ? null : parseRowLoop(stream)) ??

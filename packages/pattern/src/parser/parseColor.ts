@@ -29,7 +29,8 @@ function parseDeclaredColor(stream: TokenStream): string | null {
 
 /** Parses "B", "MC" or "C2". */
 function parseColorLetter(stream: TokenStream): string | null {
-  if (!stream.isAtAny(COLOR_LETTERS)) {
+  const isLabel = stream.peek().kind === 'word' && stream.peek().text.length === 1 && stream.isAt(':', 1);
+  if (!stream.isAtAny(COLOR_LETTERS) && !isLabel) {
     return null;
   }
   const { text, end } = stream.next();

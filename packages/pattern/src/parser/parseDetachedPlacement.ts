@@ -1,4 +1,4 @@
-import { findLastInstruction, isPlaceable } from './nodes';
+import { createRemarkNode, findLastInstruction, isPlaceable } from './nodes';
 import { appendPlacement, parsePlacements } from './parsePlacements';
 import type { Sequence } from './Sequence';
 import type { InstructionNode, Placement } from './syntaxTree';
@@ -50,6 +50,9 @@ function placeNextInstruction(
   placements: Placement[],
   parseClause: ParseClause,
 ): boolean {
+  if (placements[0]?.position === 'each' && !placements[0].hasEach) {
+    return false;
+  }
   const nodeCount = sequence.nodes.length;
   stream.skipAll(INSTRUCTION_OPENERS);
   if (stream.isAt('(') || stream.peek().kind === 'number' || stream.peek().kind === 'stitch') {
@@ -76,6 +79,10 @@ export function parseDetachedPlacement(stream: TokenStream, sequence: Sequence, 
   const [first] = placements;
   if (first?.position === 'fromHook' || (first?.position === 'nth' && first.target.kind === 'chain')) {
     addStartingPoint(sequence, first, start);
+    return true;
+  }
+  if (isStart && (first?.position === 'start' || first?.position === 'same' || first?.position === 'first')) {
+    sequence.push(createRemarkNode(start, first.end));
     return true;
   }
   if (first && first.target.kind !== 'elsewhere' && !isStart) {

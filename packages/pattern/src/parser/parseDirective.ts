@@ -44,9 +44,9 @@ function classifyDirection(texts: string[]): DirectiveNode['directive'] | null {
   ) {
     return 'oppositeSide';
   }
-  const isEarlierRow = texts.includes('flo') || texts.includes('blo') ? texts.some((text) => Number(text) > 0) : false;
+  const namesRow = texts.some((text) => Number(text) > 0);
   const isFacing = texts.includes('right') || texts.includes('wrong');
-  return isFreeLoops || isEarlierRow || (hasWord(ELSEWHERE_WORDS) && !isFacing) ? 'workElsewhere' : null;
+  return (isFreeLoops && !namesRow) || (hasWord(ELSEWHERE_WORDS) && !isFacing) ? 'workElsewhere' : null;
 }
 
 function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | null {
@@ -145,7 +145,7 @@ function parseSkippedPositions(stream: TokenStream): Placement[] {
 }
 
 /** Parses "skip next 2 sts", "sk 2" or "skip to next ch-sp". */
-export function parseSkip(stream: TokenStream): InstructionNode | null {
+export function parseSkip(stream: TokenStream, hasStitches: boolean): InstructionNode | null {
   const firstToken = stream.peek();
   if (!stream.accept('skip')) {
     return null;
@@ -160,6 +160,12 @@ export function parseSkip(stream: TokenStream): InstructionNode | null {
     return createRemarkNode(start, stream.getEnd());
   }
   const [placement = createPlacement(extent ? 'each' : 'next', 'stitch', firstToken), ...others] = placements;
+  if (!hasStitches && placement.target.kind === 'chain' && others.length === 0) {
+    // "Skip 3 ch" at the start of a row means "start in the 4th ch from hook".
+    const count = placement.count ?? { values: [1], start, end: start };
+    placement.position = 'fromHook';
+    placement.count = { ...count, values: count.values.map((value) => value + 1) };
+  }
   placement.extent &&= extent ?? placement.extent;
   return { kind: 'skip', placements: [placement, ...others], start, end: stream.getEnd() };
 }

@@ -2,12 +2,19 @@ import type { Loop } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const LOOP_PREPOSITIONS = createWordSet('in through on under');
+const LOOP_ADJECTIVES = createWordSet('only unworked free rem');
+const OWNER_PREPOSITIONS = createWordSet('of from on left only');
+const LOOP_NOUNS = createWordSet('blo flo lp');
+const ROW_NOUNS = createWordSet('row rnd r');
 const BAR_ADJECTIVES = createWordSet('back horizontal front');
 
 function parseLoopName(stream: TokenStream): Loop | null {
   const { kind, text } = stream.next();
   if (text === 'blo' || text === 'flo') {
     return text === 'blo' ? 'back' : 'front';
+  }
+  if (text === 'lp' && stream.isAtAny(LOOP_ADJECTIVES, -2)) {
+    return 'front';
   }
   if (text === 'both' && stream.accept('lp')) {
     return 'both';
@@ -16,15 +23,38 @@ function parseLoopName(stream: TokenStream): Loop | null {
   return isThirdLoop || (BAR_ADJECTIVES.has(text) && stream.accept('bar')) ? 'third' : null;
 }
 
+/** Parses the "of Rnd 5" or "of 5th rnd" after the name of a loop. */
+function parseLoopRowNumber(stream: TokenStream): number | null {
+  const startIndex = stream.index;
+  stream.skipAll(OWNER_PREPOSITIONS);
+  const [first, second] = [stream.next(), stream.next()];
+  if (ROW_NOUNS.has(first.text) && second.kind === 'number') {
+    return second.values[0] ?? null;
+  }
+  return first.kind === 'ordinal' && ROW_NOUNS.has(second.text)
+    ? (first.values[0] ?? null)
+    : stream.backtrack(startIndex);
+}
+
+/** Finds the 5 of "in the front loops of Rnd 5" anywhere in the row. */
+export function findLoopRowNumber(stream: TokenStream): number | null {
+  let rowNumber: number | null = null;
+  for (stream.index = 0; rowNumber === null && !stream.isAtEnd();) {
+    rowNumber = LOOP_NOUNS.has(stream.next().text) ? parseLoopRowNumber(stream) : null;
+  }
+  return rowNumber;
+}
+
 /** Parses "BLO", "in front loops only" or "in the 3rd loop". */
 export function parseLoop(stream: TokenStream): Loop | null {
   const startIndex = stream.index;
   stream.acceptAny(LOOP_PREPOSITIONS);
-  stream.accept('only');
+  stream.skipAll(LOOP_ADJECTIVES);
   const loop = parseLoopName(stream);
   if (!loop) {
     return stream.backtrack(startIndex);
   }
+  parseLoopRowNumber(stream);
   stream.accept('only');
   if (stream.isAt('made')) {
     // "in horizontal bar created below st in previous row"

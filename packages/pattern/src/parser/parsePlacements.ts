@@ -9,7 +9,7 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const PREPOSITIONS = createWordSet('in over on at under through from');
 /** These introduce a position only before a position word: "around next dc", but not "around". */
 const WEAK_PREPOSITIONS = createWordSet('around across for along');
-const POSITION_WORDS = createWordSet('each next first last same post all rem');
+const POSITION_WORDS = createWordSet('each next first last same post all rem any');
 const EDGE_PREPOSITIONS = createWordSet('along down up across around on');
 const PIECE_MODIFIERS = createWordSet('next other right left');
 const PIECE_NOUNS = createWordSet('leg arm foot body head ear piece finger thumb sleeve');
@@ -36,8 +36,16 @@ function parseEdgePlacement(stream: TokenStream): Placement | null {
   if (!stream.isAtAny(EVENLY_WORDS) && !isEdge && !isPiece) {
     return null;
   }
-  stream.skipClause(EDGE_END_WORDS);
-  return createPlacement('evenly', 'elsewhere', { start, end: stream.getEnd() });
+  let namesPlace = false;
+  while (
+    !stream.isAtClauseEnd() &&
+    !stream.isAtAny(EDGE_END_WORDS) &&
+    !(stream.isAt('and') && stream.peek(1).kind !== 'word')
+  ) {
+    const { text } = stream.next();
+    namesPlace ||= !EVENLY_WORDS.has(text) && text !== 'around';
+  }
+  return createPlacement('evenly', namesPlace ? 'elsewhere' : 'stitch', { start, end: stream.getEnd() });
 }
 
 function parseExtentPlacement(stream: TokenStream): Placement | null {
@@ -70,7 +78,8 @@ function acceptPreposition(stream: TokenStream, stitch: StitchDefinition | null)
   if (stream.isAt('to')) {
     return stitch?.id === 'slst' && !stream.isAt('last', 1) && !stream.isAt('end', 1) && stream.accept('to');
   }
-  const isBeforeCount = stream.peek(1).kind === 'number' && stream.isAt('st', 2) && stream.isAt('for');
+  const isBeforeCount =
+    stream.peek(1).kind === 'number' && stream.isAt('st', 2) && (stream.isAt('for') || stitch?.id === 'custom');
   const isPost = Boolean(stitch?.post) && !stream.isAtClauseEnd(1);
   return (stream.isAtAny(POSITION_WORDS, 1) || isBeforeCount || isPost) && stream.acceptAny(WEAK_PREPOSITIONS);
 }
@@ -113,7 +122,7 @@ function parseConjoinedPlacement(stream: TokenStream, previous: Placement, list:
   if (!noun || !(stream.isAt('sp', -1) || isChainNoun || (isStitchNoun && noun.target.stitch?.id !== 'slst'))) {
     return stream.backtrack(startIndex);
   }
-  return previous.position === 'each' ? { ...noun, position: 'each', extent: previous.extent } : noun;
+  return previous.position === 'each' ? { ...noun, position: 'each', hasEach: true, extent: previous.extent } : noun;
 }
 
 /** Adds `placement` to `placements`. "In each st and in each sp" and "around in each st" become one placement. */

@@ -167,7 +167,7 @@ function applyOwner(placement: Placement, owner: Placement): void {
     } else if (!isWholeGroup) {
       placement.position = owner.position;
       placement.count = owner.count;
-      placement.extent = owner.extent;
+      placement.hasEach = owner.hasEach;
     }
   } else if (placement.position === 'nth' && (ownerKind === 'turningChain' || ownerKind === 'space')) {
     // "3rd ch of beginning ch-4"

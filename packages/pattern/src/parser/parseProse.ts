@@ -10,7 +10,7 @@ const REMARK_OPENERS = createWordSet(`
   place pm sm mark marking move moving remove replace stuff stuffing fill weave sew embroider glue cut break drop pull
   tighten thread secure fasten see note notes tip not no hold holding keep keeping carry carrying being be taking
   ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws right
-  wrong with change instead so as draw align fold flatten push insert inserting`);
+  wrong with change instead so as tog draw align fold flatten push insert inserting`);
 /** A clause with one of these is a remark unless it names a stitch to make. */
 const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
@@ -22,6 +22,8 @@ const COMMON_WORDS = createWordSet(`
   firmly lightly gently optional sure first back front left top bottom below side row rnd work working
   make continue start end finish done but both throughout`);
 const GRAMMAR_WORDS = createWordSet(`${Object.keys(SYNONYMS).join(' ')} turn then any hook yo yoh yrh`);
+/** A row that is worked through two layers does not consume the previous row one stitch at a time. */
+const LAYER_WORDS = createWordSet('thicknesses layers fold flatten tog');
 const ASIDE_OPENERS = createWordSet('if note tip alternate alternatively alternative optional');
 const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
 const MAX_SUBJECT_LENGTH = 8;
@@ -98,7 +100,11 @@ export function parseProse(stream: TokenStream): RemarkNode | UnknownNode {
   }
   const end = stream.getEnd();
   if (isRemark(tokens, isAttached)) {
-    return createRemarkNode(start, end);
+    return createRemarkNode(
+      start,
+      end,
+      tokens.some(({ text }) => LAYER_WORDS.has(text)),
+    );
   }
   const unknownToken = tokens.find(({ kind, text }) => kind === 'word' && !isGrammarWord(text)) ?? { start, end };
   return { kind: 'unknown', tokenSpan: { start: unknownToken.start, end: unknownToken.end }, start, end };
@@ -132,4 +138,14 @@ export function parseProseSentence(stream: TokenStream): RemarkNode | null {
   const startIndex = stream.index;
   stream.index += measureSentence(stream);
   return createRemarkNode(start, stream.getEnd(), hasStitchInstruction(stream.listSince(startIndex)));
+}
+
+/** Consumes the "3 rounds of" of "3 rounds of 18 sc", which the row's label already gives. */
+export function parseRowCount(stream: TokenStream): RemarkNode | null {
+  const { kind, start } = stream.peek();
+  if (kind !== 'number' || !(stream.isAt('rnd', 1) || stream.isAt('row', 1)) || !stream.isAt('of', 2)) {
+    return null;
+  }
+  stream.index += 3;
+  return createRemarkNode(start, stream.getEnd());
 }

@@ -103,7 +103,8 @@ function applyRepeat(sequence: Sequence, range: MarkerRange | null, multiplier: 
     sequence.wrapFromMarker(marker, { ...multiplier, count });
     return true;
   }
-  return (!range || isAfterBrackets) && applyBareMultiplier(sequence, { ...multiplier, count });
+  // Without its asterisk, "rep from *" repeats the row so far.
+  return (!range?.to || isAfterBrackets) && applyBareMultiplier(sequence, { ...multiplier, count });
 }
 
 /** Parses "rep from * around", "repeat 5 times more from *", "then from * to ** once" or a bare "repeat". */

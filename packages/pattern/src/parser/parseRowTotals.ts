@@ -58,7 +58,7 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
   const list = parseTotalList(stream);
   const previous = findLastInstruction(nodes);
   if (!list || !previous || !hasWork(nodes)) {
-    return list?.isDefinite && (isProse || (previous && separator !== ',')) ? list : null;
+    return list?.isDefinite && (isProse || (previous && previous.kind !== 'ring' && separator !== ',')) ? list : null;
   }
   const endIndex = stream.index;
   stream.backtrack(startIndex);

@@ -6,14 +6,20 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const SHAPING_END_WORDS = createWordSet('then turn');
 const INTERVAL_SEPARATORS = createWordSet('. and');
 
-/** Parses the rest of "dec 8 sts evenly across". */
+/** Parses the rest of "dec 8 sts evenly across" or "inc 1 st at each end". */
 function parseEvenShaping(stream: TokenStream, { group }: StitchDefinition, start: number): InstructionNode | null {
-  const quantity = stream.acceptNumber();
-  if (!quantity || !stream.skipClause(SHAPING_END_WORDS).some(({ text }) => text === 'evenly')) {
+  const written = stream.acceptNumber();
+  if (!written) {
+    return null;
+  }
+  const texts = stream.skipClause(SHAPING_END_WORDS).map(({ text }) => text);
+  const isAtBothEnds = texts.includes('end') && (texts.includes('each') || texts.includes('both'));
+  if (!isAtBothEnds && !texts.includes('evenly')) {
     return null;
   }
   const direction = group === 'increase' ? 'increase' : 'decrease';
-  return { kind: 'evenShaping', direction, quantity, start, end: stream.getEnd() };
+  const quantity = isAtBothEnds ? { ...written, values: written.values.map((value) => 2 * value) } : written;
+  return { kind: 'evenShaping', direction, quantity, isAtBothEnds, start, end: stream.getEnd() };
 }
 
 /** Parses the rest of "increase every 5th stitch", which is "(4 sc, inc) around". */
@@ -23,7 +29,7 @@ function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, sta
   if (!stream.accept('each')) {
     return null;
   }
-  let interval = null;
+  let interval = stream.isAt('other') ? { ...stream.nextQuantity(), values: [2] as readonly number[] } : null;
   while (stream.peek().kind === 'ordinal' || (stream.peek().kind === 'number' && stream.isAt('.', 1))) {
     interval = stream.nextQuantity();
     stream.skipAll(INTERVAL_SEPARATORS);

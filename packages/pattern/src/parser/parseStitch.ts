@@ -10,6 +10,7 @@ const ARTICLES = createWordSet('a an another');
 const QUANTITY_SUFFIXES = createWordSet('more x');
 const MULTIPLIER_WORDS = createWordSet('times x more rnd row');
 const STITCH_SUFFIXES = createWordSet('st work');
+const REPEAT_OPENERS = createWordSet('( *');
 const START_WORDS = createWordSet('beg start');
 
 function isShaping(stitch: StitchDefinition | null): stitch is StitchDefinition {
@@ -27,8 +28,9 @@ export function parseStitchName(stream: TokenStream): StitchDefinition | null {
   }
   const following = stream.peek().stitch;
   const isPlain = stitch.baseId !== null && stitch.group !== 'special' && stitch.group !== 'decrease';
-  // "2 sc inc" without a comma is two instructions.
-  const isAfterRun = stitch.id === 'sc' && (stream.peek(-2).values[0] ?? 1) > 1;
+  // "(2 sc inc) x 6" in a row without commas is two instructions.
+  const isAfterRun =
+    (stream.peek(-2).values[0] ?? 1) > 1 && stream.isAtAny(REPEAT_OPENERS, -3) && !stream.source.includes(',');
   if (isPlain && following?.group === 'special' && following.id !== 'picot') {
     stream.next();
     const producedCount = following.producedCount ?? size ?? null;
@@ -66,10 +68,18 @@ function parseTrailingQuantity(stream: TokenStream, stitch: StitchDefinition): Q
   return quantity;
 }
 
+/** Consumes what stands for an omitted stitch name in "3 sts", "st in next st", "2 in next" and "MR 6". */
+function acceptImpliedStitch(stream: TokenStream, hasQuantity: boolean): boolean {
+  if (!hasQuantity) {
+    return stream.isAt('in', 1) && stream.accept('st');
+  }
+  return stream.accept('st') || stream.isAt('mr', -2) || (stream.isAt('in') && !stream.isAtClauseEnd(1));
+}
+
 /** Applies the "tog" of "sc next 2 sts tog". */
 function parseTogether(stream: TokenStream, node: StitchNode): void {
   const consumedCount = node.placements[0]?.count?.values[0] ?? 2;
-  if (node.stitch.baseId && stream.accept('tog')) {
+  if (node.stitch.baseId && !stream.isAt('with', 1) && stream.accept('tog')) {
     node.stitch = deriveTogetherStitch(node.stitch, consumedCount);
   }
 }
@@ -92,10 +102,7 @@ export function parseStitch(stream: TokenStream, impliedStitch: StitchDefinition
   const innerLoop = stream.peek().kind === 'word' ? parseLoop(stream) : null;
   const nameStart = stream.peek().start;
   const namedStitch = parseStitchName(stream);
-  const isImplied =
-    !namedStitch &&
-    (quantity !== null || stream.isAt('in', 1)) &&
-    (stream.accept('st') || (quantity !== null && stream.isAt('in') && !stream.isAtClauseEnd(1)));
+  const isImplied = !namedStitch && acceptImpliedStitch(stream, quantity !== null);
   if (!namedStitch && !isImplied) {
     return stream.backtrack(startIndex);
   }

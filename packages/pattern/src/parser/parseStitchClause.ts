@@ -1,6 +1,7 @@
 import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import { defineCustomStitch } from '../tokenizer/lexicon';
-import { createRemarkNode, createRepeatNode, createStitchNode } from './nodes';
+import { createRemarkNode, createRepeatNode, createStitchNode, TO_END } from './nodes';
+import { parseColor } from './parseColor';
 import { parseJoinPurpose } from './parseJoin';
 import { parseMultiplier } from './parseMultiplier';
 import { parsePlacements } from './parsePlacements';
@@ -90,6 +91,19 @@ function collectPicot({ stitch, placements, end }: StitchNode, sequence: Sequenc
   return createStitchNode(STITCHES.picot, { start: chain.start, end });
 }
 
+/** Parses "5 white sc", and adds its color to `sequence`. */
+function parseColoredStitch(stream: TokenStream, sequence: Sequence): StitchNode | null {
+  const startIndex = stream.index;
+  const quantity = stream.acceptNumber();
+  const color = quantity && parseColor(stream);
+  const node = color && parseStitch(stream, sequence.impliedStitch);
+  if (!node || node.quantity) {
+    return stream.backtrack(startIndex);
+  }
+  sequence.push(color);
+  return { ...node, quantity };
+}
+
 /** Parses "pat to last 2 sts" or "work in pattern across", which keep the count. */
 export function parsePatternStitch(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
@@ -111,7 +125,8 @@ export function parsePatternStitch(stream: TokenStream): InstructionNode | null 
 
 /** Parses a stitch, and what its context makes of it: a join, the end of a group, or a repeat ("dec 3 times"). */
 export function parseStitchClause(stream: TokenStream, sequence: Sequence): InstructionNode | null {
-  const node = parseStitch(stream, sequence.impliedStitch);
+  const isParticiple = stream.isAt('working', -1);
+  const node = parseStitch(stream, sequence.impliedStitch) ?? parseColoredStitch(stream, sequence);
   if (!node) {
     return null;
   }
@@ -127,12 +142,23 @@ export function parseStitchClause(stream: TokenStream, sequence: Sequence): Inst
   ) {
     return createRemarkNode(start, node.end);
   }
+  const [firstPlacement] = placements;
+  if (
+    isParticiple &&
+    firstPlacement?.position === 'next' &&
+    !firstPlacement.count &&
+    (firstPlacement.target.kind === 'corner' || firstPlacement.target.kind === 'space')
+  ) {
+    // "Sc around, working 3 sc in corners"
+    node.placements = [{ ...firstPlacement, position: 'each', hasEach: true, extent: TO_END }];
+  }
   const picot = collectPicot(node, sequence);
   if (picot) {
     return picot;
   }
   const isSlipStitchJoin = stitch.id === 'slst' && placements.length === 0 && stream.isAt('join');
-  const canJoin = (quantity?.values[0] ?? 1) === 1 && !placements[0]?.extent && !placements[0]?.count;
+  const canJoin =
+    (quantity?.values[0] ?? 1) === 1 && !placements[0]?.extent && (stitch.id === 'slst' || !placements[0]?.count);
   const statedPurpose = canJoin ? parseJoinPurpose(stream) : null;
   const purpose = statedPurpose ?? (isSlipStitchJoin ? 'closeRound' : inferJoinPurpose(node, sequence));
   if (purpose) {

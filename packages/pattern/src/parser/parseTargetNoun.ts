@@ -17,6 +17,7 @@ const SIMPLE_NOUNS = new Map<string, TargetNoun['kind']>([
   ['chsp', 'space'],
   ['ring', 'ring'],
   ['mr', 'ring'],
+  ['it', 'ring'],
   ['tch', 'turningChain'],
   ['group', 'group'],
   ['marker', 'marker'],
@@ -65,8 +66,8 @@ function parseChainNoun(stream: TokenStream, descriptor: number | null): TargetN
 function parseStitchNoun(stream: TokenStream, firstStitch: StitchDefinition): TargetNoun {
   const isQualifier = firstStitch.group === 'basic' && stream.peek().stitch?.group === 'special';
   const stitch = (isQualifier ? stream.next().stitch : null) ?? firstStitch;
-  if (stream.accept('group') || stream.accept('corner')) {
-    return createTarget('group');
+  if (stream.isAt('group') || stream.isAt('corner')) {
+    return createTarget(stream.next().text === 'group' ? 'group' : 'corner');
   }
   stream.accept('st');
   if (isStitchGroup(stitch)) {

@@ -74,7 +74,8 @@ function skipSuffixes(stream: TokenStream): boolean {
 /** Parses "34", "34 sts", "you will have 18 dc and 6 ch-2 sps" or "3 rnds of 34", up to the end of a clause. */
 export function parseTotalList(stream: TokenStream): TotalList | null {
   const startIndex = stream.index;
-  const isRowCount = stream.peek().kind === 'number' && (stream.isAt('rnd', 1) || stream.isAt('row', 1));
+  const isRowCount =
+    stream.isAt('(', -1) && stream.peek().kind === 'number' && (stream.isAt('rnd', 1) || stream.isAt('row', 1));
   stream.index += isRowCount && (stream.isAt('of', 2) || stream.isAt(',', 2)) ? 3 : 0;
   let isDefinite = skipAffixes(stream, TOTAL_PREFIXES, TOTAL_KEYWORDS);
   const totals: TotalNode[] = [];

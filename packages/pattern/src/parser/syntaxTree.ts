@@ -185,12 +185,14 @@ export interface EvenShapingNode extends Span {
   kind: 'evenShaping';
   direction: 'increase' | 'decrease';
   quantity: Quantity;
+  /** True for "inc 1 st at each end", whose `quantity` is 2. */
+  isAtBothEnds: boolean;
 }
 
 /** Text without an effect on the count: "(RS)", "stuff firmly", "place marker". */
 export interface RemarkNode extends Span {
   kind: 'remark';
-  /** True for further instructions after the row's total, which can change the count that the next row starts from. */
+  /** True when the text may still change the work, as instructions after the row's total do. */
   isInstruction: boolean;
 }
 
@@ -241,6 +243,8 @@ export interface ParseResult {
   totals: TotalNode[];
   /** The `tokenSpan` of every unknown node, at any depth. */
   unknownSpans: Span[];
+  /** The earlier row whose free loops the row is worked into: the 5 of "in the front loops of Rnd 5". */
+  baseRowNumber: number | null;
   /** The length of the longest size list; 1 without one. */
   sizeCount: number;
 }

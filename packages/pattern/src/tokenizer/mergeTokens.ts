@@ -37,6 +37,9 @@ export function mergePhrases(tokens: readonly Token[], table: PhraseTable): Toke
   });
 }
 
+const TOGETHER_INFIXES = new Set(['st', 'blo', 'flo']);
+const POSITION_WORDS = new Set(['next', 'first', 'last', 'rem']);
+
 const STITCH_PREFIXES = new Map<string, (base: StitchDefinition) => StitchDefinition>([
   ['fp', (base) => derivePostStitch(base, 'front')],
   ['bp', (base) => derivePostStitch(base, 'back')],
@@ -53,21 +56,40 @@ function matchStitch(stitch: StitchDefinition, tokenCount: number): TokenMatch {
   return { lexeme: createStitchLexeme(stitch), tokenCount };
 }
 
-/** Matches "front post dc", "sc2tog", "scbl2tog", "sc 2 sts tog" and "2 sc tog". */
+/** Matches "sc2tog", "scbl2tog", "sc 2 sts tog", "2 sc tog" and "2tog", but not "4 sc together with the arm". */
+function matchTogetherStitch(index: number, tokens: readonly Token[]): TokenMatch | null {
+  let base: StitchDefinition | null = null;
+  let consumedCount: number | undefined;
+  for (let offset = 0, token = tokens[index]; token; token = tokens[index + ++offset]) {
+    if (token.stitch?.baseId && !base) {
+      base = token.stitch;
+    } else if (token.kind === 'number' && consumedCount === undefined) {
+      [consumedCount] = token.values;
+    } else if (
+      token.text === 'tog' &&
+      consumedCount &&
+      consumedCount > 1 &&
+      tokens[index + offset + 1]?.text !== 'with'
+    ) {
+      return matchStitch(
+        base || consumedCount > 2 ? deriveTogetherStitch(base ?? STITCHES.sc, consumedCount) : STITCHES.dec,
+        offset + 1,
+      );
+    } else if (offset === 0 || !TOGETHER_INFIXES.has(token.text)) {
+      break;
+    }
+  }
+  return null;
+}
+
+/** Matches a stitch that is derived from a plain one: a decrease, or "front post dc". */
 export function matchDerivedStitch(token: Token, index: number, tokens: readonly Token[]): TokenMatch | null {
-  const next = tokens[index + 1];
-  if (token.stitch?.baseId && (next?.text === 'blo' || next?.text === 'flo') && tokens[index + 3]?.text === 'tog') {
-    return matchStitch(deriveTogetherStitch(token.stitch, tokens[index + 2]?.values[0] ?? 2), 4);
+  if (token.kind !== 'word') {
+    // In "sc next 2 sts tog" the number belongs to the placement.
+    const isPlacement = token.kind === 'number' && index > 0 && POSITION_WORDS.has(tokens[index - 1]?.text ?? '');
+    return token.kind === 'punctuation' || isPlacement ? null : matchTogetherStitch(index, tokens);
   }
-  const base = token.stitch?.baseId && next?.kind === 'number' ? token.stitch : next?.stitch;
-  if (!next || !base?.baseId) {
-    return null;
-  }
-  const togetherOffset = tokens[index + 2]?.text === 'st' ? 3 : 2;
-  const [consumedCount = 0] = token.kind === 'number' ? token.values : next.values;
-  if (tokens[index + togetherOffset]?.text === 'tog' && consumedCount >= 2) {
-    return matchStitch(deriveTogetherStitch(base, consumedCount), togetherOffset + 1);
-  }
-  const deriveFromBase = next.stitch ? STITCH_PREFIXES.get(token.text) : undefined;
-  return deriveFromBase ? matchStitch(deriveFromBase(base), 2) : null;
+  const base = tokens[index + 1]?.stitch;
+  const deriveFromBase = STITCH_PREFIXES.get(token.text);
+  return base?.baseId && deriveFromBase ? matchStitch(deriveFromBase(base), 2) : null;
 }

@@ -21,6 +21,9 @@ function isAbbreviationDot(before: Token | undefined, previous: Token, next: Tok
     return CONTINUING_WORDS.has(next.text) && (next.text !== 'in' || before?.kind === 'stitch');
   }
   const isAbbreviation = previous.kind === 'stitch' || previous.text === 'rep' || previous.text === 'rem';
+  if (previous.text === 'rem' && next.kind === 'stitch') {
+    return before?.text !== 'st';
+  }
   const isTarget = before?.text === 'next' && next.text === 'in';
   return LEADING_ABBREVIATIONS.has(previous.text) || (isAbbreviation && !isTarget && CONTINUING_WORDS.has(next.text));
 }
