@@ -20,6 +20,7 @@ export function checkSequentialNumbers(blocks: readonly DocumentBlock[]): Map<Do
     rows.every((row, index) => index === 0 || (row.rowNumbers[0] ?? 0) < (rows[index - 1]?.rowNumbers[0] ?? 0));
   // "Rows 8 and 10" supplies row 10 ahead of its position.
   const listedAhead = new Set<number>();
+  let isAlternating = false;
   let accepted: number[] = [];
   for (const block of isCountdown ? [] : blocks) {
     if (block.kind === 'step' || !block.isNumbered) {
@@ -34,11 +35,14 @@ export function checkSequentialNumbers(blocks: readonly DocumentBlock[]): Map<Do
     }
     const consecutiveCount = block.rowNumbers.filter((rowNumber, index) => rowNumber === found + index).length;
     block.rowNumbers.slice(consecutiveCount).forEach((rowNumber) => listedAhead.add(rowNumber));
+    isAlternating ||= block.isAlternating ?? false;
     let next = found + consecutiveCount;
     while (listedAhead.has(next)) {
       next += 1;
     }
-    accepted = interruptsNumbering(block) ? [] : [next, ...(isWrong ? [expected + consecutiveCount] : [])];
+    accepted = interruptsNumbering(block)
+      ? []
+      : [next, isWrong ? expected + consecutiveCount : next, isAlternating ? next + 1 : next];
   }
   return findings;
 }
