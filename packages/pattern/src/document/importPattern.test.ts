@@ -107,6 +107,16 @@ describe('sections', () => {
     ]);
   });
 
+  it('inserts the rows that "and alt rows" implies', () => {
+    const { rows } = importText('2nd and alt rows: 9 sc.\n3rd row: 9 dc.\n5th row: 9 tr.').sections[0];
+    expect(rows.map(({ index, text }) => `${index}: ${text}`)).toEqual([
+      '2: 9 sc.',
+      '3: 9 dc.',
+      '4: 9 sc.',
+      '5: 9 tr.',
+    ]);
+  });
+
   it('turns an opening reference to another piece into rows', () => {
     const text = 'Head\nRnd 1: 6 sc in ring\nRnd 2: 6 inc\nBody\nWork Rnds 1-2 of Head.\nRnd 3: 12 sc';
     expect(importText(text).sections[1].rows.map(({ index }) => index)).toEqual([1, 2, 3]);

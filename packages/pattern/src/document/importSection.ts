@@ -1,3 +1,4 @@
+import { createRowParser, type RowParser } from '../parser/createRowParser';
 import type { TermsStyle } from '../schema/pattern';
 import type { Row, Section } from '../schema/section';
 import { detectConstructionType } from './detectConstructionType';
@@ -13,16 +14,20 @@ export interface SectionImportOptions {
   sizeIndex?: number;
 }
 
+interface ImportContext extends SectionImportOptions {
+  parser: RowParser;
+}
+
 const LABEL_REMARK = /[([]([^()[\]]*[a-z]{2}[^()[\]]*)[)\]]/i;
 const LABEL_TERMINATOR = /[\s:：.,–—-]+$/;
 const OPEN_RANGE_STEP_TEXT = 'Repeat the last row as needed.';
 
-function createRows(row: DocumentRow, { createId, termsStyle, sizeIndex }: SectionImportOptions): Row[] {
+function createRows(row: DocumentRow, { createId, termsStyle, sizeIndex, parser }: ImportContext): Row[] {
   const text = collapseWhitespace(row.text);
   const labelText = collapseWhitespace(row.label.text);
   const labelRemark = LABEL_REMARK.exec(labelText)?.[1];
   const label = row.isNumbered ? '' : labelText.replace(LABEL_REMARK, '').replace(LABEL_TERMINATOR, '');
-  const expectedStitches = getStatedCount(text, { termsStyle, sizeIndex });
+  const expectedStitches = getStatedCount(text, { termsStyle, sizeIndex }, parser);
   return row.rowNumbers.map((index, position) => ({
     id: createId(),
     index,
@@ -57,28 +62,28 @@ function addRowRepeat(section: Section, stepId: string, rows: Row[], reference: 
   }
 }
 
-function importStep(section: Section, step: DocumentStep, options: SectionImportOptions): void {
-  const stepId = options.createId();
+function importStep(section: Section, step: DocumentStep, context: ImportContext): void {
+  const stepId = context.createId();
   addStep(section, stepId, collapseWhitespace(step.text));
   if (step.reference !== null) {
-    const rowCount = step.reference.rowCountsBySize?.[options.sizeIndex ?? 0] ?? step.reference.rowCount;
+    const rowCount = step.reference.rowCountsBySize?.[context.sizeIndex ?? 0] ?? step.reference.rowCount;
     addRowRepeat(section, stepId, findRepeatedRows(section, step.reference), { ...step.reference, rowCount });
   }
 }
 
 /** "Rows 3-end" becomes row 3 and an open repeat of it. */
-function importRow(section: Section, row: DocumentRow, options: SectionImportOptions): void {
+function importRow(section: Section, row: DocumentRow, context: ImportContext): void {
   const { reference } = row;
   const isOpenEnded = row.isOpenEnded || reference?.rowCount === null;
   const referencedRows = isOpenEnded && reference !== null ? findRepeatedRows(section, reference) : [];
   if (referencedRows.length > 0) {
-    importStep(section, { ...row, kind: 'step', text: `${row.label.text} ${row.text}` }, options);
+    importStep(section, { ...row, kind: 'step', text: `${row.label.text} ${row.text}` }, context);
     return;
   }
-  const rows = createRows(row, options);
+  const rows = createRows(row, context);
   section.rows.push(...rows);
   if (isOpenEnded) {
-    const stepId = options.createId();
+    const stepId = context.createId();
     addStep(section, stepId, OPEN_RANGE_STEP_TEXT);
     addRowRepeat(section, stepId, rows.slice(-1), reference);
   }
@@ -121,12 +126,13 @@ export function importSection(documentSection: DocumentSection, options: Section
     steps: [],
     rowRepeats: [],
   };
+  const context = { ...options, parser: createRowParser(options) };
   for (const block of insertAlternateRows(documentSection.blocks)) {
     const rowOrStep = block.kind === 'step' && section.rows.length === 0 ? (toOpeningRows(block) ?? block) : block;
     if (rowOrStep.kind === 'row') {
-      importRow(section, rowOrStep, options);
+      importRow(section, rowOrStep, context);
     } else {
-      importStep(section, rowOrStep, options);
+      importStep(section, rowOrStep, context);
     }
   }
   return section;

@@ -168,6 +168,13 @@ describe('sections', () => {
     expect(listSectionNames('Rnd 9: 40 sc (40)\nBrim\nRnd 10: 40 inc (80)')).toEqual(['']);
   });
 
+  it('keeps commentary after the last row as notes', () => {
+    expect(parsePattern('Rnd 1: 6 sc (6)\n\nUsage\nIt makes a good coaster.').notes).toEqual([
+      'Usage',
+      'It makes a good coaster.',
+    ]);
+  });
+
   it('stays in the section when the rounds count down', () => {
     expect(listSectionNames('Round 3: 18 sc\nRound 2: (sc, dec) x 6\nRound 1: 6 dec')).toEqual(['']);
   });
@@ -209,6 +216,12 @@ describe('references to rows', () => {
   it('follows a reference to a row that is itself a reference', () => {
     const { reference } = listRows(`${TWO_ROWS}Row 3: Rep Row 1.\nRow 4: Rep Row 3.`).at(-1);
     expect(reference.targets).toMatchObject([{ row: { text: '9 sc (9)' } }]);
+  });
+
+  it('resolves the rows of another piece up to a given one', () => {
+    const text =
+      'Head\nRnd 1: 6 sc in ring\nRnd 2: 6 inc\nRnd 3: 12 sc\nBody\nWork same as Head through Rnd 2.\nRnd 3: 12 inc';
+    expect(listBlocks(text).at(-2).reference.targets).toMatchObject([{ rowNumber: 1 }, { rowNumber: 2 }]);
   });
 
   it('looks in the section that the reference names', () => {

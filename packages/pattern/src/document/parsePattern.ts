@@ -38,12 +38,12 @@ export function parsePattern(text: string): PatternDocument {
   const sections = outline.sections.map((section) => createSection(section, source));
   resolveReferences(sections);
 
-  const frontMatter = outline.frontMatter.map((paragraph) => toPlainText(paragraph, source));
+  const notes = outline.notes.map((paragraph) => toPlainText(paragraph, source));
   const footerTexts = new Set(footers.map(({ start, end }) => collapseWhitespace(source.slice(start, end))));
   const prose = paragraphs.filter(({ kind }) => kind !== 'row').map((paragraph) => toPlainText(paragraph, source));
   return {
     title: outline.title && toPlainText(outline.title, source),
-    notes: [...frontMatter, ...footerTexts],
+    notes: [...notes, ...footerTexts],
     specialStitches: findSpecialStitches(prose),
     sizeNames: findSizeNames(prose),
     sections,

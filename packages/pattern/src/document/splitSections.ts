@@ -1,7 +1,7 @@
 import type { Paragraph } from './groupParagraphs';
 import { isFrontMatterHeading, parseHeading } from './headings';
 import { parseRowReference } from './parseRowReference';
-import { isFoundation, startsPiece } from './vocabulary';
+import { isFoundation, isInstruction, startsPiece } from './vocabulary';
 
 export interface SectionParagraphs {
   heading: Paragraph | null;
@@ -10,7 +10,8 @@ export interface SectionParagraphs {
 
 export interface DocumentOutline {
   title: Paragraph | null;
-  frontMatter: Paragraph[];
+  /** The paragraphs before the first section, and those under headings such as "About the designer". */
+  notes: Paragraph[];
   sections: SectionParagraphs[];
 }
 
@@ -21,6 +22,10 @@ const MAX_TITLE_LENGTH = 80;
 /** In paragraphs before the first row. */
 const MAX_FOUNDATION_DISTANCE = 3;
 const FASTENS_OFF = /(?<!not )fasten off/;
+const WORK_VERB =
+  /\b(?:attach|block|cut|embroider|fasten|fold|glue|insert|join|pin|repeat|sew|stuff|tie|weave|wind|work|wrap)\b/;
+const COMMENTARY_HEADING =
+  /\b(?:abbreviations|about|care|comments?|materials|modifications|notes?|special|terms|thanks?|tips?|usage|variations)\b/;
 const GENERIC_HEADING =
   /^(?:the |written |crochet )?(?:pattern|instructions|directions|method|execution)(?: instructions)?:?$/;
 
@@ -152,7 +157,15 @@ function isTitle(paragraph: Paragraph, preamble: Paragraph[], body: Paragraph[])
   return preamble.slice(1).some(isHeadingParagraph) || !body.slice(0, lastRowIndex).some(isHeadingParagraph);
 }
 
-/** Divides `paragraphs`, which hold at least one row, into the title, the front matter and the sections. */
+function describesWork({ heading, body }: SectionParagraphs): boolean {
+  if (heading === null || hasCopyCount(heading) || body.some(({ kind }) => kind === 'row')) {
+    return true;
+  }
+  const isWork = (text: string): boolean => WORK_VERB.test(text) || isInstruction(text) || isFoundation(text);
+  return !COMMENTARY_HEADING.test(getFoldedText(heading)) && body.map(getFoldedText).some(isWork);
+}
+
+/** Divides `paragraphs`, which hold at least one row, into the title, the notes and the sections. */
 export function splitSections(paragraphs: Paragraph[]): DocumentOutline {
   const firstRowIndex = paragraphs.findIndex(({ kind }) => kind === 'row');
   const preamble = paragraphs.slice(0, firstRowIndex);
@@ -160,9 +173,13 @@ export function splitSections(paragraphs: Paragraph[]): DocumentOutline {
   const title = preamble[0] !== undefined && isTitle(preamble[0], preamble, body) ? preamble[0] : null;
   const untitledPreamble = preamble.slice(title === null ? 0 : 1);
   const sectionStart = findFirstSectionStart(untitledPreamble);
+  const sections = groupIntoSections(untitledPreamble.slice(sectionStart), body);
+  const otherParagraphs = sections
+    .filter((section) => !describesWork(section))
+    .flatMap(({ heading, body }) => (heading ? [heading, ...body] : body));
   return {
     title,
-    frontMatter: untitledPreamble.slice(0, sectionStart),
-    sections: groupIntoSections(untitledPreamble.slice(sectionStart), body),
+    notes: [...untitledPreamble.slice(0, sectionStart), ...otherParagraphs],
+    sections: sections.filter(describesWork),
   };
 }

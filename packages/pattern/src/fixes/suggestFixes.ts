@@ -30,7 +30,7 @@ interface CheckedCandidate extends Candidate {
 
 const MAX_FIX_COUNT = 3;
 /** A fix that costs this much more than the best one is not worth showing. */
-const MAX_COST_SPREAD = 0.7;
+const MAX_COST_SPREAD = 0.35;
 const MAX_CANDIDATES_PER_PASS = 250;
 const MAX_ROW_LENGTH = 1_500;
 /** Below this cost, no fix of two edits can be better. */
