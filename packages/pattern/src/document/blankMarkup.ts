@@ -1,6 +1,9 @@
-const HTML_TAG = /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[^<>\n]{0,300}>/gi;
+const HTML_TAG_OR_ESCAPE =
+  /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[^<>\n]{0,300}>|\\(?=[*[\]().])/gi;
 /** Bold text at the start of a line, when it is a label or the whole line. Elsewhere "**" marks a repeat. */
 const LEADING_BOLD_TEXT = /^([-*#>\d. \t]{0,8}?)(?:\*\*|__)([^*_\n,]{1,80})(?:\*\*|__)/gm;
+const ITALIC_LABEL = /^([-> \t]{0,8})[*_](r[a-z]* ?\d[\d -]*:?)[*_]/gim;
+const BOLD_TOTAL = /\*\*([([]\d+(?: [a-z]+)?[)\]])\*\*/gi;
 /** The line break in "9th⏎rnd:", "Next⏎row:" and "Row⏎3:". */
 const LINE_BREAK_IN_LABEL =
   /\r?\n(?:(?=(?:rows?|rnds?|rounds?):)(?<=(?:\d(?:st|nd|rd|th)|next|next \d+)\s{1,3})|(?=\d+(?: \([a-z ]+\))?:)(?<=(?:[.:)] |\n|^)(?:row|rnd|round)\s{1,3}))/gi;
@@ -9,8 +12,11 @@ function toSpaces(text: string): string {
   return ' '.repeat(text.length);
 }
 
-/** Replaces HTML tags, bold markers around labels and headings, and line breaks inside labels with spaces. */
+/** Replaces HTML tags, Markdown markers around labels, headings and totals, and line breaks inside labels with spaces. */
 export function blankMarkup(source: string): string {
-  const text = source.replace(HTML_TAG, toSpaces).replace(LINE_BREAK_IN_LABEL, toSpaces);
-  return text.includes('**') || text.includes('__') ? text.replace(LEADING_BOLD_TEXT, '$1  $2  ') : text;
+  const text = source.replace(HTML_TAG_OR_ESCAPE, toSpaces).replace(LINE_BREAK_IN_LABEL, toSpaces);
+  if (!text.includes('*') && !text.includes('_')) {
+    return text;
+  }
+  return text.replace(LEADING_BOLD_TEXT, '$1  $2  ').replace(ITALIC_LABEL, '$1 $2 ').replace(BOLD_TOTAL, '  $1  ');
 }

@@ -25,7 +25,7 @@ const UNFINISHED_ENDING =
 /** "ch" after a comma or a full stop awaits its count. */
 const AWAITS_NUMBER = /(?:[,.;:]|\btop of(?: beg| beginning)?) *(?:ch|chain)$/;
 const TOTAL_ONLY =
-  /^[-=([{ ]*(?:total:? *|stitch count:? *)?\d[\d,()[\] -]{0,40}(?:sts?|stitches|sc|hdc|dc|htr|tr)?(?: (?:worked|made|total|in all))?[)\]}.;! ]{0,4}$/;
+  /^[-=([{ ]*(?:total:? *|stitch count:? *|you (?:should |will |now )*have +)?\d[\d,()[\] -]{0,40}(?:sts?|stitches|sc|hdc|dc|htr|tr)?(?: (?:worked|made|total|in all))?[)\]}.;! ]{0,4}$/;
 /** What can follow "(44)" at the end of a line: the noun of a size list, or the turn. */
 const OPENING_AFTER_TOTAL =
   /^(?:(?:sts|stitches|times|more times|(?:ch ?\d\W+(?:and )?)?turn(?=\W*$))\b|(?:sc|hdc|dc|tr|ch)[.,;]|[,;])/;

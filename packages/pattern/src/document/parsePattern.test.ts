@@ -41,6 +41,9 @@ describe('row labels', () => {
     ['R6–R7: 9 sc', [6, 7]],
     ['4. Round 3: 9 sc', [3]],
     ['Dec Row 2: 9 sc', [2]],
+    ['Step 3: 9 sc', [3]],
+    ['(3) 9 sc', [3]],
+    ['_Rnd 3:_ 9 sc', [3]],
     ['• R3: 9 sc', [3]],
     ['**Rnd 3:** 9 sc', [3]],
     ['<p><b>Rnd 3:</b> 9 sc</p>', [3]],
@@ -51,6 +54,17 @@ describe('row labels', () => {
 
   it('reads a count after a spaced dash as part of the instruction', () => {
     expect(listRows('Row 1 - 2 sc in each st')).toMatchObject([{ rowNumbers: [1], text: '2 sc in each st' }]);
+  });
+
+  it('reads a number after a spaced dash as the end of a range when the next label continues from it', () => {
+    expect(listRows('Row 2 - 4 sc across\nRow 5 - sc across')[0]).toMatchObject({
+      rowNumbers: [2, 3, 4],
+      text: 'sc across',
+    });
+  });
+
+  it('does not read a phone number or a product code as a range', () => {
+    expect(listRows('555-9999.\n0116-009681\nRow 1: 9 sc')).toHaveLength(1);
   });
 
   it('marks a range without a last number as open-ended', () => {

@@ -20,6 +20,8 @@ export interface RowLabel {
 type Terminator = 'colon' | 'punctuation' | 'none';
 type LabelHead = Pick<RowLabel, 'form' | 'rowNumbers' | 'rowCount' | 'unit'>;
 
+const MAX_BARE_ROW_NUMBER = 999;
+
 const COLON = /\.? *:+(?:-(?= ))?/y;
 const PUNCTUATION = /\.\)|\.? ?-+>?|[.)|=,;→]/y;
 const OPEN_END = /(?:-|to\b) *(?:end|n|\?+)(?![a-z])|\+(?= *:)|(?:and )?onwards?\b|and (?:on|beyond|up)\b/y;
@@ -33,6 +35,7 @@ const NUMBERED_ROW_NAME = /(?:inc|increase|dec|decrease|short|foundation|set[- ]
 const ALTERNATE_ROWS = /(?:and|&) +(?:(?:all|every|each|following|foll) +)*(?:alt|alternate|other|even|odd|[rw]s)\b/y;
 const ALTERNATE_ROWS_AFTER_UNIT = new RegExp(`${ALTERNATE_ROWS.source}[a-z -]* (?:row|round|rnd)s?\\b`, 'y');
 const ALTERNATE_WORD = / (?:alt|other|even|odd|[rw]s )/;
+const BARE_NUMBER_PREFIX = /step\b|#|\((?=\d+\) +[\w([*])/y;
 const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
 /** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
@@ -55,10 +58,15 @@ function readUnitFirstHead(scanner: Scanner): LabelHead | null {
   return rowNumbers && { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };
 }
 
-/** Reads "3rd rnd", "6 to 9 rows" or a bare "6-9". */
+/** Reads "3rd rnd", "6 to 9 rows" or a bare "6-9", "(6)" or "Step 6". */
 function readNumberFirstHead(scanner: Scanner): LabelHead | null {
+  scanner.accept(BARE_NUMBER_PREFIX);
   const startsWithDigit = scanner.isAt(/\d/y);
-  const rowNumbers = readRowNumbers(scanner, isRangeEnd);
+  // Larger bare numbers are years, phone numbers and product codes.
+  const rowNumbers = readRowNumbers(
+    scanner,
+    (_, value) => (value <= MAX_BARE_ROW_NUMBER || scanner.isAt(/r/y)) && isRangeEnd(scanner),
+  );
   if (rowNumbers === null) {
     return null;
   }

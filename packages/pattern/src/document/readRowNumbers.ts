@@ -55,7 +55,10 @@ export function createRange(first: number, count: number): number[] {
  * Reads "3", "6-9", "4th and 5th" or "R6-R9, 11", and expands the ranges. `isRowNumber` is called after each number
  * but the first, to tell "Row 5 - 12: sc" from "Row 5 - 12 sc".
  */
-export function readRowNumbers(scanner: Scanner, isRowNumber: (scanner: Scanner) => boolean): number[] | null {
+export function readRowNumbers(
+  scanner: Scanner,
+  isRowNumber: (scanner: Scanner, value: number) => boolean,
+): number[] | null {
   let lastNumber = readNumber(scanner);
   if (lastNumber === null) {
     return null;
@@ -69,7 +72,7 @@ export function readRowNumbers(scanner: Scanner, isRowNumber: (scanner: Scanner)
     }
     const repeatsUnit = readUnitWord(scanner) !== null;
     const nextNumber = readNumber(scanner);
-    if (nextNumber === null || nextNumber <= lastNumber || !(repeatsUnit || isRowNumber(scanner))) {
+    if (nextNumber === null || nextNumber <= lastNumber || !(repeatsUnit || isRowNumber(scanner, nextNumber))) {
       scanner.offset = separatorStart;
       return rowNumbers;
     }

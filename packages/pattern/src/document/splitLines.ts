@@ -1,5 +1,7 @@
 import { foldText } from './foldText';
 import { parseRowLabel, type RowLabel } from './parseRowLabel';
+import { createRange, readNumber } from './readRowNumbers';
+import { Scanner } from './scanner';
 import { usesInstructionWords } from './vocabulary';
 
 /** A non-blank line, trimmed. A line that holds several labelled rows is split before each label. */
@@ -83,6 +85,22 @@ function splitAtLabels(foldedLine: string, lineStart: number, followsBlankLine: 
   return lines;
 }
 
+/** "Row 26 - 30 sc across" is a range when the next label is row 31. */
+function extendRange(line: Line, nextLine: Line | undefined): Line {
+  const { label, foldedText } = line;
+  const firstNumber = label?.rowNumbers.length === 1 ? label.rowNumbers[0] : undefined;
+  const lastNumber = (nextLine?.label?.rowNumbers[0] ?? 0) - 1;
+  if (label === null || firstNumber === undefined || lastNumber <= firstNumber || foldedText[label.end - 1] !== '-') {
+    return line;
+  }
+  const scanner = new Scanner(foldedText, label.end);
+  if (readNumber(scanner) !== lastNumber) {
+    return line;
+  }
+  const rowNumbers = createRange(firstNumber, lastNumber - firstNumber + 1);
+  return { ...line, label: { ...label, rowNumbers, rowCount: rowNumbers.length, end: scanner.offset } };
+}
+
 /** A line without a letter or a digit, such as a rule of dashes, counts as blank. */
 export function splitLines(text: string): Line[] {
   const foldedText = `${foldText(text)}\n`;
@@ -98,5 +116,5 @@ export function splitLines(text: string): Line[] {
     followsBlankLine = isBlank;
     lineStart = lineBreak.index + lineBreak[0].length;
   }
-  return lines;
+  return lines.map((line, index) => extendRange(line, lines[index + 1]));
 }

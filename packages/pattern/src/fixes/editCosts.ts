@@ -22,6 +22,10 @@ export const EDIT_COSTS = {
   missingClause: 1.6,
   /** Added for each unit by which a count changes, up to `MAX_COUNTED_DISTANCE`. */
   countDistance: 0.05,
+  /** Added when the row has no number at that position. */
+  unwrittenCount: 0.04,
+  /** Added for each unit by which a run moves away from its mirror image in the row. */
+  asymmetry: 0.004,
   /** Added when a fix changes both the instruction and the total. */
   secondEditOfTotal: 0.6,
   /** Added when the corrected row is accepted without using every stitch of the previous row. */

@@ -7,16 +7,19 @@ import { formatStitchRun, type NotationStyle } from './notationStyle';
 /** A phrase that holds a count, which can be an unwritten 1. */
 export interface CountSlot extends Span {
   value: number;
+  isWritten: boolean;
   /** `perStitch` is the 2 of "2 sc in next st" and of "sc2tog". */
   role: 'run' | 'perStitch' | 'total';
   /** Writes the phrase with another count. */
   format: (value: number) => string;
 }
 
+type SlotContent = Pick<CountSlot, 'value' | 'role' | 'format'>;
+
 interface SlotForm {
   phrase: RegExp;
   /** `written` is the phrase as written, `folded` the same phrase folded, and `following` the folded text after it. */
-  createSlot: (texts: PhraseTexts, style: NotationStyle) => Omit<CountSlot, keyof Span>;
+  createSlot: (texts: PhraseTexts, style: NotationStyle) => SlotContent;
 }
 
 interface PhraseTexts {
@@ -26,17 +29,17 @@ interface PhraseTexts {
 }
 
 const DIGITS = /\d+/;
-const SINGLE_POSITION =
-  /^(?:tog| ?[a-z]+ (?:all )?in(?:to)? (?!(?:the |a )?(?:magic|ring|mr|mc|2nd|second|adjustable)))/;
+const SINGLE_POSITION = /^(?:tog| ?[a-z]+ (?:all )?in(?:to)? )/;
+const RING_POSITION = /^[^,.;]*\b(?:ring|circle|magic|mr|mc|from (?:the )?hook|(?:beg|first)\W+ch)/;
 
-function createPositionSlot({ written, folded }: PhraseTexts, style: NotationStyle): Omit<CountSlot, keyof Span> {
+function createPositionSlot({ written, folded }: PhraseTexts, style: NotationStyle): SlotContent {
   const value = Number(DIGITS.exec(folded)?.[0] ?? 1);
   const words = written.split(/\s+/);
   const noun = words.at(-1) ?? '';
   const position = words.filter((word) => /^(?:the|next|first|last)$/i.test(word)).join(' ');
-  const eachOf = (value === 1 ? style.writesEachOf : folded.startsWith('each')) ? 'each of ' : '';
+  const eachOf = (DIGITS.test(folded) ? folded.startsWith('each') : style.writesEachOf) ? 'each of ' : '';
   const singularNoun = noun.replace(/^(st)s$|^(stitch)es$/i, '$1$2');
-  const pluralNoun = value === 1 ? noun.replace(/^st$/i, '$&s').replace(/^stitch$/i, '$&es') : noun;
+  const pluralNoun = !DIGITS.test(folded) ? noun.replace(/^st$/i, '$&s').replace(/^stitch$/i, '$&es') : noun;
   return {
     value,
     role: 'run',
@@ -44,7 +47,7 @@ function createPositionSlot({ written, folded }: PhraseTexts, style: NotationSty
   };
 }
 
-function createStitchRunSlot({ written, folded }: PhraseTexts, style: NotationStyle): Omit<CountSlot, keyof Span> {
+function createStitchRunSlot({ written, folded }: PhraseTexts, style: NotationStyle): SlotContent {
   const digits = DIGITS.exec(folded);
   if (digits === null) {
     return { value: 1, role: 'run', format: (count) => formatStitchRun(written, count, style) };
@@ -55,14 +58,15 @@ function createStitchRunSlot({ written, folded }: PhraseTexts, style: NotationSt
   return { value: Number(digits[0]), role: 'run', format };
 }
 
-function createTimesSlot({ folded }: PhraseTexts, style: NotationStyle): Omit<CountSlot, keyof Span> {
+function createTimesSlot({ folded }: PhraseTexts, style: NotationStyle): SlotContent {
   const adverbs = style.writesTwice ? ['once', 'twice'] : ['once'];
   const value = readNumber(new Scanner(folded)) ?? (folded === 'once' ? 1 : 2);
   return { value, role: 'run', format: (count) => adverbs[count - 1] ?? `${count} times` };
 }
 
-function createNumberSlot({ folded, following }: PhraseTexts): Omit<CountSlot, keyof Span> {
-  return { value: Number(folded), role: SINGLE_POSITION.test(following) ? 'perStitch' : 'run', format: String };
+function createNumberSlot({ folded, following }: PhraseTexts): SlotContent {
+  const isPerStitch = SINGLE_POSITION.test(following) && (folded === '1' || !RING_POSITION.test(following));
+  return { value: Number(folded), role: isPerStitch ? 'perStitch' : 'run', format: String };
 }
 
 /** Where phrases overlap, the earlier form applies. */
@@ -89,18 +93,18 @@ const SLOT_FORMS: readonly SlotForm[] = [
   },
 ];
 
-export function overlaps(first: Span, second: Span): boolean {
+function overlaps(first: Span, second: Span): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-/** Finds the counts of a row that a fix may change. */
+/** Finds the counts of a row that a fix may change, in text order. */
 export function findCountSlots(text: string, totalSpan: Span | null, style: NotationStyle): CountSlot[] {
   const foldedText = foldText(text);
   const slots: CountSlot[] = [];
   for (const { 0: digits, index } of foldedText.matchAll(/\d+/g)) {
     const span = { start: index, end: index + digits.length };
     if (totalSpan !== null && overlaps(span, totalSpan)) {
-      slots.push({ ...span, value: Number(digits), role: 'total', format: String });
+      slots.push({ ...span, value: Number(digits), isWritten: true, role: 'total', format: String });
     }
   }
   for (const { phrase, createSlot } of SLOT_FORMS) {
@@ -108,9 +112,10 @@ export function findCountSlots(text: string, totalSpan: Span | null, style: Nota
       const end = start + folded.length;
       if (!slots.some((slot) => overlaps(slot, { start, end }))) {
         const texts = { written: text.slice(start, end), folded, following: foldedText.slice(end) };
-        slots.push({ start, end, ...createSlot(texts, style) });
+        const content = createSlot(texts, style);
+        slots.push({ start, end, isWritten: content.value !== 1 || DIGITS.test(folded), ...content });
       }
     }
   }
-  return slots;
+  return slots.sort((first, second) => first.start - second.start);
 }

@@ -49,10 +49,24 @@ function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts
   return (role === 'run' ? EDIT_COSTS.runCount : EDIT_COSTS.perStitchCount) + distance * EDIT_COSTS.countDistance;
 }
 
+/** Breaks ties between slots. Shaping is usually symmetric, so the first run resembles the last. */
+function getRegularityCost(slot: CountSlot, newValue: number, runSlots: CountSlot[]): number {
+  if (!slot.isWritten) {
+    return EDIT_COSTS.unwrittenCount;
+  }
+  const mirror = runSlots[runSlots.length - 1 - runSlots.indexOf(slot)];
+  if (mirror === undefined || mirror === slot) {
+    return 0;
+  }
+  const getAsymmetry = (value: number): number => Math.min(Math.abs(value - mirror.value), MAX_COUNTED_DISTANCE);
+  return (getAsymmetry(newValue) - getAsymmetry(slot.value)) * EDIT_COSTS.asymmetry;
+}
+
 /** Lists the changes of one count that could make a row with these `counts` add up. */
 export function listCountEdits(slots: CountSlot[], counts: RowCounts): CandidateEdit[] {
   const offsets = listOffsets(counts);
   const runLengths = listOpenRepeatRunLengths(counts);
+  const runSlots = slots.filter(({ role, isWritten }) => role === 'run' && isWritten);
   return slots.flatMap((slot) => {
     const { start, end, role, value, format } = slot;
     const newValues =
@@ -64,7 +78,7 @@ export function listCountEdits(slots: CountSlot[], counts: RowCounts): Candidate
         end,
         replacement: format(newValue),
         kind: role === 'total' ? 'total' : 'instruction',
-        cost: getCost(slot, newValue, counts),
+        cost: getCost(slot, newValue, counts) + getRegularityCost(slot, newValue, runSlots),
       }));
   });
 }

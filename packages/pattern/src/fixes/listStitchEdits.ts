@@ -1,7 +1,6 @@
 import { foldText } from '../document/foldText';
 import type { Span } from '../tokenizer/token';
 import { EDIT_COSTS, type CandidateEdit } from './editCosts';
-import { overlaps } from './findCountSlots';
 import { formatStitchRun, type NotationStyle } from './notationStyle';
 
 interface RewriteRule {
@@ -50,6 +49,8 @@ const REWRITE_RULES: readonly RewriteRule[] = [
   { phrase: /, *(?:\d+ ?)?(?:sc|hdc|dc|inc|dec)\b(?: ?\d+\b)?/g, replacements: [''], cost: extraClause },
 ];
 
+/** A total can precede the instruction, as in "(18) [sc, inc] x 6". */
+const MAX_LEADING_TOTAL_OFFSET = 2;
 const PLAIN_STITCH = /(?<![a-z])(?:sc|hdc|dc|htr|tr)(?![a-z])/;
 const SPELLING_CANDIDATES = ['sc', 'inc', 'dec', 'hdc', 'dc', 'tr', 'sc2tog'];
 
@@ -78,9 +79,9 @@ export function listStitchEdits(text: string, totalSpan: Span | null, style: Not
       }),
     ),
   );
-  // The span is extended over the code in "(18 dc)".
-  const protectedSpan = totalSpan && { start: totalSpan.start, end: totalSpan.end + 2 };
-  return protectedSpan === null ? edits : edits.filter((edit) => !overlaps(edit, protectedSpan));
+  const instructionEnd =
+    totalSpan !== null && totalSpan.start > MAX_LEADING_TOTAL_OFFSET ? totalSpan.start : text.length;
+  return edits.filter(({ end }) => end <= instructionEnd);
 }
 
 function listDeletions(word: string): string[] {

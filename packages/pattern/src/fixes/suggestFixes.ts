@@ -32,6 +32,8 @@ const MAX_FIX_COUNT = 3;
 /** A fix that costs this much more than the best one is not worth showing. */
 const MAX_COST_SPREAD = 0.35;
 const MAX_CANDIDATES_PER_PASS = 250;
+/** A changed instruction whose total is further than this from the stated one is a different row, not a fix. */
+const MAX_SECOND_EDIT_TOTAL_CHANGE = 12;
 const MAX_ROW_LENGTH = 1_500;
 /** Below this cost, no fix of two edits can be better. */
 const MIN_COST_OF_TWO_EDITS = 2;
@@ -113,8 +115,9 @@ function listSecondEdits(candidate: CheckedCandidate, changedStitch: boolean, st
   if (failedRow?.status !== 'issue' || !(changedStitch || fitsPreviousRow)) {
     return [];
   }
+  const totalChange = Math.abs((failedRow.producedCount ?? 0) - (failedRow.statedCount ?? 0));
   return listCountEditsOfRow(text, failedRow, style)
-    .filter((edit) => changedStitch || edit.kind === 'total')
+    .filter((edit) => (edit.kind === 'total' ? totalChange <= MAX_SECOND_EDIT_TOTAL_CHANGE : changedStitch))
     .map((edit) => applyEdit(candidate, edit));
 }
 
