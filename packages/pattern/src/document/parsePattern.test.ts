@@ -111,6 +111,10 @@ describe('rows without labels', () => {
     expect(listRows('Rnd 2: 6 inc (12)\n[sc, inc] × 6 (18)').map((row) => row.rowNumbers)).toEqual([[2], [3]]);
   });
 
+  it.each(['Foundation chain: 21', 'Start by chaining 21'])('keeps %j on the first line as a step', (line) => {
+    expect(listStepTexts(`${line}\nRow 1: 20 sc`)).toEqual([line]);
+  });
+
   it('keeps a foundation chain as a step', () => {
     expect(listStepTexts('Ch 11\nsc in 2nd ch from hook and in each ch across')).toEqual(['Ch 11']);
   });

@@ -21,6 +21,8 @@ const TABLE_CELL_OPENING = /^ +(?:\d+ ?[a-z]|[([*]|[a-z]+ +(?:x ?)?(?:\d|in |aro
 const ABBREVIATION = /^[a-z ]+(?:[:=]| - ) *[a-z ]+$/;
 /** Accepts a row of unknown stitches, such as "3 xyz, abc (5)". */
 const COUNT_BEFORE_TOTAL = /^[^,\d]*[,\d].*\(/;
+const COUNT_OPENING = /^ *(?:\d+ ?\S{0,4}$|[([][^)\]]*[)\]] *[x*] ?\d)/;
+const RING_ROW = /^ *\d+ ?\S{1,4} in .{0,20}\b(?:ring|circle)\b/;
 const MEASUREMENT = /^\d+[.,]\d+ *(?:mm|cm|m|in|inch(?:es)?|oz|g|")(?![a-z])/;
 
 export function createRecognitionState(lines: Line[], acceptsUnlabeledRows: boolean): RecognitionState {
@@ -52,13 +54,18 @@ function isBareRowLabel(line: Line, label: RowLabel, state: RecognitionState, is
     return false;
   }
   if (endsWithBracketedTotal(instruction)) {
-    return continuesBareRows || namesStitch(instruction) || !isHeading(line);
+    return continuesBareRows || namesStitch(instruction) || COUNT_BEFORE_TOTAL.test(instruction) || !isHeading(line);
   }
   if (continuesBareRows) {
-    return instruction === '' || namesStitch(instruction) || startsWithRowReference(instruction);
+    return (
+      instruction === '' ||
+      COUNT_OPENING.test(instruction) ||
+      namesStitch(instruction) ||
+      startsWithRowReference(instruction)
+    );
   }
   const isNote = state.isInFrontMatter && NOTE_WORDING.test(instruction);
-  return !state.hasWordedLabels && !isNote && isInstruction(instruction);
+  return !state.hasWordedLabels && !isNote && (isInstruction(instruction) || RING_ROW.test(instruction));
 }
 
 /** `isWrapped` is true when `line` directly follows an unfinished line. */

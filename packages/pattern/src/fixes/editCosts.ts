@@ -24,12 +24,14 @@ export const EDIT_COSTS = {
   countDistance: 0.05,
   /** Added when the row has no number at that position. */
   unwrittenCount: 0.04,
-  /** Added for each unit by which a run moves away from its mirror image in the row. */
+  /** Added for each unit by which a run moves away from the most similar other run. */
   asymmetry: 0.004,
   /** Added when a fix changes both the instruction and the total. */
   secondEditOfTotal: 0.6,
   /** Added when the corrected row is accepted without using every stitch of the previous row. */
   partialRow: 1,
+  /** Multiplies the `interpretationCost` of the corrected row and of the next one. */
+  unusualInterpretation: 0.5,
   nextRowUnverified: 0.8,
   nextRowMismatch: 2.5,
 } as const;

@@ -88,7 +88,7 @@ const SLOT_FORMS: readonly SlotForm[] = [
   {
     // Excludes ordinals, chain lengths, row numbers, colors and measurements.
     phrase:
-      /(?<!\d|s \d+-|\b(?:ch|chain|rows?|rnds?|rounds?|colou?r|as)[ -]?)\d+(?!\d|st\b|nd|rd|th|[ -]?(?:ch|mm|cm|rows|rnds|rounds))/g,
+      /(?<!\d|(?:rows|rnds|rounds) \d+-|\b(?:ch|chain|rows?|rnds?|rounds?|colou?r|as)[ -]?)\d+(?!\d|st\b|nd|rd|th|[ -]?(?:ch|mm|cm|rows|rnds|rounds))/g,
     createSlot: createNumberSlot,
   },
 ];

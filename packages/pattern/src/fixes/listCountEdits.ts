@@ -49,13 +49,15 @@ function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts
   return (role === 'run' ? EDIT_COSTS.runCount : EDIT_COSTS.perStitchCount) + distance * EDIT_COSTS.countDistance;
 }
 
-/** Breaks ties between slots. Shaping is usually symmetric, so the first run resembles the last. */
+/** Breaks ties between slots. Shaping is usually symmetric, so two runs of similar length were likely equal. */
 function getRegularityCost(slot: CountSlot, newValue: number, runSlots: CountSlot[]): number {
   if (!slot.isWritten) {
     return EDIT_COSTS.unwrittenCount;
   }
-  const mirror = runSlots[runSlots.length - 1 - runSlots.indexOf(slot)];
-  if (mirror === undefined || mirror === slot) {
+  const [mirror] = runSlots
+    .filter((other) => other !== slot)
+    .sort((first, second) => Math.abs(first.value - slot.value) - Math.abs(second.value - slot.value));
+  if (mirror === undefined || slot.role !== 'run') {
     return 0;
   }
   const getAsymmetry = (value: number): number => Math.min(Math.abs(value - mirror.value), MAX_COUNTED_DISTANCE);

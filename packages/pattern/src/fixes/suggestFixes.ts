@@ -50,8 +50,11 @@ function applyEdit(base: Candidate | { text: string; cost: 0 }, edit: CandidateE
 
 function getFitPenalty({ rows, nextRow }: ReplacementResult): number {
   const isPartial = rows.some((row) => row.previousCount !== null && row.consumedCount !== row.previousCount);
+  const interpretationCost =
+    (rows[0]?.interpretationCost ?? 0) + (nextRow?.status === 'verified' ? nextRow.interpretationCost : 0);
   const breaksNextRow = nextRow?.status === 'issue' && nextRow.issue?.kind !== 'rowNumbering';
   return (
+    interpretationCost * EDIT_COSTS.unusualInterpretation +
     (isPartial ? EDIT_COSTS.partialRow : 0) +
     (nextRow?.status === 'unchecked' ? EDIT_COSTS.nextRowUnverified : 0) +
     (breaksNextRow ? EDIT_COSTS.nextRowMismatch : 0)

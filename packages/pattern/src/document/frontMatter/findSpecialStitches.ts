@@ -4,7 +4,7 @@ import { namesStitch } from '../vocabulary';
 
 const DEFINED_TERM = /^(?:\* )?([a-z\d][a-z\d' /-]{0,40}?) *(?:[([]([^()[\]]{1,40})[)\]])? *(?:[:=]| - |(?<=\))-) */;
 const METHOD_WORDING = /\b(?:yo|yoh|yrh|yarn (?:over|round)|insert|pull|draw)\b/;
-const PLACEMENT_WORDING = /\d|\b(?:same|indicated)\b/;
+const PLACEMENT_WORDING = /\d|\b(?:same|indicated|next|skipped)\b/;
 const NON_STITCH_TERM =
   /\b(?:notes?|tips?|gauge|tension|sizes?|hooks?|yarn|materials|optional|rows?|rounds?|rnds?|step|multiple|pattern|example|way|adaptation|finishing|foundation|edging|border|important)\b/;
 const BASIC_STITCH =
