@@ -1,11 +1,19 @@
 export type { Bounds } from './bounds';
-export * from './drawing/camera';
-export { drawBand, drawRow, type ChartPalette, type PathLayer, type RowProgress } from './drawing/drawRow';
+export {
+  getFittingScale,
+  getFollowingCamera,
+  getPreviewCamera,
+  READING_SCALE,
+  type Camera,
+  type ChartPosition,
+  type ViewportSize,
+} from './drawing/camera';
+export { drawBand, drawRow, type ChartPalette, type PathLayer } from './drawing/drawRow';
 export { drawRowOverview } from './drawing/drawRowOverview';
 export { describeReadingOrder, formatYarnLabel, listLegendEntries } from './drawing/legend';
-export { BASELINE_OFFSET, placeRowLabel } from './drawing/placeRowLabel';
-export { findVisibleChunks, findVisibleRows, type SymbolChunk } from './drawing/symbolChunks';
-export { getYarnTints, listYarnColors, mixColors } from './drawing/yarnColors';
+export { listVisibleRows, type VisibleRow } from './drawing/listVisibleRows';
+export { BASELINE_OFFSET, PINNED_LABEL_SIZE, type RowLabel } from './drawing/placeRowLabel';
+export { getYarnTints, listYarnColors } from './drawing/yarnColors';
 export { layoutChart, type Chart, type ChartRow } from './layoutChart';
 export { layoutPhysicalFabric, type PhysicalRow, type PhysicalStitch } from './layoutPhysicalFabric';
 export { renderChartSvg } from './renderChartSvg';

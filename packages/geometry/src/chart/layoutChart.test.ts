@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getBounds } from './bounds';
+import { getFollowingCamera } from './drawing/camera';
 import { getRowSymbols } from './drawing/symbolChunks';
 import { getDistance } from './point';
+import { renderChartSvg } from './renderChartSvg';
 import { createChart, getRow, getStitches } from './testing/createChart';
 import { findOverlaps } from './testing/findOverlaps';
 import { FLAT_SAMPLES } from './testing/flatSamples';
@@ -63,6 +65,14 @@ describe('rows', () => {
     expect(new Set(symbols.map(({ stitch }) => stitch))).toEqual(new Set([null]));
   });
 
+  it('keeps the colors of rows that share their geometry', () => {
+    const chart = createChart(
+      `Row 1: With red, sc 4, turn.\nRows 2-4: Ch 1, sc 4, turn.\nRow 5: With blue, ch 1, sc 4.`,
+    );
+    const colorKeys = [3, 5].map((rowNumber) => getRowSymbols(getRow(chart, rowNumber).shape).at(-1).colorKey);
+    expect(colorKeys).toEqual(['red', 'blue']);
+  });
+
   it.each(['shells', 'mesh', 'moss'])('places only the first few of 200 repeating rows of %s', (name) => {
     const chart = createChart(FLAT_SAMPLES[name].replace('Rows 4-7', 'Rows 4-201'));
     expect(new Set(chart.rows.map(({ shape }) => shape)).size).toBeLessThan(20);
@@ -105,6 +115,47 @@ describe('rounds', () => {
   it('keeps the stitches of the closing round of a ball near each other', () => {
     const tops = getTops(ROUND_SAMPLES.ball, 14);
     expect(Math.max(...tops.slice(1).map((top, index) => getDistance(tops[index], top)))).toBeLessThan(5.1);
+  });
+});
+
+describe('any text', () => {
+  const STEPS = [
+    'sc',
+    'dc 3',
+    'inc',
+    'dc3tog',
+    'ch 1',
+    'ch 5',
+    'skip 2 sts',
+    'sl st',
+    'join',
+    'turn',
+    'picot',
+    'wobble',
+  ];
+  const PHRASES = [
+    '6 sc in magic ring',
+    'sc in each st across',
+    'sc in 2nd ch from hook',
+    '(2 dc, ch 2, 2 dc) in next ch-sp',
+  ];
+  const rowArbitrary = fc.array(fc.constantFrom(...STEPS, ...PHRASES), { minLength: 1, maxLength: 6 });
+
+  it('gives finite path data and a camera for every row', () => {
+    const property = fc.property(
+      fc.constantFrom('Row', 'Rnd'),
+      fc.array(rowArbitrary, { maxLength: 5 }),
+      (label, rows) => {
+        const lines = [...rows, ['sc 6']].map((steps, index) => `${label} ${index + 1}: ${steps.join(', ')}.`);
+        const chart = createChart(lines.join('\n'));
+        const cameras = chart.rows.map(({ workedRowIndex }) =>
+          getFollowingCamera(chart, { workedRowIndex, stitchIndex: 0, stitchEndIndex: 1 }, { width: 300, height: 200 }),
+        );
+        const output = renderChartSvg(chart, { termsStyle: 'US', colors: [] }) + cameras.flatMap(Object.values).join();
+        expect(output).not.toMatch(/NaN|Infinity/);
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 200 });
   });
 });
 

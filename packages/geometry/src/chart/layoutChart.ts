@@ -1,4 +1,5 @@
-import type { Fabric, StitchGraph } from '../graph/stitchGraph';
+import { PairCache } from '../graph/PairCache';
+import type { Fabric, RowStructure, StitchGraph } from '../graph/stitchGraph';
 import { getBounds, translateBounds, uniteBounds, type Bounds } from './bounds';
 import { layoutFabric, type Panel } from './layout/layoutFabric';
 import type { StitchMetrics } from './layout/measureRow';
@@ -27,6 +28,8 @@ export interface ChartPanel {
 /** The chart of one section for a right-handed user, in stitch widths. */
 export interface Chart {
   isInRounds: boolean;
+  /** False when the section has more rows than the chart. */
+  isComplete: boolean;
   /** Stacked from the bottom up. */
   panels: ChartPanel[];
   /** The rows of all panels, in working order. */
@@ -59,11 +62,12 @@ function stackPanel({ kind, placedRows }: Panel, bottom: number | undefined): Ch
     placedRows.map(({ shape, offsetY }) => translateBounds(getShapeBounds(shape), offsetY)),
   );
   const panelOffsetY = bottom === undefined ? 0 : bottom - ownBounds.bottom;
-  const rows = placedRows.map(({ row: { workedRowIndex, rowNumber }, shape, offsetY }) => ({
+  const coloredShapes = new PairCache<RowShape, RowStructure, RowShape>();
+  const rows = placedRows.map(({ row: { workedRowIndex, rowNumber, structure }, shape, offsetY }) => ({
     key: rowNumber === null ? `foundation ${workedRowIndex}` : `row ${workedRowIndex}`,
     workedRowIndex,
     rowNumber,
-    shape,
+    shape: coloredShapes.getOrCreate(shape, structure, () => ({ ...shape, structure })),
     offsetY: offsetY + panelOffsetY,
     bounds: getShapeBounds(shape),
   }));
@@ -79,7 +83,7 @@ function removeEmptyFoundation(panel: Panel, { start }: Fabric): Panel {
 }
 
 /** Places every symbol of `graph` above the stitch that it is worked into. */
-export function layoutChart({ fabrics, isInRounds }: StitchGraph): Chart {
+export function layoutChart({ fabrics, isInRounds, isComplete }: StitchGraph): Chart {
   const panels: ChartPanel[] = [];
   for (const fabric of fabrics) {
     for (const panel of layoutFabric(fabric, isInRounds, CHART_METRICS)) {
@@ -88,5 +92,12 @@ export function layoutChart({ fabrics, isInRounds }: StitchGraph): Chart {
   }
   const bounds = uniteBounds(panels.map((panel) => panel.bounds));
   const rows = panels.flatMap((panel) => panel.rows);
-  return { isInRounds, panels, rows, bounds, rowHeight: getMean(rows.map(({ shape }) => shape.band.height)) };
+  return {
+    isInRounds,
+    isComplete,
+    panels,
+    rows,
+    bounds,
+    rowHeight: getMean(rows.map(({ shape }) => shape.band.height)),
+  };
 }

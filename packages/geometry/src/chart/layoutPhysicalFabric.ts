@@ -41,8 +41,8 @@ export interface PhysicalRow {
 const RELATIVE_HEIGHTS = [0.4, 1, 1.55, 2.1, 3, 3.9, 4.8];
 const CHAIN_LENGTH = 0.85;
 
-function toPhysicalStitches({ shape, offsetY }: PlacedRow): PhysicalStitch[] {
-  const { nodes, attachments } = shape.structure;
+function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[] {
+  const { nodes, attachments } = row.structure;
   const toFabricPoint = ({ x, y }: Point): Point => ({ x, y: -(y + offsetY) });
   const picotIndexes = new Set(attachments.filter(({ kind }) => kind === 'picot').map(({ nodeIndex }) => nodeIndex));
   return nodes.flatMap((node, index) => {

@@ -1,19 +1,12 @@
 import type { TermsStyle, YarnColor } from '@crochet/pattern';
 
-import type { Bounds } from './bounds';
-import {
-  getPreviewCamera,
-  getVisibleRegion,
-  MIN_LEGIBLE_SCALE,
-  getFittingScale,
-  type ViewportSize,
-} from './drawing/camera';
+import { getFittingScale, getPreviewCamera, MIN_LEGIBLE_SCALE, type Camera, type ViewportSize } from './drawing/camera';
 import { drawPlainRow, type ChartPalette, type PathLayer } from './drawing/drawRow';
 import { describeReadingOrder, formatYarnLabel, listLegendEntries } from './drawing/legend';
-import { BASELINE_OFFSET, placeRowLabel } from './drawing/placeRowLabel';
-import { findVisibleChunks, findVisibleRows } from './drawing/symbolChunks';
+import { listVisibleRows, type VisibleRow } from './drawing/listVisibleRows';
+import { BASELINE_OFFSET, PINNED_LABEL_SIZE } from './drawing/placeRowLabel';
 import { getYarnTints, listYarnColors } from './drawing/yarnColors';
-import type { Chart, ChartRow } from './layoutChart';
+import type { Chart } from './layoutChart';
 import { getStitchSymbol } from './symbols/getStitchSymbol';
 import { roundCoordinate } from './symbols/stroke';
 
@@ -48,29 +41,49 @@ function renderElement(name: string, attributes: Record<string, string | number>
   return `<${name}${attributeText.join('')}>${children}</${name}>`;
 }
 
-function renderPath({ path, color, strokeWidth }: Omit<PathLayer, 'id'>): string {
-  return renderElement('path', { d: path, fill: 'none', stroke: color, 'stroke-width': strokeWidth });
+function renderPath({ path, color, strokeWidth, opacity = 1 }: Omit<PathLayer, 'id'>): string {
+  return renderElement('path', {
+    d: path,
+    fill: 'none',
+    stroke: color,
+    'stroke-width': strokeWidth,
+    'stroke-opacity': opacity,
+  });
 }
 
 function renderText(text: string, x: number, middleY: number, fontSize: number): string {
   return renderElement('text', { x, y: middleY + fontSize * BASELINE_OFFSET, 'font-size': fontSize }, escapeXml(text));
 }
 
-function renderRow(row: ChartRow, region: Bounds, yarnTints: ChartPalette['yarnTints']): string {
+function renderRow({ row, chunks }: VisibleRow, yarnTints: ChartPalette['yarnTints']): string {
   const ink = yarnTints.size === 0 && row.workedRowIndex % 2 === 1 ? ALTERNATE_INK_COLOR : INK_COLOR;
-  const paths = drawPlainRow(findVisibleChunks(row, region), ink, yarnTints).map(renderPath);
+  const paths = drawPlainRow(chunks ?? [], ink, yarnTints).map(renderPath);
   return renderElement('g', { transform: `translate(0 ${roundCoordinate(row.offsetY)})` }, paths.join(''));
 }
 
-function renderFigure(chart: Chart, region: Bounds, scale: number, signX: number, yarnColors: YarnColor[]): string {
-  const visibleRows = findVisibleRows(chart, region);
-  const yarnTints = getYarnTints(yarnColors, PAPER_COLOR);
-  const rows = visibleRows.map((row) => renderRow(row, region, yarnTints));
-  const numbers = visibleRows.map(({ rowNumber, shape, offsetY }) => {
-    if (rowNumber === null) return '';
-    const { center, fontSize } = placeRowLabel(shape);
-    return renderText(`${rowNumber}`, signX * center.x * scale, (center.y + offsetY) * scale, fontSize * scale);
-  });
+function renderRowNumber({ row, label }: VisibleRow, camera: Camera, signX: number): string {
+  if (!label) return '';
+  const { scale } = camera;
+  const x = signX * (label.x + (label.isPinned ? camera.x : 0)) * scale;
+  const y = (label.y + row.offsetY) * scale;
+  const width = PINNED_LABEL_SIZE.width * scale;
+  const height = PINNED_LABEL_SIZE.height * scale;
+  const backdrop = renderElement('rect', { x: x - width / 2, y: y - height / 2, width, height, fill: PAPER_COLOR });
+  return (label.isPinned ? backdrop : '') + renderText(String(row.rowNumber), x, y, label.fontSize * scale);
+}
+
+function renderFigure(
+  chart: Chart,
+  camera: Camera,
+  size: ViewportSize,
+  signX: number,
+  yarnColors: YarnColor[],
+): string {
+  const { scale } = camera;
+  const visibleRows = listVisibleRows(chart, camera, size);
+  const yarnTints = getYarnTints(yarnColors);
+  const rows = visibleRows.map((visibleRow) => renderRow(visibleRow, yarnTints));
+  const numbers = visibleRows.map((visibleRow) => renderRowNumber(visibleRow, camera, signX));
   return (
     renderElement('g', { transform: `scale(${signX * scale} ${scale})` }, rows.join('')) +
     renderElement('g', { 'text-anchor': 'middle', 'font-weight': 'bold' }, numbers.join(''))
@@ -112,10 +125,10 @@ export function renderChartSvg(chart: Chart, options: ChartSvgOptions): string {
   const figure = renderElement(
     'svg',
     { ...size, viewBox: viewBox.map(roundCoordinate).join(' ') },
-    renderFigure(chart, getVisibleRegion(camera, size), scale, signX, yarnColors),
+    renderFigure(chart, camera, size, signX, yarnColors),
   );
 
-  const isCropped = getFittingScale(chart.bounds, maxSize) < MIN_LEGIBLE_SCALE;
+  const isCropped = !chart.isComplete || getFittingScale(chart.bounds, maxSize) < MIN_LEGIBLE_SCALE;
   const captions = [
     ...(isCropped ? ['The chart shows the start of the piece.'] : []),
     ...describeReadingOrder(chart, isMirrored),

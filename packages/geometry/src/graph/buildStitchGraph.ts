@@ -8,6 +8,8 @@ import type { Fabric, GraphNode, GraphRow, RowStructure, StitchGraph } from './s
 type Stitches = readonly ExpandedStitch[];
 type RowIdentity = Pick<GraphRow, 'workedRowIndex' | 'rowNumber'>;
 
+/** A graph ends with the row that exceeds this, which is more than a king-size blanket has. */
+const MAX_STITCH_COUNT = 250_000;
 /** The width of an unreadable row when neither it nor the row below has a count. */
 const DEFAULT_PLACEHOLDER_COUNT = 8;
 
@@ -74,7 +76,10 @@ export function buildStitchGraph(
   const fabrics: Fabric[] = [];
   const structures = new PairCache<Stitches, Stitches, RowStructure>();
   let previousStitches: Stitches = [];
-  getRowNumbers(expansion.workedRows.slice(0, maxRowCount)).forEach((rowNumber, workedRowIndex) => {
+  let stitchCount = 0;
+  let workedRowIndex = 0;
+  for (const rowNumber of getRowNumbers(expansion.workedRows.slice(0, maxRowCount))) {
+    if (stitchCount > MAX_STITCH_COUNT) break;
     const row = expansion.expandRow(workedRowIndex);
     const fabric = fabrics.at(-1);
     const previous = fabric?.rows.at(-1);
@@ -90,6 +95,12 @@ export function buildStitchGraph(
       fabric.rows.push({ workedRowIndex, rowNumber, direction, structure });
     }
     previousStitches = row.stitches;
-  });
-  return { isInRounds: constructionType !== 'flatRows', fabrics };
+    stitchCount += row.stitches.length;
+    workedRowIndex++;
+  }
+  return {
+    isInRounds: constructionType !== 'flatRows',
+    isComplete: workedRowIndex === expansion.workedRows.length,
+    fabrics,
+  };
 }

@@ -67,6 +67,8 @@ export interface Fabric {
 
 export interface StitchGraph {
   isInRounds: boolean;
+  /** False when the section has more rows than the graph. */
+  isComplete: boolean;
   fabrics: Fabric[];
 }
 

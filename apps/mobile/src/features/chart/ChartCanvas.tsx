@@ -1,15 +1,5 @@
-import {
-  type Camera,
-  type ChartPosition,
-  findCurrentRow,
-  findVisibleChunks,
-  findVisibleRows,
-  getRowProgress,
-  getVisibleRegion,
-  MIN_LEGIBLE_SCALE,
-  type ViewportSize,
-} from '@crochet/geometry';
-import type { ReactElement } from 'react';
+import { type Camera, type ChartPosition, listVisibleRows, type ViewportSize } from '@crochet/geometry';
+import type { ReactElement, ReactNode } from 'react';
 import Svg, { G } from 'react-native-svg';
 
 import { useColors } from '../../ui/useColors';
@@ -50,40 +40,40 @@ export function ChartCanvas({ scene, camera, size }: ChartCanvasProps): ReactEle
   const { width, height } = size;
   const { scale } = camera;
   const scaleX = isMirrored ? -scale : scale;
-  const isLegible = scale >= MIN_LEGIBLE_SCALE;
-  const region = getVisibleRegion(camera, size);
-  const currentRow = position && findCurrentRow(chart, position);
-  const rows = findVisibleRows(chart, region);
-  const numberedRows = isLegible ? rows.filter(({ rowNumber }) => rowNumber !== null) : [];
-  return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox={`${camera.x * scaleX - width / 2} ${camera.y * scale - height / 2} ${width} ${height}`}
-    >
-      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <G transform={[scaleX, 0, 0, scale, 0, 0]} testID="chart-rows">
-          {currentRow && <ChartBand row={currentRow} palette={palette} />}
-          {rows.map((row) => (
-            <ChartRowPaths
-              key={row.key}
-              row={row}
-              chunks={isLegible ? findVisibleChunks(row, region) : null}
-              progress={getRowProgress(row, currentRow, position)}
-              palette={palette}
-            />
-          ))}
-        </G>
-        {numberedRows.map((row) => (
+  const centerX = camera.x * scaleX;
+  const visibleRows = listVisibleRows(chart, camera, size, position);
+  const currentRow = visibleRows.find(({ progress }) => progress === position)?.row;
+  const renderLabels = (isPinned: boolean): ReactNode =>
+    visibleRows.map(
+      ({ row, label }) =>
+        label?.isPinned === isPinned && (
           <ChartRowLabel
             key={row.key}
             row={row}
+            label={label}
             markKind={getMarkKind(marks, row.workedRowIndex)}
             isCurrent={row === currentRow}
             scaleX={scaleX}
             colors={colors}
           />
-        ))}
+        ),
+    );
+  return (
+    <Svg
+      testID="chart-canvas"
+      width={width}
+      height={height}
+      viewBox={`${centerX - width / 2} ${camera.y * scale - height / 2} ${width} ${height}`}
+    >
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <G transform={[scaleX, 0, 0, scale, 0, 0]} testID="chart-symbols">
+          {currentRow && <ChartBand row={currentRow} palette={palette} />}
+          {visibleRows.map(({ row, chunks, progress }) => (
+            <ChartRowPaths key={row.key} row={row} chunks={chunks} progress={progress} palette={palette} />
+          ))}
+        </G>
+        {renderLabels(false)}
+        <G transform={[1, 0, 0, 1, centerX, 0]}>{renderLabels(true)}</G>
       </G>
     </Svg>
   );

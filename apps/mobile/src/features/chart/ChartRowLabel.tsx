@@ -1,13 +1,15 @@
-import { BASELINE_OFFSET, type ChartRow, placeRowLabel } from '@crochet/geometry';
+import { BASELINE_OFFSET, type ChartRow, PINNED_LABEL_SIZE, type RowLabel } from '@crochet/geometry';
 import { memo, type ReactElement } from 'react';
-import { Circle, G, Path, Text } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
-import { type Colors, FONTS, type Tone, TONES } from '../../ui/theme';
+import { type ColorName, type Colors, FONTS } from '../../ui/theme';
+import { arePropsEqual } from './arePropsEqual';
 
 export type MarkKind = 'note' | 'flag';
 
 interface ChartRowLabelProps {
   row: ChartRow;
+  label: RowLabel;
   markKind: MarkKind | undefined;
   isCurrent: boolean;
   /** Screen points per stitch width; negative for a mirrored chart. */
@@ -16,40 +18,55 @@ interface ChartRowLabelProps {
 }
 
 const MARK_RADIUS = 0.5;
+const MARK_STROKE_WIDTH = 0.08;
 
 /** Each path is centered on the origin, in stitch widths. */
-const MARKS: Record<MarkKind, { tone: Tone; path: string }> = {
-  note: { tone: 'success', path: 'M-.22-.18H.22M-.22 0H.22M-.22 .18H.05' },
-  flag: { tone: 'warning', path: 'M-.16 .3V-.27H.25L.12-.11L.25 .05H-.16' },
+const MARKS: Record<MarkKind, { color: ColorName; path: string }> = {
+  note: { color: 'success', path: 'M-.22-.18H.22M-.22 0H.22M-.22 .18H.05' },
+  flag: { color: 'warning', path: 'M-.16 .3V-.27H.25L.12-.11L.25 .05H-.16' },
 };
 
 /** The number of a row and its mark. Text is sized in screen points, since platforms lay out tiny fonts badly. */
 export const ChartRowLabel = memo(function ChartRowLabel(props: ChartRowLabelProps): ReactElement {
-  const { row, markKind, isCurrent, scaleX, colors } = props;
-  const { center, fontSize, markCenter } = placeRowLabel(row.shape);
+  const { row, label, markKind, isCurrent, scaleX, colors } = props;
   const scale = Math.abs(scaleX);
-  const mark = markKind && MARKS[markKind];
+  const x = label.x * scaleX;
+  const y = (label.y + row.offsetY) * scale;
+  const fontSize = label.fontSize * scale;
+  const width = PINNED_LABEL_SIZE.width * scale;
+  const height = PINNED_LABEL_SIZE.height * scale;
   return (
     <>
+      {label.isPinned && (
+        <Rect
+          x={x - width / 2}
+          y={y - height / 2}
+          width={width}
+          height={height}
+          rx={height / 2}
+          fill={colors.surface}
+          stroke={colors.border}
+        />
+      )}
       <Text
-        x={center.x * scaleX}
-        y={(center.y + row.offsetY + fontSize * BASELINE_OFFSET) * scale}
-        fontSize={fontSize * scale}
+        x={x}
+        y={y + fontSize * BASELINE_OFFSET}
+        fontSize={fontSize}
         fontFamily={FONTS.bold}
         textAnchor="middle"
         fill={isCurrent ? colors.primary : colors.textSecondary}
       >
         {row.rowNumber}
       </Text>
-      {mark && (
+      {markKind && (
         <G
           testID={`chart-${markKind}-${row.workedRowIndex}`}
-          transform={[scale, 0, 0, scale, markCenter.x * scaleX, (markCenter.y + row.offsetY) * scale]}
+          transform={[scale, 0, 0, scale, label.markX * scaleX, (label.markY + row.offsetY) * scale]}
         >
-          <Circle r={MARK_RADIUS} fill={colors[TONES[mark.tone].foreground]} />
-          <Path d={mark.path} stroke={colors.surface} strokeWidth={0.08} />
+          <Circle r={MARK_RADIUS} fill={colors[MARKS[markKind].color]} />
+          <Path d={MARKS[markKind].path} stroke={colors.surface} strokeWidth={MARK_STROKE_WIDTH} />
         </G>
       )}
     </>
   );
-});
+}, arePropsEqual);

@@ -11,8 +11,8 @@ interface PathLayersProps {
 export function PathLayers({ layers, offsetY, testID }: PathLayersProps): ReactElement {
   return (
     <G transform={[1, 0, 0, 1, 0, offsetY]} testID={testID}>
-      {layers.map(({ id, path, color, strokeWidth }) => (
-        <Path key={id} d={path} stroke={color} strokeWidth={strokeWidth} />
+      {layers.map(({ id, path, color, strokeWidth, opacity }) => (
+        <Path key={id} d={path} stroke={color} strokeWidth={strokeWidth} strokeOpacity={opacity} />
       ))}
     </G>
   );

@@ -5,7 +5,6 @@ export function describeChart({ styledChart: { chart }, position }: ChartScene):
   if (!position) return 'Chart';
   const noun = chart.isInRounds ? 'round' : 'row';
   const row = chart.rows.findLast(({ workedRowIndex }) => workedRowIndex === position.workedRowIndex);
-  return typeof row?.rowNumber === 'number'
-    ? `Chart, ${noun} ${row.rowNumber} highlighted`
-    : `Chart, all ${noun}s done`;
+  if (typeof row?.rowNumber === 'number') return `Chart, ${noun} ${row.rowNumber} highlighted`;
+  return chart.isComplete ? `Chart, all ${noun}s done` : `Chart of the first ${noun}s`;
 }

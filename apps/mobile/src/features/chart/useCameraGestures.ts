@@ -20,6 +20,16 @@ export const MAX_SCALE = 60;
 const REDRAW_DISTANCE = 24;
 const REDRAW_ZOOM_FACTOR = 1.2;
 
+/** The screen points by which the chart can be dragged past its edge, to clear the buttons. */
+const OVERSCROLL = 72;
+
+/** Limits one coordinate of the camera so that the viewport stays on a chart that extends from `start` to `end`. */
+function limitCenter(center: number, start: number, end: number, viewportLength: number, scale: number): number {
+  'worklet';
+  const margin = Math.min(viewportLength / scale, end - start) / 2 - OVERSCROLL / scale;
+  return clamp(center, start + margin, end - margin);
+}
+
 function needsRedraw(live: Camera, drawn: Camera): boolean {
   'worklet';
   const distance = Math.hypot(live.x - drawn.x, live.y - drawn.y) * live.scale;
@@ -28,31 +38,31 @@ function needsRedraw(live: Camera, drawn: Camera): boolean {
   );
 }
 
-/** Pans and zooms a camera whose center stays within `bounds`. `signX` is -1 for a mirrored chart. */
+/** Pans and zooms a camera over `bounds`. `signX` is -1 for a mirrored chart. */
 export function useCameraGestures(
   initialCamera: Camera,
   bounds: Bounds,
   size: ViewportSize,
   signX: 1 | -1,
 ): CameraGestures {
-  const [drawnCamera, setDrawnCamera] = useState(initialCamera);
-  const liveCamera = useSharedValue(initialCamera);
-  /** The last camera that was drawn; `null` while a redraw is pending, so that redraws do not queue up. */
-  const settledCamera = useSharedValue<Camera | null>(initialCamera);
   const minScale = getFittingScale(bounds, size);
-  useEffect(() => settledCamera.set(drawnCamera), [settledCamera, drawnCamera]);
-
   const limitCamera = useCallback(
-    ({ x, y, scale }: Camera): Camera => {
+    (camera: Camera): Camera => {
       'worklet';
+      const scale = clamp(camera.scale, minScale, MAX_SCALE);
       return {
-        x: clamp(x, bounds.left, bounds.right),
-        y: clamp(y, bounds.top, bounds.bottom),
-        scale: clamp(scale, minScale, MAX_SCALE),
+        x: limitCenter(camera.x, bounds.left, bounds.right, size.width, scale),
+        y: limitCenter(camera.y, bounds.top, bounds.bottom, size.height, scale),
+        scale,
       };
     },
-    [bounds, minScale],
+    [bounds, minScale, size],
   );
+  const [drawnCamera, setDrawnCamera] = useState(() => limitCamera(initialCamera));
+  const liveCamera = useSharedValue(drawnCamera);
+  // The last camera that was drawn; `null` while a redraw is pending, so that redraws do not queue up.
+  const settledCamera = useSharedValue<Camera | null>(drawnCamera);
+  useEffect(() => settledCamera.set(drawnCamera), [settledCamera, drawnCamera]);
 
   const gesture = useMemo(() => {
     const redraw = (): void => {

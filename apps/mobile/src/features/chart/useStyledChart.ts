@@ -5,7 +5,6 @@ import {
   getYarnTints,
   layoutChart,
   listYarnColors,
-  mixColors,
 } from '@crochet/geometry';
 import type { ConstructionType, SectionExpansion, YarnColor } from '@crochet/pattern';
 import { useMemo } from 'react';
@@ -28,19 +27,15 @@ export interface StyledChart {
   isMirrored: boolean;
 }
 
-/** How far the symbols of coming rows fade towards the background. On yarn tints they need their full contrast. */
-const COMING_ROW_FADE = 0.3;
-
 function createPalette(colors: Colors, yarnColors: readonly YarnColor[]): ChartPalette {
   return {
-    workedRow: colors.textSecondary,
-    comingRow: mixColors(colors.outline, colors.surface, yarnColors.length > 0 ? 0 : COMING_ROW_FADE),
+    row: colors.textSecondary,
     band: colors.primaryContainer,
     workedStitch: colors.text,
     comingStitch: colors.primary,
     marker: colors.primary,
     currentStitch: colors.onPrimary,
-    yarnTints: getYarnTints(yarnColors, colors.surface),
+    yarnTints: getYarnTints(yarnColors),
   };
 }
 

@@ -2,7 +2,7 @@ import { getCenter, type Bounds } from '../bounds';
 import type { Chart, ChartPanel, ChartRow } from '../layoutChart';
 import { clamp, getItem } from '../numbers';
 import { interpolatePoints, type Point } from '../point';
-import type { RowProgress, StitchRange } from './drawRow';
+import type { StitchRange } from './drawRow';
 import { getChunks } from './symbolChunks';
 
 /** The point of a chart at the center of a viewport, and the number of screen points per stitch width. */
@@ -78,17 +78,6 @@ export function findCurrentRow(
     if (row.workedRowIndex === workedRowIndex && (row.rowNumber !== null || isOnFoundation)) return row;
   }
   return undefined;
-}
-
-export function getRowProgress(
-  row: ChartRow,
-  currentRow: ChartRow | undefined,
-  position: StitchRange | undefined,
-): RowProgress {
-  if (!currentRow || !position) return 'worked';
-  if (row === currentRow) return position;
-  if (row.workedRowIndex === currentRow.workedRowIndex) return row.rowNumber === null ? 'worked' : 'coming';
-  return row.workedRowIndex < currentRow.workedRowIndex ? 'worked' : 'coming';
 }
 
 function getFocus({ shape, offsetY }: ChartRow, stitchIndex: number): Point {

@@ -14,19 +14,19 @@ export interface PathLayer {
   path: string;
   color: string;
   strokeWidth: number;
+  opacity?: number;
 }
 
-/** Colors as `#rrggbb`. */
 export interface ChartPalette {
-  workedRow: string;
-  comingRow: string;
+  /** The symbols of every row but the current one. */
+  row: string;
   band: string;
   workedStitch: string;
   comingStitch: string;
   /** The marker behind the current stitch, and the symbol on it. */
   marker: string;
   currentStitch: string;
-  /** The tint behind the symbols by color key; empty for a piece in one color. */
+  /** The yarn colors that tint the symbols, by color key; empty for a piece in one color. */
   yarnTints: ReadonlyMap<string, string>;
 }
 
@@ -38,6 +38,9 @@ export interface StitchRange {
 
 export type RowProgress = 'worked' | 'coming' | StitchRange;
 
+/** Tints are translucent, so that symbols keep their contrast on any yarn and no row hides another. */
+const TINT_OPACITY = 0.28;
+const COMING_ROW_OPACITY = 0.5;
 const TINT_WIDTH = 1.04;
 const SHORT_MARKER_WIDTH = 1.36;
 const TALL_MARKER_WIDTH = 1;
@@ -76,13 +79,18 @@ const getTintPaths = memoizeByIdentity(({ symbols }: SymbolChunk) => {
   return paths;
 });
 
-function drawTints(chunks: readonly SymbolChunk[], yarnTints: ChartPalette['yarnTints']): PathLayer[] {
+function drawTints(chunks: readonly SymbolChunk[], yarnTints: ChartPalette['yarnTints'], opacity: number): PathLayer[] {
   return [...yarnTints].map(([colorKey, color]) => ({
     id: `yarn ${colorKey}`,
     path: chunks.map((chunk) => getTintPaths(chunk).get(colorKey) ?? '').join(''),
     color,
     strokeWidth: TINT_WIDTH,
+    opacity,
   }));
+}
+
+export function getRowOpacity(progress: RowProgress): number {
+  return progress === 'coming' ? COMING_ROW_OPACITY : 1;
 }
 
 function hasPath({ path }: PathLayer): boolean {
@@ -128,7 +136,7 @@ function drawCurrentRow(chunks: readonly SymbolChunk[], range: StitchRange, pale
     strokeWidth: current.every(({ stitch }) => stitch?.height === 1) ? SHORT_MARKER_WIDTH : TALL_MARKER_WIDTH,
   };
   return [
-    ...drawTints(chunks, palette.yarnTints),
+    ...drawTints(chunks, palette.yarnTints, TINT_OPACITY),
     drawSymbols('worked', worked, palette.workedStitch),
     drawSymbols('coming', coming, palette.comingStitch),
     marker,
@@ -141,16 +149,21 @@ export function drawPlainRow(
   chunks: readonly SymbolChunk[],
   color: string,
   yarnTints: ChartPalette['yarnTints'],
+  opacity = 1,
 ): PathLayer[] {
-  const path = chunks.map(getChunkPath).join('');
-  return [...drawTints(chunks, yarnTints), { id: 'symbols', path, color, strokeWidth: SYMBOL_STROKE_WIDTH }].filter(
-    hasPath,
-  );
+  const symbols = {
+    id: 'symbols',
+    path: chunks.map(getChunkPath).join(''),
+    color,
+    strokeWidth: SYMBOL_STROKE_WIDTH,
+    opacity,
+  };
+  return [...drawTints(chunks, yarnTints, TINT_OPACITY * opacity), symbols].filter(hasPath);
 }
 
 /** Returns the layers of `chunks` of a row, from back to front, in the coordinates of its shape. */
 export function drawRow(chunks: readonly SymbolChunk[], progress: RowProgress, palette: ChartPalette): PathLayer[] {
   return typeof progress === 'string'
-    ? drawPlainRow(chunks, progress === 'worked' ? palette.workedRow : palette.comingRow, palette.yarnTints)
+    ? drawPlainRow(chunks, palette.row, palette.yarnTints, getRowOpacity(progress))
     : drawCurrentRow(chunks, progress, palette).filter(hasPath);
 }

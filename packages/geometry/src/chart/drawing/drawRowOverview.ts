@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '../memoizeByIdentity';
 import { getItem } from '../numbers';
 import { interpolatePoints, type Point } from '../point';
 import { formatPath, roundCoordinate } from '../symbols/stroke';
-import type { ChartPalette, PathLayer, RowProgress } from './drawRow';
+import { getRowOpacity, type ChartPalette, type PathLayer, type RowProgress } from './drawRow';
 
 /** Within a run of one color, the line passes through every node whose index is a multiple of this. */
 const NODE_STRIDE = 2;
@@ -27,11 +27,11 @@ const getColorRunPaths = memoizeByIdentity(({ structure, nodes }: RowShape) => {
 
 /** Draws a row as a line in its yarn colors, for a scale at which symbols would be too small to read. */
 export function drawRowOverview(shape: RowShape, progress: RowProgress, palette: ChartPalette): PathLayer[] {
-  const rowColor = progress === 'worked' ? palette.workedRow : palette.comingRow;
+  const opacity = getRowOpacity(progress);
   return [...getColorRunPaths(shape)].map(([colorKey, path]) => {
     const solidColor = typeof progress === 'string' ? palette.yarnTints.get(colorKey ?? '') : palette.marker;
     const coverage = solidColor === undefined ? PLAIN_ROW_COVERAGE : 1;
     const strokeWidth = roundCoordinate(shape.band.height * coverage);
-    return { id: `overview ${colorKey ?? ''}`, path, color: solidColor ?? rowColor, strokeWidth };
+    return { id: `overview ${colorKey ?? ''}`, path, color: solidColor ?? palette.row, strokeWidth, opacity };
   });
 }

@@ -1,3 +1,4 @@
+import { getCenter, type Bounds } from '../bounds';
 import type { RowShape } from '../layout/rowShape';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { clamp, getItem, getModulo } from '../numbers';
@@ -10,15 +11,23 @@ import {
   interpolatePoints,
   type Point,
 } from '../point';
+import { roundCoordinate } from '../symbols/stroke';
 import type { ChartSymbol } from './chartSymbol';
 import { getRowSymbols } from './symbolChunks';
 
 export interface RowLabel {
-  center: Point;
-  fontSize: number;
+  x: number;
+  y: number;
   /** The position of the mark for a note or a flag. In a round there is no other room, so it covers the number. */
-  markCenter: Point;
+  markX: number;
+  markY: number;
+  fontSize: number;
+  /** True for a label at the edge of the viewport, over the stitches. `x` and `markX` are then relative to its center. */
+  isPinned: boolean;
 }
+
+/** The size of the backdrop of a pinned label. */
+export const PINNED_LABEL_SIZE = { width: 1.2, height: 0.8 };
 
 /** The distance from the middle of a digit to its baseline, as a fraction of the font size. */
 export const BASELINE_OFFSET = 0.35;
@@ -26,7 +35,8 @@ export const BASELINE_OFFSET = 0.35;
 const ROW_FONT_SIZE = 0.62;
 const ROUND_FONT_SIZE = 0.5;
 const NUMBER_DISTANCE = 1;
-const MARK_DISTANCE = 2.15;
+const MARK_DISTANCE = 1.15;
+const PINNED_INSET = 0.7;
 /** The number of a round is placed within this distance along the band, before or after its first stitch. */
 const SEARCH_RANGE = { start: -1.5, end: 7, step: 0.125 };
 const SEARCHED_SYMBOL_COUNT = 20;
@@ -67,16 +77,51 @@ function findRoundGap(shape: RowShape): Point {
   return best.point;
 }
 
+/** Returns the middle of the symbols of the first node: one stitch, or a whole turning chain. */
+function getRowStart(shape: RowShape): Point {
+  const { stitchIndex, stitchCount } = getItem(shape.structure.nodes, 0);
+  const symbols = getRowSymbols(shape);
+  const firstIndex = symbols.findIndex((symbol) => symbol.stitchIndex === stitchIndex);
+  const first = getItem(symbols, firstIndex);
+  const last = symbols[firstIndex + stitchCount - 1] ?? first;
+  return interpolatePoints(first.foot, last.top, 0.5);
+}
+
 /** Places the number of a row before its first stitch, which also shows the direction of work. */
-export const placeRowLabel = memoizeByIdentity((shape: RowShape): RowLabel => {
+const placeLabelAtStart = memoizeByIdentity((shape: RowShape): RowLabel => {
   const firstNode = shape.nodes[0];
   if (shape.band.isClosed || !firstNode) {
-    const center = firstNode ? findRoundGap(shape) : getItem(shape.band.points, 0);
-    return { center, fontSize: ROUND_FONT_SIZE, markCenter: center };
+    const { x, y } = firstNode ? findRoundGap(shape) : getItem(shape.band.points, 0);
+    return { x, y, markX: x, markY: y, fontSize: ROUND_FONT_SIZE, isPinned: false };
   }
-  const { foot, top, tangent } = firstNode;
-  const up = getPerpendicular(tangent);
-  const middle = addScaled(top, up, -getDistanceAlong(foot, top, up) / 2);
-  const getPoint = (distance: number): Point => addScaled(middle, tangent, -shape.direction * distance);
-  return { center: getPoint(NUMBER_DISTANCE), fontSize: ROW_FONT_SIZE, markCenter: getPoint(MARK_DISTANCE) };
+  const start = getRowStart(shape);
+  const { x, y } = addScaled(start, firstNode.tangent, -shape.direction * NUMBER_DISTANCE);
+  const mark = addScaled({ x, y }, firstNode.tangent, -shape.direction * MARK_DISTANCE);
+  return { x, y, markX: mark.x, markY: mark.y, fontSize: ROW_FONT_SIZE, isPinned: false };
 });
+
+/** Returns the y of the band at `x` by bisection, or `null` when `x` is not between its ends. */
+function findBandY({ points }: RowShape['band'], x: number): number | null {
+  let low = 0;
+  let high = points.length - 1;
+  const getSide = (index: number): number => Math.sign(getItem(points, index).x - x);
+  if (getSide(low) === getSide(high)) return null;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (getSide(middle) === getSide(low)) low = middle;
+    else high = middle;
+  }
+  return getItem(points, low).y;
+}
+
+/** Places the number of a row at its start or, when that is beside `region`, at that edge of `region`. */
+export function placeRowLabel(shape: RowShape, region: Bounds): RowLabel {
+  const label = placeLabelAtStart(shape);
+  if (shape.band.isClosed || (label.x > region.left && label.x < region.right)) return label;
+  const side = label.x > region.left ? 1 : -1;
+  const x = roundCoordinate(side * ((region.right - region.left) / 2 - PINNED_INSET));
+  const y = findBandY(shape.band, getCenter(region).x + x);
+  return y === null
+    ? label
+    : { x, y, markX: x - side * MARK_DISTANCE, markY: y, fontSize: ROUND_FONT_SIZE, isPinned: true };
+}

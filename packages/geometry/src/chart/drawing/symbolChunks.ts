@@ -1,6 +1,6 @@
 import { getBounds, intersectsBounds, type Bounds } from '../bounds';
 import type { RowShape } from '../layout/rowShape';
-import type { Chart, ChartRow } from '../layoutChart';
+import type { ChartRow } from '../layoutChart';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import type { ChartSymbol } from './chartSymbol';
 import { placeSymbols } from './placeSymbols';
@@ -14,22 +14,16 @@ export interface SymbolChunk {
 const CHUNK_LENGTH = 16;
 const CHUNK_MARGIN = 1.2;
 
+export const getRowSymbols = memoizeByIdentity(placeSymbols);
+
 export const getChunks = memoizeByIdentity((shape: RowShape): SymbolChunk[] => {
-  const rowSymbols = placeSymbols(shape);
+  const rowSymbols = getRowSymbols(shape);
   return Array.from({ length: Math.ceil(rowSymbols.length / CHUNK_LENGTH) }, (_, index) => {
     const symbols = rowSymbols.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
     const points = symbols.flatMap(({ foot, top, legFeet }) => [foot, top, ...legFeet]);
     return { symbols, bounds: getBounds(points, CHUNK_MARGIN) };
   });
 });
-
-export function getRowSymbols(shape: RowShape): ChartSymbol[] {
-  return getChunks(shape).flatMap(({ symbols }) => symbols);
-}
-
-export function findVisibleRows({ rows }: Chart, region: Bounds): ChartRow[] {
-  return rows.filter((row) => intersectsBounds(row.bounds, row.offsetY, region));
-}
 
 export function findVisibleChunks({ shape, offsetY }: ChartRow, region: Bounds): SymbolChunk[] {
   return getChunks(shape).filter(({ bounds }) => intersectsBounds(bounds, offsetY, region));

@@ -1,7 +1,7 @@
 import type { YarnColor } from '@crochet/pattern';
 
 import type { Chart } from '../layoutChart';
-import { getItem, interpolate } from '../numbers';
+import { getItem } from '../numbers';
 
 const NAMED_COLORS = new Map(
   Object.entries({
@@ -28,9 +28,6 @@ const NAMED_COLORS = new Map(
 /** For colors that the pattern names only by a letter. */
 const FALLBACK_COLORS = ['#4f8a8e', '#e0a93b', '#8a63b3', '#5c9a62', '#dc7f9a', '#4a7fc1', '#9a9a9a', '#c39468'];
 
-/** The share of the yarn color in a tint. Symbols keep their contrast on any yarn. */
-const TINT_STRENGTH = 0.36;
-
 /** Returns the yarn colors of `chart` in order of first use; none when the piece has a single color. */
 export function listYarnColors(chart: Chart, patternColors: readonly YarnColor[]): YarnColor[] {
   const colorKeys = new Set<string | null>();
@@ -48,15 +45,6 @@ export function listYarnColors(chart: Chart, patternColors: readonly YarnColor[]
     });
 }
 
-/** Interpolates between two colors of the form `#rrggbb`. */
-export function mixColors(start: string, end: string, fraction: number): string {
-  const readChannel = (hex: string, offset: number): number => Number.parseInt(hex.slice(offset, offset + 2), 16);
-  const channels = [1, 3, 5].map((offset) =>
-    interpolate(readChannel(start, offset), readChannel(end, offset), fraction),
-  );
-  return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
-}
-
-export function getYarnTints(yarnColors: readonly YarnColor[], background: string): Map<string, string> {
-  return new Map(yarnColors.map(({ key, hex }) => [key, mixColors(background, hex, TINT_STRENGTH)]));
+export function getYarnTints(yarnColors: readonly YarnColor[]): Map<string, string> {
+  return new Map(yarnColors.map(({ key, hex }) => [key, hex]));
 }

@@ -1,9 +1,11 @@
 import { PairCache } from '../../graph/PairCache';
 import type { GraphRow, RowStructure } from '../../graph/stitchGraph';
-import { getItem, getMean } from '../numbers';
+import { memoizeByIdentity } from '../memoizeByIdentity';
+import { getMean } from '../numbers';
 import type { Point } from '../point';
 import { findAnchors } from './anchors';
 import { orientFrame, STRAIGHT_FRAME } from './frame';
+import { areEdgesEqual, areStructuresCongruent, createInterner } from './interning';
 import { measureRow, type StitchMetrics } from './measureRow';
 import { getTopEdge, placeRow } from './placeRow';
 import type { PlacedRow, RowShape } from './rowShape';
@@ -25,8 +27,6 @@ interface RowStep {
 
 /** The stitches of a narrow round of a tube stay above their bases while they are at most this far apart. */
 const MAX_TUBE_SPACING = 5;
-const EDGE_TOLERANCE = 0.02;
-const RECENT_EDGE_COUNT = 12;
 
 export function getSpreadLength(roundLength: number, tubeLength: number): number {
   return Math.min(tubeLength, roundLength * MAX_TUBE_SPACING);
@@ -46,24 +46,6 @@ function isWideningAt(rows: readonly GraphRow[], rowIndex: number): boolean {
   return getNodeCount(index + 2) > getNodeCount(index) && getNodeCount(index + 3) > getNodeCount(index + 1);
 }
 
-function areEdgesEqual(first: readonly Point[], second: readonly Point[]): boolean {
-  const isNear = (point: Point, index: number): boolean => {
-    const other = getItem(second, index);
-    return Math.abs(point.x - other.x) + Math.abs(point.y - other.y) < EDGE_TOLERANCE;
-  };
-  return first.length === second.length && first.every(isNear);
-}
-
-/** Returns a function that maps an edge to an equal recent one, so that a repeating row is placed only once. */
-function createEdgeInterner(): (edge: readonly Point[]) => readonly Point[] {
-  let recentEdges: (readonly Point[])[] = [];
-  return (edge) => {
-    const interned = recentEdges.find((recent) => areEdgesEqual(recent, edge)) ?? edge;
-    recentEdges = [interned, ...recentEdges.filter((recent) => recent !== interned)].slice(0, RECENT_EDGE_COUNT);
-    return interned;
-  };
-}
-
 function placeFlatRow(
   row: GraphRow,
   basePoints: readonly Point[],
@@ -80,14 +62,15 @@ function placeFlatRow(
   return placeRow({ row, frame, metrics, basePoints, basePositions, anchors, alongs, heights: measures.heights });
 }
 
-/** Stacks rows upwards from `baseEdge`. */
+/** Stacks rows upwards from `baseEdge`. Congruent rows on equal edges are placed once and share their shape. */
 export function layoutRows(rows: readonly GraphRow[], baseEdge: readonly Point[], options: RowsOptions): PlacedRow[] {
-  const internEdge = createEdgeInterner();
+  const internEdge = createInterner(areEdgesEqual);
+  const internStructure = memoizeByIdentity(createInterner(areStructuresCongruent));
   const steps = new PairCache<RowStructure, readonly Point[], RowStep>();
   let edge = baseEdge;
   let offsetY = 0;
   return rows.map((row, rowIndex) => {
-    const { shape, topEdge, rise } = steps.getOrCreate(row.structure, edge, () => {
+    const { shape, topEdge, rise } = steps.getOrCreate(internStructure(row.structure), edge, () => {
       const placedShape = placeFlatRow(row, edge, isWideningAt(rows, rowIndex), options);
       const points = getTopEdge(placedShape);
       const meanY = getMean(points.map(({ y }) => y));

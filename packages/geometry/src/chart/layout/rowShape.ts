@@ -28,6 +28,7 @@ export interface RowShape {
 
 export interface PlacedRow {
   row: GraphRow;
+  /** Its `structure` can be that of a congruent row in other colors. */
   shape: RowShape;
   /** Added to every y of `shape`. */
   offsetY: number;

@@ -33,7 +33,8 @@ function outlineSymbol(symbol, { offsetY, rowNumber }) {
   const polylines = drawSymbol(symbol).map((stroke) =>
     flattenStroke(stroke).map(({ x, y }) => ({ x, y: y + offsetY })),
   );
-  if (!polylines.flat().every(({ x, y }) => Number.isFinite(x + y))) throw new RangeError(`row ${rowNumber} has a coordinate that is not finite`);
+  if (!polylines.flat().every(({ x, y }) => Number.isFinite(x + y)))
+    throw new RangeError(`row ${rowNumber} has a coordinate that is not finite`);
   return {
     name: `row ${rowNumber} ${symbol.stitch?.id} #${symbol.stitchIndex}`,
     bounds: getBounds(polylines.flat(), 0.01),

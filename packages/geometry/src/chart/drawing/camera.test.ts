@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest';
+
+import { getBounds, intersectsBounds } from '../bounds';
+import { interpolatePoints } from '../point';
+import { createChart } from '../testing/createChart';
+import { FLAT_SAMPLES } from '../testing/flatSamples';
+import { ROUND_SAMPLES } from '../testing/roundSamples';
+import { findCurrentRow, getFollowingCamera, getVisibleRegion } from './camera';
+import { getRowSymbols } from './symbolChunks';
+
+const SMALL_VIEWPORT = { width: 280, height: 70 };
+
+describe('getFollowingCamera', () => {
+  it.each(Object.entries({ ...FLAT_SAMPLES, ...ROUND_SAMPLES }))(
+    'keeps every current stitch of %s in view',
+    (_, text) => {
+      const chart = createChart(text);
+      const hiddenSymbols = chart.rows.flatMap(({ workedRowIndex, shape, offsetY }) =>
+        getRowSymbols(shape).filter(({ stitchIndex, stitchEndIndex, foot, top }) => {
+          const camera = getFollowingCamera(chart, { workedRowIndex, stitchIndex, stitchEndIndex }, SMALL_VIEWPORT);
+          const center = getBounds([interpolatePoints(foot, top, 0.5)], 0);
+          return !intersectsBounds(center, offsetY, getVisibleRegion(camera, SMALL_VIEWPORT));
+        }),
+      );
+      expect(hiddenSymbols).toEqual([]);
+    },
+  );
+});
+
+describe('findCurrentRow', () => {
+  it.each([
+    [11, null],
+    [12, 1],
+  ])('finds stitch %i of a first row on 12 chains in row %s', (stitchIndex, rowNumber) => {
+    const position = { workedRowIndex: 0, stitchIndex, stitchEndIndex: stitchIndex + 1 };
+    expect(findCurrentRow(createChart(FLAT_SAMPLES.swatch), position).rowNumber).toBe(rowNumber);
+  });
+});
