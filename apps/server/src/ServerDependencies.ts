@@ -1,7 +1,13 @@
+import type { AppleIdentityProvider, IdentityProvider } from './modules/auth/IdentityProvider';
+import type { Mailer } from './modules/auth/Mailer';
+import type { MediaStorage } from './modules/media/MediaStorage';
 import type { Settings } from './settings/parseSettings';
 
 /** Everything that an entry point hands to `createServer`. A provider that is not configured is `undefined`. */
 export interface ServerDependencies {
   settings: Settings;
   clock: { now(): Date };
+  mailer: Mailer;
+  mediaStorage: MediaStorage;
+  identityProviders: { apple?: AppleIdentityProvider; google?: IdentityProvider };
 }

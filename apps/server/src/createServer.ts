@@ -1,13 +1,16 @@
 import { ApiError, DEFAULT_REMOTE_CONFIG, type Features } from '@crochet/contracts';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import { fastify } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { openDatabase } from './database/openDatabase';
 import { registerOpenApi } from './http/registerOpenApi';
 import { sendError } from './http/sendError';
+import { startJobRunner } from './jobs/startJobRunner';
 import * as modulesByName from './modules';
+import { registerAuthorization } from './modules/auth/authorization';
 import type { ServerDependencies } from './ServerDependencies';
 import type { ModuleContext, Server, ServerModule } from './ServerModule';
 import type { Settings } from './settings/parseSettings';
@@ -18,13 +21,25 @@ const SERVER_MODULES: ServerModule[] = Object.values(modulesByName);
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const server = await createHttpServer(dependencies.settings);
   const database = await openDatabase(dependencies.settings, server.log);
-  server.decorate('database', database);
-  server.addHook('onClose', () => database.close());
+  const context: ModuleContext = {
+    ...dependencies,
+    database,
+    features: collectFeatures(dependencies),
+    logger: server.log,
+    serverModules: SERVER_MODULES,
+  };
+  server.decorate('context', context);
 
-  const context: ModuleContext = { ...dependencies, database, features: collectFeatures(dependencies) };
+  const jobRunner = await startJobRunner(context);
+  server.addHook('onClose', async () => {
+    await jobRunner.stop();
+    await database.close();
+  });
+
+  registerAuthorization(server, context);
   await registerOpenApi(server);
   for (const serverModule of SERVER_MODULES) {
-    await server.register(async (scope: Server) => serverModule.registerRoutes(scope, context));
+    await server.register(async (scope: Server) => serverModule.registerRoutes?.(scope, context));
   }
   return server;
 }
@@ -47,6 +62,7 @@ async function createHttpServer(settings: Settings): Promise<Server> {
     // Requests carry a bearer token and no cookie, so another origin can embed only public files.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  await server.register(multipart);
   if (settings.corsOrigin !== undefined) {
     await server.register(cors, { origin: settings.corsOrigin, methods: '*' });
   }

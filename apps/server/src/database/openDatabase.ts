@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
 import pg from 'pg';
 
@@ -18,6 +19,9 @@ export interface Database {
   system: Kysely<Tables>;
   /** Runs `callback` in a transaction in which row-level security exposes only the rows of `userId`. */
   runAsUser<Result>(userId: string, callback: (transaction: Transaction<Tables>) => Promise<Result>): Promise<Result>;
+  /** The pools behind `system` and `runAsUser`, for named statements, which Kysely cannot send. */
+  systemPool: pg.Pool;
+  requestPool: pg.Pool;
   close(): Promise<void>;
 }
 
@@ -29,6 +33,7 @@ export async function openDatabase(settings: DatabaseSettings, logger: Logger): 
   try {
     await verifyConnection(systemPool, 'Cannot connect to DATABASE_URL');
     await migrateDatabase(database.system);
+    await migrateJobQueue({ pgPool: systemPool });
     await verifyConnection(requestPool, `The login of DATABASE_URL cannot assume the role ${REQUEST_ROLE}`);
   } catch (error) {
     await database.close();
@@ -46,6 +51,8 @@ function createDatabase(systemPool: pg.Pool, requestPool: pg.Pool): Database {
         await sql`SELECT set_config('app.user_id', ${userId}, true)`.execute(transaction);
         return callback(transaction);
       }),
+    systemPool,
+    requestPool,
     async close() {
       await Promise.all([systemPool.end(), requestPool.end()]);
     },

@@ -55,7 +55,7 @@ it('rejects an unknown content type', async () => {
 it('rejects a string that PostgreSQL cannot store', async () => {
   const response = await postToRoute({
     payload: JSON.stringify({ name: 'a\u0000b' }),
-    handler: ({ body, server }) => sql`SELECT ${body.name}::text`.execute(server.database.system),
+    handler: ({ body, server }) => sql`SELECT ${body.name}::text`.execute(server.context.database.system),
   });
 
   expect(response).toMatchObject({ status: 400, code: 'invalid_request' });

@@ -2,6 +2,8 @@ import { ApiError, type ApiErrorCode, type ErrorResponse, HTTP_STATUS_BY_ERROR_C
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
+import { RateLimitError } from './RateLimitError';
+
 const FASTIFY_ERROR_CODE = /^FST_/;
 const ERROR_CODE_BY_FASTIFY_STATUS: Record<number, ApiErrorCode> = {
   406: 'unsupported_media_type',
@@ -18,6 +20,9 @@ export function sendError(error: FastifyError | ApiError, request: FastifyReques
   const status = HTTP_STATUS_BY_ERROR_CODE[response.code];
   if (status >= 500) {
     request.log.error(error);
+  }
+  if (error instanceof RateLimitError) {
+    reply.header('retry-after', error.retryAfterSeconds);
   }
   void reply.status(status).type('application/json').send(response);
 }

@@ -1,11 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import { ConfigurationError } from './ConfigurationError';
 
 export type Environment = Record<string, string | undefined>;
+
+export const commaSeparatedSchema = z.string().transform((value) => value.split(',').map((item) => item.trim()));
 
 /** Returns the process's variables over those of `.env` in the working directory. An empty value counts as unset. */
 export function loadEnvironment(): Environment {

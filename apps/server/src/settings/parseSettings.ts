@@ -1,7 +1,7 @@
 import { DEFAULT_REMOTE_CONFIG } from '@crochet/contracts';
 import { z } from 'zod';
 
-import { type Environment, parseEnvironment } from './environment';
+import { commaSeparatedSchema, type Environment, parseEnvironment } from './environment';
 
 const { freeLimits } = DEFAULT_REMOTE_CONFIG;
 const TRAILING_SLASHES = /\/+$/;
@@ -19,6 +19,10 @@ const settingsSchema = z
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     FREE_ACTIVE_PROJECTS: countSchema.default(freeLimits.activeProjects),
     FREE_AI_USES_PER_MONTH: countSchema.default(freeLimits.aiUsesPerMonth),
+    MEDIA_QUOTA_MB: z.coerce.number().nonnegative().default(1024),
+    APPLICATION_ID: z.string().optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedSchema.optional(),
   })
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
@@ -30,6 +34,10 @@ const settingsSchema = z
     trustedProxies: variables.TRUSTED_PROXIES,
     logLevel: variables.LOG_LEVEL,
     freeLimits: { activeProjects: variables.FREE_ACTIVE_PROJECTS, aiUsesPerMonth: variables.FREE_AI_USES_PER_MONTH },
+    mediaQuotaBytes: variables.MEDIA_QUOTA_MB * 1024 * 1024,
+    applicationId: variables.APPLICATION_ID,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
   }));
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,3 +1,4 @@
+import { FakeMailer } from '@crochet/dev-server/fakes/FakeMailer';
 import { onTestFinished } from 'vitest';
 
 import { createReleaseDependencies } from '../adapters/createReleaseDependencies';
@@ -11,7 +12,7 @@ type TestServerOptions = Partial<ServerDependencies> & { environment?: Environme
 /** Returns a server on the test file's database, and closes it when the current test ends. */
 export async function createTestServer({ environment, ...dependencies }: TestServerOptions = {}) {
   const server = await createServer({
-    ...createReleaseDependencies({ ...testEnvironment, ...environment }),
+    ...createReleaseDependencies({ ...testEnvironment, ...environment }, new FakeMailer()),
     ...dependencies,
   });
   onTestFinished(() => server.close());

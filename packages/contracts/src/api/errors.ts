@@ -18,6 +18,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   feature_unavailable: 404,
   payload_too_large: 413,
   unsupported_media_type: 415,
+  range_not_satisfiable: 416,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

@@ -6,6 +6,7 @@ export const configModule: ServerModule = {
   registerRoutes(server, { settings, features }) {
     server.route({
       ...getConfigEndpoint,
+      config: { access: 'public' },
       handler: () => ({ freeLimits: settings.freeLimits, features }),
     });
   },

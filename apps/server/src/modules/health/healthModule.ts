@@ -7,6 +7,7 @@ export const healthModule: ServerModule = {
   registerRoutes(server, { database }) {
     server.route({
       ...getHealthEndpoint,
+      config: { access: 'public' },
       handler: async () => {
         try {
           await sql`SELECT`.execute(database.system);

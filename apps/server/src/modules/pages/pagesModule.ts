@@ -1,0 +1,48 @@
+import { fileURLToPath } from 'node:url';
+
+import fastifyStatic from '@fastify/static';
+
+import type { ServerModule } from '../../ServerModule';
+
+const PAGES_DIRECTORY = fileURLToPath(new URL('../../../pages', import.meta.url));
+
+const FILE_NAME_BY_URL = {
+  '/auth/open': 'open.html',
+  '/account/delete': 'delete-account.html',
+  '/pages/open.js': 'open.js',
+  '/pages/delete-account.js': 'delete-account.js',
+  '/pages/style.css': 'style.css',
+};
+
+const ROUTE_OPTIONS = { schema: { hide: true }, config: { access: 'public' } } as const;
+
+/** The web pages that mailed links open, and the association files that let a phone open such a link in the app. */
+export const pagesModule: ServerModule = {
+  async registerRoutes(server, { settings }) {
+    const { applicationId, appleTeamId, androidCertificateFingerprints } = settings;
+
+    await server.register(fastifyStatic, { root: PAGES_DIRECTORY, serve: false });
+    for (const [url, fileName] of Object.entries(FILE_NAME_BY_URL)) {
+      server.get(url, ROUTE_OPTIONS, (_request, reply) => reply.sendFile(fileName));
+    }
+
+    if (applicationId !== undefined && appleTeamId !== undefined) {
+      server.get('/.well-known/apple-app-site-association', ROUTE_OPTIONS, () => ({
+        applinks: { details: [{ appIDs: [`${appleTeamId}.${applicationId}`], components: [{ '/': '/auth/open' }] }] },
+      }));
+    }
+
+    if (applicationId !== undefined && androidCertificateFingerprints !== undefined) {
+      server.get('/.well-known/assetlinks.json', ROUTE_OPTIONS, () => [
+        {
+          relation: ['delegate_permission/common.handle_all_urls'],
+          target: {
+            namespace: 'android_app',
+            package_name: applicationId,
+            sha256_cert_fingerprints: androidCertificateFingerprints,
+          },
+        },
+      ]);
+    }
+  },
+};

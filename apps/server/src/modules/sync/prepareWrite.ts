@@ -1,0 +1,75 @@
+import { hash } from 'node:crypto';
+
+import { MAX_RECORD_BYTES, type PushResult, recordEnvelopeSchema } from '@crochet/contracts';
+import { z } from 'zod';
+
+/** An `updatedAt` further ahead of the server's clock than this is clamped. */
+const CLOCK_SKEW_TOLERANCE_MS = 2000;
+/** Far below the depth at which JSON.stringify overflows the stack. */
+const MAX_DATA_DEPTH = 64;
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+const timestampSchema = recordEnvelopeSchema.shape.updatedAt
+  .transform((timestamp) => new Date(timestamp))
+  .refine((date) => date.getUTCFullYear() >= 1, 'year must be >= 1');
+
+/** Also excludes the values that PostgreSQL rejects, since one of them would fail the whole batch. */
+const storableRecordSchema = recordEnvelopeSchema.extend({
+  updatedAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+  deviceId: recordEnvelopeSchema.shape.deviceId.regex(PRINTABLE_ASCII),
+  data: z
+    .unknown()
+    .refine((data) => data !== undefined, 'data is required')
+    .refine((data) => isWithinDepth(data, MAX_DATA_DEPTH), `depth must be <= ${MAX_DATA_DEPTH}`),
+});
+
+/** One element of the `writes` parameter of `push_records`. */
+interface Write {
+  id: string;
+  kind: string;
+  schema_version: number;
+  data: string;
+  updated_at: Date;
+  device_id: string;
+  deleted_at: Date | null;
+  write_hash: string;
+  is_in_future: boolean;
+}
+
+type Rejection = Extract<PushResult, { status: 'rejected' }>;
+
+export function prepareWrite(candidate: { id: string }, now: Date): { status: 'valid'; write: Write } | Rejection {
+  const { id } = candidate;
+  const { data: record, error } = storableRecordSchema.safeParse(candidate);
+  if (error) {
+    return { status: 'rejected', id, code: 'invalid_record', message: z.prettifyError(error) };
+  }
+  const data = JSON.stringify(record.data);
+  const byteCount = Buffer.byteLength(data);
+  if (byteCount > MAX_RECORD_BYTES) {
+    const message = `data must be <= ${MAX_RECORD_BYTES} bytes, received ${byteCount}`;
+    return { status: 'rejected', id, code: 'record_too_large', message };
+  }
+  return {
+    status: 'valid',
+    write: {
+      id,
+      kind: record.kind,
+      schema_version: record.schemaVersion,
+      data,
+      updated_at: record.updatedAt,
+      device_id: record.deviceId,
+      deleted_at: record.deletedAt,
+      write_hash: hash('sha256', JSON.stringify(record), 'base64'),
+      is_in_future: record.updatedAt.getTime() > now.getTime() + CLOCK_SKEW_TOLERANCE_MS,
+    },
+  };
+}
+
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) {
+    return true;
+  }
+  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+}

@@ -1,0 +1,58 @@
+import { MAX_PUSH_BYTES, pullRecordsEndpoint, pushRecordsEndpoint } from '@crochet/contracts';
+
+import type { ServerModule } from '../../ServerModule';
+import { addDays } from '../../time';
+import { authorizeRequest, getUser } from '../auth/authorization';
+import { ChangeNotifier } from './ChangeNotifier';
+import { pullRecords } from './pullRecords';
+import { pushRecords } from './pushRecords';
+
+const CLAMPED_WRITE_RETENTION_DAYS = 365;
+
+export const syncModule: ServerModule = {
+  registerRoutes(server, context) {
+    const notifier = new ChangeNotifier(context);
+    server.addHook('onReady', () => notifier.start());
+    server.addHook('preClose', () => notifier.stop());
+
+    server.route({
+      ...pushRecordsEndpoint,
+      config: { access: 'account' },
+      bodyLimit: MAX_PUSH_BYTES,
+      handler: async (request) => {
+        const userId = getUser(request).id;
+        const results = await pushRecords(context, userId, request.body.records);
+        // Also after a replay: the first attempt may have ended between its commit and its notification.
+        notifier.publishChange(userId);
+        return { results };
+      },
+    });
+
+    server.route({
+      ...pullRecordsEndpoint,
+      config: { access: 'account' },
+      handler: async (request, reply) => {
+        const userId = getUser(request).id;
+        const { waitSeconds, ...position } = request.query;
+        const subscription = new AbortController();
+        reply.raw.once('close', () => subscription.abort());
+        // Subscribing precedes the first query, so that a push between the two is not missed.
+        const nextChange = notifier.waitForChange(userId, waitSeconds * 1000, subscription.signal);
+
+        const page = await pullRecords(context.database, userId, position);
+        const hasEpochChanged = position.syncEpoch !== undefined && position.syncEpoch !== page.syncEpoch;
+        if (waitSeconds === 0 || page.records.length > 0 || hasEpochChanged) {
+          return page;
+        }
+        await nextChange;
+        await authorizeRequest(context, request);
+        return pullRecords(context.database, userId, position);
+      },
+    });
+  },
+
+  async deleteExpiredRows({ database, clock }) {
+    const cutoff = addDays(clock.now(), -CLAMPED_WRITE_RETENTION_DAYS);
+    await database.system.deleteFrom('clamped_writes').where('received_at', '<', cutoff).execute();
+  },
+};
