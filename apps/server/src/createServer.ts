@@ -15,6 +15,7 @@ import type { ServerDependencies } from './ServerDependencies';
 import type { ModuleContext, Server, ServerModule } from './ServerModule';
 import type { Settings } from './settings/parseSettings';
 
+const REQUEST_BODY_TIMEOUT_MS = 300_000;
 const SERVER_MODULES: ServerModule[] = Object.values(modulesByName);
 
 /** Returns a server on a migrated database, not yet listening. `close()` releases everything that it opened. */
@@ -48,6 +49,7 @@ async function createHttpServer(settings: Settings): Promise<Server> {
   const server = fastify({
     logger: { level: settings.logLevel },
     trustProxy: settings.trustedProxies,
+    requestTimeout: REQUEST_BODY_TIMEOUT_MS,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
@@ -55,6 +57,11 @@ async function createHttpServer(settings: Settings): Promise<Server> {
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(({ method, url }) => {
     throw new ApiError('not_found', `No route matches ${method} ${url}`);
+  });
+  server.addHook('preClose', (done) => {
+    // Otherwise a keep-alive connection whose response ends during shutdown delays it until the idle timeout.
+    server.server.keepAliveTimeout = 1;
+    done();
   });
   await server.register(helmet, {
     // TLS ends at the operator's proxy, and a server on plain HTTP must still load its own scripts.
