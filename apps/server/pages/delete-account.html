@@ -11,6 +11,7 @@
     <header>Crochet Companion</header>
     <main aria-live="polite">
       <noscript>Turn on JavaScript to use this page.</noscript>
+      <p id="error" role="alert"></p>
       <section id="request" hidden>
         <h1>Delete your account</h1>
         <p>
@@ -47,7 +48,6 @@
           To finish, remove Crochet Companion under “Sign in with Apple” in your Apple Account's settings.
         </p>
       </section>
-      <p id="error" role="alert"></p>
     </main>
   </body>
 </html>

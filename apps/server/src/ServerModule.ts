@@ -8,6 +8,7 @@ import type { Transaction } from 'kysely';
 
 import type { Database } from './database/openDatabase';
 import type { Tables } from './database/Tables';
+import type { SessionLookup } from './modules/auth/createSessionLookup';
 import type { ServerDependencies } from './ServerDependencies';
 
 declare module 'fastify' {
@@ -22,6 +23,7 @@ export type Server = FastifyInstance<HttpServer, IncomingMessage, ServerResponse
 export interface ModuleContext extends ServerDependencies {
   database: Database;
   features: Features;
+  findSession: SessionLookup;
   logger: FastifyBaseLogger;
   serverModules: ServerModule[];
 }

@@ -1,16 +1,17 @@
 import { ApiError, DEFAULT_REMOTE_CONFIG, type Features } from '@crochet/contracts';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { fastify } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { openDatabase } from './database/openDatabase';
 import { registerOpenApi } from './http/registerOpenApi';
+import { RequestLogController } from './http/RequestLogController';
 import { sendError } from './http/sendError';
 import { startJobRunner } from './jobs/startJobRunner';
 import * as modulesByName from './modules';
 import { registerAuthorization } from './modules/auth/authorization';
+import { createSessionLookup } from './modules/auth/createSessionLookup';
 import type { ServerDependencies } from './ServerDependencies';
 import type { ModuleContext, Server, ServerModule } from './ServerModule';
 import type { Settings } from './settings/parseSettings';
@@ -26,12 +27,13 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     ...dependencies,
     database,
     features: collectFeatures(dependencies),
+    findSession: createSessionLookup(database),
     logger: server.log,
     serverModules: SERVER_MODULES,
   };
   server.decorate('context', context);
 
-  const jobRunner = await startJobRunner(context);
+  const jobRunner = startJobRunner(context);
   server.addHook('onClose', async () => {
     await jobRunner.stop();
     await database.close();
@@ -48,6 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 async function createHttpServer(settings: Settings): Promise<Server> {
   const server = fastify({
     logger: { level: settings.logLevel },
+    logController: new RequestLogController(),
     trustProxy: settings.trustedProxies,
     requestTimeout: REQUEST_BODY_TIMEOUT_MS,
     frameworkErrors: sendError,
@@ -63,11 +66,9 @@ async function createHttpServer(settings: Settings): Promise<Server> {
     server.server.keepAliveTimeout = 1;
     done();
   });
-  await server.register(helmet, {
-    // TLS ends at the operator's proxy, and a server on plain HTTP must still load its own scripts.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    // Requests carry a bearer token and no cookie, so another origin can embed only public files.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
   });
   await server.register(multipart);
   if (settings.corsOrigin !== undefined) {

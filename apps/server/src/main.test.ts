@@ -12,7 +12,7 @@ it('exits with code 0 on SIGTERM', async () => {
   const server = spawnReleaseServer();
   await server.waitForUrl();
 
-  server.kill('SIGTERM');
+  await server.kill('SIGTERM');
 
   expect((await server.exit).exitCode).toBe(0);
 });

@@ -12,9 +12,10 @@ export async function registerOpenApi(server: Server): Promise<void> {
       info: { title: 'Crochet Pattern Companion API', version: '1' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: ({ schema = {}, ...document }) => {
+    transform: (document) => {
+      const { schema } = document.route;
       const security = document.route.config?.access === 'public' ? [] : [{ session: [] }];
-      const response = { ...(schema.response as object | undefined), default: errorResponseSchema };
+      const response = { ...(schema?.response as object | undefined), default: errorResponseSchema };
       return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
     },
     transformObject: jsonSchemaTransformObject,

@@ -103,8 +103,10 @@ export const authModule: ServerModule = {
     await system
       .deleteFrom('users')
       .where('is_anonymous', '=', true)
-      .where(({ not, exists, selectFrom }) =>
-        not(exists(selectFrom('sessions').select('owner_id').whereRef('owner_id', '=', 'users.id'))),
+      .where((builder) =>
+        builder.not(
+          builder.exists(builder.selectFrom('sessions').select('owner_id').whereRef('owner_id', '=', 'users.id')),
+        ),
       )
       .execute();
   },

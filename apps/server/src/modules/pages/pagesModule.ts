@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import fastifyStatic from '@fastify/static';
 
+import { registerPageHeaders } from '../../http/registerPageHeaders';
 import type { ServerModule } from '../../ServerModule';
 
 const PAGES_DIRECTORY = fileURLToPath(new URL('../../../pages', import.meta.url));
@@ -21,6 +22,7 @@ export const pagesModule: ServerModule = {
   async registerRoutes(server, { settings }) {
     const { applicationId, appleTeamId, androidCertificateFingerprints } = settings;
 
+    await registerPageHeaders(server);
     await server.register(fastifyStatic, { root: PAGES_DIRECTORY, serve: false });
     for (const [url, fileName] of Object.entries(FILE_NAME_BY_URL)) {
       server.get(url, ROUTE_OPTIONS, (_request, reply) => reply.sendFile(fileName));
