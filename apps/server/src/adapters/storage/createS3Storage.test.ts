@@ -53,3 +53,11 @@ it('deletes an object', async () => {
 
   expect(requests).toMatchObject([{ method: 'DELETE', path: '/media/users/a' }]);
 });
+
+it("requests no checksum, which could be the whole object's, with a range", async () => {
+  const { storage, requests } = await createStorage({ status: 206, body: 'mag' });
+
+  await text(await storage.readFile('users/a', { start: 1, end: 3 }));
+
+  expect(requests[0].headers).not.toHaveProperty('x-amz-checksum-mode');
+});

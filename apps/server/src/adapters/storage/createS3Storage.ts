@@ -23,6 +23,9 @@ export function createS3Storage(environment: Environment): MediaStorage {
     forcePathStyle: variables.S3_ENDPOINT !== undefined,
     credentials: { accessKeyId: variables.S3_ACCESS_KEY_ID, secretAccessKey: variables.S3_SECRET_ACCESS_KEY },
     requestHandler: { connectionTimeout: 10_000, socketTimeout: 60_000 },
+    // Some compatible services return the whole object's checksum with a range, or reject checksum headers.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
   });
   return {
     async writeFile(storageKey, { bytes, contentType }) {
