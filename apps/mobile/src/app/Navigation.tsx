@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { checkScreens } from '../features/check/screens';
 import { explainScreens } from '../features/explain/screens';
+import { patternScreens } from '../features/patterns/screens';
 import { projectScreens } from '../features/projects/screens';
 import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
@@ -21,6 +22,7 @@ const RootStack = createNativeStackNavigator({
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...checkScreens,
     ...explainScreens,
+    ...patternScreens,
     ...projectScreens,
     ...trackerScreens,
   },

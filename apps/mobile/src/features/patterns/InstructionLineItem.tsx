@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { HStack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
+import { useColors } from '../../ui/useColors';
+import type { InstructionLine } from './listInstructionLines';
+
+export function InstructionLineItem({ line }: { line: InstructionLine }): ReactElement {
+  const colors = useColors();
+  if (line.kind === 'heading') {
+    return <Heading style={styles.heading}>{line.text}</Heading>;
+  }
+  return (
+    <HStack accessible gap="sm" align="flex-start" style={[styles.line, { borderColor: colors.border }]}>
+      {line.kind === 'row' && (
+        <Text variant="captionBold" color="textSecondary" style={styles.label}>
+          {line.label}
+        </Text>
+      )}
+      <Text color={line.kind === 'row' ? 'text' : 'textSecondary'} style={styles.text}>
+        {line.text}
+      </Text>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.sm },
+  line: { marginHorizontal: SPACING.screen, paddingVertical: SPACING.sm, borderTopWidth: 1 },
+  label: { minWidth: 76, maxWidth: '35%', lineHeight: TEXT_VARIANTS.body.lineHeight },
+  text: { flex: 1 },
+});

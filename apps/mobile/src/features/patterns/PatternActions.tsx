@@ -1,0 +1,21 @@
+import type { Pattern } from '@crochet/pattern';
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+
+import { HStack } from '../../ui/Stack';
+import { ToolbarButton } from '../../ui/ToolbarButton';
+
+/** The actions that every pattern has, whatever its source. */
+export function PatternActions({ pattern }: { pattern: Pattern }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <HStack gap="xs" align="flex-start">
+      <ToolbarButton
+        icon={ListChecks}
+        label="Check errors"
+        onPress={() => navigation.navigate('PatternCheck', { pattern })}
+      />
+    </HStack>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Difficulty, PatternContent } from '@crochet/pattern';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING, type Tone } from '../../ui/theme';
+import { listPatternFacts, type PatternFactSource } from './listPatternFacts';
+import { DIFFICULTY_LABELS } from './patternLabels';
+
+const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
+  beginner: 'success',
+  easy: 'warning',
+  intermediate: 'primary',
+  advanced: 'error',
+};
+
+interface PatternOverviewProps {
+  pattern: PatternFactSource & Pick<PatternContent, 'title' | 'designerName' | 'difficulty'>;
+  /** Further badges. */
+  children?: ReactNode;
+}
+
+/** The title, badges and key figures of a pattern. It needs no rows. */
+export function PatternOverview({ pattern, children }: PatternOverviewProps): ReactElement {
+  const { title, designerName, difficulty } = pattern;
+  const facts = listPatternFacts(pattern, useSettings().units);
+  return (
+    <VStack>
+      <VStack gap="xs">
+        <ScreenTitle title={title} subtitle={designerName && `By ${designerName}`} />
+        <HStack gap="sm" wrap>
+          {difficulty && <Badge label={DIFFICULTY_LABELS[difficulty]} tone={DIFFICULTY_TONES[difficulty]} />}
+          {children}
+        </HStack>
+      </VStack>
+      {facts.length > 0 && (
+        <Card style={styles.facts}>
+          <HStack justify="space-around" wrap>
+            {facts.map(({ label, value }) => (
+              <VStack key={label} accessible aria-label={`${label}: ${value}`} gap="none" align="center">
+                <Text variant="bodyBold">{value}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {label}
+                </Text>
+              </VStack>
+            ))}
+          </HStack>
+        </Card>
+      )}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { padding: SPACING.md } });

@@ -1,0 +1,101 @@
+import { checkPattern, convertPatternTerms, type Pattern } from '@crochet/pattern';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { ScreenFrame } from '../../ui/Screen';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { getSummaryTitle } from '../check/describeSummary';
+import { useProjectActivation } from '../projects/useProjectActivation';
+import { formatGauge } from './formatMeasurements';
+import { InstructionLineItem } from './InstructionLineItem';
+import { listInstructionLines } from './listInstructionLines';
+import { MaterialList } from './MaterialList';
+import { PatternActions } from './PatternActions';
+import { PatternCharts } from './PatternCharts';
+import { PatternOverview } from './PatternOverview';
+import { PatternTopic } from './PatternTopic';
+import { UsedStitches } from './UsedStitches';
+
+interface PatternViewProps {
+  pattern: Pattern;
+  /** Shown above the title, without margins. */
+  image?: ReactNode;
+  /** Shown under the actions. */
+  children?: ReactNode;
+  /** Replaces the "Start project" button. */
+  footer?: ReactNode;
+}
+
+/** A whole screen that shows a pattern in the user's terms and units. */
+export function PatternView({ pattern, image, children, footer }: PatternViewProps): ReactElement {
+  const { termsStyle, units } = useSettings();
+  const { startProject } = useProjectActivation();
+  const converted = useMemo(() => convertPatternTerms(pattern, termsStyle), [pattern, termsStyle]);
+  const lines = useMemo(() => listInstructionLines(converted, units), [converted, units]);
+  const { description, gauge, notes } = converted;
+  const conversionNote = pattern.termsStyle === termsStyle ? '' : `, converted from ${pattern.termsStyle}`;
+  const header = (
+    <>
+      {image}
+      <VStack gap="screen" style={styles.header}>
+        <PatternOverview pattern={pattern}>
+          <CheckBadge pattern={pattern} />
+          <Badge label={`${termsStyle} terms${conversionNote}`} />
+        </PatternOverview>
+        <PatternActions pattern={pattern} />
+        {children}
+        {description ? <Text>{description}</Text> : null}
+        <MaterialList pattern={converted} />
+        {gauge && (
+          <PatternTopic title="Gauge">
+            <Text>{formatGauge(gauge, units)}</Text>
+          </PatternTopic>
+        )}
+        <UsedStitches pattern={converted} />
+        {notes.length > 0 && (
+          <PatternTopic title="Notes">
+            {notes.map((note, index) => (
+              <Text key={index}>{note}</Text>
+            ))}
+          </PatternTopic>
+        )}
+        <PatternCharts pattern={pattern} />
+      </VStack>
+    </>
+  );
+  return (
+    <ScreenFrame footer={footer ?? <Button label="Start project" onPress={() => startProject({ pattern })} />}>
+      <FlatList
+        data={lines}
+        renderItem={({ item }) => <InstructionLineItem line={item} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+      />
+    </ScreenFrame>
+  );
+}
+
+function CheckBadge({ pattern }: { pattern: Pattern }): ReactElement {
+  const { summary } = useMemo(() => checkPattern(pattern), [pattern]);
+  const label = getSummaryTitle(summary, 'row');
+  if (summary.issueCount > 0) {
+    return <Badge label={label} tone="warning" icon={TriangleAlert} />;
+  }
+  return summary.uncheckedCount > 0 ? (
+    <Badge label={label} />
+  ) : (
+    <Badge label={label} tone="success" icon={CircleCheck} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  header: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },
+});

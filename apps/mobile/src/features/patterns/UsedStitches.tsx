@@ -1,0 +1,40 @@
+import { capitalize, explainStitch, type PatternContent, type StitchDefinition } from '@crochet/pattern';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { Chip } from '../../ui/Chip';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { ExplanationSheet } from '../explain/ExplanationSheet';
+import { listUsedStitches } from './listUsedStitches';
+import { formatSpecialStitchName } from './patternLabels';
+import { PatternTopic } from './PatternTopic';
+
+export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactElement | null {
+  const { termsStyle, specialStitches } = pattern;
+  const stitches = useMemo(() => listUsedStitches(pattern), [pattern]);
+  const [selectedStitch, setSelectedStitch] = useState<StitchDefinition>();
+  if (stitches.length + specialStitches.length === 0) {
+    return null;
+  }
+  return (
+    <PatternTopic title="Stitches used">
+      <HStack gap="sm" wrap>
+        {stitches.map((stitch) => {
+          const { name } = stitch.terms[termsStyle];
+          return <Chip key={name} label={capitalize(name)} onPress={() => setSelectedStitch(stitch)} />;
+        })}
+      </HStack>
+      {specialStitches.map((specialStitch, index) => (
+        <Text key={index}>
+          <Text variant="bodyBold">{formatSpecialStitchName(specialStitch)}:</Text> {specialStitch.definition}
+        </Text>
+      ))}
+      {selectedStitch && (
+        <ExplanationSheet
+          explanation={explainStitch(selectedStitch, termsStyle)}
+          onClose={() => setSelectedStitch(undefined)}
+        />
+      )}
+    </PatternTopic>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Settings } from '@crochet/contracts';
+import { groupRows, type PatternContent, type Section } from '@crochet/pattern';
+
+import { annotateLengths } from './formatMeasurements';
+
+export type InstructionLine = { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string };
+
+/** Returns the designer's heading, or "Part 2" where there is none. */
+export function getSectionName({ name }: Pick<Section, 'name'>, sectionIndex: number): string {
+  return name.trim() || (sectionIndex === 0 ? 'Main piece' : `Part ${sectionIndex + 1}`);
+}
+
+/** Lists the headings, rows and steps of a pattern as the screen and the printout show them. */
+export function listInstructionLines({ sections }: PatternContent, units: Settings['units']): InstructionLine[] {
+  return sections.flatMap((section, sectionIndex): InstructionLine[] => {
+    const name = sections.length === 1 ? section.name || 'Steps' : getSectionName(section, sectionIndex);
+    const lines = groupRows(section).map((entry): InstructionLine =>
+      entry.kind === 'step'
+        ? { kind: 'step', text: annotateLengths(entry.step.text, units) }
+        : { kind: 'row', label: entry.label, text: annotateLengths(entry.rows[0].text, units) },
+    );
+    return [{ kind: 'heading', text: section.copyCount > 1 ? `${name} (make ${section.copyCount})` : name }, ...lines];
+  });
+}
