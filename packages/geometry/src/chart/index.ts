@@ -12,7 +12,7 @@ export { drawBand, drawRow, type ChartPalette, type PathLayer } from './drawing/
 export { drawRowOverview } from './drawing/drawRowOverview';
 export { describeReadingOrder, formatYarnLabel, listLegendEntries } from './drawing/legend';
 export { listVisibleRows, type VisibleRow } from './drawing/listVisibleRows';
-export { BASELINE_OFFSET, PINNED_LABEL_SIZE, type RowLabel } from './drawing/placeRowLabel';
+export { BASELINE_OFFSET, PINNED_LABEL_RADIUS, type RowLabel } from './drawing/placeRowLabel';
 export { getYarnTints, listYarnColors } from './drawing/yarnColors';
 export { layoutChart, type Chart, type ChartRow } from './layoutChart';
 export { layoutPhysicalFabric, type PhysicalRow, type PhysicalStitch } from './layoutPhysicalFabric';

@@ -4,7 +4,7 @@ import { getFittingScale, getPreviewCamera, MIN_LEGIBLE_SCALE, type Camera, type
 import { drawPlainRow, type ChartPalette, type PathLayer } from './drawing/drawRow';
 import { describeReadingOrder, formatYarnLabel, listLegendEntries } from './drawing/legend';
 import { listVisibleRows, type VisibleRow } from './drawing/listVisibleRows';
-import { BASELINE_OFFSET, PINNED_LABEL_SIZE } from './drawing/placeRowLabel';
+import { BASELINE_OFFSET, PINNED_LABEL_RADIUS } from './drawing/placeRowLabel';
 import { getYarnTints, listYarnColors } from './drawing/yarnColors';
 import type { Chart } from './layoutChart';
 import { getStitchSymbol } from './symbols/getStitchSymbol';
@@ -66,9 +66,7 @@ function renderRowNumber({ row, label }: VisibleRow, camera: Camera, signX: numb
   const { scale } = camera;
   const x = signX * (label.x + (label.isPinned ? camera.x : 0)) * scale;
   const y = (label.y + row.offsetY) * scale;
-  const width = PINNED_LABEL_SIZE.width * scale;
-  const height = PINNED_LABEL_SIZE.height * scale;
-  const backdrop = renderElement('rect', { x: x - width / 2, y: y - height / 2, width, height, fill: PAPER_COLOR });
+  const backdrop = renderElement('circle', { cx: x, cy: y, r: PINNED_LABEL_RADIUS * scale, fill: PAPER_COLOR });
   return (label.isPinned ? backdrop : '') + renderText(String(row.rowNumber), x, y, label.fontSize * scale);
 }
 

@@ -1,6 +1,6 @@
-import { BASELINE_OFFSET, type ChartRow, PINNED_LABEL_SIZE, type RowLabel } from '@crochet/geometry';
+import { BASELINE_OFFSET, type ChartRow, PINNED_LABEL_RADIUS, type RowLabel } from '@crochet/geometry';
 import { memo, type ReactElement } from 'react';
-import { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { Circle, G, Path, Text } from 'react-native-svg';
 
 import { type ColorName, type Colors, FONTS } from '../../ui/theme';
 import { arePropsEqual } from './arePropsEqual';
@@ -33,24 +33,13 @@ export const ChartRowLabel = memo(function ChartRowLabel(props: ChartRowLabelPro
   const x = label.x * scaleX;
   const y = (label.y + row.offsetY) * scale;
   const fontSize = label.fontSize * scale;
-  const width = PINNED_LABEL_SIZE.width * scale;
-  const height = PINNED_LABEL_SIZE.height * scale;
   return (
     <>
       {label.isPinned && (
-        <Rect
-          x={x - width / 2}
-          y={y - height / 2}
-          width={width}
-          height={height}
-          rx={height / 2}
-          fill={colors.surface}
-          stroke={colors.border}
-        />
+        <Circle cx={x} cy={y} r={PINNED_LABEL_RADIUS * scale} fill={colors.surface} stroke={colors.border} />
       )}
       <Text
-        x={x}
-        y={y + fontSize * BASELINE_OFFSET}
+        transform={[1, 0, 0, 1, x, y + fontSize * BASELINE_OFFSET]}
         fontSize={fontSize}
         fontFamily={FONTS.bold}
         textAnchor="middle"

@@ -44,6 +44,9 @@ const COMING_ROW_OPACITY = 0.5;
 const TINT_WIDTH = 1.04;
 const SHORT_MARKER_WIDTH = 1.36;
 const TALL_MARKER_WIDTH = 1;
+/** The outline of the band clears the top bars of the stitches. */
+const OUTLINE_MARGIN = 0.2;
+const OUTLINE_WIDTH = 0.04;
 const EMPHASIZED_STROKE_WIDTH = 0.1;
 
 const getSymbolPath = memoizeByIdentity((symbol: ChartSymbol) => formatPath(drawSymbol(symbol)));
@@ -103,19 +106,18 @@ function isInRange(symbol: StitchRange, { stitchIndex, stitchEndIndex }: StitchR
 
 /** Returns the highlight of a row. Among yarn tints it has an outline, since a tint alone would not stand out. */
 export function drawBand(shape: RowShape, palette: ChartPalette): PathLayer[] {
-  const band = {
-    id: 'band',
+  const drawLayer = (id: string, color: string, margin: number): PathLayer => ({
+    id,
     path: getBandPath(shape),
-    color: palette.band,
-    strokeWidth: roundCoordinate(shape.band.height),
-  };
-  const outline = {
-    ...band,
-    id: 'outline',
-    color: palette.marker,
-    strokeWidth: band.strokeWidth + 2 * SYMBOL_STROKE_WIDTH,
-  };
-  return palette.yarnTints.size > 0 ? [outline, band] : [band];
+    color,
+    strokeWidth: roundCoordinate(shape.band.height + 2 * margin),
+  });
+  return palette.yarnTints.size === 0
+    ? [drawLayer('band', palette.band, 0)]
+    : [
+        drawLayer('outline', palette.marker, OUTLINE_MARGIN + OUTLINE_WIDTH),
+        drawLayer('band', palette.band, OUTLINE_MARGIN),
+      ];
 }
 
 function drawCurrentRow(chunks: readonly SymbolChunk[], range: StitchRange, palette: ChartPalette): PathLayer[] {

@@ -2,15 +2,7 @@ import { getCenter, type Bounds } from '../bounds';
 import type { RowShape } from '../layout/rowShape';
 import { memoizeByIdentity } from '../memoizeByIdentity';
 import { clamp, getItem, getModulo } from '../numbers';
-import {
-  addScaled,
-  getDirection,
-  getDistance,
-  getDistanceAlong,
-  getPerpendicular,
-  interpolatePoints,
-  type Point,
-} from '../point';
+import { addScaled, getDirection, getDistance, getDistanceAlong, interpolatePoints, type Point } from '../point';
 import { roundCoordinate } from '../symbols/stroke';
 import type { ChartSymbol } from './chartSymbol';
 import { getRowSymbols } from './symbolChunks';
@@ -26,8 +18,8 @@ export interface RowLabel {
   isPinned: boolean;
 }
 
-/** The size of the backdrop of a pinned label. */
-export const PINNED_LABEL_SIZE = { width: 1.2, height: 0.8 };
+/** The radius of the backdrop of a pinned label. */
+export const PINNED_LABEL_RADIUS = 0.55;
 
 /** The distance from the middle of a digit to its baseline, as a fraction of the font size. */
 export const BASELINE_OFFSET = 0.35;

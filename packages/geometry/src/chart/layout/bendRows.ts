@@ -112,7 +112,7 @@ function subdivideBand(shape: RowShape): RowShape {
  * they are in fabric. This turns stacked increases and decreases into chevrons, mitered squares and triangles.
  * `pivot` stays where it is.
  */
-export function bendRows(placedRows: PlacedRow[], pivot: Point = ORIGIN): PlacedRow[] {
+export function bendRows(placedRows: PlacedRow[], pivot = ORIGIN): PlacedRow[] {
   const rowCounts = new Map<RowShape, number>();
   for (const { shape } of placedRows) rowCounts.set(shape, (rowCounts.get(shape) ?? 0) + 1);
   const bins = measureSlopes(rowCounts);

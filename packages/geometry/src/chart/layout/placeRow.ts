@@ -41,12 +41,14 @@ export function placeChain(top: Point, tangent: Point, width: number): PlacedNod
 }
 
 function placeNodes({ row, frame, alongs, anchors }: PlacementInput, leveled: readonly LeveledNode[]): PlacedNode[] {
+  const firstFabricIndex = isUncountedTurningChain(getItem(row.structure.nodes, 0)) ? 1 : 0;
   const placed = leveled.map(({ foot: footPosition, topLevel, isInScallop }, index): PlacedNode => {
     const along = getItem(alongs, index);
     const top = frame.toPoint(along, topLevel);
     const foot = frame.toPoint(footPosition.along, footPosition.level);
     const tangent = isInScallop ? getPerpendicular(getDirection(top, foot)) : frame.getTangent(along);
-    const width = Math.min(along - (alongs[index - 1] ?? along - 1), (alongs[index + 1] ?? along + 1) - along);
+    const previousAlong = index > firstFabricIndex ? getItem(alongs, index - 1) : along - 1;
+    const width = Math.min(along - previousAlong, (alongs[index + 1] ?? along + 1) - along);
     return { top, foot, legFeet: NO_LEGS, tangent, width };
   });
   for (const { firstIndex, bases, along } of anchors) {
