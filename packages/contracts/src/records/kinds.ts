@@ -1,18 +1,26 @@
 import { patternSchema } from '@crochet/pattern';
 import type { z } from 'zod';
 
+import { counterSchema } from './counter';
 import type { RecordEnvelope } from './envelope';
 import type { RecordDefinition } from './parseRecordData';
 import { projectPatternSchema, projectPositionSchema, projectSchema } from './project';
 import { settingsSchema } from './settings';
+import { checkpointSchema, mistakeFlagSchema, progressPhotoSchema, rowNoteSchema, workSessionSchema } from './tracking';
 
 /** Every kind of record that is stored on the device and synced. */
 export const RECORD_DEFINITIONS = {
+  checkpoint: { schema: checkpointSchema, parentField: 'projectId' },
+  counter: { schema: counterSchema, parentField: 'projectId' },
+  mistakeFlag: { schema: mistakeFlagSchema, parentField: 'projectId' },
   pattern: { schema: patternSchema },
+  progressPhoto: { schema: progressPhotoSchema, parentField: 'projectId' },
   project: { schema: projectSchema },
   projectPattern: { schema: projectPatternSchema, parentField: 'projectId' },
   projectPosition: { schema: projectPositionSchema, parentField: 'projectId' },
+  rowNote: { schema: rowNoteSchema, parentField: 'projectId' },
   settings: { schema: settingsSchema },
+  workSession: { schema: workSessionSchema, parentField: 'projectId' },
 } satisfies Record<string, RecordDefinition>;
 
 export type RecordKind = keyof typeof RECORD_DEFINITIONS;

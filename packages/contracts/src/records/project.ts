@@ -9,6 +9,9 @@ export const projectSchema = z.object({
   /** The pattern that the project started from; `null` for a blank project. */
   patternId: z.uuid().nullable(),
   createdAt: z.iso.datetime(),
+  /** In the user's words, since both can differ from what the pattern asks for. */
+  hookUsed: z.string().optional(),
+  yarnUsed: z.string().optional(),
 });
 export type Project = z.infer<typeof projectSchema>;
 export type ProjectStatus = Project['status'];

@@ -16,6 +16,7 @@ import { isSameSectionCopy, type SectionCopyKey } from './position/sectionCopies
 import { getPrompt, INACTIVE_PROMPTS } from './prompts';
 import { RowCounter } from './RowCounter';
 import { TrackerHeader } from './TrackerHeader';
+import { TrackerToolbar } from './TrackerToolbar';
 import { useCounting } from './useCounting';
 import { useConvertedProjectProgress } from './useProjectProgress';
 import { useTapUnit } from './useTapUnit';
@@ -68,8 +69,9 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
         {getRowCount(cursor) > 0 && (
           <RowCounter cursor={cursor} disabled={!isActive} onChangeRow={counting.changeRow} />
         )}
-        <WorkArea cursor={cursor} focus={focus} longText={prompt.longText} />
+        <WorkArea projectId={project.id} cursor={cursor} focus={focus} longText={prompt.longText} />
         <CountingTarget prompt={prompt} onPress={pressTarget} onUndo={isActive ? counting.undo : undefined} />
+        <TrackerToolbar projectId={project.id} cursor={cursor} />
       </VStack>
       {isFinishOffered && <FinishProjectSheet projectId={project.id} onClose={() => setIsFinishOffered(false)} />}
     </ScreenFrame>

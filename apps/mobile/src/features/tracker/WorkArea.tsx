@@ -1,20 +1,24 @@
 import { type ExpandedRow, explainStitch, type Explanation, type StitchRun } from '@crochet/pattern';
 import { type ReactElement, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useRowAnnotations } from '../annotations/useRowAnnotations';
+import type { ChartMark } from '../chart/ChartCanvas';
 import { ChartView } from '../chart/ChartView';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { BlankChart } from './BlankChart';
 import { type Cursor, isAfterLastRow } from './position/cursor';
 import type { Focus } from './position/focus';
 import { RowInstruction } from './RowInstruction';
+import { RowPanel } from './RowPanel';
 
 interface WorkAreaProps {
+  projectId: string;
   cursor: Cursor;
   focus: Focus;
   /** Replaces the chart. */
@@ -22,8 +26,9 @@ interface WorkAreaProps {
 }
 
 /** The chart and the written row, which share the height that the counting controls leave. */
-export function WorkArea({ cursor, focus, longText }: WorkAreaProps): ReactElement {
+export function WorkArea({ projectId, cursor, focus, longText }: WorkAreaProps): ReactElement {
   const { termsStyle } = useSettings();
+  const rowAnnotations = useRowAnnotations(projectId, cursor.sequence);
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
     (row: ExpandedRow, run: StitchRun) =>
@@ -33,13 +38,14 @@ export function WorkArea({ cursor, focus, longText }: WorkAreaProps): ReactEleme
   const row = isAfterLastRow(cursor) ? undefined : cursor.sequence?.expandRow(cursor.workedRowIndex);
   return (
     <VStack flex={1} gap="sm">
-      <View style={styles.chart}>
+      <VStack gap="xs" style={styles.chart}>
+        <RowPanel cursor={cursor} rowAnnotations={rowAnnotations} />
         {longText === undefined ? (
-          <TrackerChart cursor={cursor} focus={focus} />
+          <TrackerChart cursor={cursor} focus={focus} marks={rowAnnotations} />
         ) : (
           <StepCard key={longText} text={longText} />
         )}
-      </View>
+      </VStack>
       {row && (
         <RowInstruction
           row={row}
@@ -52,7 +58,15 @@ export function WorkArea({ cursor, focus, longText }: WorkAreaProps): ReactEleme
   );
 }
 
-function TrackerChart({ cursor, focus }: WorkAreaProps): ReactElement {
+function TrackerChart({
+  cursor,
+  focus,
+  marks,
+}: {
+  cursor: Cursor;
+  focus: Focus;
+  marks: readonly ChartMark[];
+}): ReactElement {
   const { sequence, workedRowIndex, stitchIndex } = cursor;
   if (!sequence) {
     return (
@@ -66,6 +80,7 @@ function TrackerChart({ cursor, focus }: WorkAreaProps): ReactElement {
       content={sequence.pattern}
       sectionIndex={sequence.pattern.sections.indexOf(sequence.section)}
       expansion={sequence.getExpansion()}
+      marks={marks}
       workedRowIndex={workedRowIndex}
       stitchIndex={focus.kind === 'stitches' ? focus.startIndex : stitchIndex}
       stitchEndIndex={focus.kind === 'stitches' ? focus.endIndex : stitchIndex}

@@ -42,10 +42,14 @@ export function isComplete(cursor: Cursor): boolean {
   return isAfterLastRow(cursor) && cursor.stepIndex >= getSteps(cursor).length;
 }
 
-/** Returns the anchor of the cursor's row or, after the last row, of that row. */
+/** Returns the index of the cursor's row or, after the last row, of that row. */
+export function getAnchorRowIndex(cursor: Cursor): number {
+  return Math.max(0, Math.min(cursor.workedRowIndex, getRowCount(cursor) - 1));
+}
+
 export function getRowAnchor(cursor: Cursor): RowAnchor {
   const { sequence } = cursor;
-  const workedRowIndex = Math.min(cursor.workedRowIndex, getRowCount(cursor) - 1);
+  const workedRowIndex = getAnchorRowIndex(cursor);
   const workedRow = sequence?.workedRows[workedRowIndex];
   return {
     ...getSectionCopyKey(cursor),

@@ -1,0 +1,35 @@
+import { createFakeServices } from '@crochet/fakes/createFakeServices';
+import { expect, it } from 'vitest';
+
+import { openTestStores } from '../../testing/openTestStores';
+import { getProjectProgress } from '../tracker/position/projectProgress';
+import { advanceTimes, createCursorAtRow, createPattern } from '../tracker/testing/builders';
+import { BALL, BEAR, BLANKET } from '../tracker/testing/patternTexts';
+import { createAnnotation, locateAnnotation } from './annotations';
+
+function annotateCursor(kind, cursor, text = 'Check the count') {
+  const services = createFakeServices();
+  const fields = { projectId: services.createId(), createdAt: '2027-01-01T00:00:00.000Z' };
+  return createAnnotation(openTestStores(services).recordStore, { kind, cursor, text, ...fields });
+}
+
+it('locates a checkpoint at its stitch', () => {
+  const checkpoint = annotateCursor('checkpoint', advanceTimes(createCursorAtRow(BALL, 5), 7));
+
+  expect(locateAnnotation([createCursorAtRow(BALL, 12)], checkpoint)).toMatchObject({
+    workedRowIndex: 4,
+    stitchIndex: 7,
+  });
+});
+
+it.each([BLANKET, null])('locates a note at the start of the worked row that it was written in', (text) => {
+  const note = annotateCursor('rowNote', advanceTimes(createCursorAtRow(text, 137), 7));
+
+  expect(locateAnnotation([createCursorAtRow(text)], note)).toMatchObject({ workedRowIndex: 136, stitchIndex: 0 });
+});
+
+it('does not locate a note of the first arm in the second', () => {
+  const [, firstArm, secondArm] = getProjectProgress(createPattern(BEAR), []).cursors;
+
+  expect(locateAnnotation([secondArm], annotateCursor('rowNote', firstArm))).toBeUndefined();
+});

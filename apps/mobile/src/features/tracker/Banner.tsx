@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING, type Tone, TONES } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
+
+interface BannerProps {
+  icon: LucideIcon;
+  tone: Tone;
+  text: string;
+  actionLabel?: string;
+  onPress: () => void;
+}
+
+/** A short message about the current row, which opens its details. */
+export function Banner({ icon, tone, text, actionLabel, onPress }: BannerProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  return (
+    <Touchable
+      label={actionLabel === undefined ? text : `${text}. ${actionLabel}`}
+      onPress={onPress}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} color={foreground} size={18} />
+      <Text variant={actionLabel === undefined ? 'body' : 'caption'} numberOfLines={3} style={styles.text}>
+        {text}
+      </Text>
+      {actionLabel !== undefined && (
+        <Text variant="captionBold" color={foreground}>
+          {actionLabel}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+
+import { HStack } from '../../ui/Stack';
+import { ToolbarButton } from '../../ui/ToolbarButton';
+import type { AnnotationKind } from '../annotations/annotations';
+import { ANNOTATION_KINDS, ANNOTATION_STYLES } from '../annotations/annotationStyles';
+import { NewAnnotationSheet } from '../annotations/NewAnnotationSheet';
+import type { Cursor } from './position/cursor';
+
+export function TrackerToolbar({ projectId, cursor }: { projectId: string; cursor: Cursor }): ReactElement {
+  // The draft keeps its cursor, since another device can move the position while the user types.
+  const [draft, setDraft] = useState<{ kind: AnnotationKind; cursor: Cursor } | null>(null);
+  return (
+    <HStack gap="none">
+      {ANNOTATION_KINDS.map((kind) => {
+        const { name, icon } = ANNOTATION_STYLES[kind];
+        return (
+          <ToolbarButton
+            key={kind}
+            icon={icon}
+            label={name}
+            color="textSecondary"
+            onPress={() => setDraft({ kind, cursor })}
+          />
+        );
+      })}
+      {draft && <NewAnnotationSheet projectId={projectId} {...draft} onClose={() => setDraft(null)} />}
+    </HStack>
+  );
+}
