@@ -6,7 +6,7 @@ const ITALIC_LABEL = /^([-> \t]{0,8})[*_](r[a-z]* ?\d[\d -]*:?)[*_]/gim;
 const BOLD_TOTAL = /\*\*([([]\d+(?: [a-z]+)?[)\]])\*\*/gi;
 /** The line break in "9th⏎rnd:", "Next⏎row:" and "Row⏎3:". */
 const LINE_BREAK_IN_LABEL =
-  /\r?\n(?:(?=(?:rows?|rnds?|rounds?):)(?<=(?:\d(?:st|nd|rd|th)|next|next \d+)\s{1,3})|(?=\d+(?: \([a-z ]+\))?:)(?<=(?:[.:)] |\n|^)(?:row|rnd|round)\s{1,3}))/gi;
+  /\r?\n *(?:(?=(?:rows?|rnds?|rounds?):)(?<=(?:\d(?:st|nd|rd|th)|next|next \d+)\s{1,12})|(?=\d+(?:[-–]\d+)?(?: \([a-z ]+\))?:)(?<=(?:[.:)] |\n|^)(?:row|rnd|round)s?\s{1,12}))/gi;
 
 function toSpaces(text: string): string {
   return ' '.repeat(text.length);

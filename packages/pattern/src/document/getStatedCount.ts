@@ -1,6 +1,6 @@
 import { listStitchTotals, sumTotals } from '../counting/compareCounts';
 import type { CountOptions } from '../counting/countOptions';
-import { createRowParser, type RowParser } from '../parser/createRowParser';
+import { createRowParser } from '../parser/createRowParser';
 
 /**
  * Returns the number of stitches that `rowText` states for the size `sizeIndex`: 18 for "6 sc and 12 hdc". Pass
@@ -9,7 +9,7 @@ import { createRowParser, type RowParser } from '../parser/createRowParser';
 export function getStatedCount(
   rowText: string,
   options: CountOptions = {},
-  parser: RowParser = createRowParser(options),
+  parser = createRowParser(options),
 ): number | undefined {
   const statedCount = sumTotals(listStitchTotals(parser.parse(rowText).totals), options.sizeIndex ?? 0);
   return statedCount !== null && Number.isSafeInteger(statedCount) ? statedCount : undefined;

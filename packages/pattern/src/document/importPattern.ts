@@ -1,4 +1,4 @@
-import type { PatternContent, TermsStyle } from '../schema/pattern';
+import type { PatternContent } from '../schema/pattern';
 import { guessTermsStyle } from '../terms/detectTermsStyle';
 import { extractMaterials } from './frontMatter/extractMaterials';
 import { findColors } from './frontMatter/findColors';

@@ -31,6 +31,8 @@ const SIDE_OR_ROW_COUNT_REMARK =
   /[([/] *(?:[rw]s|(?:right|wrong) side|=? ?\d+ *(?:rows|rounds|rnds|rds)(?: (?:in )?total)?) *[)\]/]/y;
 const ROW_NAME =
   /(?:[a-z]+ (?=(?:edging|border|set[- ]?up|joining) ))?(?:(?:next|last|final|following|foundation|fdn|set[- ]?up|base|starting|prep|joining|inc|increase|dec|decrease|edging|border|finishing|eyelet|buttonhole|short|turning|bobble|picot|dividing)\b *)+/y;
+/** The first word of "Handle round:". */
+const OTHER_ROW_NAME = /(?!each|every|per|this|the|one)[a-z]+(?= +(?:row|round|rnd) *:)/y;
 const NUMBERED_ROW_NAME = /(?:inc|increase|dec|decrease|short|foundation|set[- ]?up|for)\b/y;
 const ALTERNATE_ROWS = /(?:and|&) +(?:(?:all|every|each|following|foll) +)*(?:alt|alternate|other|even|odd|[rw]s)\b/y;
 const ALTERNATE_ROWS_AFTER_UNIT = new RegExp(`${ALTERNATE_ROWS.source}[a-z -]* (?:row|round|rnd)s?\\b`, 'y');
@@ -83,7 +85,7 @@ function readNumberFirstHead(scanner: Scanner): LabelHead | null {
 
 /** Reads "Next row", "Next 3 rnds" or "Foundation row". */
 function readUnnumberedHead(scanner: Scanner): LabelHead | null {
-  if (!scanner.accept(ROW_NAME)) {
+  if (!scanner.accept(ROW_NAME) && !scanner.accept(OTHER_ROW_NAME)) {
     return null;
   }
   const rowCount = Math.max(1, readNumber(scanner) ?? 1);

@@ -1,4 +1,5 @@
 import { createRange, readNumber, readRowNumbers, readUnitWord } from './readRowNumbers';
+import { isRowNumber, readExtent, STITCH_PATTERN, type ReferenceExtent } from './referenceExtent';
 import { Scanner } from './scanner';
 
 /** A reference as written, before its rows are looked up. */
@@ -13,15 +14,6 @@ export interface ParsedRowReference {
 }
 
 type ReferencedRows = { kind: 'numbered'; rowNumbers: number[] } | { kind: 'last'; rowCount: number };
-
-export type ReferenceExtent =
-  /** Each list has one count a size. */
-  | { kind: 'passes'; passCounts: number[] }
-  | { kind: 'rows'; rowCounts: number[] }
-  | { kind: 'untilRow'; rowNumber: number }
-  | { kind: 'open'; lengthCm: number | null };
-
-const CM_PER_INCH = 2.54;
 
 /** Clauses that can precede the verb and work no stitch. */
 const PREAMBLE =
@@ -38,26 +30,12 @@ const PIECE_BEFORE_LAST_ROW = new RegExp(
 );
 const ARTICLE = /the\b/y;
 const LAST = /(?:last|previous|prev|preceding|these|this|above)\b/y;
+const SECTION_PREPOSITION = /(?:of|from|(?:(?:the )?same +)?as(?: +(?:given +)?for)?)(?: +the)?\b/y;
 const SECTION_NAME =
-  /(?:of|from|as for|for) +(?:the +)?(?!a total|pat|\d)[a-z]+(?: (?!until|once|twice|for\b)[a-z]+){0,2}(?= *(?:[-.,;:([]|$))/y;
-const STITCH_PATTERN = /(?:of|for|in) +(?:[a-z]+ )?pat(?:t|tern)?\b/y;
-const SIZE_LIST = /(?:[([][\d, -]+[)\]] *)+/y;
-const TIMES = /(?:more +)?(?:time\(s\)|times?\b|x\b)(?: +more\b)?/y;
-const MULTIPLIER = /x(?= *\d)/y;
-const TOTAL_NOUN = /(?:\([\d, -]+\) *)?(?:sts?|stitches|sc|hdc|dc|htr|tr|ch|sps|spaces|shells|clusters|v-sts)\b/y;
-const MORE = /(?:more|additional)\b/y;
-const TOTAL = /(?:for +)?a total of\b/y;
-const TRAILING_TOTAL = /(?:in )?total\b|in all\b/y;
-const UNTIL_ROW_COUNT = /(?:until|till|through|up to|to)\b[a-z' ]*?(?=\d|(?:row|round|rnd) *\d)/y;
-const OPEN_EXTENT =
-  /(?:until|till|to (?:the )?desired|for (?:the )?desired|as many|as (?:needed|desired)|for (?=\d))(?:[^.]|\.\d)*/y;
-const LENGTH_CM = /\b(\d{1,4}(?:[.,]\d{1,2})?) *(?:\([^()]*\) *)?cm\b/;
-const LENGTH_INCHES = /\b(\d{1,4}(?:\.\d{1,2})?) *(?:\([^()]*\) *)?(?:"|''|in\b|ins\b|inch)/;
-
-/** In "Rep Row 2, 5 times" and in "Rep Row 2—15 sc" the second number is not a row number. */
-function isRowNumber(scanner: Scanner): boolean {
-  return scanner.isAt(MULTIPLIER) || !(scanner.isAt(TIMES) || scanner.isAt(TOTAL_NOUN));
-}
+  /(?!est|before|above|follows|set\b|usual|pat|r(?:ow|ound|nd))[a-z]+(?: +(?!until|once|twice|for\b|over\b)[a-z]+){0,2}(?: +#?\d\b)?(?= *(?:[-.,;:([]|over\b|$))/y;
+const ORDINAL_SUFFIX = /st|nd|rd|th/;
+const TURNING_CHAIN_OPENING = /^(?:turn|ch)/;
+const ONE_PASS: ReferenceExtent = { kind: 'passes', passCounts: [1] };
 
 function readReferencedRows(scanner: Scanner): ReferencedRows | null {
   scanner.accept(ARTICLE);
@@ -69,77 +47,9 @@ function readReferencedRows(scanner: Scanner): ReferencedRows | null {
   const hasLeadingUnit = readUnitWord(scanner) !== null;
   const rowNumbers = readRowNumbers(scanner, isRowNumber);
   // "Work 5 rows" is a number of rows; "Work 5th row" is a reference.
-  const isOrdinal = /st|nd|rd|th/.test(scanner.text.slice(scanner.offset - 2, scanner.offset));
+  const isOrdinal = ORDINAL_SUFFIX.test(scanner.text.slice(scanner.offset - 2, scanner.offset));
   const isReference = rowNumbers !== null && (hasLeadingUnit || (isOrdinal && readUnitWord(scanner) !== null));
   return isReference ? { kind: 'numbered', rowNumbers } : null;
-}
-
-/** Reads "twice", "x 3", "3 more times", "a total of 4 times" or "for 10 rows". */
-function readCountedExtent(scanner: Scanner): ReferenceExtent | null {
-  const adverb = scanner.read(/(?:once|twice)\b(?: +(?:more|again)\b)?/y);
-  if (adverb !== null) {
-    return { kind: 'passes', passCounts: [adverb.startsWith('once') ? 1 : 2] };
-  }
-  const hasLeadingTotal = scanner.accept(TOTAL);
-  const hasMultiplier = scanner.accept(MULTIPLIER);
-  scanner.accept(/(?:for +)?(?:another|an additional|a further|the next)\b|for\b/y);
-  const count = readNumber(scanner);
-  if (count === null) {
-    return null;
-  }
-  const sizeList = hasMultiplier ? null : scanner.read(SIZE_LIST);
-  const counts = [count, ...(sizeList?.match(/\d+/g) ?? []).map(Number)];
-  if (scanner.accept(TIMES) || hasMultiplier) {
-    const includesFirstPass = scanner.accept(TRAILING_TOTAL) || hasLeadingTotal;
-    return { kind: 'passes', passCounts: includesFirstPass ? counts.map((total) => Math.max(0, total - 1)) : counts };
-  }
-  scanner.accept(MORE);
-  if (readUnitWord(scanner) === null) {
-    return null;
-  }
-  const isTotal = scanner.accept(TRAILING_TOTAL) || hasLeadingTotal;
-  return isTotal ? { kind: 'untilRow', rowNumber: count } : { kind: 'rows', rowCounts: counts };
-}
-
-/** Reads "until Row 40" or "until you have 40 rows". */
-function readFinalRowExtent(scanner: Scanner): ReferenceExtent | null {
-  if (!scanner.accept(UNTIL_ROW_COUNT)) {
-    return null;
-  }
-  const hasLeadingUnit = readUnitWord(scanner) !== null;
-  const rowNumber = readNumber(scanner);
-  if (!hasLeadingUnit) {
-    scanner.accept(SIZE_LIST);
-    scanner.accept(TRAILING_TOTAL);
-  }
-  return rowNumber !== null && (hasLeadingUnit || readUnitWord(scanner)) ? { kind: 'untilRow', rowNumber } : null;
-}
-
-/** Returns the first length in `foldedText`, preferring one in centimeters. */
-export function findLengthCm(foldedText: string): number | null {
-  const centimeters = LENGTH_CM.exec(foldedText)?.[1];
-  const inches = LENGTH_INCHES.exec(foldedText)?.[1];
-  const lengthCm = centimeters === undefined ? Number(inches) * CM_PER_INCH : Number(centimeters.replace(',', '.'));
-  return lengthCm > 0 ? lengthCm : null;
-}
-
-function readOpenExtent(scanner: Scanner): ReferenceExtent | null {
-  const text = scanner.read(OPEN_EXTENT);
-  return text === null ? null : { kind: 'open', lengthCm: findLengthCm(text) };
-}
-
-function readExtent(scanner: Scanner): ReferenceExtent {
-  const namesStitchPattern = scanner.accept(STITCH_PATTERN);
-  const start = scanner.offset;
-  for (const readAlternative of [readCountedExtent, readFinalRowExtent, readOpenExtent]) {
-    scanner.accept(/,/y);
-    const extent = readAlternative(scanner);
-    if (extent !== null) {
-      return extent;
-    }
-    scanner.offset = start;
-  }
-  return namesStitchPattern ? { kind: 'open', lengthCm: null } : { kind: 'passes', passCounts: [1] };
 }
 
 function readContinuation(scanner: Scanner): ParsedRowReference['continuation'] {
@@ -152,6 +62,28 @@ function readContinuation(scanner: Scanner): ParsedRowReference['continuation'] 
   return { rows, extent: readExtent(scanner) };
 }
 
+/** Reads the "of Head" of "Rnds 1-4 of Head". */
+function readSectionName(scanner: Scanner): string | null {
+  const start = scanner.offset;
+  const sectionName =
+    !scanner.isAt(STITCH_PATTERN) && scanner.accept(SECTION_PREPOSITION) ? scanner.read(SECTION_NAME) : null;
+  if (sectionName === null) {
+    scanner.offset = start;
+  }
+  return sectionName;
+}
+
+/** Parses the instruction of "Rnds 1-4: Same as Head", which refers to the rows of that piece with the same numbers. */
+export function parseSameRowsReference(foldedText: string, rowNumbers: number[]): ParsedRowReference | null {
+  const scanner = new Scanner(foldedText);
+  scanner.accept(/work\b/y);
+  const sectionName = scanner.isAt(/(?:the )?same|as/y) ? readSectionName(scanner) : null;
+  const rows: ReferencedRows = { kind: 'numbered', rowNumbers };
+  return sectionName === null
+    ? null
+    : { rows, sectionName, extent: ONE_PASS, continuation: null, endOffset: scanner.offset };
+}
+
 /** Reads the "Head through Round 4" of "Work same as Head through Round 4". */
 function readPieceReference(scanner: Scanner): ParsedRowReference {
   scanner.accept(ARTICLE);
@@ -162,7 +94,7 @@ function readPieceReference(scanner: Scanner): ParsedRowReference {
   return {
     rows,
     sectionName,
-    extent: { kind: 'passes', passCounts: [1] },
+    extent: ONE_PASS,
     continuation: null,
     endOffset: scanner.offset,
   };
@@ -183,8 +115,7 @@ export function parseRowReference(foldedText: string, offset = 0): ParsedRowRefe
   if (rows === null) {
     return null;
   }
-  const sectionPhrase = scanner.isAt(STITCH_PATTERN) ? null : scanner.read(SECTION_NAME);
-  const sectionName = sectionPhrase?.replace(/^(?:as )?\w+ +(?:the +)?/, '') ?? null;
+  const sectionName = readSectionName(scanner);
   const extent = readExtent(scanner);
   const continuation = readContinuation(scanner);
   return { rows, sectionName, extent, continuation, endOffset: scanner.offset };
@@ -196,5 +127,7 @@ export function startsWithRowReference(foldedText: string): boolean {
 
 /** Also matches rows that refer to no others: "Work 3 rows even", "Cont in pat until it measures 20 cm". */
 export function startsRowRepeat(foldedText: string): boolean {
-  return UNNUMBERED_ROWS.test(foldedText) || (!/^(?:turn|ch)/.test(foldedText) && startsWithRowReference(foldedText));
+  return (
+    UNNUMBERED_ROWS.test(foldedText) || (!TURNING_CHAIN_OPENING.test(foldedText) && startsWithRowReference(foldedText))
+  );
 }

@@ -16,18 +16,23 @@ interface History {
   lastRowNumber: number;
 }
 
-const ROW_WORD = /\b(?:rows?|rounds?|rnds?|rds?|r ?\d+)(?![a-z])|[^ -~]/i;
+/** Text without one of these words is not parsed. A non-ASCII character can fold to such a word. */
+const REFERENCE_WORD = /\b(?:as|rows?|rounds?|rnds?|rds?|r ?\d+)(?![a-z])|[^ -~]/i;
 const SENTENCE_START = /^|[.:;!] +|, +(?=rep)/g;
+
+/** An unknown name can only mean a first section that has no heading. */
+function findNamedSections(sections: SectionHistory[], sectionName: string | null): SectionHistory[] {
+  const namedSections = sections.filter(({ foldedName }) => foldedName.includes(sectionName ?? ''));
+  return namedSections.length > 0 ? namedSections : sections.slice(0, 1).filter(({ foldedName }) => foldedName === '');
+}
 
 function findTargets({ rows, sectionName }: ParsedRowReference, history: History): ReferenceTarget[] {
   if (rows.kind === 'last') {
     const targets = history.workedRows.slice(-rows.rowCount).filter((target) => target !== undefined);
     return targets.length === rows.rowCount ? targets : [];
   }
-  const section = history.sections.findLast(
-    ({ foldedName, targetsByNumber }) =>
-      (sectionName === null || foldedName.includes(sectionName)) &&
-      rows.rowNumbers.every((rowNumber) => targetsByNumber.has(rowNumber)),
+  const section = findNamedSections(history.sections, sectionName).findLast(({ targetsByNumber }) =>
+    rows.rowNumbers.every((rowNumber) => targetsByNumber.has(rowNumber)),
   );
   const targets = rows.rowNumbers.flatMap((rowNumber) => section?.targetsByNumber.get(rowNumber) ?? []);
   return targets.length === rows.rowNumbers.length ? targets : [];
@@ -44,8 +49,13 @@ function recordRow(history: History, rowNumber: number, target: ReferenceTarget 
   assertRowCount(history.workedRows.length);
 }
 
+function findReferenceInRow({ text, rowNumbers }: DocumentRow): ParsedRowReference | null {
+  const foldedText = foldText(text);
+  return parseRowReference(foldedText) ?? parseSameRowsReference(foldedText, rowNumbers);
+}
+
 function resolveRow(row: DocumentRow, history: History): void {
-  const parsed = ROW_WORD.test(row.text) ? parseRowReference(foldText(row.text)) : null;
+  const parsed = REFERENCE_WORD.test(row.text) ? findReferenceInRow(row) : null;
   const targets = parsed && findTargets(parsed, history);
   if (parsed !== null && targets !== null) {
     const { extent, endOffset } = parsed;
@@ -104,7 +114,7 @@ function findReferenceInProse(text: string): ParsedRowReference | null {
 }
 
 function resolveStep(step: DocumentStep, history: History): void {
-  const parsed = ROW_WORD.test(step.text) ? findReferenceInProse(step.text) : null;
+  const parsed = REFERENCE_WORD.test(step.text) ? findReferenceInProse(step.text) : null;
   if (parsed === null) {
     return;
   }

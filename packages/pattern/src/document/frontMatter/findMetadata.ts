@@ -1,6 +1,6 @@
 import type { Difficulty, Gauge, PatternContent, StitchMultiple } from '../../schema/pattern';
 import { foldText } from '../foldText';
-import { findLengthCm } from '../parseRowReference';
+import { findLengthCm } from '../referenceExtent';
 
 type Metadata = Pick<
   PatternContent,
