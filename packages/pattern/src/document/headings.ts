@@ -1,7 +1,7 @@
 import { readNumber } from './readRowNumbers';
 import { Scanner } from './scanner';
 import type { Line } from './splitLines';
-import { isFoundation, isInstruction, startsMidSentence } from './vocabulary';
+import { isFoundation, isInstruction, namesSpecialStitch, startsMidSentence } from './vocabulary';
 
 const MAX_HEADING_WORD_COUNT = 6;
 const MAX_HEADING_LENGTH = 80;
@@ -89,7 +89,12 @@ export function isHeading(line: Line): boolean {
 /** Returns the length of a heading that shares its line with the start of a piece, or 0. */
 export function measureInlineHeading(foldedText: string): number {
   const headingText = INLINE_HEADING.exec(foldedText)?.[0];
-  if (headingText === undefined || isFrontMatterHeading(headingText) || !isHeadingText(headingText.trimEnd())) {
+  if (
+    headingText === undefined ||
+    isFrontMatterHeading(headingText) ||
+    namesSpecialStitch(headingText) ||
+    !isHeadingText(headingText.trimEnd())
+  ) {
     return 0;
   }
   const remainingText = foldedText.slice(headingText.length);

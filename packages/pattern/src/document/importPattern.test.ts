@@ -43,6 +43,15 @@ describe('front matter', () => {
     expect(importText(BLOG_PATTERN).specialStitches).toMatchObject([{ name: 'Spike stitch', abbreviation: 'spk' }]);
   });
 
+  it.each(['Picot: Ch 3, sl st in third ch from hook.', 'Picot\nCh 3, sl st in third ch from hook.'])(
+    'reads the definition %j',
+    (lines) => {
+      expect(importText(`Special stitches\n${lines}\nScarf\nRow 1: 9 sc`).specialStitches).toEqual([
+        { name: 'Picot', definition: 'Ch 3, sl st in third ch from hook.' },
+      ]);
+    },
+  );
+
   it('does not read an abbreviation as a special stitch', () => {
     expect(importText('hdc = half double crochet\nRow 1: 9 hdc').specialStitches).toEqual([]);
   });

@@ -1,7 +1,8 @@
 import { foldText } from './foldText';
-import { parseRowReference, type ParsedRowReference, type ReferenceExtent } from './parseRowReference';
+import { parseRowReference, parseSameRowsReference, type ParsedRowReference } from './parseRowReference';
 import type { DocumentBlock, DocumentRow, DocumentSection, DocumentStep, ReferenceTarget } from './patternDocument';
 import { assertRowCount, createRange } from './readRowNumbers';
+import type { ReferenceExtent } from './referenceExtent';
 
 /** The rows that a section has worked so far. A row that is a reference is recorded as its target. */
 interface SectionHistory {

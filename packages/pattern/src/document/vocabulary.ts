@@ -4,6 +4,7 @@ const STITCH_CODE =
   /(?:^|[^a-z])(?:(?:[fb][pl]|f|e|ex|rev)?(?:sc|hdc|dc|htr|dtr|trc?|tc)s?(?:[fb][pl]o?|inc|dec)?|chs?|sl ?sts?|ss|inc|(?:inv)?dec|mr)(?![a-z])/;
 const STITCH_NAME =
   /\b(?:chains?|(?:single|double) crochets?|trebles?|doubles|slip st(?:itch)?|(?:in|de)creases?|magic (?:ring|circle|loop)|unchanged)\b/;
+const SPECIAL_STITCH_NAME = /\b(?:bobble|cl|cluster|fan|picot|popcorn|puff|shell|st|stitch)(?: *\([^()]*\))?\W*$/;
 const LETTER_SHORTHAND = /(?:^|[(,.+] ?)\d*[xva] ?(?:[(),.+]|$)/;
 const MID_SENTENCE_OPENING =
   /^(?:(?:across|and|around|from|into|next(?! r)|of|off|sts?|through|times|to (?:end|first|last|the|top))\b|in (?:each|first|last|next|same|the|top)\b|(?:sc|hdc|dc|tr|ch|stitch|stitches)[.,;)\]]|\d+[-;,])/;
@@ -35,6 +36,11 @@ const EXAMINED_WORD_COUNT = 12;
 
 export function namesStitch(foldedText: string): boolean {
   return STITCH_CODE.test(foldedText) || STITCH_NAME.test(foldedText) || LETTER_SHORTHAND.test(foldedText);
+}
+
+/** Matches a term such as "Beg shell:" or "Puff stitch (ps)". */
+export function namesSpecialStitch(foldedText: string): boolean {
+  return SPECIAL_STITCH_NAME.test(foldedText);
 }
 
 /** Whether the opening of the text consists mostly of the words of row instructions. */

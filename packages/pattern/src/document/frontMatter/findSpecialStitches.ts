@@ -1,12 +1,13 @@
 import type { SpecialStitch } from '../../schema/pattern';
 import { foldText } from '../foldText';
-import { namesStitch } from '../vocabulary';
+import { namesSpecialStitch, namesStitch } from '../vocabulary';
 
 const DEFINED_TERM = /^(?:\* )?([a-z\d][a-z\d' /-]{0,40}?) *(?:[([]([^()[\]]{1,40})[)\]])? *(?:[:=]| - |(?<=\))-) */;
 const METHOD_WORDING = /\b(?:yo|yoh|yrh|yarn (?:over|round)|insert|pull|draw)\b/;
 const PLACEMENT_WORDING = /\d|\b(?:same|indicated|next|skipped)\b/;
 const NON_STITCH_TERM =
   /\b(?:notes?|tips?|gauge|tension|sizes?|hooks?|yarn|materials|optional|rows?|rounds?|rnds?|step|multiple|pattern|example|way|adaptation|finishing|foundation|edging|border|important)\b/;
+const MAX_TERM_LENGTH = 40;
 const BASIC_STITCH =
   /^(?:ch|chain|sl ?st|ss|slip stitch|sc|hdc|dc|htr|tr|(?:single|half double|double|treble) crochet)$/;
 const SPECIAL_STITCHES_PREFIX = /^special (?:stitch(?:es)?|abbreviations?) *(?::|$) */;
@@ -46,7 +47,13 @@ export function isSpecialStitchText(paragraph: string): boolean {
   return parseDefinition(paragraph) !== null || foldText(paragraph).replace(SPECIAL_STITCHES_PREFIX, '') === '';
 }
 
-/** Finds definitions such as "V-stitch (V-st): (dc, ch 1, dc) in the same st". */
+/** Finds definitions such as "V-stitch (V-st): (dc, ch 1, dc) in the same st", on one line or under the term. */
 export function findSpecialStitches(paragraphs: string[]): SpecialStitch[] {
-  return paragraphs.flatMap((paragraph) => parseDefinition(paragraph) ?? []);
+  return paragraphs.flatMap((paragraph, index) => {
+    const isTermOnly =
+      paragraph.length <= MAX_TERM_LENGTH && !/[.=]|: ./.test(paragraph) && namesSpecialStitch(foldText(paragraph));
+    const nextParagraph = paragraphs[index + 1] ?? '';
+    const isDefinedBelow = isTermOnly && parseDefinition(nextParagraph) === null;
+    return parseDefinition(isDefinedBelow ? `${paragraph.replace(/:$/, '')}: ${nextParagraph}` : paragraph) ?? [];
+  });
 }
