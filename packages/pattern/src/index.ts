@@ -31,3 +31,5 @@ export * from './fixes/checkPattern';
 export { detectConstructionType } from './document/detectConstructionType';
 export { collapseWhitespace } from './document/foldText';
 export { importSectionText, type SectionBody } from './document/importSectionText';
+export * from './pageLayout/arrangePageText';
+export * from './pageLayout/arrangePhotoText';

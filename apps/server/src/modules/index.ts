@@ -2,6 +2,7 @@ export { accountModule } from './account/accountModule';
 export { authModule } from './auth/authModule';
 export { configModule } from './config/configModule';
 export { healthModule } from './health/healthModule';
+export { importsModule } from './imports/importsModule';
 export { mediaModule } from './media/mediaModule';
 export { pagesModule } from './pages/pagesModule';
 export { rateLimitsModule } from './rateLimits/rateLimitsModule';

@@ -4,5 +4,6 @@ export * from './config';
 export type * from './Endpoint';
 export * from './errors';
 export * from './health';
+export * from './imports';
 export * from './media';
 export * from './sync';
