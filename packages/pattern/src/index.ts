@@ -33,3 +33,4 @@ export { collapseWhitespace } from './document/foldText';
 export { importSectionText, type SectionBody } from './document/importSectionText';
 export * from './pageLayout/arrangePageText';
 export * from './pageLayout/arrangePhotoText';
+export * from './assembly';
