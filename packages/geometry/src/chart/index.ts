@@ -1,5 +1,6 @@
 export type { Bounds } from './bounds';
 export {
+  continueRounds,
   getFittingScale,
   getFollowingCamera,
   getPreviewCamera,

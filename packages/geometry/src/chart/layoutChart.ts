@@ -3,7 +3,7 @@ import type { Fabric, RowStructure, StitchGraph } from '../graph/stitchGraph';
 import { getBounds, translateBounds, uniteBounds, type Bounds } from './bounds';
 import { layoutFabric, type Panel } from './layout/layoutFabric';
 import type { StitchMetrics } from './layout/measureRow';
-import type { RowShape } from './layout/rowShape';
+import type { PlacedRow, RowShape } from './layout/rowShape';
 import { memoizeByIdentity } from './memoizeByIdentity';
 import { getMean } from './numbers';
 
@@ -22,6 +22,8 @@ export interface ChartRow {
 export interface ChartPanel {
   kind: Panel['kind'];
   rows: ChartRow[];
+  /** Rounds of the next panel as they would surround this one. They are outside `bounds`. */
+  outerRounds: ChartRow[];
   bounds: Bounds;
 }
 
@@ -57,23 +59,28 @@ const getShapeBounds = memoizeByIdentity(({ nodes, band }: RowShape): Bounds => 
 });
 
 /** Places `panel` with its lower edge at `bottom`, or where it is for the first panel. */
-function stackPanel({ kind, placedRows }: Panel, bottom: number | undefined): ChartPanel {
+function stackPanel({ kind, placedRows, outerRounds = [] }: Panel, bottom: number | undefined): ChartPanel {
   const ownBounds = uniteBounds(
     placedRows.map(({ shape, offsetY }) => translateBounds(getShapeBounds(shape), offsetY)),
   );
   const panelOffsetY = bottom === undefined ? 0 : bottom - ownBounds.bottom;
   const coloredShapes = new PairCache<RowShape, RowStructure, RowShape>();
-  const rows = placedRows.map(({ row: { workedRowIndex, rowNumber, structure }, shape, offsetY }) => ({
+  const toChartRow = ({ row: { workedRowIndex, rowNumber, structure }, shape, offsetY }: PlacedRow): ChartRow => ({
     key: rowNumber === null ? `foundation ${workedRowIndex}` : `row ${workedRowIndex}`,
     workedRowIndex,
     rowNumber,
     shape: coloredShapes.getOrCreate(shape, structure, () => ({ ...shape, structure })),
     offsetY: offsetY + panelOffsetY,
     bounds: getShapeBounds(shape),
-  }));
+  });
   const margin = kind === 'rounds' ? 0 : LABEL_MARGIN;
   const bounds = { ...ownBounds, left: ownBounds.left - margin, right: ownBounds.right + margin };
-  return { kind, rows, bounds: translateBounds(bounds, panelOffsetY) };
+  return {
+    kind,
+    rows: placedRows.map(toChartRow),
+    outerRounds: outerRounds.map(toChartRow),
+    bounds: translateBounds(bounds, panelOffsetY),
+  };
 }
 
 /** A foundation without chains is drawn only as a magic ring. */

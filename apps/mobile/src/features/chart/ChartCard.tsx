@@ -1,4 +1,4 @@
-import { type ChartPosition, getFollowingCamera, getPreviewCamera } from '@crochet/geometry';
+import { type ChartPosition, continueRounds, getFollowingCamera, getPreviewCamera } from '@crochet/geometry';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -50,8 +50,8 @@ export function ChartCard({
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [size, handleLayout] = useViewportSize(ESTIMATED_HEIGHT);
   const styledChart = useStyledChart(source, rowCount);
-  const scene = { styledChart, position, marks };
-  const { chart } = styledChart;
+  const chart = position ? continueRounds(styledChart.chart, position) : styledChart.chart;
+  const scene = { styledChart: { ...styledChart, chart }, position, marks };
   const camera = position ? getFollowingCamera(chart, position, size) : getPreviewCamera(chart, size);
   return (
     <>

@@ -17,13 +17,13 @@ interface ChartRowLabelProps {
   colors: Colors;
 }
 
-const MARK_RADIUS = 0.5;
-const MARK_STROKE_WIDTH = 0.08;
+const MARK_RADIUS = 0.8;
+const MARK_STROKE_WIDTH = 0.13;
 
-/** Each path is centered on the origin, in stitch widths. */
+/** Each path is centered on the origin, in multiples of the font size. */
 const MARKS: Record<MarkKind, { color: ColorName; path: string }> = {
-  note: { color: 'success', path: 'M-.22-.18H.22M-.22 0H.22M-.22 .18H.05' },
-  flag: { color: 'warning', path: 'M-.16 .3V-.27H.25L.12-.11L.25 .05H-.16' },
+  note: { color: 'success', path: 'M-.35-.29H.35M-.35 0H.35M-.35 .29H.08' },
+  flag: { color: 'warning', path: 'M-.26 .48V-.43H.4L.19-.18L.4 .08H-.26' },
 };
 
 /** The number of a row and its mark. Text is sized in screen points, since platforms lay out tiny fonts badly. */
@@ -50,7 +50,7 @@ export const ChartRowLabel = memo(function ChartRowLabel(props: ChartRowLabelPro
       {markKind && (
         <G
           testID={`chart-${markKind}-${row.workedRowIndex}`}
-          transform={[scale, 0, 0, scale, label.markX * scaleX, (label.markY + row.offsetY) * scale]}
+          transform={[fontSize, 0, 0, fontSize, label.markX * scaleX, (label.markY + row.offsetY) * scale]}
         >
           <Circle r={MARK_RADIUS} fill={colors[MARKS[markKind].color]} />
           <Path d={MARKS[markKind].path} stroke={colors.surface} strokeWidth={MARK_STROKE_WIDTH} />

@@ -115,7 +115,7 @@ describe('ChartView', () => {
       { workedRowIndex: 1, kind: 'note' },
       { workedRowIndex: 1, kind: 'flag' },
     ];
-    renderChart({ content: DISC, marks });
+    renderChart({ content: DISC, stitchIndex: 3, marks });
     const markIds = screen.getAllByTestId(/^chart-(note|flag)/).map(({ props }) => props.testID);
     expect(markIds).toEqual(['chart-note-0', 'chart-flag-1']);
   });

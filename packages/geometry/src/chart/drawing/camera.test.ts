@@ -5,7 +5,7 @@ import { interpolatePoints } from '../point';
 import { createChart } from '../testing/createChart';
 import { FLAT_SAMPLES } from '../testing/flatSamples';
 import { ROUND_SAMPLES } from '../testing/roundSamples';
-import { findCurrentRow, getFollowingCamera, getVisibleRegion } from './camera';
+import { continueRounds, findCurrentRow, getFollowingCamera, getVisibleRegion } from './camera';
 import { getRowSymbols } from './symbolChunks';
 
 const SMALL_VIEWPORT = { width: 280, height: 70 };
@@ -25,6 +25,21 @@ describe('getFollowingCamera', () => {
       expect(hiddenSymbols).toEqual([]);
     },
   );
+});
+
+describe('continueRounds', () => {
+  const getRingNumbers = (workedRowIndex) =>
+    continueRounds(createChart(ROUND_SAMPLES.ball), { workedRowIndex })
+      .rows.filter(({ shape }) => shape.band.isClosed)
+      .map(({ rowNumber }) => rowNumber);
+
+  it('surrounds the base of a ball with the next three rounds', () => {
+    expect(getRingNumbers(4)).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+  });
+
+  it('keeps the tube opened out once it is being worked', () => {
+    expect(getRingNumbers(5)).toEqual([1, 2, 3, 4, 5]);
+  });
 });
 
 describe('findCurrentRow', () => {

@@ -92,8 +92,17 @@ function getFocus({ shape, offsetY }: ChartRow, stitchIndex: number): Point {
   return { x, y: offsetY + (points.length === 2 ? getItem(points, 0).y : y) };
 }
 
-function findPanel({ panels }: Chart, { workedRowIndex }: ChartRow): ChartPanel {
+function findPanel({ panels }: Chart, workedRowIndex: number): ChartPanel {
   return panels.findLast(({ rows }) => getItem(rows, 0).workedRowIndex <= workedRowIndex) ?? getItem(panels, 0);
+}
+
+/** While `position` is in the flat base of a tube, returns the chart with further rings in place of the opened tube. */
+export function continueRounds(chart: Chart, { workedRowIndex }: ChartPosition): Chart {
+  const { outerRounds } = findPanel(chart, workedRowIndex);
+  const firstOuterRound = outerRounds[0];
+  if (!firstOuterRound) return chart;
+  const innerRows = chart.rows.filter((row) => row.workedRowIndex < firstOuterRound.workedRowIndex);
+  return { ...chart, rows: [...innerRows, ...outerRounds] };
 }
 
 /** Follows the stitch at `position`, with as much of the fabric around it as possible. */
@@ -102,7 +111,7 @@ export function getFollowingCamera(chart: Chart, position: ChartPosition, size: 
   if (!row) return getPreviewCamera(chart, size);
   const scale = clamp(size.height / (VISIBLE_ROW_COUNT * chart.rowHeight), MIN_FOLLOWING_SCALE, READING_SCALE);
   const focus = getFocus(row, position.stitchIndex);
-  const { kind, bounds } = findPanel(chart, row);
+  const { kind, bounds } = findPanel(chart, row.workedRowIndex);
   if (kind !== 'rounds')
     return constrainCamera({ ...focus, scale }, { ...chart.bounds, left: bounds.left, right: bounds.right }, size);
   const center = getCenter(bounds);

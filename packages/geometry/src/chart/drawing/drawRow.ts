@@ -100,7 +100,7 @@ function hasPath({ path }: PathLayer): boolean {
   return path !== '';
 }
 
-function isInRange(symbol: StitchRange, { stitchIndex, stitchEndIndex }: StitchRange): boolean {
+export function isInRange(symbol: StitchRange, { stitchIndex, stitchEndIndex }: StitchRange): boolean {
   return symbol.stitchEndIndex > stitchIndex && symbol.stitchIndex < stitchEndIndex;
 }
 

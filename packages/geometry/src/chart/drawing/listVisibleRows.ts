@@ -8,8 +8,8 @@ import {
   type ChartPosition,
   type ViewportSize,
 } from './camera';
-import type { RowProgress, StitchRange } from './drawRow';
-import { placeRowLabel, type RowLabel } from './placeRowLabel';
+import { isInRange, type RowProgress, type StitchRange } from './drawRow';
+import { getClearance, placeRowLabel, type RowLabel } from './placeRowLabel';
 import { findVisibleChunks, type SymbolChunk } from './symbolChunks';
 
 export interface VisibleRow {
@@ -20,6 +20,9 @@ export interface VisibleRow {
   label: RowLabel | null;
 }
 
+/** The number of a round gives way to the marker of a current stitch that is nearer than this. */
+const MARKER_CLEARANCE = 0.6;
+
 function getRowProgress(
   row: ChartRow,
   currentRow: ChartRow | undefined,
@@ -29,6 +32,13 @@ function getRowProgress(
   if (row === currentRow) return position;
   if (row.workedRowIndex === currentRow.workedRowIndex) return row.rowNumber === null ? 'worked' : 'coming';
   return row.workedRowIndex < currentRow.workedRowIndex ? 'worked' : 'coming';
+}
+
+function isUnderMarker(label: RowLabel, chunks: readonly SymbolChunk[], progress: RowProgress): boolean {
+  if (typeof progress === 'string') return false;
+  return chunks.some(({ symbols }) =>
+    symbols.some((symbol) => isInRange(symbol, progress) && getClearance(label, symbol) < MARKER_CLEARANCE),
+  );
 }
 
 /** Returns what `camera` sees. Without `position`, or past the last row, every row counts as worked. */
@@ -43,10 +53,12 @@ export function listVisibleRows(
   const isLegible = camera.scale >= MIN_LEGIBLE_SCALE;
   return chart.rows
     .filter((row) => intersectsBounds(row.bounds, row.offsetY, region))
-    .map((row) => ({
-      row,
-      progress: getRowProgress(row, currentRow, position),
-      chunks: isLegible ? findVisibleChunks(row, region) : null,
-      label: isLegible && row.rowNumber !== null ? placeRowLabel(row.shape, region) : null,
-    }));
+    .map((row) => {
+      const progress = getRowProgress(row, currentRow, position);
+      if (!isLegible) return { row, progress, chunks: null, label: null };
+      const chunks = findVisibleChunks(row, region);
+      const label = row.rowNumber === null ? null : placeRowLabel(row.shape, region);
+      const isCovered = label !== null && row.shape.band.isClosed && isUnderMarker(label, chunks, progress);
+      return { row, progress, chunks, label: isCovered ? null : label };
+    });
 }

@@ -37,7 +37,7 @@ const SUFFICIENT_CLEARANCE = 0.3;
 const DISTANCE_PENALTY = 0.02;
 
 /** Returns the distance from `point` to the outline of `symbol`, which is taken to be a disc or a thick line. */
-function getClearance(point: Point, { foot, top, stitch }: ChartSymbol): number {
+export function getClearance(point: Point, { foot, top, stitch }: ChartSymbol): number {
   if (stitch?.height === 1) {
     return getDistance(point, interpolatePoints(foot, top, 0.5)) - (stitch.group === 'basic' ? 0.3 : 0.5);
   }

@@ -16,10 +16,13 @@ export interface Panel {
   /** `tube` holds rounds that do not lie flat, drawn as if the tube were cut open at the start of the round. */
   kind: 'rows' | 'rounds' | 'tube';
   placedRows: PlacedRow[];
+  /** For the flat base of a tube, the first rounds of the tube placed as further rings. */
+  outerRounds?: PlacedRow[];
 }
 
 /** A round lies flat enough to be drawn as a ring while its stitches fill this fraction of the ring. */
 const MIN_FLAT_FILL = 0.6;
+const OUTER_ROUND_COUNT = 3;
 
 function getRowHeight({ structure }: GraphRow, metrics: StitchMetrics): number {
   const { heights } = measureRow(structure, metrics);
@@ -114,9 +117,13 @@ export function layoutFabric(fabric: Fabric, isInRounds: boolean, metrics: Stitc
     return [{ kind: 'tube', placedRows: bendRows([foundation.placedRow, ...placedRows]) }];
   }
   const flatCount = countFlatRounds(rows, foundation, metrics);
-  const base = layoutFlatFabric({ ...fabric, rows: rows.slice(0, flatCount) }, true, metrics);
+  const base = layoutFlatFabric({ ...fabric, rows: rows.slice(0, flatCount + OUTER_ROUND_COUNT) }, true, metrics);
   if (flatCount === rows.length) return [base];
   const tubeLength = getTubeLength(rows.slice(flatCount - 1), metrics);
   const edge = unrollEdge(getItem(rows, flatCount - 1), tubeLength, metrics);
-  return [base, { kind: 'tube', placedRows: layoutRows(rows.slice(flatCount), edge, { metrics, tubeLength }) }];
+  const outerIndex = base.placedRows.findIndex(({ row }) => row === rows[flatCount]);
+  return [
+    { ...base, placedRows: base.placedRows.slice(0, outerIndex), outerRounds: base.placedRows.slice(outerIndex) },
+    { kind: 'tube', placedRows: layoutRows(rows.slice(flatCount), edge, { metrics, tubeLength }) },
+  ];
 }
