@@ -22,6 +22,12 @@ describe('layoutPhysicalFabric', () => {
     expect(rows.map(({ isReversed }) => isReversed)).toEqual([false, true, false]);
   });
 
+  it('keeps the last row of a long mesh level', () => {
+    const { stitches } = layoutSample(FLAT_SAMPLES.mesh.replace('Rows 4-7', 'Rows 4-201')).at(-1);
+    const levels = stitches.filter(({ kind }) => kind === 'stitch').map(({ top }) => top.y);
+    expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(2.5);
+  });
+
   it('stands a stitch square to the slope of a ripple', () => {
     const { base, top, direction } = layoutSample(FLAT_SAMPLES.ripple)[3].stitches[15];
     expect((top.x - base.x) * direction.x + (top.y - base.y) * direction.y).toBeCloseTo(0, 1);

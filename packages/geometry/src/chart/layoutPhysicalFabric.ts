@@ -39,7 +39,9 @@ export interface PhysicalRow {
 
 /** The heights of a slip stitch, sc, hdc, dc, tr, dtr and trtr as multiples of the height of sc. */
 const RELATIVE_HEIGHTS = [0.4, 1, 1.55, 2.1, 3, 3.9, 4.8];
-const CHAIN_LENGTH = 0.85;
+const CHAIN_LENGTH = 0.8;
+/** Lace is blocked until its rows are level. Solid fabric keeps the wedge that stacked short stitches make. */
+const MAX_LACE_SAG = 1;
 
 function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[] {
   const { nodes, attachments } = row.structure;
@@ -71,11 +73,12 @@ function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[
  * `stitchAspectRatio` is the width of a single crochet divided by its height.
  */
 export function layoutPhysicalFabric(fabric: Fabric, isInRounds: boolean, stitchAspectRatio: number): PhysicalRow[] {
+  const isLace = fabric.rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'chain'));
   const metrics: StitchMetrics = {
     heights: RELATIVE_HEIGHTS.map((height) => height / stitchAspectRatio),
     chainLength: CHAIN_LENGTH,
     turningChainWidth: 0,
-    maxSag: Infinity,
+    maxSag: isLace ? MAX_LACE_SAG : Infinity,
   };
   return layoutFlatFabric(fabric, isInRounds, metrics).placedRows.map((placedRow) => ({
     workedRowIndex: placedRow.row.workedRowIndex,
