@@ -1,4 +1,4 @@
-import { createBatchedLookup } from '../../database/createBatchedLookup';
+import { batchCalls } from '../../database/batchCalls';
 import type { Database } from '../../database/openDatabase';
 import type { UserRow } from './users';
 
@@ -22,7 +22,7 @@ const FIND_SESSIONS = {
  * PostgreSQL on one cached plan of index lookups; a plain join is planned again for each array.
  */
 export function createSessionLookup({ systemPool }: Database): SessionLookup {
-  return createBatchedLookup(async (tokenHashes: Buffer[]) => {
+  return batchCalls(async (tokenHashes: Buffer[]) => {
     const { rows } = await systemPool.query<SessionRow>({ ...FIND_SESSIONS, values: [tokenHashes] });
     return rows;
   });

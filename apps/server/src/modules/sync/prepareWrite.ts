@@ -3,6 +3,8 @@ import { hash } from 'node:crypto';
 import { MAX_RECORD_BYTES, type PushResult, recordEnvelopeSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
+import type { RecordsTable } from './tables';
+
 /** An `updatedAt` further ahead of the server's clock than this is clamped. */
 const CLOCK_SKEW_TOLERANCE_MS = 2000;
 /** Far below the depth at which JSON.stringify overflows the stack. */
@@ -25,14 +27,7 @@ const storableRecordSchema = recordEnvelopeSchema.extend({
 });
 
 /** One element of the `writes` parameter of `push_records`. */
-interface Write {
-  id: string;
-  kind: string;
-  schema_version: number;
-  data: string;
-  updated_at: Date;
-  device_id: string;
-  deleted_at: Date | null;
+export interface Write extends Omit<RecordsTable, 'owner_id' | 'revision'> {
   write_hash: string;
   is_in_future: boolean;
 }

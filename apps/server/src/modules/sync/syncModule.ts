@@ -4,6 +4,7 @@ import type { ServerModule } from '../../ServerModule';
 import { addDays } from '../../time';
 import { authorizeRequest, getUser } from '../auth/authorization';
 import { ChangeNotifier } from './ChangeNotifier';
+import { createPushCommitter } from './createPushCommitter';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 
@@ -11,6 +12,7 @@ const CLAMPED_WRITE_RETENTION_DAYS = 365;
 
 export const syncModule: ServerModule = {
   registerRoutes(server, context) {
+    const commitPush = createPushCommitter(context);
     const notifier = new ChangeNotifier(context);
     server.addHook('onReady', () => notifier.start());
     server.addHook('preClose', () => notifier.stop());
@@ -21,7 +23,11 @@ export const syncModule: ServerModule = {
       bodyLimit: MAX_PUSH_BYTES,
       handler: async (request) => {
         const userId = getUser(request).id;
-        const results = await pushRecords(context, userId, request.body.records);
+        const results = await pushRecords(commitPush, {
+          userId,
+          candidates: request.body.records,
+          now: context.clock.now(),
+        });
         // Also after a replay: the first attempt may have ended between its commit and its notification.
         notifier.publishChange(userId);
         return { results };
