@@ -69,12 +69,16 @@ BEGIN
   FOR incoming IN
     SELECT * FROM json_to_recordset(writes) AS (
       id uuid, kind text, schema_version integer, data text, updated_at timestamptz, device_id text,
-      deleted_at timestamptz, write_hash text, is_in_future boolean)
+      deleted_at timestamptz, write_hash text, is_in_future boolean, seen_updated_at timestamptz, seen_device_id text)
   LOOP
     current_revision := current_revision + 1;
     is_changed := false;
 
-    IF NOT EXISTS (SELECT FROM clamped_writes WHERE write_hash = incoming.write_hash) THEN
+    -- Skip a replay, and a write over a version that its client has not seen.
+    IF NOT EXISTS (SELECT FROM clamped_writes WHERE write_hash = incoming.write_hash) AND NOT EXISTS (
+      SELECT FROM records
+      WHERE id = incoming.id AND (updated_at, device_id) > (incoming.seen_updated_at, incoming.seen_device_id))
+    THEN
       IF incoming.is_in_future THEN
         INSERT INTO clamped_writes (write_hash, received_at) VALUES (incoming.write_hash, server_time);
         -- Clamping must not move a write before the version that it replaces.

@@ -12,7 +12,7 @@ export const MAX_PULL_WAIT_SECONDS = 25;
 
 const pushResultSchema = z.discriminatedUnion('status', [
   z.object({
-    /** `unchanged` means that the write is a replay, or lost to a later one. Both statuses acknowledge it. */
+    /** `unchanged` means that the write is a replay, lost to a later one, or had an outdated `serverVersion`. */
     status: z.enum(['stored', 'unchanged']),
     id: z.string(),
     /** The server's version, for the client to adopt. Its `updatedAt` may have been clamped. */
@@ -33,7 +33,11 @@ export const pushRecordsEndpoint = {
   url: '/sync/push',
   schema: {
     summary: 'Stores each record whose (updatedAt, deviceId) is greater than that of the stored version',
-    /** Each element is a RecordEnvelope. It is validated separately, so that an invalid one blocks no other. */
+    /**
+     * Each element is a RecordEnvelope. It is validated separately, so that an invalid one blocks no other. Its optional
+     * `serverVersion` is the `{ updatedAt, deviceId }` of the latest stored version that the client has seen, or `null`
+     * for none; a later stored version is then not overwritten.
+     */
     body: z.object({ records: z.array(z.looseObject({ id: z.string() })).max(MAX_PUSH_RECORD_COUNT) }),
     /** Match results by `id`. Records past a response of MAX_PUSH_BYTES get no result and must be sent again. */
     response: { 200: z.object({ results: z.array(pushResultSchema) }) },

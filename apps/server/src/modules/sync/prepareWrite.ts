@@ -15,11 +15,14 @@ const timestampSchema = recordEnvelopeSchema.shape.updatedAt
   .transform((timestamp) => new Date(timestamp))
   .refine((date) => date.getUTCFullYear() >= 1, 'year must be >= 1');
 
+const deviceIdSchema = recordEnvelopeSchema.shape.deviceId.regex(PRINTABLE_ASCII);
+
 /** Also excludes the values that PostgreSQL rejects, since one of them would fail the whole batch. */
 const storableRecordSchema = recordEnvelopeSchema.extend({
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
-  deviceId: recordEnvelopeSchema.shape.deviceId.regex(PRINTABLE_ASCII),
+  deviceId: deviceIdSchema,
+  serverVersion: z.object({ updatedAt: timestampSchema, deviceId: deviceIdSchema }).nullish(),
   data: z
     .unknown()
     .refine((data) => data !== undefined, 'data is required')
@@ -30,16 +33,20 @@ const storableRecordSchema = recordEnvelopeSchema.extend({
 export interface Write extends Omit<RecordsTable, 'owner_id' | 'revision'> {
   write_hash: string;
   is_in_future: boolean;
+  /** The latest stored version that the client has seen. Without it, the write is unconditional. */
+  seen_updated_at?: Date | '-infinity';
+  seen_device_id?: string;
 }
 
 type Rejection = Extract<PushResult, { status: 'rejected' }>;
 
 export function prepareWrite(candidate: { id: string }, now: Date): { status: 'valid'; write: Write } | Rejection {
   const { id } = candidate;
-  const { data: record, error } = storableRecordSchema.safeParse(candidate);
+  const { data: parsed, error } = storableRecordSchema.safeParse(candidate);
   if (error) {
     return { status: 'rejected', id, code: 'invalid_record', message: z.prettifyError(error) };
   }
+  const { serverVersion, ...record } = parsed;
   const data = JSON.stringify(record.data);
   const byteCount = Buffer.byteLength(data);
   if (byteCount > MAX_RECORD_BYTES) {
@@ -58,6 +65,8 @@ export function prepareWrite(candidate: { id: string }, now: Date): { status: 'v
       deleted_at: record.deletedAt,
       write_hash: hash('sha256', JSON.stringify(record), 'base64'),
       is_in_future: record.updatedAt.getTime() > now.getTime() + CLOCK_SKEW_TOLERANCE_MS,
+      seen_updated_at: serverVersion === null ? '-infinity' : serverVersion?.updatedAt,
+      seen_device_id: serverVersion?.deviceId,
     },
   };
 }

@@ -139,3 +139,44 @@ it('bounds the response when small writes lose to a large record', async () => {
 
   expect(results).toHaveLength(6);
 });
+
+describe('with serverVersion', () => {
+  const stored = createRecord();
+  const storedVersion = { updatedAt: stored.updatedAt, deviceId: stored.deviceId };
+  const edit = { ...stored, updatedAt: '2020-01-01T13:00:00.000Z', deviceId: 'tablet', data: { text: 'Edited' } };
+
+  beforeEach(async () => {
+    await pushRecords(user, [stored]);
+  });
+
+  it('overwrites the version that the client has seen', async () => {
+    const [result] = await pushRecords(user, [{ ...edit, serverVersion: storedVersion }]);
+
+    expect(result.record).toEqual(edit);
+  });
+
+  it('stores a new record', async () => {
+    const [result] = await pushRecords(user, [{ ...createRecord(), serverVersion: null }]);
+
+    expect(result.status).toBe('stored');
+  });
+
+  it.each([
+    null,
+    { ...storedVersion, updatedAt: '2020-01-01T11:00:00.000Z' },
+    { ...storedVersion, deviceId: 'Tablet' },
+  ])('keeps a version later than %j', async (serverVersion) => {
+    const [result] = await pushRecords(user, [{ ...edit, serverVersion }]);
+
+    expect(result).toEqual({ status: 'unchanged', id: stored.id, record: stored });
+  });
+
+  it('does not treat the retry of a skipped future write as a replay', async () => {
+    const futureEdit = { ...edit, updatedAt: '2020-02-01T00:00:00.000Z' };
+    await pushRecords(user, [{ ...futureEdit, serverVersion: null }]);
+
+    const [result] = await pushRecords(user, [{ ...futureEdit, serverVersion: storedVersion }]);
+
+    expect(result.status).toBe('stored');
+  });
+});
