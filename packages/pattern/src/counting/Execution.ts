@@ -7,6 +7,7 @@ import type { Choice, Interpretation } from './Interpretation';
 import type { RowPlan } from './planRow';
 import type { RowContext } from './rowContext';
 import { createStitchLimitError, RowOutput } from './RowOutput';
+import type { Track } from './Track';
 
 export const RING_TARGET: StitchTarget = { kind: 'ring', rowOffset: 0, indexes: [] };
 
@@ -21,6 +22,11 @@ export interface RowSetup {
   sizeIndex: number;
   sizeCount: number;
   isRound: boolean;
+  /** True when the row is worked in the direction opposite to the previous row. */
+  isTurned: boolean;
+  isInRing: boolean;
+  /** The previous row; `null` when it is unknown. */
+  track: Track | null;
   baseStitch: StitchDefinition;
 }
 

@@ -1,13 +1,13 @@
 import type { StitchTarget } from '../expansion/expandedRow';
 import type { TargetNoun } from '../parser/syntaxTree';
-import { createAssumedFabric, type Fabric, memoize } from './fabric';
+import { createAssumedFabric, type Fabric } from './fabric';
 import { type Feature, Layout } from './Layout';
 
 /** The slots that a row is worked along: the previous row, or a chain. Positions count in the working direction. */
 export class Track {
   readonly fabric: Fabric;
   readonly isReversed: boolean;
-  readonly getLayout: () => Layout;
+  private layout: Layout | null = null;
   /** The index of the first slot in the row that holds it; `null` when that is the previous row. */
   private readonly ownRowIndex: number | null;
 
@@ -15,9 +15,6 @@ export class Track {
     this.fabric = fabric;
     this.isReversed = isReversed;
     this.ownRowIndex = ownRowIndex;
-    this.getLayout = memoize(
-      () => new Layout(isReversed ? [...fabric.getSlots()].reverse() : fabric.getSlots(), fabric.isRound),
-    );
   }
 
   /** Creates the track of `length` chains that the row itself made, starting at its stitch `firstIndex`. */
@@ -71,5 +68,11 @@ export class Track {
       feature = this.findFeature(noun, feature.start + feature.length, end);
     }
     return features;
+  }
+
+  private getLayout(): Layout {
+    const { fabric, isReversed } = this;
+    this.layout ??= new Layout(isReversed ? [...fabric.getSlots()].reverse() : fabric.getSlots(), fabric.isRound);
+    return this.layout;
   }
 }

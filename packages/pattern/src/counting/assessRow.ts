@@ -1,11 +1,13 @@
 import type { TotalNode } from '../parser/syntaxTree';
 import { getConsumedCount, isAwkward, listStitchTotals, matchesStitchTotals, sumTotals } from './compareCounts';
-import { executeRow, type RowOutcome, type RowRequest } from './executeRow';
+import { executeRow, type RowRequest } from './executeRow';
+import type { Execution } from './Execution';
 import type { Choice } from './Interpretation';
 import type { RowContext } from './rowContext';
 
 /** How well one interpretation fits the previous row and the stated totals. */
-export interface Assessment extends RowOutcome {
+export interface Assessment {
+  execution: Execution;
   context: RowContext;
   consumedCount: number | null;
   /** `null` when the row states no stitch total. */
@@ -34,7 +36,7 @@ function assessInterpretation(
   context: RowContext,
   flips: readonly Choice[],
 ): Assessment {
-  const { execution, isTurned, record } = executeRow(request, context, flips);
+  const execution = executeRow(request, context, flips);
   const { cursor, output } = execution;
   const stitchTotals = listStitchTotals(totals);
   const spaceCount = sumTotals(
@@ -60,8 +62,6 @@ function assessInterpretation(
     : COSTS.uncountable;
   return {
     execution,
-    isTurned,
-    record,
     context,
     consumedCount,
     matchesTotal,

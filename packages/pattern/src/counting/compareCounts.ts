@@ -15,7 +15,7 @@ export function listStitchTotals(totals: readonly TotalNode[]): TotalNode[] {
   return stitchTotals.some(({ stitch }) => stitch?.group !== 'special') ? stitchTotals : [];
 }
 
-export function getTotalValue({ quantity: { values } }: TotalNode, sizeIndex: number): number {
+function getTotalValue({ quantity: { values } }: TotalNode, sizeIndex: number): number {
   return values[Math.min(sizeIndex, values.length - 1)] ?? 0;
 }
 
@@ -23,23 +23,26 @@ export function sumTotals(totals: readonly TotalNode[], sizeIndex: number): numb
   return totals.length > 0 ? totals.reduce((sum, total) => sum + getTotalValue(total, sizeIndex), 0) : null;
 }
 
+/** Lists what "18 dc" may count in a mixed row: the plain dc, those and the dc2tog, or every stitch made of dc. */
+function listNamedCounts({ output }: Execution, named: StitchDefinition): number[] {
+  const predicates: ((stitch: StitchDefinition) => boolean)[] = [
+    ({ id }) => id === named.id,
+    (stitch) => matchesStitch(stitch, named),
+    ({ baseId }) => baseId === named.baseId,
+  ];
+  return predicates.map((isNamed) =>
+    [...output.stitchCounts].reduce((sum, [stitch, count]) => sum + (isNamed(stitch) ? count : 0), 0),
+  );
+}
+
 /** True when the row makes the stated stitches. "18 dc" can count every stitch of the row, or only its dc. */
-export function matchesStitchTotals({ output, setup }: Execution, totals: readonly TotalNode[]): boolean {
-  const countStitches = (predicate: (stitch: StitchDefinition) => boolean): number =>
-    [...output.stitchCounts].reduce((sum, [stitch, count]) => sum + (predicate(stitch) ? count : 0), 0);
+export function matchesStitchTotals(execution: Execution, totals: readonly TotalNode[]): boolean {
+  const { sizeIndex } = execution.setup;
   return (
-    sumTotals(totals, setup.sizeIndex) === output.producedCount ||
-    totals.every((total) => {
-      const { stitch: named } = total;
-      return (
-        named !== null &&
-        [
-          countStitches(({ id }) => id === named.id),
-          countStitches((stitch) => matchesStitch(stitch, named)),
-          countStitches(({ baseId }) => baseId === named.baseId),
-        ].includes(getTotalValue(total, setup.sizeIndex))
-      );
-    })
+    sumTotals(totals, sizeIndex) === execution.output.producedCount ||
+    totals.every(
+      (total) => total.stitch && listNamedCounts(execution, total.stitch).includes(getTotalValue(total, sizeIndex)),
+    )
   );
 }
 

@@ -21,14 +21,6 @@ export interface RowRequest {
   sizeCount: number;
 }
 
-/** The result of one interpretation of a row in one context. */
-export interface RowOutcome {
-  execution: Execution;
-  isTurned: boolean;
-  /** Executes the row again, listing each stitch. */
-  record: () => RowOutput;
-}
-
 /** True when stitches without a placement go into a ring, which "Rnd 1: 6 sc" implies. */
 function startsInRing({ plan, isFirstRow, unit }: RowRequest, context: RowContext): boolean {
   const hasChain = context.pendingNodes.length > 0 || plan.nodes.some((node) => node.kind === 'chain');
@@ -79,38 +71,51 @@ export function listCarriedNodes(plan: RowPlan, isRoundRow: boolean): readonly I
   return plan.hasClosingTurn || plan.hasClosingJoin || isShort ? plan.trailingChainNodes : NO_NODES;
 }
 
-export function executeRow(request: RowRequest, context: RowContext, flips: readonly Choice[]): RowOutcome {
+function createSetup(request: RowRequest, context: RowContext, flips: readonly Choice[]): RowSetup {
   const { plan, sizeIndex, sizeCount } = request;
-  const setup: RowSetup = {
+  const isRoundRow = isRound(request, context);
+  const isInRing = startsInRing(request, context);
+  const fabric = isInRing ? null : context.fabric;
+  const isTurnImplied = !isRoundRow && !context.isFastenedOff && context.isRound !== null;
+  const isTurned = context.isTurnPending || plan.hasOpeningTurn || isTurnImplied;
+  return {
     plan,
     context,
     interpretation: new Interpretation(context.preferences, flips),
     sizeIndex,
     sizeCount,
-    isRound: isRound(request, context),
+    isRound: isRoundRow,
+    isTurned,
+    isInRing,
+    track: fabric && new Track(fabric, fabric.isFoundation ? !context.isRound : isTurned),
     baseStitch: plan.baseStitch ?? context.baseStitch,
   };
-  const isInRing = startsInRing(request, context);
-  const fabric = isInRing ? null : context.fabric;
-  const isTurnImplied = !setup.isRound && !context.isFastenedOff && context.isRound !== null;
-  const isTurned = context.isTurnPending || plan.hasOpeningTurn || isTurnImplied;
-  const track = fabric && new Track(fabric, fabric.isFoundation ? !context.isRound : isTurned);
-
-  const execute = (isRecording: boolean): Execution => {
-    const execution = new Execution(setup, new RowOutput(isRecording));
-    execution.output.colorKey = context.colorKey;
-    execution.cursor.enterTrack(track);
-    execution.isInRing = isInRing;
-    execution.hasUsedChain = fabric?.isFoundation ?? false;
-    workRow(execution, listCarriedNodes(plan, setup.isRound));
-    execution.isGuess ||= execution.cursor.hasLeftTrack || plan.hasInstructiveRemark;
-    execution.isCountable &&= !execution.hasUnmeasuredRun;
-    return execution;
-  };
-  return { execution: execute(false), isTurned, record: () => execute(true).output };
 }
 
-export function createFabric({ execution, record }: RowOutcome): Fabric {
+function runExecution(setup: RowSetup, output: RowOutput): Execution {
+  const { plan, context, track } = setup;
+  const execution = new Execution(setup, output);
+  output.colorKey = context.colorKey;
+  execution.cursor.enterTrack(track);
+  execution.isInRing = setup.isInRing;
+  execution.hasUsedChain = track?.fabric.isFoundation ?? false;
+  workRow(execution, listCarriedNodes(plan, setup.isRound));
+  execution.isGuess ||= execution.cursor.hasLeftTrack || plan.hasInstructiveRemark;
+  execution.isCountable &&= !execution.hasUnmeasuredRun;
+  return execution;
+}
+
+/** Works a row under the interpretation that `flips` describes, keeping only its counts. */
+export function executeRow(request: RowRequest, context: RowContext, flips: readonly Choice[]): Execution {
+  return runExecution(createSetup(request, context, flips), new RowOutput(false));
+}
+
+/** Works the row of `setup` again, listing each stitch. */
+export function recordStitches(setup: RowSetup): RowOutput {
+  return runExecution(setup, new RowOutput(true)).output;
+}
+
+export function createFabric(execution: Execution): Fabric {
   const { output, setup } = execution;
   const chainStitch = findStatedRule(execution)?.stitch ?? setup.baseStitch;
   return {
@@ -120,6 +125,6 @@ export function createFabric({ execution, record }: RowOutcome): Fabric {
     stitches: [...output.stitchCounts.keys()].filter(({ id }) => id !== 'ch'),
     isRound: setup.isRound,
     isFoundation: setup.plan.stitchNodes.length === 0 && !execution.dependsOnPrevious,
-    getSlots: memoize(() => listSlots(record().stitches, chainStitch)),
+    getSlots: memoize(() => listSlots(recordStitches(setup).stitches, chainStitch)),
   };
 }

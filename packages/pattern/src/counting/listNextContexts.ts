@@ -96,7 +96,7 @@ export function createContextFromTotals(
 
 function createContextFromStitches(request: RowRequest, assessment: Assessment, isCertain: boolean): RowContext {
   const { execution, context } = assessment;
-  const next = advanceContext(request, context, createFabric(assessment), isCertain);
+  const next = advanceContext(request, context, createFabric(execution), isCertain);
   const isClosed = execution.isInRing || execution.isOval;
   next.isRound = next.fabric?.isFoundation
     ? request.plan.nodes.some((node) => node.kind === 'join')

@@ -6,6 +6,7 @@ import type {
   InstructionNode,
   Placement,
   StitchNode,
+  TargetNoun,
 } from '../parser/syntaxTree';
 import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
 import { NO_NODES } from './rowContext';
@@ -40,6 +41,13 @@ export interface RowPlan {
   /** True when a remark among the stitches may change what they are worked into. */
   hasInstructiveRemark: boolean;
   isReadable: boolean;
+}
+
+const LACE_TARGET_KINDS: readonly TargetNoun['kind'][] = ['space', 'chain', 'group', 'corner'];
+const RING_TARGET_KINDS: readonly TargetNoun['kind'][] = ['ring'];
+
+function hasTarget(nodes: readonly { placements: Placement[] }[], kinds: readonly TargetNoun['kind'][]): boolean {
+  return nodes.some(({ placements }) => placements.some(({ target }) => kinds.includes(target.kind)));
 }
 
 export function hasDirective(nodes: readonly InstructionNode[], directive: DirectiveNode['directive']): boolean {
@@ -99,8 +107,6 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
   const trailingChainNodes = listTrailingChainNodes(closingNodes);
   const stitchNodes = descendants.filter((node) => node.kind === 'stitch');
   const placeables = descendants.filter(isPlaceable);
-  const hasTarget = (kind: Placement['target']['kind']): boolean =>
-    placeables.some(({ placements }) => placements.some(({ target }) => target.kind === kind));
   const baseId = stitchNodes.find(({ stitch }) => stitch.baseId !== null)?.stitch.baseId;
   const firstMovementIndex = nodes.findIndex(isMovement);
   const chainRule = descendants.find((node) => node.kind === 'chainRule');
@@ -114,12 +120,12 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     evenShaping: descendants.find((node) => node.kind === 'evenShaping') ?? null,
     recipes: descendants.some((node) => node.kind === 'definition') ? listRecipes(allNodes) : [],
     isTerse: placeables.every(({ placements }) => placements.length === 0),
-    hasSpaceTarget: hasTarget('space') || hasTarget('chain') || hasTarget('group') || hasTarget('corner'),
+    hasSpaceTarget: hasTarget(placeables, LACE_TARGET_KINDS),
     hasInnerChain: descendants.some(
       (node) =>
         node.kind === 'chain' && node.start > (stitchNodes[0]?.start ?? 0) && !trailingChainNodes.includes(node),
     ),
-    hasRing: hasTarget('ring') || allNodes.some((node) => node.kind === 'ring'),
+    hasRing: hasTarget(placeables, RING_TARGET_KINDS) || allNodes.some((node) => node.kind === 'ring'),
     hasOpeningTurn: hasDirective(firstMovementIndex === -1 ? nodes : nodes.slice(0, firstMovementIndex), 'turn'),
     hasClosingTurn: hasDirective(closingNodes, 'turn'),
     hasClosingJoin: closingNodes.some((node) => node.kind === 'join'),

@@ -1,3 +1,4 @@
+import type { RepeatPass } from '../expansion/expandedRow';
 import { createPlacement, isAnnotation, TO_END } from '../parser/nodes';
 import type { ChainNode, DirectiveNode, InstructionNode, JoinNode, RepeatNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
@@ -50,6 +51,16 @@ function resolvePasses(execution: Execution, node: RepeatNode, tail: Tail): Pass
   return { fullCount: passCount - (lastPassLength === null ? 0 : 1), partialLength: lastPassLength ?? 0 };
 }
 
+function workPass(execution: Execution, nodes: readonly InstructionNode[], pass: RepeatPass): void {
+  const { output } = execution;
+  const { repeats } = output;
+  if (output.isRecording && !output.isRunLocked) {
+    output.repeats = [...repeats, pass];
+  }
+  workNodes(execution, nodes);
+  output.repeats = repeats;
+}
+
 function workRepeat(execution: Execution, node: RepeatNode, tail: Tail): void {
   if (isImplicitGroup(execution, node)) {
     workStitch(
@@ -70,21 +81,14 @@ function workRepeat(execution: Execution, node: RepeatNode, tail: Tail): void {
     execution.isCountable = false;
     return;
   }
-  const { output } = execution;
-  const { repeats } = output;
-  const count = passes.fullCount + (passes.partialLength > 0 ? 1 : 0);
-  const workPass = (index: number, nodes: readonly InstructionNode[] = node.children): void => {
-    if (output.isRecording && !output.isRunLocked) {
-      output.repeats = [...repeats, { span: { start: node.start, end: node.end }, index, count }];
-    }
-    workNodes(execution, nodes);
-  };
+  const { fullCount, partialLength } = passes;
+  const count = fullCount + (partialLength > 0 ? 1 : 0);
+  const span = { start: node.start, end: node.end };
   execution.passCounts.push([node, count]);
-  execution.repeat(passes.fullCount, workPass);
-  if (passes.partialLength > 0) {
-    workPass(passes.fullCount, node.children.slice(0, passes.partialLength));
+  execution.repeat(fullCount, (index) => workPass(execution, node.children, { span, index, count }));
+  if (partialLength > 0) {
+    workPass(execution, node.children.slice(0, partialLength), { span, index: fullCount, count });
   }
-  output.repeats = repeats;
 }
 
 /** A chain within a row is a space, unless the row works back along it or says that it is a stitch. */

@@ -140,7 +140,8 @@ export function expandSection(
       stitches: getOrCreate(recording.stitchesByPrevious, previous, () => resolveTargets(recording, previous)),
       runs: recording.runs,
       producedCount: counted.producedCount,
-      isTurned: workedRowIndex > 0 && (counted.assessment?.isTurned ?? section.constructionType === 'flatRows'),
+      isTurned:
+        workedRowIndex > 0 && (counted.assessment?.execution.setup.isTurned ?? section.constructionType === 'flatRows'),
       sourceText,
     };
   };

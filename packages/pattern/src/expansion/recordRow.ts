@@ -1,5 +1,6 @@
 import type { CountedRow } from '../counting/countStitches';
 import { createUnknownTarget } from '../counting/Cursor';
+import { recordStitches } from '../counting/executeRow';
 import { isSlot } from '../counting/fabric';
 import { INITIAL_CONTEXT } from '../counting/rowContext';
 import { RowOutput } from '../counting/RowOutput';
@@ -27,7 +28,7 @@ function recordPlaceholders({ nextContexts: [context = INITIAL_CONTEXT] }: Count
 }
 
 export function recordRow(row: CountedRow): Recording {
-  const { stitches, runs } = row.assessment?.record() ?? recordPlaceholders(row);
+  const { stitches, runs } = row.assessment ? recordStitches(row.assessment.execution.setup) : recordPlaceholders(row);
   return { stitches, runs: runs.filter(({ stitchCount }) => stitchCount > 0) };
 }
 

@@ -71,10 +71,10 @@ export class TokenStream {
     return isMatch;
   }
 
-  /** Consumes the next tokens if their texts are `texts`, and otherwise none. */
-  acceptSequence(...texts: string[]): boolean {
-    const isMatch = texts.every((text, offset) => this.isAt(text, offset));
-    this.index += isMatch ? texts.length : 0;
+  /** Consumes the next two tokens if both match, and otherwise neither. */
+  acceptSequence(firstText: string, secondText: string): boolean {
+    const isMatch = this.isAt(firstText) && this.isAt(secondText, 1);
+    this.index += isMatch ? 2 : 0;
     return isMatch;
   }
 

@@ -72,17 +72,14 @@ export function findLastInstruction(nodes: readonly InstructionNode[]): Instruct
   return nodes.findLast((node) => !isAnnotation(node));
 }
 
-/** Lists `nodes` and their descendants in text order. A node that two repeats share is listed once. */
-export function flattenNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
-  const visited = new Set<InstructionNode>();
-  const visitNode = (node: InstructionNode): void => {
-    if (!visited.has(node)) {
-      visited.add(node);
-      if (node.kind === 'repeat' || node.kind === 'group') {
-        node.children.forEach(visitNode);
-      }
+/** Lists `nodes` and their descendants in text order, each once. */
+export function flattenNodes(nodes: readonly InstructionNode[], flattened: InstructionNode[] = []): InstructionNode[] {
+  for (const node of nodes) {
+    flattened.push(node);
+    // The children of "then from * to ** once" are nodes that precede it.
+    if ((node.kind === 'repeat' || node.kind === 'group') && (node.children.at(-1)?.end ?? 0) > node.start) {
+      flattenNodes(node.children, flattened);
     }
-  };
-  nodes.forEach(visitNode);
-  return [...visited];
+  }
+  return flattened;
 }

@@ -42,9 +42,10 @@ function parseChildren(stream: TokenStream, parent: Sequence): InstructionNode[]
 
 /** Parses a clause that starts with a stitch or a quantity. In "(ch 3 counts as dc)" the chain is only a subject. */
 function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | null {
+  const isPlainStitch = (stream.peek().stitch ?? stream.peek(1).stitch)?.baseId;
+  const chain = isPlainStitch ? null : ((sequence.depth > 0 ? parseChainRule(stream) : null) ?? parseChain(stream));
   return (
-    (sequence.depth > 0 ? parseChainRule(stream) : null) ??
-    parseChain(stream) ??
+    chain ??
     parseShaping(stream) ??
     parseDefinition(stream) ??
     parseStitchClause(stream, sequence) ??

@@ -118,6 +118,9 @@ export function parseRowLoop(stream: TokenStream): InstructionNode | null {
 
 /** Parses "shell made". */
 export function parseDefinition(stream: TokenStream): InstructionNode | null {
+  if (!stream.isAt('made', 1) && !stream.isAt('made', 2) && !stream.isAt('made', 3)) {
+    return null;
+  }
   const startIndex = stream.index;
   const { start } = stream.peek();
   stream.index += stream.peek().values.length > 0 && stream.isAt('made', 2) ? 1 : 0;

@@ -6,12 +6,16 @@ import type { Placement, StitchNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const MOVEMENT_VERBS = createWordSet('yo yoh yrh draw');
-const MOVEMENT_PHRASES = createWordSet('yarn-over insert-hook insert-your pull-up pull-through pull-yarn pull-a');
+const MOVEMENT_OBJECTS = new Map([
+  ['yarn', createWordSet('over')],
+  ['insert', createWordSet('hook your')],
+  ['pull', createWordSet('up through yarn a')],
+]);
 const MOVEMENT_CONNECTIVES = createWordSet('. , ; ( ) - and then');
 
 export function isHookMovement(token: Token, following: Token | undefined): boolean {
-  const isVerb = token.kind === 'word' && MOVEMENT_VERBS.has(token.text);
-  return isVerb || (following?.kind === 'word' && MOVEMENT_PHRASES.has(`${token.text}-${following.text}`));
+  const objects = MOVEMENT_OBJECTS.get(token.text);
+  return MOVEMENT_VERBS.has(token.text) || (objects?.has(following?.text ?? '') ?? false);
 }
 
 /** Counts the stitches that movements such as "(yo, pull up a loop in next st) twice" insert the hook into. */

@@ -51,7 +51,10 @@ export function parseMultiplier(stream: TokenStream): Multiplier | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
   const isBracketed = stream.accept('(');
-  const count = stream.peek().kind === 'punctuation' ? null : parseRepeatCount(stream);
+  const count =
+    stream.peek().kind === 'punctuation' || (stream.peek().kind === 'number' && stream.isAtClauseEnd(1))
+      ? null
+      : parseRepeatCount(stream);
   if (!count || (isBracketed && !stream.accept(')'))) {
     return stream.backtrack(startIndex);
   }

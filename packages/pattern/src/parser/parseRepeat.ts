@@ -150,7 +150,8 @@ export function parseMarker(stream: TokenStream, sequence: Sequence): void {
 
 /** Turns "*sc, inc*", which no count followed, into a repeat. */
 export function closeMarkerPair({ markers, nodes }: Sequence): void {
-  const [opening, closing] = markers;
+  const opening = markers.at(0);
+  const closing = markers.at(1);
   if (!opening || !closing || opening.token.text !== closing.token.text) {
     return;
   }

@@ -48,7 +48,7 @@ function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, sta
 export function parseShaping(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
   const { stitch, start } = stream.peek();
-  if (stitch?.id !== 'inc' && stitch?.id !== 'dec') {
+  if ((stitch?.id !== 'inc' && stitch?.id !== 'dec') || stream.isAtClauseEnd(1)) {
     return null;
   }
   for (const parseRest of [parseEvenShaping, parseIntervalShaping]) {

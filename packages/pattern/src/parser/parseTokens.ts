@@ -20,6 +20,9 @@ function isInstruction(node: InstructionNode): boolean {
 
 /** Returns the candidate that ends the row's instructions, or that precedes all of them. */
 function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandidate[]): TotalCandidate | undefined {
+  if (candidates.length === 1 && candidates[0]?.remark === nodes.at(-1)) {
+    return candidates[0];
+  }
   const topLevel = candidates.filter(({ remark }) => nodes.includes(remark));
   const closing = topLevel.find(({ remark }) => {
     const index = nodes.indexOf(remark);

@@ -94,11 +94,21 @@ export function parseTotalList(stream: TokenStream): TotalList | null {
   return totals.length > 0 ? { totals, isDefinite } : stream.backtrack(startIndex);
 }
 
+/** Parses the most common total, a number alone in its brackets. */
+function parseBareTotal(stream: TokenStream): TotalList | null {
+  const quantity = stream.isAt(')', 1) ? stream.acceptNumber() : null;
+  if (!quantity) {
+    return null;
+  }
+  const { start, end } = quantity;
+  return { totals: [{ quantity, unit: 'stitch', stitch: null, chainLength: null, start, end }], isDefinite: true };
+}
+
 /** Parses a list of totals that fills a pair of brackets. */
 export function parseBracketedTotals(stream: TokenStream): TotalList | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
-  const list = stream.accept('(') ? parseTotalList(stream) : null;
+  const list = stream.accept('(') ? (parseBareTotal(stream) ?? parseTotalList(stream)) : null;
   if (list?.isDefinite && stream.isAtClauseEnd() && !stream.isAt(')') && stream.peek(1).kind === 'word') {
     // "(24 sts, not counting the chain)"
     stream.next();
