@@ -13,6 +13,13 @@ interface Checkpoint {
   blockIndex: number;
 }
 
+const MAX_LOOKAHEAD_BLOCK_COUNT = 4;
+
+/** A row such as "sc around" without a total fits any count, and so says nothing about the row before it. */
+function isDecisive({ issue, statedCount }: CheckedRow): boolean {
+  return issue !== null || statedCount !== null;
+}
+
 function applyStep(states: readonly SizeState[], step: DocumentStep): SizeState[] {
   return states.map(({ counter, contexts }) => ({ counter, contexts: counter.countStep(contexts, step) }));
 }
@@ -25,14 +32,23 @@ function checkReplacementAt({ states, location, blocks, blockIndex }: Checkpoint
     numberingFinding: undefined,
   });
   let current = nextStates;
-  for (let index = blockIndex + 1, block = blocks[index]; block; block = blocks[++index]) {
+  const followingRows: CheckedRow[] = [];
+  for (const block of blocks.slice(blockIndex + 1, blockIndex + 1 + MAX_LOOKAHEAD_BLOCK_COUNT)) {
     if (block.kind === 'row') {
-      const nextRows = checkBlock(current, { source: block, sectionIndex, numberingFinding: undefined }).rows;
-      return { rows, nextRow: nextRows.find(({ issue }) => issue) ?? nextRows[0] ?? null };
+      const next = checkBlock(current, { source: block, sectionIndex, numberingFinding: undefined });
+      followingRows.push(...next.rows);
+      current = next.nextStates;
+      if (next.rows.some(isDecisive)) {
+        break;
+      }
+    } else {
+      current = applyStep(current, block);
     }
-    current = applyStep(current, block);
   }
-  return { rows, nextRow: null };
+  return {
+    rows,
+    nextRow: followingRows.find(({ issue }) => issue) ?? followingRows.find(isDecisive) ?? followingRows[0] ?? null,
+  };
 }
 
 /**

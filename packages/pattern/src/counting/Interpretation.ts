@@ -48,8 +48,17 @@ export type Choice =
   /** A bare "2 sc" is an increase. */
   | 'pairIsIncrease';
 
+interface Preference {
+  answer: boolean;
+  /** The number of rows whose total confirmed `answer`, up to `SETTLED_CONFIRMATION_COUNT`. */
+  confirmationCount: number;
+}
+
 /** The answers that earlier rows of the pattern needed. */
-export type Preferences = Readonly<Partial<Record<Choice, boolean>>>;
+export type Preferences = Readonly<Partial<Record<Choice, Preference>>>;
+
+/** After this many confirmations, a row that needs the opposite answer has an error. */
+const SETTLED_CONFIRMATION_COUNT = 2;
 
 /** Choices that reflect a designer's habit, and so carry over to later rows. */
 const HABITUAL_CHOICES: ReadonlySet<Choice> = new Set([
@@ -77,15 +86,27 @@ export class Interpretation {
   }
 
   choose(choice: Choice, likelyAnswer: boolean): boolean {
-    const answer = (this.preferences[choice] ?? likelyAnswer) !== this.flips.includes(choice);
+    const preference = this.preferences[choice];
+    if (preference?.confirmationCount === SETTLED_CONFIRMATION_COUNT) {
+      return preference.answer;
+    }
+    const answer = (preference?.answer ?? likelyAnswer) !== this.flips.includes(choice);
     this.answers.set(choice, answer);
     return answer;
   }
 
   /** Returns the preferences for the rows after one that this interpretation fits. */
-  getNextPreferences(): Preferences {
-    return this.flips
-      .filter((choice) => HABITUAL_CHOICES.has(choice))
-      .reduce((preferences, choice) => ({ ...preferences, [choice]: this.answers.get(choice) }), this.preferences);
+  getNextPreferences(isConfirmedByTotal: boolean): Preferences {
+    let { preferences } = this;
+    this.answers.forEach((answer, choice) => {
+      const isFlipped = this.flips.includes(choice);
+      // Only this habit is constant within a pattern. The others can vary with the stitch.
+      const isConfirmed = isConfirmedByTotal && choice === 'timesMeansMore';
+      if (isConfirmed || (isFlipped && HABITUAL_CHOICES.has(choice))) {
+        const earlierCount = isFlipped ? 0 : (preferences[choice]?.confirmationCount ?? 0);
+        preferences = { ...preferences, [choice]: { answer, confirmationCount: earlierCount + (isConfirmed ? 1 : 0) } };
+      }
+    });
+    return preferences;
   }
 }

@@ -1,5 +1,12 @@
 import type { TotalNode } from '../parser/syntaxTree';
-import { getConsumedCount, isAwkward, listStitchTotals, matchesStitchTotals, sumTotals } from './compareCounts';
+import {
+  getConsumedCount,
+  isAwkward,
+  listStitchTotals,
+  matchesStitchTotals,
+  matchesWithoutChain,
+  sumTotals,
+} from './compareCounts';
 import { executeRow, type RowRequest } from './executeRow';
 import type { Execution } from './Execution';
 import type { Choice } from './Interpretation';
@@ -44,7 +51,10 @@ function assessInterpretation(
     request.sizeIndex,
   );
   const consumedCount = getConsumedCount(execution);
-  const matchesTotal = stitchTotals.length > 0 ? matchesStitchTotals(execution, stitchTotals) : null;
+  const matchesTotal =
+    stitchTotals.length > 0
+      ? matchesStitchTotals(execution, stitchTotals) || matchesWithoutChain(execution, totals)
+      : null;
   const consumesPrevious = consumedCount === null || !cursor.track || consumedCount === cursor.track.fabric.stitchCount;
   const fitsPrevious = consumesPrevious && execution.repeatShortfall === 0;
   const isDoubtful = isAwkward(execution) || (spaceCount !== null && spaceCount > output.spaceCount);

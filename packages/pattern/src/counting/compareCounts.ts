@@ -46,6 +46,15 @@ export function matchesStitchTotals(execution: Execution, totals: readonly Total
   );
 }
 
+/** True for totals such as "25 dc + 3 ch", which list the counting turning chain apart from the stitches. */
+export function matchesWithoutChain(
+  { output, setup, turningChainLength }: Execution,
+  totals: readonly TotalNode[],
+): boolean {
+  const listsChain = totals.some((total) => total.unit === 'chain' && getTotalValue(total, 0) === turningChainLength);
+  return listsChain && sumTotals(listStitchTotals(totals), setup.sizeIndex) === output.producedCount - 1;
+}
+
 /** True when the row leaves the rest of the previous row unworked, and its wording shows that this is intended. */
 function isPartialOnPurpose({ setup, isRejoined }: Execution): boolean {
   const { plan, context } = setup;

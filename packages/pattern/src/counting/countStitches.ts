@@ -54,7 +54,7 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
     );
   }
   const hasEverySize = stitchTotals.every(({ quantity }) => quantity.values.length === sizeCount);
-  const isTotalComparable = hasEverySize || (sizeIndex === 0 && !execution.dependsOnPrevious);
+  const isTotalComparable = hasEverySize || (sizeIndex === 0 && stitchTotals[0]?.quantity.values.length === 1);
   if (matchesTotal === false && !(isReliable(best) && isTotalComparable)) {
     return createUncountedVerdict(previousCount);
   }

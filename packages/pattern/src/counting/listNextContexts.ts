@@ -75,11 +75,12 @@ export function createContextFromTotals(
   const isWholeRow =
     !total?.stitch ||
     plan.stitchNodes.every(({ stitch }) => (stitch.baseId ?? total.stitch?.baseId) === total.stitch?.baseId);
-  const hasEverySize = total?.quantity.values.length === sizeCount;
+  const valueCount = total?.quantity.values.length;
+  const statesThisSize = valueCount === sizeCount || (valueCount === 1 && sizeIndex === 0);
   const isCertain =
     totals.length === 1 &&
     isWholeRow &&
-    hasEverySize &&
+    statesThisSize &&
     !plan.hasInnerChain &&
     (plan.isReadable || plan.trailingChainNodes.length === 0);
   const fabric = createStatedFabric(totals, sizeIndex);
@@ -107,7 +108,7 @@ function createContextFromStitches(request: RowRequest, assessment: Assessment, 
     next.unworkedCount = assessment.isPartial ? Math.max(context.unworkedCount, cursor.end - cursor.position) : 0;
   }
   next.colorKey = execution.output.colorKey;
-  next.preferences = execution.setup.interpretation.getNextPreferences();
+  next.preferences = execution.setup.interpretation.getNextPreferences(assessment.matchesTotal === true);
   addChainRule(next, execution.turningChainLength, findStatedRule(execution)?.isCounted);
   return next;
 }

@@ -57,19 +57,16 @@ export function turnToOppositeSide(execution: Execution): void {
 
 /** Leaves a chain that is used up, or that `noun` does not name. */
 export function leaveFinishedChain(execution: Execution, noun: TargetNoun): void {
-  const { cursor } = execution;
+  const { cursor, setup } = execution;
   if (!cursor.isOnChain()) {
     return;
   }
   const isFinished = cursor.position >= cursor.end;
+  // Several stitches in the last chain turn the work, as at the end of an oval.
+  const isRoundedEnd = (cursor.isTargetShared || setup.isRound) && execution.repeatShortfall === 0;
   if (cursor.suspended && (isFinished || noun.stitch || isLandmark(noun))) {
     cursor.leaveChain();
-  } else if (
-    isFinished &&
-    !execution.isOval &&
-    cursor.track?.isReversed &&
-    (cursor.isTargetShared || execution.setup.isRound)
-  ) {
+  } else if (isFinished && isRoundedEnd && !execution.isOval && cursor.track?.isReversed) {
     turnToOppositeSide(execution);
   }
 }

@@ -18,17 +18,16 @@ function isWholeRow({ setup }: Execution, node: InstructionNode): boolean {
   return setup.plan.nodes.every((other) => other === node || !isMovement(other));
 }
 
+function canBeGroupMember(node: InstructionNode): boolean {
+  const isUnplaced = node.kind === 'stitch' && node.placements.length === 0;
+  return node.kind === 'chain' || (isUnplaced && node.stitch.group !== 'increase' && node.stitch.group !== 'decrease');
+}
+
 function isImplicitGroup(execution: Execution, node: RepeatNode): boolean {
-  const isPlain = (child: InstructionNode): boolean =>
-    child.kind === 'chain' ||
-    (child.kind === 'stitch' &&
-      child.stitch.consumedCount <= 1 &&
-      child.stitch.group !== 'increase' &&
-      child.placements.length === 0);
   return (
     node.count.kind === 'unstated' &&
     node.notation === 'bracket' &&
-    node.children.every(isPlain) &&
+    node.children.every(canBeGroupMember) &&
     !isWholeRow(execution, node) &&
     execution.choose('bracketsAreGroup', true)
   );

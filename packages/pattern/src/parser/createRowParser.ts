@@ -4,9 +4,9 @@ import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
 import { addPhrase, createStitchLexeme, defineCustomStitch, type PhraseTable } from '../tokenizer/lexicon';
 import type { Token } from '../tokenizer/token';
 import { tokenizeRow } from '../tokenizer/tokenizeRow';
+import { isGrammarWord } from './familiarWords';
 import { flattenNodes, isAnnotation, isStitchWork } from './nodes';
 import { countInsertions, isHookMovement } from './parseHookMovements';
-import { isGrammarWord } from './parseProse';
 import { parseTokens } from './parseTokens';
 import type { InstructionNode, ParseResult } from './syntaxTree';
 

@@ -93,7 +93,9 @@ function resolvePlainBrackets(
   const isProse = children[0]?.kind === 'remark' || first?.kind === 'unknown' || first?.kind === 'reference';
   if (isExplanation || isProse || children.length === 0) {
     const rule = children.find((node) => node.kind === 'chainRule');
-    return [rule ? { ...rule, start, end } : createRemarkNode(start, end)];
+    return [
+      rule ? { ...rule, start, end } : createRemarkNode(start, end, !isExplanation && instructions.some(isStitchWork)),
+    ];
   }
   if (instructions.some(isStitchWork)) {
     return [createRepeatNode('bracket', children, { count: { kind: 'unstated' }, start: end, end }, start)];

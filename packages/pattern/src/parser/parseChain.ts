@@ -72,16 +72,18 @@ export function parseChainRule(stream: TokenStream): ChainRuleNode | null {
   let isNegated = false;
   while (
     (stream.isAtAny(RULE_SUBJECT_WORDS) || stream.peek().kind === 'number') &&
+    !stream.isAt('=', -1) &&
     stream.index - startIndex < MAX_SUBJECT_LENGTH
   ) {
     isNegated = stream.next().text === 'not' || isNegated;
   }
   const isElliptical = stream.index === startIndex && stream.isAt('(', -1) && stream.isAt('as');
+  const isEquation = stream.index === startIndex && stream.isAt('=', -1) && stream.isAt('(', -2);
   const hasVerb = stream.accept('count') || stream.accept('acts') || stream.accept('serves');
   let rule: ChainRule | null = null;
   if (isNegated && (hasVerb || stream.acceptSequence('a', 'st'))) {
     rule = { isCounted: false, stitch: null, spaceLength: 0 };
-  } else if ((hasVerb || isElliptical) && stream.accept('as')) {
+  } else if (isEquation || ((hasVerb || isElliptical) && stream.accept('as'))) {
     rule = parseCountedStitch(stream);
   }
   if (!rule) {

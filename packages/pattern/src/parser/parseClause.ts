@@ -22,7 +22,7 @@ export const CLAUSE_SEPARATORS = createWordSet('. , ; : - = / and then');
 /** Words that can precede an instruction without changing it: "now work 3 dc". */
 const FILLERS = createWordSet(`
   work working make do place put now next finally first continue start by with to also just simply only
-  approximately add again rep followed`);
+  approximately add again rep followed alternate`);
 const MAX_FILLER_COUNT = 4;
 
 /** Parses the clauses up to the closing bracket. */
@@ -42,7 +42,7 @@ function parseChildren(stream: TokenStream, parent: Sequence): InstructionNode[]
 
 /** Parses a clause that starts with a stitch or a quantity. In "(ch 3 counts as dc)" the chain is only a subject. */
 function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | null {
-  const isPlainStitch = (stream.peek().stitch ?? stream.peek(1).stitch)?.baseId;
+  const isPlainStitch = (stream.peek().stitch ?? stream.peek(1).stitch)?.baseId && !stream.isAt('=', -1);
   const chain = isPlainStitch ? null : ((sequence.depth > 0 ? parseChainRule(stream) : null) ?? parseChain(stream));
   return (
     chain ??
@@ -147,5 +147,5 @@ export function parseClause(stream: TokenStream, sequence: Sequence): void {
     }
   } while (stream.index - startIndex < MAX_FILLER_COUNT && stream.acceptAny(FILLERS));
   stream.backtrack(startIndex);
-  sequence.push(parseProse(stream));
+  sequence.push(parseProse(stream, sequence.hasStitches));
 }

@@ -1,3 +1,4 @@
+import { isUnfamiliarWord } from './familiarWords';
 import type { ColorNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
@@ -70,6 +71,21 @@ export function parseColorName(stream: TokenStream): string | null {
   return colorKey;
 }
 
+/** Parses the name in "change to Ocean" or "with honey yarn", which only its position marks as a color. */
+function parseUnlistedColor(stream: TokenStream): string | null {
+  const { start } = stream.peek();
+  const isAfterVerb = stream.isAt('to', -1) || (stream.isAt('with', -1) && stream.isAtClauseEnd(-2));
+  const length = isUnfamiliarWord(stream.peek(1)) && !stream.isAtAny(COLOR_NOUNS, 1) ? 2 : 1;
+  const isColor = stream.isAtAny(COLOR_NOUNS, length) || (isAfterVerb && stream.isAtClauseEnd(length));
+  if (!isUnfamiliarWord(stream.peek()) || !isColor || (stream.isAtClauseEnd(-2) && stream.isAt('to', -1))) {
+    return null;
+  }
+  stream.index += length;
+  const name = stream.source.slice(start, stream.getEnd());
+  stream.skipAll(COLOR_NOUNS);
+  return name;
+}
+
 /** Parses "With B", "change to MC in last st", "tan yarn" or the "A" of "A 6 sc". */
 export function parseColor(stream: TokenStream): ColorNode | null {
   const startIndex = stream.index;
@@ -78,6 +94,7 @@ export function parseColor(stream: TokenStream): ColorNode | null {
   while (colorKey === null && stream.acceptAny(COLOR_VERBS)) {
     colorKey = parseColorName(stream);
   }
+  colorKey ??= stream.index > startIndex ? parseUnlistedColor(stream) : null;
   if (colorKey === null) {
     return stream.backtrack(startIndex);
   }

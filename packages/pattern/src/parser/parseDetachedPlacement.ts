@@ -6,7 +6,7 @@ import { createWordSet, type TokenStream } from './TokenStream';
 
 const START_WORDS = createWordSet('start beg working');
 const PLACEMENT_OPENERS = createWordSet('in from at on with each all around across to until');
-const INSTRUCTION_OPENERS = createWordSet(', : work make');
+const INSTRUCTION_OPENERS = createWordSet(', : work make a');
 
 type ParseClause = (stream: TokenStream, sequence: Sequence) => void;
 

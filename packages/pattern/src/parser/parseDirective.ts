@@ -11,7 +11,7 @@ const CONNECTIVES = createWordSet('and then');
 const TURN_SUFFIXES = createWordSet('your work piece over around');
 const RING_PREFIXES = createWordSet('start with in a an your on');
 const RING_SUFFIXES = createWordSet('with of');
-const LOOP_PREFIXES = createWordSet('working work continue this all st row rnd is for');
+const LOOP_PREFIXES = createWordSet('working work continue this all st row rnd is for complete whole entire but');
 const LOOP_SUFFIXES = createWordSet('for of in this each all st row rnd only previous foundation');
 const LOOP_OWNERS = createWordSet('st row rnd only');
 const DIRECTION_VERBS = createWordSet('working work continue rotate turn pivot on along down across in up going');
@@ -37,6 +37,9 @@ function skipWords(stream: TokenStream): string[] {
 
 function classifyDirection(texts: string[]): DirectiveNode['directive'] | null {
   const hasWord = (words: ReadonlySet<string>): boolean => texts.some((text) => words.has(text));
+  if (texts.join(' ').includes('back of ch')) {
+    return 'oppositeSide';
+  }
   const isFreeLoops = hasWord(FREE_LOOP_WORDS) && ['lp', 'flo', 'blo'].some((text) => texts.includes(text));
   if (
     (hasWord(OPPOSITE_WORDS) && hasWord(SIDE_WORDS) && !texts.includes('row')) ||
@@ -63,6 +66,9 @@ function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | n
   if (stream.accept('unchanged') || stream.accept('even') || stream.acceptSequence('work', 'even')) {
     stream.skipClause(CONNECTIVES);
     return 'workEven';
+  }
+  if (stream.isAtClauseEnd(1) && stream.accept('rotate')) {
+    return 'oppositeSide';
   }
   const direction = DIRECTION_VERBS.has(text) && !stream.isAtClauseEnd(1) ? classifyDirection(skipWords(stream)) : null;
   if (direction) {

@@ -67,6 +67,10 @@ export function parseExtent(stream: TokenStream): Extent | null {
   }
   if (!acceptWholeRow(stream) && stream.isAtAny(SIDE_MODIFIERS)) {
     skipDescription(stream);
+    // "around legs 1 and 2"
+    while (stream.peek().kind === 'number' && (stream.isAtClauseEnd(1) || stream.isAt('and', 1))) {
+      stream.index += stream.isAt('and', 1) ? 2 : 1;
+    }
   }
   return parseLimit(stream) ?? TO_END;
 }

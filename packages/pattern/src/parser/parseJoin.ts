@@ -7,7 +7,7 @@ import type { ColorNode, InstructionNode, JoinNode, Placement } from './syntaxTr
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const JOIN_VERBS = createWordSet('join joining close');
-const JOIN_FILLERS = createWordSet('with a an yarn new your color rnd row it by invisible end tog');
+const JOIN_FILLERS = createWordSet('with a an yarn new your color rnd row it by invisible end tog strand strands of');
 const JOIN_END_WORDS = createWordSet('and then turn');
 const PURPOSE_VERBS = createWordSet('join close make complete finish end');
 const RING_NOUNS = createWordSet('ring lp');
@@ -45,7 +45,10 @@ function parseJoinParts(stream: TokenStream): JoinParts {
     } else if (stitch && stitch.id !== 'ch' && !parts.stitchSpan && isMeans) {
       parts.stitch = stitch;
       parts.stitchSpan = { start, end: stream.next().end };
-    } else if (!stream.acceptAny(JOIN_FILLERS) && !(stream.isAt('with', -1) && stream.accept('1'))) {
+    } else if (
+      !stream.acceptAny(JOIN_FILLERS) &&
+      !((stream.isAt('with', -1) || stream.isAt('strands', 1)) && stream.acceptNumber())
+    ) {
       const [placement] = parts.placement ? [] : parsePlacements(stream, STITCHES.slst).placements;
       if (!placement) {
         break;

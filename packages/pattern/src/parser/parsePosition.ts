@@ -1,3 +1,4 @@
+import { isUnfamiliarWord } from './familiarWords';
 import { createPlacement, createTarget, TO_END } from './nodes';
 import { parseColorName } from './parseColor';
 import { isAtDescriptor, parseTargetNoun } from './parseTargetNoun';
@@ -7,11 +8,13 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const MODIFIERS = createWordSet(`
   each all both of next first last same that this these those any rem center corner marked beg start turning skipped
   unworked free empty top base foundation previous very your other joining available open corresponding indicated just`);
+const DESCRIBED_NOUNS = createWordSet('st ch sp');
+const PART_NOUNS = createWordSet('post back front bottom underside');
 const ARTICLES = createWordSet('a an');
 const ROW_NOUNS = createWordSet('row rnd');
 const BELOW_WORDS = createWordSet('below down beneath');
 const OWNER_PREPOSITIONS = createWordSet('of from on');
-const CURRENT_ROW_MODIFIERS = createWordSet('previous last this your');
+const CURRENT_ROW_MODIFIERS = createWordSet('previous last this your beg start of');
 /** Words that end a descriptive phrase because they begin the next instruction or an extent. */
 export const PHRASE_END_WORDS = createWordSet('and then around across to turn rep until with work join');
 
@@ -29,7 +32,7 @@ function parseModifiers(stream: TokenStream): Modifiers {
     const isAfterCorner = modifiers.words.at(-1) === 'corner';
     if (isAfterCorner && (text === 'of' || (kind === 'number' && !isAtDescriptor(stream)))) {
       return modifiers;
-    } else if (MODIFIERS.has(text) || (text === 'post' && stream.isAt('of', 1))) {
+    } else if (MODIFIERS.has(text) || (PART_NOUNS.has(text) && stream.isAt('of', 1))) {
       modifiers.words.push(stream.next().text);
     } else if (kind === 'ordinal') {
       modifiers.ordinal = stream.nextQuantity();
@@ -41,6 +44,13 @@ function parseModifiers(stream: TokenStream): Modifiers {
       return modifiers;
     }
   }
+}
+
+/** Parses a noun after an adjective that the grammar does not know: "connecting ch", "lower st". */
+function parseDescribedNoun(stream: TokenStream): TargetNoun | null {
+  const startIndex = stream.index;
+  const isAdjective = isUnfamiliarWord(stream.next()) && DESCRIBED_NOUNS.has(stream.peek().text);
+  return (isAdjective ? parseTargetNoun(stream) : null) ?? stream.backtrack(startIndex);
 }
 
 /** Returns the target of a phrase that omits its noun, such as "in next 3" or "in corner". */
@@ -228,7 +238,7 @@ export function parsePosition(stream: TokenStream): Placement | null {
   const startIndex = stream.index;
   const firstToken = stream.peek();
   const modifiers = parseModifiers(stream);
-  const target = parseTargetNoun(stream) ?? inferTarget(modifiers);
+  const target = parseTargetNoun(stream) ?? parseDescribedNoun(stream) ?? inferTarget(modifiers);
   if (!target) {
     return stream.backtrack(startIndex);
   }

@@ -1,5 +1,5 @@
 import type { Token } from '../tokenizer/token';
-import { SYNONYMS } from '../tokenizer/vocabulary';
+import { COMMON_WORDS, COUNT_WORDS, isUnfamiliarWord } from './familiarWords';
 import { createRemarkNode } from './nodes';
 import { isHookMovement } from './parseHookMovements';
 import type { RemarkNode, UnknownNode } from './syntaxTree';
@@ -9,32 +9,22 @@ import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 const REMARK_OPENERS = createWordSet(`
   place pm sm mark marking move moving remove replace stuff stuffing fill weave sew embroider glue cut break drop pull
   tighten thread secure fasten see note notes tip not no hold holding keep keeping carry carrying being be taking
-  ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws right
-  wrong with change instead so as tog draw align fold flatten push insert inserting`);
+  ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws dnt right
+  wrong with change instead so as tog without draw align fold flatten push insert inserting`);
 /** A clause with one of these is a remark unless it names a stitch to make. */
 const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
   inch inches " spiral continuous increased decreased color yarn thicknesses layers knot`);
-const COUNT_WORDS = createWordSet(`
-  st sp chsp rep skip each across around along evenly times until edge pat corner next chart x tog same`);
-const COMMON_WORDS = createWordSet(`
-  a an and or to of at on in by up down off out over from is are was will should can may do does all only also again
-  firmly lightly gently optional sure first back front left top bottom below side row rnd work working
-  make continue start end finish done but both throughout`);
-const GRAMMAR_WORDS = createWordSet(`${Object.keys(SYNONYMS).join(' ')} turn then any hook yo yoh yrh`);
 /** A row that is worked through two layers does not consume the previous row one stitch at a time. */
 const LAYER_WORDS = createWordSet('thicknesses layers fold flatten tog');
+const REMARK_END_WORDS = createWordSet('facing hook yarn color');
+const INTRODUCTION_END_WORDS = createWordSet('row rnd work make do tail');
 const ASIDE_OPENERS = createWordSet('if note tip alternate alternatively alternative optional');
 const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
 const MAX_SUBJECT_LENGTH = 8;
 const INSTRUCTION_VERBS = createWordSet('join turn fo working skip');
 const INSTRUCTION_CONNECTIVES = createWordSet('and then');
 const NOUN_MARKERS = createWordSet('first last next each of in on this that previous center beg turning skipped same');
-
-/** True for a word that has a meaning in the grammar, or in ordinary English. */
-export function isGrammarWord(text: string): boolean {
-  return COMMON_WORDS.has(text) || COUNT_WORDS.has(text) || GRAMMAR_WORDS.has(text);
-}
 
 /** True when the clause tells the user to make a stitch, as opposed to mentioning one: "sc in", "3 dc". */
 function hasStitchInstruction(tokens: readonly Token[]): boolean {
@@ -78,7 +68,7 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
 }
 
 /** True at the start of an instruction that follows a remark without punctuation: "with RS facing join yarn". */
-function isAtInstruction(stream: TokenStream): boolean {
+function isAtInstruction(stream: TokenStream, hasStitches: boolean): boolean {
   const offset = stream.isAtAny(INSTRUCTION_CONNECTIVES) ? 1 : 0;
   const { kind, text } = stream.peek(offset);
   if (stream.isAt('not', -1) || stream.isAt('or', -1) || stream.isAtAny(NOUN_MARKERS, -1)) {
@@ -86,16 +76,19 @@ function isAtInstruction(stream: TokenStream): boolean {
   }
   const isChain = text === 'ch' && stream.peek(offset + 1).kind === 'number' && stream.isAtClauseEnd(offset + 2);
   const isStitch = kind === 'stitch' || (kind === 'number' && stream.peek(offset + 1).kind === 'stitch');
-  const isAfterRemark = offset === 1 || stream.isAt('facing', -1) || stream.isAt('hook', -1);
+  const isAfterRemark =
+    offset === 1 ||
+    stream.isAtAny(REMARK_END_WORDS, -1) ||
+    (!hasStitches && isStitch && stream.isAtAny(INTRODUCTION_END_WORDS, -1));
   return isChain || (isAfterRemark && (isStitch || INSTRUCTION_VERBS.has(text)));
 }
 
 /** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
-export function parseProse(stream: TokenStream): RemarkNode | UnknownNode {
+export function parseProse(stream: TokenStream, hasStitches: boolean): RemarkNode | UnknownNode {
   const isAttached = stream.index > 0 && !stream.isAtClauseEnd(-1);
   const { start } = stream.peek();
   const tokens = [stream.next()];
-  while (!stream.isAtClauseEnd() && !isAtInstruction(stream)) {
+  while (!stream.isAtClauseEnd() && !isAtInstruction(stream, hasStitches)) {
     tokens.push(stream.next());
   }
   const end = stream.getEnd();
@@ -106,7 +99,7 @@ export function parseProse(stream: TokenStream): RemarkNode | UnknownNode {
       tokens.some(({ text }) => LAYER_WORDS.has(text)),
     );
   }
-  const unknownToken = tokens.find(({ kind, text }) => kind === 'word' && !isGrammarWord(text)) ?? { start, end };
+  const unknownToken = tokens.find(isUnfamiliarWord) ?? { start, end };
   return { kind: 'unknown', tokenSpan: { start: unknownToken.start, end: unknownToken.end }, start, end };
 }
 

@@ -3,6 +3,7 @@ import {
   createRepeatNode,
   findLastInstruction,
   isAnnotation,
+  isPlaceable,
   isStitchWork,
   type Multiplier,
   TO_END,
@@ -94,7 +95,9 @@ function applyRepeat(sequence: Sequence, range: MarkerRange | null, multiplier: 
   let { count } = multiplier;
   if (count.kind === 'unstated') {
     count = { kind: 'open', extent: TO_END };
-  } else if (count.kind === 'ambiguous' && ((marker && !isClosed) || count.quantity.values[0] === 1)) {
+  } else if (count.kind === 'ambiguous' && count.quantity.values[0] === 1) {
+    count = { kind: 'more', quantity: count.quantity };
+  } else if (count.kind === 'ambiguous' && marker && !isClosed) {
     count = { ...count, likelyKind: 'more' };
   }
   const previous = findLastInstruction(sequence.nodes);
@@ -148,16 +151,18 @@ export function parseMarker(stream: TokenStream, sequence: Sequence): void {
   }
 }
 
-/** Turns "*sc, inc*", which no count followed, into a repeat. */
+/** Turns "*sc, inc*" or "*sc, inc", which no count followed, into a repeat. */
 export function closeMarkerPair({ markers, nodes }: Sequence): void {
   const opening = markers.at(0);
   const closing = markers.at(1);
-  if (!opening || !closing || opening.token.text !== closing.token.text) {
+  if (!opening || (closing && opening.token.text !== closing.token.text)) {
     return;
   }
-  const children = nodes.slice(opening.nodeIndex, closing.nodeIndex);
-  if (children.some(isStitchWork)) {
-    const multiplier: Multiplier = { count: { kind: 'unstated' }, start: closing.token.end, end: closing.token.end };
+  const children = nodes.slice(opening.nodeIndex, closing?.nodeIndex ?? nodes.findLastIndex(isStitchWork) + 1);
+  const end = closing?.token.end ?? children.at(-1)?.end;
+  const isOpenEnded = children.some((node) => isPlaceable(node) && node.placements.some(({ extent }) => extent));
+  if (end !== undefined && children.some(isStitchWork) && !isOpenEnded && (closing || opening.token.text === '*')) {
+    const multiplier: Multiplier = { count: { kind: 'unstated' }, start: end, end };
     nodes.splice(
       opening.nodeIndex,
       children.length,

@@ -77,7 +77,9 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
 /** Parses the stated totals at the current position, if `nodes`, the row so far, leave no other interpretation. */
 export function parseRowTotals(stream: TokenStream, nodes: readonly InstructionNode[]): TotalNode[] | null {
   const startIndex = stream.index;
-  if (stream.peek().kind === 'stitch') {
+  // "Ch 3 (= 1 dc)" is about the chain.
+  const isChainRule = nodes.at(-1)?.kind === 'chain' && stream.isAt('=', 1) && stream.isAt('1', 2);
+  if (stream.peek().kind === 'stitch' || isChainRule) {
     return null;
   }
   const list = stream.isAt('(') ? parseBracketedTotals(stream) : parseUnbracketedTotals(stream, nodes);

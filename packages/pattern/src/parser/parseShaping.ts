@@ -1,9 +1,10 @@
 import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
-import { createRepeatNode, createStitchNode, TO_END } from './nodes';
+import { createRemarkNode, createRepeatNode, createStitchNode, TO_END } from './nodes';
 import type { InstructionNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const SHAPING_END_WORDS = createWordSet('then turn');
+const TITLE_SUFFIXES = createWordSet('row rnd : -');
 const INTERVAL_SEPARATORS = createWordSet('. and');
 
 /** Parses the rest of "dec 8 sts evenly across" or "inc 1 st at each end". */
@@ -48,8 +49,13 @@ function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, sta
 export function parseShaping(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
   const { stitch, start } = stream.peek();
-  if ((stitch?.id !== 'inc' && stitch?.id !== 'dec') || stream.isAtClauseEnd(1)) {
+  if ((stitch?.id !== 'inc' && stitch?.id !== 'dec') || (startIndex > 0 && stream.isAtClauseEnd(1))) {
     return null;
+  }
+  if (startIndex === 0 && stream.isAtAny(TITLE_SUFFIXES, 1) && (!stream.isAt('-', 1) || stream.isAtClauseEnd(2))) {
+    // "Decrease round: …" titles the row.
+    stream.index += 2;
+    return createRemarkNode(start, stream.getEnd());
   }
   for (const parseRest of [parseEvenShaping, parseIntervalShaping]) {
     stream.index = startIndex + 1;

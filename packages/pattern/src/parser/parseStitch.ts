@@ -35,7 +35,7 @@ export function parseStitchName(stream: TokenStream): StitchDefinition | null {
     stream.next();
     const producedCount = following.producedCount ?? size ?? null;
     stitch = { ...following, baseId: stitch.baseId, height: stitch.height, producedCount };
-  } else if (isPlain && !isAfterRun && isShaping(following)) {
+  } else if (stitch.baseId !== null && stitch.group !== 'decrease' && !isAfterRun && isShaping(following)) {
     stream.next();
     stitch = deriveShapingStitch(stitch, following);
   } else if (size !== undefined) {
@@ -53,6 +53,9 @@ function parseTrailingQuantity(stream: TokenStream, stitch: StitchDefinition): Q
     const quantity = stream.acceptNumber();
     stream.accept('times');
     return quantity;
+  }
+  if (stream.isAt('x') && stream.peek(1).kind === 'number' && stream.isAt('in', 2)) {
+    stream.next();
   }
   if (stream.peek().kind !== 'number' || stream.isAtAny(MULTIPLIER_WORDS, 1)) {
     return null;

@@ -73,6 +73,8 @@ function parseStitchNoun(stream: TokenStream, firstStitch: StitchDefinition): Ta
   if (isStitchGroup(stitch)) {
     return { ...createTarget('group'), stitch, isCenter: stream.accept('sp') };
   }
+  // Some designers call the top of a stitch its space: "in next hdc sp".
+  stream.accept('sp');
   return { ...createTarget('stitch'), stitch };
 }
 

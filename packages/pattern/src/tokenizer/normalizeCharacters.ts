@@ -20,8 +20,9 @@ const VARIANTS = {
   a: 'аАΛλ∧ʌɅ',
   c: 'сС',
   e: 'еЕ',
-  i: 'ıİ',
-  o: 'оО',
+  i: 'ıİіІι',
+  o: 'оОο',
+  s: 'ѕЅ',
 };
 
 const REPLACEMENTS = new Map(

@@ -18,7 +18,7 @@ function isAbbreviationDot(before: Token | undefined, previous: Token, next: Tok
     return before === undefined || CLAUSE_SEPARATORS.has(before.text);
   }
   if (previous.text === 'st' || previous.text === 'sp') {
-    return CONTINUING_WORDS.has(next.text) && (next.text !== 'in' || before?.kind === 'stitch');
+    return CONTINUING_WORDS.has(next.text) && (next.text !== 'in' || before?.kind === 'stitch' || before?.text === '.');
   }
   const isAbbreviation = previous.kind === 'stitch' || previous.text === 'rep' || previous.text === 'rem';
   if (previous.text === 'rem' && next.kind === 'stitch') {
@@ -33,7 +33,7 @@ function isWordHyphen(previous: Token, hyphen: Token, next: Token, after: Token 
   if (next.kind === 'number') {
     const isTotal = after !== undefined && (after.kind === 'stitch' || after.text === 'st');
     const isJoined = previous.end === hyphen.start || after?.text === 'sp';
-    return previous.text === 'ch' && isJoined && !isTotal;
+    return (previous.text === 'ch' || previous.text === 'in') && isJoined && !isTotal;
   }
   const isJoined = previous.end === hyphen.start && (hyphen.end === next.start || next.text === 'sp');
   return isJoined && previous.kind !== 'punctuation' && next.kind !== 'punctuation';
@@ -56,22 +56,20 @@ function isInsideTerm(token: Token, index: number, tokens: readonly Token[]): bo
       return isWordHyphen(previous, token, next, tokens[index + 2]);
     case ',':
       // "9, sc"
-      return previous.kind === 'number' && next.kind === 'stitch' && (!before || before.text === ',');
+      return previous.kind === 'number' && next.stitch?.id === 'sc' && (!before || before.text === ',');
     default:
       return false;
   }
 }
 
-/** True for the "in" of "(sc, in) 6" and "in 6", which stands alone as an instruction. */
-function isIncrease(index: number, tokens: readonly Token[]): boolean {
-  const before = tokens[tokens[index - 1]?.kind === 'number' ? index - 2 : index - 1];
-  const after = tokens[tokens[index + 1]?.kind === 'number' ? index + 2 : index + 1];
-  const isMeasurement = tokens[index - 1]?.kind === 'number' && before?.text !== ',';
-  return (
-    (!before || CLAUSE_SEPARATORS.has(before.text)) &&
-    (!after || after.kind === 'punctuation') &&
-    !(isMeasurement && before)
-  );
+/** True when the token at `index` is a clause of its own, with at most a quantity: "(sc, in) 6", "in 6". */
+function standsAlone(index: number, tokens: readonly Token[]): boolean {
+  const hasLeadingNumber = tokens[index - 1]?.kind === 'number';
+  const before = tokens[hasLeadingNumber ? index - 2 : index - 1];
+  const after = tokens[!hasLeadingNumber && tokens[index + 1]?.kind === 'number' ? index + 2 : index + 1];
+  // "(4 in)" is a measurement.
+  const isClauseStart = !before || (hasLeadingNumber ? before.text === ',' : CLAUSE_SEPARATORS.has(before.text));
+  return isClauseStart && (!after || after.kind === 'punctuation');
 }
 
 function repairWord(token: Token, index: number, tokens: readonly Token[], lexicon: Lexicon): Token {
@@ -80,7 +78,8 @@ function repairWord(token: Token, index: number, tokens: readonly Token[], lexic
   if (base) {
     return createToken(createStitchLexeme(defineCustomStitch(token.text, base)), token.start, token.end);
   }
-  if (token.text === 'in' && isIncrease(index, tokens)) {
+  const canBeIncrease = token.text === 'in' || (token.text === 'v' && tokens.some(({ stitch }) => stitch?.id === 'sc'));
+  if (canBeIncrease && standsAlone(index, tokens)) {
     return createToken(createStitchLexeme(STITCHES.inc), token.start, token.end);
   }
   const isQuantity =

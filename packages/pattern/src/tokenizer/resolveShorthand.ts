@@ -19,8 +19,11 @@ const SHORTHAND_STITCHES = new Map<string, StitchDefinition>([
 /** The words and stitches that occur beside the letters in a shorthand row. */
 const COMPANION_TEXTS = new Set(['times', 'blo', 'flo', 'in', 'ring', 'turn', 'fo', 'join', 'ch', 'sl st', 'mr']);
 
+const RUN_DELIMITERS = new Set([',', '(', ')']);
+
 function isMultiplier(token: Token, index: number, tokens: readonly Token[]): boolean {
-  const isBeforeNumber = tokens[index + 1]?.kind === 'number' && tokens[index - 1]?.text === ')';
+  const isBeforeNumber =
+    tokens[index + 1]?.kind === 'number' && [')', 'v', 'a'].includes(tokens[index - 1]?.text ?? '');
   const isAfterNumber = tokens[index - 1]?.kind === 'number' && tokens[index - 2]?.text === ')';
   return token.text === 'x' && (isBeforeNumber || isAfterNumber);
 }
@@ -55,4 +58,28 @@ export function resolveShorthand(tokens: Token[]): Token[] {
     }
     return token.text === '.' ? createToken(createWordLexeme(',', 'punctuation'), token.start, token.end) : token;
   });
+}
+
+function isBareRun({ kind }: Token, index: number, tokens: readonly Token[]): boolean {
+  const before = index > 0 ? (tokens[index - 1]?.text ?? '') : ',';
+  const after = tokens[index + 1]?.text ?? '(';
+  return (
+    kind === 'number' &&
+    (before === ',' || after === ',') &&
+    RUN_DELIMITERS.has(before) &&
+    RUN_DELIMITERS.has(after) &&
+    before !== ')'
+  );
+}
+
+/** Adds the sc that a row such as "3, inc, 6, inc, 3" omits. The added tokens have no width. */
+export function resolveBareRuns(tokens: Token[]): Token[] {
+  if (tokens.some(({ stitch }) => stitch?.baseId) || !tokens.some(({ stitch }) => stitch?.consumedCount)) {
+    return tokens;
+  }
+  return tokens.flatMap((token, index) =>
+    isBareRun(token, index, tokens)
+      ? [token, createToken(createStitchLexeme(STITCHES.sc), token.end, token.end)]
+      : token,
+  );
 }

@@ -3,7 +3,7 @@ import { LEXICONS, type PhraseTable } from './lexicon';
 import { mergeSizeLists } from './mergeSizeLists';
 import { matchDerivedStitch, mergePhrases, mergeTokens } from './mergeTokens';
 import { repairTokens } from './repairTokens';
-import { resolveShorthand } from './resolveShorthand';
+import { resolveBareRuns, resolveShorthand } from './resolveShorthand';
 import { scanTokens } from './scanTokens';
 import type { Token } from './token';
 
@@ -23,5 +23,5 @@ export function tokenizeRow(text: string, options: TokenizeOptions = {}): Token[
   const words = repairTokens(scanTokens(text, lexicon), lexicon);
   const standardTerms = mergeTokens(mergePhrases(words, lexicon.phrases), matchDerivedStitch);
   const terms = customPhrases?.size ? mergePhrases(standardTerms, customPhrases) : standardTerms;
-  return mergeSizeLists(resolveShorthand(terms), sizeCount);
+  return mergeSizeLists(resolveBareRuns(resolveShorthand(terms)), sizeCount);
 }
