@@ -1,7 +1,7 @@
 // Keeps Node's global fetch; expo/fetch is a stub under jest-expo.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ESM_PACKAGES = ['ofetch', 'uuid', 'lucide-react-native', '@shopify/flash-list'];
+const ESM_PACKAGES = ['ofetch', 'react-error-boundary', 'uuid', 'lucide-react-native', '@shopify/flash-list'];
 
 function createProject(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);

@@ -5,7 +5,18 @@ const {
   APPLICATION_ID = 'com.example.crochet',
   ADMOB_ANDROID_APP_ID = 'ca-app-pub-3940256099942544~3347511713',
   ADMOB_IOS_APP_ID = 'ca-app-pub-3940256099942544~1458002511',
+  EXPO_PUBLIC_API_URL,
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
 } = process.env as Partial<Record<string, string>>;
+
+/** A mailed sign-in link opens the app directly only from an HTTPS host. */
+const SIGN_IN_LINK_HOSTS = EXPO_PUBLIC_API_URL?.startsWith('https://') ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
+
+/** Google returns to the iOS app through a scheme that is the reversed client id. */
+const GOOGLE_URL_SCHEME = EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+const GOOGLE_SIGN_IN_PLUGINS: [string, object][] = GOOGLE_URL_SCHEME
+  ? [['@react-native-google-signin/google-signin', { iosUrlScheme: GOOGLE_URL_SCHEME }]]
+  : [];
 
 const PERMISSION_TEXTS = {
   camera: 'Take progress photos, and photograph a pattern or a piece of crochet.',
@@ -24,14 +35,27 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    associatedDomains: SIGN_IN_LINK_HOSTS.map((host) => `applinks:${host}`),
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#A84A32' },
+    intentFilters: SIGN_IN_LINK_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: '/auth/open' },
+    })),
     permissions: ['android.permission.CAMERA'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    ...GOOGLE_SIGN_IN_PLUGINS,
+    'expo-apple-authentication',
     'expo-dev-client',
     'expo-font',
     'expo-iap',

@@ -1,18 +1,35 @@
 import type { Services } from '@crochet/mobile/src/services/Services';
 import { v4 as createUuid } from 'uuid';
 
+import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
+import { FakeLinks } from './FakeLinks';
+import { FakeNetwork } from './FakeNetwork';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakeShareSheet } from './FakeShareSheet';
 import { FakeStorageFactory } from './FakeStorageFactory';
 import { FakeToasts } from './FakeToasts';
 
 export function createFakeServices(): Services {
+  const files = new FakeFileSystem();
   return {
+    appLifecycle: new FakeAppLifecycle(),
     clipboard: new FakeClipboard(),
     clock: new FakeClock(),
     createId: () => createUuid(),
+    documentPicker: new FakeDocumentPicker(files),
+    files,
     haptics: new FakeHaptics(),
+    identityProviders: [],
+    links: new FakeLinks(),
+    network: new FakeNetwork(),
+    photoPicker: new FakePhotoPicker(files),
+    secureStorage: new FakeStorageFactory().openStorage('secure'),
+    shareSheet: new FakeShareSheet(files),
     storage: new FakeStorageFactory(),
     toasts: new FakeToasts(),
   };

@@ -1,25 +1,50 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
+import { FakeNetwork } from '@crochet/fakes/FakeNetwork';
 import { burntToasts } from '@crochet/mobile/src/adapters/burntToasts';
 import { expoClipboard } from '@crochet/mobile/src/adapters/expoClipboard';
 import { mmkvStorage } from '@crochet/mobile/src/adapters/mmkvStorage';
+import { nativeAppLifecycle } from '@crochet/mobile/src/adapters/nativeAppLifecycle';
+import { nativeLinks } from '@crochet/mobile/src/adapters/nativeLinks';
 import { systemClock } from '@crochet/mobile/src/adapters/systemClock';
 import { App } from '@crochet/mobile/src/app/App';
 import type { Services } from '@crochet/mobile/src/services/Services';
 import { Toaster } from 'burnt/web';
 import { registerRootComponent } from 'expo';
+import { type ReactElement, use } from 'react';
+
+import { BrowserFileSystem } from './BrowserFileSystem';
+import { createBrowserFileServices } from './createBrowserFileServices';
+
+const files = new BrowserFileSystem();
+const fileLoading = files.loadFiles();
+
+// `navigator.onLine` is false on a machine that has only loopback, so only its changes are followed.
+const network = new FakeNetwork(process.env.EXPO_PUBLIC_API_URL as string | undefined);
+addEventListener('offline', () => network.setAirplaneMode(true));
+addEventListener('online', () => network.setAirplaneMode(false));
 
 /** The real adapter where it works in a browser, and a fake elsewhere. */
 const services: Services = {
   ...createFakeServices(),
+  ...createBrowserFileServices(files),
+  appLifecycle: nativeAppLifecycle,
   clipboard: expoClipboard,
   clock: systemClock,
+  links: nativeLinks,
+  network,
+  secureStorage: mmkvStorage.openStorage('secure'),
   storage: mmkvStorage,
   toasts: burntToasts,
 };
 
-registerRootComponent(() => (
-  <>
-    <App services={services} />
-    <Toaster position="top-center" />
-  </>
-));
+function Preview(): ReactElement {
+  use(fileLoading);
+  return (
+    <>
+      <App services={services} />
+      <Toaster position="top-center" />
+    </>
+  );
+}
+
+registerRootComponent(Preview);

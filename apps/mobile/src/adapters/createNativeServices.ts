@@ -2,17 +2,36 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services/Services';
 import { burntToasts } from './burntToasts';
+import { createIdentityProviders } from './createIdentityProviders';
+import { createNetInfoNetwork } from './createNetInfoNetwork';
 import { expoClipboard } from './expoClipboard';
+import { expoDocumentPicker } from './expoDocumentPicker';
+import { expoFileSystem } from './expoFileSystem';
 import { expoHaptics } from './expoHaptics';
+import { expoSecureStorage } from './expoSecureStorage';
+import { expoShareSheet } from './expoShareSheet';
 import { mmkvStorage } from './mmkvStorage';
+import { nativeAppLifecycle } from './nativeAppLifecycle';
+import { nativeLinks } from './nativeLinks';
+import { nativePhotoPicker } from './nativePhotoPicker';
 import { systemClock } from './systemClock';
 
 export function createNativeServices(): Services {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
   return {
+    appLifecycle: nativeAppLifecycle,
     clipboard: expoClipboard,
     clock: systemClock,
     createId: randomUUID,
+    documentPicker: expoDocumentPicker,
+    files: expoFileSystem,
     haptics: expoHaptics,
+    identityProviders: createIdentityProviders(),
+    links: nativeLinks,
+    network: createNetInfoNetwork(serverUrl ?? '', nativeAppLifecycle),
+    photoPicker: nativePhotoPicker,
+    secureStorage: expoSecureStorage,
+    shareSheet: expoShareSheet,
     storage: mmkvStorage,
     toasts: burntToasts,
   };

@@ -1,18 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '../errors/getErrorMessage';
+import { SignInLinkHandler } from '../features/account/SignInLinkHandler';
 import { ServicesContext } from '../hooks/useServices';
-import { StoresContext } from '../hooks/useStores';
 import type { Services } from '../services/Services';
-import { openStores } from '../storage/openStores';
+import { AccountProvider } from './AccountProvider';
 import { Navigation } from './Navigation';
 import { useAppFonts } from './useAppFonts';
 
 export function App({ services }: { services: Services }): ReactElement | null {
-  const [stores] = useState(() => openStores(services, (error) => services.toasts.showError(getErrorMessage(error))));
   const areFontsReady = useAppFonts();
   if (!areFontsReady) {
     return null;
@@ -21,10 +19,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <StoresContext value={stores}>
+          <AccountProvider>
             <StatusBar style="auto" />
             <Navigation />
-          </StoresContext>
+            <SignInLinkHandler />
+          </AccountProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { accountScreens, welcomeScreens } from '../features/account/screens';
 import { checkScreens } from '../features/check/screens';
 import { explainScreens } from '../features/explain/screens';
 import { patternScreens } from '../features/patterns/screens';
@@ -19,7 +20,9 @@ const RootStack = createNativeStackNavigator({
     headerTitleStyle: { fontSize: 17 },
   }),
   screens: {
+    ...welcomeScreens,
     Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...accountScreens,
     ...checkScreens,
     ...explainScreens,
     ...patternScreens,

@@ -11,3 +11,6 @@ export interface KeyValueStorage {
 export interface KeyValueStorageFactory {
   openStorage: (instanceId: string) => KeyValueStorage;
 }
+
+/** The platform's keychain, for a few short values. Both functions can throw. */
+export type SecureStorage = Pick<KeyValueStorage, 'getString' | 'set'>;

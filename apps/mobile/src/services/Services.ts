@@ -1,16 +1,33 @@
+import type { AppLifecycle } from './AppLifecycle';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
+import type { DocumentPicker } from './DocumentPicker';
+import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
-import type { KeyValueStorageFactory } from './KeyValueStorage';
+import type { IdentityProvider } from './IdentityProvider';
+import type { KeyValueStorageFactory, SecureStorage } from './KeyValueStorage';
+import type { Links } from './Links';
+import type { Network } from './Network';
+import type { PhotoPicker } from './PhotoPicker';
+import type { ShareSheet } from './ShareSheet';
 import type { Toasts } from './Toasts';
 
 /** Everything outside the app's own code. An entry point passes an implementation of each to `App`. */
 export interface Services {
+  appLifecycle: AppLifecycle;
   clipboard: Clipboard;
   clock: Clock;
   /** Returns a random UUID. */
   createId: () => string;
+  documentPicker: DocumentPicker;
+  files: FileSystem;
   haptics: Haptics;
+  identityProviders: readonly IdentityProvider[];
+  links: Links;
+  network: Network;
+  photoPicker: PhotoPicker;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
   storage: KeyValueStorageFactory;
   toasts: Toasts;
 }

@@ -1,4 +1,12 @@
-import type { RecordKind } from '@crochet/contracts';
+const KEY_PREFIX = 'record/';
+
+/** Returns the kinds that have a record among `storageKeys`. */
+export function listStoredKinds(storageKeys: readonly string[]): string[] {
+  const kinds = storageKeys
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length, key.indexOf('/', KEY_PREFIX.length)));
+  return [...new Set(kinds)];
+}
 
 /**
  * Locates the records of one kind without reading their values.
@@ -7,10 +15,10 @@ import type { RecordKind } from '@crochet/contracts';
 export class RecordIndex {
   private readonly keyPrefix: string;
   private readonly keysById = new Map<string, string>();
-  private readonly idsByParentId = new Map<string, string[]>();
+  private readonly idsByParentId = new Map<string, Set<string>>();
 
-  constructor(kind: RecordKind, storageKeys: readonly string[]) {
-    this.keyPrefix = `record/${kind}/`;
+  constructor(kind: string, storageKeys: readonly string[]) {
+    this.keyPrefix = `${KEY_PREFIX}${kind}/`;
     for (const key of storageKeys) {
       if (key.startsWith(this.keyPrefix)) {
         const separatorIndex = key.lastIndexOf('/');
@@ -23,16 +31,18 @@ export class RecordIndex {
     return this.keysById.get(id);
   }
 
-  listIds(parentId?: string): readonly string[] {
-    return parentId === undefined ? [...this.keysById.keys()] : (this.idsByParentId.get(parentId) ?? []);
+  formatKey(id: string, parentId: string): string {
+    return `${this.keyPrefix}${id}/${parentId}`;
   }
 
-  /** Indexes a new record and returns its storage key. */
+  listIds(parentId?: string): string[] {
+    return [...(parentId === undefined ? this.keysById.keys() : (this.idsByParentId.get(parentId) ?? []))];
+  }
+
+  /** Indexes a record and returns its storage key. */
   addRecord(id: string, parentId: string): string {
-    const key = `${this.keyPrefix}${id}/${parentId}`;
-    const siblingIds = this.idsByParentId.get(parentId) ?? [];
-    siblingIds.push(id);
-    this.idsByParentId.set(parentId, siblingIds);
+    const key = this.formatKey(id, parentId);
+    this.idsByParentId.set(parentId, (this.idsByParentId.get(parentId) ?? new Set<string>()).add(id));
     this.keysById.set(id, key);
     return key;
   }

@@ -1,58 +1,79 @@
-import { getSchemaVersion, RECORD_DEFINITIONS, type RecordData, type RecordKind } from '@crochet/contracts';
+import {
+  getSchemaVersion,
+  RECORD_DEFINITIONS,
+  type RecordData,
+  type RecordEnvelope,
+  type RecordKind,
+} from '@crochet/contracts';
 
 import { type Clock, getTimestamp } from '../services/Clock';
-import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { RecordIndex } from './RecordIndex';
-import { StorageError, type StorageErrorHandler } from './StorageError';
-import { getParentId, parseStoredRecord, type StoredRecord } from './storedRecord';
+import { Emitter } from '../services/Emitter';
+import type { EnvelopeStore } from './EnvelopeStore';
+import {
+  getParentId,
+  isPastRestorePeriod,
+  parseStoredRecord,
+  type StoredEnvelope,
+  type StoredRecord,
+} from './storedRecord';
 
 interface RecordStoreDependencies {
-  storage: KeyValueStorage;
+  envelopeStore: EnvelopeStore;
   clock: Clock;
   createId: () => string;
   deviceId: string;
-  onError: StorageErrorHandler;
 }
 
+export type RecordContent = Omit<RecordEnvelope, 'updatedAt' | 'deviceId'>;
+
 /**
- * The synced records of one account, one storage key a record.
+ * The synced records of one account, validated and typed.
  *
  * A write reaches storage before any listener runs. A value is read on first use, and a read returns the same object
  * until that record or list changes.
  */
 export class RecordStore {
-  private readonly initialKeys: readonly string[];
-  private readonly indexesByKind = new Map<RecordKind, RecordIndex>();
-  /** An entry is `undefined` for a value that failed validation. */
-  private readonly recordsByKey = new Map<string, StoredRecord | undefined>();
+  /** An entry is `undefined` for data that failed validation. */
+  private readonly recordsByEnvelope = new WeakMap<StoredEnvelope, StoredRecord | undefined>();
+  /** An acknowledgement replaces the envelope but not its data, so values that are derived from the data stay cached. */
+  private readonly recordsByData = new WeakMap<object, StoredRecord>();
   private readonly listsByQuery = new Map<string, readonly StoredRecord[]>();
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
 
   constructor(private readonly dependencies: RecordStoreDependencies) {
-    this.initialKeys = dependencies.storage.getAllKeys();
+    dependencies.envelopeStore.subscribe((envelopes) => {
+      for (const envelope of envelopes) {
+        for (const filter of ['all', 'deleted', getParentId(envelope)]) {
+          this.listsByQuery.delete(`${envelope.kind}/${filter}`);
+        }
+      }
+      this.changes.emit();
+    });
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   /** Returns `undefined` for a missing, deleted or invalid record. */
   getRecord<Kind extends RecordKind>(kind: Kind, id: string): StoredRecord<Kind> | undefined {
-    const record = this.readRecord(kind, id);
-    return record?.deletedAt === null ? record : undefined;
+    const envelope = this.dependencies.envelopeStore.getEnvelope(kind, id);
+    return envelope?.deletedAt === null ? this.readRecord(kind, envelope) : undefined;
   }
 
   /** Returns the records of `kind`, or only the children of `parentId`, in no defined order. */
   listRecords<Kind extends RecordKind>(kind: Kind, parentId?: string): readonly StoredRecord<Kind>[] {
-    const query = formatQuery(kind, parentId);
-    let records = this.listsByQuery.get(query);
-    if (!records) {
-      const ids = this.getIndex(kind).listIds(parentId);
-      records = ids.flatMap((id) => this.getRecord(kind, id) ?? []);
-      this.listsByQuery.set(query, records);
-    }
-    return records as readonly StoredRecord<Kind>[];
+    return this.readList(kind, parentId ?? 'all', () =>
+      this.dependencies.envelopeStore.listEnvelopes(kind, parentId).filter(({ deletedAt }) => deletedAt === null),
+    );
+  }
+
+  /** Returns the deleted records that can still be restored, in no defined order. */
+  listDeletedRecords<Kind extends RecordKind>(kind: Kind): readonly StoredRecord<Kind>[] {
+    const { envelopeStore, clock } = this.dependencies;
+    return this.readList(kind, 'deleted', () =>
+      envelopeStore
+        .listEnvelopes(kind)
+        .filter((envelope) => envelope.deletedAt !== null && !isPastRestorePeriod(envelope, clock.getTime())),
+    );
   }
 
   createRecord<Kind extends RecordKind>(kind: Kind, data: RecordData<Kind>): StoredRecord<Kind> {
@@ -61,8 +82,18 @@ export class RecordStore {
 
   /** Creates or replaces the record `id`. Throws, and writes nothing, if `data` fails the schema of `kind`. */
   saveRecord<Kind extends RecordKind>(kind: Kind, id: string, data: RecordData<Kind>): StoredRecord<Kind> {
-    const validData = RECORD_DEFINITIONS[kind].schema.parse(data) as RecordData<Kind>;
-    return this.writeLocalChange({ kind, id, data: validData, deletedAt: null });
+    const definition = RECORD_DEFINITIONS[kind];
+    const record = this.createLocalVersion({
+      kind,
+      id,
+      schemaVersion: getSchemaVersion(definition),
+      deletedAt: null,
+      data: definition.schema.parse(data),
+    }) as StoredRecord<Kind>;
+    this.recordsByEnvelope.set(record, record);
+    this.recordsByData.set(record.data, record);
+    this.dependencies.envelopeStore.writeEnvelopes([record]);
+    return record;
   }
 
   /** Merges `changes` into the current data. Does nothing if the record was deleted, as sync can do at any time. */
@@ -75,89 +106,76 @@ export class RecordStore {
 
   /** Replaces the record with a tombstone. Its children stay, so that restoring it restores them. */
   deleteRecord(kind: RecordKind, id: string): void {
-    const record = this.getRecord(kind, id);
-    if (record) {
-      this.writeLocalChange({ ...record, deletedAt: getTimestamp(this.dependencies.clock) });
+    const envelope = this.dependencies.envelopeStore.getEnvelope(kind, id);
+    if (envelope?.deletedAt === null) {
+      this.writeContents([{ ...envelope, deletedAt: getTimestamp(this.dependencies.clock) }]);
     }
   }
 
   restoreRecord(kind: RecordKind, id: string): void {
-    const record = this.readRecord(kind, id);
-    if (record?.deletedAt) {
-      this.writeLocalChange({ ...record, deletedAt: null });
+    const envelope = this.dependencies.envelopeStore.getEnvelope(kind, id);
+    if (envelope?.deletedAt) {
+      this.writeContents([{ ...envelope, deletedAt: null }]);
     }
   }
 
-  private getIndex(kind: RecordKind): RecordIndex {
-    let index = this.indexesByKind.get(kind);
-    if (!index) {
-      index = new RecordIndex(kind, this.initialKeys);
-      this.indexesByKind.set(kind, index);
-    }
-    return index;
+  /** Writes records of any kind and schema version as local changes, without validating their data. */
+  writeContents(contents: readonly RecordContent[]): void {
+    this.dependencies.envelopeStore.writeEnvelopes(contents.map((content) => this.createLocalVersion(content)));
   }
 
-  private readRecord<Kind extends RecordKind>(kind: Kind, id: string): StoredRecord<Kind> | undefined {
-    const key = this.getIndex(kind).getKey(id);
-    if (key === undefined) {
-      return undefined;
-    }
-    if (!this.recordsByKey.has(key)) {
-      this.recordsByKey.set(key, this.loadRecord(kind, key));
-    }
-    return this.recordsByKey.get(key) as StoredRecord<Kind> | undefined;
+  /** Like `writeContents`, but leaves an existing record or tombstone as it is. */
+  addMissingContents(contents: readonly RecordContent[]): void {
+    this.writeContents(contents.filter(({ kind, id }) => !this.dependencies.envelopeStore.getEnvelope(kind, id)));
   }
 
-  private loadRecord(kind: RecordKind, key: string): StoredRecord | undefined {
-    const value = this.dependencies.storage.getString(key) ?? '';
-    try {
-      return parseStoredRecord(kind, value);
-    } catch (error) {
-      // The copy survives a later write to the same id.
-      this.writeValue(`invalid/${key}`, value);
-      this.dependencies.onError(new StorageError('invalid_value', key, error));
-      return undefined;
-    }
-  }
-
-  private writeLocalChange<Kind extends RecordKind>(
-    change: Pick<StoredRecord<Kind>, 'kind' | 'id' | 'data' | 'deletedAt'>,
-  ): StoredRecord<Kind> {
-    const previous = this.readRecord(change.kind, change.id);
+  private createLocalVersion(content: RecordContent): StoredEnvelope {
+    const { envelopeStore, clock, deviceId } = this.dependencies;
+    const previous = envelopeStore.getEnvelope(content.kind, content.id);
     const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-    const record: StoredRecord<Kind> = {
-      ...change,
-      schemaVersion: getSchemaVersion(RECORD_DEFINITIONS[change.kind]),
-      updatedAt: new Date(Math.max(this.dependencies.clock.getTime(), earliestTime)).toISOString(),
-      deviceId: this.dependencies.deviceId,
+    return {
+      ...content,
+      updatedAt: new Date(Math.max(clock.getTime(), earliestTime)).toISOString(),
+      deviceId,
       localRevision: (previous?.localRevision ?? 0) + 1,
       acknowledgedRevision: previous?.acknowledgedRevision ?? 0,
+      serverVersion: previous?.serverVersion ?? null,
     };
-    this.writeRecord(record);
-    this.listeners.forEach((listener) => listener());
-    return record;
   }
 
-  private writeRecord(record: StoredRecord): void {
-    const index = this.getIndex(record.kind);
-    const parentId = getParentId(record);
-    const key = index.getKey(record.id) ?? index.addRecord(record.id, parentId);
-    this.writeValue(key, JSON.stringify(record));
-    this.recordsByKey.set(key, record);
-    this.listsByQuery.delete(formatQuery(record.kind));
-    this.listsByQuery.delete(formatQuery(record.kind, parentId));
+  private readList<Kind extends RecordKind>(
+    kind: Kind,
+    filter: string,
+    listEnvelopes: () => StoredEnvelope[],
+  ): readonly StoredRecord<Kind>[] {
+    const query = `${kind}/${filter}`;
+    let records = this.listsByQuery.get(query);
+    if (!records) {
+      records = listEnvelopes().flatMap((envelope) => this.readRecord(kind, envelope) ?? []);
+      this.listsByQuery.set(query, records);
+    }
+    return records as readonly StoredRecord<Kind>[];
   }
 
-  /** After a failed write the record stays in memory, where sync or the next write can still save it. */
-  private writeValue(key: string, value: string): void {
+  private readRecord<Kind extends RecordKind>(kind: Kind, envelope: StoredEnvelope): StoredRecord<Kind> | undefined {
+    if (!this.recordsByEnvelope.has(envelope)) {
+      this.recordsByEnvelope.set(envelope, this.parseRecord(kind, envelope));
+    }
+    return this.recordsByEnvelope.get(envelope) as StoredRecord<Kind> | undefined;
+  }
+
+  private parseRecord(kind: RecordKind, envelope: StoredEnvelope): StoredRecord | undefined {
+    const previous = this.recordsByData.get(envelope.data as object);
+    if (previous) {
+      return { ...envelope, kind, schemaVersion: previous.schemaVersion, data: previous.data };
+    }
     try {
-      this.dependencies.storage.set(key, value);
+      const record = parseStoredRecord(kind, envelope);
+      this.recordsByData.set(envelope.data as object, record);
+      return record;
     } catch (error) {
-      this.dependencies.onError(new StorageError('write_failed', key, error));
+      this.dependencies.envelopeStore.quarantineEnvelope(envelope, error);
+      return undefined;
     }
   }
-}
-
-function formatQuery(kind: RecordKind, parentId = '*'): string {
-  return `${kind}/${parentId}`;
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
-import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { Emitter } from '../services/Emitter';
+import type { KeyValueStorage, SecureStorage } from '../services/KeyValueStorage';
 import { StorageError, type StorageErrorHandler } from './StorageError';
 
 /** A typed storage key. Declare it once, as a constant beside the code that uses it. */
@@ -13,17 +14,15 @@ export interface ValueKey<Value> {
 /** JSON values that stay on this device, such as drafts, caches and a form's last input. */
 export class ValueStore {
   private readonly valuesByName = new Map<string, unknown>();
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly storage: KeyValueStorage | SecureStorage,
     private readonly onError: StorageErrorHandler,
+    private readonly keyPrefix = 'value/',
   ) {}
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   getValue<Value>(key: ValueKey<Value>): Value {
     if (!this.valuesByName.has(key.name)) {
@@ -34,20 +33,32 @@ export class ValueStore {
 
   setValue<Value>({ name }: ValueKey<Value>, value: Value): void {
     try {
-      this.storage.set(`value/${name}`, JSON.stringify(value));
+      this.storage.set(this.keyPrefix + name, JSON.stringify(value));
     } catch (error) {
-      this.onError(new StorageError('write_failed', `value/${name}`, error));
+      this.onError(new StorageError('write_failed', this.keyPrefix + name, error));
     }
     this.valuesByName.set(name, value);
-    this.listeners.forEach((listener) => listener());
+    this.changes.emit();
+  }
+
+  /** Copies the values of `source` that this store lacks. Throws if a write fails. */
+  addMissingValues(source: KeyValueStorage): void {
+    for (const key of source.getAllKeys().filter((candidate) => candidate.startsWith(this.keyPrefix))) {
+      const json = source.getString(key);
+      if (json !== undefined && this.storage.getString(key) === undefined) {
+        this.storage.set(key, json);
+        this.valuesByName.delete(key.slice(this.keyPrefix.length));
+      }
+    }
+    this.changes.emit();
   }
 
   private loadValue<Value>({ name, schema, defaultValue }: ValueKey<Value>): Value {
-    const json = this.storage.getString(`value/${name}`);
     try {
+      const json = this.storage.getString(this.keyPrefix + name);
       return json === undefined ? defaultValue : schema.parse(JSON.parse(json));
     } catch (error) {
-      this.onError(new StorageError('invalid_value', `value/${name}`, error));
+      this.onError(new StorageError('invalid_value', this.keyPrefix + name, error));
       return defaultValue;
     }
   }

@@ -1,34 +1,58 @@
-import { z } from 'zod';
-
 import type { Services } from '../services/Services';
+import { EnvelopeStore } from './EnvelopeStore';
+import { PhotoStore } from './PhotoStore';
 import { RecordStore } from './RecordStore';
 import type { StorageErrorHandler } from './StorageError';
-import { type ValueKey, ValueStore } from './ValueStore';
+import { ValueStore } from './ValueStore';
 
-const DEVICE_INSTANCE_ID = 'device';
-const LOCAL_ACCOUNT_INSTANCE_ID = 'account-local';
-const DEVICE_ID: ValueKey<string | null> = { name: 'deviceId', schema: z.uuid(), defaultValue: null };
+export type StorageServices = Pick<Services, 'storage' | 'secureStorage' | 'files' | 'clock' | 'createId'>;
 
+export interface DeviceContext {
+  services: StorageServices;
+  onError: StorageErrorHandler;
+  deviceId: string;
+  deviceValueStore: ValueStore;
+}
+
+/** One account's data on this device, or the data of a user without an account. */
 export interface Stores {
+  /** Names the key-value instance and the directory. */
+  instanceId: string;
+  deviceId: string;
   recordStore: RecordStore;
+  /** The records as sync and backups see them. Features use `recordStore`. */
+  envelopeStore: EnvelopeStore;
+  photoStore: PhotoStore;
+  /** Holds files that stay on this device and are part of a backup. A pattern's PDF is `PATTERN_ID.pdf`. */
+  documentDirectory: string;
   /** Unsynced values that belong to the account, such as drafts. */
   accountValueStore: ValueStore;
-  /** Values that hold no user data and outlive a change of account. */
+  /** The sync client's progress. It describes this instance, so it never moves to another. */
+  syncValueStore: ValueStore;
+  /** Values that outlive a change of account. */
   deviceValueStore: ValueStore;
 }
 
 export function openStores(
-  { storage, clock, createId }: Pick<Services, 'storage' | 'clock' | 'createId'>,
-  onError: StorageErrorHandler,
+  { services, onError, deviceId, deviceValueStore }: DeviceContext,
+  instanceId: string,
 ): Stores {
-  const deviceValueStore = new ValueStore(storage.openStorage(DEVICE_INSTANCE_ID), onError);
-  const deviceId = deviceValueStore.getValue(DEVICE_ID) ?? createId();
-  deviceValueStore.setValue(DEVICE_ID, deviceId);
-
-  const accountStorage = storage.openStorage(LOCAL_ACCOUNT_INSTANCE_ID);
+  const { clock, createId, files } = services;
+  const storage = services.storage.openStorage(instanceId);
+  const envelopeStore = new EnvelopeStore(storage, onError);
   return {
-    recordStore: new RecordStore({ storage: accountStorage, clock, createId, deviceId, onError }),
-    accountValueStore: new ValueStore(accountStorage, onError),
+    instanceId,
+    deviceId,
+    recordStore: new RecordStore({ envelopeStore, clock, createId, deviceId }),
+    envelopeStore,
+    photoStore: new PhotoStore(files, instanceId),
+    documentDirectory: `${instanceId}/documents`,
+    accountValueStore: new ValueStore(storage, onError),
+    syncValueStore: new ValueStore(storage, onError, 'sync/'),
     deviceValueStore,
   };
+}
+
+export function getPatternPdfPath({ documentDirectory }: Stores, patternId: string): string {
+  return `${documentDirectory}/${patternId}.pdf`;
 }

@@ -1,36 +1,80 @@
 import {
+  getSchemaVersion,
   parseRecordData,
   RECORD_DEFINITIONS,
   type RecordData,
   type RecordDefinition,
+  type RecordEnvelope,
   recordEnvelopeSchema,
   type RecordKind,
-  type TypedRecord,
-  getSchemaVersion,
 } from '@crochet/contracts';
 import { z } from 'zod';
 
-/** A record is in the sync queue while `localRevision` exceeds `acknowledgedRevision`. */
-export interface StoredRecord<Kind extends RecordKind = RecordKind> extends TypedRecord<Kind> {
-  localRevision: number;
-  acknowledgedRevision: number;
-}
+export const RESTORE_PERIOD_DAYS = 30;
+const MS_PER_DAY = 86_400_000;
 
-const storedEnvelopeSchema = recordEnvelopeSchema.extend({
+const DEFINITIONS_BY_KIND = new Map<string, RecordDefinition>(Object.entries(RECORD_DEFINITIONS));
+
+const recordVersionSchema = recordEnvelopeSchema.pick({ updatedAt: true, deviceId: true });
+export type RecordVersion = z.infer<typeof recordVersionSchema>;
+
+export const storedEnvelopeSchema = recordEnvelopeSchema.extend({
   localRevision: z.int().nonnegative(),
   acknowledgedRevision: z.int().nonnegative(),
+  /** The latest version on the server that this device has seen. */
+  serverVersion: recordVersionSchema.nullable().default(null),
 });
+export type StoredEnvelope = z.infer<typeof storedEnvelopeSchema>;
 
-/** Parses, migrates and validates a storage value. Throws if it is invalid. */
-export function parseStoredRecord<Kind extends RecordKind>(kind: Kind, value: string): StoredRecord<Kind> {
+export interface StoredRecord<Kind extends RecordKind = RecordKind> extends StoredEnvelope {
+  kind: Kind;
+  data: RecordData<Kind>;
+}
+
+export function isUnsent({ localRevision, acknowledgedRevision }: StoredEnvelope): boolean {
+  return localRevision > acknowledgedRevision;
+}
+
+export function isPastRestorePeriod({ deletedAt }: RecordEnvelope, time: number): boolean {
+  return deletedAt !== null && time - Date.parse(deletedAt) > RESTORE_PERIOD_DAYS * MS_PER_DAY;
+}
+
+/** Removes the fields that stay on the device. */
+export function toEnvelope({
+  localRevision,
+  acknowledgedRevision,
+  serverVersion,
+  ...envelope
+}: StoredEnvelope): RecordEnvelope {
+  return envelope;
+}
+
+/** Returns `undefined` for a kind that a later release of the app added. */
+export function findDefinition(kind: string): RecordDefinition | undefined {
+  return DEFINITIONS_BY_KIND.get(kind);
+}
+
+/** Migrates and validates the data of `envelope`. Throws if it is invalid. */
+export function parseStoredRecord<Kind extends RecordKind>(kind: Kind, envelope: StoredEnvelope): StoredRecord<Kind> {
   const definition = RECORD_DEFINITIONS[kind];
-  const envelope = storedEnvelopeSchema.parse(JSON.parse(value));
   const data = parseRecordData(definition, envelope) as RecordData<Kind>;
   return { ...envelope, kind, schemaVersion: getSchemaVersion(definition), data };
 }
 
-/** Returns an empty string for a top-level record. */
-export function getParentId({ kind, data }: { kind: RecordKind; data: Record<string, unknown> }): string {
-  const { parentField }: RecordDefinition = RECORD_DEFINITIONS[kind];
-  return parentField === undefined ? '' : String(data[parentField]);
+/** Returns the fields of unvalidated data. */
+export function getDataFields({ data }: Pick<RecordEnvelope, 'data'>): Record<string, unknown> {
+  return typeof data === 'object' && data !== null ? (data as Record<string, unknown>) : {};
+}
+
+/** Returns an empty string for a top-level record and for an unknown kind. */
+export function getParentId(envelope: RecordEnvelope): string {
+  return readIdField(envelope, findDefinition(envelope.kind)?.parentField) ?? '';
+}
+
+export function getPhotoKey(envelope: RecordEnvelope): string | undefined {
+  return readIdField(envelope, findDefinition(envelope.kind)?.photoField);
+}
+
+function readIdField(envelope: RecordEnvelope, field: string | undefined): string | undefined {
+  return field === undefined ? undefined : recordEnvelopeSchema.shape.id.safeParse(getDataFields(envelope)[field]).data;
 }

@@ -3,6 +3,8 @@ import { configure, fireEvent, render, screen } from '@testing-library/react-nat
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../app/App';
+import { HAS_SKIPPED_SIGN_IN } from '../features/account/signInValues';
+import { openTestStores } from './openTestStores';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -11,13 +13,19 @@ const PHONE_METRICS = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-/** Launches the whole app and waits for its tab bar. */
-export async function renderApp(services = createFakeServices()) {
-  const view = render(
+/** Launches the whole app. A new device shows Sign-in. */
+export function launchApp(services) {
+  return render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
   );
+}
+
+/** Launches the whole app past the first launch's Sign-in, and waits for its tab bar. */
+export async function renderApp(services = createFakeServices()) {
+  openTestStores(services).accountValueStore.setValue(HAS_SKIPPED_SIGN_IN, true);
+  const view = launchApp(services);
   await view.findAllByText('Projects');
   return view;
 }

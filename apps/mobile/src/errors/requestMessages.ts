@@ -1,0 +1,31 @@
+import type { ApiErrorCode } from '@crochet/contracts';
+
+import type { ConnectionErrorCode } from '../api/ConnectionError';
+
+const SERVER_PROBLEM = 'Our server has a problem. Please try again in a moment.';
+
+export const CONNECTION_MESSAGES: Record<ConnectionErrorCode, string> = {
+  offline: 'Needs a connection',
+  unreachable: 'We could not reach the server. Check your connection and try again.',
+  timeout: 'That took too long. Check your connection and try again.',
+  aborted: 'Cancelled',
+  invalid_response: 'We could not read the reply. Check that your Wi-Fi works and the app is up to date.',
+};
+
+/** A code without an entry gets the general message. */
+export const API_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+  invalid_code: 'This sign-in link has expired or was already used. Ask for a new one.',
+  invalid_identity_token: 'That sign-in could not be confirmed. Try again, or use your e-mail address.',
+  unauthenticated: 'Please sign in again, in Settings.',
+  account_deleted: 'This account has been deleted.',
+  account_required: 'Sign in to use this.',
+  pro_required: 'This is part of Pro.',
+  media_quota_exceeded: 'Your account has no room for more photos. Deleted photos free their space after 30 days.',
+  not_found: 'This is no longer available.',
+  feature_unavailable: 'This is not available at the moment.',
+  payload_too_large: 'That file is too large.',
+  unsupported_media_type: 'That type of file cannot be used.',
+  rate_limited: 'Too many tries. Please wait a few minutes.',
+  internal_error: SERVER_PROBLEM,
+  service_unavailable: SERVER_PROBLEM,
+};

@@ -1,0 +1,51 @@
+import { createNonceEndpoint, exchangeIdentityTokenEndpoint } from '@crochet/contracts';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useApi } from '../../hooks/useAccount';
+import { useRemoteConfig } from '../../hooks/useRemoteConfig';
+import { useServices } from '../../hooks/useServices';
+import type { IdentityProvider } from '../../services/IdentityProvider';
+import { VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SignInError } from './SignInError';
+import { useCompleteSignIn } from './useCompleteSignIn';
+
+/** Offers each provider that both the device and the server support. */
+export function IdentityProviderButtons(): ReactElement | null {
+  const api = useApi();
+  const completeSignIn = useCompleteSignIn();
+  const { features } = useRemoteConfig();
+  const providers = useServices().identityProviders.filter(({ name }) => features[`${name}SignIn`]);
+  const signIn = useMutation({
+    mutationFn: async (provider: IdentityProvider) => {
+      const credential = await provider.requestCredential(async () => (await api.request(createNonceEndpoint)).nonce);
+      if (credential) {
+        completeSignIn(await api.request(exchangeIdentityTokenEndpoint, { body: credential }));
+      }
+    },
+  });
+
+  function startSignIn(provider: IdentityProvider): void {
+    if (!signIn.isPending) {
+      signIn.mutate(provider);
+    }
+  }
+
+  if (providers.length === 0) {
+    return null;
+  }
+  return (
+    <VStack>
+      <Text variant="caption" color="textSecondary" align="center">
+        or
+      </Text>
+      {providers.map((provider) => (
+        <provider.SignInButton key={provider.name} onPress={() => startSignIn(provider)} />
+      ))}
+      {signIn.isPending && <ActivityIndicator aria-label="Signing in" />}
+      {signIn.isError && <SignInError title="You are not signed in" error={signIn.error} />}
+    </VStack>
+  );
+}

@@ -1,0 +1,79 @@
+import { inspectMagicLinkEndpoint, verifyMagicLinkEndpoint } from '@crochet/contracts';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { isRetryableError } from '../../api/ConnectionError';
+import { useApi, useAuthState } from '../../hooks/useAccount';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { SignInError } from './SignInError';
+import { LINK_REQUEST } from './signInValues';
+import { useCompleteSignIn } from './useCompleteSignIn';
+
+interface SignInLinkSheetProps {
+  code: string;
+  onClose: () => void;
+}
+
+/** Redeems `code`. It asks first unless this device requested the link, since local data moves into the account. */
+export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactElement {
+  const api = useApi();
+  const { status, user } = useAuthState();
+  const completeSignIn = useCompleteSignIn();
+  const [linkRequest] = useStoredValue(LINK_REQUEST);
+  const verification = useMutation({
+    mutationFn: () => api.request(verifyMagicLinkEndpoint, { body: { code } }),
+    onSuccess: (session) => {
+      onClose();
+      completeSignIn(session);
+    },
+  });
+  const inspection = useMutation({
+    mutationFn: () => api.request(inspectMagicLinkEndpoint, { body: { code } }),
+    onSuccess: ({ email }) => {
+      if (email === linkRequest?.email) {
+        verification.mutate();
+      }
+    },
+  });
+  const inspectLink = inspection.mutate;
+  useEffect(() => inspectLink(), [inspectLink]);
+
+  const failedStep = [inspection, verification].find(({ isError }) => isError);
+  if (failedStep) {
+    return (
+      <Sheet title="That link did not work" onClose={onClose}>
+        <SignInError error={failedStep.error} />
+        {isRetryableError(failedStep.error) ? (
+          <Button label="Try again" onPress={() => failedStep.mutate()} />
+        ) : (
+          <Button label="OK" variant="secondary" onPress={onClose} />
+        )}
+      </Sheet>
+    );
+  }
+  const email = inspection.data?.email;
+  if (email === undefined || email === linkRequest?.email || !verification.isIdle) {
+    return (
+      <Sheet title="Signing you in" onClose={onClose}>
+        <ActivityIndicator size="large" />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title="Is this your address?" onClose={onClose}>
+      <Text variant="bodyBold">{email}</Text>
+      <Text>
+        This sign-in link was not asked for on this device.{' '}
+        {status === 'local' || user.email === email
+          ? 'If you continue, the projects, notes and photos on this device move into that account.'
+          : 'If you continue, you are signed out of your current account. Its data stays with it.'}
+      </Text>
+      <Button label="Yes, sign me in" onPress={verification.mutate} />
+      <Button label="No, cancel" variant="text" onPress={onClose} />
+    </Sheet>
+  );
+}

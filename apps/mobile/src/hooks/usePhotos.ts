@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { type PhotoSource, pickPhotos } from '../services/PhotoPicker';
+import type { UploadState } from '../sync/PhotoSync';
+import { useAuthState, useSyncClient } from './useAccount';
+import { useServices } from './useServices';
+import { useStores } from './useStores';
+
+/** A record reaches other devices before its photo has been uploaded. */
+const DOWNLOAD_RETRY_INTERVAL_MS = 2000;
+const MAX_DOWNLOAD_RETRY_INTERVAL_MS = 60_000;
+
+interface StoredPhotoState {
+  /** `undefined` while the photo is not on this device. */
+  uri: string | undefined;
+  isDownloading: boolean;
+  uploadState: UploadState;
+}
+
+/**
+ * Returns a function that lets the user pick a photo, stores it and queues its upload. It resolves to the photo's
+ * storage key, or to `null` if the user cancels or has been shown an error.
+ */
+export function useAddPhoto(): (source: PhotoSource) => Promise<string | null> {
+  const { photoPicker, createId, toasts } = useServices();
+  const { photoStore } = useStores();
+  return async (source) => {
+    try {
+      const [path] = await pickPhotos(photoPicker, source);
+      if (path === undefined) {
+        return null;
+      }
+      const storageKey = createId();
+      photoStore.addPhoto(storageKey, path);
+      return storageKey;
+    } catch {
+      toasts.showError('That photo could not be added');
+      return null;
+    }
+  };
+}
+
+/** Downloads the photo if another device took it. */
+export function useStoredPhoto(storageKey: string): StoredPhotoState {
+  const { files } = useServices();
+  const { photoStore } = useStores();
+  const { photoSync } = useSyncClient();
+  const { status } = useAuthState();
+  const path = useSyncExternalStore(photoSync.subscribe, () => photoStore.getPath(storageKey));
+  const uploadState = useSyncExternalStore(photoSync.subscribe, () => photoSync.getUploadState(storageKey));
+  const { isLoading, errorUpdateCount } = useQuery({
+    queryKey: ['photo', storageKey],
+    queryFn: ({ signal }) => photoSync.downloadPhoto(storageKey, signal).then(() => null),
+    enabled: path === undefined && status === 'signedIn',
+    refetchInterval: ({ state }) =>
+      Math.min(DOWNLOAD_RETRY_INTERVAL_MS * (1 + state.errorUpdateCount), MAX_DOWNLOAD_RETRY_INTERVAL_MS),
+  });
+  return { uri: path && files.getUri(path), isDownloading: isLoading && errorUpdateCount === 0, uploadState };
+}

@@ -1,0 +1,6 @@
+import type { Subscribe } from './Emitter';
+
+export interface AppLifecycle {
+  isForeground: () => boolean;
+  subscribe: Subscribe;
+}

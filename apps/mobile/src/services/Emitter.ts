@@ -1,0 +1,15 @@
+/** Registers `listener` and returns the function that removes it. */
+export type Subscribe<Event = void> = (listener: (event: Event) => void) => () => void;
+
+export class Emitter<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  readonly subscribe: Subscribe<Event> = (listener) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  emit(event: Event): void {
+    [...this.listeners].forEach((listener) => listener(event));
+  }
+}
