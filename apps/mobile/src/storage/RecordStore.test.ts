@@ -3,6 +3,7 @@ import { FakeStorageFactory } from '@crochet/fakes/FakeStorageFactory';
 import { describe, expect, it } from 'vitest';
 
 import { createPosition, createProject } from '../testing/builders';
+import { EnvelopeStore } from './EnvelopeStore';
 import { RecordStore } from './RecordStore';
 
 function createDevice() {
@@ -12,11 +13,10 @@ function createDevice() {
   const errorCodes = [];
   const openStore = () =>
     new RecordStore({
-      storage,
+      envelopeStore: new EnvelopeStore(storage, (error) => errorCodes.push(error.code)),
       clock,
       createId: () => crypto.randomUUID(),
       deviceId: 'phone',
-      onError: (error) => errorCodes.push(error.code),
     });
   return { store: openStore(), openStore, storage, storageFactory, clock, errorCodes };
 }
