@@ -6,6 +6,15 @@ export default defineConfig({
       { test: { name: 'unit', include: ['{packages,scripts,apps/mobile}/**/*.test.ts'], testTimeout: 30_000 } },
       {
         test: {
+          name: 'sync',
+          include: ['test/sync/*.test.ts'],
+          testTimeout: 120_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000, interval: 10 } },
+        },
+      },
+      {
+        test: {
           name: 'server',
           include: ['{apps,dev}/server/**/*.test.ts'],
           globalSetup: 'apps/server/src/testing/globalSetup.ts',

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 
-import { getErrorMessage } from '../errors/getErrorMessage';
+import { createStorageErrorHandler } from '../errors/createStorageErrorHandler';
 import { AccountManagerContext } from '../hooks/useAccount';
 import { useServices } from '../hooks/useServices';
 import { StoresContext } from '../hooks/useStores';
@@ -10,9 +10,7 @@ import { QueryProvider } from './QueryProvider';
 /** Provides the session and its data. `children` are remounted when the stores are replaced. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
-  const [manager] = useState(
-    () => new AccountManager(services, (error) => services.toasts.showError(getErrorMessage(error))),
-  );
+  const [manager] = useState(() => new AccountManager(services, createStorageErrorHandler(services.toasts)));
   const { stores } = useSyncExternalStore(manager.subscribe, manager.getSyncClient);
   // React runs the cleanups of the unmounted screens before this effect.
   useEffect(() => manager.cleanUpStorage(), [manager, stores]);

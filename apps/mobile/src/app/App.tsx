@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import { SignInLinkHandler } from '../features/account/SignInLinkHandler';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/Services';
 import { AccountProvider } from './AccountProvider';
+import { ErrorScreen } from './ErrorScreen';
 import { Navigation } from './Navigation';
 import { useAppFonts } from './useAppFonts';
 
@@ -21,8 +23,10 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <ServicesContext value={services}>
           <AccountProvider>
             <StatusBar style="auto" />
-            <Navigation />
-            <SignInLinkHandler />
+            <ErrorBoundary FallbackComponent={ErrorScreen}>
+              <Navigation />
+              <SignInLinkHandler />
+            </ErrorBoundary>
           </AccountProvider>
         </ServicesContext>
       </SafeAreaProvider>

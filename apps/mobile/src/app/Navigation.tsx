@@ -7,6 +7,7 @@ import { checkScreens } from '../features/check/screens';
 import { explainScreens } from '../features/explain/screens';
 import { patternScreens } from '../features/patterns/screens';
 import { projectScreens } from '../features/projects/screens';
+import { settingsScreens } from '../features/settings/screens';
 import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -27,6 +28,7 @@ const RootStack = createNativeStackNavigator({
     ...explainScreens,
     ...patternScreens,
     ...projectScreens,
+    ...settingsScreens,
     ...trackerScreens,
   },
 });

@@ -3,6 +3,7 @@ import { PatternError } from '@crochet/pattern';
 
 import { ConnectionError } from '../api/ConnectionError';
 import { StorageError, type StorageErrorCode } from '../storage/StorageError';
+import { BackupError, type BackupErrorCode } from '../sync/backup/BackupError';
 import { PATTERN_MESSAGES } from './patternMessages';
 import { API_MESSAGES, CONNECTION_MESSAGES } from './requestMessages';
 
@@ -10,7 +11,14 @@ const GENERAL_MESSAGE = 'Something went wrong. Please try again.';
 
 const STORAGE_MESSAGES: Record<StorageErrorCode, string> = {
   invalid_value: 'One saved item could not be opened',
+  unsupported_version: 'Update the app to see everything',
   write_failed: 'Not saved. Free up some storage',
+};
+
+const BACKUP_MESSAGES: Record<BackupErrorCode, string> = {
+  invalid_backup: 'That is not an export from this app. Look for a file whose name starts with “crochet-backup”.',
+  truncated_backup: 'That file is incomplete. Download or copy it again.',
+  unsupported_backup_version: 'That file comes from a newer version. Update the app, and try again.',
 };
 
 /** Returns the text that the user reads for `error`. Every coded error is mapped here. */
@@ -20,6 +28,9 @@ export function getErrorMessage(error: unknown): string {
   }
   if (error instanceof PatternError) {
     return PATTERN_MESSAGES[error.code];
+  }
+  if (error instanceof BackupError) {
+    return BACKUP_MESSAGES[error.code];
   }
   if (error instanceof ConnectionError) {
     return CONNECTION_MESSAGES[error.code];

@@ -69,6 +69,20 @@ export class DeviceStorage {
     this.closeInstance(null);
   }
 
+  /** Also erases the data that is retained for signed-out accounts. */
+  eraseAllInstances(): void {
+    this.eraseInstance();
+    const { closedInstances, retainedAccountIds } = this.getRegistry();
+    const instanceIds = [
+      ...closedInstances.map(({ instanceId }) => instanceId),
+      ...retainedAccountIds.map(getRetainedInstanceId),
+    ];
+    this.updateRegistry({
+      closedInstances: instanceIds.map((instanceId) => ({ instanceId, accountId: null })),
+      retainedAccountIds: [],
+    });
+  }
+
   /** Carries out the recorded changes. Call it when no screen uses a closed instance any more. */
   completeChanges(): void {
     try {
@@ -119,7 +133,7 @@ export class DeviceStorage {
   }
 
   private openRetainedStores(accountId: string): Stores {
-    return openStores(this.context, `retained-${accountId}`);
+    return openStores(this.context, getRetainedInstanceId(accountId));
   }
 
   private clearInstance(instanceId: string): void {
@@ -135,4 +149,8 @@ export class DeviceStorage {
   private updateRegistry(changes: Partial<Registry>): void {
     this.deviceValueStore.setValue(REGISTRY, { ...this.getRegistry(), ...changes });
   }
+}
+
+function getRetainedInstanceId(accountId: string): string {
+  return `retained-${accountId}`;
 }

@@ -2,7 +2,14 @@ import { Emitter } from '../services/Emitter';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { listStoredKinds, RecordIndex } from './RecordIndex';
 import { StorageError, type StorageErrorHandler } from './StorageError';
-import { findDefinition, getParentId, isUnsent, type StoredEnvelope, storedEnvelopeSchema } from './storedRecord';
+import {
+  findDefinition,
+  getParentId,
+  hasLaterSchemaVersion,
+  isUnsent,
+  type StoredEnvelope,
+  storedEnvelopeSchema,
+} from './storedRecord';
 
 const MARKER_PREFIX = 'unsent/';
 
@@ -102,7 +109,8 @@ export class EnvelopeStore {
   /** Reports a record whose data failed validation, and keeps a copy that survives a later write to its id. */
   quarantineEnvelope(envelope: StoredEnvelope, cause: unknown): void {
     const key = this.getIndex(envelope.kind).formatKey(envelope.id, getParentId(envelope));
-    this.quarantineValue(key, JSON.stringify(envelope), cause);
+    const code = hasLaterSchemaVersion(envelope) ? 'unsupported_version' : 'invalid_value';
+    this.quarantineValue(JSON.stringify(envelope), new StorageError(code, key, cause));
   }
 
   private getIndex(kind: string): RecordIndex {
@@ -137,14 +145,14 @@ export class EnvelopeStore {
     try {
       return value === undefined ? undefined : storedEnvelopeSchema.parse(JSON.parse(value));
     } catch (error) {
-      this.quarantineValue(key, value ?? '', error);
+      this.quarantineValue(value ?? '', new StorageError('invalid_value', key, error));
       return undefined;
     }
   }
 
-  private quarantineValue(key: string, value: string, cause: unknown): void {
-    this.tryWrite(key, () => this.storage.set(`invalid/${key}`, value));
-    this.onError(new StorageError('invalid_value', key, cause));
+  private quarantineValue(value: string, error: StorageError): void {
+    this.tryWrite(error.key, () => this.storage.set(`invalid/${error.key}`, value));
+    this.onError(error);
   }
 
   private saveEnvelopes(): void {

@@ -1,7 +1,6 @@
 import { Emitter } from '../services/Emitter';
 import type { FileSystem } from '../services/FileSystem';
 
-export const PHOTOS_DIRECTORY = 'photos';
 const EXTENSION = '.jpg';
 
 /** `unverified` photos may be on the server already: they come from a backup, or the server was restored from one. */
@@ -66,7 +65,7 @@ export class PhotoStore {
   }
 
   private formatDirectory(state: PhotoState): string {
-    return `${this.accountDirectory}/${PHOTOS_DIRECTORY}/${state}`;
+    return `${this.accountDirectory}/photos/${state}`;
   }
 
   private formatPath(storageKey: string, state: PhotoState): string {

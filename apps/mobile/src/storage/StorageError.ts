@@ -1,10 +1,10 @@
-export type StorageErrorCode = 'invalid_value' | 'write_failed';
+export type StorageErrorCode = 'invalid_value' | 'unsupported_version' | 'write_failed';
 
 export class StorageError extends Error {
   constructor(
     readonly code: StorageErrorCode,
     readonly key: string,
-    cause: unknown,
+    cause?: unknown,
   ) {
     super(`${code} for storage key ${key}`, { cause });
   }

@@ -54,6 +54,15 @@ export function findDefinition(kind: string): RecordDefinition | undefined {
   return DEFINITIONS_BY_KIND.get(kind);
 }
 
+export function hasLaterSchemaVersion({ kind, schemaVersion }: RecordEnvelope): boolean {
+  const definition = findDefinition(kind);
+  return definition !== undefined && schemaVersion > getSchemaVersion(definition);
+}
+
+export function hasSameData(first: RecordEnvelope, second: RecordEnvelope): boolean {
+  return first.schemaVersion === second.schemaVersion && JSON.stringify(first.data) === JSON.stringify(second.data);
+}
+
 /** Migrates and validates the data of `envelope`. Throws if it is invalid. */
 export function parseStoredRecord<Kind extends RecordKind>(kind: Kind, envelope: StoredEnvelope): StoredRecord<Kind> {
   const definition = RECORD_DEFINITIONS[kind];
@@ -75,6 +84,7 @@ export function getPhotoKey(envelope: RecordEnvelope): string | undefined {
   return readIdField(envelope, findDefinition(envelope.kind)?.photoField);
 }
 
-function readIdField(envelope: RecordEnvelope, field: string | undefined): string | undefined {
-  return field === undefined ? undefined : recordEnvelopeSchema.shape.id.safeParse(getDataFields(envelope)[field]).data;
+function readIdField({ data }: RecordEnvelope, path: string | undefined): string | undefined {
+  const value = path?.split('.').reduce((parent, field) => getDataFields({ data: parent })[field], data);
+  return value === undefined ? undefined : recordEnvelopeSchema.shape.id.safeParse(value).data;
 }

@@ -8,7 +8,7 @@ import {
   signOutEndpoint,
 } from '@crochet/contracts';
 
-import { ApiClient, type ResponseBody } from '../api/ApiClient';
+import { ApiClient } from '../api/ApiClient';
 import { AuthSession } from '../api/AuthSession';
 import { REMOTE_CONFIG } from '../api/remoteConfig';
 import { Emitter } from '../services/Emitter';
@@ -17,6 +17,7 @@ import type { Services } from '../services/Services';
 import { DeviceStorage } from '../storage/DeviceStorage';
 import type { StorageServices } from '../storage/openStores';
 import type { StorageErrorHandler } from '../storage/StorageError';
+import { ACCOUNT_DELETION } from './accountDeletion';
 import { deleteExpiredFiles } from './deleteExpiredFiles';
 import { RetryingTask } from './RetryingTask';
 import { CLEANUP_DELAY_MS, SyncClient } from './SyncClient';
@@ -102,19 +103,19 @@ export class AccountManager {
     this.authSession.endSession();
   }
 
-  async deleteAccount(): Promise<ResponseBody<typeof deleteAccountEndpoint>> {
+  async deleteAccount(): Promise<void> {
     const accountId = this.getAccountId();
     const response = await this.api.request(deleteAccountEndpoint);
     // The long poll can receive `account_deleted` first.
     if (this.getAccountId() === accountId) {
       this.eraseAccount();
     }
-    return response;
+    this.syncClient.stores.accountValueStore.setValue(ACCOUNT_DELETION, response);
   }
 
   /** For a user without an account. An anonymous session stays, since it holds a purchase. */
   eraseLocalData(): void {
-    this.deviceStorage.eraseInstance();
+    this.deviceStorage.eraseAllInstances();
     this.applyAuthState();
   }
 
@@ -193,6 +194,7 @@ export class AccountManager {
   private eraseAccount(): void {
     this.deviceStorage.eraseInstance();
     this.authSession.endSession();
+    this.syncClient.stores.accountValueStore.setValue(ACCOUNT_DELETION, { needsManualAppleRevocation: false });
   }
 
   private deleteExpiredLocalFiles(): void {

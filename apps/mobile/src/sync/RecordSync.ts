@@ -115,9 +115,12 @@ export class RecordSync {
     const mergeResults: MergeResult[] = [];
     for (const result of results) {
       const sent = batch.get(result.id);
-      if (sent && result.status === 'rejected') {
+      if (!sent) {
+        throw new Error(`Received a push result for ${result.id}, which was not sent`);
+      }
+      if (result.status === 'rejected' || result.record.kind !== sent.kind) {
         this.rejectedById.set(sent.id, sent);
-      } else if (sent && result.status !== 'rejected') {
+      } else {
         mergeResults.push(mergePushResult(this.stores.envelopeStore.getEnvelope(sent.kind, sent.id), sent, result));
       }
     }

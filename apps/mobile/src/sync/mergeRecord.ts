@@ -2,7 +2,7 @@ import type { RecordEnvelope } from '@crochet/contracts';
 
 import { createConflictCopy, isLaterVersion } from '../storage/conflictCopies';
 import type { RecordContent } from '../storage/RecordStore';
-import { isUnsent, type RecordVersion, type StoredEnvelope } from '../storage/storedRecord';
+import { hasSameData, isUnsent, type RecordVersion, type StoredEnvelope } from '../storage/storedRecord';
 
 export interface MergeResult {
   /** Omitted when the local record stays as it is. */
@@ -51,11 +51,10 @@ function hasUnsentEdit(local: StoredEnvelope): boolean {
 
 function adoptRecord(local: StoredEnvelope | undefined, remote: RecordEnvelope): StoredEnvelope {
   const revision = local?.localRevision ?? 0;
-  const hasSameData = local !== undefined && JSON.stringify(local.data) === JSON.stringify(remote.data);
   return {
     ...remote,
     // Keeping the object keeps what screens have derived from it.
-    data: hasSameData ? local.data : remote.data,
+    data: local && hasSameData(local, remote) ? local.data : remote.data,
     localRevision: revision,
     acknowledgedRevision: revision,
     serverVersion: getVersion(remote),

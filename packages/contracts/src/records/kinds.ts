@@ -16,7 +16,7 @@ export const RECORD_DEFINITIONS = {
   pattern: { schema: patternSchema, photoField: 'imageKey' },
   progressPhoto: { schema: progressPhotoSchema, parentField: 'projectId', photoField: 'storageKey' },
   project: { schema: projectSchema },
-  projectPattern: { schema: projectPatternSchema, parentField: 'projectId' },
+  projectPattern: { schema: projectPatternSchema, parentField: 'projectId', photoField: 'pattern.imageKey' },
   projectPosition: { schema: projectPositionSchema, parentField: 'projectId' },
   rowNote: { schema: rowNoteSchema, parentField: 'projectId' },
   settings: { schema: settingsSchema },

@@ -6,7 +6,7 @@ export interface RecordDefinition {
   schema: z.ZodType<Record<string, unknown>>;
   /** The field that holds the id of the parent record. Its value never changes. */
   parentField?: string;
-  /** The field that holds the media key of one of the user's photos, so that backups and clean-up find it. */
+  /** The dotted path of the media key of one of the user's photos, so that backups and clean-up find it. */
   photoField?: string;
   /** `migrations[n]` converts data of schema version n + 1 to version n + 2. */
   migrations?: readonly ((data: unknown) => unknown)[];

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { ACCOUNT_DELETION } from '../../sync/accountDeletion';
+import { Notice } from '../../ui/Notice';
+
+const MESSAGE = 'Its projects, notes and photos have been removed from this device.';
+const APPLE_MESSAGE = 'To finish, remove this app under “Sign in with Apple” in your Apple Account settings.';
+
+export function AccountDeletedNotice(): ReactElement | null {
+  const [deletion] = useStoredValue(ACCOUNT_DELETION);
+  return (
+    deletion && (
+      <Notice
+        title="Your account has been deleted"
+        message={deletion.needsManualAppleRevocation ? `${MESSAGE} ${APPLE_MESSAGE}` : MESSAGE}
+      />
+    )
+  );
+}

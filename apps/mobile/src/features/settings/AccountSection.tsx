@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactElement, useState } from 'react';
+
+import { useAuthState } from '../../hooks/useAccount';
+import { Button } from '../../ui/Button';
+import { ListItem } from '../../ui/ListItem';
+import { SettingsSection } from './SettingsSection';
+import { SignOutSheet } from './SignOutSheet';
+import { StatusRow } from './StatusRow';
+import { SyncStatusRow } from './SyncStatusRow';
+
+export function AccountSection(): ReactElement {
+  const navigation = useNavigation();
+  const { status, user } = useAuthState();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  if (status === 'local') {
+    return (
+      <SettingsSection title="Account">
+        <StatusRow
+          icon={Smartphone}
+          tone="neutral"
+          title="Saved on this device only"
+          description="Sign in to keep your work safe and use it on other devices."
+        />
+        <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      </SettingsSection>
+    );
+  }
+  return (
+    <SettingsSection title="Account">
+      <StatusRow
+        icon={UserRound}
+        tone="neutral"
+        title={user.email ?? 'Your account'}
+        description={status === 'signedIn' ? 'Signed in' : 'Sign-in has expired'}
+      />
+      {status === 'signedIn' && <SyncStatusRow />}
+      <ListItem title="Sign out" icon={LogOut} onPress={() => setIsSigningOut(true)} />
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </SettingsSection>
+  );
+}

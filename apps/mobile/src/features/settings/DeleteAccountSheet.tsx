@@ -1,0 +1,35 @@
+import { hasProAccess } from '@crochet/contracts';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useAccountManager } from '../../hooks/useAccount';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const accountManager = useAccountManager();
+  const { tier } = useEntitlement();
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => accountManager.deleteAccount() });
+  return (
+    <Sheet title="Delete your account?" onClose={onClose}>
+      <Text>
+        All of your projects, patterns, notes and photos are removed from your devices, and from our server within 30
+        days. This cannot be undone. To keep a copy, export your data first.
+      </Text>
+      {hasProAccess(tier) && (
+        <Notice
+          tone="warning"
+          title="This does not cancel Pro"
+          message="Cancel the subscription in your app store's settings, or you will still be billed."
+        />
+      )}
+      {error && <Notice tone="error" title="The deletion did not go through" message={getErrorMessage(error)} />}
+      <Button label="Delete everything" variant="destructive" isBusy={isPending} onPress={mutate} />
+      <Button label="Keep my account" variant="text" disabled={isPending} onPress={onClose} />
+    </Sheet>
+  );
+}

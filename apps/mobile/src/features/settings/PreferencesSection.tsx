@@ -1,0 +1,52 @@
+import type { Settings } from '@crochet/contracts';
+import type { ReactElement } from 'react';
+
+import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
+import { Text } from '../../ui/Text';
+import { SettingsSection } from './SettingsSection';
+
+const TERMS_CHOICES: Choice<Settings['termsStyle']>[] = [
+  { value: 'US', label: 'US terms' },
+  { value: 'UK', label: 'UK terms' },
+];
+const UNIT_CHOICES: Choice<Settings['units']>[] = [
+  { value: 'cm', label: 'Centimetres' },
+  { value: 'in', label: 'Inches' },
+];
+const HANDEDNESS_CHOICES: Choice<Settings['handedness']>[] = [
+  { value: 'left', label: 'Left hand' },
+  { value: 'right', label: 'Right hand' },
+];
+
+export function PreferencesSection(): ReactElement {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SettingsSection title="How you crochet">
+      <ChoiceGroup
+        label="Stitch names"
+        choices={TERMS_CHOICES}
+        value={settings.termsStyle}
+        onChange={(termsStyle) => updateSettings({ termsStyle })}
+      />
+      <ChoiceGroup
+        label="Measurements"
+        choices={UNIT_CHOICES}
+        value={settings.units}
+        onChange={(units) => updateSettings({ units })}
+      />
+      <ChoiceGroup
+        label="I hold the hook in my"
+        choices={HANDEDNESS_CHOICES}
+        value={settings.handedness}
+        onChange={(handedness) => updateSettings({ handedness })}
+      />
+      {settings.handedness === 'left' && (
+        <Text variant="caption" color="textSecondary">
+          Charts and videos are mirrored for you.
+        </Text>
+      )}
+    </SettingsSection>
+  );
+}

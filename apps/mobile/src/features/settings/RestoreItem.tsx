@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useServices } from '../../hooks/useServices';
+import { type Backup, readBackup } from '../../sync/backup/readBackup';
+import { ListItem } from '../../ui/ListItem';
+import { Notice } from '../../ui/Notice';
+import { RestoreSheet } from './RestoreSheet';
+
+/** Storage providers disagree on the type of an archive. */
+const ANY_MIME_TYPE = '*/*';
+
+export function RestoreItem(): ReactElement {
+  const { documentPicker, files } = useServices();
+
+  async function pickBackup(): Promise<Backup | null> {
+    const document = await documentPicker.pickDocument(ANY_MIME_TYPE);
+    if (!document) {
+      return null;
+    }
+    try {
+      return await readBackup(files, document.path);
+    } catch (readError) {
+      files.deleteFile(document.path);
+      throw readError;
+    }
+  }
+
+  const { mutate, reset, isPending, error, data: backup } = useMutation({ mutationFn: pickBackup });
+
+  function closeBackup({ path }: Backup): void {
+    files.deleteFile(path);
+    reset();
+  }
+
+  return (
+    <>
+      <ListItem
+        title="Restore from a file"
+        description="Brings back what you exported"
+        icon={ArchiveRestore}
+        trailing={isPending ? <ActivityIndicator /> : undefined}
+        onPress={isPending ? () => undefined : mutate}
+      />
+      {error && <Notice tone="error" title="Nothing was restored" message={getErrorMessage(error)} />}
+      {backup && <RestoreSheet backup={backup} onClose={() => closeBackup(backup)} />}
+    </>
+  );
+}

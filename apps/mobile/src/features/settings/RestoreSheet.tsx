@@ -1,0 +1,58 @@
+import type { RecordKind } from '@crochet/contracts';
+import { useMutation } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import type { Backup } from '../../sync/backup/readBackup';
+import { restoreBackup } from '../../sync/backup/restoreBackup';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { formatCount } from './describeSyncStatus';
+import { StatusRow } from './StatusRow';
+
+function describeContent({ records, photosByKey }: Backup): string {
+  const countRecords = (kind: RecordKind): number =>
+    records.filter((record) => record.kind === kind && record.deletedAt === null).length;
+  const projects = formatCount(countRecords('project'), 'project');
+  const patterns = formatCount(countRecords('pattern'), 'pattern');
+  return `${projects}, ${patterns} and ${formatCount(photosByKey.size, 'photo')}`;
+}
+
+export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactElement {
+  const services = useServices();
+  const stores = useStores();
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn: () => restoreBackup(services, stores, backup),
+    onSuccess: () => {
+      services.toasts.showSuccess('Your data is restored');
+      onClose();
+    },
+  });
+  return (
+    <Sheet title="Restore this file?" onClose={isPending ? () => undefined : onClose}>
+      <Card>
+        <StatusRow
+          icon={Archive}
+          tone="neutral"
+          title={`Exported ${dayjs(backup.createdAt).format('D MMMM YYYY')}`}
+          description={describeContent(backup)}
+        />
+      </Card>
+      <Text>
+        The projects in this file go back to the row they were on that day. Notes and patterns that you have changed
+        since are kept in both versions. Nothing is deleted.
+      </Text>
+      {isError && (
+        <Notice tone="error" title="Not everything was restored" message="Free up some storage, and try again." />
+      )}
+      <Button label="Restore" isBusy={isPending} onPress={mutate} />
+      <Button label="Cancel" variant="text" disabled={isPending} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../ui/Screen';
+import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
+import { AccountSection } from './AccountSection';
+import { DataSection } from './DataSection';
+import { PreferencesSection } from './PreferencesSection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <SessionExpiredNotice />
+      <AccountSection />
+      <PreferencesSection />
+      <DataSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { RECORD_DEFINITIONS, type RecordEnvelope } from '@crochet/contracts';
+
+import type { EnvelopeStore } from './EnvelopeStore';
+import { findDefinition, getParentId, getPhotoKey, isPastRestorePeriod } from './storedRecord';
+
+/** A record is expired once it, or its project, can no longer be restored. */
+export function isExpired(envelopeStore: EnvelopeStore, envelope: RecordEnvelope, time: number): boolean {
+  const project = envelopeStore.getEnvelope('project', getParentId(envelope));
+  return isPastRestorePeriod(envelope, time) || (project !== undefined && isPastRestorePeriod(project, time));
+}
+
+/** A photo is expired once every record that refers to it is. */
+export function classifyPhotoKeys(
+  envelopeStore: EnvelopeStore,
+  time: number,
+): { usedKeys: string[]; expiredKeys: string[] } {
+  const usedKeys = new Set<string>();
+  const expiredKeys = new Set<string>();
+  const photoKinds = Object.keys(RECORD_DEFINITIONS).filter((kind) => findDefinition(kind)?.photoField !== undefined);
+  for (const envelope of photoKinds.flatMap((kind) => envelopeStore.listEnvelopes(kind))) {
+    const storageKey = getPhotoKey(envelope);
+    if (storageKey !== undefined) {
+      (isExpired(envelopeStore, envelope, time) ? expiredKeys : usedKeys).add(storageKey);
+    }
+  }
+  return { usedKeys: [...usedKeys], expiredKeys: [...expiredKeys].filter((key) => !usedKeys.has(key)) };
+}

@@ -1,0 +1,73 @@
+import dayjs from 'dayjs';
+
+import { ConnectionError } from '../../api/ConnectionError';
+import { getTimestamp } from '../../services/Clock';
+import { TEMPORARY_DIRECTORY } from '../../services/FileSystem';
+import type { Services } from '../../services/Services';
+import { classifyPhotoKeys, isExpired } from '../../storage/expiredRecords';
+import { toEnvelope } from '../../storage/storedRecord';
+import type { PhotoSync } from '../PhotoSync';
+import type { SyncClient } from '../SyncClient';
+import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_ENTRY_NAME, yieldToEventLoop } from './backupFormat';
+import { TarWriter } from './tarArchive';
+
+const RECORDS_PER_ENTRY = 500;
+
+export interface ExportResult {
+  path: string;
+  /** Photos of other devices that could not be downloaded. */
+  missingPhotoCount: number;
+}
+
+/** Writes the account's records, photos and documents to one archive in TEMPORARY_DIRECTORY. */
+export async function exportBackup(
+  { files, clock }: Pick<Services, 'files' | 'clock'>,
+  { stores, photoSync }: SyncClient,
+): Promise<ExportResult> {
+  const { envelopeStore, photoStore, documentDirectory } = stores;
+  const time = clock.getTime();
+  const records = envelopeStore.listAllEnvelopes().filter((envelope) => !isExpired(envelopeStore, envelope, time));
+  const { usedKeys } = classifyPhotoKeys(envelopeStore, time);
+  await downloadPhotos(photoSync, usedKeys);
+
+  const path = `${TEMPORARY_DIRECTORY}/crochet-backup-${dayjs(time).format('YYYY-MM-DD')}.tar`;
+  const archive = new TarWriter(files, path, time);
+  archive.addJson(MANIFEST_ENTRY_NAME, {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: getTimestamp(clock),
+  });
+  for (let start = 0; start < records.length; start += RECORDS_PER_ENTRY) {
+    archive.addJson(`records/${start}.json`, records.slice(start, start + RECORDS_PER_ENTRY).map(toEnvelope));
+    await yieldToEventLoop();
+  }
+  let missingPhotoCount = 0;
+  for (const storageKey of usedKeys) {
+    const photoPath = photoStore.getPath(storageKey);
+    if (photoPath === undefined) {
+      missingPhotoCount += 1;
+    } else {
+      archive.addFile(`photos/${storageKey}.jpg`, photoPath);
+      await yieldToEventLoop();
+    }
+  }
+  for (const name of files.listFiles(documentDirectory)) {
+    archive.addFile(`documents/${name}`, `${documentDirectory}/${name}`);
+    await yieldToEventLoop();
+  }
+  archive.finishArchive();
+  return { path, missingPhotoCount };
+}
+
+/** A failure leaves the photo out, so that an export also works offline and with an expired session. */
+async function downloadPhotos(photoSync: PhotoSync, storageKeys: readonly string[]): Promise<void> {
+  for (const storageKey of storageKeys) {
+    try {
+      await photoSync.downloadPhoto(storageKey);
+    } catch (error) {
+      if (error instanceof ConnectionError) {
+        return;
+      }
+    }
+  }
+}
