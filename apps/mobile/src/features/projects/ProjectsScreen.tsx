@@ -9,6 +9,8 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
+import { SettingsButton } from '../settings/SettingsButton';
 import { ProjectActionsSheet } from './ProjectActionsSheet';
 import { ProjectSection } from './ProjectSection';
 import { sortByLastUse } from './sortByLastUse';
@@ -31,7 +33,8 @@ export function ProjectsScreen(): ReactElement {
   const menuProject = projects.find(({ id }) => id === menuProjectId);
   return (
     <Screen footer={<Button label="New project" icon={Plus} onPress={openNewProject} />}>
-      <ScreenTitle title="Projects" />
+      <ScreenTitle title="Projects" action={<SettingsButton />} />
+      <SessionExpiredNotice />
       {projects.length === 0 && (
         <EmptyState
           icon={Layers}
