@@ -7,9 +7,9 @@ import { VStack } from '../../ui/Stack';
 import { SwitchField } from '../../ui/SwitchField';
 import { Heading } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { CheckEntryLine } from './CheckEntryLine';
+import { CheckEntryItem } from './CheckEntryItem';
 import { formatSummaryCounts, getSummaryTitle } from './describeSummary';
-import { type FixHandler, IssueCard } from './IssueCard';
+import type { FixHandler } from './IssueCard';
 import { type CheckEntry, listCheckEntries } from './listCheckEntries';
 
 /** In a longer list an issue can be off the screen, so the list starts with only the issues. */
@@ -31,21 +31,12 @@ export function CheckReport({ check, onApplyFix, children }: CheckReportProps): 
   const visibleEntries = canFilter && !showsAllRows ? entries.filter(isIssueOrContext) : entries;
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<CheckEntry>): ReactElement {
-    const { row, issue, sectionName } = entry;
+    const { row, sectionName } = entry;
     const startsSection = visibleEntries[index - 1]?.row.sectionIndex !== row.sectionIndex;
     return (
       <VStack gap="sm" style={styles.entry}>
         {startsSection && sectionName !== '' && <Heading>{sectionName}</Heading>}
-        {issue && row.status === 'issue' ? (
-          <IssueCard
-            issue={issue}
-            unit={entry.unit}
-            sizeName={check.document.sizeNames[issue.sizeIndex]}
-            onApplyFix={onApplyFix}
-          />
-        ) : (
-          <CheckEntryLine entry={entry} />
-        )}
+        <CheckEntryItem entry={entry} onApplyFix={onApplyFix} />
       </VStack>
     );
   }

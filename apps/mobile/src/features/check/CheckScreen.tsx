@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { PhotoTextButtons } from '../import/PhotoTextButtons';
 import { createUserPattern } from '../patterns/createUserPattern';
 import { useProjectActivation } from '../projects/useProjectActivation';
 import { DraftReport } from './DraftReport';
@@ -26,7 +27,7 @@ export function CheckScreen(): ReactElement {
   const { createId } = useServices();
   const { recordStore } = useStores();
   const { startProject } = useProjectActivation();
-  const { draft, check, errorMessage, editDraft, submitDraft } = useDraftCheck(DRAFT_KEY);
+  const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(DRAFT_KEY);
 
   function saveAndStartProject(termsStyle: TermsStyle): void {
     const content = importPattern(draft.text, { createId, termsStyle, sizeIndex: draft.sizeIndex });
@@ -44,12 +45,12 @@ export function CheckScreen(): ReactElement {
         </Text>
         <PatternTextField
           label="Pattern text"
-          placeholder={'Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc in each st around (12)'}
           value={draft.text}
           onChangeText={(text) => editDraft({ text })}
           error={errorMessage}
           style={styles.input}
         />
+        <PhotoTextButtons onText={appendText} />
       </Screen>
     );
   }
@@ -70,4 +71,4 @@ export function CheckScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 220 } });
+const styles = StyleSheet.create({ input: { minHeight: 180 } });

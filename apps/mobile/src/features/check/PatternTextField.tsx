@@ -13,10 +13,10 @@ interface PatternTextFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-/** A field for crochet notation, which the keyboard must not correct. */
-function NotationField(props: TextFieldProps): ReactElement {
-  return <TextField multiline autoCapitalize="none" autoCorrect={false} spellCheck={false} {...props} />;
-}
+/** The keyboard must not correct crochet notation. */
+export const NOTATION_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+
+export const PATTERN_PLACEHOLDER = 'Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc in each st around (12)';
 
 /** A notation field with a Paste button while it is empty, and otherwise a Clear button that can be undone. */
 export function PatternTextField(props: PatternTextFieldProps): ReactElement {
@@ -40,7 +40,7 @@ export function PatternTextField(props: PatternTextFieldProps): ReactElement {
 
   return (
     <VStack gap="none">
-      <NotationField {...props} />
+      <TextField multiline placeholder={PATTERN_PLACEHOLDER} {...NOTATION_INPUT_PROPS} {...props} />
       <HStack justify="flex-end">
         {value === '' && clearedText !== '' && (
           <Button label="Undo" icon={Undo2} variant="text" onPress={() => onChangeText(clearedText)} />

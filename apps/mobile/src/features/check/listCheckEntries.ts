@@ -9,6 +9,8 @@ import {
   type RowUnit,
 } from '@crochet/pattern';
 
+import { formatSectionHeading } from '../patterns/patternLabels';
+
 /** The result for one written instruction. For a range, it is that of the row that most needs attention. */
 export interface CheckEntry {
   row: CheckedRow;
@@ -18,6 +20,8 @@ export interface CheckEntry {
   label: string;
   text: string;
   sectionName: string;
+  /** The size that has the issue, in a pattern with several. */
+  sizeName: string | undefined;
 }
 
 const STATUS_PRIORITIES: Record<RowStatus, number> = { verified: 0, unchecked: 1, issue: 2 };
@@ -44,16 +48,19 @@ export function listCheckEntries(check: PatternCheck): CheckEntry[] {
     }
   }
   const issuesByKey = new Map(check.issues.map((issue) => [getRowKey(issue), issue]));
+  const sectionNames = check.document.sections.map(({ name, copyCount }) => formatSectionHeading(name, copyCount));
   const constructionTypes = check.document.sections.map(detectConstructionType);
   return [...rowsBySource.values()].map((row) => {
     const unit = row.source.unit ?? (constructionTypes[row.sectionIndex] === 'flatRows' ? 'row' : 'round');
+    const issue = issuesByKey.get(getRowKey(row));
     return {
       row,
-      issue: issuesByKey.get(getRowKey(row)),
+      issue,
       unit,
       label: formatLabel(row.source, unit),
       text: collapseWhitespace(row.source.text),
-      sectionName: check.document.sections[row.sectionIndex]?.name ?? '',
+      sectionName: sectionNames[row.sectionIndex] ?? '',
+      sizeName: issue && check.document.sizeNames[issue.sizeIndex],
     };
   });
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useStores } from '../../hooks/useStores';
 import type { ValueKey } from '../../storage/ValueStore';
 import { checkDraft, type PatternTextDraft } from './patternTextDraft';
 
@@ -15,13 +16,14 @@ interface DraftCheck<Draft> {
   /** Stores `draft` and returns to editing. */
   editDraft: (draft: Draft) => void;
   /** Stores `changes` and checks the result. */
-  submitDraft: (changes?: Partial<PatternTextDraft>) => void;
-  /** Stores `draft` and keeps the current check, for a change that does not affect it. */
-  setDraft: (draft: Draft) => void;
+  submitDraft: (changes?: Partial<Draft>) => void;
+  /** Adds lines to the text as it is when this is called, which can be long after the render. */
+  appendText: (text: string) => void;
 }
 
 /** Alternates between editing pattern text and showing its check. The draft survives a restart. */
 export function useDraftCheck<Draft extends PatternTextDraft>(key: ValueKey<Draft>): DraftCheck<Draft> {
+  const { accountValueStore } = useStores();
   const [draft, setDraft] = useStoredValue(key);
   const [outcome, setOutcome] = useState<{ check?: PatternCheck; errorMessage?: string }>({});
 
@@ -30,8 +32,8 @@ export function useDraftCheck<Draft extends PatternTextDraft>(key: ValueKey<Draf
     setOutcome({});
   }
 
-  function submitDraft(changes?: Partial<PatternTextDraft>): void {
-    const nextDraft = { ...draft, ...changes };
+  function submitDraft(changes?: Partial<Draft>): void {
+    const nextDraft = { ...accountValueStore.getValue(key), ...changes };
     setDraft(nextDraft);
     try {
       setOutcome({ check: checkDraft(nextDraft) });
@@ -40,5 +42,10 @@ export function useDraftCheck<Draft extends PatternTextDraft>(key: ValueKey<Draf
     }
   }
 
-  return { draft, ...outcome, editDraft, submitDraft, setDraft };
+  function appendText(text: string): void {
+    const currentDraft = accountValueStore.getValue(key);
+    editDraft({ ...currentDraft, text: `${currentDraft.text}\n${text}`.trimStart() });
+  }
+
+  return { draft, ...outcome, editDraft, submitDraft, appendText };
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { HStack } from '../../ui/Stack';
 import { ToolbarButton } from '../../ui/ToolbarButton';
+import { PrintButton } from '../print/PrintButton';
 
 /** The actions that every pattern has, whatever its source. */
 export function PatternActions({ pattern }: { pattern: Pattern }): ReactElement {
@@ -16,6 +17,7 @@ export function PatternActions({ pattern }: { pattern: Pattern }): ReactElement 
         label="Check errors"
         onPress={() => navigation.navigate('PatternCheck', { pattern })}
       />
+      <PrintButton pattern={pattern} />
     </HStack>
   );
 }

@@ -2,6 +2,7 @@ import type { Settings } from '@crochet/contracts';
 import { groupRows, type PatternContent, type Section } from '@crochet/pattern';
 
 import { annotateLengths } from './formatMeasurements';
+import { formatSectionHeading } from './patternLabels';
 
 export type InstructionLine = { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string };
 
@@ -19,6 +20,6 @@ export function listInstructionLines({ sections }: PatternContent, units: Settin
         ? { kind: 'step', text: annotateLengths(entry.step.text, units) }
         : { kind: 'row', label: entry.label, text: annotateLengths(entry.rows[0].text, units) },
     );
-    return [{ kind: 'heading', text: section.copyCount > 1 ? `${name} (make ${section.copyCount})` : name }, ...lines];
+    return [{ kind: 'heading', text: formatSectionHeading(name, section.copyCount) }, ...lines];
   });
 }

@@ -32,3 +32,7 @@ export const SOURCE_LABELS: Record<Pattern['source'], string> = {
 export function formatSpecialStitchName({ name, abbreviation }: SpecialStitch): string {
   return abbreviation ? `${name} (${abbreviation})` : name;
 }
+
+export function formatSectionHeading(name: string, copyCount: number): string {
+  return copyCount > 1 ? `${name} (make ${copyCount})`.trimStart() : name;
+}

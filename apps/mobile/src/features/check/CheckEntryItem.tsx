@@ -8,10 +8,25 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
 import { describeIssue } from './describeIssue';
+import { type FixHandler, IssueCard } from './IssueCard';
 import type { CheckEntry } from './listCheckEntries';
 
+interface CheckEntryItemProps {
+  entry: CheckEntry;
+  onApplyFix?: FixHandler;
+}
+
+export function CheckEntryItem({ entry, onApplyFix }: CheckEntryItemProps): ReactElement {
+  const { row, issue, unit, sizeName } = entry;
+  return issue && row.status === 'issue' ? (
+    <IssueCard issue={issue} unit={unit} sizeName={sizeName} onApplyFix={onApplyFix} />
+  ) : (
+    <CheckEntryLine entry={entry} />
+  );
+}
+
 /** A row that is verified or could not be checked. */
-export function CheckEntryLine({ entry }: { entry: CheckEntry }): ReactElement {
+function CheckEntryLine({ entry }: { entry: CheckEntry }): ReactElement {
   const { row, issue, unit, label, text } = entry;
   const isVerified = row.status === 'verified';
   const reason = issue ? describeIssue(issue, unit) : 'The text does not give enough to count it.';

@@ -1,0 +1,68 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FormTextField } from '../../ui/FormTextField';
+import { IconButton } from '../../ui/IconButton';
+import { HStack, VStack } from '../../ui/Stack';
+import { Heading } from '../../ui/Text';
+import { YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
+import { EditorChoice, NO_CHOICE } from './EditorChoice';
+import type { EditorValues } from './editorForm';
+
+const YARN_WEIGHT_CHOICES = [NO_CHOICE, ...YARN_WEIGHT_LABELS.map((label, value) => ({ label, value }))];
+
+const GAUGE_FIELDS = [
+  { name: 'gaugeStitches', label: 'Stitches' },
+  { name: 'gaugeRows', label: 'Rows' },
+  { name: 'gaugeSizeCm', label: 'Over (cm)' },
+] as const;
+
+export function MaterialsPage(): ReactElement {
+  const { control } = useFormContext<EditorValues>();
+  const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
+  return (
+    <>
+      <FormTextField control={control} name="hookMm" label="Hook size" suffix="mm" inputMode="decimal" />
+      <EditorChoice name="yarnWeight" label="Yarn weight" choices={YARN_WEIGHT_CHOICES} />
+      <Heading>Gauge</Heading>
+      <HStack align="flex-start">
+        {GAUGE_FIELDS.map(({ name, label }) => (
+          <VStack key={name} flex={1}>
+            <FormTextField control={control} name={name} label={label} inputMode="decimal" />
+          </VStack>
+        ))}
+      </HStack>
+      <Heading>You will need</Heading>
+      {fields.map(({ id }, index) => (
+        <Card key={id}>
+          <FormTextField control={control} name={`materials.${index}.name`} label={`Item ${index + 1}`} />
+          <HStack align="flex-end">
+            <VStack flex={1}>
+              <FormTextField control={control} name={`materials.${index}.qty`} label="Amount" inputMode="decimal" />
+            </VStack>
+            <VStack flex={1}>
+              <FormTextField
+                control={control}
+                name={`materials.${index}.unit`}
+                label="Unit"
+                placeholder="m, g"
+                autoCapitalize="none"
+              />
+            </VStack>
+            <IconButton icon={Trash} label={`Remove item ${index + 1}`} onPress={() => remove(index)} />
+          </HStack>
+        </Card>
+      ))}
+      <Button
+        label="Add an item"
+        icon={Plus}
+        variant="secondary"
+        onPress={() => append({ name: '', qty: '', unit: '' })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { checkPattern } from '@crochet/pattern';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
+
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { HeaderAction } from '../../ui/HeaderAction';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { MissingPattern } from '../patterns/MissingPattern';
+import { applyEditorValues } from './applyEditorValues';
+import { DetailsPage } from './DetailsPage';
+import type { EditorValues } from './editorForm';
+import { MaterialsPage } from './MaterialsPage';
+import { RowsPage } from './RowsPage';
+import { useEditorForm } from './useEditorForm';
+import { type EditorParams, type EditorTarget, useEditorTarget } from './useEditorTarget';
+
+const PAGES = ['Details', 'Materials', 'Rows'] as const;
+type Page = (typeof PAGES)[number];
+
+const NO_ROWS_MESSAGE = 'Write at least one row, such as “Rnd 1: 6 sc in magic ring (6)”.';
+
+function findPageWithError(errors: FieldErrors<EditorValues>): Page {
+  if (errors.title ?? errors.sourceUrl ?? errors.specialStitches) {
+    return 'Details';
+  }
+  return errors.sections ? 'Rows' : 'Materials';
+}
+
+export function PatternEditorScreen({ route }: StaticScreenProps<EditorParams>): ReactElement {
+  const target = useEditorTarget(route.params);
+  return target ? <PatternEditor target={target} params={route.params} /> : <MissingPattern />;
+}
+
+function PatternEditor({ target, params }: { target: EditorTarget; params: EditorParams }): ReactElement {
+  const { createId, toasts } = useServices();
+  const { original } = target;
+  const { form, hasRestoredDraft, discardDraft, deleteDraft } = useEditorForm(target);
+  const [page, setPage] = useState<Page>(original.title === '' ? 'Details' : 'Rows');
+  const [sectionId, setSectionId] = useState(params.sectionId);
+  const saveErrorMessage = form.formState.errors.root?.message;
+
+  function saveValues(values: EditorValues): void {
+    const pattern = applyEditorValues(original, values, createId);
+    if (checkPattern(pattern).rows.length === 0) {
+      showSaveError(NO_ROWS_MESSAGE);
+      return;
+    }
+    target.savePattern(pattern);
+    deleteDraft();
+    toasts.showSuccess('Pattern saved');
+  }
+
+  function showSaveError(message: string): void {
+    form.setError('root', { message });
+    setPage('Rows');
+    toasts.showError('Not saved yet');
+  }
+
+  function showInvalidField(errors: FieldErrors<EditorValues>): void {
+    const invalidSection = form.getValues('sections').find((_, index) => errors.sections?.[index]);
+    setSectionId(invalidSection?.sectionId ?? sectionId);
+    setPage(findPageWithError(errors));
+    toasts.showError('Correct the marked field first');
+  }
+
+  function submitForm(): void {
+    form
+      .handleSubmit(saveValues, showInvalidField)()
+      .catch((error: unknown) => showSaveError(getErrorMessage(error)));
+  }
+
+  return (
+    <FormProvider {...form}>
+      <HeaderAction>
+        <Button label="Save" accessibilityLabel="Save pattern" variant="text" onPress={submitForm} />
+      </HeaderAction>
+      <Screen>
+        {hasRestoredDraft && (
+          <Notice tone="primary" message="Your unsaved changes from last time are here.">
+            <Button label="Discard all changes" variant="text" onPress={discardDraft} />
+          </Notice>
+        )}
+        {saveErrorMessage !== undefined && <Notice tone="error" message={saveErrorMessage} />}
+        {params.projectId !== undefined && (
+          <Text color="textSecondary">This changes only this project. Your place and notes are kept.</Text>
+        )}
+        <HStack gap="sm" wrap>
+          {PAGES.map((name) => (
+            <Chip key={name} label={name} isSelected={name === page} onPress={() => setPage(name)} />
+          ))}
+        </HStack>
+        {page === 'Details' && <DetailsPage sizeNames={original.sizes?.names} />}
+        {page === 'Materials' && <MaterialsPage />}
+        {page === 'Rows' && <RowsPage original={original} sectionId={sectionId} onSelectSection={setSectionId} />}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ConstructionType, Pattern } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { Choice } from '../../ui/ChoiceGroup';
+import { FormTextField } from '../../ui/FormTextField';
+import { HStack, VStack } from '../../ui/Stack';
+import { NOTATION_INPUT_PROPS, PATTERN_PLACEHOLDER } from '../check/PatternTextField';
+import { EditorChoice } from './EditorChoice';
+import type { EditorValues } from './editorForm';
+import { SectionCheck } from './SectionCheck';
+
+const CONSTRUCTION_CHOICES: Choice<ConstructionType | null>[] = [
+  { value: null, label: 'As written' },
+  { value: 'flatRows', label: 'Flat rows' },
+  { value: 'rounds', label: 'Joined rounds' },
+  { value: 'spiral', label: 'A spiral' },
+];
+
+export function SectionFields({ original, sectionIndex }: { original: Pattern; sectionIndex: number }): ReactElement {
+  const { control } = useFormContext<EditorValues>();
+  return (
+    <>
+      <HStack align="flex-start">
+        <VStack flex={5}>
+          <FormTextField control={control} name={`sections.${sectionIndex}.name`} label="Section name" />
+        </VStack>
+        <VStack flex={2}>
+          <FormTextField
+            control={control}
+            name={`sections.${sectionIndex}.copyCount`}
+            label="How many"
+            inputMode="numeric"
+          />
+        </VStack>
+      </HStack>
+      <FormTextField
+        control={control}
+        name={`sections.${sectionIndex}.text`}
+        label="Rows and steps, one on each line"
+        placeholder={PATTERN_PLACEHOLDER}
+        multiline
+        style={styles.text}
+        {...NOTATION_INPUT_PROPS}
+      />
+      <SectionCheck original={original} sectionIndex={sectionIndex} />
+      <EditorChoice
+        name={`sections.${sectionIndex}.constructionType`}
+        label="Worked in"
+        choices={CONSTRUCTION_CHOICES}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 180, maxHeight: 240 } });

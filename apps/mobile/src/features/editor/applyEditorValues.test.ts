@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, it } from 'vitest';
+
+import { createPattern } from '../tracker/testing/builders';
+import { applyEditorValues } from './applyEditorValues';
+import { editorFormSchema } from './editorForm';
+import { toEditorValues } from './toEditorValues';
+
+const ROWS = ['Row 1: sc 10 (10)', 'Row 2: hdc 10 (10)', 'Row 3: dc 10 (10)', 'Repeat rows 2-3 until 50 cm.'];
+const PATTERN = createPattern(`Scarf\n\nHook: 5 mm\n\n${ROWS.join('\n')}`);
+const VALUES = toEditorValues(PATTERN, randomUUID);
+const [FIRST_ID, SECOND_ID, THIRD_ID] = PATTERN.sections[0].rows.map(({ id }) => id);
+
+function editSection(lines) {
+  const sections = [{ ...VALUES.sections[0], text: lines.join('\n') }];
+  return applyEditorValues(PATTERN, { ...VALUES, sections }, randomUUID).sections[0];
+}
+
+function listRowIds(lines) {
+  return editSection(lines).rows.map(({ id }) => id);
+}
+
+it('changes nothing when nothing was edited', () => {
+  expect(applyEditorValues(PATTERN, VALUES, randomUUID)).toEqual(PATTERN);
+});
+
+it('keeps the id of a corrected row', () => {
+  expect(listRowIds(ROWS.with(1, 'Row 2: hdc 10 BLO (10)'))).toEqual([FIRST_ID, SECOND_ID, THIRD_ID]);
+});
+
+it('keeps the ids of rows that an insertion renumbers', () => {
+  const rowIds = listRowIds([ROWS[0], 'Row 2: tr 10 (10)', 'Row 3: hdc 10 (10)', 'Row 4: dc 10 (10)']);
+
+  expect(rowIds.toSpliced(1, 1)).toEqual([FIRST_ID, SECOND_ID, THIRD_ID]);
+});
+
+it('keeps the id of a row that a deletion renumbers', () => {
+  expect(listRowIds([ROWS[0], 'Row 2: dc 10 (10)'])).toEqual([FIRST_ID, THIRD_ID]);
+});
+
+it('keeps the id of a row that is corrected while another is added', () => {
+  expect(listRowIds([ROWS[0], 'Row 2: hdc 10 BLO (10)', ROWS[2], 'Row 4: tr 10 (10)'])[1]).toBe(SECOND_ID);
+});
+
+it('keeps the ids in a row repeat', () => {
+  const { rowRepeats } = editSection(ROWS.with(3, 'Repeat rows 2-3 until 80 cm.'));
+
+  expect(rowRepeats).toEqual([{ ...PATTERN.sections[0].rowRepeats[0], untilLengthCm: 80 }]);
+});
+
+it('reads a decimal comma', () => {
+  expect(applyEditorValues(PATTERN, { ...VALUES, hookMm: ' 3,5 ' }, randomUUID).hookMm).toBe(3.5);
+});
+
+it('adds the scheme to a link', () => {
+  const { sourceUrl } = applyEditorValues(PATTERN, { ...VALUES, sourceUrl: 'example.com/scarf' }, randomUUID);
+
+  expect(sourceUrl).toBe('https://example.com/scarf');
+});
+
+it.each([
+  [{ title: ' ' }, 'title'],
+  [{ sourceUrl: 'javascript:alert(1)' }, 'sourceUrl'],
+  [{ sourceUrl: 'a magazine' }, 'sourceUrl'],
+  [{ hookMm: '-3' }, 'hookMm'],
+  [{ gaugeStitches: '16' }, 'gaugeRows'],
+])('rejects %o at %s', (changes, field) => {
+  const { error } = editorFormSchema.safeParse({ ...VALUES, ...changes });
+
+  expect(error.issues.map(({ path }) => path.join())).toEqual([field]);
+});

@@ -1,0 +1,63 @@
+import { type Gauge, importSectionText, type Pattern, type Section } from '@crochet/pattern';
+
+import { toPatternCredit } from '../patterns/patternCredit';
+import { type EditorValues, parsePositiveNumber, type SectionValues } from './editorForm';
+import { preserveIds } from './preserveIds';
+import { formatSectionBody } from './toEditorValues';
+
+type SectionOptions = Parameters<typeof importSectionText>[1];
+
+function toSection(values: SectionValues, original: Section | undefined, options: SectionOptions): Section {
+  const isTextUnchanged = original !== undefined && values.text === formatSectionBody(original);
+  const body = isTextUnchanged ? original : importSectionText(values.text, options);
+  const section = {
+    ...original,
+    ...body,
+    id: values.sectionId,
+    name: values.name.trim(),
+    copyCount: Math.ceil(parsePositiveNumber(values.copyCount) ?? 1),
+    constructionType: values.constructionType ?? body.constructionType,
+  };
+  return original && !isTextUnchanged ? preserveIds(original, section) : section;
+}
+
+function toGauge(values: EditorValues, original: Gauge | undefined): Gauge | undefined {
+  const stitches = parsePositiveNumber(values.gaugeStitches);
+  const rows = parsePositiveNumber(values.gaugeRows);
+  const sizeCm = parsePositiveNumber(values.gaugeSizeCm);
+  return stitches && rows && sizeCm ? { ...original, stitches, rows, sizeCm } : undefined;
+}
+
+/**
+ * Returns `original` with the form's changes. Ids, and every field that the form does not show, are kept.
+ *
+ * @throws {PatternError} If the text of a section exceeds a limit.
+ */
+export function applyEditorValues(original: Pattern, values: EditorValues, createId: () => string): Pattern {
+  const { termsStyle, sizeIndex } = values;
+  const originalSections = new Map(original.sections.map((section) => [section.id, section]));
+  return {
+    ...original,
+    ...toPatternCredit(values),
+    description: values.description.trim() || undefined,
+    notes: values.notes.split('\n').flatMap((note) => note.trim() || []),
+    termsStyle,
+    sizes: original.sizes && { ...original.sizes, selectedIndex: sizeIndex },
+    category: values.category ?? undefined,
+    difficulty: values.difficulty ?? undefined,
+    yarnWeight: values.yarnWeight ?? undefined,
+    hookMm: parsePositiveNumber(values.hookMm),
+    gauge: toGauge(values, original.gauge),
+    materials: values.materials.map((material) => ({
+      ...material,
+      qty: parsePositiveNumber(material.qty) ?? 1,
+      unit: material.unit.trim(),
+    })),
+    specialStitches: values.specialStitches
+      .filter(({ name }) => name.trim() !== '')
+      .map((stitch) => ({ ...stitch, abbreviation: stitch.abbreviation.trim() || undefined })),
+    sections: values.sections.map((section) =>
+      toSection(section, originalSections.get(section.sectionId), { createId, termsStyle, sizeIndex }),
+    ),
+  };
+}

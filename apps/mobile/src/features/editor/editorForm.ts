@@ -1,0 +1,85 @@
+import {
+  categorySchema,
+  constructionTypeSchema,
+  difficultySchema,
+  termsStyleSchema,
+  yarnWeightSchema,
+} from '@crochet/pattern';
+import { z } from 'zod';
+
+import { creditFormSchema, creditValuesSchema } from '../patterns/patternCredit';
+
+const DECIMAL = /^\d{0,6}(?:[.,]\d*)?$/;
+const COPY_COUNT = /^\s*[1-9]\d{0,2}\s*$/;
+const GAUGE_FIELDS = ['gaugeStitches', 'gaugeRows', 'gaugeSizeCm'] as const;
+
+/** Accepts a decimal point or a decimal comma. Returns `undefined` unless `text` is a number above 0. */
+export function parsePositiveNumber(text: string): number | undefined {
+  const value = DECIMAL.test(text.trim()) ? Number(text.replace(',', '.')) : 0;
+  return value > 0 ? value : undefined;
+}
+
+const materialValuesSchema = z.object({
+  name: z.string(),
+  qty: z.string(),
+  unit: z.string(),
+  colorKey: z.string().optional(),
+});
+
+const specialStitchValuesSchema = z.object({ name: z.string(), abbreviation: z.string(), definition: z.string() });
+
+const sectionValuesSchema = z.object({
+  sectionId: z.string(),
+  name: z.string(),
+  copyCount: z.string(),
+  /** `null` to detect it from `text`. */
+  constructionType: constructionTypeSchema.nullable(),
+  /** One row or step a line. */
+  text: z.string(),
+});
+export type SectionValues = z.infer<typeof sectionValuesSchema>;
+
+/** The shape of the form. It accepts unfinished input, so that a draft can always be stored. */
+export const editorValuesSchema = creditValuesSchema.extend({
+  description: z.string(),
+  /** One note a line. */
+  notes: z.string(),
+  termsStyle: termsStyleSchema,
+  sizeIndex: z.int(),
+  category: categorySchema.nullable(),
+  difficulty: difficultySchema.nullable(),
+  yarnWeight: yarnWeightSchema.nullable(),
+  hookMm: z.string(),
+  gaugeStitches: z.string(),
+  gaugeRows: z.string(),
+  gaugeSizeCm: z.string(),
+  materials: z.array(materialValuesSchema),
+  specialStitches: z.array(specialStitchValuesSchema),
+  sections: z.array(sectionValuesSchema),
+});
+export type EditorValues = z.infer<typeof editorValuesSchema>;
+
+const optionalNumberSchema = z
+  .string()
+  .trim()
+  .refine((text) => text === '' || parsePositiveNumber(text), 'Enter a number above 0.');
+const nameSchema = z.string().trim().min(1, 'Enter a name, or remove this.');
+
+/** The rules that the values must meet to be saved. */
+export const editorFormSchema = editorValuesSchema
+  .extend({
+    ...creditFormSchema.shape,
+    hookMm: optionalNumberSchema,
+    gaugeStitches: optionalNumberSchema,
+    gaugeRows: optionalNumberSchema,
+    gaugeSizeCm: optionalNumberSchema,
+    materials: z.array(materialValuesSchema.extend({ name: nameSchema, qty: optionalNumberSchema })),
+    specialStitches: z.array(specialStitchValuesSchema.extend({ name: nameSchema })),
+    sections: z.array(sectionValuesSchema.extend({ copyCount: z.string().regex(COPY_COUNT, 'Enter 1 to 999.') })),
+  })
+  .superRefine((values, context) => {
+    const hasGauge = values.gaugeStitches !== '' || values.gaugeRows !== '';
+    for (const field of GAUGE_FIELDS.filter((name) => hasGauge && values[name] === '')) {
+      context.addIssue({ code: 'custom', path: [field], message: 'A gauge needs this too.' });
+    }
+  });

@@ -1,0 +1,5 @@
+import { PatternEditorScreen } from './PatternEditorScreen';
+
+export const editorScreens = {
+  PatternEditor: { screen: PatternEditorScreen, options: { title: 'Edit pattern' } },
+};

@@ -1,0 +1,40 @@
+import { formatSection, type PatternContent, type Section } from '@crochet/pattern';
+
+import { toCreditValues } from '../patterns/patternCredit';
+import type { EditorValues, SectionValues } from './editorForm';
+
+const DEFAULT_SWATCH_SIZE_CM = 10;
+
+export function formatSectionBody(section: Section): string {
+  return formatSection({ ...section, name: '', copyCount: 1 });
+}
+
+export function createSectionValues(sectionId: string): SectionValues {
+  return { sectionId, name: '', copyCount: '1', constructionType: null, text: '' };
+}
+
+function toSectionValues(section: Section): SectionValues {
+  const { id, name, copyCount, constructionType } = section;
+  return { sectionId: id, name, copyCount: String(copyCount), constructionType, text: formatSectionBody(section) };
+}
+
+export function toEditorValues(pattern: PatternContent, createId: () => string): EditorValues {
+  const { gauge, sections } = pattern;
+  return {
+    ...toCreditValues(pattern),
+    description: pattern.description ?? '',
+    notes: pattern.notes.join('\n'),
+    termsStyle: pattern.termsStyle,
+    sizeIndex: pattern.sizes?.selectedIndex ?? 0,
+    category: pattern.category ?? null,
+    difficulty: pattern.difficulty ?? null,
+    yarnWeight: pattern.yarnWeight ?? null,
+    hookMm: String(pattern.hookMm ?? ''),
+    gaugeStitches: String(gauge?.stitches ?? ''),
+    gaugeRows: String(gauge?.rows ?? ''),
+    gaugeSizeCm: String(gauge?.sizeCm ?? DEFAULT_SWATCH_SIZE_CM),
+    materials: pattern.materials.map((material) => ({ ...material, qty: String(material.qty) })),
+    specialStitches: pattern.specialStitches.map((stitch) => ({ ...stitch, abbreviation: stitch.abbreviation ?? '' })),
+    sections: sections.length > 0 ? sections.map(toSectionValues) : [createSectionValues(createId())],
+  };
+}

@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import type { ValueKey } from '../../storage/ValueStore';
+import { editorFormSchema, type EditorValues, editorValuesSchema } from './editorForm';
+import { toEditorValues } from './toEditorValues';
+import type { EditorTarget } from './useEditorTarget';
+
+interface EditorForm {
+  form: UseFormReturn<EditorValues>;
+  /** True when the form opened with changes from an earlier visit. */
+  hasRestoredDraft: boolean;
+  /** Deletes the draft and resets the form to the original pattern. */
+  discardDraft: () => void;
+  deleteDraft: () => void;
+}
+
+function createDraftKey(draftId: string): ValueKey<EditorValues | null> {
+  return { name: `editorDraft/${draftId}`, schema: editorValuesSchema.nullable(), defaultValue: null };
+}
+
+/** The editor's form. Every change is stored as a draft, which survives leaving the screen and a restart. */
+export function useEditorForm({ original, draftId }: EditorTarget): EditorForm {
+  const { createId } = useServices();
+  const { accountValueStore } = useStores();
+  const draftKey = useMemo(() => createDraftKey(draftId), [draftId]);
+  const [restoredDraft, setRestoredDraft] = useState(() => accountValueStore.getValue(draftKey));
+  const [originalValues] = useState(() => toEditorValues(original, createId));
+  const form = useForm<EditorValues>({
+    resolver: zodResolver(editorFormSchema),
+    defaultValues: restoredDraft ?? originalValues,
+    mode: 'onTouched',
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const originalJson = JSON.stringify(originalValues);
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) =>
+        accountValueStore.setValue(draftKey, JSON.stringify(values) === originalJson ? null : values),
+    });
+  }, [subscribe, accountValueStore, draftKey, originalValues]);
+
+  function deleteDraft(): void {
+    accountValueStore.setValue(draftKey, null);
+  }
+
+  function discardDraft(): void {
+    form.reset(originalValues);
+    setRestoredDraft(null);
+    deleteDraft();
+  }
+
+  return { form, hasRestoredDraft: restoredDraft !== null, discardDraft, deleteDraft };
+}

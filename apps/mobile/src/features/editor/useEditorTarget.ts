@@ -1,0 +1,56 @@
+import { deriveRecordId } from '@crochet/contracts';
+import type { Pattern, TermsStyle } from '@crochet/pattern';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { useStores } from '../../hooks/useStores';
+import { createUserPattern } from '../patterns/createUserPattern';
+
+/** With neither `pattern` nor `projectId`, the editor starts a new pattern. */
+export type EditorParams = {
+  /** A user's pattern, which need not have been saved yet. */
+  pattern?: Pattern;
+  /** Edits the project's own copy of its pattern. */
+  projectId?: string;
+  /** The section to show first. */
+  sectionId?: string;
+};
+
+export interface EditorTarget {
+  original: Pattern;
+  /** Identifies the unsaved draft. */
+  draftId: string;
+  /** Stores `pattern` and leaves the editor. */
+  savePattern: (pattern: Pattern) => void;
+}
+
+function createEmptyPattern(id: string, termsStyle: TermsStyle): Pattern {
+  const content = { title: '', notes: [], termsStyle, colors: [], materials: [], specialStitches: [], sections: [] };
+  return createUserPattern(content, id, 'manual');
+}
+
+/** Returns what the editor edits and where it saves, or `undefined` if the project has no pattern. */
+export function useEditorTarget({ pattern, projectId }: EditorParams): EditorTarget | undefined {
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { recordStore } = useStores();
+  const { termsStyle } = useSettings();
+  const [emptyPattern] = useState(() => createEmptyPattern(createId(), termsStyle));
+
+  if (projectId === undefined) {
+    const savePattern = (edited: Pattern): void => {
+      recordStore.saveRecord('pattern', edited.id, edited);
+      navigation.dispatch(StackActions.popTo('UserPattern', { patternId: edited.id }));
+    };
+    return { original: pattern ?? emptyPattern, draftId: pattern?.id ?? 'new', savePattern };
+  }
+  const recordId = deriveRecordId('projectPattern', projectId);
+  const original = recordStore.getRecord('projectPattern', recordId)?.data.pattern;
+  const savePattern = (edited: Pattern): void => {
+    recordStore.updateRecord('projectPattern', recordId, { pattern: edited });
+    navigation.goBack();
+  };
+  return original && { original, draftId: projectId, savePattern };
+}

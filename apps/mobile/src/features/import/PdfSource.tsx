@@ -1,0 +1,76 @@
+import { extractPdfTextEndpoint, MAX_PDF_BYTES, type PdfText } from '@crochet/contracts';
+import { useMutation } from '@tanstack/react-query';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useAccountManager, useAuthState } from '../../hooks/useAccount';
+import { useServices } from '../../hooks/useServices';
+import type { PickedDocument } from '../../services/DocumentPicker';
+import { PDF_MIME_TYPE } from '../../services/PdfViewer';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListItem } from '../../ui/ListItem';
+import { Notice } from '../../ui/Notice';
+import { ProgressCard } from './ProgressCard';
+
+const TOO_LARGE_MESSAGE = `This PDF is larger than ${MAX_PDF_BYTES / 2 ** 20} MB. Copy its text and paste it here instead.`;
+
+/** Picks a PDF and has the server extract its text. A user without an account is asked first. */
+export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfText: PdfText) => void }): ReactElement {
+  const { documentPicker, files } = useServices();
+  const accountManager = useAccountManager();
+  const needsConsent = useAuthState().status === 'local';
+
+  const extraction = useMutation({
+    mutationFn: async ({ path }: PickedDocument) => {
+      await accountManager.ensureSession();
+      return accountManager.api.request(extractPdfTextEndpoint, { filePath: path });
+    },
+    onSuccess: (pdfText, document) => onRead(document, pdfText),
+  });
+  const selection = useMutation({
+    mutationFn: async () => {
+      extraction.reset();
+      const document = await documentPicker.pickDocument(PDF_MIME_TYPE);
+      return document && { ...document, isTooLarge: files.getByteCount(document.path) > MAX_PDF_BYTES };
+    },
+    onSuccess: (document) => {
+      if (document && !document.isTooLarge && !needsConsent) {
+        extraction.mutate(document);
+      }
+    },
+  });
+
+  const document = selection.data;
+  const error = selection.error ?? extraction.error;
+  if (extraction.isPending) {
+    return <ProgressCard message={`Reading “${extraction.variables.name}”…`} />;
+  }
+  if (document && !document.isTooLarge && needsConsent && extraction.isIdle) {
+    return (
+      <Notice
+        tone="primary"
+        title={`Send “${document.name}” to be read?`}
+        message="Our server reads the text and sends it straight back. It keeps neither the file nor the text."
+      >
+        <Button label="Send and read" onPress={() => extraction.mutate(document)} />
+        <Button label="Not now" variant="text" onPress={selection.reset} />
+      </Notice>
+    );
+  }
+  return (
+    <>
+      {document?.isTooLarge && <Notice tone="error" message={TOO_LARGE_MESSAGE} />}
+      {error && <Notice tone="error" title="The PDF was not read" message={getErrorMessage(error)} />}
+      <Card>
+        <ListItem
+          icon={FileText}
+          title="Choose a PDF"
+          description="Our server reads its text and keeps nothing"
+          onPress={selection.mutate}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { TypedRecord } from '@crochet/contracts';
+import type { Pattern } from '@crochet/pattern';
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import FileText from 'lucide-react-native/icons/file-text';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useRecords } from '../../hooks/useRecords';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListItem } from '../../ui/ListItem';
+import { ScreenFrame } from '../../ui/Screen';
+import { SPACING } from '../../ui/theme';
+import { SOURCE_LABELS } from './patternLabels';
+import { RecentlyDeleted } from './RecentlyDeleted';
+
+const SOURCE_ICONS: Record<Pattern['source'], LucideIcon> = {
+  curated: Bookmark,
+  generated: Sparkles,
+  scanned: ScanLine,
+  imported: FileText,
+  manual: PencilLine,
+};
+
+export function MyPatternsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const records = [...useRecords('pattern')].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+  const footer = (
+    <>
+      <Button label="Import a pattern" onPress={() => navigation.navigate('Import')} />
+      <Button label="Write your own" variant="text" onPress={() => navigation.navigate('PatternEditor', {})} />
+    </>
+  );
+  return (
+    <ScreenFrame footer={footer}>
+      <FlatList
+        data={records}
+        renderItem={({ item }) => <PatternCard record={item} />}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <EmptyState
+            icon={FileText}
+            title="No patterns yet"
+            message="Bring one in from a PDF, photos or pasted text, or write your own. They all work offline."
+          />
+        }
+        ListFooterComponent={<RecentlyDeleted kind="pattern" getName={({ title }) => title} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+function PatternCard({ record }: { record: TypedRecord<'pattern'> }): ReactElement {
+  const navigation = useNavigation();
+  const { title, source, designerName } = record.data;
+  return (
+    <Card>
+      <ListItem
+        icon={SOURCE_ICONS[source]}
+        title={title}
+        description={[SOURCE_LABELS[source], designerName].filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('UserPattern', { patternId: record.id })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,58 @@
+import type { RecordData, RecordKind } from '@crochet/contracts';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useStores } from '../../hooks/useStores';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+interface RecentlyDeletedProps<Kind extends RecordKind> {
+  kind: Kind;
+  getName: (data: RecordData<Kind>) => string;
+  /** Replaces `recordStore.restoreRecord`. */
+  onRestore?: (id: string) => void;
+}
+
+/** A button that lists the deleted records of `kind` that can be restored. It is hidden when there are none. */
+export function RecentlyDeleted<Kind extends RecordKind>(props: RecentlyDeletedProps<Kind>): ReactElement | null {
+  const { recordStore } = useStores();
+  const { kind, getName, onRestore = (id) => recordStore.restoreRecord(kind, id) } = props;
+  const records = useSyncExternalStore(recordStore.subscribe, () => recordStore.listDeletedRecords(kind));
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleRestore(id: string): void {
+    setIsOpen(false);
+    onRestore(id);
+  }
+
+  if (records.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Button label="Recently deleted" variant="text" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Recently deleted" onClose={() => setIsOpen(false)}>
+          <Text color="textSecondary">These are kept for 30 days after you delete them.</Text>
+          {records.map(({ id, data }) => (
+            <HStack key={id}>
+              <Text variant="bodyBold" style={styles.name}>
+                {getName(data)}
+              </Text>
+              <Button
+                label="Restore"
+                accessibilityLabel={`Restore ${getName(data)}`}
+                variant="text"
+                onPress={() => handleRestore(id)}
+              />
+            </HStack>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

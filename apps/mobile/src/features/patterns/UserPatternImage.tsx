@@ -1,0 +1,25 @@
+import type { Pattern } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { VStack } from '../../ui/Stack';
+import { StoredPhoto } from '../../ui/StoredPhoto';
+import { Text } from '../../ui/Text';
+
+export function UserPatternImage({ pattern }: { pattern: Pattern }): ReactElement | null {
+  if (pattern.imageKey === undefined) {
+    return null;
+  }
+  return (
+    <VStack gap="xs">
+      <StoredPhoto storageKey={pattern.imageKey} label={pattern.title} style={styles.image} />
+      {pattern.imageSource === 'ai' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          An AI illustration. Yours may look different.
+        </Text>
+      )}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 1.15 } });

@@ -1,0 +1,60 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { Button } from '../../ui/Button';
+import { HeaderAction } from '../../ui/HeaderAction';
+import { IconButton } from '../../ui/IconButton';
+import { Sheet } from '../../ui/Sheet';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { MissingPattern } from './MissingPattern';
+import { OriginalLinks } from './OriginalLinks';
+import { PatternView } from './PatternView';
+import { UserPatternImage } from './UserPatternImage';
+
+export function UserPatternScreen({ route }: StaticScreenProps<{ patternId: string }>): ReactElement {
+  const { patternId } = route.params;
+  const navigation = useNavigation();
+  const { toasts } = useServices();
+  const { recordStore } = useStores();
+  const pattern = useRecord('pattern', patternId)?.data;
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function deletePattern(): void {
+    navigation.goBack();
+    recordStore.deleteRecord('pattern', patternId);
+    toasts.showSuccess('Pattern deleted');
+  }
+
+  if (!pattern) {
+    return <MissingPattern />;
+  }
+  return (
+    <>
+      <HeaderAction>
+        <HStack gap="none">
+          <IconButton
+            icon={Pencil}
+            label="Edit pattern"
+            onPress={() => navigation.navigate('PatternEditor', { pattern })}
+          />
+          <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirmingDeletion(true)} />
+        </HStack>
+      </HeaderAction>
+      <PatternView pattern={pattern} image={<UserPatternImage pattern={pattern} />}>
+        <OriginalLinks pattern={pattern} />
+      </PatternView>
+      {isConfirmingDeletion && (
+        <Sheet title="Delete this pattern?" onClose={() => setIsConfirmingDeletion(false)}>
+          <Text>You can restore it for 30 days. Projects that you started from it keep their own copy.</Text>
+          <Button label="Delete pattern" variant="destructive" onPress={deletePattern} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import { openTab, pressButton } from '../../../testing/renderApp';
+
+export async function openMyPatterns() {
+  await openTab('AI Studio');
+  await pressButton('My patterns');
+}
