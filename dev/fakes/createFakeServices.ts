@@ -9,9 +9,12 @@ import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLinks } from './FakeLinks';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePdfViewer } from './FakePdfViewer';
 import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakePrinter } from './FakePrinter';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeStorageFactory } from './FakeStorageFactory';
+import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { FakeToasts } from './FakeToasts';
 
 export function createFakeServices(): Services {
@@ -27,10 +30,13 @@ export function createFakeServices(): Services {
     identityProviders: [],
     links: new FakeLinks(),
     network: new FakeNetwork(),
+    pdfViewer: new FakePdfViewer(),
     photoPicker: new FakePhotoPicker(files),
+    printer: new FakePrinter(files),
     secureStorage: new FakeStorageFactory().openStorage('secure'),
     shareSheet: new FakeShareSheet(files),
     storage: new FakeStorageFactory(),
+    textRecognizer: new FakeTextRecognizer(),
     toasts: new FakeToasts(),
   };
 }

@@ -1,9 +1,10 @@
+import { FakePrinter } from '@crochet/fakes/FakePrinter';
 import type { PickedDocument } from '@crochet/mobile/src/services/DocumentPicker';
 import type { Services } from '@crochet/mobile/src/services/Services';
 
 import type { BrowserFileSystem } from './BrowserFileSystem';
 
-type FileServices = Pick<Services, 'files' | 'documentPicker' | 'photoPicker' | 'shareSheet'>;
+type FileServices = Pick<Services, 'files' | 'documentPicker' | 'photoPicker' | 'printer' | 'shareSheet'>;
 
 function openFileDialog(accept: string, multiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
@@ -13,7 +14,7 @@ function openFileDialog(accept: string, multiple: boolean): Promise<File[]> {
   });
 }
 
-/** Both pickers open the browser's file dialog, and sharing downloads the file. */
+/** Both pickers open the browser's file dialog, printing opens a tab, and sharing downloads the file. */
 export function createBrowserFileServices(files: BrowserFileSystem): FileServices {
   async function pickFiles(mimeType: string, maxCount: number): Promise<PickedDocument[]> {
     const selection = await openFileDialog(mimeType, maxCount > 1);
@@ -31,6 +32,13 @@ export function createBrowserFileServices(files: BrowserFileSystem): FileService
     photoPicker: {
       takePhoto: () => Promise.resolve('unavailable'),
       choosePhotos: async (maxCount) => (await pickFiles('image/*', maxCount)).map(({ path }) => path),
+    },
+    printer: {
+      createPdf: new FakePrinter(files).createPdf,
+      printHtml: (html) => {
+        open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+        return Promise.resolve();
+      },
     },
     shareSheet: {
       shareFile: (path) => {

@@ -8,11 +8,14 @@ import { expoClipboard } from './expoClipboard';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoFileSystem } from './expoFileSystem';
 import { expoHaptics } from './expoHaptics';
+import { expoPrinter } from './expoPrinter';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoShareSheet } from './expoShareSheet';
+import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { mmkvStorage } from './mmkvStorage';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
 import { nativeLinks } from './nativeLinks';
+import { nativePdfViewer } from './nativePdfViewer';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { systemClock } from './systemClock';
 
@@ -29,10 +32,13 @@ export function createNativeServices(): Services {
     identityProviders: createIdentityProviders(),
     links: nativeLinks,
     network: createNetInfoNetwork(serverUrl ?? '', nativeAppLifecycle),
+    pdfViewer: nativePdfViewer,
     photoPicker: nativePhotoPicker,
+    printer: expoPrinter,
     secureStorage: expoSecureStorage,
     shareSheet: expoShareSheet,
     storage: mmkvStorage,
+    textRecognizer: mlKitTextRecognizer,
     toasts: burntToasts,
   };
 }

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 
 import { accountScreens, welcomeScreens } from '../features/account/screens';
 import { checkScreens } from '../features/check/screens';
+import { editorScreens } from '../features/editor/screens';
 import { explainScreens } from '../features/explain/screens';
+import { importScreens } from '../features/import/screens';
 import { patternScreens } from '../features/patterns/screens';
 import { projectScreens } from '../features/projects/screens';
 import { settingsScreens } from '../features/settings/screens';
@@ -25,7 +27,9 @@ const RootStack = createNativeStackNavigator({
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...accountScreens,
     ...checkScreens,
+    ...editorScreens,
     ...explainScreens,
+    ...importScreens,
     ...patternScreens,
     ...projectScreens,
     ...settingsScreens,

@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '@crochet/contracts';
+import { type ApiErrorCode, MAX_PDF_PAGE_COUNT, PDF_TIMEOUT_MS } from '@crochet/contracts';
 
 import type { ConnectionErrorCode } from '../api/ConnectionError';
 
@@ -25,6 +25,12 @@ export const API_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   feature_unavailable: 'This is not available at the moment.',
   payload_too_large: 'That file is too large.',
   unsupported_media_type: 'That type of file cannot be used.',
+  pdf_invalid: 'This file is damaged, or is not a PDF. Download it again and try the new copy.',
+  pdf_encrypted: 'This PDF is locked with a password. Open it, copy its text and paste it here.',
+  pdf_scanned:
+    'This PDF is a scan, so it holds pictures and no text. Take screenshots of it, then choose those photos.',
+  pdf_too_long: `This PDF has more than ${MAX_PDF_PAGE_COUNT} pages. Copy the pattern that you want and paste it here.`,
+  pdf_too_complex: `This PDF is too complex to read within ${PDF_TIMEOUT_MS / 1000} seconds. Copy its text and paste it here.`,
   rate_limited: 'Too many tries. Please wait a few minutes.',
   internal_error: SERVER_PROBLEM,
   service_unavailable: SERVER_PROBLEM,

@@ -8,8 +8,11 @@ import type { IdentityProvider } from './IdentityProvider';
 import type { KeyValueStorageFactory, SecureStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { Network } from './Network';
+import type { PdfViewer } from './PdfViewer';
 import type { PhotoPicker } from './PhotoPicker';
+import type { Printer } from './Printer';
 import type { ShareSheet } from './ShareSheet';
+import type { TextRecognizer } from './TextRecognizer';
 import type { Toasts } from './Toasts';
 
 /** Everything outside the app's own code. An entry point passes an implementation of each to `App`. */
@@ -25,9 +28,12 @@ export interface Services {
   identityProviders: readonly IdentityProvider[];
   links: Links;
   network: Network;
+  pdfViewer: PdfViewer;
   photoPicker: PhotoPicker;
+  printer: Printer;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   storage: KeyValueStorageFactory;
+  textRecognizer: TextRecognizer;
   toasts: Toasts;
 }

@@ -3,17 +3,17 @@ import { type Control, type FieldPathByValue, type FieldValues, useController } 
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
-  control: Control<Values>;
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
 /** A `TextField` whose value and error belong to a react-hook-form form. */
-export function FormTextField<Values extends FieldValues>({
+export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormTextFieldProps<Values>): ReactElement {
+}: FormTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import type { ReactElement } from 'react';
@@ -28,6 +29,15 @@ export function StudioScreen(): ReactElement {
           title="Check"
           description="Find the row that does not add up, and fix it. Free, and works offline."
           onPress={() => navigation.navigate('Check')}
+        />
+      </Card>
+      <Card>
+        <ListItem
+          icon={FolderOpen}
+          tone="warning"
+          title="My patterns"
+          description="Import a PDF or photos, or write your own."
+          onPress={() => navigation.navigate('MyPatterns')}
         />
       </Card>
     </Screen>
