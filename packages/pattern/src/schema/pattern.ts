@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { assemblySchema } from '../assembly/assembly';
 import { sectionSchema } from './section';
 
 export const termsStyleSchema = z.enum(['US', 'UK']);
@@ -80,6 +81,7 @@ export const patternContentSchema = z.object({
   materials: z.array(materialItemSchema),
   specialStitches: z.array(specialStitchSchema),
   sections: z.array(sectionSchema).min(1),
+  assembly: assemblySchema.optional(),
   designerName: z.string().optional(),
   sourceUrl: z.url({ protocol: /^https?$/ }).optional(),
 });
