@@ -6,7 +6,7 @@ import { createRange } from './readRowNumbers';
 import type { SectionParagraphs } from './splitSections';
 
 /** "Make 2" on a line of its own under the heading. */
-const COPY_COUNT_STEP = /^\(?make +\w+(?:[).,]| +(?:in|with|using|pieces|alike)\b|$)/;
+const COPY_COUNT_STEP = /^\(?make +\w+(?:[).,]| +(?:in|with|using|pieces|alike|or)\b|$)/;
 
 /** Joins the lines of `paragraph` with as many spaces as separate them in `source`. */
 function unwrapParagraph({ lines }: Paragraph, source: string): string {

@@ -82,6 +82,13 @@ describe('row labels', () => {
     expect(listRowTexts('Rnd 1: 6 sc (6) Rnd 2: 6 inc (12)')).toEqual(['6 sc (6)', '6 inc (12)']);
   });
 
+  it('splits rows whose labels have no colon after a sentence', () => {
+    expect(listRowTexts('Row 1—1 dc in each ch. Row 2—2 dc in each st.')).toEqual([
+      '1 dc in each ch.',
+      '2 dc in each st.',
+    ]);
+  });
+
   it('does not read numbered notes or assembly steps as rows', () => {
     expect(listRows(BLOG_PATTERN).map((row) => row.rowNumbers[0])).toEqual([1, 2, 3, 4, 7, 1, 2, 5]);
   });
@@ -171,6 +178,12 @@ describe('sections', () => {
   it('reads a heading on the line of the foundation chain', () => {
     const { sections } = parsePattern('Row 9: 4 sc.\nStrap: With A, ch 5.\nRow 1: 4 sc.');
     expect(sections[1]).toMatchObject({ name: 'Strap', blocks: [{ text: 'With A, ch 5.' }, { text: '4 sc.' }] });
+  });
+
+  it('keeps a foundation chain with its rows across a subheading', () => {
+    expect(parsePattern('Mitt (make 2)\nCh 9.\nFirst Side\nRow 1: 8 sc').sections).toMatchObject([
+      { name: 'Mitt', copyCount: 2, blocks: [{ text: 'Ch 9.' }, { text: 'First Side' }, { text: '8 sc' }] },
+    ]);
   });
 
   it('starts a section where the numbering restarts', () => {

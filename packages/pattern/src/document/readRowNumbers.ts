@@ -9,7 +9,7 @@ const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth nint
 const DIGITS = /\d{1,6}(?!\d)(?: ?(?:nd|rd|th)\b|st\b)?/y;
 const NUMBER_WORD = new RegExp(`(?:${[...CARDINAL_WORDS, ...ORDINAL_WORDS].join('|')})\\b`, 'y');
 const UNIT = /(?:row|round|rnd|rd|r)(?:s|\(s\)|'s)?(?![a-z])\.?(?: ?#)?/y;
-const RANGE_SEPARATOR = /\.? *(?:[-~]|(?:to|through|thru)\b)/y;
+const RANGE_SEPARATOR = /\.? *(?:--?|~|(?:to|through|thru)\b)/y;
 const LIST_SEPARATOR = /(?:, *)?(?:and\b|&)|[,+/]/y;
 
 export interface UnitWord {

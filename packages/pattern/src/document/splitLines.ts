@@ -2,7 +2,7 @@ import { foldText } from './foldText';
 import { parseRowLabel, type RowLabel } from './parseRowLabel';
 import { createRange, readNumber } from './readRowNumbers';
 import { Scanner } from './scanner';
-import { usesInstructionWords } from './vocabulary';
+import { isInstruction, usesInstructionWords } from './vocabulary';
 
 /** A non-blank line, trimmed. A line that holds several labelled rows is split before each label. */
 export interface Line {
@@ -21,23 +21,34 @@ const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*
 const ASTERISK_BULLET = /^\*+ *(?=[a-z\d -]+(?:row|rnd)s?:|r[a-z]* ?\d)|^\* +(?=\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const INLINE_LABEL_START =
-  /(?<=[-*: .)\]])(?:(?:rows?|rounds?|rnds?|r) ?\d|\d+(?:st|nd|rd|th) |(?:next|last|foundation) (?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
+  /[-*: .)\]](?:(?:rows?|rounds?|rnds?|r) ?\d|\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) (?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
   /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
+const TOTAL_AT_END = /\d(?: sts)?[)\]] +$/;
+const SENTENCE_OR_TOTAL_AT_END = /(?:(?<!rep)\.|\d(?: sts)?[)\]]) +$/;
 const REFERRING_WORD_MAX_LENGTH = 12;
+const MAX_ROW_OPENING_LENGTH = 140;
 
-/** Returns the offset of the first label with a colon at or after `offset`, or -1. */
-function findInlineLabel(foldedText: string, offset: number): number {
-  if (!foldedText.includes(':', offset)) {
-    return -1;
+/** Without a colon, a label must follow a sentence or a total and precede an instruction. */
+function isInlineLabel(foldedText: string, offset: number): boolean {
+  const precedingText = foldedText.slice(Math.max(0, offset - REFERRING_WORD_MAX_LENGTH), offset);
+  const followingText = foldedText.slice(offset, offset + MAX_ROW_OPENING_LENGTH);
+  const label = REFERRING_WORD_AT_END.test(precedingText) ? null : parseRowLabel(followingText);
+  if (label === null || label.terminator === 'colon') {
+    return label !== null;
   }
+  const instruction = followingText.slice(label.end);
+  const isDelimited = label.terminator === 'none' ? TOTAL_AT_END : SENTENCE_OR_TOTAL_AT_END;
+  return label.form === 'worded' && isDelimited.test(precedingText) && isInstruction(instruction);
+}
+
+/** Returns the offset of the first row label at or after `offset`, or -1. */
+function findInlineLabel(foldedText: string, offset: number): number {
   INLINE_LABEL_START.lastIndex = offset;
   for (let match = INLINE_LABEL_START.exec(foldedText); match; match = INLINE_LABEL_START.exec(foldedText)) {
-    const precedingText = foldedText.slice(Math.max(0, match.index - REFERRING_WORD_MAX_LENGTH), match.index);
-    const label = parseRowLabel(foldedText.slice(match.index));
-    if (label?.terminator === 'colon' && !REFERRING_WORD_AT_END.test(precedingText)) {
-      return match.index;
+    if (isInlineLabel(foldedText, match.index + 1)) {
+      return match.index + 1;
     }
   }
   return -1;

@@ -1,7 +1,7 @@
 import { isHeadingText, measureInlineHeading } from './headings';
 import { startsRowRepeat } from './parseRowReference';
 import type { Line } from './splitLines';
-import { endsWithBracketedTotal, isFoundation, usesInstructionWords, worksStitch } from './vocabulary';
+import { endsWithBracketedTotal, usesInstructionWords, worksStitch } from './vocabulary';
 
 const SENTENCE_BOUNDARY = /\.\** +(?=[a-z])/g;
 const END_OF_PIECE = /(?:fasten off|weave in)[^.]*\. +$/;
@@ -31,7 +31,7 @@ function startsParagraph(line: Line, offset: number, precedesFirstRow: boolean):
   const followsEndOfPiece = END_OF_PIECE.test(line.foldedText.slice(Math.max(0, offset - MAX_OPENING_LENGTH), offset));
   return (
     isTrailingHeading ||
-    (precedesFirstRow && followsEndOfPiece && isFoundation(opening)) ||
+    (precedesFirstRow && followsEndOfPiece && !worksStitch(line.foldedText.slice(offset))) ||
     measureInlineHeading(firstSentence) > 0
   );
 }

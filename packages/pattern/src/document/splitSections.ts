@@ -26,6 +26,8 @@ const WORK_VERB =
   /\b(?:attach|block|cut|embroider|fasten|fold|glue|insert|join|pin|repeat|sew|stuff|tie|weave|wind|work|wrap)\b/;
 const COMMENTARY_HEADING =
   /\b(?:abbreviations|about|care|comments?|materials|modifications|notes?|special|terms|thanks?|tips?|usage|variations)\b/;
+const FRONT_MATTER_LABEL = /^(?:special |pattern )?\S+(?: used| needed)?$|:/;
+const SENTENCE_OR_FIELD = /[.,;]$|[:=]/;
 const GENERIC_HEADING =
   /^(?:the |written |crochet )?(?:pattern|instructions|directions|method|execution)(?: instructions)?:?$/;
 
@@ -71,14 +73,23 @@ function beginsSection(row: Paragraph, gap: Paragraph[], [last, secondLast]: Rec
   return !isCountingDown && (last > rowNumber || (last === rowNumber && gap.length > 0));
 }
 
+/** Whether the heading at `index` stands between a foundation chain and the row that follows `paragraphs`. */
+function interruptsFoundation(paragraphs: Paragraph[], index: number): boolean {
+  const [previous, heading] = [paragraphs[index - 1], paragraphs[index]];
+  if (index !== paragraphs.length - 1 || previous === undefined || heading === undefined || hasCopyCount(heading)) {
+    return false;
+  }
+  return isFoundationParagraph(previous) && !FASTENS_OFF.test(getFoldedText(previous));
+}
+
 /** Appends `paragraphs`, starting a section at each heading. A heading directly under another is a subheading. */
 function appendByHeading(sections: SectionParagraphs[], paragraphs: Paragraph[]): void {
-  for (const paragraph of paragraphs) {
+  for (const [index, paragraph] of paragraphs.entries()) {
     const section = sections.at(-1);
     if (section === undefined) {
       const isHeading = isHeadingParagraph(paragraph);
       sections.push({ heading: isHeading ? paragraph : null, body: isHeading ? [] : [paragraph] });
-    } else if (isHeadingParagraph(paragraph) && section.body.length > 0) {
+    } else if (isHeadingParagraph(paragraph) && section.body.length > 0 && !interruptsFoundation(paragraphs, index)) {
       sections.push({ heading: paragraph, body: [] });
     } else if (hasCopyCount(paragraph) && section.heading !== null) {
       // The subheading names the piece, so the heading above it becomes a step.
@@ -136,6 +147,10 @@ function findFirstSectionStart(preamble: Paragraph[]): number {
   const heading = preamble[headingIndex];
   const headingText = heading === undefined ? null : getFoldedText(heading);
   if (headingText !== null && !isFrontMatterHeading(headingText) && !GENERIC_HEADING.test(headingText)) {
+    const pieceHeading = preamble[headingIndex - 2];
+    if (pieceHeading !== undefined && hasCopyCount(pieceHeading) && interruptsFoundation(preamble, headingIndex)) {
+      return headingIndex - 2;
+    }
     const previous = preamble[headingIndex - 1];
     return previous !== undefined && hasCopyCount(previous) ? headingIndex - 1 : headingIndex;
   }
@@ -147,9 +162,15 @@ function findFirstSectionStart(preamble: Paragraph[]): number {
 function isTitle(paragraph: Paragraph, preamble: Paragraph[], body: Paragraph[]): boolean {
   const text = getFoldedText(paragraph);
   if (!isHeadingParagraph(paragraph)) {
-    return preamble.length > 1 && text.length <= MAX_TITLE_LENGTH && !/[.:,;]$|[:=]/.test(text) && !isFoundation(text);
+    return (
+      preamble.length > 1 && text.length <= MAX_TITLE_LENGTH && !SENTENCE_OR_FIELD.test(text) && !isFoundation(text)
+    );
   }
-  if (hasCopyCount(paragraph) || GENERIC_HEADING.test(text) || (isFrontMatterHeading(text) && /^\S+$|:/.test(text))) {
+  if (
+    hasCopyCount(paragraph) ||
+    GENERIC_HEADING.test(text) ||
+    (isFrontMatterHeading(text) && FRONT_MATTER_LABEL.test(text))
+  ) {
     return false;
   }
   // The only heading before the first row names a piece when later pieces have headings too.
