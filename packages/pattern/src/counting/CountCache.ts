@@ -8,47 +8,62 @@ import { INITIAL_CONTEXT, type RowContext } from './rowContext';
 interface Entry {
   request: RowRequest;
   totals: readonly TotalNode[];
-  context: RowContext;
+  contexts: readonly RowContext[];
   result: CountedRow;
 }
 
 /** Enough for a row that recurs in each color of a stripe sequence. */
 const MAX_ENTRIES_PER_PLAN = 12;
 
+/** Lace is counted one slot at a time. Past this many, five times a large granny blanket, rows are checked alone. */
+const MAX_SIMULATED_SLOT_COUNT = 250_000;
+
 const CONTEXT_KEYS = (Object.keys(INITIAL_CONTEXT) as (keyof RowContext)[]).filter((key) => key !== 'fabric');
 
-function hasSameFabric({ context, result }: Entry, { fabric }: RowContext): boolean {
-  if (context.fabric === fabric || !context.fabric || !fabric) {
-    return context.fabric === fabric;
+function hasReadLayout({ assessment }: CountedRow): boolean {
+  return assessment?.execution.cursor.layoutReadCount !== 0;
+}
+
+/** True when `a` and `b` differ in nothing that `result` depends on. */
+function isSameContext(a: RowContext | undefined, b: RowContext, result: CountedRow): boolean {
+  if (!a || !CONTEXT_KEYS.every((key) => a[key] === b[key])) {
+    return false;
   }
-  const hasReadLayout = result.assessment?.execution.cursor.layoutReadCount !== 0;
-  return hasSameCounts(context.fabric, fabric) && (!hasReadLayout || hasSameSlots(context.fabric, fabric));
+  if (a.fabric === b.fabric || !a.fabric || !b.fabric) {
+    return a.fabric === b.fabric;
+  }
+  return hasSameCounts(a.fabric, b.fabric) && (!hasReadLayout(result) || hasSameSlots(a.fabric, b.fabric));
 }
 
 /** Counts rows, and reuses the result when the same instructions recur on the same fabric, as in a blanket. */
 export class CountCache {
   private readonly entriesByPlan = new Map<RowPlan, Entry[]>();
+  private simulatedSlotCount = 0;
 
   count(request: RowRequest, totals: readonly TotalNode[], contexts: readonly RowContext[]): CountedRow {
-    const [context] = contexts;
-    if (!context || contexts.length > 1) {
-      return countStitches(request, totals, contexts);
-    }
     const entries = this.entriesByPlan.get(request.plan) ?? [];
     const cached = entries.find(
       (entry) =>
         entry.totals[0] === totals[0] &&
         entry.request.unit === request.unit &&
         entry.request.isFirstRow === request.isFirstRow &&
-        CONTEXT_KEYS.every((key) => entry.context[key] === context[key]) &&
-        hasSameFabric(entry, context),
+        entry.contexts.length === contexts.length &&
+        contexts.every((context, index) => isSameContext(entry.contexts[index], context, entry.result)),
     );
     if (cached) {
       return cached.result;
     }
-    const result = countStitches(request, totals, contexts);
+    const isOverBudget = this.simulatedSlotCount > MAX_SIMULATED_SLOT_COUNT;
+    const result = countStitches(
+      request,
+      totals,
+      isOverBudget ? contexts.map((context) => ({ ...context, fabric: null })) : contexts,
+    );
+    if (result.assessment ? hasReadLayout(result) : contexts[0]?.fabric?.hasChains) {
+      this.simulatedSlotCount += contexts.length * (contexts[0]?.fabric?.slotCount ?? 0);
+    }
     this.entriesByPlan.set(request.plan, [
-      { request, totals, context, result },
+      { request, totals, contexts, result },
       ...entries.slice(0, MAX_ENTRIES_PER_PLAN - 1),
     ]);
     return result;

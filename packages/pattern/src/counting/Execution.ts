@@ -1,5 +1,6 @@
 import { MAX_STITCHES_PER_ROW } from '../document/limits';
 import type { StitchTarget } from '../expansion/expandedRow';
+import { getSizeValue } from '../parser/nodes';
 import type { InstructionNode, Quantity } from '../parser/syntaxTree';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import { Cursor } from './Cursor';
@@ -88,7 +89,7 @@ export class Execution {
     const { values } = quantity;
     const { sizeIndex, sizeCount } = this.setup;
     this.isGuess ||= values.length > 1 && values.length !== sizeCount;
-    return values[Math.min(sizeIndex, values.length - 1)] ?? 1;
+    return getSizeValue(quantity, sizeIndex);
   }
 
   /**

@@ -30,6 +30,11 @@ function createFeature(kind: Feature['kind'], start: number, length: number): Fe
   return { start, length, kind, targetStart: start, targetLength: length };
 }
 
+/** Creates the gap after the slot at `start`. Working into it consumes only that slot. */
+function createGap(start: number): Feature {
+  return { ...createFeature('between', start, 2), length: 1 };
+}
+
 /** Returns the `features` that satisfy `predicate`, or all of them when none does: designers name them loosely. */
 function preferFeatures<Item>(features: Item[], predicate: (feature: Item) => boolean): Item[] {
   const preferred = features.filter(predicate);
@@ -71,7 +76,7 @@ export class Layout {
       case 'corner':
         return this.findCorners(noun);
       case 'between':
-        return this.findGaps();
+        return this.findStitchGaps();
       case 'chain':
         return this.findSlots((slot) => slot.isChain);
       case 'stitchOrChain':
@@ -196,7 +201,14 @@ export class Layout {
         (group, index, groups) =>
           group.start + group.length === (groups[index + 1]?.start ?? (this.isRound ? this.slots.length : -1)),
       )
-      .map(({ start, length }) => ({ ...createFeature('between', start + length - 1, 2), length: 1 }));
+      .map(({ start, length }) => createGap(start + length - 1));
     return [...this.listSpaces().filter((space) => !space.isInGroup), ...gaps].sort((a, b) => a.start - b.start);
+  }
+
+  /** In a row without groups, "sp between sts" is the gap after any stitch. */
+  private findStitchGaps(): Feature[] {
+    const groupGaps = this.findGaps();
+    const gapCount = this.slots.length - (this.isRound ? 0 : 1);
+    return groupGaps.length > 1 ? groupGaps : Array.from({ length: gapCount }, (_, start) => createGap(start));
   }
 }

@@ -4,7 +4,7 @@ import {
   isAwkward,
   listStitchTotals,
   matchesStitchTotals,
-  matchesWithoutChain,
+  matchesByChain,
   sumTotals,
 } from './compareCounts';
 import { executeRow, type RowRequest } from './executeRow';
@@ -29,6 +29,19 @@ export interface Assessment {
 }
 
 const COSTS = { partial: 0.5, doubtful: 1, misfit: 2, wrongTotal: 4, uncountable: 8 };
+/** Choices whose unlikely answer is common enough to keep even when the likely one fits. */
+const CLOSE_CHOICES: ReadonlySet<Choice> = new Set([
+  'shortChainCounts',
+  'longChainCounts',
+  'skippedChainsCount',
+  'skipsChainsAtHook',
+  'timesMeansMore',
+  'chainsAreStitches',
+  'firstIsChainBase',
+  'openingSlipStitchesTravel',
+  'totalIncludesSlipStitches',
+  'pairIsIncrease',
+]);
 const MAX_FLIP_COUNT = 2;
 const MAX_INTERPRETATION_COUNT = 24;
 
@@ -52,9 +65,7 @@ function assessInterpretation(
   );
   const consumedCount = getConsumedCount(execution);
   const matchesTotal =
-    stitchTotals.length > 0
-      ? matchesStitchTotals(execution, stitchTotals) || matchesWithoutChain(execution, totals)
-      : null;
+    stitchTotals.length > 0 ? matchesStitchTotals(execution, stitchTotals) || matchesByChain(execution, totals) : null;
   const consumesPrevious = consumedCount === null || !cursor.track || consumedCount === cursor.track.fabric.stitchCount;
   const fitsPrevious = consumesPrevious && execution.repeatShortfall === 0;
   const isDoubtful = isAwkward(execution) || (spaceCount !== null && spaceCount > output.spaceCount);
@@ -82,28 +93,40 @@ function assessInterpretation(
   };
 }
 
+/** Lists the interpretations that differ from that of `assessment` in one more choice. */
+function listVariations({ execution, cost }: Assessment): Choice[][] {
+  const { flips, answers } = execution.setup.interpretation;
+  // Lace is slow to simulate, and two flips can make almost any lace row fit.
+  const maxFlipCount = execution.cursor.hasJumped ? 1 : MAX_FLIP_COUNT;
+  const choices = flips.length < maxFlipCount ? [...answers.keys()] : [];
+  return choices
+    .filter((choice) => !flips.includes(choice) && (cost > 0 || CLOSE_CHOICES.has(choice)))
+    .map((choice) => [...flips, choice]);
+}
+
 /**
  * Assesses the likely interpretation of a row and then others, the least unusual first, until one fits. Without a
- * total to decide, every interpretation that differs in one choice is returned, since the next row may need it.
+ * total to decide, the close alternatives are returned too, since the next row may need one of them.
  */
 export function assessRow(request: RowRequest, totals: readonly TotalNode[], context: RowContext): Assessment[] {
   const assessments: Assessment[] = [];
   const queue: Choice[][] = [[]];
   for (const flips of queue) {
-    const isSettled = assessments.some(({ cost, matchesTotal }) => cost === 0 && (matchesTotal ?? flips.length > 1));
-    if (isSettled || assessments.length === MAX_INTERPRETATION_COUNT) {
+    if (
+      assessments.length === MAX_INTERPRETATION_COUNT ||
+      (flips.length > 1 && assessments.some(({ cost }) => cost === 0))
+    ) {
       break;
     }
     const assessment = assessInterpretation(request, totals, context, flips);
     assessments.push(assessment);
-    for (const choice of flips.length < MAX_FLIP_COUNT
-      ? assessment.execution.setup.interpretation.answers.keys()
-      : []) {
-      const isQueued = queue.some((other) => other.includes(choice) && flips.every((flip) => other.includes(flip)));
-      if (!isQueued) {
-        queue.push([...flips, choice]);
-      }
+    if (assessment.cost === 0 && assessment.matchesTotal) {
+      break;
     }
+    const variations = listVariations(assessment);
+    queue.push(
+      ...variations.filter((variation) => !queue.some((queued) => variation.every((flip) => queued.includes(flip)))),
+    );
   }
   return assessments;
 }

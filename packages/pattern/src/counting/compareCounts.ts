@@ -1,6 +1,7 @@
+import { getSizeValue } from '../parser/nodes';
 import type { TotalNode } from '../parser/syntaxTree';
 import { isStitchGroup } from '../parser/parseTargetNoun';
-import type { StitchDefinition } from '../stitches/stitchTable';
+import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { matchesStitch } from './Layout';
 import { ANY_SPACE, ANY_STITCH } from './takeTarget';
@@ -15,12 +16,8 @@ export function listStitchTotals(totals: readonly TotalNode[]): TotalNode[] {
   return stitchTotals.some(({ stitch }) => stitch?.group !== 'special') ? stitchTotals : [];
 }
 
-function getTotalValue({ quantity: { values } }: TotalNode, sizeIndex: number): number {
-  return values[Math.min(sizeIndex, values.length - 1)] ?? 0;
-}
-
 export function sumTotals(totals: readonly TotalNode[], sizeIndex: number): number | null {
-  return totals.length > 0 ? totals.reduce((sum, total) => sum + getTotalValue(total, sizeIndex), 0) : null;
+  return totals.length > 0 ? totals.reduce((sum, total) => sum + getSizeValue(total.quantity, sizeIndex), 0) : null;
 }
 
 /** Lists what "18 dc" may count in a mixed row: the plain dc, those and the dc2tog, or every stitch made of dc. */
@@ -41,18 +38,30 @@ export function matchesStitchTotals(execution: Execution, totals: readonly Total
   return (
     sumTotals(totals, sizeIndex) === execution.output.producedCount ||
     totals.every(
-      (total) => total.stitch && listNamedCounts(execution, total.stitch).includes(getTotalValue(total, sizeIndex)),
+      (total) =>
+        total.stitch && listNamedCounts(execution, total.stitch).includes(getSizeValue(total.quantity, sizeIndex)),
     )
   );
 }
 
-/** True for totals such as "25 dc + 3 ch", which list the counting turning chain apart from the stitches. */
-export function matchesWithoutChain(
+/** True for totals that treat a chain unusually: "25 dc + 3 ch", or one that includes a chain at the row's end. */
+export function matchesByChain(
   { output, setup, turningChainLength }: Execution,
   totals: readonly TotalNode[],
 ): boolean {
-  const listsChain = totals.some((total) => total.unit === 'chain' && getTotalValue(total, 0) === turningChainLength);
-  return listsChain && sumTotals(listStitchTotals(totals), setup.sizeIndex) === output.producedCount - 1;
+  const difference = (sumTotals(listStitchTotals(totals), setup.sizeIndex) ?? 0) - output.producedCount;
+  const [trailingChain] = setup.plan.trailingChainNodes;
+  const trailingLength =
+    trailingChain?.kind === 'chain' && trailingChain.quantity
+      ? getSizeValue(trailingChain.quantity, setup.sizeIndex)
+      : 0;
+  if (trailingLength > MAX_TURNING_CHAIN_LENGTH) {
+    return difference <= trailingLength && difference > trailingLength - MAX_TURNING_CHAIN_LENGTH;
+  }
+  return (
+    difference === -1 &&
+    totals.some(({ unit, quantity }) => unit === 'chain' && quantity.values[0] === turningChainLength)
+  );
 }
 
 /** True when the row leaves the rest of the previous row unworked, and its wording shows that this is intended. */

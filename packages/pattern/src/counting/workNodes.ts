@@ -12,7 +12,8 @@ import { turnToOppositeSide } from './takeTarget';
 import { Track } from './Track';
 import { addCountingChain, addSpace } from './workInTarget';
 import { findCompanion } from './workOpenRun';
-import { workSkip, workStitch } from './workStitch';
+import { workSkip } from './workSkip';
+import { workStitch } from './workStitch';
 
 function isWholeRow({ setup }: Execution, node: InstructionNode): boolean {
   return setup.plan.nodes.every((other) => other === node || !isMovement(other));

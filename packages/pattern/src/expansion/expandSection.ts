@@ -30,6 +30,11 @@ interface CountedWorkedRow {
   sourceText: string;
 }
 
+interface CachedRecording extends Recording {
+  /** The stitches with resolved targets, by the recording of the previous row. */
+  stitchesByPrevious: Map<Recording | undefined, ExpandedStitch[]>;
+}
+
 function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
   const value = map.get(key) ?? create();
   map.set(key, value);
@@ -117,12 +122,9 @@ export function expandSection(
     indexRowSources(documentSection, section),
   );
 
-  const recordings = new Map<
-    CountedRow,
-    Recording & { stitchesByPrevious: Map<Recording | undefined, ExpandedStitch[]> }
-  >();
-  const getRecording = (row: CountedRow) =>
-    getOrCreate(recordings, row, () => ({ ...recordRow(row), stitchesByPrevious: new Map() }));
+  const recordings = new Map<CountedRow, CachedRecording>();
+  const getRecording = (row: CountedRow): CachedRecording =>
+    getOrCreate(recordings, row, (): CachedRecording => ({ ...recordRow(row), stitchesByPrevious: new Map() }));
   const expandedRows = new Map<number, ExpandedRow>();
 
   const createExpandedRow = (workedRowIndex: number): ExpandedRow => {

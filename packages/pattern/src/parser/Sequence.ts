@@ -1,6 +1,8 @@
+import { MAX_NESTING_DEPTH } from '../document/limits';
+import { PatternError } from '../document/patternError';
 import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
-import { createRepeatNode, isStitchWork, type Multiplier } from './nodes';
+import { createRepeatNode, hasOwnChildren, isStitchWork, type Multiplier } from './nodes';
 import type { InstructionNode, RepeatNode } from './syntaxTree';
 
 /** An asterisk, or a run of them, that no repeat has used yet. */
@@ -8,6 +10,19 @@ export interface Marker {
   token: Token;
   /** The index of the node that follows it. */
   nodeIndex: number;
+}
+
+function assertNestingDepth(depth: number): void {
+  if (depth > MAX_NESTING_DEPTH) {
+    throw new PatternError('nestingTooDeep', `Nesting depth exceeds ${MAX_NESTING_DEPTH}`);
+  }
+}
+
+function measureDepth(nodes: readonly InstructionNode[]): number {
+  return nodes.reduce(
+    (depth, node) => (hasOwnChildren(node) ? Math.max(depth, 1 + measureDepth(node.children)) : depth),
+    0,
+  );
 }
 
 /** The nodes of a row or of one pair of brackets, while they are being parsed. */
@@ -23,6 +38,7 @@ export class Sequence {
 
   constructor(parent?: Sequence) {
     this.depth = parent ? parent.depth + 1 : 0;
+    assertNestingDepth(this.depth);
     this.hasStitches = parent?.hasStitches ?? false;
     this.impliedStitch = parent?.impliedStitch ?? STITCHES.sc;
   }
@@ -43,7 +59,7 @@ export class Sequence {
     for (const from of new Set(this.markers.map((marker) => marker.token.text))) {
       this.segments.push({ from, to: token.text, nodes: this.nodes.slice(this.findMarker(from)?.nodeIndex) });
     }
-    this.markers.push({ token, nodeIndex: this.nodes.length });
+    this.markers = [...this.markers.slice(-2 * MAX_NESTING_DEPTH), { token, nodeIndex: this.nodes.length }];
   }
 
   findSegment(from: string, to: string): InstructionNode[] | undefined {
@@ -58,6 +74,7 @@ export class Sequence {
   /** Replaces the nodes from `nodeIndex` on with a repeat of them. */
   wrapNodes(nodeIndex: number, notation: RepeatNode['notation'], multiplier: Multiplier, start?: number): void {
     const children = this.nodes.splice(nodeIndex);
+    assertNestingDepth(this.depth + measureDepth(children) + (notation === 'bare' ? 0 : 1));
     this.markers = this.markers.filter((marker) => marker.nodeIndex <= nodeIndex);
     this.push(createRepeatNode(notation, children, multiplier, start ?? children[0]?.start ?? multiplier.start));
   }

@@ -5,6 +5,7 @@ import type {
   GroupNode,
   InstructionNode,
   Placement,
+  Quantity,
   RemarkNode,
   RepeatCount,
   RepeatNode,
@@ -16,6 +17,11 @@ export const TO_END: Extent = { kind: 'end' };
 
 export interface Multiplier extends Span {
   count: RepeatCount;
+}
+
+/** A number without a size list applies to every size. */
+export function getSizeValue({ values }: Quantity, sizeIndex: number): number {
+  return values[Math.min(sizeIndex, values.length - 1)] ?? 0;
 }
 
 export function createTarget(kind: TargetNoun['kind']): TargetNoun {
@@ -72,12 +78,16 @@ export function findLastInstruction(nodes: readonly InstructionNode[]): Instruct
   return nodes.findLast((node) => !isAnnotation(node));
 }
 
+/** False for "then from * to ** once", whose children are nodes that precede it. */
+export function hasOwnChildren(node: InstructionNode): node is RepeatNode | GroupNode {
+  return (node.kind === 'repeat' || node.kind === 'group') && (node.children.at(-1)?.end ?? 0) > node.start;
+}
+
 /** Lists `nodes` and their descendants in text order, each once. */
 export function flattenNodes(nodes: readonly InstructionNode[], flattened: InstructionNode[] = []): InstructionNode[] {
   for (const node of nodes) {
     flattened.push(node);
-    // The children of "then from * to ** once" are nodes that precede it.
-    if ((node.kind === 'repeat' || node.kind === 'group') && (node.children.at(-1)?.end ?? 0) > node.start) {
+    if (hasOwnChildren(node)) {
       flattenNodes(node.children, flattened);
     }
   }

@@ -1,5 +1,3 @@
-import { MAX_NESTING_DEPTH } from '../document/limits';
-import { PatternError } from '../document/patternError';
 import { createRemarkNode, findLastInstruction, isPlaceable } from './nodes';
 import { parseBrackets } from './parseBrackets';
 import { parseChain, parseChainRule } from './parseChain';
@@ -21,16 +19,13 @@ import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 export const CLAUSE_SEPARATORS = createWordSet('. , ; : - = / and then');
 /** Words that can precede an instruction without changing it: "now work 3 dc". */
 const FILLERS = createWordSet(`
-  work working make do place put now next finally first continue start by with to also just simply only
+  work working make do place put now next finally first last continue start by with to also just simply only
   approximately add again rep followed alternate`);
 const MAX_FILLER_COUNT = 4;
 
 /** Parses the clauses up to the closing bracket. */
 function parseChildren(stream: TokenStream, parent: Sequence): InstructionNode[] {
   const sequence = new Sequence(parent);
-  if (sequence.depth > MAX_NESTING_DEPTH) {
-    throw new PatternError('nestingTooDeep', `Bracket nesting depth exceeds ${MAX_NESTING_DEPTH}`);
-  }
   stream.skipAll(CLAUSE_SEPARATORS);
   while (!stream.isAtEnd() && !stream.isAt(')')) {
     parseClause(stream, sequence);

@@ -8,7 +8,7 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const MODIFIERS = createWordSet(`
   each all both of next first last same that this these those any rem center corner marked beg start turning skipped
   unworked free empty top base foundation previous very your other joining available open corresponding indicated just`);
-const DESCRIBED_NOUNS = createWordSet('st ch sp');
+const DESCRIBED_NOUNS = createWordSet('st ch sp ring');
 const PART_NOUNS = createWordSet('post back front bottom underside');
 const ARTICLES = createWordSet('a an');
 const ROW_NOUNS = createWordSet('row rnd');
@@ -100,7 +100,8 @@ function resolvePosition({ words, count, ordinal }: Modifiers, target: TargetNou
   }
   if (
     (words.includes('beg') || words.includes('start') || words.includes('joining')) &&
-    target.kind !== 'turningChain'
+    target.kind !== 'turningChain' &&
+    !count
   ) {
     return 'start';
   }

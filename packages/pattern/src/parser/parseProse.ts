@@ -118,7 +118,8 @@ export function parseProseSentence(stream: TokenStream): RemarkNode | null {
   if (!isSentenceStart || kind === 'stitch' || kind === 'number' || stream.index === 0) {
     return null;
   }
-  let isCommentary = stream.isAtAny(ASIDE_OPENERS);
+  const isAside = stream.isAtAny(ASIDE_OPENERS);
+  let isCommentary = isAside;
   for (let offset = 0; offset < MAX_SUBJECT_LENGTH && !stream.isAtClauseEnd(offset); offset++) {
     if (stream.isAt('count', offset) || stream.isAt('until', offset) || stream.isAt('rep', offset)) {
       return null;
@@ -130,7 +131,10 @@ export function parseProseSentence(stream: TokenStream): RemarkNode | null {
   }
   const startIndex = stream.index;
   stream.index += measureSentence(stream);
-  return createRemarkNode(start, stream.getEnd(), hasStitchInstruction(stream.listSince(startIndex)));
+  const isInstruction = hasStitchInstruction(stream.listSince(startIndex));
+  return isInstruction && !isAside
+    ? stream.backtrack(startIndex)
+    : createRemarkNode(start, stream.getEnd(), isInstruction);
 }
 
 /** Consumes the "3 rounds of" of "3 rounds of 18 sc", which the row's label already gives. */

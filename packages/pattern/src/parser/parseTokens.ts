@@ -14,6 +14,9 @@ interface TotalCandidate {
   remark: RemarkNode;
 }
 
+/** A longer text is not a row. Backtracking would make its parse time quadratic. */
+const MAX_TOKEN_COUNT = 2_500;
+
 function isInstruction(node: InstructionNode): boolean {
   return isStitchWork(node) || node.kind === 'unknown' || node.kind === 'reference' || node.kind === 'skip';
 }
@@ -47,7 +50,9 @@ function findRowEnd(nodes: readonly InstructionNode[], total: TotalCandidate | u
     return totalIndex;
   }
   const fastenIndex = nodes.findLastIndex((node) => node.kind === 'directive' && node.directive === 'fastenOff');
-  const isRejoined = nodes.slice(fastenIndex).some((node) => node.kind === 'join' || node.kind === 'color');
+  const isRejoined = nodes
+    .slice(fastenIndex, nodes.findLastIndex(isStitchWork))
+    .some((node) => node.kind === 'join' || node.kind === 'color');
   return fastenIndex > firstWorkIndex && !isRejoined ? fastenIndex : nodes.length;
 }
 
@@ -57,10 +62,21 @@ export function parseTokens(
   tokens: readonly Token[],
   colorKeys: ReadonlyMap<string, string>,
 ): ParseResult {
+  if (tokens.length > MAX_TOKEN_COUNT) {
+    const span = { start: 0, end: text.length };
+    return {
+      nodes: [{ kind: 'unknown', tokenSpan: span, ...span }],
+      totals: [],
+      unknownSpans: [span],
+      baseRowNumber: null,
+      sizeCount: 1,
+    };
+  }
   const stream = new TokenStream(text, tokens, colorKeys);
   const sequence = new Sequence();
   const candidates: TotalCandidate[] = [];
-  for (stream.skipAll(CLAUSE_SEPARATORS); !stream.isAtEnd(); stream.skipAll(CLAUSE_SEPARATORS)) {
+  stream.skipAll(CLAUSE_SEPARATORS);
+  while (!stream.isAtEnd()) {
     const { start } = stream.peek();
     const totals = parseRowTotals(stream, sequence.nodes);
     if (totals) {
@@ -70,6 +86,7 @@ export function parseTokens(
     } else if (!stream.accept(')')) {
       parseClause(stream, sequence);
     }
+    stream.skipAll(CLAUSE_SEPARATORS);
   }
   closeMarkerPair(sequence);
 

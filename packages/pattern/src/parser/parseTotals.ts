@@ -15,6 +15,8 @@ const UNIT_ADJECTIVES = createWordSet('corner total small large big half full co
 const NON_UNITS = createWordSet('row rnd times x more in mm cm inch inches to from blo flo');
 const WORDS_AFTER_TOTAL = createWordSet('turn fo join do');
 
+const MAX_TOTAL_COUNT = 8;
+
 export interface TotalList {
   totals: TotalNode[];
   /** False when the text can also be an instruction, as "34 sc" can. */
@@ -80,7 +82,7 @@ export function parseTotalList(stream: TokenStream): TotalList | null {
   let isDefinite = skipAffixes(stream, TOTAL_PREFIXES, TOTAL_KEYWORDS);
   const totals: TotalNode[] = [];
   let endIndex = stream.index;
-  for (let total = parseTotal(stream); total; total = parseTotal(stream)) {
+  for (let total = parseTotal(stream); total && totals.length < MAX_TOTAL_COUNT; total = parseTotal(stream)) {
     const hasDefiniteSuffix = skipSuffixes(stream);
     if (!stream.isAtClauseEnd() && !stream.isAtAny(LIST_SEPARATORS) && !stream.isAtAny(WORDS_AFTER_TOTAL)) {
       break;

@@ -86,7 +86,11 @@ function matchTogetherStitch(index: number, tokens: readonly Token[]): TokenMatc
 export function matchDerivedStitch(token: Token, index: number, tokens: readonly Token[]): TokenMatch | null {
   if (token.kind !== 'word') {
     // In "sc next 2 sts tog" the number belongs to the placement.
-    const isPlacement = token.kind === 'number' && index > 0 && POSITION_WORDS.has(tokens[index - 1]?.text ?? '');
+    const isPlacement =
+      token.kind === 'number' &&
+      index > 0 &&
+      POSITION_WORDS.has(tokens[index - 1]?.text ?? '') &&
+      tokens[index - 2]?.text !== 'work';
     return token.kind === 'punctuation' || isPlacement ? null : matchTogetherStitch(index, tokens);
   }
   const base = tokens[index + 1]?.stitch;

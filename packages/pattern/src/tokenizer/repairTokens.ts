@@ -72,15 +72,26 @@ function standsAlone(index: number, tokens: readonly Token[]): boolean {
   return isClauseStart && (!after || after.kind === 'punctuation');
 }
 
+function hasSingleCrochet(tokens: readonly Token[]): boolean {
+  return tokens.some(({ stitch }) => stitch?.id === 'sc');
+}
+
 function repairWord(token: Token, index: number, tokens: readonly Token[], lexicon: Lexicon): Token {
-  const isPlaced = token.kind === 'word' && (tokens[index + 1]?.text === 'in' || tokens[index + 1]?.text === 'around');
+  if (token.kind !== 'word') {
+    return token;
+  }
+  const isPlaced = tokens[index + 1]?.text === 'in' || tokens[index + 1]?.text === 'around';
   const base = isPlaced ? lexicon.words.get(VARIANT_ABBREVIATION.exec(token.text)?.[1] ?? '')?.stitch : null;
   if (base) {
     return createToken(createStitchLexeme(defineCustomStitch(token.text, base)), token.start, token.end);
   }
-  const canBeIncrease = token.text === 'in' || (token.text === 'v' && tokens.some(({ stitch }) => stitch?.id === 'sc'));
+  const canBeIncrease = token.text === 'in' || (token.text === 'v' && hasSingleCrochet(tokens));
   if (canBeIncrease && standsAlone(index, tokens)) {
     return createToken(createStitchLexeme(STITCHES.inc), token.start, token.end);
+  }
+  const neighbors = token.text === 'a' ? `${tokens[index - 1]?.text ?? ''}${tokens[index + 1]?.text ?? ''}` : '';
+  if ((neighbors === '(,' || neighbors === ',)') && hasSingleCrochet(tokens)) {
+    return createToken(createStitchLexeme(STITCHES.dec), token.start, token.end);
   }
   const isQuantity =
     MISREAD_ONES.has(token.text) && (tokens[index + 1]?.kind === 'stitch' || tokens[index - 1]?.text === 'ch');

@@ -3,11 +3,11 @@ import { normalizeCharacters } from './normalizeCharacters';
 import type { Token } from './token';
 import { FREQUENCY_WORDS, IGNORED_WORDS } from './vocabulary';
 
-const WORD = /[a-zà-öø-ž\u0307\u0400-\u04ff\u3040-\u9fff\uac00-\ud7afﬁﬂ]+(?:'[a-z]+)?(?:\(e?s\))?|&/y;
+const WORD = /[\u0307a-zà-öø-ž\u0400-\u04ff\u3040-\u9fff\uac00-\ud7afﬁﬂ]+(?:'[a-z]+)?(?:\(e?s\))?|&/y;
 const NUMBER = /\d+(?:\.\d+(?= ?(?:mm|cm|inch|")))?/y;
 const ORDINAL_SUFFIX = /(?:st|nd|rd|th)(?![a-z])/y;
 const MARKER = /\*+|†+/y;
-const IRREGULAR_WORD_PART = /[ﬁﬂ\u0307]|\(e?s\)|'s$/g;
+const IRREGULAR_WORD_PART = /[ﬁﬂ]|\u0307|\(e?s\)|'s$/g;
 const LIGATURES: Readonly<Record<string, string>> = { ﬁ: 'fi', ﬂ: 'fl' };
 /** "scbl", "hdctbl", "BLdc" and "scinc": a stitch code and a modifier written as one word. */
 const COMPOUND_WORD = /^(?:(sc|hdc|dc|htr|tr|slst)(t?[bf]lo?|inc|dec|tog)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
