@@ -136,6 +136,10 @@ describe('interpretations', () => {
     expect(listIssues(lines)).toEqual([]);
   });
 
+  it('reports nothing for a row with a step in unfamiliar words', () => {
+    expect(checkRoundAfter(7, 'sc 3, do a twirl, sc 3 (7)')).toMatchObject({ status: 'unchecked', issue: null });
+  });
+
   it('counts the selected size', () => {
     const lines = ['Ch 21 (25, 29).', 'Row 1: Sc in 2nd ch from hook and in each ch across.'];
 
@@ -169,6 +173,7 @@ describe('limits', () => {
   it.each([
     ['[[sc] × 9999] × 9999', 'tooManyStitches'],
     ['[[skip 1] × 9999] × 9999, sc', 'tooManyStitches'],
+    ['sc, repeat, '.repeat(12), 'nestingTooDeep'],
     ['sc 10001', 'tooManyStitches'],
     ['ch 99999999999, sc in 2nd ch from hook', 'tooManyStitches'],
     [`${'('.repeat(9)}sc${') x 1'.repeat(9)}`, 'nestingTooDeep'],

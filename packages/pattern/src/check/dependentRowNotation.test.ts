@@ -5,6 +5,20 @@ import { checkLines } from './testing/checkLines';
 describe.each([
   {
     precedingLines: [
+      'Row 1: Ch 6, dc in 4th ch from hook and in next 2 ch, turn.',
+      'Row 2: Ch 6, dc in 4th ch from hook and in next 2 ch, (sl st, ch 3, 3 dc) in next ch-3 sp, turn.',
+    ],
+    rows: [['Row 3: Ch 6, dc in 4th ch from hook and in next 2 ch, (sl st, ch 3, 3 dc) in each ch-3 sp across.', 12]],
+  },
+  {
+    precedingLines: [
+      'Ch 22.',
+      'Row 1: Sc in 4th ch from hook, *ch 1, skip 1 ch, sc in next ch; rep from * across, turn.',
+    ],
+    rows: [['Rows 2-200: Ch 2, *sc in next ch-1 sp, ch 1; rep from * across, sc in ch-2 sp, turn.', 10]],
+  },
+  {
+    precedingLines: [
       'Ch 5; join with slip st in first ch to form a ring.',
       'Round 1: Ch 4 (counts as dc, ch 1), [dc in ring, ch 1] 11 times; join with slip st in 3rd ch of beginning ch—12 dc and 12 ch-1 spaces.',
     ],

@@ -3,6 +3,14 @@ import { expect, it } from 'vitest';
 import { checkRoundAfter } from './testing/checkLines';
 
 it.each([
+  ['sc in next st, 2 sc in next st', 12, 18],
+  ['Ch 1. *2 sc in next st. 1 sc in each of next 4 sts. Join.', 20, 24],
+  ['Decrease round: (2 sc, dec) x 5', 20, 15],
+  ['(2 sc, A) x 5', 20, 15],
+  ['1 splsc in each st around', 20, 20],
+  ['Draw up a loop of B in any sp between sts, ch 3, dc in same sp, 2 dc in each sp between sts, join', 12, 24],
+  ['Ch 1, work 80 sc evenly around the edge, including 3 sc in each corner, join', 20, 80],
+  ['Ch 1, work 80 sc evenly around the edge, with 3 sc in each corner, join', 20, 80],
   ['dec (3 times), sc in next 24 sts', 30, 27],
   ['sc, inc (repeat 6 times)', 12, 18],
   ['sc, inc (x6)', 12, 18],

@@ -124,6 +124,10 @@ export class Layout {
 
   private findSpaces({ chainLength, isCorner }: TargetNoun): Feature[] {
     const spaces = preferFeatures(this.listSpaces(), (space) => space.chainLength === chainLength);
+    if (spaces.length === 0 && chainLength !== null) {
+      // In corner-to-corner crochet, the ch 3 of each block is a stitch and a space.
+      return this.findSlots((slot) => slot.isTurningChain === true);
+    }
     if (isCorner) {
       return preferFeatures(spaces, (space) => space.isInGroup);
     }

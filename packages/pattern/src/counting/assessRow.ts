@@ -109,8 +109,9 @@ function listVariations({ execution, cost }: Assessment): Choice[][] {
  * total to decide, the close alternatives are returned too, since the next row may need one of them.
  */
 export function assessRow(request: RowRequest, totals: readonly TotalNode[], context: RowContext): Assessment[] {
-  const assessments: Assessment[] = [];
-  const queue: Choice[][] = [[]];
+  const likely = assessInterpretation(request, totals, context, []);
+  const assessments = [likely];
+  const queue = likely.cost === 0 && likely.matchesTotal ? [] : listVariations(likely);
   for (const flips of queue) {
     if (
       assessments.length === MAX_INTERPRETATION_COUNT ||

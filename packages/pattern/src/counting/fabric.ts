@@ -7,6 +7,8 @@ export interface Slot {
   /** The shell that this dc belongs to. */
   writtenStitch: StitchDefinition;
   isChain: boolean;
+  /** True for a turning chain that counts as `stitch`. */
+  isTurningChain?: boolean;
   /** Stitches that share a position share this object. */
   target: StitchTarget | null;
 }
@@ -47,6 +49,7 @@ export function listSlots(stitches: readonly ExpandedStitch[], chainStitch: Stit
     stitch: entry.role === 'turningChain' ? chainStitch : entry.stitch,
     writtenStitch: entry.run.stitch,
     isChain: isSpacePart(entry),
+    isTurningChain: entry.role === 'turningChain',
     target: entry.target.kind === 'none' ? null : entry.target,
   }));
 }

@@ -24,7 +24,10 @@ export function createStatedFabric(totals: readonly TotalNode[], sizeIndex: numb
 }
 
 /** Keeps the first context for each size of fabric. */
-export function deduplicateContexts(contexts: readonly RowContext[]): RowContext[] {
+export function deduplicateContexts(contexts: RowContext[]): RowContext[] {
+  if (contexts.length === 1) {
+    return contexts;
+  }
   return contexts
     .filter(
       ({ fabric }, index) => contexts.findIndex((other) => other.fabric?.slotCount === fabric?.slotCount) === index,

@@ -64,31 +64,41 @@ function addStitch(execution: Execution, stitch: StitchDefinition, target: Stitc
   }
 }
 
+function startsWithJoin([first, second]: readonly InstructionNode[]): boolean {
+  return first?.kind === 'stitch' && first.stitch.id === 'slst' && second?.kind === 'chain';
+}
+
+function addOpeningChain(execution: Execution, node: ChainNode, target: StitchTarget): void {
+  const { plan, baseStitch } = execution.setup;
+  const length = execution.getValue(node.quantity);
+  if (plan.chainRule?.rule.isCounted ?? length > 1) {
+    addCountingChain(execution, length, target, baseStitch);
+    execution.phase = 'body';
+  } else {
+    execution.output.addChains(length, 'turningChain');
+  }
+}
+
 function addMembers(
   execution: Execution,
   nodes: readonly InstructionNode[],
   target: StitchTarget,
   isRecipe: boolean,
 ): void {
-  const { output, setup } = execution;
+  const { output } = execution;
+  // "(Sl st, ch 3, 3 dc)" starts a round, or a block of corner-to-corner crochet.
+  const isBlock =
+    startsWithJoin(nodes) && nodes.length === 3 && nodes[2]?.kind === 'stitch' && nodes[2].stitch.height > 1;
   for (const [index, node] of nodes.entries()) {
     if (!isRecipe && (node.kind === 'stitch' || node.kind === 'chain')) {
       output.startRun(node, node.kind === 'stitch' ? node.stitch : STITCHES.ch);
     }
-    // A group can begin the round: "(sl st, ch 3, 2 dc) in next sp".
-    const isOpening = execution.phase === 'start';
-    if (node.kind === 'chain' && isOpening) {
-      const length = execution.getValue(node.quantity);
-      if (setup.plan.chainRule?.rule.isCounted ?? length > 1) {
-        addCountingChain(execution, length, target, setup.baseStitch);
-        execution.phase = 'body';
-      } else {
-        output.addChains(length, 'turningChain');
-      }
+    if (node.kind === 'chain' && (execution.phase === 'start' || (isBlock && index === 1))) {
+      addOpeningChain(execution, node, target);
     } else if (node.kind === 'chain') {
       addSpace(execution, node);
-    } else if (node.kind === 'stitch' && isOpening && node.stitch.id === 'slst' && nodes[index + 1]?.kind === 'chain') {
-      output.addUncounted(node.stitch, 'join', target);
+    } else if (index === 0 && startsWithJoin(nodes) && (execution.phase === 'start' || isBlock)) {
+      output.addUncounted(STITCHES.slst, 'join', target);
     } else if (node.kind === 'stitch') {
       addStitches(execution, node, target, execution.getValue(node.quantity), isRecipe);
     } else if (node.kind === 'group' || node.kind === 'repeat') {

@@ -83,45 +83,15 @@ function createRowCounter(
   };
 }
 
-/**
- * Expands the rows of `content.sections[sectionIndex]` into stitches, on demand. Rows before the requested one are only
- * counted. Equal rows on an equal previous row share one `stitches` array.
- *
- * @throws {PatternError} for a pattern beyond the input limits, here or in `expandRow`.
- */
-export function expandSection(
-  content: PatternContent,
-  sectionIndex: number,
-  options: ExpandOptions = {},
+function createExpansion(
+  counter: PatternCounter,
+  contexts: Contexts,
+  section: Section,
+  documentSection: DocumentSection,
+  options: ExpandOptions,
 ): SectionExpansion {
-  const document = toPatternDocument(content);
-  const section = content.sections[sectionIndex];
-  const documentSection = document.sections[sectionIndex];
-  if (!section || !documentSection) {
-    throw new RangeError(`sectionIndex must be below ${content.sections.length}, received ${sectionIndex}`);
-  }
-  const { termsStyle, colors, sizes } = content;
-  const [counter] = createCounters(document, {
-    termsStyle,
-    colors,
-    sizeIndex: sizes?.selectedIndex,
-    extraStitches: options.extraStitches,
-  });
-  const previousContexts = document.sections
-    .slice(0, sectionIndex)
-    .reduce(
-      (contexts, { blocks }) =>
-        blocks.reduce((current, block) => counter.countBlock(current, block), counter.startSection(contexts)),
-      counter.initialContexts,
-    );
   const workedRows = listWorkedRows(section, options.openRepeatRowCounts);
-  const countUpTo = createRowCounter(
-    counter,
-    counter.startSection(previousContexts),
-    workedRows,
-    indexRowSources(documentSection, section),
-  );
-
+  const countUpTo = createRowCounter(counter, contexts, workedRows, indexRowSources(documentSection, section));
   const recordings = new Map<CountedRow, CachedRecording>();
   const getRecording = (row: CountedRow): CachedRecording =>
     getOrCreate(recordings, row, (): CachedRecording => ({ ...recordRow(row), stitchesByPrevious: new Map() }));
@@ -148,4 +118,51 @@ export function expandSection(
     };
   };
   return { workedRows, expandRow: (index) => getOrCreate(expandedRows, index, () => createExpandedRow(index)) };
+}
+
+function expandLeadingSections(
+  content: PatternContent,
+  sectionCount: number,
+  options: ExpandOptions,
+): SectionExpansion[] {
+  const document = toPatternDocument(content);
+  const { termsStyle, colors, sizes } = content;
+  const [counter] = createCounters(document, {
+    termsStyle,
+    colors,
+    sizeIndex: sizes?.selectedIndex,
+    extraStitches: options.extraStitches,
+  });
+  let contexts = counter.initialContexts;
+  return content.sections.slice(0, sectionCount).flatMap((section, sectionIndex) => {
+    const previousBlocks = document.sections[sectionIndex - 1]?.blocks ?? [];
+    const documentSection = document.sections[sectionIndex];
+    contexts = counter.startSection(
+      previousBlocks.reduce((current, block) => counter.countBlock(current, block), contexts),
+    );
+    return documentSection ? createExpansion(counter, contexts, section, documentSection, options) : [];
+  });
+}
+
+/**
+ * Expands the rows of `content.sections[sectionIndex]` into stitches, on demand. Rows before the requested one are only
+ * counted. Equal rows on an equal previous row share one `stitches` array.
+ *
+ * @throws {PatternError} for a pattern beyond the input limits, here or in `expandRow`.
+ */
+export function expandSection(
+  content: PatternContent,
+  sectionIndex: number,
+  options: ExpandOptions = {},
+): SectionExpansion {
+  const expansion = expandLeadingSections(content, sectionIndex + 1, options)[sectionIndex];
+  if (!expansion) {
+    throw new RangeError(`sectionIndex must be below ${content.sections.length}, received ${sectionIndex}`);
+  }
+  return expansion;
+}
+
+/** Returns `expandSection` of every section, parsing the pattern once. */
+export function expandSections(content: PatternContent, options: ExpandOptions = {}): SectionExpansion[] {
+  return expandLeadingSections(content, content.sections.length, options);
 }

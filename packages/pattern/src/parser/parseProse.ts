@@ -42,7 +42,7 @@ function hasStitchInstruction(tokens: readonly Token[]): boolean {
 
 function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
   const [firstText = '', secondText = ''] = tokens.map(({ text }) => text);
-  if (secondText === 'not' || firstText === 'not' || tokens.at(-1)?.text === 'made') {
+  if (firstText === 'including' || secondText === 'not' || firstText === 'not' || tokens.at(-1)?.text === 'made') {
     return true;
   }
   if ((firstText === 'working' && secondText === 'last') || (firstText === 'to' && secondText === 'make')) {
@@ -65,6 +65,13 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
   const isUnknownPlace = isAttached && firstText === 'in';
   const hasWords = tokens.some(({ kind }) => kind === 'word');
   return !isUnknownPlace && (!hasWords || tokens.some(({ text }) => COMMON_WORDS.has(text)));
+}
+
+/** True for a remark that could also be a step in words that the grammar lacks: "sc 3, do a twirl, sc 3". */
+function mayBeInstruction(tokens: readonly Token[], stream: TokenStream): boolean {
+  const isRecognized = REMARK_OPENERS.has(tokens[0]?.text ?? '') || tokens.some(({ text }) => REMARK_TOPICS.has(text));
+  const isInList = stream.isAt(',') && !isRecognized && tokens.some(isUnfamiliarWord);
+  return isInList || tokens.some(({ text }) => LAYER_WORDS.has(text));
 }
 
 /** True at the start of an instruction that follows a remark without punctuation: "with RS facing join yarn". */
@@ -93,11 +100,7 @@ export function parseProse(stream: TokenStream, hasStitches: boolean): RemarkNod
   }
   const end = stream.getEnd();
   if (isRemark(tokens, isAttached)) {
-    return createRemarkNode(
-      start,
-      end,
-      tokens.some(({ text }) => LAYER_WORDS.has(text)),
-    );
+    return createRemarkNode(start, end, mayBeInstruction(tokens, stream));
   }
   const unknownToken = tokens.find(isUnfamiliarWord) ?? { start, end };
   return { kind: 'unknown', tokenSpan: { start: unknownToken.start, end: unknownToken.end }, start, end };

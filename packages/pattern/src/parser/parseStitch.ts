@@ -111,6 +111,11 @@ export function parseStitch(stream: TokenStream, impliedStitch: StitchDefinition
   }
   const stitch = namedStitch ?? impliedStitch;
   const node = createStitchNode(stitch, { start: Math.min(nameStart, stream.getEnd()), end: stream.getEnd() });
+  if (namedStitch && !leadingLoop && !innerLoop && stream.isAtClauseEnd()) {
+    node.quantity = quantity;
+    node.start = start;
+    return node;
+  }
   const isLoopBeforeQuantity = stream.peek(1).kind === 'number' && stream.peek().kind === 'word';
   const trailingLoop = isLoopBeforeQuantity ? parseLoop(stream) : null;
   node.quantity = quantity ?? parseTrailingQuantity(stream, stitch);

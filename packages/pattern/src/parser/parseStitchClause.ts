@@ -1,52 +1,22 @@
 import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import { defineCustomStitch } from '../tokenizer/lexicon';
-import { createRemarkNode, createRepeatNode, createStitchNode, TO_END } from './nodes';
+import { createRemarkNode, createRepeatNode, createStitchNode, findLastInstruction, TO_END } from './nodes';
 import { parseColor } from './parseColor';
-import { parseJoinPurpose } from './parseJoin';
 import { parseMultiplier } from './parseMultiplier';
 import { parsePlacements } from './parsePlacements';
 import { parseStitch } from './parseStitch';
+import { parseStitchJoin } from './parseStitchJoin';
 import type { Sequence } from './Sequence';
-import type { InstructionNode, JoinNode, StitchNode } from './syntaxTree';
+import type { GroupNode, InstructionNode, Placement, StitchNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const PATTERN_STITCH = defineCustomStitch('pattern stitch', { producedCount: 1 });
+const RUN_END_TEXTS = createWordSet(', )');
 const PATTERN_PREFIXES = createWordSet('in established');
 const PATTERN_SUFFIXES = createWordSet('as established set');
 
-/** Returns the purpose of a stitch that joins without saying so: "sl st in first sc", "ch 2, hdc in first sc". */
-function inferJoinPurpose(
-  { stitch, placements, quantity }: StitchNode,
-  sequence: Sequence,
-): JoinNode['purpose'] | null {
-  const [placement] = placements;
-  if (!placement || placements.length > 1 || placement.count || (quantity?.values[0] ?? 1) > 1) {
-    return null;
-  }
-  const { position, target } = placement;
-  const isAfterChain = sequence.nodes.at(-1)?.kind === 'chain';
-  if (!sequence.hasStitches) {
-    return stitch.id === 'slst' && isAfterChain && position === 'first' && target.kind === 'chain' ? 'formRing' : null;
-  }
-  if (
-    sequence.nodes.some(
-      (node) =>
-        node.kind === 'directive' &&
-        node.start > (sequence.nodes.find((other) => other.kind === 'stitch')?.start ?? 0) &&
-        node.directive === 'turn',
-    )
-  ) {
-    return null;
-  }
-  if (stitch.id === 'slst') {
-    return position === 'first' || position === 'start' || target.kind === 'turningChain' ? 'closeRound' : null;
-  }
-  const hasRepeat = sequence.nodes.some((node) => node.kind === 'repeat');
-  return isAfterChain && hasRepeat && position === 'first' && target.kind === 'stitch' ? 'closeRound' : null;
-}
-
 /** Turns "3 dc, ch 2, 3 dc all in next sp", whose last stitch is `node`, into a group. */
-function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: string): InstructionNode {
+function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: string): StitchNode | GroupNode {
   const { placements, end } = node;
   const [placement] = placements;
   if (!placement || placement.count || (placement.target.kind === 'stitch' && placement.position === 'each')) {
@@ -123,68 +93,52 @@ export function parsePatternStitch(stream: TokenStream): InstructionNode | null 
   return { ...node, quantity, placements, start, end: stream.getEnd() };
 }
 
-/** Parses a stitch, and what its context makes of it: a join, the end of a group, or a repeat ("dec 3 times"). */
-export function parseStitchClause(stream: TokenStream, sequence: Sequence): InstructionNode | null {
-  const isParticiple = stream.isAt('working', -1);
-  const node = parseStitch(stream, sequence.impliedStitch) ?? parseColoredStitch(stream, sequence);
-  if (!node) {
-    return null;
-  }
-  const { stitch, placements, quantity, start } = node;
-  // "Slst, ch 11" starts with a slip knot.
-  const isBeforeFoundation = stream.isAt('ch', 1) && (stream.peek(2).values[0] ?? 0) > MAX_TURNING_CHAIN_LENGTH;
-  if (
-    stitch.id === 'slst' &&
-    sequence.nodes.length === 0 &&
-    sequence.depth === 0 &&
-    placements.length === 0 &&
-    isBeforeFoundation
-  ) {
-    return createRemarkNode(start, node.end);
-  }
-  const [firstPlacement] = placements;
-  if (
-    isParticiple &&
-    firstPlacement?.position === 'next' &&
-    !firstPlacement.count &&
-    (firstPlacement.target.kind === 'corner' || firstPlacement.target.kind === 'space')
-  ) {
-    // "Sc around, working 3 sc in corners"
-    node.placements = [{ ...firstPlacement, position: 'each', hasEach: true, extent: TO_END }];
-  }
-  const picot = collectPicot(node, sequence);
-  if (picot) {
-    return picot;
-  }
-  const isSlipStitchJoin = stitch.id === 'slst' && placements.length === 0 && stream.isAt('join');
-  const canJoin =
-    (quantity?.values[0] ?? 1) === 1 && !placements[0]?.extent && (stitch.id === 'slst' || !placements[0]?.count);
-  const statedPurpose = canJoin ? parseJoinPurpose(stream) : null;
-  const purpose = statedPurpose ?? (isSlipStitchJoin ? 'closeRound' : inferJoinPurpose(node, sequence));
-  if (purpose) {
-    const placement =
-      (isSlipStitchJoin && stream.accept('join') ? parsePlacements(stream, stitch).placements : placements)[0] ?? null;
-    return {
-      kind: 'join',
-      purpose: sequence.hasStitches ? 'closeRound' : 'formRing',
-      stitch,
-      placement,
-      start,
-      end: stream.getEnd(),
-    };
-  }
-  const instruction = collectGroup(node, sequence, stream.source);
+/** True for the slip knot of "slst, ch 11". */
+function isSlipKnot({ stitch, placements }: StitchNode, stream: TokenStream, sequence: Sequence): boolean {
+  const isOpening =
+    stitch.id === 'slst' && placements.length === 0 && sequence.nodes.length === 0 && sequence.depth === 0;
+  return isOpening && stream.isAt('ch', 1) && (stream.peek(2).values[0] ?? 0) > MAX_TURNING_CHAIN_LENGTH;
+}
+
+/** After "working", as in "sc around, working 3 sc in corners", a corner or a space means each of them. */
+function generalizePlacement(placement: Placement): Placement {
+  const { position, count, target } = placement;
+  const isGeneral = position === 'next' && !count && (target.kind === 'corner' || target.kind === 'space');
+  return isGeneral ? { ...placement, position: 'each', hasEach: true, extent: TO_END } : placement;
+}
+
+/** Wraps `node` in a repeat if a multiplier follows. In "inc in each st x 6" it restates the number of positions. */
+function parseRepetition(stream: TokenStream, node: StitchNode | GroupNode): InstructionNode {
   const multiplier = parseMultiplier(stream);
   if (!multiplier) {
-    return instruction;
+    return node;
   }
-  // In "inc in each st x 6" the multiplier restates the number of positions.
-  const isRestated = placements[0]?.position === 'each';
-  const child = isRestated
-    ? {
-        ...node,
-        placements: placements.map((placement) => ({ ...placement, position: 'next' as const, extent: null })),
-      }
-    : instruction;
-  return createRepeatNode('bare', [child], multiplier, instruction.start);
+  const placements = node.placements.map((placement): Placement =>
+    placement.position === 'each' ? { ...placement, position: 'next', extent: null } : placement,
+  );
+  return createRepeatNode('bare', [{ ...node, placements }], multiplier, node.start);
+}
+
+/** Parses a stitch, and what its context makes of it: a join, a picot, the end of a group, or a repeat. */
+export function parseStitchClause(stream: TokenStream, sequence: Sequence): InstructionNode | null {
+  const isParticiple = stream.isAt('working', -1) || (stream.isAt('with', -1) && stream.isAt(',', -2));
+  const node = parseStitch(stream, sequence.impliedStitch) ?? parseColoredStitch(stream, sequence);
+  if (!node || (node.placements.length === 0 && node.stitch.id !== 'slst' && stream.isAtAny(RUN_END_TEXTS))) {
+    return node;
+  }
+  // The corners of "work 80 sc evenly, with 3 sc in each corner" are among the 80.
+  const previous = isParticiple ? findLastInstruction(sequence.nodes) : undefined;
+  const isIncluded =
+    previous?.kind === 'stitch' && previous.placements[0]?.position === 'evenly' && previous.quantity !== null;
+  if (isIncluded || isSlipKnot(node, stream, sequence)) {
+    return createRemarkNode(node.start, node.end);
+  }
+  if (isParticiple) {
+    node.placements = node.placements.map(generalizePlacement);
+  }
+  return (
+    collectPicot(node, sequence) ??
+    parseStitchJoin(stream, node, sequence) ??
+    parseRepetition(stream, collectGroup(node, sequence, stream.source))
+  );
 }

@@ -9,7 +9,7 @@ import {
 import { createStitchLexeme, createToken, type Lexeme, type PhraseTable } from './lexicon';
 import type { Token } from './token';
 
-export interface TokenMatch {
+interface TokenMatch {
   lexeme: Lexeme;
   tokenCount: number;
 }
@@ -17,7 +17,7 @@ export interface TokenMatch {
 type TokenMatcher = (token: Token, index: number, tokens: readonly Token[]) => TokenMatch | null;
 
 /** Replaces each sequence of tokens that `matchTokens` matches with one token. */
-export function mergeTokens(tokens: readonly Token[], matchTokens: TokenMatcher): Token[] {
+function mergeTokens(tokens: readonly Token[], matchTokens: TokenMatcher): Token[] {
   const merged: Token[] = [];
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
@@ -30,9 +30,9 @@ export function mergeTokens(tokens: readonly Token[], matchTokens: TokenMatcher)
 
 export function mergePhrases(tokens: readonly Token[], table: PhraseTable): Token[] {
   return mergeTokens(tokens, (token, index) => {
-    const phrase = table
-      .get(token.text)
-      ?.find(({ texts }) => texts.every((text, offset) => tokens[index + offset]?.text === text));
+    const phrase = (token.kind === 'punctuation' ? undefined : table.get(token.text))?.find(({ texts }) =>
+      texts.every((text, offset) => tokens[index + offset]?.text === text),
+    );
     return phrase ? { lexeme: phrase.lexeme, tokenCount: phrase.texts.length } : null;
   });
 }
@@ -83,7 +83,7 @@ function matchTogetherStitch(index: number, tokens: readonly Token[]): TokenMatc
 }
 
 /** Matches a stitch that is derived from a plain one: a decrease, or "front post dc". */
-export function matchDerivedStitch(token: Token, index: number, tokens: readonly Token[]): TokenMatch | null {
+function matchDerivedStitch(token: Token, index: number, tokens: readonly Token[]): TokenMatch | null {
   if (token.kind !== 'word') {
     // In "sc next 2 sts tog" the number belongs to the placement.
     const isPlacement =
@@ -96,4 +96,9 @@ export function matchDerivedStitch(token: Token, index: number, tokens: readonly
   const base = tokens[index + 1]?.stitch;
   const deriveFromBase = STITCH_PREFIXES.get(token.text);
   return base?.baseId && deriveFromBase ? matchStitch(deriveFromBase(base), 2) : null;
+}
+
+export function mergeDerivedStitches(tokens: Token[]): Token[] {
+  const hasModifier = tokens.some(({ kind, text }) => kind === 'word' && (text === 'tog' || STITCH_PREFIXES.has(text)));
+  return hasModifier ? mergeTokens(tokens, matchDerivedStitch) : tokens;
 }

@@ -11,7 +11,7 @@ const IRREGULAR_WORD_PART = /[ﬁﬂ]|\u0307|\(e?s\)|'s$/g;
 const LIGATURES: Readonly<Record<string, string>> = { ﬁ: 'fi', ﬂ: 'fl' };
 /** "scbl", "hdctbl", "BLdc" and "scinc": a stitch code and a modifier written as one word. */
 const COMPOUND_WORD = /^(?:(sc|hdc|dc|htr|tr|slst)(t?[bf]lo?|inc|dec|tog)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
-const IGNORED_CHARACTERS = " \t\r\n_'`";
+const IGNORED_CHARACTERS = new Set(" \t\r\n_'`");
 
 const PUNCTUATION = new Map<string, Lexeme>(
   Object.entries({ '(': '([{<', ')': ')]}>', '.': '.!?', ',': ',+', ';': ';|' }).flatMap(([text, characters]) =>
@@ -72,7 +72,7 @@ export function scanTokens(source: string, lexicon: Lexicon): Token[] {
     const start = offset;
     const character = text.charAt(start);
     const punctuation = PUNCTUATION.get(character);
-    if (IGNORED_CHARACTERS.includes(character)) {
+    if (IGNORED_CHARACTERS.has(character)) {
       offset += 1;
     } else if (punctuation) {
       offset += 1;

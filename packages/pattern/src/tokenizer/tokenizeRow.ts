@@ -1,7 +1,7 @@
 import type { TermsStyle } from '../schema/pattern';
 import { LEXICONS, type PhraseTable } from './lexicon';
 import { mergeSizeLists } from './mergeSizeLists';
-import { matchDerivedStitch, mergePhrases, mergeTokens } from './mergeTokens';
+import { mergeDerivedStitches, mergePhrases } from './mergeTokens';
 import { repairTokens } from './repairTokens';
 import { resolveBareRuns, resolveShorthand } from './resolveShorthand';
 import { scanTokens } from './scanTokens';
@@ -21,7 +21,7 @@ export function tokenizeRow(text: string, options: TokenizeOptions = {}): Token[
   const { termsStyle = 'US', sizeCount = 1, customPhrases } = options;
   const lexicon = LEXICONS[termsStyle];
   const words = repairTokens(scanTokens(text, lexicon), lexicon);
-  const standardTerms = mergeTokens(mergePhrases(words, lexicon.phrases), matchDerivedStitch);
+  const standardTerms = mergeDerivedStitches(mergePhrases(words, lexicon.phrases));
   const terms = customPhrases?.size ? mergePhrases(standardTerms, customPhrases) : standardTerms;
   return mergeSizeLists(resolveBareRuns(resolveShorthand(terms)), sizeCount);
 }

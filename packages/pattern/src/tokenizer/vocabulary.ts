@@ -42,7 +42,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   more: 'additional, extra, further',
   tog: 'together',
   work: 'crochet, knit, works, worked',
-  working: 'crocheting, having, work ing',
+  working: 'crocheting, having, placing, work ing',
   make: 'making, create, creating, form, forming',
   made: 'formed, completed, created',
   continue: 'cont, continuing',
