@@ -26,11 +26,12 @@ function formatList(heading: string, items: string[]): string {
 
 /** Omits each field that the notes or the materials already state. */
 function formatMetadata(content: PatternContent): string {
-  const { designerName, difficulty, hookMm, gauge, sizes, colors } = content;
+  const { designerName, sourceUrl, difficulty, hookMm, gauge, sizes, colors } = content;
   const notes = [...content.notes, ...content.materials.map(({ name }) => name)];
   const stated = findMetadata(notes);
   const lines = [
     designerName && !stated.designerName && `Designer: ${designerName}`,
+    sourceUrl && !stated.sourceUrl && `Source: ${sourceUrl}`,
     difficulty && !stated.difficulty && `Level: ${difficulty}`,
     sizes && findSizeNames(notes).length === 0 && `Sizes: ${sizes.names.join(', ')}`,
     hookMm && !stated.hookMm && `Hook: ${hookMm} mm`,

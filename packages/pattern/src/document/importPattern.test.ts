@@ -32,6 +32,16 @@ describe('front matter', () => {
     ]);
   });
 
+  it('converts the length of a yarn to meters', () => {
+    expect(importText('Materials\n- Cotton, 100 yds\nRow 1: 9 sc').materials).toEqual([
+      { name: 'Cotton', qty: 91, unit: 'm' },
+    ]);
+  });
+
+  it('reads a URL on a line of its own as the source', () => {
+    expect(importText('Clover\nhttps://example.com/clover\nRow 1: 9 sc').sourceUrl).toBe('https://example.com/clover');
+  });
+
   it('reads the colors', () => {
     expect(importText(BLOG_PATTERN).colors).toMatchObject([
       { key: 'A', name: 'brown' },

@@ -40,6 +40,7 @@ const PAGE_FOOTER =
   /\bpage \d+ of \d+|^page \d+$|^\d+ (?:of|\/) \d+$|^\d+ \| p ?a ?g ?e|©|\ball rights reserved|^copyright\b|^https?:\/\/\S+$|(?:^| )www\.|^advertisements?$|^continued\W*(?:on next page\W*)?$/;
 /** "Note:", "All sizes:", "Work from ** to **" and "First 4 rows are complete". */
 const STEP_OPENING = /^(?!end|work)[a-z ]{1,24}:|^work from \*\*|^(?:first|these) \d+ r/;
+const STITCH_OPENING = /^[([*]*(?:\d+ ?(?:sts|sc|hdc|dc|tr)|[a-z]+\dtog|yoh?\b|pm\b)/;
 const DEFINITION = /^[^.,]{1,40}(?:[:=]| - )/;
 const MAX_FOOTER_LENGTH = 120;
 /** Only the end of a line decides whether it is unfinished. */
@@ -73,7 +74,7 @@ function hasOpenBracket({ foldedText }: Line): boolean {
 function continuesAfterSentence(line: Line): boolean {
   const text = line.foldedText;
   const isShortHeading = isHeading(line) && !namesStitch(text) && !isUnfinished(line);
-  const isRowText = usesInstructionWords(text) || endsWithTotal(text) || /^\d+ sts/.test(text);
+  const isRowText = usesInstructionWords(text) || endsWithTotal(text) || STITCH_OPENING.test(text);
   return isRowText && !line.followsBlankLine && !isShortHeading && !STEP_OPENING.test(text);
 }
 
@@ -82,7 +83,9 @@ function continuesAfterWord(previousLine: Line, line: Line, context: RowContext)
   const text = line.foldedText;
   const followsTotal = endsWithTotal(previousLine.foldedText.slice(-ENDING_LENGTH));
   if (line.followsBlankLine || line.marker === 'bullet') {
-    return isInstruction(text) && !followsTotal;
+    // In "sc⏎– shell made" the dash is not a bullet.
+    const isWrappedDash = context.endsRowsWithFullStop && !line.followsBlankLine && text.includes(' made');
+    return (isInstruction(text) || isWrappedDash) && !followsTotal;
   }
   if (context.nextLabel !== 'laterRow' && isHeading(line)) {
     return isInstruction(text) || isUnfinished(line);

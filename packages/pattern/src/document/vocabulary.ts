@@ -7,7 +7,7 @@ const STITCH_NAME =
 const SPECIAL_STITCH_NAME = /\b(?:bobble|cl|cluster|fan|picot|popcorn|puff|shell|st|stitch)(?: *\([^()]*\))?\W*$/;
 const LETTER_SHORTHAND = /(?:^|[(,.+] ?)\d*[xva] ?(?:[(),.+]|$)/;
 const MID_SENTENCE_OPENING =
-  /^(?:(?:across|and|around|from|into|next(?! r)|of|off|sts?|through|times|to (?:end|first|last|the|top))\b|in (?:each|first|last|next|same|the|top)\b|(?:sc|hdc|dc|tr|ch|stitch|stitches)[.,;)\]]|\d+[-;,])/;
+  /^(?:(?:across|and|around|from|into|next(?! r)|of|off|sts?|through|times|to (?:end|first|last|the|top))\b|in (?:any|each|first|last|next|same|the|top)\b|(?:sc|hdc|dc|tr|ch|stitch|stitches)[.,;)\]]|\d+[-;,])/;
 const WORD = /[a-z]{2,}/g;
 
 const BRACKETED_TOTAL_AT_END = /(?:[([{] *=? *\d+ *[a-z]*\.? *[)\]}]|= *\d+ *[a-z]*)[.;,]? *$/;
@@ -16,7 +16,8 @@ const SENTENCE_TOTAL_AT_END = /[-.] *\d+ *(?:\([\d, -]+\) *)?(?:sts|stitches|sc|
 const FOUNDATION_CHAIN =
   /\b(?:ch|chain|chaining)(?: of|:)? *\d+|\d ?(?:ch|chs|chains?)\b|\b(?:magic|adjustable) (?:ring|circle|loop)\b/;
 const WORKED_STITCH = /(?:^|[^a-z])(?:[fb]p)?(?:sc|hdc|dc|htr|dtr|tr|inc|dec)(?:[fb][pl])?(?![a-z])/;
-const ROW_WORDING = /\b(?:skip|miss|rep|repeat|counts?|counted|(?:ch|chain) ?[1-4]\W+(?:and )?turn)\b/;
+const ROW_WORDING =
+  /\b(?:skip|miss|rep|repeat|counts?|counted|top of (?:beg|ch)|(?:ch|chain) ?[1-4]\W+(?:and )?turn)\b/;
 const RING_START = /\b(?:in|into) (?:a |the )?(?:magic )?(?:ring|circle|mr|mc)\b/;
 
 const INSTRUCTION_WORDS: ReadonlySet<string> = new Set(

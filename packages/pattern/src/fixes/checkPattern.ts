@@ -13,7 +13,7 @@ import { suggestFixes } from './suggestFixes';
 import { suggestRenumbering } from './suggestRenumbering';
 
 /** Bounds the search in text with hundreds of errors. The later ones get their fixes once the first are corrected. */
-const FIX_SEARCH_BUDGET_CHARACTERS = 600_000;
+const FIX_SEARCH_BUDGET_CHARACTERS = 500_000;
 
 function addFixes({ rows, issues, checkReplacement }: CheckResult, document: PatternDocument): PatternIssue[] {
   if (issues.length === 0) {

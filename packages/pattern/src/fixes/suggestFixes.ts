@@ -34,6 +34,8 @@ const MAX_COST_SPREAD = 0.35;
 const MAX_CANDIDATES_PER_PASS = 250;
 /** A changed instruction whose total is further than this from the stated one is a different row, not a fix. */
 const MAX_SECOND_EDIT_TOTAL_CHANGE = 12;
+/** The fixed cost of checking one row, in the unit of the budget. */
+const ROW_OVERHEAD_CHARACTERS = 80;
 const MAX_ROW_LENGTH = 1_500;
 /** Below this cost, no fix of two edits can be better. */
 const MIN_COST_OF_TWO_EDITS = 2;
@@ -63,7 +65,7 @@ function getFitPenalty({ rows, nextRow }: ReplacementResult): number {
 
 /** Returns `null` for a candidate that exceeds an input limit. */
 function checkCandidate(candidate: Candidate, issue: CheckIssue, search: FixSearch): CheckedCandidate | null {
-  search.remainingBudget -= candidate.text.length * issue.source.rowNumbers.length;
+  search.remainingBudget -= (candidate.text.length + ROW_OVERHEAD_CHARACTERS) * issue.source.rowNumbers.length;
   try {
     const result = search.checkReplacement(issue.source, candidate.text);
     const failedRow =

@@ -92,6 +92,8 @@ export const patternSchema = patternContentSchema.extend({
   source: z.enum(['curated', 'generated', 'scanned', 'imported', 'manual']),
   imageKey: z.string().optional(),
   imageSource: z.enum(['rendered', 'photo', 'ai']).optional(),
+  /** The estimated time to make a library pattern. */
+  workingMinutes: z.int().positive().optional(),
   isPro: z.boolean(),
   /** `null` for a user's own pattern and for a library pattern that is not published yet. */
   publishedAt: z.iso.datetime().nullable(),

@@ -6,10 +6,17 @@ const MATERIALS_HEADING =
 const OTHER_HEADING =
   /^(?:[a-z]+ )?(?:abbreviations?|notes?|gauge|tension|measurements?|sizes?:?$|stitches|terms|terminology|key|level|difficulty|instructions|pattern)\b/;
 const LEADING_COUNT = /^([1-9]\d?) +(?!mm|cm|g\b|oz|ply|yd|yards|m\b|met|inch|x\b|to\b|or\b)(?=[a-z])/i;
-const LIST_SEPARATOR = /[,;] +(?![^()]*\))/;
+const TRAILING_LENGTH = /[,:] +([1-9]\d{0,4}) ?(m|met(?:er|re)s|yds?|yards)\.?$/i;
+const METERS_PER_YARD = 0.9144;
+const LIST_SEPARATOR = /[,;] +(?![^()]*\)|\d+ ?(?:m|yds?)\b)/;
 const MAX_ITEM_LENGTH = 160;
 
 function parseMaterial(text: string): MaterialItem {
+  const length = TRAILING_LENGTH.exec(text);
+  if (length !== null) {
+    const metersPerUnit = length[2]?.toLowerCase().startsWith('y') ? METERS_PER_YARD : 1;
+    return { name: text.slice(0, length.index), qty: Math.round(Number(length[1]) * metersPerUnit), unit: 'm' };
+  }
   const match = LEADING_COUNT.exec(text);
   return { name: text.slice(match?.[0].length).replace(/[.;,]$/, ''), qty: Number(match?.[1] ?? 1), unit: '' };
 }

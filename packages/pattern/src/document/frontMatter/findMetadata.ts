@@ -1,10 +1,16 @@
-import type { Difficulty, Gauge, PatternContent, StitchMultiple } from '../../schema/pattern';
+import {
+  patternContentSchema,
+  type Difficulty,
+  type Gauge,
+  type PatternContent,
+  type StitchMultiple,
+} from '../../schema/pattern';
 import { foldText } from '../foldText';
 import { findLengthCm } from '../referenceExtent';
 
 type Metadata = Pick<
   PatternContent,
-  'hookMm' | 'gauge' | 'yarnWeight' | 'difficulty' | 'stitchMultiple' | 'designerName'
+  'hookMm' | 'gauge' | 'yarnWeight' | 'difficulty' | 'stitchMultiple' | 'designerName' | 'sourceUrl'
 >;
 
 const MILLIMETERS = /(\d{1,2}(?:[.,]\d{1,2})?) ?mm\b(?! +(?:[a-z]+ )?(?:safety|eyes|nose|buttons?|beads?))/;
@@ -16,6 +22,7 @@ const DESIGNER_PREFIX = /^(?:(?:designed|design|pattern|written|created) )?by:? 
 const DIFFICULTY =
   /\b(?:level|difficulty)\W+(?:[a-z]+ )??(beginner|easy|intermediate|advanced(?! beginner)|experienced)/;
 const YARN_WEIGHT_NUMBER = /(?:#|\bweight:? |\bcategory |\bcyc )\(?([0-7])\b(?![.,]\d)/;
+const SOURCE_URL = /^(?:source: *)?(https?:\/\/\S+)$/i;
 const MAX_DESIGNER_WORD_COUNT = 5;
 
 /** "Super bulky" precedes "bulky", and "light worsted" precedes "worsted". */
@@ -92,6 +99,9 @@ export function findMetadata(notes: string[]): Metadata {
     yarnWeight: findYarnWeight(foldedNotes),
     difficulty: DIFFICULTIES[DIFFICULTY.exec(foldedText)?.[1] ?? ''],
     stitchMultiple: findStitchMultiple(foldedText),
+    sourceUrl: notes
+      .map((note) => SOURCE_URL.exec(note)?.[1])
+      .find((url) => url && patternContentSchema.shape.sourceUrl.safeParse(url).success),
     designerName: findDesignerName(notes),
   };
 }
