@@ -5,6 +5,14 @@ import { checkLines } from './testing/checkLines';
 describe.each([
   {
     precedingLines: [
+      'Row 1: Sc across, turn (30)',
+      'Row 2: Sc in first 10 sts, turn. Fasten off.',
+      'With RS facing, skip next 9 sts. Join A with sl st to next st.',
+    ],
+    rows: [['Row 3: Ch 1. 1 sc in same sp as sl st. 1 sc in each st to end of row.', 11]],
+  },
+  {
+    precedingLines: [
       'Row 1: Ch 6, dc in 4th ch from hook and in next 2 ch, turn.',
       'Row 2: Ch 6, dc in 4th ch from hook and in next 2 ch, (sl st, ch 3, 3 dc) in next ch-3 sp, turn.',
     ],

@@ -3,6 +3,8 @@ import { expect, it } from 'vitest';
 import { checkRoundAfter } from './testing/checkLines';
 
 it.each([
+  ['Ch 1, sc in every other st around', 20, 10],
+  ['sc 6, attach the arm, sc 14', 20, 20],
   ['sc in next st, 2 sc in next st', 12, 18],
   ['Ch 1. *2 sc in next st. 1 sc in each of next 4 sts. Join.', 20, 24],
   ['Decrease round: (2 sc, dec) x 5', 20, 15],

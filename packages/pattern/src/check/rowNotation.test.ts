@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { checkRowAfter } from './testing/checkLines';
 
 it.each([
+  ['Ch 1. 1 sc in each of first 8 sc, joining D in last sc. 1 sc in each sc to end of row.', 20, 20],
   ['Ch 1, turn, sc across', 20, 20],
   ['sc in each st across, ch 1, turn', 20, 20],
   ['Ch 2 (counts as first hdc), hdc in each st across', 20, 20],

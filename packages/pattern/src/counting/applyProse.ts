@@ -36,6 +36,12 @@ function listFoundationNodes(nodes: readonly InstructionNode[], text: string): I
   return firstIndex === -1 || nodes.some(isStitchWork) ? [] : parts.slice(firstIndex);
 }
 
+/** Returns the nodes of a step such as "Skip next 8 sts, join yarn in next st", which opens the next row. */
+function listRejoinNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
+  const parts = nodes.filter((node) => node.kind === 'skip' || node.kind === 'join');
+  return parts[0]?.kind === 'skip' && parts.at(-1)?.kind === 'join' && !nodes.some(isStitchWork) ? parts : [];
+}
+
 /** Finds the 60 of "continue increasing until you have 60 sts". */
 function findResultingCount(tokens: readonly Token[]): Token | undefined {
   return tokens.findLast(({ kind }, index) => {
@@ -116,6 +122,7 @@ export function applyProse(
   const { nodes } = parser.parse(text);
   const tokens = parser.tokenize(text);
   const foundation = listFoundationNodes(nodes, text);
+  const rejoinNodes = listRejoinNodes(nodes);
   const colorKey = nodes.findLast((node) => node.kind === 'color')?.colorKey;
   const isDoubtful = tokens.some((token) => token.kind === 'stitch' || DOUBT_WORDS.has(token.text));
   const statedFabric = findStatedFabric(text, parser, sizeIndex);
@@ -130,6 +137,9 @@ export function applyProse(
       };
       if (foundation.length > 0) {
         return [applyFoundation(context, nodes, foundation)];
+      }
+      if (rejoinNodes.length > 0) {
+        return [{ ...context, pendingNodes: rejoinNodes, isCertain: false }];
       }
       const unchanged = {
         ...context,

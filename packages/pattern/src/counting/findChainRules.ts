@@ -4,13 +4,13 @@ import type { Token } from '../tokenizer/token';
 import type { ChainRules } from './rowContext';
 
 const COUNT_VERB = /count/i;
+const ROW_NOUNS = new Set(['row', 'rnd']);
 const SUBJECT_DELIMITERS = new Set(['.', ';', 'count', 'but']);
 
 function listChainLengths(subject: readonly Token[]): number[] {
-  return subject.flatMap(({ kind, values }, index) => {
-    const isBesideChain = [index - 1, index + 1].some((neighbor) => subject[neighbor]?.text === 'ch');
-    return kind === 'number' && isBesideChain ? values : [];
-  });
+  return subject.flatMap(({ kind, values }, index) =>
+    kind === 'number' && !ROW_NOUNS.has(subject[index - 1]?.text ?? '') ? values : [],
+  );
 }
 
 /** Adds to `rules` the statements in prose such as "Ch 2 at beg of rnd does not count as a stitch". */

@@ -11,9 +11,12 @@ function addRecipes(context: RowContext, { recipes }: RowPlan): RowContext {
 
 /** Decides which stitches a row is worked into when it attaches new yarn, or starts a section after a finished piece. */
 function selectFabric(context: RowContext, { nodes }: RowPlan): RowContext {
-  const opening = nodes.slice(0, Math.max(0, nodes.findIndex(isStitchWork)));
+  const opening = context.pendingNodes.concat(nodes.slice(0, Math.max(0, nodes.findIndex(isStitchWork))));
   const join = opening.find((node) => node.kind === 'join');
-  const placement = join?.purpose === 'attachYarn' ? (findFirstPlacement(opening) ?? join.placement) : null;
+  const placement =
+    join?.purpose === 'attachYarn' && !context.isFoundationPending
+      ? (findFirstPlacement(opening) ?? join.placement)
+      : null;
   if (
     placement?.position === 'next' &&
     placement.target.kind === 'stitch' &&

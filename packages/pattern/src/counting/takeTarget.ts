@@ -38,7 +38,7 @@ export function resolveSearch(execution: Execution, noun: TargetNoun): TargetNou
     return null;
   }
   const isChainInTotal = fabric.slotCount === fabric.stitchCount;
-  const isLikely = !setup.plan.hasSpaceTarget && (!named || isChainInTotal);
+  const isLikely = named ? isChainInTotal && !setup.plan.hasSpaceTarget : isChainInTotal || !setup.plan.hasSpaceTarget;
   return execution.choose('chainsAreStitches', isLikely) ? null : ANY_STITCH;
 }
 

@@ -65,6 +65,15 @@ function workEverySlot(execution: Execution, run: OpenRun, limit: number): void 
     workEvenShaping(execution, node, setup.plan.evenShaping, slotCount);
     return;
   }
+  if (run.placement.isAlternate) {
+    execution.isGuess = true;
+    execution.repeat(Math.floor(slotCount / 2), () => {
+      cursor.position += 1;
+      workInTarget(execution, node, cursor.takeSlots(1), countPerTarget);
+    });
+    cursor.position += slotCount % 2;
+    return;
+  }
   const targetCount = Math.round(slotCount / slotsPerTarget);
   execution.repeatShortfall ||= targetCount * slotsPerTarget - slotCount;
   execution.repeat(targetCount, () => workInTarget(execution, node, cursor.takeSlots(slotsPerTarget), countPerTarget));

@@ -70,7 +70,7 @@ function attachYarn(execution: Execution, node: JoinNode): number {
     cursor.leaveTrack();
   }
   execution.isRejoined = true;
-  output.startRun(node, STITCHES.slst);
+  output.startRun(execution.setup.context.pendingNodes.includes(node) ? null : node, STITCHES.slst);
   return slipTo(execution, node.placement, 1);
 }
 

@@ -100,6 +100,12 @@ it('carries a color into the following rows', () => {
   expect(stitches.map(({ colorKey }) => colorKey)).toEqual(['B', 'B', 'C', 'C']);
 });
 
+it('makes no slip stitch for "Join B" at the end of a row', () => {
+  const { stitches } = expandLines([...FLAT_START, 'Row 2: Sc across. Join B. Turn.']).expandRow(1);
+
+  expect(stitches).toHaveLength(6);
+});
+
 it('applies a loop to its own run only', () => {
   const { stitches } = expandLines(['Rnd 1: 3 sc in MR', 'Rnd 2: sc, sc in BLO, sc']).expandRow(1);
 

@@ -34,6 +34,7 @@ export function createPlacement(position: Placement['position'], kind: TargetNou
     position,
     count: null,
     hasEach: false,
+    isAlternate: false,
     target: createTarget(kind),
     extent,
     start: span.start,

@@ -1,6 +1,7 @@
 import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
-import { createPlacement, createStitchNode } from './nodes';
+import { isUnfamiliarWord } from './familiarWords';
+import { createPlacement, createRemarkNode, createStitchNode } from './nodes';
 import { parseColorName } from './parseColor';
 import { parsePlacements } from './parsePlacements';
 import type { ColorNode, InstructionNode, JoinNode, Placement } from './syntaxTree';
@@ -68,7 +69,17 @@ export function parseJoin(stream: TokenStream, hasStitches: boolean): Instructio
   if (!stream.acceptAny(JOIN_VERBS)) {
     return null;
   }
+  const isWithColor = stream.isAt('with');
   const { stitch, stitchSpan, color, placement } = parseJoinParts(stream);
+  // "Join B" after the stitches changes the color, and "attach the eyes" is a remark.
+  if (!stitchSpan && color && hasStitches && !isWithColor && (placement?.position ?? 'last') === 'last') {
+    stream.skipClause(JOIN_END_WORDS);
+    return [{ ...color, start, end: stream.getEnd() }];
+  }
+  if (!stitchSpan && !placement && !color && isUnfamiliarWord(stream.peek())) {
+    stream.skipClause(JOIN_END_WORDS);
+    return [createRemarkNode(start, stream.getEnd(), true)];
+  }
   const statedPurpose = parseJoinPurpose(stream);
   const description = stream.peek().kind === 'word' && !stream.isAt('fo') ? stream.skipClause(JOIN_END_WORDS) : [];
   const span = { start, end: stream.getEnd() };

@@ -11,7 +11,7 @@ function acceptTotalSuffix(stream: TokenStream): boolean {
 }
 
 /** True when the number at `offset` is the quantity of a stitch or of a total, and so cannot be a multiplier. */
-export function isQuantityAt(stream: TokenStream, offset: number): boolean {
+function isQuantityAt(stream: TokenStream, offset: number): boolean {
   const following = stream.peek(offset + 1);
   const isNextInstruction = following.text === 'sl st' || stream.peek(offset + 2).kind === 'number';
   return following.text === 'st' || (following.kind === 'stitch' && !isNextInstruction);

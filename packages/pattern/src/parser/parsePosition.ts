@@ -16,7 +16,7 @@ const BELOW_WORDS = createWordSet('below down beneath');
 const OWNER_PREPOSITIONS = createWordSet('of from on');
 const CURRENT_ROW_MODIFIERS = createWordSet('previous last this your beg start of');
 /** Words that end a descriptive phrase because they begin the next instruction or an extent. */
-export const PHRASE_END_WORDS = createWordSet('and then around across to turn rep until with work join');
+const PHRASE_END_WORDS = createWordSet('and then around across to turn rep until with work join');
 
 /** The words before a noun: "each of next 3", "2nd", "top of beginning". */
 interface Modifiers {
@@ -255,6 +255,7 @@ export function parsePosition(stream: TokenStream): Placement | null {
   placement.target = words.includes('base') ? placement.target : target;
   placement.count = isTurningChain ? null : (ordinal ?? count);
   placement.hasEach = words.includes('each');
+  placement.isAlternate = position === 'each' && words.includes('other');
   if (!stream.isAtClauseEnd()) {
     QUALIFIER_PARSERS.forEach((parseQualifier) => parseQualifier(stream, placement));
   }

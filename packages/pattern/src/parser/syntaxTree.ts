@@ -58,6 +58,8 @@ export interface Placement extends Span {
   count: Quantity | null;
   /** True for "in each of next 3 sts", which leaves no doubt that the quantity goes into each position. */
   hasEach: boolean;
+  /** True for "in every other st". */
+  isAlternate: boolean;
   target: TargetNoun;
   /** Set when `position` is `each`. */
   extent: Extent | null;
