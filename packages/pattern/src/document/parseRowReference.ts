@@ -22,7 +22,7 @@ const VERB =
   /(?:(?:work|rep|repeat|crochet|do) +)?(?:(?:the )?same +)?(?:as|like)(?: +(?:given )?(?:for|in))?\b|(?:rep|rpt|repeat|repeating|work|follow)\b\.?(?: +(?:instructions|pattern|steps))?(?: +(?:for|from))?/y;
 const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
 const UNNUMBERED_ROWS =
-  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
+  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
 const THROUGH = /through|to (?:the )?end of|up to/y;
 const PIECE_BEFORE_LAST_ROW = new RegExp(
   `(?!r(?:ow|ound|nd)|even)[a-z][\\w# ]{1,30}?(?= +(?:${THROUGH.source}) +r[a-z]* ?\\d)`,

@@ -46,7 +46,11 @@ const REWRITE_RULES: readonly RewriteRule[] = [
     replacements: [', {run}', ', inc', ', dec'],
     cost: missingClause,
   },
-  { phrase: /, *(?:\d+ ?)?(?:sc|hdc|dc|inc|dec)\b(?: ?\d+\b)?/g, replacements: [''], cost: extraClause },
+  {
+    phrase: /, *(?:\d+ ?)?(?:sc|hdc|dc|inc|dec)\b(?: ?\d+\b)?(?= *(?:[,;()[\]*]|$))/g,
+    replacements: [''],
+    cost: extraClause,
+  },
 ];
 
 /** A total can precede the instruction, as in "(18) [sc, inc] x 6". */
