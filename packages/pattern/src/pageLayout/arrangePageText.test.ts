@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { arrangePageText } from './arrangePageText';
@@ -48,6 +49,24 @@ it('moves the total of a table row after its wrapped instruction', () => {
   expect(arrangePageText(fragments)).toBe('Rnd 2 inc in each\nst around (12)');
 });
 
+it('keeps the total in a table row that stands above two columns', () => {
+  const tableRow = [...createColumn(['Rnd 9 sc around'], 50, 86), ...createColumn(['(24)'], 500, 86)];
+  const fragments = [...tableRow, ...createColumn(LEFT_COLUMN, 50), ...createColumn(RIGHT_COLUMN, 300)];
+
+  expect(arrangePageText(fragments).split('\n')).toEqual(['Rnd 9 sc around (24)', ...LEFT_COLUMN, ...RIGHT_COLUMN]);
+});
+
+it('keeps a short heading with the wide paragraph below two columns', () => {
+  const ending = ['Assembly', 'Sew the ears to the head, then attach the arms and the legs.'];
+  const fragments = [
+    ...createColumn(LEFT_COLUMN, 50),
+    ...createColumn(RIGHT_COLUMN, 300),
+    ...createColumn(ending, 50, 160),
+  ];
+
+  expect(arrangePageText(fragments).split('\n').slice(-2)).toEqual(ending);
+});
+
 it('joins the adjacent fragments of one word', () => {
   expect(arrangePageText([...createColumn(['fi'], 50), ...createColumn(['rst'], 60)])).toBe('first');
 });
@@ -74,4 +93,20 @@ it.each([0.1, Math.PI / 2])('reads the columns of a photo that is rotated by %f 
   );
 
   expect(arrangePhotoText(lines).split('\n')).toEqual([...LEFT_COLUMN, ...RIGHT_COLUMN]);
+});
+
+it('returns every fragment exactly once, wherever the fragments are', () => {
+  const positions = fc.array(fc.tuple(fc.constantFrom(50, 52, 150, 300, 450), fc.integer({ min: 0, max: 400 })), {
+    maxLength: 60,
+    size: 'max',
+  });
+
+  fc.assert(
+    fc.property(positions, (points) => {
+      const fragments = points.flatMap(([left, top], index) => createColumn([`fragment-number-${index}`], left, top));
+      const words = arrangePageText(fragments).match(/fragment-number-\d+/g) ?? [];
+      expect(words.sort()).toEqual(fragments.map(({ text }) => text).sort());
+    }),
+    { seed: 1 },
+  );
 });

@@ -53,8 +53,27 @@ function groupLines(fragments: TextFragment[]): Line[] {
   return lines.map(mergeAdjacentFragments);
 }
 
+/** A table row also crosses `edge` when only its total lies beyond it. */
 function crossesEdge(line: Line, edge: number): boolean {
-  return line.some(({ left, right }) => left < edge && right > edge);
+  const fragment = line.find(({ right }) => right > edge);
+  if (!fragment) {
+    return false;
+  }
+  const isTotal =
+    fragment === line.at(-1) && fragment.left > edge + ALIGNMENT_TOLERANCE && TOTAL_CELL.test(fragment.text);
+  return fragment.left < edge || isTotal;
+}
+
+/** True for a line that crosses `edge`, and for a heading that is nearer to such a line than to the line above. */
+function spansColumns(lines: Line[], index: number, edge: number): boolean {
+  const [previous, line, next] = [lines[index - 1], lines[index], lines[index + 1]];
+  if (line && crossesEdge(line, edge)) {
+    return true;
+  }
+  if (!previous || line?.length !== 1 || !next || !crossesEdge(next, edge)) {
+    return false;
+  }
+  return next[0].baseline - line[0].baseline < line[0].baseline - previous[0].baseline;
 }
 
 function isTextColumn(fragments: TextFragment[]): boolean {
@@ -63,11 +82,11 @@ function isTextColumn(fragments: TextFragment[]): boolean {
   return lineCount >= MIN_COLUMN_LINE_COUNT && length / lineCount >= MIN_COLUMN_LINE_LENGTH;
 }
 
-/** Splits `lines` before and after each line that crosses `edge`, as a title above two columns does. */
+/** Splits `lines` before and after each line that spans the columns on either side of `edge`, as a title does. */
 function splitBands(lines: Line[], edge: number): Line[][] {
   const bands: Line[][] = [[]];
-  for (const line of lines) {
-    if (crossesEdge(line, edge)) {
+  for (const [index, line] of lines.entries()) {
+    if (spansColumns(lines, index, edge)) {
       bands.push([line], []);
     } else {
       bands.at(-1)?.push(line);

@@ -6,23 +6,19 @@ import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MissingPattern } from '../patterns/MissingPattern';
 import { applyEditorValues } from './applyEditorValues';
 import { DetailsPage } from './DetailsPage';
 import type { EditorValues } from './editorForm';
 import { MaterialsPage } from './MaterialsPage';
+import { type Page, PageTabs } from './PageTabs';
 import { RowsPage } from './RowsPage';
 import { useEditorForm } from './useEditorForm';
 import { type EditorParams, type EditorTarget, useEditorTarget } from './useEditorTarget';
-
-const PAGES = ['Details', 'Materials', 'Rows'] as const;
-type Page = (typeof PAGES)[number];
 
 const NO_ROWS_MESSAGE = 'Write at least one row, such as “Rnd 1: 6 sc in magic ring (6)”.';
 
@@ -91,11 +87,7 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
         {params.projectId !== undefined && (
           <Text color="textSecondary">This changes only this project. Your place and notes are kept.</Text>
         )}
-        <HStack gap="sm" wrap>
-          {PAGES.map((name) => (
-            <Chip key={name} label={name} isSelected={name === page} onPress={() => setPage(name)} />
-          ))}
-        </HStack>
+        <PageTabs page={page} onChange={setPage} />
         {page === 'Details' && <DetailsPage sizeNames={original.sizes?.names} />}
         {page === 'Materials' && <MaterialsPage />}
         {page === 'Rows' && <RowsPage original={original} sectionId={sectionId} onSelectSection={setSectionId} />}

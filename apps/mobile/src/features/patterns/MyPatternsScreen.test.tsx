@@ -2,7 +2,7 @@ import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openTestStores } from '../../testing/openTestStores';
-import { enterText, pressButton, renderApp, restartApp } from '../../testing/renderApp';
+import { enterText, openTab, pressButton, renderApp, restartApp } from '../../testing/renderApp';
 import { createPattern } from '../tracker/testing/builders';
 import { openMyPatterns } from './testing/openMyPatterns';
 
@@ -82,7 +82,7 @@ describe('editor', () => {
   it('checks a new pattern while it is typed, and saves the fix', async () => {
     await pressButton('Write your own');
     await enterText('Title', 'Ball');
-    await pressButton('Rows');
+    await openTab('Rows');
     await enterText(ROWS_LABEL, `${FIRST_ROUND}\nRnd 2: inc in each st around (13)`);
 
     await pressButton('Use this fix');

@@ -44,9 +44,10 @@ function renderFrontMatter(pattern: PatternContent, { units }: Settings): string
     ...listPatternFacts(pattern, units).map(({ label, value }) => `${label}: ${value}`),
     `${termsStyle} terms`,
   ];
-  const materials = pattern.materials.map((item) =>
-    [item.name, formatQuantity(item, units)].filter(Boolean).join(' · '),
-  );
+  const materials = pattern.materials.map((item) => {
+    const quantity = formatQuantity(item, units);
+    return quantity === '' ? item.name : `${item.name} (${quantity})`;
+  });
   const stitches = [
     ...listUsedStitches(pattern).map(({ terms }) => `${terms[termsStyle].abbreviation}: ${terms[termsStyle].name}`),
     ...pattern.specialStitches.map((stitch) => `${formatSpecialStitchName(stitch)}: ${stitch.definition}`),
@@ -72,13 +73,15 @@ function renderCharts(pattern: PatternContent, { termsStyle, handedness }: Setti
     if (section.rows.length === 0) {
       return [];
     }
-    const graph = buildStitchGraph(expandSection(pattern, sectionIndex), section.constructionType, MAX_CHART_ROW_COUNT);
+    const expansion = expandSection(pattern, sectionIndex);
+    const extent = expansion.workedRows.length > MAX_CHART_ROW_COUNT ? `, first ${MAX_CHART_ROW_COUNT} rows` : '';
+    const graph = buildStitchGraph(expansion, section.constructionType, MAX_CHART_ROW_COUNT);
     const svg = renderChartSvg(layoutChart(graph), {
       termsStyle,
       colors: pattern.colors,
       isMirrored: handedness === 'left',
     });
-    return `<figure>${renderText('h2', `Chart: ${getSectionName(section, sectionIndex)}`)}${svg}</figure>`;
+    return `<figure>${renderText('h2', `Chart: ${getSectionName(section, sectionIndex)}${extent}`)}${svg}</figure>`;
   });
 }
 
