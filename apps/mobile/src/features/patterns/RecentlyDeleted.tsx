@@ -18,7 +18,7 @@ interface RecentlyDeletedProps<Kind extends RecordKind> {
 /** A button that lists the deleted records of `kind` that can be restored. It is hidden when there are none. */
 export function RecentlyDeleted<Kind extends RecordKind>(props: RecentlyDeletedProps<Kind>): ReactElement | null {
   const { recordStore } = useStores();
-  const { kind, getName, onRestore = (id) => recordStore.restoreRecord(kind, id) } = props;
+  const { kind, getName, onRestore = (id: string) => recordStore.restoreRecord(kind, id) } = props;
   const records = useSyncExternalStore(recordStore.subscribe, () => recordStore.listDeletedRecords(kind));
   const [isOpen, setIsOpen] = useState(false);
 
