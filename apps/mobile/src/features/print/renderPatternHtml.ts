@@ -2,7 +2,6 @@ import type { Settings } from '@crochet/contracts';
 import { buildStitchGraph, layoutChart, renderChartSvg } from '@crochet/geometry';
 import { convertPatternTerms, expandSection, type PatternContent } from '@crochet/pattern';
 
-import { LIGHT_COLORS } from '../../ui/theme';
 import { formatGauge, formatQuantity } from '../patterns/formatMeasurements';
 import { getSectionName, type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
 import { listPatternFacts } from '../patterns/listPatternFacts';
@@ -14,10 +13,10 @@ const MAX_CHART_ROW_COUNT = 60;
 
 const STYLE_SHEET = `
 @page { margin: 15mm; }
-body { margin: 0; font: 11pt/1.45 sans-serif; color: ${LIGHT_COLORS.text}; overflow-wrap: anywhere; }
+body { margin: 0; font: 11pt/1.45 sans-serif; overflow-wrap: anywhere; }
 h1, h2 { font-family: Georgia, serif; break-after: avoid; }
 h1 { margin: 0; font-size: 24pt; }
-h2 { margin: 16pt 0 4pt; font-size: 14pt; color: ${LIGHT_COLORS.primary}; }
+h2 { margin: 16pt 0 4pt; font-size: 14pt; border-bottom: 0.5pt solid; }
 p { margin: 3pt 0; }
 .row { display: flex; gap: 8pt; break-inside: avoid; }
 .row b { flex: none; min-width: 64pt; }
