@@ -118,7 +118,7 @@ export const assemblySchema = z.strictObject({
   pieces: z.array(assemblyPieceSchema).min(1).max(40),
   /** True when the whole item is made twice, as mittens are. */
   pair: z.boolean().optional(),
-  /** A key of the standard size table, such as "head: woman". */
+  /** A key of the standard size table, such as "head woman". */
   fit: z.string().optional(),
   view: viewSchema.optional(),
 });

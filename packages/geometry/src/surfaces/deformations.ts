@@ -1,0 +1,36 @@
+import { getGaussian, getSmoothStep } from './sequences';
+import { addVectors, getDotProduct, Y_AXIS, type Box, type Vector, type Warp } from './vector';
+
+const PINCH_DEPTH = 0.62;
+
+/** Bends the y axis into an arc towards the horizontal unit vector `toward`. The origin keeps its place and direction. */
+export function createBend(toward: Vector, radiansPerUnit: number): Warp {
+  const bendRadius = 1 / radiansPerUnit;
+  return (position) => {
+    const offset = getDotProduct(position, toward);
+    const angle = position[1] * radiansPerUnit;
+    const radius = bendRadius - offset;
+    const sideways = addVectors([position[0], 0, position[2]], toward, bendRadius - radius * Math.cos(angle) - offset);
+    return addVectors(sideways, Y_AXIS, radius * Math.sin(angle));
+  };
+}
+
+/** Curves the sides and the tip of a piece that fills `box` forwards, as for an ear or a petal. */
+export function createCup({ minimum, center, size }: Box, amount: number): Warp {
+  const halfWidth = size[0] / 2;
+  return ([x, y, z]) => {
+    const hollow = getGaussian(x - center[0], 0.68 * halfWidth) * getSmoothStep(1.05, 0.45, (y - minimum[1]) / size[1]);
+    const narrowing = 1 - 0.22 * Math.abs(amount);
+    return [center[0] + (x - center[0]) * narrowing, y, z + amount * halfWidth * (0.4 - 0.9 * hollow)];
+  };
+}
+
+/** Gathers the middle of the front of a piece that fills `box` from above and below, into pleats. */
+export function createPinch({ center, size }: Box): Warp {
+  return ([x, y, z]) => {
+    const weight = z < center[2] - 1 ? 0 : getGaussian(x - center[0], 0.45 * size[1]);
+    const heightFraction = (y - center[1]) / size[1];
+    const pleat = 0.07 * size[1] * weight * Math.cos(5 * Math.PI * heightFraction);
+    return [x, center[1] + (y - center[1]) * (1 - PINCH_DEPTH * weight), z + pleat];
+  };
+}

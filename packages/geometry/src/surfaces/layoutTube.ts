@@ -1,0 +1,172 @@
+import { forEachChainRun, measureRow, type StitchMetrics } from '../chart/layout/measureRow';
+import { createPhysicalMetrics, type PhysicalStitch } from '../chart/layoutPhysicalFabric';
+import { clamp, getItem, getMean, getSum, interpolate } from '../chart/numbers';
+import type { Point } from '../chart/point';
+import { isUncountedTurningChain, type Fabric, type GraphRow, type RowStructure } from '../graph/stitchGraph';
+import { accumulateValues, createSequence, getCyclicItem } from './sequences';
+import type { SheetRow } from './sheet';
+
+/** A round in tube coordinates. The first round is worked towards negative x. */
+export interface TubeRound extends SheetRow {
+  structure: RowStructure;
+  /** The top of each node of `structure`. */
+  tops: readonly Point[];
+  /** The mean level of the tops. */
+  level: number;
+  /** In stitch widths. */
+  perimeter: number;
+}
+
+type RoundBelow = Pick<TubeRound, 'tops' | 'level' | 'perimeter' | 'structure'>;
+
+/** A run of chains spans this base plus a part for each chain. */
+const ARCH_SPAN = { base: 0.45, perChain: 0.55 };
+const CHAIN_LENGTH = 0.85;
+/** Lace keeps the perimeter of the round below while that is at least this fraction of its own length. */
+const MIN_LACE_COMPRESSION = 0.72;
+/** The part of a stitch's distance from the mean level of its round that tension removes. */
+const LEVELING_FRACTION = 0.2;
+const MIN_RISE = 0.3;
+/** A stitch that is worked into a space starts this far below the top of the round below. */
+const SPACE_DEPTH = 0.3;
+
+/** Returns the turn that is equivalent to `turn` and nearest to `reference`. */
+export function unwrapTurn(turn: number, reference: number): number {
+  return turn - Math.round(turn - reference);
+}
+
+function measureWidths({ nodes }: RowStructure): number[] {
+  const widths = nodes.map((node): number => (isUncountedTurningChain(node) ? 0 : 1));
+  forEachChainRun(nodes, (firstIndex, lastIndex) => {
+    widths.fill(ARCH_SPAN.base / (lastIndex - firstIndex + 1) + ARCH_SPAN.perChain, firstIndex, lastIndex + 1);
+  });
+  return widths;
+}
+
+function getMeanPoint(points: readonly Point[]): Point | null {
+  const [first] = points;
+  if (!first || points.length === 1) return first ?? null;
+  return { x: getMean(points.map(({ x }) => unwrapTurn(x, first.x))), y: getMean(points.map(({ y }) => y)) };
+}
+
+/** Spaces the nodes by their widths, and rotates the round so that on average they stand above their bases. */
+function placeTurns(widths: readonly number[], bases: readonly (Point | null)[], direction: number): number[] {
+  const starts = accumulateValues(widths);
+  const length = Math.max(1, getSum(widths));
+  const turns = widths.map((width, index) => (-direction * (getItem(starts, index) + width / 2)) / length);
+  const shifts = bases.flatMap((base, index) => (base ? base.x - getItem(turns, index) : []));
+  const shift = getMean(shifts.map((value) => unwrapTurn(value, getItem(shifts, 0))));
+  return turns.map((turn) => turn + shift);
+}
+
+/** Returns the rise of each node. The outer stitches of a fan lean, and so rise less than their height. */
+function measureRises(structure: RowStructure, metrics: StitchMetrics): number[] {
+  const rises = [...measureRow(structure, metrics).heights];
+  for (const { firstIndex, lastIndex } of structure.groups) {
+    for (let index = firstIndex; lastIndex - firstIndex > 2 && index <= lastIndex; index++) {
+      const lean = (index - firstIndex) / (lastIndex - firstIndex) - 0.5;
+      rises[index] = getItem(rises, index) * Math.cos(lean * 1.8);
+    }
+  }
+  return rises;
+}
+
+/** Sets the levels of each run of chains to an arch between its neighbors. */
+function archChains({ nodes }: RowStructure, levels: number[], spans: readonly number[]): void {
+  forEachChainRun(nodes, (firstIndex, lastIndex) => {
+    const chainCount = lastIndex - firstIndex + 1;
+    const slack = Math.max(0, CHAIN_LENGTH ** 2 - getItem(spans, firstIndex) ** 2);
+    const archHeight = 0.42 * chainCount * Math.sqrt(slack);
+    const [startLevel, endLevel] = [getCyclicItem(levels, firstIndex - 1), getCyclicItem(levels, lastIndex + 1)];
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      const fraction = (index - firstIndex + 0.5) / chainCount;
+      levels[index] = interpolate(startLevel, endLevel, fraction) + archHeight * Math.sin(Math.PI * fraction);
+    }
+  });
+}
+
+function createStitches(round: RoundBelow, bases: readonly (Point | null)[], below: RoundBelow): PhysicalStitch[] {
+  const { structure, tops, perimeter } = round;
+  const picots = structure.attachments.filter(({ kind }) => kind === 'picot');
+  const indexes = [...structure.nodes.keys()].filter((index) => !isUncountedTurningChain(getItem(structure.nodes, index)));
+  return indexes.map((index, position) => {
+    const { kind, stitch, loop, colorKey, stitchIndex, stitchCount, baseIndexes, targetKind } = getItem(structure.nodes, index);
+    const top = getItem(tops, index);
+    const unwrapPoint = ({ x, y }: Point): Point => ({ x: unwrapTurn(x, top.x), y });
+    const previous = unwrapPoint(getItem(tops, getCyclicItem(indexes, position - 1)));
+    const next = unwrapPoint(getItem(tops, getCyclicItem(indexes, position + 1)));
+    const span = Math.hypot((next.x - previous.x) * perimeter, next.y - previous.y) || 1;
+    const isDecrease = targetKind === 'stitch' && baseIndexes.length > 1;
+    return {
+      kind,
+      stitch,
+      loop,
+      colorKey,
+      stitchIndex,
+      stitchCount,
+      top,
+      base: unwrapPoint(bases[index] ?? { x: top.x, y: kind === 'chain' ? top.y - 0.5 : below.level }),
+      legBases: isDecrease ? baseIndexes.map((baseIndex) => unwrapPoint(below.tops[baseIndex] ?? top)) : [],
+      direction: { x: (next.x - previous.x) / span, y: (next.y - previous.y) / span },
+      width: span / 2,
+      hasPicot: picots.some(({ nodeIndex }) => nodeIndex === index),
+    };
+  });
+}
+
+/** Returns the indexes of the nodes of `below` that no node of `structure` is worked into. */
+export function listSkippedIndexes(structure: RowStructure, below: RowStructure): number[] {
+  const usedIndexes = new Set(structure.nodes.flatMap(({ baseIndexes }) => baseIndexes));
+  if (usedIndexes.size === 0) return [];
+  return [...below.nodes.keys()].filter(
+    (index) => !usedIndexes.has(index) && !isUncountedTurningChain(getItem(below.nodes, index)),
+  );
+}
+
+function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, isCrown: boolean): TubeRound {
+  const { structure, direction, rowNumber } = row;
+  const widths = measureWidths(structure);
+  const length = Math.max(1, getSum(widths));
+  const isLace = !isCrown && listSkippedIndexes(structure, below.structure).length > 1;
+  const maxLength = widths.filter((width) => width > 0).length;
+  const perimeter = isLace ? clamp(below.perimeter, length * MIN_LACE_COMPRESSION, maxLength) : length;
+
+  const bases = structure.nodes.map(({ baseIndexes, targetKind }) => {
+    const base = getMeanPoint(baseIndexes.flatMap((index) => below.tops[index] ?? []));
+    return base && targetKind !== 'stitch' ? { x: base.x, y: base.y - SPACE_DEPTH } : base;
+  });
+  const freeLevels = measureRises(structure, metrics).map((rise, index) => (bases[index]?.y ?? below.level) + rise);
+  const meanLevel = getMean(freeLevels.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
+  const level = Math.max(meanLevel, below.level + MIN_RISE);
+  const levels = freeLevels.map((freeLevel) => interpolate(freeLevel, level, LEVELING_FRACTION));
+  const spans = widths.map((width) => (width * perimeter) / length);
+  archChains(structure, levels, spans);
+
+  const tops = placeTurns(widths, bases, direction).map((x, index) => ({ x, y: getItem(levels, index) }));
+  const round = { structure, tops, level, perimeter };
+  return { ...round, rowNumber, isReversed: direction === -1, stitches: createStitches(round, bases, below) };
+}
+
+/** A ring and the chain of an oval have no positions: the first round is spaced evenly around them. */
+function placeFoundation({ start, foundation: { structure }, rows }: Fabric): TubeRound {
+  const chainCount = start === 'line' ? structure.nodes.length : 0;
+  const baseIndexes = rows[0]?.structure.nodes.flatMap((node) => node.baseIndexes) ?? [];
+  const isAscending = (baseIndexes[0] ?? 0) < (baseIndexes[baseIndexes.length >> 1] ?? 0);
+  const tops = createSequence(chainCount, (index) => ({ x: ((isAscending ? -1 : 1) * (index + 0.5)) / chainCount, y: 0 }));
+  const round = { structure, tops, level: 0, perimeter: chainCount };
+  const stitches = chainCount > 0 ? createStitches(round, [], round) : [];
+  return { ...round, rowNumber: null, isReversed: false, stitches };
+}
+
+/** Places the stitches of rounds on a cylinder. The first entry is the foundation. */
+export function layoutTube(fabric: Fabric, aspectRatio: number): TubeRound[] {
+  const metrics = createPhysicalMetrics(aspectRatio);
+  const rounds = [placeFoundation(fabric)];
+  let isCrown = fabric.start !== 'line';
+  fabric.rows.forEach((row, index) => {
+    const below = getItem(rounds, index);
+    isCrown &&= index < 2 || row.structure.nodes.length > getItem(rounds, index - 1).structure.nodes.length;
+    rounds.push(placeRound(row, below, metrics, isCrown));
+  });
+  return rounds;
+}
