@@ -38,10 +38,19 @@ export interface PhysicalRow {
 }
 
 /** The heights of a slip stitch, sc, hdc, dc, tr, dtr and trtr as multiples of the height of sc. */
-const RELATIVE_HEIGHTS = [0.4, 1, 1.55, 2.1, 3, 3.9, 4.8];
-const CHAIN_LENGTH = 0.8;
+export const RELATIVE_HEIGHTS = [0.4, 1, 1.55, 2.1, 3, 3.9, 4.8];
+export const CHAIN_LENGTH = 0.8;
 /** Lace is blocked until its rows are level. Solid fabric keeps the wedge that stacked short stitches make. */
 const MAX_LACE_SAG = 1;
+
+export function createPhysicalMetrics(stitchAspectRatio: number): StitchMetrics {
+  return {
+    heights: RELATIVE_HEIGHTS.map((height) => height / stitchAspectRatio),
+    chainLength: CHAIN_LENGTH,
+    turningChainWidth: 0,
+    maxSag: isLace ? MAX_LACE_SAG : Infinity,
+  };
+}
 
 function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[] {
   const { nodes, attachments } = row.structure;
@@ -74,12 +83,7 @@ function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[
  */
 export function layoutPhysicalFabric(fabric: Fabric, isInRounds: boolean, stitchAspectRatio: number): PhysicalRow[] {
   const isLace = fabric.rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'chain'));
-  const metrics: StitchMetrics = {
-    heights: RELATIVE_HEIGHTS.map((height) => height / stitchAspectRatio),
-    chainLength: CHAIN_LENGTH,
-    turningChainWidth: 0,
-    maxSag: isLace ? MAX_LACE_SAG : Infinity,
-  };
+  const metrics = createPhysicalMetrics(stitchAspectRatio);
   return layoutFlatFabric(fabric, isInRounds, metrics).placedRows.map((placedRow) => ({
     workedRowIndex: placedRow.row.workedRowIndex,
     isFoundation: placedRow.row === fabric.foundation,

@@ -1,5 +1,5 @@
 import { forEachChainRun, measureRow, type StitchMetrics } from '../chart/layout/measureRow';
-import { createPhysicalMetrics, type PhysicalStitch } from '../chart/layoutPhysicalFabric';
+import { CHAIN_LENGTH, createPhysicalMetrics, type PhysicalStitch } from '../chart/layoutPhysicalFabric';
 import { clamp, getItem, getMean, getSum, interpolate } from '../chart/numbers';
 import type { Point } from '../chart/point';
 import { isUncountedTurningChain, type Fabric, type GraphRow, type RowStructure } from '../graph/stitchGraph';
@@ -21,7 +21,6 @@ type RoundBelow = Pick<TubeRound, 'tops' | 'level' | 'perimeter' | 'structure'>;
 
 /** A run of chains spans this base plus a part for each chain. */
 const ARCH_SPAN = { base: 0.45, perChain: 0.55 };
-const CHAIN_LENGTH = 0.85;
 /** Lace keeps the perimeter of the round below while that is at least this fraction of its own length. */
 const MIN_LACE_COMPRESSION = 0.72;
 /** The part of a stitch's distance from the mean level of its round that tension removes. */

@@ -3,7 +3,7 @@ import type { Edge } from '@crochet/pattern';
 import { getBounds, getCenter } from '../chart/bounds';
 import { getItem, getSum } from '../chart/numbers';
 import { addScaled, getDirection, getDistance, getDistanceAlong, ORIGIN, type Point } from '../chart/point';
-import { accumulateValues, findFractionalIndex, findMaximum, getCyclicItem, interpolateAt } from './sequences';
+import { accumulateValues, createSequence, findFractionalIndex, findMaximum, getCyclicItem, interpolateAt } from './sequences';
 
 export interface Extent {
   width: number;
@@ -29,6 +29,10 @@ const MIN_EDGE_ALIGNMENT = 0.5;
 /** In stitch widths. Smaller bumps, such as row ends, are not corners. */
 const CORNER_TOLERANCE = 0.9;
 const MAX_MITER_SCALE = 2;
+const CORNER_SAMPLE_COUNT = 240;
+/** In samples. */
+const CORNER_REACH = 4;
+const MAX_CORNER_COSINE = 0.7;
 
 export function getExtent(points: readonly Point[]): Extent {
   const bounds = getBounds(points, 0);
@@ -117,4 +121,20 @@ export function createPath(points: readonly Point[]): Path {
     return { x: interpolateAt(xs, position), y: interpolateAt(ys, position) };
   };
   return { length, getPoint };
+}
+
+/** Returns the points at which `outline` turns sharply. A corner that is rounded over a few stitches counts once. */
+export function listCorners(outline: readonly Point[]): Point[] {
+  const polygon = getCornerPolygon(outline);
+  const path = createPath([...polygon, getItem(polygon, 0)]);
+  const points = createSequence(CORNER_SAMPLE_COUNT, (index) => path.getPoint(index / CORNER_SAMPLE_COUNT));
+  const cosines = points.map((point, index) => {
+    const incoming = getDirection(getCyclicItem(points, index - CORNER_REACH), point);
+    return getDistanceAlong(ORIGIN, incoming, getDirection(point, getCyclicItem(points, index + CORNER_REACH)));
+  });
+  return points.filter((_, index) => {
+    const neighborIndexes = createSequence(2 * CORNER_REACH + 1, (offset) => index + offset - CORNER_REACH);
+    const isSharp = getItem(cosines, index) < MAX_CORNER_COSINE;
+    return isSharp && findMaximum(neighborIndexes, (at) => -getCyclicItem(cosines, at)) === index;
+  });
 }

@@ -2,6 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 /** A position or a direction in stitch widths: x is to the right, y is up and z is towards the viewer. */
 export type Vector = readonly [number, number, number];
+type Output = [number, number, number];
 export type Warp = (position: Vector) => Vector;
 
 export const ZERO: Vector = [0, 0, 0];
@@ -14,7 +15,9 @@ export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 // gl-matrix writes to an output argument. These wrappers return a new vector, so that expressions can be nested.
 
 export function addVectors(first: Vector, second: Vector, secondScale = 1): Vector {
-  return vec3.scaleAndAdd([0, 0, 0], first, second, secondScale) as unknown as Vector;
+  const result: Output = [0, 0, 0];
+  vec3.scaleAndAdd(result, first, second, secondScale);
+  return result;
 }
 
 export function subtractVectors(first: Vector, second: Vector): Vector {
@@ -26,15 +29,21 @@ export function scaleVector(vector: Vector, scale: number): Vector {
 }
 
 export function mixVectors(start: Vector, end: Vector, fraction: number): Vector {
-  return vec3.lerp([0, 0, 0], start, end, fraction) as unknown as Vector;
+  const result: Output = [0, 0, 0];
+  vec3.lerp(result, start, end, fraction);
+  return result;
 }
 
 export function normalizeVector(vector: Vector): Vector {
-  return vec3.normalize([0, 0, 0], vector) as unknown as Vector;
+  const result: Output = [0, 0, 0];
+  vec3.normalize(result, vector);
+  return result;
 }
 
 export function getCrossProduct(first: Vector, second: Vector): Vector {
-  return vec3.cross([0, 0, 0], first, second) as unknown as Vector;
+  const result: Output = [0, 0, 0];
+  vec3.cross(result, first, second);
+  return result;
 }
 
 export const getDotProduct: (first: Vector, second: Vector) => number = vec3.dot;
@@ -73,8 +82,8 @@ export interface Box {
 }
 
 export function getBox(positions: readonly Vector[]): Box {
-  const minimum: [number, number, number] = [Infinity, Infinity, Infinity];
-  const maximum: [number, number, number] = [-Infinity, -Infinity, -Infinity];
+  const minimum: Output = [Infinity, Infinity, Infinity];
+  const maximum: Output = [-Infinity, -Infinity, -Infinity];
   for (const position of positions) {
     vec3.min(minimum, minimum, position);
     vec3.max(maximum, maximum, position);

@@ -28,6 +28,14 @@ const NAMED_COLORS = new Map(
 /** For colors that the pattern names only by a letter. */
 const FALLBACK_COLORS = ['#4f8a8e', '#e0a93b', '#8a63b3', '#5c9a62', '#dc7f9a', '#4a7fc1', '#9a9a9a', '#c39468'];
 
+/** Returns the pattern's color `key`, or else a color by its name or by the `index` of its first use. */
+export function resolveYarnColor(key: string, index: number, patternColors: readonly YarnColor[]): YarnColor {
+  const hex =
+    NAMED_COLORS.get(key.toLowerCase().split(' ').at(-1) ?? '') ??
+    getItem(FALLBACK_COLORS, index % FALLBACK_COLORS.length);
+  return patternColors.find((color) => color.key === key) ?? { key, name: '', hex };
+}
+
 /** Returns the yarn colors of `chart` in order of first use; none when the piece has a single color. */
 export function listYarnColors(chart: Chart, patternColors: readonly YarnColor[]): YarnColor[] {
   const colorKeys = new Set<string | null>();
@@ -37,12 +45,7 @@ export function listYarnColors(chart: Chart, patternColors: readonly YarnColor[]
   if (colorKeys.size < 2) return [];
   return [...colorKeys]
     .filter((key) => key !== null)
-    .map((key, index) => {
-      const hex =
-        NAMED_COLORS.get(key.toLowerCase().split(' ').at(-1) ?? '') ??
-        getItem(FALLBACK_COLORS, index % FALLBACK_COLORS.length);
-      return patternColors.find((color) => color.key === key) ?? { key, name: '', hex };
-    });
+    .map((key, index) => resolveYarnColor(key, index, patternColors));
 }
 
 export function getYarnTints(yarnColors: readonly YarnColor[]): Map<string, string> {

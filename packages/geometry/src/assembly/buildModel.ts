@@ -1,0 +1,73 @@
+import type { PatternContent } from '@crochet/pattern';
+
+import { resolveYarnColor } from '../chart/drawing/yarnColors';
+import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import { getStitchSize } from '../measurement/stitchSize';
+import type { Layer } from '../surfaces/form';
+import type { Vector } from '../surfaces/vector';
+import { buildPieces } from './buildPieces';
+import { countInstances } from './countCopies';
+import { createOrnaments, type DetailContext } from './details/createOrnaments';
+import type { Ornament } from './details/ornament';
+import type { Instance } from './instance';
+import { listColorKeys } from './listWorkedPieces';
+import type { ShapedPiece } from './piece';
+import { placePiece, placeRoot } from './placePiece';
+import { sampleForm } from './sampleForm';
+
+/** One finished object: a piece without a parent, and everything that is attached to it. */
+export interface Item {
+  root: ShapedPiece;
+  copyCount: number;
+  instances: Instance[];
+  layers: Layer[];
+  /** Points that span the fabric, without straps. */
+  bodySamples: Vector[];
+  listOrnaments: () => Ornament[];
+}
+
+/** What a pattern makes, in stitch widths. */
+export interface Model extends DetailContext {
+  items: Item[];
+}
+
+/** The color of a pattern that names none. */
+const DEFAULT_YARN_HEX = '#c39468';
+
+function createHexLookup(content: PatternContent): DetailContext['getHex'] {
+  const usedKeys = buildPieces(content).workedPieces.flatMap(({ fabric }) => listColorKeys(fabric));
+  const keys = [...new Set([...content.colors.map(({ key }) => key), ...usedKeys])];
+  const hexes = new Map<string | null, string>(keys.map((key, index) => [key, resolveYarnColor(key, index, content.colors).hex]));
+  return (colorKey) => hexes.get(colorKey) ?? content.colors[0]?.hex ?? DEFAULT_YARN_HEX;
+}
+
+/**
+ * Assembles the pieces of `content`. Without assembly data, each section is an item of its own.
+ *
+ * @throws {AssemblyError} When the assembly data does not fit the sections.
+ */
+export const buildModel = memoizeByIdentity((content: PatternContent): Model => {
+  const { shapedPieces } = buildPieces(content);
+  const context = { stitchWidthMm: getStitchSize(content).widthMm, getHex: createHexLookup(content) };
+  const listChildren = (parent: ShapedPiece | null): ShapedPiece[] => shapedPieces.filter((piece) => piece.parent === parent);
+  const addDescendants = (instance: Instance): Instance[] => [
+    instance,
+    ...listChildren(instance.piece).flatMap((child) => placePiece(child, instance).flatMap(addDescendants)),
+  ];
+
+  const items = listChildren(null).map((root): Item => {
+    const instances = addDescendants(placeRoot(root, content));
+    return {
+      root,
+      copyCount: countInstances(root, content),
+      instances,
+      layers: instances.flatMap(({ piece, warp }) =>
+        piece.form.layers.map(({ listRows, surface }): Layer => ({ listRows, surface: (point) => warp(surface(point)) })),
+      ),
+      bodySamples: instances.flatMap(({ piece, warp }) => (piece.join === 'ends' ? [] : sampleForm(piece.form).map(warp))),
+      listOrnaments: () =>
+        instances.flatMap((instance) => createOrnaments(instance, listColorKeys(instance.piece.fabric)[0] ?? null, context)),
+    };
+  });
+  return { ...context, items };
+});

@@ -1,0 +1,157 @@
+import type { Detail } from '@crochet/pattern';
+
+import { getItem } from '../../chart/numbers';
+import { addScaled, getDistance, type Point } from '../../chart/point';
+import type { FlatForm, TubeForm } from '../../surfaces/form';
+import { createPath, getOutwardNormal, listEdges } from '../../surfaces/outline';
+import { createSequence, findMaximum, sampleFractions } from '../../surfaces/sequences';
+import { addVectors, getBox, getUnitVector, normalizeVector, X_AXIS, type Vector } from '../../surfaces/vector';
+import { createDecal } from '../createDecal';
+import { getOutwardDirection, resolveDirection, type Anchor, type Instance } from '../instance';
+import { listLocations } from '../locations';
+import { resolveLocation } from '../resolveLocation';
+import { sampleForm } from '../sampleForm';
+import { createEmbroidery, THREAD_HEX } from './embroidery';
+import { createStrand, type Ball, type Ornament } from './ornament';
+import * as trims from './trims';
+
+export interface DetailContext {
+  stitchWidthMm: number;
+  getHex: (colorKey: string | null) => string;
+}
+
+type DetailOf<Kind> = Extract<Detail, { kind: Kind }>;
+type HangingDetail = DetailOf<'tassel' | 'tuft' | 'cord' | 'loop'>;
+type Ray = readonly [position: Vector, direction: Vector];
+
+/** In stitches. */
+export const FRINGE_SPACING = 2;
+export const CORD_TIP_SIZES_CM = { tassel: 7, pompom: 4 };
+const BLUSH = { hex: '#e8837c', radius: 1.5 };
+const WOOD_HEX = '#b98a58';
+const TRIM_BUILDERS = { tassel: trims.createTassel, tuft: trims.createTuft, cord: trims.createCord, loop: trims.createLoop };
+
+function createBall(kind: Ball['kind'], { position, outward }: Anchor, radius: number, height: number, hex: string): Ball {
+  return { kind, center: addVectors(position, outward, height), normal: outward, radius, hex };
+}
+
+function createCordTip({ tip }: DetailOf<'cord'>, cord: trims.Trim, stitchesPerCm: number): Ornament[] {
+  const frame = trims.advanceFrame(cord.frame, cord.length);
+  if (tip === 'tassel') return trims.createTassel({ ...cord, frame, length: CORD_TIP_SIZES_CM.tassel * stitchesPerCm });
+  if (tip === 'knot') return [trims.createWraps(frame, [0.45, 0.45], 2, cord.hex)];
+  const radius = (CORD_TIP_SIZES_CM.pompom * stitchesPerCm) / 2;
+  return tip ? [{ kind: 'pompom', center: frame([0, 0.7 * radius, 0]), normal: X_AXIS, radius, hex: cord.hex }] : [];
+}
+
+function createHangingTrim(detail: HangingDetail, instance: Instance, anchor: Anchor, context: DetailContext): Ornament[] {
+  const { position, outward, symmetry } = anchor;
+  const stitchesPerCm = 10 / context.stitchWidthMm;
+  const hangsDown = detail.kind === 'tassel' && instance.piece.form.kind === 'tube';
+  const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
+  const direction = detail.direction ? resolveDirection(detail.direction, symmetry) : defaultDirection;
+  const trim = {
+    frame: trims.createFrame(addVectors(position, outward, hangsDown ? 1 : 0), direction),
+    length: detail.lengthCm * stitchesPerCm,
+    hex: context.getHex(detail.color),
+    seed: Math.round(position[0] + 3 * position[1]),
+  };
+  return [...TRIM_BUILDERS[detail.kind](trim), ...(detail.kind === 'cord' ? createCordTip(detail, trim, stitchesPerCm) : [])];
+}
+
+function createAt(detail: Extract<Detail, { at: unknown }>, instance: Instance, anchor: Anchor, context: DetailContext): Ornament[] {
+  const { stitchWidthMm, getHex } = context;
+  switch (detail.kind) {
+    case 'safetyEyes':
+      return [createBall('eye', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.35, '#000000')];
+    case 'blush':
+      return [createBall('blush', anchor, BLUSH.radius, 0.4, BLUSH.hex)];
+    case 'button':
+      return [createBall('button', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.9, detail.color ? getHex(detail.color) : WOOD_HEX)];
+    case 'pompom': {
+      const radius = (detail.sizeCm * 5) / stitchWidthMm;
+      return [createBall('pompom', anchor, radius, 0.75 * radius, getHex(detail.color))];
+    }
+    case 'embroidery':
+      return createEmbroidery(detail, detail.color ? getHex(detail.color) : THREAD_HEX, createDecal(instance, anchor).warp);
+    default:
+      return createHangingTrim(detail, instance, anchor, context);
+  }
+}
+
+function listFlatFringeRays({ surface }: Instance, { outline }: FlatForm, { along }: DetailOf<'fringe'>): Ray[] {
+  const outlinePath = createPath([...outline, getItem(outline, 0)]);
+  const outlinePoints = sampleFractions(Math.ceil(2 * outlinePath.length), outlinePath.getPoint);
+  return listEdges(outline, along).flatMap((edge) => {
+    const { length, getPoint } = createPath(edge);
+    const count = Math.max(1, Math.round(length / FRINGE_SPACING));
+    return createSequence(count, (index): Ray => {
+      const target = getPoint((index + 0.5) / count);
+      const point = findMaximum(outlinePoints, (candidate) => -getDistance(candidate, target));
+      const normal = getOutwardNormal(getPoint(index / count), getPoint((index + 1) / count));
+      return [surface(point), getUnitVector(surface(addScaled(point, normal, -0.5)), surface(addScaled(point, normal, 0.5)))];
+    });
+  });
+}
+
+/** The fringe of a tube hangs from its lower end, or with `top` stands on its upper end. */
+function listTubeFringeRays({ surface }: Instance, form: TubeForm, { along }: DetailOf<'fringe'>): Ray[] {
+  const sign = along === 'top' ? 1 : -1;
+  const level = findMaximum([0, form.length], (y) => sign * surface({ x: 0, y })[1]);
+  const count = Math.round(form.getPerimeterAt(level) / FRINGE_SPACING);
+  return createSequence(count, (index) => [surface({ x: index / count, y: level }), [0, sign, 0]]);
+}
+
+export function listFringeRays(instance: Instance, fringe: DetailOf<'fringe'>): Ray[] {
+  const { form } = instance.piece;
+  return form.kind === 'flat' ? listFlatFringeRays(instance, form, fringe) : listTubeFringeRays(instance, form, fringe);
+}
+
+/** A cord that weaves in and out of a round and is tied in a bow at the front. */
+function createDrawstring(instance: Instance, round: number, hex: string): Ornament[] {
+  const anchor = getItem(resolveLocation(instance, { round }), 0);
+  const getCordPosition = (point: Point, height: number): Vector =>
+    addVectors(instance.surface(point), getOutwardDirection(instance, point), height);
+  const woven = sampleFractions(64, (x) => getCordPosition({ x, y: anchor.point.y }, 0.5 + 0.6 * Math.cos(16 * Math.PI * x)));
+  const knot = getCordPosition(anchor.point, 1.8);
+  const bow = [-1, 1].flatMap((side) => {
+    const descent = instance.surface({ x: 0, y: anchor.point.y - 2 })[1] < anchor.position[1] ? -1 : 1;
+    const tail = sampleFractions(5, (fraction) =>
+      getCordPosition({ x: side * 0.04 * Math.sqrt(fraction), y: anchor.point.y + descent * (12 + side) * fraction }, 1.4),
+    );
+    const tip = trims.createFrame(getItem(tail, 5), getUnitVector(getItem(tail, 4), getItem(tail, 5)));
+    const loopFrame = trims.createFrame(knot, normalizeVector([side, -0.15, 0.35]));
+    return [
+      createStrand([knot, ...tail.slice(1)], hex, trims.CORD_RADIUS),
+      trims.createWraps(tip, [0.5, 0.5], 3, hex),
+      ...trims.createLoop({ frame: loopFrame, length: 14, hex, seed: side }),
+    ];
+  });
+  return [createStrand(woven, hex, trims.CORD_RADIUS), ...bow];
+}
+
+function createPinchWraps({ piece, warp }: Instance, hex: string): Ornament {
+  const { center, size, maximum } = getBox(sampleForm(piece.form));
+  const frontZ = size[2] > 3 ? maximum[2] : center[2];
+  const frame = ([x, y, z]: Vector): Vector => warp([center[0] + y, center[1] + x, frontZ + z]);
+  return trims.createWraps(frame, [0.21 * size[1] + 0.5, 0.07 * size[1] + 1], Math.ceil(0.6 * size[1]) + 1, hex);
+}
+
+/** Builds the details of one copy of a piece, whose first color is `mainColorKey`. */
+export function createOrnaments(instance: Instance, mainColorKey: string | null, context: DetailContext): Ornament[] {
+  const { details = [], pinch } = instance.piece.definition;
+  const ornaments = details.flatMap((detail) => {
+    if (detail.kind === 'drawstring') return createDrawstring(instance, detail.round, context.getHex(detail.color));
+    if (detail.kind === 'fringe') {
+      const bundle = { length: (detail.lengthCm * 10) / context.stitchWidthMm, hex: context.getHex(detail.color) };
+      return listFringeRays(instance, detail).flatMap((ray, index) =>
+        trims.createFringeBundle({ ...bundle, frame: trims.createFrame(...ray), seed: 7 * index }),
+      );
+    }
+    // Safety eyes go between their round and the next.
+    const rangeFraction = detail.kind === 'safetyEyes' ? 1 : 0.5;
+    return listLocations(detail.at)
+      .flatMap((location) => resolveLocation(instance, location, rangeFraction))
+      .flatMap((anchor) => createAt(detail, instance, anchor, context));
+  });
+  return pinch ? [...ornaments, createPinchWraps(instance, context.getHex(mainColorKey))] : ornaments;
+}

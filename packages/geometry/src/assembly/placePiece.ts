@@ -1,0 +1,176 @@
+import type { PatternContent, PieceLocation } from '@crochet/pattern';
+
+import { clamp, getItem } from '../chart/numbers';
+import { createFlap } from '../surfaces/createFlap';
+import { LAYER_SPACING } from '../surfaces/createTube';
+import { createBend } from '../surfaces/deformations';
+import { createSequence, findMaximum } from '../surfaces/sequences';
+import {
+  addVectors,
+  chainWarps,
+  FULL_TURN,
+  getCrossProduct,
+  getDotProduct,
+  getLength,
+  getUnitVector,
+  normalizeVector,
+  orthogonalizeVector,
+  scaleVector,
+  type Vector,
+  type Warp,
+} from '../surfaces/vector';
+import { alignPiece, type AlignedPiece } from './alignPiece';
+import { AssemblyError } from './AssemblyError';
+import { createArch } from './createArch';
+import { createDecal } from './createDecal';
+import { IDENTITY_SYMMETRY, resolveDirection, type Anchor, type Instance, type Symmetry } from './instance';
+import { listLocations } from './locations';
+import type { ShapedPiece } from './piece';
+import { createAxialAnchor, resolveLocation } from './resolveLocation';
+
+/** Sewn edges overlap by this many stitch widths. */
+const SEAM_OVERLAP = 0.25;
+/** The fraction of its radius by which a piece that is sewn on by its side presses into its parent. */
+const SIDE_COMPRESSION = 0.25;
+/** An open end encircles a round of its parent when it has at least this fraction of that round's stitches. */
+const MIN_ENCIRCLING_FRACTION = 0.75;
+
+function createInstance(piece: ShapedPiece, warp: Warp, symmetry: Symmetry): Instance {
+  return { piece, warp, symmetry, surface: (point) => warp(piece.form.surface(point)) };
+}
+
+function createTranslation(offset: Vector): Warp {
+  return (position) => addVectors(position, offset);
+}
+
+/** Bends an aligned piece, and rotates it so that its y axis is `axis`. */
+function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, axis: Vector, symmetry: Symmetry): Warp {
+  const { facing, bend } = definition;
+  const facings = [facing ?? 'front', 'up', 'front'] as const;
+  const usableFacing = facings.map((name) => resolveDirection(name, symmetry)).find(
+    (direction, index) => Math.abs(getDotProduct(direction, axis)) < (facing && index === 0 ? 0.99 : 0.75),
+  );
+  const zAxis = orthogonalizeVector(usableFacing ?? resolveDirection('right', symmetry), axis);
+  const xAxis = scaleVector(getCrossProduct(axis, zAxis), symmetry.handedness);
+  const rotation: Warp = ([x, y, z]) => addVectors(addVectors(scaleVector(xAxis, x), axis, y), zAxis, z);
+  if (!bend) return rotation;
+
+  const toward = resolveDirection(bend.toward, symmetry);
+  const localToward: Vector = [getDotProduct(toward, xAxis), 0, getDotProduct(toward, zAxis)];
+  if (getLength(localToward) < 0.01) throw new AssemblyError(definition.name, 'bend.toward must not be along its direction');
+  return chainWarps(createBend(normalizeVector(localToward), (bend.degrees / 360) * (FULL_TURN / box.size[1])), rotation);
+}
+
+function getJoinedPerimeter({ form, join }: ShapedPiece): number {
+  return form.kind === 'tube' ? form.getPerimeterAt(join === 'start' ? 0 : form.length) : 0;
+}
+
+/** Returns how far the joined end sinks into a curved or slanted parent until its whole edge touches. */
+function getEndInset({ samples }: AlignedPiece, parent: Instance, anchor: Anchor, axis: Vector): number {
+  if (anchor.isInOpening || parent.piece.form.kind === 'flat') return SEAM_OVERLAP;
+  const edgeRadius = Math.max(0, ...samples.filter(([, y]) => y < 0.6).map(([x, , z]) => Math.hypot(x, z)));
+  const { form } = parent.piece;
+  const parentRadius = Math.max(edgeRadius, form.getPerimeterAt(form.length / 2) / FULL_TURN);
+  const sagitta = Math.min(0.4 * edgeRadius, parentRadius - Math.sqrt(parentRadius ** 2 - edgeRadius ** 2));
+  const cosine = clamp(getDotProduct(axis, anchor.outward), 0, 1);
+  return SEAM_OVERLAP + (sagitta + 1.2 * edgeRadius * Math.sqrt(1 - cosine ** 2)) * cosine;
+}
+
+function placeRigidly(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, anchor: Anchor): Warp {
+  const { direction, attach } = piece.definition;
+  const { position, outward, symmetry } = anchor;
+  const sink = attach?.sink ?? 0;
+  if (piece.join === 'side') {
+    const orientation = createOrientation(piece, aligned, resolveDirection(direction ?? 'up', symmetry), symmetry);
+    const contact = findMaximum(aligned.samples.map(orientation), (sample) => -getDotProduct(normalizeVector(sample), outward));
+    const distance = Math.max(0.5, -getDotProduct(contact, outward) * (1 - SIDE_COMPRESSION)) - sink;
+    return chainWarps(orientation, createTranslation(addVectors(position, outward, distance)));
+  }
+  const axis = direction ? resolveDirection(direction, symmetry) : outward;
+  const origin = addVectors(position, axis, -getEndInset(aligned, parent, anchor, axis) - sink);
+  return chainWarps(createOrientation(piece, aligned, axis, symmetry), createTranslation(origin));
+}
+
+/** Lays a piece on its parent, or continues the parent's fabric with rows that are worked onto its edge. */
+function placeOnSurface({ definition, join }: ShapedPiece, { box }: AlignedPiece, parent: Instance, anchor: Anchor): Warp {
+  const statedUp = definition.direction && resolveDirection(definition.direction, anchor.symmetry);
+  if (join === 'face') {
+    const lift = 0.8 * LAYER_SPACING - box.minimum[2] - (definition.attach?.sink ?? 0);
+    const decal = createDecal(parent, anchor, { up: statedUp, followsRound: box.size[0] > 3 * box.size[1] });
+    return chainWarps(createTranslation([0, 0, lift]), decal.warp);
+  }
+  const { x, y } = anchor.point;
+  const beyondEdge = getUnitVector(anchor.position, parent.surface({ x, y: y < 1 ? y - 1 : y + 1 }));
+  return createDecal(parent, anchor, { up: beyondEdge, followsRound: true }).warp;
+}
+
+function placeFlap(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance): Instance {
+  const { form } = parent.piece;
+  if (form.kind !== 'tube') throw new AssemblyError(piece.definition.name, 'a flap needs a bag with an open end');
+  const flap = createFlap({ surface: parent.surface, length: form.length });
+  const perimeter = Math.max(form.getPerimeterAt(form.length), 2 * aligned.box.size[0]);
+  return createInstance(piece, chainWarps(aligned.warp, ([x, y]) => flap({ x: -x / perimeter, y })), parent.symmetry);
+}
+
+/** A strap joins each pair of positions, or else the first and the last row of its location. */
+function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, location: PieceLocation): Instance[] {
+  const positions = resolveLocation(parent, location);
+  const ends = positions.length > 1 ? positions : [0.05, 0.95].flatMap((fraction) => resolveLocation(parent, location, fraction));
+  return createSequence(ends.length >> 1, (index) => {
+    const [start, end] = [getItem(ends, 2 * index), getItem(ends, 2 * index + 1)];
+    const { direction = positions.length > 1 ? 'up' : undefined } = piece.definition;
+    const arch = createArch(start, end, direction ? resolveDirection(direction, start.symmetry) : start.outward, aligned.box.size[1]);
+    const lift = createTranslation([0, 0, positions.length > 1 ? 0.8 * LAYER_SPACING - aligned.box.minimum[2] : 0]);
+    return createInstance(piece, chainWarps(aligned.warp, lift, arch), { ...start.symmetry, handedness: 1 });
+  });
+}
+
+/** Centers an open end on a whole round of its parent, as for a hat or a frill, where `location` allows it. */
+function encircleParent(piece: ShapedPiece, parent: Instance, location: PieceLocation, anchor: Anchor): Anchor {
+  const { form } = parent.piece;
+  const isWholeRound = form.kind === 'tube' && typeof location.round === 'number' && Object.keys(location).length === 1;
+  if (!isWholeRound || getJoinedPerimeter(piece) < MIN_ENCIRCLING_FRACTION * form.getPerimeterAt(anchor.point.y)) return anchor;
+  const pointsToEnd = piece.definition.attach?.worked ?? anchor.point.y > form.length / 2;
+  return createAxialAnchor(parent, anchor.point, pointsToEnd ? -1 : 1);
+}
+
+/** A piece that is worked into an opening, such as a thumb, continues the rounds and leans outwards. */
+function enterOpening(piece: ShapedPiece, parent: Instance, anchor: Anchor): Anchor {
+  const axis = createAxialAnchor(parent, anchor.point, -1).outward;
+  const radius = getJoinedPerimeter(piece) / FULL_TURN;
+  const position = addVectors(addVectors(anchor.position, anchor.outward, -1.1 * radius), axis, -1.1 * radius);
+  return { ...anchor, position, outward: normalizeVector(addVectors(axis, anchor.outward, 0.6)), isInOpening: true };
+}
+
+function placeAt(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, location: PieceLocation): Instance[] {
+  const { join, form, definition } = piece;
+  if (join === 'ends') return placeStraps(piece, aligned, parent, location);
+  const isOnEdge = location.landmark === 'start' || location.landmark === 'end';
+  const continuesParent = definition.attach?.worked && piece.shape === 'flat' && isOnEdge && !definition.direction;
+  return resolveLocation(parent, location).map((anchor) => {
+    if (join === 'face' || continuesParent) {
+      return createInstance(piece, chainWarps(aligned.warp, placeOnSurface(piece, aligned, parent, anchor)), anchor.symmetry);
+    }
+    const isByEnd = form.kind === 'tube' && join !== 'side';
+    const fitEnd = (): Anchor => (location.landmark === 'opening' ? enterOpening(piece, parent, anchor) : encircleParent(piece, parent, location, anchor));
+    const placement = placeRigidly(piece, aligned, parent, isByEnd ? fitEnd() : anchor);
+    return createInstance(piece, chainWarps(aligned.warp, placement), anchor.symmetry);
+  });
+}
+
+/** Returns the copies of `piece` on `parent`. */
+export function placePiece(piece: ShapedPiece, parent: Instance): Instance[] {
+  const aligned = alignPiece(piece);
+  if (piece.join === 'flap') return [placeFlap(piece, aligned, parent)];
+  return listLocations(piece.definition.attach?.at).flatMap((location) => placeAt(piece, aligned, parent, location));
+}
+
+/** Places a piece without a parent. Balls and top-down hats have Rnd 1 at the top; other tubes grow upwards. */
+export function placeRoot(piece: ShapedPiece, { assembly, category }: PatternContent): Instance {
+  const isHat = category === 'hats' || assembly?.fit?.startsWith('head');
+  const startsAtTop = piece.form.kind === 'flat' || (!piece.sheet && piece.fabric.start !== 'line' && (piece.closeEnd === 'gather' || isHat));
+  const axis = resolveDirection(piece.definition.direction ?? (startsAtTop ? 'up' : 'down'), IDENTITY_SYMMETRY);
+  const aligned = alignPiece(piece);
+  const warp = chainWarps(aligned.warp, createOrientation(piece, aligned, axis, IDENTITY_SYMMETRY));
+  return createInstance(piece, warp, IDENTITY_SYMMETRY);
+}

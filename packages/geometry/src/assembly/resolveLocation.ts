@@ -1,0 +1,147 @@
+import type { PieceLocation } from '@crochet/pattern';
+
+import { getModulo } from '../chart/numbers';
+import { addScaled, getDirection, type Point } from '../chart/point';
+import { getExtent, listCorners } from '../surfaces/outline';
+import { createSequence, findMaximum, sampleFractions } from '../surfaces/sequences';
+import {
+  addVectors,
+  chainWarps,
+  FULL_TURN,
+  getCentroid,
+  getCrossProduct,
+  getDotProduct,
+  getUnitVector,
+  GOLDEN_ANGLE,
+  mixVectors,
+  normalizeVector,
+  orthogonalizeVector,
+  rotateVector,
+  subtractVectors,
+  Y_AXIS,
+  type Vector,
+} from '../surfaces/vector';
+import { createDecal } from './createDecal';
+import { getOutwardDirection, mirrorSymmetry, resolveDirection, type Anchor, type Instance } from './instance';
+import { createTrack, type Track } from './tracks';
+
+const SIDE_SAMPLE_COUNT = 48;
+/** A positive offset is to the right, or to the front where the row runs from front to back. */
+const OFFSET_DIRECTION: [number, number, number] = [1, 0.2, 0.5];
+/** An end with a shorter perimeter is closed. */
+const MIN_OPEN_PERIMETER = 3;
+/** The fraction of a round over which copies are scattered on one side. */
+const SIDE_SCATTER_SPAN = 0.42;
+
+/** Returns the direction in which flat fabric would continue beyond `point` on its edge. */
+function getEdgeDirection({ piece, surface }: Instance, point: Point, isRowEdge: boolean): Vector {
+  const { center } = getExtent(piece.sheet?.outline ?? []);
+  const direction = getDirection(isRowEdge ? { x: point.x, y: center.y } : center, point);
+  return getUnitVector(surface(addScaled(point, direction, -0.5)), surface(addScaled(point, direction, 0.5)));
+}
+
+function createAnchor(instance: Instance, point: Point, outward = getOutwardDirection(instance, point)): Anchor {
+  return { point, position: instance.surface(point), outward, symmetry: instance.symmetry, isInOpening: false };
+}
+
+function createTrackAnchor(instance: Instance, track: Track, fraction: number, { rise = 0 }: PieceLocation): Anchor {
+  const point = track.getPoint(fraction);
+  if (rise !== 0) return createAnchor(instance, createDecal(instance, { ...instance, point }).getPoint(0, rise));
+  const isRowEnd = !track.isClosed && (fraction <= 0 || fraction >= 1);
+  if (!track.isEdge && !isRowEnd) return createAnchor(instance, point);
+  return createAnchor(instance, point, getEdgeDirection(instance, point, track.isEdge && !track.isClosed));
+}
+
+/** Makes `second` the mirror image of `first`. */
+function pairAnchors(first: Anchor, second: Anchor): Anchor[] {
+  return [first, { ...second, symmetry: mirrorSymmetry(first.symmetry, getUnitVector(second.position, first.position)) }];
+}
+
+function findSideFraction({ surface, symmetry }: Instance, track: Track, side: Parameters<typeof resolveDirection>[0]): number {
+  const direction = resolveDirection(side, symmetry);
+  const samples = sampleFractions(SIDE_SAMPLE_COUNT, (fraction) => ({ fraction, position: surface(track.getPoint(fraction)) }));
+  const center = getCentroid(samples.slice(1).map(({ position }) => position));
+  const getOffset = track.isClosed ? getUnitVector : (start: Vector, end: Vector) => subtractVectors(end, start);
+  return findMaximum(samples, ({ position }) => getDotProduct(getOffset(center, position), direction)).fraction;
+}
+
+/** Returns the one or two anchors of `location` on `side`. */
+function placeOnSide(instance: Instance, track: Track, location: PieceLocation, sideFraction: number): Anchor[] {
+  const { offset = 0, apart } = location;
+  const getPosition = (step: number): Vector => instance.surface(track.getPoint(sideFraction + step));
+  const alignment = getDotProduct(getUnitVector(getPosition(-0.02), getPosition(0.02)), resolveDirection(OFFSET_DIRECTION, instance.symmetry));
+  const createAt = (stitches: number): Anchor =>
+    createTrackAnchor(instance, track, sideFraction + ((alignment < 0 ? -1 : 1) * stitches) / track.stitchCount, location);
+  return apart === undefined ? [createAt(offset)] : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
+}
+
+function placeAround(instance: Instance, track: Track, location: PieceLocation, startFraction: number, count: number): Anchor[] {
+  if (!track.isClosed) return createSequence(count, (index) => createTrackAnchor(instance, track, (index + 0.5) / count, location));
+  const getDiameter = (fraction: number): Vector =>
+    subtractVectors(instance.surface(track.getPoint(fraction)), instance.surface(track.getPoint(fraction + 0.5)));
+  const axis = normalizeVector(getCrossProduct(getDiameter(0), getDiameter(0.25)));
+  return createSequence(count, (index) => {
+    const turn = index / count + (location.offset ?? 0) / track.stitchCount;
+    const mapDirection = chainWarps(instance.symmetry.mapDirection, (direction) => rotateVector(direction, axis, turn * FULL_TURN));
+    return { ...createTrackAnchor(instance, track, startFraction + turn, location), symmetry: { ...instance.symmetry, mapDirection } };
+  });
+}
+
+function placeScattered(instance: Instance, location: PieceLocation, centerFraction: number, count: number): Anchor[] {
+  return createSequence(count, (index) => {
+    const track = createTrack(instance.piece, location, (index + 0.5) / count);
+    const openSpan = track.isClosed ? 1 : 0.9;
+    const span = track.isClosed && location.side ? SIDE_SCATTER_SPAN : openSpan;
+    const spread = getModulo(0.5 + (index * GOLDEN_ANGLE) / FULL_TURN, 1) - 0.5;
+    return createTrackAnchor(instance, track, centerFraction + span * spread, location);
+  });
+}
+
+/** Returns the center of the round at `point`, pointing along the axis towards the start (1) or the end (-1). */
+export function createAxialAnchor({ piece, warp, symmetry }: Instance, point: Point, axialSign: number): Anchor {
+  const center = mixVectors(piece.form.surface({ x: 0, y: point.y }), piece.form.surface({ x: 0.5, y: point.y }), 0.5);
+  const position = warp(center);
+  const outward = getUnitVector(position, warp(addVectors(center, Y_AXIS, 0.1 * axialSign)));
+  return { point, position, outward, symmetry, isInOpening: true };
+}
+
+/** Places `location` on an end of a tube: over the surface of a closed end, or across an open one. */
+function placeOnEnd(instance: Instance, point: Point, location: PieceLocation, isOpen: boolean): Anchor[] {
+  const { landmark, offset = 0, rise = 0, apart } = location;
+  const center = createAxialAnchor(instance, point, landmark === 'start' ? 1 : -1);
+  const right = orthogonalizeVector(resolveDirection([1, 0, 0.01], instance.symmetry), center.outward);
+  const createAt = (x: number): Anchor => {
+    if (isOpen) return { ...center, position: addVectors(center.position, right, x) };
+    if (x === 0 && rise === 0) return { ...center, isInOpening: false };
+    return createAnchor(instance, createDecal(instance, center).getPoint(x, rise));
+  };
+  return apart === undefined ? [createAt(offset)] : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
+}
+
+/**
+ * Returns the positions that `location` names on `instance`. See `createTrack` for `rangeFraction`.
+ *
+ * @throws {AssemblyError} When the piece lacks the row or the landmark.
+ */
+export function resolveLocation(instance: Instance, location: PieceLocation, rangeFraction = 0.5): Anchor[] {
+  const { form } = instance.piece;
+  const { landmark, side, stitch, around, scatter } = location;
+  if (landmark === 'corners' && form.kind === 'flat') {
+    return listCorners(form.outline).map((point) => createAnchor(instance, point, getEdgeDirection(instance, point, false)));
+  }
+  const track = createTrack(instance.piece, location, rangeFraction);
+  if (form.kind === 'tube' && (landmark === 'start' || landmark === 'end') && !(side ?? around ?? stitch)) {
+    const point = track.getPoint(0);
+    return placeOnEnd(instance, point, location, form.getPerimeterAt(point.y) > MIN_OPEN_PERIMETER);
+  }
+
+  const statedSide = side === 'sides' ? 'right' : side;
+  const hasSide = statedSide !== undefined && !(form.kind === 'flat' && statedSide === 'front');
+  const fraction = hasSide ? findSideFraction(instance, track, statedSide) : (track.referenceFraction ?? findSideFraction(instance, track, [0, 1, -0.3]));
+  if (scatter) return placeScattered(instance, location, fraction, scatter);
+  if (around) return placeAround(instance, track, location, fraction, around);
+  const anchors = placeOnSide(instance, track, location, fraction);
+  if (side !== 'sides') return anchors;
+  const opposites = placeOnSide(instance, track, location, findSideFraction(instance, track, 'left'));
+  return [...anchors, ...opposites.flatMap((opposite, index) => pairAnchors(anchors[index] ?? opposite, opposite).slice(1))];
+}

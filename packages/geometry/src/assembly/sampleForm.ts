@@ -1,0 +1,19 @@
+import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import type { Form } from '../surfaces/form';
+import { getCornerPolygon, getExtent } from '../surfaces/outline';
+import { createSequence, sampleFractions } from '../surfaces/sequences';
+import type { Vector } from '../surfaces/vector';
+
+const LEVEL_INTERVAL_COUNT = 14;
+const TURN_SAMPLE_COUNT = 12;
+
+/** Returns points of `form` that are enough to measure its extent. */
+export const sampleForm = memoizeByIdentity((form: Form): Vector[] => {
+  if (form.kind === 'tube') {
+    const sampleRound = (fraction: number): Vector[] =>
+      createSequence(TURN_SAMPLE_COUNT, (index) => form.surface({ x: index / TURN_SAMPLE_COUNT, y: fraction * form.length }));
+    return sampleFractions(LEVEL_INTERVAL_COUNT, sampleRound).flat();
+  }
+  const points = [getExtent(form.outline).center, ...(form.outline.length > 60 ? getCornerPolygon(form.outline) : form.outline)];
+  return form.layers.flatMap(({ surface }) => points.map(surface));
+});
