@@ -14,7 +14,7 @@ export interface StitchSize {
 type YarnAndHook = Pick<PatternContent, 'yarnWeight' | 'hookMm'>;
 
 const DEFAULT_YARN_WEIGHT = 4;
-const GAUGE_SIZE_CM = 10;
+export const GAUGE_SIZE_CM = 10;
 /** By yarn weight, from the middle of its range of wraps per inch. */
 const YARN_DIAMETERS_MM = [0.75, 1.2, 1.7, 2, 2.4, 3.4, 4.6, 9];
 /** A linear fit of the stitch width to the gauges on yarn labels and in toy patterns. */

@@ -1,0 +1,13 @@
+export { AssemblyError } from './assembly/AssemblyError';
+export { addInstructions } from './instructions/addInstructions';
+export { estimateWorkingMinutes } from './measurement/estimateWorkingMinutes';
+export { measureFinishedSize } from './measurement/measureSize';
+export { measureYarn, RELATIVE_YARN_BY_HEIGHT, YARN_PER_SC_WIDTH, type YarnLength } from './measurement/measureYarn';
+export { estimateGauge, estimateStitchSize, getStitchSize } from './measurement/stitchSize';
+export * from './rules/checkContent';
+export * from './rules/findDuplicates';
+export * from './source/compilePatternSource';
+export { listMaterials } from './source/listMaterials';
+export * from './source/patternSource';
+export * from './tables/standardSizes';
+export * from './tables/yarnWeights';

@@ -1,0 +1,64 @@
+import type { AssemblyPiece, Direction } from '@crochet/pattern';
+
+import { IDENTITY_SYMMETRY, resolveDirection } from '../assembly/instance';
+
+const IRREGULAR_PLURALS: readonly (readonly [ending: RegExp, plural: string])[] = [
+  [/foot$/, 'feet'],
+  [/tooth$/, 'teeth'],
+  [/antenna$/, 'antennae'],
+  [/(lea|hoo|hal)f$/, '$1ves'],
+  [/([^aeiou])y$/, '$1ies'],
+  [/(ss|us|x|ch|sh)$/, '$1es'],
+  [/s$/, 's'],
+];
+const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
+/** A component of a direction is mentioned when it is at least this fraction of the largest. */
+const MIN_MENTIONED_COMPONENT = 0.5;
+
+export function pluralize(noun: string): string {
+  const [ending, plural] = IRREGULAR_PLURALS.find(([candidate]) => candidate.test(noun)) ?? [/$/, 's'];
+  return noun.replace(ending, plural);
+}
+
+export function getPieceNoun({ name, plural }: AssemblyPiece, count = 1): string {
+  return (count > 1 ? (plural ?? pluralize(name.toLowerCase())) : name).toLowerCase();
+}
+
+export function formatCount(count: number): string {
+  return NUMBER_WORDS[count] ?? String(count);
+}
+
+/** Returns "a pompom" or "two pompoms". */
+export function formatQuantity(count: number, noun: string): string {
+  if (count > 1) return `${formatCount(count)} ${pluralize(noun)}`;
+  return `${/^(?:[aeiou]|8|11\b|18\b)/.test(noun) ? 'an' : 'a'} ${noun}`;
+}
+
+export function formatStitches(count: number): string {
+  const rounded = Math.max(1, Math.round(count));
+  return `${rounded} ${rounded === 1 ? 'stitch' : 'stitches'}`;
+}
+
+export function joinPhrases(phrases: readonly string[]): string {
+  const separator = phrases.some((phrase) => phrase.includes(',')) ? '; ' : ', ';
+  const conjunction = separator === '; ' ? '; and ' : ' and ';
+  return [phrases.slice(0, -1).join(separator), ...phrases.slice(-1)].filter(Boolean).join(conjunction);
+}
+
+/** Joins the parts that are present with spaces. */
+export function joinWords(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
+/** Returns "down and forwards". For one of several copies, the right is "outwards". */
+export function describeDirection(direction: Direction, copyKind: 'single' | 'mirrored' | 'radial'): string {
+  const [x, y, z] = resolveDirection(direction, IDENTITY_SYMMETRY);
+  const sidewaysWords = { single: ['to the right', 'to the left'], mirrored: ['outwards', 'inwards'], radial: ['sideways', 'sideways'] };
+  const components = [
+    { value: y, words: ['up', 'down'] },
+    { value: z, words: copyKind === 'radial' ? ['outwards', 'inwards'] : ['forwards', 'backwards'] },
+    { value: x, words: sidewaysWords[copyKind] },
+  ];
+  const threshold = MIN_MENTIONED_COMPONENT * Math.max(...components.map(({ value }) => Math.abs(value)));
+  return joinPhrases(components.flatMap(({ value, words }) => (Math.abs(value) < threshold ? [] : (words[value > 0 ? 0 : 1] ?? []))));
+}

@@ -1,0 +1,14 @@
+// The three-dimensional model and its mathematics, for the image renderer.
+export { buildModel, type Item, type Model } from './assembly/buildModel';
+export { YARN_RADIUS, type Ball, type Ornament, type Strand } from './assembly/details/ornament';
+export { createFrame } from './assembly/details/trims';
+export { listWorkedPieces } from './assembly/listWorkedPieces';
+export type { PhysicalStitch } from './chart/layoutPhysicalFabric';
+export { memoizeByIdentity } from './chart/memoizeByIdentity';
+export * from './chart/numbers';
+export { addScaled, interpolatePoints, type Point } from './chart/point';
+export type { RowStructure } from './graph/stitchGraph';
+export { getSurfaceNormal, type Layer } from './surfaces/form';
+export * from './surfaces/sequences';
+export type { SheetRow, Surface } from './surfaces/sheet';
+export * from './surfaces/vector';

@@ -1,0 +1,37 @@
+import type { PatternContent } from '@crochet/pattern';
+
+import { buildPieces } from '../assembly/buildPieces';
+import { listPieceUses } from '../assembly/countCopies';
+import { getSum } from '../chart/numbers';
+import { pluralize } from '../instructions/wording';
+import type { ContentRule, RuleViolation } from './contentRule';
+
+const JOINING_WORDS = /\b(?:sew|attach|join|pin|stitch|whipstitch|seam)\b/i;
+
+/** Without assembly data, a step must name each further piece that has a start of its own, and join it. */
+function checkWrittenJoins(content: PatternContent): RuleViolation[] {
+  const joiningTexts = content.sections.flatMap(({ steps }) => steps.map(({ text }) => text.toLowerCase())).filter((text) => JOINING_WORDS.test(text));
+  return buildPieces(content)
+    .workedPieces.slice(1)
+    .filter(({ fabric }) => fabric.start !== 'line' || fabric.foundation.structure.nodes.length > 0)
+    .filter(({ section }) => {
+      const noun = section.name.toLowerCase().replace(/s$/, '');
+      return !joiningTexts.some((text) => text.includes(noun) || text.includes(pluralize(noun)));
+    })
+    .map(({ section }) => ({ sectionName: section.name, message: 'is never attached' }));
+}
+
+/** Every piece belongs to the finished item, and is made as often as the assembly uses it. */
+export const piecesAreAttached: ContentRule = (content) => {
+  if (!content.assembly) return checkWrittenJoins(content);
+  const looseRoots = buildPieces(content).shapedPieces.filter(({ parent, definition }, index) => index > 0 && !parent && !definition.separate);
+  const uses = listPieceUses(content);
+  return [
+    ...looseRoots.map(({ section }) => ({ sectionName: section.name, message: 'is never attached' })),
+    ...content.sections.flatMap((section) => {
+      const usedCount = getSum(uses.map(({ piece, count }) => (piece.section === section ? count : 0)));
+      if (section.rows.length === 0 || usedCount === section.copyCount) return [];
+      return { sectionName: section.name, message: `is made ${section.copyCount} times, but the assembly uses ${usedCount}` };
+    }),
+  ];
+};

@@ -1,0 +1,112 @@
+import {
+  BASE_STITCH_IDS,
+  importSectionText,
+  type BaseStitchId,
+  type Category,
+  type Pattern,
+  type PatternContent,
+  type Section,
+} from '@crochet/pattern';
+import { v5 as createUuidV5 } from 'uuid';
+
+import { addInstructions } from '../instructions/addInstructions';
+import { measureFinishedSize } from '../measurement/measureSize';
+import { estimateGauge, GAUGE_SIZE_CM } from '../measurement/stitchSize';
+import { findMaximum } from '../surfaces/sequences';
+import { findStandardSize } from '../tables/standardSizes';
+import { listMaterials } from './listMaterials';
+import { listSpecialStitches } from './listSpecialStitches';
+import type { PatternSource } from './patternSource';
+
+export interface PatternIdentity {
+  slug: string;
+  category: Category;
+}
+
+export interface LibraryPattern {
+  slug: string;
+  pattern: Pattern;
+  /** The number of weeks after a server is first seeded; `null` when `pattern.publishedAt` is set. */
+  scheduledWeek: number | null;
+}
+
+const PATTERN_ID_NAMESPACE = '3d5b7c0e-8f41-4a26-b9d3-6e2a1c74f580';
+const SPIRAL_NOTE = 'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
+
+export function derivePatternId(slug: string): string {
+  return createUuidV5(slug, PATTERN_ID_NAMESPACE);
+}
+
+/** Ids count within their section, so that an edit of one piece leaves the ids of the others unchanged. */
+function createSection({ name, rows }: PatternSource['pieces'][number]): Section {
+  const id = name.toLowerCase().replace(/[^a-z0-9]+/g, '-');
+  let idCount = 0;
+  return { id, name, copyCount: 1, ...importSectionText(rows, { termsStyle: 'US', createId: () => `${id}-${idCount++}` }) };
+}
+
+/** Returns the plain stitch that most rows of the first piece name. */
+function findMainStitch([section]: readonly Section[]): BaseStitchId {
+  const rowWords = section?.rows.map(({ text }) => text.toLowerCase().split(/\W+/)) ?? [];
+  const countRows = (id: BaseStitchId): number => rowWords.filter((words) => words.includes(id)).length;
+  return findMaximum(BASE_STITCH_IDS, countRows);
+}
+
+function listNotes({ fit, notes }: PatternSource, sections: readonly Section[]): string[] {
+  const size = findStandardSize(fit);
+  const measure = size?.kind === 'foot' ? 'long' : 'around';
+  const range = size && 'rangeCm' in size && [...new Set(size.rangeCm)].join('–');
+  return [
+    ...(size && range ? [`Size: ${size.name}, to fit a ${size.kind} ${range} cm ${measure}.`] : []),
+    ...(sections.some(({ constructionType }) => constructionType === 'spiral') ? [SPIRAL_NOTE] : []),
+    ...notes,
+  ];
+}
+
+function createDraft(source: PatternSource, category: Category): PatternContent {
+  const { title, description, difficulty, hookMm, gauge, stitchMultiple, pair, fit, view } = source;
+  const sections = source.pieces.map(createSection);
+  const yarnWeight = source.yarn.weight;
+  return {
+    title,
+    description,
+    category,
+    difficulty,
+    termsStyle: 'US',
+    yarnWeight,
+    hookMm,
+    gauge: gauge
+      ? { stitches: gauge.stitches, rows: gauge.rows, sizeCm: GAUGE_SIZE_CM, stitchName: gauge.stitch }
+      : estimateGauge({ yarnWeight, hookMm }, findMainStitch(sections)),
+    stitchMultiple,
+    colors: Object.entries(source.colors).map(([key, { name, hex }]) => ({ key, name: name.charAt(0).toUpperCase() + name.slice(1), hex })),
+    materials: [],
+    notes: listNotes(source, sections),
+    specialStitches: listSpecialStitches(source),
+    sections,
+    assembly: { pieces: source.pieces.map(({ rows, ...piece }) => piece), pair, fit, view },
+  };
+}
+
+/**
+ * Builds the complete pattern from its source. The size, the materials, the number of copies of each piece and the
+ * steps for stuffing, eyes, sewing and embroidery are derived. Equal input gives equal ids.
+ *
+ * @throws {AssemblyError} When the assembly data does not fit the rows.
+ * @throws {PatternError} When the rows exceed an input limit.
+ */
+export function compilePatternSource(source: PatternSource, { slug, category }: PatternIdentity): LibraryPattern {
+  const draft = createDraft(source, category);
+  const pattern: Pattern = {
+    id: derivePatternId(slug),
+    ...draft,
+    finishedSize: measureFinishedSize(draft),
+    materials: listMaterials(draft, source),
+    sections: addInstructions(draft, source.finishing),
+    source: 'curated',
+    imageKey: `${slug}.webp`,
+    imageSource: source.image,
+    isPro: source.access === 'pro',
+    publishedAt: source.published ? `${source.published}T00:00:00.000Z` : null,
+  };
+  return { slug, pattern, scheduledWeek: source.week ?? null };
+}
