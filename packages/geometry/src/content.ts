@@ -1,13 +1,8 @@
-export { AssemblyError } from './assembly/AssemblyError';
+// The content pipeline. It is a separate entry point, so that the phone's bundle does not include it.
 export { addInstructions } from './instructions/addInstructions';
-export { estimateWorkingMinutes } from './measurement/estimateWorkingMinutes';
-export { measureFinishedSize } from './measurement/measureSize';
-export { measureYarn, RELATIVE_YARN_BY_HEIGHT, YARN_PER_SC_WIDTH, type YarnLength } from './measurement/measureYarn';
-export { estimateGauge, estimateStitchSize, getStitchSize } from './measurement/stitchSize';
 export * from './rules/checkContent';
 export * from './rules/findDuplicates';
 export * from './source/compilePatternSource';
 export { listMaterials } from './source/listMaterials';
+export * from './source/parsePatternSource';
 export * from './source/patternSource';
-export * from './tables/standardSizes';
-export * from './tables/yarnWeights';

@@ -48,7 +48,7 @@ export function createPhysicalMetrics(stitchAspectRatio: number): StitchMetrics 
     heights: RELATIVE_HEIGHTS.map((height) => height / stitchAspectRatio),
     chainLength: CHAIN_LENGTH,
     turningChainWidth: 0,
-    maxSag: isLace ? MAX_LACE_SAG : Infinity,
+    maxSag: Infinity,
   };
 }
 
@@ -83,7 +83,7 @@ function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[
  */
 export function layoutPhysicalFabric(fabric: Fabric, isInRounds: boolean, stitchAspectRatio: number): PhysicalRow[] {
   const isLace = fabric.rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'chain'));
-  const metrics = createPhysicalMetrics(stitchAspectRatio);
+  const metrics = { ...createPhysicalMetrics(stitchAspectRatio), ...(isLace && { maxSag: MAX_LACE_SAG }) };
   return layoutFlatFabric(fabric, isInRounds, metrics).placedRows.map((placedRow) => ({
     workedRowIndex: placedRow.row.workedRowIndex,
     isFoundation: placedRow.row === fabric.foundation,
