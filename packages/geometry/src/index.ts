@@ -1,2 +1,3 @@
 export * from './chart';
 export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';
+export * from './measurement';
