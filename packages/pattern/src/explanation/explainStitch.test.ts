@@ -54,3 +54,9 @@ it('names the stitch in the other terms', () => {
     tips: expect.arrayContaining(['US patterns call this single crochet (sc).']),
   });
 });
+
+it('inserts the hook under the given loop', () => {
+  expect(explainStitch(STITCHES.sc, 'US', 'back').steps[0]).toBe(
+    'Insert the hook under only the back loop of the next stitch.',
+  );
+});

@@ -4,6 +4,7 @@ import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Explanation, Topic } from './explanation';
 import { NAMED_STITCH_GUIDES } from './namedStitchGuides';
 import { getFamilyGuide } from './stitchFamilyGuides';
+import { TOP_LOOPS } from './stitchSteps';
 import { capitalize } from './wording';
 
 export const LOOP_TOPICS: Record<Loop, Topic> = {
@@ -22,11 +23,12 @@ function listTermsTips({ terms }: StitchDefinition, termsStyle: TermsStyle): str
 export function explainStitch(stitch: StitchDefinition, termsStyle: TermsStyle, loop: Loop = 'both'): Explanation {
   const baseName = STITCHES[stitch.baseId ?? 'sc'].terms[termsStyle].name;
   const { summary, steps, tips } = NAMED_STITCH_GUIDES[stitch.id]?.(baseName) ?? getFamilyGuide(stitch, termsStyle);
+  const hookPath = loop === 'both' ? TOP_LOOPS : `under only the ${loop} loop of the next stitch`;
   const loopTips = loop === 'both' ? [] : [LOOP_TOPICS[loop].tip];
   return {
     title: capitalize(stitch.terms[termsStyle].name),
     summary,
-    steps,
+    steps: steps.map((step) => step.replace(TOP_LOOPS, hookPath)),
     tips: [...loopTips, ...tips, ...listTermsTips(stitch, termsStyle)],
     stitch,
     loop,

@@ -1,6 +1,7 @@
 export { describeStitches, type StitchDescription } from './describeStitches';
 export { explainStitch } from './explainStitch';
 export type { Explanation } from './explanation';
+export { YARN_OVER_COUNTS } from './stitchSteps';
 export { capitalize, formatCount, pluralize } from './wording';
 export { explainRow, type RowExplanation } from './explainRow';
 export type { ChipKind, RowChip } from './listChips';

@@ -2,9 +2,9 @@ import { type BaseStitchId, STITCHES } from '../stitches/stitchTable';
 import { formatTimes } from './wording';
 
 /** The wraps that are made before the hook enters the fabric. */
-const YARN_OVER_COUNTS: Record<BaseStitchId, number> = { sc: 0, hdc: 1, dc: 1, tr: 2, dtr: 3, trtr: 4 };
+export const YARN_OVER_COUNTS: Record<BaseStitchId, number> = { sc: 0, hdc: 1, dc: 1, tr: 2, dtr: 3, trtr: 4 };
 
-const TOP_LOOPS = 'under both top loops of the next stitch';
+export const TOP_LOOPS = 'under both top loops of the next stitch';
 
 const POST_PATHS = {
   front: 'from the front to the back and out to the front again, so that it passes behind the post of the next stitch',
