@@ -2,7 +2,7 @@ import { checkPattern, convertPatternTerms, type Pattern } from '@crochet/patter
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
@@ -31,10 +31,11 @@ interface PatternViewProps {
   children?: ReactNode;
   /** Replaces the "Start project" button. */
   footer?: ReactNode;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A whole screen that shows a pattern in the user's terms and units. */
-export function PatternView({ pattern, image, children, footer }: PatternViewProps): ReactElement {
+export function PatternView({ pattern, image, children, footer, onScroll }: PatternViewProps): ReactElement {
   const { termsStyle, units } = useSettings();
   const { startProject } = useProjectActivation();
   const converted = useMemo(() => convertPatternTerms(pattern, termsStyle), [pattern, termsStyle]);
@@ -76,6 +77,8 @@ export function PatternView({ pattern, image, children, footer }: PatternViewPro
         data={lines}
         renderItem={({ item }) => <InstructionLineItem line={item} />}
         ListHeaderComponent={header}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
         contentContainerStyle={styles.content}
       />
     </ScreenFrame>

@@ -1,5 +1,5 @@
 import type { Settings } from '@crochet/contracts';
-import type { Gauge, MaterialItem } from '@crochet/pattern';
+import { formatCount, type Gauge, type MaterialItem } from '@crochet/pattern';
 
 type Units = Settings['units'];
 
@@ -42,4 +42,10 @@ export function formatGauge({ stitches, rows, sizeCm, stitchName }: Gauge, units
   // By convention, a 10 cm swatch and a 4 in swatch are the same.
   const size = units === 'in' && sizeCm === 10 ? '4 in' : formatLength(sizeCm, units);
   return `${stitches} stitches and ${rows} rows measure ${size}${stitchName ? `, worked in ${stitchName}` : ''}.`;
+}
+
+/** Rounds to 5 minutes below an hour, and otherwise to whole hours. */
+export function formatWorkingTime(minutes: number): string {
+  const roundedMinutes = Math.max(5, Math.round(minutes / 5) * 5);
+  return roundedMinutes < 60 ? `${roundedMinutes} min` : formatCount(Math.round(minutes / 60), 'hour');
 }

@@ -1,10 +1,10 @@
 import type { Settings } from '@crochet/contracts';
-import type { FinishedSize, PatternContent } from '@crochet/pattern';
+import type { FinishedSize, Pattern } from '@crochet/pattern';
 
-import { formatLength } from './formatMeasurements';
+import { formatLength, formatWorkingTime } from './formatMeasurements';
 import { YARN_WEIGHT_LABELS } from './patternLabels';
 
-export type PatternFactSource = Pick<PatternContent, 'finishedSize' | 'hookMm' | 'yarnWeight' | 'sizes'>;
+export type PatternFactSource = Pick<Pattern, 'finishedSize' | 'hookMm' | 'yarnWeight' | 'sizes' | 'workingMinutes'>;
 
 interface PatternFact {
   label: string;
@@ -19,7 +19,7 @@ const DIMENSIONS: [keyof FinishedSize, string][] = [
 ];
 
 export function listPatternFacts(pattern: PatternFactSource, units: Settings['units']): PatternFact[] {
-  const { finishedSize, hookMm, yarnWeight, sizes } = pattern;
+  const { finishedSize, hookMm, yarnWeight, sizes, workingMinutes } = pattern;
   const dimensions = DIMENSIONS.map(([field, label]) => {
     const lengthCm = finishedSize?.[field];
     return { label, value: lengthCm && formatLength(lengthCm, units) };
@@ -29,5 +29,6 @@ export function listPatternFacts(pattern: PatternFactSource, units: Settings['un
     ...dimensions,
     { label: 'Hook', value: hookMm && `${hookMm} mm` },
     { label: 'Yarn', value: yarnWeight !== undefined && YARN_WEIGHT_LABELS[yarnWeight] },
+    { label: 'About', value: workingMinutes && formatWorkingTime(workingMinutes) },
   ].flatMap(({ label, value }) => (value ? { label, value } : []));
 }
