@@ -5,6 +5,7 @@ import { fastify } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { openDatabase } from './database/openDatabase';
+import { closeIdleConnectionsAtShutdown } from './http/closeIdleConnectionsAtShutdown';
 import { registerOpenApi } from './http/registerOpenApi';
 import { RequestLogController } from './http/RequestLogController';
 import { sendError } from './http/sendError';
@@ -61,11 +62,7 @@ async function createHttpServer(settings: Settings): Promise<Server> {
   server.setNotFoundHandler(({ method, url }) => {
     throw new ApiError('not_found', `No route matches ${method} ${url}`);
   });
-  server.addHook('preClose', (done) => {
-    // Otherwise a keep-alive connection whose response ends during shutdown delays it until the idle timeout.
-    server.server.keepAliveTimeout = 1;
-    done();
-  });
+  closeIdleConnectionsAtShutdown(server);
   server.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
     done();

@@ -13,13 +13,17 @@ const PHONE_METRICS = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-/** Launches the whole app. A new device shows Sign-in. */
-export function launchApp(services) {
-  return render(
+export function AppOnPhone({ services }) {
+  return (
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
-    </SafeAreaProvider>,
+    </SafeAreaProvider>
   );
+}
+
+/** Launches the whole app. A new device shows Sign-in. */
+export function launchApp(services) {
+  return render(<AppOnPhone services={services} />);
 }
 
 /** Launches the whole app past the first launch's Sign-in, and waits for its tab bar. */

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { AccountDeletedNotice } from './AccountDeletedNotice';
 import { SignInMethods } from './SignInMethods';
 import { HAS_SKIPPED_SIGN_IN } from './signInValues';
 
@@ -16,6 +17,7 @@ export function WelcomeScreen(): ReactElement {
   const [, setHasSkippedSignIn] = useStoredValue(HAS_SKIPPED_SIGN_IN);
   return (
     <Screen>
+      <AccountDeletedNotice />
       <VStack align="center" justify="center" style={styles.introduction}>
         <Image source={appIcon} aria-hidden style={styles.icon} />
         <Heading variant="title" align="center">

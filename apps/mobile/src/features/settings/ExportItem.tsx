@@ -1,3 +1,4 @@
+import { formatCount } from '@crochet/pattern';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { BACKUP_MIME_TYPE } from '../../sync/backup/backupFormat';
 import { exportBackup } from '../../sync/backup/exportBackup';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
-import { formatCount } from './describeSyncStatus';
 
 export function ExportItem(): ReactElement {
   const services = useServices();

@@ -1,4 +1,5 @@
 import type { RecordKind } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
 import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import Archive from 'lucide-react-native/icons/archive';
@@ -13,7 +14,6 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { formatCount } from './describeSyncStatus';
 import { StatusRow } from './StatusRow';
 
 function describeContent({ records, photosByKey }: Backup): string {

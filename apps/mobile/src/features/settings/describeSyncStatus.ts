@@ -1,3 +1,5 @@
+import { formatCount } from '@crochet/pattern';
+
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { getDataFields, type StoredEnvelope } from '../../storage/storedRecord';
 import type { SyncStatus } from '../../sync/SyncClient';
@@ -6,10 +8,6 @@ export interface SyncDescription {
   state: 'synced' | 'syncing' | 'offline' | 'failed' | 'rejected';
   title: string;
   description: string;
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Returns a phrase such as "2 changes and 1 photo", or an empty string if everything has been sent. */
