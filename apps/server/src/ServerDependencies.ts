@@ -1,6 +1,7 @@
 import type { AppleIdentityProvider, IdentityProvider } from './modules/auth/IdentityProvider';
 import type { Mailer } from './modules/auth/Mailer';
 import type { MediaStorage } from './modules/media/MediaStorage';
+import type { VideoEncoder } from './modules/timelapse/VideoEncoder';
 import type { Settings } from './settings/parseSettings';
 
 /** Everything that an entry point hands to `createServer`. A provider that is not configured is `undefined`. */
@@ -9,5 +10,6 @@ export interface ServerDependencies {
   clock: { now(): Date };
   mailer: Mailer;
   mediaStorage: MediaStorage;
+  videoEncoder?: VideoEncoder;
   identityProviders: { apple?: AppleIdentityProvider; google?: IdentityProvider };
 }

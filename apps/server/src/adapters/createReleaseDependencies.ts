@@ -6,6 +6,7 @@ import { createAppleIdentityProvider } from './identity/createAppleIdentityProvi
 import { createGoogleIdentityProvider } from './identity/createGoogleIdentityProvider';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { createMediaStorage } from './storage/createMediaStorage';
+import { createFfmpegEncoder } from './video/createFfmpegEncoder';
 
 /**
  * Builds the real adapters. Each parses its own variables from `environment` and opens no connection until used.
@@ -17,6 +18,7 @@ export function createReleaseDependencies(environment: Environment, mailer?: Mai
     clock: { now: () => new Date() },
     mailer: mailer ?? createSmtpMailer(environment),
     mediaStorage: createMediaStorage(environment),
+    videoEncoder: createFfmpegEncoder(environment),
     identityProviders: {
       apple: createAppleIdentityProvider(environment),
       google: createGoogleIdentityProvider(environment),

@@ -7,3 +7,4 @@ export { mediaModule } from './media/mediaModule';
 export { pagesModule } from './pages/pagesModule';
 export { rateLimitsModule } from './rateLimits/rateLimitsModule';
 export { syncModule } from './sync/syncModule';
+export { timelapseModule } from './timelapse/timelapseModule';

@@ -7,3 +7,4 @@ export * from './health';
 export * from './imports';
 export * from './media';
 export * from './sync';
+export * from './timelapse';
