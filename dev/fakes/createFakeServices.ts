@@ -7,12 +7,15 @@ import { FakeClock } from './FakeClock';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
+import { FakeKeepAwake } from './FakeKeepAwake';
 import { FakeLinks } from './FakeLinks';
 import { FakeNetwork } from './FakeNetwork';
 import { FakePdfViewer } from './FakePdfViewer';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePrinter } from './FakePrinter';
 import { FakeShareSheet } from './FakeShareSheet';
+import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
+import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
 import { FakeStorageFactory } from './FakeStorageFactory';
 import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { FakeToasts } from './FakeToasts';
@@ -28,6 +31,7 @@ export function createFakeServices(): Services {
     files,
     haptics: new FakeHaptics(),
     identityProviders: [],
+    keepAwake: new FakeKeepAwake(),
     links: new FakeLinks(),
     network: new FakeNetwork(),
     pdfViewer: new FakePdfViewer(),
@@ -35,6 +39,8 @@ export function createFakeServices(): Services {
     printer: new FakePrinter(files),
     secureStorage: new FakeStorageFactory().openStorage('secure'),
     shareSheet: new FakeShareSheet(files),
+    speechRecognizer: new FakeSpeechRecognizer(),
+    speechSynthesizer: new FakeSpeechSynthesizer(),
     storage: new FakeStorageFactory(),
     textRecognizer: new FakeTextRecognizer(),
     toasts: new FakeToasts(),

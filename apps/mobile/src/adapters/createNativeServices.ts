@@ -8,9 +8,12 @@ import { expoClipboard } from './expoClipboard';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoFileSystem } from './expoFileSystem';
 import { expoHaptics } from './expoHaptics';
+import { expoKeepAwake } from './expoKeepAwake';
 import { expoPrinter } from './expoPrinter';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoShareSheet } from './expoShareSheet';
+import { ExpoSpeechRecognizer } from './ExpoSpeechRecognizer';
+import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { mmkvStorage } from './mmkvStorage';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
@@ -30,6 +33,7 @@ export function createNativeServices(): Services {
     files: expoFileSystem,
     haptics: expoHaptics,
     identityProviders: createIdentityProviders(),
+    keepAwake: expoKeepAwake,
     links: nativeLinks,
     network: createNetInfoNetwork(serverUrl ?? '', nativeAppLifecycle),
     pdfViewer: nativePdfViewer,
@@ -37,6 +41,8 @@ export function createNativeServices(): Services {
     printer: expoPrinter,
     secureStorage: expoSecureStorage,
     shareSheet: expoShareSheet,
+    speechRecognizer: new ExpoSpeechRecognizer(),
+    speechSynthesizer: expoSpeechSynthesizer,
     storage: mmkvStorage,
     textRecognizer: mlKitTextRecognizer,
     toasts: burntToasts,

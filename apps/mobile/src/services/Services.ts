@@ -5,6 +5,7 @@ import type { DocumentPicker } from './DocumentPicker';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { IdentityProvider } from './IdentityProvider';
+import type { KeepAwake } from './KeepAwake';
 import type { KeyValueStorageFactory, SecureStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { Network } from './Network';
@@ -12,6 +13,8 @@ import type { PdfViewer } from './PdfViewer';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Printer } from './Printer';
 import type { ShareSheet } from './ShareSheet';
+import type { SpeechRecognizer } from './SpeechRecognizer';
+import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { TextRecognizer } from './TextRecognizer';
 import type { Toasts } from './Toasts';
 
@@ -26,6 +29,7 @@ export interface Services {
   files: FileSystem;
   haptics: Haptics;
   identityProviders: readonly IdentityProvider[];
+  keepAwake: KeepAwake;
   links: Links;
   network: Network;
   pdfViewer: PdfViewer;
@@ -33,6 +37,8 @@ export interface Services {
   printer: Printer;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
+  speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
   storage: KeyValueStorageFactory;
   textRecognizer: TextRecognizer;
   toasts: Toasts;

@@ -26,8 +26,7 @@ export const checkpointSchema = positionSchema.extend({
 export const progressPhotoSchema = z.object({
   projectId: z.uuid(),
   takenAt: z.iso.datetime(),
-  /** The media key on the server; `null` until the photo is uploaded. */
-  storageKey: z.string().nullable(),
+  storageKey: z.uuid(),
 });
 
 /** One stretch of work on one piece and one device. A project's sessions are its time spent and its position history. */

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 import { TextField } from '../../ui/TextField';
 
 export interface TextEntryForm {
@@ -24,7 +24,7 @@ interface TextEntrySheetProps {
   children?: ReactNode;
 }
 
-/** Edits one text. It asks before it discards a change or deletes. */
+/** Edits one text. A text past the limit stays in the field, with an error. */
 export function TextEntrySheet({
   title,
   form,
@@ -35,7 +35,7 @@ export function TextEntrySheet({
   children,
 }: TextEntrySheetProps): ReactElement {
   const { noun, label, placeholder, maxLength, isRequired } = form;
-  const [page, setPage] = useState<'edit' | 'discard' | 'delete'>('edit');
+
   const [text, setText] = useState(initialText);
   const trimmedText = text.trim();
   const isChanged = trimmedText !== initialText;
@@ -46,29 +46,8 @@ export function TextEntrySheet({
     onClose();
   }
 
-  function confirmDeletion(): void {
-    onDelete?.();
-    onClose();
-  }
-
-  if (page === 'discard') {
-    return (
-      <Sheet title="Discard what you typed?" onClose={() => setPage('edit')}>
-        <Button label="Keep editing" onPress={() => setPage('edit')} />
-        <Button label="Discard" variant="destructive" onPress={onClose} />
-      </Sheet>
-    );
-  }
-  if (page === 'delete') {
-    return (
-      <Sheet title={`Delete this ${noun}?`} onClose={() => setPage('edit')}>
-        <Button label="Delete" variant="destructive" onPress={confirmDeletion} />
-        <Button label={`Keep ${noun}`} variant="text" onPress={() => setPage('edit')} />
-      </Sheet>
-    );
-  }
   return (
-    <Sheet title={title} onClose={isChanged ? () => setPage('discard') : onClose}>
+    <FormSheet title={title} noun={noun} isDirty={isChanged} onDelete={onDelete} onClose={onClose}>
       <TextField
         label={label}
         placeholder={placeholder}
@@ -88,7 +67,6 @@ export function TextEntrySheet({
         onPress={saveText}
       />
       {!isChanged && children}
-      {onDelete && <Button label={`Delete ${noun}`} variant="text" onPress={() => setPage('delete')} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,20 +6,31 @@ import { createCursor } from '../tracker/position/cursor';
 import type { RowSequence } from '../tracker/position/RowSequence';
 import { type Annotation, locateAnnotation } from './annotations';
 
-export interface RowAnnotation extends ChartMark {
-  annotation: Annotation;
+interface RowAnnotations {
+  /** For the whole piece. A tap does not change this array. */
+  marks: ChartMark[];
+  /** Those of the row `workedRowIndex`. */
+  annotations: Annotation[];
 }
 
-/** Returns the notes and unresolved flags of one piece. A tap does not change the result. */
-export function useRowAnnotations(projectId: string, sequence: RowSequence | null): RowAnnotation[] {
+/** Locates the notes and the unresolved flags of one piece. */
+export function useRowAnnotations(
+  projectId: string,
+  sequence: RowSequence | null,
+  workedRowIndex: number,
+): RowAnnotations {
   const notes = useRecords('rowNote', projectId);
   const flags = useRecords('mistakeFlag', projectId);
-  return useMemo(() => {
+  const marks = useMemo(() => {
     const annotations = [...notes, ...flags.filter(({ data }) => !data.resolved)];
     return annotations.flatMap((annotation) => {
       const cursor = locateAnnotation([createCursor(sequence)], annotation);
-      const kind = annotation.kind === 'rowNote' ? 'note' : 'flag';
+      const kind: ChartMark['kind'] = annotation.kind === 'rowNote' ? 'note' : 'flag';
       return cursor ? { workedRowIndex: cursor.workedRowIndex, kind, annotation } : [];
     });
   }, [notes, flags, sequence]);
+  return {
+    marks,
+    annotations: marks.filter((mark) => mark.workedRowIndex === workedRowIndex).map((mark) => mark.annotation),
+  };
 }

@@ -42,10 +42,10 @@ export function NewProjectScreen(): ReactElement {
       <Heading>From a pattern</Heading>
       <Card>
         <ListItem
-          title="Paste a pattern"
-          description="We check it, then guide you stitch by stitch"
+          title="Import a pattern"
+          description="From text, photos or a PDF"
           icon={ClipboardPaste}
-          onPress={() => navigation.navigate('Check')}
+          onPress={() => navigation.navigate('Import')}
         />
         {patterns.map(({ id, data }) => (
           <ListItem

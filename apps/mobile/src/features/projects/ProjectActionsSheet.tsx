@@ -8,6 +8,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { RESTORE_PERIOD_DAYS } from '../../storage/storedRecord';
 import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
 import { Sheet } from '../../ui/Sheet';
@@ -76,7 +77,9 @@ export function ProjectActionsSheet({ project, onClose, onDeleted, children }: P
   if (page === 'delete') {
     return (
       <Sheet title="Delete this project?" onClose={onClose}>
-        <Text>“{name}” and your place in it will be removed. </Text>
+        <Text>
+          You can restore “{name}” for {RESTORE_PERIOD_DAYS} days, with your place, notes and photos.{' '}
+        </Text>
         <Button label="Delete project" variant="destructive" onPress={deleteProject} />
         <Button label="Keep project" variant="text" onPress={onClose} />
       </Sheet>

@@ -8,10 +8,12 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { VStack } from '../../ui/Stack';
+import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
+import { useProgressPhotos } from '../progressPhotos/useProgressPhotos';
 import { formatPositionLabel } from '../tracker/position/positionLabels';
 import { getCompletedFraction } from '../tracker/position/projectProgress';
 import { useProjectProgress } from '../tracker/useProjectProgress';
@@ -33,6 +35,7 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
   const { name, status } = project.data;
   const { cursors, latestCursor } = useProjectProgress(project.id);
   const completedFraction = status === 'finished' ? null : getCompletedFraction(cursors);
+  const latestPhoto = useProgressPhotos(project.id).at(-1);
   const positionLabel = formatPositionLabel(latestCursor);
   return (
     <Card gap="xs" style={styles.card}>
@@ -42,9 +45,13 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
         onPress={() => navigation.navigate('Tracker', { projectId: project.id })}
         style={styles.link}
       >
-        <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
-          <Icon icon={Volleyball} color="primary" size={32} />
-        </View>
+        {latestPhoto ? (
+          <StoredPhoto storageKey={latestPhoto.data.storageKey} label="Latest photo" style={styles.thumbnail} />
+        ) : (
+          <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
+            <Icon icon={Volleyball} color="primary" size={32} />
+          </View>
+        )}
         <VStack flex={1} gap="xs">
           <View>
             {caption !== undefined && (

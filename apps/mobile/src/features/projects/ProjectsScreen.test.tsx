@@ -74,3 +74,13 @@ it('deletes a project after a confirmation', async () => {
 
   expect(screen.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
 });
+
+it('restores a deleted project with its position', async () => {
+  await chooseScarfAction('Delete');
+  await pressButton('Delete project');
+
+  await pressButton('Recently deleted');
+  await pressButton('Restore Scarf');
+
+  expect(screen.getByText('Row 12')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
+import { RecentlyDeleted } from '../patterns/RecentlyDeleted';
 import { SettingsButton } from '../settings/SettingsButton';
 import { ProjectActionsSheet } from './ProjectActionsSheet';
 import { ProjectSection } from './ProjectSection';
@@ -25,7 +26,7 @@ const STATUS_SECTIONS: { status: ProjectStatus; title: string }[] = [
 
 export function ProjectsScreen(): ReactElement {
   const { recordStore } = useStores();
-  const { openNewProject } = useProjectActivation();
+  const { openNewProject, restoreProject } = useProjectActivation();
   const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
   // Counting changes the order without changing a project record.
   useLastUsedProject();
@@ -50,6 +51,7 @@ export function ProjectsScreen(): ReactElement {
           onOpenMenu={setMenuProjectId}
         />
       ))}
+      <RecentlyDeleted kind="project" getName={({ name }) => name} onRestore={restoreProject} />
       {menuProject && <ProjectActionsSheet project={menuProject} onClose={() => setMenuProjectId(null)} />}
     </Screen>
   );

@@ -12,6 +12,8 @@ interface ProjectActivation {
   startProject: (project: NewProject) => void;
   /** Makes a paused or finished project active. */
   resumeProject: (projectId: string) => void;
+  /** Restores a deleted project with the status that it had. */
+  restoreProject: (projectId: string) => void;
 }
 
 /** Every path to an active project goes through this hook. */
@@ -29,5 +31,6 @@ export function useProjectActivation(): ProjectActivation {
       navigation.navigate('Tracker', { projectId });
     },
     resumeProject: (projectId) => recordStore.updateRecord('project', projectId, { status: 'active' }),
+    restoreProject: (projectId) => recordStore.restoreRecord('project', projectId),
   };
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../ui/Card';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
@@ -15,11 +16,16 @@ export function BlankChart({ rowNumber }: { rowNumber: number }): ReactElement {
   const firstNumber = Math.max(1, rowNumber - Math.floor(visibleCount / 2));
   const numbers = Array.from({ length: visibleCount }, (_, index) => firstNumber + index);
   return (
-    <View
+    <Card
+      flex={1}
+      gap="none"
+      justify="center"
       accessible
       role="img"
       aria-label={`Chart, row ${rowNumber} highlighted`}
-      onLayout={({ nativeEvent }) => setVisibleCount(Math.max(1, Math.floor(nativeEvent.layout.height / ROW_HEIGHT)))}
+      onLayout={({ nativeEvent }) =>
+        setVisibleCount(Math.max(1, Math.floor((nativeEvent.layout.height - 2 * SPACING.sm) / ROW_HEIGHT)))
+      }
       style={styles.chart}
     >
       {numbers.map((number) => (
@@ -36,7 +42,7 @@ export function BlankChart({ rowNumber }: { rowNumber: number }): ReactElement {
           </Text>
         </HStack>
       ))}
-    </View>
+    </Card>
   );
 }
 
@@ -48,7 +54,7 @@ function getBarColor(rowNumber: number, currentRowNumber: number): ColorName {
 }
 
 const styles = StyleSheet.create({
-  chart: { flex: 1, flexDirection: 'column-reverse', justifyContent: 'center', margin: SPACING.sm },
+  chart: { flexDirection: 'column-reverse', padding: SPACING.sm },
   row: { height: ROW_HEIGHT, paddingHorizontal: SPACING.md, borderRadius: RADIUS.pill },
   bar: { flex: 1, height: 6, borderRadius: RADIUS.pill },
   number: { minWidth: SPACING.xl },

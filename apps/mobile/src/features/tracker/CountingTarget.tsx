@@ -1,19 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { COUNTING_TARGET_SIZE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import type { Prompt } from './prompts';
+import { TargetButton } from './TargetButton';
 import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
 
 interface CountingTargetProps {
   prompt: Prompt;
+  /** Shown under the action label. */
+  hint: string | null;
   onPress: () => void;
   onUndo?: () => void;
   /** A `TargetButton` for the lower right corner. */
@@ -28,7 +29,7 @@ const TEXT_PROPS = {
 } as const;
 
 /** The one large target, which shows what to do next. */
-export function CountingTarget({ prompt, onPress, onUndo, accessory }: CountingTargetProps): ReactElement {
+export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: CountingTargetProps): ReactElement {
   const colors = useColors();
   const { isCompact, targetHeight } = useTrackerLayout();
   const { status, title, instruction, actionLabel, colorHex } = prompt;
@@ -73,6 +74,11 @@ export function CountingTarget({ prompt, onPress, onUndo, accessory }: CountingT
           <Text {...TEXT_PROPS} variant="bodyBold" numberOfLines={1}>
             {actionLabel}
           </Text>
+          {hint !== null && (
+            <Text {...TEXT_PROPS} variant="caption" numberOfLines={1} allowFontScaling={false}>
+              {hint}
+            </Text>
+          )}
         </View>
       </Touchable>
       <View style={styles.leftCorner}>{onUndo && <TargetButton icon={Undo2} label="Undo" onPress={onUndo} />}</View>
@@ -89,22 +95,6 @@ function getTitleSize(title: string): { fontSize: number; lineHeight: number } {
   return { fontSize, lineHeight: fontSize * 1.2 };
 }
 
-interface TargetButtonProps {
-  icon: LucideIcon;
-  label: string;
-  onPress: () => void;
-}
-
-function TargetButton({ icon, label, onPress }: TargetButtonProps): ReactElement {
-  const colors = useColors();
-  return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
-      <View style={[styles.buttonCircle, { backgroundColor: colors.onPrimary }]} />
-      <Icon icon={icon} color="onPrimary" />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   target: {
     flex: 1,
@@ -119,12 +109,4 @@ const styles = StyleSheet.create({
   action: { height: MIN_TARGET_SIZE, justifyContent: 'center', marginHorizontal: MIN_TARGET_SIZE + SPACING.sm },
   leftCorner: { position: 'absolute', left: SPACING.sm, bottom: SPACING.xs },
   rightCorner: { position: 'absolute', right: SPACING.sm, bottom: SPACING.xs },
-  button: { width: COUNTING_TARGET_SIZE, height: COUNTING_TARGET_SIZE, alignItems: 'center' },
-  buttonCircle: {
-    position: 'absolute',
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    borderRadius: RADIUS.pill,
-    opacity: 0.16,
-  },
 });

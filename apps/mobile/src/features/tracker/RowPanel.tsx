@@ -5,40 +5,52 @@ import { SPACING } from '../../ui/theme';
 import { type Annotation, getAnnotationText } from '../annotations/annotations';
 import { ANNOTATION_STYLES } from '../annotations/annotationStyles';
 import { EditAnnotationSheet } from '../annotations/EditAnnotationSheet';
-import type { RowAnnotation } from '../annotations/useRowAnnotations';
+import { CounterCard } from '../counters/CounterCard';
+import { useCounters } from '../counters/useCounters';
 import { Banner } from './Banner';
-import { type Cursor, getAnchorRowIndex } from './position/cursor';
+import type { Cursor } from './position/cursor';
+import { findOpenEndedRepeat } from './position/rowRepeats';
+import { RepeatBanner } from './RepeatBanner';
 
 interface RowPanelProps {
+  projectId: string;
   cursor: Cursor;
-  rowAnnotations: readonly RowAnnotation[];
+  annotations: readonly Annotation[];
+  /** Absent while the project is not active. */
+  onJump?: (destination: Cursor) => void;
 }
 
-/** What the user has attached to the current row. */
-export function RowPanel({ cursor, rowAnnotations }: RowPanelProps): ReactElement {
+/** The current row's notes and flags, its row repeat, and the project's extra counters. */
+export function RowPanel({ projectId, cursor, annotations, onJump }: RowPanelProps): ReactElement {
+  const counters = useCounters(projectId);
   const [editedAnnotation, setEditedAnnotation] = useState<Annotation | null>(null);
-  const currentAnnotations = rowAnnotations.filter(
-    ({ workedRowIndex }) => workedRowIndex === getAnchorRowIndex(cursor),
-  );
+  const repeat = findOpenEndedRepeat(cursor);
   return (
     <>
-      {currentAnnotations.length > 0 && (
-        <ScrollView persistentScrollbar style={styles.scroll} contentContainerStyle={styles.content}>
-          {currentAnnotations.map(({ annotation }) => {
-            const { name, icon, tone } = ANNOTATION_STYLES[annotation.kind];
-            const text = getAnnotationText(annotation) || name;
-            return (
-              <Banner
-                key={annotation.id}
-                icon={icon}
-                tone={tone}
-                text={text}
-                onPress={() => setEditedAnnotation(annotation)}
-              />
-            );
-          })}
-        </ScrollView>
-      )}
+      <ScrollView
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {annotations.map((annotation) => {
+          const { name, icon, tone } = ANNOTATION_STYLES[annotation.kind];
+          const text = getAnnotationText(annotation) || name;
+          return (
+            <Banner
+              key={annotation.id}
+              icon={icon}
+              tone={tone}
+              text={text}
+              onPress={() => setEditedAnnotation(annotation)}
+            />
+          );
+        })}
+        {repeat && onJump && <RepeatBanner cursor={cursor} repeat={repeat} onJump={onJump} />}
+        {counters.map((counter) => (
+          <CounterCard key={counter.id} counter={counter} />
+        ))}
+      </ScrollView>
       {editedAnnotation && (
         <EditAnnotationSheet annotation={editedAnnotation} onClose={() => setEditedAnnotation(null)} />
       )}

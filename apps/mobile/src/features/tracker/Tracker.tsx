@@ -1,25 +1,30 @@
 import type { TypedRecord } from '@crochet/contracts';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
+import { getAnnotationText } from '../annotations/annotations';
+import { useRowAnnotations } from '../annotations/useRowAnnotations';
+import { formatAnnouncement } from '../handsFree/formatAnnouncement';
+import { HandsFreeButton } from '../handsFree/HandsFreeButton';
+import { useHandsFree } from '../handsFree/useHandsFree';
 import { useProjectActivation } from '../projects/useProjectActivation';
 import { CountingTarget } from './CountingTarget';
 import { FinishProjectSheet } from './FinishProjectSheet';
-import { type Cursor, getRowCount, getSectionCopyKey } from './position/cursor';
+import { getAnchorRowIndex, getRowCount } from './position/cursor';
 import { getFocus } from './position/focus';
-import { findCursor, findNextIncompleteCursor } from './position/projectProgress';
-import { isSameSectionCopy, type SectionCopyKey } from './position/sectionCopies';
+import { findNextIncompleteCursor } from './position/projectProgress';
+import type { SectionCopyKey } from './position/sectionCopies';
 import { getPrompt, INACTIVE_PROMPTS } from './prompts';
 import { RowCounter } from './RowCounter';
+import { RowPanel } from './RowPanel';
 import { TrackerHeader } from './TrackerHeader';
 import { TrackerToolbar } from './TrackerToolbar';
-import { useCounting } from './useCounting';
-import { useConvertedProjectProgress } from './useProjectProgress';
+import { useLastTapLabel } from './useLastTapLabel';
 import { useTapUnit } from './useTapUnit';
+import { useTracker } from './useTracker';
 import { WorkArea } from './WorkArea';
 
 interface TrackerProps {
@@ -28,29 +33,27 @@ interface TrackerProps {
 }
 
 export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement {
-  const navigation = useNavigation();
   const { resumeProject } = useProjectActivation();
   const [tapUnit] = useTapUnit();
   const [isFinishOffered, setIsFinishOffered] = useState(false);
-  const { cursors, latestCursor } = useConvertedProjectProgress(project.id);
-  const cursor = (sectionCopyKey && findCursor(cursors, sectionCopyKey)) ?? latestCursor;
-  const nextCursor = findNextIncompleteCursor(cursors, cursor);
-  const counting = useCounting(project.id, cursor, selectSectionCopy);
+  const { cursors, cursor, countedAt, isWorking, counting, selectSectionCopy } = useTracker(project, sectionCopyKey);
+  const { marks, annotations } = useRowAnnotations(project.id, cursor.sequence, getAnchorRowIndex(cursor));
+  const lastTapLabel = useLastTapLabel(countedAt);
 
   const { status } = project.data;
   const isActive = status === 'active';
+  const nextCursor = findNextIncompleteCursor(cursors, cursor);
   const focus = getFocus(cursor, tapUnit);
   const prompt = isActive ? getPrompt(cursor, focus, nextCursor) : INACTIVE_PROMPTS[status];
+  const handsFree = useHandsFree({
+    isAllowed: isWorking,
+    announcement: formatAnnouncement(cursor, prompt, annotations.map(getAnnotationText)),
+    moveKey: countedAt,
+    onNext: followPrompt,
+    onBack: counting.undo,
+  });
 
-  /** Counting also selects its piece, so that a tap on another device cannot switch the piece between two taps here. */
-  function selectSectionCopy(selectedCursor: Cursor): void {
-    const key = getSectionCopyKey(selectedCursor);
-    if (!sectionCopyKey || !isSameSectionCopy(key, sectionCopyKey)) {
-      navigation.setParams({ sectionCopyKey: key });
-    }
-  }
-
-  function pressTarget(): void {
+  function followPrompt(): void {
     if (!isActive) {
       resumeProject(project.id);
     } else if (focus.kind !== 'complete') {
@@ -69,8 +72,23 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
         {getRowCount(cursor) > 0 && (
           <RowCounter cursor={cursor} disabled={!isActive} onChangeRow={counting.changeRow} />
         )}
-        <WorkArea projectId={project.id} cursor={cursor} focus={focus} longText={prompt.longText} />
-        <CountingTarget prompt={prompt} onPress={pressTarget} onUndo={isActive ? counting.undo : undefined} />
+        <WorkArea cursor={cursor} focus={focus} marks={marks} longText={prompt.longText}>
+          <RowPanel
+            projectId={project.id}
+            cursor={cursor}
+            annotations={annotations}
+            onJump={isActive ? counting.jumpTo : undefined}
+          />
+        </WorkArea>
+        <CountingTarget
+          prompt={prompt}
+          hint={handsFree.isOn ? 'Say next, back, repeat' : lastTapLabel}
+          onPress={followPrompt}
+          onUndo={isActive ? counting.undo : undefined}
+          accessory={
+            isActive && handsFree.isAvailable && <HandsFreeButton isOn={handsFree.isOn} onPress={handsFree.toggle} />
+          }
+        />
         <TrackerToolbar projectId={project.id} cursor={cursor} />
       </VStack>
       {isFinishOffered && <FinishProjectSheet projectId={project.id} onClose={() => setIsFinishOffered(false)} />}
@@ -78,4 +96,4 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs } });

@@ -11,10 +11,12 @@ import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useTimeSpentLabel } from '../workSessions/useTimeSpentLabel';
 import type { Cursor } from './position/cursor';
-import { getSectionCopyName } from './position/positionLabels';
+import { getSectionCopyName, joinLabelParts } from './position/positionLabels';
 import { SectionCopySheet } from './SectionCopySheet';
 import { TrackerMenuSheet } from './TrackerMenuSheet';
+import { useProjectPattern } from './useProjectProgress';
 
 /** The width that the back button and the menu button take. */
 const HEADER_BUTTONS_WIDTH = 132;
@@ -36,7 +38,10 @@ export function TrackerHeader({
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'menu' | 'sectionCopies' | null>(null);
   const title = project.data.name;
-  const subtitle = getSectionCopyName(cursor) ?? '';
+  const shownTerms = cursor.sequence?.pattern.termsStyle;
+  const isConverted = useProjectPattern(project.id)?.termsStyle !== shownTerms;
+  const termsLabel = shownTerms && isConverted ? `${shownTerms} terms` : null;
+  const subtitle = joinLabelParts([getSectionCopyName(cursor), useTimeSpentLabel(project.id), termsLabel]);
   const hasSeveralCopies = cursors.length > 1;
 
   useLayoutEffect(() => {
@@ -57,7 +62,7 @@ export function TrackerHeader({
       />
     );
   }
-  return sheet && <TrackerMenuSheet project={project} onClose={() => setSheet(null)} />;
+  return sheet && <TrackerMenuSheet project={project} cursor={cursor} onClose={() => setSheet(null)} />;
 }
 
 interface HeaderTitleProps {

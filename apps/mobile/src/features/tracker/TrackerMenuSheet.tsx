@@ -1,10 +1,24 @@
 import type { TypedRecord } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Clock from 'lucide-react-native/icons/clock';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Spool from 'lucide-react-native/icons/spool';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Tally5 from 'lucide-react-native/icons/tally-5';
 import type { ReactElement } from 'react';
 
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
+import { ListItem } from '../../ui/ListItem';
+import { Text } from '../../ui/Text';
 import { ProjectActionsSheet } from '../projects/ProjectActionsSheet';
+import { type Cursor, getRowAnchor, getSectionCopyKey } from './position/cursor';
 import type { TapUnit } from './position/focus';
+import { getRowNoun } from './position/positionLabels';
+import { useProjectPattern } from './useProjectProgress';
 import { useTapUnit } from './useTapUnit';
 
 const TAP_UNIT_CHOICES: Choice<TapUnit>[] = [
@@ -12,19 +26,68 @@ const TAP_UNIT_CHOICES: Choice<TapUnit>[] = [
   { value: 'run', label: 'A run of stitches' },
 ];
 
+const PROJECT_LINKS = [
+  { routeName: 'Annotations', title: 'Notes and checkpoints', icon: StickyNote },
+  { routeName: 'PositionHistory', title: 'History', icon: Clock },
+  { routeName: 'Counters', title: 'Extra counters', icon: Tally5 },
+  { routeName: 'Materials', title: 'Hook and yarn', icon: Spool },
+  { routeName: 'Timelapse', title: 'Time-lapse', icon: Clapperboard },
+] as const;
+
 interface TrackerMenuSheetProps {
   project: TypedRecord<'project'>;
+  cursor: Cursor;
   onClose: () => void;
 }
 
-export function TrackerMenuSheet({ project, onClose }: TrackerMenuSheetProps): ReactElement {
+export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetProps): ReactElement {
   const navigation = useNavigation();
+  const { termsStyle } = useSettings();
   const [tapUnit, setTapUnit] = useTapUnit();
+  const projectId = project.id;
+  const pattern = useProjectPattern(projectId);
+  const noun = getRowNoun(cursor);
+  const { sectionId, rowId } = getRowAnchor(cursor);
+
+  function openRowList(): void {
+    onClose();
+    navigation.navigate('RowList', { projectId, sectionCopyKey: getSectionCopyKey(cursor) });
+  }
+
+  function openEditor(): void {
+    onClose();
+    navigation.navigate('PatternEditor', { projectId, sectionId: sectionId ?? undefined });
+  }
+
+  function openLink(routeName: (typeof PROJECT_LINKS)[number]['routeName']): void {
+    onClose();
+    navigation.navigate(routeName, { projectId });
+  }
+
   return (
     <ProjectActionsSheet project={project} onClose={onClose} onDeleted={() => navigation.goBack()}>
-      {project.data.patternId !== null && (
-        <ChoiceGroup label="Each tap counts" choices={TAP_UNIT_CHOICES} value={tapUnit} onChange={setTapUnit} />
+      {pattern && (
+        <>
+          <Text color="textSecondary">
+            Written in {pattern.termsStyle} terms{pattern.termsStyle !== termsStyle && `, shown in ${termsStyle} terms`}
+          </Text>
+          <ChoiceGroup label="Each tap counts" choices={TAP_UNIT_CHOICES} value={tapUnit} onChange={setTapUnit} />
+        </>
       )}
+      <Card gap="sm">
+        <ListItem
+          title={pattern ? `All ${noun}s` : 'Go to a row'}
+          description={pattern ? `Read ahead, or go to a ${noun}` : undefined}
+          icon={ListOrdered}
+          onPress={openRowList}
+        />
+        {pattern && (
+          <ListItem title={`Correct this ${rowId === null ? 'step' : noun}`} icon={PencilLine} onPress={openEditor} />
+        )}
+        {PROJECT_LINKS.map(({ routeName, title, icon }) => (
+          <ListItem key={routeName} title={title} icon={icon} onPress={() => openLink(routeName)} />
+        ))}
+      </Card>
     </ProjectActionsSheet>
   );
 }

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useRecord } from '../../hooks/useRecords';
+import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -11,7 +12,11 @@ import type { SectionCopyKey } from './position/sectionCopies';
 import { Tracker } from './Tracker';
 import { useProjectPattern } from './useProjectProgress';
 
-const DELETED_STATE = { icon: Trash, title: 'This project was deleted', message: 'Choose another one in Projects.' };
+const DELETED_STATE = {
+  icon: Trash,
+  title: 'This project was deleted',
+  message: 'You can restore it under Recently deleted, in Projects.',
+};
 const MISSING_PATTERN_STATE = {
   icon: CloudDownload,
   title: 'The pattern is not here yet',
@@ -24,10 +29,12 @@ type TrackerScreenProps = StaticScreenProps<{ projectId: string; sectionCopyKey?
 export function TrackerScreen({ route }: TrackerScreenProps): ReactElement {
   const navigation = useNavigation();
   const { projectId, sectionCopyKey } = route.params;
+  const { instanceId } = useStores();
   const project = useRecord('project', projectId);
   const pattern = useProjectPattern(projectId);
   if (project && (pattern || project.data.patternId === null)) {
-    return <Tracker key={projectId} project={project} sectionCopyKey={sectionCopyKey} />;
+    // The timer holds the record store, which signing in replaces.
+    return <Tracker key={`${instanceId}/${projectId}`} project={project} sectionCopyKey={sectionCopyKey} />;
   }
   return (
     <Screen>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useState } from 'react';
 
 import { HStack } from '../../ui/Stack';
@@ -8,6 +10,7 @@ import { NewAnnotationSheet } from '../annotations/NewAnnotationSheet';
 import type { Cursor } from './position/cursor';
 
 export function TrackerToolbar({ projectId, cursor }: { projectId: string; cursor: Cursor }): ReactElement {
+  const navigation = useNavigation();
   // The draft keeps its cursor, since another device can move the position while the user types.
   const [draft, setDraft] = useState<{ kind: AnnotationKind; cursor: Cursor } | null>(null);
   return (
@@ -24,6 +27,12 @@ export function TrackerToolbar({ projectId, cursor }: { projectId: string; curso
           />
         );
       })}
+      <ToolbarButton
+        icon={Camera}
+        label="Photo"
+        color="textSecondary"
+        onPress={() => navigation.navigate('ProgressPhotos', { projectId })}
+      />
       {draft && <NewAnnotationSheet projectId={projectId} {...draft} onClose={() => setDraft(null)} />}
     </HStack>
   );

@@ -1,5 +1,5 @@
 import { type ExpandedRow, explainStitch, type Explanation, type StitchRun } from '@crochet/pattern';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
@@ -7,28 +7,21 @@ import { Card } from '../../ui/Card';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { useRowAnnotations } from '../annotations/useRowAnnotations';
-import type { ChartMark } from '../chart/ChartCanvas';
-import { ChartView } from '../chart/ChartView';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
-import { BlankChart } from './BlankChart';
-import { type Cursor, isAfterLastRow } from './position/cursor';
-import type { Focus } from './position/focus';
+import { isAfterLastRow } from './position/cursor';
 import { RowInstruction } from './RowInstruction';
-import { RowPanel } from './RowPanel';
+import { TrackerChart, type TrackerChartProps } from './TrackerChart';
 
-interface WorkAreaProps {
-  projectId: string;
-  cursor: Cursor;
-  focus: Focus;
+interface WorkAreaProps extends TrackerChartProps {
+  /** Shown above the chart. */
+  children: ReactNode;
   /** Replaces the chart. */
   longText?: string;
 }
 
 /** The chart and the written row, which share the height that the counting controls leave. */
-export function WorkArea({ projectId, cursor, focus, longText }: WorkAreaProps): ReactElement {
+export function WorkArea({ cursor, focus, marks, longText, children }: WorkAreaProps): ReactElement {
   const { termsStyle } = useSettings();
-  const rowAnnotations = useRowAnnotations(projectId, cursor.sequence);
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
     (row: ExpandedRow, run: StitchRun) =>
@@ -39,9 +32,9 @@ export function WorkArea({ projectId, cursor, focus, longText }: WorkAreaProps):
   return (
     <VStack flex={1} gap="sm">
       <VStack gap="xs" style={styles.chart}>
-        <RowPanel cursor={cursor} rowAnnotations={rowAnnotations} />
+        {children}
         {longText === undefined ? (
-          <TrackerChart cursor={cursor} focus={focus} marks={rowAnnotations} />
+          <TrackerChart cursor={cursor} focus={focus} marks={marks} />
         ) : (
           <StepCard key={longText} text={longText} />
         )}
@@ -55,36 +48,6 @@ export function WorkArea({ projectId, cursor, focus, longText }: WorkAreaProps):
       )}
       {explanation && <ExplanationSheet explanation={explanation} onClose={() => setExplanation(null)} />}
     </VStack>
-  );
-}
-
-function TrackerChart({
-  cursor,
-  focus,
-  marks,
-}: {
-  cursor: Cursor;
-  focus: Focus;
-  marks: readonly ChartMark[];
-}): ReactElement {
-  const { sequence, workedRowIndex, stitchIndex } = cursor;
-  if (!sequence) {
-    return (
-      <Card flex={1} style={styles.card}>
-        <BlankChart rowNumber={workedRowIndex + 1} />
-      </Card>
-    );
-  }
-  return (
-    <ChartView
-      content={sequence.pattern}
-      sectionIndex={sequence.pattern.sections.indexOf(sequence.section)}
-      expansion={sequence.getExpansion()}
-      marks={marks}
-      workedRowIndex={workedRowIndex}
-      stitchIndex={focus.kind === 'stitches' ? focus.startIndex : stitchIndex}
-      stitchEndIndex={focus.kind === 'stitches' ? focus.endIndex : stitchIndex}
-    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ProjectStatus } from '@crochet/contracts';
-import { capitalize, describeStitches, formatCount, type PatternContent } from '@crochet/pattern';
+import { capitalize, describeStitches, type ExpandedRow, formatCount } from '@crochet/pattern';
 
 import { type Cursor, getRowCount, getSteps, isAfterLastRow } from './position/cursor';
 import type { Focus, StitchFocus } from './position/focus';
@@ -18,6 +18,8 @@ export interface Prompt {
   colorHex?: string;
   /** A long step, which is shown above the target. */
   longText?: string;
+  /** What hands-free mode says, where that is not `instruction`. */
+  spokenText?: string;
 }
 
 export const INACTIVE_PROMPTS: Record<Exclude<ProjectStatus, 'active'>, Prompt> = {
@@ -31,7 +33,7 @@ export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor): Pr
     case 'step':
       return getStepPrompt(cursor, focus.step.text);
     case 'stitches':
-      return getStitchPrompt(focus, cursor.sequence?.pattern);
+      return getStitchPrompt(cursor, focus);
     case 'manual':
       return getManualPrompt(cursor, focus.stitchCount);
     case 'complete':
@@ -46,38 +48,55 @@ function getStepPrompt(cursor: Cursor, text: string): Prompt {
     getRowCount(cursor) > 0 ? timing : getSectionCopyName(cursor),
     stepCount > 1 ? `step ${cursor.stepIndex + 1} of ${stepCount}` : null,
   ]);
+  // A section without rows has no chart, so its steps take that space.
   const content =
-    text.length > MAX_INLINE_STEP_LENGTH
-      ? { instruction: 'Follow the step above.', longText: text }
+    text.length > MAX_INLINE_STEP_LENGTH || getRowCount(cursor) === 0
+      ? { instruction: 'Follow the step above.', longText: text, spokenText: text }
       : { instruction: capitalize(text) };
   return { status, ...content, actionLabel: 'Tap when done' };
 }
 
-function getStitchPrompt({ row, startIndex, endIndex }: StitchFocus, pattern: PatternContent | undefined): Prompt {
+function getStitchPrompt({ sequence, workedRowIndex }: Cursor, { row, startIndex, endIndex }: StitchFocus): Prompt {
   const stitch = row.stitches[startIndex];
   const repeat = stitch?.repeats.at(-1);
-  const color = pattern?.colors.find(({ key }) => key === stitch?.colorKey);
-  const madeCount = row.stitches.slice(0, startIndex).filter(({ isCounted }) => isCounted).length;
+  const color = sequence?.pattern.colors.find(({ key }) => key === stitch?.colorKey);
+  const colorName = color?.name ? color.name : stitch?.colorKey;
+  const previousRow = workedRowIndex > 0 ? sequence?.expandRow(workedRowIndex - 1) : undefined;
+  const previousStitch = row.stitches[startIndex - 1] ?? previousRow?.stitches.at(-1);
+  const isColorChange = previousStitch?.colorKey !== stitch?.colorKey;
+  const { title, instruction } = describeStitches(row, startIndex, endIndex, sequence?.pattern.termsStyle ?? 'US');
+
   return {
-    ...describeStitches(row, startIndex, endIndex, pattern?.termsStyle ?? 'US'),
+    title,
+    instruction,
+    spokenText: colorName && isColorChange ? `With ${colorName}. ${instruction}` : undefined,
     status: joinLabelParts([
-      color?.name ? color.name : stitch?.colorKey,
+      colorName,
       repeat && `repeat ${repeat.index + 1} of ${repeat.count}`,
-      row.producedCount
-        ? `${madeCount} of ${formatCount(row.producedCount, 'stitch')} made`
-        : `${startIndex} of ${row.stitches.length} made`,
+      formatStitchProgress(row, startIndex),
     ]),
     colorHex: color?.hex,
     actionLabel: 'Tap when done',
   };
 }
 
+/** Counts the stitches that the row's total counts or, in a row of chains alone, the chains. */
+function formatStitchProgress({ stitches, producedCount }: ExpandedRow, stitchIndex: number): string {
+  if (!producedCount) {
+    return `${stitchIndex} of ${stitches.length} made`;
+  }
+  const completedCount = stitches.slice(0, stitchIndex).filter(({ isCounted }) => isCounted).length;
+  return `${completedCount} of ${formatCount(producedCount, 'stitch')} made`;
+}
+
 function getManualPrompt(cursor: Cursor, stitchCount: number | null): Prompt {
   const noun = getRowNoun(cursor);
+  const rowText = cursor.sequence?.expandRow(cursor.workedRowIndex).sourceText ?? '';
   return {
     status: cursor.sequence ? `Count this ${noun} by hand` : 'Stitch counter',
     title: String(cursor.stitchIndex),
     instruction: stitchCount === null ? `made in this ${noun}` : `of ${formatCount(stitchCount, 'stitch')} made`,
+    spokenText: cursor.stitchIndex > 0 ? String(cursor.stitchIndex) : rowText,
     actionLabel: 'Tap for each stitch',
   };
 }

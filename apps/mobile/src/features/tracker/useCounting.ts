@@ -8,6 +8,7 @@ import { useTapUnit } from './useTapUnit';
 export interface Counting {
   advance: () => void;
   changeRow: (offset: 1 | -1) => void;
+  jumpTo: (destination: Cursor) => void;
   undo: () => void;
 }
 
@@ -15,7 +16,11 @@ export interface Counting {
  * Returns the moves of the piece that `shownCursor` is in. Each move starts from the stored position, so two taps
  * within one frame count twice.
  */
-export function useCounting(projectId: string, shownCursor: Cursor, onMove: (cursor: Cursor) => void): Counting {
+export function useCounting(
+  projectId: string,
+  shownCursor: Cursor,
+  onMove: (origin: Cursor, destination: Cursor) => void,
+): Counting {
   const { haptics } = useServices();
   const positionStore = usePositionStore(projectId);
   const [tapUnit] = useTapUnit();
@@ -25,7 +30,7 @@ export function useCounting(projectId: string, shownCursor: Cursor, onMove: (cur
     const destination = saveMove(origin);
     if (destination) {
       haptics.playFeedback(getFeedback(origin, destination));
-      onMove(destination);
+      onMove(origin, destination);
     }
   }
 
@@ -33,6 +38,7 @@ export function useCounting(projectId: string, shownCursor: Cursor, onMove: (cur
     advance: () => applyMove((origin) => positionStore.saveCursor(advanceCursor(origin, tapUnit))),
     changeRow: (offset) =>
       applyMove((origin) => positionStore.saveJump(moveToRow(origin, origin.workedRowIndex + offset))),
+    jumpTo: (destination) => applyMove(() => positionStore.saveJump(destination)),
     undo: () => applyMove((origin) => positionStore.undoMove(origin, tapUnit)),
   };
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Clock } from '../../../services/Clock';
 import type { Stores } from '../../../storage/openStores';
 import type { ValueKey } from '../../../storage/ValueStore';
-import { createCursor, type Cursor, getPosition, getSectionCopyKey, resolvePosition } from './cursor';
+import { createCursor, type Cursor, getPosition, getSectionCopyKey, isSamePosition, resolvePosition } from './cursor';
 import type { TapUnit } from './focus';
 import { retreatCursor } from './moves';
 import { isSameSectionCopy, type SectionCopyKey } from './sectionCopies';
@@ -88,9 +88,4 @@ export class PositionStore {
   private setJumps(jumps: Jump[]): void {
     this.stores.accountValueStore.setValue(this.jumpsKey, jumps);
   }
-}
-
-function isSamePosition(first: Position, second: Position): boolean {
-  const fields = ['rowId', 'rowNumber', 'isRowComplete', 'stepIndex', 'stitchIndex'] as const;
-  return fields.every((field) => first[field] === second[field]);
 }

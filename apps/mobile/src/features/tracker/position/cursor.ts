@@ -69,6 +69,12 @@ export function getPosition(cursor: Cursor): Position {
   };
 }
 
+/** Returns true for the same stitch of the same piece, whatever the lengths of its row repeats. */
+export function isSamePosition(first: Position, second: Position): boolean {
+  const fields = ['sectionId', 'copyIndex', 'rowId', 'rowNumber', 'isRowComplete', 'stepIndex', 'stitchIndex'] as const;
+  return fields.every((field) => first[field] === second[field]);
+}
+
 /** The inverse of `getPosition`. `pattern` may have been edited since `position` was stored. */
 export function resolvePosition(pattern: PatternContent | null, position: Position): Cursor {
   const { stepIndex, stitchIndex } = position;

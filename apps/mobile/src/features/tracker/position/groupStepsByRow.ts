@@ -8,11 +8,16 @@ export function groupStepsByRow(section: Section, workedRows: readonly WorkedRow
   const stepsByRow = new Map<number, Step[]>();
   const nextIndexByRowId = new Map<string | null, number>();
   for (const step of section.steps) {
-    const workedRowIndex =
-      nextIndexByRowId.get(step.afterRowId) ?? workedRows.findIndex(({ row }) => row.id === step.afterRowId) + 1;
+    const workedRowIndex = nextIndexByRowId.get(step.afterRowId) ?? findNextRowIndex(workedRows, step);
     stepsByRow.set(workedRowIndex, [...(stepsByRow.get(workedRowIndex) ?? []), step]);
     const repeatedRowCount = workedRows.filter(({ repeatStepId }) => repeatStepId === step.id).length;
     nextIndexByRowId.set(step.afterRowId, workedRowIndex + repeatedRowCount);
   }
   return stepsByRow;
+}
+
+/** A step whose row was deleted moves to the end, as it does in the written pattern. */
+function findNextRowIndex(workedRows: readonly WorkedRow[], { afterRowId }: Step): number {
+  const rowIndex = workedRows.findIndex(({ row }) => row.id === afterRowId);
+  return rowIndex < 0 && afterRowId !== null ? workedRows.length : rowIndex + 1;
 }

@@ -5,7 +5,7 @@ import { advanceTimes, createCursorAtRow } from '../testing/builders';
 import { BALL, BLANKET } from '../testing/patternTexts';
 import { isComplete } from './cursor';
 import { getFocus } from './focus';
-import { advanceCursor, moveToRow, retreatCursor } from './moves';
+import { advanceCursor, moveToRow, moveToRowNumber, retreatCursor } from './moves';
 
 describe('advanceCursor', () => {
   it('completes one stitch', () => {
@@ -78,6 +78,20 @@ describe('retreatCursor', () => {
     });
 
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('moveToRowNumber', () => {
+  it('finds a row within a row repeat', () => {
+    expect(moveToRowNumber(createCursorAtRow(BLANKET), 190).workedRowIndex).toBe(189);
+  });
+
+  it('rejects a number past the last row', () => {
+    expect(moveToRowNumber(createCursorAtRow(BALL), 20)).toBeNull();
+  });
+
+  it.each([0, -3, 2.5, NaN])('rejects %d in a blank project', (rowNumber) => {
+    expect(moveToRowNumber(createCursorAtRow(null), rowNumber)).toBeNull();
   });
 });
 

@@ -6,6 +6,12 @@ export function moveToRow(cursor: Cursor, workedRowIndex: number): Cursor {
   return createCursor(cursor.sequence, Math.min(Math.max(0, workedRowIndex), getRowCount(cursor)));
 }
 
+/** Returns `null` if no row has `rowNumber` on the counter. */
+export function moveToRowNumber(cursor: Cursor, rowNumber: number): Cursor | null {
+  const workedRowIndex = cursor.sequence?.rowNumbers.indexOf(rowNumber) ?? rowNumber - 1;
+  return Number.isSafeInteger(workedRowIndex) && workedRowIndex >= 0 ? moveToRow(cursor, workedRowIndex) : null;
+}
+
 /** Completes the current step, stitch or run, and rolls over to the next row after the last stitch. */
 export function advanceCursor(cursor: Cursor, tapUnit: TapUnit): Cursor {
   const focus = getFocus(cursor, tapUnit);

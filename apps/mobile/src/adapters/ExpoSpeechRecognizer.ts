@@ -1,0 +1,67 @@
+import { PermissionStatus } from 'expo';
+import { getLocales } from 'expo-localization';
+import { type ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+
+import type { ListenOptions, SpeechRecognizer } from '../services/SpeechRecognizer';
+
+/** These only announce the `end` event. */
+const HARMLESS_ERROR_CODES: ExpoSpeechRecognitionErrorCode[] = ['aborted', 'no-speech', 'speech-timeout'];
+
+export class ExpoSpeechRecognizer implements SpeechRecognizer {
+  /** Set by `checkAvailability`. */
+  private locale: string | undefined;
+
+  async checkAvailability(): Promise<boolean> {
+    const { status } = await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync();
+    if (status === PermissionStatus.DENIED || !ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) {
+      return false;
+    }
+    // Android 12 and earlier can send audio to a server despite `requiresOnDeviceRecognition`. They list no locale.
+    const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
+    const preferredLocales = [getLocales()[0].languageTag, 'en-US', ...installedLocales];
+    this.locale = preferredLocales.find((locale) => locale.startsWith('en-') && installedLocales.includes(locale));
+    return this.locale !== undefined;
+  }
+
+  /** On-device recognition needs only the microphone, not iOS's permission for server-based recognition. */
+  async requestPermission(): Promise<boolean> {
+    const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
+    return granted;
+  }
+
+  startListening({ expectedPhrases, onTranscript, onEnd, onError }: ListenOptions): () => void {
+    const subscriptions = [
+      ExpoSpeechRecognitionModule.addListener('result', ({ results }) => {
+        if (results[0]?.transcript) {
+          onTranscript(results[0].transcript);
+        }
+      }),
+      ExpoSpeechRecognitionModule.addListener('error', ({ error, message }) => {
+        if (!HARMLESS_ERROR_CODES.includes(error)) {
+          onError(new Error(`Speech recognition failed with code ${error}: ${message}`));
+        }
+      }),
+      ExpoSpeechRecognitionModule.addListener('end', onEnd),
+    ];
+    ExpoSpeechRecognitionModule.start({
+      lang: this.locale,
+      requiresOnDeviceRecognition: true,
+      // Android plays a tone at the start of every session that is not continuous.
+      continuous: true,
+      interimResults: true,
+      maxAlternatives: 1,
+      contextualStrings: expectedPhrases,
+      iosTaskHint: 'confirmation',
+      // The default mode, `measurement`, would make the spoken instructions very quiet.
+      iosCategory: {
+        category: 'playAndRecord',
+        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+        mode: 'default',
+      },
+    });
+    return () => {
+      subscriptions.forEach((subscription) => subscription.remove());
+      ExpoSpeechRecognitionModule.abort();
+    };
+  }
+}

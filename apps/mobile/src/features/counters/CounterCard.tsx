@@ -1,0 +1,65 @@
+import type { TypedRecord } from '@crochet/contracts';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { COUNTING_TARGET_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { CounterSheet } from './CounterSheet';
+
+/** A counter with its buttons. Its value opens the form. */
+export const CounterCard = memo(function CounterCard({ counter }: { counter: TypedRecord<'counter'> }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const { haptics } = useServices();
+  const { recordStore } = useStores();
+  const { label, value, step } = counter.data;
+
+  function addToValue(amount: number): void {
+    // The stored value, so that two taps within one frame count twice.
+    const storedValue = recordStore.getRecord('counter', counter.id)?.data.value ?? value;
+    recordStore.updateRecord('counter', counter.id, { value: Math.max(0, storedValue + amount) });
+    haptics.playFeedback('light');
+  }
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <IconButton
+        icon={Minus}
+        label={`${label}: subtract ${step}`}
+        size={COUNTING_TARGET_SIZE}
+        disabled={value === 0}
+        onPress={() => addToValue(-step)}
+      />
+      <Touchable
+        label={`${label}: ${value}`}
+        accessibilityHint="Edits this counter"
+        aria-live="polite"
+        onPress={() => setIsEditing(true)}
+        style={styles.value}
+      >
+        <Text variant="title">{value}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {label}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Plus}
+        label={`${label}: add ${step}`}
+        size={COUNTING_TARGET_SIZE}
+        onPress={() => addToValue(step)}
+      />
+      {isEditing && <CounterSheet counter={counter} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  value: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,60 @@
+import type { TypedRecord } from '@crochet/contracts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useStores } from '../../hooks/useStores';
+import { Button } from '../../ui/Button';
+import { FormSheet } from '../../ui/FormSheet';
+import { FormTextField } from '../../ui/FormTextField';
+import { counterFormSchema, MAX_COUNTER_LABEL_LENGTH } from './counterForm';
+
+interface CounterSheetProps {
+  /** The counter to edit. Without it, the sheet creates one. */
+  counter?: TypedRecord<'counter'>;
+  /** The project of a new counter; absent for a standalone one. */
+  projectId?: string;
+  onClose: () => void;
+}
+
+export function CounterSheet({ counter, projectId, onClose }: CounterSheetProps): ReactElement {
+  const { recordStore } = useStores();
+  const { label = '', value = 0, step = 1 } = counter?.data ?? {};
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(counterFormSchema),
+    defaultValues: { label, value: String(value), step: String(step) },
+  });
+
+  const saveCounter = handleSubmit((values) => {
+    if (counter) {
+      recordStore.updateRecord('counter', counter.id, values);
+    } else {
+      recordStore.createRecord('counter', { ...values, projectId });
+    }
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={counter ? 'Edit counter' : 'New counter'}
+      noun="counter"
+      isDirty={formState.isDirty}
+      onDelete={counter && (() => recordStore.deleteRecord('counter', counter.id))}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="label"
+        label="Name"
+        placeholder="Squares made"
+        maxLength={MAX_COUNTER_LABEL_LENGTH}
+      />
+      <FormTextField control={control} name="value" label="Count" keyboardType="number-pad" selectTextOnFocus />
+      <FormTextField control={control} name="step" label="Each tap adds" keyboardType="number-pad" selectTextOnFocus />
+      <Button label="Save counter" onPress={() => void saveCounter()} />
+      {value > 0 && (
+        <Button label="Set count to 0" variant="text" onPress={() => setValue('value', '0', { shouldDirty: true })} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,93 @@
+import { getPhotosPerSecond } from '@crochet/contracts';
+import Slider from '@react-native-community/slider';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useServices } from '../../hooks/useServices';
+import { IconButton } from '../../ui/IconButton';
+import { HStack, VStack } from '../../ui/Stack';
+import { StoredPhoto } from '../../ui/StoredPhoto';
+import { Text } from '../../ui/Text';
+import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
+import { useColors } from '../../ui/useColors';
+import { formatPhotoDate, type ProgressPhoto } from '../progressPhotos/useProgressPhotos';
+
+/** Plays `photos` once, at the rate of the exported video. */
+export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }): ReactElement {
+  const { clock } = useServices();
+  const colors = useColors();
+  const [isPaused, setIsPaused] = useState(useReducedMotion());
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const lastIndex = photos.length - 1;
+  const photoIndex = Math.min(requestedIndex, lastIndex);
+  const photo = photos[photoIndex];
+  const isPlaying = !isPaused && photoIndex < lastIndex;
+
+  useEffect(() => {
+    if (!isPlaying) {
+      return undefined;
+    }
+    const timerId = clock.setTimeout(
+      () => setRequestedIndex(photoIndex + 1),
+      1_000 / getPhotosPerSecond(photos.length),
+    );
+    return () => clock.clearTimeout(timerId);
+  }, [clock, isPlaying, photoIndex, photos.length]);
+
+  function togglePlayback(): void {
+    setIsPaused(isPlaying);
+    setRequestedIndex(photoIndex === lastIndex ? 0 : photoIndex);
+  }
+
+  return (
+    <VStack>
+      <View style={styles.frame}>
+        {/* The next photo is mounted beneath the current one, so that it is decoded before its turn. */}
+        {photos
+          .slice(photoIndex, photoIndex + 2)
+          .reverse()
+          .map(({ id, data }) => (
+            <View key={id} aria-hidden={id !== photo?.id} style={StyleSheet.absoluteFill}>
+              <StoredPhoto
+                storageKey={data.storageKey}
+                label="Time-lapse"
+                contentFit="contain"
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
+          ))}
+      </View>
+      <HStack>
+        <IconButton
+          icon={isPlaying ? Pause : Play}
+          label={isPlaying ? 'Pause' : 'Play'}
+          tone="primary"
+          onPress={togglePlayback}
+        />
+        <Slider
+          aria-label="Photo"
+          step={1}
+          maximumValue={lastIndex}
+          value={photoIndex}
+          onSlidingStart={() => setIsPaused(true)}
+          onValueChange={setRequestedIndex}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+      </HStack>
+      <Text color="textSecondary" align="center">
+        Photo {photoIndex + 1} of {photos.length} · {photo && formatPhotoDate(photo)}
+      </Text>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  slider: { flex: 1, height: MIN_TARGET_SIZE },
+});

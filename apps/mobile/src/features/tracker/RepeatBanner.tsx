@@ -1,0 +1,61 @@
+import { capitalize, type RowRepeat } from '@crochet/pattern';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { type ReactElement, useState } from 'react';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { annotateLengths } from '../patterns/formatMeasurements';
+import { Banner } from './Banner';
+import type { Cursor } from './position/cursor';
+import { getRowNoun } from './position/positionLabels';
+import { listRepeatEndings, reopenRepeat, type RepeatEnding } from './position/rowRepeats';
+
+const ENDING_LABELS: Record<RepeatEnding['kind'], (rowName: string) => string> = {
+  previousRow: (rowName) => `${capitalize(rowName)} was my last`,
+  currentRow: (rowName) => `End after ${rowName}`,
+  currentPass: (rowName) => `Complete this repeat, to ${rowName}`,
+};
+
+interface RepeatBannerProps {
+  cursor: Cursor;
+  repeat: RowRepeat;
+  onJump: (destination: Cursor) => void;
+}
+
+/** Shows the condition of an open-ended row repeat, and lets the user end it. */
+export function RepeatBanner({ cursor, repeat, onJump }: RepeatBannerProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { units } = useSettings();
+  const step = cursor.sequence?.section.steps.find(({ id }) => id === repeat.stepId);
+  const text = annotateLengths(step?.text ?? '', units);
+  const isEnded = cursor.sequence?.repeatRowCounts[repeat.stepId] !== undefined;
+  return (
+    <>
+      <Banner
+        icon={Repeat}
+        tone="primary"
+        text={text}
+        actionLabel={isEnded ? 'Repeat more' : 'End repeat'}
+        onPress={() => (isEnded ? onJump(reopenRepeat(cursor, repeat)) : setIsSheetOpen(true))}
+      />
+      {isSheetOpen && (
+        <Sheet title="End the repeat" onClose={() => setIsSheetOpen(false)}>
+          <Text>{text}</Text>
+          {listRepeatEndings(cursor, repeat).map(({ kind, lastRowNumber, destination }) => (
+            <Button
+              key={kind}
+              label={ENDING_LABELS[kind](`${getRowNoun(cursor)} ${lastRowNumber}`)}
+              variant="secondary"
+              onPress={() => {
+                setIsSheetOpen(false);
+                onJump(destination);
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

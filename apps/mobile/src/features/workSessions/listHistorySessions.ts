@@ -1,0 +1,14 @@
+import type { TypedRecord } from '@crochet/contracts';
+
+import { isSamePosition } from '../tracker/position/cursor';
+
+/** Returns the latest session first, without those in which the user only looked at a position that is listed. */
+export function listHistorySessions(sessions: readonly TypedRecord<'workSession'>[]): TypedRecord<'workSession'>[] {
+  return [...sessions]
+    .sort((first, second) => Date.parse(first.data.startedAt) - Date.parse(second.data.startedAt))
+    .filter(({ data }, index, sortedSessions) => {
+      const previousPosition = sortedSessions[index - 1]?.data.lastPosition;
+      return !previousPosition || !isSamePosition(previousPosition, data.lastPosition);
+    })
+    .reverse();
+}
