@@ -1,0 +1,105 @@
+import {
+  addVectors,
+  getBox,
+  getCrossProduct,
+  getDotProduct,
+  getLength,
+  normalizeVector,
+  subtractVectors,
+  toRadians,
+  Y_AXIS,
+  type Vector,
+} from '@crochet/geometry/model';
+import type { AssemblyView } from '@crochet/pattern';
+
+import type { Stage } from './createStage';
+
+/** A perspective camera for a square image. */
+export interface Camera {
+  origin: Vector;
+  right: Vector;
+  up: Vector;
+  backward: Vector;
+  azimuth: number;
+  sizePx: number;
+  focalLengthPx: number;
+  /** The pixel that the optical axis passes through. */
+  centerX: number;
+  centerY: number;
+  /** The width of a stitch at the distance of the subject. */
+  stitchWidthPx: number;
+}
+
+/** The fraction of the image that the subject spans. */
+const COVERAGE = 0.83;
+/** In diagonals of the subject, or in widths of a close-up. */
+const DISTANCE = 2.4;
+/** A strap leaves the image above this multiple of the size of its bag. */
+const MAX_STRAP_HEIGHT = 0.85;
+
+export function getSphericalDirection(azimuthDegrees: number, elevationDegrees: number): Vector {
+  const [azimuth, elevation] = [toRadians(azimuthDegrees), toRadians(elevationDegrees)];
+  return [Math.sin(azimuth) * Math.cos(elevation), Math.sin(elevation), Math.cos(azimuth) * Math.cos(elevation)];
+}
+
+/** Returns the pixel coordinates of `position` and its depth. */
+export function projectPosition(camera: Camera, position: Vector): Vector {
+  const offset = subtractVectors(position, camera.origin);
+  const depth = -getDotProduct(offset, camera.backward);
+  const scale = camera.focalLengthPx / depth;
+  return [
+    camera.centerX + scale * getDotProduct(offset, camera.right),
+    camera.centerY - scale * getDotProduct(offset, camera.up),
+    depth,
+  ];
+}
+
+function listFramedPositions({ frames, ornaments, bodySamples }: Stage, right: Vector, up: Vector): Vector[] {
+  const body = getBox(bodySamples);
+  const maxY = body.maximum[1] + MAX_STRAP_HEIGHT * Math.max(...body.size);
+  const ornamentPositions = ornaments.flatMap((ornament) =>
+    ornament.kind === 'strand'
+      ? ornament.points
+      : [right, up].flatMap((axis) => [-1, 1].map((sign) => addVectors(ornament.center, axis, sign * ornament.radius))),
+  );
+  return [...frames.flatMap(({ base, top }) => (top[1] < maxY ? [base, top] : [])), ...ornamentPositions];
+}
+
+export function createCamera(stage: Stage, view: AssemblyView, sizePx: number): Camera {
+  const { azimuth = stage.azimuth ?? 0, elevation = stage.elevation, zoom = 1 } = view;
+  const backward = getSphericalDirection(azimuth, elevation);
+  const right = normalizeVector(getCrossProduct(Y_AXIS, backward));
+  const up = getCrossProduct(backward, right);
+  const positions = listFramedPositions(stage, right, up);
+  const { center, size } = getBox(positions);
+  const { focus } = stage;
+  const distance = DISTANCE * (focus?.width ?? getLength(size));
+  const origin = addVectors(focus?.center ?? center, backward, distance);
+  const unitCamera = {
+    origin,
+    right,
+    up,
+    backward,
+    azimuth,
+    sizePx,
+    focalLengthPx: 1,
+    centerX: 0,
+    centerY: 0,
+    stitchWidthPx: 1,
+  };
+
+  const projected = getBox(
+    (focus ? [focus.center] : positions).map((position) => projectPosition(unitCamera, position)),
+  );
+  const fieldOfView = focus
+    ? 1 / DISTANCE
+    : (Math.max(projected.size[0], projected.size[1]) + 0.7 / distance) / COVERAGE;
+  const focalLengthPx = (zoom * sizePx) / fieldOfView;
+  return {
+    ...unitCamera,
+    focalLengthPx,
+    centerX: sizePx / 2 - focalLengthPx * projected.center[0],
+    centerY: 0.49 * sizePx - focalLengthPx * projected.center[1],
+    stitchWidthPx: focalLengthPx / distance,
+  };
+}

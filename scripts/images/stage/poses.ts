@@ -1,0 +1,171 @@
+import { chainWarps, getGaussian, type Item, type Vector, type Warp } from '@crochet/geometry/model';
+import type { AssemblyView, Category } from '@crochet/pattern';
+
+import { createLoop } from './createLoop';
+import { createFold, createRidges, createRipples, createRoll, createSpin, rotateWarp } from './folds';
+
+export type PoseName = NonNullable<AssemblyView['pose']>;
+
+/** How an item is shown. */
+export interface Pose {
+  /** Maps the item, centered on the origin, to a space in which y is up. */
+  warp: Warp;
+  elevation: number;
+  azimuth?: number;
+  /** For a close-up, the point at the center of the image and the width that the image shows. */
+  focus?: { center: Vector; width: number };
+}
+
+/** A close-up shows about this many stitches across. */
+const CLOSE_UP_WIDTH = 78;
+const STACK_LAYER_SPACING = 2.6;
+const MIN_STRIP_ASPECT_RATIO = 3.5;
+
+const layDown: Warp = ([x, y, z]) => [x, z, -y];
+
+function createFlatPose(elevation: number, ...warps: Warp[]): Pose {
+  return { warp: chainWarps(...warps, layDown), elevation };
+}
+
+/** Shows the bottom right corner, which is moved to the origin and points at the viewer. */
+function createCornerPose(
+  [width, length]: Vector,
+  createDrape: (viewWidth: number) => Warp,
+  focusDistance: number,
+): Pose {
+  const viewWidth = Math.min(CLOSE_UP_WIDTH, 0.95 * Math.min(width, length));
+  const moveCorner: Warp = ([x, y, z]) => [x - width / 2, y + length / 2, z];
+  return {
+    ...createFlatPose(48, moveCorner, createSpin(-33), createDrape(viewWidth), createRipples(0.5 * viewWidth)),
+    focus: { center: [-0.17 * viewWidth, 0, -focusDistance * viewWidth], width: viewWidth },
+  };
+}
+
+function createDrapeRidges(viewWidth: number): Warp {
+  const ridges = [
+    { y: 0.12, height: 0.06, width: 0.065 },
+    { y: 0.5, height: 0.085, width: 0.08 },
+    { y: 0.86, height: 0.07, width: 0.07 },
+  ];
+  return rotateWarp(
+    createRidges(
+      ridges.map(({ y, height, width }) => ({
+        y: y * viewWidth,
+        height: height * viewWidth,
+        width: width * viewWidth,
+      })),
+    ),
+    62,
+  );
+}
+
+function createStack([width, length]: Vector): Pose {
+  const spacing = STACK_LAYER_SPACING;
+  const folds = [
+    createFold(0, spacing),
+    rotateWarp(createFold(-2, 3 * spacing), 90),
+    rotateWarp(createFold(length / 4 - 5 * spacing, 7 * spacing), 180),
+  ];
+  return { ...createFlatPose(34, ...folds, createRipples(0.4 * width)), azimuth: 24 };
+}
+
+/** Folds a strip at `foldY`, so that the folded part lies at an angle of twice `degrees` to the rest. */
+function createSlantedFold(foldY: number, degrees: number, height: number): Warp {
+  return rotateWarp(createFold(foldY * Math.cos((degrees * Math.PI) / 180), height), degrees);
+}
+
+/** Lets a standing tube sag into soft folds, lower at the front. */
+function createSlouch([width, height]: Vector): Pose {
+  const foldCount = Math.max(1, height / 13);
+  const warp: Warp = ([x, y, z]) => {
+    const angle = Math.atan2(x, z);
+    const level = y / height + 0.5;
+    const fold = Math.sin(2 * Math.PI * foldCount * level + 1.5 * Math.sin(angle + 0.5) + 0.7 * Math.sin(2 * angle));
+    const scale =
+      1.06 -
+      0.2 * level +
+      ((2.3 * fold) / width) * Math.sin(Math.PI * (0.1 + 0.8 * level)) +
+      0.025 * Math.sin(3 * angle + 4 * level);
+    return [1.06 * x * scale, level * height * (0.95 - 0.17 * getGaussian(angle, 1.2)), 0.92 * z * scale];
+  };
+  return { warp, elevation: 27 };
+}
+
+function createStripPose(name: PoseName, width: number, length: number): Pose {
+  const ripples = createRipples(1.7 * width);
+  switch (name) {
+    case 'looped':
+      return createFlatPose(
+        56,
+        createLoop({ width, length, loopFraction: 0.42, turnDegrees: 246, bankDegrees: 48 }),
+        ripples,
+      );
+    case 'wrapped':
+      return createFlatPose(
+        52,
+        createLoop({ width, length, loopFraction: 0.34, turnDegrees: 208, bankDegrees: 62 }),
+        ripples,
+        createSpin(-32),
+      );
+    case 'zigzag': {
+      const fold = createSlantedFold(length / 6, -14, 2.4);
+      return createFlatPose(
+        58,
+        fold,
+        rotateWarp(createSlantedFold(length / 6, -14, 4.6), 180),
+        ripples,
+        createSpin(20),
+      );
+    }
+    case 'rolled': {
+      const tailLength = Math.min(0.5 * length, 1.5 * width);
+      return {
+        ...createFlatPose(36, createRoll(tailLength - length / 2, 1.06 * length - tailLength, 1.7)),
+        azimuth: 34,
+      };
+    }
+    default: {
+      const pose = createFlatPose(
+        55,
+        createSlantedFold(0.03 * length, (46 * width) / length, 2.4),
+        ripples,
+        createSpin(-30),
+      );
+      return { ...pose, focus: { center: pose.warp([0.45 * width, width * 0.75 - length / 2, 0]), width: 3 * width } };
+    }
+  }
+}
+
+export function choosePose({ root }: Item, [width, length]: Vector, category: Category | undefined): PoseName {
+  if (category === 'gloves') return 'lying';
+  if (root.shape !== 'flat') return category === 'scarves' ? 'draped' : 'standing';
+  if (category === 'scarves' && Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO) return 'looped';
+  const isRectangle = root.definition.motifs !== undefined || root.fabric.start === 'line';
+  return isRectangle && category !== 'scarves' && Math.min(width, length) > 0.7 * CLOSE_UP_WIDTH ? 'draped' : 'lying';
+}
+
+/** `size` is that of the item before it is posed. */
+export function createPose(name: PoseName, { root }: Item, size: Vector): Pose {
+  const [width, length] = size;
+  switch (name) {
+    case 'standing':
+      return { warp: chainWarps(), elevation: root.shape === 'firm' ? 24 : 14 };
+    case 'lying':
+      return createFlatPose(
+        60,
+        ...(root.shape === 'flat' && Math.max(width, length) > 40
+          ? [createRipples(0.4 * Math.max(width, length))]
+          : []),
+      );
+    case 'draped':
+      return root.form.kind === 'tube' ? createSlouch(size) : createCornerPose(size, createDrapeRidges, 0.48);
+    case 'turnedBack':
+      return createCornerPose(size, (viewWidth) => rotateWarp(createFold(-0.36 * viewWidth, 3.4), 196), 0.74);
+    case 'stacked':
+      return createStack(size);
+    default: {
+      const pose = createStripPose(name, Math.min(width, length), Math.max(width, length));
+      return width > length ? { ...pose, warp: chainWarps(createSpin(90), pose.warp) } : pose;
+    }
+  }
+}

@@ -1,0 +1,168 @@
+import {
+  addVectors,
+  clamp,
+  getCrossProduct,
+  getDotProduct,
+  getSeparation,
+  getUnitVector,
+  interpolate,
+  mixVectors,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  YARN_RADIUS,
+  ZERO,
+  type Vector,
+} from '@crochet/geometry/model';
+import type { StitchId } from '@crochet/pattern';
+
+import type { Color } from '../color';
+import type { Random } from '../random';
+import type { SegmentList } from './SegmentList';
+import * as curves from './stitchCurves';
+import type { StitchFrame } from './stitchFrame';
+
+/** Where strands go, and the color and irregularity that they get. */
+export interface Brush {
+  segments: SegmentList;
+  color: Color;
+  random: Random;
+}
+
+type CurveMap = (point: Vector) => Vector;
+
+const BULGES: Partial<Record<StitchId, { strands: curves.Curve[]; coreRadius: number }>> = {
+  bobble: { strands: curves.createBulge(7, 0.85, 1.45, 0.55), coreRadius: 0.66 },
+  popcorn: { strands: curves.createBulge(7, 0.85, 1.4, 0.15), coreRadius: 0.64 },
+  puff: { strands: curves.createBulge(6, 0.62, 0.85, 0.12), coreRadius: 0.4 },
+  cluster: { strands: curves.createBulge(5, 0.55, 0.5, 0.05), coreRadius: 0.25 },
+};
+const POSTS_BY_HEIGHT = [[], curves.SC_FRONT, curves.HDC_POST, curves.DC_POST, ...[2, 3, 4].map(curves.createTallPost)];
+/** How far the foot of a post stitch stands out from the fabric. */
+const POST_OFFSETS = { raised: 0.68, recessed: -0.3 };
+/** Rows in one loop fold like an accordion by this much. */
+const RIB_DEPTH = 0.3;
+/** The yarn inside dense fabric, which keeps the background from showing through. */
+const FILLING = { radius: 0.3, outward: -0.26, brightness: 0.55 };
+
+function addCurves(
+  { segments, color, random }: Brush,
+  stitchCurves: readonly curves.Curve[],
+  mapPoint: CurveMap,
+): void {
+  for (const curve of stitchCurves) segments.addStrand(curve.map(mapPoint), YARN_RADIUS * (1 + 0.07 * random()), color);
+}
+
+function addChain(brush: Brush, center: Vector, span: Vector, normal: Vector): void {
+  const side = normalizeVector(getCrossProduct(normal, span));
+  addCurves(brush, curves.CHAIN, ([x, y, z]) =>
+    addVectors(addVectors(addVectors(center, span, x), side, y), normal, z),
+  );
+}
+
+/** Returns the outward offset of the stitch at its base and at its top. */
+function getRelief({ stitch: { stitch, loop }, isReversed }: StitchFrame): [atBase: number, atTop: number] {
+  if (stitch?.post) {
+    const offset = (stitch.post === 'front') !== isReversed ? POST_OFFSETS.raised : POST_OFFSETS.recessed;
+    return [offset, 0.65 * offset];
+  }
+  if (stitch?.id === 'spike') return [0.4, 0.2];
+  if (loop === 'both') return [0, 0];
+  const depth = (loop === 'front') === isReversed ? -RIB_DEPTH : RIB_DEPTH;
+  return [depth, isReversed ? -depth : 0];
+}
+
+/** Maps curve coordinates onto `frame`, with the small irregularities of handwork. */
+function createCurveMap(frame: StitchFrame, random: Random, legOffset = ZERO): CurveMap {
+  const { base, middle, top, normal, width, isFanned, isReversed } = frame;
+  const perpendicular = getCrossProduct(getUnitVector(base, top), normal);
+  const alignedAcross = scaleVector(frame.across, getDotProduct(frame.across, perpendicular) < 0 ? -1 : 1);
+  const across = scaleVector(
+    normalizeVector(mixVectors(alignedAcross, perpendicular, isFanned ? 0.5 : 0.15)),
+    isReversed ? -width : width,
+  );
+  const bow = subtractVectors(middle, mixVectors(base, top, 0.5));
+  const foot = addVectors(base, legOffset, 0.85);
+  const [shiftAcross, shiftAlong, shiftOutward, shear] = [
+    0.035 * random(),
+    0.025 * random(),
+    0.05 * random(),
+    0.07 * random(),
+  ];
+
+  return ([x, y, z]) => {
+    const along = y + shiftAlong;
+    const taper = isFanned ? clamp(0.6 + 0.6 * along, 0.6, 1) : 1;
+    const center = addVectors(mixVectors(foot, top, along), bow, Math.max(-1, 4 * along * (1 - along)));
+    const offset = x * taper + shiftAcross + shear * (along - 0.5) + 0.02 * random();
+    return addVectors(addVectors(center, across, offset), normal, z + shiftOutward + 0.02 * random());
+  };
+}
+
+function addPost(brush: Brush, frame: StitchFrame): void {
+  const { stitch } = frame.stitch;
+  const height = stitch?.height ?? 1;
+  const post =
+    height === 1 && frame.isReversed && stitch?.id !== 'spike' ? curves.SC_BACK : (POSTS_BY_HEIGHT[height] ?? []);
+  const [baseRelief, topRelief] = getRelief(frame);
+  // A post stitch starts around the stitch below, and a spike stitch a row lower still.
+  const reach = stitch?.id === 'spike' ? 0.9 : Number(Boolean(stitch?.post)) * 0.16;
+  const legOffsets =
+    frame.legOffsets.length > 0 && (height > 1 || frame.legOffsets.length > 2) ? frame.legOffsets : [ZERO];
+  for (const legOffset of legOffsets) {
+    const mapPoint = createCurveMap(frame, brush.random, legOffset);
+    addCurves(brush, post, ([x, y, z]) =>
+      mapPoint([x, y - reach * (1 - y), z + interpolate(baseRelief, topRelief, y)]),
+    );
+  }
+}
+
+function addPicot(brush: Brush, { base, top, across, normal }: StitchFrame): void {
+  const up = getUnitVector(base, top);
+  for (const side of [-1, 0, 1]) {
+    const center = addVectors(addVectors(top, up, side === 0 ? 1.1 : 0.55), across, 0.3 * side);
+    addChain(brush, center, side === 0 ? scaleVector(across, 0.6) : scaleVector(up, -0.75 * side), normal);
+  }
+}
+
+/** Adds the strands of one stitch. `frame.normal` must point out of the side that is seen. */
+export function addStitch(brush: Brush, frame: StitchFrame): void {
+  const { base, top, normal, across, width, isDense, isReversed } = frame;
+  const { kind, stitch, stitchCount, loop, hasPicot } = frame.stitch;
+  const mapPoint = createCurveMap(frame, brush.random);
+  const fillingColor = scaleVector(brush.color, FILLING.brightness);
+  if (hasPicot) addPicot(brush, frame);
+  for (const x of isDense ? [-0.25, 0.25] : []) {
+    const outward = FILLING.outward + Math.min(0, getRelief(frame)[0]);
+    brush.segments.addCapsule(
+      mapPoint([x, 0.1, outward]),
+      mapPoint([x, 0.8, outward]),
+      FILLING.radius,
+      fillingColor,
+      'thread',
+    );
+  }
+  if (kind === 'chain')
+    return addChain(brush, mixVectors(top, base, 0.3), scaleVector(across, Math.max(0.85, width)), normal);
+  if (kind === 'turningChain') {
+    const span = scaleVector(subtractVectors(top, base), 1 / stitchCount);
+    for (let index = 0; index < stitchCount; index++)
+      addChain(brush, addVectors(base, span, index + 0.4), span, normal);
+    return addCurves(brush, curves.TOP_LOOPS, mapPoint);
+  }
+
+  const bulge = stitch && BULGES[stitch.id];
+  if (bulge) {
+    const center = mapPoint([0, 0.5, bulge.coreRadius]);
+    addCurves(brush, bulge.strands, mapPoint);
+    brush.segments.addCapsule(center, center, bulge.coreRadius, fillingColor, 'matte');
+  } else {
+    addPost(brush, frame);
+  }
+  addCurves(brush, curves.TOP_LOOPS, mapPoint);
+  if (loop !== 'both' && (loop === 'front') === isReversed) addCurves(brush, [curves.FREE_LOOP], mapPoint);
+  if (stitch?.id === 'loop') {
+    const [swayAcross, swayAlong] = [0.35 * brush.random(), 0.35 * brush.random()];
+    addCurves(brush, [curves.PILE_LOOP], ([x, y, z]) => mapPoint([x + swayAcross * z, y + swayAlong * z, z]));
+  }
+}
