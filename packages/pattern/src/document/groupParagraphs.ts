@@ -4,7 +4,7 @@ import { listRowContexts } from './listRowContexts';
 import type { RowLabel } from './parseRowLabel';
 import { createRecognitionState, isRowLabel, isUnlabeledRow, type RecognitionState } from './recognizeRows';
 import type { Line } from './splitLines';
-import { isInstruction } from './vocabulary';
+import { isInstruction, worksStitch } from './vocabulary';
 
 /** The lines of one row, heading or piece of prose. */
 export interface Paragraph {
@@ -63,14 +63,22 @@ function addHeading(line: Line, state: GroupingState): void {
   state.isInFrontMatter = isFrontMatterHeading(line.foldedText);
 }
 
-function addUnlabeledLine(line: Line, state: GroupingState): void {
+/** An instruction without a total is a row when it stands in a list of unlabelled rows. */
+function isBetweenUnlabeledRows(state: GroupingState, context: RowContext | undefined): boolean {
+  const paragraph = state.paragraphs.at(-1);
+  return paragraph?.kind === 'row' && paragraph.label === null && context?.leadsToTotal === true;
+}
+
+function addUnlabeledLine(line: Line, state: GroupingState, context: RowContext | undefined): void {
+  const acceptsUnlabeledRows =
+    state.acceptsUnlabeledRows || (isBetweenUnlabeledRows(state, context) && worksStitch(line.foldedText));
   const headingLength = measureInlineHeading(line.foldedText);
   if (headingLength > 0) {
     const boundary = line.start + headingLength;
     addHeading({ ...line, foldedText: line.foldedText.slice(0, headingLength), end: boundary }, state);
     const rest = { ...line, foldedText: line.foldedText.slice(headingLength), start: boundary };
     state.paragraphs.push({ kind: 'prose', label: null, lines: [rest] });
-  } else if (isUnlabeledRow(line, state)) {
+  } else if (isUnlabeledRow(line, { ...state, acceptsUnlabeledRows })) {
     state.paragraphs.push({ kind: 'row', label: null, lines: [line] });
   } else if (isHeading(line) && !(state.isInFrontMatter && line.marker === 'bullet')) {
     addHeading(line, state);
@@ -95,7 +103,7 @@ function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs:
     } else if (paragraph && context && continuesParagraph(paragraph, line, context)) {
       paragraph.lines.push(line);
     } else {
-      addUnlabeledLine(line, state);
+      addUnlabeledLine(line, state, context);
     }
   });
   // "Next 2 rows:" directly above "Row 1:" introduces rows and is not one.

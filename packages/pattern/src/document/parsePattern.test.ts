@@ -26,6 +26,9 @@ describe('row labels', () => {
     ['Rows 5-6 (8, 10): 9 sc', [5, 6]],
     ['3rd rnd: 9 sc', [3]],
     ['6th to 8th rows: 9 sc', [6, 7, 8]],
+    ['From 6th to 8th round: 9 sc', [6, 7, 8]],
+    ['2nd set-up rnd: 9 sc', [2]],
+    ['Rw 3: 9 sc', [3]],
     ['2nd row--9 sc', [2]],
     ['Third round: 9 sc', [3]],
     ['3) 9 sc', [3]],
@@ -111,6 +114,10 @@ describe('rows without labels', () => {
       '[sc, inc] × 6 (18)',
       'sc in each st',
     ]);
+  });
+
+  it('reads a row without a total between bare rows in a text that has labels', () => {
+    expect(listRowTexts('R1: 6 sc in ring (6)\n- 6 inc (12)\n- sc around\n- 6 dec (6)')).toContain('sc around');
   });
 
   it('reads a bare row after a labelled one', () => {

@@ -34,10 +34,11 @@ const ROW_NAME =
 /** The first word of "Handle round:". */
 const OTHER_ROW_NAME = /(?!each|every|per|this|the|one)[a-z]+(?= +(?:row|round|rnd) *:)/y;
 const NUMBERED_ROW_NAME = /(?:inc|increase|dec|decrease|short|foundation|set[- ]?up|for)\b/y;
+const ROW_NAME_AFTER_NUMBER = new RegExp(`${NUMBERED_ROW_NAME.source}(?= +(?:row|round|rnd)s? *[:(])`, 'y');
 const ALTERNATE_ROWS = /(?:and|&) +(?:(?:all|every|each|following|foll) +)*(?:alt|alternate|other|even|odd|[rw]s)\b/y;
 const ALTERNATE_ROWS_AFTER_UNIT = new RegExp(`${ALTERNATE_ROWS.source}[a-z -]* (?:row|round|rnd)s?\\b`, 'y');
 const ALTERNATE_WORD = / (?:alt|other|even|odd|[rw]s )/;
-const BARE_NUMBER_PREFIX = /step\b|#|\((?=\d+\) +[\w([*])/y;
+const BARE_NUMBER_PREFIX = /step\b|from(?= +\d+(?:st|nd|rd|th) +to )|#|\((?=\d+\) +[\w([*])/y;
 const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
 /** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
@@ -60,7 +61,7 @@ function readUnitFirstHead(scanner: Scanner): LabelHead | null {
   return rowNumbers && { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };
 }
 
-/** Reads "3rd rnd", "6 to 9 rows" or a bare "6-9", "(6)" or "Step 6". */
+/** Reads "3rd rnd", "1st set-up rnd", "6 to 9 rows" or a bare "6-9", "(6)" or "Step 6". */
 function readNumberFirstHead(scanner: Scanner): LabelHead | null {
   scanner.accept(BARE_NUMBER_PREFIX);
   const startsWithDigit = scanner.isAt(/\d/y);
@@ -75,6 +76,7 @@ function readNumberFirstHead(scanner: Scanner): LabelHead | null {
   const numbersEnd = scanner.offset;
   scanner.accept(/\./y);
   scanner.accept(ALTERNATE_ROWS);
+  scanner.accept(ROW_NAME_AFTER_NUMBER);
   const unitWord = readUnitWord(scanner);
   if (unitWord !== null) {
     return { form: 'worded', rowNumbers, rowCount: rowNumbers.length, unit: unitWord.unit };

@@ -32,7 +32,9 @@ const ARTICLE = /the\b/y;
 const LAST = /(?:last|previous|prev|preceding|these|this|above)\b/y;
 const SECTION_PREPOSITION = /(?:of|from|(?:(?:the )?same +)?as(?: +(?:given +)?for)?)(?: +the)?\b/y;
 const SECTION_NAME =
-  /(?!est|before|above|follows|set\b|usual|pat|r(?:ow|ound|nd))[a-z]+(?: +(?!until|once|twice|for\b|over\b)[a-z]+){0,2}(?: +#?\d\b)?(?= *(?:[-.,;:([]|over\b|$))/y;
+  /(?!est|before|above|follows|set\b|usual|pat|r(?:ow|ound|nd))(?:\d(?:st|nd|rd|th) +(?!r(?:ow|ound|nd)))?[a-z]+(?: +(?!until|once|twice|for\b|over\b)[a-z]+){0,2}(?: +#?\d\b)?(?= *(?:[-.,;:([]|over\b|$))/y;
+/** "Work 1st row of Chart" names a row of a picture. */
+const OF_CHART = /(?:of|from|in)(?: +\w+)?? +(?:chart|graph|diagram)\b/y;
 const ORDINAL_SUFFIX = /st|nd|rd|th/;
 const TURNING_CHAIN_OPENING = /^(?:turn|ch)/;
 const ONE_PASS: ReferenceExtent = { kind: 'passes', passCounts: [1] };
@@ -112,7 +114,7 @@ export function parseRowReference(foldedText: string, offset = 0): ParsedRowRefe
     return readPieceReference(scanner);
   }
   const rows = readReferencedRows(scanner);
-  if (rows === null) {
+  if (rows === null || scanner.isAt(OF_CHART)) {
     return null;
   }
   const sectionName = readSectionName(scanner);

@@ -8,7 +8,7 @@ const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth nint
 
 const DIGITS = /\d{1,6}(?!\d)(?: ?(?:nd|rd|th)\b|st\b)?/y;
 const NUMBER_WORD = new RegExp(`(?:${[...CARDINAL_WORDS, ...ORDINAL_WORDS].join('|')})\\b`, 'y');
-const UNIT = /(?:row|round|rnd|rd|r)(?:s|\(s\)|'s)?(?![a-z])\.?(?: ?#)?/y;
+const UNIT = /(?:row|round|rnd|rd|rw|r)(?:s|\(s\)|'s)?(?![a-z])\.?(?: ?#)?/y;
 const RANGE_SEPARATOR = /\.? *(?:--?|~|(?:to|through|thru)\b)/y;
 const LIST_SEPARATOR = /(?:, *)?(?:and\b|&)|[,+/]/y;
 
@@ -34,7 +34,7 @@ export function readUnitWord(scanner: Scanner): UnitWord | null {
     return null;
   }
   const isPlural = word.includes('s');
-  if (word.startsWith('row')) {
+  if (word.includes('w')) {
     return { unit: 'row', isPlural };
   }
   return { unit: word.includes('d') ? 'round' : null, isPlural };

@@ -54,3 +54,15 @@ it('looks in the section that the reference names', () => {
   const text = 'Head\nRnd 1: 6 sc in ring\nTail\nRnd 1: 4 sc in ring\nBody\nRnd 1: Work as Rnd 1 of Head.';
   expect(listRows(text).at(-1).reference.targets).toMatchObject([{ row: { text: '6 sc in ring' } }]);
 });
+
+it.each([
+  ['1st Triangle:', 'Work as for 1st Triangle.'],
+  ['Head', 'Rep Rnd 1 of Big Bear head.'],
+])('finds the section %j from %j', (heading, instruction) => {
+  const text = `${heading}\nRnd 1: 6 sc in ring\nTail\nRnd 1: 4 sc in ring\nBody\nRnd 1: ${instruction}`;
+  expect(listRows(text).at(-1).reference.targets).toMatchObject([{ row: { text: '6 sc in ring' } }]);
+});
+
+it('does not read a row of a chart as a reference', () => {
+  expect(listRows(`${TWO_ROWS}Row 3: Work 1st row of Chart across.`).at(-1).reference).toBeFalsy();
+});

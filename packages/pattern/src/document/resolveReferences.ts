@@ -21,9 +21,14 @@ interface History {
 const REFERENCE_WORD = /\b(?:as|rows?|rounds?|rnds?|rds?|r ?\d+)(?![a-z])|[^ -~]/i;
 const SENTENCE_START = /^|[.:;!] +|, +(?=rep)/g;
 
+/** "Papa Bear head" names the section "Head", and "head" names the section "Head and body". */
+function matchesSectionName(foldedName: string, sectionName: string): boolean {
+  return foldedName.includes(sectionName) || sectionName.endsWith(` ${foldedName}`);
+}
+
 /** An unknown name can only mean a first section that has no heading. */
 function findNamedSections(sections: SectionHistory[], sectionName: string | null): SectionHistory[] {
-  const namedSections = sections.filter(({ foldedName }) => foldedName.includes(sectionName ?? ''));
+  const namedSections = sections.filter(({ foldedName }) => matchesSectionName(foldedName, sectionName ?? ''));
   return namedSections.length > 0 ? namedSections : sections.slice(0, 1).filter(({ foldedName }) => foldedName === '');
 }
 

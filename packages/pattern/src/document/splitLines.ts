@@ -21,7 +21,7 @@ const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*
 const ASTERISK_BULLET = /^\*+ *(?=[a-z\d -]+(?:row|rnd)s?:|r[a-z]* ?\d)|^\* +(?=\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const INLINE_LABEL_START =
-  /[-*: .)\]](?:(?:rows?|rounds?|rnds?|r) {0,12}\d|\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) {1,12}(?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
+  /[-*: .)\]](?:(?:rows?|rounds?|rnds?|r) {0,12}\d|(?:(?<=\. )from )?\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) {1,12}(?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
   /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
