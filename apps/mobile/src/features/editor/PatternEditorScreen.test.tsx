@@ -1,0 +1,24 @@
+import { createFakeServices } from '@crochet/fakes/createFakeServices';
+import { screen } from '@testing-library/react-native';
+
+import { enterText, openTab, pressButton, renderApp } from '../../testing/renderApp';
+import { storeProject } from '../tracker/testing/builders';
+
+it("keeps a project's position and note on their row when a missing row is inserted before it", async () => {
+  const services = createFakeServices();
+  storeProject(services, { name: 'Scarf', text: 'Row 1: sc 10 (10)\nRow 2: hdc 10 (10)', rowNumber: 2 });
+  await renderApp(services);
+  await openTab('Projects');
+  await pressButton('Scarf');
+  await pressButton('Note');
+  await enterText('Your note', 'Keep it loose');
+  await pressButton('Save note');
+
+  await pressButton('Project menu');
+  await pressButton('Correct this row');
+  await enterText('Rows and steps, one on each line', 'Row 1: sc 10 (10)\nRow 2: dc 10 (10)\nRow 3: hdc 10 (10)');
+  await pressButton('Save pattern');
+
+  expect(await screen.findByText('Row 3 of 3')).toBeVisible();
+  expect(screen.getByText('Keep it loose')).toBeVisible();
+});
