@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { TEMPORARY_DIRECTORY } from '../services/FileSystem';
 import { moveDeviceOnlyData } from './moveDeviceOnlyData';
 import { type DeviceContext, openStores, type StorageServices, type Stores } from './openStores';
 import { StorageError, type StorageErrorHandler } from './StorageError';
@@ -85,11 +86,22 @@ export class DeviceStorage {
 
   /** Carries out the recorded changes. Call it when no screen uses a closed instance any more. */
   completeChanges(): void {
-    try {
+    this.tryWrite(REGISTRY.name, () => {
       this.eraseClosedInstances();
       this.restoreRetainedData();
+    });
+  }
+
+  deleteTemporaryFiles(): void {
+    this.tryWrite(TEMPORARY_DIRECTORY, () => this.context.services.files.deleteDirectory(TEMPORARY_DIRECTORY));
+  }
+
+  /** A failure must not prevent the launch. The next launch tries again. */
+  private tryWrite(key: string, write: () => void): void {
+    try {
+      write();
     } catch (error) {
-      this.context.onError(new StorageError('write_failed', REGISTRY.name, error));
+      this.context.onError(new StorageError('write_failed', key, error));
     }
   }
 

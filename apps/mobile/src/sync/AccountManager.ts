@@ -12,7 +12,6 @@ import { ApiClient } from '../api/ApiClient';
 import { AuthSession } from '../api/AuthSession';
 import { REMOTE_CONFIG } from '../api/remoteConfig';
 import { Emitter } from '../services/Emitter';
-import { TEMPORARY_DIRECTORY } from '../services/FileSystem';
 import type { Services } from '../services/Services';
 import { DeviceStorage } from '../storage/DeviceStorage';
 import type { StorageServices } from '../storage/openStores';
@@ -76,7 +75,7 @@ export class AccountManager {
 
   /** Call at launch, and once the screens of replaced stores have made their last write. */
   cleanUpStorage(): void {
-    this.services.files.deleteDirectory(TEMPORARY_DIRECTORY);
+    this.deviceStorage.deleteTemporaryFiles();
     this.deviceStorage.completeChanges();
   }
 

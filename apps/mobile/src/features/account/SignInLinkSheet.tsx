@@ -24,6 +24,7 @@ export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactE
   const { status, user } = useAuthState();
   const completeSignIn = useCompleteSignIn();
   const [linkRequest] = useStoredValue(LINK_REQUEST);
+  const isTrustedEmail = (email: string): boolean => email === linkRequest?.email || email === user?.email;
   const verification = useMutation({
     mutationFn: () => api.request(verifyMagicLinkEndpoint, { body: { code } }),
     onSuccess: (session) => {
@@ -34,7 +35,7 @@ export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactE
   const inspection = useMutation({
     mutationFn: () => api.request(inspectMagicLinkEndpoint, { body: { code } }),
     onSuccess: ({ email }) => {
-      if (email === linkRequest?.email) {
+      if (isTrustedEmail(email)) {
         verification.mutate();
       }
     },
@@ -56,7 +57,7 @@ export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactE
     );
   }
   const email = inspection.data?.email;
-  if (email === undefined || email === linkRequest?.email || !verification.isIdle) {
+  if (email === undefined || isTrustedEmail(email) || !verification.isIdle) {
     return (
       <Sheet title="Signing you in" onClose={onClose}>
         <ActivityIndicator size="large" />
@@ -68,7 +69,7 @@ export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactE
       <Text variant="bodyBold">{email}</Text>
       <Text>
         This sign-in link was not asked for on this device.{' '}
-        {status === 'local' || user.email === email
+        {status === 'local'
           ? 'If you continue, the projects, notes and photos on this device move into that account.'
           : 'If you continue, you are signed out of your current account. Its data stays with it.'}
       </Text>

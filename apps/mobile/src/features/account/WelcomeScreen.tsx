@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { Image, Keyboard, StyleSheet } from 'react-native';
 
 import appIcon from '../../../assets/icon.png';
 import { useStoredValue } from '../../hooks/useStoredValue';
@@ -12,26 +12,35 @@ import { AccountDeletedNotice } from './AccountDeletedNotice';
 import { SignInMethods } from './SignInMethods';
 import { HAS_SKIPPED_SIGN_IN } from './signInValues';
 
-/** Sign-in at the first launch. */
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** Sign-in at the first launch. The introduction is hidden while the keyboard is open, so that the form fits. */
 export function WelcomeScreen(): ReactElement {
   const [, setHasSkippedSignIn] = useStoredValue(HAS_SKIPPED_SIGN_IN);
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   return (
     <Screen>
       <AccountDeletedNotice />
-      <VStack align="center" justify="center" style={styles.introduction}>
+      <VStack align="center" justify="center" style={isKeyboardVisible ? styles.hidden : styles.introduction}>
         <Image source={appIcon} aria-hidden style={styles.icon} />
         <Heading variant="title" align="center">
-          Never lose your place
+          Crochet Companion
         </Heading>
         <Text color="textSecondary" align="center">
-          Sign in to keep your projects, notes and photos safe, and pick up on any device.
+          Never lose your place. Sign in to keep your work safe on all of your devices.
         </Text>
       </VStack>
       <SignInMethods />
       <VStack gap="none">
         <Button label="Continue without account" variant="text" onPress={() => setHasSkippedSignIn(true)} />
         <Text variant="caption" color="textSecondary" align="center">
-          Everything stays on this device. You can sign in later.
+          Everything then stays on this device.
         </Text>
       </VStack>
     </Screen>
@@ -40,5 +49,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, paddingVertical: SPACING.lg },
+  hidden: { display: 'none' },
   icon: { width: 104, height: 104, marginBottom: SPACING.sm, borderRadius: RADIUS.sheet },
 });

@@ -52,7 +52,10 @@ export class TarWriter {
   private addEntry(name: string, byteCount: number, appendContent: () => void): void {
     this.files.appendBytes(this.path, createHeader(name, byteCount, this.time));
     appendContent();
-    this.files.appendBytes(this.path, new Uint8Array(roundUpToBlock(byteCount) - byteCount));
+    const paddingBytes = roundUpToBlock(byteCount) - byteCount;
+    if (paddingBytes > 0) {
+      this.files.appendBytes(this.path, new Uint8Array(paddingBytes));
+    }
   }
 }
 
