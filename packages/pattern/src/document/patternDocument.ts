@@ -29,6 +29,8 @@ export interface RowReference {
 export interface ReferenceTarget {
   row: DocumentRow;
   rowNumber: number;
+  /** The references that lead to `row`, outermost first. One such as "With B, rep Row 2" changes how it is worked. */
+  referringRows: DocumentRow[];
 }
 
 /** One written instruction. `text` excludes the label and includes the stated total. */

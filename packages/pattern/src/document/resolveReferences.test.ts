@@ -39,6 +39,12 @@ it('follows a reference to a row that is itself a reference', () => {
   expect(reference.targets).toMatchObject([{ row: { text: '9 sc (9)' } }]);
 });
 
+it('lists the references that lead to a target, outermost first', () => {
+  const text = `${TWO_ROWS}Row 3: With B, rep Row 2.\nRow 4: Rep Row 3.\nRow 5: Rep Row 4.`;
+  const [target] = listRows(text).at(-1).reference.targets;
+  expect(target.referringRows).toMatchObject([{ rowNumbers: [4] }, { rowNumbers: [3] }]);
+});
+
 it('resolves the rows of another piece up to a given one', () => {
   const text =
     'Head\nRnd 1: 6 sc in ring\nRnd 2: 6 inc\nRnd 3: 12 sc\nBody\nWork same as Head through Rnd 2.\nRnd 3: 12 inc';

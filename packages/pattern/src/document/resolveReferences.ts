@@ -19,6 +19,8 @@ interface History {
 
 /** Text without one of these words is not parsed. A non-ASCII character can fold to such a word. */
 const REFERENCE_WORD = /\b(?:as|rows?|rounds?|rnds?|rds?|r ?\d+)(?![a-z])|[^ -~]/i;
+/** Keeps the cost linear when each row refers to the one before it. */
+const MAX_REFERRING_ROW_COUNT = 8;
 const SENTENCE_START = /^|[.:;!] +|, +(?=rep)/g;
 
 /** "Papa Bear head" names the section "Head", and "head" names the section "Head and body". */
@@ -60,6 +62,10 @@ function findReferenceInRow({ text, rowNumbers }: DocumentRow): ParsedRowReferen
   return parseRowReference(foldedText) ?? parseSameRowsReference(foldedText, rowNumbers);
 }
 
+function addReferringRow(target: ReferenceTarget | undefined, row: DocumentRow): ReferenceTarget | undefined {
+  return target && { ...target, referringRows: [row, ...target.referringRows].slice(0, MAX_REFERRING_ROW_COUNT) };
+}
+
 function resolveRow(row: DocumentRow, history: History): void {
   const parsed = REFERENCE_WORD.test(row.text) ? findReferenceInRow(row) : null;
   const targets = parsed && findTargets(parsed, history);
@@ -76,7 +82,9 @@ function resolveRow(row: DocumentRow, history: History): void {
     };
   }
   row.rowNumbers.forEach((rowNumber, index) => {
-    recordRow(history, rowNumber, targets === null ? { row, rowNumber } : targets[index % targets.length]);
+    const target =
+      targets === null ? { row, rowNumber, referringRows: [] } : addReferringRow(targets[index % targets.length], row);
+    recordRow(history, rowNumber, target);
   });
 }
 
