@@ -12,7 +12,7 @@ export class FakeClock implements Clock {
   private timers: Timer[] = [];
   private nextTimerId = 1;
 
-  constructor(private time: number = Date.now()) {}
+  constructor(private time = Date.now()) {}
 
   getTime = (): number => this.time;
 

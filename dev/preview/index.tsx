@@ -19,7 +19,7 @@ const files = new BrowserFileSystem();
 const fileLoading = files.loadFiles();
 
 // `navigator.onLine` is false on a machine that has only loopback, so only its changes are followed.
-const network = new FakeNetwork(process.env.EXPO_PUBLIC_API_URL as string | undefined);
+const network = new FakeNetwork(process.env.EXPO_PUBLIC_API_URL);
 addEventListener('offline', () => network.setAirplaneMode(true));
 addEventListener('online', () => network.setAirplaneMode(false));
 

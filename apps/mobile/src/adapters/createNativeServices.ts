@@ -23,7 +23,6 @@ import { nativePhotoPicker } from './nativePhotoPicker';
 import { systemClock } from './systemClock';
 
 export function createNativeServices(): Services {
-  const serverUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
   return {
     appLifecycle: nativeAppLifecycle,
     clipboard: expoClipboard,
@@ -35,7 +34,7 @@ export function createNativeServices(): Services {
     identityProviders: createIdentityProviders(),
     keepAwake: expoKeepAwake,
     links: nativeLinks,
-    network: createNetInfoNetwork(serverUrl ?? '', nativeAppLifecycle),
+    network: createNetInfoNetwork(process.env.EXPO_PUBLIC_API_URL ?? '', nativeAppLifecycle),
     pdfViewer: nativePdfViewer,
     photoPicker: nativePhotoPicker,
     printer: expoPrinter,
