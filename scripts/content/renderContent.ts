@@ -13,7 +13,7 @@ import { getImageStamp, getImageState } from './imageHash';
 import { forEachPattern, reportProblem, resolveArgumentPath } from './patternFiles';
 
 const DEFAULT_OUTPUT_DIRECTORY = '.data/drafts';
-const WEBP_QUALITY = 72;
+const WEBP_QUALITY = 76;
 
 function renderPattern(pattern: Pattern, quality: RenderQuality): ReturnType<typeof sharp> {
   return sharp(renderImage(pattern, quality), { raw: { width: quality.sizePx, height: quality.sizePx, channels: 3 } });

@@ -34,8 +34,8 @@ export interface Camera {
 const COVERAGE = 0.83;
 /** In diagonals of the subject, or in widths of a close-up. */
 const DISTANCE = 2.4;
-/** A strap leaves the image above this multiple of the size of its bag. */
-const MAX_STRAP_HEIGHT = 0.85;
+/** In sizes of the bag. A strap that rises above `maximum` leaves the image, and only `cropped` of it is framed. */
+const STRAP_HEIGHTS = { maximum: 0.85, cropped: 0.3 };
 
 export function getSphericalDirection(azimuthDegrees: number, elevationDegrees: number): Vector {
   const [azimuth, elevation] = [toRadians(azimuthDegrees), toRadians(elevationDegrees)];
@@ -56,7 +56,9 @@ export function projectPosition(camera: Camera, position: Vector): Vector {
 
 function listFramedPositions({ frames, ornaments, bodySamples }: Stage, right: Vector, up: Vector): Vector[] {
   const body = getBox(bodySamples);
-  const maxY = body.maximum[1] + MAX_STRAP_HEIGHT * Math.max(...body.size);
+  const getStrapY = (height: number): number => body.maximum[1] + height * Math.max(...body.size);
+ const highestY = getStrapY(STRAP_HEIGHTS.maximum);
+ const maxY = frames.some(({ top }) => top[1] > highestY) ? getStrapY(STRAP_HEIGHTS.cropped) : Infinity;
   const ornamentPositions = ornaments.flatMap((ornament) =>
     ornament.kind === 'strand'
       ? ornament.points

@@ -18,7 +18,7 @@ import {
 } from '@crochet/geometry/model';
 import type { PatternContent } from '@crochet/pattern';
 
-import { listStitchFrames, type StitchFrame } from '../yarn/stitchFrame';
+import { listStitchFrames, orientOutwards, type StitchFrame } from '../yarn/stitchFrame';
 import { choosePose, createPose, type Pose } from './poses';
 
 /** Everything that an image shows, standing on the plane y = 0. */
@@ -82,9 +82,7 @@ function poseItem(item: Item, copyIndex: number, content: PatternContent): Stage
   );
   return {
     ...pose,
-    frames: item.layers.flatMap(({ listRows, surface }) =>
-      listStitchFrames(listRows(), (point) => warp(surface(point))),
-    ),
+    frames: item.layers.flatMap(({ listRows, surface, isClosed }) => { const frames = listStitchFrames(listRows(), (point) => warp(surface(point))); return isClosed ? orientOutwards(frames) : frames; }),
     ornaments: item.listOrnaments().map((ornament) => warpOrnament(ornament, warp)),
     bodySamples: item.bodySamples.map(warp),
   };

@@ -1,4 +1,4 @@
-import { chainWarps, getGaussian, type Item, type Vector, type Warp } from '@crochet/geometry/model';
+import { chainWarps, findMaximum, getBox, getGaussian, toRadians, type Item, type Vector, type Warp } from '@crochet/geometry/model';
 import type { AssemblyView, Category } from '@crochet/pattern';
 
 import { createLoop } from './createLoop';
@@ -17,8 +17,8 @@ export interface Pose {
 }
 
 /** A close-up shows about this many stitches across. */
-const CLOSE_UP_WIDTH = 78;
-const STACK_LAYER_SPACING = 2.6;
+const CLOSE_UP_WIDTH = 68;
+const STACK_LAYER_SPACING = 1.9;
 const MIN_STRIP_ASPECT_RATIO = 3.5;
 
 const layDown: Warp = ([x, y, z]) => [x, z, -y];
@@ -59,19 +59,41 @@ function createDrapeRidges(viewWidth: number): Warp {
   );
 }
 
+/** Folds a blanket in half and then in three, like a Z, so that its edge lies on top of a rounded fold. */
 function createStack([width, length]: Vector): Pose {
   const spacing = STACK_LAYER_SPACING;
+  const turnOver: Warp = ([x, y, z]) => [x, -y, spacing - z];
   const folds = [
-    createFold(0, spacing),
-    rotateWarp(createFold(-2, 3 * spacing), 90),
-    rotateWarp(createFold(length / 4 - 5 * spacing, 7 * spacing), 180),
+    rotateWarp(createFold(1.5, spacing), -90),
+    createSlantedFold(0.2 * length, 3, 3 * spacing),
+    turnOver,
+    createFold(0.18 * length, 3 * spacing),
+    turnOver,
   ];
-  return { ...createFlatPose(34, ...folds, createRipples(0.4 * width)), azimuth: 24 };
+  const pose = createFlatPose(40, ...folds, createRipples(0.3 * width));
+  return { ...pose, azimuth: 22, focus: { center: [-0.22 * width, 0, 0.02 * length], width: 0.5 * width + 0.17 * length } };
+}
+
+/** Hangs a shawl around a cone, as it is seen from behind on the shoulders. */
+function createCape({ bodySamples }: Item, [width, height]: Vector): Pose {
+  const { center } = getBox(bodySamples);
+  const wingTip = findMaximum(bodySamples, ([x]) => Math.abs(x - center[0]));
+  const neckSide = wingTip[1] > center[1] ? 1 : -1;
+  const neckDistance = 0.13 * width;
+  const coneSine = 0.44;
+  const warp: Warp = ([x, y, z]) => {
+    const drop = height / 2 - neckSide * y + neckDistance;
+    const slant = Math.hypot(x, drop);
+    const angle = Math.atan2(x, drop) / coneSine;
+    const radius = slant * coneSine * (1 + ((0.13 * slant) / width) * Math.cos(7 * angle)) + z;
+    return [1.15 * radius * Math.sin(angle), -slant * Math.sqrt(1 - coneSine ** 2), 0.8 * radius * Math.cos(angle)];
+  };
+  return { warp, elevation: 14 };
 }
 
 /** Folds a strip at `foldY`, so that the folded part lies at an angle of twice `degrees` to the rest. */
 function createSlantedFold(foldY: number, degrees: number, height: number): Warp {
-  return rotateWarp(createFold(foldY * Math.cos((degrees * Math.PI) / 180), height), degrees);
+  return rotateWarp(createFold(foldY * Math.cos(toRadians(degrees)), height), degrees);
 }
 
 /** Lets a standing tube sag into soft folds, lower at the front. */
@@ -139,20 +161,20 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
 export function choosePose({ root }: Item, [width, length]: Vector, category: Category | undefined): PoseName {
   if (category === 'gloves') return 'lying';
   if (root.shape !== 'flat') return category === 'scarves' ? 'draped' : 'standing';
-  if (category === 'scarves' && Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO) return 'looped';
+  if (category === 'scarves') return Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO ? 'looped' : 'worn';
   const isRectangle = root.definition.motifs !== undefined || root.fabric.start === 'line';
-  return isRectangle && category !== 'scarves' && Math.min(width, length) > 0.7 * CLOSE_UP_WIDTH ? 'draped' : 'lying';
+  return isRectangle && Math.min(width, length) > 0.7 * CLOSE_UP_WIDTH ? 'draped' : 'lying';
 }
 
 /** `size` is that of the item before it is posed. */
-export function createPose(name: PoseName, { root }: Item, size: Vector): Pose {
+export function createPose(name: PoseName, item: Item, size: Vector): Pose {
+ const { root } = item;
   const [width, length] = size;
   switch (name) {
     case 'standing':
       return { warp: chainWarps(), elevation: root.shape === 'firm' ? 24 : 14 };
     case 'lying':
-      return createFlatPose(
-        60,
+      return createFlatPose(66,
         ...(root.shape === 'flat' && Math.max(width, length) > 40
           ? [createRipples(0.4 * Math.max(width, length))]
           : []),
@@ -161,7 +183,8 @@ export function createPose(name: PoseName, { root }: Item, size: Vector): Pose {
       return root.form.kind === 'tube' ? createSlouch(size) : createCornerPose(size, createDrapeRidges, 0.48);
     case 'turnedBack':
       return createCornerPose(size, (viewWidth) => rotateWarp(createFold(-0.36 * viewWidth, 3.4), 196), 0.74);
-    case 'stacked':
+    case 'worn': return createCape(item, size);
+ case 'stacked':
       return createStack(size);
     default: {
       const pose = createStripPose(name, Math.min(width, length), Math.max(width, length));

@@ -32,8 +32,8 @@ export interface Brush {
 type CurveMap = (point: Vector) => Vector;
 
 const BULGES: Partial<Record<StitchId, { strands: curves.Curve[]; coreRadius: number }>> = {
-  bobble: { strands: curves.createBulge(7, 0.85, 1.45, 0.55), coreRadius: 0.66 },
-  popcorn: { strands: curves.createBulge(7, 0.85, 1.4, 0.15), coreRadius: 0.64 },
+  bobble: { strands: curves.createBulge(8, 0.98, 1.6, 0.7), coreRadius: 0.76 },
+  popcorn: { strands: curves.createBulge(8, 1, 1.85, 0.12), coreRadius: 0.8 },
   puff: { strands: curves.createBulge(6, 0.62, 0.85, 0.12), coreRadius: 0.4 },
   cluster: { strands: curves.createBulge(5, 0.55, 0.5, 0.05), coreRadius: 0.25 },
 };
@@ -43,7 +43,7 @@ const POST_OFFSETS = { raised: 0.68, recessed: -0.3 };
 /** Rows in one loop fold like an accordion by this much. */
 const RIB_DEPTH = 0.3;
 /** The yarn inside dense fabric, which keeps the background from showing through. */
-const FILLING = { radius: 0.3, outward: -0.26, brightness: 0.55 };
+const FILLING = { radius: 0.28, outward: -0.22, brightness: 0.62 };
 
 function addCurves(
   { segments, color, random }: Brush,

@@ -1,12 +1,10 @@
 import {
   addScaled,
-  clamp,
-  getSeparation,
+  clamp, getCentroid, getDotProduct, getSeparation, getSum,
   getSurfaceNormal,
   getUnitVector,
   interpolatePoints,
-  subtractVectors,
-  type PhysicalStitch,
+  scaleVector, subtractVectors, type PhysicalStitch,
   type SheetRow,
   type Surface,
   type Vector,
@@ -23,8 +21,9 @@ export interface StitchFrame {
   /** The unit direction of work. */
   across: Vector;
   width: number;
-  /** It points out of either side of the fabric. */
-  normal: Vector;
+  /** It points out of either side of the fabric, unless `isOneSided`. */
+ normal: Vector;
+ isOneSided: boolean;
   isReversed: boolean;
   /** True when it has no chain space near it, so that nothing shows through. */
   isDense: boolean;
@@ -55,8 +54,7 @@ export function listStitchFrames(rows: readonly SheetRow[], surface: Surface): S
         legOffsets: stitch.legBases.map((legBase) => subtractVectors(surface(legBase), surface(stitch.base))),
         across: getUnitVector(start, end),
         width: clamp(getSeparation(start, end), WIDTH_RANGE.minimum, WIDTH_RANGE.maximum),
-        normal: getSurfaceNormal(surface, middlePoint),
-        isReversed,
+        normal: getSurfaceNormal(surface, middlePoint), isOneSided: false, isReversed,
         isDense:
           stitch.kind !== 'chain' &&
           (stitch.stitch?.height === 1 || [-2, -1, 1, 2].every((offset) => stitches[index + offset]?.kind !== 'chain')),
@@ -64,4 +62,11 @@ export function listStitchFrames(rows: readonly SheetRow[], surface: Surface): S
       };
     }),
   );
+}
+
+/** Turns the normals of a closed piece outwards, whether or not its surface is mirrored. */
+export function orientOutwards(frames: readonly StitchFrame[]): StitchFrame[] {
+  const center = getCentroid(frames.map(({ middle }) => middle));
+  const sign = getSum(frames.map(({ middle, normal }) => getDotProduct(normal, subtractVectors(middle, center)))) < 0 ? -1 : 1;
+  return frames.map((frame) => ({ ...frame, normal: scaleVector(frame.normal, sign), isOneSided: true }));
 }

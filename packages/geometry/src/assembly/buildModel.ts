@@ -1,4 +1,4 @@
-import type { PatternContent } from '@crochet/pattern';
+import type { PatternContent, PieceShape } from '@crochet/pattern';
 
 import { resolveYarnColor } from '../chart/drawing/yarnColors';
 import { memoizeByIdentity } from '../chart/memoizeByIdentity';
@@ -20,7 +20,8 @@ export interface Item {
   root: ShapedPiece;
   copyCount: number;
   instances: Instance[];
-  layers: Layer[];
+  /** `isClosed` is true when the inside of the layer cannot be seen. */
+ layers: (Layer & { isClosed: boolean })[];
   /** Points that span the fabric, without straps. */
   bodySamples: Vector[];
   listOrnaments: () => Ornament[];
@@ -33,6 +34,7 @@ export interface Model extends DetailContext {
 
 /** The color of a pattern that names none. */
 const DEFAULT_YARN_HEX = '#c39468';
+const CLOSED_SHAPES: readonly PieceShape[] = ['stuffed', 'flattened', 'ring', 'pillow'];
 
 function createHexLookup(content: PatternContent): DetailContext['getHex'] {
   const usedKeys = buildPieces(content).workedPieces.flatMap(({ fabric }) => listColorKeys(fabric));
@@ -62,7 +64,7 @@ export const buildModel = memoizeByIdentity((content: PatternContent): Model => 
       copyCount: countInstances(root, content),
       instances,
       layers: instances.flatMap(({ piece, warp }) =>
-        piece.form.layers.map(({ listRows, surface }): Layer => ({ listRows, surface: (point) => warp(surface(point)) })),
+        piece.form.layers.map(({ listRows, surface }): Item['layers'][number] => ({ isClosed: CLOSED_SHAPES.includes(piece.shape), listRows, surface: (point) => warp(surface(point)) })),
       ),
       bodySamples: instances.flatMap(({ piece, warp }) => (piece.join === 'ends' ? [] : sampleForm(piece.form).map(warp))),
       listOrnaments: () =>

@@ -1,16 +1,18 @@
-import { expandSection, type PatternContent } from '@crochet/pattern';
+import { expandSections, type PatternContent } from '@crochet/pattern';
 
 import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import { getItem } from '../chart/numbers';
 import { buildStitchGraph } from '../graph/buildStitchGraph';
 import type { Fabric, GraphNode } from '../graph/stitchGraph';
 import type { WorkedPiece } from './piece';
 
 /** Expands every section that has stitches. One without assembly data is a separate item. */
 export const listWorkedPieces = memoizeByIdentity((content: PatternContent): WorkedPiece[] =>
-  content.sections.flatMap((section, sectionIndex) => {
+  expandSections(content).flatMap((expansion, sectionIndex) => {
+ const section = getItem(content.sections, sectionIndex);
     if (section.rows.length === 0) return [];
     const { name, constructionType } = section;
-    const { fabrics, isInRounds } = buildStitchGraph(expandSection(content, sectionIndex), constructionType);
+    const { fabrics, isInRounds } = buildStitchGraph(expansion, constructionType);
     const definition = content.assembly?.pieces.find((piece) => piece.name === name);
     return fabrics
       .filter(({ rows }) => rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'stitch')))

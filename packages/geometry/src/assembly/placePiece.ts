@@ -138,8 +138,8 @@ function encircleParent(piece: ShapedPiece, parent: Instance, location: PieceLoc
 function enterOpening(piece: ShapedPiece, parent: Instance, anchor: Anchor): Anchor {
   const axis = createAxialAnchor(parent, anchor.point, -1).outward;
   const radius = getJoinedPerimeter(piece) / FULL_TURN;
-  const position = addVectors(addVectors(anchor.position, anchor.outward, -1.1 * radius), axis, -1.1 * radius);
-  return { ...anchor, position, outward: normalizeVector(addVectors(axis, anchor.outward, 0.6)), isInOpening: true };
+  const position = addVectors(addVectors(anchor.position, anchor.outward, -0.95 * radius), axis, -0.35 * radius);
+  return { ...anchor, position, outward: normalizeVector(addVectors(axis, anchor.outward, 0.7)), isInOpening: true };
 }
 
 function placeAt(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, location: PieceLocation): Instance[] {
@@ -168,7 +168,7 @@ export function placePiece(piece: ShapedPiece, parent: Instance): Instance[] {
 /** Places a piece without a parent. Balls and top-down hats have Rnd 1 at the top; other tubes grow upwards. */
 export function placeRoot(piece: ShapedPiece, { assembly, category }: PatternContent): Instance {
   const isHat = category === 'hats' || assembly?.fit?.startsWith('head');
-  const startsAtTop = piece.form.kind === 'flat' || (!piece.sheet && piece.fabric.start !== 'line' && (piece.closeEnd === 'gather' || isHat));
+  const startsAtTop = piece.form.kind === 'flat' || (!piece.sheet && (isHat ? piece.fabric.start !== 'line' : piece.fabric.start === 'ring' && piece.closeEnd === 'gather'));
   const axis = resolveDirection(piece.definition.direction ?? (startsAtTop ? 'up' : 'down'), IDENTITY_SYMMETRY);
   const aligned = alignPiece(piece);
   const warp = chainWarps(aligned.warp, createOrientation(piece, aligned, axis, IDENTITY_SYMMETRY));

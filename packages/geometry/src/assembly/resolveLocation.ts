@@ -132,7 +132,8 @@ export function resolveLocation(instance: Instance, location: PieceLocation, ran
   const track = createTrack(instance.piece, location, rangeFraction);
   if (form.kind === 'tube' && (landmark === 'start' || landmark === 'end') && !(side ?? around ?? stitch)) {
     const point = track.getPoint(0);
-    return placeOnEnd(instance, point, location, form.getPerimeterAt(point.y) > MIN_OPEN_PERIMETER);
+    const isOpen = form.getPerimeterAt(point.y) > MIN_OPEN_PERIMETER;
+ if (!isOpen || !location.rise) return placeOnEnd(instance, point, location, isOpen);
   }
 
   const statedSide = side === 'sides' ? 'right' : side;

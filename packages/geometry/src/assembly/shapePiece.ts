@@ -27,16 +27,16 @@ function isTubeShape(shape: PieceShape): shape is TubeShape {
   return TUBE_SHAPES.includes(shape);
 }
 
-function listChildren({ definition }: WorkedPiece, content: PatternContent): WorkedPiece[] {
-  return listWorkedPieces(content).filter((piece) => piece.definition.attach?.to === definition.name);
-}
+function hasFlap({ definition }: WorkedPiece, { assembly }: PatternContent): boolean {
+ const attachments = assembly?.pieces.map(({ attach }) => attach) ?? [];
+ return definition.flapRows !== undefined || attachments.some((attach) => attach?.to === definition.name && attach.by === 'flap'); }
 
 function getTubeOptions(piece: WorkedPiece, shape: TubeShape, content: PatternContent): TubeOptions {
   const { depth, lobes, closeStart, closeEnd, cuffCm = 0 } = piece.definition;
-  // A flap holds the opening shut, as a seam does.
-  const hasFlap = listChildren(piece, content).some(({ definition }) => definition.attach?.by === 'flap');
+  
   const cuffLength = (cuffCm * 10) / getStitchSize(content).widthMm;
-  return { shape, depth, lobes, cuffLength, closeStart, closeEnd: hasFlap ? 'seam' : closeEnd };
+  // A flap holds the opening shut, as a seam does.
+ return { shape, depth, lobes, cuffLength, closeStart, closeEnd: hasFlap(piece, content) ? 'seam' : closeEnd };
 }
 
 /** A piece that decreases to a few stitches is drawn closed, unless it is sewn on by that end. */
@@ -95,7 +95,7 @@ function shapeSheet(piece: WorkedPiece, shape: Exclude<PieceShape, TubeShape>, s
 export function shapePiece(piece: WorkedPiece, parent: ShapedPiece | null, content: PatternContent): ShapedPiece {
   const { aspectRatio } = getStitchSize(content);
   const shape = chooseShape(piece, content.category, aspectRatio);
-  const common = { ...piece, shape, parent, join: chooseJoin(piece, shape) };
+  const common = { ...piece, shape, parent, join: chooseJoin(piece, shape), hasFlap: hasFlap(piece, content) };
   if (isTubeShape(shape)) return { ...common, ...shapeRounds(piece, shape, parent, content), sheet: null, borders: [] };
   const { sheet, borders } = buildSheet(piece, listWorkedPieces(content), aspectRatio);
   return { ...common, sheet, borders, form: shapeSheet(piece, shape, sheet, content), closeEnd: piece.definition.closeEnd };

@@ -53,10 +53,10 @@ function describeOne(piece: ShapedPiece, location: PieceLocation, owner: string 
   const { offset, rise, apart, around, scatter, side } = location;
   const range = getRowRange(location);
   const place = range ? describeRows(piece, range, isBetween) : `at ${describeLandmark(piece, location)}`;
-  return [
-    joinWords(place, owner && `of ${owner}`),
-    !around && describeSide(piece, location),
-    rise && `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'higher' : 'lower'}`,
+  const risenPlace = rise ? place.replace(/^\w+/, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : place;
+  const sidePhrase = around ? undefined : describeSide(piece, location);
+  const [firstPhrase, secondPhrase] = side && sidePhrase ? [sidePhrase, risenPlace] : [risenPlace, sidePhrase];
+  return [ joinWords(firstPhrase, owner && `of ${owner}`), secondPhrase,
     offset && !around && describeOffset(offset, side),
     apart && `${formatStitches(apart)} apart`,
     around && 'evenly spaced',

@@ -90,12 +90,12 @@ export function describeShaping(piece: ShapedPiece, content: PatternContent): st
   const { closeStart, closeEnd, lobes, pinch, cuffCm } = definition;
   const noun = getPieceNoun(definition);
   const yarn = listColorKeys(fabric)[0] ?? 'matching yarn';
-  return [
-    describeSeams(piece, content),
+  const [firstStep, ...otherSteps] = [describeSeams(piece, content),
     describeClosure(closeStart, sheet ? 'bottom edge' : `starting edge of the ${noun}`),
     sheet ? describeClosure(closeEnd, 'top edge') : undefined,
     lobes && `Thread a long length of ${yarn} through the centre of the ${noun}. Take it around the outside and through the centre again ${lobes} times, pulling it tight to form even segments, and knot it underneath.`,
     pinch && `Pinch the middle of the ${noun} into pleats, wind ${yarn} firmly around it until it forms a band, and secure the ends at the back.`,
     cuffCm && `Fold ${cuffCm} cm of the open edge to the outside.`,
   ].filter((step) => typeof step === 'string');
+ return [joinWords(firstStep, definition.note), ...otherSteps].filter(Boolean);
 }

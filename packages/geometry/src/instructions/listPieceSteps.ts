@@ -19,6 +19,8 @@ export interface DerivedStep {
 const MIN_REACHABLE_STITCH_COUNT = 18;
 /** A narrow piece with more rounds than this cannot be stuffed from its end. */
 const MAX_SHORT_ROUND_COUNT = 14;
+/** An open piece can be stuffed at the end, through this many narrow rounds. */
+const MAX_NECK_ROUND_COUNT = 6;
 const STUFFING_WORD = /\bstuff/i;
 const FASTEN_OFF_WORDS = /\bfasten off\b/i;
 const CLOSING_WORDS = /\bpull\b.*\btight/i;
@@ -54,7 +56,8 @@ function describeStuffing(piece: ShapedPiece): DerivedStep {
     const afterRow = section.rows.find((_, index) => section.rows[index + 2]?.repeatOf !== undefined) ?? row;
     return { text: 'Stuff a little at a time, every few rounds.', afterRow, isEarly: true };
   }
-  if (row === section.rows.at(-1)) return { text: isNarrow ? 'Stuff lightly.' : 'Stuff firmly.', afterRow: row, isEarly: closeEnd !== undefined };
+  const lastRow = getLastItem(section.rows);
+ if (lastRow.index - row.index <= (closeEnd ? 0 : MAX_NECK_ROUND_COUNT)) { return { text: isNarrow ? 'Stuff lightly.' : 'Stuff firmly.', afterRow: lastRow, isEarly: closeEnd !== undefined }; }
   return { text: 'Start stuffing now, and add more as the opening gets smaller.', afterRow: row, isEarly: true };
 }
 

@@ -9,7 +9,7 @@ import { isCloseInSize } from './sizeMatches';
 /** The finished measurement as a fraction of the body's. Hats stretch; mittens and booties need room. */
 const EASE = { head: [0.8, 1.03], hand: [0.88, 1.25], foot: [0.88, 1.15] } as const;
 /** The height of a hat that reaches the ears, as a fraction of the head's circumference. */
-const MIN_HAT_HEIGHT = 0.3;
+const MIN_HAT_HEIGHT = 0.22;
 const MIN_COWL_CIRCUMFERENCE_CM = 52;
 const MIN_SCARF_LENGTH_CM = 70;
 

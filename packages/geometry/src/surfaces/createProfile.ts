@@ -40,7 +40,8 @@ const SLOPES = { ruffle: 1.7, ruffled: 0.85, gathered: 0.8, decrease: 1.35 };
 /** A neck or the start of a brim, where the slope increases by this much, stays sharp. */
 const MIN_CREASE_CONCAVITY = 0.8;
 const MIN_SMOOTHING = 0.45;
-const MAX_SMOOTHING_PER_LENGTH = 0.2;
+/** A short segment is rounded as if its radius were at most this fraction of its length. */
+const MAX_RADIUS_PER_LENGTH = 0.42;
 
 /** Limits each radius to what the fabric between it and its neighbors can reach. */
 function limitRadii(rings: readonly Ring[]): number[] {
@@ -88,7 +89,7 @@ function smoothValues(values: readonly number[], sigma: number, pivots: readonly
 function roundSegment(radii: readonly number[], step: number, rounding: number): { radii: number[]; rises: number[] } {
   const [startRadius, endRadius] = [getItem(radii, 0), getLastItem(radii)];
   const maxRadius = Math.max(...radii);
-  const smoothing = Math.min(rounding * maxRadius, MAX_SMOOTHING_PER_LENGTH * step * radii.length);
+  const smoothing = rounding * Math.min(maxRadius, MAX_RADIUS_PER_LENGTH * step * radii.length);
   const sigma = Math.max(MIN_SMOOTHING, smoothing) / step;
   const angles = radii.slice(1).map((radius, index) => Math.acos(clamp((radius - getItem(radii, index)) / step, -1, 1)));
   const poleAngles = [startRadius < 0.5 ? 0 : null, endRadius < 0.5 ? Math.PI : null];

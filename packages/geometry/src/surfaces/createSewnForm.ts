@@ -51,7 +51,7 @@ export function createFoldedBag(sheet: Sheet, flapRowCount: number, options: Tub
     ...options,
     depth: options.depth ?? BAG_DEPTH,
     closeStart: 'seam',
-    closeEnd: lastBackRow ? 'seam' : options.closeEnd,
+    
   });
   const flap = createFlap(tube);
   const surface: Surface = ({ x, y }) => {

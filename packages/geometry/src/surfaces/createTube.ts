@@ -36,7 +36,7 @@ const PROFILE_OPTIONS: Record<TubeShape, Omit<ProfileOptions, 'gathers'>> = {
   stuffed: { rounding: 0.5, minRise: 0, axialScale: 1.08 },
   firm: { rounding: 0.1, minRise: 0, axialScale: 1 },
   soft: { rounding: 0.36, minRise: 0, axialScale: 1 },
-  flattened: { rounding: 0.5, minRise: 0.6, axialScale: 1 },
+  flattened: { rounding: 0.62, minRise: 0.3, axialScale: 1.15 },
   ring: { rounding: 0, minRise: 0, axialScale: 1 },
 };
 /** The distance between the centers of two layers of fabric that touch. */

@@ -23,9 +23,11 @@ type RoundBelow = Pick<TubeRound, 'tops' | 'level' | 'perimeter' | 'structure'>;
 const ARCH_SPAN = { base: 0.45, perChain: 0.55 };
 /** Lace keeps the perimeter of the round below while that is at least this fraction of its own length. */
 const MIN_LACE_COMPRESSION = 0.72;
-/** The part of a stitch's distance from the mean level of its round that tension removes. */
+/** The part of the unevenness of the round below that tension removes. */
 const LEVELING_FRACTION = 0.2;
 const MIN_RISE = 0.3;
+const FAN_RADIANS_PER_STITCH = 0.48;
+const MAX_FAN_RADIANS = 2.5;
 /** A stitch that is worked into a space starts this far below the top of the round below. */
 const SPACE_DEPTH = 0.3;
 
@@ -64,7 +66,7 @@ function measureRises(structure: RowStructure, metrics: StitchMetrics): number[]
   for (const { firstIndex, lastIndex } of structure.groups) {
     for (let index = firstIndex; lastIndex - firstIndex > 2 && index <= lastIndex; index++) {
       const lean = (index - firstIndex) / (lastIndex - firstIndex) - 0.5;
-      rises[index] = getItem(rises, index) * Math.cos(lean * 1.8);
+      rises[index] = getItem(rises, index) * Math.cos(lean * Math.min(MAX_FAN_RADIANS, FAN_RADIANS_PER_STITCH * (lastIndex - firstIndex)));
     }
   }
   return rises;
@@ -134,10 +136,10 @@ function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, is
     const base = getMeanPoint(baseIndexes.flatMap((index) => below.tops[index] ?? []));
     return base && targetKind !== 'stitch' ? { x: base.x, y: base.y - SPACE_DEPTH } : base;
   });
-  const freeLevels = measureRises(structure, metrics).map((rise, index) => (bases[index]?.y ?? below.level) + rise);
-  const meanLevel = getMean(freeLevels.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
+  const levels = measureRises(structure, metrics).map((rise, index) => interpolate(bases[index]?.y ?? below.level, below.level, LEVELING_FRACTION) + rise);
+  const meanLevel = getMean(levels.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
   const level = Math.max(meanLevel, below.level + MIN_RISE);
-  const levels = freeLevels.map((freeLevel) => interpolate(freeLevel, level, LEVELING_FRACTION));
+  
   const spans = widths.map((width) => (width * perimeter) / length);
   archChains(structure, levels, spans);
 

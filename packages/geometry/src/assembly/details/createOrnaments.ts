@@ -46,8 +46,8 @@ function createCordTip({ tip }: DetailOf<'cord'>, cord: trims.Trim, stitchesPerC
 function createHangingTrim(detail: HangingDetail, instance: Instance, anchor: Anchor, context: DetailContext): Ornament[] {
   const { position, outward, symmetry } = anchor;
   const stitchesPerCm = 10 / context.stitchWidthMm;
-  const hangsDown = detail.kind === 'tassel' && instance.piece.form.kind === 'tube';
-  const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
+  const hangsDown = detail.kind === 'tassel' && instance.piece.shape !== 'flat';
+ const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
   const direction = detail.direction ? resolveDirection(detail.direction, symmetry) : defaultDirection;
   const trim = {
     frame: trims.createFrame(addVectors(position, outward, hangsDown ? 1 : 0), direction),
@@ -65,8 +65,10 @@ function createAt(detail: Extract<Detail, { at: unknown }>, instance: Instance, 
       return [createBall('eye', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.35, '#000000')];
     case 'blush':
       return [createBall('blush', anchor, BLUSH.radius, 0.4, BLUSH.hex)];
-    case 'button':
-      return [createBall('button', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.9, detail.color ? getHex(detail.color) : WOOD_HEX)];
+    case 'button': {
+ // A button shows through the buttonhole of a flap.
+ const height = instance.piece.hasFlap ? 2.3 : 1;
+ return [createBall('button', anchor, detail.sizeMm / 2 / stitchWidthMm, height, detail.color ? getHex(detail.color) : WOOD_HEX)]; }
     case 'pompom': {
       const radius = (detail.sizeCm * 5) / stitchWidthMm;
       return [createBall('pompom', anchor, radius, 0.75 * radius, getHex(detail.color))];

@@ -1,0 +1,25 @@
+title: Fireside Basketweave Throw
+description: A thick, heavy throw in which front and back post stitches weave over and under like a log basket. Wide bands of rust and oatmeal show off the texture.
+difficulty: intermediate
+access: pro
+published: 2027-01-04
+yarn: { weight: 6, fiber: wool-blend }
+hookMm: 9
+colors: { A: rust, B: oatmeal }
+fit: blanket throw
+stitchMultiple: { multiple: 8, offset: 4 }
+notes:
+  - The ch 2 at the start of a row does not count as a stitch.
+pieces:
+  - name: Throw
+    rows: |
+      With A, ch 100.
+      Row 1: Dc in 3rd ch from hook and in each ch across, turn. (98)
+      Rows 2-3: Ch 2, dc in first st, [FPdc around next 4 sts, BPdc around next 4 sts] 12 times, dc in last st, turn. (98)
+      Rows 4-5: Ch 2, dc in first st, [BPdc around next 4 sts, FPdc around next 4 sts] 12 times, dc in last st, turn. (98)
+      Rows 6-9: Repeat Rows 2-5. (98)
+      Rows 10-17: With B, repeat Rows 2-5. (98)
+      Rows 18-25: With A, repeat Rows 2-5. (98)
+      Rows 26-57: Repeat Rows 10-25. (98)
+      Row 58: Ch 1, sc in each st across. (98)
+view: { pose: stacked }

@@ -1,0 +1,25 @@
+title: Honeycomb Popcorn Hexagon Throw
+description: Solid hexagons in three shades of honey, each with a ring of popcorns at its heart. They are joined like a honeycomb and keep their zigzag edge.
+difficulty: advanced
+access: pro
+published: 2026-11-09
+yarn: { weight: 4, fiber: wool-blend }
+hookMm: 5
+colors: { A: chestnut, B: sunflower, C: cream, D: ochre, E: butter }
+notes:
+  - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+pieces:
+  - name: Hexagon
+    rows: |
+      Rnd 1: With A, ch 2, 12 dc in a magic ring, join. (12)
+      Rnd 2: With B, ch 2, [popcorn in next st, 3 dc in next st] 6 times, join. (24)
+      Rnd 3: Ch 2, [dc in next 2 sts, 3 dc in next st, dc in next st] 6 times, join. (36)
+      Rnd 4: Ch 2, [dc in next 3 sts, 3 dc in next st, dc in next 2 sts] 6 times, join. (48)
+      Rnd 5: With C, ch 1, [sc in next 4 sts, 3 sc in next st, sc in next 3 sts] 6 times, join. (60)
+    motifs:
+      grid: hexagon
+      columns: 10
+      rows: 13
+      variants: [{}, { colors: [C, D, C] }, { colors: [D, E, C] }]
+      tile: [[1, 2, 3], [3, 1, 2]]
+view: { background: sage }
