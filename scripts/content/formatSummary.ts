@@ -1,4 +1,4 @@
-import { estimateWorkingMinutes } from '@crochet/geometry';
+
 import type { Pattern } from '@crochet/pattern';
 
 /** Returns the computed size, yarn and working time on one line. */
@@ -7,5 +7,5 @@ export function formatSummary(pattern: Pattern): string {
     ([name, sizeCm]) => `${name.replace('Cm', '')} ${sizeCm} cm`,
   );
   const yarns = pattern.materials.flatMap(({ colorKey, qty }) => (colorKey ? `${colorKey} ${qty} m` : []));
-  return `${dimensions.join(', ')}; ${yarns.join(', ')}; ${(estimateWorkingMinutes(pattern) / 60).toFixed(1)} hours`;
+  return `${dimensions.join(', ')}; ${yarns.join(', ')}; ${((pattern.workingMinutes ?? 0) / 60).toFixed(1)} hours`;
 }

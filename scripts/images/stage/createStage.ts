@@ -6,7 +6,7 @@ import {
   getBox,
   getItem,
   getSum,
-  getUnitVector,
+  warpOrnament,
   rotateVector,
   subtractVectors,
   toRadians,
@@ -34,16 +34,6 @@ const GROUND_CLEARANCE = { lying: 0.45, standing: -0.05 };
 const PAIR_SPLAY_DEGREES = -9;
 /** The space between the items of a set, as a fraction of the widest. */
 const ITEM_GAP = 0.05;
-
-function warpOrnament(ornament: Ornament, warp: Warp): Ornament {
-  if (ornament.kind === 'strand') return { ...ornament, points: ornament.points.map(warp) };
-  const center = warp(ornament.center);
-  return {
-    ...ornament,
-    center,
-    normal: getUnitVector(center, warp(addVectors(ornament.center, ornament.normal, 0.1))),
-  };
-}
 
 /** Lays the part of a cord or a fringe that would hang below the ground on it. */
 function restOnGround(ornament: Ornament): Ornament {

@@ -10,6 +10,7 @@ import {
 import { v5 as createUuidV5 } from 'uuid';
 
 import { addInstructions } from '../instructions/addInstructions';
+import { estimateWorkingMinutes } from '../measurement/estimateWorkingMinutes';
 import { measureFinishedSize } from '../measurement/measureSize';
 import { estimateGauge, GAUGE_SIZE_CM } from '../measurement/stitchSize';
 import { findMaximum } from '../surfaces/sequences';
@@ -101,6 +102,7 @@ export function compilePatternSource(source: PatternSource, { slug, category }: 
     ...draft,
     finishedSize: measureFinishedSize(draft),
     materials: listMaterials(draft, source),
+ workingMinutes: estimateWorkingMinutes(draft),
     sections: addInstructions(draft, source.finishing),
     source: 'curated',
     imageKey: `${slug}.webp`,

@@ -1,4 +1,4 @@
-import type { Vector } from '../../surfaces/vector';
+import { addVectors, getUnitVector, type Vector, type Warp } from '../../surfaces/vector';
 
 /** A length of yarn or thread that is not a stitch. */
 export interface Strand {
@@ -29,3 +29,14 @@ export function createStrand(points: readonly Vector[], hex: string, radius = YA
 export function getJitter(seed: number): number {
   return Math.sin(seed * 12.9898 + Math.sin(seed * 78.233) * 43.7);
 }
+
+export function warpOrnament(ornament: Ornament, warp: Warp): Ornament {
+  if (ornament.kind === 'strand') return { ...ornament, points: ornament.points.map(warp) };
+  const center = warp(ornament.center);
+  return {
+    ...ornament,
+    center,
+    normal: getUnitVector(center, warp(addVectors(ornament.center, ornament.normal, 0.1))),
+  };
+}
+

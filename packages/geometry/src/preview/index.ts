@@ -1,0 +1,2 @@
+export { drawShapes, type ShapeDrawing } from './drawShapes';
+export { renderShapeSvg } from './renderShapeSvg';
