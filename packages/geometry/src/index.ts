@@ -1,3 +1,4 @@
 export * from './chart';
 export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';
 export * from './measurement';
+export * from './preview';
