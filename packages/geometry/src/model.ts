@@ -1,6 +1,6 @@
 // The three-dimensional model and its mathematics, for the image renderer.
 export { buildModel, type Item, type Model } from './assembly/buildModel';
-export { YARN_RADIUS, type Ball, type Ornament, type Strand } from './assembly/details/ornament';
+export { warpOrnament, YARN_RADIUS, type Ball, type Ornament, type Strand } from './assembly/details/ornament';
 export { createFrame } from './assembly/details/trims';
 export { listWorkedPieces } from './assembly/listWorkedPieces';
 export type { PhysicalStitch } from './chart/layoutPhysicalFabric';
