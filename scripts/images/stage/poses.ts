@@ -1,4 +1,13 @@
-import { chainWarps, findMaximum, getBox, getGaussian, toRadians, type Item, type Vector, type Warp } from '@crochet/geometry/model';
+import {
+  chainWarps,
+  findMaximum,
+  getBox,
+  getGaussian,
+  toRadians,
+  type Item,
+  type Vector,
+  type Warp,
+} from '@crochet/geometry/model';
 import type { AssemblyView, Category } from '@crochet/pattern';
 
 import { createLoop } from './createLoop';
@@ -71,7 +80,11 @@ function createStack([width, length]: Vector): Pose {
     turnOver,
   ];
   const pose = createFlatPose(40, ...folds, createRipples(0.3 * width));
-  return { ...pose, azimuth: 22, focus: { center: [-0.22 * width, 0, 0.02 * length], width: 0.5 * width + 0.17 * length } };
+  return {
+    ...pose,
+    azimuth: 22,
+    focus: { center: [-0.22 * width, 0, 0.02 * length], width: 0.5 * width + 0.17 * length },
+  };
 }
 
 /** Hangs a shawl around a cone, as it is seen from behind on the shoulders. */
@@ -130,14 +143,8 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
         createSpin(-32),
       );
     case 'zigzag': {
-      const fold = createSlantedFold(length / 6, -14, 2.4);
-      return createFlatPose(
-        58,
-        fold,
-        rotateWarp(createSlantedFold(length / 6, -14, 4.6), 180),
-        ripples,
-        createSpin(20),
-      );
+      const fold = createSlantedFold(length / 6, -8, 2.6);
+      return createFlatPose(58, fold, rotateWarp(createSlantedFold(length / 6, -8, 5), 180), ripples, createSpin(38));
     }
     case 'rolled': {
       const tailLength = Math.min(0.5 * length, 1.5 * width);
@@ -161,20 +168,22 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
 export function choosePose({ root }: Item, [width, length]: Vector, category: Category | undefined): PoseName {
   if (category === 'gloves') return 'lying';
   if (root.shape !== 'flat') return category === 'scarves' ? 'draped' : 'standing';
-  if (category === 'scarves') return Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO ? 'looped' : 'worn';
+  if (category === 'scarves')
+    return Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO ? 'looped' : 'worn';
   const isRectangle = root.definition.motifs !== undefined || root.fabric.start === 'line';
   return isRectangle && Math.min(width, length) > 0.7 * CLOSE_UP_WIDTH ? 'draped' : 'lying';
 }
 
 /** `size` is that of the item before it is posed. */
 export function createPose(name: PoseName, item: Item, size: Vector): Pose {
- const { root } = item;
+  const { root } = item;
   const [width, length] = size;
   switch (name) {
     case 'standing':
       return { warp: chainWarps(), elevation: root.shape === 'firm' ? 24 : 14 };
     case 'lying':
-      return createFlatPose(66,
+      return createFlatPose(
+        66,
         ...(root.shape === 'flat' && Math.max(width, length) > 40
           ? [createRipples(0.4 * Math.max(width, length))]
           : []),
@@ -183,8 +192,9 @@ export function createPose(name: PoseName, item: Item, size: Vector): Pose {
       return root.form.kind === 'tube' ? createSlouch(size) : createCornerPose(size, createDrapeRidges, 0.48);
     case 'turnedBack':
       return createCornerPose(size, (viewWidth) => rotateWarp(createFold(-0.36 * viewWidth, 3.4), 196), 0.74);
-    case 'worn': return createCape(item, size);
- case 'stacked':
+    case 'worn':
+      return createCape(item, size);
+    case 'stacked':
       return createStack(size);
     default: {
       const pose = createStripPose(name, Math.min(width, length), Math.max(width, length));

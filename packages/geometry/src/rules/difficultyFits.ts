@@ -14,16 +14,31 @@ const MIN_INTRICATE_ROW_COUNT = 30;
 
 function listDemands(content: PatternContent): Demand[] {
   const pieces = listWorkedPieces(content);
-  const stitches = [...new Set(pieces.flatMap(({ fabric }) => listDistinctNodes(fabric).flatMap(({ stitch }) => stitch ?? [])))];
+  const stitches = [
+    ...new Set(pieces.flatMap(({ fabric }) => listDistinctNodes(fabric).flatMap(({ stitch }) => stitch ?? []))),
+  ];
   const specialNames = [
-    ...new Set(stitches.filter(({ group, height }) => group === 'post' || group === 'special' || height > 3).map(({ terms }) => terms.US.name)),
+    ...new Set(
+      stitches
+        .filter(({ group, height }) => group === 'post' || group === 'special' || height > 3)
+        .map(({ terms }) => terms.US.name.toLowerCase()),
+    ),
   ];
   const colorworkRowCount = pieces
     .flatMap(({ fabric }) => fabric.rows)
-    .filter(({ structure: { nodes } }) => nodes.filter(({ colorKey }, index) => index > 1 && colorKey !== nodes[index - 1]?.colorKey).length > 2).length;
+    .filter(
+      ({ structure: { nodes } }) =>
+        nodes.filter(({ colorKey }, index) => index > 1 && colorKey !== nodes[index - 1]?.colorKey).length > 2,
+    ).length;
   const demands: (Demand | false)[] = [
-    specialNames.length > 0 && { difficulty: specialNames.length > 3 ? 'intermediate' : 'easy', reason: `uses ${specialNames.join(', ')}` },
-    colorworkRowCount > 0 && { difficulty: colorworkRowCount > 12 ? 'intermediate' : 'easy', reason: `has ${colorworkRowCount} rows of colourwork` },
+    specialNames.length > 0 && {
+      difficulty: specialNames.length > 3 ? 'intermediate' : 'easy',
+      reason: `uses ${specialNames.join(', ')}`,
+    },
+    colorworkRowCount > 0 && {
+      difficulty: colorworkRowCount > 12 ? 'intermediate' : 'easy',
+      reason: `has ${colorworkRowCount} rows of colourwork`,
+    },
     pieces.length > MAX_PIECE_COUNTS.beginner && {
       difficulty: pieces.length > MAX_PIECE_COUNTS.easy ? 'intermediate' : 'easy',
       reason: `has ${pieces.length} different pieces`,
@@ -45,5 +60,7 @@ export const difficultyFits: ContentRule = (content) => {
   }
   return demands
     .filter((demand) => getRank(demand.difficulty) > getRank(difficulty))
-    .map((demand) => ({ message: `is marked ${difficulty}, but ${demand.reason}, which is at least ${demand.difficulty}` }));
+    .map((demand) => ({
+      message: `is marked ${difficulty}, but ${demand.reason}, which is at least ${demand.difficulty}`,
+    }));
 };

@@ -1,15 +1,17 @@
 import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
 import { buildPieces } from '../assembly/buildPieces';
+import { getSum } from '../chart/numbers';
 import { measureFinishedSize } from '../measurement/measureSize';
+import { getStitchSize } from '../measurement/stitchSize';
 import { BODY_SIZES, findStandardSize, getSizeKey, ITEM_SIZES, type BodySize } from '../tables/standardSizes';
 import type { ContentRule, RuleViolation } from './contentRule';
 import { isCloseInSize } from './sizeMatches';
 
 /** The finished measurement as a fraction of the body's. Hats stretch; mittens and booties need room. */
 const EASE = { head: [0.8, 1.03], hand: [0.88, 1.25], foot: [0.88, 1.15] } as const;
-/** The height of a hat that reaches the ears, as a fraction of the head's circumference. */
-const MIN_HAT_HEIGHT = 0.22;
+/** The length from crown to edge of a hat that reaches the ears, as a fraction of the head's circumference. */
+const MIN_HAT_HEIGHT = 0.31;
 const MIN_COWL_CIRCUMFERENCE_CM = 52;
 const MIN_SCARF_LENGTH_CM = 70;
 
@@ -19,15 +21,32 @@ function checkRange(name: string, sizeCm: number | undefined, minCm: number, max
   return [{ message: `the ${name} is ${sizeCm} cm, but must be ${range} cm to fit` }];
 }
 
-function checkBodyFit({ kind, rangeCm }: Omit<BodySize, 'name'>, size: FinishedSize, content: PatternContent): RuleViolation[] {
+/** Measures over the fabric, without a folded cuff. Returns `undefined` for a headband, which has no crown. */
+function measureHatLengthCm(content: PatternContent): number | undefined {
+  const tubes = buildPieces(content).shapedPieces.flatMap((piece, index) =>
+    piece.form.kind === 'tube' && (index === 0 || piece.definition.attach?.worked)
+      ? { ...piece, length: piece.form.length }
+      : [],
+  );
+  const hasCrown = tubes.some(({ closeEnd, sheet, fabric }) => closeEnd ?? (!sheet && fabric.start !== 'line'));
+  const lengthsCm = tubes.map(
+    ({ length, definition }) => (length * getStitchSize(content).widthMm) / 10 - (definition.cuffCm ?? 0),
+  );
+  return hasCrown ? Math.round(getSum(lengthsCm)) : undefined;
+}
+
+function checkBodyFit(
+  { kind, rangeCm }: Omit<BodySize, 'name'>,
+  size: FinishedSize,
+  content: PatternContent,
+): RuleViolation[] {
   const [minCm, maxCm] = [rangeCm[0] * EASE[kind][0], rangeCm[1] * EASE[kind][1]];
   if (kind === 'foot') return checkRange('sole', size.lengthCm ?? size.widthCm, minCm, maxCm);
-  const hasCrown = buildPieces(content).shapedPieces.some(({ parent, fabric, closeEnd, definition }) =>
-    parent ? definition.attach?.worked && closeEnd : closeEnd !== undefined || (fabric.start === 'ring' && !definition.motifs),
-  );
   return [
     ...checkRange('circumference', size.circumferenceCm, minCm, maxCm),
-    ...(kind === 'head' && hasCrown ? checkRange('height', size.heightCm, rangeCm[0] * MIN_HAT_HEIGHT) : []),
+    ...(kind === 'head'
+      ? checkRange('length from crown to edge', measureHatLengthCm(content), rangeCm[0] * MIN_HAT_HEIGHT)
+      : []),
   ];
 }
 
@@ -52,9 +71,12 @@ export const fitsStandardSize: ContentRule = (content) => {
   const size = measureFinishedSize(content) ?? {};
   if (fit === undefined) return checkCategoryFit(size, content);
   const standard = findStandardSize(fit);
-  if (!standard) return [{ message: `fit "${fit}" is not one of: ${[...BODY_SIZES, ...ITEM_SIZES].map(getSizeKey).join(', ')}` }];
+  if (!standard)
+    return [{ message: `fit "${fit}" is not one of: ${[...BODY_SIZES, ...ITEM_SIZES].map(getSizeKey).join(', ')}` }];
   if ('rangeCm' in standard) return checkBodyFit(standard, size, content);
   const { widthCm = 0, lengthCm = 0 } = size;
   if (isCloseInSize(widthCm, standard.widthCm) && isCloseInSize(lengthCm, standard.lengthCm)) return [];
-  return [{ message: `measures ${widthCm} × ${lengthCm} cm, but "${fit}" is ${standard.widthCm} × ${standard.lengthCm} cm` }];
+  return [
+    { message: `measures ${widthCm} × ${lengthCm} cm, but "${fit}" is ${standard.widthCm} × ${standard.lengthCm} cm` },
+  ];
 };

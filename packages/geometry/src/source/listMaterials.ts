@@ -24,8 +24,13 @@ function roundUpAmount(amount: number): number {
 function listYarns(content: PatternContent, { weight, fiber }: PatternSource['yarn']): MaterialItem[] {
   const lengths = measureYarn(content);
   return content.colors.flatMap(({ key, name }, index) => {
-    const meters = getSum(lengths.filter(({ colorKey }) => colorKey === key || (colorKey === null && index === 0)).map((length) => length.meters));
-    const yarnName = `${getYarnWeight(weight).commonName} ${fiber} yarn in ${name.toLowerCase()}`;
+    const meters = getSum(
+      lengths
+        .filter(({ colorKey }) => colorKey === key || (colorKey === null && index === 0))
+        .map((length) => length.meters),
+    );
+    const label = content.colors.length > 1 ? ` (${key})` : '';
+    const yarnName = `${getYarnWeight(weight).commonName} ${fiber} yarn in ${name.toLowerCase()}${label}`;
     return meters > 0 ? { name: yarnName, qty: roundUpAmount(meters * YARN_MARGIN), unit: 'm', colorKey: key } : [];
   });
 }
@@ -33,7 +38,12 @@ function listYarns(content: PatternContent, { weight, fiber }: PatternSource['ya
 function listStuffing(content: PatternContent): MaterialItem[] {
   const volumes = buildPieces(content)
     .shapedPieces.filter(({ shape }) => shape === 'stuffed' || shape === 'ring' || shape === 'pillow')
-    .map((piece) => getBox(sampleForm(piece.form)).size.reduce((product, size) => product * size, BOX_FILL * countInstances(piece, content)));
+    .map((piece) =>
+      getBox(sampleForm(piece.form)).size.reduce(
+        (product, size) => product * size,
+        BOX_FILL * countInstances(piece, content),
+      ),
+    );
   const grams = getSum(volumes) * (getStitchSize(content).widthMm / 10) ** 3 * STUFFING_GRAMS_PER_CUBIC_CM;
   return grams > 0 ? [{ name: 'Polyester stuffing', qty: roundUpAmount(grams), unit: 'g' }] : [];
 }
@@ -61,6 +71,9 @@ function listNotions(content: PatternContent, statedNotions: readonly string[]):
 }
 
 /** Computes the list of materials from the rows and the assembly data. */
-export function listMaterials(content: PatternContent, { yarn, notions }: Pick<PatternSource, 'yarn' | 'notions'>): MaterialItem[] {
+export function listMaterials(
+  content: PatternContent,
+  { yarn, notions }: Pick<PatternSource, 'yarn' | 'notions'>,
+): MaterialItem[] {
   return [...listYarns(content, yarn), ...listStuffing(content), ...listNotions(content, notions)];
 }

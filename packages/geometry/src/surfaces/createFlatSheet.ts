@@ -2,6 +2,7 @@ import { layoutPhysicalFabric, type PhysicalStitch } from '../chart/layoutPhysic
 import { getItem } from '../chart/numbers';
 import { addScaled, type Point } from '../chart/point';
 import type { Fabric } from '../graph/stitchGraph';
+import { isStar, layoutStar } from './layoutStar';
 import { orientAnticlockwise } from './outline';
 import { getLastItem } from './sequences';
 import type { Sheet, SheetRow } from './sheet';
@@ -27,16 +28,21 @@ function traceRows(rows: readonly SheetRow[]): Point[] {
   ];
 }
 
-/** Lays out rows, or rounds that lie flat. */
-export function createFlatSheet(fabric: Fabric, isInRounds: boolean, aspectRatio: number): Sheet {
+function layoutRows(fabric: Fabric, isInRounds: boolean, aspectRatio: number): SheetRow[] {
+  if (isInRounds && isStar(fabric)) return layoutStar(fabric, aspectRatio);
   const rowNumbers = new Map(fabric.rows.map(({ workedRowIndex, rowNumber }) => [workedRowIndex, rowNumber]));
-  const drawnRows = layoutPhysicalFabric(fabric, isInRounds, aspectRatio)
+  return layoutPhysicalFabric(fabric, isInRounds, aspectRatio)
     .filter(({ stitches }) => stitches.length > 0)
     .map(({ workedRowIndex, isFoundation, isReversed, stitches }) => ({
       rowNumber: isFoundation ? null : (rowNumbers.get(workedRowIndex) ?? null),
       isReversed,
       stitches,
     }));
+}
+
+/** Lays out rows, or rounds that lie flat. */
+export function createFlatSheet(fabric: Fabric, isInRounds: boolean, aspectRatio: number): Sheet {
+  const drawnRows = layoutRows(fabric, isInRounds, aspectRatio);
   const rows = drawnRows.filter(({ rowNumber }) => rowNumber !== null);
   const isClosed = isInRounds || fabric.start === 'oval';
   const outline = isClosed ? getLastItem(rows).stitches.map(({ top }) => top) : traceRows(rows);

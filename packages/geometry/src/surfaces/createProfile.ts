@@ -36,7 +36,7 @@ export interface ProfileOptions {
 const SAMPLE_STEP = 0.3;
 const MAX_SAMPLE_COUNT = 400;
 /** Slopes are the change in radius for each unit of level. Above `ruffle`, a round cannot lie flat. */
-const SLOPES = { ruffle: 1.7, ruffled: 0.85, gathered: 0.8, decrease: 1.35 };
+const SLOPES = { ruffle: 1.9, ruffled: 0.85, gathered: 0.8, decrease: 1.9 };
 /** A neck or the start of a brim, where the slope increases by this much, stays sharp. */
 const MIN_CREASE_CONCAVITY = 0.8;
 const MIN_SMOOTHING = 0.45;
@@ -66,7 +66,8 @@ function listCreaseLevels(rings: readonly Ring[]): number[] {
       : getSlope(ring, getClampedItem(rings, index + 2)) - getSlope(getItem(rings, index - 2), ring),
   );
   const isNeck = (index: number): boolean =>
-    getItem(concavities, index) >= Math.max(MIN_CREASE_CONCAVITY, ...concavities.slice(Math.max(0, index - 1), index + 2));
+    getItem(concavities, index) >=
+    Math.max(MIN_CREASE_CONCAVITY, ...concavities.slice(Math.max(0, index - 1), index + 2));
   return rings.filter(({ isCrease }, index) => isCrease || isNeck(index)).map(({ level }) => level);
 }
 
@@ -82,7 +83,9 @@ function smoothValues(values: readonly number[], sigma: number, pivots: readonly
     const pivot = index === endIndex ? null : (pivots[index < 0 ? 0 : 1] ?? null);
     return pivot === null ? getItem(values, endIndex) : 2 * pivot - getItem(values, 2 * endIndex - index);
   });
-  return values.map((_, index) => weights.reduce((sum, weight, at) => sum + weight * (padded[index + at] ?? 0), 0) / weightSum);
+  return values.map(
+    (_, index) => weights.reduce((sum, weight, at) => sum + weight * (padded[index + at] ?? 0), 0) / weightSum,
+  );
 }
 
 /** Rounds the part of a profile between two creases. Returns its radii and the advance along the axis between them. */
@@ -91,7 +94,9 @@ function roundSegment(radii: readonly number[], step: number, rounding: number):
   const maxRadius = Math.max(...radii);
   const smoothing = rounding * Math.min(maxRadius, MAX_RADIUS_PER_LENGTH * step * radii.length);
   const sigma = Math.max(MIN_SMOOTHING, smoothing) / step;
-  const angles = radii.slice(1).map((radius, index) => Math.acos(clamp((radius - getItem(radii, index)) / step, -1, 1)));
+  const angles = radii
+    .slice(1)
+    .map((radius, index) => Math.acos(clamp((radius - getItem(radii, index)) / step, -1, 1)));
   const poleAngles = [startRadius < 0.5 ? 0 : null, endRadius < 0.5 ? Math.PI : null];
   const rises = (angles.length > 1 ? smoothValues(angles, sigma, poleAngles) : angles).map(Math.sin);
 
@@ -101,7 +106,10 @@ function roundSegment(radii: readonly number[], step: number, rounding: number):
   const peakIndex = smoothed.indexOf(Math.max(...smoothed));
   const peakBulge = getItem(smoothed, peakIndex) - getChord(peakIndex);
   const scale = peakBulge > 0.1 ? clamp((maxRadius - getChord(peakIndex)) / peakBulge, 1, 1.15) : 1;
-  return { radii: smoothed.map((radius, index) => Math.min(maxRadius, interpolate(getChord(index), radius, scale))), rises };
+  return {
+    radii: smoothed.map((radius, index) => Math.min(maxRadius, interpolate(getChord(index), radius, scale))),
+    rises,
+  };
 }
 
 /** Derives the shape of a tube from its rings: where the radius changes quickly, the fabric advances little. */
@@ -112,19 +120,25 @@ export function createProfile(rings: readonly Ring[], options: ProfileOptions): 
   const intervalCount = clamp(Math.ceil(length / SAMPLE_STEP), 2, MAX_SAMPLE_COUNT);
   const step = length / intervalCount;
   const positions = sampleFractions(intervalCount, (fraction) => findFractionalIndex(ringLevels, fraction * length));
-  const resample = (values: readonly number[]): number[] => positions.map((position) => interpolateAt(values, position));
+  const resample = (values: readonly number[]): number[] =>
+    positions.map((position) => interpolateAt(values, position));
   const resampleSmoothly = (getValue: (ring: Ring) => number): number[] =>
     smoothValues(resample(rings.map(getValue)), 0.7 / step, []);
 
   const fabricRadii = resample(rings.map(({ radius }) => radius));
   const limitedRadii = resample(limitRadii(rings)).map((radius, index) =>
-    Math.min(radius, ...gathers.map((gather) => gather.radius + SLOPES.gathered * Math.abs(index * step - gather.level))),
+    Math.min(
+      radius,
+      ...gathers.map((gather) => gather.radius + SLOPES.gathered * Math.abs(index * step - gather.level)),
+    ),
   );
   const creaseLevels = [0, length, ...listCreaseLevels(rings), ...gathers.map(({ level }) => level)];
   const creaseIndexes = [...new Set(creaseLevels.map((level) => Math.round(level / step)))].sort((a, b) => a - b);
   const segments = creaseIndexes
     .slice(1)
-    .map((endIndex, index) => roundSegment(limitedRadii.slice(getItem(creaseIndexes, index), endIndex + 1), step, rounding));
+    .map((endIndex, index) =>
+      roundSegment(limitedRadii.slice(getItem(creaseIndexes, index), endIndex + 1), step, rounding),
+    );
   const rises = segments.flatMap((segment) => segment.rises);
   const excesses = fabricRadii.map((radius, index) => (radius > 0 ? 1 - getItem(limitedRadii, index) / radius : 0));
   return {

@@ -3,6 +3,8 @@ import { CHAIN_LENGTH, createPhysicalMetrics, type PhysicalStitch } from '../cha
 import { clamp, getItem, getMean, getSum, interpolate } from '../chart/numbers';
 import type { Point } from '../chart/point';
 import { isUncountedTurningChain, type Fabric, type GraphRow, type RowStructure } from '../graph/stitchGraph';
+import { listSkippedIndexes } from './listSkippedIndexes';
+import { isRippleRound, measureRipple } from './ripple';
 import { accumulateValues, createSequence, getCyclicItem } from './sequences';
 import type { SheetRow } from './sheet';
 
@@ -25,6 +27,8 @@ const ARCH_SPAN = { base: 0.45, perChain: 0.55 };
 const MIN_LACE_COMPRESSION = 0.72;
 /** The part of the unevenness of the round below that tension removes. */
 const LEVELING_FRACTION = 0.2;
+/** How far one chevron round moves the edge towards its full zigzag. */
+const RIPPLE_FRACTION = 0.65;
 const MIN_RISE = 0.3;
 const FAN_RADIANS_PER_STITCH = 0.48;
 const MAX_FAN_RADIANS = 2.5;
@@ -66,7 +70,9 @@ function measureRises(structure: RowStructure, metrics: StitchMetrics): number[]
   for (const { firstIndex, lastIndex } of structure.groups) {
     for (let index = firstIndex; lastIndex - firstIndex > 2 && index <= lastIndex; index++) {
       const lean = (index - firstIndex) / (lastIndex - firstIndex) - 0.5;
-      rises[index] = getItem(rises, index) * Math.cos(lean * Math.min(MAX_FAN_RADIANS, FAN_RADIANS_PER_STITCH * (lastIndex - firstIndex)));
+      rises[index] =
+        getItem(rises, index) *
+        Math.cos(lean * Math.min(MAX_FAN_RADIANS, FAN_RADIANS_PER_STITCH * (lastIndex - firstIndex)));
     }
   }
   return rises;
@@ -89,9 +95,14 @@ function archChains({ nodes }: RowStructure, levels: number[], spans: readonly n
 function createStitches(round: RoundBelow, bases: readonly (Point | null)[], below: RoundBelow): PhysicalStitch[] {
   const { structure, tops, perimeter } = round;
   const picots = structure.attachments.filter(({ kind }) => kind === 'picot');
-  const indexes = [...structure.nodes.keys()].filter((index) => !isUncountedTurningChain(getItem(structure.nodes, index)));
+  const indexes = [...structure.nodes.keys()].filter(
+    (index) => !isUncountedTurningChain(getItem(structure.nodes, index)),
+  );
   return indexes.map((index, position) => {
-    const { kind, stitch, loop, colorKey, stitchIndex, stitchCount, baseIndexes, targetKind } = getItem(structure.nodes, index);
+    const { kind, stitch, loop, colorKey, stitchIndex, stitchCount, baseIndexes, targetKind } = getItem(
+      structure.nodes,
+      index,
+    );
     const top = getItem(tops, index);
     const unwrapPoint = ({ x, y }: Point): Point => ({ x: unwrapTurn(x, top.x), y });
     const previous = unwrapPoint(getItem(tops, getCyclicItem(indexes, position - 1)));
@@ -115,15 +126,6 @@ function createStitches(round: RoundBelow, bases: readonly (Point | null)[], bel
   });
 }
 
-/** Returns the indexes of the nodes of `below` that no node of `structure` is worked into. */
-export function listSkippedIndexes(structure: RowStructure, below: RowStructure): number[] {
-  const usedIndexes = new Set(structure.nodes.flatMap(({ baseIndexes }) => baseIndexes));
-  if (usedIndexes.size === 0) return [];
-  return [...below.nodes.keys()].filter(
-    (index) => !usedIndexes.has(index) && !isUncountedTurningChain(getItem(below.nodes, index)),
-  );
-}
-
 function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, isCrown: boolean): TubeRound {
   const { structure, direction, rowNumber } = row;
   const widths = measureWidths(structure);
@@ -136,14 +138,27 @@ function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, is
     const base = getMeanPoint(baseIndexes.flatMap((index) => below.tops[index] ?? []));
     return base && targetKind !== 'stitch' ? { x: base.x, y: base.y - SPACE_DEPTH } : base;
   });
-  const levels = measureRises(structure, metrics).map((rise, index) => interpolate(bases[index]?.y ?? below.level, below.level, LEVELING_FRACTION) + rise);
+  const rises = measureRises(structure, metrics);
+  const levels = rises.map(
+    (rise, index) => interpolate(bases[index]?.y ?? below.level, below.level, LEVELING_FRACTION) + rise,
+  );
   const meanLevel = getMean(levels.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
   const level = Math.max(meanLevel, below.level + MIN_RISE);
-  
+
+  const turns = placeTurns(widths, bases, direction);
+  if (isRippleRound(structure, below.structure)) {
+    const leans = turns.map(
+      (turn, index) =>
+        (direction * perimeter * (unwrapTurn(bases[index]?.x ?? turn, turn) - turn)) / getItem(rises, index),
+    );
+    measureRipple(leans).forEach((height, index) => {
+      levels[index] = interpolate(getItem(levels, index), level + height, RIPPLE_FRACTION);
+    });
+  }
   const spans = widths.map((width) => (width * perimeter) / length);
   archChains(structure, levels, spans);
 
-  const tops = placeTurns(widths, bases, direction).map((x, index) => ({ x, y: getItem(levels, index) }));
+  const tops = turns.map((x, index) => ({ x, y: getItem(levels, index) }));
   const round = { structure, tops, level, perimeter };
   return { ...round, rowNumber, isReversed: direction === -1, stitches: createStitches(round, bases, below) };
 }
@@ -153,7 +168,10 @@ function placeFoundation({ start, foundation: { structure }, rows }: Fabric): Tu
   const chainCount = start === 'line' ? structure.nodes.length : 0;
   const baseIndexes = rows[0]?.structure.nodes.flatMap((node) => node.baseIndexes) ?? [];
   const isAscending = (baseIndexes[0] ?? 0) < (baseIndexes[baseIndexes.length >> 1] ?? 0);
-  const tops = createSequence(chainCount, (index) => ({ x: ((isAscending ? -1 : 1) * (index + 0.5)) / chainCount, y: 0 }));
+  const tops = createSequence(chainCount, (index) => ({
+    x: ((isAscending ? -1 : 1) * (index + 0.5)) / chainCount,
+    y: 0,
+  }));
   const round = { structure, tops, level: 0, perimeter: chainCount };
   const stitches = chainCount > 0 ? createStitches(round, [], round) : [];
   return { ...round, rowNumber: null, isReversed: false, stitches };

@@ -1,7 +1,8 @@
 import { findCorners } from '../chart/layout/findCorners';
 import { getItem, getMean } from '../chart/numbers';
 import { isUncountedTurningChain, type Fabric } from '../graph/stitchGraph';
-import { listSkippedIndexes, unwrapTurn, type TubeRound } from './layoutTube';
+import { unwrapTurn, type TubeRound } from './layoutTube';
+import { listSkippedIndexes } from './listSkippedIndexes';
 import { findMaximum, getLastItem } from './sequences';
 import { addVectors, FULL_TURN, getDotProduct, scaleVector, ZERO, type Vector } from './vector';
 
@@ -51,7 +52,10 @@ function getShapingBias(round: TubeRound, below: TubeRound, frontTurn: number): 
     const { baseIndexes } = getItem(nodes, index);
     return baseIndexes[0] === nodes[index - 1]?.baseIndexes[0] ? 1 : 1 - baseIndexes.length;
   });
-  return addVectors(added, sumDirections(below, (index) => (skippedIndexes.has(index) ? -1 : 0)));
+  return addVectors(
+    added,
+    sumDirections(below, (index) => (skippedIndexes.has(index) ? -1 : 0)),
+  );
 }
 
 /** Finds the round that skips one run of stitches and no others. */
@@ -73,7 +77,9 @@ export function findOpening(rounds: readonly TubeRound[]): Opening | null {
 /** Returns the turn of a corner of a square or rectangular base. */
 function findCornerTurn(fabric: Fabric, rounds: readonly TubeRound[]): number | null {
   const cornersByRound = findCorners(fabric.rows);
-  const index = cornersByRound.findLastIndex((corners, at) => corners.length === 4 && cornersByRound[at - 1]?.length === 4);
+  const index = cornersByRound.findLastIndex(
+    (corners, at) => corners.length === 4 && cornersByRound[at - 1]?.length === 4,
+  );
   const group = cornersByRound[index]?.[1]?.[0];
   if (!group) return null;
   const { tops } = getItem(rounds, index + 1);
@@ -117,7 +123,9 @@ export function findFrontTurn(fabric: Fabric, rounds: readonly TubeRound[], stat
 
 function isInOneLoop(round: TubeRound | undefined): boolean {
   const stitches = round?.stitches ?? [];
-  return stitches.filter(({ loop, stitch }) => loop !== 'both' || stitch?.post === 'back').length > 0.8 * stitches.length;
+  return (
+    stitches.filter(({ loop, stitch }) => loop !== 'both' || stitch?.post === 'back').length > 0.8 * stitches.length
+  );
 }
 
 function getNextRing(ring: Ring, round: TubeRound, below: TubeRound, frontTurn: number): Ring {
@@ -148,7 +156,12 @@ function getSpine(fabric: Fabric, firstRound: TubeRound, frontTurn: number): num
 }
 
 /** Derives one ring from each of `rounds`. `basePerimeter` is that of the edge which the first round is worked onto. */
-export function measureRings(fabric: Fabric, rounds: readonly TubeRound[], frontTurn: number, basePerimeter?: number): Ring[] {
+export function measureRings(
+  fabric: Fabric,
+  rounds: readonly TubeRound[],
+  frontTurn: number,
+  basePerimeter?: number,
+): Ring[] {
   const firstRound = getItem(rounds, 1);
   const startPerimeter = basePerimeter ?? (getItem(rounds, 0).perimeter || firstRound.perimeter);
   let ring: Ring = {

@@ -3,7 +3,7 @@ import type { Edge } from '@crochet/pattern';
 import { getBounds, getCenter } from '../chart/bounds';
 import { getItem, getSum } from '../chart/numbers';
 import { addScaled, getDirection, getDistance, getDistanceAlong, ORIGIN, type Point } from '../chart/point';
-import { accumulateValues, createSequence, findFractionalIndex, findMaximum, getCyclicItem, interpolateAt } from './sequences';
+import { accumulateValues, findFractionalIndex, findMaximum, getCyclicItem, interpolateAt } from './sequences';
 
 export interface Extent {
   width: number;
@@ -29,10 +29,9 @@ const MIN_EDGE_ALIGNMENT = 0.5;
 /** In stitch widths. Smaller bumps, such as row ends, are not corners. */
 const CORNER_TOLERANCE = 0.9;
 const MAX_MITER_SCALE = 2;
-const CORNER_SAMPLE_COUNT = 240;
-/** In samples. */
-const CORNER_REACH = 4;
-const MAX_CORNER_COSINE = 0.7;
+/** In stitch widths. Vertices that are closer together belong to one corner. */
+const CORNER_REACH = 6;
+const MAX_CORNER_COSINE = 0.4;
 
 export function getExtent(points: readonly Point[]): Extent {
   const bounds = getBounds(points, 0);
@@ -87,7 +86,9 @@ function selectEdge(polygon: readonly Point[], normal: Point): Point[] {
   };
   const firstIndex = polygon.findIndex((_, index) => isSelected(index) && !isSelected(index - 1));
   const segmentCount = polygon.filter((_, index) => isSelected(index)).length;
-  return Array.from({ length: Math.max(1, segmentCount) + 1 }, (_, index) => getCyclicItem(polygon, firstIndex + index));
+  return Array.from({ length: Math.max(1, segmentCount) + 1 }, (_, index) =>
+    getCyclicItem(polygon, firstIndex + index),
+  );
 }
 
 /** Returns one polyline for each edge that `edge` names. That of `all` ends at its first point. */
@@ -126,15 +127,19 @@ export function createPath(points: readonly Point[]): Path {
 /** Returns the points at which `outline` turns sharply. A corner that is rounded over a few stitches counts once. */
 export function listCorners(outline: readonly Point[]): Point[] {
   const polygon = getCornerPolygon(outline);
-  const path = createPath([...polygon, getItem(polygon, 0)]);
-  const points = createSequence(CORNER_SAMPLE_COUNT, (index) => path.getPoint(index / CORNER_SAMPLE_COUNT));
-  const cosines = points.map((point, index) => {
-    const incoming = getDirection(getCyclicItem(points, index - CORNER_REACH), point);
-    return getDistanceAlong(ORIGIN, incoming, getDirection(point, getCyclicItem(points, index + CORNER_REACH)));
-  });
-  return points.filter((_, index) => {
-    const neighborIndexes = createSequence(2 * CORNER_REACH + 1, (offset) => index + offset - CORNER_REACH);
-    const isSharp = getItem(cosines, index) < MAX_CORNER_COSINE;
-    return isSharp && findMaximum(neighborIndexes, (at) => -getCyclicItem(cosines, at)) === index;
-  });
+  const getCosine = (index: number): number => {
+    const point = getItem(polygon, index);
+    const distantPoints = polygon
+      .map((_, offset) => getCyclicItem(polygon, index + offset))
+      .filter((other) => getDistance(point, other) > CORNER_REACH);
+    return getDistanceAlong(
+      ORIGIN,
+      getDirection(distantPoints.at(-1) ?? point, point),
+      getDirection(point, distantPoints[0] ?? point),
+    );
+  };
+  const sharpPoints = polygon.filter((_, index) => getCosine(index) < MAX_CORNER_COSINE);
+  return sharpPoints.filter((point, index) =>
+    sharpPoints.slice(0, index).every((other) => getDistance(point, other) > CORNER_REACH),
+  );
 }

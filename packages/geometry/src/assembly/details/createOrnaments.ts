@@ -29,9 +29,20 @@ export const FRINGE_SPACING = 2;
 export const CORD_TIP_SIZES_CM = { tassel: 7, pompom: 4 };
 const BLUSH = { hex: '#e8837c', radius: 1.5 };
 const WOOD_HEX = '#b98a58';
-const TRIM_BUILDERS = { tassel: trims.createTassel, tuft: trims.createTuft, cord: trims.createCord, loop: trims.createLoop };
+const TRIM_BUILDERS = {
+  tassel: trims.createTassel,
+  tuft: trims.createTuft,
+  cord: trims.createCord,
+  loop: trims.createLoop,
+};
 
-function createBall(kind: Ball['kind'], { position, outward }: Anchor, radius: number, height: number, hex: string): Ball {
+function createBall(
+  kind: Ball['kind'],
+  { position, outward }: Anchor,
+  radius: number,
+  height: number,
+  hex: string,
+): Ball {
   return { kind, center: addVectors(position, outward, height), normal: outward, radius, hex };
 }
 
@@ -43,11 +54,16 @@ function createCordTip({ tip }: DetailOf<'cord'>, cord: trims.Trim, stitchesPerC
   return tip ? [{ kind: 'pompom', center: frame([0, 0.7 * radius, 0]), normal: X_AXIS, radius, hex: cord.hex }] : [];
 }
 
-function createHangingTrim(detail: HangingDetail, instance: Instance, anchor: Anchor, context: DetailContext): Ornament[] {
+function createHangingTrim(
+  detail: HangingDetail,
+  instance: Instance,
+  anchor: Anchor,
+  context: DetailContext,
+): Ornament[] {
   const { position, outward, symmetry } = anchor;
   const stitchesPerCm = 10 / context.stitchWidthMm;
   const hangsDown = detail.kind === 'tassel' && instance.piece.shape !== 'flat';
- const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
+  const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
   const direction = detail.direction ? resolveDirection(detail.direction, symmetry) : defaultDirection;
   const trim = {
     frame: trims.createFrame(addVectors(position, outward, hangsDown ? 1 : 0), direction),
@@ -55,26 +71,47 @@ function createHangingTrim(detail: HangingDetail, instance: Instance, anchor: An
     hex: context.getHex(detail.color),
     seed: Math.round(position[0] + 3 * position[1]),
   };
-  return [...TRIM_BUILDERS[detail.kind](trim), ...(detail.kind === 'cord' ? createCordTip(detail, trim, stitchesPerCm) : [])];
+  return [
+    ...TRIM_BUILDERS[detail.kind](trim),
+    ...(detail.kind === 'cord' ? createCordTip(detail, trim, stitchesPerCm) : []),
+  ];
 }
 
-function createAt(detail: Extract<Detail, { at: unknown }>, instance: Instance, anchor: Anchor, context: DetailContext): Ornament[] {
+function createAt(
+  detail: Extract<Detail, { at: unknown }>,
+  instance: Instance,
+  anchor: Anchor,
+  context: DetailContext,
+): Ornament[] {
   const { stitchWidthMm, getHex } = context;
   switch (detail.kind) {
     case 'safetyEyes':
-      return [createBall('eye', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.35, '#000000')];
+      return [createBall('eye', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.48, '#000000')];
     case 'blush':
       return [createBall('blush', anchor, BLUSH.radius, 0.4, BLUSH.hex)];
     case 'button': {
- // A button shows through the buttonhole of a flap.
- const height = instance.piece.hasFlap ? 2.3 : 1;
- return [createBall('button', anchor, detail.sizeMm / 2 / stitchWidthMm, height, detail.color ? getHex(detail.color) : WOOD_HEX)]; }
+      // A button shows through the buttonhole of a flap.
+      const height = instance.piece.hasFlap ? 2.3 : 1;
+      return [
+        createBall(
+          'button',
+          anchor,
+          detail.sizeMm / 2 / stitchWidthMm,
+          height,
+          detail.color ? getHex(detail.color) : WOOD_HEX,
+        ),
+      ];
+    }
     case 'pompom': {
       const radius = (detail.sizeCm * 5) / stitchWidthMm;
       return [createBall('pompom', anchor, radius, 0.75 * radius, getHex(detail.color))];
     }
     case 'embroidery':
-      return createEmbroidery(detail, detail.color ? getHex(detail.color) : THREAD_HEX, createDecal(instance, anchor).warp);
+      return createEmbroidery(
+        detail,
+        detail.color ? getHex(detail.color) : THREAD_HEX,
+        createDecal(instance, anchor).warp,
+      );
     default:
       return createHangingTrim(detail, instance, anchor, context);
   }
@@ -90,7 +127,10 @@ function listFlatFringeRays({ surface }: Instance, { outline }: FlatForm, { alon
       const target = getPoint((index + 0.5) / count);
       const point = findMaximum(outlinePoints, (candidate) => -getDistance(candidate, target));
       const normal = getOutwardNormal(getPoint(index / count), getPoint((index + 1) / count));
-      return [surface(point), getUnitVector(surface(addScaled(point, normal, -0.5)), surface(addScaled(point, normal, 0.5)))];
+      return [
+        surface(point),
+        getUnitVector(surface(addScaled(point, normal, -0.5)), surface(addScaled(point, normal, 0.5))),
+      ];
     });
   });
 }
@@ -113,12 +153,17 @@ function createDrawstring(instance: Instance, round: number, hex: string): Ornam
   const anchor = getItem(resolveLocation(instance, { round }), 0);
   const getCordPosition = (point: Point, height: number): Vector =>
     addVectors(instance.surface(point), getOutwardDirection(instance, point), height);
-  const woven = sampleFractions(64, (x) => getCordPosition({ x, y: anchor.point.y }, 0.5 + 0.6 * Math.cos(16 * Math.PI * x)));
+  const woven = sampleFractions(64, (x) =>
+    getCordPosition({ x, y: anchor.point.y }, 0.5 + 0.6 * Math.cos(16 * Math.PI * x)),
+  );
   const knot = getCordPosition(anchor.point, 1.8);
   const bow = [-1, 1].flatMap((side) => {
     const descent = instance.surface({ x: 0, y: anchor.point.y - 2 })[1] < anchor.position[1] ? -1 : 1;
     const tail = sampleFractions(5, (fraction) =>
-      getCordPosition({ x: side * 0.04 * Math.sqrt(fraction), y: anchor.point.y + descent * (12 + side) * fraction }, 1.4),
+      getCordPosition(
+        { x: side * 0.04 * Math.sqrt(fraction), y: anchor.point.y + descent * (12 + side) * fraction },
+        1.4,
+      ),
     );
     const tip = trims.createFrame(getItem(tail, 5), getUnitVector(getItem(tail, 4), getItem(tail, 5)));
     const loopFrame = trims.createFrame(knot, normalizeVector([side, -0.15, 0.35]));

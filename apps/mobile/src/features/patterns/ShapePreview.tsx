@@ -1,0 +1,85 @@
+import { drawShapes, type ShapeDrawing } from '@crochet/geometry';
+import type { PatternContent } from '@crochet/pattern';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { listPatternFacts } from './listPatternFacts';
+import { PatternTopic } from './PatternTopic';
+
+const DRAWING_HEIGHTS = { only: 220, oneOfSeveral: 110 };
+
+function describeSizeBasis({ gauge, hookMm, yarnWeight }: PatternContent): string {
+  if (gauge) {
+    return 'Sizes are estimated from the gauge.';
+  }
+  return hookMm === undefined && yarnWeight === undefined
+    ? 'Sizes assume medium-weight yarn, as the pattern gives no yarn, hook or gauge.'
+    : 'Sizes are estimated from the yarn and hook.';
+}
+
+/** Shows what the rows of a pattern make. The drawing is kept for as long as `pattern` is the same object. */
+export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactElement | null {
+  // Drawing takes longer than a frame, so the rest of the screen appears first.
+  const deferredPattern = useDeferredValue<PatternContent | null>(pattern, null);
+  const drawings = useMemo(() => (deferredPattern ? drawShapes(deferredPattern) : []), [deferredPattern]);
+  if (drawings.length === 0) {
+    return null;
+  }
+  const height = drawings.length === 1 ? DRAWING_HEIGHTS.only : DRAWING_HEIGHTS.oneOfSeveral;
+  return (
+    <PatternTopic title="What it makes">
+      <View style={styles.grid}>
+        {drawings.map((drawing, index) => (
+          <ShapeCard key={index} drawing={drawing} height={height} />
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        Drawn from the stitch counts. {describeSizeBasis(pattern)}
+      </Text>
+    </PatternTopic>
+  );
+}
+
+function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number }): ReactElement {
+  const { units } = useSettings();
+  const { name, copyCount, size, viewBox, paths } = drawing;
+  const title = [name, copyCount > 1 && `× ${copyCount}`].filter(Boolean).join(' ');
+  const sizeLines = size
+    ? listPatternFacts({ finishedSize: size }, units).map(({ label, value }) => `${label} ${value}`)
+    : ['The first rows only'];
+  return (
+    <Card
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={[`Shape of ${title || 'the piece'}`, ...sizeLines].join(', ')}
+      gap="xs"
+      style={styles.card}
+    >
+      <Svg width="100%" height={height} viewBox={viewBox}>
+        <G strokeLinecap="round" strokeLinejoin="round">
+          {paths.map(({ data, hex, strokeWidth }, index) => (
+            <Path key={index} d={data} fill="none" stroke={hex} strokeWidth={strokeWidth} />
+          ))}
+        </G>
+      </Svg>
+      {title !== '' && (
+        <Text variant="bodyBold" align="center">
+          {title}
+        </Text>
+      )}
+      <Text variant="caption" color="textSecondary" align="center">
+        {sizeLines.join('\n')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  card: { flexGrow: 1, flexBasis: '40%', padding: SPACING.md },
+});
