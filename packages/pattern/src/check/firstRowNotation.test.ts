@@ -4,6 +4,13 @@ import { checkLines } from './testing/checkLines';
 
 describe.each([
   {
+    precedingLines: ['Ch 20, sl st in first ch to form a ring.'],
+    rows: [
+      ['Rnd 1: Ch 4 (counts as dc and ch 1), [skip next ch, dc in next ch, ch 1] to last ch, skip last ch, join', 10],
+    ],
+  },
+  { precedingLines: ['Head'], rows: [['Rnd 1: Ch 2, 7 sc in 2nd ch from hook or 7 sc in a magic ring (7)', 7]] },
+  {
     precedingLines: ['Ch 21.'],
     rows: [
       ['Row 1: sc in second chain from hook and each chain across', 20],

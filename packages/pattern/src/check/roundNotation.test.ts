@@ -3,6 +3,15 @@ import { expect, it } from 'vitest';
 import { checkRoundAfter } from './testing/checkLines';
 
 it.each([
+  ['[inc, sc 4] rep 4', 20, 24],
+  ["*inc, sc 4* -- repeat between *'s around", 20, 24],
+  ['sc 4, inc, rep from around', 20, 24],
+  ['hdc in the BLO (back loop only) in each st around (20 sts)', 20, 20],
+  ['Ch 1. 1 sc in each sc around. Join. 20 sc. **', 20, 20],
+  ['(inc, 4 sc) x 4 = 24 into the back loop', 20, 24],
+  ['ch 2, hdc in same st, *hdc in next st, 2 hdc in next st* repeat, join (30)', 20, 30],
+  ['*2 sc in each st* repeat', 20, 40],
+  ['*sc in next 2 sts, fpdc3tog around next 3 sts 2 rows below; rep from * around', 20, 12],
   ['Ch 1, sc in every other st around', 20, 10],
   ['sc 6, attach the arm, sc 14', 20, 20],
   ['sc in next st, 2 sc in next st', 12, 18],

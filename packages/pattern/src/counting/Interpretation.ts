@@ -37,6 +37,8 @@ export type Choice =
   | 'bracketsAreGroup'
   /** "Inc3" and "dec3" are one increase or decrease of three stitches. */
   | 'quantityIsSize'
+  /** The stitches before an open repeat are the end of its last pass: "inc, *sc, inc; rep around". */
+  | 'roundStartsWithinPass'
   | 'openingSlipStitchesTravel'
   | 'closingSlipStitchJoins'
   /** The "x 5" of "3 sc, inc x 5" applies to the whole row. */

@@ -31,10 +31,16 @@ function findPrefixLength(
   return 0;
 }
 
-/** True when the last pass may stop early: its last stitch is the round's first, or the row's ending replaces it. */
-function allowsShortLastPass({ setup }: Execution, node: RepeatNode, missingCount: number, tail: Tail): boolean {
+/** True when the last pass may stop early: the round began with the rest of it, or the row's ending replaces that. */
+function allowsShortLastPass(execution: Execution, node: RepeatNode, missingCount: number, tail: Tail): boolean {
+  if (node.hasEnding || !execution.setup.isRound || tail.nodes.some(isMovement)) {
+    return node.hasEnding;
+  }
   const isLace = node.children.some((child) => child.kind === 'skip') && node.children.length > 2;
-  return node.hasEnding || (setup.isRound && isLace && missingCount === 1 && !tail.nodes.some(isMovement));
+  return (
+    (isLace && missingCount === 1) ||
+    (missingCount === execution.cursor.position && execution.choose('roundStartsWithinPass', false))
+  );
 }
 
 /** Divides the available slots by the slots that one pass consumes. */
@@ -49,7 +55,8 @@ function dividePasses(
     tryNodes(firstPass, nodes, tail).cursor.position - firstPass.cursor.position;
   const slotsPerPass = measureNodes(node.children);
   if (slotsPerPass <= 0) {
-    return null;
+    // The first pass of "*2 sc in each st* repeat" already reaches the limit.
+    return firstPass.cursor.position === limit ? { fullCount: 1, partialLength: 0 } : null;
   }
   const partialLength = node.lastPassLength ?? 0;
   const partialSlotCount = partialLength > 0 ? measureNodes(node.children.slice(0, partialLength)) : 0;

@@ -140,7 +140,9 @@ export function listNextContexts(
       request.sizeIndex,
     );
     const hasOtherSpaces = spaceCount !== null && spaceCount !== execution.output.spaceCount;
-    const isCertain = (matchesTotal ?? isReliable(best)) && !hasOtherSpaces;
+    // A total confirms the number of stitches, but not where the spaces are.
+    const isLayoutGuess = execution.output.spaceCount > 0 && !isReliable(best);
+    const isCertain = (matchesTotal ?? isReliable(best)) && !hasOtherSpaces && !isLayoutGuess;
     return deduplicateContexts(
       [best, ...alternatives].map((other) => createContextFromStitches(request, other, isCertain)),
     );

@@ -66,6 +66,8 @@ export function leaveFinishedChain(execution: Execution, noun: TargetNoun): void
   const isRoundedEnd = (cursor.isTargetShared || setup.isRound) && execution.repeatShortfall === 0;
   if (cursor.suspended && (isFinished || noun.stitch || isLandmark(noun))) {
     cursor.leaveChain();
+  } else if (isFinished && noun.stitch && !setup.isRound) {
+    cursor.leaveTrack();
   } else if (isFinished && isRoundedEnd && !execution.isOval && cursor.track?.isReversed) {
     turnToOppositeSide(execution);
   }

@@ -157,8 +157,11 @@ function workBelow(execution: Execution, node: PlaceableNode, placement: Placeme
   const isSkipNext = findFirstMovement(tail.nodes)?.kind === 'skip';
   const replacesStitch = execution.choose('replacesStitchBehind', !isSkipNext);
   execution.isGuess = true;
-  execution.repeat(placement.position === 'nth' ? 1 : execution.getValue(placement.count), () => {
-    const target = replacesStitch ? execution.cursor.takeSlots(1) : createUnknownTarget();
+  const positionCount = placement.position === 'nth' ? 1 : execution.getValue(placement.count);
+  const slotCount =
+    node.kind === 'stitch' && node.stitch.consumedCount === positionCount ? Math.max(1, positionCount) : 1;
+  execution.repeat(positionCount / slotCount, () => {
+    const target = replacesStitch ? execution.cursor.takeSlots(slotCount) : createUnknownTarget();
     workInTarget(execution, node, target, getQuantity(execution, node));
   });
 }

@@ -133,8 +133,9 @@ function workFoundation(execution: Execution, chains: readonly ChainNode[], skip
   } else if (length > skippedCount) {
     cursor.enterChain(Track.createForChain(length - skippedCount, output.stitches.length, true));
     output.addChains(length - skippedCount, 'foundation');
-    // A chain at the start of a section begins a new piece.
-    cursor.suspended = setup.context.isRound === null ? null : cursor.suspended;
+    // A chain at the start of a section begins a new piece, unless the row goes on into named stitches.
+    const namesStitches = setup.plan.stitchNodes.some(({ placements }) => placements[0]?.target.stitch);
+    cursor.suspended = setup.context.isRound === null && !namesStitches ? null : cursor.suspended;
   } else {
     cursor.leaveTrack();
   }

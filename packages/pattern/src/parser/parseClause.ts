@@ -52,9 +52,14 @@ function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | n
 function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNode | null {
   // Before the first stitch, "BLO sc 3, inc" applies to the row; later it applies to one stitch.
   const isStitchLoop = sequence.hasStitches && stream.peek(1).kind === 'stitch';
+  const isRowStart =
+    !sequence.hasStitches &&
+    sequence.depth === 0 &&
+    sequence.markers.length === 0 &&
+    sequence.nodes.at(-1)?.kind !== 'chainRule';
   return (
     parseDirective(stream) ??
-    parseSkip(stream, sequence.hasStitches) ??
+    parseSkip(stream, isRowStart) ??
     parseReference(stream) ??
     parseChainRule(stream) ??
     (isStitchLoop ? null : parseRowLoop(stream)) ??

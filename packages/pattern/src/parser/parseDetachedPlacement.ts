@@ -2,7 +2,7 @@ import { createRemarkNode, findLastInstruction, isPlaceable } from './nodes';
 import { appendPlacement, parsePlacements } from './parsePlacements';
 import type { Sequence } from './Sequence';
 import type { InstructionNode, Placement } from './syntaxTree';
-import { createWordSet, type TokenStream } from './TokenStream';
+import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
 const START_WORDS = createWordSet('start beg working');
 const PLACEMENT_OPENERS = createWordSet('in from at on with each all around across to until');
@@ -81,12 +81,17 @@ export function parseDetachedPlacement(stream: TokenStream, sequence: Sequence, 
     addStartingPoint(sequence, first, start);
     return true;
   }
-  if (isStart && (first?.position === 'start' || first?.position === 'same' || first?.position === 'first')) {
+  if (
+    (isStart || isMarker(stream.peek())) &&
+    (first?.position === 'start' || first?.position === 'same' || first?.position === 'first')
+  ) {
     sequence.push(createRemarkNode(start, first.end));
     return true;
   }
   if (first && first.target.kind !== 'elsewhere' && !isStart) {
-    const isContinuation = stream.isAtClauseEnd() && !stream.isAt('(') && !stream.isAt(':');
+    const isBeforeTotal = stream.isAt(')', 2) || stream.isAt('st', 2);
+    const isContinuation =
+      stream.isAtClauseEnd() && (!stream.isAt('(') || isBeforeTotal) && !stream.isAt(':') && !isMarker(stream.peek());
     const endIndex = stream.index;
     if (
       (isContinuation && continueLastStitch(sequence, placements)) ||

@@ -154,7 +154,7 @@ function parseSkippedPositions(stream: TokenStream): Placement[] {
 }
 
 /** Parses "skip next 2 sts", "sk 2" or "skip to next ch-sp". */
-export function parseSkip(stream: TokenStream, hasStitches: boolean): InstructionNode | null {
+export function parseSkip(stream: TokenStream, isRowStart: boolean): InstructionNode | null {
   const firstToken = stream.peek();
   if (!stream.accept('skip')) {
     return null;
@@ -169,7 +169,7 @@ export function parseSkip(stream: TokenStream, hasStitches: boolean): Instructio
     return createRemarkNode(start, stream.getEnd());
   }
   const [placement = createPlacement(extent ? 'each' : 'next', 'stitch', firstToken), ...others] = placements;
-  if (!hasStitches && placement.target.kind === 'chain' && others.length === 0) {
+  if (isRowStart && placement.target.kind === 'chain' && others.length === 0) {
     // "Skip 3 ch" at the start of a row means "start in the 4th ch from hook".
     const count = placement.count ?? { values: [1], start, end: start };
     placement.position = 'fromHook';

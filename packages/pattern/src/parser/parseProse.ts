@@ -19,7 +19,7 @@ const REMARK_TOPICS = createWordSet(`
 const LAYER_WORDS = createWordSet('thicknesses layers fold flatten tog');
 const REMARK_END_WORDS = createWordSet('facing hook yarn color');
 const INTRODUCTION_END_WORDS = createWordSet('row rnd work make do tail');
-const ASIDE_OPENERS = createWordSet('if note tip alternate alternatively alternative optional');
+const ASIDE_OPENERS = createWordSet('if or note tip alternate alternatively alternative optional');
 const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
 const MAX_SUBJECT_LENGTH = 8;
 const INSTRUCTION_VERBS = createWordSet('join turn fo working skip');
@@ -109,6 +109,10 @@ export function parseProse(stream: TokenStream, hasStitches: boolean): RemarkNod
 function measureSentence(stream: TokenStream): number {
   let length = 0;
   while (!stream.isAt('', length) && !stream.isAt('.', length) && !isMarker(stream.peek(length))) {
+    const isTotal = stream.isAt('(', length) && stream.peek(length + 1).kind === 'number';
+    if (isTotal && stream.isAt('or')) {
+      break;
+    }
     length += 1;
   }
   return length;

@@ -25,7 +25,7 @@ interface MarkerRange {
   to: string | null;
 }
 
-/** Parses "from *", "from * to **" or "between * and *". */
+/** Parses "from *", "from * to **", "between * and *" or "between *'s". */
 function parseMarkerRange(stream: TokenStream): MarkerRange | null {
   const startIndex = stream.index;
   stream.acceptAny(RANGE_OPENERS);
@@ -33,6 +33,7 @@ function parseMarkerRange(stream: TokenStream): MarkerRange | null {
     return stream.backtrack(startIndex);
   }
   const from = stream.next().text;
+  stream.accept('s');
   const endIndex = stream.index;
   stream.skipAll(RANGE_SEPARATORS);
   if (isMarker(stream.peek()) && !(stream.isAt('.', -1) && stream.index === endIndex + 1)) {
@@ -40,6 +41,12 @@ function parseMarkerRange(stream: TokenStream): MarkerRange | null {
   }
   stream.backtrack(endIndex);
   return { from, to: null };
+}
+
+/** Parses the 3 of "rep 3". */
+function parseBareCount(stream: TokenStream): RepeatCount {
+  const quantity = stream.isAtClauseEnd(1) ? stream.acceptNumber() : null;
+  return quantity ? { kind: 'ambiguous', quantity, likelyKind: 'total' } : { kind: 'unstated' };
 }
 
 function isAtSequenceEnd(sequence: Sequence, marker: Marker): boolean {
@@ -120,8 +127,10 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
   }
   stream.skipAll(REPEAT_FILLERS);
   const leadingRange = stream.isAt('*') && stream.peek(1).kind === 'stitch' ? null : parseMarkerRange(stream);
+  // Markdown removes the asterisk of "rep from * around".
+  stream.index += leadingRange === null && stream.isAt('from') ? 1 : 0;
   stream.index += stream.isAt(',') && (stream.isAt('times', 2) || stream.isAt('times', 3)) ? 1 : 0;
-  const count = parseRepeatCount(stream) ?? { kind: 'unstated' };
+  const count = parseRepeatCount(stream) ?? parseBareCount(stream);
   const range = leadingRange ?? (stream.isAt('from') ? parseMarkerRange(stream) : null);
   const isComplete = isBracketed
     ? stream.accept(')')

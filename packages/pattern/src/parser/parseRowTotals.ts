@@ -1,6 +1,6 @@
 import { findLastInstruction, isPlaceable } from './nodes';
 import { parseMultiplier } from './parseMultiplier';
-import { parseBracketedTotals, parseTotalList, type TotalList } from './parseTotals';
+import { parseBareTotal, parseBracketedTotals, parseTotalList, type TotalList } from './parseTotals';
 import type { InstructionNode, TotalNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
@@ -15,10 +15,11 @@ function isWorkAhead(stream: TokenStream): boolean {
   stream.skipAll(SEPARATORS);
   const token = stream.peek();
   const isRowCount = stream.isAt('rnd', 1) || stream.isAt('row', 1);
+  const isRepeatStart = isMarker(token) && !stream.isAtClauseEnd(1);
   stream.backtrack(startIndex);
   const isStitch = token.stitch !== null && token.stitch.id !== 'ch' && token.stitch.id !== 'slst';
   const isQuantity = token.kind === 'number' && !isRowCount;
-  return hasMultiplier || isStitch || isQuantity || isMarker(token) || INSTRUCTION_WORDS.has(token.text);
+  return hasMultiplier || isStitch || isQuantity || isRepeatStart || INSTRUCTION_WORDS.has(token.text);
 }
 
 /** True when no stitch can follow `node`, because it reaches the end of the row. */
@@ -55,7 +56,7 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
   const startIndex = stream.index;
   const separator = stream.peek(-1).text;
   const isProse = stream.peek().kind === 'word';
-  const list = parseTotalList(stream);
+  const list = parseTotalList(stream) ?? (separator === '=' ? parseBareTotal(stream) : null);
   const previous = findLastInstruction(nodes);
   if (!list || !previous || !hasWork(nodes)) {
     return list?.isDefinite && (isProse || (previous && previous.kind !== 'ring' && separator !== ',')) ? list : null;

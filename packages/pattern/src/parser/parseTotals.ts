@@ -96,9 +96,9 @@ export function parseTotalList(stream: TokenStream): TotalList | null {
   return totals.length > 0 ? { totals, isDefinite } : stream.backtrack(startIndex);
 }
 
-/** Parses the most common total, a number alone in its brackets. */
-function parseBareTotal(stream: TokenStream): TotalList | null {
-  const quantity = stream.isAt(')', 1) ? stream.acceptNumber() : null;
+/** Parses a number that its position marks as a total: "(18)", "= 18". */
+export function parseBareTotal(stream: TokenStream): TotalList | null {
+  const quantity = stream.acceptNumber();
   if (!quantity) {
     return null;
   }
@@ -110,7 +110,8 @@ function parseBareTotal(stream: TokenStream): TotalList | null {
 export function parseBracketedTotals(stream: TokenStream): TotalList | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
-  const list = stream.accept('(') ? (parseBareTotal(stream) ?? parseTotalList(stream)) : null;
+  const parseList = stream.isAt(')', 2) ? parseBareTotal : parseTotalList;
+  const list = stream.accept('(') ? parseList(stream) : null;
   if (list?.isDefinite && stream.isAtClauseEnd() && !stream.isAt(')') && stream.peek(1).kind === 'word') {
     // "(24 sts, not counting the chain)"
     stream.next();
