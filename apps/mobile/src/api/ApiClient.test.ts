@@ -69,6 +69,15 @@ it('times out a request that also has a signal', async () => {
   await expect(response).rejects.toMatchObject({ code: 'timeout' });
 });
 
+it('times out a response whose body never ends', async () => {
+  const { api, clock } = createClient(async () => new Response(new ReadableStream()));
+  const response = api.request(getHealthEndpoint, { timeoutMs: 1000 });
+
+  clock.advanceTime(1000);
+
+  await expect(response).rejects.toMatchObject({ code: 'timeout' });
+});
+
 it('ends a request when its signal aborts', async () => {
   const controller = new AbortController();
   const response = createClient(rejectOnAbort).api.request(getHealthEndpoint, { signal: controller.signal });

@@ -44,6 +44,9 @@ interface UntypedOptions extends TransportOptions {
   body?: Record<string, unknown>;
 }
 
+type BodyType = 'text' | 'arrayBuffer';
+type RawBody = string | ArrayBuffer | undefined;
+
 export interface Credentials {
   getAccessToken: () => string | null;
   /** Called when the server answers 401 to `accessToken`. */
@@ -135,7 +138,8 @@ export class ApiClient {
     signal?.addEventListener('abort', abortRequest);
     try {
       throwIfAborted(signal);
-      const result = await sendRequest(controller.signal);
+      // On Android, reading a response body never settles after the connection fails or is aborted.
+      const result = await Promise.race([sendRequest(controller.signal), rejectOnAbort(controller.signal)]);
       throwIfAborted(signal);
       return result;
     } catch (error) {
@@ -155,14 +159,17 @@ export class ApiClient {
   }
 }
 
-type BodyType = 'text' | 'arrayBuffer';
-type RawBody = string | ArrayBuffer | undefined;
-
 /** React Native's AbortSignal lacks the method of this name. */
 function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
     throw new ConnectionError('aborted');
   }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Request was aborted'))),
+  );
 }
 
 function parseJson(body: RawBody): unknown {
