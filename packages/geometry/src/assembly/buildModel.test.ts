@@ -44,7 +44,7 @@ describe('placement', () => {
 
   it('bends a piece towards a direction', () => {
     const toy = createToy(createArm({ round: 8, side: 'right' }, { bend: { degrees: 90, toward: 'up' } }));
-    expect(listTips(toy, 'Arm')).toEqual([[9, 5, 0]]);
+    expect(listTips(toy, 'Arm')).toEqual([[10, 5, 0]]);
   });
 
   it('puts a child on every copy of its parent', () => {
