@@ -1,8 +1,10 @@
+import { MAX_NESTING_DEPTH } from '../document/limits';
 import type {
   DocumentBlock,
   DocumentRow,
   DocumentStep,
   PatternDocument,
+  ReferenceTarget,
   RowReference,
 } from '../document/patternDocument';
 import type { RowParser } from '../parser/createRowParser';
@@ -14,6 +16,7 @@ import type { CountedRow } from './countStitches';
 import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
 import { deduplicateContexts } from './listNextContexts';
+import { planReference } from './planReference';
 import { planRow, type RowPlan } from './planRow';
 import { INITIAL_CONTEXT, NO_NODES, type RowContext } from './rowContext';
 
@@ -30,12 +33,6 @@ function markUncertain(contexts: Contexts): RowContext[] {
   return contexts.map((context) => (context.isCertain ? { ...context, isCertain: false } : context));
 }
 
-/** Returns the row whose instructions are worked for `row.rowNumbers[position]`: itself, or a row that it refers to. */
-export function getInstructionRow(row: DocumentRow, position: number): DocumentRow {
-  const targets = row.reference?.targets;
-  return targets?.[position % targets.length]?.row ?? row;
-}
-
 /** Counts the blocks of one document in one size. Each method maps the contexts before a block to those after it. */
 export class PatternCounter {
   readonly parser: RowParser;
@@ -46,7 +43,8 @@ export class PatternCounter {
   private readonly fabricsByRowNumber = new Map<number | undefined, Fabric | null>();
   /** By the label of the row that is worked into it, so that a replacement of that row's text finds the same fabric. */
   private readonly baseFabrics = new Map<DocumentRow['label'], Fabric | null>();
-  private readonly plans = new Map<string, RowPlan>();
+  private readonly plans = new Map<readonly InstructionNode[], RowPlan>();
+  private readonly referencePlans = new Map<string, RowPlan>();
 
   constructor(document: PatternDocument, parser: RowParser, size: SizeSelection, colorKey: string | null) {
     const chainRules = document.notes.reduce(
@@ -76,13 +74,13 @@ export class PatternCounter {
       baseRowNumber === null || position > 0 || isRepetition
         ? previousContexts
         : this.returnToRow(previousContexts, row, baseRowNumber);
-    const instructionRow = nodes.some(isStitchWork) ? row : getInstructionRow(row, position);
+    const target = this.findReferenceTarget(row, position);
     const isLast = position === row.rowNumbers.length - 1;
     // The length of "Rows 5-12 (14, 16)" is known for the first size only.
     const isLengthUnknown = this.size.sizeIndex > 0 && SIZE_LIST_START.test(row.label.text);
     const result = this.countPlan(
       isLengthUnknown || row.isOpenEnded ? markUncertain(contexts) : contexts,
-      instructionRow === row ? this.getPlan(row.text) : this.getReferencePlan(instructionRow.text, nodes),
+      target ? this.getReferencePlan(row, target) : this.getPlan(nodes),
       isLast && !isRepetition ? totals : [],
       row.unit,
       row.rowNumbers[position] === 1 && !isRepetition,
@@ -90,6 +88,12 @@ export class PatternCounter {
     this.fabricsByRowNumber.set(row.rowNumbers[position], result.nextContexts[0]?.fabric ?? null);
     const hasAfterthought = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
     return hasAfterthought && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
+  }
+
+  /** Returns the row that `row.rowNumbers[position]` repeats. A row with stitches of its own repeats none. */
+  findReferenceTarget({ reference, text }: DocumentRow, position: number): ReferenceTarget | undefined {
+    const isPureReference = reference && !this.parser.parse(text).nodes.some(isStitchWork);
+    return isPureReference ? reference.targets[position % reference.targets.length] : undefined;
   }
 
   countStep(contexts: Contexts, step: DocumentStep): Contexts {
@@ -103,9 +107,7 @@ export class PatternCounter {
     const afterProse = applyProse(contexts, step.text, this.parser, this.size.sizeIndex);
     const { nodes, totals } = this.parser.parse(step.text);
     // An unlabeled instruction, such as "6 sc in a magic ring", is a row that the designer did not number.
-    const result = nodes.some(isStitchWork)
-      ? this.countPlan(contexts, this.getPlan(step.text), totals, null, false)
-      : null;
+    const result = nodes.some(isStitchWork) ? this.countPlan(contexts, this.getPlan(nodes), totals, null, false) : null;
     const isRow =
       result?.isVerified &&
       result.assessment?.cost === 0 &&
@@ -165,25 +167,18 @@ export class PatternCounter {
     return this.cache.count({ plan, unit, isFirstRow, sizeIndex, sizeCount }, totals, contexts);
   }
 
-  private getPlan(text: string): RowPlan {
-    const plan = this.plans.get(text) ?? planRow(this.parser.parse(text).nodes);
-    this.plans.set(text, plan);
+  private getPlan(nodes: readonly InstructionNode[]): RowPlan {
+    const plan = this.plans.get(nodes) ?? planRow(nodes);
+    this.plans.set(nodes, plan);
     return plan;
   }
 
-  /** In "With B, as Row 3" the color of the referring row replaces those of row 3. */
-  private getReferencePlan(text: string, referringNodes: readonly InstructionNode[]): RowPlan {
-    const referenceIndex = referringNodes.findIndex((node) => node.kind === 'reference');
-    const overrides = referringNodes.filter(
-      (node, index) => index < referenceIndex && (node.kind === 'color' || node.kind === 'loop'),
-    );
-    const closing = referringNodes.filter(
-      (node, index) => index > referenceIndex && (node.kind === 'color' || node.kind === 'directive'),
-    );
-    if (overrides.length === 0 && closing.length === 0) {
-      return this.getPlan(text);
-    }
-    const nodes = this.parser.parse(text).nodes.filter((node) => overrides.every(({ kind }) => kind !== node.kind));
-    return planRow([...overrides, ...nodes, ...closing]);
+  private getReferencePlan(row: DocumentRow, target: ReferenceTarget): RowPlan {
+    const texts = [target.row, row, ...target.referringRows.slice(0, MAX_NESTING_DEPTH)].map(({ text }) => text);
+    const key = texts.join('\n');
+    const [targetNodes = [], ...referringNodeLists] = texts.map((text) => this.parser.parse(text).nodes);
+    const plan = this.referencePlans.get(key) ?? planReference(targetNodes, referringNodeLists);
+    this.referencePlans.set(key, plan);
+    return plan;
   }
 }

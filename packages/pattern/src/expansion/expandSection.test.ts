@@ -106,6 +106,18 @@ it('makes no slip stitch for "Join B" at the end of a row', () => {
   expect(stitches).toHaveLength(6);
 });
 
+it('keeps the colors of references that a later reference repeats', () => {
+  const { expandRow } = expandLines([
+    ...FLAT_START,
+    'Row 2: Ch 1, sc across, turn.',
+    'Row 3: With B, repeat Row 2.',
+    'Row 4: With A, repeat Row 2.',
+    'Rows 5-8: Repeat Rows 3-4.',
+  ]);
+
+  expect([4, 5, 6, 7].map((index) => expandRow(index).stitches[0].colorKey)).toEqual(['B', 'A', 'B', 'A']);
+});
+
 it('applies a loop to its own run only', () => {
   const { stitches } = expandLines(['Rnd 1: 3 sc in MR', 'Rnd 2: sc, sc in BLO, sc']).expandRow(1);
 

@@ -1,7 +1,7 @@
 import type { ExtraStitch } from '../counting/countOptions';
 import type { CountedRow } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
-import { type Contexts, getInstructionRow, type PatternCounter } from '../counting/PatternCounter';
+import type { Contexts, PatternCounter } from '../counting/PatternCounter';
 import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
 import type { PatternContent } from '../schema/pattern';
@@ -77,7 +77,11 @@ function createRowCounter(
         results.at(-1)?.counted.nextContexts ?? initialContexts,
       );
       const counted = counter.countRow(contexts, source.block, source.position, isRepetition);
-      results.push({ workedRow, counted, sourceText: getInstructionRow(source.block, source.position).text });
+      results.push({
+        workedRow,
+        counted,
+        sourceText: (counter.findReferenceTarget(source.block, source.position)?.row ?? source.block).text,
+      });
     }
     return results[workedRowIndex];
   };
