@@ -1,0 +1,97 @@
+import type { BillingPeriod } from '@crochet/contracts';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import type { Plan } from '../../services/Billing';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
+import { describePlan } from './describePlan';
+
+interface PlanPickerProps {
+  query: UseQueryResult<Plan[]>;
+  selectedPeriod: BillingPeriod | undefined;
+  onSelect: (period: BillingPeriod) => void;
+}
+
+export function PlanPicker({ query, selectedPeriod, onSelect }: PlanPickerProps): ReactElement {
+  const colors = useColors();
+  if (query.isPending) {
+    return <ActivityIndicator aria-label="Loading prices" color={colors.primary} style={styles.spinner} />;
+  }
+  if (query.isLoadingError) {
+    return (
+      <Notice tone="warning" title="We could not load the prices" message={getErrorMessage(query.error)}>
+        <Button label="Try again" variant="text" onPress={() => void query.refetch()} />
+      </Notice>
+    );
+  }
+  return (
+    <VStack role="radiogroup" aria-label="Plan" gap="sm">
+      {query.data.map((plan) => (
+        <PlanOption
+          key={plan.period}
+          plan={plan}
+          isSelected={plan.period === selectedPeriod}
+          onPress={() => onSelect(plan.period)}
+        />
+      ))}
+    </VStack>
+  );
+}
+
+interface PlanOptionProps {
+  plan: Plan;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): ReactElement {
+  const colors = useColors();
+  const { name, price, trial, terms } = describePlan(plan);
+  const borderColor = isSelected ? colors.primary : colors.border;
+  return (
+    <Touchable
+      role="radio"
+      label={`${name}, ${terms}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+    >
+      <HStack>
+        <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'outline'} />
+        <HStack flex={1} gap="xs" justify="space-between" wrap>
+          <VStack gap="none">
+            <Text variant="bodyBold">{name}</Text>
+            {trial !== null && (
+              <Text variant="caption" color="textSecondary">
+                {trial}
+              </Text>
+            )}
+          </VStack>
+          <Text variant="heading">{price}</Text>
+        </HStack>
+      </HStack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { paddingVertical: SPACING.xxl },
+  option: {
+    minHeight: 60,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+  },
+});

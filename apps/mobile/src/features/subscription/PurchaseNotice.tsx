@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { Notice } from '../../ui/Notice';
+import type { PurchaseOutcome } from './PurchaseManager';
+
+const OUTCOME_MESSAGES: Partial<Record<PurchaseOutcome, string>> = {
+  pending: 'Your purchase is waiting for approval or payment. Pro starts as soon as it goes through.',
+  notFound: 'We found no active subscription. Check that this device uses the store account that bought Pro.',
+};
+
+interface PurchaseNoticeProps {
+  outcome: PurchaseOutcome | undefined;
+  error: Error | null;
+}
+
+/** Explains why a purchase or a restore did not start Pro. A cancellation needs no explanation. */
+export function PurchaseNotice({ outcome, error }: PurchaseNoticeProps): ReactElement | null {
+  if (error) {
+    return <Notice tone="error" message={getErrorMessage(error)} />;
+  }
+  const message = outcome && OUTCOME_MESSAGES[outcome];
+  return message ? <Notice message={message} /> : null;
+}

@@ -1,0 +1,41 @@
+import type { Entitlement, FreeLimits } from '@crochet/contracts';
+import dayjs from 'dayjs';
+
+import type { Tone } from '../../ui/theme';
+import { formatCount } from './formatCount';
+
+interface EntitlementDescription {
+  title: string;
+  description: string;
+  tone: Tone;
+}
+
+/** `entitlement.tier` is the tier that applies at `time`, in epoch milliseconds. */
+export function describeEntitlement(
+  entitlement: Entitlement,
+  limits: FreeLimits,
+  time: number,
+): EntitlementDescription {
+  const { tier, proExpiresAt, subscription } = entitlement;
+  const date = dayjs(proExpiresAt).format('D MMMM YYYY');
+  const hasExpired = proExpiresAt !== null && Date.parse(proExpiresAt) <= time;
+  if (tier === 'free') {
+    const allowance = `${formatCount(limits.activeProjects, 'active project')}, and ${formatCount(limits.aiUsesPerMonth, 'use')} of each AI tool a month.`;
+    const description = hasExpired ? `Pro ended on ${date}. ${allowance}` : allowance;
+    return { title: 'Free plan', description, tone: 'neutral' };
+  }
+  const title = tier === 'trial' ? 'Pro trial' : 'Pro';
+  if (hasExpired) {
+    return { title, description: `Due to renew on ${date}. Go online so that we can confirm it.`, tone: 'warning' };
+  }
+  switch (subscription?.renewal) {
+    case 'automatic':
+      return { title, description: `${tier === 'trial' ? 'First payment' : 'Renews'} on ${date}`, tone: 'success' };
+    case 'cancelled':
+      return { title, description: `Ends on ${date}, and will not renew`, tone: 'success' };
+    case 'paymentFailed':
+      return { title, description: `A payment failed. Update your payment details by ${date}.`, tone: 'warning' };
+    case undefined:
+      return { title, description: proExpiresAt === null ? 'No end date' : `Until ${date}`, tone: 'success' };
+  }
+}

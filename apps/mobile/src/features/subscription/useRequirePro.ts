@@ -1,0 +1,28 @@
+import { hasProAccess } from '@crochet/contracts';
+import { useNavigation } from '@react-navigation/native';
+
+import type { PaywallReason } from './describePaywallReason';
+import { usePurchaseManager } from './usePurchaseManager';
+
+/**
+ * Returns a function that resolves to whether the user has Pro. If they do not, it first opens the paywall for
+ * `reason`, and waits until they are back on the calling screen. Close any sheet before calling it.
+ */
+export function useRequirePro(): (reason: PaywallReason) => Promise<boolean> {
+  const navigation = useNavigation();
+  const purchaseManager = usePurchaseManager();
+  const isPro = (): boolean => hasProAccess(purchaseManager.getTier());
+  return (reason) => {
+    // The second tap of a double tap finds the screen unfocused, and must not continue the action a second time.
+    if (isPro() || !navigation.isFocused()) {
+      return Promise.resolve(isPro());
+    }
+    return new Promise((resolve) => {
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        resolve(isPro());
+      });
+      navigation.navigate('Paywall', { reason });
+    });
+  };
+}
