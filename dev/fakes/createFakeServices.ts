@@ -1,9 +1,13 @@
 import type { Services } from '@crochet/mobile/src/services/Services';
 import { v4 as createUuid } from 'uuid';
 
+import { FakeAds } from './FakeAds';
+import { FakeAnalytics } from './FakeAnalytics';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeBilling } from './FakeBilling';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
+import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
@@ -23,9 +27,13 @@ import { FakeToasts } from './FakeToasts';
 export function createFakeServices(): Services {
   const files = new FakeFileSystem();
   return {
+    ads: new FakeAds(),
+    analytics: new FakeAnalytics(),
     appLifecycle: new FakeAppLifecycle(),
+    billing: new FakeBilling(),
     clipboard: new FakeClipboard(),
     clock: new FakeClock(),
+    crashReporter: new FakeCrashReporter(),
     createId: () => createUuid(),
     documentPicker: new FakeDocumentPicker(files),
     files,

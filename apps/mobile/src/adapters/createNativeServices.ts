@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services/Services';
+import { ExpoBilling } from './billing/ExpoBilling';
 import { burntToasts } from './burntToasts';
+import { createAdMobAds } from './createAdMobAds';
 import { createIdentityProviders } from './createIdentityProviders';
 import { createNetInfoNetwork } from './createNetInfoNetwork';
 import { expoClipboard } from './expoClipboard';
@@ -16,6 +18,8 @@ import { ExpoSpeechRecognizer } from './ExpoSpeechRecognizer';
 import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { mmkvStorage } from './mmkvStorage';
+import { createPostHogAnalytics } from './monitoring/createPostHogAnalytics';
+import { createSentryCrashReporter } from './monitoring/createSentryCrashReporter';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
 import { nativeLinks } from './nativeLinks';
 import { nativePdfViewer } from './nativePdfViewer';
@@ -24,9 +28,13 @@ import { systemClock } from './systemClock';
 
 export function createNativeServices(): Services {
   return {
+    ads: createAdMobAds(),
+    analytics: createPostHogAnalytics(),
     appLifecycle: nativeAppLifecycle,
+    billing: new ExpoBilling(),
     clipboard: expoClipboard,
     clock: systemClock,
+    crashReporter: createSentryCrashReporter(),
     createId: randomUUID,
     documentPicker: expoDocumentPicker,
     files: expoFileSystem,

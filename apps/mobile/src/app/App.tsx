@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SignInLinkHandler } from '../features/account/SignInLinkHandler';
+import { CrashReporting } from '../features/monitoring/CrashReporting';
+import { SubscriptionProvider } from '../features/subscription/SubscriptionProvider';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/Services';
 import { AccountProvider } from './AccountProvider';
@@ -23,8 +25,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <ServicesContext value={services}>
           <AccountProvider>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={ErrorScreen}>
-              <Navigation />
+            <CrashReporting />
+            <ErrorBoundary FallbackComponent={ErrorScreen} onError={services.crashReporter?.reportError}>
+              <SubscriptionProvider>
+                <Navigation />
+              </SubscriptionProvider>
               <SignInLinkHandler />
             </ErrorBoundary>
           </AccountProvider>

@@ -10,6 +10,7 @@ import { importScreens } from '../features/import/screens';
 import { patternScreens } from '../features/patterns/screens';
 import { projectScreens } from '../features/projects/screens';
 import { settingsScreens } from '../features/settings/screens';
+import { subscriptionScreens } from '../features/subscription/screens';
 import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -33,6 +34,7 @@ const RootStack = createNativeStackNavigator({
     ...patternScreens,
     ...projectScreens,
     ...settingsScreens,
+    ...subscriptionScreens,
     ...trackerScreens,
   },
 });

@@ -2,6 +2,7 @@ import { ApiError } from '@crochet/contracts';
 import { PatternError } from '@crochet/pattern';
 
 import { ConnectionError } from '../api/ConnectionError';
+import { BillingError, type BillingErrorCode } from '../services/Billing';
 import { StorageError, type StorageErrorCode } from '../storage/StorageError';
 import { BackupError, type BackupErrorCode } from '../sync/backup/BackupError';
 import { PATTERN_MESSAGES } from './patternMessages';
@@ -21,6 +22,12 @@ const BACKUP_MESSAGES: Record<BackupErrorCode, string> = {
   unsupported_backup_version: 'That file comes from a newer version. Update the app, and try again.',
 };
 
+const BILLING_MESSAGES: Record<BillingErrorCode, string> = {
+  store_unavailable: 'Your app store is not answering. Check that you are online and signed in to it.',
+  purchase_failed: 'The store could not complete the purchase. Please try again.',
+  purchase_unconfirmed: 'Your purchase is safe, but we could not confirm it yet. Pro starts as soon as we can.',
+};
+
 /** Returns the text that the user reads for `error`. Every coded error is mapped here. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageError) {
@@ -31,6 +38,9 @@ export function getErrorMessage(error: unknown): string {
   }
   if (error instanceof BackupError) {
     return BACKUP_MESSAGES[error.code];
+  }
+  if (error instanceof BillingError) {
+    return BILLING_MESSAGES[error.code];
   }
   if (error instanceof ConnectionError) {
     return CONNECTION_MESSAGES[error.code];

@@ -20,6 +20,8 @@ export const API_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   account_deleted: 'This account has been deleted.',
   account_required: 'Sign in to use this.',
   pro_required: 'This is part of Pro.',
+  invalid_purchase: 'The store did not confirm this purchase. Try “Restore purchases” in a moment.',
+  purchase_in_use: 'This subscription belongs to another account. Sign in to that account to use Pro.',
   media_quota_exceeded: 'Your account has no room for more photos. Deleted photos free their space after 30 days.',
   not_found: 'This is no longer available.',
   feature_unavailable: 'This is not available at the moment.',

@@ -11,5 +11,5 @@ export function useEntitlement(): Entitlement {
   const tier = useSyncExternalStore(appLifecycle.subscribe, () =>
     user ? getCachedTier(user, clock.getTime()) : 'free',
   );
-  return { tier, proExpiresAt: user?.proExpiresAt ?? null };
+  return { tier, proExpiresAt: user?.proExpiresAt ?? null, subscription: user?.subscription };
 }

@@ -1,12 +1,22 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { ValueKey } from '../storage/ValueStore';
+import type { ValueKey, ValueStore } from '../storage/ValueStore';
 import { useStores } from './useStores';
 
+type ValueState<Value> = [Value, (value: Value) => void];
+
 /** Like `useState`, for an unsynced value of the account that survives a restart. */
-export function useStoredValue<Value>(key: ValueKey<Value>): [Value, (value: Value) => void] {
-  const { accountValueStore } = useStores();
-  const value = useSyncExternalStore(accountValueStore.subscribe, () => accountValueStore.getValue(key));
-  const setValue = useCallback((next: Value) => accountValueStore.setValue(key, next), [accountValueStore, key]);
+export function useStoredValue<Value>(key: ValueKey<Value>): ValueState<Value> {
+  return useValueState(useStores().accountValueStore, key);
+}
+
+/** Like `useStoredValue`, for a value that all accounts on the device share. */
+export function useDeviceValue<Value>(key: ValueKey<Value>): ValueState<Value> {
+  return useValueState(useStores().deviceValueStore, key);
+}
+
+function useValueState<Value>(valueStore: ValueStore, key: ValueKey<Value>): ValueState<Value> {
+  const value = useSyncExternalStore(valueStore.subscribe, () => valueStore.getValue(key));
+  const setValue = useCallback((next: Value) => valueStore.setValue(key, next), [valueStore, key]);
   return [value, setValue];
 }

@@ -1,4 +1,6 @@
+import type { Ads } from './Ads';
 import type { AppLifecycle } from './AppLifecycle';
+import type { Billing } from './Billing';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DocumentPicker } from './DocumentPicker';
@@ -8,6 +10,7 @@ import type { IdentityProvider } from './IdentityProvider';
 import type { KeepAwake } from './KeepAwake';
 import type { KeyValueStorageFactory, SecureStorage } from './KeyValueStorage';
 import type { Links } from './Links';
+import type { Analytics, CrashReporter } from './Monitoring';
 import type { Network } from './Network';
 import type { PdfViewer } from './PdfViewer';
 import type { PhotoPicker } from './PhotoPicker';
@@ -20,9 +23,14 @@ import type { Toasts } from './Toasts';
 
 /** Everything outside the app's own code. An entry point passes an implementation of each to `App`. */
 export interface Services {
+  /** `null` in a build that is not configured for it, as are `analytics` and `crashReporter`. */
+  ads: Ads | null;
+  analytics: Analytics | null;
   appLifecycle: AppLifecycle;
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
+  crashReporter: CrashReporter | null;
   /** Returns a random UUID. */
   createId: () => string;
   documentPicker: DocumentPicker;

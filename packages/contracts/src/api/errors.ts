@@ -6,6 +6,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   /** The sign-in code is unknown, used or expired. */
   invalid_code: 400,
   invalid_identity_token: 400,
+  /** The store did not issue the purchase or notification, or it is for another app or product. */
+  invalid_purchase: 400,
   /** The bearer token is missing, revoked or expired. The client keeps its data. */
   unauthenticated: 401,
   /** The client clears the account's data. */
@@ -16,6 +18,10 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   media_quota_exceeded: 403,
   not_found: 404,
   feature_unavailable: 404,
+  /** The subscription entitles another account. */
+  purchase_in_use: 409,
+  /** The subscription has expired, or was refunded or replaced. */
+  purchase_inactive: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,
   pdf_invalid: 422,

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './auth';
+export * from './billing';
 export * from './config';
 export type * from './Endpoint';
 export * from './errors';

@@ -29,3 +29,9 @@ it.each([
 it('gives a cached trial no grace', () => {
   expect(getCachedTier({ tier: 'trial', proExpiresAt }, Date.parse(proExpiresAt))).toBe('free');
 });
+
+it('gives a cancelled subscription no grace', () => {
+  const subscription = { store: 'appStore', renewal: 'cancelled' };
+
+  expect(getCachedTier({ tier: 'pro', proExpiresAt, subscription }, Date.parse(proExpiresAt))).toBe('free');
+});

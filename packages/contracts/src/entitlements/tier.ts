@@ -7,11 +7,20 @@ const MS_PER_DAY = 86_400_000;
 const tierSchema = z.enum(['free', 'trial', 'pro']);
 export type Tier = z.infer<typeof tierSchema>;
 
+export const storeNameSchema = z.enum(['appStore', 'googlePlay']);
+export type StoreName = z.infer<typeof storeNameSchema>;
+
+/** With `paymentFailed`, `proExpiresAt` is the end of the store's grace period. */
+const renewalSchema = z.enum(['automatic', 'cancelled', 'paymentFailed']);
+export type Renewal = z.infer<typeof renewalSchema>;
+
 /** Only the server writes these fields. */
 export const entitlementSchema = z.object({
   tier: tierSchema,
   /** `null` with tier `pro` means no expiry. */
   proExpiresAt: z.iso.datetime().nullable(),
+  /** The store subscription that `proExpiresAt` comes from. */
+  subscription: z.object({ store: storeNameSchema, renewal: renewalSchema }).optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
@@ -23,10 +32,12 @@ export function getEffectiveTier({ tier, proExpiresAt }: Entitlement, time: numb
 
 /**
  * Like `getEffectiveTier`, for the device's copy of an entitlement. The server reports an expired subscription as
- * `free`, so an expired `pro` is a copy from before the renewal date, and gets the grace period. A trial gets none.
+ * `free`, so an expired `pro` is a copy from before the renewal date, and gets the grace period. A trial and a
+ * cancelled subscription get none.
  */
 export function getCachedTier(entitlement: Entitlement, time: number): Tier {
-  const graceMs = entitlement.tier === 'pro' ? OFFLINE_GRACE_DAYS * MS_PER_DAY : 0;
+  const canHaveRenewed = entitlement.tier === 'pro' && entitlement.subscription?.renewal !== 'cancelled';
+  const graceMs = canHaveRenewed ? OFFLINE_GRACE_DAYS * MS_PER_DAY : 0;
   return getEffectiveTier(entitlement, time - graceMs);
 }
 

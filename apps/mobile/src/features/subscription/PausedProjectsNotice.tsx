@@ -1,3 +1,4 @@
+import { formatCount } from '@crochet/pattern';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 
@@ -5,7 +6,6 @@ import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { formatCount } from './formatCount';
 import { IS_PAUSE_NOTICE_VISIBLE } from './projectLimit';
 
 /** Tells the user that the limit has paused projects, until they dismiss it. */

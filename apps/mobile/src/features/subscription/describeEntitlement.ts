@@ -1,8 +1,8 @@
 import type { Entitlement, FreeLimits } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
 import dayjs from 'dayjs';
 
 import type { Tone } from '../../ui/theme';
-import { formatCount } from './formatCount';
 
 interface EntitlementDescription {
   title: string;

@@ -1,6 +1,5 @@
 import type { AiTool, FreeLimits } from '@crochet/contracts';
-
-import { formatCount } from './formatCount';
+import { formatCount } from '@crochet/pattern';
 
 /** The limit that the user has met, or `request` when they asked to see Pro. */
 export type PaywallReason = { kind: 'projects' | 'pattern' | 'video' | 'request' } | { kind: 'aiTool'; tool: AiTool };

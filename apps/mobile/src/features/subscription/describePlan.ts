@@ -1,7 +1,7 @@
 import type { BillingPeriod } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
 
 import type { Plan } from '../../services/Billing';
-import { formatCount } from './formatCount';
 
 const PLAN_NAMES: Record<BillingPeriod, string> = { month: 'Monthly', year: 'Yearly' };
 
