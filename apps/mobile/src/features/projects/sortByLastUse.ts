@@ -13,7 +13,7 @@ export function sortByLastUse(
     .map(({ project }) => project);
 }
 
-function getLastUseTime(recordStore: RecordStore, project: TypedRecord<'project'>): number {
+export function getLastUseTime(recordStore: RecordStore, project: TypedRecord<'project'>): number {
   const positions = recordStore.listRecords('projectPosition', project.id);
   return Math.max(Date.parse(project.data.createdAt), ...positions.map(({ data }) => Date.parse(data.countedAt)));
 }
