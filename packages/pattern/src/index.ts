@@ -34,3 +34,4 @@ export { importSectionText, type SectionBody } from './document/importSectionTex
 export * from './pageLayout/arrangePageText';
 export * from './pageLayout/arrangePhotoText';
 export * from './assembly';
+export * from './guide';

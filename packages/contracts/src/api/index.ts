@@ -9,3 +9,4 @@ export * from './imports';
 export * from './media';
 export * from './sync';
 export * from './timelapse';
+export * from './videos';
