@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+
+import { RoundButton } from '../library/RoundButton';
+import { ProjectCard } from '../projects/ProjectCard';
+import { useLastUsedProject } from '../projects/useLastUsedProject';
+
+export function ContinueProjectCard(): ReactElement | null {
+  const navigation = useNavigation();
+  const project = useLastUsedProject();
+  if (!project) {
+    return null;
+  }
+  const openTracker = (): void => navigation.navigate('Tracker', { projectId: project.id });
+  return (
+    <ProjectCard
+      key={project.id}
+      project={project}
+      caption="Continue project"
+      action={<RoundButton icon={Play} label="Continue counting" isPrimary onPress={openTracker} />}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { PatternSummary } from '@crochet/contracts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../ui/Button';
+import { HStack } from '../../ui/Stack';
+import { Heading } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { Carousel } from '../library/Carousel';
+import { PatternCard } from '../library/PatternCard';
+import { GRID_GAP, useGridLayout } from '../library/useGridLayout';
+
+export function NewPatterns({ title, patterns }: { title: string; patterns: PatternSummary[] }): ReactElement {
+  const navigation = useNavigation();
+  const { cardWidth } = useGridLayout();
+  return (
+    <View>
+      <HStack style={styles.header}>
+        <Heading style={styles.title}>{title}</Heading>
+        <Button label="See all" variant="text" onPress={() => navigation.navigate('Tabs', { screen: 'Library' })} />
+      </HStack>
+      <Carousel gap={GRID_GAP} snapToInterval={cardWidth + GRID_GAP} decelerationRate="fast">
+        {patterns.map((pattern) => (
+          <PatternCard key={pattern.id} pattern={pattern} width={cardWidth} />
+        ))}
+      </Carousel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The button's own padding takes the place of these margins.
+  header: { marginTop: -SPACING.xs, marginRight: -SPACING.sm },
+  title: { flex: 1 },
+});

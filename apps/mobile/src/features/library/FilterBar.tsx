@@ -1,0 +1,69 @@
+import type { PatternSummary } from '@crochet/contracts';
+import { categorySchema } from '@crochet/pattern';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Chip } from '../../ui/Chip';
+import { IconButton } from '../../ui/IconButton';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { CATEGORY_LABELS, DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
+import { Carousel } from './Carousel';
+import type { PatternFilter } from './filterPatterns';
+import { type FilterProps, FilterSheet } from './FilterSheet';
+import { formatPatternCount } from './formatPatternCount';
+import { SearchField } from './SearchField';
+
+/** Names the filters that are hidden while the sheet is closed. */
+function describeMatches({ difficulty, yarnWeight, isFreeOnly }: PatternFilter, matchCount: number): string {
+  return [
+    formatPatternCount(matchCount),
+    difficulty !== null && DIFFICULTY_LABELS[difficulty],
+    yarnWeight !== null && YARN_WEIGHT_LABELS[yarnWeight],
+    isFreeOnly && 'Free',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function FilterBar({ patterns, ...props }: FilterProps & { patterns: readonly PatternSummary[] }): ReactElement {
+  const { filter, matchCount, onChange } = props;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const categories = useMemo(
+    () => categorySchema.options.filter((category) => patterns.some((pattern) => pattern.category === category)),
+    [patterns],
+  );
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <VStack>
+      <HStack gap="sm">
+        <SearchField query={filter.query} onChange={(query) => onChange({ query })} />
+        <IconButton icon={SlidersHorizontal} label="Filters" tone="primary" size={48} onPress={openSheet} />
+      </HStack>
+      {categories.length > 1 && (
+        <Carousel role="radiogroup" aria-label="Category" gap={SPACING.sm}>
+          {[null, ...categories].map((category) => (
+            <Chip
+              key={category ?? 'all'}
+              role="radio"
+              label={category === null ? 'All' : CATEGORY_LABELS[category]}
+              isSelected={category === filter.category}
+              onPress={() => onChange({ category })}
+            />
+          ))}
+        </Carousel>
+      )}
+      <Text variant="captionBold" color="textSecondary" aria-live="polite">
+        {describeMatches(filter, matchCount)}
+      </Text>
+      {isSheetOpen && <FilterSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+    </VStack>
+  );
+}

@@ -1,0 +1,50 @@
+import { difficultySchema } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../ui/Button';
+import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchField } from '../../ui/SwitchField';
+import { DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
+import type { PatternFilter } from './filterPatterns';
+import { formatPatternCount } from './formatPatternCount';
+
+const ANY_CHOICE = { value: null, label: 'Any' };
+const DIFFICULTY_CHOICES = difficultySchema.options.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
+const YARN_WEIGHT_CHOICES = YARN_WEIGHT_LABELS.map((name, value) => ({ value, label: `${name} (${value})` }));
+
+export interface FilterProps {
+  filter: PatternFilter;
+  matchCount: number;
+  onChange: (changes: Partial<PatternFilter>) => void;
+}
+
+export function FilterSheet({
+  filter,
+  matchCount,
+  onChange,
+  onClose,
+}: FilterProps & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet title="Filters" onClose={onClose}>
+      <ChoiceGroup
+        label="Difficulty"
+        choices={[ANY_CHOICE, ...DIFFICULTY_CHOICES]}
+        value={filter.difficulty}
+        onChange={(difficulty) => onChange({ difficulty })}
+      />
+      <ChoiceGroup
+        label="Yarn weight"
+        choices={[ANY_CHOICE, ...YARN_WEIGHT_CHOICES]}
+        value={filter.yarnWeight}
+        onChange={(yarnWeight) => onChange({ yarnWeight })}
+      />
+      <SwitchField
+        label="Free patterns only"
+        value={filter.isFreeOnly}
+        onChange={(isFreeOnly) => onChange({ isFreeOnly })}
+      />
+      <Button label={`Show ${formatPatternCount(matchCount)}`} onPress={onClose} />
+    </Sheet>
+  );
+}

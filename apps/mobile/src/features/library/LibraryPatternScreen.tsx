@@ -1,0 +1,60 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CatalogImage } from '../../ui/CatalogImage';
+import { PatternView } from '../patterns/PatternView';
+import { FloatingHeader } from './FloatingHeader';
+import { ImageSourceLabel } from './ImageSourceLabel';
+import { PatternPreviewView } from './PatternPreviewView';
+import { SavePatternButton } from './SavePatternButton';
+import { useLibraryPattern } from './useLibraryPattern';
+import { WithdrawnState } from './WithdrawnState';
+
+/** On the smallest phone, the title is about to pass under the header at this scroll offset. */
+const OPAQUE_HEADER_OFFSET = 180;
+
+export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: string }>): ReactElement {
+  const state = useLibraryPattern(route.params.patternId);
+  const insets = useSafeAreaInsets();
+  const isReady = state.status === 'ready';
+  // The preview and the whole pattern are separate scroll views, and each starts at the top.
+  const [scrolledView, setScrolledView] = useState<'pattern' | 'preview' | null>(null);
+  const currentView = isReady ? 'pattern' : 'preview';
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
+    setScrolledView(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET ? currentView : null);
+
+  if (state.status === 'withdrawn') {
+    return (
+      <>
+        <FloatingHeader title="" isOpaque />
+        <WithdrawnState title="This pattern is no longer in the library" />
+      </>
+    );
+  }
+  const { title, imageKey, imageSource } = isReady ? state.pattern : state.preview;
+  const image = imageKey !== undefined && (
+    <View>
+      <CatalogImage imageKey={imageKey} style={styles.image} />
+      <ImageSourceLabel imageSource={imageSource} />
+    </View>
+  );
+  return (
+    <>
+      <FloatingHeader title={title} isOpaque={scrolledView === currentView}>
+        <SavePatternButton patternId={route.params.patternId} pattern={isReady ? state.pattern : undefined} />
+      </FloatingHeader>
+      {/* The image extends under the status bar. */}
+      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+        {isReady ? (
+          <PatternView pattern={state.pattern} image={image} onScroll={handleScroll} />
+        ) : (
+          <PatternPreviewView state={state} image={image} onScroll={handleScroll} />
+        )}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 1.05 } });

@@ -1,0 +1,55 @@
+import type { PatternSummary } from '@crochet/contracts';
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../ui/Badge';
+import { CatalogImage } from '../../ui/CatalogImage';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { formatWorkingTime } from '../patterns/formatMeasurements';
+import { DIFFICULTY_LABELS } from '../patterns/patternLabels';
+import { usePatternLock } from './usePatternLock';
+
+interface PatternCardProps {
+  pattern: PatternSummary;
+  width: number;
+  /** The position in a collection that is a sequence, from 1. */
+  stepNumber?: number;
+}
+
+export const PatternCard = memo(function PatternCard({ pattern, width, stepNumber }: PatternCardProps): ReactElement {
+  const navigation = useNavigation();
+  const isLocked = usePatternLock().isLocked(pattern);
+  const title = stepNumber === undefined ? pattern.title : `${stepNumber}. ${pattern.title}`;
+  const details = `${DIFFICULTY_LABELS[pattern.difficulty]} · ${formatWorkingTime(pattern.workingMinutes)}`;
+  return (
+    <Touchable
+      label={isLocked ? `${title}, locked` : title}
+      accessibilityHint={details}
+      onPress={() => navigation.navigate('LibraryPattern', { patternId: pattern.id })}
+      style={[styles.card, { width }]}
+    >
+      <CatalogImage imageKey={pattern.imageKey} style={styles.image} />
+      {isLocked && (
+        <View style={styles.lock}>
+          <Badge label="Pro" icon={Lock} tone="primary" />
+        </View>
+      )}
+      <Text variant="bodyBold" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {details}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'flex-start' },
+  image: { width: '100%', aspectRatio: 1.05, marginBottom: SPACING.xs, borderRadius: RADIUS.card },
+  lock: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

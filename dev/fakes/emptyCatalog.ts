@@ -1,0 +1,9 @@
+import type { BundledCatalog } from '@crochet/mobile/src/services/BundledCatalog';
+
+export const emptyCatalog: BundledCatalog = {
+  index: { key: '0'.repeat(20), collections: [], newestPatterns: [], chunkKeys: [] },
+  findChunk: () => undefined,
+  findImage: () => undefined,
+  findPattern: () => undefined,
+  findPreview: () => undefined,
+};
