@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH, patternSchema } from '@crochet/pattern';
+import { categorySchema, patternSchema } from '@crochet/pattern';
 import { z } from 'zod';
 
 import { collectionSchema, contentKeySchema, patternSummarySchema } from '../catalog/catalog';
@@ -8,9 +8,12 @@ import type { Endpoint } from './Endpoint';
 /** Counts the writes of a row. An update states the revision that it is based on, or fails with `edit_conflict`. */
 const revisionSchema = z.int32();
 
+export const MAX_PATTERN_TITLE_LENGTH = 80;
+
 const patternInputSchema = z.object({
-  /** YAML, in the format of the files in content/patterns. */
-  source: z.string().min(1).max(MAX_TEXT_LENGTH),
+  /** The fields of a file in content/patterns, without its date. A draft needs only a title. */
+  source: z.looseObject({ title: z.string().trim().min(1).max(MAX_PATTERN_TITLE_LENGTH) }),
+  category: categorySchema,
   imageKey: contentKeySchema.nullable(),
   imageSource: patternSchema.shape.imageSource.unwrap(),
   /** `null` for a draft or a withdrawn pattern. A later time schedules it. */
@@ -21,10 +24,10 @@ export type PatternInput = z.infer<typeof patternInputSchema>;
 const editablePatternSchema = patternInputSchema.extend({ id: z.uuid(), title: z.string(), revision: revisionSchema });
 export type EditablePattern = z.infer<typeof editablePatternSchema>;
 
-/** The optional fields are missing while the source cannot be parsed. */
+/** The optional fields are missing while the source cannot be compiled or there is no image. */
 const patternListItemSchema = z.object({
-  ...editablePatternSchema.pick({ id: true, title: true, imageKey: true, publishedAt: true }).shape,
-  ...patternSummarySchema.pick({ category: true, difficulty: true, isPro: true }).partial().shape,
+  ...editablePatternSchema.pick({ id: true, title: true, category: true, imageKey: true, publishedAt: true }).shape,
+  ...patternSummarySchema.pick({ difficulty: true, isPro: true }).partial().shape,
 });
 export type PatternListItem = z.infer<typeof patternListItemSchema>;
 
