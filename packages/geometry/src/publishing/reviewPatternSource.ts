@@ -18,7 +18,9 @@ export interface SourceReview {
 
 /** Compiles the fields of a pattern's source and applies the content rules. The admin and the server both call it. */
 export function reviewPatternSource(fields: unknown, category: Category): SourceReview {
-  const { data: source, error } = undatedSourceSchema.safeParse(fields);
+  const { data: source, error } = undatedSourceSchema.safeParse(fields, {
+    error: ({ input }) => ((input ?? '') === '' ? 'is missing' : undefined),
+  });
   if (error) {
     return { problems: error.issues.map(({ path, message }) => `${formatPath(path)}: ${message}`) };
   }

@@ -1,0 +1,61 @@
+import CollectionsIcon from '@mui/icons-material/CollectionsOutlined';
+import PatternsIcon from '@mui/icons-material/MenuBookOutlined';
+import { CssBaseline } from '@mui/material';
+import { QueryClient } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Admin, Layout, Resource } from 'react-admin';
+
+import { dataProvider } from './api/dataProvider';
+import { authProvider } from './auth/authProvider';
+import { LoginPage } from './auth/LoginPage';
+import { SignInLinkPage } from './auth/SignInLinkPage';
+import { CollectionCreate, CollectionEdit } from './collections/CollectionForm';
+import { CollectionList } from './collections/CollectionList';
+import { PatternCreate, PatternEdit } from './patterns/PatternForm';
+import { PatternList } from './patterns/PatternList';
+import { SchedulePage } from './schedule/SchedulePage';
+import { darkTheme, lightTheme } from './ui/theme';
+
+// A refetch resets an open form, which would discard what the editor has typed.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { refetchOnWindowFocus: false, refetchOnReconnect: false, retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+function AdminLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Layout appBarAlwaysOn>
+      <CssBaseline enableColorScheme />
+      {children}
+    </Layout>
+  );
+}
+
+export function AdminApp(): ReactElement {
+  return (
+    <Admin
+      disableTelemetry
+      requireAuth
+      authProvider={authProvider}
+      dataProvider={dataProvider}
+      queryClient={queryClient}
+      loginPage={LoginPage}
+      authCallbackPage={SignInLinkPage}
+      dashboard={SchedulePage}
+      layout={AdminLayout}
+      lightTheme={lightTheme}
+      darkTheme={darkTheme}
+    >
+      <Resource name="patterns" icon={PatternsIcon} list={PatternList} create={PatternCreate} edit={PatternEdit} />
+      <Resource
+        name="collections"
+        icon={CollectionsIcon}
+        list={CollectionList}
+        create={CollectionCreate}
+        edit={CollectionEdit}
+      />
+    </Admin>
+  );
+}

@@ -1,0 +1,44 @@
+import type { BannerTint, CollectionInput } from '@crochet/contracts';
+import { Box, Stack, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+
+import { useAllPatterns } from '../patterns/useAllPatterns';
+import { CatalogImage } from '../ui/CatalogImage';
+
+export const TINTS: Record<BannerTint, { name: string; light: string; dark: string }> = {
+  sage: { name: 'Sage', light: '#E3EEE4', dark: '#26352B' },
+  butter: { name: 'Butter', light: '#FBEFD3', dark: '#3B311B' },
+  peach: { name: 'Peach', light: '#F6E3DA', dark: '#46302A' },
+  rose: { name: 'Rose', light: '#FAE3E4', dark: '#45262A' },
+  stone: { name: 'Stone', light: '#EAE1D6', dark: '#3D3632' },
+};
+
+/** A collection's banner as Home shows it. */
+export function Banner({ collection }: { collection: Partial<CollectionInput> }): ReactElement {
+  const { title, tint = 'sage', bannerImageKey, patternIds = [] } = collection;
+  const { data: patterns } = useAllPatterns();
+  const publishedCount = patterns?.filter(({ id, status }) => status === 'published' && patternIds.includes(id)).length;
+  return (
+    <Stack
+      direction="row"
+      sx={{ width: 312, borderRadius: '18px', overflow: 'hidden', bgcolor: ({ palette }) => TINTS[tint][palette.mode] }}
+    >
+      <Box sx={{ flex: 1, p: 2, pr: 1, overflowWrap: 'anywhere' }}>
+        <Typography variant="h6" component="p" sx={{ lineHeight: 1.3 }}>
+          {title}
+        </Typography>
+        <Typography variant="caption" color="textSecondary">
+          {publishedCount !== undefined && formatCount(publishedCount)}
+        </Typography>
+      </Box>
+      <CatalogImage imageKey={bannerImageKey} size={150} variant="square" />
+    </Stack>
+  );
+}
+
+function formatCount(publishedCount: number): string {
+  if (publishedCount === 0) {
+    return 'Hidden until it has a published pattern';
+  }
+  return `${publishedCount} ${publishedCount === 1 ? 'pattern' : 'patterns'}`;
+}
