@@ -3,7 +3,7 @@ import { emailSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
 import { openDatabase } from './database/openDatabase';
-import { findOrCreateAccount } from './modules/auth/users';
+import { grantEditorRole, revokeEditorRole } from './modules/admin/editorRole';
 import { runCommand } from './process/runCommand';
 import { ConfigurationError } from './settings/ConfigurationError';
 import { parseEnvironment } from './settings/environment';
@@ -16,20 +16,15 @@ await runCommand(async (environment) => {
     throw new ConfigurationError('Usage: npm run editor -- grant|revoke EMAIL');
   }
   const [action, email] = data;
-  const isEditor = action === 'grant';
   const { DATABASE_URL } = parseEnvironment(z.object({ DATABASE_URL: z.url() }), environment);
   const database = await openDatabase({ databaseUrl: DATABASE_URL, databasePoolSize: 2 }, console);
-  if (isEditor) {
-    await findOrCreateAccount(database.system, email);
-  }
-  const { numUpdatedRows } = await database.system
-    .updateTable('users')
-    .set({ is_editor: isEditor })
-    .where('email', '=', email)
-    .executeTakeFirst();
-  await database.close();
-  if (numUpdatedRows === 0n) {
+  if (action === 'grant') {
+    await grantEditorRole(database.system, email);
+  } else if (!(await revokeEditorRole(database.system, email))) {
     throw new ConfigurationError(`No account has the e-mail address ${email}`);
   }
-  console.log(isEditor ? `${email} is an editor, and can sign in at /admin` : `${email} is no longer an editor`);
+  await database.close();
+  console.log(
+    action === 'grant' ? `${email} is an editor, and can sign in at /admin` : `${email} is no longer an editor`,
+  );
 });
