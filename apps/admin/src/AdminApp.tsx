@@ -14,6 +14,7 @@ import { CollectionList } from './collections/CollectionList';
 import { PatternCreate, PatternEdit } from './patterns/PatternForm';
 import { PatternList } from './patterns/PatternList';
 import { SchedulePage } from './schedule/SchedulePage';
+import { i18nProvider } from './ui/i18nProvider';
 import { darkTheme, lightTheme } from './ui/theme';
 
 // A refetch resets an open form, which would discard what the editor has typed.
@@ -40,6 +41,7 @@ export function AdminApp(): ReactElement {
       requireAuth
       authProvider={authProvider}
       dataProvider={dataProvider}
+      i18nProvider={i18nProvider}
       queryClient={queryClient}
       loginPage={LoginPage}
       authCallbackPage={SignInLinkPage}

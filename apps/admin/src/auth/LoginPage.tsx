@@ -3,6 +3,7 @@ import { Alert, Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Form, TextInput } from 'react-admin';
+import type { FieldValues } from 'react-hook-form';
 
 import { sendRequest } from '../api/sendRequest';
 import { AuthCard } from './AuthCard';
@@ -17,7 +18,7 @@ export function LoginPage(): ReactElement {
   });
   return (
     <AuthCard title="Edit the library">
-      <Form noValidate onSubmit={({ email }) => mutate(String(email))}>
+      <Form noValidate onSubmit={({ email }: FieldValues) => mutate(String(email))}>
         <TextInput source="email" label="E-mail address" type="email" autoComplete="email" validate={validateEmail} />
         <Button type="submit" variant="contained" size="large" fullWidth loading={isPending}>
           Send me a sign-in link

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+
+import { FakeMailer } from '@crochet/dev-server/fakes/FakeMailer';
+import { grantEditorRole } from '@crochet/server/modules/admin/editorRole';
+import { createCatalogServer } from '@crochet/server/modules/catalog/testing/catalogRequests';
+import { createRows } from '@crochet/server/modules/catalog/testing/createSource';
+import { launchChromium } from '@crochet/server/testing/launchChromium';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+
+import { openSignInLink, savePattern, writePattern } from './adminSteps';
+
+const MISCOUNTED_ROWS = `${createRows()}\nRow 9: Ch 1, sc in each st across. (11)`;
+const MS_PER_WEEK = 7 * 24 * 60 * 60 * 1000;
+
+const mailer = new FakeMailer();
+let browser;
+let catalog;
+let serverUrl;
+let page;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+
+afterAll(() => browser.close());
+
+beforeEach(async () => {
+  catalog = await createCatalogServer({ mailer });
+  serverUrl = await catalog.server.listen({ host: '127.0.0.1', port: 0 });
+  page = await browser.newPage({ timezoneId: 'UTC' });
+  onTestFinished(() => page.close());
+});
+
+async function signIn(email) {
+  await page.goto(`${serverUrl}/admin`);
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send me a sign-in link' }).click();
+  await page.getByText('We sent a link').waitFor();
+  await openSignInLink(page, serverUrl, mailer.getMagicLink(email).url);
+}
+
+async function openPattern(overrides) {
+  const { id } = await catalog.createPattern(overrides);
+  await page.goto(`${serverUrl}/admin/#/patterns/${id}`);
+}
+
+function expectText(locator) {
+  return expect.poll(async () => (await locator.allInnerTexts()).join('\n'));
+}
+
+it('tells a user without the role that they are not an editor', async () => {
+  await signIn('user@example.com');
+
+  await expectText(page.getByRole('alert')).toContain('This account is not an editor');
+});
+
+describe('as an editor', () => {
+  beforeEach(async () => {
+    const email = `${randomUUID()}@example.com`;
+    await grantEditorRole(catalog.server.context.database.system, email);
+    await signIn(email);
+    await page.getByRole('menuitem', { name: 'Patterns' }).waitFor();
+  });
+
+  it('publishes a new pattern', async () => {
+    await writePattern(page, 'Teapot Mat');
+
+    await savePattern(page, 'Published');
+
+    await expect.poll(catalog.listTitles).toEqual(['Teapot Mat']);
+  });
+
+  it('names a wrong row while the editor types', async () => {
+    await openPattern();
+
+    await page.getByRole('textbox', { name: 'Rows' }).fill(MISCOUNTED_ROWS);
+
+    await expectText(page.getByRole('status')).toContain('Mat, row 9');
+  });
+
+  it('previews the shape and the chart', async () => {
+    await openPattern();
+
+    for (const name of ['Shape', 'Chart']) {
+      await page.getByRole('tab', { name }).click();
+      await expect
+        .poll(() => page.getByRole('img', { name }).evaluate((image) => image.naturalWidth))
+        .toBeGreaterThan(0);
+    }
+  });
+
+  it('keeps the typed rows when the server rejects them', async () => {
+    await openPattern();
+    await page.getByRole('textbox', { name: 'Rows' }).fill(MISCOUNTED_ROWS);
+
+    await savePattern(page, 'Published');
+
+    await expectText(page.getByRole('alert')).toMatch(/Not saved[^]*Mat, row 9/);
+    expect(await page.getByRole('textbox', { name: 'Rows' }).inputValue()).toBe(MISCOUNTED_ROWS);
+  });
+
+  it('withdraws a pattern and publishes it again from the same form', async () => {
+    await openPattern();
+
+    await savePattern(page, 'Withdrawn');
+    await page.getByRole('radio', { name: 'Not published' }).waitFor();
+    expect(await catalog.listTitles()).toEqual([]);
+    await savePattern(page, 'Published');
+
+    await expect.poll(catalog.listTitles).toEqual(['Mug Mat']);
+  });
+
+  it('fills an empty week by scheduling a pattern', async () => {
+    await openPattern({ publishedAt: null });
+    await page.getByRole('radio', { name: 'Scheduled' }).check();
+    await page.getByLabel('Publish at').fill(new Date(Date.now() + 2 * MS_PER_WEEK).toISOString().slice(0, 16));
+
+    await savePattern(page, 'Scheduled');
+    await page.getByText('Saved', { exact: true }).waitFor();
+    await page.getByRole('menuitem', { name: 'Coming weeks' }).click();
+
+    await expectText(page.getByRole('listitem').nth(2)).toContain('Mug Mat');
+    await expectText(page.getByRole('listitem').nth(3)).toContain('No pattern');
+  });
+
+  it('creates a collection with the image of its pattern', async () => {
+    await catalog.createPattern();
+    await page.goto(`${serverUrl}/admin/#/collections/create`);
+    await page.getByRole('textbox', { name: 'Title' }).fill('Tea time');
+    await page.getByRole('textbox', { name: 'Description' }).fill('For the table.');
+    await page.getByRole('combobox', { name: 'Add a pattern' }).fill('mug');
+    await page.getByRole('option', { name: 'Mug Mat' }).click();
+    await page.getByRole('button', { name: 'Put Mug Mat on the banner' }).click();
+
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await expect.poll(catalog.listBannerTitles).toEqual(['Tea time']);
+  });
+
+  it('reorders the banners', async () => {
+    const patternIds = [(await catalog.createPattern()).id];
+    await catalog.createCollection({ title: 'Hats', patternIds });
+    await catalog.createCollection({ title: 'Toys', patternIds });
+    await page.getByRole('menuitem', { name: 'Collections' }).click();
+
+    await page.getByRole('button', { name: 'Move Toys up' }).click();
+
+    await expect.poll(catalog.listBannerTitles).toEqual(['Toys', 'Hats']);
+  });
+});
