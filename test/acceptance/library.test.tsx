@@ -27,13 +27,13 @@ async function openPattern(buttonName) {
 describe('offline, with the bundled catalog', () => {
   it('Home banners', async () => {
     const titles = bundledCatalog.index.collections.map(({ title }) => title);
-    await renderApp({ ...createFakeServices(), bundledCatalog });
 
     expect(titles.length).toBeGreaterThan(1);
     for (const title of titles) {
+      await renderApp({ ...createFakeServices(), bundledCatalog });
       await pressButton(title);
       expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
-      await goBack();
+      screen.unmount();
     }
   });
 
