@@ -1,4 +1,4 @@
-import { buildStitchGraph, layoutChart, renderChartSvg } from '@crochet/geometry';
+import { buildStitchGraph, layoutChart, renderChartSvg, renderShapeSvg } from '@crochet/geometry';
 import { reviewPatternSource } from '@crochet/geometry/content';
 import { expandSection, formatPattern, type Pattern } from '@crochet/pattern';
 
@@ -25,7 +25,15 @@ export function createReview(values: PatternFormValues): Review {
     return { problems: syntaxErrors };
   }
   const { pattern, problems } = reviewPatternSource(toSource(values), values.category);
-  return { problems, previews: pattern && { shapes: [], charts: renderCharts(pattern), text: formatPattern(pattern) } };
+  return {
+    problems,
+    previews: pattern && { shapes: renderShapes(pattern), charts: renderCharts(pattern), text: formatPattern(pattern) },
+  };
+}
+
+function renderShapes(pattern: Pattern): Figure[] {
+  const svg = renderShapeSvg(pattern);
+  return svg === null ? [] : [{ label: 'Shape and size', svg }];
 }
 
 function renderCharts(pattern: Pattern): Figure[] {

@@ -12,6 +12,7 @@ import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { AdSlot } from '../ads/AdSlot';
 import { FilterBar } from './FilterBar';
 import { EMPTY_FILTER, filterPatterns, type PatternFilter } from './filterPatterns';
 import { PatternCard } from './PatternCard';
@@ -85,6 +86,7 @@ export function PatternBrowser({ title, patterns, isSequence = false }: PatternB
         columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
         contentContainerStyle={styles.content}
       />
+      <AdSlot />
     </ScreenFrame>
   );
 }

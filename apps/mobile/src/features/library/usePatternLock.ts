@@ -1,20 +1,20 @@
 import { isPatternLocked } from '@crochet/contracts';
-import { useNavigation } from '@react-navigation/native';
 
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useRequirePro } from '../subscription/useRequirePro';
 
 interface PatternLock {
   isLocked: (pattern: { isPro: boolean }) => boolean;
-  /** Opens the screen on which the user manages their subscription. */
+  /** Opens the paywall. */
   requestUnlock: () => void;
 }
 
 /** Every locked pattern goes through this hook. */
 export function usePatternLock(): PatternLock {
-  const navigation = useNavigation();
   const { tier } = useEntitlement();
+  const requirePro = useRequirePro();
   return {
     isLocked: (pattern) => isPatternLocked(pattern, tier),
-    requestUnlock: () => navigation.navigate('Settings'),
+    requestUnlock: () => void requirePro({ kind: 'pattern' }),
   };
 }

@@ -104,7 +104,12 @@ describe('access', () => {
     'serves a %s pattern to no session, free, trial, Pro and anonymous Pro with %j',
     async (access, expectedStatuses) => {
       const { id } = await catalog.createPattern({ source: createSource({ access }) });
-      const options = [{ tier: 'free' }, { tier: 'trial' }, { tier: 'pro' }, { tier: 'pro', isAnonymous: true }];
+      const options = [
+        { tier: 'free' },
+        { tier: 'trial', proExpiresAt: NEXT_WEEK },
+        { tier: 'pro' },
+        { tier: 'pro', isAnonymous: true },
+      ];
       const clients = [
         catalog.server,
         ...(await Promise.all(options.map((user) => createTestUser(catalog.server, user)))),
