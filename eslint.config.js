@@ -28,13 +28,16 @@ const HERMES_MISSING_SYNTAX = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.data', 'apps/mobile/{android,ios}']),
+  globalIgnores(['**/dist', '**/.expo', '.data', 'apps/mobile/{android,ios}', 'apps/mobile/catalog/index.js']),
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.strictTypeChecked],
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', 'dev/tsconfig.json'], tsconfigRootDir: import.meta.dirname },
+      parserOptions: {
+        project: ['tsconfig.json', 'dev/tsconfig.json', 'apps/admin/tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
     },
     rules: {
       eqeqeq: 'error',

@@ -3,7 +3,13 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{packages,scripts,apps/mobile}/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages,scripts,apps/admin,apps/mobile}/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
       {
         test: {
           name: 'sync',
@@ -16,7 +22,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['{apps,dev}/server/**/*.test.ts'],
+          include: ['{apps,dev}/server/**/*.test.ts', 'test/admin/*.test.ts'],
           globalSetup: 'apps/server/src/testing/globalSetup.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,

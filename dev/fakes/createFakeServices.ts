@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { FakeAds } from './FakeAds';
 import { FakeAnalytics } from './FakeAnalytics';
+import { emptyCatalog } from './emptyCatalog';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBilling } from './FakeBilling';
 import { FakeClipboard } from './FakeClipboard';
@@ -31,6 +32,7 @@ export function createFakeServices(): Services {
     analytics: new FakeAnalytics(),
     appLifecycle: new FakeAppLifecycle(),
     billing: new FakeBilling(),
+    bundledCatalog: emptyCatalog,
     clipboard: new FakeClipboard(),
     clock: new FakeClock(),
     crashReporter: new FakeCrashReporter(),

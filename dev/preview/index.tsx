@@ -1,5 +1,6 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { FakeNetwork } from '@crochet/fakes/FakeNetwork';
+import { bundledCatalog } from '@crochet/mobile/catalog';
 import { burntToasts } from '@crochet/mobile/src/adapters/burntToasts';
 import { expoClipboard } from '@crochet/mobile/src/adapters/expoClipboard';
 import { mmkvStorage } from '@crochet/mobile/src/adapters/mmkvStorage';
@@ -28,6 +29,7 @@ const services: Services = {
   ...createFakeServices(),
   ...createBrowserFileServices(files),
   appLifecycle: nativeAppLifecycle,
+  bundledCatalog,
   clipboard: expoClipboard,
   clock: systemClock,
   links: nativeLinks,

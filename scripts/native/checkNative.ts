@@ -2,9 +2,13 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { Pattern } from '@crochet/pattern';
+import { readCatalogSeed } from '@crochet/server/modules/catalog/readCatalogSeed';
+
 import { findAutolinkingErrors } from './autolinking';
 import { exportBundles, findDevelopmentSources } from './bundles';
 import { findPermissionErrors, readDeclaredPermissions } from './permissions';
+import { findBundledStepErrors, readBundles } from './proSteps';
 import { APP_DIRECTORY, ROOT_DIRECTORY, runTool } from './runTool';
 
 const CODEGEN_SCRIPT = join(ROOT_DIRECTORY, 'node_modules/react-native/scripts/generate-codegen-artifacts.js');
@@ -25,6 +29,16 @@ try {
 
   const sourcePaths = exportBundles(join(outputDirectory, 'dist'));
   reportResult('Release bundles', findDevelopmentSources(sourcePaths));
+
+  const patterns: Pattern[] = [];
+  for (const { readPattern } of (await readCatalogSeed()).patterns) {
+    patterns.push((await readPattern()).pattern);
+  }
+  const bundles = readBundles(join(outputDirectory, 'dist'));
+  reportResult(
+    'Only free steps are bundled',
+    bundles.flatMap((bundle) => findBundledStepErrors(bundle, patterns)),
+  );
 
   reportResult('Permissions', findPermissionErrors(readDeclaredPermissions(outputDirectory), sourcePaths));
 

@@ -22,7 +22,7 @@ export interface SpawnedServer {
 export function spawnServer(environment: Environment, entryPoint = RELEASE_ENTRY_POINT): SpawnedServer {
   const child = spawn(process.execPath, ['--import', import.meta.resolve('tsx'), fileURLToPath(entryPoint)], {
     cwd: tmpdir(),
-    env: { PATH: process.env.PATH, PORT: '0', ...environment, LOG_LEVEL: 'info' },
+    env: { PATH: process.env.PATH, PORT: '0', SEED_CATALOG: 'false', ...environment, LOG_LEVEL: 'info' },
   });
   const exit = Promise.all([text(child.stderr), once(child, 'exit')]).then(([stderr]) => ({
     exitCode: child.exitCode,

@@ -60,6 +60,7 @@ await runCommand(async (environment) => {
     if (output.includes('Listening at')) {
       console.log(`
   Server           ${serverUrl}
+  Admin            ${serverUrl}/admin (as editor@example.com; the link is printed here)
   Phone (Metro)    http://${lanHost ?? 'localhost'}:${METRO_PORT}
   Browser preview  http://localhost:${PREVIEW_PORT}
 `);

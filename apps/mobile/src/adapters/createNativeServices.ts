@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { bundledCatalog } from '../../catalog';
 import type { Services } from '../services/Services';
 import { ExpoBilling } from './billing/ExpoBilling';
 import { burntToasts } from './burntToasts';
@@ -32,6 +33,7 @@ export function createNativeServices(): Services {
     analytics: createPostHogAnalytics(),
     appLifecycle: nativeAppLifecycle,
     billing: new ExpoBilling(),
+    bundledCatalog,
     clipboard: expoClipboard,
     clock: systemClock,
     crashReporter: createSentryCrashReporter(),

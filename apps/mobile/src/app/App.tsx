@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { SignInLinkHandler } from '../features/account/SignInLinkHandler';
 import { CrashReporting } from '../features/monitoring/CrashReporting';
 import { SubscriptionProvider } from '../features/subscription/SubscriptionProvider';
+import { CatalogProvider } from '../features/library/CatalogProvider';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/Services';
 import { AccountProvider } from './AccountProvider';
@@ -28,7 +29,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
             <CrashReporting />
             <ErrorBoundary FallbackComponent={ErrorScreen} onError={services.crashReporter?.reportError}>
               <SubscriptionProvider>
-                <Navigation />
+                <CatalogProvider>
+                  <Navigation />
+                </CatalogProvider>
               </SubscriptionProvider>
               <SignInLinkHandler />
             </ErrorBoundary>

@@ -7,6 +7,7 @@ import { checkScreens } from '../features/check/screens';
 import { editorScreens } from '../features/editor/screens';
 import { explainScreens } from '../features/explain/screens';
 import { importScreens } from '../features/import/screens';
+import { libraryScreens } from '../features/library/screens';
 import { patternScreens } from '../features/patterns/screens';
 import { projectScreens } from '../features/projects/screens';
 import { settingsScreens } from '../features/settings/screens';
@@ -31,6 +32,7 @@ const RootStack = createNativeStackNavigator({
     ...editorScreens,
     ...explainScreens,
     ...importScreens,
+    ...libraryScreens,
     ...patternScreens,
     ...projectScreens,
     ...settingsScreens,

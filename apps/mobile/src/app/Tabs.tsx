@@ -1,8 +1,12 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
+import { HomeScreen } from '../features/home/HomeScreen';
+import { LibraryScreen } from '../features/library/LibraryScreen';
 import { ProjectsScreen } from '../features/projects/ProjectsScreen';
 import { StudioScreen } from '../features/studio/StudioScreen';
 import { DARK_COLORS, LIGHT_COLORS } from '../ui/theme';
@@ -23,6 +27,8 @@ export const Tabs = createBottomTabNavigator({
     };
   },
   screens: {
+    Home: { screen: HomeScreen, options: createTabOptions('Home', House) },
+    Library: { screen: LibraryScreen, options: createTabOptions('Library', BookOpen) },
     Studio: { screen: StudioScreen, options: createTabOptions('AI Studio', Sparkles) },
     Projects: { screen: ProjectsScreen, options: createTabOptions('Projects', Layers) },
   },

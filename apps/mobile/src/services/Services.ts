@@ -1,6 +1,7 @@
 import type { Ads } from './Ads';
 import type { AppLifecycle } from './AppLifecycle';
 import type { Billing } from './Billing';
+import type { BundledCatalog } from './BundledCatalog';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DocumentPicker } from './DocumentPicker';
@@ -28,6 +29,7 @@ export interface Services {
   analytics: Analytics | null;
   appLifecycle: AppLifecycle;
   billing: Billing;
+  bundledCatalog: BundledCatalog;
   clipboard: Clipboard;
   clock: Clock;
   crashReporter: CrashReporter | null;

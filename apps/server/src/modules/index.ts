@@ -1,5 +1,7 @@
 export { accountModule } from './account/accountModule';
+export { adminModule } from './admin/adminModule';
 export { authModule } from './auth/authModule';
+export { catalogModule } from './catalog/catalogModule';
 export { configModule } from './config/configModule';
 export { healthModule } from './health/healthModule';
 export { importsModule } from './imports/importsModule';

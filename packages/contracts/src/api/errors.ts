@@ -22,8 +22,11 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   purchase_in_use: 409,
   /** The subscription has expired, or was refunded or replaced. */
   purchase_inactive: 410,
+  edit_conflict: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
+  /** The message has one line for each problem. */
+  content_rules_failed: 422,
   pdf_invalid: 422,
   pdf_encrypted: 422,
   pdf_scanned: 422,

@@ -1,6 +1,8 @@
 export * from './account';
 export * from './auth';
 export * from './billing';
+export * from './catalog';
+export * from './catalogEditing';
 export * from './config';
 export type * from './Endpoint';
 export * from './errors';

@@ -13,10 +13,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CatalogImage } from '../../ui/CatalogImage';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ScreenFrame } from '../../ui/Screen';
-import { SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { SOURCE_LABELS } from './patternLabels';
 import { RecentlyDeleted } from './RecentlyDeleted';
 
@@ -58,19 +59,25 @@ export function MyPatternsScreen(): ReactElement {
 
 function PatternCard({ record }: { record: TypedRecord<'pattern'> }): ReactElement {
   const navigation = useNavigation();
-  const { title, source, designerName } = record.data;
+  const { title, source, designerName, imageKey } = record.data;
   return (
     <Card>
       <ListItem
         icon={SOURCE_ICONS[source]}
+        leading={
+          source === 'curated' && imageKey ? <CatalogImage imageKey={imageKey} style={styles.image} /> : undefined
+        }
         title={title}
         description={[SOURCE_LABELS[source], designerName].filter(Boolean).join(' · ')}
-        onPress={() => navigation.navigate('UserPattern', { patternId: record.id })}
+        onPress={() =>
+          navigation.navigate(source === 'curated' ? 'LibraryPattern' : 'UserPattern', { patternId: record.id })
+        }
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  image: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, borderRadius: RADIUS.control },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
 });

@@ -1,25 +1,6 @@
-import type { Category, Difficulty, Pattern, SpecialStitch } from '@crochet/pattern';
+import type { Pattern, SpecialStitch } from '@crochet/pattern';
 
-export const CATEGORY_LABELS: Record<Category, string> = {
-  amigurumi: 'Amigurumi',
-  scarves: 'Scarves',
-  blankets: 'Blankets',
-  hats: 'Hats',
-  gloves: 'Gloves',
-  bags: 'Bags',
-  baby: 'Baby gifts',
-  home: 'Home',
-};
-
-export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
-  beginner: 'Beginner',
-  easy: 'Easy',
-  intermediate: 'Intermediate',
-  advanced: 'Advanced',
-};
-
-/** Indexed by `yarnWeight`. */
-export const YARN_WEIGHT_LABELS = ['Lace', 'Fingering', 'Sport', 'DK', 'Worsted', 'Bulky', 'Super bulky', 'Jumbo'];
+export { CATEGORY_LABELS, DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '@crochet/contracts';
 
 export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   curated: 'Saved from the library',

@@ -1,7 +1,9 @@
 import { MAX_PROJECT_NAME_LENGTH } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
@@ -11,12 +13,14 @@ import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { usePatternLock } from '../library/usePatternLock';
 import { DEFAULT_PROJECT_NAME } from './createProjectRecords';
 import { useProjectActivation } from './useProjectActivation';
 
 export function NewProjectScreen(): ReactElement {
   const navigation = useNavigation();
   const { startProject } = useProjectActivation();
+  const { isLocked, requestUnlock } = usePatternLock();
   const [name, setName] = useState('');
   const patterns = [...useRecords('pattern')].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
 
@@ -42,6 +46,12 @@ export function NewProjectScreen(): ReactElement {
       <Heading>From a pattern</Heading>
       <Card>
         <ListItem
+          title="Browse the library"
+          description="Patterns that are ready to make"
+          icon={BookOpen}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })}
+        />
+        <ListItem
           title="Import a pattern"
           description="From text, photos or a PDF"
           icon={ClipboardPaste}
@@ -52,9 +62,9 @@ export function NewProjectScreen(): ReactElement {
             key={id}
             title={data.title}
             description={data.designerName}
-            icon={FileText}
+            icon={isLocked(data) ? Lock : FileText}
             tone="neutral"
-            onPress={() => startProject({ pattern: data, name })}
+            onPress={() => (isLocked(data) ? requestUnlock() : startProject({ pattern: data, name }))}
           />
         ))}
       </Card>

@@ -1,24 +1,18 @@
 import type { TypedRecord } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { VStack } from '../../ui/Stack';
-import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useColors } from '../../ui/useColors';
-import { useProgressPhotos } from '../progressPhotos/useProgressPhotos';
 import { formatPositionLabel } from '../tracker/position/positionLabels';
 import { getCompletedFraction } from '../tracker/position/projectProgress';
 import { useProjectProgress } from '../tracker/useProjectProgress';
-
-const THUMBNAIL_SIZE = 72;
+import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectCardProps {
   project: TypedRecord<'project'>;
@@ -31,11 +25,9 @@ interface ProjectCardProps {
 /** A project with its position and progress. It opens the tracker. */
 export function ProjectCard({ project, caption, action }: ProjectCardProps): ReactElement {
   const navigation = useNavigation();
-  const colors = useColors();
   const { name, status } = project.data;
   const { cursors, latestCursor } = useProjectProgress(project.id);
   const completedFraction = status === 'finished' ? null : getCompletedFraction(cursors);
-  const latestPhoto = useProgressPhotos(project.id).at(-1);
   const positionLabel = formatPositionLabel(latestCursor);
   return (
     <Card gap="xs" style={styles.card}>
@@ -45,13 +37,7 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
         onPress={() => navigation.navigate('Tracker', { projectId: project.id })}
         style={styles.link}
       >
-        {latestPhoto ? (
-          <StoredPhoto storageKey={latestPhoto.data.storageKey} label="Latest photo" style={styles.thumbnail} />
-        ) : (
-          <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
-            <Icon icon={Volleyball} color="primary" size={32} />
-          </View>
-        )}
+        <ProjectThumbnail projectId={project.id} />
         <VStack flex={1} gap="xs">
           <View>
             {caption !== undefined && (
@@ -77,12 +63,5 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-  },
   name: { fontSize: 19, lineHeight: 24 },
 });
