@@ -19,7 +19,7 @@ it('fills about half of the image with a red ball', () => {
   );
 });
 
-it.each(['lying', 'draped', 'turnedBack', 'stacked', 'looped', 'wrapped', 'folded', 'zigzag', 'rolled', 'worn'])(
+it.each(['lying', 'draped', 'turnedBack', 'stacked', 'looped', 'wrapped', 'folded', 'rippled', 'rolled', 'worn'])(
   'keeps the fabric in view in the pose %s',
   (pose) => {
     const pattern = createPattern({ pieces: [{ name: 'Scarf', rows: writeRectangle(12, 50) }], view: { pose } });

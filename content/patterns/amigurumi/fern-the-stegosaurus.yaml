@@ -33,7 +33,12 @@ pieces:
         shape: oval
         size: 1.3
         color: C
-        at: [{ round: [10, 19], side: top, apart: 13 }, { round: 11, side: top, apart: 18 }, { round: 18, side: top, apart: 18 }]
+        at:
+          [
+            { round: [10, 19], side: top, apart: 13 },
+            { round: 11, side: top, apart: 18 },
+            { round: 18, side: top, apart: 18 },
+          ]
   - name: Head
     rows: |
       The head is worked from the snout to the back.
@@ -52,10 +57,10 @@ pieces:
       Rnd 17: [sc, dec] x 6 (12)
       Rnd 18: dec x 6 (6)
     attach: { to: Body, at: { round: [2, 5], side: top }, by: side, sink: 1 }
-    direction: [0.35, -0.1, 1]
+    direction: [0.45, -0.1, 1]
     details:
-      - { kind: safetyEyes, sizeMm: 8, at: { round: 8, side: top, apart: 13 } }
-      - { kind: blush, at: { round: 10, side: top, apart: 19 } }
+      - { kind: safetyEyes, sizeMm: 8, at: { round: 7, side: top, apart: 11 } }
+      - { kind: blush, at: { round: 8, side: top, apart: 18 } }
       - { kind: embroidery, shape: smile, size: 4, at: { landmark: start, rise: -0.7 } }
   - name: Tail
     rows: |
@@ -92,7 +97,12 @@ pieces:
       Rnd 3: [sc, inc] x 4 (12)
       Rnds 4-5: sc in each st around (12)
     shape: flattened
-    attach: { to: Body, at: [{ round: [8, 11], side: top }, { round: [13, 16], side: top }, { round: [18, 21], side: top }], sink: -0.6 }
+    attach:
+      {
+        to: Body,
+        at: [{ round: [8, 11], side: top }, { round: [13, 16], side: top }, { round: [18, 21], side: top }],
+        sink: -0.6,
+      }
     facing: right
   - name: Small plate
     rows: |
@@ -102,4 +112,4 @@ pieces:
     shape: flattened
     attach: { to: Tail, at: { round: [9, 11], side: top }, sink: -0.5 }
     facing: right
-view: { azimuth: 58, background: peach }
+view: { azimuth: 52, background: peach }

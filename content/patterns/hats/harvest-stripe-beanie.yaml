@@ -26,7 +26,7 @@ pieces:
       Rnd 14: With B, ch 2, dc in each st around, join. (72)
       Rnds 15-16: With A, ch 2, dc in each st around, join. (72)
       Rnds 17-22: Ch 2, [FPdc around next st, BPdc around next st] 36 times, join. (72)
-    cuffCm: 5.3
+    cuffCm: 5.5
     depth: 0.8
     details:
       - { kind: pompom, color: A, sizeCm: 7.5, at: start }

@@ -71,5 +71,5 @@ pieces:
     attach: { to: Stem, at: { round: 3, side: front, offset: 1 }, by: side }
     facing: [0.3, 0.6, 1]
     details:
-      - { kind: embroidery, name: centre, shape: knot, size: 1.2, color: E, at: start }
+      - { kind: embroidery, shape: knot, size: 1.2, color: E, at: start }
 view: { elevation: 16 }

@@ -56,7 +56,7 @@ export function shadeYarn(
     const scatter =
       (0.04 + 0.3 * (irradiances[3 * index + 2] ?? 0)) / Math.sqrt(Math.max(1e-4, albedo[0], albedo[1], albedo[2]));
     const grazing = 1 - Math.abs(getDotProduct(normal, camera.backward));
-    const sheen = 0.025 * keyIrradiance + 0.1 * (keyIrradiance + domeIrradiance) * grazing * grazing;
+    const sheen = 0.06 * keyIrradiance ** 3 + 0.1 * (keyIrradiance + domeIrradiance) * grazing * grazing;
     for (let channel = 0; channel < 3; channel++) {
       const reflectance = Math.max(0, albedo[channel] ?? 0);
       const direct = keyIrradiance * (KEY_COLOR[channel] ?? 0) + domeIrradiance * (DOME_COLOR[channel] ?? 0);

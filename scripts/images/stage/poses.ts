@@ -1,5 +1,6 @@
 import {
   chainWarps,
+  createSequence,
   findMaximum,
   getBox,
   getGaussian,
@@ -66,6 +67,11 @@ function createDrapeRidges(viewWidth: number): Warp {
     ),
     62,
   );
+}
+
+function createTurnedCorner(viewWidth: number): Warp {
+  const ridge = createRidges([{ y: 0.98 * viewWidth, height: 0.07 * viewWidth, width: 0.08 * viewWidth }]);
+  return chainWarps(rotateWarp(createFold(-0.44 * viewWidth, 4.4), 196), rotateWarp(ridge, 34));
 }
 
 /** Folds a blanket in half and then in three, like a Z, so that its edge lies on top of a rounded fold. */
@@ -142,9 +148,15 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
         ripples,
         createSpin(-32),
       );
-    case 'zigzag': {
-      const fold = createSlantedFold(length / 6, -8, 2.6);
-      return createFlatPose(58, fold, rotateWarp(createSlantedFold(length / 6, -8, 5), 180), ripples, createSpin(38));
+    case 'rippled': {
+      const ridges = createSequence(Math.ceil(length / width), (index) => ({
+        y: (1.3 + 1.25 * index) * width - length / 2,
+        height: 0.3 * width,
+        width: 0.26 * width,
+      }));
+      const pose = createFlatPose(42, createRidges(ridges), createSpin(42));
+      const [x, , z] = pose.warp([0, 1.05 * width - length / 2, 0]);
+      return { ...pose, focus: { center: [x, 0, z], width: 2.9 * width } };
     }
     case 'rolled': {
       const tailLength = Math.min(0.5 * length, 1.5 * width);
@@ -160,7 +172,7 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
         ripples,
         createSpin(-30),
       );
-      return { ...pose, focus: { center: pose.warp([0.45 * width, width * 0.75 - length / 2, 0]), width: 3 * width } };
+      return { ...pose, focus: { center: pose.warp([0.3 * width, width * 0.8 - length / 2, 0]), width: 3.2 * width } };
     }
   }
 }
@@ -191,7 +203,7 @@ export function createPose(name: PoseName, item: Item, size: Vector): Pose {
     case 'draped':
       return root.form.kind === 'tube' ? createSlouch(size) : createCornerPose(size, createDrapeRidges, 0.48);
     case 'turnedBack':
-      return createCornerPose(size, (viewWidth) => rotateWarp(createFold(-0.36 * viewWidth, 3.4), 196), 0.74);
+      return createCornerPose(size, createTurnedCorner, 0.66);
     case 'worn':
       return createCape(item, size);
     case 'stacked':

@@ -72,6 +72,13 @@ function getRelief({ stitch: { stitch, loop }, isReversed }: StitchFrame): [atBa
   return [depth, isReversed ? -depth : 0];
 }
 
+/** Returns how much lower than usual a stitch starts, as a fraction of its height. */
+function getReach({ stitch: { stitch, loop } }: StitchFrame): number {
+  if (stitch?.id === 'spike') return 0.9;
+  if (stitch?.post) return 0.16;
+  return loop === 'both' ? 0 : -0.16;
+}
+
 /** Maps curve coordinates onto `frame`, with the small irregularities of handwork. */
 function createCurveMap(frame: StitchFrame, random: Random, legOffset = ZERO): CurveMap {
   const { base, middle, top, normal, width, isFanned, isReversed } = frame;
@@ -105,8 +112,7 @@ function addPost(brush: Brush, frame: StitchFrame): void {
   const post =
     height === 1 && frame.isReversed && stitch?.id !== 'spike' ? curves.SC_BACK : (POSTS_BY_HEIGHT[height] ?? []);
   const [baseRelief, topRelief] = getRelief(frame);
-  // A post stitch starts around the stitch below, and a spike stitch a row lower still.
-  const reach = stitch?.id === 'spike' ? 0.9 : Number(Boolean(stitch?.post)) * 0.16;
+  const reach = getReach(frame);
   const legOffsets =
     frame.legOffsets.length > 0 && (height > 1 || frame.legOffsets.length > 2) ? frame.legOffsets : [ZERO];
   for (const legOffset of legOffsets) {
@@ -114,6 +120,16 @@ function addPost(brush: Brush, frame: StitchFrame): void {
     addCurves(brush, post, ([x, y, z]) =>
       mapPoint([x, y - reach * (1 - y), z + interpolate(baseRelief, topRelief, y)]),
     );
+  }
+}
+
+function addFilling({ segments, color, random }: Brush, frame: StitchFrame): void {
+  const outward = FILLING.outward + Math.min(0, getRelief(frame)[0]);
+  for (const legOffset of frame.legOffsets.length > 0 ? frame.legOffsets : [ZERO]) {
+    const mapPoint = createCurveMap(frame, random, legOffset);
+    for (const x of [-0.25, 0.25]) {
+      segments.addCapsule(mapPoint([x, 0.1, outward]), mapPoint([x, 0.8, outward]), FILLING.radius, color, 'thread');
+    }
   }
 }
 
@@ -132,16 +148,7 @@ export function addStitch(brush: Brush, frame: StitchFrame): void {
   const mapPoint = createCurveMap(frame, brush.random);
   const fillingColor = scaleVector(brush.color, FILLING.brightness);
   if (hasPicot) addPicot(brush, frame);
-  for (const x of isDense ? [-0.25, 0.25] : []) {
-    const outward = FILLING.outward + Math.min(0, getRelief(frame)[0]);
-    brush.segments.addCapsule(
-      mapPoint([x, 0.1, outward]),
-      mapPoint([x, 0.8, outward]),
-      FILLING.radius,
-      fillingColor,
-      'thread',
-    );
-  }
+  if (isDense) addFilling({ ...brush, color: fillingColor }, frame);
   if (kind === 'chain')
     return addChain(brush, mixVectors(top, base, 0.3), scaleVector(across, Math.max(0.85, width)), normal);
   if (kind === 'turningChain') {

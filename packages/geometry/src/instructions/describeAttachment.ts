@@ -21,7 +21,7 @@ function describePose({ definition, join }: ShapedPiece, totalCount: number): st
 }
 
 function describeJoinedPart({ join, form, shape, closeEnd, fabric }: ShapedPiece): string {
-  if (join === 'side') return 'one side';
+  if (join === 'side') return shape === 'flat' ? 'the middle' : 'one side';
   if (join === 'edge') return 'one end';
   if (form.kind === 'flat') return join === 'start' ? 'the starting edge' : 'the last row';
   if (join === 'start') return fabric.start === 'line' ? 'the starting edge' : 'the starting end';
@@ -36,18 +36,19 @@ export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, cont
   const noun = getPieceNoun(definition, count);
   const pieces = parentCount > 1 ? `${formatCount(count)} ${noun}` : `the ${noun}`;
   const owner = referToPiece(parent, parentCount);
-  const position = describeLocations(parent, at, owner);
+  const position = describeLocations(parent, at, { owner, isStrap: join === 'ends' });
   const pose = describePose(piece, count * parentCount);
 
-  if (join === 'flap') return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
-  if (join === 'face') return `Lay ${pieces} ${position}${pose}, and sew in place around the ${shape === 'rolled' ? 'base' : 'edge'}.`;
+  if (join === 'flap')
+    return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
+  if (join === 'face')
+    return `Lay ${pieces} ${position}${pose}, and sew in place around the ${shape === 'rolled' ? 'base' : 'edge'}.`;
   if (join === 'ends') {
-    const strap = count > 1 ? `each ${getPieceNoun(definition)}` : pieces;
-    return `Pin the two ends of ${strap} ${position}. Check that nothing is twisted, then sew the ends on firmly.`;
+    return `Pin ${count > 1 ? pieces : `the two ends of ${pieces}`} ${position}. Check that nothing is twisted, then sew the ends on firmly.`;
   }
   if ((at ?? 'end') === 'end' && piece.form.kind === 'tube' && parent.form.kind === 'tube' && !parent.closeEnd) {
     const stuffing = parent.shape === 'stuffed' ? ', and add more stuffing just before you close the seam' : '';
-    return `Sew ${describeJoinedPart(piece)} of ${pieces} to the open end of ${owner}${join === 'side' ? pose : ''}${stuffing}.`;
+    return `Sew ${describeJoinedPart(piece)} of ${pieces} to the open end of ${owner}${join === 'side' || definition.bend ? pose : ''}${stuffing}.`;
   }
   return `Pin ${pieces} ${position}${pose}. Sew ${count * parentCount > 1 ? 'each' : 'it'} on by ${describeJoinedPart(piece)}.`;
 }

@@ -15,7 +15,10 @@ const EMBROIDERY_WORDING: Record<EmbroideryShape, [noun: string, method: string]
   sleepingEye: ['closed eye', 'a loose straight stitch, pulled down into a curve and caught at the middle'],
   happyEye: ['smiling eye', 'a loose straight stitch, pushed up into an arch and caught at the middle'],
   nose: ['nose', 'satin stitches that fan upwards from one point'],
-  noseAndMouth: ['nose', 'satin stitches that fan upwards from one point. Below it, add a short upright stitch and a curve to each side for the mouth'],
+  noseAndMouth: [
+    'nose',
+    'satin stitches that fan upwards from one point. Below it, add a short upright stitch and a curve to each side for the mouth',
+  ],
   smile: ['smile', 'a loose straight stitch, pulled down into a curve and caught at the middle'],
   whiskers: ['whisker group', 'three straight stitches that fan outwards'],
   eyebrow: ['eyebrow', 'one slanting straight stitch'],
@@ -39,7 +42,11 @@ const EDGE_WORDING = {
   right: 'the right edge',
 };
 
-function describeEmbroidery({ shape, size, color, name }: Extract<Detail, { kind: 'embroidery' }>, count: number, position: string): string {
+function describeEmbroidery(
+  { shape, size, color, name }: Extract<Detail, { kind: 'embroidery' }>,
+  count: number,
+  position: string,
+): string {
   const opening = `With ${color ?? 'dark brown embroidery thread'}, embroider`;
   if (typeof shape !== 'string') {
     const [width = 1, height = 1] = [0, 1].map((axis) => {
@@ -49,8 +56,15 @@ function describeEmbroidery({ shape, size, color, name }: Extract<Detail, { kind
     return `${opening} the ${name ?? 'markings'} ${position}. Follow the picture, in backstitch, about ${formatStitches(width)} wide and ${formatStitches(height)} tall.`;
   }
   const [noun, method] = EMBROIDERY_WORDING[shape];
-  const extent = shape !== 'knot' && `about ${formatStitches(getEmbroideryWidth(shape, size))} ${shape === 'bar' ? 'long' : 'wide'},`;
-  return joinWords(`${opening} ${name ? `the ${name}` : formatQuantity(count, noun)} ${position}.`, `Make ${count > 1 ? 'each' : 'it'}`, extent, `with ${method}.`);
+  const extent =
+    shape !== 'knot' &&
+    `about ${formatStitches(getEmbroideryWidth(shape, size))} ${shape === 'bar' ? 'long' : 'wide'},`;
+  return joinWords(
+    `${opening} ${name ? `the ${name}` : formatQuantity(count, noun)} ${position}.`,
+    `Make ${count > 1 ? 'each' : 'it'}`,
+    extent,
+    `with ${method}.`,
+  );
 }
 
 function describeCordTip(tip: 'knot' | 'tassel' | 'pompom' | undefined): string | undefined {
@@ -77,14 +91,22 @@ function describePlacedDetail(detail: PlacedDetail, count: number, position: str
     case 'tuft':
       return `With ${detail.color}, add ${formatQuantity(count, 'tuft')}${purpose} ${position}. For a tuft, fold ${STRAND_COUNTS.tuft} strands in half, pull the fold under a stitch and the ends through the fold, and trim to ${detail.lengthCm} cm.`;
     case 'cord':
-      return joinWords(`With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose} and sew ${pronoun} on by one end ${position}.`, describeCordTip(detail.tip));
+      return joinWords(
+        `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose} and sew ${pronoun} on by one end ${position}.`,
+        describeCordTip(detail.tip),
+      );
     case 'loop':
       return `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose}. Fold ${pronoun} in half and sew both ends ${position}.`;
   }
 }
 
 /** Returns the instruction for `detail` on `piece`, which the phrase `owner` names unless the context does. */
-export function describeDetail(detail: Detail, piece: ShapedPiece, owner: string | undefined, stitchWidthMm: number): string {
+export function describeDetail(
+  detail: Detail,
+  piece: ShapedPiece,
+  owner: string | undefined,
+  stitchWidthMm: number,
+): string {
   const ofOwner = owner ? ` of ${owner}` : '';
   if (detail.kind === 'drawstring') {
     return joinWords(
@@ -93,12 +115,15 @@ export function describeDetail(detail: Detail, piece: ShapedPiece, owner: string
     );
   }
   if (detail.kind === 'fringe') {
-    const edge = piece.form.kind === 'tube' ? `the ${detail.along === 'top' ? 'upper' : 'lower'} edge` : EDGE_WORDING[detail.along];
+    const edge =
+      piece.form.kind === 'tube'
+        ? `the ${detail.along === 'top' ? 'upper' : 'lower'} edge`
+        : EDGE_WORDING[detail.along];
     return joinWords(
       `Add a fringe in ${detail.color} along ${edge}${ofOwner}, with one knot about every ${FRINGE_SPACING} stitches. For each knot, fold ${STRAND_COUNTS.fringe} strands of ${2 * detail.lengthCm + 4} cm in half, pull the fold through the edge and the ends through the fold. Trim to ${detail.lengthCm} cm.`,
       detail.note,
     );
   }
-  const position = describeLocations(piece, detail.at, owner, detail.kind === 'safetyEyes');
+  const position = describeLocations(piece, detail.at, { owner, isBetweenRows: detail.kind === 'safetyEyes' });
   return joinWords(describePlacedDetail(detail, countPositionsOn(piece, detail.at), position), detail.note);
 }

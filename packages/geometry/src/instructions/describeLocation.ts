@@ -2,9 +2,24 @@ import type { PieceLocation, PieceLocations } from '@crochet/pattern';
 
 import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
+import { getItem } from '../chart/numbers';
 import { formatStitches, getPieceNoun, joinPhrases, joinWords } from './wording';
 
-const TUBE_SIDES = { front: 'front', back: 'back', top: 'top', bottom: 'underside', left: 'left side', right: 'right side' };
+interface LocationWording {
+  /** The phrase that names the piece, where the context does not. */
+  owner?: string;
+  isBetweenRows?: boolean;
+  isStrap?: boolean;
+}
+
+const TUBE_SIDES = {
+  front: 'front',
+  back: 'back',
+  top: 'top',
+  bottom: 'underside',
+  left: 'left side',
+  right: 'right side',
+};
 
 /** Returns "the head", "each foot" or "the joined squares". */
 export function referToPiece({ definition, shape }: ShapedPiece, copyCount: number): string {
@@ -31,7 +46,11 @@ function describeLandmark(piece: ShapedPiece, { landmark = 'center', side, aroun
   return landmark === 'start' ? 'the starting edge' : 'the last row';
 }
 
-function describeRows({ isInRounds }: ShapedPiece, [first, last]: readonly [number, number], isBetween: boolean): string {
+function describeRows(
+  { isInRounds }: ShapedPiece,
+  [first, last]: readonly [number, number],
+  isBetween: boolean,
+): string {
   const unit = isInRounds ? 'Rnd' : 'Row';
   if (isBetween) return `between ${unit}s ${last} and ${last + 1}`;
   return first === last ? `on ${unit} ${first}` : `over ${unit}s ${first}–${last}`;
@@ -49,25 +68,42 @@ function describeOffset(offset: number, side: PieceLocation['side']): string {
   return joinWords(formatStitches(Math.abs(offset)), directions[offset > 0 ? 0 : 1]);
 }
 
-function describeOne(piece: ShapedPiece, location: PieceLocation, owner: string | undefined, isBetween: boolean): string {
+/** Returns the phrases of one location. The first is the one that can be followed by "of the head". */
+function listPhrases(
+  piece: ShapedPiece,
+  location: PieceLocation,
+  { isBetweenRows = false, isStrap }: LocationWording,
+): string[] {
   const { offset, rise, apart, around, scatter, side } = location;
   const range = getRowRange(location);
-  const place = range ? describeRows(piece, range, isBetween) : `at ${describeLandmark(piece, location)}`;
-  const risenPlace = rise ? place.replace(/^\w+/, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : place;
+  const place = range ? describeRows(piece, range, isBetweenRows) : `at ${describeLandmark(piece, location)}`;
+  const risenPlace = rise
+    ? place.replace(/^\w+/, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`)
+    : place;
   const sidePhrase = around ? undefined : describeSide(piece, location);
-  const [firstPhrase, secondPhrase] = side && sidePhrase ? [sidePhrase, risenPlace] : [risenPlace, sidePhrase];
-  return [ joinWords(firstPhrase, owner && `of ${owner}`), secondPhrase,
+  return [
+    ...(side ? [sidePhrase, risenPlace] : [risenPlace, sidePhrase]),
     offset && !around && describeOffset(offset, side),
-    apart && `${formatStitches(apart)} apart`,
+    apart && joinWords(isStrap && 'with the ends', formatStitches(apart), 'apart'),
     around && 'evenly spaced',
     scatter && 'scattered evenly',
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ].filter((phrase) => typeof phrase === 'string');
 }
 
-/** Returns "over Rnds 6–10 of the head, on opposite sides". `owner` is the phrase that names `piece`. */
-export function describeLocations(piece: ShapedPiece, locations: PieceLocations | undefined, owner?: string, isBetween = false): string {
-  const phrases = listLocations(locations).map((location, index) => describeOne(piece, location, index === 0 ? owner : undefined, isBetween));
-  return joinPhrases(phrases);
+/** Returns "on opposite sides of the head, over Rnds 6–10". What all of several locations share is said once. */
+export function describeLocations(
+  piece: ShapedPiece,
+  locations: PieceLocations | undefined,
+  wording: LocationWording,
+): string {
+  const phraseLists = listLocations(locations).map((location) => listPhrases(piece, location, wording));
+  const firstPhrases = getItem(phraseLists, 0);
+  const leadingPhrase = getItem(firstPhrases, 0);
+  const shared = firstPhrases.filter((phrase) => phraseLists.every((phrases) => phrases.includes(phrase)));
+  const distinct = joinPhrases(
+    phraseLists.map((phrases) => phrases.filter((phrase) => !shared.includes(phrase)).join(', ') || 'in the centre'),
+  );
+  const ordered = shared.includes(leadingPhrase) ? [...shared, distinct] : [distinct, ...shared];
+  const text = (phraseLists.length === 1 ? firstPhrases : ordered).join(', ');
+  return joinWords(leadingPhrase, wording.owner && `of ${wording.owner}`) + text.slice(leadingPhrase.length);
 }

@@ -8,6 +8,7 @@ import type { ShapedPiece } from '../assembly/piece';
 import { getJoinColorKey } from '../measurement/measureYarn';
 import { listMotifCells } from '../surfaces/joinMotifs';
 import { createSequence } from '../surfaces/sequences';
+import { referToPiece } from './describeLocation';
 import { getPieceNoun, joinPhrases, joinWords } from './wording';
 
 const QUARTER_TURN_WORDING = ['', 'a quarter turn clockwise', 'a half turn', 'a quarter turn anticlockwise'];
@@ -19,16 +20,23 @@ function describeVariant({ variant, piece, count }: MotifUse, index: number, pan
     return replacement === key ? [] : `${replacement} in place of ${key}`;
   });
   const colors = changes.length > 0 ? `with ${joinPhrases(changes)}` : 'as written';
-  const turn = variant.quarterTurns ? `, and lay them out with ${QUARTER_TURN_WORDING[variant.quarterTurns] ?? ''}` : '';
+  const turn = variant.quarterTurns
+    ? `, and lay them out with ${QUARTER_TURN_WORDING[variant.quarterTurns] ?? ''}`
+    : '';
   return `For version ${index + 1}, crochet ${count * panelCount} ${getPieceNoun(piece.definition, count * panelCount)} ${colors}${turn}.`;
 }
 
 function describeArrangement(layout: MotifLayout): string {
   const cells = listMotifCells(layout);
   const lines = createSequence(layout.rows, (index) =>
-    cells.filter(({ rowIndex }) => rowIndex === index).map(({ variantIndex }) => variantIndex + 1).join('-'),
+    cells
+      .filter(({ rowIndex }) => rowIndex === index)
+      .map(({ variantIndex }) => variantIndex + 1)
+      .join('-'),
   );
-  const period = lines.findIndex((_, length) => length > 0 && lines.every((line, index) => line === lines[index % length]));
+  const period = lines.findIndex(
+    (_, length) => length > 0 && lines.every((line, index) => line === lines[index % length]),
+  );
   const listed = period === -1 ? lines : lines.slice(0, period);
   return `From the top, the order of the versions in each line is ${listed.join(', then ')}${period === -1 ? '' : ', and the same again to the bottom'}.`;
 }
@@ -40,7 +48,10 @@ export function describeMotifJoining(piece: ShapedPiece, layout: MotifLayout, co
   const { rows, columns, grid } = layout;
   const isMixed = uses.some((use) => use.piece.fabric !== piece.fabric);
   const lineCount = rows === 1 ? 'one line' : `${rows} lines`;
-  const lines = grid === 'hexagon' ? `${lineCount} of ${columns} and ${columns - 1} alternately, points upwards` : `${lineCount} of ${columns}`;
+  const lines =
+    grid === 'hexagon'
+      ? `${lineCount} of ${columns} and ${columns - 1} alternately, points upwards`
+      : `${lineCount} of ${columns}`;
   return [
     ...(uses.length > 1 ? uses.map((use, index) => describeVariant(use, index, panelCount)) : []),
     joinWords(
@@ -57,11 +68,12 @@ function describeSeams(piece: ShapedPiece, content: PatternContent): string | un
   const isSeveral = countInstances(piece, content) > 1;
   const fabric = `${isSeveral ? 'each' : 'the'} ${motifs ? 'panel' : getPieceNoun(definition)}`;
   const panels = `${isSeveral ? 'each pair of' : 'the two'} ${motifs ? 'panels' : getPieceNoun(definition, 2)}`;
+  const seamPosition = content.category === 'gloves' ? '' : ', with the seam at the back';
   switch (shape) {
     case 'tube':
       return seam === 'sides' || motifs
-        ? `Sew the two side edges of ${fabric} together to form a tube, with the seam at the back.`
-        : `Sew the last row of ${fabric} to its starting edge, stitch for stitch, to form a tube, with the seam at the back.`;
+        ? `Sew the two side edges of ${fabric} together to form a tube${seamPosition}.`
+        : `Sew the last row of ${fabric} to its starting edge, stitch for stitch, to form a tube${seamPosition}.`;
     case 'folded':
       return flapRows
         ? `Keep the last ${flapRows} rows of ${fabric} free for the flap. Fold the rest in half, right side out, and sew up both sides. Fold the flap over the front.`
@@ -81,7 +93,10 @@ function describeSeams(piece: ShapedPiece, content: PatternContent): string | un
 
 function describeClosure(closure: 'gather' | 'seam' | undefined, edge: string): string | undefined {
   if (closure === 'seam') return `Press the ${edge} flat and sew it closed.`;
-  return closure && `Weave a length of yarn in and out of the ${edge}, pull it tight to close the hole and secure it on the inside.`;
+  return (
+    closure &&
+    `Weave a length of yarn in and out of the ${edge}, pull it tight to close the hole and secure it on the inside.`
+  );
 }
 
 /** Returns the steps that give `piece` its shape once it is crocheted. */
@@ -90,12 +105,16 @@ export function describeShaping(piece: ShapedPiece, content: PatternContent): st
   const { closeStart, closeEnd, lobes, pinch, cuffCm } = definition;
   const noun = getPieceNoun(definition);
   const yarn = listColorKeys(fabric)[0] ?? 'matching yarn';
-  const [firstStep, ...otherSteps] = [describeSeams(piece, content),
+  const [firstStep, ...otherSteps] = [
+    describeSeams(piece, content),
     describeClosure(closeStart, sheet ? 'bottom edge' : `starting edge of the ${noun}`),
     sheet ? describeClosure(closeEnd, 'top edge') : undefined,
-    lobes && `Thread a long length of ${yarn} through the centre of the ${noun}. Take it around the outside and through the centre again ${lobes} times, pulling it tight to form even segments, and knot it underneath.`,
-    pinch && `Pinch the middle of the ${noun} into pleats, wind ${yarn} firmly around it until it forms a band, and secure the ends at the back.`,
-    cuffCm && `Fold ${cuffCm} cm of the open edge to the outside.`,
+    lobes &&
+      `Thread a long length of ${yarn} through the centre of the ${noun}. Take it around the outside and through the centre again ${lobes} times, pulling it tight to form even segments, and knot it underneath.`,
+    pinch &&
+      `Pinch the middle of the ${noun} into pleats, wind ${yarn} firmly around them about ten times, and secure the ends at the back.`,
+    cuffCm &&
+      `Fold ${cuffCm} cm at the open edge of ${sheet ? 'the tube' : referToPiece(piece, countInstances(piece, content))} to the outside.`,
   ].filter((step) => typeof step === 'string');
- return [joinWords(firstStep, definition.note), ...otherSteps].filter(Boolean);
+  return [joinWords(firstStep, definition.note), ...otherSteps].filter(Boolean);
 }

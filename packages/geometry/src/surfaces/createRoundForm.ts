@@ -20,7 +20,9 @@ const ROUND_DRIFT = 0.3;
 
 /** True when nothing shows where in a round a stitch lies: no color change and no textured stitch. */
 function isPlain({ stitches }: TubeRound): boolean {
-  return stitches.every(({ colorKey, stitch }) => colorKey === stitches[0]?.colorKey && (stitch?.height ?? 1) <= 1 && !stitch?.post);
+  return stitches.every(
+    ({ colorKey, stitch }) => colorKey === stitches[0]?.colorKey && (stitch?.height ?? 1) <= 1 && !stitch?.post,
+  );
 }
 
 function rotateRound(round: TubeRound, turns: number): SheetRow {
@@ -39,11 +41,14 @@ export function createRoundForm(fabric: Fabric, rounds: readonly TubeRound[], op
   const rings = measureRings(fabric, rounds, frontTurn, options.basePerimeter);
   const closesSmoothly = options.closeEnd === 'gather' && getLastItem(rounds).perimeter <= MAX_CLOSING_STITCH_COUNT;
   const tube = closesSmoothly
-    ? createTube([...rings.slice(0, -1), { ...getLastItem(rings), radius: 0, spine: 0 }], { ...options, closeEnd: undefined })
+    ? createTube([...rings.slice(0, -1), { ...getLastItem(rings), radius: 0, spine: 0 }], {
+        ...options,
+        closeEnd: undefined,
+      })
     : createTube(rings, options);
 
   const listRows = (): SheetRow[] => {
-    const drift = rounds.every(isPlain) ? ROUND_DRIFT : 0;
+    const drift = fabric.start !== 'line' && rounds.every(isPlain) ? ROUND_DRIFT : 0;
     const drifts = accumulateValues(rounds.slice(1).map(({ perimeter }) => drift / perimeter));
     return rounds.map((round, index) => rotateRound(round, getItem(drifts, index) - frontTurn));
   };

@@ -89,6 +89,8 @@ function createSurface(profile: Profile, squareness: number, options: TubeOption
   const isCuffAtEnd = getItem(radii, 0) === 0 || closeStart !== undefined;
   const waveCount = Math.round(clamp(1.1 * Math.max(...radii), 6, 13));
   const widthScale = shape === 'flattened' ? FLATTENED_WIDTH_SCALE : 1;
+  // Flattening widens one-sided shaping as much as the rest, so the opposite edge stays straight.
+  const centerScale = options.depth ? getOvalThickness(Math.PI, options.depth) / options.depth : 1;
 
   return ({ x: turn, y }) => {
     const [level, lift] = cuffLength > 0 ? foldCuff(y, length, cuffLength, isCuffAtEnd) : [y, 0];
@@ -99,20 +101,32 @@ function createSurface(profile: Profile, squareness: number, options: TubeOption
 
     // Excess fabric forms waves that are perpendicular to the profile.
     const excess = interpolateAt(excesses, innerPosition);
-    const wave = excess > 0.001 ? ((1.5 * radius) / waveCount) * Math.sqrt(excess) * Math.sin(waveCount * angle + Math.sin(2 * angle)) : 0;
+    const wave =
+      excess > 0.001
+        ? ((1.5 * radius) / waveCount) * Math.sqrt(excess) * Math.sin(waveCount * angle + Math.sin(2 * angle))
+        : 0;
     const slope = wave === 0 ? 0 : clamp((interpolateAt(radii, position + 1) - radius) / step, -1, 1);
     const radialWave = wave * Math.sqrt(1 - slope * slope);
 
     const round = createCrossSection(radius + radialWave, interpolateAt(spines, innerPosition), squareness);
-    const seamDistance = Math.min(closeStart === 'seam' ? level : Infinity, closeEnd === 'seam' ? length - level : Infinity);
+    const seamDistance = Math.min(
+      closeStart === 'seam' ? level : Infinity,
+      closeEnd === 'seam' ? length - level : Infinity,
+    );
     const section = flattenCrossSection(round, getMaxThickness(round, seamDistance, options));
-    const point = getPerimeterPoint(lift > 0 ? { ...section, cornerRadius: section.cornerRadius + lift } : section, turn);
+    const point = getPerimeterPoint(
+      lift > 0 ? { ...section, cornerRadius: section.cornerRadius + lift } : section,
+      turn,
+    );
     // The long sides of an oval bulge.
     const halfWidth = section.width / 2 + section.cornerRadius + lift;
-    const bulge = squareness > 0 || section.width === 0 ? 1 : 1 + (section.width / halfWidth) * (0.1 - 0.3 * (point.x / halfWidth) ** 2);
+    const bulge =
+      squareness > 0 || section.width === 0
+        ? 1
+        : 1 + (section.width / halfWidth) * (0.1 - 0.3 * (point.x / halfWidth) ** 2);
     const scale = getRadialScale(angle, level / length, options);
     return [
-      interpolateAt(centerXs, innerPosition) + point.x * scale * widthScale,
+      interpolateAt(centerXs, innerPosition) * centerScale + point.x * scale * widthScale,
       wave * slope - interpolateAt(depths, position),
       interpolateAt(centerZs, innerPosition) + point.y * scale * bulge,
     ];

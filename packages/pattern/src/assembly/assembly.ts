@@ -94,8 +94,8 @@ export const assemblyPieceSchema = z.strictObject({
   /** For `folded`, the number of last rows that form a flap. */
   flapRows: z.int().positive().optional(),
   /** A sentence that follows the derived instruction for its seams or its shaping. */
- note: z.string().optional(),
- motifs: motifLayoutSchema.optional(),
+  note: z.string().optional(),
+  motifs: motifLayoutSchema.optional(),
   attach: attachmentSchema.optional(),
   /** Makes it a separate item of a set, with this many copies. */
   separate: z.int().min(1).max(8).optional(),
@@ -105,7 +105,19 @@ export type AssemblyPiece = z.infer<typeof assemblyPieceSchema>;
 
 const viewSchema = z.strictObject({
   pose: z
-    .enum(['standing', 'lying', 'draped', 'turnedBack', 'stacked', 'looped', 'wrapped', 'folded', 'zigzag', 'rolled', 'worn'])
+    .enum([
+      'standing',
+      'lying',
+      'draped',
+      'turnedBack',
+      'stacked',
+      'looped',
+      'wrapped',
+      'folded',
+      'rippled',
+      'rolled',
+      'worn',
+    ])
     .optional(),
   /** Degrees by which the camera moves to the right. */
   azimuth: z.number().min(-180).max(180).optional(),
