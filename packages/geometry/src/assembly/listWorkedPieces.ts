@@ -6,26 +6,51 @@ import { buildStitchGraph } from '../graph/buildStitchGraph';
 import type { Fabric, GraphNode } from '../graph/stitchGraph';
 import type { WorkedPiece } from './piece';
 
-/** Expands every section that has stitches. One without assembly data is a separate item. */
-export const listWorkedPieces = memoizeByIdentity((content: PatternContent): WorkedPiece[] =>
-  expandSections(content).flatMap((expansion, sectionIndex) => {
- const section = getItem(content.sections, sectionIndex);
+const piecesByContent = new WeakMap<PatternContent, WorkedPiece[]>();
+
+function expandPieces(content: PatternContent): WorkedPiece[] {
+  return expandSections(content).flatMap((expansion, sectionIndex) => {
+    const section = getItem(content.sections, sectionIndex);
     if (section.rows.length === 0) return [];
     const { name, constructionType } = section;
     const { fabrics, isInRounds } = buildStitchGraph(expansion, constructionType);
     const definition = content.assembly?.pieces.find((piece) => piece.name === name);
     return fabrics
       .filter(({ rows }) => rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'stitch')))
-      .map((fabric, index) => ({ definition: index === 0 && definition ? definition : { name }, section, fabric, isInRounds }));
-  }),
-);
-
-/** Returns the nodes of each distinct row of `fabric`. */
-export function listDistinctNodes({ rows }: Fabric): GraphNode[] {
-  return [...new Set(rows.map(({ structure }) => structure))].flatMap(({ nodes }) => nodes);
+      .map((fabric, index) => ({
+        definition: index === 0 && definition ? definition : { name },
+        section,
+        fabric,
+        isInRounds,
+      }));
+  });
 }
 
-/** Returns the color keys of `fabric` in the order of their first use. */
-export const listColorKeys = memoizeByIdentity((fabric: Fabric): string[] => [
-  ...new Set(listDistinctNodes(fabric).flatMap(({ kind, colorKey }) => (kind === 'stitch' ? (colorKey ?? []) : []))),
-]);
+/** Expands every section that has stitches, once for each `content` object. */
+export function listWorkedPieces(content: PatternContent): WorkedPiece[] {
+  const pieces = piecesByContent.get(content) ?? expandPieces(content);
+  piecesByContent.set(content, pieces);
+  return pieces;
+}
+
+/** Lets `content` use the stitches of `original`, from which it must differ only in text that makes no stitch. */
+export function reuseWorkedPieces(content: PatternContent, original: PatternContent): void {
+  const pieces = listWorkedPieces(original).map((piece) => ({
+    ...piece,
+    section: getItem(content.sections, original.sections.indexOf(piece.section)),
+  }));
+  piecesByContent.set(content, pieces);
+}
+
+/** Returns the values that `getValue` gives for the stitches of `fabric`, each once, in the order of first use. */
+export function listDistinctValues<Value>({ rows }: Fabric, getValue: (node: GraphNode) => Value | null): Value[] {
+  const values = new Set<Value | null>();
+  for (const { nodes } of new Set(rows.map(({ structure }) => structure))) {
+    for (const node of nodes) if (node.kind === 'stitch') values.add(getValue(node));
+  }
+  return [...values].filter((value) => value !== null);
+}
+
+export const listColorKeys = memoizeByIdentity((fabric: Fabric) =>
+  listDistinctValues(fabric, ({ colorKey }) => colorKey),
+);

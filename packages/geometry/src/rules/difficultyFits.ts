@@ -1,6 +1,6 @@
 import { difficultySchema, type Difficulty, type PatternContent } from '@crochet/pattern';
 
-import { listDistinctNodes, listWorkedPieces } from '../assembly/listWorkedPieces';
+import { listDistinctValues, listWorkedPieces } from '../assembly/listWorkedPieces';
 import type { ContentRule } from './contentRule';
 
 interface Demand {
@@ -14,9 +14,7 @@ const MIN_INTRICATE_ROW_COUNT = 30;
 
 function listDemands(content: PatternContent): Demand[] {
   const pieces = listWorkedPieces(content);
-  const stitches = [
-    ...new Set(pieces.flatMap(({ fabric }) => listDistinctNodes(fabric).flatMap(({ stitch }) => stitch ?? []))),
-  ];
+  const stitches = [...new Set(pieces.flatMap(({ fabric }) => listDistinctValues(fabric, ({ stitch }) => stitch)))];
   const specialNames = [
     ...new Set(
       stitches

@@ -29,7 +29,6 @@ function traceRows(rows: readonly SheetRow[]): Point[] {
 }
 
 function layoutRows(fabric: Fabric, isInRounds: boolean, aspectRatio: number): SheetRow[] {
-  if (isInRounds && isStar(fabric)) return layoutStar(fabric, aspectRatio);
   const rowNumbers = new Map(fabric.rows.map(({ workedRowIndex, rowNumber }) => [workedRowIndex, rowNumber]));
   return layoutPhysicalFabric(fabric, isInRounds, aspectRatio)
     .filter(({ stitches }) => stitches.length > 0)
@@ -40,9 +39,14 @@ function layoutRows(fabric: Fabric, isInRounds: boolean, aspectRatio: number): S
     }));
 }
 
+const layoutFlatRows = memoizeLayout((fabric, aspectRatio) => layoutRows(fabric, false, aspectRatio));
+const layoutFlatRounds = memoizeLayout((fabric, aspectRatio) =>
+  isStar(fabric) ? layoutStar(fabric, aspectRatio) : layoutRows(fabric, true, aspectRatio),
+);
+
 /** Lays out rows, or rounds that lie flat. */
 export function createFlatSheet(fabric: Fabric, isInRounds: boolean, aspectRatio: number): Sheet {
-  const drawnRows = layoutRows(fabric, isInRounds, aspectRatio);
+  const drawnRows = (isInRounds ? layoutFlatRounds : layoutFlatRows)(fabric, aspectRatio);
   const rows = drawnRows.filter(({ rowNumber }) => rowNumber !== null);
   const isClosed = isInRounds || fabric.start === 'oval';
   const outline = isClosed ? getLastItem(rows).stitches.map(({ top }) => top) : traceRows(rows);

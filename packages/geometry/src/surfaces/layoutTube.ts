@@ -4,6 +4,7 @@ import { clamp, getItem, getMean, getSum, interpolate } from '../chart/numbers';
 import type { Point } from '../chart/point';
 import { isUncountedTurningChain, type Fabric, type GraphRow, type RowStructure } from '../graph/stitchGraph';
 import { listSkippedIndexes } from './listSkippedIndexes';
+import { memoizeLayout } from './memoizeLayout';
 import { isRippleRound, measureRipple } from './ripple';
 import { accumulateValues, createSequence, getCyclicItem } from './sequences';
 import type { SheetRow } from './sheet';
@@ -40,6 +41,10 @@ export function unwrapTurn(turn: number, reference: number): number {
   return turn - Math.round(turn - reference);
 }
 
+function unwrapPoint(reference: Point, point: Point): Point {
+  return Math.abs(point.x - reference.x) < 0.5 ? point : { x: unwrapTurn(point.x, reference.x), y: point.y };
+}
+
 function measureWidths({ nodes }: RowStructure): number[] {
   const widths = nodes.map((node): number => (isUncountedTurningChain(node) ? 0 : 1));
   forEachChainRun(nodes, (firstIndex, lastIndex) => {
@@ -59,7 +64,7 @@ function placeTurns(widths: readonly number[], bases: readonly (Point | null)[],
   const starts = accumulateValues(widths);
   const length = Math.max(1, getSum(widths));
   const turns = widths.map((width, index) => (-direction * (getItem(starts, index) + width / 2)) / length);
-  const shifts = bases.flatMap((base, index) => (base ? base.x - getItem(turns, index) : []));
+  const shifts = bases.map((base, index) => base && base.x - getItem(turns, index)).filter((shift) => shift !== null);
   const shift = getMean(shifts.map((value) => unwrapTurn(value, getItem(shifts, 0))));
   return turns.map((turn) => turn + shift);
 }
@@ -104,9 +109,9 @@ function createStitches(round: RoundBelow, bases: readonly (Point | null)[], bel
       index,
     );
     const top = getItem(tops, index);
-    const unwrapPoint = ({ x, y }: Point): Point => ({ x: unwrapTurn(x, top.x), y });
-    const previous = unwrapPoint(getItem(tops, getCyclicItem(indexes, position - 1)));
-    const next = unwrapPoint(getItem(tops, getCyclicItem(indexes, position + 1)));
+
+    const previous = unwrapPoint(top, getItem(tops, getCyclicItem(indexes, position - 1)));
+    const next = unwrapPoint(top, getItem(tops, getCyclicItem(indexes, position + 1)));
     const span = Math.hypot((next.x - previous.x) * perimeter, next.y - previous.y) || 1;
     const isDecrease = targetKind === 'stitch' && baseIndexes.length > 1;
     return {
@@ -117,8 +122,8 @@ function createStitches(round: RoundBelow, bases: readonly (Point | null)[], bel
       stitchIndex,
       stitchCount,
       top,
-      base: unwrapPoint(bases[index] ?? { x: top.x, y: kind === 'chain' ? top.y - 0.5 : below.level }),
-      legBases: isDecrease ? baseIndexes.map((baseIndex) => unwrapPoint(below.tops[baseIndex] ?? top)) : [],
+      base: unwrapPoint(top, bases[index] ?? { x: top.x, y: kind === 'chain' ? top.y - 0.5 : below.level }),
+      legBases: isDecrease ? baseIndexes.map((baseIndex) => unwrapPoint(top, below.tops[baseIndex] ?? top)) : [],
       direction: { x: (next.x - previous.x) / span, y: (next.y - previous.y) / span },
       width: span / 2,
       hasPicot: picots.some(({ nodeIndex }) => nodeIndex === index),
@@ -135,7 +140,7 @@ function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, is
   const perimeter = isLace ? clamp(below.perimeter, length * MIN_LACE_COMPRESSION, maxLength) : length;
 
   const bases = structure.nodes.map(({ baseIndexes, targetKind }) => {
-    const base = getMeanPoint(baseIndexes.flatMap((index) => below.tops[index] ?? []));
+    const base = getMeanPoint(baseIndexes.map((index) => below.tops[index]).filter((top) => top !== undefined));
     return base && targetKind !== 'stitch' ? { x: base.x, y: base.y - SPACE_DEPTH } : base;
   });
   const rises = measureRises(structure, metrics);
@@ -178,7 +183,7 @@ function placeFoundation({ start, foundation: { structure }, rows }: Fabric): Tu
 }
 
 /** Places the stitches of rounds on a cylinder. The first entry is the foundation. */
-export function layoutTube(fabric: Fabric, aspectRatio: number): TubeRound[] {
+export const layoutTube = memoizeLayout((fabric, aspectRatio): TubeRound[] => {
   const metrics = createPhysicalMetrics(aspectRatio);
   const rounds = [placeFoundation(fabric)];
   let isCrown = fabric.start !== 'line';
@@ -188,4 +193,4 @@ export function layoutTube(fabric: Fabric, aspectRatio: number): TubeRound[] {
     rounds.push(placeRound(row, below, metrics, isCrown));
   });
   return rounds;
-}
+});

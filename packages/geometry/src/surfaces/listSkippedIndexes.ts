@@ -1,11 +1,13 @@
-import { getItem } from '../chart/numbers';
 import { isUncountedTurningChain, type RowStructure } from '../graph/stitchGraph';
 
 /** Returns the indexes of the nodes of `below` that no node of `structure` is worked into. */
-export function listSkippedIndexes(structure: RowStructure, below: RowStructure): number[] {
-  const usedIndexes = new Set(structure.nodes.flatMap(({ baseIndexes }) => baseIndexes));
-  if (usedIndexes.size === 0) return [];
-  return [...below.nodes.keys()].filter(
-    (index) => !usedIndexes.has(index) && !isUncountedTurningChain(getItem(below.nodes, index)),
-  );
+export function listSkippedIndexes({ nodes, groups }: RowStructure, below: RowStructure): number[] {
+  if (groups.length === 0) return [];
+  const usedFlags = new Uint8Array(below.nodes.length);
+  nodes.forEach(({ baseIndexes }) => baseIndexes.forEach((index) => (usedFlags[index] = 1)));
+  const skippedIndexes: number[] = [];
+  below.nodes.forEach((node, index) => {
+    if (!usedFlags[index] && !isUncountedTurningChain(node)) skippedIndexes.push(index);
+  });
+  return skippedIndexes;
 }

@@ -21,6 +21,7 @@ import { PatternActions } from './PatternActions';
 import { PatternCharts } from './PatternCharts';
 import { PatternOverview } from './PatternOverview';
 import { PatternTopic } from './PatternTopic';
+import { ShapePreview } from './ShapePreview';
 import { UsedStitches } from './UsedStitches';
 
 interface PatternViewProps {
@@ -53,6 +54,7 @@ export function PatternView({ pattern, image, children, footer, onScroll }: Patt
         <PatternActions pattern={pattern} />
         {children}
         {description ? <Text>{description}</Text> : null}
+        {(pattern.imageKey === undefined || pattern.imageSource === 'ai') && <ShapePreview pattern={pattern} />}
         <MaterialList pattern={converted} />
         {gauge && (
           <PatternTopic title="Gauge">
