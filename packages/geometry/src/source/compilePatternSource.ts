@@ -9,6 +9,7 @@ import {
 } from '@crochet/pattern';
 import { v5 as createUuidV5 } from 'uuid';
 
+import { reuseWorkedPieces } from '../assembly/listWorkedPieces';
 import { addInstructions } from '../instructions/addInstructions';
 import { estimateWorkingMinutes } from '../measurement/estimateWorkingMinutes';
 import { measureFinishedSize } from '../measurement/measureSize';
@@ -32,7 +33,8 @@ export interface LibraryPattern {
 }
 
 const PATTERN_ID_NAMESPACE = '3d5b7c0e-8f41-4a26-b9d3-6e2a1c74f580';
-const SPIRAL_NOTE = 'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
+const SPIRAL_NOTE =
+  'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
 
 export function derivePatternId(slug: string): string {
   return createUuidV5(slug, PATTERN_ID_NAMESPACE);
@@ -42,7 +44,12 @@ export function derivePatternId(slug: string): string {
 function createSection({ name, rows }: PatternSource['pieces'][number]): Section {
   const id = name.toLowerCase().replace(/[^a-z0-9]+/g, '-');
   let idCount = 0;
-  return { id, name, copyCount: 1, ...importSectionText(rows, { termsStyle: 'US', createId: () => `${id}-${idCount++}` }) };
+  return {
+    id,
+    name,
+    copyCount: 1,
+    ...importSectionText(rows, { termsStyle: 'US', createId: () => `${id}-${idCount++}` }),
+  };
 }
 
 /** Returns the plain stitch that most rows of the first piece name. */
@@ -79,7 +86,11 @@ function createDraft(source: PatternSource, category: Category): PatternContent 
       ? { stitches: gauge.stitches, rows: gauge.rows, sizeCm: GAUGE_SIZE_CM, stitchName: gauge.stitch }
       : estimateGauge({ yarnWeight, hookMm }, findMainStitch(sections)),
     stitchMultiple,
-    colors: Object.entries(source.colors).map(([key, { name, hex }]) => ({ key, name: name.charAt(0).toUpperCase() + name.slice(1), hex })),
+    colors: Object.entries(source.colors).map(([key, { name, hex }]) => ({
+      key,
+      name: name.charAt(0).toUpperCase() + name.slice(1),
+      hex,
+    })),
     materials: [],
     notes: listNotes(source, sections),
     specialStitches: listSpecialStitches(source),
@@ -102,7 +113,7 @@ export function compilePatternSource(source: PatternSource, { slug, category }: 
     ...draft,
     finishedSize: measureFinishedSize(draft),
     materials: listMaterials(draft, source),
- workingMinutes: estimateWorkingMinutes(draft),
+    workingMinutes: estimateWorkingMinutes(draft),
     sections: addInstructions(draft, source.finishing),
     source: 'curated',
     imageKey: `${slug}.webp`,
@@ -110,5 +121,6 @@ export function compilePatternSource(source: PatternSource, { slug, category }: 
     isPro: source.access === 'pro',
     publishedAt: source.published ? `${source.published}T00:00:00.000Z` : null,
   };
+  reuseWorkedPieces(pattern, draft);
   return { slug, pattern, scheduledWeek: source.week ?? null };
 }

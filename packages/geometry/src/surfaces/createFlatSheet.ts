@@ -3,6 +3,7 @@ import { getItem } from '../chart/numbers';
 import { addScaled, type Point } from '../chart/point';
 import type { Fabric } from '../graph/stitchGraph';
 import { isStar, layoutStar } from './layoutStar';
+import { memoizeLayout } from './memoizeLayout';
 import { orientAnticlockwise } from './outline';
 import { getLastItem } from './sequences';
 import type { Sheet, SheetRow } from './sheet';
