@@ -172,11 +172,12 @@ describe('with the server', () => {
     expect(await screen.findByRole('button', { name: 'Start project' })).toBeOnTheScreen();
   });
 
-  it('shows a free user the materials of a Pro pattern, but not its steps', async () => {
+  it('shows a free user the paywall, and behind it a Pro pattern without its steps', async () => {
     await publishPattern('pro');
     await renderApp(createOnlineServices(server));
 
     await openPattern('Mug Mat, locked');
+    await pressButton('Close');
 
     expect(await screen.findByText('You will need')).toBeOnTheScreen();
     expect(screen.queryByText(/each st/)).toBeNull();

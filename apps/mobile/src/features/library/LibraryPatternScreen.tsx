@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { ImageSourceLabel } from './ImageSourceLabel';
 import { PatternPreviewView } from './PatternPreviewView';
 import { SavePatternButton } from './SavePatternButton';
 import { useLibraryPattern } from './useLibraryPattern';
+import { usePatternLock } from './usePatternLock';
 import { WithdrawnState } from './WithdrawnState';
 
 /** On the smallest phone, the title is about to pass under the header at this scroll offset. */
@@ -17,6 +18,7 @@ const OPAQUE_HEADER_OFFSET = 180;
 
 export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: string }>): ReactElement {
   const state = useLibraryPattern(route.params.patternId);
+  useInitialPaywall(state.status === 'locked');
   const insets = useSafeAreaInsets();
   const isReady = state.status === 'ready';
   // The preview and the whole pattern are separate scroll views, and each starts at the top.
@@ -57,4 +59,15 @@ export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: s
   );
 }
 
-const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 1.05 } });
+/** A locked pattern opens with the paywall on top. Closing that leaves the pattern's preview. */
+function useInitialPaywall(isLocked: boolean): void {
+  const { requestUnlock } = usePatternLock();
+  const handleOpen = useEffectEvent(() => {
+    if (isLocked) {
+      requestUnlock();
+    }
+  });
+  useEffect(() => handleOpen(), []);
+}
+
+const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 1 } });

@@ -4,14 +4,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../ui/Badge';
 import { CatalogImage } from '../../ui/CatalogImage';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
 import { formatWorkingTime } from '../patterns/formatMeasurements';
 import { DIFFICULTY_LABELS } from '../patterns/patternLabels';
 import { usePatternLock } from './usePatternLock';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface PatternCardProps {
   pattern: PatternSummary;
@@ -22,9 +25,11 @@ interface PatternCardProps {
 
 export const PatternCard = memo(function PatternCard({ pattern, width, stepNumber }: PatternCardProps): ReactElement {
   const navigation = useNavigation();
+  const colors = useColors();
   const isLocked = usePatternLock().isLocked(pattern);
   const title = stepNumber === undefined ? pattern.title : `${stepNumber}. ${pattern.title}`;
-  const details = `${DIFFICULTY_LABELS[pattern.difficulty]} · ${formatWorkingTime(pattern.workingMinutes)}`;
+  const workingTime = formatWorkingTime(pattern.workingMinutes).replace(' ', NO_BREAK_SPACE);
+  const details = `${DIFFICULTY_LABELS[pattern.difficulty]} · ${workingTime}`;
   return (
     <Touchable
       label={isLocked ? `${title}, locked` : title}
@@ -34,11 +39,11 @@ export const PatternCard = memo(function PatternCard({ pattern, width, stepNumbe
     >
       <CatalogImage imageKey={pattern.imageKey} style={styles.image} />
       {isLocked && (
-        <View style={styles.lock}>
-          <Badge label="Pro" icon={Lock} tone="primary" />
+        <View style={[styles.lock, { backgroundColor: colors.surface }]}>
+          <Icon icon={Lock} size={15} />
         </View>
       )}
-      <Text variant="bodyBold" numberOfLines={2}>
+      <Text variant="bodyBold" numberOfLines={3}>
         {title}
       </Text>
       <Text variant="caption" color="textSecondary">
@@ -50,6 +55,6 @@ export const PatternCard = memo(function PatternCard({ pattern, width, stepNumbe
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'flex-start' },
-  image: { width: '100%', aspectRatio: 1.05, marginBottom: SPACING.xs, borderRadius: RADIUS.card },
-  lock: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  image: { width: '100%', aspectRatio: 1, marginBottom: SPACING.xs, borderRadius: RADIUS.card },
+  lock: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, padding: 6, borderRadius: RADIUS.pill },
 });
