@@ -1,5 +1,6 @@
 import CollectionsIcon from '@mui/icons-material/CollectionsOutlined';
 import PatternsIcon from '@mui/icons-material/MenuBookOutlined';
+import VideosIcon from '@mui/icons-material/SmartDisplayOutlined';
 import { CssBaseline } from '@mui/material';
 import { QueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
@@ -16,6 +17,8 @@ import { PatternList } from './patterns/PatternList';
 import { SchedulePage } from './schedule/SchedulePage';
 import { i18nProvider } from './ui/i18nProvider';
 import { darkTheme, lightTheme } from './ui/theme';
+import { VideoEdit } from './videos/VideoEdit';
+import { VideoList } from './videos/VideoList';
 
 // A refetch resets an open form, which would discard what the editor has typed.
 const queryClient = new QueryClient({
@@ -57,6 +60,13 @@ export function AdminApp(): ReactElement {
         list={CollectionList}
         create={CollectionCreate}
         edit={CollectionEdit}
+      />
+      <Resource
+        name="videos"
+        options={{ label: 'Stitch videos' }}
+        icon={VideosIcon}
+        list={VideoList}
+        edit={VideoEdit}
       />
     </Admin>
   );

@@ -10,10 +10,11 @@ import type {
 
 import { collectionClient } from '../collections/collectionClient';
 import { patternClient } from '../patterns/patternClient';
+import { videoClient } from '../videos/videoClient';
 import { queryRecords } from './queryRecords';
 import type { ResourceClient } from './ResourceClient';
 
-const CLIENTS = { collections: collectionClient, patterns: patternClient };
+const CLIENTS = { collections: collectionClient, patterns: patternClient, videos: videoClient };
 
 function getClient(resource: string): ResourceClient {
   return CLIENTS[resource as keyof typeof CLIENTS];

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +21,6 @@ interface FloatingHeaderProps {
 /** A header on top of a screen that begins with a full-width image. */
 export function FloatingHeader({ title, isOpaque, children }: FloatingHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   return (
@@ -30,8 +28,6 @@ export function FloatingHeader({ title, isOpaque, children }: FloatingHeaderProp
       justify="space-between"
       style={[styles.header, { paddingTop: top + SPACING.sm }, isOpaque && { backgroundColor: colors.background }]}
     >
-      {/* Catalog images have a light background in both themes. */}
-      {isFocused && !isOpaque && <StatusBar style="dark" />}
       <RoundButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
       {isOpaque && (
         <Text variant="bodyBold" align="center" numberOfLines={1} style={styles.title}>

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CatalogImage } from '../../ui/CatalogImage';
 import { PatternView } from '../patterns/PatternView';
@@ -14,12 +13,11 @@ import { usePatternLock } from './usePatternLock';
 import { WithdrawnState } from './WithdrawnState';
 
 /** On the smallest phone, the title is about to pass under the header at this scroll offset. */
-const OPAQUE_HEADER_OFFSET = 180;
+const OPAQUE_HEADER_OFFSET = 240;
 
 export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: string }>): ReactElement {
   const state = useLibraryPattern(route.params.patternId);
   useInitialPaywall(state.status === 'locked');
-  const insets = useSafeAreaInsets();
   const isReady = state.status === 'ready';
   // The preview and the whole pattern are separate scroll views, and each starts at the top.
   const [scrolledView, setScrolledView] = useState<'pattern' | 'preview' | null>(null);
@@ -47,14 +45,11 @@ export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: s
       <FloatingHeader title={title} isOpaque={scrolledView === currentView}>
         <SavePatternButton patternId={route.params.patternId} pattern={isReady ? state.pattern : undefined} />
       </FloatingHeader>
-      {/* The image extends under the status bar. */}
-      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
-        {isReady ? (
-          <PatternView pattern={state.pattern} image={image} onScroll={handleScroll} />
-        ) : (
-          <PatternPreviewView state={state} image={image} onScroll={handleScroll} />
-        )}
-      </SafeAreaInsetsContext>
+      {isReady ? (
+        <PatternView pattern={state.pattern} image={image} onScroll={handleScroll} />
+      ) : (
+        <PatternPreviewView state={state} image={image} onScroll={handleScroll} />
+      )}
     </>
   );
 }

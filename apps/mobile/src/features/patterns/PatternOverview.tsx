@@ -19,6 +19,8 @@ const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
   advanced: 'error',
 };
 
+const MAX_FACTS_IN_ONE_ROW = 4;
+
 interface PatternOverviewProps {
   pattern: PatternFactSource & Pick<PatternContent, 'title' | 'designerName' | 'difficulty'>;
   /** Further badges. */
@@ -42,7 +44,14 @@ export function PatternOverview({ pattern, children }: PatternOverviewProps): Re
         <Card style={styles.facts}>
           <HStack justify="space-around" wrap>
             {facts.map(({ label, value }) => (
-              <VStack key={label} accessible aria-label={`${label}: ${value}`} gap="none" align="center">
+              <VStack
+                key={label}
+                accessible
+                aria-label={`${label}: ${value}`}
+                gap="none"
+                align="center"
+                style={facts.length > MAX_FACTS_IN_ONE_ROW && styles.thirdOfRow}
+              >
                 <Text variant="bodyBold">{value}</Text>
                 <Text variant="caption" color="textSecondary">
                   {label}
@@ -56,4 +65,4 @@ export function PatternOverview({ pattern, children }: PatternOverviewProps): Re
   );
 }
 
-const styles = StyleSheet.create({ facts: { padding: SPACING.md } });
+const styles = StyleSheet.create({ facts: { padding: SPACING.md }, thirdOfRow: { minWidth: '28%' } });

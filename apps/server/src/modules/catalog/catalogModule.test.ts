@@ -121,6 +121,16 @@ describe('access', () => {
     },
   );
 
+  it.each([{ isAnonymous: true }, { tier: 'pro', proExpiresAt: PAST_DATE }])(
+    'withholds Pro steps from %j',
+    async (options) => {
+      const { id } = await catalog.createPattern({ source: createSource({ access: 'pro' }) });
+      const user = await createTestUser(catalog.server, options);
+
+      expect((await user.inject({ url: `/catalog/patterns/${id}` })).json().code).toBe('pro_required');
+    },
+  );
+
   it('previews the materials of a Pro pattern without its steps', async () => {
     const { id } = await catalog.createPattern({ source: createSource({ access: 'pro' }) });
 
