@@ -81,6 +81,7 @@ it.each([
   ['[sc, inv dec] x 6', 18, 12],
   ['(sc, invisible decrease) six times', 18, 12],
   ['*sc in next st, sc next 2 sts together; rep from * around', 18, 12],
+  ['*sc in next st, sc-2tog; rep from * around', 18, 12],
   ['*1 sc, crochet 2 together* repeat 6 times', 18, 12],
   ['*1 sc then 2tog* repeat 6 times', 18, 12],
   ['(sc, sc dec) around', 18, 12],

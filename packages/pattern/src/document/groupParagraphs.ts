@@ -1,8 +1,21 @@
 import { isFrontMatterHeading, isHeading, measureInlineHeading } from './headings';
-import { continuesProse, continuesRow, isPageFooter, isUnfinished, type RowContext } from './lineContinuation';
+import {
+  continuesProse,
+  continuesRow,
+  isPageFooter,
+  isTotalOnly,
+  isUnfinished,
+  type RowContext,
+} from './lineContinuation';
 import { listRowContexts } from './listRowContexts';
 import type { RowLabel } from './parseRowLabel';
-import { createRecognitionState, isRowLabel, isUnlabeledRow, type RecognitionState } from './recognizeRows';
+import {
+  createRecognitionState,
+  isNextInSequence,
+  isRowLabel,
+  isUnlabeledRow,
+  type RecognitionState,
+} from './recognizeRows';
 import type { Line } from './splitLines';
 import { isInstruction, worksStitch } from './vocabulary';
 
@@ -46,6 +59,12 @@ function continuesBulletList({ lines }: Paragraph, line: Line): boolean {
   );
 }
 
+/** "8. Finish off" after row "7." is not a row, but neither is it a part of row 7. */
+function isNextListItem({ label }: Line, previousLabel: RowLabel): boolean {
+  const isListNumber = label?.form === 'bare' && label.terminator !== 'none';
+  return isListNumber && previousLabel.form === 'bare' && isNextInSequence(label, previousLabel);
+}
+
 function continuesParagraph(paragraph: Paragraph, line: Line, context: RowContext): boolean {
   const lastLine = getLastLine(paragraph);
   if (paragraph.kind !== 'row') {
@@ -54,6 +73,9 @@ function continuesParagraph(paragraph: Paragraph, line: Line, context: RowContex
   if (paragraph.label === null) {
     // Without labels, each instruction on a line of its own is a row.
     return continuesRow(lastLine, line, context) && (isUnfinished(lastLine) || !isInstruction(line.foldedText));
+  }
+  if (isNextListItem(line, paragraph.label) && !isUnfinished(lastLine) && !isTotalOnly(line)) {
+    return false;
   }
   return isLabelOnly(paragraph) || continuesBulletList(paragraph, line) || continuesRow(lastLine, line, context);
 }

@@ -30,6 +30,7 @@ const TOTAL_ONLY =
 const OPENING_AFTER_TOTAL =
   /^(?:(?:sts|stitches|times|more times|(?:ch ?\d\W+(?:and )?)?turn(?=\W*$))\b|(?:sc|hdc|dc|tr|ch)[.,;]|[,;])/;
 const FINISHING_REMARK = /\b(?:fasten off|finish off|break yarn|cut yarn)\.?$/;
+const FINISHING_OPENING = /^(?:fasten|finish off)\b/;
 const SENTENCE_END = /[.!?](?:["')]|\*\*)?$/;
 const BRACKET_PAIRS = [
   ['(', ')'],
@@ -90,8 +91,9 @@ function continuesAfterWord(previousLine: Line, line: Line, context: RowContext)
   if (context.nextLabel !== 'laterRow' && isHeading(line)) {
     return isInstruction(text) || isUnfinished(line);
   }
-  const isMidSentence = context.endsRowsWithFullStop || (previousLine.foldedText.includes('. ') && !followsTotal);
-  return isMidSentence || usesInstructionWords(text) || endsWithBracketedTotal(text);
+  const hasSentences = previousLine.foldedText.includes('. ', previousLine.label?.end);
+  const isMidSentence = context.endsRowsWithFullStop || (hasSentences && !followsTotal);
+  return isMidSentence || (usesInstructionWords(text) && !FINISHING_OPENING.test(text)) || endsWithBracketedTotal(text);
 }
 
 /** Whether `line`, which has no label, is the rest of the row whose text so far ends with `previousLine`. */

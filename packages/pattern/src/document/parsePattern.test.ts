@@ -65,6 +65,10 @@ describe('row labels', () => {
     });
   });
 
+  it('reads two numbers around a slash as a range when the next label continues from the second', () => {
+    expect(listRows('Rnd 2/4: sc around\nRnd 5: 6 dec')[0].rowNumbers).toEqual([2, 3, 4]);
+  });
+
   it('does not read a phone number or a product code as a range', () => {
     expect(listRows('555-9999.\n0116-009681\nRow 1: 9 sc')).toHaveLength(1);
   });
@@ -160,6 +164,13 @@ describe('hard-wrapped lines', () => {
   it('keeps a remark after a complete row as a step', () => {
     expect(listStepTexts('Rnd 9: 6 dec (6)\nstuff firmly\nRnd 10: 6 sc (6)')).toEqual(['stuff firmly']);
   });
+
+  it.each(['3. Leave a long tail', 'Fasten and repeat for the second leg'])(
+    'keeps %j out of the row before it',
+    (line) => {
+      expect(listRowTexts(`1. 6 sc in ring\n2. 6 inc\n${line}`).at(-1)).toBe('6 inc');
+    },
+  );
 
   it('moves a row repeat at the end of a row to a step', () => {
     expect(listStepTexts('1st row: Ch 1. Sc2tog. 1 sc in each sc. Turn. Rep last row once more.')).toEqual([

@@ -34,7 +34,7 @@ export function createRecognitionState(lines: Line[], acceptsUnlabeledRows: bool
   return { hasWordedLabels, acceptsUnlabeledRows, lastLabel: null, isInFrontMatter: false };
 }
 
-function isNextInSequence(label: RowLabel, lastLabel: RowLabel | null): boolean {
+export function isNextInSequence(label: RowLabel, lastLabel: RowLabel | null): boolean {
   return label.rowNumbers[0] === (lastLabel?.rowNumbers.at(-1) ?? 0) + 1;
 }
 

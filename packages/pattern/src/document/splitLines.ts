@@ -96,20 +96,30 @@ function splitAtLabels(foldedLine: string, lineStart: number, followsBlankLine: 
   return lines;
 }
 
-/** "Row 26 - 30 sc across" is a range when the next label is row 31. */
+/** Returns the end of the label if it can be read as a range up to `lastNumber`. */
+function findRangeEnd(foldedText: string, { rowNumbers, end }: RowLabel, lastNumber: number): number | null {
+  if (rowNumbers.length === 2) {
+    return rowNumbers[1] === lastNumber && foldedText.slice(0, end).includes('/') ? end : null;
+  }
+  const scanner = new Scanner(foldedText, end);
+  const isRange = rowNumbers.length === 1 && foldedText[end - 1] === '-' && readNumber(scanner) === lastNumber;
+  return isRange ? scanner.offset : null;
+}
+
+/** "Row 26 - 30 sc across" and "Row 26/30:" are ranges when the next label is row 31. */
 function extendRange(line: Line, nextLine: Line | undefined): Line {
   const { label, foldedText } = line;
-  const firstNumber = label?.rowNumbers.length === 1 ? label.rowNumbers[0] : undefined;
+  const firstNumber = label?.rowNumbers[0];
   const lastNumber = (nextLine?.label?.rowNumbers[0] ?? 0) - 1;
-  if (label === null || firstNumber === undefined || lastNumber <= firstNumber || foldedText[label.end - 1] !== '-') {
+  if (label === null || firstNumber === undefined || lastNumber <= firstNumber) {
     return line;
   }
-  const scanner = new Scanner(foldedText, label.end);
-  if (readNumber(scanner) !== lastNumber) {
+  const end = findRangeEnd(foldedText, label, lastNumber);
+  if (end === null) {
     return line;
   }
   const rowNumbers = createRange(firstNumber, lastNumber - firstNumber + 1);
-  return { ...line, label: { ...label, rowNumbers, rowCount: rowNumbers.length, end: scanner.offset } };
+  return { ...line, label: { ...label, rowNumbers, rowCount: rowNumbers.length, end } };
 }
 
 /** A line without a letter or a digit, such as a rule of dashes, counts as blank. */

@@ -37,7 +37,7 @@ export function mergePhrases(tokens: readonly Token[], table: PhraseTable): Toke
   });
 }
 
-const TOGETHER_INFIXES = new Set(['st', 'blo', 'flo']);
+const TOGETHER_INFIXES = new Set(['-', 'st', 'blo', 'flo']);
 const POSITION_WORDS = new Set(['next', 'first', 'last', 'rem']);
 
 const STITCH_PREFIXES = new Map<string, (base: StitchDefinition) => StitchDefinition>([

@@ -19,7 +19,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   side: 'sides',
   edge: 'edges',
   post: 'posts, stem',
-  bar: 'bars, bump, bumps, ridge, ridges, hump, humps',
+  bar: 'bars, bump, bumps, ridge, ridges, hump, humps, nub, nubs',
   in: 'into, inside, onto, in to, in in',
   around: 'arnd, aroud, aound, arround, all around, all way around, all way rnd, all rnd',
   across: 'accross, acros, all across, all way across',
