@@ -1,3 +1,4 @@
+import type { AiModels } from './modules/ai/AiModels';
 import type { AppleIdentityProvider, IdentityProvider } from './modules/auth/IdentityProvider';
 import type { Mailer } from './modules/auth/Mailer';
 import type { MediaStorage } from './modules/media/MediaStorage';
@@ -10,6 +11,7 @@ export interface ServerDependencies {
   clock: { now(): Date };
   mailer: Mailer;
   mediaStorage: MediaStorage;
+  aiModels?: AiModels;
   videoEncoder?: VideoEncoder;
   identityProviders: { apple?: AppleIdentityProvider; google?: IdentityProvider };
 }

@@ -4,6 +4,7 @@ import type { Environment } from '@crochet/server/settings/environment';
 
 import { DEFAULT_DATABASE_URL } from './databases';
 import { consoleMailer } from './fakes/consoleMailer';
+import { FakeAiModels } from './fakes/FakeAiModels';
 
 /** Returns the release dependencies with local defaults, and a fake for each provider that is not configured. */
 export function createDevDependencies(environment: Environment): ServerDependencies {
@@ -15,5 +16,7 @@ export function createDevDependencies(environment: Environment): ServerDependenc
     MEDIA_DIRECTORY: '.data/media',
     ...environment,
   };
-  return createReleaseDependencies(devEnvironment, environment.SMTP_URL === undefined ? consoleMailer : undefined);
+  const mailer = environment.SMTP_URL === undefined ? consoleMailer : undefined;
+  const dependencies = createReleaseDependencies(devEnvironment, mailer);
+  return { ...dependencies, aiModels: dependencies.aiModels ?? new FakeAiModels() };
 }

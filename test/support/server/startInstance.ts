@@ -1,6 +1,7 @@
 import { createUserSession, type UserOptions } from '@crochet/dev-server/createUserSession';
 import { createDevDependencies } from '@crochet/dev-server/createDevDependencies';
 import { AdjustableClock } from '@crochet/dev-server/fakes/AdjustableClock';
+import { FakeAiModels, type ModelKind } from '@crochet/dev-server/fakes/FakeAiModels';
 import { FakeIdentityProvider } from '@crochet/dev-server/fakes/FakeIdentityProvider';
 import { FakeMailer } from '@crochet/dev-server/fakes/FakeMailer';
 import { createServer } from '@crochet/server/createServer';
@@ -13,10 +14,12 @@ import type { Environment } from '@crochet/server/settings/environment';
 export async function startInstance(environment: Environment) {
   const clock = new AdjustableClock();
   const mailer = new FakeMailer();
+  const aiModels = new FakeAiModels();
   const server = await createServer({
     ...createDevDependencies(environment),
     clock,
     mailer,
+    aiModels,
     identityProviders: { apple: new FakeIdentityProvider(), google: new FakeIdentityProvider() },
   });
   const { context } = server;
@@ -24,6 +27,9 @@ export async function startInstance(environment: Environment) {
   const controls = {
     createSession: (options?: UserOptions) => createUserSession(context, options),
     getMagicLink: (email: string) => mailer.getMagicLink(email),
+    setUnavailableAiModels: (kinds: ModelKind[]) => {
+      aiModels.unavailableKinds = kinds;
+    },
     setTime: (time: number | string) => clock.setTime(new Date(time)),
     runSql: async (statement: string, values?: unknown[]) =>
       (await context.database.systemPool.query(statement, values)).rows,

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { accountScreens, welcomeScreens } from '../features/account/screens';
+import { aiScreens } from '../features/ai/screens';
 import { checkScreens } from '../features/check/screens';
 import { editorScreens } from '../features/editor/screens';
 import { explainScreens } from '../features/explain/screens';
@@ -28,6 +29,7 @@ const RootStack = createNativeStackNavigator({
     ...welcomeScreens,
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...accountScreens,
+    ...aiScreens,
     ...checkScreens,
     ...editorScreens,
     ...explainScreens,

@@ -2,6 +2,7 @@ import type { Mailer } from '../modules/auth/Mailer';
 import type { ServerDependencies } from '../ServerDependencies';
 import type { Environment } from '../settings/environment';
 import { parseSettings } from '../settings/parseSettings';
+import { createAiModels } from './ai/createAiModels';
 import { createAppleIdentityProvider } from './identity/createAppleIdentityProvider';
 import { createGoogleIdentityProvider } from './identity/createGoogleIdentityProvider';
 import { createSmtpMailer } from './mail/createSmtpMailer';
@@ -18,6 +19,7 @@ export function createReleaseDependencies(environment: Environment, mailer?: Mai
     clock: { now: () => new Date() },
     mailer: mailer ?? createSmtpMailer(environment),
     mediaStorage: createMediaStorage(environment),
+    aiModels: createAiModels(environment),
     videoEncoder: createFfmpegEncoder(environment),
     identityProviders: {
       apple: createAppleIdentityProvider(environment),

@@ -1,5 +1,6 @@
 export { accountModule } from './account/accountModule';
 export { adminModule } from './admin/adminModule';
+export { aiModule } from './ai/aiModule';
 export { authModule } from './auth/authModule';
 export { catalogModule } from './catalog/catalogModule';
 export { configModule } from './config/configModule';

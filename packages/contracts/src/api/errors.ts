@@ -16,6 +16,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   editor_required: 403,
   pro_required: 403,
   media_quota_exceeded: 403,
+  ai_quota_exceeded: 403,
   not_found: 404,
   feature_unavailable: 404,
   /** The subscription entitles another account. */
@@ -32,9 +33,20 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   pdf_scanned: 422,
   pdf_too_long: 422,
   pdf_too_complex: 422,
+  ai_refused: 422,
+  ai_no_crochet: 422,
+  ai_no_speech: 422,
+  ai_unknown_stitch: 422,
+  ai_unknown_yarn: 422,
   range_not_satisfiable: 416,
   rate_limited: 429,
   internal_error: 500,
+  /** The output was truncated, did not match its schema, or has rows that do not add up. */
+  ai_invalid_output: 502,
+  /** The provider failed, timed out or limited the rate. */
+  ai_unavailable: 503,
+  /** An earlier request holds the request id or the last credit. */
+  ai_request_pending: 503,
   service_unavailable: 503,
 } as const;
 export type ApiErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

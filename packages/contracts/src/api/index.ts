@@ -1,4 +1,6 @@
 export * from './account';
+export * from './ai';
+export * from './aiReports';
 export * from './auth';
 export * from './billing';
 export * from './catalog';

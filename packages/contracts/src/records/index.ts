@@ -1,3 +1,4 @@
+export * from './chat';
 export * from './counter';
 export * from './deriveRecordId';
 export * from './envelope';

@@ -1,6 +1,7 @@
 import { patternSchema } from '@crochet/pattern';
 import type { z } from 'zod';
 
+import { chatMessageSchema } from './chat';
 import { counterSchema } from './counter';
 import type { RecordEnvelope } from './envelope';
 import type { RecordDefinition } from './parseRecordData';
@@ -10,6 +11,7 @@ import { checkpointSchema, mistakeFlagSchema, progressPhotoSchema, rowNoteSchema
 
 /** Every kind of record that is stored on the device and synced. */
 export const RECORD_DEFINITIONS = {
+  chatMessage: { schema: chatMessageSchema, photoField: 'imageKey' },
   checkpoint: { schema: checkpointSchema, parentField: 'projectId' },
   counter: { schema: counterSchema, parentField: 'projectId' },
   mistakeFlag: { schema: mistakeFlagSchema, parentField: 'projectId' },

@@ -1,0 +1,28 @@
+import { ApiError } from '@crochet/contracts';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { hasErrorCode } from '../../api/ConnectionError';
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { Notice } from '../../ui/Notice';
+
+/** Shows the `error` of `useAiRequest`, if there is one. */
+export function AiErrorNotice({ error }: { error: unknown }): ReactElement | null {
+  const { tier } = useEntitlement();
+  if (error === undefined) {
+    return null;
+  }
+  const message = getErrorMessage(error);
+  if (hasErrorCode(error, 'offline')) {
+    return <Notice tone="warning" icon={WifiOff} title={message} message="Try again when you are back online." />;
+  }
+  // After a lost connection or a proxy's error, the server may still have finished the request.
+  const isUncharged = error instanceof ApiError && error.code !== 'service_unavailable';
+  return (
+    <Notice
+      tone="error"
+      message={tier === 'free' && isUncharged ? `${message} This did not count as a use.` : message}
+    />
+  );
+}

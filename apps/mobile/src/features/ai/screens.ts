@@ -1,0 +1,5 @@
+import { AiConsentScreen } from './AiConsentScreen';
+
+export const aiScreens = {
+  AiConsent: { screen: AiConsentScreen, options: { title: '' } },
+};
