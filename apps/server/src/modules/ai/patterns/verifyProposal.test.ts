@@ -1,0 +1,68 @@
+import { SAMPLE_PROPOSAL } from '@crochet/dev-server/fakes/sampleAiOutputs';
+import { patternContentSchema } from '@crochet/pattern';
+import { expect, it } from 'vitest';
+
+import { createProposal } from '../testing/aiRequests';
+import { NOTATION_EXAMPLES } from './createPatternInstructions';
+import { verifyProposal } from './verifyProposal';
+
+const OPENING = ['Rnd 1: With A, 6 sc in a magic ring (6)', 'Rnd 2: inc x 6 (12)', 'Rnd 3: [sc, inc] x 6 (18)'];
+const SQUARE = [
+  'With A, ch 21.',
+  'Row 1: Sc in 2nd ch from hook and in each ch across, turn. (20)',
+  'Rows 2-22: Ch 1, sc in each st across, turn. (20)',
+];
+
+it('turns a correct proposal into valid content without findings', () => {
+  const { content, findings } = verifyProposal(SAMPLE_PROPOSAL);
+  expect(findings).toEqual([]);
+  expect(patternContentSchema.parse(content).sections.map(({ name }) => name)).toEqual(['Fruit', 'Leaf', 'Finishing']);
+});
+
+it.each(Object.entries(NOTATION_EXAMPLES))('verifies the example of the prompt unchanged: %s', (_name, lines) => {
+  const { content } = verifyProposal(createProposal(lines));
+  expect(content.sections[0].rows.filter(({ text }) => !lines.some((line) => line.endsWith(text)))).toEqual([]);
+});
+
+it('applies the only fix that fits', () => {
+  const { content } = verifyProposal(
+    createProposal([...OPENING, 'Rnd 4: [sc 3, inc] x 6 (24)', 'Rnd 5: [sc 3, inc] x 6 (30)']),
+  );
+  expect(content.sections[0].rows[3].text).toBe('[sc 2, inc] x 6 (24)');
+});
+
+it('reports a row that has several fixes', () => {
+  expect(verifyProposal(createProposal([...OPENING, 'Rnd 4: sc 5, hdc 5, dc 5 (18)']))).toEqual({
+    findings: [expect.stringContaining('Mat, row 4: makes 15 stitches, but states 18')],
+  });
+});
+
+it('reports a row that cannot be counted', () => {
+  expect(verifyProposal(createProposal([...OPENING, 'Rnd 4: [twig st, sc] x 9 (36)']))).toEqual({
+    findings: [expect.stringContaining('Mat, row 4: cannot count')],
+  });
+});
+
+it('rejects a proposal without rows', () => {
+  expect(verifyProposal(createProposal(['Make something pretty.'])).content).toBeUndefined();
+});
+
+it('rejects a proposal that exceeds an input limit', () => {
+  expect(
+    verifyProposal(createProposal([...OPENING, 'Rnds 4-90000: sc in each st around (18)'])).content,
+  ).toBeUndefined();
+});
+
+it('computes the size from the rows, the yarn and the hook', () => {
+  expect(verifyProposal(createProposal(SQUARE)).content.finishedSize).toEqual({ widthCm: 11, lengthCm: 11.5 });
+});
+
+it('computes the amount of each yarn that the rows use', () => {
+  const yarns = verifyProposal(createProposal(SQUARE)).content.materials.filter(({ colorKey }) => colorKey);
+  expect(yarns).toEqual([{ name: 'Worsted (aran) cotton yarn in orange (A)', qty: 20, unit: 'm', colorKey: 'A' }]);
+});
+
+it('reports a hat that fits no head', () => {
+  const hat = createProposal([...OPENING, 'Rnds 4-9: sc in each st around (18)'], { category: 'hats' });
+  expect(verifyProposal(hat).findings).toContainEqual(expect.stringContaining('the circumference is 10 cm'));
+});
