@@ -10,7 +10,7 @@ import {
   Y_AXIS,
   type Vector,
 } from '@crochet/geometry/model';
-import type { AssemblyView } from '@crochet/pattern';
+import type { AssemblyView, StitchId } from '@crochet/pattern';
 
 import type { Stage } from './createStage';
 
@@ -37,6 +37,9 @@ const DISTANCE = 2.4;
 /** In sizes of the bag. A strap that rises above `maximum` leaves the image, and only `cropped` of it is framed. */
 const STRAP_HEIGHTS = { maximum: 0.85, cropped: 0.3 };
 
+const RAISED_STITCH_IDS = new Set<StitchId | undefined>(['bobble', 'popcorn', 'loop']);
+const RAISED_STITCH_HEIGHT = 1.5;
+
 export function getSphericalDirection(azimuthDegrees: number, elevationDegrees: number): Vector {
   const [azimuth, elevation] = [toRadians(azimuthDegrees), toRadians(elevationDegrees)];
   return [Math.sin(azimuth) * Math.cos(elevation), Math.sin(elevation), Math.cos(azimuth) * Math.cos(elevation)];
@@ -57,14 +60,21 @@ export function projectPosition(camera: Camera, position: Vector): Vector {
 function listFramedPositions({ frames, ornaments, bodySamples }: Stage, right: Vector, up: Vector): Vector[] {
   const body = getBox(bodySamples);
   const getStrapY = (height: number): number => body.maximum[1] + height * Math.max(...body.size);
- const highestY = getStrapY(STRAP_HEIGHTS.maximum);
- const maxY = frames.some(({ top }) => top[1] > highestY) ? getStrapY(STRAP_HEIGHTS.cropped) : Infinity;
+  const highestY = getStrapY(STRAP_HEIGHTS.maximum);
+  const maxY = frames.some(({ top }) => top[1] > highestY) ? getStrapY(STRAP_HEIGHTS.cropped) : Infinity;
   const ornamentPositions = ornaments.flatMap((ornament) =>
     ornament.kind === 'strand'
       ? ornament.points
       : [right, up].flatMap((axis) => [-1, 1].map((sign) => addVectors(ornament.center, axis, sign * ornament.radius))),
   );
-  return [...frames.flatMap(({ base, top }) => (top[1] < maxY ? [base, top] : [])), ...ornamentPositions];
+  const raisedPositions = frames
+    .filter(({ stitch }) => RAISED_STITCH_IDS.has(stitch.stitch?.id))
+    .flatMap(({ middle, normal }) => [-1, 1].map((sign) => addVectors(middle, normal, sign * RAISED_STITCH_HEIGHT)));
+  return [
+    ...frames.flatMap(({ base, top }) => (top[1] < maxY ? [base, top] : [])),
+    ...raisedPositions,
+    ...ornamentPositions,
+  ];
 }
 
 export function createCamera(stage: Stage, view: AssemblyView, sizePx: number): Camera {

@@ -155,7 +155,7 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
         width: 0.26 * width,
       }));
       const pose = createFlatPose(42, createRidges(ridges), createSpin(42));
-      const [x, , z] = pose.warp([0, 1.05 * width - length / 2, 0]);
+      const [x, , z] = pose.warp([0, 0.8 * width - length / 2, 0]);
       return { ...pose, focus: { center: [x, 0, z], width: 2.9 * width } };
     }
     case 'rolled': {
@@ -183,7 +183,7 @@ export function choosePose({ root }: Item, [width, length]: Vector, category: Ca
   if (category === 'scarves')
     return Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO ? 'looped' : 'worn';
   const isRectangle = root.definition.motifs !== undefined || root.fabric.start === 'line';
-  return isRectangle && Math.min(width, length) > 0.7 * CLOSE_UP_WIDTH ? 'draped' : 'lying';
+  return isRectangle && (category === 'blankets' || Math.min(width, length) > CLOSE_UP_WIDTH) ? 'draped' : 'lying';
 }
 
 /** `size` is that of the item before it is posed. */

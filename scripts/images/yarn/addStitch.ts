@@ -3,7 +3,6 @@ import {
   clamp,
   getCrossProduct,
   getDotProduct,
-  getSeparation,
   getUnitVector,
   interpolate,
   mixVectors,
@@ -141,31 +140,36 @@ function addPicot(brush: Brush, { base, top, across, normal }: StitchFrame): voi
   }
 }
 
-/** Adds the strands of one stitch. `frame.normal` must point out of the side that is seen. */
-export function addStitch(brush: Brush, frame: StitchFrame): void {
-  const { base, top, normal, across, width, isDense, isReversed } = frame;
-  const { kind, stitch, stitchCount, loop, hasPicot } = frame.stitch;
-  const mapPoint = createCurveMap(frame, brush.random);
-  const fillingColor = scaleVector(brush.color, FILLING.brightness);
-  if (hasPicot) addPicot(brush, frame);
-  if (isDense) addFilling({ ...brush, color: fillingColor }, frame);
-  if (kind === 'chain')
-    return addChain(brush, mixVectors(top, base, 0.3), scaleVector(across, Math.max(0.85, width)), normal);
+/** Adds the part of a stitch between its base and its top loops. */
+function addBody(brush: Brush, frame: StitchFrame, mapPoint: CurveMap): void {
+  const { base, top, normal } = frame;
+  const { kind, stitch, stitchCount } = frame.stitch;
+  const bulge = stitch && BULGES[stitch.id];
   if (kind === 'turningChain') {
     const span = scaleVector(subtractVectors(top, base), 1 / stitchCount);
     for (let index = 0; index < stitchCount; index++)
       addChain(brush, addVectors(base, span, index + 0.4), span, normal);
-    return addCurves(brush, curves.TOP_LOOPS, mapPoint);
-  }
-
-  const bulge = stitch && BULGES[stitch.id];
-  if (bulge) {
+  } else if (bulge) {
     const center = mapPoint([0, 0.5, bulge.coreRadius]);
     addCurves(brush, bulge.strands, mapPoint);
-    brush.segments.addCapsule(center, center, bulge.coreRadius, fillingColor, 'matte');
+    brush.segments.addCapsule(center, center, bulge.coreRadius, scaleVector(brush.color, FILLING.brightness), 'matte');
   } else {
     addPost(brush, frame);
   }
+}
+
+/** Adds the strands of one stitch. `frame.normal` must point out of the side that is seen. */
+export function addStitch(brush: Brush, frame: StitchFrame): void {
+  const { base, top, normal, across, width, isDense, isReversed } = frame;
+  const { kind, stitch, loop, hasPicot } = frame.stitch;
+  const mapPoint = createCurveMap(frame, brush.random);
+  if (hasPicot) addPicot(brush, frame);
+  if (kind === 'chain') {
+    addChain(brush, mixVectors(top, base, 0.3), scaleVector(across, Math.max(0.85, width)), normal);
+    return;
+  }
+  if (isDense) addFilling({ ...brush, color: scaleVector(brush.color, FILLING.brightness) }, frame);
+  addBody(brush, frame, mapPoint);
   addCurves(brush, curves.TOP_LOOPS, mapPoint);
   if (loop !== 'both' && (loop === 'front') === isReversed) addCurves(brush, [curves.FREE_LOOP], mapPoint);
   if (stitch?.id === 'loop') {

@@ -2,9 +2,21 @@ import type { Item, Model } from '../assembly/buildModel';
 import { warpOrnament, type Ornament } from '../assembly/details/ornament';
 import type { PhysicalStitch } from '../chart/layoutPhysicalFabric';
 import { getSum } from '../chart/numbers';
-import { addScaled } from '../chart/point';
+import { addScaled, interpolatePoints } from '../chart/point';
 import type { SheetRow, Surface } from '../surfaces/sheet';
-import { addVectors, getBox, getCrossProduct, getDotProduct, mixVectors, normalizeVector, subtractVectors, toRadians, type Box, type Vector, type Warp } from '../surfaces/vector';
+import {
+  addVectors,
+  getBox,
+  getCrossProduct,
+  getDotProduct,
+  mixVectors,
+  normalizeVector,
+  subtractVectors,
+  toRadians,
+  type Box,
+  type Vector,
+  type Warp,
+} from '../surfaces/vector';
 import { StrokeBatches, type ShapePath } from './StrokeBatches';
 
 interface Canvas {
@@ -26,7 +38,11 @@ const OVERVIEW_STITCH_STEP = 3;
 function createViewRotation(azimuthDegrees: number, elevationDegrees: number): Warp {
   const [azimuth, elevation] = [toRadians(azimuthDegrees), toRadians(elevationDegrees)];
   const right: Vector = [Math.cos(azimuth), 0, -Math.sin(azimuth)];
-  const up: Vector = [-Math.sin(azimuth) * Math.sin(elevation), Math.cos(elevation), -Math.cos(azimuth) * Math.sin(elevation)];
+  const up: Vector = [
+    -Math.sin(azimuth) * Math.sin(elevation),
+    Math.cos(elevation),
+    -Math.cos(azimuth) * Math.sin(elevation),
+  ];
   const backward = getCrossProduct(right, up);
   return (position) => [getDotProduct(position, right), getDotProduct(position, up), getDotProduct(position, backward)];
 }
@@ -50,17 +66,26 @@ function drawStitch({ batches, getBand, getHex }: Canvas, stitch: PhysicalStitch
   batches.addStroke([addVectors(head, across, -1), foot, addVectors(head, across, 1)], style);
 }
 
-function drawRowOverview({ batches, getBand, getHex }: Canvas, { stitches, isReversed }: SheetRow, surface: Surface): void {
+function drawRowOverview(
+  { batches, getBand, getHex }: Canvas,
+  { stitches, isReversed }: SheetRow,
+  surface: Surface,
+): void {
   let points: Vector[] = [];
-  stitches.forEach(({ top, colorKey, stitch }, index) => {
+  stitches.forEach(({ base, top, colorKey, stitch }, index) => {
     const endsRun = stitches[index + 1]?.colorKey !== colorKey;
     if (!endsRun && index % OVERVIEW_STITCH_STEP !== 0) return;
-    const position = surface(top);
+    const position = surface(interpolatePoints(base, top, 0.5));
     points.push(position);
     const band = getBand(points[0] ?? position);
     if (!endsRun && getBand(position) === band) return;
     const width = Math.max(1, stitch?.height ?? 1) * 0.6 + 0.7;
-    batches.addStroke([...points, position], { order: 2 * band, hex: getHex(colorKey), brightness: isReversed ? 0.9 : 0.98, width });
+    batches.addStroke([...points, position], {
+      order: 2 * band,
+      hex: getHex(colorKey),
+      brightness: isReversed ? 0.9 : 0.98,
+      width,
+    });
     points = [position];
   });
 }
@@ -77,7 +102,8 @@ export function drawItem(item: Item, getHex: Model['getHex'], azimuth: number): 
   const isFlat = item.root.shape === 'flat';
   const rotate = createViewRotation(isFlat ? 0 : azimuth, isFlat ? 0 : STANDING_ELEVATION);
   const { minimum, size } = getBox(item.bodySamples.map(rotate));
-  const getBand = (position: Vector): number => Math.floor((DEPTH_BAND_COUNT * (position[2] - minimum[2])) / (size[2] + 1));
+  const getBand = (position: Vector): number =>
+    Math.floor((DEPTH_BAND_COUNT * (position[2] - minimum[2])) / (size[2] + 1));
   const canvas = { batches: new StrokeBatches(), getBand, getHex };
 
   const layers = item.layers.map(({ listRows, surface }) => ({ rows: listRows(), surface }));

@@ -36,7 +36,7 @@ export interface ProfileOptions {
 const SAMPLE_STEP = 0.3;
 const MAX_SAMPLE_COUNT = 400;
 /** Slopes are the change in radius for each unit of level. Above `ruffle`, a round cannot lie flat. */
-const SLOPES = { ruffle: 1.9, ruffled: 0.85, gathered: 0.8, decrease: 1.9 };
+const SLOPES = { ruffle: 2.3, ruffled: 0.85, gathered: 0.8, decrease: 2.3 };
 /** A neck or the start of a brim, where the slope increases by this much, stays sharp. */
 const MIN_CREASE_CONCAVITY = 0.8;
 const MIN_SMOOTHING = 0.45;
