@@ -47,6 +47,17 @@ h1 {
     serif;
 }
 
+h2 {
+  margin: 1.75rem 0 0.5rem;
+  font:
+    600 1.25rem/1.25 Georgia,
+    serif;
+}
+
+a {
+  color: var(--primary);
+}
+
 label {
   font-weight: bold;
 }

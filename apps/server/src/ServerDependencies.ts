@@ -1,6 +1,7 @@
 import type { AiModels } from './modules/ai/AiModels';
 import type { AppleIdentityProvider, IdentityProvider } from './modules/auth/IdentityProvider';
 import type { Mailer } from './modules/auth/Mailer';
+import type { SubscriptionProvider } from './modules/billing/SubscriptionProvider';
 import type { MediaStorage } from './modules/media/MediaStorage';
 import type { VideoEncoder } from './modules/timelapse/VideoEncoder';
 import type { Settings } from './settings/parseSettings';
@@ -13,5 +14,6 @@ export interface ServerDependencies {
   mediaStorage: MediaStorage;
   aiModels?: AiModels;
   videoEncoder?: VideoEncoder;
+  subscriptionProviders: { appStore?: SubscriptionProvider; googlePlay?: SubscriptionProvider };
   identityProviders: { apple?: AppleIdentityProvider; google?: IdentityProvider };
 }

@@ -5,6 +5,7 @@ import type { Environment } from '@crochet/server/settings/environment';
 import { DEFAULT_DATABASE_URL } from './databases';
 import { consoleMailer } from './fakes/consoleMailer';
 import { FakeAiModels } from './fakes/FakeAiModels';
+import { FakeSubscriptionProvider } from './fakes/FakeSubscriptionProvider';
 
 /** Returns the release dependencies with local defaults, and a fake for each provider that is not configured. */
 export function createDevDependencies(environment: Environment): ServerDependencies {
@@ -18,5 +19,10 @@ export function createDevDependencies(environment: Environment): ServerDependenc
   };
   const mailer = environment.SMTP_URL === undefined ? consoleMailer : undefined;
   const dependencies = createReleaseDependencies(devEnvironment, mailer);
-  return { ...dependencies, aiModels: dependencies.aiModels ?? new FakeAiModels() };
+  const { appStore = new FakeSubscriptionProvider(), googlePlay } = dependencies.subscriptionProviders;
+  return {
+    ...dependencies,
+    aiModels: dependencies.aiModels ?? new FakeAiModels(),
+    subscriptionProviders: { appStore, googlePlay },
+  };
 }

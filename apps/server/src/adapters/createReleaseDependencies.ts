@@ -3,6 +3,8 @@ import type { ServerDependencies } from '../ServerDependencies';
 import type { Environment } from '../settings/environment';
 import { parseSettings } from '../settings/parseSettings';
 import { createAiModels } from './ai/createAiModels';
+import { createAppStoreProvider } from './billing/createAppStoreProvider';
+import { createGooglePlayProvider } from './billing/createGooglePlayProvider';
 import { createAppleIdentityProvider } from './identity/createAppleIdentityProvider';
 import { createGoogleIdentityProvider } from './identity/createGoogleIdentityProvider';
 import { createSmtpMailer } from './mail/createSmtpMailer';
@@ -21,6 +23,10 @@ export function createReleaseDependencies(environment: Environment, mailer?: Mai
     mediaStorage: createMediaStorage(environment),
     aiModels: createAiModels(environment),
     videoEncoder: createFfmpegEncoder(environment),
+    subscriptionProviders: {
+      appStore: createAppStoreProvider(environment),
+      googlePlay: createGooglePlayProvider(environment),
+    },
     identityProviders: {
       apple: createAppleIdentityProvider(environment),
       google: createGoogleIdentityProvider(environment),

@@ -2,6 +2,7 @@ export { accountModule } from './account/accountModule';
 export { adminModule } from './admin/adminModule';
 export { aiModule } from './ai/aiModule';
 export { authModule } from './auth/authModule';
+export { billingModule } from './billing/billingModule';
 export { catalogModule } from './catalog/catalogModule';
 export { configModule } from './config/configModule';
 export { healthModule } from './health/healthModule';

@@ -6,6 +6,7 @@ import { commaSeparatedSchema, type Environment, parseEnvironment } from './envi
 const { freeLimits } = DEFAULT_REMOTE_CONFIG;
 const TRAILING_SLASHES = /\/+$/;
 const countSchema = z.coerce.number().int().nonnegative();
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' });
 
 const settingsSchema = z
   .object({
@@ -13,7 +14,9 @@ const settingsSchema = z
     DATABASE_POOL_SIZE: countSchema.min(2).default(10),
     HOST: z.string().default('127.0.0.1'),
     PORT: countSchema.max(65_535).default(3000),
-    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }),
+    PUBLIC_URL: httpUrlSchema,
+    TERMS_URL: httpUrlSchema.optional(),
+    PRIVACY_URL: httpUrlSchema.optional(),
     CORS_ORIGIN: z.string().optional(),
     TRUSTED_PROXIES: z.string().optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -31,6 +34,7 @@ const settingsSchema = z
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL.replace(TRAILING_SLASHES, ''),
+    legalPageUrls: { terms: variables.TERMS_URL, privacy: variables.PRIVACY_URL },
     corsOrigin: variables.CORS_ORIGIN,
     trustedProxies: variables.TRUSTED_PROXIES,
     logLevel: variables.LOG_LEVEL,

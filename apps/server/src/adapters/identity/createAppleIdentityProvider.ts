@@ -1,12 +1,11 @@
-import { createPrivateKey, type KeyObject } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { createPrivateKey } from 'node:crypto';
 
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { AppleIdentityProvider } from '../../modules/auth/IdentityProvider';
-import { ConfigurationError } from '../../settings/ConfigurationError';
 import { type Environment, parseEnvironment } from '../../settings/environment';
+import { parseConfiguredFile } from '../../settings/parseConfiguredFile';
 import { createTokenVerifier } from './createTokenVerifier';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
@@ -29,7 +28,7 @@ export function createAppleIdentityProvider(
   }
   const variables = parseEnvironment(variablesSchema, environment);
   const clientId = variables.APPLICATION_ID;
-  const privateKey = readPrivateKey(variables.APPLE_SIGN_IN_KEY_FILE);
+  const privateKey = parseConfiguredFile('APPLE_SIGN_IN_KEY_FILE', variables.APPLE_SIGN_IN_KEY_FILE, createPrivateKey);
   const verifyClaims = createTokenVerifier({
     keySetUrl: `${apiUrl}/auth/keys`,
     issuer: [APPLE_ISSUER],
@@ -75,12 +74,4 @@ export function createAppleIdentityProvider(
       await postForm('/auth/revoke', { token: refreshToken, token_type_hint: 'refresh_token' });
     },
   };
-}
-
-function readPrivateKey(path: string): KeyObject {
-  try {
-    return createPrivateKey(readFileSync(path));
-  } catch (error) {
-    throw ConfigurationError.fromCause('Cannot read a private key from APPLE_SIGN_IN_KEY_FILE', error);
-  }
 }

@@ -5,11 +5,14 @@ import type { IdentityProvider } from '../../modules/auth/IdentityProvider';
 import { commaSeparatedSchema, type Environment, parseEnvironment } from '../../settings/environment';
 import { createTokenVerifier } from './createTokenVerifier';
 
+export const GOOGLE_KEY_SET_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+export const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
+
 const variablesSchema = z.object({ GOOGLE_CLIENT_IDS: commaSeparatedSchema.optional() });
 
 export function createGoogleIdentityProvider(
   environment: Environment,
-  keySetUrl = 'https://www.googleapis.com/oauth2/v3/certs',
+  keySetUrl = GOOGLE_KEY_SET_URL,
 ): IdentityProvider | undefined {
   const { GOOGLE_CLIENT_IDS } = parseEnvironment(variablesSchema, environment);
   if (!GOOGLE_CLIENT_IDS) {
@@ -17,7 +20,7 @@ export function createGoogleIdentityProvider(
   }
   const verifyClaims = createTokenVerifier({
     keySetUrl,
-    issuer: ['https://accounts.google.com', 'accounts.google.com'],
+    issuer: GOOGLE_ISSUERS,
     audience: GOOGLE_CLIENT_IDS,
   });
   return {

@@ -9,7 +9,7 @@ export type SessionLookup = (tokenHash: Buffer) => Promise<SessionRow | undefine
 
 const FIND_SESSIONS = {
   name: 'find_sessions',
-  text: `SELECT expires_at, id, email, is_anonymous, is_editor, tier, pro_expires_at, created_at
+  text: `SELECT expires_at, id, email, is_anonymous, is_editor, tier, pro_expires_at, subscription, created_at
          FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY AS tokens (token_hash, token_index)
          LEFT JOIN LATERAL (
            SELECT * FROM sessions LEFT JOIN users ON users.id = owner_id WHERE token_hash = tokens.token_hash LIMIT 1

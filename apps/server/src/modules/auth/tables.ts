@@ -1,4 +1,4 @@
-import type { IdentityCredential, Tier } from '@crochet/contracts';
+import type { Entitlement, IdentityCredential, Tier } from '@crochet/contracts';
 import type { Generated } from 'kysely';
 
 export interface UsersTable {
@@ -8,6 +8,7 @@ export interface UsersTable {
   is_editor: Generated<boolean>;
   tier: Generated<Tier>;
   pro_expires_at: Date | null;
+  subscription: NonNullable<Entitlement['subscription']> | null;
   created_at: Generated<Date>;
 }
 

@@ -15,6 +15,7 @@ export function toUser(row: UserRow, now: Date): User {
     isEditor: row.is_editor,
     tier: getEffectiveTier({ tier: row.tier, proExpiresAt }, now.getTime()),
     proExpiresAt,
+    subscription: row.subscription ?? undefined,
     createdAt: row.created_at.toISOString(),
   };
 }

@@ -34,6 +34,9 @@ export async function saveSubscription(
   const { state, checkedAt, claimantId } = update;
   const rows = await lockRelatedRows(transaction, update);
   const { current, predecessor } = rows;
+  if (!current && !state.isActive) {
+    return undefined;
+  }
   const purchaserId = state.purchaserId === current?.purchaser_id ? undefined : state.purchaserId;
   const users = await lockUsers(transaction, [purchaserId, claimantId, current?.owner_id, predecessor?.owner_id]);
   const findUser = (userId: string | undefined): UserRow | undefined => users.find(({ id }) => id === userId);
@@ -115,5 +118,13 @@ async function lockUsers(transaction: Transaction<Tables>, candidateIds: (string
     .where('id', 'in', userIds)
     .orderBy('id')
     .forNoKeyUpdate()
+    .execute();
+}
+
+async function upsertRow(transaction: Transaction<Tables>, row: SubscriptionRow): Promise<void> {
+  await transaction
+    .insertInto('subscriptions')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['store', 'id']).doUpdateSet(row))
     .execute();
 }

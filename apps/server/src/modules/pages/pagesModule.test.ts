@@ -90,3 +90,18 @@ describe('the association files', () => {
     });
   });
 });
+
+it.each([
+  ['/legal/terms', '<h1>Terms of use</h1>'],
+  ['/legal/privacy', '<h1>Privacy policy</h1>'],
+])('serves %s by default', async (url, expectedHeading) => {
+  const response = await (await createTestServer()).inject({ url });
+
+  expect(response.body).toContain(expectedHeading);
+});
+
+it('redirects /legal/terms to TERMS_URL', async () => {
+  const configuredServer = await createTestServer({ environment: { TERMS_URL: 'https://example.com/terms' } });
+
+  expect((await configuredServer.inject({ url: '/legal/terms' })).headers.location).toBe('https://example.com/terms');
+});

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { LEGAL_PAGE_PATHS } from '@crochet/contracts';
 import fastifyStatic from '@fastify/static';
 
 import { registerPageHeaders } from '../../http/registerPageHeaders';
@@ -17,7 +18,7 @@ const FILE_NAME_BY_URL = {
 
 const ROUTE_OPTIONS = { schema: { hide: true }, config: { access: 'public' } } as const;
 
-/** The web pages that mailed links open, and the association files that let a phone open such a link in the app. */
+/** The web pages, and the association files that let a phone open a mailed link in the app. */
 export const pagesModule: ServerModule = {
   async registerRoutes(server, { settings }) {
     const { applicationId, appleTeamId, androidCertificateFingerprints } = settings;
@@ -26,6 +27,13 @@ export const pagesModule: ServerModule = {
     await server.register(fastifyStatic, { root: PAGES_DIRECTORY, serve: false });
     for (const [url, fileName] of Object.entries(FILE_NAME_BY_URL)) {
       server.get(url, ROUTE_OPTIONS, (_request, reply) => reply.sendFile(fileName));
+    }
+
+    for (const page of ['terms', 'privacy'] as const) {
+      const operatorUrl = settings.legalPageUrls[page];
+      server.get(LEGAL_PAGE_PATHS[page], ROUTE_OPTIONS, (_request, reply) =>
+        operatorUrl === undefined ? reply.sendFile(`${page}.html`) : reply.redirect(operatorUrl),
+      );
     }
 
     if (applicationId !== undefined && appleTeamId !== undefined) {
