@@ -13,7 +13,7 @@ export default defineConfig({
       {
         test: {
           name: 'sync',
-          include: ['test/sync/*.test.ts'],
+          include: ['test/{billing,sync}/*.test.ts'],
           testTimeout: 120_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 30_000, interval: 10 } },

@@ -8,8 +8,9 @@ import type {
 
 import type { Plan, TrialDuration } from '../../services/Billing';
 
-const ISO_PERIOD = /^P(\d+)([DWMY])$/;
-const UNIT_BY_DESIGNATOR: Record<string, TrialDuration['unit']> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
+/** Google Play writes 30 days as `P4W2D`. */
+const ISO_PERIOD = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/;
+const DAYS_PER_WEEK = 7;
 
 /** The App Store lists an introductory offer to everyone, so eligibility is a separate input. */
 export function toAppStorePlan(product: ProductSubscriptionIOS, period: BillingPeriod, isEligible: boolean): Plan {
@@ -40,9 +41,12 @@ function toOfferPlan(offer: SubscriptionOffer, period: BillingPeriod): Plan | un
   return { period, displayPrice: renewalPhase.formattedPrice, trial, offerToken: offer.offerTokenAndroid };
 }
 
-function getFreePhaseDuration(phase: PricingPhaseAndroid): TrialDuration | null {
-  const [, count, designator = ''] = ISO_PERIOD.exec(phase.billingPeriod) ?? [];
-  const unit = UNIT_BY_DESIGNATOR[designator];
-  const isFree = Number(phase.priceAmountMicros) === 0;
-  return isFree && unit ? { count: Number(count) * Math.max(1, phase.billingCycleCount), unit } : null;
+function getFreePhaseDuration({ priceAmountMicros, billingPeriod }: PricingPhaseAndroid): TrialDuration | null {
+  const [, years = 0, months = 0, weeks = 0, days = 0] = ISO_PERIOD.exec(billingPeriod) ?? [];
+  const durations: TrialDuration[] = [
+    { count: Number(years), unit: 'year' },
+    { count: Number(months), unit: 'month' },
+    { count: Number(weeks) * DAYS_PER_WEEK + Number(days), unit: 'day' },
+  ];
+  return Number(priceAmountMicros) === 0 ? (durations.find(({ count }) => count > 0) ?? null) : null;
 }

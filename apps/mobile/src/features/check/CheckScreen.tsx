@@ -24,7 +24,7 @@ const DRAFT_KEY: ValueKey<PatternTextDraft> = {
 };
 
 export function CheckScreen(): ReactElement {
-  const { createId } = useServices();
+  const { createId, toasts } = useServices();
   const { recordStore } = useStores();
   const { startProject } = useProjectActivation();
   const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(DRAFT_KEY);
@@ -33,6 +33,7 @@ export function CheckScreen(): ReactElement {
     const content = importPattern(draft.text, { createId, termsStyle, sizeIndex: draft.sizeIndex });
     const pattern = createUserPattern(content, createId(), 'imported');
     recordStore.saveRecord('pattern', pattern.id, pattern);
+    toasts.showSuccess('Saved to My patterns');
     editDraft(DRAFT_KEY.defaultValue);
     startProject({ pattern });
   }

@@ -1,7 +1,7 @@
 import { checkPattern, convertPatternTerms, type Pattern } from '@crochet/pattern';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
@@ -12,6 +12,7 @@ import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { getSummaryTitle } from '../check/describeSummary';
+import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { useProjectActivation } from '../projects/useProjectActivation';
 import { formatGauge } from './formatMeasurements';
 import { InstructionLineItem } from './InstructionLineItem';
@@ -39,6 +40,9 @@ interface PatternViewProps {
 export function PatternView({ pattern, image, children, footer, onScroll }: PatternViewProps): ReactElement {
   const { termsStyle, units } = useSettings();
   const { startProject } = useProjectActivation();
+  const trackEvent = useTrackEvent();
+  const { source, isPro } = pattern;
+  useEffect(() => trackEvent({ name: 'pattern_opened', source, isPro }), [trackEvent, source, isPro]);
   const converted = useMemo(() => convertPatternTerms(pattern, termsStyle), [pattern, termsStyle]);
   const lines = useMemo(() => listInstructionLines(converted, units), [converted, units]);
   const { description, gauge, notes } = converted;

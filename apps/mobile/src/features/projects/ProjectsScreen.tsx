@@ -12,6 +12,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { RecentlyDeleted } from '../patterns/RecentlyDeleted';
 import { SettingsButton } from '../settings/SettingsButton';
+import { PausedProjectsNotice } from '../subscription/PausedProjectsNotice';
 import { ProjectActionsSheet } from './ProjectActionsSheet';
 import { ProjectSection } from './ProjectSection';
 import { sortByLastUse } from './sortByLastUse';
@@ -36,6 +37,7 @@ export function ProjectsScreen(): ReactElement {
     <Screen footer={<Button label="New project" icon={Plus} onPress={openNewProject} />}>
       <ScreenTitle title="Projects" action={<SettingsButton />} />
       <SessionExpiredNotice />
+      <PausedProjectsNotice />
       {projects.length === 0 && (
         <EmptyState
           icon={Layers}

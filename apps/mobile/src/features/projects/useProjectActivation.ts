@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { getTimestamp } from '../../services/Clock';
+import { useProjectLimit } from '../subscription/useProjectLimit';
 import { createProjectRecords, type NewProject } from './createProjectRecords';
 
 interface ProjectActivation {
@@ -12,25 +13,30 @@ interface ProjectActivation {
   startProject: (project: NewProject) => void;
   /** Makes a paused or finished project active. */
   resumeProject: (projectId: string) => void;
-  /** Restores a deleted project with the status that it had. */
+  /** Restores a deleted project with the status that it had. Past the limit, the least recently used is paused. */
   restoreProject: (projectId: string) => void;
 }
 
-/** Every path to an active project goes through this hook. */
+/** Every path to an active project goes through this hook. At the free limit, it opens the paywall first. */
 export function useProjectActivation(): ProjectActivation {
   const navigation = useNavigation();
   const { clock, createId } = useServices();
   const { recordStore } = useStores();
+  const runWithinLimit = useProjectLimit();
+
+  function createAndOpenProject(project: NewProject): void {
+    const projectId = createId();
+    createProjectRecords(recordStore, { ...project, projectId, createdAt: getTimestamp(clock) });
+    // Going back from the tracker leads to the project list, not to the form that started the project.
+    navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
+    navigation.navigate('Tracker', { projectId });
+  }
+
   return {
-    openNewProject: () => navigation.navigate('NewProject'),
-    startProject: (project) => {
-      const projectId = createId();
-      createProjectRecords(recordStore, { ...project, projectId, createdAt: getTimestamp(clock) });
-      // Going back from the tracker leads to the project list, not to the form that started the project.
-      navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
-      navigation.navigate('Tracker', { projectId });
-    },
-    resumeProject: (projectId) => recordStore.updateRecord('project', projectId, { status: 'active' }),
+    openNewProject: () => runWithinLimit(() => navigation.navigate('NewProject')),
+    startProject: (project) => runWithinLimit(() => createAndOpenProject(project)),
+    resumeProject: (projectId) =>
+      runWithinLimit(() => recordStore.updateRecord('project', projectId, { status: 'active' })),
     restoreProject: (projectId) => recordStore.restoreRecord('project', projectId),
   };
 }

@@ -7,11 +7,11 @@ import type { RecordStore } from '../../storage/RecordStore';
 import type { ValueKey } from '../../storage/ValueStore';
 import { getLastUseTime } from '../projects/sortByLastUse';
 
-/** The `updatedAt` with which the limit paused each project, by project id. */
-const PAUSED_PROJECT_VERSIONS: ValueKey<Record<string, string>> = {
-  name: 'pausedProjectVersions',
-  schema: z.record(z.string(), z.string()),
-  defaultValue: {},
+/** The projects that the limit has paused on this device. */
+const PAUSED_PROJECT_IDS: ValueKey<string[]> = {
+  name: 'pausedProjectIds',
+  schema: z.array(z.string()),
+  defaultValue: [],
 };
 
 export const IS_PAUSE_NOTICE_VISIBLE: ValueKey<boolean> = {
@@ -31,21 +31,22 @@ export function pauseExcessProjects({ recordStore, accountValueStore, deviceValu
     lastUsedAt: new Date(getLastUseTime(recordStore, project)).toISOString(),
   }));
   const { freeLimits } = deviceValueStore.getValue(REMOTE_CONFIG);
-  for (const { id, data } of selectProjectsToPause(activeProjects, tier, freeLimits)) {
-    const { updatedAt } = recordStore.saveRecord('project', id, { ...data, status: 'paused' });
-    const versions = accountValueStore.getValue(PAUSED_PROJECT_VERSIONS);
-    accountValueStore.setValue(PAUSED_PROJECT_VERSIONS, { ...versions, [id]: updatedAt });
+  const projectIds = selectProjectsToPause(activeProjects, tier, freeLimits).map(({ id }) => id);
+  if (projectIds.length > 0) {
+    projectIds.forEach((id) => recordStore.updateRecord('project', id, { status: 'paused' }));
+    accountValueStore.setValue(PAUSED_PROJECT_IDS, [...accountValueStore.getValue(PAUSED_PROJECT_IDS), ...projectIds]);
     accountValueStore.setValue(IS_PAUSE_NOTICE_VISIBLE, true);
   }
 }
 
-/** Reverts `pauseExcessProjects` for each project that has not been edited since. */
+/** Reverts `pauseExcessProjects` for each project that is still paused. */
 export function resumeExcessProjects({ recordStore, accountValueStore }: Stores): void {
-  for (const [id, updatedAt] of Object.entries(accountValueStore.getValue(PAUSED_PROJECT_VERSIONS))) {
-    if (recordStore.getRecord('project', id)?.updatedAt === updatedAt) {
-      recordStore.updateRecord('project', id, { status: 'active' });
-    }
+  const projectIds = accountValueStore.getValue(PAUSED_PROJECT_IDS);
+  if (projectIds.length > 0) {
+    projectIds
+      .filter((id) => recordStore.getRecord('project', id)?.data.status === 'paused')
+      .forEach((id) => recordStore.updateRecord('project', id, { status: 'active' }));
+    accountValueStore.setValue(PAUSED_PROJECT_IDS, []);
+    accountValueStore.setValue(IS_PAUSE_NOTICE_VISIBLE, false);
   }
-  accountValueStore.setValue(PAUSED_PROJECT_VERSIONS, {});
-  accountValueStore.setValue(IS_PAUSE_NOTICE_VISIBLE, false);
 }

@@ -14,7 +14,7 @@ export async function fetchAccount(user) {
 export async function waitForDueJobs(server) {
   const query = 'SELECT FROM graphile_worker.jobs WHERE run_at <= now() OR attempts > 0';
   const countJobs = async () => (await server.context.database.systemPool.query(query)).rowCount;
-  await expect.poll(countJobs, { interval: 20, timeout: 15_000 }).toBe(0);
+  await expect.poll(countJobs).toBe(0);
 }
 
 /** Resolves to the response, once the notification has been processed. */
