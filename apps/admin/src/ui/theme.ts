@@ -29,6 +29,10 @@ function createTheme(palette: PaletteOptions): RaThemeOptions {
       MuiAutocomplete: { defaultProps: { fullWidth: true } },
       MuiFormControl: INPUT,
       MuiTextField: INPUT,
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
+      RaSimpleFormIterator: {
+        styleOverrides: { root: { '& .RaSimpleFormIterator-form': { flex: 1, paddingBlock: 8 } } },
+      },
       RaLayout: { styleOverrides: { root: { '& .RaLayout-content': { padding: '8px 24px 24px 8px' } } } },
     },
   };

@@ -33,7 +33,10 @@ export function createReview(values: PatternFormValues): Review {
 
 function renderShapes(pattern: Pattern): Figure[] {
   const svg = renderShapeSvg(pattern);
-  return svg === null ? [] : [{ label: 'Shape and size', svg }];
+  const dimensions = Object.entries(pattern.finishedSize ?? {}).map(
+    ([field, lengthCm]) => `${field.replace('Cm', '')} ${lengthCm} cm`,
+  );
+  return svg === null ? [] : [{ label: `Shape (${dimensions.join(', ')})`, svg }];
 }
 
 function renderCharts(pattern: Pattern): Figure[] {
