@@ -51,7 +51,7 @@ export function PatternBrowser({ title, patterns, isSequence = false }: PatternB
     </VStack>
   );
   const emptyState = (
-    <EmptyState icon={SearchX} title="No patterns match" message="Try fewer words, or take a filter off.">
+    <EmptyState icon={SearchX} title="No patterns match" message="Try fewer words or filters.">
       <Button label="Show all patterns" variant="secondary" onPress={() => updateFilter(EMPTY_FILTER)} />
     </EmptyState>
   );
