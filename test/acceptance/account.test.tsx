@@ -2,6 +2,7 @@ import { sendMagicLinkEndpoint } from '@crochet/contracts';
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { FakeIdentityProvider } from '@crochet/fakes/FakeIdentityProvider';
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
+import { addProgressPhoto } from '@crochet/mobile/src/storage/testing/builders';
 import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import {
   enterText,
@@ -100,6 +101,21 @@ it('keeps the latest row when a stale device only opens the tracker', async () =
   );
 });
 
+it('shows a photo on the second device, taken from the library when the camera is denied', async () => {
+  const [phone, tablet] = await createSyncedDevices('photo@example.com');
+  phone.photoPicker.isCameraDenied = true;
+  const [phoneView, tabletView] = renderTwoApps(phone, tablet);
+  for (const view of [phoneView, tabletView]) {
+    await openProject('Scarf', view);
+    await pressButton('Photo', view);
+  }
+
+  await pressButton('Take a photo', phoneView);
+
+  expect(await tabletView.findByLabelText('Progress photo')).toBeVisible();
+  expect(phone.photoPicker.openedSources).toEqual(['library']);
+});
+
 describe('Sign-in', () => {
   it('is shown at the first launch only', async () => {
     const services = createFakeServices();
@@ -125,6 +141,23 @@ describe('Sign-in', () => {
 
     expect(await screen.findByText('Everything is synced')).toBeVisible();
     expect(screen.getByText('warm@example.com')).toBeVisible();
+  });
+
+  it('continues the action that asked for it', async () => {
+    const services = createOnlineServices(server);
+    const projectId = storeProject(services, { name: 'Scarf' });
+    addProgressPhoto(services, openTestStores(services), projectId);
+    addProgressPhoto(services, openTestStores(services), projectId);
+    await renderApp(services);
+    await openProject('Scarf');
+    await pressButton('Photo');
+    await pressButton('Play time-lapse');
+    await pressButton('Export video');
+    const url = await requestLink('action@example.com');
+
+    act(() => services.links.receiveUrl(url));
+
+    await waitFor(() => expect(services.network.sentRequests).toContain('POST /timelapses'));
   });
 
   it('completes when the link launches the app', async () => {
