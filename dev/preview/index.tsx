@@ -1,4 +1,6 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
+import { FakeAdBanner } from '@crochet/fakes/FakeAdBanner';
+import { FakeAds } from '@crochet/fakes/FakeAds';
 import { FakeNetwork } from '@crochet/fakes/FakeNetwork';
 import { bundledCatalog } from '@crochet/mobile/catalog';
 import { burntToasts } from '@crochet/mobile/src/adapters/burntToasts';
@@ -28,6 +30,7 @@ addEventListener('online', () => network.setAirplaneMode(false));
 const services: Services = {
   ...createFakeServices(),
   ...createBrowserFileServices(files),
+  ads: new FakeAds(FakeAdBanner),
   appLifecycle: nativeAppLifecycle,
   bundledCatalog,
   clipboard: expoClipboard,

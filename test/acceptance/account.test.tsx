@@ -18,7 +18,8 @@ import { createOnlineServices, createSignedInServices } from '../support/createD
 import { renderTwoApps } from '../support/renderTwoApps';
 import { setUpServer } from '../support/setUpServer';
 
-const server = setUpServer();
+// The server looks for ffmpeg on PATH.
+const server = setUpServer({ PATH: process.env.PATH });
 
 function getAuthState(services) {
   return openTestAccountManager(services).authSession.getState();
@@ -30,7 +31,7 @@ async function openProject(name, view = screen) {
 }
 
 async function openSettings() {
-  await openTab('Projects');
+  await openTab('Home');
   await pressButton('Settings');
 }
 

@@ -11,7 +11,6 @@ import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { RecentlyDeleted } from '../patterns/RecentlyDeleted';
-import { SettingsButton } from '../settings/SettingsButton';
 import { PausedProjectsNotice } from '../subscription/PausedProjectsNotice';
 import { ProjectActionsSheet } from './ProjectActionsSheet';
 import { ProjectSection } from './ProjectSection';
@@ -35,7 +34,7 @@ export function ProjectsScreen(): ReactElement {
   const menuProject = projects.find(({ id }) => id === menuProjectId);
   return (
     <Screen footer={<Button label="New project" icon={Plus} onPress={openNewProject} />}>
-      <ScreenTitle title="Projects" action={<SettingsButton />} />
+      <ScreenTitle title="Projects" />
       <SessionExpiredNotice />
       <PausedProjectsNotice />
       {projects.length === 0 && (
