@@ -7,6 +7,8 @@ const {
   ADMOB_IOS_APP_ID = 'ca-app-pub-3940256099942544~1458002511',
   EXPO_PUBLIC_API_URL,
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  SENTRY_ORG,
+  SENTRY_PROJECT,
 } = process.env as Partial<Record<string, string>>;
 
 /** A mailed sign-in link opens the app directly only from an HTTPS host. */
@@ -17,6 +19,15 @@ const GOOGLE_URL_SCHEME = EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse()
 const GOOGLE_SIGN_IN_PLUGINS: [string, object][] = GOOGLE_URL_SCHEME
   ? [['@react-native-google-signin/google-signin', { iosUrlScheme: GOOGLE_URL_SCHEME }]]
   : [];
+
+/** The plugin uploads source maps, which fails a release build that has no Sentry project. */
+const SENTRY_PLUGINS: [string, object][] = SENTRY_PROJECT
+  ? [['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT }]]
+  : [];
+
+/** Google's consent SDK fails when its classes are obfuscated. */
+const CONSENT_SDK_KEEP_RULE = '-keep class com.google.android.gms.internal.consent_sdk.** { *; }';
+const GOOGLE_AD_NETWORK_ID = 'cstr6suwn9.skadnetwork';
 
 const PERMISSION_TEXTS = {
   camera: 'Take progress photos, and photograph a pattern or a piece of crochet.',
@@ -55,12 +66,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     ...GOOGLE_SIGN_IN_PLUGINS,
+    ...SENTRY_PLUGINS,
     'expo-apple-authentication',
     'expo-dev-client',
     'expo-font',
     'expo-iap',
     'expo-video',
     ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
+    ['expo-build-properties', { android: { extraProguardRules: CONSENT_SDK_KEEP_RULE } }],
     [
       'expo-image-picker',
       {
@@ -89,7 +102,12 @@ const config: ExpoConfig = {
     ['expo-tracking-transparency', { userTrackingPermission: PERMISSION_TEXTS.tracking }],
     [
       'react-native-google-mobile-ads',
-      { androidAppId: ADMOB_ANDROID_APP_ID, iosAppId: ADMOB_IOS_APP_ID, delayAppMeasurementInit: true },
+      {
+        androidAppId: ADMOB_ANDROID_APP_ID,
+        iosAppId: ADMOB_IOS_APP_ID,
+        delayAppMeasurementInit: true,
+        skAdNetworkItems: [GOOGLE_AD_NETWORK_ID],
+      },
     ],
   ],
 };

@@ -106,7 +106,7 @@ async function fetchPlan(period: BillingPeriod): Promise<Plan | undefined> {
   return toAppStorePlan(product, period, groupId ? await isEligibleForIntroOfferIOS(groupId) : false);
 }
 
-/** The outcome arrives as an event. A transaction that iOS has delivered before arrives only as the return value. */
+/** The outcome arrives as an event, which on iOS can repeat an earlier transaction. */
 async function launchPurchaseFlow({ period, offerToken }: Plan, userId: string): Promise<Purchase> {
   const sku = PRO_PRODUCT_IDS[period];
   const request = {
@@ -116,8 +116,11 @@ async function launchPurchaseFlow({ period, offerToken }: Plan, userId: string):
   const subscriptions: { remove: () => void }[] = [];
   try {
     return await new Promise<Purchase>((resolve, reject) => {
-      subscriptions.push(purchaseUpdatedListener(resolve), purchaseErrorListener(reject));
-      requestPurchase({ type: 'subs', request }).then((result) => [result ?? []].flat().forEach(resolve), reject);
+      subscriptions.push(
+        purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
+        purchaseErrorListener(reject),
+      );
+      requestPurchase({ type: 'subs', request }).catch(reject);
     });
   } finally {
     subscriptions.forEach((subscription) => subscription.remove());

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { ManageSubscriptionButton } from '../subscription/ManageSubscriptionButton';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
@@ -25,7 +26,9 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           tone="warning"
           title="This does not cancel Pro"
           message="Cancel the subscription in your app store's settings, or you will still be billed."
-        />
+        >
+          <ManageSubscriptionButton />
+        </Notice>
       )}
       {error && <Notice tone="error" title="The deletion did not go through" message={getErrorMessage(error)} />}
       <Button label="Delete everything" variant="destructive" isBusy={isPending} onPress={mutate} />

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../ui/Screen';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
+import { PrivacySection } from '../monitoring/PrivacySection';
+import { SubscriptionSection } from '../subscription/SubscriptionSection';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { PreferencesSection } from './PreferencesSection';
@@ -11,7 +13,9 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <SessionExpiredNotice />
       <AccountSection />
+      <SubscriptionSection />
       <PreferencesSection />
+      <PrivacySection />
       <DataSection />
     </Screen>
   );

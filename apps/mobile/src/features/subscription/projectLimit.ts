@@ -8,7 +8,7 @@ import type { ValueKey } from '../../storage/ValueStore';
 import { getLastUseTime } from '../projects/sortByLastUse';
 
 /** The projects that the limit has paused on this device. */
-const PAUSED_PROJECT_IDS: ValueKey<string[]> = {
+export const PAUSED_PROJECT_IDS: ValueKey<string[]> = {
   name: 'pausedProjectIds',
   schema: z.array(z.string()),
   defaultValue: [],
@@ -41,12 +41,11 @@ export function pauseExcessProjects({ recordStore, accountValueStore, deviceValu
 
 /** Reverts `pauseExcessProjects` for each project that is still paused. */
 export function resumeExcessProjects({ recordStore, accountValueStore }: Stores): void {
-  const projectIds = accountValueStore.getValue(PAUSED_PROJECT_IDS);
-  if (projectIds.length > 0) {
-    projectIds
-      .filter((id) => recordStore.getRecord('project', id)?.data.status === 'paused')
-      .forEach((id) => recordStore.updateRecord('project', id, { status: 'active' }));
-    accountValueStore.setValue(PAUSED_PROJECT_IDS, []);
-    accountValueStore.setValue(IS_PAUSE_NOTICE_VISIBLE, false);
+  for (const projectId of accountValueStore.getValue(PAUSED_PROJECT_IDS)) {
+    if (recordStore.getRecord('project', projectId)?.data.status === 'paused') {
+      recordStore.updateRecord('project', projectId, { status: 'active' });
+    }
   }
+  accountValueStore.setValue(PAUSED_PROJECT_IDS, []);
+  accountValueStore.setValue(IS_PAUSE_NOTICE_VISIBLE, false);
 }

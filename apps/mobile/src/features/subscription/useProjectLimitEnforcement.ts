@@ -5,8 +5,9 @@ import { useSyncClient } from '../../hooks/useAccount';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRecords } from '../../hooks/useRecords';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
+import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
-import { pauseExcessProjects, resumeExcessProjects } from './projectLimit';
+import { PAUSED_PROJECT_IDS, pauseExcessProjects, resumeExcessProjects } from './projectLimit';
 import type { PurchaseManager } from './PurchaseManager';
 
 /** Pauses the projects that exceed the limit after an expiry, a sync or a restore, and resumes them with Pro. */
@@ -17,11 +18,14 @@ export function useProjectLimitEnforcement(purchaseManager: PurchaseManager): vo
   const isPro = hasProAccess(useEntitlement().tier);
   const activeCount = useRecords('project').filter(({ data }) => data.status === 'active').length;
   const excessCount = isPro ? 0 : activeCount - freeLimits.activeProjects;
+  const [pausedProjectIds] = useStoredValue(PAUSED_PROJECT_IDS);
+  const needsResume = isPro && pausedProjectIds.length > 0;
+  const needsWrite = excessCount > 0 || needsResume;
   // A write before the pull has finished could overwrite another device's edit of the same project.
-  const isPulling = useSyncExternalStore(subscribe, () => getStatus().connection === 'connecting');
+  const canWrite = useSyncExternalStore(subscribe, () => needsWrite && getStatus().connection !== 'connecting');
 
   useEffect(() => {
-    if (excessCount <= 0 || isPulling) {
+    if (excessCount <= 0 || !canWrite) {
       return undefined;
     }
     let isCurrent = true;
@@ -35,11 +39,11 @@ export function useProjectLimitEnforcement(purchaseManager: PurchaseManager): vo
     return () => {
       isCurrent = false;
     };
-  }, [excessCount, isPulling, purchaseManager, stores]);
+  }, [excessCount, canWrite, purchaseManager, stores]);
 
   useEffect(() => {
-    if (isPro && !isPulling) {
+    if (needsResume && canWrite) {
       resumeExcessProjects(stores);
     }
-  }, [isPro, isPulling, stores]);
+  }, [needsResume, canWrite, stores]);
 }

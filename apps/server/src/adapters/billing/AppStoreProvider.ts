@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import {
   APIException,
   type AppStoreServerAPIClient,
@@ -14,6 +16,8 @@ import { ApiError, isProProduct, type Renewal } from '@crochet/contracts';
 import { z } from 'zod';
 
 import type { SubscriptionProvider, SubscriptionState } from '../../modules/billing/SubscriptionProvider';
+
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const notificationSchema = z.object({ signedPayload: z.string() });
 
@@ -85,7 +89,8 @@ async function fetchStatus(
   originalTransactionId: string,
 ): Promise<LastTransactionsItem | undefined> {
   try {
-    const { data: groups = [] } = await client.getAllSubscriptionStatuses(originalTransactionId);
+    const request = client.getAllSubscriptionStatuses(originalTransactionId);
+    const { data: groups = [] } = await Promise.race([request, rejectAfterTimeout()]);
     return groups
       .flatMap((group) => group.lastTransactions ?? [])
       .find((item) => item.originalTransactionId === originalTransactionId);
@@ -94,6 +99,12 @@ async function fetchStatus(
     const detail = cause instanceof APIException ? `status ${cause.httpStatusCode}` : 'no response';
     throw new ApiError('service_unavailable', `The App Store Server API failed with ${detail}`, { cause });
   }
+}
+
+/** Apple's client has no timeout of its own. */
+async function rejectAfterTimeout(): Promise<never> {
+  await sleep(REQUEST_TIMEOUT_MS, undefined, { ref: false });
+  throw new Error(`No response within ${REQUEST_TIMEOUT_MS} ms`);
 }
 
 async function decodeState(verifier: SignedDataVerifier, item: LastTransactionsItem): Promise<SubscriptionState> {
