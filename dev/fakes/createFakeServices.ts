@@ -21,6 +21,7 @@ import { FakePrinter } from './FakePrinter';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 import { FakeSpeechSynthesizer } from './FakeSpeechSynthesizer';
+import { FakeStitchVideo } from './FakeStitchVideo';
 import { FakeStorageFactory } from './FakeStorageFactory';
 import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { FakeToasts } from './FakeToasts';
@@ -51,6 +52,7 @@ export function createFakeServices(): Services {
     shareSheet: new FakeShareSheet(files),
     speechRecognizer: new FakeSpeechRecognizer(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
+    StitchVideo: new FakeStitchVideo().Component,
     storage: new FakeStorageFactory(),
     textRecognizer: new FakeTextRecognizer(),
     toasts: new FakeToasts(),

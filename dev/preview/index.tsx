@@ -5,6 +5,7 @@ import { FakeNetwork } from '@crochet/fakes/FakeNetwork';
 import { bundledCatalog } from '@crochet/mobile/catalog';
 import { burntToasts } from '@crochet/mobile/src/adapters/burntToasts';
 import { expoClipboard } from '@crochet/mobile/src/adapters/expoClipboard';
+import { ExpoStitchVideo } from '@crochet/mobile/src/adapters/ExpoStitchVideo';
 import { mmkvStorage } from '@crochet/mobile/src/adapters/mmkvStorage';
 import { nativeAppLifecycle } from '@crochet/mobile/src/adapters/nativeAppLifecycle';
 import { nativeLinks } from '@crochet/mobile/src/adapters/nativeLinks';
@@ -38,6 +39,7 @@ const services: Services = {
   links: nativeLinks,
   network,
   secureStorage: mmkvStorage.openStorage('secure'),
+  StitchVideo: ExpoStitchVideo,
   storage: mmkvStorage,
   toasts: burntToasts,
 };

@@ -6,6 +6,7 @@ import type { Pattern } from '@crochet/pattern';
 import { readCatalogSeed } from '@crochet/server/modules/catalog/readCatalogSeed';
 
 import { findAutolinkingErrors } from './autolinking';
+import { findBundledVideoErrors } from './bundledVideos';
 import { exportBundles, findDevelopmentSources } from './bundles';
 import { findPermissionErrors, readDeclaredPermissions } from './permissions';
 import { findBundledStepErrors, readBundles } from './proSteps';
@@ -29,6 +30,7 @@ try {
 
   const sourcePaths = exportBundles(join(outputDirectory, 'dist'));
   reportResult('Release bundles', findDevelopmentSources(sourcePaths));
+  reportResult('Only free videos are bundled', findBundledVideoErrors(sourcePaths));
 
   const patterns: Pattern[] = [];
   for (const { readPattern } of (await readCatalogSeed()).patterns) {

@@ -21,6 +21,9 @@ it('Correct row in Explain', async () => {
   expect(screen.getByRole('heading', { name: 'Increase' })).toBeVisible();
   expect(screen.getByText('Work 1 more in that same stitch.')).toBeVisible();
   expect(screen.getByRole('img', { name: 'Chart symbol for Increase' })).toBeVisible();
+
+  await pressButton('Watch video');
+  expect(await screen.findByText(/^Moving on for the second stitch/)).toBeVisible();
 });
 
 it('Incorrect row in Check', async () => {

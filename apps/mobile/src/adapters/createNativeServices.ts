@@ -18,6 +18,7 @@ import { expoShareSheet } from './expoShareSheet';
 import { ExpoSpeechRecognizer } from './ExpoSpeechRecognizer';
 import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
+import { ExpoStitchVideo } from './ExpoStitchVideo';
 import { mmkvStorage } from './mmkvStorage';
 import { createPostHogAnalytics } from './monitoring/createPostHogAnalytics';
 import { createSentryCrashReporter } from './monitoring/createSentryCrashReporter';
@@ -52,6 +53,7 @@ export function createNativeServices(): Services {
     shareSheet: expoShareSheet,
     speechRecognizer: new ExpoSpeechRecognizer(),
     speechSynthesizer: expoSpeechSynthesizer,
+    StitchVideo: ExpoStitchVideo,
     storage: mmkvStorage,
     textRecognizer: mlKitTextRecognizer,
     toasts: burntToasts,

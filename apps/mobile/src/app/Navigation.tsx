@@ -7,6 +7,7 @@ import { aiScreens } from '../features/ai/screens';
 import { checkScreens } from '../features/check/screens';
 import { editorScreens } from '../features/editor/screens';
 import { explainScreens } from '../features/explain/screens';
+import { guideScreens } from '../features/guide/screens';
 import { importScreens } from '../features/import/screens';
 import { libraryScreens } from '../features/library/screens';
 import { patternScreens } from '../features/patterns/screens';
@@ -33,6 +34,7 @@ const RootStack = createNativeStackNavigator({
     ...checkScreens,
     ...editorScreens,
     ...explainScreens,
+    ...guideScreens,
     ...importScreens,
     ...libraryScreens,
     ...patternScreens,

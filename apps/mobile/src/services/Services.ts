@@ -19,6 +19,7 @@ import type { Printer } from './Printer';
 import type { ShareSheet } from './ShareSheet';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { SpeechSynthesizer } from './SpeechSynthesizer';
+import type { StitchVideo } from './StitchVideo';
 import type { TextRecognizer } from './TextRecognizer';
 import type { Toasts } from './Toasts';
 
@@ -49,6 +50,7 @@ export interface Services {
   shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
+  StitchVideo: StitchVideo;
   storage: KeyValueStorageFactory;
   textRecognizer: TextRecognizer;
   toasts: Toasts;

@@ -12,3 +12,4 @@ export { pagesModule } from './pages/pagesModule';
 export { rateLimitsModule } from './rateLimits/rateLimitsModule';
 export { syncModule } from './sync/syncModule';
 export { timelapseModule } from './timelapse/timelapseModule';
+export { videosModule } from './videos/videosModule';

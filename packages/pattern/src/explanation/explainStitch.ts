@@ -14,7 +14,7 @@ export const LOOP_TOPICS: Record<Loop, Topic> = {
   both: { title: 'Both loops', tip: 'Work under both strands of the V unless a pattern says otherwise.' },
 };
 
-function listTermsTips({ terms }: StitchDefinition, termsStyle: TermsStyle): string[] {
+export function listTermsTips({ terms }: StitchDefinition, termsStyle: TermsStyle): string[] {
   const otherStyle = termsStyle === 'US' ? 'UK' : 'US';
   const { name, abbreviation } = terms[otherStyle];
   return name === terms[termsStyle].name ? [] : [`${otherStyle} patterns call this ${name} (${abbreviation}).`];

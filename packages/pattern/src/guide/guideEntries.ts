@@ -1,4 +1,4 @@
-import { explainStitch } from '../explanation/explainStitch';
+import { explainStitch, listTermsTips } from '../explanation/explainStitch';
 import type { Explanation } from '../explanation/explanation';
 import type { Loop } from '../parser/syntaxTree';
 import type { TermsStyle } from '../schema/pattern';
@@ -52,7 +52,10 @@ export function getGuideEntry(id: GuideId, termsStyle: TermsStyle): GuideEntry {
   const source = SOURCES[id];
   const common = { id, mistakes: COMMON_MISTAKES[id] };
   if ('terms' in source) {
-    return { ...common, ...explainStitch(source, termsStyle), terms: source.terms };
+    const explanation = explainStitch(source, termsStyle);
+    const termsTips = listTermsTips(source, termsStyle);
+    const tips = explanation.tips.filter((tip) => !termsTips.includes(tip));
+    return { ...common, ...explanation, tips, terms: source.terms };
   }
   return { ...common, ...(typeof source === 'function' ? source(termsStyle) : source) };
 }

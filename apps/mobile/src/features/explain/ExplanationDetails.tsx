@@ -1,7 +1,8 @@
 import type { Explanation } from '@crochet/pattern';
+import type { LucideIcon } from 'lucide-react-native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -10,48 +11,90 @@ import { Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { StitchSymbol } from '../chart/StitchSymbol';
 
-/** The summary, chart symbol, steps and tips of an explanation, without its title. */
-export function ExplanationDetails({ explanation }: { explanation: Explanation }): ReactElement {
-  const { title, summary, steps, tips, stitch, loop } = explanation;
+export function ExplanationSummary({ explanation }: { explanation: Explanation }): ReactElement {
+  const { title, summary, stitch, loop } = explanation;
   return (
-    <VStack gap="lg">
-      <HStack gap="lg" align="flex-start">
-        <Text style={styles.fill}>{summary}</Text>
-        {stitch && (
-          <Card gap="xs" align="center" style={styles.symbol}>
-            <StitchSymbol stitch={stitch} loop={loop} size={52} label={`Chart symbol for ${title}`} />
-            <Text variant="caption" color="textSecondary">
-              In charts
-            </Text>
-          </Card>
-        )}
-      </HStack>
-      {steps.length > 0 && (
-        <VStack gap="sm">
-          <Heading variant="bodyBold">How to work it</Heading>
-          {steps.map((step, index) => (
-            <HStack key={index} accessible gap="sm" align="flex-start">
-              <Text variant="bodyBold" color="primary" style={styles.stepNumber}>
-                {index + 1}
-              </Text>
-              <Text style={styles.fill}>{step}</Text>
-            </HStack>
-          ))}
-        </VStack>
-      )}
-      {tips.length > 0 && (
-        <Card tone="success" gap="sm">
-          <HStack gap="sm">
-            <Icon icon={Lightbulb} color="success" size={18} />
-            <Heading variant="bodyBold" color="success">
-              Good to know
-            </Heading>
-          </HStack>
-          {tips.map((tip) => (
-            <Text key={tip}>{tip}</Text>
-          ))}
+    <HStack gap="lg" align="flex-start">
+      <Text style={styles.fill}>{summary}</Text>
+      {stitch && (
+        <Card gap="xs" align="center" style={styles.symbol}>
+          <StitchSymbol stitch={stitch} loop={loop} size={52} label={`Chart symbol for ${title}`} />
+          <Text variant="caption" color="textSecondary">
+            In charts
+          </Text>
         </Card>
       )}
+    </HStack>
+  );
+}
+
+export function NumberedStep({ index, text }: { index: number; text: string }): ReactElement {
+  return (
+    <HStack gap="sm" align="flex-start">
+      <Text variant="bodyBold" color="primary" style={styles.stepNumber}>
+        {index + 1}
+      </Text>
+      <Text style={styles.fill}>{text}</Text>
+    </HStack>
+  );
+}
+
+export function WrittenSteps({ steps }: { steps: string[] }): ReactElement {
+  return (
+    <VStack gap="sm">
+      <Heading variant="bodyBold">How to work it</Heading>
+      {steps.map((step, index) => (
+        <View key={index} accessible>
+          <NumberedStep index={index} text={step} />
+        </View>
+      ))}
+    </VStack>
+  );
+}
+
+interface TipsCardProps {
+  tips: string[];
+  title?: string;
+  tone?: 'success' | 'warning';
+  icon?: LucideIcon;
+}
+
+export function TipsCard({
+  tips,
+  title = 'Good to know',
+  tone = 'success',
+  icon = Lightbulb,
+}: TipsCardProps): ReactElement {
+  return (
+    <Card tone={tone} gap="sm">
+      <HStack gap="sm">
+        <Icon icon={icon} color={tone} size={18} />
+        <Heading variant="bodyBold" color={tone}>
+          {title}
+        </Heading>
+      </HStack>
+      {tips.map((tip) => (
+        <Text key={tip}>{tip}</Text>
+      ))}
+    </Card>
+  );
+}
+
+/** The summary, chart symbol, steps and tips of an explanation, without its title. `children` follow the summary. */
+export function ExplanationDetails({
+  explanation,
+  children,
+}: {
+  explanation: Explanation;
+  children?: ReactNode;
+}): ReactElement {
+  const { steps, tips } = explanation;
+  return (
+    <VStack gap="lg">
+      <ExplanationSummary explanation={explanation} />
+      {children}
+      {steps.length > 0 && <WrittenSteps steps={steps} />}
+      {tips.length > 0 && <TipsCard tips={tips} />}
     </VStack>
   );
 }

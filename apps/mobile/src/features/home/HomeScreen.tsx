@@ -5,6 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
+import { StitchGuideCard } from '../guide/StitchGuideCard';
 import { useCatalogIndex, useCatalogRefresh } from '../library/useCatalog';
 import { SettingsButton } from '../settings/SettingsButton';
 import { CollectionBanners } from './CollectionBanners';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactElement {
       <ContinueProjectCard />
       <CollectionBanners collections={collections} />
       {newestPatterns.length > 0 && <NewPatterns {...selectNewPatterns(newestPatterns, time)} />}
+      <StitchGuideCard />
     </Screen>
   );
 }

@@ -1,0 +1,114 @@
+import { isVideoLocked } from '@crochet/contracts';
+import type { GuideEntry } from '@crochet/pattern';
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { hasErrorCode } from '../../api/ConnectionError';
+import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/useColors';
+import { WrittenSteps } from '../explain/ExplanationDetails';
+import { useRequirePro } from '../subscription/useRequirePro';
+import { VideoPlayer } from './player/VideoPlayer';
+import { Poster } from './Poster';
+import { useGuideVideo } from './useGuideVideo';
+import { VideoFrame } from './VideoFrame';
+
+interface EntryVideoProps {
+  entry: GuideEntry;
+  onStepPress: () => void;
+}
+
+/** The poster and the written steps. `children` say why there is no video. */
+function StepsWithoutVideo({ entry, children }: { entry: GuideEntry; children: ReactNode }): ReactElement {
+  return (
+    <VStack gap="lg">
+      <VideoFrame>
+        <Poster id={entry.id} />
+      </VideoFrame>
+      {children}
+      <WrittenSteps steps={entry.steps} />
+    </VStack>
+  );
+}
+
+function DownloadStatus({ error, onRetry }: { error: Error | null; onRetry: () => void }): ReactElement {
+  const colors = useColors();
+  if (!error) {
+    return (
+      <HStack justify="center" aria-live="polite">
+        <ActivityIndicator color={colors.primary} />
+        <Text color="textSecondary">Downloading the video…</Text>
+      </HStack>
+    );
+  }
+  if (hasErrorCode(error, 'offline')) {
+    return (
+      <Notice
+        icon={WifiOff}
+        title="Needs a connection"
+        message="This video downloads when you are back online. After that, it plays offline."
+      />
+    );
+  }
+  return <RetryNotice title="The video did not download" message={getErrorMessage(error)} onRetry={onRetry} />;
+}
+
+function RetryNotice({ onRetry, ...text }: { title: string; message: string; onRetry: () => void }): ReactElement {
+  return (
+    <Notice tone="error" {...text}>
+      <Button label="Try again" onPress={onRetry} />
+    </Notice>
+  );
+}
+
+function UnlockedVideo({ entry, onStepPress }: EntryVideoProps): ReactElement {
+  const { video, error, reloadVideo } = useGuideVideo(entry.id);
+  const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
+  const retry = (): void => {
+    setHasPlaybackFailed(false);
+    reloadVideo();
+  };
+  if (video && !hasPlaybackFailed) {
+    return (
+      <VideoPlayer
+        key={video.version}
+        entry={entry}
+        video={video}
+        onStepPress={onStepPress}
+        onError={() => setHasPlaybackFailed(true)}
+      />
+    );
+  }
+  return (
+    <StepsWithoutVideo entry={entry}>
+      {hasPlaybackFailed ? (
+        <RetryNotice title="The video could not be played" message="Try again to load a fresh copy." onRetry={retry} />
+      ) : (
+        <DownloadStatus error={error} onRetry={retry} />
+      )}
+    </StepsWithoutVideo>
+  );
+}
+
+/** An entry's video in its current state, above the written steps, which are always free. */
+export function EntryVideo({ entry, onStepPress }: EntryVideoProps): ReactElement {
+  const { tier } = useEntitlement();
+  const requirePro = useRequirePro();
+  if (!isVideoLocked(entry.id, tier)) {
+    return <UnlockedVideo entry={entry} onStepPress={onStepPress} />;
+  }
+  return (
+    <StepsWithoutVideo entry={entry}>
+      <Notice tone="primary" icon={Lock} title="This video is part of Pro" message="The written steps below are free.">
+        <Button label="Watch with Pro" onPress={() => void requirePro({ kind: 'video' })} />
+      </Notice>
+    </StepsWithoutVideo>
+  );
+}

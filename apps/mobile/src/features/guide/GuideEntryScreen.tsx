@@ -1,0 +1,48 @@
+import { getGuideEntry, type GuideId, type StitchDefinition, termsStyleSchema } from '@crochet/pattern';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { ExplanationSummary, TipsCard } from '../explain/ExplanationDetails';
+import { EntryVideo } from './EntryVideo';
+
+function StitchNames({ terms }: Pick<StitchDefinition, 'terms'>): ReactElement {
+  return (
+    <Card>
+      <HStack align="flex-start">
+        {termsStyleSchema.options.map((style) => (
+          <VStack key={style} accessible flex={1} gap="none">
+            <Text variant="caption" color="textSecondary">
+              {style} name
+            </Text>
+            <Text variant="bodyBold">
+              {terms[style].name} ({terms[style].abbreviation})
+            </Text>
+          </VStack>
+        ))}
+      </HStack>
+    </Card>
+  );
+}
+
+export function GuideEntryScreen({ route }: StaticScreenProps<{ id: GuideId }>): ReactElement {
+  const navigation = useNavigation();
+  const entry = getGuideEntry(route.params.id, useSettings().termsStyle);
+  const scrollRef = useRef<ScrollView>(null);
+  useLayoutEffect(() => navigation.setOptions({ title: entry.title }), [navigation, entry.title]);
+  return (
+    <Screen scrollRef={scrollRef}>
+      <EntryVideo key={entry.id} entry={entry} onStepPress={() => scrollRef.current?.scrollTo({ y: 0 })} />
+      <ExplanationSummary explanation={entry} />
+      {entry.terms && <StitchNames terms={entry.terms} />}
+      <TipsCard tips={entry.tips} />
+      <TipsCard title="Common mistakes" tone="warning" icon={TriangleAlert} tips={entry.mistakes} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Foundation, Motion, ScheduledMotion } from '@crochet/pattern';
+
+import { LEVEL_HEIGHT, type Scene, SLOT_SPACING, startsWithRing, STITCH_PITCH } from '../scene';
+import { Track } from '../Track';
+import { Choreographer, FIRST_SLOT } from './Choreographer';
+import { createNode } from './fabric';
+import { insertHook } from './insertHook';
+import { pullThroughLoops } from './pullThroughLoops';
+import { pullUpLoop } from './pullUpLoop';
+import * as specialMotions from './specialMotions';
+import { wrapYarn } from './wrapYarn';
+
+const CROWDED_LOOP_COUNT = 6;
+const CROWDED_SLOT_SPACING = 50;
+
+function applyMotion(work: Choreographer, motion: Motion, nextMotion: Motion | undefined): void {
+  switch (motion.kind) {
+    case 'wrapYarn':
+      wrapYarn(work, nextMotion);
+      break;
+    case 'insertHook':
+      insertHook(work, motion);
+      break;
+    case 'pullUpLoop':
+      pullUpLoop(work, nextMotion);
+      break;
+    case 'pullThroughLoops':
+      pullThroughLoops(work, motion);
+      break;
+    default:
+      specialMotions[motion.kind](work, nextMotion);
+  }
+}
+
+/** Turns timed motions into the animation tracks of the hook, the yarn and the fabric. */
+export function buildScene(foundation: Foundation, motions: ScheduledMotion[]): Scene {
+  const isCrowded = motions.some(
+    ({ motion }) => motion.kind === 'pullThroughLoops' && motion.loopCount >= CROWDED_LOOP_COUNT,
+  );
+  const work = new Choreographer(foundation, isCrowded ? CROWDED_SLOT_SPACING : SLOT_SPACING);
+  if (!startsWithRing(foundation)) {
+    const firstLoop = work.addLoop({ shaftOffset: FIRST_SLOT, wrapPhase: 3, openProgress: 1, age: 1 });
+    firstLoop.gates.push({
+      node: createNode(STITCH_PITCH, -LEVEL_HEIGHT),
+      kind: 'loops',
+      progress: new Track(1),
+      releasedLoops: [],
+    });
+  }
+  motions.forEach((scheduled, index) => {
+    if (scheduled.startsDemonstration) {
+      const isFirst = (motions[index - 1]?.startSeconds ?? -1) < 0;
+      work.timing = { startSeconds: isFirst ? -1 : scheduled.startSeconds, durationSeconds: 0.5 };
+      work.markFinishedLoops([0, 1]);
+    }
+    work.timing = scheduled;
+    applyMotion(work, scheduled.motion, motions[index + 1]?.motion);
+  });
+  return work.scene;
+}

@@ -1,0 +1,135 @@
+import {
+  clamp,
+  Frame,
+  getItem,
+  lerp,
+  lerpPoint,
+  lerpShape,
+  type Point,
+  setDepth,
+  smoothstep,
+  translatePoint,
+} from '../point';
+import type { Projection } from '../Projection';
+import { BACK_DEPTH, type Gate, isPostPart, SLOT_SPACING, type YarnLoop } from '../scene';
+import { sampleTracks } from '../Track';
+import { buildHookArc, buildWrap, FEED_DEPTH, routeCoilExit } from './hookShapes';
+import { attachLegs, type GatePosition, LEG_POINT_COUNT } from './legShapes';
+import { buildRestCoil, buildRestLoop } from './restShapes';
+
+/** How far below the shaft's axis a caught loop passes through a loop that hangs on the hook. */
+const HANGING_GATE_OFFSET = 34;
+const COIL_EXIT: Point = [-48, -42, FEED_DEPTH];
+const FRONT_HALF_INDEX = LEG_POINT_COUNT + 5;
+
+export interface LoopContext {
+  projection: Projection;
+  /** The end of the previous loop. */
+  source: Point;
+  feed: Point;
+  nextLoop: YarnLoop | undefined;
+}
+
+function locateGate({ node, kind, releasedLoops }: Gate, projection: Projection): GatePosition {
+  const position = projection.projectNode(node);
+  const [firstLoop] = releasedLoops;
+  if (!firstLoop) {
+    return { kind, position };
+  }
+  const { shaftOffset, releaseProgress } = sampleTracks(firstLoop.tracks, projection.seconds);
+  const onHook = projection.hook.toScene([shaftOffset, HANGING_GATE_OFFSET, 0]);
+  return { kind, position: lerpPoint(onHook, position, smoothstep(0, 0.7, releaseProgress)) };
+}
+
+/** Takes the yarn after a yarn over up behind the shaft and, for an insertion, across the top edge of the fabric. */
+function leaveCoil(coil: Point[], slot: Frame, loop: YarnLoop, { projection, nextLoop }: LoopContext): Point[] {
+  if (loop.gates.length > 0 || !nextLoop) {
+    return coil;
+  }
+  const { seconds, values } = projection;
+  const openProgress = loop.tracks.openProgress.getValue(seconds);
+  const aboveShaft = slot.toScene(COIL_EXIT);
+  if (!loop.edgeNode) {
+    return routeCoilExit(coil, slot, aboveShaft, openProgress - clamp(nextLoop.tracks.wrapPhase.getValue(seconds)));
+  }
+  const edge = translatePoint(projection.projectNode(loop.edgeNode), 0, 0, FEED_DEPTH);
+  const edgeWeight = seconds >= nextLoop.startSeconds ? 1 : smoothstep(20, -25, slot.toLocal(edge)[1]);
+  const routed = routeCoilExit(
+    coil,
+    slot,
+    lerpPoint(aboveShaft, edge, Math.max(edgeWeight, values.isPiercing)),
+    openProgress,
+  );
+  const staysInFront = isPostPart(getItem(nextLoop.gates, 0).kind);
+  return staysInFront
+    ? routed
+    : routed.with(-1, setDepth(getItem(routed, -1), lerp(FEED_DEPTH, BACK_DEPTH, openProgress)));
+}
+
+function buildShapeOnHook(loop: YarnLoop, context: LoopContext): Point[] {
+  const { projection, source, feed } = context;
+  const { hook, seconds, scene } = projection;
+  const { shaftOffset, wrapPhase, openProgress } = sampleTracks(loop.tracks, seconds);
+  const slot = new Frame(hook.toScene([shaftOffset, 0, 0]), hook.radians);
+  const widthScale = scene.slotSpacing / SLOT_SPACING;
+  const coilProgress = loop.gates.length === 0 ? openProgress : 0;
+  const wrap = leaveCoil(buildWrap({ slot, source, feed, wrapPhase, coilProgress, widthScale }), slot, loop, context);
+  const positions = loop.gates.map((gate) => locateGate(gate, projection));
+  return loop.gates.reduce((shape, gate, index) => {
+    const closingLoop = gate.releasedLoops.at(-1);
+    // The legs stay between the front and back of the loops that they pass, until those have left the hook.
+    const settleProgress = closingLoop
+      ? smoothstep(0.7, 1, closingLoop.tracks.releaseProgress.getValue(seconds))
+      : openProgress;
+    const pulled = attachLegs(buildHookArc(slot, getItem(positions, index).position, openProgress, widthScale), {
+      gates: positions.slice(0, index + 1),
+      center: slot.toScene([12 * (1 - openProgress), 0, 0]),
+      frontDepth: lerp(-4, -56, settleProgress),
+      backLength: 56 * openProgress,
+    });
+    return lerpShape(shape, pulled, gate.progress.getValue(seconds));
+  }, wrap);
+}
+
+function buildShapeAtRest(loop: YarnLoop, rest: NonNullable<YarnLoop['rest']>, context: LoopContext): Point[] {
+  const { projection, source } = context;
+  const center = projection.projectNode(rest.node);
+  if (loop.gates.length > 0) {
+    const passedGates = loop.gates.filter(({ progress }) => progress.getValue(projection.seconds) > 0);
+    return buildRestLoop({ ...rest, center, gates: passedGates.map((gate) => locateGate(gate, projection)) });
+  }
+  const { loops } = projection.scene;
+  const postGate = getItem(
+    loops.slice(loops.indexOf(loop)).flatMap(({ gates }) => gates),
+    0,
+  );
+  return buildRestCoil(
+    source,
+    Frame.fromUpAxis(center, projection.projectNode(postGate.node), center),
+    rest.depthOffset,
+  );
+}
+
+export function buildLoopShape(loop: YarnLoop, context: LoopContext): Point[] {
+  const releaseProgress = loop.tracks.releaseProgress.getValue(context.projection.seconds);
+  if (!loop.rest || releaseProgress === 0) {
+    return buildShapeOnHook(loop, context);
+  }
+  const atRest = buildShapeAtRest(loop, loop.rest, context);
+  if (releaseProgress === 1) {
+    return atRest;
+  }
+  // The front half changes depth after the back half, so that it does not cut through the loop inside it.
+  const lead = loop.rest.depthOffset < 0 ? 0.25 : 0;
+  const frontProgress = smoothstep(0.5 - lead, 1 - lead, releaseProgress);
+  const backProgress = smoothstep(0, 0.8 - lead, releaseProgress);
+  return buildShapeOnHook(loop, context).map((point, index) => {
+    const isFront = index >= FRONT_HALF_INDEX || point[2] > 30;
+    return lerpPoint(
+      point,
+      getItem(atRest, index),
+      smoothstep(0, 0.7, releaseProgress),
+      isFront ? frontProgress : backProgress,
+    );
+  });
+}

@@ -1,0 +1,32 @@
+import { clamp, lerpPoint } from '../point';
+
+export type Color = [red: number, green: number, blue: number];
+
+export const BACKGROUND_COLOR: Color = [251, 247, 240];
+export const ROW_COLOR: Color = [240, 231, 216];
+export const TARGET_COLOR: Color = [112, 198, 180];
+
+/** The colors of a loop at the ages 0, 1 and 2. */
+type Palette = [working: Color, current: Color, finished: Color];
+const FIRST_YARN: Palette = [
+  [248, 184, 62],
+  [242, 124, 106],
+  [247, 202, 192],
+];
+const SECOND_YARN: Palette = [
+  [160, 132, 226],
+  [160, 132, 226],
+  [206, 192, 240],
+];
+
+export function mixColors(from: Color, to: Color, fraction: number): Color {
+  return lerpPoint(from, to, clamp(fraction));
+}
+
+export function getYarnColor(age: number, isSecondColor = false): Color {
+  const [working, current, finished] = isSecondColor ? SECOND_YARN : FIRST_YARN;
+  if (age > 2) {
+    return mixColors(finished, ROW_COLOR, age - 2);
+  }
+  return age < 1 ? mixColors(working, current, age) : mixColors(current, finished, age - 1);
+}
