@@ -16,10 +16,19 @@ interface ToolbarButtonProps {
 
 /** An icon above its label. Several of them share the width of an `HStack`. */
 export function ToolbarButton({ icon, label, onPress, color = 'primary' }: ToolbarButtonProps): ReactElement {
+  // Large text shrinks rather than breaking inside a word.
+  const wordCount = label.split(' ').length;
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
       <Icon icon={icon} color={color} />
-      <Text variant="captionBold" color={color} align="center">
+      <Text
+        variant="captionBold"
+        color={color}
+        align="center"
+        numberOfLines={wordCount}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Touchable>

@@ -50,7 +50,11 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
           .slice(photoIndex, photoIndex + 2)
           .reverse()
           .map(({ id, data }) => (
-            <View key={id} aria-hidden={id !== photo?.id} style={StyleSheet.absoluteFill}>
+            <View
+              key={id}
+              aria-hidden={id !== photo?.id}
+              style={[StyleSheet.absoluteFill, { backgroundColor: colors.border }]}
+            >
               <StoredPhoto
                 storageKey={data.storageKey}
                 label="Time-lapse"

@@ -1,9 +1,10 @@
 import type { ExpandedRow, StitchRun } from '@crochet/pattern';
-import { memo, type ReactElement, useMemo, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
+import { memo, type ReactElement, useMemo } from 'react';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
+import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { splitRowText } from './splitRowText';
@@ -16,24 +17,22 @@ interface RowInstructionProps {
   /** The offset in `row.sourceText` of the instruction that is being worked. */
   activeOffset: number | undefined;
   onPressRun: (row: ExpandedRow, run: StitchRun) => void;
+  /** Receives the vertical offset of each chip that becomes active. */
+  onActiveChipLayout: (y: number) => void;
 }
 
-/** The row as written, with a chip for each instruction. A long row scrolls to keep the active chip in view. */
+/** The row as written, with a chip for each instruction. */
 export const RowInstruction = memo(function RowInstruction({
   row,
   activeOffset = -1,
   onPressRun,
+  onActiveChipLayout,
 }: RowInstructionProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
   const segments = useMemo(() => splitRowText(row), [row]);
   const variant = row.sourceText.length > MAX_SHORT_ROW_LENGTH ? 'body' : 'bodyLarge';
 
-  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-  }
-
   return (
-    <ScrollView ref={scrollRef} persistentScrollbar style={styles.scroll} contentContainerStyle={styles.segments}>
+    <HStack gap="xs" justify="center" wrap>
       {segments.map(({ start, end, text, run }) => {
         if (!run) {
           return (
@@ -50,12 +49,12 @@ export const RowInstruction = memo(function RowInstruction({
             text={text}
             variant={variant}
             isActive={isActive}
-            onLayout={isActive ? scrollToChip : undefined}
+            onLayout={isActive ? ({ nativeEvent }) => onActiveChipLayout(nativeEvent.layout.y) : undefined}
             onPress={() => onPressRun(row, run)}
           />
         );
       })}
-    </ScrollView>
+    </HStack>
   );
 });
 
@@ -89,8 +88,6 @@ function InstructionChip({ text, variant, isActive, onPress, onLayout }: Instruc
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
-  segments: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   chip: { maxWidth: '100%', paddingHorizontal: SPACING.md, borderRadius: RADIUS.control, borderWidth: 1 },
   /** The same outer size as `chip`, so that a tap does not reflow the row. */
   activeChip: { paddingHorizontal: SPACING.md - 1, borderWidth: 2 },

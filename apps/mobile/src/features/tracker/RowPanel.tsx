@@ -8,23 +8,16 @@ import { EditAnnotationSheet } from '../annotations/EditAnnotationSheet';
 import { CounterCard } from '../counters/CounterCard';
 import { useCounters } from '../counters/useCounters';
 import { Banner } from './Banner';
-import type { Cursor } from './position/cursor';
-import { findOpenEndedRepeat } from './position/rowRepeats';
-import { RepeatBanner } from './RepeatBanner';
 
 interface RowPanelProps {
   projectId: string;
-  cursor: Cursor;
   annotations: readonly Annotation[];
-  /** Absent while the project is not active. */
-  onJump?: (destination: Cursor) => void;
 }
 
-/** The current row's notes and flags, its row repeat, and the project's extra counters. */
-export function RowPanel({ projectId, cursor, annotations, onJump }: RowPanelProps): ReactElement {
+/** The current row's notes and flags, and the project's extra counters. */
+export function RowPanel({ projectId, annotations }: RowPanelProps): ReactElement {
   const counters = useCounters(projectId);
   const [editedAnnotation, setEditedAnnotation] = useState<Annotation | null>(null);
-  const repeat = findOpenEndedRepeat(cursor);
   return (
     <>
       <ScrollView
@@ -46,7 +39,6 @@ export function RowPanel({ projectId, cursor, annotations, onJump }: RowPanelPro
             />
           );
         })}
-        {repeat && onJump && <RepeatBanner cursor={cursor} repeat={repeat} onJump={onJump} />}
         {counters.map((counter) => (
           <CounterCard key={counter.id} counter={counter} />
         ))}

@@ -16,8 +16,10 @@ import { FinishProjectSheet } from './FinishProjectSheet';
 import { getAnchorRowIndex, getRowCount } from './position/cursor';
 import { getFocus } from './position/focus';
 import { findNextIncompleteCursor } from './position/projectProgress';
+import { findOpenEndedRepeat } from './position/rowRepeats';
 import type { SectionCopyKey } from './position/sectionCopies';
 import { getPrompt, INACTIVE_PROMPTS } from './prompts';
+import { RepeatBanner } from './RepeatBanner';
 import { RowCounter } from './RowCounter';
 import { RowPanel } from './RowPanel';
 import { TrackerHeader } from './TrackerHeader';
@@ -43,6 +45,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const { status } = project.data;
   const isActive = status === 'active';
   const nextCursor = findNextIncompleteCursor(cursors, cursor);
+  const repeat = findOpenEndedRepeat(cursor);
   const focus = getFocus(cursor, tapUnit);
   const prompt = isActive ? getPrompt(cursor, focus, nextCursor) : INACTIVE_PROMPTS[status];
   const handsFree = useHandsFree({
@@ -72,14 +75,14 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
         {getRowCount(cursor) > 0 && (
           <RowCounter cursor={cursor} disabled={!isActive} onChangeRow={counting.changeRow} />
         )}
-        <WorkArea cursor={cursor} focus={focus} marks={marks} longText={prompt.longText}>
-          <RowPanel
-            projectId={project.id}
-            cursor={cursor}
-            annotations={annotations}
-            onJump={isActive ? counting.jumpTo : undefined}
-          />
-        </WorkArea>
+        <WorkArea
+          cursor={cursor}
+          focus={focus}
+          marks={marks}
+          longText={prompt.longText}
+          header={<RowPanel projectId={project.id} annotations={annotations} />}
+          footer={isActive && repeat && <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} />}
+        />
         <CountingTarget
           prompt={prompt}
           hint={handsFree.isOn ? 'Say next, back, repeat' : lastTapLabel}

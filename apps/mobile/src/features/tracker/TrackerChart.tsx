@@ -22,8 +22,8 @@ export function TrackerChart({ cursor, focus, marks }: TrackerChartProps): React
   const chart = sequence ? (
     <ChartView
       content={sequence.pattern}
-      sectionIndex={sequence.pattern.sections.indexOf(sequence.section)}
-      expansion={sequence.getExpansion()}
+      sectionIndex={sequence.sectionIndex}
+      expansion={sequence.expansion}
       marks={marks}
       workedRowIndex={workedRowIndex}
       stitchIndex={focus.kind === 'stitches' ? focus.startIndex : stitchIndex}

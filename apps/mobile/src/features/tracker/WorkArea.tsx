@@ -1,12 +1,12 @@
 import { type ExpandedRow, explainStitch, type Explanation, type StitchRun } from '@crochet/pattern';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { isAfterLastRow } from './position/cursor';
 import { RowInstruction } from './RowInstruction';
@@ -14,13 +14,15 @@ import { TrackerChart, type TrackerChartProps } from './TrackerChart';
 
 interface WorkAreaProps extends TrackerChartProps {
   /** Shown above the chart. */
-  children: ReactNode;
+  header: ReactNode;
+  /** Shown under the written row, and scrolls with it. */
+  footer: ReactNode;
   /** Replaces the chart. */
   longText?: string;
 }
 
 /** The chart and the written row, which share the height that the counting controls leave. */
-export function WorkArea({ cursor, focus, marks, longText, children }: WorkAreaProps): ReactElement {
+export function WorkArea({ cursor, focus, marks, longText, header, footer }: WorkAreaProps): ReactElement {
   const { termsStyle } = useSettings();
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
@@ -28,11 +30,13 @@ export function WorkArea({ cursor, focus, marks, longText, children }: WorkAreaP
       setExplanation(explainStitch(run.stitch, termsStyle, row.stitches[run.firstStitchIndex]?.loop)),
     [termsStyle],
   );
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollToOffset = useCallback((y: number) => scrollRef.current?.scrollTo({ y, animated: false }), []);
   const row = isAfterLastRow(cursor) ? undefined : cursor.sequence?.expandRow(cursor.workedRowIndex);
   return (
     <VStack flex={1} gap="sm">
       <VStack gap="xs" style={styles.chart}>
-        {children}
+        {header}
         {longText === undefined ? (
           <TrackerChart cursor={cursor} focus={focus} marks={marks} />
         ) : (
@@ -40,11 +44,15 @@ export function WorkArea({ cursor, focus, marks, longText, children }: WorkAreaP
         )}
       </VStack>
       {row && (
-        <RowInstruction
-          row={row}
-          activeOffset={focus.kind === 'stitches' ? focus.run.span?.start : undefined}
-          onPressRun={explainRun}
-        />
+        <ScrollView ref={scrollRef} persistentScrollbar style={styles.row} contentContainerStyle={styles.rowContent}>
+          <RowInstruction
+            row={row}
+            activeOffset={focus.kind === 'stitches' ? focus.run.span?.start : undefined}
+            onPressRun={explainRun}
+            onActiveChipLayout={scrollToOffset}
+          />
+          {footer}
+        </ScrollView>
       )}
       {explanation && <ExplanationSheet explanation={explanation} onClose={() => setExplanation(null)} />}
     </VStack>
@@ -63,6 +71,8 @@ function StepCard({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1, flexBasis: '45%' },
+  row: { flexGrow: 0, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
+  rowContent: { gap: SPACING.sm },
   card: { padding: 0, overflow: 'hidden' },
   stepText: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
 });

@@ -7,6 +7,8 @@ import { formatRowName, getRowNoun, getSectionCopyName, joinLabelParts } from '.
 
 /** A longer step does not fit the counting target. */
 const MAX_INLINE_STEP_LENGTH = 80;
+/** "A", "MC" or "CC2". */
+const COLOR_CODE = /^[A-Z]{1,2}\d?$/;
 
 /** The text of the counting target. */
 export interface Prompt {
@@ -60,7 +62,7 @@ function getStitchPrompt({ sequence, workedRowIndex }: Cursor, { row, startIndex
   const stitch = row.stitches[startIndex];
   const repeat = stitch?.repeats.at(-1);
   const color = sequence?.pattern.colors.find(({ key }) => key === stitch?.colorKey);
-  const colorName = color?.name ? color.name : stitch?.colorKey;
+  const colorName = color?.name ? color.name : stitch?.colorKey?.replace(COLOR_CODE, 'Colour $&');
   const previousRow = workedRowIndex > 0 ? sequence?.expandRow(workedRowIndex - 1) : undefined;
   const previousStitch = row.stitches[startIndex - 1] ?? previousRow?.stitches.at(-1);
   const isColorChange = previousStitch?.colorKey !== stitch?.colorKey;

@@ -23,15 +23,16 @@ export type RepeatRowCounts = Position['repeatRowCounts'];
 /** The rows and steps of one copy of a section, in working order. */
 export class RowSequence {
   readonly key: SectionCopyKey;
+  readonly sectionIndex: number;
   readonly name: string;
   readonly workedRows: readonly WorkedRow[];
   /** The number on the row counter for each of `workedRows`. */
   readonly rowNumbers: readonly number[];
   /** The first open-ended row repeat that the user has not ended. While there is one, the length is unknown. */
   readonly openRepeat: RowRepeat | undefined;
-  private readonly unrolledRowCounts: RepeatRowCounts;
+  /** Parses the section on first use, so that a list of projects parses nothing. */
+  readonly expansion: SectionExpansion;
   private readonly stepsByRow: ReadonlyMap<number, Step[]>;
-  private expansion: SectionExpansion | undefined;
 
   constructor(
     readonly pattern: PatternContent,
@@ -40,14 +41,18 @@ export class RowSequence {
     readonly repeatRowCounts: RepeatRowCounts,
   ) {
     this.key = { sectionId: section.id, copyIndex };
-    this.name = formatSectionCopyName(section, pattern.sections.indexOf(section), copyIndex);
+    this.sectionIndex = pattern.sections.indexOf(section);
+    this.name = formatSectionCopyName(section, this.sectionIndex, copyIndex);
     this.openRepeat = section.rowRepeats.find(
       ({ stepId, rowCount }) => rowCount === null && repeatRowCounts[stepId] === undefined,
     );
-    this.unrolledRowCounts = this.openRepeat
+    const openRepeatRowCounts = this.openRepeat
       ? { ...repeatRowCounts, [this.openRepeat.stepId]: OPEN_REPEAT_ROW_COUNT }
       : repeatRowCounts;
-    this.workedRows = listWorkedRows(section, this.unrolledRowCounts);
+    this.workedRows = listWorkedRows(section, openRepeatRowCounts);
+    this.expansion = createTolerantExpansion([...this.workedRows], () =>
+      expandSection(pattern, this.sectionIndex, { openRepeatRowCounts }),
+    );
     this.rowNumbers = getRowNumbers(this.workedRows);
     this.stepsByRow = groupStepsByRow(section, this.workedRows);
   }
@@ -57,16 +62,8 @@ export class RowSequence {
     return this.stepsByRow.get(workedRowIndex) ?? [];
   }
 
-  /** Parses the section on first use, so that a list of projects parses nothing. */
-  getExpansion(): SectionExpansion {
-    this.expansion ??= expandSection(this.pattern, this.pattern.sections.indexOf(this.section), {
-      openRepeatRowCounts: this.unrolledRowCounts,
-    });
-    return this.expansion;
-  }
-
   expandRow(workedRowIndex: number): ExpandedRow {
-    return this.getExpansion().expandRow(workedRowIndex);
+    return this.expansion.expandRow(workedRowIndex);
   }
 
   /** Locates `anchor` by its row id. If that row was removed, returns the next row by number, or else the last row. */

@@ -54,6 +54,13 @@ describe('advanceCursor', () => {
     expect(advanceTimes(createCursorAtRow(text, 2), 9)).toMatchObject({ workedRowIndex: 2, stitchIndex: 0 });
   });
 
+  it('counts a row past the stitch limit by hand', () => {
+    const text =
+      'Rnd 1: 6 sc in magic ring\nRnd 2: inc in each st around\n\nRepeat Rnd 2 until the coral measures 20 cm.';
+
+    expect(advanceCursor(createCursorAtRow(text, 40), 'stitch')).toMatchObject({ workedRowIndex: 39, stitchIndex: 1 });
+  });
+
   it('never rolls over in a blank project', () => {
     expect(advanceTimes(createCursorAtRow(null), 500)).toMatchObject({ workedRowIndex: 0, stitchIndex: 500 });
   });
