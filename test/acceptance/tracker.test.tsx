@@ -7,7 +7,7 @@ import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, pressButton, renderApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createSignedInServices } from '../support/createDeviceServices';
+import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { renderTwoApps } from '../support/renderTwoApps';
 import { setUpServer } from '../support/setUpServer';
 
@@ -94,8 +94,8 @@ it('US pattern in UK terms', async () => {
   expect(screen.getByRole('heading', { name: /^Treble/ })).toBeVisible();
 });
 
-it('exports the progress photos as an MP4 to the share sheet', async () => {
-  const services = await createSignedInServices(server);
+it('asks for sign-in, then exports the progress photos as an MP4 to the share sheet', async () => {
+  const services = createOnlineServices(server);
   storeProject(services, { name: 'Scarf' });
   await renderApp(services);
   await openTracker('Scarf');
@@ -105,6 +105,10 @@ it('exports the progress photos as an MP4 to the share sheet', async () => {
 
   await pressButton('Play time-lapse');
   await pressButton('Export video');
+  await enterText('E-mail address', 'video@example.com');
+  await pressButton('Send me a sign-in link');
+  await screen.findByText('Check your e-mail');
+  await enterText('Or paste the link here', (await server.call('getMagicLink', 'video@example.com')).url);
 
   await waitWithClocksRunning([services], () => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   const [{ mimeType, content }] = services.shareSheet.sharedFiles;

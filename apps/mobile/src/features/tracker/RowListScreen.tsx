@@ -15,7 +15,9 @@ import { type Cursor, getRowAnchor, getRowCount } from './position/cursor';
 import { moveToRow, moveToRowNumber } from './position/moves';
 import { getRowNoun, getSectionCopyName } from './position/positionLabels';
 import { findCursor } from './position/projectProgress';
+import { findOpenEndedRepeat } from './position/rowRepeats';
 import type { SectionCopyKey } from './position/sectionCopies';
+import { RepeatBanner } from './RepeatBanner';
 import { useJump } from './useJump';
 import { useConvertedProjectProgress } from './useProjectProgress';
 
@@ -28,6 +30,7 @@ export function RowListScreen({ route }: RowListScreenProps): ReactElement {
   const { cursors, latestCursor } = useConvertedProjectProgress(projectId);
   const cursor = findCursor(cursors, sectionCopyKey) ?? latestCursor;
   const { sequence } = cursor;
+  const repeat = findOpenEndedRepeat(cursor);
   const notes = sequence?.pattern.notes ?? [];
   return (
     <ScreenFrame>
@@ -38,6 +41,7 @@ export function RowListScreen({ route }: RowListScreenProps): ReactElement {
         ListHeaderComponent={
           <VStack gap="lg">
             {jumpTo && getRowCount(cursor) > 0 && <RowNumberForm cursor={cursor} onJump={jumpTo} />}
+            {jumpTo && repeat && <RepeatBanner cursor={cursor} repeat={repeat} onJump={jumpTo} />}
             {sequence && <Heading>{getSectionCopyName(cursor) ?? sequence.pattern.title}</Heading>}
           </VStack>
         }

@@ -1,4 +1,4 @@
-import { deriveRecordId, type Position, positionSchema, type TypedRecord } from '@crochet/contracts';
+import { deriveRecordId, positionSchema, type TypedRecord } from '@crochet/contracts';
 import { z } from 'zod';
 
 import type { Clock } from '../../../services/Clock';

@@ -12,6 +12,7 @@ import {
   type WorkedRow,
 } from '@crochet/pattern';
 
+import { createTolerantExpansion } from './createTolerantExpansion';
 import { groupStepsByRow } from './groupStepsByRow';
 import { formatSectionCopyName, type SectionCopyKey } from './sectionCopies';
 
