@@ -109,6 +109,7 @@ it('asks for sign-in, then exports the progress photos as an MP4 to the share sh
   await pressButton('Send me a sign-in link');
   await screen.findByText('Check your e-mail');
   await enterText('Or paste the link here', (await server.call('getMagicLink', 'video@example.com')).url);
+  await pressButton('Sign in with this link');
 
   await waitWithClocksRunning([services], () => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   const [{ mimeType, content }] = services.shareSheet.sharedFiles;
