@@ -1,5 +1,6 @@
 import { useServices } from '../../hooks/useServices';
 import type { HapticFeedback } from '../../services/Haptics';
+import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { type Cursor, isComplete } from './position/cursor';
 import { advanceCursor, moveToRow } from './position/moves';
 import { usePositionStore } from './usePositionStore';
@@ -24,6 +25,7 @@ export function useCounting(
   const { haptics } = useServices();
   const positionStore = usePositionStore(projectId);
   const [tapUnit] = useTapUnit();
+  const trackEvent = useTrackEvent();
 
   function applyMove(saveMove: (origin: Cursor) => Cursor | null): void {
     const origin = positionStore.reloadCursor(shownCursor);
@@ -31,6 +33,10 @@ export function useCounting(
     if (destination) {
       haptics.playFeedback(getFeedback(origin, destination));
       onMove(origin, destination);
+      const rowOffset = destination.workedRowIndex - origin.workedRowIndex;
+      if (rowOffset !== 0) {
+        trackEvent({ name: 'project_row_changed', direction: rowOffset > 0 ? 'forward' : 'backward' });
+      }
     }
   }
 
