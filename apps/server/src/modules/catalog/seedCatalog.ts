@@ -1,5 +1,5 @@
 import type { Collection } from '@crochet/contracts';
-import type { Insertable, Transaction } from 'kysely';
+import { type Insertable, sql, type Transaction } from 'kysely';
 
 import type { Tables } from '../../database/Tables';
 import type { ModuleContext } from '../../ServerModule';
@@ -84,7 +84,7 @@ async function deleteOutdatedRows<Entry extends { id: string; hash: string }>(
   const deletedRows = await transaction
     .deleteFrom(table)
     .where('seed_hash', 'is not', null)
-    .where(({ eb, not, fn, val }) => not(eb('seed_hash', '=', fn.any(val(hashes)))))
+    .where(sql<boolean>`seed_hash <> ALL (${hashes})`)
     .returning(['id', 'revision'])
     .execute();
   const revisionsById = new Map(deletedRows.map(({ id, revision }) => [id, revision]));
