@@ -1,9 +1,9 @@
 title: No-Sew Pocket Penguin
-description: A round little penguin worked in one piece from head to toe. Bobbles make its beak, flippers and feet as you go, so it is finished when the last round closes.
+description: A round little penguin worked in one piece from head to toe. A puff and four bobbles make its beak, flippers and feet as you go, so it is finished when the last round closes.
 difficulty: easy
 access: free
 published: 2026-11-30
-yarn: { weight: 5, fiber: chenille }
+yarn: { weight: 5, fiber: acrylic }
 hookMm: 4.5
 colors: { A: denim, B: white, C: sunflower }
 notes:

@@ -85,8 +85,11 @@ function createAt(
 ): Ornament[] {
   const { stitchWidthMm, getHex } = context;
   switch (detail.kind) {
-    case 'safetyEyes':
-      return [createBall('eye', anchor, detail.sizeMm / 2 / stitchWidthMm, 0.48, '#000000')];
+    case 'safetyEyes': {
+      const radius = detail.sizeMm / 2 / stitchWidthMm;
+      // A small eye sits higher, so that no stitch covers it.
+      return [createBall('eye', anchor, radius, Math.max(0.35, 0.9 - radius / 2), '#000000')];
+    }
     case 'blush':
       return [createBall('blush', anchor, BLUSH.radius, 0.4, BLUSH.hex)];
     case 'button': {
