@@ -1,4 +1,5 @@
 import CollectionsIcon from '@mui/icons-material/CollectionsOutlined';
+import ReportsIcon from '@mui/icons-material/FlagOutlined';
 import PatternsIcon from '@mui/icons-material/MenuBookOutlined';
 import VideosIcon from '@mui/icons-material/SmartDisplayOutlined';
 import { CssBaseline } from '@mui/material';
@@ -14,6 +15,7 @@ import { CollectionCreate, CollectionEdit } from './collections/CollectionForm';
 import { CollectionList } from './collections/CollectionList';
 import { PatternCreate, PatternEdit } from './patterns/PatternForm';
 import { PatternList } from './patterns/PatternList';
+import { ReportList } from './reports/ReportList';
 import { SchedulePage } from './schedule/SchedulePage';
 import { i18nProvider } from './ui/i18nProvider';
 import { darkTheme, lightTheme } from './ui/theme';
@@ -68,6 +70,7 @@ export function AdminApp(): ReactElement {
         list={VideoList}
         edit={VideoEdit}
       />
+      <Resource name="reports" options={{ label: 'AI reports' }} icon={ReportsIcon} list={ReportList} />
     </Admin>
   );
 }

@@ -10,11 +10,12 @@ import type {
 
 import { collectionClient } from '../collections/collectionClient';
 import { patternClient } from '../patterns/patternClient';
+import { reportClient } from '../reports/reportClient';
 import { videoClient } from '../videos/videoClient';
 import { queryRecords } from './queryRecords';
 import type { ResourceClient } from './ResourceClient';
 
-const CLIENTS = { collections: collectionClient, patterns: patternClient, videos: videoClient };
+const CLIENTS = { collections: collectionClient, patterns: patternClient, reports: reportClient, videos: videoClient };
 
 function getClient(resource: string): ResourceClient {
   return CLIENTS[resource as keyof typeof CLIENTS];
