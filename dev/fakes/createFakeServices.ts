@@ -25,6 +25,7 @@ import { FakeStitchVideo } from './FakeStitchVideo';
 import { FakeStorageFactory } from './FakeStorageFactory';
 import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { FakeToasts } from './FakeToasts';
+import { FakeVoiceRecorder } from './FakeVoiceRecorder';
 
 export function createFakeServices(): Services {
   const files = new FakeFileSystem();
@@ -56,5 +57,6 @@ export function createFakeServices(): Services {
     storage: new FakeStorageFactory(),
     textRecognizer: new FakeTextRecognizer(),
     toasts: new FakeToasts(),
+    voiceRecorder: new FakeVoiceRecorder(files),
   };
 }

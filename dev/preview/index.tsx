@@ -2,6 +2,7 @@ import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { FakeAdBanner } from '@crochet/fakes/FakeAdBanner';
 import { FakeAds } from '@crochet/fakes/FakeAds';
 import { FakeNetwork } from '@crochet/fakes/FakeNetwork';
+import { FakeVoiceRecorder } from '@crochet/fakes/FakeVoiceRecorder';
 import { bundledCatalog } from '@crochet/mobile/catalog';
 import { burntToasts } from '@crochet/mobile/src/adapters/burntToasts';
 import { expoClipboard } from '@crochet/mobile/src/adapters/expoClipboard';
@@ -42,6 +43,7 @@ const services: Services = {
   StitchVideo: ExpoStitchVideo,
   storage: mmkvStorage,
   toasts: burntToasts,
+  voiceRecorder: new FakeVoiceRecorder(files),
 };
 
 function Preview(): ReactElement {

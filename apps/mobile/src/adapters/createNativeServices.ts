@@ -17,6 +17,7 @@ import { expoSecureStorage } from './expoSecureStorage';
 import { expoShareSheet } from './expoShareSheet';
 import { ExpoSpeechRecognizer } from './ExpoSpeechRecognizer';
 import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
+import { expoVoiceRecorder } from './expoVoiceRecorder';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { ExpoStitchVideo } from './ExpoStitchVideo';
 import { mmkvStorage } from './mmkvStorage';
@@ -57,5 +58,6 @@ export function createNativeServices(): Services {
     storage: mmkvStorage,
     textRecognizer: mlKitTextRecognizer,
     toasts: burntToasts,
+    voiceRecorder: expoVoiceRecorder,
   };
 }

@@ -13,6 +13,7 @@ import { libraryScreens } from '../features/library/screens';
 import { patternScreens } from '../features/patterns/screens';
 import { projectScreens } from '../features/projects/screens';
 import { settingsScreens } from '../features/settings/screens';
+import { studioScreens } from '../features/studio/screens';
 import { subscriptionScreens } from '../features/subscription/screens';
 import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
@@ -40,6 +41,7 @@ const RootStack = createNativeStackNavigator({
     ...patternScreens,
     ...projectScreens,
     ...settingsScreens,
+    ...studioScreens,
     ...subscriptionScreens,
     ...trackerScreens,
   },

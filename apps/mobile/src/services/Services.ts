@@ -22,6 +22,7 @@ import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { StitchVideo } from './StitchVideo';
 import type { TextRecognizer } from './TextRecognizer';
 import type { Toasts } from './Toasts';
+import type { VoiceRecorder } from './VoiceRecorder';
 
 /** Everything outside the app's own code. An entry point passes an implementation of each to `App`. */
 export interface Services {
@@ -54,4 +55,5 @@ export interface Services {
   storage: KeyValueStorageFactory;
   textRecognizer: TextRecognizer;
   toasts: Toasts;
+  voiceRecorder: VoiceRecorder;
 }

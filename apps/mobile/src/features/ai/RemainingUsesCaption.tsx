@@ -8,7 +8,7 @@ import { useRemainingUses } from './useRemainingUses';
 export function RemainingUsesCaption({ tool }: { tool: AiTool }): ReactElement {
   return (
     <Text variant="caption" color="textSecondary" align="center">
-      {useRemainingUses(tool).label}
+      {useRemainingUses(tool)}
     </Text>
   );
 }

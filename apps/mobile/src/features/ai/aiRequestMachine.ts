@@ -57,7 +57,7 @@ export const aiRequestMachine = setup({
     ready: {
       on: {
         submit: { target: 'authorizing', actions: { type: 'storeRequest', params: ({ event }) => event.request } },
-        reset: { target: 'ready', reenter: true },
+        reset: { target: 'ready', reenter: true, actions: 'clearRequest' },
       },
       exit: { type: 'storeError', params: { error: undefined } },
     },

@@ -25,7 +25,8 @@ interface AiRequestOptions<Input> {
 export interface AiRequestState<Input> {
   /** `input` must be JSON. Close any sheet first, since consent, sign-in or the paywall can open. */
   submit: (input: Input) => void;
-  clearError: () => void;
+  /** Discards the failed request and its error. */
+  reset: () => void;
   isPending: boolean;
   /** For `<AiErrorNotice>`. */
   error: unknown;
@@ -73,7 +74,7 @@ export function useAiRequest<Input>({
 
   return {
     submit,
-    clearError: () => sendEvent({ type: 'reset' }),
+    reset: () => sendEvent({ type: 'reset' }),
     isPending: snapshot.hasTag('pending'),
     error: snapshot.context.error,
   };

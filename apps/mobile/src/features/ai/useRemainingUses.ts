@@ -8,13 +8,8 @@ import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 
 export const AI_USAGE_QUERY_KEY = ['aiUsage'];
 
-interface RemainingUses {
-  /** Such as "2 free uses left". */
-  label: string;
-  isExhausted: boolean;
-}
-
-export function useRemainingUses(tool: AiTool): RemainingUses {
+/** Returns a label such as "2 free uses left". */
+export function useRemainingUses(tool: AiTool): string {
   const api = useApi();
   const { tier } = useEntitlement();
   const { freeLimits } = useRemoteConfig();
@@ -25,8 +20,8 @@ export function useRemainingUses(tool: AiTool): RemainingUses {
   });
   const remainingCount = getRemainingAiUses(usage?.usedCounts[tool] ?? 0, tier, freeLimits);
   if (remainingCount === null) {
-    return { label: 'Included with Pro', isExhausted: false };
+    return 'Included with Pro';
   }
   const uses = remainingCount === 0 ? 'No free uses' : formatCount(remainingCount, 'free use');
-  return { label: `${uses} ${usage ? 'left' : 'a month'}`, isExhausted: remainingCount === 0 };
+  return `${uses} ${usage ? 'left' : 'a month'}`;
 }

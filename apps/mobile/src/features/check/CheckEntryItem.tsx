@@ -7,38 +7,50 @@ import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
+import { AiAssistedBadge } from '../ai/tokens/TokenAssistance';
 import { describeIssue } from './describeIssue';
 import { type FixHandler, IssueCard } from './IssueCard';
 import type { CheckEntry } from './listCheckEntries';
 
 interface CheckEntryItemProps {
   entry: CheckEntry;
+  isAiAssisted?: boolean;
   onApplyFix?: FixHandler;
 }
 
-export function CheckEntryItem({ entry, onApplyFix }: CheckEntryItemProps): ReactElement {
+export function CheckEntryItem({ entry, isAiAssisted = false, onApplyFix }: CheckEntryItemProps): ReactElement {
   const { row, issue, unit, sizeName } = entry;
   return issue && row.status === 'issue' ? (
-    <IssueCard issue={issue} unit={unit} sizeName={sizeName} onApplyFix={onApplyFix} />
+    <>
+      {isAiAssisted && <AiAssistedBadge />}
+      <IssueCard issue={issue} unit={unit} sizeName={sizeName} onApplyFix={onApplyFix} />
+    </>
   ) : (
-    <CheckEntryLine entry={entry} />
+    <CheckEntryLine entry={entry} isAiAssisted={isAiAssisted} />
   );
 }
 
 /** A row that is verified or could not be checked. */
-function CheckEntryLine({ entry }: { entry: CheckEntry }): ReactElement {
+function CheckEntryLine({ entry, isAiAssisted }: { entry: CheckEntry; isAiAssisted: boolean }): ReactElement {
   const { row, issue, unit, label, text } = entry;
   const isVerified = row.status === 'verified';
   const reason = issue ? describeIssue(issue, unit) : 'The text does not give enough to count it.';
   const status = isVerified ? 'Adds up.' : `Not checked. ${reason}`;
   return (
-    <HStack accessible aria-label={`${label}: ${text}. ${status}`} gap="sm" align="flex-start" style={styles.line}>
+    <HStack
+      accessible
+      aria-label={`${label}: ${text}. ${status}${isAiAssisted ? ' AI-assisted.' : ''}`}
+      gap="sm"
+      align="flex-start"
+      style={styles.line}
+    >
       <Icon icon={isVerified ? Check : CircleDashed} color={isVerified ? 'success' : 'textSecondary'} size={20} />
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </Text>
       <VStack flex={1} gap="none">
         <Text>{text}</Text>
+        {isAiAssisted && <AiAssistedBadge />}
         {!isVerified && (
           <Text variant="caption" color="textSecondary">
             {status}

@@ -7,23 +7,33 @@ import { VStack } from '../../ui/Stack';
 import { SwitchField } from '../../ui/SwitchField';
 import { Heading } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { TokenAssistance } from '../ai/tokens/TokenAssistance';
 import { CheckEntryItem } from './CheckEntryItem';
 import { formatSummaryCounts, getSummaryTitle } from './describeSummary';
 import type { FixHandler } from './IssueCard';
 import { type CheckEntry, listCheckEntries } from './listCheckEntries';
+import { type CheckWithStitches, useAssistedCheck } from './useAssistedCheck';
 
 /** In a longer list an issue can be off the screen, so the list starts with only the issues. */
 const MAX_UNFILTERED_ENTRY_COUNT = 8;
 
 interface CheckReportProps {
   check: PatternCheck;
+  /** Repeats `check` with stitches that the AI has defined. Keep its identity stable. */
+  checkWithStitches: CheckWithStitches;
   onApplyFix?: FixHandler;
   /** Shown between the summary and the rows. */
   children?: ReactNode;
 }
 
 /** The summary of a check and a virtualized list of its rows. Place it in a `ScreenFrame`. */
-export function CheckReport({ check, onApplyFix, children }: CheckReportProps): ReactElement {
+export function CheckReport({
+  check: plainCheck,
+  checkWithStitches,
+  onApplyFix,
+  children,
+}: CheckReportProps): ReactElement {
+  const { check, definitions, assistedRows, unknownRows } = useAssistedCheck(plainCheck, checkWithStitches);
   const [showsAllRows, setShowsAllRows] = useState(false);
   const entries = useMemo(() => listCheckEntries(check), [check]);
   const unit = entries.every((entry) => entry.unit === 'round') ? 'round' : 'row';
@@ -36,7 +46,7 @@ export function CheckReport({ check, onApplyFix, children }: CheckReportProps): 
     return (
       <VStack gap="sm" style={styles.entry}>
         {startsSection && sectionName !== '' && <Heading>{sectionName}</Heading>}
-        <CheckEntryItem entry={entry} onApplyFix={onApplyFix} />
+        <CheckEntryItem entry={entry} isAiAssisted={assistedRows.has(row)} onApplyFix={onApplyFix} />
       </VStack>
     );
   }
@@ -55,6 +65,7 @@ export function CheckReport({ check, onApplyFix, children }: CheckReportProps): 
             subtitle={`${formatSummaryCounts(check.summary)}\nRead as ${check.termsStyle} terms`}
           />
           {children}
+          <TokenAssistance tool="check" rows={unknownRows} termsStyle={check.termsStyle} definitions={definitions} />
           {canFilter && <SwitchField label={`Show every ${unit}`} value={showsAllRows} onChange={setShowsAllRows} />}
         </VStack>
       }

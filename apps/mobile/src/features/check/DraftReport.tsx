@@ -1,11 +1,11 @@
-import { applyFix, detectTermsStyle, type PatternCheck } from '@crochet/pattern';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { applyFix, detectTermsStyle, type ExtraStitch, type PatternCheck } from '@crochet/pattern';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 
 import { Card } from '../../ui/Card';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { ScreenFrame } from '../../ui/Screen';
 import { CheckReport } from './CheckReport';
-import type { PatternTextDraft } from './patternTextDraft';
+import { checkDraft, type PatternTextDraft } from './patternTextDraft';
 import { TermsChoice } from './TermsChoice';
 import { useUndoableFix } from './useUndoableFix';
 
@@ -22,6 +22,7 @@ interface DraftReportProps {
 export function DraftReport({ draft, check, onChange, footer, children }: DraftReportProps): ReactElement {
   const { saveFixed, undoButton } = useUndoableFix(draft.text, (text) => onChange({ text }));
   const hasAmbiguousTerms = useMemo(() => detectTermsStyle(draft.text) === 'ambiguous', [draft.text]);
+  const checkWithStitches = useCallback((extraStitches: ExtraStitch[]) => checkDraft(draft, extraStitches), [draft]);
   const sizeChoices = check.document.sizeNames.map((label, value) => ({ label, value }));
   const actions = (
     <>
@@ -31,7 +32,11 @@ export function DraftReport({ draft, check, onChange, footer, children }: DraftR
   );
   return (
     <ScreenFrame footer={actions}>
-      <CheckReport check={check} onApplyFix={(fix) => saveFixed(applyFix(draft.text, fix))}>
+      <CheckReport
+        check={check}
+        checkWithStitches={checkWithStitches}
+        onApplyFix={(fix) => saveFixed(applyFix(draft.text, fix))}
+      >
         {children}
         {hasAmbiguousTerms && (
           <Card>

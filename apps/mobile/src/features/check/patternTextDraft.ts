@@ -1,4 +1,4 @@
-import { checkPatternText, type PatternCheck, termsStyleSchema } from '@crochet/pattern';
+import { checkPatternText, type ExtraStitch, type PatternCheck, termsStyleSchema } from '@crochet/pattern';
 import { z } from 'zod';
 
 /** Pattern text with the user's answers about how to read it. */
@@ -11,6 +11,9 @@ export const patternTextDraftSchema = z.object({
 export type PatternTextDraft = z.infer<typeof patternTextDraftSchema>;
 
 /** @throws {PatternError} If the text is not a pattern or exceeds a limit. */
-export function checkDraft({ text, termsStyle, sizeIndex }: PatternTextDraft): PatternCheck {
-  return checkPatternText(text, { termsStyle, sizeIndex });
+export function checkDraft(
+  { text, termsStyle, sizeIndex }: PatternTextDraft,
+  extraStitches?: ExtraStitch[],
+): PatternCheck {
+  return checkPatternText(text, { termsStyle, sizeIndex, extraStitches });
 }

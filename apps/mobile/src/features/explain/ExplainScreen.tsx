@@ -1,8 +1,7 @@
 import type { RowChip } from '@crochet/pattern';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { useSettings } from '../../hooks/useSettings';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import type { ValueKey } from '../../storage/ValueStore';
 import { Card } from '../../ui/Card';
@@ -10,12 +9,14 @@ import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { TokenAssistance } from '../ai/tokens/TokenAssistance';
 import { PatternTextField } from '../check/PatternTextField';
 import { TermsChoice } from '../check/TermsChoice';
-import { explainDraft, type RowDraft, rowDraftSchema } from './explainDraft';
+import { type RowDraft, rowDraftSchema } from './explainDraft';
 import { ExplanationSheet } from './ExplanationSheet';
 import { RowChips } from './RowChips';
 import { RowCountNotice } from './RowCountNotice';
+import { getChipExplanation, useAssistedExplanation } from './useAssistedExplanation';
 
 const DRAFT_KEY: ValueKey<RowDraft> = {
   name: 'explainDraft',
@@ -24,13 +25,10 @@ const DRAFT_KEY: ValueKey<RowDraft> = {
 };
 
 export function ExplainScreen(): ReactElement {
-  const settings = useSettings();
   const [draft, setDraft] = useStoredValue(DRAFT_KEY);
   const [selectedChip, setSelectedChip] = useState<RowChip>();
-  const { explanation, assumedTermsStyle, textError, previousCountError } = useMemo(
-    () => explainDraft(draft, settings.termsStyle),
-    [draft, settings.termsStyle],
-  );
+  const { explanation, assumedTermsStyle, textError, previousCountError, termsStyle, definitions, unknownRows } =
+    useAssistedExplanation(draft);
   return (
     <Screen>
       <VStack gap="none">
@@ -81,8 +79,14 @@ export function ExplainScreen(): ReactElement {
           Paste or type one row. It is split into parts that you can tap for steps, tips and the chart symbol.
         </Text>
       )}
+      {termsStyle && (
+        <TokenAssistance tool="explain" rows={unknownRows} termsStyle={termsStyle} definitions={definitions} />
+      )}
       {selectedChip && (
-        <ExplanationSheet explanation={selectedChip.explanation} onClose={() => setSelectedChip(undefined)} />
+        <ExplanationSheet
+          explanation={getChipExplanation(selectedChip, definitions)}
+          onClose={() => setSelectedChip(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import {
+  type CountRowOptions,
   detectTermsStyle,
   explainRow,
+  type ExtraStitch,
   MAX_STITCHES_PER_ROW,
   type RowExplanation,
   stripRowLabel,
@@ -23,15 +25,17 @@ export type RowDraft = z.infer<typeof rowDraftSchema>;
 
 const previousCountSchema = z.coerce.number().int().min(1).max(MAX_STITCHES_PER_ROW);
 
-interface DraftExplanation {
+export interface DraftExplanation {
   explanation?: RowExplanation;
-  /** The terms in which the row was read, when the text does not settle them. */
+  /** The terms in which the row was read. */
+  termsStyle?: TermsStyle;
+  /** Equals `termsStyle` when the text does not settle the terms. */
   assumedTermsStyle?: TermsStyle;
   textError?: string;
   previousCountError?: string;
 }
 
-function explainText(text: string, previousCount: number | undefined, assumedTermsStyle: TermsStyle): DraftExplanation {
+function explainText(text: string, options: CountRowOptions, assumedTermsStyle: TermsStyle): DraftExplanation {
   if (text.length > MAX_ROW_TEXT_LENGTH) {
     return { textError: `A row can have up to ${MAX_ROW_TEXT_LENGTH} characters. For a whole pattern, use Check.` };
   }
@@ -43,18 +47,22 @@ function explainText(text: string, previousCount: number | undefined, assumedTer
   const isAmbiguous = detectedStyle === 'ambiguous';
   try {
     const termsStyle = isAmbiguous ? assumedTermsStyle : detectedStyle;
-    const explanation = explainRow(instruction, { termsStyle, previousCount });
-    return isAmbiguous ? { explanation, assumedTermsStyle } : { explanation };
+    const explanation = explainRow(instruction, { ...options, termsStyle });
+    return isAmbiguous ? { explanation, termsStyle, assumedTermsStyle } : { explanation, termsStyle };
   } catch (error) {
     return { textError: getErrorMessage(error) };
   }
 }
 
-export function explainDraft(draft: RowDraft, userTermsStyle: TermsStyle): DraftExplanation {
+export function explainDraft(
+  draft: RowDraft,
+  userTermsStyle: TermsStyle,
+  extraStitches?: ExtraStitch[],
+): DraftExplanation {
   const previousCount = previousCountSchema.safeParse(draft.previousCountText).data;
   const isCountInvalid = previousCount === undefined && draft.previousCountText.trim() !== '';
   return {
-    ...explainText(draft.text, previousCount, draft.termsStyle ?? userTermsStyle),
+    ...explainText(draft.text, { previousCount, extraStitches }, draft.termsStyle ?? userTermsStyle),
     previousCountError: isCountInvalid ? `Enter a whole number from 1 to ${MAX_STITCHES_PER_ROW}.` : undefined,
   };
 }

@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HStack } from '../../ui/Stack';
+import { Badge } from '../../ui/Badge';
+import { HStack, VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import type { InstructionLine } from './listInstructionLines';
 
-export function InstructionLineItem({ line }: { line: InstructionLine }): ReactElement {
+export function InstructionLineItem({
+  line,
+  isChanged = false,
+}: {
+  line: InstructionLine;
+  isChanged?: boolean;
+}): ReactElement {
   const colors = useColors();
   if (line.kind === 'heading') {
     return <Heading style={styles.heading}>{line.text}</Heading>;
@@ -19,9 +26,10 @@ export function InstructionLineItem({ line }: { line: InstructionLine }): ReactE
           {line.label}
         </Text>
       )}
-      <Text color={line.kind === 'row' ? 'text' : 'textSecondary'} style={styles.text}>
-        {line.text}
-      </Text>
+      <VStack flex={1} gap="xs">
+        <Text color={line.kind === 'row' ? 'text' : 'textSecondary'}>{line.text}</Text>
+        {isChanged && <Badge tone="warning" label="Changed" />}
+      </VStack>
     </HStack>
   );
 }
@@ -30,5 +38,4 @@ const styles = StyleSheet.create({
   heading: { marginHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.sm },
   line: { marginHorizontal: SPACING.screen, paddingVertical: SPACING.sm, borderTopWidth: 1 },
   label: { minWidth: 76, maxWidth: '35%', lineHeight: TEXT_VARIANTS.body.lineHeight },
-  text: { flex: 1 },
 });

@@ -1,6 +1,13 @@
-import { applyFixToPattern, checkPattern, type Pattern, type PatternIssue, type RowFix } from '@crochet/pattern';
+import {
+  applyFixToPattern,
+  checkPattern,
+  type ExtraStitch,
+  type Pattern,
+  type PatternIssue,
+  type RowFix,
+} from '@crochet/pattern';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { useRecord } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
@@ -14,6 +21,10 @@ export function PatternCheckScreen({ route }: StaticScreenProps<{ pattern: Patte
   const record = useRecord('pattern', route.params.pattern.id);
   const pattern = record?.data ?? route.params.pattern;
   const check = useMemo(() => checkPattern(pattern), [pattern]);
+  const checkWithStitches = useCallback(
+    (extraStitches: ExtraStitch[]) => checkPattern(pattern, { extraStitches }),
+    [pattern],
+  );
   const { saveFixed, undoButton } = useUndoableFix(pattern, (next) => recordStore.saveRecord('pattern', next.id, next));
   const isEditable = record !== undefined && pattern.source !== 'curated';
 
@@ -23,7 +34,11 @@ export function PatternCheckScreen({ route }: StaticScreenProps<{ pattern: Patte
 
   return (
     <ScreenFrame footer={undoButton}>
-      <CheckReport check={check} onApplyFix={isEditable ? handleFix : undefined} />
+      <CheckReport
+        check={check}
+        checkWithStitches={checkWithStitches}
+        onApplyFix={isEditable ? handleFix : undefined}
+      />
     </ScreenFrame>
   );
 }

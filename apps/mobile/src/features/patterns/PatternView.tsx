@@ -14,6 +14,7 @@ import { SPACING } from '../../ui/theme';
 import { getSummaryTitle } from '../check/describeSummary';
 import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { useProjectActivation } from '../projects/useProjectActivation';
+import { findChangedLines } from './findChangedLines';
 import { formatGauge } from './formatMeasurements';
 import { InstructionLineItem } from './InstructionLineItem';
 import { listInstructionLines } from './listInstructionLines';
@@ -27,6 +28,8 @@ import { UsedStitches } from './UsedStitches';
 
 interface PatternViewProps {
   pattern: Pattern;
+  /** An earlier version. The rows that differ from it are marked. */
+  previousPattern?: Pattern;
   /** Shown above the title, without margins. */
   image?: ReactNode;
   /** Shown under the actions. */
@@ -37,7 +40,14 @@ interface PatternViewProps {
 }
 
 /** A whole screen that shows a pattern in the user's terms and units. */
-export function PatternView({ pattern, image, children, footer, onScroll }: PatternViewProps): ReactElement {
+export function PatternView({
+  pattern,
+  previousPattern,
+  image,
+  children,
+  footer,
+  onScroll,
+}: PatternViewProps): ReactElement {
   const { termsStyle, units } = useSettings();
   const { startProject } = useProjectActivation();
   const trackEvent = useTrackEvent();
@@ -45,6 +55,12 @@ export function PatternView({ pattern, image, children, footer, onScroll }: Patt
   useEffect(() => trackEvent({ name: 'pattern_opened', source, isPro }), [trackEvent, source, isPro]);
   const converted = useMemo(() => convertPatternTerms(pattern, termsStyle), [pattern, termsStyle]);
   const lines = useMemo(() => listInstructionLines(converted, units), [converted, units]);
+  const changedLines = useMemo(
+    () =>
+      previousPattern &&
+      findChangedLines(lines, listInstructionLines(convertPatternTerms(previousPattern, termsStyle), units)),
+    [lines, previousPattern, termsStyle, units],
+  );
   const { description, gauge, notes } = converted;
   const conversionNote = pattern.termsStyle === termsStyle ? '' : `, converted from ${pattern.termsStyle}`;
   const header = (
@@ -81,7 +97,7 @@ export function PatternView({ pattern, image, children, footer, onScroll }: Patt
     <ScreenFrame footer={footer ?? <Button label="Start project" onPress={() => startProject({ pattern })} />}>
       <FlatList
         data={lines}
-        renderItem={({ item }) => <InstructionLineItem line={item} />}
+        renderItem={({ item }) => <InstructionLineItem line={item} isChanged={changedLines?.has(item)} />}
         ListHeaderComponent={header}
         onScroll={onScroll}
         scrollEventThrottle={16}

@@ -4,7 +4,8 @@ import { groupRows, type PatternContent, type Section } from '@crochet/pattern';
 import { annotateLengths } from './formatMeasurements';
 import { formatSectionHeading } from './patternLabels';
 
-export type InstructionLine = { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string };
+export type InstructionLine =
+  { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string; rowCount: number };
 
 /** Returns the designer's heading, or "Part 2" where there is none. */
 export function getSectionName({ name }: Pick<Section, 'name'>, sectionIndex: number): string {
@@ -18,7 +19,12 @@ export function listInstructionLines({ sections }: PatternContent, units: Settin
     const lines = groupRows(section).map((entry): InstructionLine =>
       entry.kind === 'step'
         ? { kind: 'step', text: annotateLengths(entry.step.text, units) }
-        : { kind: 'row', label: entry.label, text: annotateLengths(entry.rows[0].text, units) },
+        : {
+            kind: 'row',
+            label: entry.label,
+            text: annotateLengths(entry.rows[0].text, units),
+            rowCount: entry.rows.length,
+          },
     );
     return [{ kind: 'heading', text: formatSectionHeading(name, section.copyCount) }, ...lines];
   });

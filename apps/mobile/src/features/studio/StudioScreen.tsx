@@ -1,45 +1,93 @@
 import { useNavigation } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import type { ReactElement } from 'react';
 
+import { useStoredValue } from '../../hooks/useStoredValue';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { HStack, VStack } from '../../ui/Stack';
+import { SwitchField } from '../../ui/SwitchField';
+import { HAS_AI_CONSENT } from '../ai/aiConsent';
+import { ToolCard, useToolStatus } from './ToolCard';
+
+/** Each title is also the name of the tool's route. */
+const TOOLS = [
+  {
+    tool: 'generate',
+    title: 'Generate',
+    description: 'Describe an idea, and get a pattern that adds up.',
+    icon: Sparkles,
+    tone: 'primary',
+  },
+  {
+    tool: 'scan',
+    title: 'Scan',
+    description: 'Photograph a piece to see how it was made.',
+    icon: ScanSearch,
+    tone: 'primary',
+  },
+  {
+    tool: 'explain',
+    title: 'Explain',
+    description: 'Any row in plain English. Always free.',
+    icon: TextSearch,
+    tone: 'success',
+    worksOffline: true,
+  },
+  {
+    tool: 'check',
+    title: 'Check',
+    description: 'Find and fix a wrong row. Always free.',
+    icon: ListChecks,
+    tone: 'success',
+    worksOffline: true,
+  },
+] as const;
 
 export function StudioScreen(): ReactElement {
   const navigation = useNavigation();
+  const chatStatus = useToolStatus('chat');
+  const [hasConsent, setHasConsent] = useStoredValue(HAS_AI_CONSENT);
   return (
     <Screen>
-      <ScreenTitle title="AI Studio" subtitle="Help with any pattern, wherever it came from." />
-      <Card>
-        <ListItem
-          icon={TextSearch}
-          title="Explain"
-          description="Turn a row into plain English, stitch by stitch. Free, and works offline."
-          onPress={() => navigation.navigate('Explain')}
-        />
-      </Card>
-      <Card>
-        <ListItem
-          icon={ListChecks}
-          tone="success"
-          title="Check"
-          description="Find the row that does not add up, and fix it. Free, and works offline."
-          onPress={() => navigation.navigate('Check')}
-        />
-      </Card>
-      <Card>
-        <ListItem
-          icon={FolderOpen}
-          tone="warning"
-          title="My patterns"
-          description="Import a PDF or photos, or write your own."
-          onPress={() => navigation.navigate('MyPatterns')}
-        />
-      </Card>
+      <ScreenTitle title="AI Studio" subtitle="The AI suggests. The app counts every stitch." />
+      <VStack>
+        <HStack align="stretch" wrap>
+          {TOOLS.map((tool) => (
+            <ToolCard key={tool.title} {...tool} onPress={() => navigation.navigate(tool.title)} />
+          ))}
+        </HStack>
+        <Card>
+          <ListItem
+            icon={MessageCircle}
+            title="Chat"
+            description={`Ask by text, voice or photo. ${chatStatus.label}.`}
+            onPress={() => navigation.navigate('Chat')}
+          />
+        </Card>
+        <Card>
+          <ListItem
+            icon={FolderOpen}
+            tone="warning"
+            title="My patterns"
+            description="Import a PDF or photos, or write your own."
+            onPress={() => navigation.navigate('MyPatterns')}
+          />
+        </Card>
+      </VStack>
+      <SwitchField
+        label="Allow sharing with the AI"
+        description="Only what you give an AI tool is sent."
+        value={hasConsent}
+        onChange={(isOn) => (isOn ? navigation.navigate('AiConsent') : setHasConsent(false))}
+      />
     </Screen>
   );
 }

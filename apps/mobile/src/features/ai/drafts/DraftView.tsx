@@ -1,0 +1,94 @@
+import type { PatternDraft } from '@crochet/contracts';
+import { capitalize, formatPattern } from '@crochet/pattern';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../../hooks/useServices';
+import { useStores } from '../../../hooks/useStores';
+import { Button } from '../../../ui/Button';
+import { HeaderAction } from '../../../ui/HeaderAction';
+import { IconButton } from '../../../ui/IconButton';
+import { Notice } from '../../../ui/Notice';
+import { Sheet } from '../../../ui/Sheet';
+import { HStack, VStack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { PatternView } from '../../patterns/PatternView';
+import { useProjectActivation } from '../../projects/useProjectActivation';
+import { ReportButton } from '../ReportButton';
+import { type DraftTool, EMPTY_HISTORY } from './draftHistory';
+import { useDraftHistory } from './useDraftHistory';
+
+interface DraftViewProps extends Pick<ComponentProps<typeof PatternView>, 'image' | 'previousPattern' | 'children'> {
+  tool: DraftTool;
+  draft: PatternDraft;
+  /** Replaces Save and Start project while the draft is changing. */
+  progress?: ReactNode;
+}
+
+/** A whole screen that shows an unsaved AI pattern, and saves, starts, reports or discards it. */
+export function DraftView({ tool, draft, progress, children, ...viewProps }: DraftViewProps): ReactElement {
+  const { pattern, warnings } = draft;
+  const navigation = useNavigation();
+  const { toasts } = useServices();
+  const { recordStore } = useStores();
+  const { startProject } = useProjectActivation();
+  const [, updateHistory] = useDraftHistory(tool);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discardDraft = (): void => updateHistory(() => EMPTY_HISTORY);
+
+  function savePattern(): void {
+    recordStore.saveRecord('pattern', pattern.id, pattern);
+    discardDraft();
+    toasts.showSuccess('Saved to My patterns');
+  }
+
+  function saveAndOpen(): void {
+    savePattern();
+    navigation.dispatch(StackActions.replace('UserPattern', { patternId: pattern.id }));
+  }
+
+  function saveAndStart(): void {
+    savePattern();
+    startProject({ pattern });
+  }
+
+  const actions = (
+    <HStack gap="sm" wrap>
+      <Button label="Save" variant="secondary" onPress={saveAndOpen} style={styles.action} />
+      <Button label="Start project" onPress={saveAndStart} style={styles.action} />
+    </HStack>
+  );
+  return (
+    <>
+      <HeaderAction>
+        <IconButton icon={X} label="Close and keep the draft" onPress={() => navigation.goBack()} />
+      </HeaderAction>
+      <PatternView {...viewProps} pattern={pattern} footer={progress ?? actions}>
+        {warnings.length > 0 && (
+          <Notice
+            tone="warning"
+            title="Worth a look before you start"
+            message={warnings.map((warning) => `${capitalize(warning)}.`).join('\n')}
+          />
+        )}
+        <VStack gap="none">
+          {children}
+          <HStack justify="space-between" wrap>
+            <ReportButton tool={tool} answer={formatPattern(pattern)} />
+            {!progress && <Button label="Start again" variant="text" onPress={() => setIsConfirmingDiscard(true)} />}
+          </HStack>
+        </VStack>
+      </PatternView>
+      {isConfirmingDiscard && (
+        <Sheet title="Discard this draft?" onClose={() => setIsConfirmingDiscard(false)}>
+          <Text>It has not been saved, and cannot be brought back.</Text>
+          <Button label="Discard draft" variant="destructive" onPress={discardDraft} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,50 @@
+import { type DraftState, getDraftEndpoint, type PatternDraft } from '@crochet/contracts';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { useApi } from '../../../hooks/useAccount';
+import type { AiService } from '../AiService';
+import { type AiRequestState, useAiRequest } from '../useAiRequest';
+import { addDraft, type DraftTool } from './draftHistory';
+import { useDraftHistory } from './useDraftHistory';
+
+const RECOVERY_POLL_INTERVAL_MS = 3000;
+
+/** Requests drafts into the history of `tool`, and recovers one whose response was lost to the network or a restart. */
+export function useDraftRequest<Input>(
+  tool: DraftTool,
+  requestDraft: (ai: AiService, input: Input) => Promise<PatternDraft>,
+): AiRequestState<Input> {
+  const api = useApi();
+  const [{ pendingRequestId }, updateHistory] = useDraftHistory(tool);
+  const request = useAiRequest({
+    tool,
+    execute: async (ai, input: Input) => {
+      updateHistory((history) => ({ ...history, pendingRequestId: ai.requestId }));
+      const draft = await requestDraft(ai, input);
+      updateHistory((history) => addDraft(history, draft));
+    },
+  });
+
+  async function recoverDraft(requestId: string, signal: AbortSignal): Promise<DraftState['status']> {
+    const state = await api.request(getDraftEndpoint, { params: { requestId }, signal });
+    if (state.status === 'ready') {
+      updateHistory((history) => addDraft(history, state.draft));
+      request.reset();
+    } else if (state.status === 'missing') {
+      updateHistory((history) =>
+        history.pendingRequestId === requestId ? { ...history, pendingRequestId: undefined } : history,
+      );
+    }
+    return state.status;
+  }
+
+  const recovery = useQuery({
+    queryKey: ['aiDraft', pendingRequestId],
+    queryFn:
+      pendingRequestId === undefined || request.isPending
+        ? skipToken
+        : ({ signal }) => recoverDraft(pendingRequestId, signal),
+    refetchInterval: RECOVERY_POLL_INTERVAL_MS,
+  });
+  return { ...request, isPending: request.isPending || (recovery.isSuccess && recovery.data === 'pending') };
+}

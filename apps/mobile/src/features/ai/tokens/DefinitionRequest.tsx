@@ -1,0 +1,71 @@
+import { hasProAccess, type UnknownRows } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+
+import { useAuthState } from '../../../hooks/useAccount';
+import { useEntitlement } from '../../../hooks/useEntitlement';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServices } from '../../../hooks/useServices';
+import { useStoredValue } from '../../../hooks/useStoredValue';
+import { useStores } from '../../../hooks/useStores';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Text } from '../../../ui/Text';
+import { HAS_AI_CONSENT } from '../aiConsent';
+import { AiErrorNotice } from '../AiErrorNotice';
+import { RemainingUsesCaption } from '../RemainingUsesCaption';
+import { useAiRequest } from '../useAiRequest';
+import { omitDefinitions, TOKEN_DEFINITIONS } from './tokenDefinitions';
+
+/** Explain reads a row while it is typed, so it waits for a pause. */
+const AUTOMATIC_DELAYS_MS = { check: 0, explain: 2000 };
+
+export interface DefinitionRequestProps extends UnknownRows {
+  tool: 'explain' | 'check';
+}
+
+/** Sends `rows` to the model: by itself for Pro, and after a tap otherwise. */
+export function DefinitionRequest({ tool, ...unknownRows }: DefinitionRequestProps): ReactElement {
+  const { clock } = useServices();
+  const { accountValueStore } = useStores();
+  const { tier } = useEntitlement();
+  const { status } = useAuthState();
+  const [hasConsent] = useStoredValue(HAS_AI_CONSENT);
+  const isAutomatic = useIsOnline() && hasProAccess(tier) && hasConsent && status !== 'expired';
+  const request = useAiRequest({
+    tool,
+    execute: async (ai, input: UnknownRows) => {
+      const definitions = await ai.defineTokens(tool, input);
+      const otherDefinitions = omitDefinitions(accountValueStore.getValue(TOKEN_DEFINITIONS), definitions);
+      accountValueStore.setValue(TOKEN_DEFINITIONS, [...otherDefinitions, ...definitions]);
+    },
+  });
+
+  const submitRows = useEffectEvent(() => request.submit(unknownRows));
+  useEffect(() => {
+    if (!isAutomatic) {
+      return undefined;
+    }
+    const timerId = clock.setTimeout(() => submitRows(), AUTOMATIC_DELAYS_MS[tool]);
+    return () => clock.clearTimeout(timerId);
+  }, [clock, isAutomatic, tool]);
+
+  return (
+    <Card gap="sm">
+      <Text>
+        The AI may know the stitches in {formatCount(unknownRows.rows.length, 'row')} that the app could not count.
+        Nothing else is sent.
+      </Text>
+      <AiErrorNotice error={request.error} />
+      <Button
+        label="Ask the AI"
+        icon={Sparkles}
+        variant="secondary"
+        isBusy={request.isPending}
+        onPress={() => request.submit(unknownRows)}
+      />
+      <RemainingUsesCaption tool={tool} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ChatMessage, deriveRecordId } from '@crochet/contracts';
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { type AiRequestState, useAiRequest } from '../ai/useAiRequest';
+import { CHAT_DRAFT, type ChatDraft, createChatInput, createExchange } from './chatThread';
+
+interface Chat {
+  /** Oldest first. */
+  thread: ChatMessage[];
+  request: AiRequestState<ChatDraft>;
+  clearThread: () => void;
+}
+
+export function useChat(): Chat {
+  const { clock, files } = useServices();
+  const { accountValueStore, photoStore, recordStore } = useStores();
+  const records = useRecords('chatMessage');
+  const thread = useMemo(
+    () =>
+      records
+        .map(({ data }) => data)
+        .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt)),
+    [records],
+  );
+
+  function readImageBase64(imageKey: string): string | undefined {
+    const path = photoStore.getPath(imageKey);
+    return path && z.util.uint8ArrayToBase64(files.readBytes(path, 0, files.getByteCount(path)));
+  }
+
+  const request = useAiRequest({
+    tool: 'chat',
+    execute: async (ai, draft: ChatDraft) => {
+      const answer = await ai.answerChat(createChatInput(thread, draft, readImageBase64));
+      for (const message of createExchange(thread, draft, answer, clock.getTime())) {
+        recordStore.saveRecord('chatMessage', deriveRecordId('chatMessage', ai.requestId, message.role), message);
+      }
+      // The user may have reopened the screen and typed another question meanwhile.
+      if (accountValueStore.getValue(CHAT_DRAFT).text === draft.text) {
+        accountValueStore.setValue(CHAT_DRAFT, CHAT_DRAFT.defaultValue);
+      }
+    },
+  });
+  return {
+    thread,
+    request,
+    clearThread: () => records.forEach(({ id }) => recordStore.deleteRecord('chatMessage', id)),
+  };
+}

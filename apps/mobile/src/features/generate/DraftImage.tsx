@@ -1,0 +1,65 @@
+import type { Pattern } from '@crochet/pattern';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRemoteConfig } from '../../hooks/useRemoteConfig';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { SPACING } from '../../ui/theme';
+import { HAS_AI_CONSENT } from '../ai/aiConsent';
+import { setDraftImage } from '../ai/drafts/draftHistory';
+import { useDraftHistory } from '../ai/drafts/useDraftHistory';
+import { useAiRequest } from '../ai/useAiRequest';
+import { ProgressCard } from '../import/ProgressCard';
+import { UserPatternImage } from '../patterns/UserPatternImage';
+
+/** The picture is a request of its own, so its failure leaves the pattern usable. */
+export function DraftImage({ pattern }: { pattern: Pattern }): ReactElement {
+  const { features } = useRemoteConfig();
+  return pattern.imageKey === undefined && features.aiImages ? (
+    <ImageRequest key={pattern.id} pattern={pattern} />
+  ) : (
+    <UserPatternImage pattern={pattern} />
+  );
+}
+
+function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
+  const { createId } = useServices();
+  const { accountValueStore, photoStore, recordStore } = useStores();
+  const [, updateHistory] = useDraftHistory('generate');
+  const request = useAiRequest({
+    tool: 'generate',
+    isAuxiliary: true,
+    execute: async (ai, patternId: string) => {
+      const imageKey = createId();
+      photoStore.addPhoto(imageKey, await ai.generateImage(patternId, pattern));
+      updateHistory((history) => setDraftImage(history, patternId, imageKey));
+      // The user can save the pattern before its picture arrives.
+      if (recordStore.getRecord('pattern', patternId)) {
+        recordStore.updateRecord('pattern', patternId, { imageKey, imageSource: 'ai' });
+      }
+    },
+  });
+  const requestFirstImage = useEffectEvent(() => {
+    if (accountValueStore.getValue(HAS_AI_CONSENT)) {
+      request.submit(pattern.id);
+    }
+  });
+  useEffect(() => requestFirstImage(), []);
+
+  return (
+    <View style={styles.frame}>
+      {request.isPending ? (
+        <ProgressCard message="Drawing a picture…" />
+      ) : (
+        <Notice message="There is no picture yet. The pattern is complete without it.">
+          <Button label="Draw the picture" variant="text" onPress={() => request.submit(pattern.id)} />
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm } });

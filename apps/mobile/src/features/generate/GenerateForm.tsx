@@ -1,0 +1,71 @@
+import { DIFFICULTY_LABELS, type GenerateInput, MAX_PROMPT_LENGTH, YARN_WEIGHT_LABELS } from '@crochet/contracts';
+import { difficultySchema } from '@crochet/pattern';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { Button } from '../../ui/Button';
+import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { AiErrorNotice } from '../ai/AiErrorNotice';
+import { RemainingUsesCaption } from '../ai/RemainingUsesCaption';
+import type { AiRequestState } from '../ai/useAiRequest';
+import { GENERATE_INPUT, getPromptError } from './generateValues';
+
+const DIFFICULTY_CHOICES = difficultySchema.options.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
+const YARN_WEIGHT_CHOICES = YARN_WEIGHT_LABELS.map((label, value) => ({ value, label }));
+
+export function GenerateForm({ request }: { request: AiRequestState<GenerateInput> }): ReactElement {
+  const [input, setInput] = useStoredValue(GENERATE_INPUT);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (getPromptError(input.prompt, true) === undefined) {
+      Keyboard.dismiss();
+      request.submit(input);
+    }
+  }
+
+  const footer = (
+    <>
+      <AiErrorNotice error={request.error} />
+      <Button label="Write my pattern" icon={Sparkles} onPress={submitForm} />
+      <RemainingUsesCaption tool="generate" />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Text color="textSecondary">
+        Say what it is, how big and in which colours. Every row is counted before you see it.
+      </Text>
+      <TextField
+        label="What would you like to make?"
+        placeholder="A palm-sized sleepy fox in rust and cream"
+        multiline
+        value={input.prompt}
+        onChangeText={(prompt) => {
+          setInput({ ...input, prompt });
+          request.reset();
+        }}
+        hint={`${input.prompt.length} of ${MAX_PROMPT_LENGTH} characters`}
+        error={getPromptError(input.prompt, isSubmitted)}
+      />
+      <ChoiceGroup
+        label="Difficulty"
+        choices={DIFFICULTY_CHOICES}
+        value={input.difficulty}
+        onChange={(difficulty) => setInput({ ...input, difficulty })}
+      />
+      <ChoiceGroup
+        label="Yarn weight"
+        choices={YARN_WEIGHT_CHOICES}
+        value={input.yarnWeight}
+        onChange={(yarnWeight) => setInput({ ...input, yarnWeight })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { PhotoAnalysis } from '@crochet/contracts';
+import { capitalize, type ConstructionType, convertTerms } from '@crochet/pattern';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { HStack, VStack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+
+const CONSTRUCTION_TITLES: Record<ConstructionType, string> = {
+  flatRows: 'Worked in flat rows',
+  rounds: 'Worked in joined rounds',
+  spiral: 'Worked in a spiral',
+};
+
+export function PhotoAnalysisCard({
+  analysis,
+  children,
+}: {
+  analysis: PhotoAnalysis;
+  children: ReactNode;
+}): ReactElement {
+  const { termsStyle } = useSettings();
+  return (
+    <Card>
+      <Heading>{CONSTRUCTION_TITLES[analysis.constructionType]}</Heading>
+      {analysis.stitches.map(({ name, confidence }, index) => {
+        const label = capitalize(convertTerms(name, 'US', termsStyle));
+        return (
+          <VStack key={index} gap="xs">
+            <HStack justify="space-between" gap="xs" wrap>
+              <Text variant="bodyBold">{label}</Text>
+              <Text color="textSecondary">{Math.round(confidence * 100)}% sure</Text>
+            </HStack>
+            <ProgressBar label={`Confidence in ${label}`} fraction={confidence} />
+          </VStack>
+        );
+      })}
+      <Text variant="caption" color="textSecondary">
+        This is the AI’s reading of one photo. The draft adds up, but may not match the original.
+      </Text>
+      {children}
+    </Card>
+  );
+}

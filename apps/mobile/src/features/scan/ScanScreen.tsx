@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../../ui/Button';
+import { DraftProgress } from '../ai/drafts/DraftProgress';
+import { DraftView } from '../ai/drafts/DraftView';
+import { useDraftHistory } from '../ai/drafts/useDraftHistory';
+import { useDraftRequest } from '../ai/drafts/useDraftRequest';
+import { PhotoAnalysisCard } from './PhotoAnalysisCard';
+import { ScanForm } from './ScanForm';
+
+export function ScanScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { files } = useServices();
+  const [photoPath, setPhotoPath] = useState<string>();
+  const [{ drafts, currentIndex }] = useDraftHistory('scan');
+  const draft = drafts[currentIndex];
+  const isSavedByEditor = useRecord('pattern', draft?.pattern.id ?? '') !== undefined;
+  const request = useDraftRequest('scan', async (ai, path: string) => {
+    const scannedDraft = await ai.scanPhoto(path);
+    setPhotoPath(undefined);
+    files.deleteFile(path);
+    return scannedDraft;
+  });
+
+  if (request.isPending) {
+    return <DraftProgress title="Working out the pattern" />;
+  }
+  if (!draft?.analysis || isSavedByEditor) {
+    return <ScanForm photoPath={photoPath} onChangePhoto={setPhotoPath} request={request} />;
+  }
+  return (
+    <DraftView tool="scan" draft={draft}>
+      <PhotoAnalysisCard analysis={draft.analysis}>
+        <Button
+          label="Edit the draft"
+          icon={Pencil}
+          variant="secondary"
+          onPress={() => navigation.navigate('PatternEditor', { pattern: draft.pattern })}
+        />
+      </PhotoAnalysisCard>
+    </DraftView>
+  );
+}
