@@ -28,7 +28,11 @@ export function InstructionLineItem({
       )}
       <VStack flex={1} gap="xs">
         <Text color={line.kind === 'row' ? 'text' : 'textSecondary'}>{line.text}</Text>
-        {isChanged && <Badge tone="warning" label="Changed" />}
+        {isChanged && (
+          <HStack>
+            <Badge tone="warning" label="Changed" />
+          </HStack>
+        )}
       </VStack>
     </HStack>
   );

@@ -24,7 +24,11 @@ function describeCounts({ consumedCount, producedCount }: TokenDefinition): stri
 }
 
 export function AiAssistedBadge(): ReactElement {
-  return <Badge tone="primary" icon={Sparkles} label="AI-assisted" />;
+  return (
+    <HStack>
+      <Badge tone="primary" icon={Sparkles} label="AI-assisted" />
+    </HStack>
+  );
 }
 
 /** Shows the model's definitions, and offers its help with the `rows` that are still unknown. */
