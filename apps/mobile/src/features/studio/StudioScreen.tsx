@@ -22,7 +22,7 @@ const TOOLS = [
   {
     tool: 'generate',
     title: 'Generate',
-    description: 'Describe an idea, and get a pattern that adds up.',
+    description: 'Turn your idea into a pattern that adds up.',
     icon: Sparkles,
     tone: 'primary',
   },

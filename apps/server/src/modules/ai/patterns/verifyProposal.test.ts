@@ -54,7 +54,12 @@ it('rejects a proposal that exceeds an input limit', () => {
 });
 
 it('computes the size from the rows, the yarn and the hook', () => {
-  expect(verifyProposal(createProposal(SQUARE)).content.finishedSize).toEqual({ widthCm: 11, lengthCm: 11.5 });
+  const blanket = createProposal(SQUARE, { category: 'blankets' });
+  expect(verifyProposal(blanket).content.finishedSize).toEqual({ widthCm: 11, lengthCm: 11.5 });
+});
+
+it('states no size for a flat piece that becomes a bag', () => {
+  expect(verifyProposal(createProposal(SQUARE, { category: 'bags' })).content.finishedSize).toBeUndefined();
 });
 
 it('computes the amount of each yarn that the rows use', () => {

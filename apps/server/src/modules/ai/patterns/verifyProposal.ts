@@ -17,6 +17,7 @@ const MAX_APPLIED_FIX_COUNT = 12;
 const MAX_STITCH_COUNT = 250_000;
 /** These concern publishing, and not whether the item can be made. */
 const IGNORED_RULES: ContentRuleName[] = ['isComplete', 'statesStitchMultiple'];
+const YARN_NOTE = 'The yarn amounts cover the crocheted stitches. Allow extra for any seams, pompoms, cords or fringe.';
 
 export interface Verification {
   /** Absent unless every row is verified. */
@@ -63,13 +64,21 @@ function applyUnambiguousFixes(content: PatternContent, remainingCount = MAX_APP
     : content;
 }
 
-function addMeasurements(content: PatternContent, proposal: PatternProposal): PatternContent {
-  const { yarnWeight, fiber, notions, pieces } = proposal;
-  // Prose does not tell the engine how pieces are joined, so only a single piece or a pair has an overall size.
-  const hasOverallSize = pieces.length === 1 && pieces.every(({ copyCount }) => copyCount <= 2);
+/** The engine does not read joins and folds from prose, so it can measure only an item that needs neither. */
+function hasOverallSize({ sections, category }: PatternContent): boolean {
+  const [section, ...otherSections] = sections.filter(({ rows }) => rows.length > 0);
+  if (!section || otherSections.length > 0 || section.copyCount > 2) {
+    return false;
+  }
+  const isUsedFlat = section.copyCount === 1 && (category === 'scarves' || category === 'blankets');
+  return section.constructionType !== 'flatRows' || isUsedFlat;
+}
+
+function addMeasurements(content: PatternContent, { yarnWeight, fiber, notions }: PatternProposal): PatternContent {
   return {
     ...content,
-    finishedSize: hasOverallSize ? measureFinishedSize(content) : undefined,
+    notes: [...new Set([...content.notes, YARN_NOTE])],
+    finishedSize: hasOverallSize(content) ? measureFinishedSize(content) : undefined,
     materials: listMaterials(content, { yarn: { weight: yarnWeight, fiber }, notions }),
   };
 }
