@@ -2,3 +2,4 @@ export * from './chart';
 export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';
 export * from './measurement';
 export * from './preview';
+export { YARN_SHADES } from './source/yarnShades';

@@ -3,6 +3,7 @@ export * from './counter';
 export * from './deriveRecordId';
 export * from './envelope';
 export * from './kinds';
+export * from './palette';
 export * from './parseRecordData';
 export * from './project';
 export * from './settings';

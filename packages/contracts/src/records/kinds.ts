@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { chatMessageSchema } from './chat';
 import { counterSchema } from './counter';
 import type { RecordEnvelope } from './envelope';
+import { paletteSchema } from './palette';
 import type { RecordDefinition } from './parseRecordData';
 import { projectPatternSchema, projectPositionSchema, projectSchema } from './project';
 import { settingsSchema } from './settings';
@@ -15,6 +16,7 @@ export const RECORD_DEFINITIONS = {
   checkpoint: { schema: checkpointSchema, parentField: 'projectId' },
   counter: { schema: counterSchema, parentField: 'projectId' },
   mistakeFlag: { schema: mistakeFlagSchema, parentField: 'projectId' },
+  palette: { schema: paletteSchema },
   pattern: { schema: patternSchema, photoField: 'imageKey' },
   progressPhoto: { schema: progressPhotoSchema, parentField: 'projectId', photoField: 'storageKey' },
   project: { schema: projectSchema },

@@ -1,5 +1,6 @@
 import { readNumber, readUnitWord } from './readRowNumbers';
 import type { Scanner } from './scanner';
+import { CM_PER_INCH } from './units';
 
 /** How many rows a reference works. */
 export type ReferenceExtent =
@@ -8,8 +9,6 @@ export type ReferenceExtent =
   | { kind: 'rows'; rowCounts: number[] }
   | { kind: 'untilRow'; rowNumber: number }
   | { kind: 'open'; lengthCm: number | null };
-
-const CM_PER_INCH = 2.54;
 
 export const STITCH_PATTERN = /(?:of|for|in) +(?:[a-z]+ )?pat(?:t|tern)?\b/y;
 const SIZE_LIST = /(?:[([][\d, -]+[)\]] *)+/y;

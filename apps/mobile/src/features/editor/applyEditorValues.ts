@@ -24,7 +24,7 @@ function toSection(values: SectionValues, original: Section | undefined, options
 function toGauge(values: EditorValues, original: Gauge | undefined): Gauge | undefined {
   const stitches = parsePositiveNumber(values.gaugeStitches);
   const rows = parsePositiveNumber(values.gaugeRows);
-  const sizeCm = parsePositiveNumber(values.gaugeSizeCm);
+  const sizeCm = parsePositiveNumber(values.gaugeSizeCm, 'cm');
   return stitches && rows && sizeCm ? { ...original, stitches, rows, sizeCm } : undefined;
 }
 
@@ -46,7 +46,7 @@ export function applyEditorValues(original: Pattern, values: EditorValues, creat
     category: values.category ?? undefined,
     difficulty: values.difficulty ?? undefined,
     yarnWeight: values.yarnWeight ?? undefined,
-    hookMm: parsePositiveNumber(values.hookMm),
+    hookMm: parsePositiveNumber(values.hookMm, 'mm'),
     gauge: toGauge(values, original.gauge),
     materials: values.materials.map((material) => ({
       ...material,

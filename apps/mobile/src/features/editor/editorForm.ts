@@ -1,3 +1,4 @@
+import { parseNumber, type Unit } from '@crochet/calculators';
 import {
   categorySchema,
   constructionTypeSchema,
@@ -9,14 +10,14 @@ import { z } from 'zod';
 
 import { creditFormSchema, creditValuesSchema } from '../patterns/patternCredit';
 
-const DECIMAL = /^\d{0,6}(?:[.,]\d*)?$/;
+const MAX_NUMBER = 999_999;
 const COPY_COUNT = /^\s*[1-9]\d{0,2}\s*$/;
 const GAUGE_FIELDS = ['gaugeStitches', 'gaugeRows', 'gaugeSizeCm'] as const;
 
-/** Accepts a decimal point or a decimal comma. Returns `undefined` unless `text` is a number above 0. */
-export function parsePositiveNumber(text: string): number | undefined {
-  const value = DECIMAL.test(text.trim()) ? Number(text.replace(',', '.')) : 0;
-  return value > 0 ? value : undefined;
+/** Returns `undefined` unless `text` is a number above 0 and at most `MAX_NUMBER`. */
+export function parsePositiveNumber(text: string, unit?: Unit): number | undefined {
+  const value = parseNumber(text, unit) ?? 0;
+  return value > 0 && value <= MAX_NUMBER ? value : undefined;
 }
 
 const materialValuesSchema = z.object({
@@ -59,20 +60,24 @@ export const editorValuesSchema = creditValuesSchema.extend({
 });
 export type EditorValues = z.infer<typeof editorValuesSchema>;
 
-const optionalNumberSchema = z
-  .string()
-  .trim()
-  .refine((text) => text === '' || parsePositiveNumber(text), 'Enter a number above 0.');
+function createOptionalNumberSchema(unit?: Unit): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => text === '' || parsePositiveNumber(text, unit), 'Enter a number above 0.');
+}
+
+const optionalNumberSchema = createOptionalNumberSchema();
 const nameSchema = z.string().trim().min(1, 'Enter a name, or remove this.');
 
 /** The rules that the values must meet to be saved. */
 export const editorFormSchema = editorValuesSchema
   .extend({
     ...creditFormSchema.shape,
-    hookMm: optionalNumberSchema,
+    hookMm: createOptionalNumberSchema('mm'),
     gaugeStitches: optionalNumberSchema,
     gaugeRows: optionalNumberSchema,
-    gaugeSizeCm: optionalNumberSchema,
+    gaugeSizeCm: createOptionalNumberSchema('cm'),
     materials: z.array(materialValuesSchema.extend({ name: nameSchema, qty: optionalNumberSchema })),
     specialStitches: z.array(specialStitchValuesSchema.extend({ name: nameSchema })),
     sections: z.array(sectionValuesSchema.extend({ copyCount: z.string().regex(COPY_COUNT, 'Enter 1 to 999.') })),

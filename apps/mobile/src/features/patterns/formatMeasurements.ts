@@ -1,16 +1,13 @@
 import type { Settings } from '@crochet/contracts';
-import { formatCount, type Gauge, type MaterialItem } from '@crochet/pattern';
+import { CM_PER_INCH, formatCount, type Gauge, type MaterialItem, METERS_PER_YARD } from '@crochet/pattern';
 
-type Units = Settings['units'];
-
-const CM_PER_INCH = 2.54;
-const METERS_PER_YARD = 0.9144;
+export type Units = Settings['units'];
 
 /** A whole or decimal number that is not the end of a fraction, a range or a pair such as "10 x 12". */
 const NUMBER = String.raw`(?<![\w/.,–-]|[x×] |to )\d{1,4}(?:[.,]\d{1,2})?`;
 const UNIT_NAMES: Record<Units, string> = { cm: String.raw`cm\b`, in: String.raw`(?:inch(?:es)?\b|ins\b|["”″])` };
 
-function roundToTenth(value: number): number {
+export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 

@@ -1,5 +1,6 @@
 import type { MaterialItem } from '../../schema/pattern';
 import { foldText } from '../foldText';
+import { METERS_PER_YARD } from '../units';
 
 const MATERIALS_HEADING =
   /^(?:(?:materials?|supplies|tools|notions)(?: (?:and|&) [a-z]+| needed| required| used| list)?|(?:what )?you(?: will|'ll)? need) *(?::|$) */;
@@ -7,7 +8,6 @@ const OTHER_HEADING =
   /^(?:[a-z]+ )?(?:abbreviations?|notes?|gauge|tension|measurements?|sizes?:?$|stitches|terms|terminology|key|level|difficulty|instructions|pattern)\b/;
 const LEADING_COUNT = /^([1-9]\d?) +(?!mm|cm|g\b|oz|ply|yd|yards|m\b|met|inch|x\b|to\b|or\b)(?=[a-z])/i;
 const TRAILING_LENGTH = /[,:] +([1-9]\d{0,4}) ?(m|met(?:er|re)s|yds?|yards)\.?$/i;
-const METERS_PER_YARD = 0.9144;
 const LIST_SEPARATOR = /[,;] +(?![^()]*\)|\d+ ?(?:m|yds?)\b)/;
 const MAX_ITEM_LENGTH = 160;
 

@@ -1,0 +1,16 @@
+export * from './formulas/gauge';
+export * from './formulas/stitchMultiple';
+export * from './formulas/tension';
+export * from './formulas/yardage';
+export { findHooksByDiameter, findHooksByName } from './hooks/findHooks';
+export type { HookSize, HookType } from './hooks/hookSizes';
+export * from './numbers/parseNumber';
+export { convertUnit, type Unit } from './numbers/units';
+export * from './palette/colors';
+export * from './palette/palette';
+export type { YarnComparison } from './yarn/compareYarns';
+export { classifySurface, estimateDrape } from './yarn/drape';
+export { FIBER_FAMILIES, type FiberFamily, parseFibers } from './yarn/fibers';
+export { getPatternYarn, listYarnRequirements, type YarnRequirement } from './yarn/patternYarn';
+export * from './yarn/rankYarns';
+export * from './yarn/yarn';
