@@ -7,6 +7,7 @@ import type { Pattern } from '@crochet/pattern';
 import sharp from 'sharp';
 
 import { DRAFT_QUALITY, FINAL_QUALITY, renderImage, type RenderQuality } from '../images/renderImage';
+import { renderVideos } from '../videos/renderVideos';
 import { MAX_SHEET_ENTRY_COUNT, writeContactSheet, type SheetEntry } from './contactSheet';
 import { formatSummary } from './formatSummary';
 import { getImageStamp, getImageState } from './imageHash';
@@ -54,3 +55,5 @@ for (let start = 0; values.sheet && start < entries.length; start += MAX_SHEET_E
   await writeContactSheet(entries.slice(start, start + MAX_SHEET_ENTRY_COUNT), sheetPath);
   console.log(sheetPath);
 }
+
+if (positionals.length === 0 && !values.draft) await renderVideos();

@@ -19,6 +19,11 @@ describe('measureFinishedSize', () => {
     expect(measureFinishedSize(createPanel())).toEqual({ widthCm: 20, lengthCm: 40 });
   });
 
+  it('uses the rows of a gauge that names no stitch', () => {
+    const pattern = { ...createPanel(), gauge: { stitches: 20, rows: 20, sizeCm: 10 } };
+    expect(measureFinishedSize(pattern)).toEqual({ widthCm: 20, lengthCm: 40 });
+  });
+
   it('measures a cowl around', () => {
     expect(measureFinishedSize(createPanel({ rows: writeTube(120, 40) }, { category: 'scarves' }))).toEqual({
       circumferenceCm: 60,

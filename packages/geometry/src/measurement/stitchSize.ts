@@ -2,6 +2,7 @@ import { BASE_STITCH_IDS, STITCHES, type BaseStitchId, type Gauge, type PatternC
 
 import { RELATIVE_HEIGHTS } from '../chart/layoutPhysicalFabric';
 import { clamp, getItem } from '../chart/numbers';
+import { findMaximum } from '../surfaces/sequences';
 import { getYarnWeight } from '../tables/yarnWeights';
 
 /** The size of one single crochet. */
@@ -52,10 +53,13 @@ export function getStitchSize(content: PatternContent): StitchSize {
   const { gauge, termsStyle } = content;
   const estimate = estimateStitchSize(content);
   if (!gauge) return estimate;
-  const stitchId = BASE_STITCH_IDS.find((id) => STITCHES[id].terms[termsStyle].abbreviation === gauge.stitchName);
-  const aspectRatio = stitchId ? (gauge.rows * getRelativeHeight(stitchId)) / gauge.stitches : estimate.aspectRatio;
+  const getAspectRatio = (id: BaseStitchId): number => (gauge.rows * getRelativeHeight(id)) / gauge.stitches;
+  // A gauge that names no plain stitch is read as the one whose proportions it matches best.
+  const stitchId =
+    BASE_STITCH_IDS.find((id) => STITCHES[id].terms[termsStyle].abbreviation === gauge.stitchName) ??
+    findMaximum(BASE_STITCH_IDS, (id) => -Math.abs(getAspectRatio(id) - estimate.aspectRatio));
   return {
     widthMm: (gauge.sizeCm * 10) / gauge.stitches,
-    aspectRatio: clamp(aspectRatio, ASPECT_RATIOS.minimum, ASPECT_RATIOS.maximum),
+    aspectRatio: clamp(getAspectRatio(stitchId), ASPECT_RATIOS.minimum, ASPECT_RATIOS.maximum),
   };
 }
