@@ -136,6 +136,20 @@ describe('as an editor', () => {
     await expect.poll(catalog.listBannerTitles).toEqual(['Tea time']);
   });
 
+  it('replaces a stitch video and restores the animation', async () => {
+    const getVideo = async () => (await catalog.server.inject('/videos/chain')).json();
+    await page.goto(`${serverUrl}/admin/#/videos/chain`);
+    await page.getByRole('spinbutton', { name: 'Step 1' }).fill('0.25');
+    await page.locator('input[type=file]').setInputFiles('content/videos/chain.mp4');
+
+    await page.getByRole('button', { name: 'Replace the video' }).click();
+    await expect.poll(getVideo).toMatchObject({ isFilmed: true, stepStartSeconds: expect.arrayContaining([0.25]) });
+    await page.getByRole('button', { name: 'Go back to the animation' }).click();
+    await page.getByRole('button', { name: 'Confirm' }).click();
+
+    await expect.poll(getVideo).toMatchObject({ isFilmed: false });
+  });
+
   it('reorders the banners', async () => {
     const patternIds = [(await catalog.createPattern()).id];
     await catalog.createCollection({ title: 'Hats', patternIds });
