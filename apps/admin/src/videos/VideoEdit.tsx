@@ -10,6 +10,7 @@ import {
   required,
   SaveButton,
   SimpleForm,
+  TextField,
   Toolbar,
   useRecordContext,
 } from 'react-admin';
@@ -31,7 +32,7 @@ export function VideoEdit(): ReactElement {
     </Toolbar>
   );
   return (
-    <Edit mutationMode="pessimistic">
+    <Edit mutationMode="pessimistic" title={<TextField source="title" variant="inherit" />}>
       <SimpleForm noValidate warnWhenUnsavedChanges toolbar={toolbar}>
         <FormLayout preview={<UploadPreview />}>
           <FormSection title="New video">
