@@ -13,8 +13,8 @@ import type { AdConsent, Ads } from '../services/Ads';
 /** Returns `null` when this build has no ad unit for the platform. */
 export function createAdMobAds(): Ads | null {
   const unitId = Platform.select({
-    ios: process.env.EXPO_PUBLIC_ADMOB_IOS_BANNER_ID as string | undefined,
-    android: process.env.EXPO_PUBLIC_ADMOB_ANDROID_BANNER_ID as string | undefined,
+    ios: process.env.EXPO_PUBLIC_ADMOB_IOS_BANNER_ID,
+    android: process.env.EXPO_PUBLIC_ADMOB_ANDROID_BANNER_ID,
   });
   if (!unitId) {
     return null;

@@ -16,8 +16,8 @@ const OPTIONS: PostHogOptions = {
 
 /** Returns `null` when this build has no project key. */
 export function createPostHogAnalytics(): Analytics | null {
-  const projectKey = process.env.EXPO_PUBLIC_POSTHOG_KEY as string | undefined;
-  const host = process.env.EXPO_PUBLIC_POSTHOG_HOST as string | undefined;
+  const projectKey = process.env.EXPO_PUBLIC_POSTHOG_KEY;
+  const host = process.env.EXPO_PUBLIC_POSTHOG_HOST;
   if (!projectKey) {
     return null;
   }

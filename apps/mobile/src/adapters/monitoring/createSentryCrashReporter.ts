@@ -16,7 +16,7 @@ const OPTIONS: ReactNativeOptions = {
 
 /** Returns `null` when this build has no DSN. */
 export function createSentryCrashReporter(): CrashReporter | null {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN as string | undefined;
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   if (!dsn) {
     return null;
   }

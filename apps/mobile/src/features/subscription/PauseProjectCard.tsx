@@ -19,7 +19,7 @@ export function PauseProjectCard({ onPaused }: { onPaused: () => void }): ReactE
   }
 
   return (
-    <Card gap="none">
+    <Card gap="xs">
       <Text variant="caption" color="textSecondary">
         Pausing is free, and keeps your place.
       </Text>

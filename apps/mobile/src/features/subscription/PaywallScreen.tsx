@@ -18,6 +18,7 @@ import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { BenefitList } from './BenefitList';
 import { describePaywallReason, type PaywallReason } from './describePaywallReason';
 import { describePlan } from './describePlan';
+import { PatternStrip } from './PatternStrip';
 import { PauseProjectCard } from './PauseProjectCard';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseNotice } from './PurchaseNotice';
@@ -69,7 +70,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: PaywallReas
         <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
       </HeaderAction>
       <ScreenTitle title={title} subtitle={message} />
-      {reason.kind === 'projects' && <PauseProjectCard onPaused={() => navigation.goBack()} />}
+      {reason.kind === 'projects' ? <PauseProjectCard onPaused={() => navigation.goBack()} /> : <PatternStrip />}
       <BenefitList />
       <PlanPicker query={plansQuery} selectedPeriod={selectedPlan?.period} onSelect={setPeriod} />
       <RestorePurchasesButton />
