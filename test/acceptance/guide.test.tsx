@@ -9,6 +9,7 @@ import { createOnlineServices, createSignedInServices } from '../support/createD
 import { setUpServer } from '../support/setUpServer';
 
 const server = setUpServer();
+const VIDEO_LABEL = /^Video of /;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 /** Queries by label, which is much faster than by role on the long list of entries. */
@@ -89,18 +90,18 @@ it('shows a free user the written steps of a Pro video, and no video', async () 
   await launchAtEntry('Picot');
   expect(screen.getByRole('button', { name: 'Watch with Pro' })).toBeVisible();
   expect(screen.getByText('Chain 3.')).toBeVisible();
-  expect(screen.queryByTestId('video')).toBeNull();
+  expect(screen.queryByLabelText(VIDEO_LABEL)).toBeNull();
 });
 
 it('plays a Pro video offline once it has been watched', async () => {
   const { services, video } = await launchAtEntry('Picot', await createSignedInServices(server, { tier: 'pro' }));
-  await screen.findByTestId('video');
+  await screen.findByLabelText(VIDEO_LABEL);
 
   act(() => services.network.setAirplaneMode(true));
   await restartApp(services);
   await openEntry('Picot');
 
-  expect(screen.getByTestId('video')).toBeVisible();
+  expect(screen.getByLabelText(VIDEO_LABEL)).toBeVisible();
   const bytes = services.files.readFile(video.props.file.replace(services.files.getUri(''), ''));
   expect(readFileSync('content/videos/picot.mp4').equals(bytes)).toBe(true);
 });
@@ -113,14 +114,14 @@ it('downloads a Pro video when the connection returns', async () => {
 
   act(() => services.network.setAirplaneMode(false));
 
-  expect(await screen.findByTestId('video')).toBeVisible();
+  expect(await screen.findByLabelText(VIDEO_LABEL)).toBeVisible();
 });
 
 it('offers another try when playback fails', async () => {
   const { video } = await launchAtEntry('Chain');
   act(() => video.props.onError());
   await pressButton('Try again');
-  expect(await screen.findByTestId('video')).toBeVisible();
+  expect(await screen.findByLabelText(VIDEO_LABEL)).toBeVisible();
 });
 
 it("plays an editor's footage, with its step times, in place of a bundled video", async () => {
@@ -135,7 +136,7 @@ it("plays an editor's footage, with its step times, in place of a bundled video"
 
 it('deletes a download that an editor has replaced', async () => {
   const { services } = await launchAtEntry('Puff stitch', await createSignedInServices(server, { tier: 'pro' }));
-  await screen.findByTestId('video');
+  await screen.findByLabelText(VIDEO_LABEL);
   const { version } = await publishFootage('puff', '0,7,15');
 
   await restartApp(services);

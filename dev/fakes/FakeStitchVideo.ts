@@ -1,8 +1,7 @@
 import type { StitchVideoProps } from '@crochet/mobile/src/services/StitchVideo';
-import { type ReactElement, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { useImperativeHandle } from 'react';
 
-/** A video whose time passes only in `advanceTime`. Pass `Component` as `services.StitchVideo`. */
+/** A video that draws nothing, and whose time passes only in `advanceTime`. */
 export class FakeStitchVideo {
   currentSeconds = 0;
   isPlaying = false;
@@ -23,7 +22,7 @@ export class FakeStitchVideo {
   }
 }
 
-function createComponent(video: FakeStitchVideo): (props: StitchVideoProps) => ReactElement {
+function createComponent(video: FakeStitchVideo): (props: StitchVideoProps) => null {
   return function StitchVideo(props) {
     video.props = props;
     useImperativeHandle(props.ref, () => ({
@@ -33,6 +32,6 @@ function createComponent(video: FakeStitchVideo): (props: StitchVideoProps) => R
         video.currentSeconds = seconds;
       },
     }));
-    return <View testID="video" />;
+    return null;
   };
 }
