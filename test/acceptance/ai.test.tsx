@@ -1,4 +1,5 @@
 import { HAS_AI_CONSENT } from '@crochet/mobile/src/features/ai/aiConsent';
+import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
 import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -246,6 +247,17 @@ describe('chat', () => {
     voiceRecorder.isMicrophoneDenied = true;
     fireEvent(button, 'pressIn');
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Hold to talk' })).not.toBeOnTheScreen());
+  });
+
+  it("brings the tracker's row along", async () => {
+    const services = await createSignedInServices(server);
+    storeProject(services, { name: 'Twig', text: TWIG_PATTERN, rowNumber: 2 });
+    await renderApp(services);
+    await openTab('Projects');
+    await pressButton('Twig');
+    await pressButton('Project menu');
+    await pressButton('Ask about this round');
+    expect(await screen.findByRole('button', { name: 'Remove the row' })).toBeVisible();
   });
 
   it('reports an answer', async () => {

@@ -3,9 +3,10 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { isRetryableError } from '../../api/ConnectionError';
 import { useAddPhoto } from '../../hooks/usePhotos';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
@@ -13,6 +14,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';
@@ -31,6 +33,7 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
   const remainingUses = useRemainingUses('chat');
   const addPhoto = useAddPhoto();
   const [storedDraft, setDraft] = useStoredValue(CHAT_DRAFT);
+  const [recordedPath, setRecordedPath] = useState<string>();
   const draft = request.isPending ? CHAT_DRAFT.defaultValue : storedDraft;
   const transcription = useAiRequest({
     tool: 'chat',
@@ -58,6 +61,11 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
     }
   }
 
+  function transcribeRecording(audioPath: string): void {
+    setRecordedPath(audioPath);
+    transcription.submit(audioPath);
+  }
+
   function sendDraft(): void {
     transcription.reset();
     request.submit(draft);
@@ -66,6 +74,9 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
   return (
     <>
       <AiErrorNotice error={transcription.error ?? request.error} />
+      {recordedPath !== undefined && isRetryableError(transcription.error) && (
+        <Button label="Try the recording again" variant="text" onPress={() => transcribeRecording(recordedPath)} />
+      )}
       <Attachments draft={draft} onChange={editDraft} />
       <TextField
         label="Your question"
@@ -87,7 +98,7 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
         />
         <VStack flex={1}>
           {features.aiTranscription && (
-            <VoiceButton isTranscribing={transcription.isPending} disabled={isBusy} onRecorded={transcription.submit} />
+            <VoiceButton isTranscribing={transcription.isPending} disabled={isBusy} onRecorded={transcribeRecording} />
           )}
         </VStack>
         <IconButton
