@@ -35,8 +35,11 @@ export function AiConsentScreen(): ReactElement {
   const [, setHasConsent] = useStoredValue(HAS_AI_CONSENT);
 
   function saveAnswer(hasConsent: boolean): void {
-    setHasConsent(hasConsent);
-    navigation.goBack();
+    // The second tap of a double tap must not also close the screen below.
+    if (navigation.isFocused()) {
+      setHasConsent(hasConsent);
+      navigation.goBack();
+    }
   }
 
   const footer = (

@@ -21,8 +21,8 @@ interface AiRequest {
 
 interface Context {
   /** The latest request, until it succeeds. */
-  request?: AiRequest;
-  error?: unknown;
+  request: AiRequest | undefined;
+  error: unknown;
 }
 
 const getRequest = ({ context }: { context: Context }): AiRequest | undefined => context.request;
@@ -51,7 +51,7 @@ export const aiRequestMachine = setup({
   },
 }).createMachine({
   id: 'aiRequest',
-  context: {},
+  context: { request: undefined, error: undefined },
   initial: 'ready',
   states: {
     ready: {
