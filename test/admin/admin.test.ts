@@ -69,6 +69,23 @@ describe('as an editor', () => {
     await page.addInitScript((json) => localStorage.setItem('editorSession', json), JSON.stringify(session));
   });
 
+  it('removes a reported AI answer after its review', async () => {
+    const { accessToken } = await createUserSession(catalog.server.context);
+    await catalog.server.inject({
+      method: 'POST',
+      url: '/ai/reports',
+      headers: { authorization: `Bearer ${accessToken}` },
+      payload: { tool: 'chat', reason: 'incorrect', answer: 'Use <b>two</b> needles.' },
+    });
+    await page.goto(`${serverUrl}/admin/#/reports`);
+    const row = page.getByRole('row', { name: 'Use <b>two</b> needles.' });
+
+    await row.getByRole('button', { name: 'Reviewed' }).click();
+    await page.getByRole('button', { name: 'Confirm' }).click();
+
+    await expectText(page.getByRole('main')).toContain('No reported answers are waiting');
+  });
+
   it('names a wrong row while the editor types', async () => {
     await openPattern();
 

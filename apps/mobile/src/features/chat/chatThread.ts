@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { ValueKey } from '../../storage/ValueStore';
 
 /** An account has one thread, on all of its devices. */
-export const THREAD_ID = deriveRecordId('chatMessage', 'thread');
+const THREAD_ID = deriveRecordId('chatMessage', 'thread');
 
 const chatDraftSchema = chatMessageSchema.pick({ imageKey: true, rowContext: true }).extend({ text: z.string() });
 export type ChatDraft = z.infer<typeof chatDraftSchema>;

@@ -14,6 +14,7 @@ import { Card } from '../../ui/Card';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
 import { ListItem } from '../../ui/ListItem';
 import { Text } from '../../ui/Text';
+import { AskAboutRowItem } from '../chat/AskAboutRowItem';
 import { ProjectActionsSheet } from '../projects/ProjectActionsSheet';
 import { type Cursor, getRowAnchor, getSectionCopyKey } from './position/cursor';
 import type { TapUnit } from './position/focus';
@@ -84,6 +85,7 @@ export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetP
         {pattern && (
           <ListItem title={`Correct this ${rowId === null ? 'step' : noun}`} icon={PencilLine} onPress={openEditor} />
         )}
+        <AskAboutRowItem cursor={cursor} onClose={onClose} />
         {PROJECT_LINKS.map(({ routeName, title, icon }) => (
           <ListItem key={routeName} title={title} icon={icon} onPress={() => openLink(routeName)} />
         ))}
