@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAccountManager } from '../../hooks/useAccount';
+import { useWaitForFocus } from '../../hooks/useWaitForFocus';
 
 /**
  * Returns a function that resolves to whether the user is signed in. If they are not, it first opens Sign-in with
@@ -8,18 +9,15 @@ import { useAccountManager } from '../../hooks/useAccount';
  */
 export function useRequireAccount(): (reason: string) => Promise<boolean> {
   const navigation = useNavigation();
+  const waitForFocus = useWaitForFocus();
   const { authSession } = useAccountManager();
   const isSignedIn = (): boolean => authSession.getState().status === 'signedIn';
-  return (reason) => {
+  return async (reason) => {
     if (isSignedIn()) {
-      return Promise.resolve(true);
+      return true;
     }
-    return new Promise((resolve) => {
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        resolve(isSignedIn());
-      });
-      navigation.navigate('SignIn', { reason });
-    });
+    navigation.navigate('SignIn', { reason });
+    await waitForFocus();
+    return isSignedIn();
   };
 }

@@ -7,6 +7,7 @@ import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { useWaitForFocus } from '../../hooks/useWaitForFocus';
 import { useRequireAccount } from '../account/useRequireAccount';
 import { HAS_AI_CONSENT } from './aiConsent';
 
@@ -16,6 +17,7 @@ import { HAS_AI_CONSENT } from './aiConsent';
  */
 export function useAuthorizeAi(): () => Promise<boolean> {
   const navigation = useNavigation();
+  const waitForFocus = useWaitForFocus();
   const { network } = useServices();
   const { accountValueStore } = useStores();
   const { features } = useRemoteConfig();
@@ -23,14 +25,10 @@ export function useAuthorizeAi(): () => Promise<boolean> {
   const isProWithoutAccount = useAuthState().status === 'local' && hasProAccess(tier);
   const requireAccount = useRequireAccount();
 
-  function requestConsent(): Promise<boolean> {
-    return new Promise((resolve) => {
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        resolve(accountValueStore.getValue(HAS_AI_CONSENT));
-      });
-      navigation.navigate('AiConsent');
-    });
+  async function requestConsent(): Promise<boolean> {
+    navigation.navigate('AiConsent');
+    await waitForFocus();
+    return accountValueStore.getValue(HAS_AI_CONSENT);
   }
 
   return async () => {

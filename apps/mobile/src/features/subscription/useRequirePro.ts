@@ -1,6 +1,7 @@
 import { hasProAccess } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 
+import { useWaitForFocus } from '../../hooks/useWaitForFocus';
 import type { PaywallReason } from './describePaywallReason';
 import { usePurchaseManager } from './usePurchaseManager';
 
@@ -10,19 +11,16 @@ import { usePurchaseManager } from './usePurchaseManager';
  */
 export function useRequirePro(): (reason: PaywallReason) => Promise<boolean> {
   const navigation = useNavigation();
+  const waitForFocus = useWaitForFocus();
   const purchaseManager = usePurchaseManager();
   const isPro = (): boolean => hasProAccess(purchaseManager.getTier());
-  return (reason) => {
+  return async (reason) => {
     // The second tap of a double tap finds the screen unfocused, and must not continue the action a second time.
     if (isPro() || !navigation.isFocused()) {
-      return Promise.resolve(isPro());
+      return isPro();
     }
-    return new Promise((resolve) => {
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        resolve(isPro());
-      });
-      navigation.navigate('Paywall', { reason });
-    });
+    navigation.navigate('Paywall', { reason });
+    await waitForFocus();
+    return isPro();
   };
 }
