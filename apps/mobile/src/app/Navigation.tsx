@@ -15,6 +15,7 @@ import { projectScreens } from '../features/projects/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { studioScreens } from '../features/studio/screens';
 import { subscriptionScreens } from '../features/subscription/screens';
+import { toolScreens } from '../features/tools/screens';
 import { trackerScreens } from '../features/tracker/screens';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -43,6 +44,7 @@ const RootStack = createNativeStackNavigator({
     ...settingsScreens,
     ...studioScreens,
     ...subscriptionScreens,
+    ...toolScreens,
     ...trackerScreens,
   },
 });

@@ -3,12 +3,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { HomeScreen } from '../features/home/HomeScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { ProjectsScreen } from '../features/projects/ProjectsScreen';
 import { StudioScreen } from '../features/studio/StudioScreen';
+import { ToolsScreen } from '../features/tools/ToolsScreen';
 import { DARK_COLORS, LIGHT_COLORS } from '../ui/theme';
 
 function createTabOptions(title: string, Glyph: LucideIcon): BottomTabNavigationOptions {
@@ -31,5 +33,6 @@ export const Tabs = createBottomTabNavigator({
     Library: { screen: LibraryScreen, options: createTabOptions('Library', BookOpen) },
     Studio: { screen: StudioScreen, options: createTabOptions('AI Studio', Sparkles) },
     Projects: { screen: ProjectsScreen, options: createTabOptions('Projects', Layers) },
+    Tools: { screen: ToolsScreen, options: createTabOptions('Tools', Ruler) },
   },
 });

@@ -1,3 +1,5 @@
+import { findMaximum } from '@crochet/geometry/model';
+
 import { HOOK_SIZES, type HookSize, type HookType } from './hookSizes';
 
 /** Labels round 3.125 mm to 3.12 or 3.13. */
@@ -32,11 +34,19 @@ export function findHooksByName(name: string, system: 'us' | 'uk', type: HookTyp
   return HOOK_SIZES[type].filter((hook) => parts.every((part) => splitName(hook[system] ?? '').includes(part)));
 }
 
-/** Returns the next common size. Below the regular hooks it continues with the diameters of the steel ones. */
-export function findAdjacentHook(mm: number, direction: 'up' | 'down'): HookSize | undefined {
+/** Below the regular hooks, the list continues with the diameters of the steel ones. */
+function listCommonHooks(): HookSize[] {
   const regularHooks = HOOK_SIZES.regular.filter(({ isUncommon }) => !isUncommon);
   const thinHooks = HOOK_SIZES.steel.filter((steel) => regularHooks.every((regular) => steel.mm < regular.mm));
-  const hooks = [...thinHooks.map((hook) => ({ mm: hook.mm })), ...regularHooks];
+  return [...thinHooks.map(({ mm }) => ({ mm })), ...regularHooks];
+}
+
+export function findNearestHook(mm: number): HookSize {
+  return findMaximum(listCommonHooks(), (hook) => -Math.abs(hook.mm - mm));
+}
+
+export function findAdjacentHook(mm: number, direction: 'up' | 'down'): HookSize | undefined {
+  const hooks = listCommonHooks();
   return direction === 'up'
     ? hooks.find((hook) => hook.mm > mm + DIAMETER_TOLERANCE_MM)
     : hooks.findLast((hook) => hook.mm < mm - DIAMETER_TOLERANCE_MM);

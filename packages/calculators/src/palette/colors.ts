@@ -12,6 +12,7 @@ export const HARMONIES = ['analogous', 'complementary', 'split-complementary', '
 export type Harmony = (typeof HARMONIES)[number];
 
 const HEX_CODE = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/i;
+const SHADOW_DARKNESS = 0.12;
 
 /** Returns "#aabbcc" for "#AABBCC", "aabbcc" or "abc", and `undefined` for anything else. */
 export function parseHexCode(text: string): string | undefined {
@@ -42,4 +43,9 @@ export function listHarmonyHues(baseHex: string, harmony: Harmony): number[] {
   const base = colord(baseHex);
   const colors = harmony === 'monochrome' ? [] : base.harmonies(harmony);
   return [...new Set([base, ...colors].map((color) => color.hue()))];
+}
+
+/** Returns the color of the shadow between stitches of `hex`. */
+export function darkenColor(hex: string): string {
+  return colord(hex).darken(SHADOW_DARKNESS).desaturate(SHADOW_DARKNESS).toHex();
 }

@@ -15,6 +15,8 @@ export const yarnProfileSchema = z.object({
   /** The hook of `crochetGauge`. */
   hookMm: optionalAmountSchema,
   texture: z.string().optional(),
+  /** The fields that a language model supplied, and that were not checked against a source. */
+  modelLabelledFields: z.array(z.string()).optional(),
 });
 export type YarnProfile = z.infer<typeof yarnProfileSchema>;
 export type Fiber = YarnProfile['fibers'][number];
@@ -27,8 +29,6 @@ export interface CatalogYarn extends YarnProfile {
   /** The latest year in which a source lists it for sale. */
   lastSeenYear?: number;
   sources: string[];
-  /** The fields that a language model supplied, and that were not checked against a source. */
-  modelLabelledFields: string[];
 }
 
 export function getYarnName({ brand, line }: CatalogYarn): string {

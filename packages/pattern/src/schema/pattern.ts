@@ -89,7 +89,7 @@ export type PatternContent = z.infer<typeof patternContentSchema>;
 
 export const patternSchema = patternContentSchema.extend({
   id: z.uuid(),
-  source: z.enum(['curated', 'generated', 'scanned', 'imported', 'manual']),
+  source: z.enum(['curated', 'generated', 'scanned', 'imported', 'manual', 'resized']),
   imageKey: z.string().optional(),
   imageSource: z.enum(['rendered', 'photo', 'ai']).optional(),
   /** The estimated time to make a library pattern. */

@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
+import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { COUNTING_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -16,6 +18,7 @@ import { CounterSheet } from './CounterSheet';
 /** A counter with its buttons. Its value opens the form. */
 export const CounterCard = memo(function CounterCard({ counter }: { counter: TypedRecord<'counter'> }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
+  const [valueBeforeReset, setValueBeforeReset] = useState<number | null>(null);
   const { haptics } = useServices();
   const { recordStore } = useStores();
   const { label, value, step } = counter.data;
@@ -25,41 +28,63 @@ export const CounterCard = memo(function CounterCard({ counter }: { counter: Typ
     const storedValue = recordStore.getRecord('counter', counter.id)?.data.value ?? value;
     recordStore.updateRecord('counter', counter.id, { value: Math.max(0, storedValue + amount) });
     haptics.playFeedback('light');
+    setValueBeforeReset(null);
+  }
+
+  function resetValue(): void {
+    recordStore.updateRecord('counter', counter.id, { value: 0 });
+    setValueBeforeReset(value);
+    setIsEditing(false);
+  }
+
+  function undoReset(previousValue: number): void {
+    recordStore.updateRecord('counter', counter.id, { value: previousValue });
+    setValueBeforeReset(null);
   }
 
   return (
     <Card gap="none" style={styles.card}>
-      <IconButton
-        icon={Minus}
-        label={`${label}: subtract ${step}`}
-        size={COUNTING_TARGET_SIZE}
-        disabled={value === 0}
-        onPress={() => addToValue(-step)}
-      />
-      <Touchable
-        label={`${label}: ${value}`}
-        accessibilityHint="Edits this counter"
-        aria-live="polite"
-        onPress={() => setIsEditing(true)}
-        style={styles.value}
-      >
-        <Text variant="title">{value}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {label}
-        </Text>
-      </Touchable>
-      <IconButton
-        icon={Plus}
-        label={`${label}: add ${step}`}
-        size={COUNTING_TARGET_SIZE}
-        onPress={() => addToValue(step)}
-      />
-      {isEditing && <CounterSheet counter={counter} onClose={() => setIsEditing(false)} />}
+      <HStack gap="none">
+        <IconButton
+          icon={Minus}
+          label={`${label}: subtract ${step}`}
+          size={COUNTING_TARGET_SIZE}
+          disabled={value === 0}
+          onPress={() => addToValue(-step)}
+        />
+        <Touchable
+          label={`${label}: ${value}`}
+          accessibilityHint="Edits this counter"
+          aria-live="polite"
+          onPress={() => setIsEditing(true)}
+          style={styles.value}
+        >
+          <Text variant="title">{value}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {label}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={Plus}
+          label={`${label}: add ${step}`}
+          size={COUNTING_TARGET_SIZE}
+          onPress={() => addToValue(step)}
+        />
+      </HStack>
+      {valueBeforeReset !== null && value === 0 && (
+        <Button
+          label="Undo reset"
+          accessibilityLabel={`${label}: undo reset`}
+          variant="text"
+          onPress={() => undoReset(valueBeforeReset)}
+        />
+      )}
+      {isEditing && <CounterSheet counter={counter} onReset={resetValue} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  card: { padding: 0 },
   value: { flex: 1, alignItems: 'center' },
 });

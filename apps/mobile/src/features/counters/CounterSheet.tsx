@@ -14,13 +14,15 @@ interface CounterSheetProps {
   counter?: TypedRecord<'counter'>;
   /** The project of a new counter; absent for a standalone one. */
   projectId?: string;
+  /** Offered while the count is above 0 and the form has no other change. */
+  onReset?: () => void;
   onClose: () => void;
 }
 
-export function CounterSheet({ counter, projectId, onClose }: CounterSheetProps): ReactElement {
+export function CounterSheet({ counter, projectId, onReset, onClose }: CounterSheetProps): ReactElement {
   const { recordStore } = useStores();
   const { label = '', value = 0, step = 1 } = counter?.data ?? {};
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(counterFormSchema),
     defaultValues: { label, value: String(value), step: String(step) },
   });
@@ -52,9 +54,7 @@ export function CounterSheet({ counter, projectId, onClose }: CounterSheetProps)
       <FormTextField control={control} name="value" label="Count" keyboardType="number-pad" selectTextOnFocus />
       <FormTextField control={control} name="step" label="Each tap adds" keyboardType="number-pad" selectTextOnFocus />
       <Button label="Save counter" onPress={() => void saveCounter()} />
-      {value > 0 && (
-        <Button label="Set count to 0" variant="text" onPress={() => setValue('value', '0', { shouldDirty: true })} />
-      )}
+      {onReset && value > 0 && !formState.isDirty && <Button label="Reset to 0" variant="text" onPress={onReset} />}
     </FormSheet>
   );
 }

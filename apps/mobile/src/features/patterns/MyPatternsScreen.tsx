@@ -5,6 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import FileText from 'lucide-react-native/icons/file-text';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Scaling from 'lucide-react-native/icons/scaling';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -27,6 +28,7 @@ const SOURCE_ICONS: Record<Pattern['source'], LucideIcon> = {
   scanned: ScanLine,
   imported: FileText,
   manual: PencilLine,
+  resized: Scaling,
 };
 
 export function MyPatternsScreen(): ReactElement {

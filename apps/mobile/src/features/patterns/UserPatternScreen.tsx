@@ -12,6 +12,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/Sheet';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { usePatternLock } from '../library/usePatternLock';
+import { LockedPattern } from './LockedPattern';
 import { MissingPattern } from './MissingPattern';
 import { OriginalLinks } from './OriginalLinks';
 import { PatternView } from './PatternView';
@@ -22,6 +24,7 @@ export function UserPatternScreen({ route }: StaticScreenProps<{ patternId: stri
   const navigation = useNavigation();
   const { toasts } = useServices();
   const { recordStore } = useStores();
+  const { isLocked, requestUnlock } = usePatternLock();
   const pattern = useRecord('pattern', patternId)?.data;
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -38,17 +41,23 @@ export function UserPatternScreen({ route }: StaticScreenProps<{ patternId: stri
     <>
       <HeaderAction>
         <HStack gap="none">
-          <IconButton
-            icon={Pencil}
-            label="Edit pattern"
-            onPress={() => navigation.navigate('PatternEditor', { pattern })}
-          />
+          {!isLocked(pattern) && (
+            <IconButton
+              icon={Pencil}
+              label="Edit pattern"
+              onPress={() => navigation.navigate('PatternEditor', { pattern })}
+            />
+          )}
           <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirmingDeletion(true)} />
         </HStack>
       </HeaderAction>
-      <PatternView pattern={pattern} image={<UserPatternImage pattern={pattern} />}>
-        <OriginalLinks pattern={pattern} />
-      </PatternView>
+      {isLocked(pattern) ? (
+        <LockedPattern title={pattern.title} onUnlock={requestUnlock} />
+      ) : (
+        <PatternView pattern={pattern} image={<UserPatternImage pattern={pattern} />}>
+          <OriginalLinks pattern={pattern} />
+        </PatternView>
+      )}
       {isConfirmingDeletion && (
         <Sheet title="Delete this pattern?" onClose={() => setIsConfirmingDeletion(false)}>
           <Text>You can restore it for 30 days. Projects that you started from it keep their own copy.</Text>

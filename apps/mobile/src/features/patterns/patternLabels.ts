@@ -8,6 +8,7 @@ export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   scanned: 'Scanned with AI',
   imported: 'Imported',
   manual: 'Written by you',
+  resized: 'Resized',
 };
 
 export function formatSpecialStitchName({ name, abbreviation }: SpecialStitch): string {

@@ -1,0 +1,84 @@
+import { convertHexToHsl, convertHslToHex, type HslColor, parseHexCode } from '@crochet/calculators';
+import { YARN_SHADES } from '@crochet/geometry';
+import { capitalize } from '@crochet/pattern';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/Button';
+import { FormSheet } from '../../ui/FormSheet';
+import { HStack, VStack } from '../../ui/Stack';
+import { TextField } from '../../ui/TextField';
+import { Touchable } from '../../ui/Touchable';
+import { ChannelSlider } from './ChannelSlider';
+import { Swatch } from './Swatch';
+
+interface ColorPickerSheetProps {
+  initialHex: string;
+  onSelect: (hex: string) => void;
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
+const MAX_CODE_LENGTH = 9;
+
+export function ColorPickerSheet({ initialHex, onSelect, onDelete, onClose }: ColorPickerSheetProps): ReactElement {
+  const [code, setCode] = useState(initialHex.toUpperCase());
+  // Held beside the code, since a grey's code has no hue for the slider to return to.
+  const [hsl, setHsl] = useState(() => convertHexToHsl(initialHex));
+  const hex = parseHexCode(code);
+
+  function changeCode(text: string): void {
+    const typedHex = parseHexCode(text);
+    setCode(text);
+    setHsl(typedHex === undefined ? hsl : convertHexToHsl(typedHex));
+  }
+
+  function changeHsl(next: HslColor): void {
+    setHsl(next);
+    setCode(convertHslToHex(next).toUpperCase());
+  }
+
+  function selectColor(): void {
+    onSelect(hex ?? initialHex);
+    onClose();
+  }
+
+  return (
+    <FormSheet title="Choose a colour" noun="colour" isDirty={hex !== initialHex} onDelete={onDelete} onClose={onClose}>
+      <HStack gap="lg" align="flex-start">
+        <Swatch hex={hex ?? convertHslToHex(hsl)} size={72} />
+        <VStack flex={1}>
+          <TextField
+            label="Colour code"
+            value={code}
+            onChangeText={changeCode}
+            error={hex === undefined ? 'Enter a code such as #A84A32.' : undefined}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={MAX_CODE_LENGTH}
+          />
+        </VStack>
+      </HStack>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" aria-label="Yarn shades">
+        {Object.entries(YARN_SHADES).map(([name, shadeHex]) => (
+          <Touchable
+            key={name}
+            label={capitalize(name)}
+            onPress={() => changeCode(shadeHex.toUpperCase())}
+            style={styles.shade}
+          >
+            <Swatch hex={shadeHex} size={36} />
+          </Touchable>
+        ))}
+      </ScrollView>
+      <VStack gap="none">
+        <ChannelSlider label="Hue" channel="h" hsl={hsl} onChange={changeHsl} />
+        <ChannelSlider label="Saturation" channel="s" hsl={hsl} onChange={changeHsl} />
+        <ChannelSlider label="Lightness" channel="l" hsl={hsl} onChange={changeHsl} />
+      </VStack>
+      <Button label="Use this colour" disabled={hex === undefined} onPress={selectColor} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ shade: { alignItems: 'center' } });

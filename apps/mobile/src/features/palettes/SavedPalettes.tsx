@@ -1,0 +1,86 @@
+import type { TypedRecord } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStores } from '../../hooks/useStores';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { ListItem } from '../../ui/ListItem';
+import { Sheet } from '../../ui/Sheet';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
+import { PatternTopic } from '../patterns/PatternTopic';
+
+type Palette = TypedRecord<'palette'>;
+
+export function SavedPalettes({
+  palettes,
+  onOpen,
+}: {
+  palettes: readonly Palette[];
+  onOpen: (palette: Palette) => void;
+}): ReactElement {
+  const { recordStore } = useStores();
+  const [paletteToDelete, setPaletteToDelete] = useState<Palette | null>(null);
+  const sortedPalettes = [...palettes].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+
+  function deletePalette({ id }: Palette): void {
+    recordStore.deleteRecord('palette', id);
+    setPaletteToDelete(null);
+  }
+
+  return (
+    <PatternTopic title="Saved palettes">
+      <Card>
+        {palettes.length === 0 && <Text color="textSecondary">Tap Save palette to keep your colours here.</Text>}
+        {sortedPalettes.map((palette) => (
+          <HStack key={palette.id} gap="none">
+            <VStack flex={1}>
+              <ListItem
+                title={palette.data.name}
+                description={formatCount(palette.data.colors.length, 'colour')}
+                leading={<Thumbnail hexes={palette.data.colors} />}
+                trailing={null}
+                onPress={() => onOpen(palette)}
+              />
+            </VStack>
+            <IconButton
+              icon={Trash}
+              label={`Delete ${palette.data.name}`}
+              onPress={() => setPaletteToDelete(palette)}
+            />
+          </HStack>
+        ))}
+      </Card>
+      {paletteToDelete && (
+        <Sheet title={`Delete ${paletteToDelete.data.name}?`} onClose={() => setPaletteToDelete(null)}>
+          <Button label="Delete palette" variant="destructive" onPress={() => deletePalette(paletteToDelete)} />
+        </Sheet>
+      )}
+    </PatternTopic>
+  );
+}
+
+function Thumbnail({ hexes }: { hexes: string[] }): ReactElement {
+  return (
+    <View style={styles.thumbnail}>
+      {hexes.map((hex, index) => (
+        <View key={index} style={{ flex: 1, backgroundColor: hex }} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    flexDirection: 'row',
+    width: 72,
+    height: MIN_TARGET_SIZE,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+});

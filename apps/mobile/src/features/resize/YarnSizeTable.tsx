@@ -1,0 +1,53 @@
+import { listYarnRequirements, listYarnSizes } from '@crochet/calculators';
+import { getYarnWeight } from '@crochet/geometry';
+import type { PatternContent } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { listPatternFacts } from '../patterns/listPatternFacts';
+import { PatternTopic } from '../patterns/PatternTopic';
+import { formatPercentage, formatYarnLength } from '../tools/describeResults';
+
+/** The size that the unchanged rows give in each yarn weight. */
+export function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactElement {
+  const { units } = useSettings();
+  const totalMeters = listYarnRequirements(pattern).reduce((sum, { meters }) => sum + meters, 0);
+  return (
+    <PatternTopic title="Same rows, different yarn">
+      <Card gap="lg">
+        {listYarnSizes(pattern).map(({ yarnWeight, hookMm, scale, finishedSize, isOriginal }) => {
+          const color = isOriginal ? 'primary' : 'text';
+          const sizeLines = listPatternFacts({ finishedSize }, units).map(({ label, value }) => `${label} ${value}`);
+          return (
+            <HStack key={yarnWeight} accessible align="flex-start">
+              <VStack flex={4} gap="none">
+                <Text variant="bodyBold" color={color}>
+                  {getYarnWeight(yarnWeight).commonName}
+                </Text>
+                <Text variant="caption" color="textSecondary">
+                  {`${hookMm} mm hook`}
+                  {totalMeters > 0 && `\n${formatYarnLength(totalMeters * scale, units)} of yarn`}
+                </Text>
+              </VStack>
+              <VStack flex={3} gap="none">
+                <Text variant="bodyBold" color={color} align="right">
+                  {isOriginal ? 'As written' : formatPercentage(scale)}
+                </Text>
+                <Text variant="caption" color="textSecondary" align="right">
+                  {sizeLines.join('\n')}
+                </Text>
+              </VStack>
+            </HStack>
+          );
+        })}
+      </Card>
+      <Text variant="caption" color="textSecondary">
+        {pattern.yarnWeight === undefined && 'The pattern names no yarn weight, so worsted is assumed. '}
+        These are estimates. Choose eyes, buttons and other trims to match the new size.
+      </Text>
+    </PatternTopic>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Dimensions, ResizedPattern, ResizeErrorCode, ResizePlan, ResizeTarget } from '@crochet/calculators';
+
+import { formatLength, type Units } from '../patterns/formatMeasurements';
+import { formatPercentage, joinSentences, type ResultText } from '../tools/describeResults';
+
+export const RESIZE_ERROR_MESSAGES: Record<ResizeErrorCode, string> = {
+  shaped: 'This piece is shaped stitch by stitch, so new counts would change its shape.',
+  fixedDesign: 'Some of its stitches have a fixed place in the design, so its rows cannot be rewritten safely.',
+  dependentPiece: 'Its parts are made to fit each other, so its rows cannot be rewritten safely.',
+  unverified:
+    'Some rows do not add up or could not be checked, so new counts could be wrong. Check errors shows which.',
+  hasSizes: 'It already comes in several sizes. Choose yours in Edit pattern.',
+  sizeUnavailable:
+    'The rows do not work out at this size. Try one closer to the original, or change the yarn and hook.',
+};
+
+const DIMENSION_WORDS = { widthCm: 'wide', circumferenceCm: 'around', lengthCm: 'long', heightCm: 'tall' };
+/** A smaller difference is within what blocking changes. */
+const NOTABLE_DIFFERENCE = 0.03;
+
+export function describeDimensions(
+  { widthCm, lengthCm }: Dimensions,
+  { original: { fields } }: ResizePlan,
+  units: Units,
+): string {
+  const width = `${formatLength(widthCm, units)} ${DIMENSION_WORDS[fields.width]}`;
+  return lengthCm === undefined
+    ? width
+    : `${width} and ${formatLength(lengthCm, units)} ${DIMENSION_WORDS[fields.length]}`;
+}
+
+function isNotablyDifferent(actual = 0, expected = actual): boolean {
+  return Math.abs(actual - expected) > NOTABLE_DIFFERENCE * expected;
+}
+
+export function describeResized(
+  resized: ResizedPattern,
+  target: ResizeTarget,
+  plan: ResizePlan,
+  units: Units,
+): ResultText {
+  const { widthCm, lengthCm, yarnScale } = resized;
+  const isRounded = isNotablyDifferent(widthCm, target.widthCm) || isNotablyDifferent(lengthCm, target.lengthCm);
+  const yarnChange = `${formatPercentage(yarnScale - 1)} ${yarnScale > 1 ? 'more' : 'less'}`;
+  return {
+    headline: describeDimensions({ widthCm, lengthCm: undefined }, plan, units),
+    sentence: joinSentences(
+      `It will be about ${describeDimensions(resized, plan, units)}${isRounded ? ', the nearest size that keeps its repeats whole' : ''}.`,
+      `It takes about ${isNotablyDifferent(yarnScale, 1) ? yarnChange : 'the same amount of'} yarn.`,
+    ),
+  };
+}

@@ -1,0 +1,140 @@
+import { FIBER_FAMILIES, type FiberFamily, getYarnName, listYarnRequirements, rankYarns } from '@crochet/calculators';
+import type { PatternContent } from '@crochet/pattern';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import type { Units } from '../patterns/formatMeasurements';
+import { FieldGroup, NumberField } from '../tools/NumberField';
+import { YARN_UNITS } from '../tools/numberFields';
+import { useToolForm } from '../tools/useToolForm';
+import { summarizeYarn } from './describeYarn';
+import { createAmountForm } from './labelForm';
+import { loadYarnCatalog } from './loadYarnCatalog';
+import { type OriginalYarn, YARN_FILTERS } from './originalYarn';
+import { SuggestionCard } from './SuggestionCard';
+import { YarnDataCredit } from './YarnDataCredit';
+
+interface SuggestionListProps {
+  original: OriginalYarn;
+  pattern: PatternContent | undefined;
+  onChangeOriginal: () => void;
+}
+
+const PAGE_SIZE = 5;
+const FIBER_LABELS: Record<FiberFamily, string> = {
+  cotton: 'Cotton or linen',
+  wool: 'Wool',
+  acrylic: 'Acrylic',
+  polyester: 'Polyester or nylon',
+  hair: 'Alpaca or mohair',
+  silky: 'Bamboo or silk',
+};
+
+export function SuggestionList({ original, pattern, onChangeOriginal }: SuggestionListProps): ReactElement {
+  const [filters, setFilters] = useStoredValue(YARN_FILTERS);
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { control, input, units } = useToolForm(
+    useCallback((formUnits: Units) => createAmountForm(formUnits, !pattern), [pattern]),
+  );
+  const suggestions = useMemo(
+    () => rankYarns(original.profile, loadYarnCatalog(), { ...filters, excludedName: original.name }),
+    [original, filters],
+  );
+  const patternRequirements = pattern ? listYarnRequirements(pattern) : [];
+  const requirements = input?.amount ? [{ name: 'In all', meters: input.amount }] : patternRequirements;
+  const { fiberFamily, isWoolFree, isMachineWashable } = filters;
+
+  return (
+    <Screen>
+      <Card tone="primary">
+        <HStack>
+          <VStack accessible flex={1} gap="none">
+            <Text variant="bodyBold">{original.name}</Text>
+            <Text variant="caption">{summarizeYarn(original.profile, units)}</Text>
+          </VStack>
+          <Button
+            label="Change"
+            accessibilityLabel="Change the yarn to replace"
+            variant="text"
+            onPress={onChangeOriginal}
+          />
+        </HStack>
+      </Card>
+      {patternRequirements.length === 0 && (
+        <FieldGroup>
+          <NumberField
+            control={control}
+            name="amount"
+            label="Yarn your project needs"
+            unit={YARN_UNITS[units]}
+            placeholder="Optional, to count the balls"
+          />
+        </FieldGroup>
+      )}
+      <VStack gap="sm">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fibers}
+          contentContainerStyle={styles.fiberContent}
+        >
+          {[undefined, ...FIBER_FAMILIES].map((family) => (
+            <Chip
+              key={family ?? 'any'}
+              role="radio"
+              label={family ? FIBER_LABELS[family] : 'Any fibre'}
+              isSelected={family === fiberFamily}
+              onPress={() => setFilters({ ...filters, fiberFamily: family })}
+            />
+          ))}
+        </ScrollView>
+        <HStack gap="sm" wrap>
+          <Chip
+            role="checkbox"
+            label="No wool"
+            isSelected={isWoolFree}
+            onPress={() => setFilters({ ...filters, isWoolFree: !isWoolFree })}
+          />
+          <Chip
+            role="checkbox"
+            label="Machine washable"
+            isSelected={isMachineWashable}
+            onPress={() => setFilters({ ...filters, isMachineWashable: !isMachineWashable })}
+          />
+        </HStack>
+      </VStack>
+      {suggestions.length === 0 && (
+        <Notice message="No yarn of a similar weight passes these filters.">
+          <Button label="Clear the filters" variant="text" onPress={() => setFilters({})} />
+        </Notice>
+      )}
+      {suggestions.slice(0, shownCount).map((suggestion) => (
+        <SuggestionCard
+          key={getYarnName(suggestion.yarn)}
+          suggestion={suggestion}
+          requirements={requirements}
+          units={units}
+        />
+      ))}
+      {suggestions.length > shownCount && (
+        <Button label="Show more" variant="secondary" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+      )}
+      <YarnDataCredit />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fibers: { marginHorizontal: -SPACING.screen },
+  fiberContent: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
+});

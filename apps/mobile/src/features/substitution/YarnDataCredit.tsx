@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { HStack, VStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+const LINKS = {
+  'temperature-blanket.com': 'https://temperature-blanket.com',
+  'CC BY 4.0': 'https://creativecommons.org/licenses/by/4.0/',
+};
+
+export function YarnDataCredit(): ReactElement {
+  const openUrl = useOpenUrl();
+  return (
+    <VStack gap="sm">
+      <Text variant="caption" color="textSecondary">
+        * Model-labelled: supplied by an AI model and not checked against a label. Drape is an estimate. With an
+        allergy, always read the label.
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        Yarn data adapted from temperature-blanket.com under CC BY 4.0: a subset, with names and weights standardised,
+        merged with figures from Ravelry, makers and shops. Brand names belong to their owners.
+      </Text>
+      <HStack gap="lg" wrap>
+        {Object.entries(LINKS).map(([label, url]) => (
+          <Touchable key={url} role="link" label={label} onPress={() => openUrl(url)}>
+            <Text variant="captionBold" color="primary">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </HStack>
+    </VStack>
+  );
+}

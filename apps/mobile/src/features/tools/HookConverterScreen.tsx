@@ -1,0 +1,92 @@
+import { findHooksByDiameter, findHooksByName } from '@crochet/calculators';
+import type { ReactElement } from 'react';
+
+import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { FormTextField } from '../../ui/FormTextField';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { describeHook } from './describeResults';
+import { FieldGroup, NumberField } from './NumberField';
+import { PendingResult, ResultCard } from './ResultCard';
+import { createHookForm, type HookQuery } from './toolForms';
+import { useToolForm } from './useToolForm';
+
+const TYPES = [
+  { value: 'regular', label: 'Regular' },
+  { value: 'steel', label: 'Steel, for thread' },
+];
+const SYSTEMS = [
+  { value: 'mm', label: 'Metric' },
+  { value: 'us', label: 'US' },
+  { value: 'uk', label: 'Old UK' },
+];
+const MAX_NAME_LENGTH = 20;
+
+export function HookConverterScreen(): ReactElement {
+  const { control, setValue, values, input } = useToolForm(createHookForm);
+  return (
+    <Screen>
+      <ChoiceGroup
+        label="Kind of hook"
+        choices={TYPES}
+        value={values.type}
+        onChange={(type) => setValue('type', type)}
+      />
+      <ChoiceGroup
+        label="Convert from"
+        choices={SYSTEMS}
+        value={values.system}
+        onChange={(system) => setValue('system', system)}
+      />
+      {values.system === 'mm' ? (
+        <FieldGroup>
+          <NumberField control={control} name="diameter" label="Hook size" unit="mm" />
+        </FieldGroup>
+      ) : (
+        <FormTextField
+          control={control}
+          name="name"
+          label={values.system === 'us' ? 'US letter or number' : 'Old UK number'}
+          keyboardType={values.system === 'us' ? 'default' : 'decimal-pad'}
+          returnKeyType="done"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_NAME_LENGTH}
+        />
+      )}
+      {input ? <HookResults query={input} /> : <PendingResult message="Enter a hook size to see its other names." />}
+      <Text variant="caption" color="textSecondary">
+        When in doubt, go by the millimetres. US sizes are the Craft Yarn Council’s. Old UK sizes are from
+        crochetcalc.com, matifs.com and Tanulj horgolni.
+      </Text>
+    </Screen>
+  );
+}
+
+function HookResults({ query }: { query: HookQuery }): ReactElement {
+  const { isExact, hooks } =
+    query.system === 'mm'
+      ? findHooksByDiameter(query.diameter, query.type)
+      : { isExact: true, hooks: findHooksByName(query.name, query.system, query.type) };
+  if (hooks.length === 0) {
+    return (
+      <Notice
+        tone="warning"
+        message={`No ${query.type} hook has this size. Check the kind of hook and what you are converting from.`}
+      />
+    );
+  }
+  return (
+    <>
+      {!isExact && (
+        <Notice
+          message={`This is not a standard ${query.type} size, so it has no equivalent. Here is what comes nearest.`}
+        />
+      )}
+      {hooks.map((hook) => (
+        <ResultCard key={hook.mm} {...describeHook(hook, query.type)} />
+      ))}
+    </>
+  );
+}

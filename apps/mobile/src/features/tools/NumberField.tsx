@@ -1,0 +1,68 @@
+import type { Unit } from '@crochet/calculators';
+import type { ReactElement, ReactNode } from 'react';
+import type { Control, FieldPathByValue } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FormTextField } from '../../ui/FormTextField';
+import { HStack, VStack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+import type { ToolValues } from './toolForms';
+
+interface NumberFieldProps<Values extends ToolValues, Input> {
+  control: Control<Values, unknown, Input>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  unit?: Unit;
+  placeholder?: string;
+}
+
+const MIN_FIELD_WIDTH = 120;
+const MAX_TEXT_LENGTH = 20;
+
+/** A field of a `FieldGroup`. Two share a line unless the text is enlarged. */
+export function NumberField<Values extends ToolValues, Input>({
+  unit,
+  ...props
+}: NumberFieldProps<Values, Input>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+      <FormTextField
+        suffix={unit}
+        // Inches are typed as fractions, and the decimal pad has no slash.
+        keyboardType={unit === 'in' ? 'numbers-and-punctuation' : 'decimal-pad'}
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={MAX_TEXT_LENGTH}
+        {...props}
+      />
+    </View>
+  );
+}
+
+export function FieldGroup({
+  title,
+  hint,
+  children,
+}: {
+  title?: string;
+  hint?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <VStack gap="sm">
+      {title !== undefined && <Heading>{title}</Heading>}
+      <HStack align="flex-start" wrap>
+        {children}
+      </HStack>
+      {hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1 } });

@@ -1,0 +1,56 @@
+import { resizeStitchCount } from '@crochet/calculators';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { formatLength } from '../patterns/formatMeasurements';
+import { ComparisonBars } from './ComparisonBars';
+import { describeResizedCount } from './describeResults';
+import { FieldGroup, NumberField } from './NumberField';
+import { SWATCH_SIZES } from './numberFields';
+import { PendingResult, ResultCard } from './ResultCard';
+import { createResizerForm } from './toolForms';
+import { useToolForm } from './useToolForm';
+
+export function ResizerScreen(): ReactElement {
+  const { control, input, units } = useToolForm(createResizerForm);
+  const result = input && resizeStitchCount(input);
+  return (
+    <Screen>
+      <FieldGroup title="The pattern">
+        <NumberField control={control} name="stitchCount" label="Stitches across" />
+        <NumberField control={control} name="originalWidth" label="Width as written" unit={units} />
+      </FieldGroup>
+      <FieldGroup hint="For a repeat such as “multiple of 6 plus 1”.">
+        <NumberField control={control} name="multiple" label="Multiple of" placeholder="Optional" />
+        <NumberField control={control} name="offset" label="Plus" placeholder="Optional" />
+      </FieldGroup>
+      <FieldGroup title="Yours">
+        <NumberField control={control} name="targetWidth" label="Width you want" unit={units} />
+        <NumberField
+          control={control}
+          name="ownGauge"
+          label={`Stitches in ${SWATCH_SIZES[units]} ${units}`}
+          placeholder="Optional"
+        />
+      </FieldGroup>
+      {input && result ? (
+        <ResultCard {...describeResizedCount(input, result, units)}>
+          <ComparisonBars
+            reference={{
+              label: 'As written',
+              value: input.originalWidthCm,
+              valueText: formatLength(input.originalWidthCm, units),
+            }}
+            result={{ label: 'Resized', value: result.widthCm, valueText: formatLength(result.widthCm, units) }}
+          />
+        </ResultCard>
+      ) : (
+        <PendingResult message="Enter the stitches and both widths to see your new count." />
+      )}
+      <Text variant="caption" color="textSecondary">
+        To have every row rewritten for you, open a pattern and tap Resize.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { compareTension, type TensionResult } from '@crochet/calculators';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../ui/Screen';
+import { ComparisonBars } from './ComparisonBars';
+import { describeTension, formatPercentage } from './describeResults';
+import { FieldGroup, NumberField } from './NumberField';
+import { SWATCH_SIZES } from './numberFields';
+import { PendingResult, ResultCard } from './ResultCard';
+import { createTensionForm } from './toolForms';
+import { useToolForm } from './useToolForm';
+
+export function TensionScreen(): ReactElement {
+  const { control, input, units } = useToolForm(createTensionForm);
+  return (
+    <Screen>
+      <FieldGroup
+        title={`Stitches in ${SWATCH_SIZES[units]} ${units}`}
+        hint="Count half stitches too: over a whole piece they add up."
+      >
+        <NumberField control={control} name="targetCount" label="The pattern asks for" />
+        <NumberField control={control} name="measuredCount" label="Your swatch has" />
+      </FieldGroup>
+      <FieldGroup>
+        <NumberField control={control} name="hookMm" label="The hook you used" unit="mm" placeholder="Optional" />
+      </FieldGroup>
+      {input ? (
+        <TensionCard result={compareTension(input)} />
+      ) : (
+        <PendingResult message="Enter both counts to see whether to change hooks." />
+      )}
+    </Screen>
+  );
+}
+
+function TensionCard({ result }: { result: TensionResult }): ReactElement {
+  const tone = result.advice === 'keep' ? 'success' : 'warning';
+  return (
+    <ResultCard tone={tone} {...describeTension(result)}>
+      <ComparisonBars
+        color={tone}
+        reference={{ label: 'Width in the pattern', value: 1, valueText: formatPercentage(1) }}
+        result={{
+          label: 'Your width with this hook',
+          value: result.widthRatio,
+          valueText: formatPercentage(result.widthRatio),
+        }}
+      />
+    </ResultCard>
+  );
+}

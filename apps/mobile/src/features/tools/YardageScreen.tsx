@@ -1,0 +1,90 @@
+import { calculateYardage, YARDAGE_MARGIN } from '@crochet/calculators';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../ui/Button';
+import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { Screen } from '../../ui/Screen';
+import { ComparisonBars } from './ComparisonBars';
+import { describeYardage, formatPercentage, formatYarnLength } from './describeResults';
+import { FieldGroup, NumberField } from './NumberField';
+import { YARN_UNITS } from './numberFields';
+import { PendingResult, ResultCard } from './ResultCard';
+import { SizePresetSheet } from './SizePresetSheet';
+import { createYardageForm } from './toolForms';
+import { useToolForm } from './useToolForm';
+
+const METHODS = [
+  { value: 'length', label: 'Measured it' },
+  { value: 'weight', label: 'Weighed it' },
+];
+
+export function YardageScreen(): ReactElement {
+  const { control, setValue, values, input, units } = useToolForm(createYardageForm);
+  const [isChoosingSize, setIsChoosingSize] = useState(false);
+  const isWeighed = values.method === 'weight';
+  const yardage = input && calculateYardage(input);
+
+  function applyPreset(width: number, length: number): void {
+    setValue('projectWidth', String(width));
+    setValue('projectLength', String(length));
+    setIsChoosingSize(false);
+  }
+
+  return (
+    <Screen>
+      <FieldGroup title="Your swatch">
+        <NumberField control={control} name="swatchWidth" label="Swatch width" unit={units} />
+        <NumberField control={control} name="swatchLength" label="Swatch height" unit={units} />
+      </FieldGroup>
+      <ChoiceGroup
+        label="To find the yarn it took, you"
+        choices={METHODS}
+        value={values.method}
+        onChange={(method) => setValue('method', method)}
+      />
+      <FieldGroup key={values.method}>
+        {isWeighed ? (
+          <>
+            <NumberField control={control} name="swatchGrams" label="Swatch weight" unit="g" />
+            <NumberField control={control} name="skeinGrams" label="Weight of one ball" unit="g" />
+          </>
+        ) : (
+          <NumberField control={control} name="swatchYarn" label="Yarn in the swatch" unit={YARN_UNITS[units]} />
+        )}
+        <NumberField
+          control={control}
+          name="skeinLength"
+          label="Length of one ball"
+          unit={YARN_UNITS[units]}
+          placeholder={isWeighed ? undefined : 'Optional'}
+        />
+      </FieldGroup>
+      <FieldGroup title="Your project">
+        <NumberField control={control} name="projectWidth" label="Width" unit={units} />
+        <NumberField control={control} name="projectLength" label="Length" unit={units} />
+      </FieldGroup>
+      <Button label="Choose a standard size" variant="text" onPress={() => setIsChoosingSize(true)} />
+      {input && yardage ? (
+        <ResultCard {...describeYardage(yardage, input.skeinMeters, units)}>
+          <ComparisonBars
+            reference={{
+              label: 'The fabric alone',
+              value: yardage.fabricMeters,
+              valueText: formatYarnLength(yardage.fabricMeters, units),
+            }}
+            result={{
+              label: `With a ${formatPercentage(YARDAGE_MARGIN)} margin`,
+              value: yardage.totalMeters,
+              valueText: formatYarnLength(yardage.totalMeters, units),
+            }}
+          />
+        </ResultCard>
+      ) : (
+        <PendingResult message="Enter your swatch and your project's size to see how much yarn to buy." />
+      )}
+      {isChoosingSize && (
+        <SizePresetSheet units={units} onSelect={applyPreset} onClose={() => setIsChoosingSize(false)} />
+      )}
+    </Screen>
+  );
+}

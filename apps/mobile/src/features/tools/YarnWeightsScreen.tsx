@@ -1,0 +1,90 @@
+import { type NumberRange, YARN_WEIGHTS, type YarnWeight } from '@crochet/geometry';
+import { capitalize, STITCHES } from '@crochet/pattern';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { HStack } from '../../ui/Stack';
+import { Heading, Text } from '../../ui/Text';
+import { useColors } from '../../ui/useColors';
+import { SWATCH_SIZES } from './numberFields';
+
+const STRAND = { length: 84, height: 30 };
+/** In points, by yarn weight. */
+const STRAND_THICKNESSES = [2.5, 4, 5.5, 7, 9, 12, 16, 24];
+
+function formatRange([minimum, maximum]: NumberRange, unit = ''): string {
+  if (minimum === 0) {
+    return `Up to ${maximum}${unit}`;
+  }
+  return maximum === Infinity ? `${minimum}${unit} or more` : `${minimum}–${maximum}${unit}`;
+}
+
+export function YarnWeightsScreen(): ReactElement {
+  return (
+    <Screen>
+      <Text color="textSecondary">
+        No label? Wind the yarn around a pencil, without gaps or stretching, and count the wraps in one inch (2.5 cm).
+      </Text>
+      {YARN_WEIGHTS.map((yarnWeight) => (
+        <YarnWeightCard key={yarnWeight.weight} yarnWeight={yarnWeight} />
+      ))}
+      <Text variant="caption" color="textSecondary">
+        From the Craft Yarn Council’s Standard Yarn Weight System. UK and Australian names are customary, and labels
+        often suggest a slightly smaller hook.
+      </Text>
+    </Screen>
+  );
+}
+
+function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElement {
+  const { termsStyle, units } = useSettings();
+  const { weight, name, regionalNames, crochetGauge, hookMm, wrapsPerInch } = yarnWeight;
+  const { abbreviation } = STITCHES[weight === 0 ? 'dc' : 'sc'].terms[termsStyle];
+  const facts = {
+    US: regionalNames.US.join(', '),
+    UK: regionalNames.UK.join(', '),
+    Australia: regionalNames.AU.join(', ') || 'No usual name',
+    Hook: formatRange(hookMm, ' mm'),
+    [termsStyle === 'UK' ? 'Tension' : 'Gauge']:
+      `${formatRange(crochetGauge)} ${abbreviation} to ${SWATCH_SIZES[units]} ${units}`,
+    'Wraps per inch': formatRange(wrapsPerInch),
+  };
+  return (
+    <Card gap="xs">
+      <HStack justify="space-between">
+        <Heading style={styles.value}>{`${weight} · ${name}`}</Heading>
+        <Strand thickness={STRAND_THICKNESSES[weight] ?? 1} />
+      </HStack>
+      {Object.entries(facts).map(([label, value]) => (
+        <HStack key={label} accessible align="baseline">
+          <Text variant="caption" color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
+          <Text style={styles.value}>{capitalize(value)}</Text>
+        </HStack>
+      ))}
+    </Card>
+  );
+}
+
+/** A length of plied yarn: one slanted stroke for each twist. */
+function Strand({ thickness }: { thickness: number }): ReactElement {
+  const colors = useColors();
+  const pitch = 1.05 * thickness;
+  const twists = Array.from(
+    { length: Math.floor((STRAND.length - thickness / 2) / pitch) },
+    (_, index) =>
+      `M${index * pitch + 0.3 * thickness} ${STRAND.height / 2 + thickness / 4}l${0.8 * thickness} ${-thickness / 2}`,
+  );
+  return (
+    <Svg width={STRAND.length} height={STRAND.height}>
+      <Path d={twists.join('')} stroke={colors.primary} strokeWidth={thickness / 2} strokeLinecap="round" />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 2 }, value: { flex: 3 } });

@@ -1,0 +1,42 @@
+import { addInstructions } from '@crochet/geometry/model';
+import type { PatternContent, Section } from '@crochet/pattern';
+
+import { ResizeError } from '../ResizeError';
+
+/** A pattern as it was before `addInstructions`. */
+export interface BareContent {
+  content: PatternContent;
+  /** `null` for a pattern without derived steps. */
+  finishingTexts: string[] | null;
+}
+
+const CLOSING_SECTION_ID = 'assembly';
+const DERIVED_STEP_ID = /-step-\d+$/;
+const WEAVING_STEP = /^Weave in\b/;
+
+function listStepTexts(sections: readonly Section[]): string[] {
+  return sections.flatMap(({ steps }) => steps.map(({ text }) => text));
+}
+
+/**
+ * Removes the steps that follow from the assembly data, so that they can be derived again for the new size.
+ *
+ * @throws {ResizeError} When the user has reworded one of them, since deriving it again would lose the edit.
+ */
+export function removeDerivedSteps(original: PatternContent): BareContent {
+  const closingSection = original.sections.find(({ id }) => id === CLOSING_SECTION_ID);
+  if (!original.assembly || !closingSection) {
+    return { content: original, finishingTexts: null };
+  }
+  const sections = original.sections
+    .filter((section) => section !== closingSection)
+    .map((section) => ({ ...section, steps: section.steps.filter(({ id }) => !DERIVED_STEP_ID.test(id)) }));
+  const content = { ...original, sections };
+  const derivedTexts = listStepTexts(addInstructions(content, []));
+  const originalTexts = listStepTexts(original.sections);
+  const editedText = derivedTexts.find((text) => !originalTexts.includes(text) && !WEAVING_STEP.test(text));
+  if (editedText !== undefined) {
+    throw new ResizeError('fixedDesign', `the derived step "${editedText}" was edited`);
+  }
+  return { content, finishingTexts: listStepTexts([closingSection]).filter((text) => !derivedTexts.includes(text)) };
+}

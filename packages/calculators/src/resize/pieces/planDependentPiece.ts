@@ -1,0 +1,97 @@
+import { buildPieces, getExtent, getItem, type ShapedPiece } from '@crochet/geometry/model';
+import { flattenNodes } from '@crochet/pattern';
+
+import { assertNoStitchPositions, mentionsStitchCount } from '../output/prose';
+import { createUnchangedDraft, getProducedCount, type Piece } from '../piece';
+import type { ResizeContext } from '../ResizeContext';
+import { ResizeError } from '../ResizeError';
+import { assertVerified } from '../verifyResized';
+import { type DependentResizer, planBorder } from './planBorder';
+import { planStraightPiece } from './planStraightPiece';
+
+/** A sewn piece that is wider than this share of the main piece is made to fit it, as a band, a lid or a flap is. */
+const MAX_DECORATION_SHARE = 0.7;
+const DECORATION_NAME =
+  /\b(?:flowers?|lea(?:f|ves)|bows?|pom-? ?poms?|tassels?|ears?$|handles?|straps?|ties?|buttons?|appliqu|hearts?|stars?)/i;
+
+function isWorkedEvenly({ rows }: Piece): boolean {
+  return flattenNodes(getItem(rows, 0).syntax.nodes).some(
+    (node) => node.kind === 'stitch' && node.placements.some(({ position }) => position === 'evenly'),
+  );
+}
+
+/** Returns the largest width of a piece, in stitch widths. */
+function measureSpan({ form, sheet }: ShapedPiece): number {
+  if (form.kind === 'tube') {
+    return Math.max(...[0, form.length / 2, form.length].map(form.getPerimeterAt)) / Math.PI;
+  }
+  const { width, height } = getExtent(sheet?.outline ?? []);
+  return Math.max(width, height);
+}
+
+/** Returns the width of a flat piece divided by its height. */
+export function getAspectRatio({ sheet }: ShapedPiece): number {
+  const { width, height } = sheet ? getExtent(sheet.outline) : { width: 1, height: 1 };
+  return width / height;
+}
+
+function isDecoration(shaped: ShapedPiece, main: ShapedPiece): boolean {
+  const { parent, join, shape, definition } = shaped;
+  if (parent !== main) {
+    return parent !== null && isDecoration(parent, main);
+  }
+  const isHandleOrCurl = join === 'ends' || shape === 'rolled' || shape === 'coil';
+  return (
+    !definition.attach?.worked &&
+    join !== 'flap' &&
+    (isHandleOrCurl || measureSpan(shaped) < MAX_DECORATION_SHARE * measureSpan(main))
+  );
+}
+
+/** Without assembly data, only its name or the absence of any count shows that a piece fits every size. */
+function isIndependentByText({ name, rows }: Piece): boolean {
+  return (
+    DECORATION_NAME.test(name) ||
+    rows.every(
+      (row) => getProducedCount(row) === 0 && row.syntax.totals.length === 0 && !mentionsStitchCount(row.stored.text),
+    )
+  );
+}
+
+/** @throws {ResizeError} When `piece` has to fit `main` and cannot be resized with it. */
+export function planDependentPiece(
+  piece: Piece,
+  main: ShapedPiece,
+  isHat: boolean,
+  context: ResizeContext,
+): DependentResizer {
+  const { assembly } = context.content;
+  const shaped =
+    assembly && buildPieces(context.content).shapedPieces.find(({ definition }) => definition.name === piece.name);
+  if (assembly ? shaped && isDecoration(shaped, main) : isIndependentByText(piece)) {
+    return () => createUnchangedDraft(piece);
+  }
+  if (main.definition.motifs?.variants?.some((variant) => variant.piece === piece.name)) {
+    return () => createUnchangedDraft(piece);
+  }
+  const { to, along, worked, at = 'end' } = assembly?.pieces.find(({ name }) => name === piece.name)?.attach ?? {};
+  const continuesTube = worked && piece.isInRounds && main.form.kind === 'tube' && (at === 'start' || at === 'end');
+  if (to !== main.definition.name || !isWorkedEvenly(piece) || !(along ?? continuesTube)) {
+    throw new ResizeError('dependentPiece', `"${piece.name}" depends on the size of "${main.definition.name}"`);
+  }
+  assertVerified(piece);
+  assertNoStitchPositions(piece, context);
+  if (along) {
+    return planBorder(piece, along, getAspectRatio(main), context);
+  }
+  const resizer = planStraightPiece(piece, { isHat, statedMultiple: 1 }, context);
+  return ({ stitches, rows }) =>
+    isSeamedEndToEnd(main)
+      ? resizer.resize({ stitches: rows, rows: stitches }, stitches)
+      : resizer.resize({ stitches, rows }, rows);
+}
+
+/** True for a rectangle whose last row is sewn to its first, so that its rows set the circumference. */
+export function isSeamedEndToEnd({ shape, definition }: ShapedPiece): boolean {
+  return shape === 'tube' && definition.seam !== 'sides' && !definition.motifs;
+}

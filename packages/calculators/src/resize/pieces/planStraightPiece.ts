@@ -1,0 +1,162 @@
+import { getItem, getLastItem } from '@crochet/geometry/model';
+import { flattenNodes, isStitchWork } from '@crochet/pattern';
+
+import { roundToStitchMultiple } from '../../formulas/stitchMultiple';
+import { getProducedCount, type Piece, type PieceDraft, type PieceResizer, type SourceRow } from '../piece';
+import type { ResizeContext } from '../ResizeContext';
+import { ResizeError } from '../ResizeError';
+import { type Crown, findCrown } from '../rows/findCrown';
+import { findFoundation, type Foundation, lengthenFoundation } from '../rows/foundation';
+import { planLength } from '../rows/planLength';
+import { MAX_EDGE_STITCH_COUNT, planStretch, type RowStretch, type StretchPlan } from '../rows/planStretch';
+import { getLeastCommonMultiple } from '../rows/quantities';
+import { getMaxGrowth, resizeCrown } from '../rows/resizeCrown';
+import { stretchRows } from '../rows/stretchRows';
+import { assertStraight } from './assertStraight';
+
+/** A rectangle, or a tube that is open, closed by a crown, or started on an oval base. */
+interface StraightPiece {
+  piece: Piece;
+  crown: Crown | null;
+  foundation: Foundation | null;
+  /** 2 for an oval, which is worked along both sides of its chain. */
+  stitchesPerChain: number;
+  width: number;
+  stretch: StretchPlan;
+}
+
+interface StraightPieceOptions {
+  isHat: boolean;
+  statedMultiple: number;
+}
+
+/** The share of its rounds that a crown adds to the height of a hat. A flat base adds none. */
+const CROWN_HEIGHT_SHARE = 0.6;
+/** A tube whose last round has less than this share of its stitches is closed. */
+const MAX_CLOSED_SHARE = 1 / 3;
+const MIN_WIDTH = 6;
+const MAX_RETRY_COUNT = 6;
+
+export function startsInRing({ rows }: Piece, { expandRow }: ResizeContext): boolean {
+  const stitches = expandRow(getItem(rows, 0).position).stitches.filter(({ role }) => role === 'fabric');
+  const targets = new Set(stitches.map(({ target }) => `${target.kind} ${target.indexes.join()}`));
+  return targets.size === 1 && stitches.every(({ target }) => target.kind !== 'none' && target.kind !== 'unknown');
+}
+
+function isOvalRound({ syntax }: SourceRow): boolean {
+  return flattenNodes(syntax.nodes).some((node) => node.kind === 'directive' && node.directive === 'oppositeSide');
+}
+
+/** A lace row has more or fewer stitches than its width, which the chain then gives. */
+function getStartingWidth(firstRow: SourceRow, foundation: Foundation | null): number {
+  const count = getProducedCount(firstRow);
+  const isCountTheWidth =
+    !foundation || isOvalRound(firstRow) || Math.abs(foundation.chainCount - count) <= MAX_EDGE_STITCH_COUNT;
+  return isCountTheWidth ? count : foundation.chainCount - 1;
+}
+
+function analyzePiece(piece: Piece, statedMultiple: number, context: ResizeContext): StraightPiece {
+  const { rows, isInRounds } = piece;
+  const firstRow = rows.find(({ syntax }) => syntax.nodes.some(isStitchWork)) ?? getItem(rows, 0);
+  const isRing = startsInRing(piece, context);
+  const foundation = isRing ? null : findFoundation(piece, context);
+  const startingWidth = getStartingWidth(firstRow, foundation);
+  const isClosed = isRing || getProducedCount(getLastItem(rows)) < MAX_CLOSED_SHARE * startingWidth;
+  const crown = isInRounds && isClosed ? findCrown(rows, isRing, context.content) : null;
+  const width = crown?.isFirst ? getLastItem(crown.outerCounts) : startingWidth;
+  if (width < MIN_WIDTH || (isRing && !crown)) {
+    throw new ResizeError('shaped', `"${piece.name}" grows from a point`);
+  }
+  const stitchesPerChain = isOvalRound(firstRow) ? 2 : 1;
+  const bodyRows = rows.filter((row) => !crown?.rounds.includes(row));
+  const multiple = getLeastCommonMultiple([
+    statedMultiple,
+    stitchesPerChain,
+    crown?.template.hasFixedPassCount ? getMaxGrowth(crown) : 1,
+  ]);
+  const edgeCounts = foundation && stitchesPerChain === 2 ? [foundation.chainCount - MAX_EDGE_STITCH_COUNT] : [];
+  const stretch = planStretch(bodyRows, { width, isInRounds, multiple, edgeCounts }, context.content);
+  assertStraight(piece, stretch, context);
+  return { piece, crown, foundation, stitchesPerChain, width, stretch };
+}
+
+function widenPiece(straightPiece: StraightPiece, addedCount: number, context: ResizeContext): PieceDraft {
+  const { piece, crown, foundation, stitchesPerChain, width, stretch } = straightPiece;
+  const body = stretchRows(stretch, addedCount, [addedCount / stitchesPerChain]);
+  const rounds = crown
+    ? resizeCrown(crown, getLastItem(crown.outerCounts) + addedCount, piece.rows, context.content)
+    : [];
+  const rows = crown?.isFirst ? [...rounds, ...body] : [...body, ...rounds];
+  const scales = { stitches: 1 + addedCount / getScaledWidth(straightPiece), rows: 1 };
+  if (width + addedCount < MIN_WIDTH) {
+    throw new ResizeError('sizeUnavailable', `"${piece.name}" would be ${width + addedCount} stitches wide`);
+  }
+  return { piece, scales, ...lengthenFoundation(foundation, rows, addedCount / stitchesPerChain, context) };
+}
+
+/** Returns the count that is proportional to the finished width. The curved ends of an oval add their diameter twice. */
+function getScaledWidth({ width, stitchesPerChain, stretch }: StraightPiece): number {
+  const baseWidth = stretch.rows.findLast(({ parts }) => parts.some(({ edgeIndex }) => edgeIndex !== undefined))?.width;
+  return stitchesPerChain === 2 && baseWidth ? width + (2 * (baseWidth - width)) / Math.PI : width;
+}
+
+/** Where the nearest count leaves a repeat too short, the next larger one that works is taken. */
+function widenToNearest(straightPiece: StraightPiece, scale: number, context: ResizeContext): PieceDraft {
+  const {
+    width,
+    stretch: { multiple },
+  } = straightPiece;
+  const targetWidth = width + (scale - 1) * getScaledWidth(straightPiece);
+  const nearestCount = roundToStitchMultiple(targetWidth, { multiple, offset: width % multiple }) - width;
+  const maxCount = Math.max(0, nearestCount + MAX_RETRY_COUNT * multiple);
+  for (let addedCount = nearestCount; ; addedCount += multiple) {
+    try {
+      return widenPiece(straightPiece, addedCount, context);
+    } catch (error) {
+      if (addedCount >= maxCount || !(error instanceof ResizeError) || error.code !== 'sizeUnavailable') {
+        throw error;
+      }
+    }
+  }
+}
+
+/** False for the rounds of an oval base or a flared brim. */
+function addsHeight({ parts, shaping }: RowStretch): boolean {
+  return shaping
+    ? shaping.producedCount < shaping.previousCount
+    : parts.every(({ edgeIndex }) => edgeIndex === undefined);
+}
+
+/** @throws {ResizeError} When `piece` is not a rectangle or a tube, or its rows cannot be widened. */
+export function planStraightPiece(
+  piece: Piece,
+  { isHat, statedMultiple }: StraightPieceOptions,
+  context: ResizeContext,
+): PieceResizer {
+  const straightPiece = analyzePiece(piece, statedMultiple, context);
+  const { crown, stretch, width } = straightPiece;
+  const length = planLength(
+    piece,
+    stretch.rows.filter(addsHeight).map(({ row }) => row),
+  );
+  if (isHat && crown && length.kind === 'fixed') {
+    throw new ResizeError('fixedDesign', 'the depth of the hat cannot change with its circumference');
+  }
+  const crownShare = isHat ? CROWN_HEIGHT_SHARE : 0;
+  const rowCount = length.rowCount + crownShare * (crown?.rounds.length ?? 0);
+  return {
+    stitchCount: width,
+    rowCount,
+    canScaleRows: length.kind === 'scalable',
+    resize: (scales, lengthScale) => {
+      const widened = widenToNearest(straightPiece, scales.stitches, context);
+      const addedCrownHeight = crownShare * (widened.rows.length - piece.rows.length);
+      const { draft, addedCount } = length.resize(
+        widened,
+        (scales.rows - 1) * rowCount - addedCrownHeight,
+        lengthScale,
+      );
+      return { ...draft, scales: { ...draft.scales, rows: 1 + (addedCount + addedCrownHeight) / rowCount } };
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { BODY_SIZES, findStandardSize, getSizeKey, measureFinishedSize } from '@crochet/geometry';
+import { addInstructions, edgeCountsFit, findMaximum } from '@crochet/geometry/model';
+import type { Assembly, Gauge, PatternContent } from '@crochet/pattern';
+
+import { type Dimensions, measureAssembledItem, type Measurement, toFinishedSize } from './dimensions';
+import { isSizeStatement, removeSizeSentences } from './output/prose';
+import { markYarnAmounts, measureYarnScale, resizeMaterials } from './output/resizeMaterials';
+import type { Scales } from './piece';
+import { catchResizeError, type ResizePlan, rewritePieces } from './planResize';
+import { ResizeError } from './ResizeError';
+
+export interface ResizeTarget {
+  widthCm: number;
+  /** In proportion to the width by default. */
+  lengthCm?: number;
+  /** The user's own gauge, over the same size and in the same stitch as `ResizePlan.gauge`. */
+  gauge?: Pick<Gauge, 'stitches' | 'rows'>;
+}
+
+export interface ResizedPattern extends Dimensions {
+  content: PatternContent;
+  /** The yarn of the resized pattern divided by that of the original. */
+  yarnScale: number;
+}
+
+export const MIN_RESIZE_SCALE = 0.25;
+export const MAX_RESIZE_SCALE = 4;
+/** A finer gauge multiplies the counts again. */
+const MAX_COUNT_SCALE = 6;
+
+function getCountScales(plan: ResizePlan, target: ResizeTarget, gaugeScales: Scales): Scales {
+  const { original, isSideways, canSetLength } = plan;
+  const widthScale = target.widthCm / original.widthCm;
+  const lengthScale =
+    canSetLength && target.lengthCm && original.lengthCm ? target.lengthCm / original.lengthCm : widthScale;
+  const [stitchScale, rowScale] = isSideways ? [lengthScale, widthScale] : [widthScale, lengthScale];
+  const scales = { stitches: stitchScale * gaugeScales.stitches, rows: rowScale * gaugeScales.rows };
+  if (!Object.values(scales).every((scale) => scale >= 1 / MAX_COUNT_SCALE && scale <= MAX_COUNT_SCALE)) {
+    throw new ResizeError('sizeUnavailable', `counts can change by a factor of at most ${MAX_COUNT_SCALE}`);
+  }
+  return scales;
+}
+
+/** Returns the standard size of the same body part that is nearest to `circumferenceCm`. */
+function findNearestFit({ fit }: Assembly, circumferenceCm: number): string | undefined {
+  const sizes = BODY_SIZES.filter(({ kind }) => kind === findStandardSize(fit)?.kind);
+  return sizes.length > 0
+    ? getSizeKey(findMaximum(sizes, ({ rangeCm }) => -Math.abs(rangeCm[0] - circumferenceCm)))
+    : undefined;
+}
+
+function scaleMeasurement(original: Measurement, scales: Scales, gaugeScales: Scales): Measurement {
+  const { widthCm, lengthCm, fields } = original;
+  return {
+    widthCm: (widthCm * scales.stitches) / gaugeScales.stitches,
+    lengthCm: lengthCm && (lengthCm * scales.rows) / gaugeScales.rows,
+    fields,
+  };
+}
+
+function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern {
+  const {
+    isModeled,
+    finishingTexts,
+    context: { content: original },
+  } = plan;
+  const gauge = { ...plan.gauge, ...target.gauge };
+  const gaugeScales = { stitches: gauge.stitches / plan.gauge.stitches, rows: gauge.rows / plan.gauge.rows };
+  const countScales = getCountScales(plan, target, gaugeScales);
+  const {
+    content: rewritten,
+    scales,
+    updateParagraph,
+  } = rewritePieces(plan, countScales, countScales.rows / gaugeScales.rows);
+  const content = {
+    ...rewritten,
+    gauge: target.gauge ? gauge : original.gauge,
+    assembly: rewritten.assembly && { ...rewritten.assembly, fit: findNearestFit(rewritten.assembly, target.widthCm) },
+  };
+  const [violation] = content.assembly ? edgeCountsFit(content) : [];
+  if (violation) {
+    throw new ResizeError('sizeUnavailable', violation.message);
+  }
+
+  const measurement = isModeled
+    ? measureAssembledItem(content, plan.isSideways)
+    : scaleMeasurement(plan.original, scales, gaugeScales);
+  // The model has only one pass of a repeat that ends at a length.
+  const hasOpenRepeat = original.sections.some(({ rowRepeats }) =>
+    rowRepeats.some(({ rowCount }) => rowCount === null),
+  );
+  const getYarnScale = hasOpenRepeat
+    ? () => (scales.stitches * scales.rows) / gaugeScales.stitches
+    : measureYarnScale(original, content);
+  return {
+    widthCm: measurement.widthCm,
+    lengthCm: measurement.lengthCm,
+    yarnScale: getYarnScale(),
+    content: {
+      ...content,
+      description: removeSizeSentences(original.description ?? '') || undefined,
+      notes: original.notes
+        .filter((note) => !isSizeStatement(note))
+        .map((note) => markYarnAmounts(updateParagraph(note))),
+      finishedSize: isModeled ? measureFinishedSize(content) : content.gauge && toFinishedSize(measurement),
+      materials: resizeMaterials(original.materials, getYarnScale),
+      sections: finishingTexts ? addInstructions(content, finishingTexts.map(updateParagraph)) : content.sections,
+    },
+  };
+}
+
+/** Rewrites the pattern for the size nearest to `target` that its repeats allow. Every row of the result is verified. */
+export function resizePattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern | ResizeError {
+  return catchResizeError(() => createResizedPattern(plan, target));
+}

@@ -1,0 +1,35 @@
+import { applyEdits, getSizeValue, type Quantity, type TextEdit } from '@crochet/pattern';
+
+const ADVERB = /^(?:once|twice|thrice)$/i;
+const POSITION_COUNT_OF_ONE = /(?:each of )?((?:the )?(?:next|first|last)) 1 (?:(st)s|(stitch)es|(\w+))\b/gi;
+const REPEAT_COUNT_OF_ONE = /\b(1 (?:more )?time)s\b/gi;
+
+export function getValue(quantity: Quantity): number {
+  return getSizeValue(quantity, 0);
+}
+
+export function createQuantityEdit(text: string, quantity: Quantity, value: number): TextEdit {
+  const { start, end } = quantity;
+  const written = text.slice(start, end);
+  if (value === getValue(quantity)) {
+    return { start, end, replacement: written };
+  }
+  return { start, end, replacement: ADVERB.test(written) ? `${value} times` : String(value) };
+}
+
+/** Applies `edits` in any order, and puts a resulting "next 1 sts" or "1 more times" in the singular. */
+export function rewriteText(text: string, edits: readonly TextEdit[]): string {
+  const edited = applyEdits(
+    text,
+    [...edits].sort((first, second) => first.start - second.start),
+  );
+  return edited === text ? text : edited.replace(POSITION_COUNT_OF_ONE, '$1 $2$3$4').replace(REPEAT_COUNT_OF_ONE, '$1');
+}
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+export function getLeastCommonMultiple(values: readonly number[]): number {
+  return values.reduce((multiple, value) => (multiple * value) / getGreatestCommonDivisor(multiple, value), 1);
+}

@@ -1,0 +1,129 @@
+import { getItem } from '@crochet/geometry/model';
+import { isStitchWork, type PatternContent, type RepeatNode, type TextEdit } from '@crochet/pattern';
+
+import type { SourceRow } from '../piece';
+import { ResizeError } from '../ResizeError';
+import { createQuantityEdit, getValue, rewriteText } from './quantities';
+import { listRowParts, type RowPart } from './rowParts';
+
+export interface RoundCounts {
+  previousCount: number;
+  producedCount: number;
+}
+
+/** A round of evenly spaced increases or decreases, such as "[sc 4, inc] x 6". */
+export interface ShapingRound extends RoundCounts {
+  row: SourceRow;
+  repeat: RowPart;
+  passCount: number;
+  /** The plain stitches within the repeat. */
+  innerRuns: RowPart[];
+  /** The plain stitches of a first pass that is written out before the repeat. */
+  outerRuns: RowPart[];
+  /** True for corners, spokes or colored wedges, whose number must not change. */
+  hasFixedPassCount: boolean;
+}
+
+function listRuns(parts: readonly RowPart[]): RowPart[] {
+  return parts.filter(
+    ({ node, quantity, period }) =>
+      node.kind === 'stitch' && node.stitch.producedCount === 1 && quantity && period === 1,
+  );
+}
+
+function isRepeatPart(part: RowPart): part is RowPart & { node: RepeatNode } {
+  return part.node.kind === 'repeat';
+}
+
+export function parseShapingRound(row: SourceRow, content: PatternContent): ShapingRound | null {
+  const { previousCount, producedCount } = row.checked;
+  if (
+    previousCount === null ||
+    producedCount === null ||
+    previousCount === producedCount ||
+    row.syntax.totals.length > 1
+  ) {
+    return null;
+  }
+  const parts = listRowParts(row.syntax.nodes, row.stored.text, content);
+  const [repeat, secondRepeat] = parts.filter(isRepeatPart);
+  if (!repeat?.period || secondRepeat || repeat.node.children.some(({ kind }) => kind === 'chain' || kind === 'skip')) {
+    return null;
+  }
+  const passCount = previousCount / repeat.period;
+  const growthPerPass = Math.abs(producedCount - previousCount) / passCount;
+  const innerRuns = listRuns(listRowParts(repeat.node.children, row.stored.text, content));
+  if (!Number.isInteger(passCount) || !Number.isInteger(growthPerPass) || innerRuns.length === 0) {
+    return null;
+  }
+  const hasFixedPassCount = growthPerPass > 1 || repeat.node.children.filter(isStitchWork).length > 2;
+  return {
+    row,
+    previousCount,
+    producedCount,
+    repeat,
+    passCount,
+    innerRuns,
+    outerRuns: listRuns(parts),
+    hasFixedPassCount,
+  };
+}
+
+/** Shares `addedCount` stitches evenly among `runs`. */
+function lengthenRuns(text: string, runs: readonly RowPart[], addedCount: number): TextEdit[] {
+  return runs.flatMap(({ quantity, passCount }, index) => {
+    const length = passCount + Math.floor((addedCount + index) / runs.length);
+    if (length < 1) {
+      throw new ResizeError('sizeUnavailable', `a run in "${text}" would have ${length} stitches`);
+    }
+    return quantity ? createQuantityEdit(text, quantity, length) : [];
+  });
+}
+
+/** Writes `stitchCount` plain stitches in the notation of the round's own run. */
+function formatRun({ row, innerRuns }: ShapingRound, stitchCount: number): string {
+  const run = getItem(innerRuns, 0);
+  const { text } = row.stored;
+  return rewriteText(text.slice(0, run.node.end), lengthenRuns(text, [run], stitchCount - run.passCount)).slice(
+    run.node.start,
+  );
+}
+
+function listTotalEdits({ row, producedCount }: ShapingRound, newCount: number): TextEdit[] {
+  return row.syntax.totals.map(({ quantity }) =>
+    createQuantityEdit(row.stored.text, quantity, getValue(quantity) + newCount - producedCount),
+  );
+}
+
+/** Rewrites `round` for other counts. Stitches that do not fill a pass are worked plain before the repeat. */
+export function rewriteShapingRound(round: ShapingRound, { previousCount, producedCount }: RoundCounts): string {
+  const { row, repeat, innerRuns, outerRuns } = round;
+  const { text } = row.stored;
+  const passCount = (round.passCount * (producedCount - previousCount)) / (round.producedCount - round.previousCount);
+  const remainder = previousCount % passCount;
+  const writtenPassCount = repeat.quantity ? getValue(repeat.quantity) + passCount - round.passCount : passCount;
+  const isLopsided = remainder > previousCount / passCount;
+  if (
+    writtenPassCount < 2 ||
+    isLopsided ||
+    (round.hasFixedPassCount && (passCount !== round.passCount || remainder > 0))
+  ) {
+    throw new ResizeError('sizeUnavailable', `"${text}" cannot turn ${previousCount} stitches into ${producedCount}`);
+  }
+  const addedPerPass = Math.floor(previousCount / passCount) - round.previousCount / round.passCount;
+  const { start } = repeat.node;
+  return rewriteText(text, [
+    ...(remainder > 0 ? [{ start, end: start, replacement: `${formatRun(round, remainder)}, ` }] : []),
+    ...lengthenRuns(text, innerRuns, addedPerPass),
+    ...lengthenRuns(text, outerRuns, addedPerPass),
+    ...(repeat.quantity ? [createQuantityEdit(text, repeat.quantity, writtenPassCount)] : []),
+    ...listTotalEdits(round, producedCount),
+  ]);
+}
+
+/** Rewrites `round` without its shaping. */
+export function rewriteAsPlainRound(round: ShapingRound, stitchCount: number): string {
+  const { start, end } = round.repeat.node;
+  const runEdit = { start, end, replacement: formatRun(round, stitchCount) };
+  return rewriteText(round.row.stored.text, [runEdit, ...listTotalEdits(round, stitchCount)]);
+}

@@ -1,0 +1,89 @@
+import { createSequence, getItem } from '@crochet/geometry/model';
+import type { TextEdit, TotalNode } from '@crochet/pattern';
+
+import { createDraftRow, type DraftRow } from '../piece';
+import { ResizeError } from '../ResizeError';
+import { MAX_EDGE_STITCH_COUNT, type RowStretch, type StretchedPart, type StretchPlan } from './planStretch';
+import { createQuantityEdit, getValue, rewriteText } from './quantities';
+import { rewriteShapingRound } from './shapingRound';
+
+/** Stitches to add, or to remove when negative. */
+interface Widening {
+  addedCount: number;
+  /** By edge index. */
+  addedEdgeCounts: readonly number[];
+  multiple: number;
+}
+
+const MIN_PASS_COUNT = 2;
+const WHOLE_NUMBER_TOLERANCE = 0.1;
+
+/** The period of a lace repeat follows from the share of the row that each of its passes takes. */
+function countLacePassesPerMultiple(
+  { passCount }: StretchedPart,
+  { row, width }: RowStretch,
+  multiple: number,
+): number {
+  const estimate = (passCount * multiple) / width;
+  const divisors = createSequence(multiple, (index) => index + 1).filter((value) => multiple % value === 0);
+  const isWhole = Math.round(estimate) > 0 && Math.abs(estimate - Math.round(estimate)) < WHOLE_NUMBER_TOLERANCE;
+  const passesPerMultiple =
+    (isWhole ? undefined : divisors.find((divisor) => divisor > estimate)) ?? Math.round(estimate);
+  if (estimate <= passesPerMultiple / 2) {
+    throw new ResizeError('fixedDesign', `the repeat of "${row.stored.text}" spans at most half of the row`);
+  }
+  return passesPerMultiple;
+}
+
+function listPartEdits(stretch: RowStretch, { addedCount, addedEdgeCounts, multiple }: Widening): TextEdit[] {
+  const { text } = stretch.row.stored;
+  return stretch.parts.flatMap((part) => {
+    const { quantity, period, edgeIndex } = part;
+    if (!quantity) {
+      return [];
+    }
+    const stitchCount = edgeIndex === undefined ? addedCount : getItem(addedEdgeCounts, edgeIndex);
+    const addedPassCount = period
+      ? stitchCount / period
+      : (stitchCount / multiple) * countLacePassesPerMultiple(part, stretch, multiple);
+    const value = getValue(quantity) + addedPassCount;
+    if (addedPassCount < 0 && part.passCount + addedPassCount < MIN_PASS_COUNT) {
+      throw new ResizeError('sizeUnavailable', `a count in "${text}" would be ${value}`);
+    }
+    return createQuantityEdit(text, quantity, value);
+  });
+}
+
+/** `verifyResized` corrects an estimate that the checker disagrees with. */
+function estimateTotal({ quantity }: TotalNode, width: number, { addedCount, multiple }: Widening): number {
+  const total = getValue(quantity);
+  const isEveryStitchCounted = Math.abs(total - width) <= MAX_EDGE_STITCH_COUNT;
+  return total + (isEveryStitchCounted ? addedCount : (addedCount / multiple) * Math.round((total * multiple) / width));
+}
+
+function stretchRow(stretch: RowStretch, widening: Widening): string {
+  const { row, width, shaping } = stretch;
+  const { text } = row.stored;
+  if (shaping) {
+    const { addedCount } = widening;
+    return rewriteShapingRound(shaping, {
+      previousCount: shaping.previousCount + addedCount,
+      producedCount: shaping.producedCount + addedCount,
+    });
+  }
+  const totalEdits = row.syntax.totals.map((total) =>
+    createQuantityEdit(text, total.quantity, estimateTotal(total, width, widening)),
+  );
+  return rewriteText(text, [...listPartEdits(stretch, widening), ...totalEdits]);
+}
+
+/** Rewrites the rows of `plan` with `addedCount` more stitches. Each added count must be a multiple of `plan.multiple`. */
+export function stretchRows(
+  { rows, multiple }: StretchPlan,
+  addedCount: number,
+  addedEdgeCounts: readonly number[] = [],
+): DraftRow[] {
+  return rows.map((stretch) =>
+    createDraftRow(stretch.row, stretchRow(stretch, { addedCount, addedEdgeCounts, multiple })),
+  );
+}
