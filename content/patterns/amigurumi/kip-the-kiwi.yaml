@@ -1,0 +1,81 @@
+title: Kip the Kiwi
+description: A round brown kiwi with a long thin bill and big flat feet. With no wings or tail to make, it is a good first bird.
+difficulty: beginner
+access: pro
+published: 2026-08-17
+yarn: { weight: 5, fiber: brushed alpaca }
+hookMm: 4.5
+colors: { A: toffee, B: sand }
+notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
+  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
+pieces:
+  - name: Body
+    rows: |
+      Start at the rump and work towards the neck.
+      Rnd 1: With A, 6 sc in a magic ring (6)
+      Rnd 2: inc x 6 (12)
+      Rnd 3: [sc, inc] x 6 (18)
+      Rnd 4: [sc 2, inc] x 6 (24)
+      Rnd 5: [sc 3, inc] x 6 (30)
+      Rnd 6: [sc 2, inc, sc 2] x 6 (36)
+      Rnd 7: [sc 5, inc] x 6 (42)
+      Rnds 8-13: sc in each st around (42)
+      Rnd 14: [sc 5, dec] x 6 (36)
+      Rnd 15: sc in each st around (36)
+      Rnd 16: [sc 2, dec, sc 2] x 6 (30)
+      Rnd 17: [sc 3, dec] x 6 (24)
+      Rnd 18: [sc 2, dec] x 6 (18)
+    direction: [0, -0.5, -1]
+    details:
+      - {
+          kind: embroidery,
+          shape: vee,
+          name: feathers,
+          size: 1.1,
+          color: B,
+          at: [{ round: [7, 15], side: left, scatter: 6 }, { round: [7, 15], side: right, scatter: 6 }],
+        }
+  - name: Head
+    rows: |
+      Rnd 1: With A, 6 sc in a magic ring (6)
+      Rnd 2: inc x 6 (12)
+      Rnd 3: [sc, inc] x 6 (18)
+      Rnd 4: [sc 2, inc] x 6 (24)
+      Rnds 5-8: sc in each st around (24)
+      Rnd 9: [sc 2, dec] x 6 (18)
+    attach: { to: Body }
+    details:
+      - { kind: safetyEyes, sizeMm: 8, at: { round: 4, side: top, apart: 10 } }
+  - name: Bill
+    rows: |
+      Do not stuff this piece.
+      Rnd 1: With B, 4 sc in a magic ring (4)
+      Rnds 2-6: sc in each st around (4)
+      Rnd 7: sc 3, inc (5)
+      Rnds 8-10: sc in each st around (5)
+      Rnd 11: sc 2, inc, sc 2 (6)
+      Rnd 12: sc in each st around (6)
+    attach: { to: Head, at: start }
+    direction: [0, -0.6, 1]
+    shape: firm
+  - name: Leg
+    rows: |
+      Rnd 1: With B, 6 sc in a magic ring (6)
+      Rnds 2-6: sc in each st around (6)
+    attach: { to: Body, at: { round: [8, 9], side: bottom, apart: 7 } }
+    direction: down
+  - name: Foot
+    rows: |
+      Do not stuff this piece. Press it flat when it is finished.
+      Rnd 1: With B, 6 sc in a magic ring (6)
+      Rnd 2: inc x 6 (12)
+      Rnds 3-4: sc in each st around (12)
+      Rnd 5: [sc, dec] x 4 (8)
+      Rnd 6: dec x 4 (4)
+    attach: { to: Leg, at: start, by: side, ownRound: 4 }
+    shape: flattened
+    direction: [0.2, 0, 1]
+    plural: Feet
+view: { background: sage, azimuth: 60, elevation: 8 }
