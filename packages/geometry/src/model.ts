@@ -3,7 +3,7 @@ export { buildModel, type Item, type Model } from './assembly/buildModel';
 export { buildPieces } from './assembly/buildPieces';
 export { warpOrnament, YARN_RADIUS, type Ball, type Ornament, type Strand } from './assembly/details/ornament';
 export { createFrame } from './assembly/details/trims';
-export { listWorkedPieces } from './assembly/listWorkedPieces';
+export { listWorkedPieces, reuseWorkedPieces } from './assembly/listWorkedPieces';
 export type { ShapedPiece } from './assembly/piece';
 export type { PhysicalStitch } from './chart/layoutPhysicalFabric';
 export { memoizeByIdentity } from './chart/memoizeByIdentity';

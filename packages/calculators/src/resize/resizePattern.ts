@@ -49,13 +49,21 @@ function findNearestFit({ fit }: Assembly, circumferenceCm: number): string | un
     : undefined;
 }
 
-function scaleMeasurement(original: Measurement, scales: Scales, gaugeScales: Scales): Measurement {
-  const { widthCm, lengthCm, fields } = original;
-  return {
-    widthCm: (widthCm * scales.stitches) / gaugeScales.stitches,
-    lengthCm: lengthCm && (lengthCm * scales.rows) / gaugeScales.rows,
-    fields,
-  };
+function measureResized(
+  content: PatternContent,
+  { original, isModeled, isSideways }: ResizePlan,
+  scales: Scales,
+): Measurement {
+  const [widthScale, lengthScale] = isSideways ? [scales.rows, scales.stitches] : [scales.stitches, scales.rows];
+  const widthCm = original.widthCm * widthScale;
+  if (!isModeled) {
+    return { ...original, widthCm, lengthCm: original.lengthCm && original.lengthCm * lengthScale };
+  }
+  const measurement = measureAssembledItem(content, isSideways);
+  // On a cone, the model can take the circumference at another round than it did for the original.
+  return original.fields.width === 'circumferenceCm'
+    ? { ...measurement, widthCm: Math.round(2 * widthCm) / 2 }
+    : measurement;
 }
 
 function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern {
@@ -82,9 +90,10 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
     throw new ResizeError('sizeUnavailable', violation.message);
   }
 
-  const measurement = isModeled
-    ? measureAssembledItem(content, plan.isSideways)
-    : scaleMeasurement(plan.original, scales, gaugeScales);
+  const measurement = measureResized(content, plan, {
+    stitches: scales.stitches / gaugeScales.stitches,
+    rows: scales.rows / gaugeScales.rows,
+  });
   // The model has only one pass of a repeat that ends at a length.
   const hasOpenRepeat = original.sections.some(({ rowRepeats }) =>
     rowRepeats.some(({ rowCount }) => rowCount === null),
@@ -102,7 +111,10 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
       notes: original.notes
         .filter((note) => !isSizeStatement(note))
         .map((note) => markYarnAmounts(updateParagraph(note))),
-      finishedSize: isModeled ? measureFinishedSize(content) : content.gauge && toFinishedSize(measurement),
+      finishedSize:
+        isModeled && measurement.fields.width === 'widthCm'
+          ? measureFinishedSize(content)
+          : content.gauge && toFinishedSize(measurement),
       materials: resizeMaterials(original.materials, getYarnScale),
       sections: finishingTexts ? addInstructions(content, finishingTexts.map(updateParagraph)) : content.sections,
     },

@@ -1,5 +1,12 @@
 import { getItem } from '@crochet/geometry/model';
-import { applyEdits, type CheckedRow, type ExpandedRow, getStatedCount, type PatternContent } from '@crochet/pattern';
+import {
+  applyEdits,
+  type CheckedRow,
+  type DocumentRow,
+  type ExpandedRow,
+  getStatedCount,
+  type PatternContent,
+} from '@crochet/pattern';
 
 import type { DraftRow, Piece } from './piece';
 import { checkContent, createRowExpander, type ResizeContext } from './ResizeContext';
@@ -73,6 +80,15 @@ function assertNoNewGaps(content: PatternContent, drafts: readonly DraftRow[], c
   });
 }
 
+/** Returns the highest interpretation cost among the rows of each original instruction. */
+function getMaxCosts({ pieces }: ResizeContext): Map<DocumentRow, number> {
+  const costs = new Map<DocumentRow, number>();
+  for (const { checked } of pieces.flatMap(({ rows }) => rows)) {
+    costs.set(checked.source, Math.max(costs.get(checked.source) ?? 0, checked.interpretationCost));
+  }
+  return costs;
+}
+
 /**
  * Returns `draftContent` with the totals that the checker computes. `drafts` has one entry for each of its rows.
  *
@@ -93,9 +109,10 @@ export function verifyResized(
     content = replaceRowTexts(content, new Map(corrections), context);
     rows = checkContent(content).rows;
   }
+  const maxCosts = getMaxCosts(context);
   const faultyRow = rows.find(({ status, interpretationCost }, position) => {
     const original = getItem(drafts, position).source.checked;
-    return status !== original.status || interpretationCost > original.interpretationCost;
+    return status !== original.status || interpretationCost > (maxCosts.get(original.source) ?? 0);
   });
   if (faultyRow) {
     throw new ResizeError(

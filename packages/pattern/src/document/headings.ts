@@ -9,7 +9,8 @@ const MAX_HEADING_LENGTH = 80;
 const COPY_COUNT_FORMS = [
   /[-,(]? *\b(?:make|work|crochet|create)(?: and join)? +x?(\d{1,3}|[a-z]{3,6})(?: *(?:x|alike|the same|pieces|times|total))? *(?:\)|(?=[-,.:;]|$|(?:in|with|using|each|of|or)\b))/,
   /[-,(]? *\b(\d{1,3}|[a-z]{3,6}) *(?:pieces|parts|pcs|details)\b\.?\)?/,
-  /\(? *\bx ?(\d{1,2})\b *\)?/,
+  // Excludes the measurement "20 x 30 cm".
+  /\(? *(?<!\d ?(?:cm|in|")? )\bx ?(\d{1,2})\b *\)?/,
   /\( *([2-8]|\d{1,2}(?= ?x)) ?x? *\)/,
 ];
 const BRACKETED_TEXT = /\([^()]*\)/g;

@@ -74,7 +74,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
           />
         )}
       </FieldGroup>
-      {!result && <PendingResult message="Enter a size, and every row is rewritten for it." />}
+      {!result && <PendingResult control={control} message="Enter a size, and every row is rewritten for it." />}
       {result instanceof ResizeError && <Notice tone="warning" message={RESIZE_ERROR_MESSAGES.sizeUnavailable} />}
       {target && resized && (
         <ResultCard {...describeResized(resized, target, plan, units)}>

@@ -30,7 +30,7 @@ export function GaugeScreen(): ReactElement {
       {stitches ? (
         <ResultCard {...describeGauge(stitches, rows, units)} />
       ) : (
-        <PendingResult message="Enter the stitches in your swatch to see your gauge." />
+        <PendingResult control={control} message="Enter the stitches in your swatch to see your gauge." />
       )}
     </Screen>
   );

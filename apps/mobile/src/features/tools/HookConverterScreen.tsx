@@ -55,7 +55,11 @@ export function HookConverterScreen(): ReactElement {
           maxLength={MAX_NAME_LENGTH}
         />
       )}
-      {input ? <HookResults query={input} /> : <PendingResult message="Enter a hook size to see its other names." />}
+      {input ? (
+        <HookResults query={input} />
+      ) : (
+        <PendingResult control={control} message="Enter a hook size to see its other names." />
+      )}
       <Text variant="caption" color="textSecondary">
         When in doubt, go by the millimetres. US sizes are the Craft Yarn Council’s. Old UK sizes are from
         crochetcalc.com, matifs.com and Tanulj horgolni.

@@ -46,7 +46,7 @@ export function ResizerScreen(): ReactElement {
           />
         </ResultCard>
       ) : (
-        <PendingResult message="Enter the stitches and both widths to see your new count." />
+        <PendingResult control={control} message="Enter the stitches and both widths to see your new count." />
       )}
       <Text variant="caption" color="textSecondary">
         To have every row rewritten for you, open a pattern and tap Resize.

@@ -27,7 +27,7 @@ export function TensionScreen(): ReactElement {
       {input ? (
         <TensionCard result={compareTension(input)} />
       ) : (
-        <PendingResult message="Enter both counts to see whether to change hooks." />
+        <PendingResult control={control} message="Enter both counts to see whether to change hooks." />
       )}
     </Screen>
   );

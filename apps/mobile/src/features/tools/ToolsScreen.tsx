@@ -22,7 +22,7 @@ const TOOL_GROUPS = [
     title: 'While you work',
     tone: 'primary',
     tools: [
-      { route: 'Counters', icon: Tally5, title: 'Counters', description: 'Count squares, repeats or anything else' },
+      { route: 'Counters', icon: Tally5, title: 'Counters', description: 'For squares, repeats or anything' },
       {
         route: 'HookConverter',
         icon: ArrowLeftRight,

@@ -80,7 +80,10 @@ export function YardageScreen(): ReactElement {
           />
         </ResultCard>
       ) : (
-        <PendingResult message="Enter your swatch and your project's size to see how much yarn to buy." />
+        <PendingResult
+          control={control}
+          message="Enter your swatch and your project's size to see how much yarn to buy."
+        />
       )}
       {isChoosingSize && (
         <SizePresetSheet units={units} onSelect={applyPreset} onClose={() => setIsChoosingSize(false)} />

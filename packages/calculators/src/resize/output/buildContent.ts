@@ -1,4 +1,4 @@
-import { getItem } from '@crochet/geometry/model';
+import { buildPieces, getItem } from '@crochet/geometry/model';
 import { getStatedCount, type PatternContent, type Row, type Section, type Step } from '@crochet/pattern';
 
 import { isResized, type PieceDraft } from '../piece';
@@ -122,7 +122,8 @@ export function buildContent(drafts: readonly PieceDraft[], scales: ItemScales, 
         draft.rows,
         draft.piece.rows.filter((row) => row.section === section),
       );
-      return { name: section.name, draft, mapRowNumber };
+      const shape = buildPieces(content).shapedPieces.find((shaped) => shaped.section === section)?.shape;
+      return { name: section.name, shape, draft, mapRowNumber };
     }),
   );
   return {

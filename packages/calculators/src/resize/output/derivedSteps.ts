@@ -1,4 +1,4 @@
-import { addInstructions } from '@crochet/geometry/model';
+import { addInstructions, reuseWorkedPieces } from '@crochet/geometry/model';
 import type { PatternContent, Section } from '@crochet/pattern';
 
 import { ResizeError } from '../ResizeError';
@@ -32,6 +32,7 @@ export function removeDerivedSteps(original: PatternContent): BareContent {
     .filter((section) => section !== closingSection)
     .map((section) => ({ ...section, steps: section.steps.filter(({ id }) => !DERIVED_STEP_ID.test(id)) }));
   const content = { ...original, sections };
+  reuseWorkedPieces(content, original);
   const derivedTexts = listStepTexts(addInstructions(content, []));
   const originalTexts = listStepTexts(original.sections);
   const editedText = derivedTexts.find((text) => !originalTexts.includes(text) && !WEAVING_STEP.test(text));

@@ -1,7 +1,16 @@
-import type { Assembly, AssemblyPiece, Detail, PieceLocation, PieceLocations } from '@crochet/pattern';
+import type {
+  Assembly,
+  AssemblyPiece,
+  Detail,
+  PieceAttachment,
+  PieceLocation,
+  PieceLocations,
+  PieceShape,
+} from '@crochet/pattern';
 
 import { isResized, type PieceDraft } from '../piece';
-import type { RowNumberMap } from './rowNumbers';
+import { markOriginalFigures } from './prose';
+import { renumberMentions, type RowNumberMap } from './rowNumbers';
 
 /** Factors by which the finished item grows, sideways and upwards. */
 export interface ItemScales {
@@ -12,6 +21,8 @@ export interface ItemScales {
 interface SectionChange {
   name: string;
   draft: PieceDraft;
+  /** That of the original. Left to be inferred, it could change with the proportions. */
+  shape: PieceShape | undefined;
   mapRowNumber: RowNumberMap;
 }
 
@@ -44,6 +55,17 @@ function moveLocations(locations: PieceLocations, change: Change): PieceLocation
     : moveLocation(locations, change);
 }
 
+function updateNote(note: string | undefined, { mapRowNumber }: Change): string | undefined {
+  return note && markOriginalFigures(renumberMentions(note, mapRowNumber));
+}
+
+function moveAttachment(attachment: PieceAttachment, change: Change): PieceAttachment {
+  const { at, by, note } = attachment;
+  // A handle keeps its length, so its ends cannot move further apart.
+  const horizontal = by === 'ends' ? Math.min(1, change.horizontal) : change.horizontal;
+  return { ...attachment, at: at && moveLocations(at, { ...change, horizontal }), note: updateNote(note, change) };
+}
+
 function moveDetail(detail: Detail, change: Change): Detail {
   if (detail.kind === 'drawstring') {
     return { ...detail, round: change.mapRowNumber(detail.round) };
@@ -57,11 +79,13 @@ function resizeDefinition(piece: AssemblyPiece, change: Change): AssemblyPiece {
   const lastRowNumber = draft.piece.rows.at(-1)?.stored.index ?? 0;
   return {
     ...piece,
+    shape: change.shape,
     motifs: motifs && { ...motifs, ...draft.motifGrid },
     front: front && { round: mapRowNumber(front.round), stitch: front.stitch * draft.scales.stitches },
     cuffCm: cuffCm && Math.max(0.5, Math.round(2 * cuffCm * vertical) / 2),
     flapRows: flapRows && Math.max(1, mapRowNumber(lastRowNumber) - mapRowNumber(lastRowNumber - flapRows)),
-    details: details?.map((detail) => moveDetail(detail, change)),
+    note: updateNote(piece.note, change),
+    details: details?.map((detail) => ({ ...moveDetail(detail, change), note: updateNote(detail.note, change) })),
   };
 }
 
@@ -78,7 +102,7 @@ export function resizeAssembly(
     const parentChange = changes.find(({ name }) => name === attach?.to);
     return {
       ...(ownChange ? resizeDefinition(piece, ownChange) : piece),
-      attach: attach?.at && parentChange ? { ...attach, at: moveLocations(attach.at, parentChange) } : attach,
+      attach: attach && parentChange ? moveAttachment(attach, parentChange) : attach,
     };
   });
   return { ...assembly, pieces };

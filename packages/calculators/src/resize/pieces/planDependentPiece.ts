@@ -20,13 +20,28 @@ function isWorkedEvenly({ rows }: Piece): boolean {
   );
 }
 
-/** Returns the largest width of a piece, in stitch widths. */
-function measureSpan({ form, sheet }: ShapedPiece): number {
+/** Returns the diameter of a tube, or the width and height of flat fabric, in stitch widths. */
+function listSpans({ form, sheet }: ShapedPiece): number[] {
   if (form.kind === 'tube') {
-    return Math.max(...[0, form.length / 2, form.length].map(form.getPerimeterAt)) / Math.PI;
+    return [Math.max(...[0, form.length / 2, form.length].map(form.getPerimeterAt)) / Math.PI];
   }
   const { width, height } = getExtent(sheet?.outline ?? []);
-  return Math.max(width, height);
+  return [width, height];
+}
+
+/** Returns the share of the main piece's width that `shaped` covers. A handle or a curl covers none. */
+function getCoveredShare(shaped: ShapedPiece, main: ShapedPiece): number {
+  const isHandleOrCurl = shaped.join === 'ends' || shaped.shape === 'rolled' || shaped.shape === 'coil';
+  return isHandleOrCurl || shaped.parent !== main ? 0 : Math.max(...listSpans(shaped)) / Math.min(...listSpans(main));
+}
+
+function planDecoration(piece: Piece, coveredShare: number): DependentResizer {
+  return ({ stitches, rows }) => {
+    if (coveredShare > Math.min(stitches, rows)) {
+      throw new ResizeError('sizeUnavailable', `"${piece.name}" would be wider than the piece that it is sewn to`);
+    }
+    return createUnchangedDraft(piece);
+  };
 }
 
 /** Returns the width of a flat piece divided by its height. */
@@ -36,16 +51,11 @@ export function getAspectRatio({ sheet }: ShapedPiece): number {
 }
 
 function isDecoration(shaped: ShapedPiece, main: ShapedPiece): boolean {
-  const { parent, join, shape, definition } = shaped;
+  const { parent, join, definition } = shaped;
   if (parent !== main) {
     return parent !== null && isDecoration(parent, main);
   }
-  const isHandleOrCurl = join === 'ends' || shape === 'rolled' || shape === 'coil';
-  return (
-    !definition.attach?.worked &&
-    join !== 'flap' &&
-    (isHandleOrCurl || measureSpan(shaped) < MAX_DECORATION_SHARE * measureSpan(main))
-  );
+  return !definition.attach?.worked && join !== 'flap' && getCoveredShare(shaped, main) < MAX_DECORATION_SHARE;
 }
 
 /** Without assembly data, only its name or the absence of any count shows that a piece fits every size. */
@@ -69,7 +79,7 @@ export function planDependentPiece(
   const shaped =
     assembly && buildPieces(context.content).shapedPieces.find(({ definition }) => definition.name === piece.name);
   if (assembly ? shaped && isDecoration(shaped, main) : isIndependentByText(piece)) {
-    return () => createUnchangedDraft(piece);
+    return planDecoration(piece, shaped ? getCoveredShare(shaped, main) : 0);
   }
   if (main.definition.motifs?.variants?.some((variant) => variant.piece === piece.name)) {
     return () => createUnchangedDraft(piece);

@@ -1,4 +1,4 @@
-import { getItem, getLastItem } from '@crochet/geometry/model';
+import { createSequence, findMaximum, getItem, getLastItem } from '@crochet/geometry/model';
 import { flattenNodes, isStitchWork } from '@crochet/pattern';
 
 import { roundToStitchMultiple } from '../../formulas/stitchMultiple';
@@ -35,7 +35,10 @@ const CROWN_HEIGHT_SHARE = 0.6;
 /** A tube whose last round has less than this share of its stitches is closed. */
 const MAX_CLOSED_SHARE = 1 / 3;
 const MIN_WIDTH = 6;
-const MAX_RETRY_COUNT = 6;
+/** The number of multiples on each side of the nearest count that are tried. */
+const SEARCH_RADIUS = 6;
+/** A tube that is further than this from the requested circumference fits no one. */
+const MAX_CIRCUMFERENCE_ERROR = 0.2;
 
 export function startsInRing({ rows }: Piece, { expandRow }: ResizeContext): boolean {
   const stitches = expandRow(getItem(rows, 0).position).stitches.filter(({ role }) => role === 'fabric');
@@ -75,7 +78,8 @@ function analyzePiece(piece: Piece, statedMultiple: number, context: ResizeConte
     crown?.template.hasFixedPassCount ? getMaxGrowth(crown) : 1,
   ]);
   const edgeCounts = foundation && stitchesPerChain === 2 ? [foundation.chainCount - MAX_EDGE_STITCH_COUNT] : [];
-  const stretch = planStretch(bodyRows, { width, isInRounds, multiple, edgeCounts }, context.content);
+  const edgeRowCount = bodyRows.findIndex(({ checked }) => checked.producedCount === checked.previousCount);
+  const stretch = planStretch(bodyRows, { width, isInRounds, multiple, edgeCounts, edgeRowCount }, context.content);
   assertStraight(piece, stretch, context);
   return { piece, crown, foundation, stitchesPerChain, width, stretch };
 }
@@ -94,30 +98,44 @@ function widenPiece(straightPiece: StraightPiece, addedCount: number, context: R
   return { piece, scales, ...lengthenFoundation(foundation, rows, addedCount / stitchesPerChain, context) };
 }
 
-/** Returns the count that is proportional to the finished width. The curved ends of an oval add their diameter twice. */
+/** Returns the count that is proportional to the finished width: that of most rows. */
 function getScaledWidth({ width, stitchesPerChain, stretch }: StraightPiece): number {
   const baseWidth = stretch.rows.findLast(({ parts }) => parts.some(({ edgeIndex }) => edgeIndex !== undefined))?.width;
-  return stitchesPerChain === 2 && baseWidth ? width + (2 * (baseWidth - width)) / Math.PI : width;
+  if (stitchesPerChain === 2 && baseWidth) {
+    // The curved ends of an oval add only their diameter to each of its sides.
+    return width + (2 * (baseWidth - width)) / Math.PI;
+  }
+  const widths = stretch.rows.map((row) => row.width);
+  return findMaximum(
+    [...new Set([width, ...widths])],
+    (candidate) => widths.filter((other) => other === candidate).length,
+  );
 }
 
-/** Where the nearest count leaves a repeat too short, the next larger one that works is taken. */
+/** Lists the stitch counts to add, nearest to the target first. None changes the size in the wrong direction. */
+function listAddedCounts(straightPiece: StraightPiece, scale: number): number[] {
+  const { piece, width, stretch } = straightPiece;
+  const { multiple } = stretch;
+  const idealCount = (scale - 1) * getScaledWidth(straightPiece);
+  const nearestCount = roundToStitchMultiple(width + idealCount, { multiple, offset: width % multiple }) - width;
+  const getError = (count: number): number => Math.abs(count - idealCount) / (width * scale);
+  return createSequence(2 * SEARCH_RADIUS + 1, (index) => nearestCount + (SEARCH_RADIUS - index) * multiple)
+    .filter((count) => count * idealCount >= 0 && (!piece.isInRounds || getError(count) <= MAX_CIRCUMFERENCE_ERROR))
+    .sort((first, second) => getError(first) - getError(second));
+}
+
+/** The nearest count can leave a run too short or a crown lopsided. */
 function widenToNearest(straightPiece: StraightPiece, scale: number, context: ResizeContext): PieceDraft {
-  const {
-    width,
-    stretch: { multiple },
-  } = straightPiece;
-  const targetWidth = width + (scale - 1) * getScaledWidth(straightPiece);
-  const nearestCount = roundToStitchMultiple(targetWidth, { multiple, offset: width % multiple }) - width;
-  const maxCount = Math.max(0, nearestCount + MAX_RETRY_COUNT * multiple);
-  for (let addedCount = nearestCount; ; addedCount += multiple) {
+  for (const addedCount of listAddedCounts(straightPiece, scale)) {
     try {
       return widenPiece(straightPiece, addedCount, context);
     } catch (error) {
-      if (addedCount >= maxCount || !(error instanceof ResizeError) || error.code !== 'sizeUnavailable') {
+      if (!(error instanceof ResizeError) || error.code !== 'sizeUnavailable') {
         throw error;
       }
     }
   }
+  throw new ResizeError('sizeUnavailable', `no stitch count of "${straightPiece.piece.name}" is near scale ${scale}`);
 }
 
 /** False for the rounds of an oval base or a flared brim. */
@@ -134,7 +152,7 @@ export function planStraightPiece(
   context: ResizeContext,
 ): PieceResizer {
   const straightPiece = analyzePiece(piece, statedMultiple, context);
-  const { crown, stretch, width } = straightPiece;
+  const { crown, stretch } = straightPiece;
   const length = planLength(
     piece,
     stretch.rows.filter(addsHeight).map(({ row }) => row),
@@ -145,7 +163,7 @@ export function planStraightPiece(
   const crownShare = isHat ? CROWN_HEIGHT_SHARE : 0;
   const rowCount = length.rowCount + crownShare * (crown?.rounds.length ?? 0);
   return {
-    stitchCount: width,
+    stitchCount: getScaledWidth(straightPiece),
     rowCount,
     canScaleRows: length.kind === 'scalable',
     resize: (scales, lengthScale) => {

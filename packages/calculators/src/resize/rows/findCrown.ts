@@ -1,9 +1,9 @@
-import { findMaximum, getItem, getLastItem } from '@crochet/geometry/model';
-import { flattenNodes, type InstructionNode, type PatternContent } from '@crochet/pattern';
+import { findMaximum } from '@crochet/geometry/model';
+import type { PatternContent } from '@crochet/pattern';
 
 import { getProducedCount, type SourceRow } from '../piece';
 import { ResizeError } from '../ResizeError';
-import { parseShapingRound, type ShapingRound } from './shapingRound';
+import { listTextures, parseShapingRound, type ShapingRound } from './shapingRound';
 
 /** The closed end of a tube: the crown of a hat or the base of a basket. */
 export interface Crown {
@@ -19,6 +19,14 @@ export interface Crown {
   template: ShapingRound;
 }
 
+interface WideningRound {
+  round: ShapingRound;
+  /** From the apex. */
+  index: number;
+  /** The rounds between it and the next one. */
+  straightCount: number;
+}
+
 /** With fewer rounds after its increases, a piece is a flat circle. */
 const MIN_STRAIGHT_ROUND_COUNT = 3;
 
@@ -28,53 +36,59 @@ export function getColorPrefix({ stored, syntax }: SourceRow): string {
   return firstNode?.kind === 'color' ? stored.text.slice(0, secondNode?.start) : '';
 }
 
-function describeNode(node: InstructionNode): string[] {
-  if (node.kind === 'stitch') {
-    return node.stitch.group === 'increase' || node.stitch.group === 'decrease'
-      ? []
-      : [`${node.stitch.id} ${node.loop ?? ''}`];
-  }
-  return ['color', 'loop', 'skip'].includes(node.kind) ? [node.kind] : [];
-}
-
 /** Two rounds with the same texture differ only in their counts, their shaping and the color that they start with. */
 export function getTexture({ syntax }: SourceRow): string {
-  const nodes = flattenNodes(syntax.nodes).filter((node, index) => index > 0 || node.kind !== 'color');
-  return [...new Set(nodes.flatMap(describeNode))].sort().join();
+  return listTextures(syntax.nodes.filter((node, index) => index > 0 || node.kind !== 'color')).join();
 }
 
-/**
- * Finds the rounds from the apex to the shaping round that precedes the longest straight part.
- *
- * @throws {ResizeError} When there is no straight part, or the rounds differ in more than their counts.
- */
-export function findCrown(rows: readonly SourceRow[], isFirst: boolean, content: PatternContent): Crown {
-  const outwardRows = isFirst ? [...rows] : [...rows].reverse();
+/** Lists the rounds that widen the piece away from its apex. */
+function listWideningRounds(
+  outwardRows: readonly SourceRow[],
+  isFirst: boolean,
+  content: PatternContent,
+): WideningRound[] {
   const shapings = outwardRows.flatMap((row, index) => {
     const round = parseShapingRound(row, content);
-    return round && round.producedCount > round.previousCount === isFirst ? { round, index } : [];
+    const isIncrease = round !== null && round.producedCount > round.previousCount;
+    return round && isIncrease === isFirst ? { round, index } : [];
   });
-  const candidates = shapings.map(({ round, index }, position) => {
+  return shapings.map(({ round, index }, position) => {
     const straightRows = outwardRows.slice(index + 1, shapings[position + 1]?.index);
     const isRepeated = straightRows.some(({ section, stored }) =>
       section.rowRepeats.some(({ lastRowId }) => lastRowId === stored.id),
     );
     return { round, index, straightCount: isRepeated ? Infinity : straightRows.length };
   });
-  if (candidates.every(({ straightCount }) => straightCount < MIN_STRAIGHT_ROUND_COUNT)) {
+}
+
+/**
+ * Finds the rounds of one texture from the apex to the shaping round that precedes the longest straight part.
+ *
+ * @throws {ResizeError} When there is no straight part, or the rounds do not widen steadily.
+ */
+export function findCrown(rows: readonly SourceRow[], isFirst: boolean, content: PatternContent): Crown {
+  const outwardRows = isFirst ? [...rows] : [...rows].reverse();
+  const wideningRounds = listWideningRounds(outwardRows, isFirst, content);
+  const [innermost] = wideningRounds;
+  if (!innermost?.index || wideningRounds.every(({ straightCount }) => straightCount < MIN_STRAIGHT_ROUND_COUNT)) {
     throw new ResizeError('shaped', 'the rounds have no regular crown next to a straight part');
   }
-  const { round: template, index } = findMaximum(candidates, ({ straightCount }) => straightCount);
-  const rounds = outwardRows.slice(0, index + 1);
+  const texture = getTexture(innermost.round.row);
+  const endIndex = outwardRows.findIndex((row, index) => index > innermost.index && getTexture(row) !== texture);
+  // Reversed, so that the outermost round wins a tie.
+  const candidates = wideningRounds.filter(({ index }) => endIndex === -1 || index < endIndex).reverse();
+  const outermost = findMaximum(candidates, ({ straightCount }) => straightCount);
+  // Of a staggered round and the unstaggered one next to it, the latter adapts to more counts.
+  const lastRounds = candidates
+    .slice(candidates.indexOf(outermost))
+    .slice(0, 2)
+    .map(({ round }) => round);
+  const template =
+    lastRounds.find(({ innerRuns, outerRuns }) => innerRuns.length === 1 && outerRuns.length < 2) ?? outermost.round;
+  const rounds = outwardRows.slice(0, outermost.index + 1);
   const outerCounts = rounds.map((row) => (isFirst ? getProducedCount(row) : (row.checked.previousCount ?? 0)));
-  const fixedRoundCount = getItem(shapings, 0).index;
-  const isWidening = outerCounts.every((count, position) => count >= (outerCounts[position - 1] ?? 1));
-  const isUniform = rounds.slice(fixedRoundCount).every((row) => getTexture(row) === getTexture(template.row));
-  if (!isWidening || !isUniform || fixedRoundCount === 0) {
-    throw new ResizeError(
-      'shaped',
-      `the rounds up to "${getLastItem(rounds).stored.text}" do not form a regular crown`,
-    );
+  if (outerCounts.some((count, index) => count < (outerCounts[index - 1] ?? 1))) {
+    throw new ResizeError('shaped', `the rounds up to "${outermost.round.row.stored.text}" do not widen steadily`);
   }
-  return { isFirst, rounds, outerCounts, fixedRoundCount, template };
+  return { isFirst, rounds, outerCounts, fixedRoundCount: innermost.index, template };
 }

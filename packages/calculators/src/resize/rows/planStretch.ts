@@ -35,6 +35,8 @@ export interface StretchOptions {
   multiple?: number;
   /** For rounds with corners, the number of stitches along each kind of edge. */
   edgeCounts?: readonly number[];
+  /** The number of first rounds that have corners; all by default. */
+  edgeRowCount?: number;
 }
 
 /** Turning chains and edge stitches make the counts of equally wide rows differ by up to this. */
@@ -120,7 +122,11 @@ function planRow(row: SourceRow, options: StretchOptions, isPlain: boolean, cont
     return { row, width: shaping.producedCount, parts: [], shaping };
   }
   const measuredParts = isPlain ? parts : parts.map((part) => ({ ...part, period: null }));
-  return { row, width, parts: findMainParts(row, measuredParts, width), shaping: null };
+  const mainParts = findMainParts(row, measuredParts, width);
+  if (isInRounds && mainParts.some(({ passCount }) => passCount === 2)) {
+    throw new ResizeError('fixedDesign', `"${row.stored.text}" has one pass for the front and one for the back`);
+  }
+  return { row, width, parts: mainParts, shaping: null };
 }
 
 /**
@@ -137,9 +143,12 @@ export function planStretch(rows: readonly SourceRow[], options: StretchOptions,
       stretches.push({ ...previous, row });
     } else {
       const width = previous?.width ?? options.width;
-      const edgeCounts = options.edgeCounts?.map(
-        (count, _, { length }) => count + (length > 1 ? (width - options.width) / MAX_SIDE_COUNT : 0),
-      );
+      const hasCorners = stretches.length < (options.edgeRowCount ?? rows.length);
+      const edgeCounts = hasCorners
+        ? options.edgeCounts?.map(
+            (count, _, { length }) => count + (length > 1 ? (width - options.width) / MAX_SIDE_COUNT : 0),
+          )
+        : [];
       stretches.push(
         planRow(row, { ...options, width, edgeCounts }, row === firstWorkedRow || isOnPlainFabric(row, width), content),
       );

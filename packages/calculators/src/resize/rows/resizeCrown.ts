@@ -1,4 +1,4 @@
-import { getClampedItem, getItem, getLastItem, interpolateAt } from '@crochet/geometry/model';
+import { createSequence, getClampedItem, getItem, getLastItem, interpolateAt } from '@crochet/geometry/model';
 import { capitalize, isStitchWork, type PatternContent } from '@crochet/pattern';
 
 import { createDraftRow, type DraftRow, getProducedCount, type SourceRow } from '../piece';
@@ -20,17 +20,26 @@ export function getMaxGrowth({ outerCounts, fixedRoundCount }: Crown): number {
   );
 }
 
+/** Returns the most increases, up to the crown's own, that `count` stitches take with a plain stitch between them. */
+function chooseGrowth(crown: Crown, count: number): number {
+  const maxGrowth = Math.max(MIN_INCREASE_COUNT, Math.min(getMaxGrowth(crown), Math.floor(count / 2)));
+  const evenGrowth = createSequence(Math.ceil(maxGrowth / 2), (index) => maxGrowth - index).find(
+    (growth) => count % growth === 0,
+  );
+  return crown.template.hasFixedPassCount ? getMaxGrowth(crown) : (evenGrowth ?? maxGrowth);
+}
+
 /** Follows the original profile, scaled in both directions, so that a dome stays a dome and a flat base stays flat. */
 function listOuterCounts(crown: Crown, stitchCount: number): number[] {
   const { outerCounts, fixedRoundCount } = crown;
   const scale = stitchCount / getLastItem(outerCounts);
-  const growth = getMaxGrowth(crown);
   const counts = outerCounts.slice(0, scale === 1 ? undefined : fixedRoundCount);
   if (getLastItem(counts) > stitchCount) {
     throw new ResizeError('sizeUnavailable', `the first rounds already have more than ${stitchCount} stitches`);
   }
   while (getLastItem(counts) < stitchCount) {
     const count = getLastItem(counts);
+    const growth = chooseGrowth(crown, count);
     const originalPosition = (counts.length + 1) / scale;
     const idealCount = scale * interpolateAt([0, ...outerCounts], Math.min(originalPosition, outerCounts.length));
     const nextCount = count + growth + MIN_INCREASE_COUNT > stitchCount ? stitchCount : count + growth;

@@ -1,5 +1,6 @@
 import {
   countRow,
+  flattenNodes,
   type InstructionNode,
   type PatternContent,
   type Quantity,
@@ -24,9 +25,15 @@ export interface RowPart {
 const MIN_BARE_RUN_LENGTH = 10;
 
 function countPassStitches({ children }: RepeatNode, text: string, content: PatternContent): number | null {
-  const extraStitches = content.specialStitches
-    .flatMap(({ name, abbreviation = name }) => [name, abbreviation])
-    .map((token) => ({ token, consumedCount: 1, producedCount: 1 }));
+  const extraStitches = flattenNodes(children).flatMap((node) =>
+    node.kind === 'stitch' && node.stitch.group === 'special'
+      ? {
+          token: text.slice(node.stitchSpan.start, node.stitchSpan.end),
+          consumedCount: node.stitch.consumedCount,
+          producedCount: 1,
+        }
+      : [],
+  );
   // A color node precedes the stitch that it follows in the text.
   const passText = text.slice(
     Math.min(...children.map(({ start }) => start)),

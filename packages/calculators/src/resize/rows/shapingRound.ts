@@ -1,5 +1,11 @@
 import { getItem } from '@crochet/geometry/model';
-import { isStitchWork, type PatternContent, type RepeatNode, type TextEdit } from '@crochet/pattern';
+import {
+  flattenNodes,
+  type InstructionNode,
+  type PatternContent,
+  type RepeatNode,
+  type TextEdit,
+} from '@crochet/pattern';
 
 import type { SourceRow } from '../piece';
 import { ResizeError } from '../ResizeError';
@@ -31,6 +37,19 @@ function listRuns(parts: readonly RowPart[]): RowPart[] {
   );
 }
 
+function describeNode(node: InstructionNode): string[] {
+  if (node.kind === 'stitch') {
+    const isShaping = node.stitch.group === 'increase' || node.stitch.group === 'decrease';
+    return isShaping ? [] : [`${node.stitch.id} ${node.stitch.post ?? node.loop ?? ''}`];
+  }
+  return ['color', 'loop', 'skip'].includes(node.kind) ? [node.kind] : [];
+}
+
+/** Lists what distinguishes the fabric of `nodes`, apart from counts and shaping. */
+export function listTextures(nodes: readonly InstructionNode[]): string[] {
+  return [...new Set(flattenNodes(nodes).flatMap(describeNode))].sort();
+}
+
 function isRepeatPart(part: RowPart): part is RowPart & { node: RepeatNode } {
   return part.node.kind === 'repeat';
 }
@@ -56,7 +75,7 @@ export function parseShapingRound(row: SourceRow, content: PatternContent): Shap
   if (!Number.isInteger(passCount) || !Number.isInteger(growthPerPass) || innerRuns.length === 0) {
     return null;
   }
-  const hasFixedPassCount = growthPerPass > 1 || repeat.node.children.filter(isStitchWork).length > 2;
+  const hasFixedPassCount = growthPerPass > 1 || listTextures(repeat.node.children).length > 1;
   return {
     row,
     previousCount,

@@ -15,7 +15,6 @@ interface Widening {
   multiple: number;
 }
 
-const MIN_PASS_COUNT = 2;
 const WHOLE_NUMBER_TOLERANCE = 0.1;
 
 /** The period of a lace repeat follows from the share of the row that each of its passes takes. */
@@ -47,7 +46,7 @@ function listPartEdits(stretch: RowStretch, { addedCount, addedEdgeCounts, multi
       ? stitchCount / period
       : (stitchCount / multiple) * countLacePassesPerMultiple(part, stretch, multiple);
     const value = getValue(quantity) + addedPassCount;
-    if (addedPassCount < 0 && part.passCount + addedPassCount < MIN_PASS_COUNT) {
+    if (value < 1) {
       throw new ResizeError('sizeUnavailable', `a count in "${text}" would be ${value}`);
     }
     return createQuantityEdit(text, quantity, value);
