@@ -10,6 +10,7 @@ stitchMultiple: { multiple: 20, offset: 8 }
 notes:
   - The ch 3 at the start of a row counts as a dc throughout. Skip the stitch at its base unless told otherwise, and work the last stitch of each row into the top of the ch 3 below.
   - Work only into the space that a row names, and pass over all the others. The ch-3 spaces belong to the pineapples and the ch-1 spaces to the shells. The totals leave out chain spaces.
+  - Row 4 is the right side. The repeat has seven rows, so every second popcorn row is worked from the wrong side. On those rows, push the popcorns away from you as you close them.
 pieces:
   - name: Stole
     rows: |
