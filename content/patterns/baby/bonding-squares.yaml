@@ -1,0 +1,37 @@
+title: Heart Bonding Squares
+description: Two matching soft squares with a heart in the middle, for a parent and a baby who is in neonatal care. Each keeps one close, and they are swapped at every visit so that both have the other's scent.
+difficulty: easy
+access: free
+published: 2026-02-02
+yarn: { weight: 3, fiber: cotton }
+hookMm: 4
+colors: { A: cream, B: coral }
+stitchMultiple: { multiple: 2, offset: 0 }
+notes:
+  - The ch 1 at the start of a row does not count as a stitch. Work over the unused colour, so that there are no strands on the back.
+  - Ask the nurses before you bring the squares in, and let them place the baby's one. At home, safe sleep means a clear cot, so keep them out of it.
+pieces:
+  - name: Square
+    rows: |
+      With B, ch 20.
+      Row 1 (RS): Sc in 2nd ch from hook and in each ch across, turn. (19)
+      Row 2: With A, ch 1, sc, [dc, sc] 9 times, turn. (19)
+      Row 3: Ch 1, dc, [sc, dc] 9 times, turn. (19)
+      Rows 4-5: Ch 1, sc in each st across, turn. (19)
+      Row 6: Ch 1, sc 9 in A, sc in B, sc 9 in A, turn. (19)
+      Row 7: Ch 1, sc 8 in A, sc 3 in B, sc 8 in A, turn. (19)
+      Row 8: Ch 1, sc 7 in A, sc 5 in B, sc 7 in A, turn. (19)
+      Row 9: Ch 1, sc 6 in A, sc 7 in B, sc 6 in A, turn. (19)
+      Row 10: Ch 1, sc 5 in A, sc 9 in B, sc 5 in A, turn. (19)
+      Row 11: Ch 1, sc 4 in A, sc 11 in B, sc 4 in A, turn. (19)
+      Row 12: Ch 1, sc 4 in A, sc 11 in B, sc 4 in A, turn. (19)
+      Row 13: Ch 1, sc 4 in A, sc 11 in B, sc 4 in A, turn. (19)
+      Row 14: Ch 1, sc 4 in A, sc 5 in B, sc in A, sc 5 in B, sc 4 in A, turn. (19)
+      Row 15: Ch 1, sc 5 in A, sc 3 in B, sc 3 in A, sc 3 in B, sc 5 in A, turn. (19)
+      Rows 16-17: With A, ch 1, sc in each st across, turn. (19)
+      Rows 18-19: Repeat Rows 2-3. (19)
+      Row 20: With B, ch 1, sc in each st across. (19)
+    separate: 2
+finishing:
+  - Wash both squares in unscented detergent, dry them fully and keep them in a clean bag.
+view: { azimuth: 32, elevation: 65, background: sage }
