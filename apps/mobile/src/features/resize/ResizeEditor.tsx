@@ -44,7 +44,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   const result = useMemo(() => target && resizePattern(plan, target), [plan, target]);
   const resized = result instanceof ResizeError ? undefined : result;
   const gauge = useMemo(
-    () => convertPatternTerms({ ...pattern, gauge: plan.gauge }, termsStyle).gauge ?? plan.gauge,
+    () => convertPatternTerms({ ...pattern, gauge: plan.gauge }, termsStyle).gauge,
     [pattern, plan, termsStyle],
   );
   const { original } = plan;
