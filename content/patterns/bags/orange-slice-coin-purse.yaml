@@ -1,0 +1,43 @@
+title: Orange Slice Coin Purse
+description: Two tapestry circles with eight juicy segments, a ring of pith and a bright rind make a pocket-sized purse. It closes with a short zip along the top.
+difficulty: intermediate
+access: free
+published: 2026-07-27
+yarn: { weight: 1, fiber: mercerised cotton }
+hookMm: 2.25
+colors: { A: cream, B: orange, C: green }
+notions: ['Zip, 10 cm', Sewing needle and thread]
+notes:
+  - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
+  - Work over the unused yarn, and change colour in the last yarn over of the stitch before.
+pieces:
+  - name: Slice
+    rows: |
+      Rnd 1: With A, ch 1, 8 hdc in a magic ring, join. (8)
+      Rnd 2: Ch 1, 2 sc in each st around, join. (16)
+      Rnd 3: Ch 1, [2 hdc in next st in B, hdc in A] 8 times, join. (24)
+      Rnd 4: Ch 1, [hdc in B, 2 hdc in next st in B, hdc in A] 8 times, join. (32)
+      Rnd 5: Ch 1, [2 hdc in next st in B, hdc 2 in B, hdc in A] 8 times, join. (40)
+      Rnd 6: Ch 1, [hdc 3 in B, 2 hdc in next st in B, hdc in A] 8 times, join. (48)
+      Rnd 7: Ch 1, [2 hdc in next st in B, hdc 4 in B, hdc in A] 8 times, join. (56)
+      Rnd 8: Ch 1, [hdc 5 in B, 2 hdc in next st in B, hdc in A] 8 times, join. (64)
+      Rnd 9: Ch 1, [hdc 3 in B, 2 hdc in next st in B, hdc 3 in B, hdc in A] 8 times, join. (72)
+      Rnd 10: With A, ch 1, [hdc 8, 2 hdc in next st] 8 times, join. (80)
+      Rnd 11: With B, ch 1, [sc 4, inc, sc 5] 8 times, join. (88)
+      Rnd 12: Ch 1, [sc 10, inc] 8 times, join. (96)
+    shape: pouch
+  - name: Leaf
+    rows: |
+      Rnd 1: With C, 4 sc in a magic ring (4)
+      Rnd 2: inc x 4 (8)
+      Rnd 3: [sc 3, inc] x 2 (10)
+      Rnd 4: [sc 4, inc] x 2 (12)
+      Rnds 5-8: sc in each st around (12)
+      Rnd 9: [sc 2, dec] x 3 (9)
+      Rnd 10: [sc, dec] x 3 (6)
+    shape: flattened
+    direction: [1, 0.8, 0]
+    attach: { to: Slice, at: { landmark: center, offset: 9, rise: 11 }, note: Sew through the front slice only. }
+finishing:
+  - Open the zip, pin it inside the opening, and backstitch each tape to one slice with sewing thread.
+view: { pose: standing, azimuth: -10, background: sky }
