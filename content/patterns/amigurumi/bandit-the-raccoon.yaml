@@ -9,7 +9,6 @@ colors: { A: grey, B: charcoal, C: white }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -55,7 +54,7 @@ pieces:
         at: { round: [2, 4], side: top },
         by: side,
         sink: 0.5,
-        note: Rnd 1 is at the top and the mask looks forwards and a little to the right.,
+        note: The mask looks forwards and a little to the right.,
       }
     facing: [0.7, 0, 1]
     details:

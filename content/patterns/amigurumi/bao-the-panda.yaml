@@ -53,8 +53,8 @@ pieces:
   - name: Eye patch
     rows: |
       With B, ch 3.
-      Rnd 1: Sc in 2nd ch from hook, sc in next 0 ch, 3 sc in last ch, working along the other side of the chain, sc in next 0 ch, 2 sc in last ch (6)
-      Rnd 2: inc, , inc x 3, , inc x 2 (12)
+      Rnd 1: Sc in 2nd ch from hook, 3 sc in last ch, working along the other side of the chain, 2 sc in last ch (6)
+      Rnd 2: inc x 6 (12)
     attach: { to: Head, at: { round: [11, 15], side: front, apart: 9 }, by: face, sink: -0.1 }
     shape: flat
     direction: [-0.5, 1, 0]
@@ -72,7 +72,6 @@ pieces:
     cup: 0.4
   - name: Arm
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 7 sc in a magic ring (7)
       Rnd 2: inc x 7 (14)
       Rnds 3-9: sc in each st around (14)
@@ -82,7 +81,6 @@ pieces:
     attach: { to: Body, at: { round: [17, 19], side: sides, offset: 1 } }
     direction: [0.4, -0.5, 1]
     bend: { degrees: 60, toward: left }
-    note: To curve each arm, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Leg
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
@@ -97,7 +95,6 @@ pieces:
       - { kind: embroidery, shape: oval, name: pad, size: 2, color: A, at: { landmark: start, rise: -0.5 } }
   - name: Bamboo
     rows: |
-      Do not stuff this piece.
       Rnd 1: With C, 6 sc in a magic ring (6)
       Rnd 2: sc in back loop only of each st around (6)
       Rnds 3-5: sc in each st around (6)
@@ -115,11 +112,11 @@ pieces:
   - name: Leaf
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
       Rnd 4: sc in each st around (8)
-      Rnd 5: sc 2, dec, sc 2, dec (6)
-      Rnd 6: sc, dec, sc, dec (4)
+      Rnd 5: [sc 2, dec] x 2 (6)
+      Rnd 6: [sc, dec] x 2 (4)
     attach: { to: Bamboo, at: { round: 2, side: sides } }
     shape: flattened
     plural: Leaves

@@ -5,8 +5,10 @@ access: free
 published: 2026-01-12
 yarn: { weight: 6, fiber: chenille }
 hookMm: 6.5
-colors: { A: cornflower, B: white, C: aqua }
+colors: { A: cornflower, B: white, C: aqua, D: chocolate }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - Chenille hides its stitches, so feel for each one with your fingertip and count at the end of every round.
   - The body starts at the top with an oval. Work along the chain, put 3 stitches in the end to turn the corner, and come back along the unused loops of the same chain.
 pieces:
@@ -32,7 +34,7 @@ pieces:
     details:
       - { kind: safetyEyes, sizeMm: 16, at: { round: 12, side: front, apart: 12 } }
       - { kind: blush, at: { round: 14, side: front, apart: 15 } }
-      - { kind: embroidery, shape: smile, size: 5, at: { round: 14, side: front } }
+      - { kind: embroidery, shape: smile, size: 5, color: D, at: { round: 14, side: front } }
       - { kind: tuft, name: spout, color: C, lengthCm: 6, at: { round: 2, side: front }, direction: up }
   - name: Tail
     rows: |

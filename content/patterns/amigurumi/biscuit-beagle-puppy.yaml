@@ -9,7 +9,6 @@ colors: { A: caramel, B: white, C: chocolate }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -84,7 +83,6 @@ pieces:
     bend: { degrees: 44, toward: [-1, -1, 0.4] }
   - name: Front leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc 3, inc] x 3 (15)
@@ -111,8 +109,8 @@ pieces:
   - name: Tail
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
       Rnd 4: sc in each st around (8)
       Rnds 5-10: With C, sc in each st around (8)
     attach: { to: Body, at: { round: [21, 23], side: top } }

@@ -8,7 +8,6 @@ hookMm: 3.5
 colors: { A: cream, B: taupe }
 notes:
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |

@@ -10,6 +10,7 @@ notes:
   - Stuff the chassis and the cab only until their sides are flat. Pin every part and look from the front and from both sides before you sew.
 notions:
   - Stiff card, to line the chassis and the cab
+  - About 15 g more stuffing for the chassis and the cab
 pieces:
   - name: Chassis
     rows: |
@@ -56,7 +57,12 @@ pieces:
       Rnds 7-19: sc in each st around (40)
       Line the four walls with card and stuff.
     attach:
-      { to: Chassis, at: { round: 1, side: right, offset: -6 }, sink: -2.2, note: Centre it between the two sides. }
+      {
+        to: Chassis,
+        at: { round: 1, side: right, offset: -6 },
+        sink: -2.2,
+        note: It stands across the back end of the footplate.,
+      }
     direction: up
     shape: firm
   - name: Boiler

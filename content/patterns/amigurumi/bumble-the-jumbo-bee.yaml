@@ -7,6 +7,8 @@ yarn: { weight: 7, fiber: chenille }
 hookMm: 12
 colors: { A: sunflower, B: black, C: white }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - To change colour, work the last stitch of the round until two loops are on the hook, then pull the new colour through both.
   - Big stitches can show the stuffing. Put it inside the leg of an old pair of tights first.
 pieces:

@@ -55,7 +55,7 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
-      Rnd 2: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc 2, inc] x 2 (8)
       Rnd 3: sc in each st around (8)
     attach: { to: Head, at: { round: [14, 15], side: top, apart: 8 }, sink: -0.4 }
     shape: flattened

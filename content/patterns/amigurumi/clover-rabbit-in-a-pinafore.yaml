@@ -8,7 +8,6 @@ hookMm: 2.5
 colors: { A: oatmeal, B: denim, C: white, D: blush }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Leg
     rows: |
@@ -98,7 +97,6 @@ pieces:
     bend: { degrees: 25, toward: right }
   - name: Arm
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With A, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-9: sc in each st around (10)

@@ -8,14 +8,13 @@ hookMm: 3.5
 colors: { A: sand, B: chestnut, C: chocolate }
 notes:
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
       The body is worked from the nose. The increases in Rnds 6 and 7 form the forehead.
       Rnd 1: With C, 6 sc in a magic ring (6)
-      Rnd 2: sc 2, inc, sc 2, inc (8)
-      Rnd 3: With A, sc 3, inc, sc 3, inc (10)
+      Rnd 2: [sc 2, inc] x 2 (8)
+      Rnd 3: With A, [sc 3, inc] x 2 (10)
       Rnd 4: [sc 2, inc, sc 2] x 2 (12)
       Rnd 5: [sc 3, inc] x 3 (15)
       Rnd 6: sc, [sc, inc] x 6, sc 2 (21)
@@ -34,12 +33,12 @@ pieces:
     details:
       - { kind: safetyEyes, sizeMm: 8, at: { round: 7, side: top, apart: 7 } }
       - { kind: blush, at: { round: 8, side: top, apart: 14 } }
-      - { kind: tuft, name: dark prickles, color: C, lengthCm: 1.6, at: { round: [11, 23], side: top, scatter: 36 } }
+      - { kind: tuft, name: dark prickles, color: C, lengthCm: 1.5, at: { round: [11, 23], side: top, scatter: 36 } }
       - {
           kind: tuft,
           name: side prickles,
           color: C,
-          lengthCm: 1.6,
+          lengthCm: 1.5,
           at:
             [
               { round: 11, side: sides },
@@ -48,12 +47,12 @@ pieces:
               { round: 20, side: sides },
             ],
         }
-      - { kind: tuft, name: light prickles, color: B, lengthCm: 1.8, at: { round: [11, 22], side: top, scatter: 45 } }
+      - { kind: tuft, name: light prickles, color: B, lengthCm: 2, at: { round: [11, 22], side: top, scatter: 45 } }
   - name: Ear
     rows: |
       Rnd 1: With A, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
-      Rnd 3: sc 3, dec, sc 3, dec (8)
+      Rnd 3: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: 9, side: top, apart: 12 }, sink: -0.5 }
     shape: flattened
     cup: 0.6

@@ -7,8 +7,9 @@ yarn: { weight: 6, fiber: wool blend }
 hookMm: 6.5
 colors: { A: orange, B: toffee, C: olive }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - Stuff the ball a little less than feels right. A soft ball takes deeper grooves.
-  - Where a part is described as curved, weave its yarn end along the inside of the curve, pull gently and fasten it.
 pieces:
   - name: Pumpkin
     rows: |

@@ -9,7 +9,6 @@ colors: { A: sunflower, B: orange }
 notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -58,9 +57,8 @@ pieces:
     facing: up
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc 3, inc] x 3 (15)

@@ -8,7 +8,6 @@ hookMm: 2.5
 colors: { A: caramel, B: cream, C: chocolate }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -76,7 +75,7 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: With A, sc, inc, sc 2; with B, inc; with A, sc 2, inc, sc (12)
       Rnd 5: With A, sc, inc, sc 3; with B, inc, sc; with A, sc 2, inc, sc 2 (15)
@@ -89,7 +88,6 @@ pieces:
     facing: [0.7, 0, 0.7]
   - name: Front leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
       Rnd 3: sc in each st around (8)
@@ -97,7 +95,6 @@ pieces:
     attach: { to: Body, at: { round: [5, 8], side: bottom, apart: 9 } }
     direction: [0.15, -0.12, 1]
     bend: { degrees: 50, toward: left }
-    note: To curve each front leg, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Back leg
     rows: |
       This piece is narrow, so stuff it a little at a time as you go.
@@ -118,9 +115,9 @@ pieces:
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
-      Rnd 3: With A, sc 3, inc, sc 3, inc (10)
+      Rnd 3: With A, [sc 3, inc] x 2 (10)
       Rnd 4: sc in each st around (10)
-      Rnd 5: sc 3, dec, sc 3, dec (8)
+      Rnd 5: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [21, 23], side: top } }
     direction: [0, 1, -0.8]
 view: { background: sage, azimuth: 62, elevation: 14 }

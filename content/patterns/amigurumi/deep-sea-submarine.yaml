@@ -35,12 +35,12 @@ pieces:
   - name: Tower
     rows: |
       With B, ch 4.
-      Rnd 1: Sc in 2nd ch from hook, sc in next 1 ch, 3 sc in last ch, working along the other side of the chain, sc in next 1 ch, 2 sc in last ch (8)
+      Rnd 1: Sc in 2nd ch from hook, sc in next ch, 3 sc in last ch, working along the other side of the chain, sc in next ch, 2 sc in last ch (8)
       Rnd 2: inc, sc, inc x 3, sc, inc x 2 (14)
       Rnd 3: sc, inc, sc, [sc, inc] x 3, sc, [sc, inc] x 2 (20)
       Rnd 4: With A, sc in back loop only of each st around (20)
       Rnds 5-8: sc in each st around (20)
-    attach: { to: Hull, at: { round: [13, 20], side: top } }
+    attach: { to: Hull, at: { round: [13, 20], side: top }, note: 'Its long sides run along the hull.' }
     facing: right
   - name: Periscope
     rows: |

@@ -40,7 +40,7 @@ pieces:
           lengthCm: 2.5,
           at: { round: 29, around: 4, offset: 3 },
           direction: down,
-          note: Stitch the lower end of each to the rim of the basket.,
+          note: 'Stitch the lower ends to the rim of the basket, 6 stitches apart, and check that it hangs level.',
         }
   - name: Basket
     rows: |
@@ -52,13 +52,7 @@ pieces:
       Rnds 5-6: [FPsc 2, sc 2] x 6 (24)
       Rnds 7-8: [sc 2, FPsc 2] x 6 (24)
       Rnd 9: With C, sc in each st around (24)
-    attach:
-      {
-        to: Balloon,
-        at: end,
-        sink: -5.2,
-        note: Use loose tacking threads that let it hang 2 cm below. Take them out once the ropes are on.,
-      }
+    attach: { to: Balloon, at: end, sink: -5.2, by: end, worked: true }
     shape: firm
     direction: down
 view: { elevation: 8, background: sky }

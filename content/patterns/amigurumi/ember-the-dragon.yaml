@@ -9,7 +9,6 @@ colors: { A: cherry, B: sunflower, C: cream, D: orange }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -63,9 +62,9 @@ pieces:
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnd 2: sc in each st around (4)
-      Rnd 3: sc, inc, sc, inc (6)
+      Rnd 3: [sc, inc] x 2 (6)
       Rnd 4: sc in each st around (6)
-      Rnd 5: sc 2, inc, sc 2, inc (8)
+      Rnd 5: [sc 2, inc] x 2 (8)
       Rnds 6-7: sc in each st around (8)
     attach: { to: Head, at: { round: [14, 16], side: top, apart: 7 } }
     direction: [0.3, 1, -0.1]
@@ -73,7 +72,7 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With D, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: sc in each st around (9)
       Rnd 5: [sc, dec] x 3 (6)
@@ -107,7 +106,7 @@ pieces:
       Rnd 1: With A, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-8: sc in each st around (10)
-      Rnd 9: sc 3, dec, sc 3, dec (8)
+      Rnd 9: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [17, 19], side: front, apart: 12 } }
     direction: [0.15, -0.6, 1]
     details:
@@ -128,12 +127,11 @@ pieces:
     direction: [0.6, 0.05, 0.9]
   - name: Tail
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With A, 6 sc in a magic ring (6)
       Rnds 2-3: sc in each st around (6)
-      Rnd 4: sc 2, inc, sc 2, inc (8)
+      Rnd 4: [sc 2, inc] x 2 (8)
       Rnds 5-6: sc in each st around (8)
-      Rnd 7: sc 3, inc, sc 3, inc (10)
+      Rnd 7: [sc 3, inc] x 2 (10)
       Rnds 8-9: sc in each st around (10)
       Rnd 10: [sc 2, inc, sc 2] x 2 (12)
       Rnds 11-12: sc in each st around (12)
@@ -146,11 +144,10 @@ pieces:
     attach: { to: Body, at: { round: [6, 11], side: back, offset: 5 } }
     direction: [1, -0.3, -0.15]
     bend: { degrees: 55, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Tail tip
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: inc x 4, sc 2 (10)
       Rnd 4: [sc, inc] x 4, sc 2 (14)
       Rnd 5: dec x 7 (7)
@@ -159,8 +156,8 @@ pieces:
   - name: Spine
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
     attach:
       {
         to: Head,

@@ -62,11 +62,11 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
-      Rnd 4: sc 3, inc, sc 3, inc (10)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
+      Rnd 4: [sc 3, inc] x 2 (10)
       Rnds 5-7: sc in each st around (10)
-      Rnd 8: sc 3, dec, sc 3, dec (8)
+      Rnd 8: [sc 3, dec] x 2 (8)
     attach: { to: Head and neck, at: { round: [3, 5], side: sides } }
     shape: flattened
     cup: 0.6
@@ -98,7 +98,7 @@ pieces:
       Rnd 1: With A, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-4: sc in each st around (10)
-      Rnd 5: sc 3, dec, sc 3, dec (8)
+      Rnd 5: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [22, 24], side: top } }
     direction: [0, 0.6, -1]
 view: { background: sky, azimuth: 52, elevation: 10 }

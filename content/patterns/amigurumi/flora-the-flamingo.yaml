@@ -6,8 +6,6 @@ published: 2026-07-20
 yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: pink, B: raspberry, C: black, D: cream }
-notes:
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -34,7 +32,6 @@ pieces:
       - { kind: loop, name: hanger, color: A, lengthCm: 4, at: { round: 11, side: top } }
   - name: Neck
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       With A, ch 14, join with sl st to form a ring.
       Rnd 1: sc in each ch around (14)
       Rnd 2: [sc 5, dec] x 2 (12)
@@ -45,7 +42,6 @@ pieces:
     shape: stuffed
     direction: [0, 0.75, 1]
     bend: { degrees: 75, toward: [0, 1, -1] }
-    note: To curve the neck, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Head
     rows: |
       The head is worked from the face to the back.
@@ -66,20 +62,18 @@ pieces:
   - name: Bill
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
       Rnd 4: sc in each st around (8)
-      Rnd 5: With D, sc 3, inc, sc 3, inc (10)
+      Rnd 5: With D, [sc 3, inc] x 2 (10)
       Rnds 6-8: sc in each st around (10)
       Rnd 9: [sc 2, inc, sc 2] x 2 (12)
     attach: { to: Head, at: start }
     bend: { degrees: 70, toward: down }
-    note: To curve the bill, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc 3, inc] x 3 (15)
@@ -93,7 +87,6 @@ pieces:
     facing: right
   - name: Straight leg
     rows: |
-      Do not stuff this piece.
       Rnd 1: With B, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnd 3: dec x 5 (5)
@@ -106,7 +99,6 @@ pieces:
     shape: firm
   - name: Tucked leg
     rows: |
-      Do not stuff this piece.
       Rnd 1: With B, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnd 3: dec x 5 (5)
@@ -118,5 +110,4 @@ pieces:
     direction: [0, -0.35, -1]
     shape: firm
     bend: { degrees: 140, toward: [0, -1, 0.35] }
-    note: To curve the tucked leg, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: sky, azimuth: 68, elevation: 6 }

@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: toffee, B: chocolate, C: teal, D: cream }
 notes:
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -100,12 +99,11 @@ pieces:
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
       Rnd 2: sc in each st around (4)
-      Rnd 3: sc, inc, sc, inc (6)
+      Rnd 3: [sc, inc] x 2 (6)
       Rnds 4-6: sc in each st around (6)
-      Rnd 7: sc 2, inc, sc 2, inc (8)
+      Rnd 7: [sc 2, inc] x 2 (8)
       Rnds 8-10: sc in each st around (8)
     attach: { to: Body, at: { round: [2, 4], side: top } }
     direction: [0, 0.5, -1]
     bend: { degrees: 55, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: butter, azimuth: 58, elevation: 12 }

@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: lime, B: butter, C: teal }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -59,8 +58,8 @@ pieces:
       With A, ch 5.
       Rnd 1: Sc in 2nd ch from hook, sc in next 2 ch, 3 sc in last ch, working along the other side of the chain, sc in next 2 ch, 2 sc in last ch (10)
       Rnds 2-3: sc in each st around (10)
-      Rnd 4: sc 3, dec, sc 3, dec (8)
-      Rnd 5: sc 2, dec, sc 2, dec (6)
+      Rnd 4: [sc 3, dec] x 2 (8)
+      Rnd 5: [sc 2, dec] x 2 (6)
     attach: { to: Body, at: { round: [19, 20], side: sides, offset: 1 }, sink: -1.5 }
     shape: flattened
     direction: [1, -0.15, 0.8]

@@ -17,6 +17,7 @@ pieces:
       Rnd 4: sc in each st around (14)
       Rnd 5: With B, sc in each st around (14)
       Rnds 6-9: With A, sc in each st around (14)
+      Stuff lightly.
     attach: { to: Body, at: { landmark: start, apart: 6 }, by: end, worked: true }
     depth: 0.55
     direction: [0.25, -1, 0]

@@ -7,8 +7,9 @@ yarn: { weight: 5, fiber: acrylic }
 hookMm: 4.5
 colors: { A: denim, B: white }
 notes:
-  - The body is worked from the tail end to the nose. The ch 1 at the start of a row does not count as a stitch.
-  - Where a part is described as curved, weave its yarn end along the inside of the curve, pull gently and fasten it.
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
+  - The body is worked from the tail end to the nose. The ch 1 at the start of a row does not count as a stitch. Where several rows share a line, the count is for the last of them.
 pieces:
   - name: Diamond
     rows: |

@@ -6,8 +6,6 @@ week: 5
 yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: white, B: orange, C: black }
-notes:
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -43,15 +41,14 @@ pieces:
     shape: stuffed
     direction: [0, 1, 0.9]
     bend: { degrees: 75, toward: back }
-    note: To curve the neck, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Head
     rows: |
       The head is worked from the tip of the bill.
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnds 3-4: sc in each st around (6)
-      Rnd 5: sc 2, inc, sc 2, inc (8)
-      Rnd 6: With C, sc 3, inc, sc 3, inc (10)
+      Rnd 5: [sc 2, inc] x 2 (8)
+      Rnd 6: With C, [sc 3, inc] x 2 (10)
       Rnd 7: With A, [sc, inc] x 5 (15)
       Rnd 8: [sc 2, inc] x 5 (20)
       Rnd 9: [sc 2, inc, sc 2] x 4 (24)
@@ -65,7 +62,6 @@ pieces:
       - { kind: safetyEyes, sizeMm: 6, at: { round: 8, side: top, apart: 8 } }
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With A, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
       Rnd 3: [sc, inc] x 4 (12)

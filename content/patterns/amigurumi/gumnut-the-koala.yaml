@@ -39,7 +39,7 @@ pieces:
       Rnd 18: [sc 2, dec, sc 2] x 6 (30)
       Rnd 19: [sc 3, dec] x 6 (24)
       Rnd 20: [sc 2, dec] x 6 (18)
-    attach: { to: Body, note: Turn the face towards the right shoulder. }
+    attach: { to: Body, note: Turn the face to look over one shoulder. }
     facing: [1, 0, 0.35]
     direction: [0, 1, -0.15]
     details:
@@ -76,7 +76,6 @@ pieces:
     facing: [1, 0, 0.35]
   - name: Trunk
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With D, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc, inc] x 6 (18)
@@ -88,7 +87,6 @@ pieces:
     direction: [0, 1, 0.28]
   - name: Arm
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With A, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-12: sc in each st around (10)
@@ -97,7 +95,6 @@ pieces:
     bend: { degrees: 44, toward: left }
   - name: Leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With A, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnds 3-9: sc in each st around (12)
@@ -109,13 +106,13 @@ pieces:
   - name: Leaf
     rows: |
       Rnd 1: With E, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
-      Rnd 4: sc 3, inc, sc 3, inc (10)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
+      Rnd 4: [sc 3, inc] x 2 (10)
       Rnds 5-6: sc in each st around (10)
-      Rnd 7: sc 3, dec, sc 3, dec (8)
-      Rnd 8: sc 2, dec, sc 2, dec (6)
-      Rnd 9: sc, dec, sc, dec (4)
+      Rnd 7: [sc 3, dec] x 2 (8)
+      Rnd 8: [sc 2, dec] x 2 (6)
+      Rnd 9: [sc, dec] x 2 (4)
     attach: { to: Trunk, at: [{ round: 5, side: front }, { round: 10, side: front }] }
     shape: flattened
     direction: [0.2, 0.6, 1]

@@ -6,8 +6,6 @@ published: 2026-01-26
 yarn: { weight: 4, fiber: wool }
 hookMm: 3.5
 colors: { A: rust, B: sand, C: cream, D: chocolate }
-notes:
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -62,8 +60,8 @@ pieces:
       With B, ch 6.
       Rnd 1: Sc in 2nd ch from hook, sc in next 3 ch, 3 sc in last ch, working along the other side of the chain, sc in next 3 ch, 2 sc in last ch (12)
       Rnd 2: inc, sc 3, inc x 3, sc 3, inc x 2 (18)
-      Rnd 3: sc, inc, sc 3, [sc, inc] x 3, sc 3, sc, inc, sc, inc (24)
-      Rnd 4: sc 2, inc, sc 3, [sc 2, inc] x 3, sc 3, sc 2, inc, sc 2, inc (30)
+      Rnd 3: sc, inc, sc 3, [sc, inc] x 3, sc 3, [sc, inc] x 2 (24)
+      Rnd 4: sc 2, inc, sc 3, [sc 2, inc] x 3, sc 3, [sc 2, inc] x 2 (30)
       Rnds 5-6: sc in each st around (30)
     attach: { to: Head, at: { round: [12, 17], side: front }, note: Its long side runs across the face. }
     shape: stuffed
@@ -80,14 +78,13 @@ pieces:
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnd 2: sc in each st around (4)
-      Rnd 3: sc, inc, sc, inc (6)
+      Rnd 3: [sc, inc] x 2 (6)
       Rnds 4-5: sc in each st around (6)
-      Rnd 6: sc 2, inc, sc 2, inc (8)
+      Rnd 6: [sc 2, inc] x 2 (8)
       Rnds 7-10: sc in each st around (8)
     attach: { to: Head, at: { round: [4, 6], side: sides } }
     direction: [1, 0.1, 0]
     bend: { degrees: 85, toward: up }
-    note: To curve each horn, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
@@ -101,14 +98,13 @@ pieces:
     direction: [1, -0.2, 0.1]
   - name: Front leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With D, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: sc in back loop only of each st around (12)
       Rnd 4: sc in each st around (12)
       Rnds 5-11: With A, sc in each st around (12)
       Rnd 12: [sc 2, dec, sc 2] x 2 (10)
-      Rnd 13: sc 3, dec, sc 3, dec (8)
+      Rnd 13: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [17, 18], side: front, apart: 8 } }
     direction: [0.12, -1, 0.7]
   - name: Back leg

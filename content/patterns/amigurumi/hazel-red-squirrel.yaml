@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: rust, B: cream, C: caramel, D: chocolate }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -51,9 +50,9 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
-      Rnd 4: sc 3, inc, sc 3, inc (10)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
+      Rnd 4: [sc 3, inc] x 2 (10)
       Rnds 5-6: sc in each st around (10)
     attach: { to: Head, at: { round: [11, 12], side: top, apart: 8 } }
     shape: flattened
@@ -87,7 +86,6 @@ pieces:
       }
     direction: [0, 1, -0.2]
     bend: { degrees: 70, toward: back }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Haunch
     rows: |
       Rnd 1: With A, 6 sc in a magic ring (6)

@@ -8,7 +8,6 @@ hookMm: 3.5
 colors: { A: slate, B: white }
 notes:
   - Change colour in the last yarn over of the stitch before, and carry the unused yarn inside. The white stitches are the underside.
-  - Where a part is described as curved, weave its yarn end along the inside of the curve, pull gently and fasten it.
 pieces:
   - name: Body
     rows: |

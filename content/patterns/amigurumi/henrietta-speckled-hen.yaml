@@ -8,7 +8,6 @@ hookMm: 3.5
 colors: { A: slate, B: white, C: red, D: sunflower }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -56,8 +55,8 @@ pieces:
   - name: Beak
     rows: |
       Rnd 1: With D, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
     attach: { to: Head, at: { round: [6, 8] }, note: Centre it between the eyes. }
   - name: Comb lobe
     rows: |
@@ -68,15 +67,14 @@ pieces:
     rows: |
       Rnd 1: With C, 6 sc in a magic ring (6)
       Rnd 2: sc in each st around (6)
-      Rnd 3: sc, dec, sc, dec (4)
+      Rnd 3: [sc, dec] x 2 (4)
     attach: { to: Head, at: { round: 9, apart: 1.5 } }
     direction: [0, -1, 0.6]
     shape: flattened
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc 3, inc] x 3 (15)
@@ -93,8 +91,8 @@ pieces:
       Rnd 1: With B, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-5: sc in each st around (10)
-      Rnd 6: sc 3, dec, sc 3, dec (8)
-      Rnd 7: sc 2, dec, sc 2, dec (6)
+      Rnd 6: [sc 3, dec] x 2 (8)
+      Rnd 7: [sc 2, dec] x 2 (6)
     attach:
       {
         to: Body,

@@ -10,11 +10,10 @@ finishing: [Catch each feather to the next with a few stitches at the back so th
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
-      Start at the top of the head, and stuff the head and neck firmly as you go.
+      Start at the top of the head. The face goes opposite your stitch marker, above the breast that Rnd 18 forms.
       Rnd 1: With A, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc, inc] x 6 (18)
@@ -23,6 +22,7 @@ pieces:
       Rnds 6-9: sc in each st around (27)
       Rnd 10: [sc 7, dec] x 3 (24)
       Rnd 11: [sc 2, dec] x 6 (18)
+      Stuff the head firmly, then the neck and body as they grow.
       Rnd 12: [sc 2, dec, sc 2] x 3 (15)
       Rnds 13-16: sc in each st around (15)
       Rnd 17: [sc 2, inc, sc 2] x 3 (18)
@@ -97,12 +97,11 @@ pieces:
   - name: Beak
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: sc in each st around (6)
     attach: { to: Body, at: { round: [8, 9], side: front } }
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With D, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
       Rnd 3: [sc, inc] x 4 (12)
@@ -121,7 +120,7 @@ pieces:
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
       Rnds 3-4: sc in each st around (8)
-      Rnd 5: sc 2, dec, sc 2, dec (6)
+      Rnd 5: [sc 2, dec] x 2 (6)
     attach: { to: Body, at: { round: [30, 31], side: front, apart: 5 }, sink: -0.6 }
     shape: flattened
     direction: [0.3, -0.2, 1]

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: white, B: denim, C: green, D: rose, E: sunflower }
 notes:
-  - Fold over both ends of each wire. The wires and pellets make this an ornament and not a toy.
+  - Trim each wire to reach from the tip of its stem to the bottom of the jug, and fold over both ends. The wires and pellets make this an ornament and not a toy.
 notions:
   - 3 florist's wires, each 15 cm long
   - Small bag of weighting pellets for the jug

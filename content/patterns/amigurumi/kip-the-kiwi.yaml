@@ -9,7 +9,6 @@ colors: { A: toffee, B: sand }
 notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -50,7 +49,6 @@ pieces:
       - { kind: safetyEyes, sizeMm: 8, at: { round: 4, side: top, apart: 10 } }
   - name: Bill
     rows: |
-      Do not stuff this piece.
       Rnd 1: With B, 4 sc in a magic ring (4)
       Rnds 2-6: sc in each st around (4)
       Rnd 7: sc 3, inc (5)
@@ -62,13 +60,18 @@ pieces:
     shape: firm
   - name: Leg
     rows: |
-      Rnd 1: With B, 6 sc in a magic ring (6)
-      Rnds 2-6: sc in each st around (6)
-    attach: { to: Body, at: { round: [8, 9], side: bottom, apart: 7 } }
+      Rnd 1: With B, 8 sc in a magic ring (8)
+      Rnds 2-4: sc in each st around (8)
+      Rnd 5: [sc 3, inc] x 2 (10)
+    attach:
+      {
+        to: Body,
+        at: { round: [9, 11], side: bottom, apart: 8 },
+        note: 'Set them under the point where the bird balances, so that it does not tip onto its bill.',
+      }
     direction: down
   - name: Foot
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnds 3-4: sc in each st around (12)

@@ -6,8 +6,6 @@ published: 2026-07-13
 yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: teal, B: pistachio, C: sand }
-notes:
-  - Where a part is described as curved, weave its yarn end along the inside of the curve, pull gently and fasten it.
 pieces:
   - name: Shell
     rows: |
@@ -41,13 +39,7 @@ pieces:
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnd 2: With C, 3 sc in each st around (18)
-    attach:
-      {
-        to: Shell,
-        by: face,
-        at: [{ landmark: start }, { round: 8, around: 6 }],
-        note: One goes in the centre and six go around it.,
-      }
+    attach: { to: Shell, by: face, at: [{ landmark: start }, { round: 8, around: 6 }] }
     shape: flat
   - name: Head
     rows: |

@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: chestnut, B: peach }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -72,30 +71,26 @@ pieces:
     cup: 0.7
   - name: Raised arm
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-4: sc in each st around (10)
-      Rnd 5: With A, sc 3, dec, sc 3, dec (8)
+      Rnd 5: With A, [sc 3, dec] x 2 (8)
       Rnds 6-16: sc in each st around (8)
     attach: { to: Body, at: { round: [15, 17], side: right } }
     direction: [1, 0.15, 0.2]
     bend: { degrees: 75, toward: up }
-    note: To curve the raised arm, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Resting arm
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-4: sc in each st around (10)
-      Rnd 5: With A, sc 3, dec, sc 3, dec (8)
+      Rnd 5: With A, [sc 3, dec] x 2 (8)
       Rnds 6-15: sc in each st around (8)
     attach: { to: Body, at: { round: [15, 17], side: left } }
     direction: [-1, -0.6, 0.2]
     bend: { degrees: 44, toward: down }
   - name: Leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnds 3-4: sc in each st around (12)
@@ -105,11 +100,9 @@ pieces:
     direction: [0.6, 0, 1]
   - name: Tail
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With A, 6 sc in a magic ring (6)
       Rnds 2-25: sc in each st around (6)
     attach: { to: Body, at: { round: [5, 6], side: back, offset: -5 } }
     direction: [-1, -0.15, -0.1]
     bend: { degrees: 130, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: sage, azimuth: 4, elevation: 12 }

@@ -7,7 +7,8 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: lilac, B: pink, C: aqua }
 notes:
-  - The number in brackets at the end of a round is how many stitches you should have. Count them before you go on.
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
 pieces:
   - name: Bell
     rows: |

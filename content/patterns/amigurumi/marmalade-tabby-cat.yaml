@@ -10,7 +10,6 @@ notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - The white bib marks the front of the body, and the face goes on one long side of the oval head.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -38,9 +37,9 @@ pieces:
       With A, ch 7.
       Rnd 1: Sc in 2nd ch from hook, sc in next 4 ch, 3 sc in last ch, working along the other side of the chain, sc in next 4 ch, 2 sc in last ch (14)
       Rnd 2: inc, sc 4, inc x 3, sc 4, inc x 2 (20)
-      Rnd 3: sc, inc, sc 4, [sc, inc] x 3, sc 4, sc, inc, sc, inc (26)
-      Rnd 4: sc 2, inc, sc 4, [sc 2, inc] x 3, sc 4, sc 2, inc, sc 2, inc (32)
-      Rnd 5: sc 3, inc, sc 4, [sc 3, inc] x 3, sc 4, sc 3, inc, sc 3, inc (38)
+      Rnd 3: sc, inc, sc 4, [sc, inc] x 3, sc 4, [sc, inc] x 2 (26)
+      Rnd 4: sc 2, inc, sc 4, [sc 2, inc] x 3, sc 4, [sc 2, inc] x 2 (32)
+      Rnd 5: sc 3, inc, sc 4, [sc 3, inc] x 3, sc 4, [sc 3, inc] x 2 (38)
       Rnd 6: sc 4, inc, sc 4, [sc 4, inc] x 3, sc 4, [sc 4, inc] x 2 (44)
       Rnds 7-10: sc in each st around (44)
       Rnd 11: [sc 10, inc x 2, sc 10] x 2 (48)
@@ -67,7 +66,7 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc 3, inc] x 3 (15)
@@ -78,7 +77,6 @@ pieces:
     direction: [0.55, 1, 0]
   - name: Front leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnds 3-4: sc in each st around (12)
@@ -88,7 +86,7 @@ pieces:
       Rnds 8-9: With A, sc in each st around (10)
       Rnd 10: With B, sc in each st around (10)
       Rnds 11-13: With A, sc in each st around (10)
-      Rnd 14: sc 3, dec, sc 3, dec (8)
+      Rnd 14: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [17, 19], side: front, apart: 7 } }
     direction: [0, -1, 0.42]
   - name: Back paw
@@ -101,7 +99,6 @@ pieces:
     direction: [0.7, -0.15, 0.7]
   - name: Tail
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-4: sc in each st around (10)
@@ -116,5 +113,4 @@ pieces:
     attach: { to: Body, at: { round: [7, 9], side: right, offset: -4 } }
     direction: [1, -0.1, -0.2]
     bend: { degrees: 115, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: sky, azimuth: 12 }

@@ -3,7 +3,7 @@ description: A thumb-sized garden bird in crochet thread, with a blue cap, a dar
 difficulty: intermediate
 access: pro
 week: 9
-yarn: { weight: 0, fiber: cotton thread }
+yarn: { weight: 0, fiber: mercerised cotton }
 hookMm: 1.25
 colors: { A: cornflower, B: white, C: navy, D: lemon, E: moss }
 notes:
@@ -49,7 +49,6 @@ pieces:
       - { kind: safetyEyes, sizeMm: 4, at: { round: 7, apart: 8 } }
   - name: Beak
     rows: |
-      Do not stuff this piece.
       Rnd 1: With C, 3 sc in a magic ring (3)
       Rnd 2: sc 2, inc (4)
       Rnd 3: sc 3, inc (5)
@@ -57,9 +56,8 @@ pieces:
     shape: firm
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc 3, inc] x 3 (15)
@@ -77,7 +75,7 @@ pieces:
       Rnd 1: With A, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-6: sc in each st around (10)
-      Rnd 7: sc 3, dec, sc 3, dec (8)
+      Rnd 7: [sc 3, dec] x 2 (8)
       Rnds 8-11: sc in each st around (8)
     attach: { to: Body, at: end }
     shape: flattened

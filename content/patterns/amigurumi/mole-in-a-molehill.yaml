@@ -48,7 +48,7 @@ pieces:
     rows: |
       Rnd 1: With C, 5 sc in a magic ring (5)
       Rnd 2: inc x 3, sc 2 (8)
-      Rnd 3: With A, sc 3, inc, sc 3, inc (10)
+      Rnd 3: With A, [sc 3, inc] x 2 (10)
       Rnd 4: [sc 2, inc, sc 2] x 2 (12)
     attach: { to: Body, at: { round: [8, 11], side: front }, sink: -0.3 }
     direction: [0, 0.2, 1]

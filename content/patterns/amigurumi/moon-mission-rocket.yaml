@@ -7,9 +7,8 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 3.5
 colors: { A: red, B: white, C: slate, D: sky, E: sunflower }
 notes:
-  - Slip a piece of card into each fin before you sew it on.
+  - Cut a gently curved piece of card for each fin, and slip it in before you sew the fin on.
   - In the chequered rounds, change colour in the last yarn over of the stitch before, and crochet over the colour that is resting.
-  - Where a part is described as curved, weave its yarn end along the inside of the curve, pull gently and fasten it.
 notions:
   - Thin card, to stiffen the fins
 pieces:
@@ -63,7 +62,7 @@ pieces:
       {
         to: Rocket,
         at: { round: [22, 28], around: 3, offset: 5 },
-        note: Check that the rocket stands level before you fasten the yarn.,
+        note: The card holds the curve. Check that the rocket stands level before you fasten the yarn.,
       }
     shape: flattened
     direction: [0, -0.45, 1]

@@ -7,6 +7,8 @@ yarn: { weight: 4, fiber: acrylic }
 hookMm: 3.5
 colors: { A: lime, B: green, C: teal, D: sunflower }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - The narrow rounds are too tight to push stuffing through later, so fill each segment when the pattern says.
 pieces:
   - name: Caterpillar

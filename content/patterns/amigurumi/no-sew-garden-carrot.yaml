@@ -7,6 +7,8 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 3.5
 colors: { A: orange, B: green, C: rust }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - The first rounds are small and like to curl inside out. The side that faces you as you work should be on the outside.
 pieces:
   - name: Carrot

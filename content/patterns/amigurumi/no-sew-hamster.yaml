@@ -9,7 +9,6 @@ colors: { A: ochre, B: white, C: pink }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Hamster
     rows: |

@@ -8,7 +8,6 @@ hookMm: 3.5
 colors: { A: lemon, B: white, C: orange }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Chick
     rows: |

@@ -5,7 +5,7 @@ access: pro
 published: 2026-12-14
 yarn: { weight: 7, fiber: chenille polyester }
 hookMm: 12
-colors: { A: linen, B: white }
+colors: { A: linen, B: white, C: chocolate }
 notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
@@ -30,21 +30,20 @@ pieces:
       Rnd 21: dec x 8 (8)
     direction: front
     details:
-      - { kind: embroidery, shape: sleepingEye, size: 1.6, at: { round: 4, side: top, apart: 6 } }
-      - { kind: embroidery, shape: noseAndMouth, size: 1.2, at: { landmark: start, rise: 0.3 } }
+      - { kind: embroidery, shape: sleepingEye, size: 1.6, color: C, at: { round: 4, side: top, apart: 6 } }
+      - { kind: embroidery, shape: noseAndMouth, size: 1.2, color: C, at: { landmark: start, rise: 0.3 } }
       - { kind: blush, at: { round: 4, side: top, apart: 12 } }
       - { kind: pompom, name: tail, color: B, sizeCm: 8, at: { round: [18, 20] }, note: It sits high on the rump. }
   - name: Ear
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Join A on top of the head between Rnds 7 and 8, two stitches to one side of the centre. Work Rnd 1 around the posts of the body stitches, in a small ring. Put the second ear on the other side.
       Rnd 1: With A, work 6 sc evenly in a ring (6)
-      Rnd 2: sc 2, inc, sc 2, inc (8)
-      Rnd 3: sc 3, inc, sc 3, inc (10)
+      Rnd 2: [sc 2, inc] x 2 (8)
+      Rnd 3: [sc 3, inc] x 2 (10)
       Rnds 4-7: sc in each st around (10)
-      Rnd 8: sc 3, dec, sc 3, dec (8)
-      Rnd 9: sc 2, dec, sc 2, dec (6)
-      Rnd 10: sc, dec, sc, dec (4)
+      Rnd 8: [sc 3, dec] x 2 (8)
+      Rnd 9: [sc 2, dec] x 2 (6)
+      Rnd 10: [sc, dec] x 2 (4)
     attach: { to: Body, at: { round: [7, 8], side: top, apart: 4 }, worked: true }
     shape: flattened
     direction: [0.3, 1, -0.45]

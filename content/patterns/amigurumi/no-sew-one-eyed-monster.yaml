@@ -8,7 +8,6 @@ hookMm: 4.5
 colors: { A: violet, B: white, C: lime }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -34,7 +33,12 @@ pieces:
       Rnd 23: [sc, dec] x 8 (16)
       Rnd 24: dec x 8 (8)
     details:
-      - { kind: safetyEyes, sizeMm: 16, at: { round: 8, side: front } }
+      - {
+          kind: safetyEyes,
+          sizeMm: 16,
+          at: { round: 8, stitch: 15.5 },
+          note: It goes in the middle of the white patch.,
+        }
       - { kind: embroidery, shape: smile, size: 6, at: { round: 13, side: front } }
       - { kind: embroidery, shape: nose, name: fangs, size: 1, color: B, at: { round: 14, apart: 3 } }
   - name: Horn
@@ -42,9 +46,9 @@ pieces:
       Join C at one side of the head, between Rnds 3 and 5. Work Rnd 1 around the posts of the body stitches, in a small ring.
       Rnd 1: With C, work 8 sc evenly in a ring (8)
       Rnd 2: sc in each st around (8)
-      Rnd 3: sc 2, dec, sc 2, dec (6)
+      Rnd 3: [sc 2, dec] x 2 (6)
       Rnd 4: sc in each st around (6)
-      Rnd 5: sc, dec, sc, dec (4)
+      Rnd 5: [sc, dec] x 2 (4)
     attach: { to: Body, at: { round: [3, 5], side: sides }, worked: true }
     direction: [0.8, 1, 0]
     shape: stuffed
@@ -53,7 +57,7 @@ pieces:
       Join A at one side of the body, between Rnds 12 and 13, and work around the posts as for the horns.
       Rnd 1: With A, work 6 sc evenly in a ring (6)
       Rnds 2-4: sc in each st around (6)
-      Rnd 5: sc 2, inc, sc 2, inc (8)
+      Rnd 5: [sc 2, inc] x 2 (8)
       Rnd 6: dec x 4 (4)
     attach: { to: Body, at: { round: [12, 13], side: sides }, worked: true }
     direction: [1, 0.5, 0.2]

@@ -9,7 +9,6 @@ colors: { A: toffee, B: cream, C: chocolate, D: mustard }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Owl
     rows: |
@@ -36,7 +35,7 @@ pieces:
       Rnd 22: With A, [sc 8, dec x 2, sc 9] x 2 (38)
       Rnd 23: [sc 7, dec x 2, sc 8] x 2 (34)
       Rnd 24: [sc 6, dec x 2, sc 7] x 2 (30)
-      Stuff firmly. Flatten the top with the face centred, sc along to the nearest fold, then close the opening with a row of sc through both layers. Fasten off, pull the knot tight and hide the tail inside.
+      Stuff firmly. Flatten the top with the face centred, sc along to the nearest fold, then close the opening with a row of sc through both layers. Fasten off and hide the tail inside.
     direction: down
     closeEnd: seam
     details:

@@ -7,8 +7,9 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 3.5
 colors: { A: coral, B: white, C: lime, D: forest, E: black }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - The increases sit at the two side edges, which keeps the wedge wide and flat. Stuff it lightly and press it between your palms as you go.
-  - Work everything inside the square brackets twice, once for each side edge. Inc means two stitches in the same place.
 pieces:
   - name: Wedge
     rows: |
@@ -30,7 +31,7 @@ pieces:
       Rnd 16: With B, sc in each st around (44)
       Rnd 17: With C, [sc 10, inc x 2, sc 10] x 2 (48)
       Rnds 18-19: With D, sc in each st around (48)
-      Stuff lightly. Slip stitch along to the nearest side edge, press the opening flat and slip stitch through both layers to the far corner. Fasten off and pull the tail tight.
+      Stuff lightly. Slip stitch along to the nearest side edge, press the opening flat and slip stitch through both layers to the far corner. Fasten off.
     depth: 0.3
     closeEnd: seam
     direction: up

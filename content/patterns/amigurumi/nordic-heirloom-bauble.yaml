@@ -3,7 +3,7 @@ description: A drop-shaped bauble in fine thread, with a band of tapestry diamon
 difficulty: advanced
 access: pro
 published: 2026-11-16
-yarn: { weight: 0, fiber: cotton thread }
+yarn: { weight: 0, fiber: mercerised cotton }
 hookMm: 1.25
 colors: { A: cherry, B: white, C: mustard }
 notes:

@@ -10,7 +10,6 @@ notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -51,7 +50,7 @@ pieces:
   - name: Foot
     rows: |
       Rnd 1: With D, 6 sc in a magic ring (6)
-      Rnd 2: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc 2, inc] x 2 (8)
       Rnds 3-4: sc in each st around (8)
     attach: { to: Body, at: [{ round: [9, 10], side: bottom, apart: 7 }, { round: [19, 20], side: bottom, apart: 12 }] }
     direction: [0.4, -0.6, 0.8]

@@ -10,7 +10,6 @@ notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -60,12 +59,11 @@ pieces:
       - { kind: blush, at: { round: 11, apart: 13 } }
   - name: Trunk
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 8 sc in a magic ring (8)
       Work the next round into only the loop that is further from you. It makes a sharp edge.
       Rnd 2: With A, sc in back loop only of each st around (8)
       Rnds 3-5: sc in each st around (8)
-      Rnd 6: sc 3, inc, sc 3, inc (10)
+      Rnd 6: [sc 3, inc] x 2 (10)
       Rnds 7-9: sc in each st around (10)
       Rnd 10: [sc 2, inc, sc 2] x 2 (12)
       Rnds 11-12: sc in each st around (12)
@@ -74,7 +72,6 @@ pieces:
     attach: { to: Head, at: { round: [9, 13], side: front } }
     direction: [0, -0.5, 1]
     bend: { degrees: 125, toward: up }
-    note: To curve the trunk, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Ear
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)

@@ -8,7 +8,6 @@ hookMm: 2.25
 colors: { A: turquoise, B: lime, C: sunflower, D: coral, E: chestnut }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -77,22 +76,21 @@ pieces:
       Rnd 3: [sc, inc] x 4 (12)
       Rnd 4: [sc 2, inc] x 4 (16)
       Rnd 5: sc in each st around (16)
-    attach: { to: Head, at: { round: [9, 14], side: top }, sink: -0.8, note: Its flat base runs from front to back. }
+    attach: { to: Head, at: { round: [9, 14], side: top }, sink: -0.8 }
     shape: flattened
     facing: right
     direction: [0, 1, -0.5]
   - name: Tail
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnds 3-7: sc in each st around (6)
       Rnds 8-9: With B, sc in each st around (6)
-      Rnd 10: With A, sc 2, inc, sc 2, inc (8)
+      Rnd 10: With A, [sc 2, inc] x 2 (8)
       Rnds 11-13: sc in each st around (8)
       Rnds 14-15: With B, sc in each st around (8)
       Rnds 16-18: With A, sc in each st around (8)
-      Rnd 19: sc 3, inc, sc 3, inc (10)
+      Rnd 19: [sc 3, inc] x 2 (10)
       Rnds 20-21: With B, sc in each st around (10)
       Rnds 22-25: With A, sc in each st around (10)
       Rnd 26: With B, [sc 2, inc, sc 2] x 2 (12)
@@ -104,10 +102,8 @@ pieces:
     attach: { to: Body }
     direction: [0, -0.1, -1]
     bend: { degrees: 320, toward: down }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
   - name: Leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 8 sc in a magic ring (8)
       Rnd 2: sc in each st around (8)
       Rnd 3: With A, sc 3, dec, sc 3 (7)
@@ -118,7 +114,6 @@ pieces:
     bend: { degrees: 44, toward: left }
   - name: Twig
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With E, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnd 3: sc in back loop only of each st around (10)
@@ -131,7 +126,8 @@ pieces:
         by: side,
         ownRound: 13,
         sink: -5.2,
-        note: Stitch all four feet to it.,
+        worked: true,
+        note: 'Hold the twig lengthways under the body, between the legs, and stitch all four feet to it.',
       }
     direction: front
 view: { background: blush, azimuth: 72, elevation: 8 }

@@ -5,12 +5,11 @@ access: pro
 published: 2026-07-27
 yarn: { weight: 6, fiber: chenille polyester }
 hookMm: 6.5
-colors: { A: lavender, B: lilac }
+colors: { A: lavender, B: lilac, C: chocolate }
 notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -53,13 +52,13 @@ pieces:
     direction: [0.25, -0.4, 1]
     details:
       - { kind: safetyEyes, sizeMm: 14, at: { round: 10, side: top, apart: 6 } }
-      - { kind: embroidery, shape: oval, name: nostrils, size: 0.9, at: { round: 4, side: top, apart: 5 } }
-      - { kind: embroidery, shape: smile, size: 4, at: { landmark: start, rise: -0.2 } }
+      - { kind: embroidery, shape: oval, name: nostrils, size: 0.9, color: C, at: { round: 4, side: top, apart: 5 } }
+      - { kind: embroidery, shape: smile, size: 4, color: C, at: { landmark: start, rise: -0.2 } }
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
-      Rnd 3: sc 2, dec, sc 2, dec (6)
+      Rnd 3: [sc 2, dec] x 2 (6)
     attach: { to: Head, at: { round: [13, 14], side: top, apart: 8 }, sink: -0.6 }
     shape: flattened
     cup: 0.6

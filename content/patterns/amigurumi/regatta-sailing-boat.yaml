@@ -11,6 +11,7 @@ notes:
 notions:
   - Wooden dowel, 4 mm thick and 13 cm long
   - Oval of stiff card for the base
+  - About 10 g more stuffing for the hull
 pieces:
   - name: Hull
     rows: |
@@ -83,7 +84,7 @@ pieces:
         at: { round: [3, 22], side: left },
         by: side,
         sink: -1.4,
-        note: Then whipstitch its straight edge all the way along the mast.,
+        note: Its long straight edge runs along the mast.,
       }
     facing: back
   - name: Jib
@@ -109,6 +110,7 @@ pieces:
         at: { round: [9, 22], side: right },
         by: side,
         sink: -1,
-        note: Then whipstitch its straight edge all the way along the mast.,
+        note: Its long straight edge runs along the mast.,
       }
+    facing: back
 view: { azimuth: 10, elevation: 8, background: sky }

@@ -65,7 +65,7 @@ pieces:
       Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc 2, inc] x 2 (8)
       Rnds 4-5: sc in each st around (8)
-    attach: { to: Claw, at: { round: 7, side: left }, note: On both claws it goes on the side that faces the eyes. }
+    attach: { to: Claw, at: { round: 7, side: left } }
     direction: [-1, 0.9, 0]
     bend: { degrees: 35, toward: up }
   - name: Leg

@@ -6,8 +6,6 @@ published: 2026-06-01
 yarn: { weight: 5, fiber: chenille polyester }
 hookMm: 4.5
 colors: { A: blush, B: raspberry, C: pink }
-notes:
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Head
     rows: |
@@ -15,9 +13,9 @@ pieces:
       With A, ch 6.
       Rnd 1: Sc in 2nd ch from hook, sc in next 3 ch, 3 sc in last ch, working along the other side of the chain, sc in next 3 ch, 2 sc in last ch (12)
       Rnd 2: inc, sc 3, inc x 3, sc 3, inc x 2 (18)
-      Rnd 3: sc, inc, sc 3, [sc, inc] x 3, sc 3, sc, inc, sc, inc (24)
-      Rnd 4: sc 2, inc, sc 3, [sc 2, inc] x 3, sc 3, sc 2, inc, sc 2, inc (30)
-      Rnd 5: sc 3, inc, sc 3, [sc 3, inc] x 3, sc 3, sc 3, inc, sc 3, inc (36)
+      Rnd 3: sc, inc, sc 3, [sc, inc] x 3, sc 3, [sc, inc] x 2 (24)
+      Rnd 4: sc 2, inc, sc 3, [sc 2, inc] x 3, sc 3, [sc 2, inc] x 2 (30)
+      Rnd 5: sc 3, inc, sc 3, [sc 3, inc] x 3, sc 3, [sc 3, inc] x 2 (36)
       Rnd 6: sc 4, inc, sc 3, [sc 4, inc] x 3, sc 3, [sc 4, inc] x 2 (42)
       Rnds 7-13: sc in each st around (42)
       Rnd 14: [sc 5, dec] x 6 (36)
@@ -45,12 +43,12 @@ pieces:
       Rnd 8: [sc 7, inc] x 3 (27)
       Rnds 9-14: sc in each st around (27)
       Rnd 15: [sc 7, dec] x 3 (24)
-    attach: { to: Head, at: { round: [8, 15], side: back } }
-    direction: [0.35, -0.1, -1]
+    attach: { to: Head, at: { round: [8, 15], side: back, offset: 2 }, sink: -1.5 }
+    direction: [0.45, -0.1, -1]
   - name: Gill
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc 2, picot] x 3 (6)
       Rnd 4: sc in each st around (6)
       Rnd 5: [sc 2, picot] x 3 (6)
@@ -66,7 +64,7 @@ pieces:
       Rnds 5-8: sc in each st around (16)
       Rnd 9: [sc 2, dec] x 4 (12)
       Rnd 10: sc in each st around (12)
-    attach: { to: Body, at: start, sink: 3 }
+    attach: { to: Body, at: start, sink: 1.5 }
     shape: flattened
     facing: right
     direction: [0.6, 0.35, -1]
@@ -76,4 +74,4 @@ pieces:
       Rnds 2-5: sc in each st around (7)
     attach: { to: Body, at: [{ round: [12, 13], side: bottom, apart: 9 }, { round: [6, 7], side: bottom, apart: 8 }] }
     direction: [1, -0.5, 0.3]
-view: { background: sky, azimuth: 32, elevation: 16 }
+view: { background: sky, azimuth: 36, elevation: 32 }

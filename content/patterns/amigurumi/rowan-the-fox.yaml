@@ -9,7 +9,6 @@ colors: { A: orange, B: white, C: chocolate }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -36,7 +35,7 @@ pieces:
     rows: |
       The head is worked from the nose, with the orange side on top.
       Rnd 1: With C, 6 sc in a magic ring (6)
-      Rnd 2: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc 2, inc] x 2 (8)
       Rnd 3: With B, sc, inc; with A, sc 3, inc; with B, sc 2 (10)
       Rnd 4: With B, sc 2, inc; with A, sc 4; with B, inc, sc 2 (12)
       Rnd 5: With B, inc, sc, inc, sc; with A, inc, sc, inc, sc; with B, inc, sc, inc, sc (18)
@@ -62,7 +61,7 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: With A, [sc 2, inc] x 3 (12)
       Rnd 5: With A, sc, inc, sc 3; with B, inc, sc; with A, sc 2, inc, sc 2 (15)
@@ -74,14 +73,13 @@ pieces:
     direction: [0.45, 1, 0]
   - name: Front leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnd 3: sc in each st around (10)
-      Rnd 4: sc 3, dec, sc 3, dec (8)
+      Rnd 4: [sc 3, dec] x 2 (8)
       Rnds 5-7: sc in each st around (8)
       Rnds 8-11: With A, sc in each st around (8)
-      Rnd 12: sc 2, dec, sc 2, dec (6)
+      Rnd 12: [sc 2, dec] x 2 (6)
     attach: { to: Body, at: { round: [15, 17], side: front, apart: 7 } }
     direction: [-0.03, -1, 0.4]
   - name: Back paw
@@ -94,7 +92,7 @@ pieces:
   - name: Tail
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc, inc] x 6 (18)
@@ -113,5 +111,4 @@ pieces:
     attach: { to: Body, at: { round: [6, 9], side: right, offset: -2 } }
     direction: [1, 0.1, -0.1]
     bend: { degrees: 75, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: sage, azimuth: 14, elevation: 10 }

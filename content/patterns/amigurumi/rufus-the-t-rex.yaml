@@ -8,7 +8,6 @@ hookMm: 3.5
 colors: { A: teal, B: butter, C: white, D: orange }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -64,11 +63,11 @@ pieces:
   - name: Tail
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: sc in each st around (6)
-      Rnd 4: sc 2, inc, sc 2, inc (8)
+      Rnd 4: [sc 2, inc] x 2 (8)
       Rnd 5: sc in each st around (8)
-      Rnd 6: sc 3, inc, sc 3, inc (10)
+      Rnd 6: [sc 3, inc] x 2 (10)
       Rnd 7: sc in each st around (10)
       Rnd 8: [sc 2, inc, sc 2] x 2 (12)
       Rnd 9: sc in each st around (12)
@@ -84,9 +83,9 @@ pieces:
   - name: Leg
     rows: |
       With A, ch 4.
-      Rnd 1: Sc in 2nd ch from hook, sc in next 1 ch, 3 sc in last ch, working along the other side of the chain, sc in next 1 ch, 2 sc in last ch (8)
+      Rnd 1: Sc in 2nd ch from hook, sc in next ch, 3 sc in last ch, working along the other side of the chain, sc in next ch, 2 sc in last ch (8)
       Rnd 2: inc, sc, inc x 3, sc, inc x 2 (14)
-      Rnd 3: sc, inc, sc, [sc, inc] x 3, sc, sc, inc, sc, inc (20)
+      Rnd 3: sc, inc, sc, [sc, inc] x 3, sc, [sc, inc] x 2 (20)
       Rnd 4: sc in back loop only of each st around (20)
       Rnd 5: sc in each st around (20)
       Rnd 6: sc 4, dec x 4, sc 8 (16)
@@ -110,7 +109,7 @@ pieces:
   - name: Spike
     rows: |
       Rnd 1: With D, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
     attach:
       {

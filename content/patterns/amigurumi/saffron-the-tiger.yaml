@@ -9,7 +9,6 @@ colors: { A: orange, B: black, C: white }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -71,7 +70,7 @@ pieces:
         at: { round: [2, 5], side: top },
         by: side,
         sink: 0.6,
-        note: Rnd 1 is at the top and the face looks forwards and to the right.,
+        note: The face looks forwards and to the right.,
       }
     facing: [1, 0, 1]
     details:
@@ -97,7 +96,6 @@ pieces:
     facing: [1, 0, 1]
   - name: Leading leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc 3, inc] x 3 (15)
@@ -119,7 +117,6 @@ pieces:
     direction: [0, -1, 0.35]
   - name: Trailing leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc 3, inc] x 3 (15)
@@ -141,7 +138,6 @@ pieces:
     direction: [0, -1, -0.3]
   - name: Tail
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
       Rnd 3: sc in each st around (8)
@@ -157,5 +153,4 @@ pieces:
     attach: { to: Body, at: { round: [25, 26], side: top } }
     direction: [0, 0.1, -1]
     bend: { degrees: 110, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: sage, azimuth: 55, elevation: 10 }

@@ -7,6 +7,8 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 3.5
 colors: { A: red, B: black, C: white }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - Each stitch has two loops on top. The back loop is the one further from you, and working into it alone makes the sharp edge of the shell.
 pieces:
   - name: Shell
@@ -48,15 +50,7 @@ pieces:
     attach: { to: Shell, at: { round: [10, 16], side: front }, sink: -1 }
     direction: front
     details:
-      - {
-          kind: embroidery,
-          name: whites of the eyes,
-          shape: oval,
-          size: 2,
-          color: C,
-          at: { landmark: start, apart: 3, rise: 1 },
-        }
-      - { kind: embroidery, name: pupils, shape: knot, size: 1.1, color: B, at: { landmark: start, apart: 3, rise: 1 } }
+      - { kind: embroidery, shape: happyEye, size: 1.6, color: C, at: { landmark: start, apart: 3, rise: 1 } }
       - { kind: embroidery, shape: smile, color: C, at: { landmark: start, rise: -1.3 } }
       - { kind: cord, name: antennae, color: B, lengthCm: 2.5, tip: knot, at: { round: 5, side: top, apart: 4 } }
   - name: Spot

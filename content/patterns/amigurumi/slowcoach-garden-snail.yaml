@@ -33,7 +33,11 @@ pieces:
       Rnd 13: [sc 6, dec] x 3 (21)
       Stuff the head firmly, and the neck more lightly as it grows.
       Rnds 14-20: sc in each st around (21)
-    attach: { to: Foot, note: Weave the yarn up the back of the neck and pull until the head stands upright. }
+    attach:
+      {
+        to: Foot,
+        note: Weave the yarn up the back of the neck and pull until it curves enough to hold the head upright.,
+      }
     bend: { degrees: 88, toward: up }
     details:
       - { kind: safetyEyes, sizeMm: 7, at: { round: 7, side: front, apart: 6 } }

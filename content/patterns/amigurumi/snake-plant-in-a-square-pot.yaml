@@ -10,6 +10,7 @@ notes:
   - In the leaves, crochet over the colour that is resting. The extra strand stiffens them. Press each leaf flat with the yellow stitches on the folds.
 notions:
   - Square of stiff card for the base
+  - About 15 g of polyester stuffing for the planter
 pieces:
   - name: Planter
     rows: |

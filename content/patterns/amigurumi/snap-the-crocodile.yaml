@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: green, B: white }
 notes:
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |

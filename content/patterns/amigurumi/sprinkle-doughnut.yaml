@@ -7,6 +7,7 @@ yarn: { weight: 5, fiber: acrylic }
 hookMm: 4.5
 colors: { A: caramel, B: rose, C: white, D: aqua, E: lemon }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - The piece looks like a tyre until the last step. Pinch the last round and the starting chain together around the hole, and sew them stitch for stitch.
 pieces:
@@ -37,17 +38,8 @@ pieces:
           size: 1.2,
           color: C,
           at: { round: [3, 7], scatter: 11 },
-          note: Make about eleven.,
         }
-      - {
-          kind: embroidery,
-          name: blue sprinkles,
-          shape: bar,
-          size: 1.2,
-          color: D,
-          at: { round: 4, around: 7 },
-          note: Make seven.,
-        }
+      - { kind: embroidery, name: blue sprinkles, shape: bar, size: 1.2, color: D, at: { round: 4, around: 7 } }
       - {
           kind: embroidery,
           name: yellow sprinkles,
@@ -55,6 +47,5 @@ pieces:
           size: 1.2,
           color: E,
           at: { round: 6, around: 8, offset: 2 },
-          note: Make eight.,
         }
 view: { elevation: 42, background: sky }

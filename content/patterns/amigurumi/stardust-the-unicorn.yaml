@@ -72,9 +72,9 @@ pieces:
     rows: |
       Rnd 1: With E, 4 sc in a magic ring (4)
       Rnd 2: sc in each st around (4)
-      Rnd 3: With A, sc, inc, sc, inc (6)
+      Rnd 3: With A, [sc, inc] x 2 (6)
       Rnd 4: With E, sc in each st around (6)
-      Rnd 5: With A, sc 2, inc, sc 2, inc (8)
+      Rnd 5: With A, [sc 2, inc] x 2 (8)
       Rnd 6: With E, sc in each st around (8)
       Rnd 7: sc 7, inc (9)
     attach: { to: Head, at: { round: [11, 13], side: top } }
@@ -82,7 +82,7 @@ pieces:
   - name: Ear
     rows: |
       Rnd 1: With A, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnds 4-5: sc in each st around (9)
     attach: { to: Head, at: { round: [15, 16], side: top, apart: 9 } }
@@ -91,7 +91,6 @@ pieces:
     direction: [0.4, 1, 0]
   - name: Leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc, inc] x 6 (18)
@@ -106,13 +105,13 @@ pieces:
   - name: Wing
     rows: |
       Rnd 1: With D, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
+      Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc, inc] x 3 (9)
       Rnd 4: [sc 2, inc] x 3 (12)
       Rnd 5: [sc 3, inc] x 3 (15)
       Rnds 6-7: [FPdc around next st, hdc 2] x 5 (15)
       Rnd 8: [sc, dec] x 5 (10)
-      Rnd 9: sc 3, dec, sc 3, dec (8)
+      Rnd 9: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [11, 13], side: top, apart: 10 } }
     shape: flattened
     direction: [0.5, 0.9, -0.7]

@@ -8,7 +8,6 @@ hookMm: 3.5
 colors: { A: mustard, B: rust, C: cream }
 notes:
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -59,7 +58,7 @@ pieces:
   - name: Muzzle
     rows: |
       With C, ch 4.
-      Rnd 1: Sc in 2nd ch from hook, sc in next 1 ch, 3 sc in last ch, working along the other side of the chain, sc in next 1 ch, 2 sc in last ch (8)
+      Rnd 1: Sc in 2nd ch from hook, sc in next ch, 3 sc in last ch, working along the other side of the chain, sc in next ch, 2 sc in last ch (8)
       Rnd 2: inc, sc, inc x 3, sc, inc x 2 (14)
       Rnd 3: sc in each st around (14)
     attach: { to: Head, at: { landmark: start, rise: -1.3 } }
@@ -77,7 +76,6 @@ pieces:
     direction: [0.6, 1, 0.35]
   - name: Front leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With C, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc 5, inc] x 2 (14)
@@ -105,15 +103,13 @@ pieces:
     direction: [0.3, -0.2, 1]
   - name: Tail
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
-      Rnd 3: sc 3, inc, sc 3, inc (10)
+      Rnd 3: [sc 3, inc] x 2 (10)
       Rnd 4: sc in each st around (10)
       Rnd 5: With A, dec x 4, sc 2 (6)
       Rnds 6-14: sc in each st around (6)
     attach: { to: Body, at: { round: [20, 22], side: top } }
     direction: [0.3, 0.4, -1]
     bend: { degrees: 80, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: sky, azimuth: 46, elevation: 12 }

@@ -8,7 +8,7 @@ hookMm: 2.5
 colors: { A: white, B: coral, C: forest, D: lime, E: sand }
 stitchMultiple: { multiple: 1, offset: 1 }
 notes:
-  - For play food, leave the rolls and the rice loose instead of sewing them to the board.
+  - For play food, leave the rolls and the rice loose instead of sewing them to the board, and sew the ends of the seaweed under the rice.
 notions:
   - Stiff card, cut to fit inside the board
 pieces:
@@ -76,9 +76,8 @@ pieces:
     bend: { degrees: 50, toward: down }
   - name: Seaweed strip
     rows: |
-      With C, ch 3.
-      Row 1: Sc in 2nd ch from hook and in next ch, turn. (2)
-      Rows 2-22: Ch 1, sc in each st across, turn. (2)
-    attach: { to: Rice, at: start, by: face, sink: -1.1, note: It passes over the salmon. }
-    direction: back
+      With C, ch 4.
+      Row 1: Sc in 2nd ch from hook and in each ch across, turn. (3)
+      Rows 2-25: Ch 1, sc in each st across, turn. (3)
+    attach: { to: Board, at: { row: [2, 10] }, by: ends, note: It passes over the middle of the salmon. }
 view: { elevation: 28, azimuth: 18, background: lilac }

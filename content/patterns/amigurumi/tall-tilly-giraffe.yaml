@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: butter, B: toffee, C: cream }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -26,7 +25,7 @@ pieces:
       Rnds 14-16: [sc 3 in B, sc 3 in A] x 6 (36)
       Rnd 17: With A, sc in each st around (36)
       Rnd 18: [sc 2, dec, sc 2] x 6 (30)
-      Rnd 19: sc 2 in A, sc in B, dec in B, sc in B, sc 2 in A, dec in B, sc 2 in B, sc in A, dec in A, sc 3 in B, dec in A, sc in A, sc 2 in B, dec in B, sc 2 in A, sc in B, dec in B (24)
+      Rnd 19: [sc in A, dec in A, sc 2 in B] x 6 (24)
       Rnd 20: With A, [sc 2, dec] x 6 (18)
       Rnd 21: [sc, dec] x 6 (12)
       Rnd 22: dec x 6 (6)
@@ -120,7 +119,6 @@ pieces:
     direction: [1, 0.45, 0]
   - name: Leg
     rows: |
-      This piece is narrow, so stuff it a little at a time as you go.
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnd 2: inc x 6 (12)
       Rnd 3: sc in back loop only of each st around (12)
@@ -133,7 +131,7 @@ pieces:
       {
         to: Body,
         at: [{ round: [6, 8], side: bottom, apart: 7 }, { round: [15, 17], side: bottom, apart: 7 }],
-        note: Splay them a little so that she stands.,
+        note: 'She is top-heavy, so splay them a little and check her balance before you fasten the yarn.',
       }
     direction: [0.1, -1, 0]
 view: { background: sky, azimuth: 50, elevation: 8 }

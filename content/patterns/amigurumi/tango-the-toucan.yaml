@@ -9,7 +9,6 @@ colors: { A: black, B: lemon, C: orange, D: lime, E: turquoise, F: red }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -55,7 +54,6 @@ pieces:
     facing: right
   - name: Wing
     rows: |
-      Do not stuff this piece. Press it flat when it is finished.
       Rnd 1: With A, 4 sc in a magic ring (4)
       Rnd 2: inc x 4 (8)
       Rnd 3: [sc, inc] x 4 (12)
@@ -85,7 +83,7 @@ pieces:
       Rnd 1: With E, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnds 3-4: sc in each st around (10)
-      Rnd 5: sc 3, dec, sc 3, dec (8)
+      Rnd 5: [sc 3, dec] x 2 (8)
     attach: { to: Body, at: { round: [25, 26], side: front, apart: 6 }, sink: -0.5 }
     direction: [0.2, -0.3, 1]
     plural: Feet

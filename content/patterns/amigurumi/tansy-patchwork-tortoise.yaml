@@ -8,7 +8,6 @@ hookMm: 3
 colors: { A: forest, B: pistachio, C: mustard, D: terracotta }
 notes:
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Shell
     rows: |
@@ -56,11 +55,15 @@ pieces:
       Rnd 12: [sc 2, dec] x 6 (18)
       Rnd 13: [sc 2, dec, sc 2] x 3 (15)
       Rnds 14-20: sc in each st around (15)
-    attach: { to: Shell, at: { round: [17, 19], side: front } }
+    attach:
+      {
+        to: Shell,
+        at: { round: [17, 19], side: front },
+        note: 'Weave the yarn along the top of the neck and pull until it curves up, with the face looking forwards.',
+      }
     direction: [0, 0.1, 1]
     facing: [0, -1, 0.1]
     bend: { degrees: 85, toward: up }
-    note: To curve the head, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
     details:
       - { kind: safetyEyes, sizeMm: 8, at: { round: 6, apart: 7 } }
       - { kind: embroidery, shape: smile, size: 3, at: { round: 8 } }
@@ -75,8 +78,8 @@ pieces:
   - name: Tail
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
       Rnd 4: sc in each st around (8)
     attach: { to: Shell, at: { round: 17, side: back } }
     direction: back

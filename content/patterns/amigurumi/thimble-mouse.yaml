@@ -10,7 +10,6 @@ notes:
   - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - To start a new colour, use it for the last yarn over of the round before.
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -44,26 +43,17 @@ pieces:
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc, inc] x 6 (18)
       Rnd 4: With A, [sc 2, inc] x 6 (24)
-    attach:
-      {
-        to: Body,
-        at: { round: 11, side: top, apart: 8 },
-        by: edge,
-        sink: 0.6,
-        note: Pinch that edge as you sew so that the ear cups forwards.,
-      }
+    attach: { to: Body, at: { round: 11, side: top, apart: 8 }, by: edge, sink: 0.6 }
     shape: flat
     cup: 0.5
     direction: [0.6, 1, 0]
     facing: [0.3, 0, 1]
   - name: Tail
     rows: |
-      Do not stuff this piece.
       Rnd 1: With B, 5 sc in a magic ring (5)
       Rnds 2-17: sc in each st around (5)
     attach: { to: Body, at: { round: 21, side: bottom } }
     shape: firm
     direction: [0.7, 0, -1]
     bend: { degrees: 120, toward: up }
-    note: To curve the tail, weave matching yarn in and out along one side, pull until it bends as in the picture, and knot it.
 view: { background: butter, azimuth: 30, elevation: 16 }

@@ -7,6 +7,8 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: forest, B: lime }
 notes:
+  - The number in brackets at the end of a round is how many stitches you should have. Inc means 2 sc in one stitch, and dec joins the next two stitches into one. Repeat whatever is in square brackets the number of times shown.
+  - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - The pod starts with an oval. Work along the chain, put 3 stitches in the end to turn the corner, and come back along the unused loops of the same chain.
 pieces:
   - name: Pod

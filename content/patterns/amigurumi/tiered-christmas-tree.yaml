@@ -36,7 +36,7 @@ pieces:
       Rnd 21: [sc 14, inc] x 3 (48)
       Rnd 22: sc in each st around (48)
       Rnd 23: Working in back loops only, [sc 4, dec] x 8 (40)
-      Stuff firmly and slip the larger circle of card in under the stuffing.
+      Stuff firmly, then fit the larger circle of card into the opening so that it lines the base.
       Rnd 24: [sc 3, dec] x 8 (32)
       Rnd 25: [sc 2, dec] x 8 (24)
       Rnd 26: [sc, dec] x 8 (16)

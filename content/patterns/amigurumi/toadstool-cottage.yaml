@@ -51,13 +51,7 @@ pieces:
   - name: Spot
     rows: |
       Rnd 1: With A, 7 sc in a magic ring (7)
-    attach:
-      {
-        to: Cap,
-        by: face,
-        at: [{ round: 5, around: 3, offset: 2 }, { round: 11, around: 7 }],
-        note: Three go on the upper round and seven on the lower.,
-      }
+    attach: { to: Cap, by: face, at: [{ round: 5, around: 3, offset: 2 }, { round: 11, around: 7 }] }
     shape: flat
   - name: Door
     rows: |

@@ -54,7 +54,13 @@ pieces:
       Rnd 9: With B, working in front loops only, [sc 2, inc] x 7 (28)
       Rnd 10: [sc 3, inc] x 7 (35)
       Rnd 11: [sc 4, inc] x 7 (42)
-    attach: { to: Snowman, at: { round: 3 }, sink: -0.6 }
+    attach:
+      {
+        to: Snowman,
+        at: { round: 3 },
+        sink: -0.6,
+        note: 'Stitch through Rnd 8 of the hat, so that the brim stays free.',
+      }
     shape: firm
     direction: [0.15, 1, 0]
   - name: Nose

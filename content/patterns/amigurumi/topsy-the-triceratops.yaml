@@ -6,8 +6,6 @@ published: 2026-09-14
 yarn: { weight: 4, fiber: cotton }
 hookMm: 3.5
 colors: { A: coral, B: plum, C: cream }
-notes:
-  - Safety eyes are small parts. For a child under three, embroider the eyes instead.
 pieces:
   - name: Body
     rows: |
@@ -68,7 +66,6 @@ pieces:
       - { kind: embroidery, shape: smile, size: 3.5, at: { landmark: start, rise: -0.8 } }
   - name: Frill
     rows: |
-      Do not stuff this piece.
       With the face towards you, join B to a free loop of Rnd 11 under the chin.
       Rnd 1: With B, working in the front loops of Rnd 11, [sc 5, inc] x 6 (42)
       Rnd 2: [sc 3, inc, sc 3] x 6 (48)
@@ -81,17 +78,17 @@ pieces:
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnd 2: sc in each st around (4)
-      Rnd 3: sc, inc, sc, inc (6)
+      Rnd 3: [sc, inc] x 2 (6)
       Rnds 4-5: sc in each st around (6)
-      Rnd 6: sc 2, inc, sc 2, inc (8)
+      Rnd 6: [sc 2, inc] x 2 (8)
       Rnd 7: sc in each st around (8)
     attach: { to: Head, at: { round: [9, 10], side: top, apart: 6 } }
     direction: [0.25, 1, 0.8]
   - name: Nose horn
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
-      Rnd 2: sc, inc, sc, inc (6)
-      Rnd 3: sc 2, inc, sc 2, inc (8)
+      Rnd 2: [sc, inc] x 2 (6)
+      Rnd 3: [sc 2, inc] x 2 (8)
     attach: { to: Head, at: { round: [3, 4], side: top } }
     direction: [0, 1, 0.6]
   - name: Leg

@@ -78,12 +78,7 @@ pieces:
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnds 2-3: sc in each st around (4)
       Do not stuff.
-    attach:
-      {
-        to: Antler,
-        at: [{ round: 5, side: left }, { round: 9, side: left }],
-        note: On both antlers they go on the inside of the curve.,
-      }
+    attach: { to: Antler, at: [{ round: 5, side: left }, { round: 9, side: left }] }
     direction: [-1, 0, 0.1]
   - name: Front leg
     rows: |

@@ -33,7 +33,7 @@ const SEAM_OVERLAP = 0.25;
 /** The fraction of its radius by which a piece that is sewn on by its side presses into its parent. */
 const SIDE_COMPRESSION = 0.25;
 /** An open end encircles a round of its parent when it has at least this fraction of that round's stitches. */
-const MIN_ENCIRCLING_FRACTION = 0.75;
+export const MIN_ENCIRCLING_FRACTION = 0.75;
 
 function createInstance(piece: ShapedPiece, warp: Warp, symmetry: Symmetry): Instance {
   return { piece, warp, symmetry, surface: (point) => warp(piece.form.surface(point)) };
@@ -47,9 +47,9 @@ function createTranslation(offset: Vector): Warp {
 function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, axis: Vector, symmetry: Symmetry): Warp {
   const { facing, bend } = definition;
   const facings = [facing ?? 'front', 'up', 'front'] as const;
-  const usableFacing = facings.map((name) => resolveDirection(name, symmetry)).find(
-    (direction, index) => Math.abs(getDotProduct(direction, axis)) < (facing && index === 0 ? 0.99 : 0.75),
-  );
+  const usableFacing = facings
+    .map((name) => resolveDirection(name, symmetry))
+    .find((direction, index) => Math.abs(getDotProduct(direction, axis)) < (facing && index === 0 ? 0.99 : 0.75));
   const zAxis = orthogonalizeVector(usableFacing ?? resolveDirection('right', symmetry), axis);
   const xAxis = scaleVector(getCrossProduct(axis, zAxis), symmetry.handedness);
   const rotation: Warp = ([x, y, z]) => addVectors(addVectors(scaleVector(xAxis, x), axis, y), zAxis, z);
@@ -57,8 +57,12 @@ function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, a
 
   const toward = resolveDirection(bend.toward, symmetry);
   const localToward: Vector = [getDotProduct(toward, xAxis), 0, getDotProduct(toward, zAxis)];
-  if (getLength(localToward) < 0.01) throw new AssemblyError(definition.name, 'bend.toward must not be along its direction');
-  return chainWarps(createBend(normalizeVector(localToward), (bend.degrees / 360) * (FULL_TURN / box.size[1])), rotation);
+  if (getLength(localToward) < 0.01)
+    throw new AssemblyError(definition.name, 'bend.toward must not be along its direction');
+  return chainWarps(
+    createBend(normalizeVector(localToward), (bend.degrees / 360) * (FULL_TURN / box.size[1])),
+    rotation,
+  );
 }
 
 function getJoinedPerimeter({ form, join }: ShapedPiece): number {
@@ -82,7 +86,10 @@ function placeRigidly(piece: ShapedPiece, aligned: AlignedPiece, parent: Instanc
   const sink = attach?.sink ?? 0;
   if (piece.join === 'side') {
     const orientation = createOrientation(piece, aligned, resolveDirection(direction ?? 'up', symmetry), symmetry);
-    const contact = findMaximum(aligned.samples.map(orientation), (sample) => -getDotProduct(normalizeVector(sample), outward));
+    const contact = findMaximum(
+      aligned.samples.map(orientation),
+      (sample) => -getDotProduct(normalizeVector(sample), outward),
+    );
     const distance = Math.max(0.5, -getDotProduct(contact, outward) * (1 - SIDE_COMPRESSION)) - sink;
     return chainWarps(orientation, createTranslation(addVectors(position, outward, distance)));
   }
@@ -92,7 +99,12 @@ function placeRigidly(piece: ShapedPiece, aligned: AlignedPiece, parent: Instanc
 }
 
 /** Lays a piece on its parent, or continues the parent's fabric with rows that are worked onto its edge. */
-function placeOnSurface({ definition, join }: ShapedPiece, { box }: AlignedPiece, parent: Instance, anchor: Anchor): Warp {
+function placeOnSurface(
+  { definition, join }: ShapedPiece,
+  { box }: AlignedPiece,
+  parent: Instance,
+  anchor: Anchor,
+): Warp {
   const statedUp = definition.direction && resolveDirection(definition.direction, anchor.symmetry);
   if (join === 'face') {
     const lift = 0.8 * LAYER_SPACING - box.minimum[2] - (definition.attach?.sink ?? 0);
@@ -109,17 +121,27 @@ function placeFlap(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance):
   if (form.kind !== 'tube') throw new AssemblyError(piece.definition.name, 'a flap needs a bag with an open end');
   const flap = createFlap({ surface: parent.surface, length: form.length });
   const perimeter = Math.max(form.getPerimeterAt(form.length), 2 * aligned.box.size[0]);
-  return createInstance(piece, chainWarps(aligned.warp, ([x, y]) => flap({ x: -x / perimeter, y })), parent.symmetry);
+  return createInstance(
+    piece,
+    chainWarps(aligned.warp, ([x, y]) => flap({ x: -x / perimeter, y })),
+    parent.symmetry,
+  );
 }
 
 /** A strap joins each pair of positions, or else the first and the last row of its location. */
 function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, location: PieceLocation): Instance[] {
   const positions = resolveLocation(parent, location);
-  const ends = positions.length > 1 ? positions : [0.05, 0.95].flatMap((fraction) => resolveLocation(parent, location, fraction));
+  const ends =
+    positions.length > 1 ? positions : [0.05, 0.95].flatMap((fraction) => resolveLocation(parent, location, fraction));
   return createSequence(ends.length >> 1, (index) => {
     const [start, end] = [getItem(ends, 2 * index), getItem(ends, 2 * index + 1)];
     const { direction = positions.length > 1 ? 'up' : undefined } = piece.definition;
-    const arch = createArch(start, end, direction ? resolveDirection(direction, start.symmetry) : start.outward, aligned.box.size[1]);
+    const arch = createArch(
+      start,
+      end,
+      direction ? resolveDirection(direction, start.symmetry) : start.outward,
+      aligned.box.size[1],
+    );
     const lift = createTranslation([0, 0, positions.length > 1 ? 0.8 * LAYER_SPACING - aligned.box.minimum[2] : 0]);
     return createInstance(piece, chainWarps(aligned.warp, lift, arch), { ...start.symmetry, handedness: 1 });
   });
@@ -129,7 +151,8 @@ function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance
 function encircleParent(piece: ShapedPiece, parent: Instance, location: PieceLocation, anchor: Anchor): Anchor {
   const { form } = parent.piece;
   const isWholeRound = form.kind === 'tube' && typeof location.round === 'number' && Object.keys(location).length === 1;
-  if (!isWholeRound || getJoinedPerimeter(piece) < MIN_ENCIRCLING_FRACTION * form.getPerimeterAt(anchor.point.y)) return anchor;
+  if (!isWholeRound || getJoinedPerimeter(piece) < MIN_ENCIRCLING_FRACTION * form.getPerimeterAt(anchor.point.y))
+    return anchor;
   const pointsToEnd = piece.definition.attach?.worked ?? anchor.point.y > form.length / 2;
   return createAxialAnchor(parent, anchor.point, pointsToEnd ? -1 : 1);
 }
@@ -149,10 +172,17 @@ function placeAt(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, lo
   const continuesParent = definition.attach?.worked && piece.shape === 'flat' && isOnEdge && !definition.direction;
   return resolveLocation(parent, location).map((anchor) => {
     if (join === 'face' || continuesParent) {
-      return createInstance(piece, chainWarps(aligned.warp, placeOnSurface(piece, aligned, parent, anchor)), anchor.symmetry);
+      return createInstance(
+        piece,
+        chainWarps(aligned.warp, placeOnSurface(piece, aligned, parent, anchor)),
+        anchor.symmetry,
+      );
     }
     const isByEnd = form.kind === 'tube' && join !== 'side';
-    const fitEnd = (): Anchor => (location.landmark === 'opening' ? enterOpening(piece, parent, anchor) : encircleParent(piece, parent, location, anchor));
+    const fitEnd = (): Anchor =>
+      location.landmark === 'opening'
+        ? enterOpening(piece, parent, anchor)
+        : encircleParent(piece, parent, location, anchor);
     const placement = placeRigidly(piece, aligned, parent, isByEnd ? fitEnd() : anchor);
     return createInstance(piece, chainWarps(aligned.warp, placement), anchor.symmetry);
   });
@@ -168,7 +198,10 @@ export function placePiece(piece: ShapedPiece, parent: Instance): Instance[] {
 /** Places a piece without a parent. Balls and top-down hats have Rnd 1 at the top; other tubes grow upwards. */
 export function placeRoot(piece: ShapedPiece, { assembly, category }: PatternContent): Instance {
   const isHat = category === 'hats' || assembly?.fit?.startsWith('head');
-  const startsAtTop = piece.form.kind === 'flat' || (!piece.sheet && (isHat ? piece.fabric.start !== 'line' : piece.fabric.start === 'ring' && piece.closeEnd === 'gather'));
+  const startsAtTop =
+    piece.form.kind === 'flat' ||
+    (!piece.sheet &&
+      (isHat ? piece.fabric.start !== 'line' : piece.fabric.start === 'ring' && piece.closeEnd === 'gather'));
   const axis = resolveDirection(piece.definition.direction ?? (startsAtTop ? 'up' : 'down'), IDENTITY_SYMMETRY);
   const aligned = alignPiece(piece);
   const warp = chainWarps(aligned.warp, createOrientation(piece, aligned, axis, IDENTITY_SYMMETRY));

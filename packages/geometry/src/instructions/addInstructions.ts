@@ -1,41 +1,58 @@
 import type { PatternContent, Section, Step } from '@crochet/pattern';
 
 import { buildPieces } from '../assembly/buildPieces';
-import { countInstances, listPieceUses } from '../assembly/countCopies';
+import { listPieceUses } from '../assembly/countCopies';
 import type { ShapedPiece } from '../assembly/piece';
 import { getSum } from '../chart/numbers';
 import { getStitchSize } from '../measurement/stitchSize';
+import type { DerivedStep } from './derivedStep';
 import { describeAttachment } from './describeAttachment';
+import { describeBend } from './describeBend';
 import { describeDetail } from './describeDetail';
 import { referToPiece } from './describeLocation';
+import { describeMotifJoining, findLastSection } from './describeMotifs';
 import { describeShaping } from './describeShaping';
-import { describeFasteningOff, listPieceSteps, type DerivedStep } from './listPieceSteps';
+import { listChildren } from './listChildren';
+import { describeFasteningOff, listPieceSteps } from './listPieceSteps';
 import { joinWords } from './wording';
 
 /** A piece is seamed in its own section when another is crocheted onto the result. */
-function isShapedEarly(piece: ShapedPiece, pieces: readonly ShapedPiece[]): boolean {
-  return piece.sheet !== null && pieces.some(({ parent, definition }) => parent === piece && definition.attach?.worked);
+function isShapedEarly(piece: ShapedPiece, content: PatternContent): boolean {
+  return piece.sheet !== null && listChildren(piece, content).some(({ definition }) => definition.attach?.worked);
 }
 
 function listDerivedSteps(section: Section, content: PatternContent): DerivedStep[] {
   const { shapedPieces } = buildPieces(content);
-  const piece = shapedPieces.find((candidate) => candidate.section === section);
   const afterRow = section.rows.at(-1);
   if (!afterRow) return [];
-  const toClosingSteps = (text: string | undefined): DerivedStep[] => (text ? [{ text, afterRow, isEarly: false }] : []);
-  if (!piece) return toClosingSteps(describeFasteningOff(section));
-  const shapingTexts = isShapedEarly(piece, shapedPieces) ? describeShaping(piece, content) : [];
-  return [...listPieceSteps(piece, content), ...shapingTexts.flatMap(toClosingSteps)];
+  const toClosingSteps = (text: string | undefined): DerivedStep[] =>
+    text ? [{ text, afterRow, isEarly: false }] : [];
+  const ownPiece = shapedPieces.find((piece) => piece.section === section);
+  const joiningTexts = shapedPieces
+    .filter((piece) => findLastSection(piece, content) === section)
+    .flatMap((piece) => [
+      ...describeMotifJoining(piece, content),
+      ...(isShapedEarly(piece, content) ? describeShaping(piece, content) : []),
+    ]);
+  return [
+    ...(ownPiece ? listPieceSteps(ownPiece, content) : toClosingSteps(describeFasteningOff(section))),
+    ...joiningTexts.flatMap(toClosingSteps),
+  ];
 }
 
 function completeSection(section: Section, content: PatternContent): Section {
   const derivedSteps = listDerivedSteps(section, content).map(({ text, afterRow, isEarly }, index) => ({
     isEarly,
-    step: { id: `${section.id}-step-${index + 1}`, text, afterRowId: afterRow.id },
+    step: { id: `${section.id}-step-${index + 1}`, text, afterRowId: afterRow?.id ?? null },
   }));
-  const selectSteps = (isEarly: boolean): Step[] => derivedSteps.filter((entry) => entry.isEarly === isEarly).map(({ step }) => step);
+  const selectSteps = (isEarly: boolean): Step[] =>
+    derivedSteps.filter((entry) => entry.isEarly === isEarly).map(({ step }) => step);
   const copyCount = getSum(listPieceUses(content).map(({ piece, count }) => (piece.section === section ? count : 0)));
-  return { ...section, copyCount: Math.max(1, copyCount), steps: [...selectSteps(true), ...section.steps, ...selectSteps(false)] };
+  return {
+    ...section,
+    copyCount: Math.max(1, copyCount),
+    steps: [...selectSteps(true), ...section.steps, ...selectSteps(false)],
+  };
 }
 
 function listAssemblyTexts(content: PatternContent): string[] {
@@ -43,14 +60,18 @@ function listAssemblyTexts(content: PatternContent): string[] {
   const pieces = content.sections.flatMap((section) => shapedPieces.filter((piece) => piece.section === section));
   const attachments = pieces.map((piece) => {
     const { parent, definition } = piece;
-    return joinWords(parent !== null && !definition.attach?.worked && describeAttachment(piece, parent, content), definition.attach?.note);
+    return joinWords(
+      parent !== null && !definition.attach?.worked && describeAttachment(piece, parent, content),
+      definition.attach?.note,
+      describeBend(piece, content),
+    );
   });
   const details = pieces.flatMap((piece) =>
     (piece.definition.details ?? [])
       .filter(({ kind }) => kind !== 'safetyEyes')
-      .map((detail) => describeDetail(detail, piece, referToPiece(piece, countInstances(piece, content)), getStitchSize(content).widthMm)),
+      .map((detail) => describeDetail(detail, piece, referToPiece(piece, content), getStitchSize(content).widthMm)),
   );
-  const shaping = pieces.flatMap((piece) => (isShapedEarly(piece, pieces) ? [] : describeShaping(piece, content)));
+  const shaping = pieces.flatMap((piece) => (isShapedEarly(piece, content) ? [] : describeShaping(piece, content)));
   return [...shaping, ...attachments.filter(Boolean), ...details];
 }
 

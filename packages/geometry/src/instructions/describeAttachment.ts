@@ -3,52 +3,104 @@ import type { PatternContent } from '@crochet/pattern';
 import { countCopiesPerParent, countInstances } from '../assembly/countCopies';
 import { listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
+import { MIN_ENCIRCLING_FRACTION } from '../assembly/placePiece';
+import { findRow } from '../assembly/tracks';
+import { getLastItem } from '../surfaces/sequences';
+import { describeBend } from './describeBend';
+import { describeDirection, describeFacing } from './describeDirection';
 import { describeLocations, referToPiece } from './describeLocation';
-import { describeDirection, formatCount, getPieceNoun } from './wording';
+import { formatCount, getPieceNoun, joinClauses, joinWords } from './wording';
 
-function describePose({ definition, join }: ShapedPiece, totalCount: number): string {
-  const { direction, bend, attach } = definition;
-  const isRadial = listLocations(attach?.at).some(({ around }) => around);
-  const pairKind = totalCount > 1 ? 'mirrored' : 'single';
-  const copyKind = isRadial ? 'radial' : pairKind;
-  const subject = join === 'side' ? ', with Rnd 1 pointing' : ', pointing';
-  return [
-    direction && `${subject} ${describeDirection(direction, copyKind)}`,
-    bend && `, curved ${describeDirection(bend.toward, copyKind)}`,
-  ]
-    .filter(Boolean)
-    .join('');
+/** A smaller `cup` needs no shaping by hand. */
+const MIN_MENTIONED_CUP = 0.4;
+
+function describeHeading(piece: ShapedPiece): string | undefined {
+  const { direction } = piece.definition;
+  if (piece.join !== 'side') return direction && `pointing ${describeDirection(direction, piece)}`;
+  if (piece.form.kind === 'flat') return undefined;
+  const heading = describeDirection(direction ?? 'up', piece);
+  return heading === 'up' ? 'with Rnd 1 at the top' : `with Rnd 1 pointing ${heading}`;
+}
+
+/** Describes a bend that has no step of its own. */
+function describeCurve(piece: ShapedPiece, content: PatternContent): string | undefined {
+  const { bend } = piece.definition;
+  return bend && !describeBend(piece, content) ? `curving ${describeDirection(bend.toward, piece)}` : undefined;
 }
 
 function describeJoinedPart({ join, form, shape, closeEnd, fabric }: ShapedPiece): string {
-  if (join === 'side') return shape === 'flat' ? 'the middle' : 'one side';
-  if (join === 'edge') return 'one end';
+  if (join === 'edge') return fabric.start === 'ring' ? 'the edge' : 'one end';
   if (form.kind === 'flat') return join === 'start' ? 'the starting edge' : 'the last row';
   if (join === 'start') return fabric.start === 'line' ? 'the starting edge' : 'the starting end';
   return shape === 'flattened' || closeEnd ? 'the last round' : 'the open end';
 }
 
+function describeSeam(piece: ShapedPiece): string {
+  if (piece.join === 'side') return 'firmly where the two pieces touch';
+  return `${piece.shape === 'flattened' ? 'through both layers of' : 'by'} ${describeJoinedPart(piece)}`;
+}
+
+function describeSewing(piece: ShapedPiece, pronoun: string): string {
+  const { facing, cup = 0 } = piece.definition;
+  const isFlat = piece.shape === 'flat' || piece.shape === 'flattened';
+  const orientation = isFlat && facing && `with a flat side facing ${describeFacing(facing)}`;
+  return joinWords(
+    `${joinClauses(`Sew ${pronoun} on ${describeSeam(piece)}`, orientation)}.`,
+    Math.abs(cup) >= MIN_MENTIONED_CUP && 'Curve the seam a little, so that the piece cups.',
+  );
+}
+
+/** Returns true when the last round of `piece` spans a whole round of `parent`, as a lid or a hat does. */
+function encirclesParent({ form, join, definition }: ShapedPiece, parent: ShapedPiece): boolean {
+  if (join !== 'end' || form.kind !== 'tube' || form.rounds.length === 0 || parent.form.kind !== 'tube') return false;
+  const parentRounds = parent.form.rounds;
+  return listLocations(definition.attach?.at).every(({ round, ...otherFields }) => {
+    if (typeof round !== 'number' || Object.keys(otherFields).length > 0) return false;
+    const { perimeter } = findRow(parentRounds, round, parent.definition.name);
+    return getLastItem(form.rounds).perimeter >= MIN_ENCIRCLING_FRACTION * perimeter;
+  });
+}
+
+/** Returns true when the piece covers the open end of `parent`, as a head covers a neck. */
+export function closesParent({ definition, form }: ShapedPiece, parent: ShapedPiece): boolean {
+  return (
+    (definition.attach?.at ?? 'end') === 'end' &&
+    form.kind === 'tube' &&
+    parent.form.kind === 'tube' &&
+    !parent.closeEnd
+  );
+}
+
 /** Returns the instruction that sews `piece` to `parent`. */
 export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, content: PatternContent): string {
   const { definition, join, shape } = piece;
-  const at = definition.attach?.at;
   const [count, parentCount] = [countCopiesPerParent(piece), countInstances(parent, content)];
-  const noun = getPieceNoun(definition, count);
-  const pieces = parentCount > 1 ? `${formatCount(count)} ${noun}` : `the ${noun}`;
-  const owner = referToPiece(parent, parentCount);
-  const position = describeLocations(parent, at, { owner, isStrap: join === 'ends' });
-  const pose = describePose(piece, count * parentCount);
+  const pieces = `${parentCount > 1 ? formatCount(count) : 'the'} ${getPieceNoun(definition, count)}`;
+  const pronoun = count * parentCount > 1 ? 'each' : 'it';
+  const owner = referToPiece(parent, content);
+  const curve = describeCurve(piece, content);
+  const pose = joinClauses(describeHeading(piece), curve);
+  const describePosition = (wording: { pose?: string; isStrap?: boolean }): string =>
+    describeLocations(parent, definition.attach?.at, { owner, ...wording });
 
-  if (join === 'flap')
+  if (join === 'flap') {
     return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
-  if (join === 'face')
-    return `Lay ${pieces} ${position}${pose}, and sew in place around the ${shape === 'rolled' ? 'base' : 'edge'}.`;
+  }
+  if (join === 'face') {
+    return `Lay ${pieces} ${describePosition({ pose })}. Sew ${pronoun} in place around the ${shape === 'rolled' ? 'base' : 'edge'}.`;
+  }
   if (join === 'ends') {
-    return `Pin ${count > 1 ? pieces : `the two ends of ${pieces}`} ${position}. Check that nothing is twisted, then sew the ends on firmly.`;
+    return `Pin ${count > 1 ? pieces : `the two ends of ${pieces}`} ${describePosition({ isStrap: true })}. Check that nothing is twisted, then sew the ends on firmly.`;
   }
-  if ((at ?? 'end') === 'end' && piece.form.kind === 'tube' && parent.form.kind === 'tube' && !parent.closeEnd) {
-    const stuffing = parent.shape === 'stuffed' ? ', and add more stuffing just before you close the seam' : '';
-    return `Sew ${describeJoinedPart(piece)} of ${pieces} to the open end of ${owner}${join === 'side' || definition.bend ? pose : ''}${stuffing}.`;
+  if (encirclesParent(piece, parent)) {
+    return `Centre ${pieces} ${describePosition({})}, and sew ${pronoun} on all the way round.`;
   }
-  return `Pin ${pieces} ${position}${pose}. Sew ${count * parentCount > 1 ? 'each' : 'it'} on by ${describeJoinedPart(piece)}.`;
+  if (closesParent(piece, parent)) {
+    const seam =
+      join === 'side'
+        ? `Rest ${pieces} on the open end of ${owner}, ${pose}. Sew all the way round`
+        : joinClauses(`Sew ${describeJoinedPart(piece)} of ${pieces} to the open end of ${owner}`, curve);
+    return `${joinClauses(seam, parent.shape === 'stuffed' && 'and add more stuffing just before you close the seam')}.`;
+  }
+  return `Pin ${pieces} ${describePosition({ pose })}. ${describeSewing(piece, pronoun)}`;
 }

@@ -1,36 +1,21 @@
-import type { Detail, EmbroideryShape } from '@crochet/pattern';
+import type { Detail } from '@crochet/pattern';
 
 import { countPositionsOn } from '../assembly/countCopies';
 import { CORD_TIP_SIZES_CM, FRINGE_SPACING } from '../assembly/details/createOrnaments';
-import { getEmbroideryWidth } from '../assembly/details/embroidery';
 import type { ShapedPiece } from '../assembly/piece';
 import { getDrawstringCm, STRAND_COUNTS } from '../measurement/measureYarn';
+import { describeEmbroidery } from './describeEmbroidery';
 import { describeLocations } from './describeLocation';
-import { formatQuantity, formatStitches, joinWords } from './wording';
+import { formatQuantity, joinWords } from './wording';
 
 type PlacedDetail = Extract<Detail, { at: unknown }>;
 
-const EMBROIDERY_WORDING: Record<EmbroideryShape, [noun: string, method: string]> = {
-  eye: ['eye', 'upright satin stitches, side by side'],
-  sleepingEye: ['closed eye', 'a loose straight stitch, pulled down into a curve and caught at the middle'],
-  happyEye: ['smiling eye', 'a loose straight stitch, pushed up into an arch and caught at the middle'],
-  nose: ['nose', 'satin stitches that fan upwards from one point'],
-  noseAndMouth: [
-    'nose',
-    'satin stitches that fan upwards from one point. Below it, add a short upright stitch and a curve to each side for the mouth',
-  ],
-  smile: ['smile', 'a loose straight stitch, pulled down into a curve and caught at the middle'],
-  whiskers: ['whisker group', 'three straight stitches that fan outwards'],
-  eyebrow: ['eyebrow', 'one slanting straight stitch'],
-  oval: ['oval', 'satin stitches, side by side'],
-  dash: ['line', 'one horizontal straight stitch'],
-  bar: ['line', 'one upright straight stitch'],
-  toes: ['toe marking', 'two upright straight stitches'],
-  cross: ['cross', 'two diagonal straight stitches'],
-  star: ['star', 'six straight stitches from one centre'],
-  vee: ['V shape', 'two straight stitches that meet at the bottom'],
-  knot: ['dot', 'a French knot, wrapped twice'],
-};
+/** The yarn that the knot of a fringe or a tuft and its trimming take from each strand. */
+const KNOT_ALLOWANCE_CM = 4;
+/** A shorter strand is too hard to pull through with a hook. */
+const MIN_STRAND_CM = 10;
+/** With more wraps, a short tassel is wider than it is long. */
+const MAX_TASSEL_WRAPS_PER_CM = 5;
 
 const EDGE_WORDING = {
   all: 'every edge',
@@ -42,34 +27,18 @@ const EDGE_WORDING = {
   right: 'the right edge',
 };
 
-function describeEmbroidery(
-  { shape, size, color, name }: Extract<Detail, { kind: 'embroidery' }>,
-  count: number,
-  position: string,
-): string {
-  const opening = `With ${color ?? 'dark brown embroidery thread'}, embroider`;
-  if (typeof shape !== 'string') {
-    const [width = 1, height = 1] = [0, 1].map((axis) => {
-      const coordinates = shape.flat().map((point) => point[axis] ?? 0);
-      return Math.max(...coordinates) - Math.min(...coordinates);
-    });
-    return `${opening} the ${name ?? 'markings'} ${position}. Follow the picture, in backstitch, about ${formatStitches(width)} wide and ${formatStitches(height)} tall.`;
-  }
-  const [noun, method] = EMBROIDERY_WORDING[shape];
-  const extent =
-    shape !== 'knot' &&
-    `about ${formatStitches(getEmbroideryWidth(shape, size))} ${shape === 'bar' ? 'long' : 'wide'},`;
-  return joinWords(
-    `${opening} ${name ? `the ${name}` : formatQuantity(count, noun)} ${position}.`,
-    `Make ${count > 1 ? 'each' : 'it'}`,
-    extent,
-    `with ${method}.`,
-  );
+function getStrandCm(trimmedCm: number): number {
+  return Math.max(MIN_STRAND_CM, Math.ceil(2 * trimmedCm + KNOT_ALLOWANCE_CM));
 }
 
-function describeCordTip(tip: 'knot' | 'tassel' | 'pompom' | undefined): string | undefined {
-  if (tip === 'knot') return 'Tie a firm knot in the free end.';
-  return tip && `Finish the free end with a ${CORD_TIP_SIZES_CM[tip]} cm ${tip}.`;
+function countTasselWraps(lengthCm: number): number {
+  return Math.min(STRAND_COUNTS.tasselWraps, Math.round(MAX_TASSEL_WRAPS_PER_CM * lengthCm));
+}
+
+function describeCordTip(tip: 'knot' | 'tassel' | 'pompom' | undefined, count: number): string | undefined {
+  const end = `${count > 1 ? 'each' : 'the'} free end`;
+  if (tip === 'knot') return `Tie a firm knot in ${end}.`;
+  return tip && `Finish ${end} with a ${CORD_TIP_SIZES_CM[tip]} cm ${tip}.`;
 }
 
 function describePlacedDetail(detail: PlacedDetail, count: number, position: string): string {
@@ -77,23 +46,23 @@ function describePlacedDetail(detail: PlacedDetail, count: number, position: str
   const pronoun = count > 1 ? 'them' : 'it';
   switch (detail.kind) {
     case 'safetyEyes':
-      return `Insert ${formatQuantity(count, `${detail.sizeMm} mm safety eye`)} ${position}. Check the position, then press on the ${count > 1 ? 'washers' : 'washer'}.`;
+      return `Insert ${formatQuantity(count, `${detail.sizeMm} mm safety eye`)} ${position}. ${count > 1 ? 'Check that they sit evenly on the face, then press on the washers' : 'Check the position, then press on the washer'}.`;
     case 'blush':
-      return `Brush a little blusher ${position}.`;
+      return `For the ${detail.name ?? (count > 1 ? 'cheeks' : 'colouring')}, brush a little blusher ${position}.`;
     case 'embroidery':
       return describeEmbroidery(detail, count, position);
     case 'button':
       return `Sew ${formatQuantity(count, `${detail.sizeMm} mm button`)}${purpose} ${position}.`;
     case 'pompom':
-      return `With ${detail.color}, make ${formatQuantity(count, `${detail.sizeCm} cm pompom`)}${purpose}, trim ${pronoun} round and sew ${pronoun} on ${position}.`;
+      return `With ${detail.color}, make ${formatQuantity(count, `${detail.sizeCm} cm pompom`)}${purpose}, trim ${pronoun} round and sew ${pronoun} securely ${position}.`;
     case 'tassel':
-      return `With ${detail.color}, make ${formatQuantity(count, 'tassel')}${purpose}: wind the yarn ${STRAND_COUNTS.tasselWraps} times around ${formatQuantity(1, `${detail.lengthCm} cm card`)}, tie the top, cut the bottom and bind the neck. Sew ${pronoun} on ${position}.`;
+      return `With ${detail.color}, make ${formatQuantity(count, 'tassel')}${purpose}: wind the yarn ${countTasselWraps(detail.lengthCm)} times around ${formatQuantity(1, `${detail.lengthCm} cm card`)}, tie the top, cut the bottom and bind the neck. Sew ${pronoun} securely ${position}.`;
     case 'tuft':
-      return `With ${detail.color}, add ${formatQuantity(count, 'tuft')}${purpose} ${position}. For a tuft, fold ${STRAND_COUNTS.tuft} strands in half, pull the fold under a stitch and the ends through the fold, and trim to ${detail.lengthCm} cm.`;
+      return `With ${detail.color}, add ${formatQuantity(count, 'tuft')}${purpose} ${position}. ${count > 1 ? 'For each, fold' : 'Fold'} ${STRAND_COUNTS.tuft} strands of ${getStrandCm(detail.lengthCm)} cm in half, pull the fold under a stitch and the ends through the fold, and trim to ${detail.lengthCm} cm.`;
     case 'cord':
       return joinWords(
-        `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose} and sew ${pronoun} on by one end ${position}.`,
-        describeCordTip(detail.tip),
+        `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose} and sew one end${count > 1 ? ' of each' : ''} ${position}.`,
+        describeCordTip(detail.tip, count),
       );
     case 'loop':
       return `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose}. Fold ${pronoun} in half and sew both ends ${position}.`;
@@ -120,7 +89,7 @@ export function describeDetail(
         ? `the ${detail.along === 'top' ? 'upper' : 'lower'} edge`
         : EDGE_WORDING[detail.along];
     return joinWords(
-      `Add a fringe in ${detail.color} along ${edge}${ofOwner}, with one knot about every ${FRINGE_SPACING} stitches. For each knot, fold ${STRAND_COUNTS.fringe} strands of ${2 * detail.lengthCm + 4} cm in half, pull the fold through the edge and the ends through the fold. Trim to ${detail.lengthCm} cm.`,
+      `Add a fringe in ${detail.color} along ${edge}${ofOwner}, with one knot about every ${FRINGE_SPACING} stitches. For each knot, fold ${STRAND_COUNTS.fringe} strands of ${getStrandCm(detail.lengthCm)} cm in half, pull the fold through the edge and the ends through the fold. Trim to ${detail.lengthCm} cm.`,
       detail.note,
     );
   }

@@ -1,13 +1,17 @@
-import type { PieceLocation, PieceLocations } from '@crochet/pattern';
+import type { Category, PatternContent, PieceLocation, PieceLocations } from '@crochet/pattern';
 
+import { countInstances, countPositionsOn } from '../assembly/countCopies';
 import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
 import { getItem } from '../chart/numbers';
-import { formatStitches, getPieceNoun, joinPhrases, joinWords } from './wording';
+import { isMirrored } from './describeDirection';
+import { formatCount, formatStitches, getPieceNoun, joinClauses, joinPhrases, joinWords } from './wording';
 
 interface LocationWording {
   /** The phrase that names the piece, where the context does not. */
   owner?: string;
+  /** Clauses that apply at every location, such as "pointing down". */
+  pose?: string;
   isBetweenRows?: boolean;
   isStrap?: boolean;
 }
@@ -20,12 +24,21 @@ const TUBE_SIDES = {
   left: 'left side',
   right: 'right side',
 };
+const MIRRORED_TUBE_SIDES = { ...TUBE_SIDES, left: 'inner side', right: 'outer side' };
+/** What the main piece is called once its flat fabric is seamed and closed at one end. */
+const SEAMED_ITEM_NOUNS: Partial<Record<Category, string>> = { hats: 'hat', bags: 'bag' };
 
 /** Returns "the head", "each foot" or "the joined squares". */
-export function referToPiece({ definition, shape }: ShapedPiece, copyCount: number): string {
-  if (shape === 'pouch' || shape === 'folded') return 'the bag';
-  if (definition.motifs || shape === 'pillow') return `the joined ${getPieceNoun(definition, 2)}`;
-  return `${copyCount > 1 ? 'each' : 'the'} ${getPieceNoun(definition)}`;
+export function referToPiece(piece: ShapedPiece, content: PatternContent): string {
+  const { definition, shape, parent } = piece;
+  const article = countInstances(piece, content) > 1 ? 'each' : 'the';
+  const isClosedTube = shape === 'tube' && (definition.closeStart ?? definition.closeEnd) !== undefined;
+  const itemNoun = content.category && SEAMED_ITEM_NOUNS[content.category];
+  if (itemNoun && !parent && (isClosedTube || shape === 'pouch' || shape === 'folded')) return `${article} ${itemNoun}`;
+  if (definition.motifs || shape === 'pillow' || shape === 'pouch') {
+    return `${article === 'each' ? 'each set of' : 'the'} joined ${getPieceNoun(definition, 2)}`;
+  }
+  return `${article} ${getPieceNoun(definition)}`;
 }
 
 function describeTubeEnd({ sheet, fabric, closeEnd, definition }: ShapedPiece, landmark: 'start' | 'end'): string {
@@ -46,20 +59,34 @@ function describeLandmark(piece: ShapedPiece, { landmark = 'center', side, aroun
   return landmark === 'start' ? 'the starting edge' : 'the last row';
 }
 
-function describeRows(
-  { isInRounds }: ShapedPiece,
-  [first, last]: readonly [number, number],
-  isBetween: boolean,
-): string {
-  const unit = isInRounds ? 'Rnd' : 'Row';
+function getRowUnit({ isInRounds }: ShapedPiece): string {
+  return isInRounds ? 'Rnd' : 'Row';
+}
+
+function describeRows(piece: ShapedPiece, [first, last]: readonly [number, number], isBetween: boolean): string {
+  const unit = getRowUnit(piece);
   if (isBetween) return `between ${unit}s ${last} and ${last + 1}`;
   return first === last ? `on ${unit} ${first}` : `over ${unit}s ${first}–${last}`;
 }
 
-function describeSide({ form }: ShapedPiece, { side, stitch }: PieceLocation): string | undefined {
+function describeLevel(
+  piece: ShapedPiece,
+  location: PieceLocation,
+  { isBetweenRows = false, isStrap }: LocationWording,
+): string {
+  const { rise } = location;
+  const range = getRowRange(location);
+  if (range && isStrap && countPositionsOn(piece, location) === 1)
+    return `on ${getRowUnit(piece)}s ${range.join(' and ')}`;
+  const level = range ? describeRows(piece, range, isBetweenRows) : `at ${describeLandmark(piece, location)}`;
+  return rise ? level.replace(/^\w+/, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : level;
+}
+
+function describeSide(piece: ShapedPiece, { side, stitch }: PieceLocation): string | undefined {
   if (stitch) return `at stitch ${Math.round(stitch)}`;
   if (side === 'sides') return 'on opposite sides';
-  return side && (form.kind === 'flat' ? `at the ${side}` : `on the ${TUBE_SIDES[side]}`);
+  const tubeSides = isMirrored(piece) ? MIRRORED_TUBE_SIDES : TUBE_SIDES;
+  return side && (piece.form.kind === 'flat' ? `at the ${side}` : `on the ${tubeSides[side]}`);
 }
 
 function describeOffset(offset: number, side: PieceLocation['side']): string {
@@ -69,41 +96,77 @@ function describeOffset(offset: number, side: PieceLocation['side']): string {
 }
 
 /** Returns the phrases of one location. The first is the one that can be followed by "of the head". */
-function listPhrases(
-  piece: ShapedPiece,
-  location: PieceLocation,
-  { isBetweenRows = false, isStrap }: LocationWording,
-): string[] {
-  const { offset, rise, apart, around, scatter, side } = location;
-  const range = getRowRange(location);
-  const place = range ? describeRows(piece, range, isBetweenRows) : `at ${describeLandmark(piece, location)}`;
-  const risenPlace = rise
-    ? place.replace(/^\w+/, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`)
-    : place;
-  const sidePhrase = around ? undefined : describeSide(piece, location);
+function listPhrases(piece: ShapedPiece, location: PieceLocation, wording: LocationWording): string[] {
+  const { offset, apart, around, scatter, side } = location;
+  // Such a pair is only measured over the top: eyes and cheeks end up on the flanks.
+  const straddlesTop = piece.form.kind === 'tube' && side === 'top' && apart !== undefined;
+  const levelPhrase = describeLevel(piece, location, wording);
+  const sidePhrase = around || straddlesTop ? undefined : describeSide(piece, location);
   return [
-    ...(side ? [sidePhrase, risenPlace] : [risenPlace, sidePhrase]),
+    ...(side ? [sidePhrase, levelPhrase] : [levelPhrase, sidePhrase]),
     offset && !around && describeOffset(offset, side),
-    apart && joinWords(isStrap && 'with the ends', formatStitches(apart), 'apart'),
+    apart &&
+      joinWords(wording.isStrap && 'with the ends', formatStitches(apart), 'apart', straddlesTop && 'across the top'),
     around && 'evenly spaced',
     scatter && 'scattered evenly',
   ].filter((phrase) => typeof phrase === 'string');
 }
 
-/** Returns "on opposite sides of the head, over Rnds 6–10". What all of several locations share is said once. */
-export function describeLocations(
+function formatPhrases([leadingPhrase, ...otherPhrases]: readonly string[], { owner, pose }: LocationWording): string {
+  return joinClauses(joinWords(leadingPhrase, owner && `of ${owner}`), ...otherPhrases, pose);
+}
+
+/** Returns "on Rnds 5, 7 and 9" when `locations` are single rows and equal in every other field. */
+function describeRowSeries(piece: ShapedPiece, locations: readonly PieceLocation[]): string | undefined {
+  const rowNumbers = locations.map(({ round, row }) => round ?? row);
+  const variants = new Set(locations.map(({ round, row, ...otherFields }) => JSON.stringify(otherFields)));
+  const isSeries = variants.size === 1 && rowNumbers.every((rowNumber) => typeof rowNumber === 'number');
+  return isSeries && !getItem(locations, 0).rise
+    ? `on ${getRowUnit(piece)}s ${joinPhrases(rowNumbers.map(String))}`
+    : undefined;
+}
+
+function describeCopyCount(piece: ShapedPiece, location: PieceLocation, { isStrap }: LocationWording): string {
+  const positionCount = countPositionsOn(piece, location);
+  if (isStrap) return formatCount(Math.ceil(positionCount / 2));
+  return positionCount === 2 ? 'a pair' : formatCount(positionCount);
+}
+
+/** States what all of `locations` share, then after a colon the number of copies at each. */
+function describeLocationList(
   piece: ShapedPiece,
-  locations: PieceLocations | undefined,
+  locations: readonly PieceLocation[],
   wording: LocationWording,
 ): string {
-  const phraseLists = listLocations(locations).map((location) => listPhrases(piece, location, wording));
+  const phraseLists = locations.map((location) => listPhrases(piece, location, wording));
   const firstPhrases = getItem(phraseLists, 0);
-  const leadingPhrase = getItem(firstPhrases, 0);
   const shared = firstPhrases.filter((phrase) => phraseLists.every((phrases) => phrases.includes(phrase)));
-  const distinct = joinPhrases(
-    phraseLists.map((phrases) => phrases.filter((phrase) => !shared.includes(phrase)).join(', ') || 'in the centre'),
+  const items = locations.map((location, index) => {
+    const distinct = getItem(phraseLists, index).filter((phrase) => !shared.includes(phrase));
+    const text = joinClauses(...distinct) || 'in the centre';
+    return joinWords(describeCopyCount(piece, location, wording), /^\d/.test(text) && 'set', text);
+  });
+  const opening = shared.includes(getItem(firstPhrases, 0))
+    ? formatPhrases(shared, wording)
+    : joinClauses(wording.owner && `on ${wording.owner}`, ...shared, wording.pose);
+  return `${opening || 'as follows'}: ${joinPhrases(items)}`;
+}
+
+/** Returns "on opposite sides of the head, over Rnds 6–10". The result can end in a list, so it must end its sentence. */
+export function describeLocations(
+  piece: ShapedPiece,
+  pieceLocations: PieceLocations | undefined,
+  wording: LocationWording,
+): string {
+  const locations = listLocations(pieceLocations);
+  const firstLocation = getItem(locations, 0);
+  const phrases = listPhrases(piece, firstLocation, wording);
+  if (locations.length === 1) return formatPhrases(phrases, wording);
+  const rowSeries = !wording.isBetweenRows && describeRowSeries(piece, locations);
+  if (!rowSeries) return describeLocationList(piece, locations, wording);
+  const firstLevel = describeLevel(piece, firstLocation, wording);
+  return formatPhrases(
+    phrases.map((phrase) => (phrase === firstLevel ? rowSeries : phrase)),
+    wording,
   );
-  const ordered = shared.includes(leadingPhrase) ? [...shared, distinct] : [distinct, ...shared];
-  const text = (phraseLists.length === 1 ? firstPhrases : ordered).join(', ');
-  return joinWords(leadingPhrase, wording.owner && `of ${wording.owner}`) + text.slice(leadingPhrase.length);
 }

@@ -1,66 +1,10 @@
-import type { MotifLayout, PatternContent } from '@crochet/pattern';
+import type { PatternContent } from '@crochet/pattern';
 
-import { buildPieces } from '../assembly/buildPieces';
-import { listMotifUses, type MotifUse } from '../assembly/buildSheet';
-import { countInstances, countPanels } from '../assembly/countCopies';
+import { countInstances } from '../assembly/countCopies';
 import { listColorKeys } from '../assembly/listWorkedPieces';
 import type { ShapedPiece } from '../assembly/piece';
-import { getJoinColorKey } from '../measurement/measureYarn';
-import { listMotifCells } from '../surfaces/joinMotifs';
-import { createSequence } from '../surfaces/sequences';
 import { referToPiece } from './describeLocation';
-import { getPieceNoun, joinPhrases, joinWords } from './wording';
-
-const QUARTER_TURN_WORDING = ['', 'a quarter turn clockwise', 'a half turn', 'a quarter turn anticlockwise'];
-
-function describeVariant({ variant, piece, count }: MotifUse, index: number, panelCount: number): string {
-  const writtenKeys = listColorKeys(piece.fabric);
-  const changes = writtenKeys.flatMap((key, position) => {
-    const replacement = variant.colors?.[position] ?? key;
-    return replacement === key ? [] : `${replacement} in place of ${key}`;
-  });
-  const colors = changes.length > 0 ? `with ${joinPhrases(changes)}` : 'as written';
-  const turn = variant.quarterTurns
-    ? `, and lay them out with ${QUARTER_TURN_WORDING[variant.quarterTurns] ?? ''}`
-    : '';
-  return `For version ${index + 1}, crochet ${count * panelCount} ${getPieceNoun(piece.definition, count * panelCount)} ${colors}${turn}.`;
-}
-
-function describeArrangement(layout: MotifLayout): string {
-  const cells = listMotifCells(layout);
-  const lines = createSequence(layout.rows, (index) =>
-    cells
-      .filter(({ rowIndex }) => rowIndex === index)
-      .map(({ variantIndex }) => variantIndex + 1)
-      .join('-'),
-  );
-  const period = lines.findIndex(
-    (_, length) => length > 0 && lines.every((line, index) => line === lines[index % length]),
-  );
-  const listed = period === -1 ? lines : lines.slice(0, period);
-  return `From the top, the order of the versions in each line is ${listed.join(', then ')}${period === -1 ? '' : ', and the same again to the bottom'}.`;
-}
-
-/** Returns the steps that make the colorways of a motif and join them. */
-export function describeMotifJoining(piece: ShapedPiece, layout: MotifLayout, content: PatternContent): string[] {
-  const uses = listMotifUses(piece, layout, buildPieces(content).workedPieces);
-  const panelCount = countPanels(piece, content);
-  const { rows, columns, grid } = layout;
-  const isMixed = uses.some((use) => use.piece.fabric !== piece.fabric);
-  const lineCount = rows === 1 ? 'one line' : `${rows} lines`;
-  const lines =
-    grid === 'hexagon'
-      ? `${lineCount} of ${columns} and ${columns - 1} alternately, points upwards`
-      : `${lineCount} of ${columns}`;
-  return [
-    ...(uses.length > 1 ? uses.map((use, index) => describeVariant(use, index, panelCount)) : []),
-    joinWords(
-      `Block the ${isMixed ? 'motifs' : getPieceNoun(piece.definition, 2)} to the same size and lay them out${panelCount > 1 ? ` as ${panelCount} panels, each` : ''} in ${lines}.`,
-      uses.length > 1 && describeArrangement(layout),
-    ),
-    `With ${getJoinColorKey(piece) ?? 'matching yarn'} and the right sides facing up, whipstitch neighbouring edges together through the back loops, stitch for stitch.`,
-  ];
-}
+import { getPieceNoun, joinWords } from './wording';
 
 function describeSeams(piece: ShapedPiece, content: PatternContent): string | undefined {
   const { definition, shape, form } = piece;
@@ -105,6 +49,8 @@ export function describeShaping(piece: ShapedPiece, content: PatternContent): st
   const { closeStart, closeEnd, lobes, pinch, cuffCm } = definition;
   const noun = getPieceNoun(definition);
   const yarn = listColorKeys(fabric)[0] ?? 'matching yarn';
+  const pinchedPart =
+    piece.shape === 'tube' ? `the front of the ${noun}, opposite the seam,` : `the middle of the ${noun}`;
   const [firstStep, ...otherSteps] = [
     describeSeams(piece, content),
     describeClosure(closeStart, sheet ? 'bottom edge' : `starting edge of the ${noun}`),
@@ -112,9 +58,8 @@ export function describeShaping(piece: ShapedPiece, content: PatternContent): st
     lobes &&
       `Thread a long length of ${yarn} through the centre of the ${noun}. Take it around the outside and through the centre again ${lobes} times, pulling it tight to form even segments, and knot it underneath.`,
     pinch &&
-      `Pinch the middle of the ${noun} into pleats, wind ${yarn} firmly around them about ten times, and secure the ends at the back.`,
-    cuffCm &&
-      `Fold ${cuffCm} cm at the open edge of ${sheet ? 'the tube' : referToPiece(piece, countInstances(piece, content))} to the outside.`,
+      `Pinch ${pinchedPart} into pleats, wind ${yarn} firmly around them about ten times, and secure the ends at the back.`,
+    cuffCm && `Fold ${cuffCm} cm at the open edge of ${referToPiece(piece, content)} to the outside.`,
   ].filter((step) => typeof step === 'string');
   return [joinWords(firstStep, definition.note), ...otherSteps].filter(Boolean);
 }

@@ -1,6 +1,4 @@
-import type { AssemblyPiece, Direction } from '@crochet/pattern';
-
-import { IDENTITY_SYMMETRY, resolveDirection } from '../assembly/instance';
+import type { AssemblyPiece } from '@crochet/pattern';
 
 const IRREGULAR_PLURALS: readonly (readonly [ending: RegExp, plural: string])[] = [
   [/foot$/, 'feet'],
@@ -12,8 +10,6 @@ const IRREGULAR_PLURALS: readonly (readonly [ending: RegExp, plural: string])[] 
   [/s$/, 's'],
 ];
 const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
-/** A component of a direction is mentioned when it is at least this fraction of the largest. */
-const MIN_MENTIONED_COMPONENT = 0.5;
 
 export function pluralize(noun: string): string {
   const [ending, plural] = IRREGULAR_PLURALS.find(([candidate]) => candidate.test(noun)) ?? [/$/, 's'];
@@ -50,15 +46,7 @@ export function joinWords(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
-/** Returns "down and forwards". For one of several copies, the right is "outwards". */
-export function describeDirection(direction: Direction, copyKind: 'single' | 'mirrored' | 'radial'): string {
-  const [x, y, z] = resolveDirection(direction, IDENTITY_SYMMETRY);
-  const sidewaysWords = { single: ['to the right', 'to the left'], mirrored: ['outwards', 'inwards'], radial: ['sideways', 'sideways'] };
-  const components = [
-    { value: y, words: ['up', 'down'] },
-    { value: z, words: copyKind === 'radial' ? ['outwards', 'inwards'] : ['forwards', 'backwards'] },
-    { value: x, words: sidewaysWords[copyKind] },
-  ];
-  const threshold = MIN_MENTIONED_COMPONENT * Math.max(...components.map(({ value }) => Math.abs(value)));
-  return joinPhrases(components.flatMap(({ value, words }) => (Math.abs(value) < threshold ? [] : (words[value > 0 ? 0 : 1] ?? []))));
+/** Joins the parts that are present with commas. */
+export function joinClauses(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
 }

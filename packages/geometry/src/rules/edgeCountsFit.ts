@@ -24,7 +24,7 @@ function checkEdge(piece: WorkedPiece, length: number): RuleViolation[] {
 function checkWorkedRounds(piece: ShapedPiece): RuleViolation[] {
   const { worked, at = 'end' } = piece.definition.attach ?? {};
   const form = piece.parent?.form;
-  if (!worked || !piece.isInRounds || form?.kind !== 'tube') return [];
+  if (!worked || !piece.isInRounds || piece.fabric.start === 'ring' || form?.kind !== 'tube') return [];
   if (at === 'start' || at === 'end') return checkEdge(piece, form.getPerimeterAt(at === 'start' ? 0 : form.length));
   if (at !== 'opening' || !form.opening) return [];
   return checkFirstRow(piece, form.opening.stitchCount, form.opening.stitchCount + MAX_EXTRA_OPENING_COUNT);

@@ -35,6 +35,7 @@ export interface LibraryPattern {
 const PATTERN_ID_NAMESPACE = '3d5b7c0e-8f41-4a26-b9d3-6e2a1c74f580';
 const SPIRAL_NOTE =
   'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
+const SAFETY_EYES_NOTE = 'Safety eyes are small parts. For a child under three, embroider the eyes instead.';
 
 export function derivePatternId(slug: string): string {
   return createUuidV5(slug, PATTERN_ID_NAMESPACE);
@@ -59,14 +60,16 @@ function findMainStitch([section]: readonly Section[]): BaseStitchId {
   return findMaximum(BASE_STITCH_IDS, countRows);
 }
 
-function listNotes({ fit, notes }: PatternSource, sections: readonly Section[]): string[] {
+function listNotes({ fit, notes, pieces }: PatternSource, sections: readonly Section[]): string[] {
   const size = findStandardSize(fit);
   const measure = size?.kind === 'foot' ? 'long' : 'around';
   const range = size && 'rangeCm' in size && [...new Set(size.rangeCm)].join('–');
+  const hasSafetyEyes = pieces.some(({ details }) => details?.some(({ kind }) => kind === 'safetyEyes'));
   return [
     ...(size && range ? [`Size: ${size.name}, to fit a ${size.kind} ${range} cm ${measure}.`] : []),
     ...(sections.some(({ constructionType }) => constructionType === 'spiral') ? [SPIRAL_NOTE] : []),
     ...notes,
+    ...(hasSafetyEyes ? [SAFETY_EYES_NOTE] : []),
   ];
 }
 

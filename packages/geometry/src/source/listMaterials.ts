@@ -15,6 +15,9 @@ const YARN_MARGIN = 1.15;
 const STUFFING_GRAMS_PER_CUBIC_CM = 0.05;
 /** The fraction of its bounding box that a stuffed piece fills. */
 const BOX_FILL = 0.55;
+/** A fiber that ends with one of these needs no "yarn" after it. */
+const YARN_NOUN = /\b(?:cord|raffia|string|thread|twine|yarn)$/i;
+const COUNTED_NOTION_NOUNS = { safetyEyes: 'Safety eye', button: 'Button' };
 
 function roundUpAmount(amount: number): number {
   const step = amount < 100 ? 5 : 10;
@@ -30,7 +33,7 @@ function listYarns(content: PatternContent, { weight, fiber }: PatternSource['ya
         .map((length) => length.meters),
     );
     const label = content.colors.length > 1 ? ` (${key})` : '';
-    const yarnName = `${getYarnWeight(weight).commonName} ${fiber} yarn in ${name.toLowerCase()}${label}`;
+    const yarnName = `${getYarnWeight(weight).commonName} ${YARN_NOUN.test(fiber) ? fiber : `${fiber} yarn`} in ${name.toLowerCase()}${label}`;
     return meters > 0 ? { name: yarnName, qty: roundUpAmount(meters * YARN_MARGIN), unit: 'm', colorKey: key } : [];
   });
 }
@@ -54,20 +57,33 @@ function getSupplyName(detail: Detail): string | undefined {
   return detail.kind === 'embroidery' && !detail.color ? 'Dark brown embroidery thread' : undefined;
 }
 
-function listNotions(content: PatternContent, statedNotions: readonly string[]): MaterialItem[] {
-  const counts = new Map<string, number>();
+function listCountedNotions(content: PatternContent): MaterialItem[] {
+  const notions = new Map<string, MaterialItem>();
   for (const piece of buildPieces(content).shapedPieces) {
     for (const detail of piece.definition.details ?? []) {
-      const supplyName = getSupplyName(detail);
-      if (supplyName) counts.set(supplyName, 1);
       if (detail.kind !== 'safetyEyes' && detail.kind !== 'button') continue;
-      const name = `${detail.kind === 'button' ? 'Button' : 'Safety eyes'}, ${detail.sizeMm} mm`;
-      counts.set(name, (counts.get(name) ?? 0) + countPositionsOn(piece, detail.at) * countInstances(piece, content));
+      const key = `${detail.kind}-${detail.sizeMm}`;
+      const qty = (notions.get(key)?.qty ?? 0) + countPositionsOn(piece, detail.at) * countInstances(piece, content);
+      notions.set(key, {
+        name: `${COUNTED_NOTION_NOUNS[detail.kind]}${qty > 1 ? 's' : ''}, ${detail.sizeMm} mm`,
+        qty,
+        unit: '',
+      });
     }
   }
+  return [...notions.values()];
+}
+
+function listNotions(content: PatternContent, statedNotions: readonly string[]): MaterialItem[] {
+  const details = buildPieces(content).shapedPieces.flatMap(({ definition }) => definition.details ?? []);
   const hasSpiral = content.sections.some(({ constructionType }) => constructionType === 'spiral');
-  [...statedNotions, ...(hasSpiral ? ['Stitch marker'] : []), 'Yarn needle'].forEach((name) => counts.set(name, 1));
-  return [...counts].map(([name, qty]) => ({ name, qty, unit: '' }));
+  const names = new Set([
+    ...details.flatMap((detail) => getSupplyName(detail) ?? []),
+    ...statedNotions,
+    ...(hasSpiral ? ['Stitch marker'] : []),
+    'Yarn needle',
+  ]);
+  return [...listCountedNotions(content), ...[...names].map((name) => ({ name, qty: 1, unit: '' }))];
 }
 
 /** Computes the list of materials from the rows and the assembly data. */

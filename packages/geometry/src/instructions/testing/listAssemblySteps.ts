@@ -1,0 +1,3 @@
+export function listAssemblySteps(pattern) {
+  return pattern.sections.at(-1).steps.map(({ text }) => text);
+}
