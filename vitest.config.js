@@ -2,8 +2,12 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Importing takes longer than most test files, so the files of a worker share their modules.
+    isolate: false,
+    maxWorkers: 2,
     projects: [
       {
+        extends: true,
         test: {
           name: 'unit',
           include: ['{packages,scripts,apps/admin,apps/mobile}/**/*.test.ts'],
@@ -11,6 +15,7 @@ export default defineConfig({
         },
       },
       {
+        extends: true,
         test: {
           name: 'sync',
           include: ['test/{billing,sync}/*.test.ts'],
@@ -20,10 +25,12 @@ export default defineConfig({
         },
       },
       {
+        extends: true,
         test: {
           name: 'server',
           include: ['{apps,dev}/server/**/*.test.ts', 'test/admin/*.test.ts'],
           globalSetup: 'apps/server/src/testing/globalSetup.ts',
+          setupFiles: 'apps/server/src/testing/fileSetup.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 30_000 } },

@@ -2,7 +2,7 @@ import { createTemporaryDatabase } from '@crochet/dev-server/databases';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { testDatabase } from '../testing/testDatabase';
+import { testEnvironment } from '../testing/testEnvironment';
 import { openDatabase } from './openDatabase';
 
 const USER_ID = '11111111-1111-4111-8111-111111111111';
@@ -15,7 +15,7 @@ async function openTestDatabase(databaseUrl) {
 }
 
 it('runs user queries under the restricted role and the given user id', async () => {
-  const database = await openTestDatabase(testDatabase.url);
+  const database = await openTestDatabase(testEnvironment.DATABASE_URL);
 
   const { rows } = await database.runAsUser(USER_ID, (transaction) => selectIdentity.execute(transaction));
 
@@ -23,7 +23,7 @@ it('runs user queries under the restricted role and the given user id', async ()
 });
 
 it('keeps the restricted role when DATABASE_URL has start-up options', async () => {
-  const url = new URL(testDatabase.url);
+  const url = new URL(testEnvironment.DATABASE_URL);
   url.searchParams.set('options', '-c statement_timeout=60000');
   const database = await openTestDatabase(url.href);
 
@@ -42,7 +42,7 @@ it('migrates an empty database when several instances start concurrently', async
 });
 
 it('names DATABASE_URL and the cause when it cannot connect', async () => {
-  const url = new URL(testDatabase.url);
+  const url = new URL(testEnvironment.DATABASE_URL);
   url.pathname = 'crochet_missing';
 
   await expect(openTestDatabase(url.href)).rejects.toThrow(
