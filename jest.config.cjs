@@ -1,12 +1,15 @@
 // Keeps Node's global fetch; expo/fetch is a stub under jest-expo.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ESM_PACKAGES = ['ofetch', 'react-error-boundary', 'uuid', 'lucide-react-native', '@shopify/flash-list'];
+const ESM_PACKAGES = ['ofetch', 'react-error-boundary', 'uuid', 'lucide-react-native'];
 
 function createProject(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
-  const babelTransform = [babelJest, { ...babelOptions, presets: ['babel-preset-expo'] }];
+  const babelTransform = [
+    babelJest,
+    { ...babelOptions, configFile: require.resolve('./test/support/babel.config.cjs') },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -18,8 +21,15 @@ function createProject(platform) {
     ),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['./test/support/limitStackTraces.ts'],
   };
 }
 
 /** Jest runs the tests that render React Native (`*.test.tsx`). Vitest runs all others. */
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: './test/support/server/globalSetup.cjs',
+  maxWorkers: 2,
+  // With a cold cache, a worker's first test also transforms most of the App.
+  testTimeout: 240_000,
+};

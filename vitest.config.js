@@ -19,6 +19,7 @@ export default defineConfig({
         test: {
           name: 'sync',
           include: ['test/{billing,sync}/*.test.ts'],
+          globalSetup: 'test/support/server/globalSetup.cjs',
           testTimeout: 120_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 30_000, interval: 10 } },

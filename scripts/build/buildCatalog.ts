@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { basename, join, relative } from 'node:path';
 
 import type { Collection } from '@crochet/contracts';
 import { hashContent } from '@crochet/server/modules/catalog/hashContent';
@@ -8,8 +8,8 @@ import { summarizePattern } from '@crochet/server/modules/catalog/summarizePatte
 
 import { listPatternFiles, type PatternFile } from '../content/patternFiles';
 import { compileCollection } from './compileCollection';
-import { type CompiledFile, compilePatternFiles } from './compilePatternFiles';
-import { writeFileIfChanged } from './outputFiles';
+import { COMPILED_DIRECTORY, type CompiledFile, compilePatternFiles } from './compilePatternFiles';
+import { removeOtherFiles, writeFileIfChanged } from './outputFiles';
 import { BUNDLE_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { writeAppBundle } from './writeAppBundle';
 
@@ -17,7 +17,7 @@ const COLLECTION_DIRECTORY = join(ROOT_DIRECTORY, 'content/collections');
 
 /** Compiles content/ into the app's bundled catalog and the server's seed. */
 export async function buildCatalog(): Promise<void> {
-  const files = await compilePatternFiles(listFilesWithImages(), join(SEED_DIRECTORY, 'patterns'));
+  const files = await compileLibrary();
   const collections = compileCollections(files);
   writeAppBundle(BUNDLE_DIRECTORY, files, collections);
   const manifest: SeedManifest = {
@@ -31,6 +31,19 @@ export async function buildCatalog(): Promise<void> {
     collections,
   };
   writeFileIfChanged(SEED_MANIFEST_PATH, JSON.stringify(manifest));
+}
+
+async function compileLibrary(): Promise<CompiledFile[]> {
+  const sourceFiles = listFilesWithImages();
+  const files = await compilePatternFiles(sourceFiles);
+  if (files.length < sourceFiles.length) {
+    throw new Error(`${sourceFiles.length - files.length} of ${sourceFiles.length} patterns did not compile`);
+  }
+  removeOtherFiles(
+    COMPILED_DIRECTORY,
+    files.map(({ compiledPath }) => basename(compiledPath)),
+  );
+  return files;
 }
 
 /** A pattern without an image is work in progress, which `content:check` reports. */

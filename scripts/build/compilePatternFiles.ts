@@ -1,57 +1,78 @@
-import { execFile } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { basename, join } from 'node:path';
-import { promisify } from 'node:util';
+import { join } from 'node:path';
 
 import type { CompiledPattern } from '@crochet/server/modules/catalog/CatalogSeed';
 import { hashContent } from '@crochet/server/modules/catalog/hashContent';
-import { splitIntoChunks } from '@crochet/server/modules/catalog/splitIntoChunks';
+import { SEED_DIRECTORY } from '@crochet/server/modules/catalog/readCatalogSeed';
 
+import type { ImageState } from '../content/imageHash';
 import type { PatternFile } from '../content/patternFiles';
 import { hashFiles } from './hashFiles';
-import { removeOtherFiles } from './outputFiles';
 
-const COMPILER_INPUTS = ['packages/geometry/src', 'packages/pattern/src', 'scripts/content/patternFiles.ts'];
+export const COMPILED_DIRECTORY = join(SEED_DIRECTORY, 'patterns');
+
 const WORKER_PATH = join(import.meta.dirname, 'compileWorker.ts');
-const MIN_JOBS_PER_WORKER = 20;
-const MAX_WORKER_COUNT = 8;
+const COMPILER_INPUTS = [
+  'packages/geometry/src',
+  'packages/pattern/src',
+  'scripts/content/imageHash.ts',
+  'scripts/content/patternFiles.ts',
+  WORKER_PATH,
+];
+/** Starting a worker takes about as long as compiling this many patterns. */
+const MIN_JOBS_PER_WORKER = 60;
 
 export interface CompileJob extends PatternFile {
   imageKey: string;
   compiledPath: string;
 }
 
-export type CompiledFile = CompileJob & CompiledPattern;
-
-/** Compiles `files` in parallel. Each result is cached in `cacheDirectory` under the hash of its inputs. */
-export async function compilePatternFiles(
-  files: readonly PatternFile[],
-  cacheDirectory: string,
-): Promise<CompiledFile[]> {
-  const compilerHash = hashFiles([...COMPILER_INPUTS, WORKER_PATH]);
-  const jobs = files.map((file) => {
-    const imageKey = hashContent(readFileSync(file.imagePath));
-    const inputHash = hashContent([compilerHash, hashFiles([file.sourcePath]), imageKey]);
-    return { ...file, imageKey, compiledPath: join(cacheDirectory, `${inputHash}.json`) };
-  });
-  mkdirSync(cacheDirectory, { recursive: true });
-  removeOtherFiles(
-    cacheDirectory,
-    jobs.map(({ compiledPath }) => basename(compiledPath)),
-  );
-
-  const pendingJobs = jobs.filter(({ compiledPath }) => !existsSync(compiledPath));
-  const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT);
-  const jobsPerWorker = Math.max(MIN_JOBS_PER_WORKER, Math.ceil(pendingJobs.length / workerCount));
-  await Promise.all(splitIntoChunks(pendingJobs, jobsPerWorker).map(runWorker));
-
-  return jobs.map((job) => ({ ...job, ...(JSON.parse(readFileSync(job.compiledPath, 'utf8')) as CompiledPattern) }));
+export interface CompileResult extends CompiledPattern {
+  /** The message of each content rule that the pattern breaks. */
+  violations: string[];
+  imageState: ImageState;
 }
 
-/** Rejects with the worker's output, which names each file that failed and the cause. */
+export type CompiledFile = CompileJob & CompileResult;
+
+/**
+ * Compiles and checks `files` in parallel. Each result is cached in COMPILED_DIRECTORY under the hash of its inputs.
+ * A file that does not compile is reported on stderr and left out.
+ */
+export async function compilePatternFiles(files: readonly PatternFile[]): Promise<CompiledFile[]> {
+  const compilerHash = hashFiles(COMPILER_INPUTS);
+  const jobs = files.map((file) => createJob(file, compilerHash));
+  mkdirSync(COMPILED_DIRECTORY, { recursive: true });
+
+  const pendingJobs = jobs.filter(({ compiledPath }) => !existsSync(compiledPath));
+  await Promise.all(distributeJobs(pendingJobs).map(runWorker));
+
+  return jobs
+    .filter(({ compiledPath }) => existsSync(compiledPath))
+    .map((job) => ({ ...job, ...(JSON.parse(readFileSync(job.compiledPath, 'utf8')) as CompileResult) }));
+}
+
+function createJob(file: PatternFile, compilerHash: string): CompileJob {
+  const imageKey = hashContent(existsSync(file.imagePath) ? readFileSync(file.imagePath) : Buffer.alloc(0));
+  const inputHash = hashContent([compilerHash, hashFiles([file.sourcePath]), imageKey]);
+  return { ...file, imageKey, compiledPath: join(COMPILED_DIRECTORY, `${inputHash}.json`) };
+}
+
+/** Round-robin, because the patterns of one category are adjacent and a blanket takes far longer than a toy. */
+function distributeJobs(jobs: readonly CompileJob[]): CompileJob[][] {
+  const workerCount = Math.min(availableParallelism(), Math.ceil(jobs.length / MIN_JOBS_PER_WORKER));
+  return Array.from({ length: workerCount }, (_, workerIndex) =>
+    jobs.filter((_job, jobIndex) => jobIndex % workerCount === workerIndex),
+  );
+}
+
 async function runWorker(jobs: readonly CompileJob[]): Promise<void> {
-  const worker = promisify(execFile)(process.execPath, ['--import', import.meta.resolve('tsx'), WORKER_PATH]);
-  worker.child.stdin?.end(JSON.stringify(jobs));
-  await worker;
+  const worker = spawn(process.execPath, ['--import', import.meta.resolve('tsx'), WORKER_PATH], {
+    stdio: ['pipe', 'inherit', 'inherit'],
+  });
+  worker.stdin.end(JSON.stringify(jobs));
+  await once(worker, 'exit');
 }

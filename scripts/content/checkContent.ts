@@ -1,41 +1,40 @@
 import { parseArgs } from 'node:util';
 
-import { checkContent, findDuplicates, formatViolation } from '@crochet/geometry/content';
-import type { Pattern } from '@crochet/pattern';
+import { findDuplicates } from '@crochet/geometry/content';
 
-import { getImageState } from './imageHash';
-import { forEachPattern, reportProblem, type PatternFile } from './patternFiles';
+import { type CompiledFile, compilePatternFiles } from '../build/compilePatternFiles';
+import { listPatternFiles, reportProblem } from './patternFiles';
 
-interface Entry {
-  file: PatternFile;
-  pattern: Pattern;
+function formatSlugs(files: readonly CompiledFile[]): string {
+  return files.map(({ slug }) => slug).join(', ');
 }
 
-function formatSlugs(entries: readonly Entry[]): string {
-  return entries.map(({ file }) => file.slug).join(', ');
-}
-
-function checkUniqueness(entries: readonly Entry[]): void {
-  for (const [index, { file, pattern }] of entries.entries()) {
-    const namesakes = entries.slice(0, index).filter((other) => other.file.slug === file.slug || other.pattern.title === pattern.title);
+function checkUniqueness(files: readonly CompiledFile[]): void {
+  for (const [index, file] of files.entries()) {
+    const namesakes = files
+      .slice(0, index)
+      .filter((other) => other.slug === file.slug || other.pattern.title === file.pattern.title);
     if (namesakes.length > 0) reportProblem(file, `has the same slug or title as ${formatSlugs(namesakes)}`);
   }
-  const { duplicateGroups, similarGroups, distinctCount, minDistinctCount } = findDuplicates(entries);
+  const { duplicateGroups, similarGroups, distinctCount, minDistinctCount } = findDuplicates(files);
   for (const [first, ...others] of duplicateGroups) {
-    if (first) reportProblem(first.file, `has the same rows as ${formatSlugs(others)}, apart from colours`);
+    if (first) reportProblem(first, `has the same rows as ${formatSlugs(others)}, apart from colours`);
   }
   similarGroups.forEach((group) => console.log(`The same apart from numbers: ${formatSlugs(group)}`));
-  console.log(`Checked ${entries.length} patterns. ${distinctCount} differ without their numbers; ${minDistinctCount} must.`);
+  console.log(
+    `Checked ${files.length} patterns. ${distinctCount} differ without their numbers; ${minDistinctCount} must.`,
+  );
   if (distinctCount < minDistinctCount) process.exitCode = 1;
 }
 
 const { values, positionals } = parseArgs({ allowPositionals: true, options: { 'skip-images': { type: 'boolean' } } });
-const entries: Entry[] = [];
-await forEachPattern(positionals, ({ pattern }, file) => {
-  // A copy, so that the geometry which is cached for `pattern` can be garbage-collected.
-  entries.push({ file, pattern: { ...pattern } });
-  checkContent(pattern).forEach((violation) => reportProblem(file, formatViolation(violation)));
-  const imageState = values['skip-images'] ? 'current' : getImageState(pattern, file.imagePath);
-  if (imageState !== 'current') reportProblem(file, `its image is ${imageState}; run "npm run content:render"`);
-});
-checkUniqueness(entries);
+const sourceFiles = listPatternFiles(positionals);
+const files = await compilePatternFiles(sourceFiles);
+if (files.length < sourceFiles.length) process.exitCode = 1;
+for (const file of files) {
+  file.violations.forEach((violation) => reportProblem(file, violation));
+  if (file.imageState !== 'current' && !values['skip-images']) {
+    reportProblem(file, `its image is ${file.imageState}; run "npm run content:render"`);
+  }
+}
+checkUniqueness(files);

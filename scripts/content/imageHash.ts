@@ -16,7 +16,13 @@ function getDigest(text: string): string {
 const getRowDigest = memoizeByIdentity(({ nodes, attachments }: RowStructure): string =>
   getDigest(
     JSON.stringify([
-      nodes.map(({ stitch, stitchCount, loop, colorKey, baseIndexes }) => [stitch?.id, stitchCount, loop, colorKey, baseIndexes]),
+      nodes.map(({ stitch, stitchCount, loop, colorKey, baseIndexes }) => [
+        stitch?.id,
+        stitchCount,
+        loop,
+        colorKey,
+        baseIndexes,
+      ]),
       attachments.filter(({ kind }) => kind === 'picot').map(({ nodeIndex }) => nodeIndex),
     ]),
   ),
@@ -33,7 +39,11 @@ export function getImageStamp(pattern: Pattern): string {
   return `Rendered from pattern ${getDigest(json)}`;
 }
 
-export function getImageState(pattern: Pattern, imagePath: string): 'current' | 'stale' | 'missing' {
+export type ImageState = 'current' | 'stale' | 'missing';
+
+export function getImageState(pattern: Pattern, imagePath: string): ImageState {
   if (!existsSync(imagePath)) return 'missing';
-  return pattern.imageSource !== 'rendered' || readFileSync(imagePath).includes(getImageStamp(pattern)) ? 'current' : 'stale';
+  return pattern.imageSource !== 'rendered' || readFileSync(imagePath).includes(getImageStamp(pattern))
+    ? 'current'
+    : 'stale';
 }

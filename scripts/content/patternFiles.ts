@@ -38,7 +38,9 @@ export function listPatternFiles(selectors: readonly string[] = []): PatternFile
   if (selectors.length === 0) return files;
   const selectFiles = (selector: string): PatternFile[] => {
     const prefix = resolveArgumentPath(selector) + path.sep;
-    const matches = files.filter(({ slug, sourcePath }) => slug === selector || (sourcePath + path.sep).startsWith(prefix));
+    const matches = files.filter(
+      ({ slug, sourcePath }) => slug === selector || (sourcePath + path.sep).startsWith(prefix),
+    );
     if (matches.length === 0) throw new RangeError(`No pattern matches "${selector}"`);
     return matches;
   };
@@ -49,7 +51,9 @@ export function listPatternFiles(selectors: readonly string[] = []): PatternFile
 export function loadPattern({ slug, sourcePath }: PatternFile): LibraryPattern {
   const category = categorySchema.safeParse(path.basename(path.dirname(sourcePath))).data;
   if (!category || !SLUG.test(slug)) {
-    throw new RangeError(`the path must be CATEGORY/lower-case-slug.yaml, with one of ${categorySchema.options.join(', ')}`);
+    throw new RangeError(
+      `the path must be CATEGORY/lower-case-slug.yaml, with one of ${categorySchema.options.join(', ')}`,
+    );
   }
   return compilePatternSource(parsePatternSource(readFileSync(sourcePath, 'utf8')), { slug, category });
 }
@@ -60,12 +64,12 @@ export function reportProblem({ sourcePath }: PatternFile, message: string): voi
   process.exitCode = 1;
 }
 
-/** Calls `visitPattern` for each selected pattern in turn. An error is reported and does not stop the others. */
-export async function forEachPattern(
-  selectors: readonly string[],
-  visitPattern: (libraryPattern: LibraryPattern, file: PatternFile) => unknown,
+/** Calls `visitPattern` for each of `files` in turn. An error is reported and does not stop the others. */
+export async function forEachPattern<File extends PatternFile>(
+  files: readonly File[],
+  visitPattern: (libraryPattern: LibraryPattern, file: File) => unknown,
 ): Promise<void> {
-  for (const file of listPatternFiles(selectors)) {
+  for (const file of files) {
     try {
       await visitPattern(loadPattern(file), file);
     } catch (error) {

@@ -11,7 +11,7 @@ import { renderVideos } from '../videos/renderVideos';
 import { MAX_SHEET_ENTRY_COUNT, writeContactSheet, type SheetEntry } from './contactSheet';
 import { formatSummary } from './formatSummary';
 import { getImageStamp, getImageState } from './imageHash';
-import { forEachPattern, reportProblem, resolveArgumentPath } from './patternFiles';
+import { forEachPattern, listPatternFiles, reportProblem, resolveArgumentPath } from './patternFiles';
 
 const DEFAULT_OUTPUT_DIRECTORY = '.data/drafts';
 const WEBP_QUALITY = 76;
@@ -33,7 +33,7 @@ const outputDirectory = values.output ? resolveArgumentPath(values.output) : pat
 if (values.draft ?? values.sheet) mkdirSync(outputDirectory, { recursive: true });
 
 const entries: SheetEntry[] = [];
-await forEachPattern(positionals, async ({ slug, pattern }, file) => {
+await forEachPattern(listPatternFiles(positionals), async ({ slug, pattern }, file) => {
   const imagePath = values.draft ? path.join(outputDirectory, `${slug}.png`) : file.imagePath;
   if (values.draft) {
     checkContent(pattern).forEach((violation) => reportProblem(file, formatViolation(violation)));

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { runTool } from './runTool';
 
 const DEVELOPMENT_SOURCE = /(^|\/)(dev|test|testing)\/|\.test\.tsx?$/;
+const MAX_BUNDLE_BYTES = 10_000_000;
 const sourceMapSchema = z.object({ sources: z.array(z.string()).min(1) });
 
 /** Exports the release entry point for iOS and Android, and returns the paths of the bundled source files. */
@@ -20,6 +21,12 @@ export function findDevelopmentSources(sourcePaths: string[]): string[] {
   return sourcePaths
     .filter((path) => !path.includes('node_modules/') && DEVELOPMENT_SOURCE.test(path))
     .map((path) => `The release bundle contains ${path}`);
+}
+
+export function findBundleSizeErrors(sizesInBytes: number[]): string[] {
+  return sizesInBytes
+    .filter((size) => size > MAX_BUNDLE_BYTES)
+    .map((size) => `A release bundle has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
 }
 
 function readSourcePaths(bundleDirectory: string): string[] {

@@ -7,7 +7,7 @@ import { readCatalogSeed } from '@crochet/server/modules/catalog/readCatalogSeed
 
 import { findAutolinkingErrors } from './autolinking';
 import { findBundledVideoErrors } from './bundledVideos';
-import { exportBundles, findDevelopmentSources } from './bundles';
+import { exportBundles, findBundleSizeErrors, findDevelopmentSources } from './bundles';
 import { findPermissionErrors, readDeclaredPermissions } from './permissions';
 import { findBundledStepErrors, readBundles } from './proSteps';
 import { APP_DIRECTORY, ROOT_DIRECTORY, runTool } from './runTool';
@@ -41,6 +41,8 @@ try {
     'Only free steps are bundled',
     bundles.flatMap((bundle) => findBundledStepErrors(bundle, patterns)),
   );
+  const bundleSizes = bundles.map(({ length }) => length);
+  reportResult(`Bundle sizes (${bundleSizes.join(' and ')} bytes)`, findBundleSizeErrors(bundleSizes));
 
   reportResult('Permissions', findPermissionErrors(readDeclaredPermissions(outputDirectory), sourcePaths));
 

@@ -3,7 +3,7 @@ import { AccountManager } from '@crochet/mobile/src/sync/AccountManager';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 
 import { createSignedInServices } from '../support/createDeviceServices';
-import { ServerProcess } from '../support/ServerProcess';
+import { HostedServer } from '../support/HostedServer';
 
 /** The app without its screens. It syncs only when told to, until `start` is called. */
 export class TestDevice {
@@ -108,7 +108,7 @@ export async function createDevices(server, deviceCount = 2) {
 
 /** The Vitest counterpart of `setUpServer`. */
 export function setUpSyncServer(environment) {
-  const server = new ServerProcess();
+  const server = new HostedServer();
   beforeAll(() => server.start(environment));
   afterAll(() => server.stop());
   return server;

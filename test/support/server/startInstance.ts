@@ -8,7 +8,7 @@ import { createServer } from '@crochet/server/createServer';
 import type { Environment } from '@crochet/server/settings/environment';
 
 /**
- * Runs in the child process: the real server with the dev server's fakes and those below. A test calls the returned
+ * Runs in the host process: the real server with the dev server's fakes and those below. A test calls the returned
  * `controls` through `server.call`, so their arguments and results must be JSON.
  */
 export async function startInstance(environment: Environment) {
