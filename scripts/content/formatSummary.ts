@@ -1,4 +1,3 @@
-
 import type { Pattern } from '@crochet/pattern';
 
 /** Returns the computed size, yarn and working time on one line. */

@@ -72,7 +72,10 @@ function poseItem(item: Item, copyIndex: number, content: PatternContent): Stage
   );
   return {
     ...pose,
-    frames: item.layers.flatMap(({ listRows, surface, isClosed }) => { const frames = listStitchFrames(listRows(), (point) => warp(surface(point))); return isClosed ? orientOutwards(frames) : frames; }),
+    frames: item.layers.flatMap(({ listRows, surface, isClosed }) => {
+      const frames = listStitchFrames(listRows(), (point) => warp(surface(point)));
+      return isClosed ? orientOutwards(frames) : frames;
+    }),
     ornaments: item.listOrnaments().map((ornament) => warpOrnament(ornament, warp)),
     bodySamples: item.bodySamples.map(warp),
   };

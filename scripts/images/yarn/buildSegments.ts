@@ -63,7 +63,10 @@ export function buildSegments({ frames, ornaments }: Stage, camera: Camera, getH
     }
     // Whichever side of the fabric faces the camera is drawn as its right side.
     const facesCamera = getDotProduct(frame.normal, subtractVectors(camera.origin, frame.middle)) >= 0;
-    addStitch({ segments, color, random }, facesCamera || frame.isOneSided ? frame : { ...frame, normal: scaleVector(frame.normal, -1) });
+    addStitch(
+      { segments, color, random },
+      facesCamera || frame.isOneSided ? frame : { ...frame, normal: scaleVector(frame.normal, -1) },
+    );
   });
   ornaments.forEach((ornament) => addOrnament({ segments, color: parseColor(ornament.hex), random }, ornament));
   return segments;

@@ -1,10 +1,16 @@
 import {
   addScaled,
-  clamp, getCentroid, getDotProduct, getSeparation, getSum,
+  clamp,
+  getCentroid,
+  getDotProduct,
+  getSeparation,
+  getSum,
   getSurfaceNormal,
   getUnitVector,
   interpolatePoints,
-  scaleVector, subtractVectors, type PhysicalStitch,
+  scaleVector,
+  subtractVectors,
+  type PhysicalStitch,
   type SheetRow,
   type Surface,
   type Vector,
@@ -22,8 +28,8 @@ export interface StitchFrame {
   across: Vector;
   width: number;
   /** It points out of either side of the fabric, unless `isOneSided`. */
- normal: Vector;
- isOneSided: boolean;
+  normal: Vector;
+  isOneSided: boolean;
   isReversed: boolean;
   /** True when it has no chain space near it, so that nothing shows through. */
   isDense: boolean;
@@ -54,7 +60,9 @@ export function listStitchFrames(rows: readonly SheetRow[], surface: Surface): S
         legOffsets: stitch.legBases.map((legBase) => subtractVectors(surface(legBase), surface(stitch.base))),
         across: getUnitVector(start, end),
         width: clamp(getSeparation(start, end), WIDTH_RANGE.minimum, WIDTH_RANGE.maximum),
-        normal: getSurfaceNormal(surface, middlePoint), isOneSided: false, isReversed,
+        normal: getSurfaceNormal(surface, middlePoint),
+        isOneSided: false,
+        isReversed,
         isDense:
           stitch.kind !== 'chain' &&
           (stitch.stitch?.height === 1 || [-2, -1, 1, 2].every((offset) => stitches[index + offset]?.kind !== 'chain')),
@@ -67,6 +75,7 @@ export function listStitchFrames(rows: readonly SheetRow[], surface: Surface): S
 /** Turns the normals of a closed piece outwards, whether or not its surface is mirrored. */
 export function orientOutwards(frames: readonly StitchFrame[]): StitchFrame[] {
   const center = getCentroid(frames.map(({ middle }) => middle));
-  const sign = getSum(frames.map(({ middle, normal }) => getDotProduct(normal, subtractVectors(middle, center)))) < 0 ? -1 : 1;
+  const sign =
+    getSum(frames.map(({ middle, normal }) => getDotProduct(normal, subtractVectors(middle, center)))) < 0 ? -1 : 1;
   return frames.map((frame) => ({ ...frame, normal: scaleVector(frame.normal, sign), isOneSided: true }));
 }

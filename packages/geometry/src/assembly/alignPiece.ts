@@ -20,11 +20,14 @@ function moveToOrigin(position: Vector): Warp {
 }
 
 function alignTube({ join, definition }: ShapedPiece, form: TubeForm): Warp {
-  const centerRound = (y: number): Warp => moveToOrigin(mixVectors(form.surface({ x: 0, y }), form.surface({ x: 0.5, y }), 0.5));
+  const centerRound = (y: number): Warp =>
+    moveToOrigin(mixVectors(form.surface({ x: 0, y }), form.surface({ x: 0.5, y }), 0.5));
   if (join === 'start') return chainWarps(centerRound(0), rotateHalfTurn);
   if (join === 'end' || join === 'ends' || join === 'edge') return centerRound(form.length);
   const ownRound = definition.attach?.ownRound;
-  return ownRound ? centerRound(findRow(form.rounds, ownRound, definition.name).level) : moveToOrigin(getBox(sampleForm(form)).center);
+  return ownRound
+    ? centerRound(findRow(form.rounds, ownRound, definition.name).level)
+    : moveToOrigin(getBox(sampleForm(form)).center);
 }
 
 function alignFlatPiece({ join, form, fabric }: ShapedPiece): Warp {

@@ -21,7 +21,7 @@ export interface Item {
   copyCount: number;
   instances: Instance[];
   /** `isClosed` is true when the inside of the layer cannot be seen. */
- layers: (Layer & { isClosed: boolean })[];
+  layers: (Layer & { isClosed: boolean })[];
   /** Points that span the fabric, without straps. */
   bodySamples: Vector[];
   listOrnaments: () => Ornament[];
@@ -39,7 +39,9 @@ const CLOSED_SHAPES: readonly PieceShape[] = ['stuffed', 'flattened', 'ring', 'p
 function createHexLookup(content: PatternContent): DetailContext['getHex'] {
   const usedKeys = buildPieces(content).workedPieces.flatMap(({ fabric }) => listColorKeys(fabric));
   const keys = [...new Set([...content.colors.map(({ key }) => key), ...usedKeys])];
-  const hexes = new Map<string | null, string>(keys.map((key, index) => [key, resolveYarnColor(key, index, content.colors).hex]));
+  const hexes = new Map<string | null, string>(
+    keys.map((key, index) => [key, resolveYarnColor(key, index, content.colors).hex]),
+  );
   return (colorKey) => hexes.get(colorKey) ?? content.colors[0]?.hex ?? DEFAULT_YARN_HEX;
 }
 
@@ -51,7 +53,8 @@ function createHexLookup(content: PatternContent): DetailContext['getHex'] {
 export const buildModel = memoizeByIdentity((content: PatternContent): Model => {
   const { shapedPieces } = buildPieces(content);
   const context = { stitchWidthMm: getStitchSize(content).widthMm, getHex: createHexLookup(content) };
-  const listChildren = (parent: ShapedPiece | null): ShapedPiece[] => shapedPieces.filter((piece) => piece.parent === parent);
+  const listChildren = (parent: ShapedPiece | null): ShapedPiece[] =>
+    shapedPieces.filter((piece) => piece.parent === parent);
   const addDescendants = (instance: Instance): Instance[] => [
     instance,
     ...listChildren(instance.piece).flatMap((child) => placePiece(child, instance).flatMap(addDescendants)),
@@ -64,11 +67,19 @@ export const buildModel = memoizeByIdentity((content: PatternContent): Model => 
       copyCount: countInstances(root, content),
       instances,
       layers: instances.flatMap(({ piece, warp }) =>
-        piece.form.layers.map(({ listRows, surface }): Item['layers'][number] => ({ isClosed: CLOSED_SHAPES.includes(piece.shape), listRows, surface: (point) => warp(surface(point)) })),
+        piece.form.layers.map(({ listRows, surface }): Item['layers'][number] => ({
+          isClosed: CLOSED_SHAPES.includes(piece.shape),
+          listRows,
+          surface: (point) => warp(surface(point)),
+        })),
       ),
-      bodySamples: instances.flatMap(({ piece, warp }) => (piece.join === 'ends' ? [] : sampleForm(piece.form).map(warp))),
+      bodySamples: instances.flatMap(({ piece, warp }) =>
+        piece.join === 'ends' ? [] : sampleForm(piece.form).map(warp),
+      ),
       listOrnaments: () =>
-        instances.flatMap((instance) => createOrnaments(instance, listColorKeys(instance.piece.fabric)[0] ?? null, context)),
+        instances.flatMap((instance) =>
+          createOrnaments(instance, listColorKeys(instance.piece.fabric)[0] ?? null, context),
+        ),
     };
   });
   return { ...context, items };

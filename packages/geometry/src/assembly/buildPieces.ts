@@ -20,7 +20,9 @@ function isPartOfSheet({ definition }: WorkedPiece, pieces: readonly WorkedPiece
  */
 export const buildPieces = memoizeByIdentity((content: PatternContent): PieceSet => {
   const workedPieces = listWorkedPieces(content);
-  content.assembly?.pieces.forEach(({ name, attach }) => [name, attach?.to ?? name].map((used) => findPiece(workedPieces, used, name)));
+  content.assembly?.pieces.forEach(({ name, attach }) =>
+    [name, attach?.to ?? name].map((used) => findPiece(workedPieces, used, name)),
+  );
 
   const ownPieces = workedPieces.filter((piece) => !isPartOfSheet(piece, workedPieces));
   const shapeDescendants = (parent: ShapedPiece | null): ShapedPiece[] =>
@@ -32,10 +34,14 @@ export const buildPieces = memoizeByIdentity((content: PatternContent): PieceSet
       });
   const shapedPieces = shapeDescendants(null);
 
-  const placedFabrics = new Set(shapedPieces.flatMap(({ fabric, borders }) => [fabric, ...borders.map(({ piece }) => piece.fabric)]));
+  const placedFabrics = new Set(
+    shapedPieces.flatMap(({ fabric, borders }) => [fabric, ...borders.map(({ piece }) => piece.fabric)]),
+  );
   const unplaced = workedPieces.find(({ definition, fabric }) => definition.attach && !placedFabrics.has(fabric));
   if (unplaced) {
-    const reason = unplaced.definition.attach?.along ? 'a border needs a flat parent' : 'its parent is a border or is attached to it';
+    const reason = unplaced.definition.attach?.along
+      ? 'a border needs a flat parent'
+      : 'its parent is a border or is attached to it';
     throw new AssemblyError(unplaced.definition.name, `cannot be attached: ${reason}`);
   }
   return { workedPieces, shapedPieces };

@@ -57,10 +57,17 @@ function createMotifSheet({ piece, replaceColor }: MotifUse, aspectRatio: number
 }
 
 /** Lays `piece` out flat, with its motifs joined and the borders among `pieces` added. */
-export function buildSheet(piece: WorkedPiece, pieces: readonly WorkedPiece[], aspectRatio: number): { sheet: Sheet; borders: Border[] } {
+export function buildSheet(
+  piece: WorkedPiece,
+  pieces: readonly WorkedPiece[],
+  aspectRatio: number,
+): { sheet: Sheet; borders: Border[] } {
   const { name, motifs } = piece.definition;
   let sheet = motifs
-    ? joinMotifs(motifs, listMotifUses(piece, motifs, pieces).map((use) => createMotifSheet(use, aspectRatio)))
+    ? joinMotifs(
+        motifs,
+        listMotifUses(piece, motifs, pieces).map((use) => createMotifSheet(use, aspectRatio)),
+      )
     : createFlatSheet(piece.fabric, piece.isInRounds, aspectRatio);
   const borders: Border[] = [];
   for (const border of pieces) {

@@ -30,7 +30,9 @@ export function createArch(start: Anchor, end: Anchor, direction: Vector, length
   };
   const measureArch = (height: number): number[] => {
     const positions = sampleFractions(INTERVAL_COUNT, (fraction) => getPosition(fraction, height));
-    return accumulateValues(positions.slice(1).map((position, index) => getSeparation(getItem(positions, index), position)));
+    return accumulateValues(
+      positions.slice(1).map((position, index) => getSeparation(getItem(positions, index), position)),
+    );
   };
   let height = length / 2;
   for (let iteration = 0; iteration < HEIGHT_ITERATION_COUNT; iteration++) {
@@ -46,7 +48,10 @@ export function createArch(start: Anchor, end: Anchor, direction: Vector, length
     const position = getPosition(fraction, height);
     const tangent = getUnitVector(position, getPosition(fraction + 0.001, height));
     const twistWeight = twist * Math.max(0.05, Math.sin(Math.PI * fraction));
-    const normal = orthogonalizeVector(addVectors(mixVectors(start.outward, end.outward, fraction), planeNormal, twistWeight), tangent);
+    const normal = orthogonalizeVector(
+      addVectors(mixVectors(start.outward, end.outward, fraction), planeNormal, twistWeight),
+      tangent,
+    );
     return addVectors(addVectors(position, getCrossProduct(tangent, normal), x), normal, z);
   };
 }

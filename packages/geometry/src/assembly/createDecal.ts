@@ -26,7 +26,11 @@ const MIN_CONE_SLOPE = 0.08;
 export const POLE_MARGIN = 0.03;
 
 /** Returns a function that moves from `origin` over the cone that touches `form` there, as if it were unrolled. */
-function unrollTube({ getPerimeterAt, length }: TubeForm, origin: Point, followsRound: boolean): (offset: Point) => Point {
+function unrollTube(
+  { getPerimeterAt, length }: TubeForm,
+  origin: Point,
+  followsRound: boolean,
+): (offset: Point) => Point {
   const perimeter = Math.max(0.01, getPerimeterAt(origin.y));
   const [below, above] = [clamp(origin.y - 1, 0, length), clamp(origin.y + 1, 0, length)];
   const slope = clamp((getPerimeterAt(above) - getPerimeterAt(below)) / FULL_TURN / (above - below), -1, 1);
@@ -49,7 +53,11 @@ interface DecalOptions {
   followsRound?: boolean;
 }
 
-export function createDecal(instance: Instance, anchor: Pick<Anchor, 'point' | 'symmetry'>, options: DecalOptions = {}): Decal {
+export function createDecal(
+  instance: Instance,
+  anchor: Pick<Anchor, 'point' | 'symmetry'>,
+  options: DecalOptions = {},
+): Decal {
   const { piece, surface } = instance;
   const { point, symmetry } = anchor;
   const movePoint =

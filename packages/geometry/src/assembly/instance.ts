@@ -45,7 +45,10 @@ const NAMED_DIRECTIONS = {
   back: [0, 0, -1],
 } as const;
 
-export function resolveDirection(direction: Direction | keyof typeof NAMED_DIRECTIONS, { mapDirection }: Symmetry): Vector {
+export function resolveDirection(
+  direction: Direction | keyof typeof NAMED_DIRECTIONS,
+  { mapDirection }: Symmetry,
+): Vector {
   return mapDirection(typeof direction === 'string' ? NAMED_DIRECTIONS[direction] : normalizeVector(direction));
 }
 

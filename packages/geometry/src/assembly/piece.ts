@@ -31,7 +31,7 @@ export interface ShapedPiece extends WorkedPiece {
   /** The part that touches `parent`. */
   join: Join | null;
   closeEnd: AssemblyPiece['closeEnd'];
- hasFlap: boolean;
+  hasFlap: boolean;
 }
 
 export interface PieceSet {

@@ -54,12 +54,22 @@ function createTrackAnchor(instance: Instance, track: Track, fraction: number, {
 
 /** Makes `second` the mirror image of `first`. */
 function pairAnchors(first: Anchor, second: Anchor): Anchor[] {
-  return [first, { ...second, symmetry: mirrorSymmetry(first.symmetry, getUnitVector(second.position, first.position)) }];
+  return [
+    first,
+    { ...second, symmetry: mirrorSymmetry(first.symmetry, getUnitVector(second.position, first.position)) },
+  ];
 }
 
-function findSideFraction({ surface, symmetry }: Instance, track: Track, side: Parameters<typeof resolveDirection>[0]): number {
+function findSideFraction(
+  { surface, symmetry }: Instance,
+  track: Track,
+  side: Parameters<typeof resolveDirection>[0],
+): number {
   const direction = resolveDirection(side, symmetry);
-  const samples = sampleFractions(SIDE_SAMPLE_COUNT, (fraction) => ({ fraction, position: surface(track.getPoint(fraction)) }));
+  const samples = sampleFractions(SIDE_SAMPLE_COUNT, (fraction) => ({
+    fraction,
+    position: surface(track.getPoint(fraction)),
+  }));
   const center = getCentroid(samples.slice(1).map(({ position }) => position));
   const getOffset = track.isClosed ? getUnitVector : (start: Vector, end: Vector) => subtractVectors(end, start);
   return findMaximum(samples, ({ position }) => getDotProduct(getOffset(center, position), direction)).fraction;
@@ -69,21 +79,43 @@ function findSideFraction({ surface, symmetry }: Instance, track: Track, side: P
 function placeOnSide(instance: Instance, track: Track, location: PieceLocation, sideFraction: number): Anchor[] {
   const { offset = 0, apart } = location;
   const getPosition = (step: number): Vector => instance.surface(track.getPoint(sideFraction + step));
-  const alignment = getDotProduct(getUnitVector(getPosition(-0.02), getPosition(0.02)), resolveDirection(OFFSET_DIRECTION, instance.symmetry));
+  const alignment = getDotProduct(
+    getUnitVector(getPosition(-0.02), getPosition(0.02)),
+    resolveDirection(OFFSET_DIRECTION, instance.symmetry),
+  );
   const createAt = (stitches: number): Anchor =>
-    createTrackAnchor(instance, track, sideFraction + ((alignment < 0 ? -1 : 1) * stitches) / track.stitchCount, location);
-  return apart === undefined ? [createAt(offset)] : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
+    createTrackAnchor(
+      instance,
+      track,
+      sideFraction + ((alignment < 0 ? -1 : 1) * stitches) / track.stitchCount,
+      location,
+    );
+  return apart === undefined
+    ? [createAt(offset)]
+    : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
 }
 
-function placeAround(instance: Instance, track: Track, location: PieceLocation, startFraction: number, count: number): Anchor[] {
-  if (!track.isClosed) return createSequence(count, (index) => createTrackAnchor(instance, track, (index + 0.5) / count, location));
+function placeAround(
+  instance: Instance,
+  track: Track,
+  location: PieceLocation,
+  startFraction: number,
+  count: number,
+): Anchor[] {
+  if (!track.isClosed)
+    return createSequence(count, (index) => createTrackAnchor(instance, track, (index + 0.5) / count, location));
   const getDiameter = (fraction: number): Vector =>
     subtractVectors(instance.surface(track.getPoint(fraction)), instance.surface(track.getPoint(fraction + 0.5)));
   const axis = normalizeVector(getCrossProduct(getDiameter(0), getDiameter(0.25)));
   return createSequence(count, (index) => {
     const turn = index / count + (location.offset ?? 0) / track.stitchCount;
-    const mapDirection = chainWarps(instance.symmetry.mapDirection, (direction) => rotateVector(direction, axis, turn * FULL_TURN));
-    return { ...createTrackAnchor(instance, track, startFraction + turn, location), symmetry: { ...instance.symmetry, mapDirection } };
+    const mapDirection = chainWarps(instance.symmetry.mapDirection, (direction) =>
+      rotateVector(direction, axis, turn * FULL_TURN),
+    );
+    return {
+      ...createTrackAnchor(instance, track, startFraction + turn, location),
+      symmetry: { ...instance.symmetry, mapDirection },
+    };
   });
 }
 
@@ -115,7 +147,9 @@ function placeOnEnd(instance: Instance, point: Point, location: PieceLocation, i
     if (x === 0 && rise === 0) return { ...center, isInOpening: false };
     return createAnchor(instance, createDecal(instance, center).getPoint(x, rise));
   };
-  return apart === undefined ? [createAt(offset)] : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
+  return apart === undefined
+    ? [createAt(offset)]
+    : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
 }
 
 /**
@@ -127,22 +161,29 @@ export function resolveLocation(instance: Instance, location: PieceLocation, ran
   const { form } = instance.piece;
   const { landmark, side, stitch, around, scatter } = location;
   if (landmark === 'corners' && form.kind === 'flat') {
-    return listCorners(form.outline).map((point) => createAnchor(instance, point, getEdgeDirection(instance, point, false)));
+    return listCorners(form.outline).map((point) =>
+      createAnchor(instance, point, getEdgeDirection(instance, point, false)),
+    );
   }
   const track = createTrack(instance.piece, location, rangeFraction);
   if (form.kind === 'tube' && (landmark === 'start' || landmark === 'end') && !(side ?? around ?? stitch)) {
     const point = track.getPoint(0);
     const isOpen = form.getPerimeterAt(point.y) > MIN_OPEN_PERIMETER;
- if (!isOpen || !location.rise) return placeOnEnd(instance, point, location, isOpen);
+    if (!isOpen || !location.rise) return placeOnEnd(instance, point, location, isOpen);
   }
 
   const statedSide = side === 'sides' ? 'right' : side;
   const hasSide = statedSide !== undefined && !(form.kind === 'flat' && statedSide === 'front');
-  const fraction = hasSide ? findSideFraction(instance, track, statedSide) : (track.referenceFraction ?? findSideFraction(instance, track, [0, 1, -0.3]));
+  const fraction = hasSide
+    ? findSideFraction(instance, track, statedSide)
+    : (track.referenceFraction ?? findSideFraction(instance, track, [0, 1, -0.3]));
   if (scatter) return placeScattered(instance, location, fraction, scatter);
   if (around) return placeAround(instance, track, location, fraction, around);
   const anchors = placeOnSide(instance, track, location, fraction);
   if (side !== 'sides') return anchors;
   const opposites = placeOnSide(instance, track, location, findSideFraction(instance, track, 'left'));
-  return [...anchors, ...opposites.flatMap((opposite, index) => pairAnchors(anchors[index] ?? opposite, opposite).slice(1))];
+  return [
+    ...anchors,
+    ...opposites.flatMap((opposite, index) => pairAnchors(anchors[index] ?? opposite, opposite).slice(1)),
+  ];
 }

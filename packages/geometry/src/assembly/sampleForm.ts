@@ -11,9 +11,14 @@ const TURN_SAMPLE_COUNT = 12;
 export const sampleForm = memoizeByIdentity((form: Form): Vector[] => {
   if (form.kind === 'tube') {
     const sampleRound = (fraction: number): Vector[] =>
-      createSequence(TURN_SAMPLE_COUNT, (index) => form.surface({ x: index / TURN_SAMPLE_COUNT, y: fraction * form.length }));
+      createSequence(TURN_SAMPLE_COUNT, (index) =>
+        form.surface({ x: index / TURN_SAMPLE_COUNT, y: fraction * form.length }),
+      );
     return sampleFractions(LEVEL_INTERVAL_COUNT, sampleRound).flat();
   }
-  const points = [getExtent(form.outline).center, ...(form.outline.length > 60 ? getCornerPolygon(form.outline) : form.outline)];
+  const points = [
+    getExtent(form.outline).center,
+    ...(form.outline.length > 60 ? getCornerPolygon(form.outline) : form.outline),
+  ];
   return form.layers.flatMap(({ surface }) => points.map(surface));
 });

@@ -28,33 +28,48 @@ function isTubeShape(shape: PieceShape): shape is TubeShape {
 }
 
 function hasFlap({ definition }: WorkedPiece, { assembly }: PatternContent): boolean {
- const attachments = assembly?.pieces.map(({ attach }) => attach) ?? [];
- return definition.flapRows !== undefined || attachments.some((attach) => attach?.to === definition.name && attach.by === 'flap'); }
+  const attachments = assembly?.pieces.map(({ attach }) => attach) ?? [];
+  return (
+    definition.flapRows !== undefined ||
+    attachments.some((attach) => attach?.to === definition.name && attach.by === 'flap')
+  );
+}
 
 function getTubeOptions(piece: WorkedPiece, shape: TubeShape, content: PatternContent): TubeOptions {
   const { depth, lobes, closeStart, closeEnd, cuffCm = 0 } = piece.definition;
-  
+
   const cuffLength = (cuffCm * 10) / getStitchSize(content).widthMm;
   // A flap holds the opening shut, as a seam does.
- return { shape, depth, lobes, cuffLength, closeStart, closeEnd: hasFlap(piece, content) ? 'seam' : closeEnd };
+  return { shape, depth, lobes, cuffLength, closeStart, closeEnd: hasFlap(piece, content) ? 'seam' : closeEnd };
 }
 
 /** A piece that decreases to a few stitches is drawn closed, unless it is sewn on by that end. */
-function chooseEndClosure({ definition }: WorkedPiece, join: Join | null, rounds: readonly TubeRound[]): ShapedPiece['closeEnd'] {
+function chooseEndClosure(
+  { definition }: WorkedPiece,
+  join: Join | null,
+  rounds: readonly TubeRound[],
+): ShapedPiece['closeEnd'] {
   const { perimeter } = getLastItem(rounds);
-  const closes = join !== 'end' && perimeter <= MAX_CLOSING_STITCH_COUNT && perimeter < getItem(rounds, rounds.length - 2).perimeter;
+  const closes =
+    join !== 'end' && perimeter <= MAX_CLOSING_STITCH_COUNT && perimeter < getItem(rounds, rounds.length - 2).perimeter;
   return definition.closeEnd ?? (closes ? 'gather' : undefined);
 }
 
 /** Returns the perimeter of the whole round of `parent` that `piece` is crocheted onto, as a frill is. */
 function getBasePerimeter({ definition }: WorkedPiece, parent: ShapedPiece | null): number | undefined {
   const { round, ...otherFields } = getItem(listLocations(definition.attach?.at), 0);
-  const isOnWholeRound = definition.attach?.worked && typeof round === 'number' && Object.keys(otherFields).length === 0;
+  const isOnWholeRound =
+    definition.attach?.worked && typeof round === 'number' && Object.keys(otherFields).length === 0;
   if (!isOnWholeRound || parent?.form.kind !== 'tube') return undefined;
   return parent.form.getPerimeterAt(findRow(parent.form.rounds, round, parent.definition.name).level);
 }
 
-function shapeRounds(piece: WorkedPiece, shape: TubeShape, parent: ShapedPiece | null, content: PatternContent): Pick<ShapedPiece, 'form' | 'closeEnd'> {
+function shapeRounds(
+  piece: WorkedPiece,
+  shape: TubeShape,
+  parent: ShapedPiece | null,
+  content: PatternContent,
+): Pick<ShapedPiece, 'form' | 'closeEnd'> {
   const { name, front, details } = piece.definition;
   if (!piece.isInRounds) throw new AssemblyError(name, `shape "${shape}" needs rounds, but the piece is in rows`);
   const rounds = layoutTube(piece.fabric, getStitchSize(content).aspectRatio);
@@ -65,13 +80,19 @@ function shapeRounds(piece: WorkedPiece, shape: TubeShape, parent: ShapedPiece |
     ...options,
     closeEnd: options.closeEnd ?? closeEnd,
     drawstringLevel: drawstring && findRow(rounds, drawstring.round, name).level - 0.7,
-    statedFrontTurn: front && getClampedItem(findRow(rounds, front.round, name).stitches, Math.round(front.stitch) - 1).top.x,
+    statedFrontTurn:
+      front && getClampedItem(findRow(rounds, front.round, name).stitches, Math.round(front.stitch) - 1).top.x,
     basePerimeter: getBasePerimeter(piece, parent),
   });
   return { form, closeEnd };
 }
 
-function shapeSheet(piece: WorkedPiece, shape: Exclude<PieceShape, TubeShape>, sheet: Sheet, content: PatternContent): Form {
+function shapeSheet(
+  piece: WorkedPiece,
+  shape: Exclude<PieceShape, TubeShape>,
+  sheet: Sheet,
+  content: PatternContent,
+): Form {
   const { depth, seam, flapRows = 0 } = piece.definition;
   const options = getTubeOptions(piece, 'soft', content);
   switch (shape) {
@@ -82,7 +103,9 @@ function shapeSheet(piece: WorkedPiece, shape: Exclude<PieceShape, TubeShape>, s
     case 'folded':
       return createFoldedBag(sheet, flapRows, options);
     case 'pouch':
-      return listCorners(sheet.outline).length === 4 ? createPouch(sheet, options) : createPillow(sheet, depth ?? ROUND_POUCH_DEPTH);
+      return listCorners(sheet.outline).length === 4
+        ? createPouch(sheet, options)
+        : createPillow(sheet, depth ?? ROUND_POUCH_DEPTH);
     case 'pillow':
       return createPillow(sheet, depth ?? PILLOW_DEPTH);
     case 'coil':
@@ -98,5 +121,11 @@ export function shapePiece(piece: WorkedPiece, parent: ShapedPiece | null, conte
   const common = { ...piece, shape, parent, join: chooseJoin(piece, shape), hasFlap: hasFlap(piece, content) };
   if (isTubeShape(shape)) return { ...common, ...shapeRounds(piece, shape, parent, content), sheet: null, borders: [] };
   const { sheet, borders } = buildSheet(piece, listWorkedPieces(content), aspectRatio);
-  return { ...common, sheet, borders, form: shapeSheet(piece, shape, sheet, content), closeEnd: piece.definition.closeEnd };
+  return {
+    ...common,
+    sheet,
+    borders,
+    form: shapeSheet(piece, shape, sheet, content),
+    closeEnd: piece.definition.closeEnd,
+  };
 }

@@ -35,7 +35,13 @@ function getTubeLevel(form: TubeForm, location: PieceLocation, rangeFraction: nu
     const below = getItem(form.rounds, form.rounds.indexOf(findRow(form.rounds, range[0], name)) - 1);
     return interpolate(below.level, findRow(form.rounds, range[1], name).level, rangeFraction);
   }
-  const levels = { start: POLE_MARGIN, center: form.length / 2, end: form.length - POLE_MARGIN, opening: form.opening?.level, corners: undefined };
+  const levels = {
+    start: POLE_MARGIN,
+    center: form.length / 2,
+    end: form.length - POLE_MARGIN,
+    opening: form.opening?.level,
+    corners: undefined,
+  };
   const { landmark = 'center' } = location;
   const level = levels[landmark];
   if (level === undefined) throw new AssemblyError(name, `has no ${landmark}`);
@@ -45,7 +51,8 @@ function getTubeLevel(form: TubeForm, location: PieceLocation, rangeFraction: nu
 function createTubeTrack(form: TubeForm, location: PieceLocation, level: number): Track {
   const round = form.rounds.slice(1).find((candidate) => candidate.level >= level - POLE_MARGIN);
   const { stitch, landmark } = location;
-  const stitchTurn = round && stitch && getClampedItem(round.stitches, Math.floor(stitch) - 1).top.x - (stitch % 1) / round.perimeter;
+  const stitchTurn =
+    round && stitch && getClampedItem(round.stitches, Math.floor(stitch) - 1).top.x - (stitch % 1) / round.perimeter;
   const turn = (landmark === 'opening' ? form.opening?.turn : stitchTurn) ?? form.frontTurn;
   return {
     getPoint: (fraction) => ({ x: fraction, y: level }),
@@ -67,7 +74,12 @@ function createPolylineTrack(points: readonly Point[], isClosed: boolean, isEdge
   };
 }
 
-function createFlatRowTrack(piece: ShapedPiece, { rows }: FlatForm, rowNumber: number, stitch: number | undefined): Track {
+function createFlatRowTrack(
+  piece: ShapedPiece,
+  { rows }: FlatForm,
+  rowNumber: number,
+  stitch: number | undefined,
+): Track {
   const row = findRow(rows, rowNumber, piece.definition.name);
   const points = row.stitches.map(({ base, top }) => interpolatePoints(base, top, 0.6));
   const track = createPolylineTrack(points, piece.isInRounds, piece.isInRounds && row === rows.at(-1));
@@ -78,18 +90,24 @@ function createFlatRowTrack(piece: ShapedPiece, { rows }: FlatForm, rowNumber: n
 function createFlatLandmarkTrack(piece: ShapedPiece, { outline }: FlatForm, location: PieceLocation): Track {
   const { landmark = 'center', side, around } = location;
   const isRound = piece.isInRounds && !piece.definition.motifs;
-  const isOnOutline = landmark === 'center' ? Boolean(around ?? (side && side !== 'front')) : isRound && landmark === 'end';
+  const isOnOutline =
+    landmark === 'center' ? Boolean(around ?? (side && side !== 'front')) : isRound && landmark === 'end';
   if (isOnOutline) return createPolylineTrack(outline, true, true);
   const { width, height, center } = getExtent(outline);
   const isEdge = !isRound && landmark !== 'center';
   const y = isEdge ? center.y + (landmark === 'start' ? -height : height) / 2 : center.y;
-  return createPolylineTrack([-0.5, 0.5].map((x) => ({ x: center.x + x * width, y })), false, isEdge);
+  return createPolylineTrack(
+    [-0.5, 0.5].map((x) => ({ x: center.x + x * width, y })),
+    false,
+    isEdge,
+  );
 }
 
 /** `rangeFraction` selects a line within the rows of `location`: 0 is the base of the first, 1 the top of the last. */
 export function createTrack(piece: ShapedPiece, location: PieceLocation, rangeFraction: number): Track {
   const { form, definition } = piece;
-  if (form.kind === 'tube') return createTubeTrack(form, location, getTubeLevel(form, location, rangeFraction, definition.name));
+  if (form.kind === 'tube')
+    return createTubeTrack(form, location, getTubeLevel(form, location, rangeFraction, definition.name));
   const range = getRowRange(location);
   return range
     ? createFlatRowTrack(piece, form, Math.round(interpolate(range[0], range[1], rangeFraction)), location.stitch)

@@ -24,7 +24,15 @@ type AmountByColor = Map<string | null, number>;
 export const YARN_PER_SC_WIDTH = 6.5;
 /** Yarn relative to a single crochet, by `StitchDefinition.height`: slip stitch, sc, hdc, dc, tr, dtr, trtr. */
 export const RELATIVE_YARN_BY_HEIGHT = [0.5, 1, 1.45, 2, 2.7, 3.4, 4.1];
-const RELATIVE_YARN_BY_ID: Partial<Record<StitchId, number>> = { ch: 0.42, bobble: 7.5, popcorn: 10, puff: 4.5, cluster: 5, loop: 2.5, spike: 1.5 };
+const RELATIVE_YARN_BY_ID: Partial<Record<StitchId, number>> = {
+  ch: 0.42,
+  bobble: 7.5,
+  popcorn: 10,
+  puff: 4.5,
+  cluster: 5,
+  loop: 2.5,
+  spike: 1.5,
+};
 const PICOT_YARN = 1.8;
 /** Each leg of a decrease lacks the closing loop of a whole stitch. */
 const DECREASE_LEG_FRACTION = 0.75;
@@ -90,7 +98,11 @@ function getDetailMeters(detail: Detail, instance: Instance, stitchWidthMm: numb
     case 'cord':
     case 'loop': {
       const hasLargeTip = 'tip' in detail && detail.tip !== 'knot';
-      return count * ((YARN_PER_CORD_LENGTH * detail.lengthCm) / 100 + (hasLargeTip ? 2 * getTasselMeters(CORD_TIP_SIZES_CM.tassel) : 0));
+      return (
+        count *
+        ((YARN_PER_CORD_LENGTH * detail.lengthCm) / 100 +
+          (hasLargeTip ? 2 * getTasselMeters(CORD_TIP_SIZES_CM.tassel) : 0))
+      );
     }
     case 'embroidery':
       return count * EMBROIDERY_METERS;
@@ -124,7 +136,8 @@ export function measureYarn(content: PatternContent): YarnLength[] {
   for (const { instances, copyCount } of buildModel(content).items) {
     for (const instance of instances) {
       const { piece } = instance;
-      if (piece.definition.motifs) addAmount(meters, getJoinColorKey(piece), copyCount * measureMotifSeams(piece) * metersPerSc);
+      if (piece.definition.motifs)
+        addAmount(meters, getJoinColorKey(piece), copyCount * measureMotifSeams(piece) * metersPerSc);
       for (const detail of piece.definition.details ?? []) {
         const detailMeters = copyCount * getDetailMeters(detail, instance, widthMm);
         if ('color' in detail && detail.color && detailMeters > 0) addAmount(meters, detail.color, detailMeters);

@@ -22,7 +22,9 @@ export const DRAWING_SCALE = 10;
 
 function scaleColor(hex: string, brightness: number): string {
   const scaleChannel = (start: number): string =>
-    clamp(Math.round(parseInt(hex.slice(start, start + 2), 16) * brightness), 0, 255).toString(16).padStart(2, '0');
+    clamp(Math.round(parseInt(hex.slice(start, start + 2), 16) * brightness), 0, 255)
+      .toString(16)
+      .padStart(2, '0');
   return `#${scaleChannel(1)}${scaleChannel(3)}${scaleChannel(5)}`;
 }
 
@@ -33,14 +35,14 @@ function formatPoint(point: Vector): string {
 /** Collects thousands of strokes into a few paths, since a phone pays for each SVG element. */
 export class StrokeBatches {
   /** The points of all strokes. */
- readonly points: Vector[] = [];
- private readonly batches = new Map<string, { style: StrokeStyle; commands: string[] }>();
+  readonly points: Vector[] = [];
+  private readonly batches = new Map<string, { style: StrokeStyle; commands: string[] }>();
 
   addStroke(points: readonly Vector[], style: StrokeStyle): void {
     const key = `${style.order} ${style.hex} ${Math.round(100 * style.brightness)} ${Math.round(100 * style.width)}`;
     const batch = this.batches.get(key) ?? { style, commands: [] };
     this.batches.set(key, batch);
- this.points.push(...points);
+    this.points.push(...points);
     batch.commands.push(`M${points.map(formatPoint).join('L')}`);
   }
 

@@ -26,7 +26,8 @@ const MAX_STITCH_COUNT = 40_000;
 function isReadable({ root: { fabric, section } }: Item): boolean {
   return fabric.rows.every(
     ({ structure, rowNumber }) =>
-      structure.nodes[0]?.stitch !== null || section.rows.some(({ index, expectedStitches }) => index === rowNumber && expectedStitches),
+      structure.nodes[0]?.stitch !== null ||
+      section.rows.some(({ index, expectedStitches }) => index === rowNumber && expectedStitches),
   );
 }
 
@@ -36,7 +37,12 @@ function drawModel(content: PatternContent): ShapeDrawing[] {
     const { name, rowRepeats } = item.root.section;
     const { paths, box } = drawItem(item, getHex, content.assembly?.view?.azimuth ?? 0);
     const margin = Math.max(...paths.map(({ strokeWidth }) => strokeWidth)) / 2 / DRAWING_SCALE;
-    const bounds = [box.minimum[0] - margin, -box.maximum[1] - margin, box.size[0] + 2 * margin, box.size[1] + 2 * margin];
+    const bounds = [
+      box.minimum[0] - margin,
+      -box.maximum[1] - margin,
+      box.size[0] + 2 * margin,
+      box.size[1] + 2 * margin,
+    ];
     return {
       name: items.length > 1 ? name : '',
       copyCount: item.copyCount,

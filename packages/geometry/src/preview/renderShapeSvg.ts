@@ -14,7 +14,9 @@ export function renderShapeSvg(content: PatternContent): string | null {
   const tiles = drawings.map(({ viewBox, paths }, index) => {
     const x = (index % MAX_COLUMN_COUNT) * TILE_SIZE + TILE_MARGIN;
     const y = Math.floor(index / MAX_COLUMN_COUNT) * TILE_SIZE + TILE_MARGIN;
-    const elements = paths.map(({ data, hex, strokeWidth }) => `<path d="${data}" stroke="${hex}" stroke-width="${strokeWidth}"/>`);
+    const elements = paths.map(
+      ({ data, hex, strokeWidth }) => `<path d="${data}" stroke="${hex}" stroke-width="${strokeWidth}"/>`,
+    );
     return `<svg x="${x}" y="${y}" width="${innerSize}" height="${innerSize}" viewBox="${viewBox}">${elements.join('')}</svg>`;
   });
   const width = Math.min(MAX_COLUMN_COUNT, drawings.length) * TILE_SIZE;

@@ -54,7 +54,9 @@ export interface ContentViolation extends RuleViolation {
 }
 
 function applyRules(rules: Partial<Record<ContentRuleName, ContentRule>>, content: PatternContent): ContentViolation[] {
-  return Object.entries(rules).flatMap(([name, rule]) => rule(content).map((violation) => ({ rule: name as ContentRuleName, ...violation })));
+  return Object.entries(rules).flatMap(([name, rule]) =>
+    rule(content).map((violation) => ({ rule: name as ContentRuleName, ...violation })),
+  );
 }
 
 /**

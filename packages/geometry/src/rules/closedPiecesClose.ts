@@ -9,8 +9,11 @@ const MAX_GATHERED_COUNT = 12;
 const CLOSING_WORDS = /\b(?:sew|sewing|close|closed|attach|join|seam)\b/i;
 
 function isCovered(piece: ShapedPiece, end: 'start' | 'end', pieces: readonly ShapedPiece[]): boolean {
-  const isAtEnd = ({ definition }: ShapedPiece): boolean => listLocations(definition.attach?.at).some(({ landmark }) => landmark === end);
-  return piece.join === end || piece.join === 'ends' || pieces.some((child) => child.parent === piece && isAtEnd(child));
+  const isAtEnd = ({ definition }: ShapedPiece): boolean =>
+    listLocations(definition.attach?.at).some(({ landmark }) => landmark === end);
+  return (
+    piece.join === end || piece.join === 'ends' || pieces.some((child) => child.parent === piece && isAtEnd(child))
+  );
 }
 
 /** Each end of a stuffed piece is closed or is joined to another piece. */
@@ -29,6 +32,10 @@ export const closedPiecesClose: ContentRule = (content) => {
     const { perimeter, rowNumber } = getLastItem(form.rounds);
     const closes = closeEnd === 'seam' || (closeEnd === 'gather' && perimeter <= MAX_GATHERED_COUNT);
     if (closes || isCovered(piece, 'end', shapedPieces)) return [];
-    return { sectionName, rowIndex: rowNumber ?? undefined, message: `is stuffed, but ends with an opening of ${Math.round(perimeter)} stitches` };
+    return {
+      sectionName,
+      rowIndex: rowNumber ?? undefined,
+      message: `is stuffed, but ends with an opening of ${Math.round(perimeter)} stitches`,
+    };
   });
 };

@@ -24,7 +24,10 @@ function getSignature({ sections }: PatternContent, ignoredCharacters: RegExp): 
   return sectionSignatures.filter(Boolean).sort().join('\n');
 }
 
-function groupEntries<Entry extends { pattern: PatternContent }>(entries: readonly Entry[], ignoredCharacters: RegExp): Entry[][] {
+function groupEntries<Entry extends { pattern: PatternContent }>(
+  entries: readonly Entry[],
+  ignoredCharacters: RegExp,
+): Entry[][] {
   const groups = new Map<string, Entry[]>();
   for (const entry of entries) {
     const signature = getSignature(entry.pattern, ignoredCharacters);
@@ -34,7 +37,9 @@ function groupEntries<Entry extends { pattern: PatternContent }>(entries: readon
 }
 
 /** Finds the patterns of a library that are colorways or sizes of each other. */
-export function findDuplicates<Entry extends { pattern: PatternContent }>(entries: readonly Entry[]): DuplicateReport<Entry> {
+export function findDuplicates<Entry extends { pattern: PatternContent }>(
+  entries: readonly Entry[],
+): DuplicateReport<Entry> {
   const groupsWithoutNumbers = groupEntries(entries, /[^a-z]/g);
   return {
     duplicateGroups: groupEntries(entries, /[^a-z0-9]/g).filter((group) => group.length > 1),

@@ -16,12 +16,18 @@ export const gaugeIsPlausible: ContentRule = (content) => {
   const minHookMm = standardHooksMm[0] * HOOK_RANGE_SCALE.minimum;
   const maxHookMm = Math.max(MAX_LACE_HOOK_MM, standardHooksMm[1] * HOOK_RANGE_SCALE.maximum);
   if (hookMm < minHookMm || hookMm > maxHookMm) {
-    return [{ message: `a ${hookMm} mm hook is too ${hookMm < minHookMm ? 'small' : 'large'} for yarn weight ${yarnWeight}` }];
+    return [
+      { message: `a ${hookMm} mm hook is too ${hookMm < minHookMm ? 'small' : 'large'} for yarn weight ${yarnWeight}` },
+    ];
   }
   if (!gauge) return [];
   const expectedCount = (gauge.sizeCm * 10) / estimateStitchSize(content).widthMm;
   if (Math.abs(gauge.stitches / expectedCount - 1) > MAX_WIDTH_ERROR) {
-    return [{ message: `the gauge has ${gauge.stitches} stitches, but this yarn and hook give about ${Math.round(expectedCount)}` }];
+    return [
+      {
+        message: `the gauge has ${gauge.stitches} stitches, but this yarn and hook give about ${Math.round(expectedCount)}`,
+      },
+    ];
   }
   const { aspectRatio } = getStitchSize(content);
   const isProportionate = aspectRatio >= ASPECT_RATIO_RANGE.minimum && aspectRatio <= ASPECT_RATIO_RANGE.maximum;

@@ -2,18 +2,34 @@ import type { PatternContent, Section } from '@crochet/pattern';
 
 import type { ContentRule, RuleViolation } from './contentRule';
 
-const REQUIRED_FIELDS = ['description', 'category', 'difficulty', 'yarnWeight', 'hookMm', 'gauge', 'finishedSize'] as const;
+const REQUIRED_FIELDS = [
+  'description',
+  'category',
+  'difficulty',
+  'yarnWeight',
+  'hookMm',
+  'gauge',
+  'finishedSize',
+] as const;
 const SENTENCE_END = /[.!?](?:\s|$)/g;
 /** A total in any unit, such as "(6 shells)". */
 const BRACKETED_TOTAL = /\(\d+[^()]*\)\W*$/;
 
-function checkSection({ name, rows, steps, rowRepeats }: Section, { colors, assembly }: PatternContent): RuleViolation[] {
-  const openingWords = [...steps.filter(({ afterRowId }) => afterRowId === null), ...rows.slice(0, 1)].flatMap(({ text }) => text.split(/\W+/));
+function checkSection(
+  { name, rows, steps, rowRepeats }: Section,
+  { colors, assembly }: PatternContent,
+): RuleViolation[] {
+  const openingWords = [...steps.filter(({ afterRowId }) => afterRowId === null), ...rows.slice(0, 1)].flatMap(
+    ({ text }) => text.split(/\W+/),
+  );
   const lacksColor = rows.length > 0 && colors.length > 1 && !colors.some(({ key }) => openingWords.includes(key));
   const hasOpenRepeat = assembly !== undefined && rowRepeats.some(({ rowCount }) => rowCount === null);
   return [
     ...rows
-      .filter(({ repeatOf, expectedStitches, text }) => repeatOf === undefined && expectedStitches === undefined && !BRACKETED_TOTAL.test(text))
+      .filter(
+        ({ repeatOf, expectedStitches, text }) =>
+          repeatOf === undefined && expectedStitches === undefined && !BRACKETED_TOTAL.test(text),
+      )
       .map(({ index }) => ({ rowIndex: index, message: 'states no total' })),
     ...(lacksColor ? [{ message: 'does not say which colour it starts with' }] : []),
     ...(hasOpenRepeat ? [{ message: 'repeats rows without saying how many; give the range, as in "Rows 4-90"' }] : []),
@@ -25,7 +41,9 @@ export const isComplete: ContentRule = (content) => {
   const { description, colors, materials, sections } = content;
   const messages = [
     ...REQUIRED_FIELDS.filter((field) => content[field] === undefined).map((field) => `has no ${field}`),
-    ...(description && (description.match(SENTENCE_END)?.length ?? 0) < 2 ? ['the description needs two sentences'] : []),
+    ...(description && (description.match(SENTENCE_END)?.length ?? 0) < 2
+      ? ['the description needs two sentences']
+      : []),
     ...colors
       .filter(({ key }) => colors.length > 1 && materials.every(({ colorKey }) => colorKey !== key))
       .map(({ key }) => `colour ${key} is never used, or is missing from the materials`),
@@ -33,5 +51,8 @@ export const isComplete: ContentRule = (content) => {
       .filter(({ name }, index) => sections.findIndex((other) => other.name === name) < index)
       .map(({ name }) => `two sections are named "${name}"`),
   ];
-  return [...messages.map((message) => ({ message })), ...sections.flatMap((section) => checkSection(section, content))];
+  return [
+    ...messages.map((message) => ({ message })),
+    ...sections.flatMap((section) => checkSection(section, content)),
+  ];
 };

@@ -3,12 +3,15 @@ import type { PatternContent } from '@crochet/pattern';
 import type { ContentRule } from './contentRule';
 
 const BABY_WORDS = /\b(?:baby|babies|newborn|preemie|infant|lovey|crib|cot|pram|stroller|months)\b/i;
-const HAZARD_WORDS = /\b(?:safety (?:eye|nose)|button|bead|pom-?pom|tassel|fringe|drawstring|cord|ribbon|pipe cleaner|wire|pellet|magnet)s?\b/gi;
+const HAZARD_WORDS =
+  /\b(?:safety (?:eye|nose)|button|bead|pom-?pom|tassel|fringe|drawstring|cord|ribbon|pipe cleaner|wire|pellet|magnet)s?\b/gi;
 const NEGATION_WORDS = /\b(?:no|not|never|without)\b/i;
 
 function isForBaby({ category, title, assembly }: PatternContent): boolean {
   // A toy such as "Baby Dragon" depicts a baby, and is not for one.
-  return category === 'baby' || BABY_WORDS.test(assembly?.fit ?? '') || (category !== 'amigurumi' && BABY_WORDS.test(title));
+  return (
+    category === 'baby' || BABY_WORDS.test(assembly?.fit ?? '') || (category !== 'amigurumi' && BABY_WORDS.test(title))
+  );
 }
 
 /** Anything for a baby has embroidered features and no small parts, cords or pompoms. */
@@ -20,6 +23,10 @@ export const isSafeForBabies: ContentRule = (content) => {
     ...content.materials.map(({ name }) => name),
     ...content.sections.flatMap(({ name, steps }) => [name, ...steps.flatMap(({ text }) => text.split('. '))]),
   ];
-  const mentions = sentences.flatMap((sentence) => (NEGATION_WORDS.test(sentence) ? [] : (sentence.toLowerCase().match(HAZARD_WORDS) ?? [])));
-  return [...new Set(unsafeKinds.length > 0 ? unsafeKinds : mentions)].map((hazard) => ({ message: `is for a baby, so it must not have "${hazard}"` }));
+  const mentions = sentences.flatMap((sentence) =>
+    NEGATION_WORDS.test(sentence) ? [] : (sentence.toLowerCase().match(HAZARD_WORDS) ?? []),
+  );
+  return [...new Set(unsafeKinds.length > 0 ? unsafeKinds : mentions)].map((hazard) => ({
+    message: `is for a baby, so it must not have "${hazard}"`,
+  }));
 };

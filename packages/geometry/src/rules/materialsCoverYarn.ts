@@ -9,8 +9,12 @@ export const materialsCoverYarn: ContentRule = (content) => {
   const isByColor = yarns.some(({ colorKey }) => colorKey !== undefined);
   const needs = isByColor ? lengths : [{ colorKey: null, meters: getSum(lengths.map(({ meters }) => meters)) }];
   return needs.flatMap(({ colorKey, meters }) => {
-    const listedMeters = getSum(yarns.filter((yarn) => colorKey === null || yarn.colorKey === colorKey).map(({ qty }) => qty));
+    const listedMeters = getSum(
+      yarns.filter((yarn) => colorKey === null || yarn.colorKey === colorKey).map(({ qty }) => qty),
+    );
     const yarnName = colorKey === null ? 'yarn' : `colour ${colorKey}`;
-    return listedMeters >= meters ? [] : { message: `needs ${Math.ceil(meters)} m of ${yarnName}, but the materials list ${listedMeters} m` };
+    return listedMeters >= meters
+      ? []
+      : { message: `needs ${Math.ceil(meters)} m of ${yarnName}, but the materials list ${listedMeters} m` };
   });
 };

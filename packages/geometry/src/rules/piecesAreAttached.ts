@@ -10,7 +10,9 @@ const JOINING_WORDS = /\b(?:sew|attach|join|pin|stitch|whipstitch|seam)\b/i;
 
 /** Without assembly data, a step must name each further piece that has a start of its own, and join it. */
 function checkWrittenJoins(content: PatternContent): RuleViolation[] {
-  const joiningTexts = content.sections.flatMap(({ steps }) => steps.map(({ text }) => text.toLowerCase())).filter((text) => JOINING_WORDS.test(text));
+  const joiningTexts = content.sections
+    .flatMap(({ steps }) => steps.map(({ text }) => text.toLowerCase()))
+    .filter((text) => JOINING_WORDS.test(text));
   return buildPieces(content)
     .workedPieces.slice(1)
     .filter(({ fabric }) => fabric.start !== 'line' || fabric.foundation.structure.nodes.length > 0)
@@ -24,14 +26,19 @@ function checkWrittenJoins(content: PatternContent): RuleViolation[] {
 /** Every piece belongs to the finished item, and is made as often as the assembly uses it. */
 export const piecesAreAttached: ContentRule = (content) => {
   if (!content.assembly) return checkWrittenJoins(content);
-  const looseRoots = buildPieces(content).shapedPieces.filter(({ parent, definition }, index) => index > 0 && !parent && !definition.separate);
+  const looseRoots = buildPieces(content).shapedPieces.filter(
+    ({ parent, definition }, index) => index > 0 && !parent && !definition.separate,
+  );
   const uses = listPieceUses(content);
   return [
     ...looseRoots.map(({ section }) => ({ sectionName: section.name, message: 'is never attached' })),
     ...content.sections.flatMap((section) => {
       const usedCount = getSum(uses.map(({ piece, count }) => (piece.section === section ? count : 0)));
       if (section.rows.length === 0 || usedCount === section.copyCount) return [];
-      return { sectionName: section.name, message: `is made ${section.copyCount} times, but the assembly uses ${usedCount}` };
+      return {
+        sectionName: section.name,
+        message: `is made ${section.copyCount} times, but the assembly uses ${usedCount}`,
+      };
     }),
   ];
 };

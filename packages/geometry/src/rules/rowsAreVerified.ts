@@ -22,6 +22,9 @@ export const rowsAreVerified: ContentRule = (content) => {
     .map((row) => ({
       sectionName: content.sections[row.sectionIndex]?.name,
       rowIndex: row.rowIndex,
-      message: 'fixes' in row ? describeIssue(row) : 'cannot be verified, because the number of stitches that it is worked into is unknown',
+      message:
+        'fixes' in row
+          ? describeIssue(row)
+          : 'cannot be verified, because the number of stitches that it is worked into is unknown',
     }));
 };

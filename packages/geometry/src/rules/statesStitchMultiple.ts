@@ -12,13 +12,26 @@ export const statesStitchMultiple: ContentRule = (content) => {
   const [piece] = buildPieces(content).shapedPieces;
   if (!piece || piece.isInRounds || piece.definition.motifs || piece.fabric.start !== 'line') return [];
   const { section, fabric } = piece;
-  const widths = [getItem(fabric.rows, 0), getLastItem(fabric.rows), getItem(fabric.rows, fabric.rows.length >> 1)].map(({ structure }) => structure.nodes.length);
+  const widths = [getItem(fabric.rows, 0), getLastItem(fabric.rows), getItem(fabric.rows, fabric.rows.length >> 1)].map(
+    ({ structure }) => structure.nodes.length,
+  );
   if (Math.max(...widths) > MAX_STRAIGHT_RATIO * Math.min(...widths)) return [];
-  if (!content.stitchMultiple) return [{ sectionName: section.name, message: 'is a flat rectangle, so the pattern must state its stitchMultiple' }];
+  if (!content.stitchMultiple)
+    return [
+      { sectionName: section.name, message: 'is a flat rectangle, so the pattern must state its stitchMultiple' },
+    ];
 
   const { multiple, offset } = content.stitchMultiple;
-  const openingText = section.steps.filter(({ afterRowId }) => afterRowId === null).map(({ text }) => text).join(' ');
+  const openingText = section.steps
+    .filter(({ afterRowId }) => afterRowId === null)
+    .map(({ text }) => text)
+    .join(' ');
   const chainCount = FOUNDATION_CHAIN.exec(openingText)?.[1];
   if (chainCount === undefined || (Number(chainCount) - offset) % multiple === 0) return [];
-  return [{ sectionName: section.name, message: `starts with ${chainCount} chains, which is not a multiple of ${multiple} plus ${offset}` }];
+  return [
+    {
+      sectionName: section.name,
+      message: `starts with ${chainCount} chains, which is not a multiple of ${multiple} plus ${offset}`,
+    },
+  ];
 };

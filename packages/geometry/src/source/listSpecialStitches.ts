@@ -3,13 +3,18 @@ import type { SpecialStitch } from '@crochet/pattern';
 import type { PatternSource } from './patternSource';
 
 const STANDARD_DEFINITIONS = {
-  Bobble: 'Work 5 dc in the same stitch, leaving the last loop of each on the hook, then yarn over and pull through all 6 loops. Push it to the right side.',
-  Popcorn: 'Work 5 dc in the same stitch, take the hook out, insert it in the first of them, catch the dropped loop and pull it through.',
+  Bobble:
+    'Work 5 dc in the same stitch, leaving the last loop of each on the hook, then yarn over and pull through all 6 loops. Push it to the right side.',
+  Popcorn:
+    'Work 5 dc in the same stitch, take the hook out, insert it in the first of them, catch the dropped loop and pull it through.',
   Puff: 'Yarn over and pull up a tall loop 4 times in the same stitch, then yarn over and pull through all 9 loops.',
-  Cluster: 'Work 3 dc in the same place, leaving the last loop of each on the hook, then yarn over and pull through all 4 loops.',
+  Cluster:
+    'Work 3 dc in the same place, leaving the last loop of each on the hook, then yarn over and pull through all 4 loops.',
   Picot: 'Ch 3, then sl st in the first of those chains. It does not count as a stitch.',
-  'Spike st': 'Insert the hook one row below the next stitch, pull up a loop to the height of the current row and finish as a sc.',
-  'Loop st': 'Wrap the yarn around your finger, pull both strands through the stitch, then yarn over and pull through all the loops on the hook.',
+  'Spike st':
+    'Insert the hook one row below the next stitch, pull up a loop to the height of the current row and finish as a sc.',
+  'Loop st':
+    'Wrap the yarn around your finger, pull both strands through the stitch, then yarn over and pull through all the loops on the hook.',
 };
 
 /** Returns the designer's definitions, and the standard one of each other special stitch that the rows name. */

@@ -34,7 +34,9 @@ export const patternSourceSchema = z
     yarn: z.strictObject({ weight: yarnWeightSchema, fiber: z.string().min(1) }),
     hookMm: z.number().positive(),
     /** Stitches and rows in 10 cm. */
-    gauge: z.strictObject({ stitch: z.enum(BASE_STITCH_IDS), stitches: z.number().positive(), rows: z.number().positive() }).optional(),
+    gauge: z
+      .strictObject({ stitch: z.enum(BASE_STITCH_IDS), stitches: z.number().positive(), rows: z.number().positive() })
+      .optional(),
     colors: z.record(z.string().regex(/^[A-H]$/), colorSchema),
     stitchMultiple: stitchMultipleSchema.optional(),
     notions: z.array(z.string()).default([]),
@@ -46,6 +48,9 @@ export const patternSourceSchema = z
     image: z.enum(['rendered', 'photo']).default('rendered'),
     ...assemblySchema.omit({ pieces: true }).shape,
   })
-  .refine(({ published, week }) => (published === undefined) !== (week === undefined), 'state either published or week');
+  .refine(
+    ({ published, week }) => (published === undefined) !== (week === undefined),
+    'state either published or week',
+  );
 
 export type PatternSource = z.infer<typeof patternSourceSchema>;

@@ -25,7 +25,9 @@ function placeBorderRound(round: TubeRound, baseLevel: number, edge: readonly Po
     const [before, after] = [getPathPoint(fraction - reach), getPathPoint(fraction + reach)];
     const [tangent, normal] = [getDirection(before, after), getOutwardNormal(before, after)];
     // On a cylinder, corner increases make whole sides lean. Along a polygon they stand upright.
-    const sideLean = getMean(createSequence(LEAN_WINDOW_SIZE, (at) => getCyclicItem(leans, index + at - (LEAN_WINDOW_SIZE >> 1))));
+    const sideLean = getMean(
+      createSequence(LEAN_WINDOW_SIZE, (at) => getCyclicItem(leans, index + at - (LEAN_WINDOW_SIZE >> 1))),
+    );
     const movePoint = (origin: Point, turns: number, rise: number): Point =>
       addScaled(addScaled(origin, tangent, -turns * path.length), normal, rise);
     const center = getPathPoint(fraction);

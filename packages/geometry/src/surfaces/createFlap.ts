@@ -15,7 +15,11 @@ export function createFlap({ surface, length }: Pick<Tube, 'surface' | 'length'>
   const archLength = Math.PI * archRadius;
 
   return ({ x: turn, y }) => {
-    const front = addVectors(surface({ x: turn, y: length - Math.max(0, y - archLength) }), forward, 1.3 * LAYER_SPACING);
+    const front = addVectors(
+      surface({ x: turn, y: length - Math.max(0, y - archLength) }),
+      forward,
+      1.3 * LAYER_SPACING,
+    );
     if (y >= archLength) return front;
     const angle = y / archRadius;
     const chord = mixVectors(surface({ x: 0.5 - turn, y: length }), front, (1 - Math.cos(angle)) / 2);

@@ -37,12 +37,14 @@ export function createPillow(sheet: Sheet, depthRatio: number): FlatForm {
   const halfDepth = (depthRatio * Math.min(width, height)) / 2;
   const cornerDistance = Math.max(...edgePoints.map((point) => getDistance(point, center)));
 
-  const createPanel = (side: number): Surface => (point) => {
-    // Filling draws the middle of each side inwards, and leaves the corners.
-    const scale = 1 - 0.35 * depthRatio * (1 - (getDistance(point, center) / cornerDistance) ** 2);
-    const bulge = halfDepth * Math.min(1.2, getClearance(point) / maxClearance) ** 0.8;
-    return [(point.x - center.x) * scale, (point.y - center.y) * scale, side * (0.25 + bulge)];
-  };
+  const createPanel =
+    (side: number): Surface =>
+    (point) => {
+      // Filling draws the middle of each side inwards, and leaves the corners.
+      const scale = 1 - 0.35 * depthRatio * (1 - (getDistance(point, center) / cornerDistance) ** 2);
+      const bulge = halfDepth * Math.min(1.2, getClearance(point) / maxClearance) ** 0.8;
+      return [(point.x - center.x) * scale, (point.y - center.y) * scale, side * (0.25 + bulge)];
+    };
   return toForm(sheet, createPanel(1), createPanel(-1));
 }
 
@@ -58,7 +60,12 @@ function createStrip(rounds: readonly TubeRound[]): Sheet {
     });
     return { ...round, stitches };
   });
-  const outline = [{ x: 0, y: 0 }, { x: width, y: 0 }, { x: width, y: length }, { x: 0, y: length }];
+  const outline = [
+    { x: 0, y: 0 },
+    { x: width, y: 0 },
+    { x: width, y: length },
+    { x: 0, y: length },
+  ];
   return { rows: rows.slice(1), listDrawnRows: () => rows, outline };
 }
 

@@ -13,7 +13,10 @@ const BAG_DEPTH = 0.18;
 
 function createCylinder(perimeter: number, length: number, options: TubeOptions): Tube {
   const ring = { radius: perimeter / FULL_TURN, spine: 0, squareness: 0, center: ZERO, isCrease: false };
-  return createTube([0, length].map((level) => ({ ...ring, level })), options);
+  return createTube(
+    [0, length].map((level) => ({ ...ring, level })),
+    options,
+  );
 }
 
 function toForm(tube: Tube, sheet: Sheet, surfaces: Surface[]): TubeForm {
@@ -26,7 +29,9 @@ export function createSeamedTube(sheet: Sheet, seam: AssemblyPiece['seam'], opti
   const { width, height, center } = getExtent(sheet.outline);
   if (seam === 'sides') {
     const tube = createCylinder(width, height, options);
-    return toForm(tube, sheet, [({ x, y }) => tube.surface({ x: (x - center.x) / width, y: y - center.y + height / 2 })]);
+    return toForm(tube, sheet, [
+      ({ x, y }) => tube.surface({ x: (x - center.x) / width, y: y - center.y + height / 2 }),
+    ]);
   }
   const tube = createCylinder(height, width, options);
   return toForm(tube, sheet, [({ x, y }) => tube.surface({ x: (center.y - y) / height, y: x - center.x + width / 2 })]);
@@ -36,8 +41,10 @@ export function createSeamedTube(sheet: Sheet, seam: AssemblyPiece['seam'], opti
 export function createPouch(sheet: Sheet, options: TubeOptions): TubeForm {
   const { width, height, center } = getExtent(sheet.outline);
   const tube = createCylinder(2 * width, height, { ...options, depth: options.depth ?? BAG_DEPTH, closeStart: 'seam' });
-  const createPanel = (centerTurn: number): Surface => ({ x, y }) =>
-    tube.surface({ x: centerTurn + (x - center.x) / (2 * width), y: y - center.y + height / 2 });
+  const createPanel =
+    (centerTurn: number): Surface =>
+    ({ x, y }) =>
+      tube.surface({ x: centerTurn + (x - center.x) / (2 * width), y: y - center.y + height / 2 });
   return toForm(tube, sheet, [createPanel(0), createPanel(0.5)]);
 }
 
@@ -45,13 +52,13 @@ export function createPouch(sheet: Sheet, options: TubeOptions): TubeForm {
 export function createFoldedBag(sheet: Sheet, flapRowCount: number, options: TubeOptions): TubeForm {
   const { width, height, center } = getExtent(sheet.outline);
   const startY = center.y - height / 2;
-  const lastBackRow = flapRowCount > 0 && sheet.rows.length > 0 && getClampedItem(sheet.rows, sheet.rows.length - flapRowCount - 1);
+  const lastBackRow =
+    flapRowCount > 0 && sheet.rows.length > 0 && getClampedItem(sheet.rows, sheet.rows.length - flapRowCount - 1);
   const bagHeight = (lastBackRow ? getMean(lastBackRow.stitches.map(({ top }) => top.y)) - startY : height) / 2;
   const tube = createCylinder(2 * width, bagHeight, {
     ...options,
     depth: options.depth ?? BAG_DEPTH,
     closeStart: 'seam',
-    
   });
   const flap = createFlap(tube);
   const surface: Surface = ({ x, y }) => {

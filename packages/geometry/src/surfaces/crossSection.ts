@@ -16,7 +16,11 @@ export function getPerimeter({ width, depth, cornerRadius }: CrossSection): numb
 /** See `Ring` for the parameters. */
 export function createCrossSection(radius: number, spine: number, squareness: number): CrossSection {
   const side = (FULL_TURN * radius * squareness) / 4;
-  return { width: side + Math.max(0, spine), depth: side + Math.max(0, -spine), cornerRadius: radius * (1 - squareness) };
+  return {
+    width: side + Math.max(0, spine),
+    depth: side + Math.max(0, -spine),
+    cornerRadius: radius * (1 - squareness),
+  };
 }
 
 /** Returns the thickness of an oval with `perimeter` whose thickness is `depthRatio` times its width. */

@@ -50,7 +50,8 @@ function traceCells(centers: readonly Point[], pitch: number, sideCount: number)
   const cornerDistance = pitch / 2 / Math.cos(Math.PI / sideCount);
   const getOffset = (halfSteps: number, distance: number): Point =>
     rotatePoint({ x: distance, y: 0 }, (-Math.PI * halfSteps) / sideCount);
-  const getKey = ({ x, y }: Point): string => `${Math.round((4 * x) / pitch) + 0},${Math.round((4 * y) / pitch + 0.01) + 0}`;
+  const getKey = ({ x, y }: Point): string =>
+    `${Math.round((4 * x) / pitch) + 0},${Math.round((4 * y) / pitch + 0.01) + 0}`;
   const centerKeys = new Set(centers.map(getKey));
   const sides = centers.flatMap((center) =>
     createSequence(sideCount, (index) => index)
@@ -76,7 +77,8 @@ export function joinMotifs(layout: MotifLayout, motifs: readonly Sheet[]): Sheet
   const pitch = getMean(aligned.map(({ outline }) => getExtent(outline).width)) + SEAM_WIDTH;
   const rowPitch = isHexagonal ? (pitch * Math.sqrt(3)) / 2 : pitch;
   // Blocking makes a motif in rows square, even when its rows and stitches do not quite agree.
-  const getHeightScale = ({ outline }: Sheet): number => (isHexagonal ? 1 : (pitch - SEAM_WIDTH) / getExtent(outline).height);
+  const getHeightScale = ({ outline }: Sheet): number =>
+    isHexagonal ? 1 : (pitch - SEAM_WIDTH) / getExtent(outline).height;
   const cells = listMotifCells(layout);
   const centers = cells.map(({ rowIndex, columnIndex }) => ({
     x: (columnIndex + (isHexagonal ? (rowIndex % 2) / 2 : 0)) * pitch,

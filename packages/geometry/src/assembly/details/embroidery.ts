@@ -26,7 +26,10 @@ function createSatin(size: number, createLine: (position: number) => Line): Line
 function createOval(size: number, height: number): Line[] {
   return createSatin(size, (position) => {
     const halfHeight = (height / 2) * Math.sqrt(1 - 0.8 * position ** 2);
-    return [[0.42 * position, halfHeight], [0.42 * position, -halfHeight]];
+    return [
+      [0.42 * position, halfHeight],
+      [0.42 * position, -halfHeight],
+    ];
   });
 }
 
@@ -39,13 +42,19 @@ function createArc(startX: number, endX: number, y: number, sag: number): Line {
 }
 
 function createNose(size: number): Line[] {
-  return createSatin(size, (position) => [[0.45 * position, 0.38 - 0.08 * position ** 2], [0.04 * position, -0.3]]);
+  return createSatin(size, (position) => [
+    [0.45 * position, 0.38 - 0.08 * position ** 2],
+    [0.04 * position, -0.3],
+  ]);
 }
 
 function createRays(count: number, startAngle: number): Line[] {
   return createSequence(count, (index) => {
     const angle = startAngle + (FULL_TURN * index) / count;
-    return [[0, 0], [0.5 * Math.sin(angle), 0.5 * Math.cos(angle)]];
+    return [
+      [0, 0],
+      [0.5 * Math.sin(angle), 0.5 * Math.cos(angle)],
+    ];
   });
 }
 
@@ -57,19 +66,80 @@ const SHAPES: Record<EmbroideryShape, { size: number; createLines: (size: number
   nose: { size: 2, createLines: createNose },
   noseAndMouth: {
     size: 2.2,
-    createLines: (size) => [...createNose(size), [[0, -0.15], [0, -0.65]], createArc(0, 0.55, -0.58, 0.26), createArc(0, -0.55, -0.58, 0.26)],
+    createLines: (size) => [
+      ...createNose(size),
+      [
+        [0, -0.15],
+        [0, -0.65],
+      ],
+      createArc(0, 0.55, -0.58, 0.26),
+      createArc(0, -0.55, -0.58, 0.26),
+    ],
   },
   smile: { size: 2.6, createLines: () => [createArc(-0.5, 0.5, 0.12, 0.42)] },
-  whiskers: { size: 3, createLines: () => [-1, 0, 1].map((slope) => [[-0.5, 0.1 * slope], [0.5, 0.32 * slope]]) },
-  eyebrow: { size: 1.6, createLines: () => [[[-0.5, 0.18], [0.5, -0.18]]] },
+  whiskers: {
+    size: 3,
+    createLines: () =>
+      [-1, 0, 1].map((slope) => [
+        [-0.5, 0.1 * slope],
+        [0.5, 0.32 * slope],
+      ]),
+  },
+  eyebrow: {
+    size: 1.6,
+    createLines: () => [
+      [
+        [-0.5, 0.18],
+        [0.5, -0.18],
+      ],
+    ],
+  },
   oval: { size: 2, createLines: (size) => createOval(size, 0.7) },
-  dash: { size: 2, createLines: () => [[[-0.5, 0], [0.5, 0]]] },
-  bar: { size: 1.2, createLines: () => [[[0, -0.5], [0, 0.5]]] },
-  toes: { size: 2, createLines: () => [-0.35, 0.35].map((x) => [[x, -0.5], [x, 0.5]]) },
+  dash: {
+    size: 2,
+    createLines: () => [
+      [
+        [-0.5, 0],
+        [0.5, 0],
+      ],
+    ],
+  },
+  bar: {
+    size: 1.2,
+    createLines: () => [
+      [
+        [0, -0.5],
+        [0, 0.5],
+      ],
+    ],
+  },
+  toes: {
+    size: 2,
+    createLines: () =>
+      [-0.35, 0.35].map((x) => [
+        [x, -0.5],
+        [x, 0.5],
+      ]),
+  },
   cross: { size: 2, createLines: () => createRays(4, Math.PI / 4) },
   star: { size: 3, createLines: () => createRays(6, 0) },
-  vee: { size: 1.4, createLines: () => [-0.5, 0.5].map((x) => [[0, -0.45], [x, 0.45]]) },
-  knot: { size: 0.7, createLines: () => [sampleFractions(12, (fraction) => [0.4 * fraction * Math.cos(12 * fraction), 0.4 * fraction * Math.sin(12 * fraction)])] },
+  vee: {
+    size: 1.4,
+    createLines: () =>
+      [-0.5, 0.5].map((x) => [
+        [0, -0.45],
+        [x, 0.45],
+      ]),
+  },
+  knot: {
+    size: 0.7,
+    createLines: () => [
+      sampleFractions(12, (fraction) => [
+        0.4 * fraction * Math.cos(12 * fraction),
+        0.4 * fraction * Math.sin(12 * fraction),
+      ]),
+    ],
+  },
 };
 
 export function getEmbroideryWidth(shape: EmbroideryShape, size: number | undefined): number {

@@ -39,4 +39,3 @@ export function warpOrnament(ornament: Ornament, warp: Warp): Ornament {
     normal: getUnitVector(center, warp(addVectors(ornament.center, ornament.normal, 0.1))),
   };
 }
-

@@ -35,10 +35,19 @@ export function createFrame(position: Vector, direction: Vector): Warp {
 }
 
 /** Winds yarn around the y axis of `frame`, centered on its origin. */
-export function createWraps(frame: Warp, [xRadius, zRadius]: readonly [number, number], turnCount: number, hex: string): Strand {
+export function createWraps(
+  frame: Warp,
+  [xRadius, zRadius]: readonly [number, number],
+  turnCount: number,
+  hex: string,
+): Strand {
   const points = sampleFractions(10 * turnCount, (fraction) => {
     const angle = FULL_TURN * turnCount * fraction;
-    return frame([xRadius * Math.cos(angle), 1.9 * YARN_RADIUS * turnCount * (fraction - 0.5), zRadius * Math.sin(angle)]);
+    return frame([
+      xRadius * Math.cos(angle),
+      1.9 * YARN_RADIUS * turnCount * (fraction - 0.5),
+      zRadius * Math.sin(angle),
+    ]);
   });
   return createStrand(points, hex);
 }
@@ -53,7 +62,14 @@ export function createTassel({ frame, length, hex, seed }: Trim): Strand[] {
   const strands = createSequence(TASSEL_STRAND_COUNT, (index) => {
     const spread = Math.sqrt((index + 1) / TASSEL_STRAND_COUNT);
     const tipY = length * (1 + 0.04 * getJitter(seed + index));
-    const profile = [[0, 0], [0.85, 0.25 * neckY], [1, 0.6 * neckY], [0.62, neckY], [1.15, interpolate(neckY, tipY, 0.35)], [1.7, tipY]] as const;
+    const profile = [
+      [0, 0],
+      [0.85, 0.25 * neckY],
+      [1, 0.6 * neckY],
+      [0.62, neckY],
+      [1.15, interpolate(neckY, tipY, 0.35)],
+      [1.7, tipY],
+    ] as const;
     const points = profile.map(([radius, y]) => {
       const angle = index * GOLDEN_ANGLE + 0.3 * (y / length) * getJitter(seed - index);
       return frame([radius * spread * headRadius * Math.cos(angle), y, radius * spread * headRadius * Math.sin(angle)]);
@@ -71,7 +87,11 @@ export function createTuft({ frame, length, hex, seed }: Trim): Strand[] {
     const strandLength = length * (0.92 + 0.1 * getJitter(seed + index));
     const points = sampleFractions(3, (fraction) => {
       const radius = 0.2 + spread * strandLength * fraction ** 1.6;
-      return frame([radius * Math.cos(angle), strandLength * fraction * (1 - 0.3 * spread * fraction), radius * Math.sin(angle)]);
+      return frame([
+        radius * Math.cos(angle),
+        strandLength * fraction * (1 - 0.3 * spread * fraction),
+        radius * Math.sin(angle),
+      ]);
     });
     return createStrand(points, hex);
   });
@@ -84,7 +104,9 @@ export function createFringeBundle({ frame, length, hex, seed }: Trim): Strand[]
     const sway = 0.05 * length * getJitter(seed) + 0.035 * length * getJitter(seed + index + 1);
     const points = sampleFractions(5, (fraction) =>
       frame([
-        position * (0.5 + 1.7 * getSmoothStep(0, 0.7, fraction)) + sway * fraction ** 2 + 0.12 * getJitter(seed + index + fraction),
+        position * (0.5 + 1.7 * getSmoothStep(0, 0.7, fraction)) +
+          sway * fraction ** 2 +
+          0.12 * getJitter(seed + index + fraction),
         length * fraction * (1 + 0.04 * getJitter(seed - index)),
         0.3 * (index % 2),
       ]),

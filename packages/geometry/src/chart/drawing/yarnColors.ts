@@ -43,9 +43,7 @@ export function listYarnColors(chart: Chart, patternColors: readonly YarnColor[]
     nodes.forEach(({ colorKey }) => colorKeys.add(colorKey));
   }
   if (colorKeys.size < 2) return [];
-  return [...colorKeys]
-    .filter((key) => key !== null)
-    .map((key, index) => resolveYarnColor(key, index, patternColors));
+  return [...colorKeys].filter((key) => key !== null).map((key, index) => resolveYarnColor(key, index, patternColors));
 }
 
 export function getYarnTints(yarnColors: readonly YarnColor[]): Map<string, string> {
