@@ -114,6 +114,7 @@ pieces:
     bend: { degrees: 44, toward: left }
   - name: Twig
     rows: |
+      Stuff the twig very firmly as you go, so that it stays straight.
       Rnd 1: With E, 5 sc in a magic ring (5)
       Rnd 2: inc x 5 (10)
       Rnd 3: sc in back loop only of each st around (10)

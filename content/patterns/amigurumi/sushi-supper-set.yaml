@@ -69,7 +69,8 @@ pieces:
       Rnd 16: With B, sc in each st around (15)
       Rnd 17: [sc 3, dec] x 3 (12)
       Rnd 18: dec x 6 (6)
-    attach: { to: Rice, at: start, by: side, sink: -0.2, note: Lay it lengthways over the rice. }
+    attach:
+      { to: Rice, at: start, by: side, sink: -0.2, note: Lay it lengthways so that its ends curve down over the rice. }
     shape: flattened
     direction: right
     facing: up

@@ -72,6 +72,12 @@ describe('seams', () => {
     );
   });
 
+  it('leaves the top of a pocket open', () => {
+    expect(getStep('Front pocket', BACK, { rows: writeRectangle(4, 4), attach: { by: 'face' } })).toContain(
+      'along its sides and bottom, leaving the top open.',
+    );
+  });
+
   it('sews a lid to a whole round', () => {
     const lid = createPiece('Soil', { round: 9 }, { rows: DISC, shape: 'firm', attach: { to: 'Pot' } });
     const pattern = createPattern({ pieces: [{ name: 'Pot', rows: CUP, shape: 'firm' }, lid] });

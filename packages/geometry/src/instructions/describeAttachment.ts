@@ -13,6 +13,7 @@ import { formatCount, getPieceNoun, joinClauses, joinWords } from './wording';
 
 /** A smaller `cup` needs no shaping by hand. */
 const MIN_MENTIONED_CUP = 0.4;
+const POCKET_NAME = /\bpocket$/i;
 
 function describeHeading(piece: ShapedPiece): string | undefined {
   const { direction } = piece.definition;
@@ -38,6 +39,11 @@ function describeJoinedPart({ join, form, shape, closeEnd, fabric }: ShapedPiece
 function describeSeam(piece: ShapedPiece): string {
   if (piece.join === 'side') return 'firmly where the two pieces touch';
   return `${piece.shape === 'flattened' ? 'through both layers of' : 'by'} ${describeJoinedPart(piece)}`;
+}
+
+function describeAppliqueSeam({ definition, shape }: ShapedPiece): string {
+  if (POCKET_NAME.test(definition.name)) return 'along its sides and bottom, leaving the top open';
+  return `around the ${shape === 'rolled' ? 'base' : 'edge'}`;
 }
 
 function describeSewing(piece: ShapedPiece, pronoun: string): string {
@@ -73,7 +79,7 @@ export function closesParent({ definition, form }: ShapedPiece, parent: ShapedPi
 
 /** Returns the instruction that sews `piece` to `parent`. */
 export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, content: PatternContent): string {
-  const { definition, join, shape } = piece;
+  const { definition, join } = piece;
   const [count, parentCount] = [countCopiesPerParent(piece), countInstances(parent, content)];
   const pieces = `${parentCount > 1 ? formatCount(count) : 'the'} ${getPieceNoun(definition, count)}`;
   const pronoun = count * parentCount > 1 ? 'each' : 'it';
@@ -87,10 +93,11 @@ export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, cont
     return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
   }
   if (join === 'face') {
-    return `Lay ${pieces} ${describePosition({ pose })}. Sew ${pronoun} in place around the ${shape === 'rolled' ? 'base' : 'edge'}.`;
+    return `Lay ${pieces} ${describePosition({ pose })}. Sew ${pronoun} in place ${describeAppliqueSeam(piece)}.`;
   }
   if (join === 'ends') {
-    return `Pin ${count > 1 ? pieces : `the two ends of ${pieces}`} ${describePosition({ isStrap: true })}. Check that nothing is twisted, then sew the ends on firmly.`;
+    const positionNamesEnds = listLocations(definition.attach?.at).some(({ apart }) => apart);
+    return `Pin ${count > 1 || positionNamesEnds ? pieces : `the two ends of ${pieces}`} ${describePosition({ isStrap: true })}. Check that nothing is twisted, then sew the ends on firmly.`;
   }
   if (encirclesParent(piece, parent)) {
     return `Centre ${pieces} ${describePosition({})}, and sew ${pronoun} on all the way round.`;
