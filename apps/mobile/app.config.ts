@@ -5,14 +5,26 @@ const {
   APPLICATION_ID = 'com.example.crochet',
   ADMOB_ANDROID_APP_ID = 'ca-app-pub-3940256099942544~3347511713',
   ADMOB_IOS_APP_ID = 'ca-app-pub-3940256099942544~1458002511',
-  EXPO_PUBLIC_API_URL,
+  EAS_PROJECT_ID,
+  EXPO_PUBLIC_API_URL = '',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  NODE_ENV,
   SENTRY_ORG,
   SENTRY_PROJECT,
 } = process.env as Partial<Record<string, string>>;
 
+/** Both platforms block cleartext HTTP in a release build. */
+const RELEASE_API_URL = /^https:\/\/\S*[^\s/]$/;
+
+// Expo sets NODE_ENV to `production` and loads this file whenever it bundles a release.
+if (NODE_ENV === 'production' && !RELEASE_API_URL.test(EXPO_PUBLIC_API_URL)) {
+  throw new Error(
+    `A release build needs EXPO_PUBLIC_API_URL: the server's https:// URL without a trailing slash, received "${EXPO_PUBLIC_API_URL}". See docs/releasing.md.`,
+  );
+}
+
 /** A mailed sign-in link opens the app directly only from an HTTPS host. */
-const SIGN_IN_LINK_HOSTS = EXPO_PUBLIC_API_URL?.startsWith('https://') ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
+const SIGN_IN_LINK_HOSTS = EXPO_PUBLIC_API_URL.startsWith('https://') ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
 
 /** Google returns to the iOS app through a scheme that is the reversed client id. */
 const GOOGLE_URL_SCHEME = EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
@@ -46,10 +58,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
     associatedDomains: SIGN_IN_LINK_HOSTS.map((host) => `applinks:${host}`),
   },
   android: {
@@ -82,7 +96,9 @@ const config: ExpoConfig = {
         photosPermission: PERMISSION_TEXTS.photos,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's rules would leave every project out of Android's backup and of a transfer to a new phone.
+    // A restored token cannot be decrypted there, and SecureStore discards it.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-speech-recognition',
       {

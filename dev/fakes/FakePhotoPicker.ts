@@ -1,4 +1,4 @@
-import type { PhotoPicker } from '@crochet/mobile/src/services/PhotoPicker';
+import type { PhotoPicker, PickedPhoto } from '@crochet/mobile/src/services/PhotoPicker';
 
 import type { FakeFileSystem } from './FakeFileSystem';
 
@@ -10,17 +10,20 @@ export class FakePhotoPicker implements PhotoPicker {
   isCameraDenied = false;
   /** The content of the photos that the user picks. An empty list cancels. */
   photos: Uint8Array[] = [Uint8Array.from(atob(SAMPLE_JPEG_BASE64), (character) => character.charCodeAt(0))];
+  captureTime: number | undefined;
   readonly openedSources: string[] = [];
 
   constructor(private readonly files: FakeFileSystem) {}
 
-  takePhoto = (): Promise<string[] | 'unavailable'> =>
+  takePhoto = (): Promise<PickedPhoto[] | 'unavailable'> =>
     Promise.resolve(this.isCameraDenied ? 'unavailable' : this.openSource('camera', 1));
 
-  choosePhotos = (maxCount: number): Promise<string[]> => Promise.resolve(this.openSource('library', maxCount));
+  choosePhotos = (maxCount: number): Promise<PickedPhoto[]> => Promise.resolve(this.openSource('library', maxCount));
 
-  private openSource(source: string, maxCount: number): string[] {
+  private openSource(source: string, maxCount: number): PickedPhoto[] {
     this.openedSources.push(source);
-    return this.photos.slice(0, maxCount).map((content) => this.files.createTemporaryFile(content));
+    return this.photos
+      .slice(0, maxCount)
+      .map((content) => ({ path: this.files.createTemporaryFile(content), captureTime: this.captureTime }));
   }
 }

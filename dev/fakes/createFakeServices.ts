@@ -49,6 +49,7 @@ export function createFakeServices(): Services {
     pdfViewer: new FakePdfViewer(),
     photoPicker: new FakePhotoPicker(files),
     printer: new FakePrinter(files),
+    regionCode: null,
     secureStorage: new FakeStorageFactory().openStorage('secure'),
     shareSheet: new FakeShareSheet(files),
     speechRecognizer: new FakeSpeechRecognizer(),

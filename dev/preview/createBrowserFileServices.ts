@@ -31,7 +31,7 @@ export function createBrowserFileServices(files: BrowserFileSystem): FileService
     documentPicker: { pickDocument: async (mimeType) => (await pickFiles(mimeType, 1))[0] ?? null },
     photoPicker: {
       takePhoto: () => Promise.resolve('unavailable'),
-      choosePhotos: async (maxCount) => (await pickFiles('image/*', maxCount)).map(({ path }) => path),
+      choosePhotos: (maxCount) => pickFiles('image/*', maxCount),
     },
     printer: {
       createPdf: new FakePrinter(files).createPdf,

@@ -4,6 +4,14 @@ import { delimiter, join } from 'node:path';
 export const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 export const APP_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile');
 
+const TOOL_ENVIRONMENT = {
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // A release bundle needs a value. The checks never run the bundle, so nothing requests it.
+  EXPO_PUBLIC_API_URL: 'https://crochet.invalid',
+};
+
 /** Runs a program from node_modules/.bin or PATH and returns its stdout. Throws if it exits with a non-zero code. */
 export function runTool(
   [program, ...programArguments]: [string, ...string[]],
@@ -12,7 +20,7 @@ export function runTool(
   const searchPath = [join(ROOT_DIRECTORY, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   return execFileSync(program, programArguments, {
     cwd: workingDirectory,
-    env: { ...process.env, PATH: searchPath, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...TOOL_ENVIRONMENT, PATH: searchPath },
     stdio: ['ignore', 'pipe', 'inherit'],
     encoding: 'utf8',
     maxBuffer: Infinity,

@@ -65,6 +65,8 @@ async function createHttpServer(settings: Settings): Promise<Server> {
   closeIdleConnectionsAtShutdown(server);
   server.addHook('onRequest', (_request, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
+    // A phone's HTTP cache would keep the user's data on disk after sign-out. Public files set their own value.
+    reply.header('cache-control', 'no-store');
     done();
   });
   await server.register(multipart);

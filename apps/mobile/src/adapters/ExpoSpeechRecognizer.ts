@@ -1,11 +1,21 @@
 import { PermissionStatus } from 'expo';
 import { getLocales } from 'expo-localization';
-import { type ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import {
+  type ExpoSpeechRecognitionErrorCode,
+  ExpoSpeechRecognitionModule,
+  type SetCategoryOptions,
+} from 'expo-speech-recognition';
 
 import type { ListenOptions, SpeechRecognizer } from '../services/SpeechRecognizer';
 
 /** These only announce the `end` event. */
 const HARMLESS_ERROR_CODES: ExpoSpeechRecognitionErrorCode[] = ['aborted', 'no-speech', 'speech-timeout'];
+/** The default mode, `measurement`, would make the spoken instructions very quiet. */
+const IOS_AUDIO_CATEGORY: SetCategoryOptions = {
+  category: 'playAndRecord',
+  categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+  mode: 'default',
+};
 
 export class ExpoSpeechRecognizer implements SpeechRecognizer {
   /** Set by `checkAvailability`. */
@@ -26,6 +36,10 @@ export class ExpoSpeechRecognizer implements SpeechRecognizer {
   /** On-device recognition needs only the microphone, not iOS's permission for server-based recognition. */
   async requestPermission(): Promise<boolean> {
     const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
+    if (granted) {
+      // The first instruction is spoken before listening starts, and the silent switch mutes iOS's default category.
+      ExpoSpeechRecognitionModule.setCategoryIOS(IOS_AUDIO_CATEGORY);
+    }
     return granted;
   }
 
@@ -52,12 +66,7 @@ export class ExpoSpeechRecognizer implements SpeechRecognizer {
       maxAlternatives: 1,
       contextualStrings: expectedPhrases,
       iosTaskHint: 'confirmation',
-      // The default mode, `measurement`, would make the spoken instructions very quiet.
-      iosCategory: {
-        category: 'playAndRecord',
-        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
-        mode: 'default',
-      },
+      iosCategory: IOS_AUDIO_CATEGORY,
     });
     return () => {
       subscriptions.forEach((subscription) => subscription.remove());

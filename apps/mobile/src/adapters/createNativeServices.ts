@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 
 import { bundledCatalog } from '../../catalog';
 import type { Services } from '../services/Services';
@@ -50,6 +51,7 @@ export function createNativeServices(): Services {
     pdfViewer: nativePdfViewer,
     photoPicker: nativePhotoPicker,
     printer: expoPrinter,
+    regionCode: getLocales()[0].regionCode,
     secureStorage: expoSecureStorage,
     shareSheet: expoShareSheet,
     speechRecognizer: new ExpoSpeechRecognizer(),

@@ -1,19 +1,23 @@
-import { File } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { type ImagePickerResponse, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
-import { MAX_PHOTO_SIDE_PIXELS, type PhotoPicker } from '../services/PhotoPicker';
-import { moveToTemporaryDirectory } from './expoFileSystem';
+import { MAX_PHOTO_SIDE_PIXELS, type PhotoPicker, type PickedPhoto } from '../services/PhotoPicker';
+import { expoFileSystem, moveToTemporaryDirectory } from './expoFileSystem';
+import { findCaptureTime, JPEG_HEADER_BYTES } from './findCaptureTime';
 
 const JPEG_QUALITY = 0.85;
-const PICKER_OPTIONS = {
+const CAMERA_OPTIONS = {
   mediaType: 'photo',
   maxWidth: MAX_PHOTO_SIDE_PIXELS,
   maxHeight: MAX_PHOTO_SIDE_PIXELS,
 } as const;
+/** Resizing in the picker would drop the EXIF data, and on iOS `includeExtra` needs access to the whole library. */
+const LIBRARY_OPTIONS = { mediaType: 'photo', assetRepresentationMode: 'compatible' } as const;
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
-/** The picker can return HEIC, PNG or GIF, and returns the original size when it cannot resize. */
+/** Returns the path of a JPEG of at most MAX_PHOTO_SIDE_PIXELS a side, with no metadata. */
 async function convertToJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   try {
@@ -26,20 +30,41 @@ async function convertToJpeg(uri: string): Promise<string> {
     return moveToTemporaryDirectory(jpeg.uri);
   } finally {
     context.release();
-    new File(uri).delete();
   }
 }
 
-async function convertResponse({ assets = [], errorCode, errorMessage }: ImagePickerResponse): Promise<string[]> {
+async function convertAsset(uri: string): Promise<PickedPhoto> {
+  const originalPath = moveToTemporaryDirectory(uri);
+  try {
+    const headerBytes = Math.min(JPEG_HEADER_BYTES, expoFileSystem.getByteCount(originalPath));
+    const captureTime = findCaptureTime(expoFileSystem.readBytes(originalPath, 0, headerBytes));
+    return { path: await convertToJpeg(expoFileSystem.getUri(originalPath)), captureTime };
+  } finally {
+    expoFileSystem.deleteFile(originalPath);
+  }
+}
+
+/** On Android the picker leaves a second copy of each original, with its location, and does not return its URI. */
+function deleteCachedOriginals(): void {
+  for (const entry of Paths.cache.list().filter(({ name }) => name.startsWith(PICKER_FILE_PREFIX))) {
+    entry.delete();
+  }
+}
+
+async function convertResponse({ assets = [], errorCode, errorMessage }: ImagePickerResponse): Promise<PickedPhoto[]> {
   if (errorCode !== undefined) {
     throw new Error(`The image picker failed with ${errorCode}: ${errorMessage ?? 'no message'}`);
   }
-  const paths: string[] = [];
-  // Sequential, so that only one decoded image is in memory.
-  for (const uri of assets.flatMap((asset) => asset.uri ?? [])) {
-    paths.push(await convertToJpeg(uri));
+  try {
+    const photos: PickedPhoto[] = [];
+    // Sequential, so that only one decoded image is in memory.
+    for (const uri of assets.flatMap((asset) => asset.uri ?? [])) {
+      photos.push(await convertAsset(uri));
+    }
+    return photos;
+  } finally {
+    deleteCachedOriginals();
   }
-  return paths;
 }
 
 export const nativePhotoPicker: PhotoPicker = {
@@ -49,9 +74,9 @@ export const nativePhotoPicker: PhotoPicker = {
     if (!granted) {
       return 'unavailable';
     }
-    const response = await launchCamera(PICKER_OPTIONS);
+    const response = await launchCamera(CAMERA_OPTIONS);
     return response.errorCode === 'camera_unavailable' ? 'unavailable' : convertResponse(response);
   },
   choosePhotos: async (maxCount) =>
-    convertResponse(await launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount })),
+    convertResponse(await launchImageLibrary({ ...LIBRARY_OPTIONS, selectionLimit: maxCount })),
 };

@@ -1,4 +1,4 @@
-import { getHealthEndpoint, getMediaEndpoint } from '@crochet/contracts';
+import { createNonceEndpoint, getHealthEndpoint, getMediaEndpoint } from '@crochet/contracts';
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { expect, it, vi } from 'vitest';
 
@@ -25,6 +25,14 @@ it('encodes a path parameter', async () => {
   await api.downloadFile(getMediaEndpoint, { params: { key: '../a b' } });
 
   expect(fetch.mock.calls[0][0]).toBe('https://crochet.example/media/..%2Fa%20b');
+});
+
+it('sends a POST without input as JSON', async () => {
+  const { api, fetch } = createClient(async () => Response.json({ nonce: 'nonce' }));
+
+  await api.request(createNonceEndpoint);
+
+  expect(fetch.mock.calls[0][1].headers.get('content-type')).toBe('application/json');
 });
 
 it.each([

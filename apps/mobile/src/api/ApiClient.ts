@@ -113,11 +113,13 @@ export class ApiClient {
     const path = url.replace(PATH_PARAMETER, (_match, name: string) => encodeURIComponent(params[name] ?? ''));
     const formData = filePath === undefined ? undefined : this.createFormData(filePath);
     const defaultTimeoutMs = formData ? FILE_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+    // iOS can label a POST that has no Content-Type as a form, which the server rejects.
+    const defaultBody = method === 'POST' ? {} : undefined;
     return this.runWithTimeout(timeoutMs ?? defaultTimeoutMs, signal, (requestSignal) =>
       this.fetch.raw(path, {
         method,
         query: querystring,
-        body: formData ?? body,
+        body: formData ?? body ?? defaultBody,
         headers: accessToken === null ? headers : { ...headers, authorization: `Bearer ${accessToken}` },
         responseType,
         signal: requestSignal,

@@ -22,6 +22,8 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const RootStack = createNativeStackNavigator({
   screenOptions: ({ theme }) => ({
+    // From iOS 26 a swipe anywhere would go back, also on a scrub bar or the counting target.
+    fullScreenGestureEnabled: false,
     headerBackButtonDisplayMode: 'minimal',
     headerShadowVisible: false,
     headerTintColor: theme.colors.text,

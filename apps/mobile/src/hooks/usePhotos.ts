@@ -18,22 +18,28 @@ interface StoredPhotoState {
   uploadState: UploadState;
 }
 
+interface AddedPhoto {
+  storageKey: string;
+  takenAt: string;
+}
+
 /**
- * Returns a function that lets the user pick a photo, stores it and queues its upload. It resolves to the photo's
- * storage key, or to `null` if the user cancels or has been shown an error.
+ * Returns a function that lets the user pick a photo and stores it. The photo is uploaded once a record refers to it.
+ * The function resolves to `null` if the user cancels or has been shown an error.
  */
-export function useAddPhoto(): (source: PhotoSource) => Promise<string | null> {
-  const { photoPicker, createId, toasts } = useServices();
+export function useAddPhoto(): (source: PhotoSource) => Promise<AddedPhoto | null> {
+  const { photoPicker, clock, createId, toasts } = useServices();
   const { photoStore } = useStores();
   return async (source) => {
     try {
-      const [path] = await pickPhotos(photoPicker, source);
-      if (path === undefined) {
+      const [photo] = await pickPhotos(photoPicker, source);
+      if (!photo) {
         return null;
       }
       const storageKey = createId();
-      photoStore.addPhoto(storageKey, path);
-      return storageKey;
+      photoStore.addPhoto(storageKey, photo.path, 'draft');
+      const takenTime = Math.min(photo.captureTime ?? Infinity, clock.getTime());
+      return { storageKey, takenAt: new Date(takenTime).toISOString() };
     } catch {
       toasts.showError('That photo could not be added');
       return null;

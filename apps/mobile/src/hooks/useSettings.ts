@@ -1,12 +1,14 @@
-import { DEFAULT_SETTINGS, deriveRecordId, type Settings } from '@crochet/contracts';
+import { deriveRecordId, getRegionalSettings, type Settings } from '@crochet/contracts';
 
 import { useRecord } from './useRecords';
+import { useServices } from './useServices';
 import { useStores } from './useStores';
 
 const SETTINGS_ID = deriveRecordId('settings');
 
 export function useSettings(): Settings {
-  return useRecord('settings', SETTINGS_ID)?.data ?? DEFAULT_SETTINGS;
+  const { regionCode } = useServices();
+  return useRecord('settings', SETTINGS_ID)?.data ?? getRegionalSettings(regionCode);
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

@@ -47,6 +47,8 @@ export interface Services {
   pdfViewer: PdfViewer;
   photoPicker: PhotoPicker;
   printer: Printer;
+  /** The ISO 3166-1 code of the region that the device is set to, such as `GB`. */
+  regionCode: string | null;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;

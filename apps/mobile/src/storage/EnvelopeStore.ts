@@ -1,15 +1,10 @@
+import { findDefinition, getParentId } from '@crochet/contracts';
+
 import { Emitter } from '../services/Emitter';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { listStoredKinds, RecordIndex } from './RecordIndex';
 import { StorageError, type StorageErrorHandler } from './StorageError';
-import {
-  findDefinition,
-  getParentId,
-  hasLaterSchemaVersion,
-  isUnsent,
-  type StoredEnvelope,
-  storedEnvelopeSchema,
-} from './storedRecord';
+import { hasLaterSchemaVersion, isUnsent, type StoredEnvelope, storedEnvelopeSchema } from './storedRecord';
 
 const MARKER_PREFIX = 'unsent/';
 

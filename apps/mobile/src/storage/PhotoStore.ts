@@ -3,8 +3,11 @@ import type { FileSystem } from '../services/FileSystem';
 
 const EXTENSION = '.jpg';
 
-/** `unverified` photos may be on the server already: they come from a backup, or the server was restored from one. */
-const PHOTO_STATES = ['uploaded', 'pending', 'unverified'] as const;
+/**
+ * `unverified` photos may be on the server already: they come from a backup, or the server was restored from one.
+ * No record refers to a `draft` photo yet, so it is not uploaded.
+ */
+const PHOTO_STATES = ['uploaded', 'pending', 'unverified', 'draft'] as const;
 export type PhotoState = (typeof PHOTO_STATES)[number];
 
 /**
@@ -56,6 +59,13 @@ export class PhotoStore {
     if (previousState && previousState !== state) {
       this.files.moveFile(this.formatPath(storageKey, previousState), this.formatPath(storageKey, state));
       this.changes.emit();
+    }
+  }
+
+  /** Queues the upload of a `draft` photo, and leaves any other as it is. */
+  queueDraftPhoto(storageKey: string): void {
+    if (this.files.hasFile(this.formatPath(storageKey, 'draft'))) {
+      this.setState(storageKey, 'pending');
     }
   }
 

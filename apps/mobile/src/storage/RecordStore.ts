@@ -1,4 +1,5 @@
 import {
+  getParentId,
   getSchemaVersion,
   RECORD_DEFINITIONS,
   type RecordData,
@@ -9,13 +10,7 @@ import {
 import { type Clock, getTimestamp } from '../services/Clock';
 import { Emitter } from '../services/Emitter';
 import type { EnvelopeStore } from './EnvelopeStore';
-import {
-  getParentId,
-  isPastRestorePeriod,
-  parseStoredRecord,
-  type StoredEnvelope,
-  type StoredRecord,
-} from './storedRecord';
+import { isPastRestorePeriod, parseStoredRecord, type StoredEnvelope, type StoredRecord } from './storedRecord';
 
 interface RecordStoreDependencies {
   envelopeStore: EnvelopeStore;

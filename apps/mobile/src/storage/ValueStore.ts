@@ -11,6 +11,15 @@ export interface ValueKey<Value> {
   defaultValue: Value;
 }
 
+const DEFAULT_KEY_PREFIX = 'value/';
+
+/** Returns whether the JSON of any stored value, such as a draft, contains `text`. */
+export function hasValueContaining(storage: KeyValueStorage, text: string): boolean {
+  return storage
+    .getAllKeys()
+    .some((key) => key.startsWith(DEFAULT_KEY_PREFIX) && storage.getString(key)?.includes(text));
+}
+
 /** JSON values that stay on this device, such as drafts, caches and a form's last input. */
 export class ValueStore {
   private readonly valuesByName = new Map<string, unknown>();
@@ -19,7 +28,7 @@ export class ValueStore {
   constructor(
     private readonly storage: KeyValueStorage | SecureStorage,
     private readonly onError: StorageErrorHandler,
-    private readonly keyPrefix = 'value/',
+    private readonly keyPrefix = DEFAULT_KEY_PREFIX,
   ) {}
 
   readonly subscribe = this.changes.subscribe;

@@ -1,7 +1,7 @@
-import { deriveRecordId, type RecordEnvelope, type RecordKind } from '@crochet/contracts';
+import { deriveRecordId, getDataFields, type RecordEnvelope, type RecordKind } from '@crochet/contracts';
 
 import type { RecordContent } from './RecordStore';
-import { getDataFields, type RecordVersion } from './storedRecord';
+import type { RecordVersion } from './storedRecord';
 
 type Fields = Record<string, unknown>;
 

@@ -1,7 +1,7 @@
-import { RECORD_DEFINITIONS, type RecordEnvelope } from '@crochet/contracts';
+import { findDefinition, getParentId, getPhotoKey, RECORD_DEFINITIONS, type RecordEnvelope } from '@crochet/contracts';
 
 import type { EnvelopeStore } from './EnvelopeStore';
-import { findDefinition, getParentId, getPhotoKey, isPastRestorePeriod } from './storedRecord';
+import { isPastRestorePeriod } from './storedRecord';
 
 /** A record is expired once it, or its project, can no longer be restored. */
 export function isExpired(envelopeStore: EnvelopeStore, envelope: RecordEnvelope, time: number): boolean {

@@ -8,10 +8,10 @@ import type { StorageServices, Stores } from './openStores';
 export function moveDeviceOnlyData({ storage, files }: StorageServices, source: Stores, target: Stores): void {
   copyUnsentRecords(source, target);
   target.accountValueStore.addMissingValues(storage.openStorage(source.instanceId));
-  for (const storageKey of source.photoStore.listUnsentKeys()) {
+  for (const storageKey of source.photoStore.listKeys(['pending', 'unverified', 'draft'])) {
     const path = source.photoStore.getPath(storageKey);
     if (path !== undefined) {
-      target.photoStore.addPhoto(storageKey, path);
+      target.photoStore.addPhoto(storageKey, path, source.photoStore.getState(storageKey));
     }
   }
   for (const name of files.listFiles(source.documentDirectory)) {

@@ -1,3 +1,5 @@
+import { getPhotoKey } from '@crochet/contracts';
+
 import type { Services } from '../services/Services';
 import { EnvelopeStore } from './EnvelopeStore';
 import { PhotoStore } from './PhotoStore';
@@ -40,12 +42,16 @@ export function openStores(
   const { clock, createId, files } = services;
   const storage = services.storage.openStorage(instanceId);
   const envelopeStore = new EnvelopeStore(storage, onError);
+  const photoStore = new PhotoStore(files, instanceId);
+  envelopeStore.subscribe((envelopes) =>
+    envelopes.flatMap((envelope) => getPhotoKey(envelope) ?? []).forEach((key) => photoStore.queueDraftPhoto(key)),
+  );
   return {
     instanceId,
     deviceId,
     recordStore: new RecordStore({ envelopeStore, clock, createId, deviceId }),
     envelopeStore,
-    photoStore: new PhotoStore(files, instanceId),
+    photoStore,
     documentDirectory: `${instanceId}/documents`,
     accountValueStore: new ValueStore(storage, onError),
     syncValueStore: new ValueStore(storage, onError, 'sync/'),

@@ -1,19 +1,17 @@
 import {
+  findDefinition,
   getSchemaVersion,
   parseRecordData,
   RECORD_DEFINITIONS,
   type RecordData,
-  type RecordDefinition,
   type RecordEnvelope,
   recordEnvelopeSchema,
   type RecordKind,
+  RESTORE_PERIOD_DAYS,
 } from '@crochet/contracts';
 import { z } from 'zod';
 
-export const RESTORE_PERIOD_DAYS = 30;
 const MS_PER_DAY = 86_400_000;
-
-const DEFINITIONS_BY_KIND = new Map<string, RecordDefinition>(Object.entries(RECORD_DEFINITIONS));
 
 const recordVersionSchema = recordEnvelopeSchema.pick({ updatedAt: true, deviceId: true });
 export type RecordVersion = z.infer<typeof recordVersionSchema>;
@@ -49,11 +47,6 @@ export function toEnvelope({
   return envelope;
 }
 
-/** Returns `undefined` for a kind that a later release of the app added. */
-export function findDefinition(kind: string): RecordDefinition | undefined {
-  return DEFINITIONS_BY_KIND.get(kind);
-}
-
 export function hasLaterSchemaVersion({ kind, schemaVersion }: RecordEnvelope): boolean {
   const definition = findDefinition(kind);
   return definition !== undefined && schemaVersion > getSchemaVersion(definition);
@@ -68,23 +61,4 @@ export function parseStoredRecord<Kind extends RecordKind>(kind: Kind, envelope:
   const definition = RECORD_DEFINITIONS[kind];
   const data = parseRecordData(definition, envelope) as RecordData<Kind>;
   return { ...envelope, kind, schemaVersion: getSchemaVersion(definition), data };
-}
-
-/** Returns the fields of unvalidated data. */
-export function getDataFields({ data }: Pick<RecordEnvelope, 'data'>): Record<string, unknown> {
-  return typeof data === 'object' && data !== null ? (data as Record<string, unknown>) : {};
-}
-
-/** Returns an empty string for a top-level record and for an unknown kind. */
-export function getParentId(envelope: RecordEnvelope): string {
-  return readIdField(envelope, findDefinition(envelope.kind)?.parentField) ?? '';
-}
-
-export function getPhotoKey(envelope: RecordEnvelope): string | undefined {
-  return readIdField(envelope, findDefinition(envelope.kind)?.photoField);
-}
-
-function readIdField({ data }: RecordEnvelope, path: string | undefined): string | undefined {
-  const value = path?.split('.').reduce((parent, field) => getDataFields({ data: parent })[field], data);
-  return value === undefined ? undefined : recordEnvelopeSchema.shape.id.safeParse(value).data;
 }

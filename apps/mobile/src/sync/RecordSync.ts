@@ -1,9 +1,12 @@
 import {
+  getParentId,
   MAX_PUSH_RECORD_COUNT,
   MAX_RECORD_BYTES,
   pullRecordsEndpoint,
   pushRecordsEndpoint,
   type PushResult,
+  type RecordEnvelope,
+  SERVER_DEVICE_ID,
 } from '@crochet/contracts';
 import { z } from 'zod';
 
@@ -32,6 +35,7 @@ const SYNC_POSITION: ValueKey<SyncPosition> = {
 export class RecordSync {
   /** A rejected version stays queued, and is sent again after an edit or a restart. */
   private readonly rejectedById = new Map<string, StoredEnvelope>();
+  private readonly quotaRejections = new WeakSet<StoredEnvelope>();
   private position: SyncPosition;
 
   constructor(
@@ -45,6 +49,10 @@ export class RecordSync {
     return [...this.rejectedById.values()].filter(
       (rejected) => this.stores.envelopeStore.getEnvelope(rejected.kind, rejected.id) === rejected,
     );
+  }
+
+  isQuotaExceeded(): boolean {
+    return this.listRejectedRecords().some((rejected) => this.quotaRejections.has(rejected));
   }
 
   countSendableRecords(): number {
@@ -62,7 +70,10 @@ export class RecordSync {
     if (this.position.syncEpoch !== undefined && this.position.syncEpoch !== syncEpoch) {
       this.queueEverything();
     }
-    this.applyResults(records.map((record) => mergeRecord(envelopeStore.getEnvelope(record.kind, record.id), record)));
+    const serverTombstones = records.filter(({ deviceId }) => deviceId === SERVER_DEVICE_ID);
+    this.mergeRecords(records.filter(({ deviceId }) => deviceId !== SERVER_DEVICE_ID));
+    this.rewriteChildrenInUse(serverTombstones);
+    this.mergeRecords(serverTombstones);
     this.position = { cursor, syncEpoch };
     // After a restart, the records that could not be written must be pulled again.
     if (!envelopeStore.hasUnsavedWrites()) {
@@ -86,6 +97,25 @@ export class RecordSync {
       this.applyPushResults(batch, results);
       batch.forEach(({ id, localRevision }) => sentRevisionsById.set(id, localRevision));
     }
+  }
+
+  private mergeRecords(records: readonly RecordEnvelope[]): void {
+    const { envelopeStore } = this.stores;
+    this.applyResults(records.map((record) => mergeRecord(envelopeStore.getEnvelope(record.kind, record.id), record)));
+  }
+
+  /**
+   * The server deletes the children of a project that is past its restore period. If this device has restored or edited
+   * that project offline, each child gets a new version, which wins against the server's tombstone.
+   */
+  private rewriteChildrenInUse(serverTombstones: readonly RecordEnvelope[]): void {
+    const { envelopeStore, recordStore } = this.stores;
+    recordStore.writeContents(
+      serverTombstones
+        .flatMap(({ kind, id }) => envelopeStore.getEnvelope(kind, id) ?? [])
+        .filter(({ deletedAt }) => deletedAt === null)
+        .filter((child) => envelopeStore.getEnvelope('project', getParentId(child))?.deletedAt === null),
+    );
   }
 
   private takeBatch(sentRevisionsById: ReadonlyMap<string, number>): Map<string, StoredEnvelope> {
@@ -117,6 +147,9 @@ export class RecordSync {
       const sent = batch.get(result.id);
       if (!sent) {
         throw new Error(`Received a push result for ${result.id}, which was not sent`);
+      }
+      if (result.status === 'rejected' && result.code === 'record_quota_exceeded') {
+        this.quotaRejections.add(sent);
       }
       if (result.status === 'rejected' || result.record.kind !== sent.kind) {
         this.rejectedById.set(sent.id, sent);

@@ -23,6 +23,7 @@ export interface SyncStatus {
   unsentRecordCount: number;
   unsentPhotoCount: number;
   rejectedRecords: readonly StoredEnvelope[];
+  isQuotaExceeded: boolean;
   uploadErrors: readonly unknown[];
 }
 
@@ -38,7 +39,7 @@ export class SyncClient {
   private hasDeletedExpiredFiles = false;
 
   constructor(
-    private readonly services: Pick<Services, 'clock' | 'appLifecycle' | 'files'>,
+    private readonly services: Pick<Services, 'clock' | 'appLifecycle' | 'files' | 'storage'>,
     private readonly api: ApiClient,
     readonly stores: Stores,
   ) {
@@ -62,6 +63,7 @@ export class SyncClient {
       unsentRecordCount: this.stores.envelopeStore.countUnsent(),
       unsentPhotoCount: this.stores.photoStore.listUnsentKeys().length,
       rejectedRecords: this.recordSync.listRejectedRecords(),
+      isQuotaExceeded: this.recordSync.isQuotaExceeded(),
       uploadErrors: this.photoSync.listErrors(),
     });
 

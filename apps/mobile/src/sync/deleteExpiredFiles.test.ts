@@ -1,7 +1,8 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { addProgressPhoto } from '../storage/testing/builders';
+import { CHAT_DRAFT } from '../features/chat/chatThread';
+import { addProgressPhoto, PROJECT_ID } from '../storage/testing/builders';
 import { createProject } from '../testing/builders';
 import { openTestStores } from '../testing/openTestStores';
 import { deleteExpiredFiles } from './deleteExpiredFiles';
@@ -21,4 +22,44 @@ it.each([
 
   expect(stores.recordStore.listDeletedRecords('project')).toHaveLength(expectedCount);
   expect(stores.photoStore.listKeys()).toHaveLength(expectedCount);
+});
+
+describe('the photo of a draft', () => {
+  function addDraftPhoto() {
+    const services = createFakeServices();
+    const stores = openTestStores(services);
+    const storageKey = services.createId();
+    stores.photoStore.addPhoto(storageKey, services.files.createTemporaryFile(Uint8Array.of(1)), 'draft');
+    return { services, stores, storageKey };
+  }
+
+  it('stays on the device, unsent, while the draft refers to it', async () => {
+    const { services, stores, storageKey } = addDraftPhoto();
+    stores.accountValueStore.setValue(CHAT_DRAFT, { text: '', imageKey: storageKey });
+
+    await deleteExpiredFiles(services, stores);
+
+    expect(stores.photoStore.listKeys()).toEqual([storageKey]);
+    expect(stores.photoStore.listUnsentKeys()).toEqual([]);
+  });
+
+  it('is deleted once the draft is discarded', async () => {
+    const { services, stores } = addDraftPhoto();
+
+    await deleteExpiredFiles(services, stores);
+
+    expect(stores.photoStore.listKeys()).toEqual([]);
+  });
+
+  it('is queued for upload when a record refers to it', () => {
+    const { stores, storageKey } = addDraftPhoto();
+
+    stores.recordStore.createRecord('progressPhoto', {
+      projectId: PROJECT_ID,
+      storageKey,
+      takenAt: '2027-01-01T00:00:00.000Z',
+    });
+
+    expect(stores.photoStore.listUnsentKeys()).toEqual([storageKey]);
+  });
 });

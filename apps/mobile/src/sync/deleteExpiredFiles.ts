@@ -4,7 +4,7 @@ import type { Services } from '../services/Services';
 import { classifyPhotoKeys } from '../storage/expiredRecords';
 import { getPatternPdfPath, type Stores } from '../storage/openStores';
 import { isPastRestorePeriod } from '../storage/storedRecord';
-import type { ValueKey } from '../storage/ValueStore';
+import { hasValueContaining, type ValueKey } from '../storage/ValueStore';
 
 const DELETED_PHOTO_KEYS: ValueKey<string[]> = {
   name: 'deletedPhotoKeys',
@@ -12,9 +12,9 @@ const DELETED_PHOTO_KEYS: ValueKey<string[]> = {
   defaultValue: [],
 };
 
-/** Deletes the photos and PDFs of records that can no longer be restored. */
+/** Deletes the photos and PDFs of records that can no longer be restored, and the photos of discarded drafts. */
 export async function deleteExpiredFiles(
-  { files, clock }: Pick<Services, 'files' | 'clock'>,
+  { files, clock, storage }: Pick<Services, 'files' | 'clock' | 'storage'>,
   stores: Stores,
   deleteRemotePhoto?: (storageKey: string) => Promise<void>,
 ): Promise<void> {
@@ -24,7 +24,16 @@ export async function deleteExpiredFiles(
     .filter((pattern) => isPastRestorePeriod(pattern, clock.getTime()))
     .forEach(({ id }) => files.deleteFile(getPatternPdfPath(stores, id)));
 
-  const { expiredKeys } = classifyPhotoKeys(envelopeStore, clock.getTime());
+  const { usedKeys, expiredKeys } = classifyPhotoKeys(envelopeStore, clock.getTime());
+  for (const storageKey of photoStore.listKeys(['draft'])) {
+    if (usedKeys.includes(storageKey)) {
+      // The app was terminated between the record's write and the move of its photo.
+      photoStore.queueDraftPhoto(storageKey);
+    } else if (!hasValueContaining(storage.openStorage(stores.instanceId), storageKey)) {
+      photoStore.deletePhoto(storageKey);
+    }
+  }
+
   const deletedKeys = new Set(syncValueStore.getValue(DELETED_PHOTO_KEYS));
   for (const storageKey of expiredKeys.filter((key) => !deletedKeys.has(key))) {
     await deleteRemotePhoto?.(storageKey);

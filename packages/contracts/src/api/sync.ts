@@ -19,10 +19,10 @@ const pushResultSchema = z.discriminatedUnion('status', [
     record: recordEnvelopeSchema,
   }),
   z.object({
-    /** Sending the same version again gives the same result. */
+    /** Sending the same version again gives the same result, unless quota has been freed. */
     status: z.literal('rejected'),
     id: z.string(),
-    code: z.enum(['invalid_record', 'record_too_large']),
+    code: z.enum(['invalid_record', 'record_too_large', 'record_quota_exceeded']),
     message: z.string(),
   }),
 ]);

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-/** The fields that every record has. The server stores `data` without interpreting it. */
+export const RESTORE_PERIOD_DAYS = 30;
+/** The `deviceId` of the tombstones that the server writes for the children of a project past its restore period. */
+export const SERVER_DEVICE_ID = 'server';
+
+/** The fields that every record has. The server stores `data` without validating it. */
 export const recordEnvelopeSchema = z.object({
   id: z.uuid(),
   kind: z.string().regex(/^[a-zA-Z]{1,40}$/),
@@ -8,7 +12,7 @@ export const recordEnvelopeSchema = z.object({
   /** Strictly increases with each write to the record, even when the device's clock moves back. */
   updatedAt: z.iso.datetime(),
   deviceId: z.string().min(1).max(64),
-  /** Set on a tombstone, which keeps its `data` so that it can be restored. */
+  /** Set on a tombstone, which keeps its `data` for RESTORE_PERIOD_DAYS. */
   deletedAt: z.iso.datetime().nullable(),
   data: z.unknown(),
 });

@@ -6,5 +6,6 @@ export * from './kinds';
 export * from './palette';
 export * from './parseRecordData';
 export * from './project';
+export * from './recordFields';
 export * from './settings';
 export * from './tracking';

@@ -16,8 +16,16 @@ export function SignInLinkHandler(): ReactElement | null {
   const { links } = useServices();
   const { deviceValueStore } = useStores();
   const [code, setCode] = useState<string>();
+  const [linkCount, setLinkCount] = useState(0);
 
-  useEffect(() => links.subscribe((url) => setCode((current) => parseSignInCode(url) ?? current)), [links]);
+  useEffect(
+    () =>
+      links.subscribe((url) => {
+        setCode((current) => parseSignInCode(url) ?? current);
+        setLinkCount((count) => count + 1);
+      }),
+    [links],
+  );
 
   useEffect(() => {
     async function handleLaunchUrl(): Promise<void> {
@@ -36,5 +44,7 @@ export function SignInLinkHandler(): ReactElement | null {
     handleLaunchUrl().catch(() => undefined);
   }, [api, links, deviceValueStore]);
 
-  return code === undefined ? null : <SignInLinkSheet key={code} code={code} onClose={() => setCode(undefined)} />;
+  return code === undefined ? null : (
+    <SignInLinkSheet key={code} code={code} sheetKey={linkCount} onClose={() => setCode(undefined)} />
+  );
 }

@@ -15,11 +15,13 @@ import { useCompleteSignIn } from './useCompleteSignIn';
 
 interface SignInLinkSheetProps {
   code: string;
+  /** A new value presents the sheet again, since iOS drops one that is presented while another is open. */
+  sheetKey?: number;
   onClose: () => void;
 }
 
 /** Redeems `code`. It asks first unless this device requested the link, since local data moves into the account. */
-export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactElement {
+export function SignInLinkSheet({ code, sheetKey, onClose }: SignInLinkSheetProps): ReactElement {
   const api = useApi();
   const { status, user } = useAuthState();
   const completeSignIn = useCompleteSignIn();
@@ -46,7 +48,7 @@ export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactE
   const failedStep = [inspection, verification].find(({ isError }) => isError);
   if (failedStep) {
     return (
-      <Sheet title="That link did not work" onClose={onClose}>
+      <Sheet key={sheetKey} title="That link did not work" onClose={onClose}>
         <SignInError error={failedStep.error} />
         {isRetryableError(failedStep.error) ? (
           <Button label="Try again" onPress={() => failedStep.mutate()} />
@@ -59,13 +61,13 @@ export function SignInLinkSheet({ code, onClose }: SignInLinkSheetProps): ReactE
   const email = inspection.data?.email;
   if (email === undefined || isTrustedEmail(email) || !verification.isIdle) {
     return (
-      <Sheet title="Signing you in" onClose={onClose}>
+      <Sheet key={sheetKey} title="Signing you in" onClose={onClose}>
         <ActivityIndicator size="large" />
       </Sheet>
     );
   }
   return (
-    <Sheet title="Is this your address?" onClose={onClose}>
+    <Sheet key={sheetKey} title="Is this your address?" onClose={onClose}>
       <Text variant="bodyBold">{email}</Text>
       <Text>
         This sign-in link was not asked for on this device.{' '}

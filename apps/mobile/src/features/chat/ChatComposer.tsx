@@ -55,9 +55,9 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
   }
 
   async function attachPhoto(source: PhotoSource): Promise<void> {
-    const imageKey = await addPhoto(source);
-    if (imageKey !== null) {
-      editDraft({ imageKey });
+    const photo = await addPhoto(source);
+    if (photo) {
+      editDraft({ imageKey: photo.storageKey });
     }
   }
 

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -22,6 +23,8 @@ export const CounterCard = memo(function CounterCard({ counter }: { counter: Typ
   const { haptics } = useServices();
   const { recordStore } = useStores();
   const { label, value, step } = counter.data;
+  const valueLabel = `${label}: ${value}`;
+  useVoiceOverAnnouncement(valueLabel);
 
   function addToValue(amount: number): void {
     // The stored value, so that two taps within one frame count twice.
@@ -53,7 +56,7 @@ export const CounterCard = memo(function CounterCard({ counter }: { counter: Typ
           onPress={() => addToValue(-step)}
         />
         <Touchable
-          label={`${label}: ${value}`}
+          label={valueLabel}
           accessibilityHint="Edits this counter"
           aria-live="polite"
           onPress={() => setIsEditing(true)}

@@ -34,7 +34,7 @@ function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
     isAuxiliary: true,
     execute: async (ai, patternId: string) => {
       const imageKey = createId();
-      photoStore.addPhoto(imageKey, await ai.generateImage(patternId, pattern));
+      photoStore.addPhoto(imageKey, await ai.generateImage(patternId, pattern), 'draft');
       updateHistory((history) => setDraftImage(history, patternId, imageKey));
       // The user can save the pattern before its picture arrives.
       if (recordStore.getRecord('pattern', patternId)) {

@@ -10,14 +10,14 @@ export async function recognizePhotos(
   { photoPicker, textRecognizer, files }: Services,
   source: PhotoSource,
 ): Promise<string[]> {
-  const paths = await pickPhotos(photoPicker, source, MAX_PHOTO_COUNT);
+  const photos = await pickPhotos(photoPicker, source, MAX_PHOTO_COUNT);
   try {
     const texts: string[] = [];
-    for (const path of paths) {
+    for (const { path } of photos) {
       texts.push(arrangePhotoText(await textRecognizer.recognizeLines(files.getUri(path))));
     }
     return texts;
   } finally {
-    paths.forEach((path) => files.deleteFile(path));
+    photos.forEach(({ path }) => files.deleteFile(path));
   }
 }

@@ -44,7 +44,7 @@ export function ChannelSlider({ label, channel, hsl, onChange }: ChannelSliderPr
           <Rect width="100%" height={TRACK_HEIGHT} rx={TRACK_HEIGHT / 2} fill={`url(#channel-${channel})`} />
         </Svg>
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
           step={1}
           tapToSeek
           maximumValue={maximum}

@@ -6,9 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAddPhoto } from '../../hooks/usePhotos';
-import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { getTimestamp } from '../../services/Clock';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -24,16 +22,15 @@ import { formatPhotoDate, type ProgressPhoto, useProgressPhotos } from './usePro
 export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { projectId } = route.params;
   const navigation = useNavigation();
-  const { clock } = useServices();
   const { recordStore } = useStores();
   const addPhoto = useAddPhoto();
   const photos = useProgressPhotos(projectId);
   const [openPhoto, setOpenPhoto] = useState<ProgressPhoto | null>(null);
 
   async function addProgressPhoto(source: PhotoSource): Promise<void> {
-    const storageKey = await addPhoto(source);
-    if (storageKey !== null) {
-      recordStore.createRecord('progressPhoto', { projectId, storageKey, takenAt: getTimestamp(clock) });
+    const photo = await addPhoto(source);
+    if (photo) {
+      recordStore.createRecord('progressPhoto', { projectId, ...photo });
     }
   }
 

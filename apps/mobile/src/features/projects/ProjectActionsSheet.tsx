@@ -1,4 +1,4 @@
-import { MAX_PROJECT_NAME_LENGTH, type ProjectStatus, type TypedRecord } from '@crochet/contracts';
+import { MAX_PROJECT_NAME_LENGTH, type ProjectStatus, RESTORE_PERIOD_DAYS, type TypedRecord } from '@crochet/contracts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,7 +8,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { RESTORE_PERIOD_DAYS } from '../../storage/storedRecord';
 import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
 import { Sheet } from '../../ui/Sheet';

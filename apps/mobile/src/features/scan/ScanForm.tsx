@@ -25,7 +25,7 @@ export function ScanForm({ photoPath, onChangePhoto, request }: ScanFormProps): 
 
   function pickPhoto(source: PhotoSource): void {
     pickPhotos(photoPicker, source).then(
-      ([path]) => onChangePhoto(path),
+      ([photo]) => onChangePhoto(photo?.path),
       () => toasts.showError('That photo could not be opened'),
     );
   }

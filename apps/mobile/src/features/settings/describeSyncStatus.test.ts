@@ -35,6 +35,10 @@ it('names a rejected pattern', () => {
   expect(description).toContain('“Blanket”');
 });
 
+it('says that the account is full when the quota rejects a record', () => {
+  expect(describeStatus({ rejectedRecords: [{ data: {} }], isQuotaExceeded: true }).title).toBe('Your account is full');
+});
+
 it('gives the cause of a failed upload', () => {
   const { description } = describeStatus({ uploadErrors: [new ApiError('media_quota_exceeded', '')] });
 

@@ -1,7 +1,8 @@
+import { getDataFields } from '@crochet/contracts';
 import { formatCount } from '@crochet/pattern';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
-import { getDataFields, type StoredEnvelope } from '../../storage/storedRecord';
+import type { StoredEnvelope } from '../../storage/storedRecord';
 import type { SyncStatus } from '../../sync/SyncClient';
 
 export interface SyncDescription {
@@ -33,6 +34,13 @@ export function describeSyncStatus(status: SyncStatus): SyncDescription {
   if (uploadErrors.length > 0) {
     const title = `${formatCount(uploadErrors.length, 'photo')} could not be uploaded`;
     return { state: 'failed', title, description: getErrorMessage(uploadErrors.at(-1)) };
+  }
+  if (status.isQuotaExceeded) {
+    return {
+      state: 'rejected',
+      title: 'Your account is full',
+      description: `${queueText} Deleting projects or patterns frees their space after a month.`,
+    };
   }
   if (rejectedRecords.length > 0) {
     const title = `${formatCount(rejectedRecords.length, 'item')} only on this device`;

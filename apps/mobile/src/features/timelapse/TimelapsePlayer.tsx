@@ -72,7 +72,7 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
           onPress={togglePlayback}
         />
         <Slider
-          aria-label="Photo"
+          accessibilityLabel="Photo"
           step={1}
           maximumValue={lastIndex}
           value={photoIndex}

@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -20,6 +21,8 @@ interface RowCounterProps {
 export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): ReactElement {
   const noun = getRowNoun(cursor);
   const hasNextRow = cursor.workedRowIndex + 1 < getRowCount(cursor);
+  const rowLabel = formatRowLabel(cursor);
+  useVoiceOverAnnouncement(rowLabel);
   return (
     <HStack gap="xs">
       <IconButton
@@ -41,7 +44,7 @@ export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): 
           align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {formatRowLabel(cursor)}
+          {rowLabel}
         </Text>
       </VStack>
       <IconButton

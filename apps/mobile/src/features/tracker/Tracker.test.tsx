@@ -205,3 +205,21 @@ describe('hands-free mode', () => {
     expect(screen.queryByRole('button', { name: /hands-free/ })).toBeNull();
   });
 });
+
+it('dates a progress photo from the library when it was taken', async () => {
+  services.photoPicker.captureTime = new Date(2025, 11, 24, 12).getTime();
+  await startAtRow(BALL, 1);
+  await pressButton('Photo');
+
+  await pressButton('Choose from library');
+
+  expect(await screen.findByRole('button', { name: 'Photo from 24 Dec 2025' })).toBeVisible();
+});
+
+it("shows a pattern in the terms of the device's region before any setting is chosen", async () => {
+  services.regionCode = 'GB';
+
+  await startAtRow(BALL, 1);
+
+  expect(screen.getByText(/UK terms/)).toBeVisible();
+});

@@ -24,8 +24,7 @@ export const catalogModule: ServerModule = {
     server.route({
       ...getCatalogEndpoint,
       config,
-      handler: async (request, reply) => {
-        reply.header('cache-control', 'no-store');
+      handler: async (request) => {
         return selectCatalogUpdate(await getSnapshot(), request.query.knownKeys.split(','));
       },
     });
@@ -33,13 +32,12 @@ export const catalogModule: ServerModule = {
     server.route({
       ...getPatternEndpoint,
       config,
-      handler: async (request, reply) => {
+      handler: async (request) => {
         const pattern = await getPublishedPattern(context, request.params.id);
         const user = await findOptionalUser(context, request);
         if (isPatternLocked(pattern, user?.tier ?? 'free')) {
           throw new ApiError('pro_required', 'The steps of this pattern require a session with Pro or a trial');
         }
-        reply.header('cache-control', 'no-store');
         return pattern;
       },
     });

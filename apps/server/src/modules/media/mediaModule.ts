@@ -30,8 +30,7 @@ export const mediaModule: ServerModule = {
       config: { access: 'account' },
       handler: async (request, reply) => {
         const file = await getUserFile(context, getUser(request).id, request.params.key);
-        reply.header('vary', 'authorization');
-        await sendStoredFile(reply, context.mediaStorage, { ...file, cacheControl: 'private, max-age=86400' });
+        await sendStoredFile(reply, context.mediaStorage, { ...file, cacheControl: 'private, no-store' });
       },
     });
 

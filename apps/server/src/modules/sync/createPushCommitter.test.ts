@@ -23,7 +23,7 @@ it('isolates the users of one batch', async () => {
   );
 
   const pages = await Promise.all(users.map((user) => pullRecords(user)));
-  expect(results).toMatchObject(users.map((user) => [{ owner_id: user.id, is_changed: true }]));
+  expect(results).toMatchObject(users.map((user) => [{ owner_id: user.id, status: 'stored' }]));
   expect(pages).toMatchObject(users.map((user) => ({ records: [{ data: user.email }] })));
 });
 

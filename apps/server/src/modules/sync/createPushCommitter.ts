@@ -1,4 +1,4 @@
-import { MAX_PUSH_BYTES } from '@crochet/contracts';
+import { MAX_PUSH_BYTES, type PushResult } from '@crochet/contracts';
 import pg from 'pg';
 
 import { batchCalls } from '../../database/batchCalls';
@@ -11,9 +11,9 @@ const MAX_BATCHED_WRITE_COUNT = 10;
 
 const COMMIT_PUSHES = {
   name: 'commit_pushes',
-  text: `SELECT push_index, is_changed, (stored).*
+  text: `SELECT push_index, write_id, status, (stored).*
          FROM json_to_recordset($1) AS push (push_index integer, user_id uuid, writes json),
-         LATERAL push_records(push.user_id, push.writes, $2, $3)`,
+         LATERAL push_records(push.user_id, push.writes, $2, $3, $4)`,
 };
 
 interface Push {
@@ -21,7 +21,8 @@ interface Push {
   writes: Write[];
 }
 
-type ResultRow = RecordRow & { push_index: number; is_changed: boolean };
+/** With the status `rejected`, the record's columns can be null. */
+export type ResultRow = RecordRow & { push_index: number; write_id: string; status: PushResult['status'] };
 
 export type PushCommitter = (push: Push) => Promise<ResultRow[]>;
 
@@ -46,14 +47,14 @@ export function createPushCommitter(context: ModuleContext): PushCommitter {
   };
 }
 
-async function commitPushes({ database, clock }: ModuleContext, pushes: Push[]): Promise<ResultRow[][]> {
+async function commitPushes({ database, clock, settings }: ModuleContext, pushes: Push[]): Promise<ResultRow[][]> {
   // Concurrent batches cannot deadlock when all of them lock the users' counters in the same order.
   const orderedPushes = pushes
     .map(({ userId, writes }, index) => ({ push_index: index, user_id: userId, writes }))
     .sort((a, b) => a.user_id.localeCompare(b.user_id, 'en'));
   const { rows } = await database.requestPool.query<ResultRow>({
     ...COMMIT_PUSHES,
-    values: [JSON.stringify(orderedPushes), clock.now(), MAX_PUSH_BYTES],
+    values: [JSON.stringify(orderedPushes), clock.now(), MAX_PUSH_BYTES, settings.recordQuotaBytes],
   });
   return pushes.map((_push, index) => rows.filter((row) => row.push_index === index));
 }

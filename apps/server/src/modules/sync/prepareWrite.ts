@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { MAX_RECORD_BYTES, type PushResult, recordEnvelopeSchema } from '@crochet/contracts';
+import { getParentId, MAX_RECORD_BYTES, type PushResult, recordEnvelopeSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
 import type { RecordsTable } from './tables';
@@ -30,7 +30,7 @@ const storableRecordSchema = recordEnvelopeSchema.extend({
 });
 
 /** One element of the `writes` parameter of `push_records`. */
-export interface Write extends Omit<RecordsTable, 'owner_id' | 'revision'> {
+export interface Write extends Omit<RecordsTable, 'owner_id' | 'revision' | 'received_at' | 'is_cleared'> {
   write_hash: string;
   is_in_future: boolean;
   /** The latest stored version that the client has seen. Without it, the write is unconditional. */
@@ -63,6 +63,7 @@ export function prepareWrite(candidate: { id: string }, now: Date): { status: 'v
       updated_at: record.updatedAt,
       device_id: record.deviceId,
       deleted_at: record.deletedAt,
+      parent_id: getParentId(record) || null,
       write_hash: hash('sha256', JSON.stringify(record), 'base64'),
       is_in_future: record.updatedAt.getTime() > now.getTime() + CLOCK_SKEW_TOLERANCE_MS,
       seen_updated_at: serverVersion === null ? '-infinity' : serverVersion?.updatedAt,

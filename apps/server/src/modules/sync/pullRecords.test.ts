@@ -88,3 +88,9 @@ it.each([
   expect(page.syncEpoch).not.toBe(syncEpoch);
   expect(page.records).toEqual([record]);
 });
+
+it("keeps the records out of the phone's HTTP cache", async () => {
+  const { inject } = await createTestUser(await createTestServer());
+
+  expect((await inject({ url: '/sync/pull' })).headers['cache-control']).toBe('no-store');
+});

@@ -1,6 +1,6 @@
 import type { PushResult } from '@crochet/contracts';
 
-import type { PushCommitter } from './createPushCommitter';
+import type { PushCommitter, ResultRow } from './createPushCommitter';
 import { prepareWrite } from './prepareWrite';
 import { toEnvelope } from './toEnvelope';
 
@@ -20,10 +20,12 @@ export async function pushRecords(
   const rejections = outcomes.filter((outcome) => outcome.status === 'rejected');
 
   const rows = await commitPush({ userId, writes });
-  const acknowledgements = rows.map((row): PushResult => ({
-    status: row.is_changed ? 'stored' : 'unchanged',
-    id: row.id,
-    record: toEnvelope(row),
-  }));
-  return [...acknowledgements, ...rejections];
+  return [...rows.map(toPushResult), ...rejections];
+}
+
+function toPushResult(row: ResultRow): PushResult {
+  const { status, write_id: id } = row;
+  return status === 'rejected'
+    ? { status, id, code: 'record_quota_exceeded', message: "A user's records must total <= RECORD_QUOTA_MB" }
+    : { status, id, record: toEnvelope(row) };
 }

@@ -1,14 +1,17 @@
 import { MAX_PUSH_BYTES, pullRecordsEndpoint, pushRecordsEndpoint } from '@crochet/contracts';
+import { sql } from 'kysely';
 
-import type { ServerModule } from '../../ServerModule';
+import type { ModuleContext, ServerModule } from '../../ServerModule';
 import { addDays } from '../../time';
 import { authorizeRequest, getUser } from '../auth/authorization';
 import { ChangeNotifier } from './ChangeNotifier';
+import { clearExpiredRecords } from './clearExpiredRecords';
 import { createPushCommitter } from './createPushCommitter';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 
 const CLAMPED_WRITE_RETENTION_DAYS = 365;
+const MAX_CLAMPED_WRITES_PER_USER = 10_000;
 
 export const syncModule: ServerModule = {
   registerRoutes(server, context) {
@@ -57,8 +60,18 @@ export const syncModule: ServerModule = {
     });
   },
 
-  async deleteExpiredRows({ database, clock }) {
-    const cutoff = addDays(clock.now(), -CLAMPED_WRITE_RETENTION_DAYS);
-    await database.system.deleteFrom('clamped_writes').where('received_at', '<', cutoff).execute();
+  async deleteExpiredRows(context) {
+    await deleteOldClampedWrites(context);
+    await clearExpiredRecords(context);
   },
 };
+
+async function deleteOldClampedWrites({ database, clock }: ModuleContext): Promise<void> {
+  const cutoff = addDays(clock.now(), -CLAMPED_WRITE_RETENTION_DAYS);
+  await sql`
+    DELETE FROM clamped_writes WHERE (owner_id, write_hash) IN (
+      SELECT owner_id, write_hash
+      FROM (SELECT *, row_number() OVER (PARTITION BY owner_id ORDER BY received_at DESC) FROM clamped_writes) AS ranked
+      WHERE received_at < ${cutoff} OR row_number > ${MAX_CLAMPED_WRITES_PER_USER})
+  `.execute(database.system);
+}

@@ -144,8 +144,8 @@ describe('scan', () => {
 });
 
 describe('drafts', () => {
-  async function generateDraft() {
-    const setup = await startWithOutputs();
+  async function generateDraft(dependencies = {}) {
+    const setup = await startWithOutputs([], dependencies);
     const draft = (await sendAiRequest(setup.user, 'generate', GENERATE_INPUT)).json();
     return { ...setup, draft, path: `drafts/${draft.pattern.id}` };
   }
@@ -174,6 +174,17 @@ describe('drafts', () => {
     expect(generateImage.mock.calls[0][0]).toContain(
       'the finished item only, whole and centred, on a plain background',
     );
+  });
+
+  it('makes at most 8 images for one draft, however slowly they are requested', async () => {
+    let time = Date.now();
+    const { user, draft, path } = await generateDraft({ clock: { now: () => new Date(time) } });
+    const statusCodes = [];
+    for (let day = 0; day < 9; day++) {
+      time += 86_400_000;
+      statusCodes.push((await sendAiRequest(user, `${path}/image`, draft.pattern)).statusCode);
+    }
+    expect(statusCodes).toEqual([...Array(8).fill(200), 429]);
   });
 
   it('makes no image without a charged draft', async () => {

@@ -29,6 +29,12 @@ import type { DraftContext } from './writeVerifiedDraft';
 
 const IMAGES_PER_DRAFT: RateLimit = { name: 'aiImagesPerDraft', maxRequestCount: 4, windowSeconds: 3600 };
 
+/** The window outlasts the draft's row in `ai_uses`, so one charged use pays for a bounded number of images. */
+const TOTAL_IMAGES_PER_DRAFT: RateLimit = {
+  name: 'aiTotalImagesPerDraft',
+  maxRequestCount: 8,
+  windowSeconds: 60 * 86_400,
+};
 const config = { access: 'session' } as const;
 
 function toDraftState(use: AiUse | undefined): DraftState {
@@ -90,7 +96,9 @@ export function registerPatternRoutes(server: Server, context: ModuleContext): v
       if (use?.tool !== 'generate' || !use.isCharged) {
         throw new ApiError('not_found', `No generated draft has requestId ${requestId}`);
       }
-      await enforceRateLimit(context, IMAGES_PER_DRAFT, `${userId}:${requestId.toLowerCase()}`);
+      const draftKey = `${userId}:${requestId.toLowerCase()}`;
+      await enforceRateLimit(context, IMAGES_PER_DRAFT, draftKey);
+      await enforceRateLimit(context, TOTAL_IMAGES_PER_DRAFT, draftKey);
       await enforceAiRateLimits(context, request);
       const image = await generateIllustration(requireModel(context.aiModels), request.body);
       return reply.type('image/jpeg').send(image);

@@ -1,0 +1,29 @@
+import { afterEach, expect, it, vi } from 'vitest';
+
+afterEach(() => vi.unstubAllEnvs());
+
+async function loadConfig(mode, apiUrl) {
+  vi.stubEnv('NODE_ENV', mode);
+  vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
+  vi.resetModules();
+  return (await import('./app.config')).default;
+}
+
+it.each([undefined, '', 'crochet.example', 'http://crochet.example', 'https://crochet.example/'])(
+  'fails a release build whose EXPO_PUBLIC_API_URL is %j',
+  async (apiUrl) => {
+    await expect(loadConfig('production', apiUrl)).rejects.toThrow('A release build needs EXPO_PUBLIC_API_URL');
+  },
+);
+
+it("associates a release build with the server's host", async () => {
+  const config = await loadConfig('production', 'https://crochet.example');
+
+  expect(config.ios.associatedDomains).toEqual(['applinks:crochet.example']);
+});
+
+it('needs no server for a dev build', async () => {
+  const config = await loadConfig('development', undefined);
+
+  expect(config.ios.associatedDomains).toEqual([]);
+});
