@@ -1,7 +1,13 @@
 title: Around the house
-description: Cushions, baskets and plants that never need watering.
-order: 8
+description: Cushions, baskets, rugs and something for the table.
+order: 11
 tint: butter
-banner: flowering-cactus
-patterns: [flowering-cactus]
+banner: cottage-doorstop
+patterns:
+  - cottage-doorstop
+  - square-shelf-basket
+  - sea-sunset-cushion
+  - orange-slice-trivets
+  - flowering-cactus
+  - half-moon-rainbow-mat
 include: { categories: [home] }

@@ -1,7 +1,11 @@
 title: Bags for every day
 description: Totes, pouches and clutches, from the market run to an evening out.
-order: 3
-tint: stone
+order: 9
+tint: rose
 banner: sweetheart-tote
-patterns: [sweetheart-tote]
+patterns:
+  - sweetheart-tote
+  - strawberry-drawstring-pouch
+  - sunburst-crossbody-bag
+  - envelope-clutch
 include: { categories: [bags] }

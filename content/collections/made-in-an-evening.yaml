@@ -1,6 +1,13 @@
 title: Made in an evening
-description: Small things that take about three hours or less.
-order: 5
+description: Small things that take about two hours or less, once you know the stitches.
+order: 4
 tint: rose
 banner: pocket-penguin
-include: { maxHours: 3 }
+patterns:
+  - pocket-penguin
+  - saturday-morning-beanie
+  - daisy-coasters
+  - snowdrift-jumbo-cowl
+  - no-sew-garden-carrot
+  - corner-up-pot-holder
+include: { maxHours: 2 }

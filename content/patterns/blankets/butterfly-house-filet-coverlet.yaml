@@ -39,4 +39,4 @@ pieces:
       Row 182: Ch 4, tr in each st across. (406)
 finishing:
   - Wash the coverlet by hand, pin it out square with rustproof pins, and leave it to dry.
-view: { pose: lying, zoom: 2.8, elevation: 85, azimuth: -12, background: lilac }
+view: { pose: draped, elevation: 75, zoom: 0.5, background: sky }

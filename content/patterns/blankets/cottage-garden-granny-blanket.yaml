@@ -9,6 +9,7 @@ colors: { A: mustard, B: rose, C: sage, D: cream, E: teal, F: rust }
 fit: blanket toddler or lapghan
 notes:
   - The ch 3 at the start of a round counts as a dc throughout. Join each round with a sl st in its first stitch.
+  - Keep the right side facing you, and fasten off after every round. The ch-2 spaces are the corners and the ch-1 spaces lie along the sides.
 pieces:
   - name: Square
     rows: |
@@ -24,7 +25,7 @@ pieces:
       tile: [[1, 2, 3, 4], [3, 4, 1, 2]]
   - name: Border
     rows: |
-      Join D just after a corner, at the start of a short side.
+      With the right side facing, join D just after a corner, at the start of a short side.
       Rnd 1: Ch 1, [work 126 sc evenly along the edge, 3 sc in corner, work 174 sc evenly along the edge, 3 sc in corner] twice, join. (612)
       Rnd 2: Ch 1, [hdc 127, 4 hdc in next st, hdc 176, 4 hdc in next st, hdc] twice, join. (624)
       Rnd 3: With B, ch 1, [sc in next st, skip 2 sts, 7 dc in next st, skip 2 sts] 104 times, join. (832)

@@ -1,5 +1,5 @@
 title: Estuary Long Wave Blanket
-description: Stitches grow from single crochet to treble and shrink again, leaving pools of blue between thin lines of sand. There are no increases or decreases, so the edges stay straight.
+description: Stitches grow from single crochet to treble and shrink again, leaving pools of blue between thin lines of cream. There are no increases or decreases, so the edges stay straight.
 difficulty: easy
 access: pro
 published: 2026-06-22

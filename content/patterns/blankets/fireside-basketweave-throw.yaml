@@ -10,6 +10,8 @@ fit: blanket throw
 stitchMultiple: { multiple: 8, offset: 4 }
 notes:
   - The ch 2 at the start of a row does not count as a stitch.
+  - Work an FPdc around the upright post of the stitch below from the front, and a BPdc from the back. Leave the top of that stitch unworked.
+  - Change colour on the last yarn over of a row, and cut the old yarn.
 pieces:
   - name: Throw
     rows: |
@@ -22,4 +24,4 @@ pieces:
       Rows 18-25: With A, repeat Rows 2-5. (98)
       Rows 26-57: Repeat Rows 10-25. (98)
       Row 58: Ch 1, sc in each st across. (98)
-view: { pose: stacked }
+view: { pose: draped, background: sage }

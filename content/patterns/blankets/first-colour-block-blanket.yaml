@@ -12,6 +12,8 @@ notes:
   - The ch 1 or ch 2 at the start of a row does not count as a stitch. Put a marker in the first stitch of each row, so that you can find it when you come back.
   - To change colour, stop when two loops of the last stitch are left on the hook and pull the new yarn through them. Cut the old yarn, leaving a 15 cm tail.
   - Count your stitches every few rows to keep the sides straight.
+  - To make a dc, yarn over, insert the hook and pull up a loop. Yarn over and pull through two loops, then yarn over and pull through the last two.
+  - For another width, start with any number of chains. Each one adds about 1.5 cm.
 pieces:
   - name: Blanket
     rows: |

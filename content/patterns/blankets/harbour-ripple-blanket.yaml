@@ -9,7 +9,10 @@ colors: { A: navy, B: sky, C: white, D: coral, E: teal }
 fit: blanket child
 stitchMultiple: { multiple: 12, offset: 4 }
 notes:
-  - The ch 3 at the start of a row counts as a dc throughout.
+  - The ch 3 at the start of a row counts as a dc throughout. Work the last 2 dc of each row into the top of the ch 3 below.
+  - The 3 dc of each peak go into the middle stitch of the peak below. Change colour on the last yarn over of every second row, and cut the old yarn.
+specialStitches:
+  Dc3tog: Work a dc in each of the next 3 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 4 loops.
 pieces:
   - name: Blanket
     rows: |

@@ -30,4 +30,4 @@ pieces:
       Rows 79-80: With B, repeat Row 2. (94)
       Rows 81-89: With A, repeat Row 2. (94)
       Row 90: Ch 1, sc in each st across. (94)
-view: { pose: stacked, zoom: 1.05, background: cream }
+view: { pose: draped, zoom: 0.85, background: sage }

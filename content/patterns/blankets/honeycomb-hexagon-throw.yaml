@@ -1,6 +1,6 @@
 title: Honeycomb Popcorn Hexagon Throw
 description: Solid hexagons in three shades of honey, each with a ring of popcorns at its heart. They are joined like a honeycomb and keep their zigzag edge.
-difficulty: advanced
+difficulty: intermediate
 access: pro
 published: 2026-11-09
 yarn: { weight: 4, fiber: wool-blend }
@@ -8,6 +8,7 @@ hookMm: 5
 colors: { A: chestnut, B: sunflower, C: cream, D: ochre, E: butter }
 notes:
   - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - Keep the right side facing you. From Rnd 3, each group of three goes into the middle stitch of the corner below.
 pieces:
   - name: Hexagon
     rows: |

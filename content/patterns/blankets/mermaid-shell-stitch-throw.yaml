@@ -9,7 +9,7 @@ colors: { A: petrol, B: turquoise, C: mint, D: lavender }
 stitchMultiple: { multiple: 6, offset: 2 }
 notes:
   - The ch 3 at the start of a row counts as a dc throughout; the ch 1 does not count.
-  - Each group of 5 dc is a shell and goes into a sc. Each sc goes into the middle dc of a shell. Change colour on the last yarn over of every row.
+  - Each group of 5 dc is a shell and goes into a sc. Each sc goes into the middle dc of a shell. Change colour on the last yarn over of every row, and cut the old yarn.
 pieces:
   - name: Throw
     rows: |
@@ -22,4 +22,4 @@ pieces:
       Row 6: With B, repeat Row 2. (151)
       Row 7: With A, repeat Row 3. (151)
       Rows 8-133: Repeat Rows 2-7. (151)
-view: { pose: draped, zoom: 1.3, background: blush }
+view: { pose: turnedBack, zoom: 1.25, elevation: 70, background: blush }

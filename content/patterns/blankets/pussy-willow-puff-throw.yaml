@@ -10,6 +10,7 @@ stitchMultiple: { multiple: 2, offset: 1 }
 notes:
   - The ch 2 at the start of a row does not count as a stitch.
   - Pull every loop of a puff up to the height of a dc, so that the hook slides through them all at once.
+  - Each row of B ends at the far edge from A, so cut the yarn at every colour change.
 pieces:
   - name: Throw
     rows: |

@@ -10,6 +10,7 @@ stitchMultiple: { multiple: 29, offset: 3 }
 notes:
   - The ch 3 at the start of a row counts as a dc throughout.
   - There is no chain between the two groups at the bottom of a valley. On the next row, pass over both of them.
+  - Work the last dc of each row into the top of the ch 3 below. Change colour on its last yarn over, and cut the old yarn.
 pieces:
   - name: Throw
     rows: |

@@ -12,6 +12,7 @@ notes:
   - The ch 2 at the start of a row does not count as a stitch, so work the first hdc in the very first stitch.
   - The top of each stitch is a V. The back loop is the half of the V that is further from you, and the half you leave forms the ridge.
   - To change colour, work the last yarn over of a row with the new yarn. Rest the throw on a table as it gets heavy.
+  - For another width, start with any number of chains. Each one adds a little over 2 cm.
 pieces:
   - name: Throw
     rows: |
@@ -27,5 +28,13 @@ pieces:
       Rows 40-41: With B, repeat Row 2. (54)
       Rows 42-46: With A, repeat Row 2. (54)
     details:
-      - { kind: tassel, color: B, lengthCm: 18, at: corners }
+      - {
+          kind: tassel,
+          color: B,
+          lengthCm: 18,
+          at: corners,
+          note: Stop winding sooner if the bundle grows too thick to tie.,
+        }
+finishing:
+  - If the yarn is too thick for a needle, tuck the ends through the backs of the stitches with your fingers.
 view: { pose: draped, zoom: 0.8, background: sage }

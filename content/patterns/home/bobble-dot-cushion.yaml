@@ -9,6 +9,8 @@ colors: { A: mustard, B: cream }
 stitchMultiple: { multiple: 6, offset: 0 }
 notes:
   - Bobbles are worked on wrong-side rows. Carry B along those rows and work over it.
+  - Bring in B on the last yarn over of the sc before a bobble, and close the bobble with A. Cut B at the end of the row.
+  - The ch 1 at the start of a row does not count as a stitch.
 pieces:
   - name: Panel
     rows: |
@@ -19,7 +21,8 @@ pieces:
       Rows 5-7: With A, ch 1, sc in each st across, turn. (41)
       Row 8: Ch 1, sc 2, [bobble in B, sc 5 in A] 6 times, bobble in B, sc 2 in A, turn. (41)
       Rows 9-11: With A, ch 1, sc in each st across, turn. (41)
-      Rows 12-47: Repeat Rows 4-11. (41)
+      Rows 12-43: Repeat Rows 4-11. (41)
+      Rows 44-47: Repeat Rows 4-7. (41)
     shape: pillow
     details:
       - { kind: tassel, color: B, lengthCm: 8, at: corners }

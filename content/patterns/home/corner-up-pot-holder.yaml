@@ -8,7 +8,8 @@ hookMm: 6
 colors: { A: denim, B: cream, C: rust }
 notes:
   - Use pure cotton and keep the stitches tight, with no gap that a fingertip can pass through. Acrylic can melt, and a damp holder lets heat through.
-  - An inc is 2 sc in the same stitch, and a dec works two stitches together. The ch 1 at the start of a row does not count as a stitch.
+  - An inc is 2 sc in the same stitch. For a dec, pull up a loop in each of the next two stitches, then yarn over and pull through all three loops. The ch 1 at the start of a row does not count as a stitch.
+  - The finished size is measured from corner to corner. Each side is about 19 cm long.
 pieces:
   - name: Pot holder
     rows: |

@@ -81,5 +81,6 @@ pieces:
           shape: [[[-1.8, 0], [1.8, 0]], [[0, -1.7], [0, 1.7]]],
           color: C,
           at: center,
+          note: One upright bar and one across divide the window into four panes.,
         }
 view: { azimuth: 26, elevation: 14, background: sage }

@@ -6,10 +6,10 @@ published: 2026-12-28
 yarn: { weight: 2, fiber: linen and cotton }
 hookMm: 3.5
 colors: { A: burgundy }
-stitchMultiple: { multiple: 3, offset: 1 }
+stitchMultiple: { multiple: 6, offset: 1 }
 notes:
   - The ch 4 at the start of a row counts as a tr throughout. Skip the stitch at its base, and work the last tr of each row in the top of the turning chain.
-  - For a longer runner, work Rows 3-12 once more for each extra heart.
+  - For a longer runner, work Rows 3-12 once more for each extra heart. For a wider one, every 6 extra chains add an open square on each side of the hearts.
 pieces:
   - name: Runner
     rows: |

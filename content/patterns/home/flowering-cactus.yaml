@@ -6,7 +6,9 @@ published: 2026-10-26
 yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: terracotta, B: chocolate, C: green, D: pink, E: cream }
-notions: [Circle of stiff card for the base]
+notions: [Circle of stiff card for the base, 'Extra stuffing for the pot, about 10 g']
+specialStitches:
+  FPsc: Insert the hook from front to back to front around the post of the stitch below, and finish as a sc.
 pieces:
   - name: Pot
     rows: |

@@ -9,6 +9,7 @@ colors: { A: cream, B: coral, C: teal, D: sunflower }
 stitchMultiple: { multiple: 20, offset: 11 }
 notes:
   - For a longer string, add 20 chains to the tape for each extra pennant. Hang bunting well out of the reach of small children.
+  - The ch 1 at the start of a row does not count as a stitch. An inc is 2 sc in the same stitch.
 pieces:
   - name: Tape
     rows: |
@@ -58,4 +59,4 @@ pieces:
     direction: down
     details:
       - { kind: pompom, color: A, sizeCm: 3, at: start }
-view: { pose: lying, zoom: 1.35, azimuth: 28, background: sky }
+view: { pose: lying, zoom: 1.9, azimuth: 12, background: sky }

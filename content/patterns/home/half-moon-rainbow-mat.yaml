@@ -10,6 +10,7 @@ notions: [Non-slip rug underlay]
 notes:
   - The ch 2 at the start of a row does not count as a stitch, so put the first dc in the very first stitch.
   - To change colour, finish the last dc of a row by pulling the new yarn through its last two loops.
+  - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
 pieces:
   - name: Mat
     rows: |

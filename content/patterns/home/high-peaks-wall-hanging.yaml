@@ -11,6 +11,7 @@ notions: ['Wooden dowel, 26 cm long and 8 mm thick']
 notes:
   - Wind a small bobbin for each area of colour, and keep all the yarns on the wrong side. Change colour on the last pull-through of the stitch before.
   - The rows are written for right-handers. Worked left-handed, the scene is mirrored.
+  - The ch 1 at the start of a row does not count as a stitch.
 pieces:
   - name: Banner
     rows: |
@@ -57,7 +58,7 @@ pieces:
     rows: |
       Rnd 1: With F, 7 sc in a magic ring (7)
       Rnds 2-50: sc in each st around (7)
-      Slide the dowel into the sleeve.
+      Slide the dowel into the sleeve, and add or undo rounds until the sleeve just covers it.
     shape: firm
     closeEnd: gather
     direction: left

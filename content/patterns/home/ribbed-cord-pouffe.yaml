@@ -9,7 +9,9 @@ colors: { A: terracotta }
 notions: [Fabric liner to hold the filling]
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - Pack the filling very firmly inside the liner. An old duvet, folded and rolled, can take the place of the stuffing; put it in after Rnd 18.
+  - An old duvet, folded and rolled, can take the place of the stuffing.
+specialStitches:
+  Dc2tog: Work a dc in each of the next 2 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 3 loops.
 pieces:
   - name: Pouffe
     rows: |
@@ -24,6 +26,7 @@ pieces:
       Rnd 9: Ch 2, [FPdc around next st, 2 dc in next st, dc 6] 12 times, join. (108)
       Rnds 10-17: Ch 2, [FPdc around next 2 sts, BPdc around next st] 36 times, join. (108)
       Rnd 18: Ch 2, [dc 7, dc2tog] 12 times, join. (96)
+      Pack the stuffing very firmly into the liner, close it and put it in now, while the opening is wide. Work the remaining rounds over it.
       Rnd 19: Ch 2, [dc 6, dc2tog] 12 times, join. (84)
       Rnd 20: Ch 2, [dc 5, dc2tog] 12 times, join. (72)
       Rnd 21: Ch 2, [dc 4, dc2tog] 12 times, join. (60)

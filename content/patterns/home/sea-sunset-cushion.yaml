@@ -1,5 +1,5 @@
 title: Sea Sunset Cushion
-description: A square cushion with a low sun, a banded sky and a broken reflection on the water. The picture is worked in intarsia single crochet and is the same on both sides.
+description: A square cushion with a low sun, a banded sky and a broken reflection on the water. The picture is worked in intarsia single crochet and is repeated on the back panel.
 difficulty: intermediate
 access: pro
 published: 2026-07-13
@@ -10,6 +10,7 @@ stitchMultiple: { multiple: 2, offset: 0 }
 notes:
   - Use a separate ball on each side of the sun, and drop the yarns on the wrong side instead of carrying them. Change colour on the last pull-through of the stitch before.
   - To widen the cushion, add the same number of background stitches at each end of every row.
+  - The ch 1 at the start of a row does not count as a stitch.
 pieces:
   - name: Panel
     rows: |

@@ -9,6 +9,8 @@ colors: { A: teal, B: cream, C: sand }
 notes:
   - An inc is 2 sc in the same stitch. Working Rnd 11 in the back loops makes the corner between the base and the side.
   - Stand the plant in a saucer inside the cover, and lift it out for watering.
+  - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
+  - The cover takes a pot up to about 11 cm across its base.
 pieces:
   - name: Cover
     rows: |

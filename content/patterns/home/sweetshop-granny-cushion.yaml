@@ -1,5 +1,5 @@
 title: Sweetshop Granny Cushion
-description: Small three-round granny squares in sugary colours, sewn into a patchwork cushion. Each square takes about ten minutes, so it is a good way to learn the motif.
+description: Small three-round granny squares in sugary colours, sewn into a patchwork cushion. Each square is soon finished, so it is a good way to learn the motif.
 difficulty: beginner
 access: free
 published: 2026-11-23
@@ -10,6 +10,7 @@ notions: [Plain fabric cushion liner to hold the stuffing]
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
   - Fasten off after each round. Join the next colour in a ch-2 corner space, and work the first corner of the round there.
+  - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
 pieces:
   - name: Square
     rows: |

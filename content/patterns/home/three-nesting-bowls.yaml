@@ -9,6 +9,7 @@ colors: { A: denim, B: ochre, C: coral, D: cream }
 notes:
   - An inc is 2 sc in the same stitch. The back loop is the half of a stitch's top V that is further from you.
   - Keep the slip stitches of the last round loose, or the rim will pull in.
+  - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
 pieces:
   - name: Large bowl
     rows: |

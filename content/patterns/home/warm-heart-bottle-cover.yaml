@@ -48,4 +48,5 @@ pieces:
     depth: 0.25
 finishing:
   - Fold the neck down out of the way when you fill the bottle.
+  - Use hot water, never boiling, and take the cover off now and then to check the bottle for wear.
 view: { background: stone }

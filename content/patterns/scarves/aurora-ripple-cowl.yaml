@@ -11,6 +11,8 @@ notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Each repeat gains two stitches at its crest and loses two in its trough.
+specialStitches:
+  Dc2tog: Work a dc in each of the next 2 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 3 loops.
 pieces:
   - name: Cowl
     rows: |

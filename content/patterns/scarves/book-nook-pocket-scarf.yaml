@@ -9,11 +9,12 @@ colors: { A: olive, B: oatmeal, C: rust }
 stitchMultiple: { multiple: 1, offset: 2 }
 notes:
   - The chains at the start of a row or round do not count as a stitch. Join each round of a pocket with a sl st in its first stitch.
+  - The front loop is the strand nearer to you at the top of a stitch, and the back loop is the further one. The loops that you leave form ridges on the right side.
 pieces:
   - name: Scarf
     rows: |
       With A, ch 26.
-      Row 1: Dc in 3rd ch from hook and in each ch across, turn. (24)
+      Row 1 (RS): Dc in 3rd ch from hook and in each ch across, turn. (24)
       Row 2: Ch 1, sc in front loop only of each st across, turn. (24)
       Row 3: Ch 2, dc in back loop only of each st across, turn. (24)
       Rows 4-149: Repeat Rows 2-3. (24)

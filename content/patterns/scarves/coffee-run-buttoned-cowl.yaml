@@ -24,5 +24,6 @@ pieces:
     details:
       - kind: button
         sizeMm: 30
+        note: They make one upright line at the front, opposite the seam.
         at: [{ landmark: center, rise: 4 }, { landmark: center }, { landmark: center, rise: -4 }]
 view: { pose: standing, elevation: 24, azimuth: -18, background: butter }

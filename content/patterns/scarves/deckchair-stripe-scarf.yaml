@@ -29,5 +29,11 @@ pieces:
       Row 15: With B, ch 3, dc in each st across, turn. (241)
       Rows 16-17: With A, ch 3, dc in each st across, turn. (241)
     details:
-      - { kind: fringe, color: B, along: sides, lengthCm: 10, note: These edges are the two short ends. }
+      - {
+          kind: fringe,
+          color: B,
+          along: sides,
+          lengthCm: 10,
+          note: 'The rows run lengthways, so the side edges are the two short ends.',
+        }
 view: { pose: looped, background: sky }

@@ -1,5 +1,5 @@
 title: Dockside Ribbed Scarf
-description: A long, thick scarf with deep ridges that look like knitted ribbing, and one off-centre racing stripe. It is worked from side to side in a single stitch.
+description: A long, thick scarf with deep ridges that look like knitted ribbing, and one off-centre racing stripe. It is worked lengthways in a single stitch.
 difficulty: beginner
 access: free
 published: 2026-01-19
@@ -12,6 +12,7 @@ notes:
   - The top of each stitch looks like a V. The back loop is the strand further from you. Working under that strand alone leaves the other standing as a ridge.
   - Each row runs the full length of the scarf. Put a marker in the first stitch of every row, so that you know where the next row ends.
   - To change colour, work the last stitch until one yarn over remains, and finish it with the new yarn. Cut the old yarn, leaving a 15 cm tail.
+  - For another length, start with any number of chains. Every 11 add about 10 cm.
 pieces:
   - name: Scarf
     rows: |

@@ -9,6 +9,8 @@ colors: { A: mauve, B: oatmeal, C: plum }
 stitchMultiple: { multiple: 2, offset: 0 }
 notes:
   - Work into the gap under each chain, not into the chain itself. The totals count only the single crochets.
+  - The ch 1 at the start of a row does not count as a stitch. Keep the other chains loose, so that the gaps are easy to find.
+  - To change colour, work the last stitch until one yarn over remains, and finish it with the new yarn. Cut the old yarn, leaving a 15 cm tail.
 pieces:
   - name: Scarf
     rows: |
@@ -20,7 +22,8 @@ pieces:
       Rows 12-15: With B, repeat Rows 2-3. (13 sc)
       Rows 16-17: With C, repeat Rows 2-3. (13 sc)
       Rows 18-21: With B, repeat Rows 2-3. (13 sc)
-      Rows 22-227: Repeat Rows 4-21. (13 sc)
+      Rows 22-219: Repeat Rows 4-21. (13 sc)
+      Rows 220-229: With A, repeat Rows 2-3. (13 sc)
     details:
       - { kind: fringe, color: C, along: ends, lengthCm: 9 }
 view: { pose: folded }

@@ -10,6 +10,8 @@ stitchMultiple: { multiple: 1, offset: 1 }
 notes:
   - The ch 1 at the start of a row does not count as a stitch.
   - Mark the edge where you make the first increase. Every increase falls on that edge and every decrease on the other, so the stitch count never changes.
+specialStitches:
+  Hdc2tog: Yarn over and pull up a loop in the next stitch, do the same in the stitch after it, then yarn over and pull through all 5 loops.
 pieces:
   - name: Scarf
     rows: |

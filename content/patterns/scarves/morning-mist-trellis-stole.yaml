@@ -1,6 +1,6 @@
 title: Morning Mist Trellis Stole
 description: Chain arches in lace-weight yarn make an airy net, crossed at intervals by a row of small, darker fans. The stole is light enough to fold into a handbag.
-difficulty: easy
+difficulty: intermediate
 access: pro
 published: 2026-06-01
 yarn: { weight: 0, fiber: mohair-silk }
@@ -25,4 +25,4 @@ pieces:
       Rows 250-255: Repeat Rows 2-3. (25 sc)
 finishing:
   - Soak the stole and pin it out firmly on all four sides. The trellis opens into diamonds as it dries.
-view: { pose: draped, background: cream }
+view: { pose: looped, background: cream }

@@ -7,7 +7,8 @@ yarn: { weight: 3, fiber: cotton-bamboo }
 hookMm: 5.5
 colors: { A: petrol, B: turquoise, C: aqua, D: white }
 notes:
-  - The ch 3 at the start of a row counts as a dc throughout.
+  - The ch 3 at the start of a row counts as a dc throughout. The last 3 dc of each row go into the top of the ch 3 below.
+  - Keep a marker in the ch-2 space, which is the point of the shawl. Change colour on the last yarn over of a row, and cut the old yarn.
 pieces:
   - name: Shawl
     rows: |

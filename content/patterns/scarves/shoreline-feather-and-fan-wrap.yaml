@@ -10,6 +10,8 @@ stitchMultiple: { multiple: 18, offset: 1 }
 notes:
   - The chains at the start of a row do not count as a stitch.
   - Each repeat has six decreases and six increases, so the count stays the same. Markers between the repeats show a mistake within one row.
+specialStitches:
+  Dc2tog: Work a dc in each of the next 2 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 3 loops.
 pieces:
   - name: Wrap
     rows: |

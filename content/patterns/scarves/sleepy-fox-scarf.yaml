@@ -10,6 +10,8 @@ notes:
   - The ch 1 at the start of a row does not count as a stitch. Odd rows are the right side.
   - Wind a small second ball of B, so that each cheek has its own. Change colour on the last yarn over of the stitch before. In the tail, crochet over the resting yarn; in the face, drop it to the wrong side.
   - This is for a child of school age. Take it off for sleep and for climbing.
+specialStitches:
+  Hdc2tog: Yarn over and pull up a loop in the next stitch, do the same in the stitch after it, then yarn over and pull through all 5 loops.
 pieces:
   - name: Scarf
     rows: |
@@ -44,6 +46,7 @@ pieces:
     details:
       - {
           kind: embroidery,
+          name: closed eyes,
           shape: happyEye,
           size: 4,
           color: C,

@@ -10,6 +10,8 @@ notes:
   - The ch 1 at the start of a row does not count as a stitch.
   - Cut the yarn at each colour change, and crochet over the tails as you go.
   - This is for a child of school age. Take any scarf off for sleep and for climbing.
+specialStitches:
+  Hdc2tog: Yarn over and pull up a loop in the next stitch, do the same in the stitch after it, then yarn over and pull through all 5 loops.
 pieces:
   - name: Snake
     rows: |

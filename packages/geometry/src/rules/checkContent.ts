@@ -14,6 +14,8 @@ import { isComplete } from './isComplete';
 import { isSafeForBabies } from './isSafeForBabies';
 import { materialsCoverYarn } from './materialsCoverYarn';
 import { piecesAreAttached } from './piecesAreAttached';
+import { repeatsFitStitchMultiple } from './repeatsFitStitchMultiple';
+import { rowRepeatsAreWhole } from './rowRepeatsAreWhole';
 import { rowsAreVerified } from './rowsAreVerified';
 import { sizeMatches } from './sizeMatches';
 import { statesStitchMultiple } from './statesStitchMultiple';
@@ -45,6 +47,8 @@ const RULES = {
   isSafeForBabies,
   isComplete,
   statesStitchMultiple,
+  repeatsFitStitchMultiple,
+  rowRepeatsAreWhole,
 };
 
 export type ContentRuleName = keyof typeof PRECONDITIONS | keyof typeof RULES;

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { compilePatternSource } from './compilePatternSource';
 import { parsePatternSource } from './parsePatternSource';
-import { BALL, createPattern, createSource, createToy, LIMB } from './testing/builders';
+import { BALL, createPattern, createSource, createToy, LIMB, writeRectangle } from './testing/builders';
 
 function parseFields(fields) {
   return parsePatternSource(JSON.stringify(createSource(fields)));
@@ -21,6 +21,15 @@ describe('compilePatternSource', () => {
   it('keeps the row ids of a piece when another is added', () => {
     const toy = createToy({ name: 'Tail', rows: LIMB, attach: { to: 'Body' } });
     expect(toy.sections[0].rows).toEqual(createPattern().sections[0].rows);
+  });
+
+  it.each([
+    [{ multiple: 6, offset: 2 }, ['The stitch pattern needs a starting chain that is a multiple of 6, plus 2.']],
+    [{ multiple: 4, offset: 0 }, ['The stitch pattern needs a starting chain that is a multiple of 4.']],
+    [{ multiple: 1, offset: 1 }, []],
+  ])('derives the notes of the stitch multiple %j', (stitchMultiple, notes) => {
+    const pieces = [{ name: 'Panel', rows: writeRectangle(19, 10) }];
+    expect(createPattern({ pieces, stitchMultiple }).notes).toEqual(notes);
   });
 
   it('leaves a scheduled pattern unpublished', () => {

@@ -6,6 +6,7 @@ import {
   type Pattern,
   type PatternContent,
   type Section,
+  type StitchMultiple,
 } from '@crochet/pattern';
 import { v5 as createUuidV5 } from 'uuid';
 
@@ -60,7 +61,12 @@ function findMainStitch([section]: readonly Section[]): BaseStitchId {
   return findMaximum(BASE_STITCH_IDS, countRows);
 }
 
-function listNotes({ fit, notes, pieces }: PatternSource, sections: readonly Section[]): string[] {
+function describeStitchMultiple({ multiple, offset }: StitchMultiple): string {
+  const offsetText = offset === 0 ? '' : `, plus ${offset}`;
+  return `The stitch pattern needs a starting chain that is a multiple of ${multiple}${offsetText}.`;
+}
+
+function listNotes({ stitchMultiple, fit, notes, pieces }: PatternSource, sections: readonly Section[]): string[] {
   const size = findStandardSize(fit);
   const measure = size?.kind === 'foot' ? 'long' : 'around';
   const range = size && 'rangeCm' in size && [...new Set(size.rangeCm)].join('–');
@@ -70,6 +76,7 @@ function listNotes({ fit, notes, pieces }: PatternSource, sections: readonly Sec
     ...(sections.some(({ constructionType }) => constructionType === 'spiral') ? [SPIRAL_NOTE] : []),
     ...notes,
     ...(hasSafetyEyes ? [SAFETY_EYES_NOTE] : []),
+    ...(stitchMultiple && stitchMultiple.multiple > 1 ? [describeStitchMultiple(stitchMultiple)] : []),
   ];
 }
 
