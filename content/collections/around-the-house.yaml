@@ -1,7 +1,7 @@
 title: Around the house
 description: Cushions, baskets, rugs and something for the table.
 order: 11
-tint: butter
+tint: sage
 banner: cottage-doorstop
 patterns:
   - cottage-doorstop

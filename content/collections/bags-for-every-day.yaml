@@ -5,7 +5,9 @@ tint: rose
 banner: sweetheart-tote
 patterns:
   - sweetheart-tote
+  - saturday-string-bag
   - strawberry-drawstring-pouch
   - sunburst-crossbody-bag
+  - pond-hopper-frog-bag
   - envelope-clutch
 include: { categories: [bags] }

@@ -1,7 +1,7 @@
 title: Beside the sea
 description: Rock pool creatures, sun hats and deckchair stripes.
 order: 10
-tint: sage
+tint: butter
 banner: big-splash-whale
 patterns:
   - big-splash-whale
@@ -10,6 +10,7 @@ patterns:
   - marina-the-jellyfish
   - harbour-ripple-blanket
   - lagoon-sea-turtle
+  - deckchair-filet-tote
   - deckchair-stripe-scarf
   - coral-reef-clownfish
   - lighthouse-stacking-cups
@@ -20,6 +21,7 @@ patterns:
   - regatta-sailing-boat
   - estuary-long-wave-scarf
   - sandy-the-starfish
+  - riviera-raffia-circle-bag
   - shoreline-feather-and-fan-wrap
   - gliding-manta-ray
   - no-sew-pufferfish

@@ -1,7 +1,7 @@
 title: For a new baby
 description: Soft presents with no small parts, cords or pompoms.
 order: 6
-tint: butter
+tint: peach
 banner: first-steps-booties
 patterns:
   - first-steps-booties

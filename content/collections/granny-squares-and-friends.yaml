@@ -1,7 +1,7 @@
 title: Granny squares and friends
 description: Squares, hexagons and granny stripes, with a place for every leftover ball.
 order: 5
-tint: sage
+tint: rose
 banner: sweetshop-granny-cushion
 patterns:
   - cottage-garden-granny-blanket
@@ -12,12 +12,14 @@ patterns:
   - carnival-granny-snood
   - sunset-giant-granny-square-throw
   - marigold-square-scarf
+  - granny-stripe-project-bag
   - african-flower-hexagon-blanket
   - festival-granny-slouch
   - midnight-dahlia-throw
   - marigold-square-mitts
   - allotment-granny-stripe-blanket
   - anemone-hexagon-wrap
+  - daisy-meadow-tote
   - paintbox-polka-dot-blanket
   - carnival-granny-arm-warmers
   - honeycomb-hexagon-throw

@@ -12,6 +12,7 @@ patterns:
   - rose-garden-sun-hat
   - bumble-the-jumbo-bee
   - cherry-blossom-bonsai
+  - daisy-meadow-tote
   - daisy-chain-headband
   - water-lily-on-a-pad
   - midnight-dahlia-throw

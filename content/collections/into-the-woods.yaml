@@ -1,7 +1,7 @@
 title: Into the woods
 description: Foxes, owls, toadstools and fir trees, to cuddle and to wear.
 order: 7
-tint: peach
+tint: sage
 banner: rowan-the-fox
 patterns:
   - rowan-the-fox
@@ -16,6 +16,7 @@ patterns:
   - toadstool-cottage
   - twilight-owl-hat
   - bramble-bear
+  - little-fox-satchel
   - pinewood-tapestry-beanie
   - bandit-the-raccoon
   - copse-fox-hat

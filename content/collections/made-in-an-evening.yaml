@@ -1,7 +1,7 @@
 title: Made in an evening
 description: Small things that take about two hours or less, once you know the stitches.
 order: 4
-tint: rose
+tint: stone
 banner: pocket-penguin
 patterns:
   - pocket-penguin

@@ -12,6 +12,7 @@ patterns:
   - warm-heart-bottle-cover
   - painted-cottages-patchwork-blanket
   - nordic-diamond-mitts
+  - chequerboard-shoulder-bag
   - sea-sunset-cushion
   - chequerboard-bucket-hat
   - picnic-gingham-blanket
@@ -21,7 +22,9 @@ patterns:
   - lisbon-tile-blanket
   - north-star-beanie
   - lerwick-star-cowl
+  - mountain-sunrise-phone-sling
   - selbu-star-mittens
+  - canyon-tapestry-bucket-bag
   - clubhouse-argyle-scarf
   - selbu-snow-star-throw
   - stepped-diamond-kilim-rug

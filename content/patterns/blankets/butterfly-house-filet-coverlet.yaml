@@ -39,4 +39,4 @@ pieces:
       Row 182: Ch 4, tr in each st across. (406)
 finishing:
   - Wash the coverlet by hand, pin it out square with rustproof pins, and leave it to dry.
-view: { pose: draped, elevation: 75, zoom: 0.5, background: sky }
+view: { pose: lying, zoom: 1.3, elevation: 80, azimuth: -12, background: sky }

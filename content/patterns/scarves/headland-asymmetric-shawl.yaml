@@ -37,4 +37,4 @@ pieces:
     details:
       - { kind: tassel, color: C, lengthCm: 10, at: corners }
     direction: [0.88, -0.48, 0]
-view: { pose: worn, background: sky }
+view: { pose: lying, azimuth: 35, elevation: 80, background: sky }

@@ -29,4 +29,4 @@ pieces:
       Row 184: Ch 3, (2 dc, ch 1, 2 dc) in next ch-1 sp, [ch 7, sc in next ch-3 sp, ch 7, (2 dc, ch 1, 2 dc) in next ch-1 sp] 4 times, dc in last st, turn. (26)
 finishing:
   - Soak the stole and pin it out with the lines of shells straight and each pineapple spread wide. Leave it until it is quite dry.
-view: { pose: rolled, zoom: 1.15, background: sky }
+view: { pose: rolled, zoom: 1.08, background: sky }

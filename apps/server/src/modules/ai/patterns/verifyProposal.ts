@@ -16,7 +16,12 @@ const MAX_APPLIED_FIX_COUNT = 12;
 /** Bounds the time that measuring takes. A king-size blanket has about 150,000 stitches. */
 const MAX_STITCH_COUNT = 250_000;
 /** These concern publishing, and not whether the item can be made. */
-const IGNORED_RULES: ContentRuleName[] = ['isComplete', 'statesStitchMultiple'];
+const IGNORED_RULES: ContentRuleName[] = [
+  'isComplete',
+  'statesStitchMultiple',
+  'repeatsFitStitchMultiple',
+  'rowRepeatsAreWhole',
+];
 const YARN_NOTE = 'The yarn amounts cover the crocheted stitches. Allow extra for any seams, pompoms, cords or fringe.';
 
 export interface Verification {
