@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: wool }
 hookMm: 5.5
 colors: { A: ochre, B: chocolate, C: lemon, D: white }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round of the hive with a sl st in its first stitch; only the bees are worked in a spiral.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch. Only the bees are worked in a spiral.
   - Measure around your pot, over the spout and the handle, before you start. The cosy fits a pot of up to about 58 cm.
 specialStitches:
   BPsc: Insert the hook from back to front to back around the post of the stitch below, and finish as a sc.
