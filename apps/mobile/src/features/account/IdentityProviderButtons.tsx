@@ -44,7 +44,7 @@ export function IdentityProviderButtons(): ReactElement | null {
       {providers.map((provider) => (
         <provider.SignInButton key={provider.name} onPress={() => startSignIn(provider)} />
       ))}
-      {signIn.isPending && <ActivityIndicator aria-label="Signing in" />}
+      {signIn.isPending && <ActivityIndicator accessibilityLabel="Signing in" />}
       {signIn.isError && <SignInError title="You are not signed in" error={signIn.error} />}
     </VStack>
   );

@@ -28,7 +28,7 @@ export function ResizePatternScreen({ route }: StaticScreenProps<{ pattern: Patt
           <YarnSizeTable pattern={pattern} />
         </>
       ) : (
-        <ActivityIndicator aria-label="Reading the pattern" />
+        <ActivityIndicator accessibilityLabel="Reading the pattern" />
       )}
     </Screen>
   );

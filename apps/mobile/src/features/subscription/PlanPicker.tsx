@@ -26,7 +26,7 @@ interface PlanPickerProps {
 export function PlanPicker({ query, selectedPeriod, onSelect }: PlanPickerProps): ReactElement {
   const colors = useColors();
   if (query.isPending) {
-    return <ActivityIndicator aria-label="Loading prices" color={colors.primary} style={styles.spinner} />;
+    return <ActivityIndicator accessibilityLabel="Loading prices" color={colors.primary} style={styles.spinner} />;
   }
   if (query.isLoadingError) {
     return (

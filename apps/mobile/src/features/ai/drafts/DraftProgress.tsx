@@ -15,7 +15,7 @@ export function DraftProgress({ title }: { title: string }): ReactElement {
         title={title}
         message="The AI drafts it, then the app counts every row. It can take a minute or two. You can leave, and it will wait for you here."
       >
-        <ActivityIndicator aria-label={title} size="large" color={colors.primary} />
+        <ActivityIndicator accessibilityLabel={title} size="large" color={colors.primary} />
       </EmptyState>
     </Screen>
   );
