@@ -3,7 +3,7 @@ import { createUserPattern } from '@crochet/mobile/src/features/patterns/createU
 import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { importPattern } from '@crochet/pattern';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
@@ -38,6 +38,7 @@ async function launchPattern(overrides = {}) {
   await openTab('AI Studio');
   await pressButton('My patterns');
   await pressButton('Table Mat');
+  return services;
 }
 
 it('Hook converter', async () => {
@@ -96,14 +97,27 @@ it('saves a palette as a record', async () => {
 });
 
 it('saves a resized pattern and opens it', async () => {
-  await launchPattern();
+  const { clock } = await launchPattern();
   await pressButton('Resize');
 
   await enterText('Width', '30');
+  act(() => clock.advanceTime(500));
   await pressButton('Save as a new pattern');
 
   expect(await screen.findByRole('heading', { name: 'Table Mat (30 cm)' })).toBeVisible();
   expect(screen.getByText('Ch 31.')).toBeVisible();
+});
+
+it('does not resize while the user is still typing', async () => {
+  const { clock } = await launchPattern();
+  await pressButton('Resize');
+
+  await enterText('Width', '30');
+  act(() => clock.advanceTime(300));
+  await enterText('Width', '30.5');
+  act(() => clock.advanceTime(300));
+
+  expect(screen.queryByText('Every new row adds up')).toBeNull();
 });
 
 it('gives the size of a toy by yarn weight', async () => {

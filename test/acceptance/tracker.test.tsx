@@ -101,7 +101,7 @@ it('asks for sign-in, then exports the progress photos as an MP4 to the share sh
   await openTracker('Scarf');
   await pressButton('Photo');
   await pressButton('Take a photo');
-  await pressButton('Choose from library');
+  await pressButton('Choose from your photos');
 
   await pressButton('Play time-lapse');
   await pressButton('Export video');

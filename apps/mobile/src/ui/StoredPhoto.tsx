@@ -2,10 +2,11 @@ import { Image, type ImageContentFit } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useStoredPhoto } from '../hooks/usePhotos';
 import { Icon, IconCircle } from './Icon';
+import { Spinner } from './Spinner';
 import { SPACING } from './theme';
 import { useColors } from './useColors';
 
@@ -33,7 +34,7 @@ export function StoredPhoto({ storageKey, label, style, contentFit = 'cover' }: 
       aria-label={labelParts.filter(Boolean).join(', ')}
       style={[styles.frame, { backgroundColor: colors.border }, style]}
     >
-      {uri === undefined && (isDownloading ? <ActivityIndicator /> : <Icon icon={ImageOff} color="textSecondary" />)}
+      {uri === undefined && (isDownloading ? <Spinner /> : <Icon icon={ImageOff} color="textSecondary" />)}
       {/* A disk cache would keep a copy after the account's files are erased. */}
       {uri !== undefined && (
         <Image source={{ uri }} cachePolicy="memory" contentFit={contentFit} style={StyleSheet.absoluteFill} />

@@ -35,4 +35,4 @@ export function ToolbarButton({ icon, label, onPress, color = 'primary' }: Toolb
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, alignItems: 'center', gap: SPACING.xs } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs } });

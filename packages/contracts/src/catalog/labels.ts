@@ -19,4 +19,4 @@ export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
 };
 
 /** Indexed by `yarnWeight`. */
-export const YARN_WEIGHT_LABELS = ['Lace', 'Fingering', 'Sport', 'DK', 'Worsted', 'Bulky', 'Super bulky', 'Jumbo'];
+export const YARN_WEIGHT_LABELS = ['Lace', 'Fingering', 'Sport', 'DK', 'Worsted', 'Chunky', 'Super chunky', 'Jumbo'];

@@ -39,12 +39,13 @@ function isSameTarget(first: StitchTarget, second: StitchTarget): boolean {
   );
 }
 
-/** Splits `stitches` wherever the hook moves to another target. A chain stays with the stitch before it. */
+/** Splits `stitches` wherever the hook moves to another known target. A chain stays with the stitch before it. */
 function groupByTarget(stitches: ExpandedStitch[]): ExpandedStitch[][] {
   const groups: [ExpandedStitch, ...ExpandedStitch[]][] = [];
   for (const stitch of stitches) {
     const group = groups.at(-1);
-    if (group && (stitch.target.kind === 'none' || isSameTarget(group[0].target, stitch.target))) {
+    const areTargetsUnknown = group?.[0].target.kind === 'unknown' && stitch.target.kind === 'unknown';
+    if (group && (stitch.target.kind === 'none' || areTargetsUnknown || isSameTarget(group[0].target, stitch.target))) {
       group.push(stitch);
     } else {
       groups.push([stitch]);
@@ -103,7 +104,7 @@ function describeTargets({ row, startIndex, first, previousTarget }: StitchRange
     case 'ring':
       return 'in the ring';
     case 'unknown':
-      return targetCount === 1 ? 'where the row says' : `in each of ${targetCount} places, as the row says`;
+      return 'where the row says';
     default: {
       const [targetIndex = 0] = target.indexes;
       const isInChain = target.rowOffset === 0 && row.stitches[targetIndex]?.stitch.id === 'ch';

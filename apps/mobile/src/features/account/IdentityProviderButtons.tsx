@@ -1,12 +1,12 @@
 import { createNonceEndpoint, exchangeIdentityTokenEndpoint } from '@crochet/contracts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { useApi } from '../../hooks/useAccount';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import type { IdentityProvider } from '../../services/IdentityProvider';
+import { Spinner } from '../../ui/Spinner';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SignInError } from './SignInError';
@@ -44,7 +44,7 @@ export function IdentityProviderButtons(): ReactElement | null {
       {providers.map((provider) => (
         <provider.SignInButton key={provider.name} onPress={() => startSignIn(provider)} />
       ))}
-      {signIn.isPending && <ActivityIndicator accessibilityLabel="Signing in" />}
+      {signIn.isPending && <Spinner label="Signing in" />}
       {signIn.isError && <SignInError title="You are not signed in" error={signIn.error} />}
     </VStack>
   );

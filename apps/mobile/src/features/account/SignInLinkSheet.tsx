@@ -1,13 +1,13 @@
 import { inspectMagicLinkEndpoint, verifyMagicLinkEndpoint } from '@crochet/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { isRetryableError } from '../../api/ConnectionError';
 import { useApi, useAuthState } from '../../hooks/useAccount';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { SignInError } from './SignInError';
 import { LINK_REQUEST } from './signInValues';
@@ -62,7 +62,7 @@ export function SignInLinkSheet({ code, sheetKey, onClose }: SignInLinkSheetProp
   if (email === undefined || isTrustedEmail(email) || !verification.isIdle) {
     return (
       <Sheet key={sheetKey} title="Signing you in" onClose={onClose}>
-        <ActivityIndicator size="large" />
+        <Spinner size="large" />
       </Sheet>
     );
   }

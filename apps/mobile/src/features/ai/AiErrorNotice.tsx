@@ -1,11 +1,11 @@
 import { ApiError } from '@crochet/contracts';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/ConnectionError';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { Notice } from '../../ui/Notice';
+import { OfflineNotice } from '../../ui/OfflineNotice';
 
 /** Shows the `error` of `useAiRequest`, if there is one. */
 export function AiErrorNotice({ error }: { error: unknown }): ReactElement | null {
@@ -13,10 +13,10 @@ export function AiErrorNotice({ error }: { error: unknown }): ReactElement | nul
   if (error === undefined) {
     return null;
   }
-  const message = getErrorMessage(error);
   if (hasErrorCode(error, 'offline')) {
-    return <Notice tone="warning" icon={WifiOff} title={message} message="Try again when you are back online." />;
+    return <OfflineNotice message="Try again when you are back online." />;
   }
+  const message = getErrorMessage(error);
   // After a lost connection or a proxy's error, the server may still have finished the request.
   const isUncharged = error instanceof ApiError && error.code !== 'service_unavailable';
   return (

@@ -45,7 +45,7 @@ export function CheckReport({
     const startsSection = visibleEntries[index - 1]?.row.sectionIndex !== row.sectionIndex;
     return (
       <VStack gap="sm" style={styles.entry}>
-        {startsSection && sectionName !== '' && <Heading>{sectionName}</Heading>}
+        {startsSection && sectionName !== '' && <Heading style={styles.heading}>{sectionName}</Heading>}
         <CheckEntryItem entry={entry} isAiAssisted={assistedRows.has(row)} onApplyFix={onApplyFix} />
       </VStack>
     );
@@ -80,5 +80,6 @@ function isIssueOrContext({ row }: CheckEntry, index: number, entries: CheckEntr
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  heading: { paddingTop: SPACING.sm },
   entry: { paddingBottom: SPACING.sm },
 });

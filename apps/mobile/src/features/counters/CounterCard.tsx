@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Button } from '../../ui/Button';
@@ -15,22 +14,20 @@ import { Text } from '../../ui/Text';
 import { COUNTING_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CounterSheet } from './CounterSheet';
+import { useAddToCounter } from './useAddToCounter';
 
 /** A counter with its buttons. Its value opens the form. */
 export const CounterCard = memo(function CounterCard({ counter }: { counter: TypedRecord<'counter'> }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const [valueBeforeReset, setValueBeforeReset] = useState<number | null>(null);
-  const { haptics } = useServices();
+  const addToCounter = useAddToCounter(counter);
   const { recordStore } = useStores();
   const { label, value, step } = counter.data;
   const valueLabel = `${label}: ${value}`;
   useVoiceOverAnnouncement(valueLabel);
 
   function addToValue(amount: number): void {
-    // The stored value, so that two taps within one frame count twice.
-    const storedValue = recordStore.getRecord('counter', counter.id)?.data.value ?? value;
-    recordStore.updateRecord('counter', counter.id, { value: Math.max(0, storedValue + amount) });
-    haptics.playFeedback('light');
+    addToCounter(amount);
     setValueBeforeReset(null);
   }
 

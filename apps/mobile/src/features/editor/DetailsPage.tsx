@@ -2,15 +2,17 @@ import { categorySchema, difficultySchema } from '@crochet/pattern';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Controller, useFieldArray, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
+import { HStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { NOTATION_INPUT_PROPS } from '../check/PatternTextField';
 import { TermsChoice } from '../check/TermsChoice';
 import { CreditFields } from '../patterns/CreditFields';
-import { CATEGORY_LABELS, DIFFICULTY_LABELS } from '../patterns/patternLabels';
+import { CATEGORY_LABELS, DIFFICULTY_LABELS, DIMENSION_LABELS, DIMENSIONS } from '../patterns/patternLabels';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
 
@@ -18,7 +20,7 @@ const CATEGORY_CHOICES = categorySchema.options.map((value) => ({ value, label: 
 const DIFFICULTY_CHOICES = difficultySchema.options.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
 
 export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactElement {
-  const { control } = useFormContext<EditorValues>();
+  const { control, getValues } = useFormContext<EditorValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'specialStitches' });
   return (
     <>
@@ -35,6 +37,20 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
       <EditorChoice name="category" label="Category" choices={[NO_CHOICE, ...CATEGORY_CHOICES]} />
       <FormTextField control={control} name="description" label="Description (optional)" multiline />
       <FormTextField control={control} name="notes" label="Notes (optional)" multiline />
+      <Heading>Finished size</Heading>
+      <HStack align="flex-start" wrap>
+        {DIMENSIONS.map((name) => (
+          <View key={name} style={styles.dimension}>
+            <FormTextField
+              control={control}
+              name={`finishedSize.${name}`}
+              label={DIMENSION_LABELS[name]}
+              suffix={getValues('units')}
+              inputMode="decimal"
+            />
+          </View>
+        ))}
+      </HStack>
       <Heading>Special stitches</Heading>
       {fields.map(({ id }, index) => (
         <Card key={id}>
@@ -65,3 +81,5 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({ dimension: { flexGrow: 1, flexBasis: '40%' } });

@@ -10,32 +10,33 @@ import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
+import { ColorFields } from './ColorFields';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
 
 const YARN_WEIGHT_CHOICES = [NO_CHOICE, ...YARN_WEIGHT_LABELS.map((label, value) => ({ label, value }))];
 
-const GAUGE_FIELDS = [
-  { name: 'gaugeStitches', label: 'Stitches' },
-  { name: 'gaugeRows', label: 'Rows' },
-  { name: 'gaugeSizeCm', label: 'Over (cm)' },
-] as const;
-
 export function MaterialsPage(): ReactElement {
-  const { control } = useFormContext<EditorValues>();
+  const { control, getValues } = useFormContext<EditorValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
+  const gaugeFields = [
+    { name: 'gaugeStitches', label: 'Stitches' },
+    { name: 'gaugeRows', label: 'Rows' },
+    { name: 'gaugeSize', label: `Over (${getValues('units')})` },
+  ] as const;
   return (
     <>
       <FormTextField control={control} name="hookMm" label="Hook size" suffix="mm" inputMode="decimal" />
       <EditorChoice name="yarnWeight" label="Yarn weight" choices={YARN_WEIGHT_CHOICES} />
       <Heading>Gauge</Heading>
       <HStack align="flex-start">
-        {GAUGE_FIELDS.map(({ name, label }) => (
+        {gaugeFields.map(({ name, label }) => (
           <VStack key={name} flex={1}>
             <FormTextField control={control} name={name} label={label} inputMode="decimal" />
           </VStack>
         ))}
       </HStack>
+      <ColorFields />
       <Heading>You will need</Heading>
       {fields.map(({ id }, index) => (
         <Card key={id}>

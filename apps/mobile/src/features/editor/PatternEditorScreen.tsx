@@ -14,16 +14,18 @@ import { MissingPattern } from '../patterns/MissingPattern';
 import { applyEditorValues } from './applyEditorValues';
 import { DetailsPage } from './DetailsPage';
 import type { EditorValues } from './editorForm';
+import { LineCorrection } from './LineCorrection';
 import { MaterialsPage } from './MaterialsPage';
 import { type Page, PageTabs } from './PageTabs';
 import { RowsPage } from './RowsPage';
+import { findSectionLine } from './sectionLine';
 import { useEditorForm } from './useEditorForm';
 import { type EditorParams, type EditorTarget, useEditorTarget } from './useEditorTarget';
 
 const NO_ROWS_MESSAGE = 'Write at least one row, such as “Rnd 1: 6 sc in magic ring (6)”.';
 
 function findPageWithError(errors: FieldErrors<EditorValues>): Page {
-  if (errors.title ?? errors.sourceUrl ?? errors.specialStitches) {
+  if (errors.title ?? errors.sourceUrl ?? errors.finishedSize ?? errors.specialStitches) {
     return 'Details';
   }
   return errors.sections ? 'Rows' : 'Materials';
@@ -40,6 +42,7 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
   const { form, hasRestoredDraft, discardDraft, deleteDraft } = useEditorForm(target);
   const [page, setPage] = useState<Page>(original.title === '' ? 'Details' : 'Rows');
   const [sectionId, setSectionId] = useState(params.sectionId);
+  const [line] = useState(() => findSectionLine(original, params.sectionId, params.instructionId));
   const saveErrorMessage = form.formState.errors.root?.message;
 
   function saveValues(values: EditorValues): void {
@@ -72,6 +75,14 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
       .catch((error: unknown) => showSaveError(getErrorMessage(error)));
   }
 
+  const pages = (
+    <>
+      <PageTabs page={page} onChange={setPage} />
+      {page === 'Details' && <DetailsPage sizeNames={original.sizes?.names} />}
+      {page === 'Materials' && <MaterialsPage />}
+      {page === 'Rows' && <RowsPage original={original} sectionId={sectionId} onSelectSection={setSectionId} />}
+    </>
+  );
   return (
     <FormProvider {...form}>
       <HeaderAction>
@@ -87,10 +98,13 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
         {params.projectId !== undefined && (
           <Text color="textSecondary">This changes only this project. Your place and notes are kept.</Text>
         )}
-        <PageTabs page={page} onChange={setPage} />
-        {page === 'Details' && <DetailsPage sizeNames={original.sizes?.names} />}
-        {page === 'Materials' && <MaterialsPage />}
-        {page === 'Rows' && <RowsPage original={original} sectionId={sectionId} onSelectSection={setSectionId} />}
+        {line ? (
+          <LineCorrection original={original} line={line}>
+            {pages}
+          </LineCorrection>
+        ) : (
+          pages
+        )}
       </Screen>
     </FormProvider>
   );

@@ -10,6 +10,7 @@ import { toEditorValues } from './toEditorValues';
 const ROWS = ['Row 1: sc 10 (10)', 'Row 2: hdc 10 (10)', 'Row 3: dc 10 (10)', 'Repeat rows 2-3 until 50 cm.'];
 const PATTERN = createPattern(`Scarf\n\nHook: 5 mm\n\n${ROWS.join('\n')}`);
 const VALUES = toEditorValues(PATTERN, randomUUID);
+const TEAL = { key: 'A', name: 'teal', hex: '#2c8585' };
 const [FIRST_ID, SECOND_ID, THIRD_ID] = PATTERN.sections[0].rows.map(({ id }) => id);
 
 function editSection(lines) {
@@ -53,6 +54,31 @@ it('reads a decimal comma', () => {
   expect(applyEditorValues(PATTERN, { ...VALUES, hookMm: ' 3,5 ' }, randomUUID).hookMm).toBe(3.5);
 });
 
+it('stores a gauge and a finished size entered in inches as centimeters', () => {
+  const values = toEditorValues(PATTERN, randomUUID, 'in');
+  const changes = {
+    gaugeStitches: '8',
+    gaugeRows: '9',
+    gaugeSize: '2',
+    finishedSize: { ...values.finishedSize, widthCm: '10' },
+  };
+
+  const { gauge, finishedSize } = applyEditorValues(PATTERN, { ...values, ...changes }, randomUUID);
+
+  expect(gauge.sizeCm).toBeCloseTo(5.08);
+  expect(finishedSize).toEqual({ widthCm: expect.closeTo(25.4) });
+});
+
+it('keeps unedited lengths exact when the form shows inches', () => {
+  const pattern = { ...PATTERN, gauge: { stitches: 14, rows: 16, sizeCm: 10 }, finishedSize: { lengthCm: 150 } };
+
+  expect(applyEditorValues(pattern, toEditorValues(pattern, randomUUID, 'in'), randomUUID)).toEqual(pattern);
+});
+
+it('stores an added color', () => {
+  expect(applyEditorValues(PATTERN, { ...VALUES, colors: [TEAL] }, randomUUID).colors).toEqual([TEAL]);
+});
+
 it('adds the scheme to a link', () => {
   const { sourceUrl } = applyEditorValues(PATTERN, { ...VALUES, sourceUrl: 'example.com/scarf' }, randomUUID);
 
@@ -65,6 +91,8 @@ it.each([
   [{ sourceUrl: 'a magazine' }, 'sourceUrl'],
   [{ hookMm: '-3' }, 'hookMm'],
   [{ gaugeStitches: '16' }, 'gaugeRows'],
+  [{ finishedSize: { ...VALUES.finishedSize, widthCm: 'wide' } }, 'finishedSize,widthCm'],
+  [{ colors: [TEAL, { ...TEAL, key: 'a' }] }, 'colors,1,key'],
 ])('rejects %o at %s', (changes, field) => {
   const { error } = editorFormSchema.safeParse({ ...VALUES, ...changes });
 

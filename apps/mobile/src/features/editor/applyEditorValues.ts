@@ -1,6 +1,9 @@
-import { type Gauge, importSectionText, type Pattern, type Section } from '@crochet/pattern';
+import { convertUnit } from '@crochet/calculators';
+import { type FinishedSize, type Gauge, importSectionText, type Pattern, type Section } from '@crochet/pattern';
 
+import { convertLength, convertSwatchSize, type Units } from '../patterns/formatMeasurements';
 import { toPatternCredit } from '../patterns/patternCredit';
+import { DIMENSIONS } from '../patterns/patternLabels';
 import { type EditorValues, parsePositiveNumber, type SectionValues } from './editorForm';
 import { preserveIds } from './preserveIds';
 import { formatSectionBody } from './toEditorValues';
@@ -21,10 +24,35 @@ function toSection(values: SectionValues, original: Section | undefined, options
   return original && !isTextUnchanged ? preserveIds(original, section) : section;
 }
 
+/** Returns `originalCm` while `text` is the rounded value that the form showed for it, so that saving never drifts. */
+function parseLengthCm(
+  text: string,
+  units: Units,
+  originalCm: number | undefined,
+  convertOriginal = convertLength,
+): number | undefined {
+  const length = parsePositiveNumber(text, units);
+  if (originalCm !== undefined && length === convertOriginal(originalCm, units)) {
+    return originalCm;
+  }
+  return length && convertUnit(length, units, 'cm');
+}
+
+function toFinishedSize(
+  { finishedSize, units }: EditorValues,
+  original: FinishedSize | undefined,
+): FinishedSize | undefined {
+  const entries = DIMENSIONS.flatMap((name) => {
+    const lengthCm = parseLengthCm(finishedSize[name], units, original?.[name]);
+    return lengthCm ? [[name, lengthCm] as const] : [];
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 function toGauge(values: EditorValues, original: Gauge | undefined): Gauge | undefined {
   const stitches = parsePositiveNumber(values.gaugeStitches);
   const rows = parsePositiveNumber(values.gaugeRows);
-  const sizeCm = parsePositiveNumber(values.gaugeSizeCm, 'cm');
+  const sizeCm = parseLengthCm(values.gaugeSize, values.units, original?.sizeCm, convertSwatchSize);
   return stitches && rows && sizeCm ? { ...original, stitches, rows, sizeCm } : undefined;
 }
 
@@ -48,6 +76,8 @@ export function applyEditorValues(original: Pattern, values: EditorValues, creat
     yarnWeight: values.yarnWeight ?? undefined,
     hookMm: parsePositiveNumber(values.hookMm, 'mm'),
     gauge: toGauge(values, original.gauge),
+    finishedSize: toFinishedSize(values, original.finishedSize),
+    colors: values.colors.map((color) => ({ ...color, name: color.name.trim() })),
     materials: values.materials.map((material) => ({
       ...material,
       qty: parsePositiveNumber(material.qty) ?? 1,

@@ -4,15 +4,18 @@ import {
   constructionTypeSchema,
   difficultySchema,
   termsStyleSchema,
+  yarnColorSchema,
   yarnWeightSchema,
 } from '@crochet/pattern';
 import { z } from 'zod';
 
 import { creditFormSchema, creditValuesSchema } from '../patterns/patternCredit';
+import { DIMENSIONS } from '../patterns/patternLabels';
 
 const MAX_NUMBER = 999_999;
 const COPY_COUNT = /^\s*[1-9]\d{0,2}\s*$/;
-const GAUGE_FIELDS = ['gaugeStitches', 'gaugeRows', 'gaugeSizeCm'] as const;
+const GAUGE_FIELDS = ['gaugeStitches', 'gaugeRows', 'gaugeSize'] as const;
+const NUMBER_MESSAGE = 'Enter a number above 0.';
 
 /** Returns `undefined` unless `text` is a number above 0 and at most `MAX_NUMBER`. */
 export function parsePositiveNumber(text: string, unit?: Unit): number | undefined {
@@ -26,6 +29,8 @@ const materialValuesSchema = z.object({
   unit: z.string(),
   colorKey: z.string().optional(),
 });
+
+const colorValuesSchema = yarnColorSchema.extend({ key: z.string() });
 
 const specialStitchValuesSchema = z.object({ name: z.string(), abbreviation: z.string(), definition: z.string() });
 
@@ -53,7 +58,11 @@ export const editorValuesSchema = creditValuesSchema.extend({
   hookMm: z.string(),
   gaugeStitches: z.string(),
   gaugeRows: z.string(),
-  gaugeSizeCm: z.string(),
+  /** The unit of `gaugeSize` and `finishedSize`. A draft keeps it when the setting changes. */
+  units: z.enum(['cm', 'in']),
+  gaugeSize: z.string(),
+  finishedSize: z.record(z.enum(DIMENSIONS), z.string()),
+  colors: z.array(colorValuesSchema),
   materials: z.array(materialValuesSchema),
   specialStitches: z.array(specialStitchValuesSchema),
   sections: z.array(sectionValuesSchema),
@@ -64,7 +73,7 @@ function createOptionalNumberSchema(unit?: Unit): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => text === '' || parsePositiveNumber(text, unit), 'Enter a number above 0.');
+    .refine((text) => text === '' || parsePositiveNumber(text, unit), NUMBER_MESSAGE);
 }
 
 const optionalNumberSchema = createOptionalNumberSchema();
@@ -77,7 +86,8 @@ export const editorFormSchema = editorValuesSchema
     hookMm: createOptionalNumberSchema('mm'),
     gaugeStitches: optionalNumberSchema,
     gaugeRows: optionalNumberSchema,
-    gaugeSizeCm: createOptionalNumberSchema('cm'),
+    gaugeSize: z.string().trim(),
+    colors: z.array(colorValuesSchema.extend({ key: z.string().trim().min(1, 'Enter a letter.') })),
     materials: z.array(materialValuesSchema.extend({ name: nameSchema, qty: optionalNumberSchema })),
     specialStitches: z.array(specialStitchValuesSchema.extend({ name: nameSchema })),
     sections: z.array(sectionValuesSchema.extend({ copyCount: z.string().regex(COPY_COUNT, 'Enter 1 to 999.') })),
@@ -86,5 +96,23 @@ export const editorFormSchema = editorValuesSchema
     const hasGauge = values.gaugeStitches !== '' || values.gaugeRows !== '';
     for (const field of GAUGE_FIELDS.filter((name) => hasGauge && values[name] === '')) {
       context.addIssue({ code: 'custom', path: [field], message: 'A gauge needs this too.' });
+    }
+  })
+  .superRefine(({ units, gaugeSize, finishedSize }, context) => {
+    const lengthSchema = createOptionalNumberSchema(units);
+    const fields = [
+      { path: ['gaugeSize'], text: gaugeSize },
+      ...DIMENSIONS.map((name) => ({ path: ['finishedSize', name], text: finishedSize[name] })),
+    ];
+    for (const { path } of fields.filter(({ text }) => !lengthSchema.safeParse(text).success)) {
+      context.addIssue({ code: 'custom', path, message: NUMBER_MESSAGE });
+    }
+  })
+  .superRefine(({ colors }, context) => {
+    const keys = colors.map(({ key }) => key.toUpperCase());
+    for (const [index, key] of keys.entries()) {
+      if (keys.indexOf(key) < index) {
+        context.addIssue({ code: 'custom', path: ['colors', index, 'key'], message: 'Already used.' });
+      }
     }
   });

@@ -1,5 +1,6 @@
-import { formatSection, type PatternContent, type Section } from '@crochet/pattern';
+import { type FinishedSize, formatSection, type PatternContent, type Section } from '@crochet/pattern';
 
+import { convertLength, convertSwatchSize, type Units } from '../patterns/formatMeasurements';
 import { toCreditValues } from '../patterns/patternCredit';
 import type { EditorValues, SectionValues } from './editorForm';
 
@@ -18,7 +19,17 @@ function toSectionValues(section: Section): SectionValues {
   return { sectionId: id, name, copyCount: String(copyCount), constructionType, text: formatSectionBody(section) };
 }
 
-export function toEditorValues(pattern: PatternContent, createId: () => string): EditorValues {
+function toFinishedSizeValues(size: FinishedSize | undefined, units: Units): EditorValues['finishedSize'] {
+  const formatValue = (lengthCm?: number): string => (lengthCm ? String(convertLength(lengthCm, units)) : '');
+  return {
+    heightCm: formatValue(size?.heightCm),
+    widthCm: formatValue(size?.widthCm),
+    lengthCm: formatValue(size?.lengthCm),
+    circumferenceCm: formatValue(size?.circumferenceCm),
+  };
+}
+
+export function toEditorValues(pattern: PatternContent, createId: () => string, units: Units = 'cm'): EditorValues {
   const { gauge, sections } = pattern;
   return {
     ...toCreditValues(pattern),
@@ -32,7 +43,10 @@ export function toEditorValues(pattern: PatternContent, createId: () => string):
     hookMm: String(pattern.hookMm ?? ''),
     gaugeStitches: String(gauge?.stitches ?? ''),
     gaugeRows: String(gauge?.rows ?? ''),
-    gaugeSizeCm: String(gauge?.sizeCm ?? DEFAULT_SWATCH_SIZE_CM),
+    units,
+    gaugeSize: String(convertSwatchSize(gauge?.sizeCm ?? DEFAULT_SWATCH_SIZE_CM, units)),
+    finishedSize: toFinishedSizeValues(pattern.finishedSize, units),
+    colors: pattern.colors,
     materials: pattern.materials.map((material) => ({ ...material, qty: String(material.qty) })),
     specialStitches: pattern.specialStitches.map((stitch) => ({ ...stitch, abbreviation: stitch.abbreviation ?? '' })),
     sections: sections.length > 0 ? sections.map(toSectionValues) : [createSectionValues(createId())],

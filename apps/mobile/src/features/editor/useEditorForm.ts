@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
 import { useStores } from '../../hooks/useStores';
 import type { ValueKey } from '../../storage/ValueStore';
 import { editorFormSchema, type EditorValues, editorValuesSchema } from './editorForm';
@@ -26,9 +27,10 @@ function createDraftKey(draftId: string): ValueKey<EditorValues | null> {
 export function useEditorForm({ original, draftId }: EditorTarget): EditorForm {
   const { createId } = useServices();
   const { accountValueStore } = useStores();
+  const { units } = useSettings();
   const draftKey = useMemo(() => createDraftKey(draftId), [draftId]);
   const [restoredDraft, setRestoredDraft] = useState(() => accountValueStore.getValue(draftKey));
-  const [originalValues] = useState(() => toEditorValues(original, createId));
+  const [originalValues] = useState(() => toEditorValues(original, createId, units));
   const form = useForm<EditorValues>({
     resolver: zodResolver(editorFormSchema),
     defaultValues: restoredDraft ?? originalValues,

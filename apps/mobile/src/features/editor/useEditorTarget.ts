@@ -16,6 +16,8 @@ export type EditorParams = {
   projectId?: string;
   /** The section to show first. */
   sectionId?: string;
+  /** The id of a row or step in that section, which is then shown alone. */
+  instructionId?: string;
 };
 
 export interface EditorTarget {

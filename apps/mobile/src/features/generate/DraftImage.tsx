@@ -7,12 +7,12 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { ProgressCard } from '../../ui/ProgressCard';
 import { SPACING } from '../../ui/theme';
 import { HAS_AI_CONSENT } from '../ai/aiConsent';
 import { setDraftImage } from '../ai/drafts/draftHistory';
 import { useDraftHistory } from '../ai/drafts/useDraftHistory';
 import { useAiRequest } from '../ai/useAiRequest';
-import { ProgressCard } from '../import/ProgressCard';
 import { UserPatternImage } from '../patterns/UserPatternImage';
 
 /** The picture is a request of its own, so its failure leaves the pattern usable. */

@@ -2,11 +2,11 @@ import type { GenerateInput, RefineInput } from '@crochet/contracts';
 import type { ReactElement } from 'react';
 
 import { useStores } from '../../hooks/useStores';
+import { ProgressCard } from '../../ui/ProgressCard';
 import { DraftProgress } from '../ai/drafts/DraftProgress';
 import { DraftView } from '../ai/drafts/DraftView';
 import { useDraftHistory } from '../ai/drafts/useDraftHistory';
 import { useDraftRequest } from '../ai/drafts/useDraftRequest';
-import { ProgressCard } from '../import/ProgressCard';
 import { DraftImage } from './DraftImage';
 import { GenerateForm } from './GenerateForm';
 import { REFINE_INSTRUCTION } from './generateValues';

@@ -1,18 +1,17 @@
 import { isVideoLocked } from '@crochet/contracts';
 import type { GuideEntry } from '@crochet/pattern';
 import Lock from 'lucide-react-native/icons/lock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { hasErrorCode } from '../../api/ConnectionError';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/useColors';
+import { OfflineNotice } from '../../ui/OfflineNotice';
+import { ProgressCard } from '../../ui/ProgressCard';
+import { RetryNotice } from '../../ui/RetryNotice';
+import { VStack } from '../../ui/Stack';
 import { WrittenSteps } from '../explain/ExplanationDetails';
 import { useRequirePro } from '../subscription/useRequirePro';
 import { VideoPlayer } from './player/VideoPlayer';
@@ -39,33 +38,13 @@ function StepsWithoutVideo({ entry, children }: { entry: GuideEntry; children: R
 }
 
 function DownloadStatus({ error, onRetry }: { error: Error | null; onRetry: () => void }): ReactElement {
-  const colors = useColors();
   if (!error) {
-    return (
-      <HStack justify="center" aria-live="polite">
-        <ActivityIndicator color={colors.primary} />
-        <Text color="textSecondary">Downloading the video…</Text>
-      </HStack>
-    );
+    return <ProgressCard message="Downloading the video…" />;
   }
   if (hasErrorCode(error, 'offline')) {
-    return (
-      <Notice
-        icon={WifiOff}
-        title="Needs a connection"
-        message="This video downloads when you are back online. After that, it plays offline."
-      />
-    );
+    return <OfflineNotice message="This video downloads when you are back online. After that, it plays offline." />;
   }
   return <RetryNotice title="The video did not download" message={getErrorMessage(error)} onRetry={onRetry} />;
-}
-
-function RetryNotice({ onRetry, ...text }: { title: string; message: string; onRetry: () => void }): ReactElement {
-  return (
-    <Notice tone="error" {...text}>
-      <Button label="Try again" onPress={onRetry} />
-    </Notice>
-  );
 }
 
 function UnlockedVideo({ entry, onStepPress }: EntryVideoProps): ReactElement {

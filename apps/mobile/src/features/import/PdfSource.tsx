@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
-import { ProgressCard } from './ProgressCard';
+import { ProgressCard } from '../../ui/ProgressCard';
 
 const TOO_LARGE_MESSAGE = `This PDF is larger than ${MAX_PDF_BYTES / 2 ** 20} MB. Copy its text and paste it here instead.`;
 

@@ -9,7 +9,7 @@ import type { PhotoSource } from '../../services/PhotoPicker';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
-import { ProgressCard } from './ProgressCard';
+import { ProgressCard } from '../../ui/ProgressCard';
 import { recognizePhotos } from './recognizePhotos';
 
 const RETRY_ADVICE = 'Lay the page flat in good light, fill the frame with it and try again.';

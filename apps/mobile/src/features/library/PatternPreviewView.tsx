@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
@@ -8,6 +7,9 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { OfflineNotice } from '../../ui/OfflineNotice';
+import { ProgressCard } from '../../ui/ProgressCard';
+import { RetryNotice } from '../../ui/RetryNotice';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -59,17 +61,12 @@ function NextAction({ state }: { state: PreviewState }): ReactElement {
     return <Button label="Unlock with Pro" icon={Lock} onPress={requestUnlock} />;
   }
   if (!isOnline) {
-    return (
-      <Notice icon={WifiOff} title="Needs a connection" message="Go online and save this pattern to keep it offline." />
-    );
+    return <OfflineNotice message="Go online and save this pattern to keep it offline." />;
   }
-  const failure = state.status === 'failed' ? state : undefined;
-  return (
-    <>
-      {failure && <Notice tone="error" message={getErrorMessage(failure.error)} />}
-      <Button label={failure ? 'Try again' : 'Loading the steps'} isBusy={!failure} onPress={() => failure?.retry()} />
-    </>
-  );
+  if (state.status === 'failed') {
+    return <RetryNotice title="The steps did not load" message={getErrorMessage(state.error)} onRetry={state.retry} />;
+  }
+  return <ProgressCard message="Loading the steps…" />;
 }
 
 const styles = StyleSheet.create({ content: { padding: SPACING.screen, paddingTop: SPACING.sm } });

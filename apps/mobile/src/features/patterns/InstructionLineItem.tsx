@@ -27,7 +27,7 @@ export function InstructionLineItem({
         </Text>
       )}
       <VStack flex={1} gap="xs">
-        <Text color={line.kind === 'row' ? 'text' : 'textSecondary'}>{line.text}</Text>
+        <Text>{line.text}</Text>
         {isChanged && (
           <HStack>
             <Badge tone="warning" label="Changed" />
@@ -41,5 +41,5 @@ export function InstructionLineItem({
 const styles = StyleSheet.create({
   heading: { marginHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.sm },
   line: { marginHorizontal: SPACING.screen, paddingVertical: SPACING.sm, borderTopWidth: 1 },
-  label: { minWidth: 76, maxWidth: '35%', lineHeight: TEXT_VARIANTS.body.lineHeight },
+  label: { minWidth: 84, maxWidth: '35%', lineHeight: TEXT_VARIANTS.body.lineHeight },
 });

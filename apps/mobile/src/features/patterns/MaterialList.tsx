@@ -1,4 +1,4 @@
-import type { PatternContent } from '@crochet/pattern';
+import { capitalize, type PatternContent } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function MaterialList({
                 { backgroundColor: hex ?? colors.outline, borderColor: colors.outline },
               ]}
             />
-            <Text style={styles.name}>{material.name}</Text>
+            <Text style={styles.name}>{capitalize(material.name)}</Text>
             <Text variant="caption" color="textSecondary">
               {formatQuantity(material, units)}
             </Text>

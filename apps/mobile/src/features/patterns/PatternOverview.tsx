@@ -1,4 +1,4 @@
-import type { Difficulty, PatternContent } from '@crochet/pattern';
+import type { Difficulty, Pattern } from '@crochet/pattern';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, type Tone } from '../../ui/theme';
+import { formatWorkingTime } from './formatMeasurements';
 import { listPatternFacts, type PatternFactSource } from './listPatternFacts';
 import { DIFFICULTY_LABELS } from './patternLabels';
 
@@ -22,19 +23,25 @@ const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
 const MAX_FACTS_IN_ONE_ROW = 4;
 
 interface PatternOverviewProps {
-  pattern: PatternFactSource & Pick<PatternContent, 'title' | 'designerName' | 'difficulty'>;
+  pattern: PatternFactSource & Pick<Pattern, 'title' | 'designerName' | 'difficulty' | 'workingMinutes'>;
   /** Further badges. */
   children?: ReactNode;
 }
 
 /** The title, badges and key figures of a pattern. It needs no rows. */
 export function PatternOverview({ pattern, children }: PatternOverviewProps): ReactElement {
-  const { title, designerName, difficulty } = pattern;
+  const { title, designerName, difficulty, workingMinutes } = pattern;
+  const subtitle = [
+    designerName && `By ${designerName}`,
+    workingMinutes && `About ${formatWorkingTime(workingMinutes)} to make`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const facts = listPatternFacts(pattern, useSettings().units);
   return (
     <VStack>
-      <VStack gap="xs">
-        <ScreenTitle title={title} subtitle={designerName && `By ${designerName}`} />
+      <VStack gap="sm">
+        <ScreenTitle title={title} subtitle={subtitle || undefined} />
         <HStack gap="sm" wrap>
           {difficulty && <Badge label={DIFFICULTY_LABELS[difficulty]} tone={DIFFICULTY_TONES[difficulty]} />}
           {children}

@@ -11,8 +11,17 @@ export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
+export function convertLength(lengthCm: number, units: Units): number {
+  return roundToTenth(units === 'cm' ? lengthCm : lengthCm / CM_PER_INCH);
+}
+
+/** By convention, a 10 cm swatch and a 4 in swatch are the same. */
+export function convertSwatchSize(sizeCm: number, units: Units): number {
+  return units === 'in' && sizeCm === 10 ? 4 : convertLength(sizeCm, units);
+}
+
 export function formatLength(lengthCm: number, units: Units): string {
-  return `${roundToTenth(units === 'cm' ? lengthCm : lengthCm / CM_PER_INCH)} ${units}`;
+  return `${convertLength(lengthCm, units)} ${units}`;
 }
 
 /** Appends the length in `units` to each length that `text` gives only in the other unit. */
@@ -36,8 +45,7 @@ export function formatQuantity({ qty, unit }: MaterialItem, units: Units): strin
 }
 
 export function formatGauge({ stitches, rows, sizeCm, stitchName }: Gauge, units: Units): string {
-  // By convention, a 10 cm swatch and a 4 in swatch are the same.
-  const size = units === 'in' && sizeCm === 10 ? '4 in' : formatLength(sizeCm, units);
+  const size = `${convertSwatchSize(sizeCm, units)} ${units}`;
   return `${stitches} stitches and ${rows} rows measure ${size}${stitchName ? `, worked in ${stitchName}` : ''}.`;
 }
 

@@ -1,4 +1,4 @@
-import type { Pattern, SpecialStitch } from '@crochet/pattern';
+import type { FinishedSize, Pattern, SpecialStitch } from '@crochet/pattern';
 
 export { CATEGORY_LABELS, DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '@crochet/contracts';
 
@@ -18,3 +18,12 @@ export function formatSpecialStitchName({ name, abbreviation }: SpecialStitch): 
 export function formatSectionHeading(name: string, copyCount: number): string {
   return copyCount > 1 ? `${name} (make ${copyCount})`.trimStart() : name;
 }
+
+export const DIMENSIONS = ['heightCm', 'widthCm', 'lengthCm', 'circumferenceCm'] as const;
+
+export const DIMENSION_LABELS: Record<keyof FinishedSize, string> = {
+  heightCm: 'Height',
+  widthCm: 'Width',
+  lengthCm: 'Length',
+  circumferenceCm: 'Around',
+};

@@ -37,7 +37,7 @@ export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: s
   const footer = (
     <>
       <Button label="Take a photo" icon={Camera} onPress={() => void addProgressPhoto('camera')} />
-      <Button label="Choose from library" variant="text" onPress={() => void addProgressPhoto('library')} />
+      <Button label="Choose from your photos" variant="text" onPress={() => void addProgressPhoto('library')} />
     </>
   );
   return (

@@ -9,6 +9,7 @@ import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { isComplete } from '../tracker/position/cursor';
 import { formatPositionLabel } from '../tracker/position/positionLabels';
 import { getCompletedFraction } from '../tracker/position/projectProgress';
 import { useProjectProgress } from '../tracker/useProjectProgress';
@@ -28,7 +29,7 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
   const { name, status } = project.data;
   const { cursors, latestCursor } = useProjectProgress(project.id);
   const completedFraction = status === 'finished' ? null : getCompletedFraction(cursors);
-  const positionLabel = formatPositionLabel(latestCursor);
+  const positionLabel = cursors.every(isComplete) ? 'All done' : formatPositionLabel(latestCursor);
   return (
     <Card gap="xs" style={styles.card}>
       <Touchable

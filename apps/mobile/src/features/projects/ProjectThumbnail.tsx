@@ -1,6 +1,6 @@
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CatalogImage } from '../../ui/CatalogImage';
 import { Icon } from '../../ui/Icon';
@@ -13,24 +13,25 @@ import { useProjectPattern } from '../tracker/useProjectProgress';
 const THUMBNAIL_SIZE = 72;
 
 /** The latest progress photo, or else the pattern's image, or else an icon. */
-export function ProjectThumbnail({ projectId }: { projectId: string }): ReactElement {
+export function ProjectThumbnail({ projectId, style }: { projectId: string; style?: ViewStyle }): ReactElement {
   const colors = useColors();
   const latestPhoto = useProgressPhotos(projectId).at(-1);
   const { source, imageKey } = useProjectPattern(projectId) ?? {};
+  const frameStyle = [styles.thumbnail, style];
   if (latestPhoto) {
-    return <StoredPhoto storageKey={latestPhoto.data.storageKey} label="Latest photo" style={styles.thumbnail} />;
+    return <StoredPhoto storageKey={latestPhoto.data.storageKey} label="Latest photo" style={frameStyle} />;
   }
   if (imageKey === undefined) {
     return (
-      <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
+      <View style={[frameStyle, { backgroundColor: colors.primaryContainer }]}>
         <Icon icon={Volleyball} color="primary" size={32} />
       </View>
     );
   }
   return source === 'curated' ? (
-    <CatalogImage imageKey={imageKey} style={styles.thumbnail} />
+    <CatalogImage imageKey={imageKey} style={frameStyle} />
   ) : (
-    <StoredPhoto storageKey={imageKey} label="Picture of the pattern" style={styles.thumbnail} />
+    <StoredPhoto storageKey={imageKey} label="Picture of the pattern" style={frameStyle} />
   );
 }
 

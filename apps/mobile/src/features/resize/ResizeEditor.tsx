@@ -2,8 +2,9 @@ import { ResizeError, resizePattern, type ResizePlan } from '@crochet/calculator
 import { convertPatternTerms, type Pattern } from '@crochet/pattern';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useStores } from '../../hooks/useStores';
@@ -15,6 +16,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { HStack } from '../../ui/Stack';
 import { formatGauge, formatLength, type Units } from '../patterns/formatMeasurements';
 import { MaterialList } from '../patterns/MaterialList';
+import { DIMENSION_LABELS } from '../patterns/patternLabels';
 import { ComparisonBars } from '../tools/ComparisonBars';
 import { FieldGroup, NumberField } from '../tools/NumberField';
 import { PendingResult, ResultCard } from '../tools/ResultCard';
@@ -24,7 +26,8 @@ import { describeDimensions, describeResized, RESIZE_ERROR_MESSAGES } from './de
 import { createResizeForm } from './resizeForm';
 import { YarnSizeTable } from './YarnSizeTable';
 
-const FIELD_LABELS = { widthCm: 'Width', circumferenceCm: 'Around', lengthCm: 'Length', heightCm: 'Height' };
+/** Resizing blocks the JavaScript thread for many frames, so it waits for a pause in typing. */
+const RESIZE_DELAY_MS = 500;
 const HAT_HINTS = {
   cm: 'A hat stays on when it is 2 to 5 cm smaller around than the head.',
   in: 'A hat stays on when it is 1 to 2 in smaller around than the head.',
@@ -40,7 +43,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   const { control, input, units } = useToolForm(
     useCallback((formUnits: Units) => createResizeForm(plan, formUnits), [plan]),
   );
-  const target = useDeferredValue(input);
+  const target = useDebouncedValue(input, RESIZE_DELAY_MS);
   const result = useMemo(() => target && resizePattern(plan, target), [plan, target]);
   const resized = result instanceof ResizeError ? undefined : result;
   const gauge = useMemo(
@@ -63,12 +66,12 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
     >
       <ScreenTitle title={pattern.title} subtitle={`As written, about ${describeDimensions(original, plan, units)}.`} />
       <FieldGroup title="The size you want" hint={plan.isHat ? HAT_HINTS[units] : undefined}>
-        <NumberField control={control} name="width" label={FIELD_LABELS[original.fields.width]} unit={units} />
+        <NumberField control={control} name="width" label={DIMENSION_LABELS[original.fields.width]} unit={units} />
         {plan.canSetLength && (
           <NumberField
             control={control}
             name="length"
-            label={FIELD_LABELS[original.fields.length]}
+            label={DIMENSION_LABELS[original.fields.length]}
             unit={units}
             placeholder="To scale"
           />

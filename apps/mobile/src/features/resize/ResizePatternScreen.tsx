@@ -2,11 +2,11 @@ import { planResize, ResizeError } from '@crochet/calculators';
 import type { Pattern } from '@crochet/pattern';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { Spinner } from '../../ui/Spinner';
 import { RESIZE_ERROR_MESSAGES } from './describeResize';
 import { ResizeEditor } from './ResizeEditor';
 import { YarnSizeTable } from './YarnSizeTable';
@@ -28,7 +28,7 @@ export function ResizePatternScreen({ route }: StaticScreenProps<{ pattern: Patt
           <YarnSizeTable pattern={pattern} />
         </>
       ) : (
-        <ActivityIndicator accessibilityLabel="Reading the pattern" />
+        <Spinner label="Reading the pattern" />
       )}
     </Screen>
   );

@@ -2,7 +2,6 @@ import { formatCount } from '@crochet/pattern';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { useSyncClient } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
@@ -10,6 +9,7 @@ import { BACKUP_MIME_TYPE } from '../../sync/backup/backupFormat';
 import { exportBackup } from '../../sync/backup/exportBackup';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
+import { Spinner } from '../../ui/Spinner';
 
 export function ExportItem(): ReactElement {
   const services = useServices();
@@ -32,7 +32,7 @@ export function ExportItem(): ReactElement {
         title="Export my data"
         description="Projects, patterns, photos and PDFs in one file"
         icon={Share}
-        trailing={isPending ? <ActivityIndicator /> : undefined}
+        trailing={isPending ? <Spinner /> : undefined}
         onPress={isPending ? () => undefined : mutate}
       />
       {isError && (

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import { type Backup, readBackup } from '../../sync/backup/readBackup';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
+import { Spinner } from '../../ui/Spinner';
 import { RestoreSheet } from './RestoreSheet';
 
 /** Storage providers disagree on the type of an archive. */
@@ -42,7 +42,7 @@ export function RestoreItem(): ReactElement {
         title="Restore from a file"
         description="Brings back what you exported"
         icon={ArchiveRestore}
-        trailing={isPending ? <ActivityIndicator /> : undefined}
+        trailing={isPending ? <Spinner /> : undefined}
         onPress={isPending ? () => undefined : mutate}
       />
       {error && <Notice tone="error" title="Nothing was restored" message={getErrorMessage(error)} />}

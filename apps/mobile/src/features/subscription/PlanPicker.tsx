@@ -3,13 +3,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import type { Plan } from '../../services/Billing';
-import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
+import { RetryNotice } from '../../ui/RetryNotice';
+import { Spinner } from '../../ui/Spinner';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
@@ -24,15 +24,16 @@ interface PlanPickerProps {
 }
 
 export function PlanPicker({ query, selectedPeriod, onSelect }: PlanPickerProps): ReactElement {
-  const colors = useColors();
   if (query.isPending) {
-    return <ActivityIndicator accessibilityLabel="Loading prices" color={colors.primary} style={styles.spinner} />;
+    return <Spinner label="Loading prices" style={styles.spinner} />;
   }
   if (query.isLoadingError) {
     return (
-      <Notice tone="warning" title="We could not load the prices" message={getErrorMessage(query.error)}>
-        <Button label="Try again" variant="text" onPress={() => void query.refetch()} />
-      </Notice>
+      <RetryNotice
+        title="We could not load the prices"
+        message={getErrorMessage(query.error)}
+        onRetry={() => void query.refetch()}
+      />
     );
   }
   return (

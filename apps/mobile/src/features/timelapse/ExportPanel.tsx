@@ -8,6 +8,7 @@ import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import type { ExportProgress } from './exportTimelapse';
@@ -33,7 +34,7 @@ export function ExportPanel({ storageKeys }: { storageKeys: readonly string[] })
     );
   }
   if (!isOnline) {
-    return <Notice title="Needs a connection" message="Go online to export this as a video." />;
+    return <OfflineNotice message="Go online to export this as a video." />;
   }
   if (!features.timelapseExport) {
     return <Notice message="Video export is not available at the moment. You can still play your time-lapse here." />;

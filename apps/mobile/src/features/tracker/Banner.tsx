@@ -7,6 +7,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, type Tone, TONES } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
+import { useTrackerLayout } from './trackerLayout';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -19,6 +20,7 @@ interface BannerProps {
 /** A short message about the current row, which opens its details. */
 export function Banner({ icon, tone, text, actionLabel, onPress }: BannerProps): ReactElement {
   const colors = useColors();
+  const { isCompact } = useTrackerLayout();
   const { foreground, background } = TONES[tone];
   return (
     <Touchable
@@ -27,7 +29,11 @@ export function Banner({ icon, tone, text, actionLabel, onPress }: BannerProps):
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon icon={icon} color={foreground} size={18} />
-      <Text variant={actionLabel === undefined ? 'body' : 'caption'} numberOfLines={3} style={styles.text}>
+      <Text
+        variant={actionLabel === undefined && !isCompact ? 'body' : 'caption'}
+        numberOfLines={isCompact ? 2 : 3}
+        style={styles.text}
+      >
         {text}
       </Text>
       {actionLabel !== undefined && (

@@ -37,7 +37,7 @@ export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: Cou
   return (
     <View style={{ height: targetHeight }}>
       <Touchable
-        label={[title, instruction, status, actionLabel].filter(Boolean).join('. ')}
+        label={[title, instruction.replace(/\.$/, ''), status, actionLabel].filter(Boolean).join('. ')}
         aria-live="polite"
         onPress={() => onPress()}
         style={[styles.target, isCompact && styles.compactTarget, { backgroundColor: colors.primary }]}

@@ -7,13 +7,15 @@ import { useStores } from '../../hooks/useStores';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { MaterialList } from '../patterns/MaterialList';
 import { useProjectPattern } from './useProjectProgress';
 
 export function MaterialsScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { projectId } = route.params;
   const { recordStore } = useStores();
   const project = useRecord('project', projectId);
-  const hookMm = useProjectPattern(projectId)?.hookMm;
+  const pattern = useProjectPattern(projectId);
+  const hookMm = pattern?.hookMm;
   return (
     <Screen>
       <Text color="textSecondary">
@@ -36,6 +38,7 @@ export function MaterialsScreen({ route }: StaticScreenProps<{ projectId: string
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
+      {pattern && <MaterialList pattern={pattern} />}
     </Screen>
   );
 }

@@ -8,15 +8,17 @@ import { EditAnnotationSheet } from '../annotations/EditAnnotationSheet';
 import { CounterCard } from '../counters/CounterCard';
 import { useCounters } from '../counters/useCounters';
 import { Banner } from './Banner';
+import { useTrackerLayout } from './trackerLayout';
 
 interface RowPanelProps {
   projectId: string;
   annotations: readonly Annotation[];
 }
 
-/** The current row's notes and flags, and the project's extra counters. */
+/** The current row's notes and flags, and the project's extra counters where the height allows. */
 export function RowPanel({ projectId, annotations }: RowPanelProps): ReactElement {
   const counters = useCounters(projectId);
+  const { isCompact } = useTrackerLayout();
   const [editedAnnotation, setEditedAnnotation] = useState<Annotation | null>(null);
   return (
     <>
@@ -39,9 +41,7 @@ export function RowPanel({ projectId, annotations }: RowPanelProps): ReactElemen
             />
           );
         })}
-        {counters.map((counter) => (
-          <CounterCard key={counter.id} counter={counter} />
-        ))}
+        {!isCompact && counters.map((counter) => <CounterCard key={counter.id} counter={counter} />)}
       </ScrollView>
       {editedAnnotation && (
         <EditAnnotationSheet annotation={editedAnnotation} onClose={() => setEditedAnnotation(null)} />

@@ -1,13 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Play from 'lucide-react-native/icons/play';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
 import { Sheet } from '../../ui/Sheet';
-import { type Cursor, isComplete } from './position/cursor';
+import { type Cursor, isAtStart, isComplete } from './position/cursor';
 import { formatRowLabel } from './position/positionLabels';
+import { collapseCopies } from './position/projectProgress';
 
 interface SectionCopySheetProps {
   cursors: readonly Cursor[];
@@ -18,9 +20,11 @@ interface SectionCopySheetProps {
 
 /** Lists every piece with its position, to work them in any order. */
 export function SectionCopySheet({ cursors, currentCursor, onSelect, onClose }: SectionCopySheetProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const listedCursors = isExpanded ? cursors : collapseCopies(cursors, currentCursor);
   return (
     <Sheet title="Pieces" onClose={onClose}>
-      {cursors.map((cursor, index) => (
+      {listedCursors.map((cursor, index) => (
         <ListItem
           key={index}
           title={cursor.sequence?.name ?? ''}
@@ -32,6 +36,9 @@ export function SectionCopySheet({ cursors, currentCursor, onSelect, onClose }: 
           }}
         />
       ))}
+      {listedCursors.length < cursors.length && (
+        <Button label={`Show all ${cursors.length} pieces`} variant="text" onPress={() => setIsExpanded(true)} />
+      )}
     </Sheet>
   );
 }
@@ -40,7 +47,7 @@ function getProgressProps(cursor: Cursor): Pick<ComponentProps<typeof ListItem>,
   if (isComplete(cursor)) {
     return { description: 'Done', icon: Check, tone: 'success' };
   }
-  if (cursor.workedRowIndex === 0 && cursor.stepIndex === 0 && cursor.stitchIndex === 0) {
+  if (isAtStart(cursor)) {
     return { description: 'Not started', icon: CircleDashed, tone: 'neutral' };
   }
   return { description: formatRowLabel(cursor), icon: Play, tone: 'primary' };

@@ -67,7 +67,7 @@ describe('counting', () => {
     await pressButton('Save note');
 
     await chooseMenuItem('Correct this round');
-    const field = screen.getByLabelText('Rows and steps, one on each line');
+    const field = screen.getByLabelText('Your correction');
     fireEvent.changeText(field, field.props.value.replace('[sc 3, inc]', '[sc, inc, sc 2]'));
     await pressButton('Save pattern');
 

@@ -11,6 +11,7 @@ import { formatAnnouncement } from '../handsFree/formatAnnouncement';
 import { HandsFreeButton } from '../handsFree/HandsFreeButton';
 import { useHandsFree } from '../handsFree/useHandsFree';
 import { useProjectActivation } from '../projects/useProjectActivation';
+import { CounterColumn } from './CounterColumn';
 import { CountingTarget } from './CountingTarget';
 import { FinishProjectSheet } from './FinishProjectSheet';
 import { getAnchorRowIndex, getRowCount } from './position/cursor';
@@ -23,6 +24,7 @@ import { RepeatBanner } from './RepeatBanner';
 import { RowCounter } from './RowCounter';
 import { RowPanel } from './RowPanel';
 import { TrackerHeader } from './TrackerHeader';
+import { useTrackerLayout } from './trackerLayout';
 import { TrackerToolbar } from './TrackerToolbar';
 import { useLastTapLabel } from './useLastTapLabel';
 import { useTapUnit } from './useTapUnit';
@@ -37,6 +39,7 @@ interface TrackerProps {
 export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement {
   const { resumeProject } = useProjectActivation();
   const [tapUnit] = useTapUnit();
+  const { isCompact } = useTrackerLayout();
   const [isFinishOffered, setIsFinishOffered] = useState(false);
   const { cursors, cursor, countedAt, isWorking, counting, selectSectionCopy } = useTracker(project, sectionCopyKey);
   const { marks, annotations } = useRowAnnotations(project.id, cursor.sequence, getAnchorRowIndex(cursor));
@@ -76,11 +79,13 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
           <RowCounter cursor={cursor} disabled={!isActive} onChangeRow={counting.changeRow} />
         )}
         <WorkArea
+          projectId={project.id}
           cursor={cursor}
           focus={focus}
           marks={marks}
           longText={prompt.longText}
           header={<RowPanel projectId={project.id} annotations={annotations} />}
+          sidebar={isCompact && <CounterColumn projectId={project.id} />}
           footer={isActive && repeat && <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} />}
         />
         <CountingTarget

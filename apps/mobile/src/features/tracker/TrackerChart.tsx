@@ -1,25 +1,28 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { RADIUS } from '../../ui/theme';
 import type { ChartMark } from '../chart/ChartCanvas';
 import { ChartView } from '../chart/ChartView';
+import { ProjectThumbnail } from '../projects/ProjectThumbnail';
 import { BlankChart } from './BlankChart';
-import type { Cursor } from './position/cursor';
+import { type Cursor, getRowCount } from './position/cursor';
 import type { Focus } from './position/focus';
 
-/** On a small phone, notes and counters can leave too little height for a chart. */
-const MIN_CHART_HEIGHT = 56;
-
 export interface TrackerChartProps {
+  projectId: string;
   cursor: Cursor;
   focus: Focus;
   marks: readonly ChartMark[];
 }
 
-export function TrackerChart({ cursor, focus, marks }: TrackerChartProps): ReactElement {
+/** A section without rows has no chart, and shows the project's image instead. */
+export function TrackerChart({ projectId, cursor, focus, marks }: TrackerChartProps): ReactElement {
   const { sequence, workedRowIndex, stitchIndex } = cursor;
-  const [isTallEnough, setIsTallEnough] = useState(true);
-  const chart = sequence ? (
+  if (getRowCount(cursor) === 0) {
+    return <ProjectThumbnail projectId={projectId} style={styles.image} />;
+  }
+  return sequence ? (
     <ChartView
       content={sequence.pattern}
       sectionIndex={sequence.sectionIndex}
@@ -32,14 +35,6 @@ export function TrackerChart({ cursor, focus, marks }: TrackerChartProps): React
   ) : (
     <BlankChart rowNumber={workedRowIndex + 1} />
   );
-  return (
-    <View
-      style={styles.frame}
-      onLayout={({ nativeEvent }) => setIsTallEnough(nativeEvent.layout.height >= MIN_CHART_HEIGHT)}
-    >
-      {isTallEnough && chart}
-    </View>
-  );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ image: { flex: 1, width: '100%', height: 'auto', borderRadius: RADIUS.card } });

@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { AskAboutRowItem } from '../chat/AskAboutRowItem';
 import { ProjectActionsSheet } from '../projects/ProjectActionsSheet';
 import { type Cursor, getRowAnchor, getSectionCopyKey } from './position/cursor';
-import type { TapUnit } from './position/focus';
+import { getFocus, type TapUnit } from './position/focus';
 import { getRowNoun } from './position/positionLabels';
 import { useProjectPattern } from './useProjectProgress';
 import { useTapUnit } from './useTapUnit';
@@ -49,6 +49,8 @@ export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetP
   const pattern = useProjectPattern(projectId);
   const noun = getRowNoun(cursor);
   const { sectionId, rowId } = getRowAnchor(cursor);
+  const focus = getFocus(cursor, tapUnit);
+  const stepId = focus.kind === 'step' ? focus.step.id : null;
 
   function openRowList(): void {
     onClose();
@@ -57,7 +59,11 @@ export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetP
 
   function openEditor(): void {
     onClose();
-    navigation.navigate('PatternEditor', { projectId, sectionId: sectionId ?? undefined });
+    navigation.navigate('PatternEditor', {
+      projectId,
+      sectionId: sectionId ?? undefined,
+      instructionId: stepId ?? rowId ?? undefined,
+    });
   }
 
   function openLink(routeName: (typeof PROJECT_LINKS)[number]['routeName']): void {
@@ -83,7 +89,11 @@ export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetP
           onPress={openRowList}
         />
         {pattern && (
-          <ListItem title={`Correct this ${rowId === null ? 'step' : noun}`} icon={PencilLine} onPress={openEditor} />
+          <ListItem
+            title={`Correct this ${stepId !== null || rowId === null ? 'step' : noun}`}
+            icon={PencilLine}
+            onPress={openEditor}
+          />
         )}
         <AskAboutRowItem cursor={cursor} onClose={onClose} />
         {PROJECT_LINKS.map(({ routeName, title, icon }) => (

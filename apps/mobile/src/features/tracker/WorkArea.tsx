@@ -4,17 +4,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
-import { VStack } from '../../ui/Stack';
+import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { isAfterLastRow } from './position/cursor';
 import { RowInstruction } from './RowInstruction';
 import { TrackerChart, type TrackerChartProps } from './TrackerChart';
+import { useTrackerLayout } from './trackerLayout';
+
+/** Leaves room for one note above the smallest chart. */
+const HEADER_MIN_HEIGHT = MIN_TARGET_SIZE + SPACING.xs;
 
 interface WorkAreaProps extends TrackerChartProps {
   /** Shown above the chart. */
   header: ReactNode;
+  /** Shown beside the chart. */
+  sidebar: ReactNode;
   /** Shown under the written row, and scrolls with it. */
   footer: ReactNode;
   /** Replaces the chart. */
@@ -22,8 +28,18 @@ interface WorkAreaProps extends TrackerChartProps {
 }
 
 /** The chart and the written row, which share the height that the counting controls leave. */
-export function WorkArea({ cursor, focus, marks, longText, header, footer }: WorkAreaProps): ReactElement {
+export function WorkArea({
+  projectId,
+  cursor,
+  focus,
+  marks,
+  longText,
+  header,
+  sidebar,
+  footer,
+}: WorkAreaProps): ReactElement {
   const { termsStyle } = useSettings();
+  const { minChartHeight } = useTrackerLayout();
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
     (row: ExpandedRow, run: StitchRun) =>
@@ -35,14 +51,19 @@ export function WorkArea({ cursor, focus, marks, longText, header, footer }: Wor
   const row = isAfterLastRow(cursor) ? undefined : cursor.sequence?.expandRow(cursor.workedRowIndex);
   return (
     <VStack flex={1} gap="sm">
-      <VStack gap="xs" style={styles.chart}>
-        {header}
-        {longText === undefined ? (
-          <TrackerChart cursor={cursor} focus={focus} marks={marks} />
-        ) : (
-          <StepCard key={longText} text={longText} />
-        )}
-      </VStack>
+      <HStack gap="xs" align="stretch" style={[styles.upperArea, { minHeight: minChartHeight + HEADER_MIN_HEIGHT }]}>
+        <VStack flex={1} gap="xs">
+          {header}
+          <VStack flex={1} style={{ minHeight: minChartHeight }}>
+            {longText === undefined ? (
+              <TrackerChart projectId={projectId} cursor={cursor} focus={focus} marks={marks} />
+            ) : (
+              <StepCard key={longText} text={longText} />
+            )}
+          </VStack>
+        </VStack>
+        {sidebar}
+      </HStack>
       {row && (
         <ScrollView ref={scrollRef} persistentScrollbar style={styles.row} contentContainerStyle={styles.rowContent}>
           <RowInstruction
@@ -70,7 +91,7 @@ function StepCard({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1, flexBasis: '45%' },
+  upperArea: { flexGrow: 1, flexBasis: '45%' },
   row: { flexGrow: 0, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
   rowContent: { gap: SPACING.sm },
   card: { padding: 0, overflow: 'hidden' },

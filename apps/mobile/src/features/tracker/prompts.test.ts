@@ -17,6 +17,38 @@ it('names the stitch, its repeat and the stitches made', () => {
   });
 });
 
+const STRIPES = `Stripes
+Colour A: teal
+Colour B: cream
+
+With A, ch 5.
+Row 1: sc in 2nd ch from hook and in each ch across, turn. (4)
+Row 2: With B, ch 1, sc in each st across, turn. (4)`;
+
+it('names the color that a step refers to by its key', () => {
+  expect(getPromptAt(createCursorAtRow(STRIPES, 1)).instruction).toBe('With A (teal), ch 5.');
+});
+
+it('says to turn at the start of a turned row', () => {
+  expect(getPromptAt(createCursorAtRow(STRIPES, 2)).instruction).toBe(
+    'Turn your work. 1 chain to reach the height of the row',
+  );
+});
+
+it('says to make the magic ring before the first stitch', () => {
+  expect(getPromptAt(createCursorAtRow(BALL, 1)).instruction).toBe('Make a magic ring. 1 single crochet in the ring');
+});
+
+it('shows a color change', () => {
+  expect(getPromptAt(createCursorAtRow(STRIPES, 2)).status).toBe('Change to cream · 0 of 4 stitches made');
+});
+
+it('does not spread an increase over two places when its target is unknown', () => {
+  const cursor = createCursorAtRow('Rnd 1: [inc, sc] × 6 (18)', 1);
+
+  expect(getPromptAt(cursor).instruction).toBe('2 single crochet where the row says');
+});
+
 it('says which row a step precedes', () => {
   expect(getPromptAt(createCursorAtRow(BALL, 19))).toMatchObject({
     status: 'Before round 19',

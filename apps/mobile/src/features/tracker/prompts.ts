@@ -1,5 +1,5 @@
 import type { ProjectStatus } from '@crochet/contracts';
-import { capitalize, describeStitches, type ExpandedRow, formatCount } from '@crochet/pattern';
+import { capitalize, describeStitches, type ExpandedRow, formatCount, type YarnColor } from '@crochet/pattern';
 
 import { type Cursor, getRowCount, getSteps, isAfterLastRow } from './position/cursor';
 import type { Focus, StitchFocus } from './position/focus';
@@ -9,6 +9,10 @@ import { formatRowName, getRowNoun, getSectionCopyName, joinLabelParts } from '.
 const MAX_INLINE_STEP_LENGTH = 80;
 /** "A", "MC" or "CC2". */
 const COLOR_CODE = /^[A-Z]{1,2}\d?$/;
+
+const MAGIC_RING = /\b(?:magic (?:ring|circle|loop)|mr)\b/i;
+/** The color code in "With A" or "Join colour MC". */
+const COLOR_REFERENCE = /\b(?:[Ww]ith|[Uu]sing|[Jj]oin|[Cc]hange to)(?: colou?r| yarn)? ([A-Z]{1,2}\d?)\b(?! \()/g;
 
 /** The text of the counting target. */
 export interface Prompt {
@@ -33,7 +37,7 @@ export const INACTIVE_PROMPTS: Record<Exclude<ProjectStatus, 'active'>, Prompt> 
 export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor): Prompt {
   switch (focus.kind) {
     case 'step':
-      return getStepPrompt(cursor, focus.step.text);
+      return getStepPrompt(cursor, appendColorNames(focus.step.text, cursor.sequence?.pattern.colors ?? []));
     case 'stitches':
       return getStitchPrompt(cursor, focus);
     case 'manual':
@@ -41,6 +45,13 @@ export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor): Pr
     case 'complete':
       return getCompletionPrompt(cursor, nextCursor);
   }
+}
+
+function appendColorNames(text: string, colors: readonly YarnColor[]): string {
+  return text.replace(COLOR_REFERENCE, (match, colorKey: string) => {
+    const name = colors.find(({ key }) => key === colorKey)?.name;
+    return name ? `${match} (${name})` : match;
+  });
 }
 
 function getStepPrompt(cursor: Cursor, text: string): Prompt {
@@ -66,20 +77,30 @@ function getStitchPrompt({ sequence, workedRowIndex }: Cursor, { row, startIndex
   const previousRow = workedRowIndex > 0 ? sequence?.expandRow(workedRowIndex - 1) : undefined;
   const previousStitch = row.stitches[startIndex - 1] ?? previousRow?.stitches.at(-1);
   const isColorChange = previousStitch?.colorKey !== stitch?.colorKey;
-  const { title, instruction } = describeStitches(row, startIndex, endIndex, sequence?.pattern.termsStyle ?? 'US');
+  const description = describeStitches(row, startIndex, endIndex, sequence?.pattern.termsStyle ?? 'US');
+  const preparation = startIndex === 0 ? describeRowPreparation(row, workedRowIndex) : null;
+  const instruction = preparation ? `${preparation} ${description.instruction}` : description.instruction;
 
   return {
-    title,
+    title: description.title,
     instruction,
     spokenText: colorName && isColorChange ? `With ${colorName}. ${instruction}` : undefined,
     status: joinLabelParts([
-      colorName,
+      colorName && previousStitch && isColorChange ? `change to ${colorName}` : colorName,
       repeat && `repeat ${repeat.index + 1} of ${repeat.count}`,
       formatStitchProgress(row, startIndex),
     ]),
     colorHex: color?.hex,
     actionLabel: 'Tap when done',
   };
+}
+
+/** Returns what the user does before the row's first stitch, which has no tap of its own. */
+function describeRowPreparation({ isTurned, sourceText }: ExpandedRow, workedRowIndex: number): string | null {
+  if (workedRowIndex > 0) {
+    return isTurned ? 'Turn your work.' : null;
+  }
+  return MAGIC_RING.test(sourceText) ? 'Make a magic ring.' : null;
 }
 
 /** Counts the stitches that the row's total counts or, in a row of chains alone, the chains. */

@@ -37,6 +37,10 @@ export function isAfterLastRow(cursor: Cursor): boolean {
   return cursor.workedRowIndex >= getRowCount(cursor);
 }
 
+export function isAtStart({ workedRowIndex, stepIndex, stitchIndex }: Cursor): boolean {
+  return workedRowIndex === 0 && stepIndex === 0 && stitchIndex === 0;
+}
+
 /** Returns true when every row and every closing step is done. */
 export function isComplete(cursor: Cursor): boolean {
   return isAfterLastRow(cursor) && cursor.stepIndex >= getSteps(cursor).length;

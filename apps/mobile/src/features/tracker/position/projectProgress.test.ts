@@ -5,7 +5,7 @@ import { BEAR, BLANKET } from '../testing/patternTexts';
 import { getPosition } from './cursor';
 import { moveToRow } from './moves';
 import { formatPositionLabel } from './positionLabels';
-import { findNextIncompleteCursor, getCompletedFraction, getProjectProgress } from './projectProgress';
+import { collapseCopies, findNextIncompleteCursor, getCompletedFraction, getProjectProgress } from './projectProgress';
 
 /** Takes the number of completed rows by piece name, in the order that the pieces were counted. */
 function getBearProgress(completedCounts) {
@@ -53,5 +53,20 @@ describe('getCompletedFraction', () => {
 
   it.each([BLANKET, null])('is null while the number of rows is unknown', (text) => {
     expect(getCompletedFraction([createCursorAtRow(text, 10)])).toBeNull();
+  });
+});
+
+describe('collapseCopies', () => {
+  it('keeps the started copies of a motif and the next one', () => {
+    const pattern = createPattern('Blanket\n\nSquares (make 20)\nRnd 1: 6 sc in magic ring (6)\nRnd 2: inc × 6 (12)');
+    const cursors = getProjectProgress(pattern, []).cursors.map((cursor, index) =>
+      moveToRow(cursor, [2, 1, 1][index] ?? 0),
+    );
+
+    expect(collapseCopies(cursors, cursors[2]).map(({ sequence }) => sequence.name)).toEqual([
+      'Square 2 of 20',
+      'Square 3 of 20',
+      'Square 4 of 20',
+    ]);
   });
 });

@@ -7,11 +7,14 @@ import {
   getRowCount,
   getSectionCopyKey,
   getSteps,
+  isAtStart,
   isComplete,
   resolvePosition,
 } from './cursor';
 import { getRowSequence } from './getRowSequence';
 import { isSameSectionCopy, listSectionCopies, type SectionCopyKey } from './sectionCopies';
+
+const MAX_LISTED_COPY_COUNT = 4;
 
 export interface ProjectProgress {
   /** One for each copy of each section, in written order. */
@@ -44,6 +47,21 @@ export function findCursor(cursors: readonly Cursor[], key: SectionCopyKey): Cur
 export function findNextIncompleteCursor(cursors: readonly Cursor[], cursor: Cursor): Cursor | undefined {
   const laterCursors = cursors.slice(cursors.indexOf(cursor) + 1);
   return [...laterCursors, ...cursors].find((candidate) => !isComplete(candidate));
+}
+
+/** Of a section with many copies, keeps `currentCursor`, the copies in progress and the next one to start. */
+export function collapseCopies(cursors: readonly Cursor[], currentCursor: Cursor): Cursor[] {
+  const sections = [...new Set(cursors.map(({ sequence }) => sequence?.section))];
+  return sections.flatMap((section) => {
+    const copies = cursors.filter(({ sequence }) => sequence?.section === section);
+    if (copies.length <= MAX_LISTED_COPY_COUNT) {
+      return copies;
+    }
+    const nextCopy = copies.find(isAtStart) ?? copies.at(-1);
+    return copies.filter(
+      (copy) => copy === currentCursor || copy === nextCopy || !(isAtStart(copy) || isComplete(copy)),
+    );
+  });
 }
 
 /** Returns the completed share of all rows, from 0 to 1, or `null` while the number of rows is unknown. */

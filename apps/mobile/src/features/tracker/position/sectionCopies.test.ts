@@ -9,6 +9,7 @@ it.each([
   ['Feet', 'Foot 1 of 2'],
   ['Berries', 'Berry 1 of 2'],
   ['Eye patches', 'Eye patch 1 of 2'],
+  ['Goggle lens', 'Goggle lens 1 of 2'],
   ['Cactus', 'Cactus 1 of 2'],
   ['', 'Piece 1 of 2'],
 ])('names the first copy of "%s" "%s"', (name, expected) => {

@@ -11,6 +11,8 @@ const IRREGULAR_SINGULARS = new Map([
   ['halves', 'half'],
   ['hooves', 'hoof'],
   ['leaves', 'leaf'],
+  ['lens', 'lens'],
+  ['lenses', 'lens'],
   ['teeth', 'tooth'],
 ]);
 const LAST_WORD = /[a-z]+$/i;

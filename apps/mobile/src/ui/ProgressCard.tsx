@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/useColors';
+import { Card } from './Card';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
 
 export function ProgressCard({ message }: { message: string }): ReactElement {
-  const colors = useColors();
   return (
     <Card accessible aria-busy aria-live="polite" align="center">
-      <ActivityIndicator color={colors.primary} />
+      <Spinner />
       <Text align="center">{message}</Text>
     </Card>
   );

@@ -1,0 +1,58 @@
+import type { TypedRecord } from '@crochet/contracts';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { COUNTING_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/useColors';
+import { useAddToCounter } from '../counters/useAddToCounter';
+import { useCounters } from '../counters/useCounters';
+import { MAX_FONT_SCALE } from './trackerLayout';
+
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE, align: 'center' } as const;
+
+/** The extra counters on a small phone. They only add here; the Counters screen has their other controls. */
+export function CounterColumn({ projectId }: { projectId: string }): ReactElement | null {
+  const counters = useCounters(projectId);
+  if (counters.length === 0) {
+    return null;
+  }
+  return (
+    <ScrollView persistentScrollbar style={styles.column} contentContainerStyle={styles.content}>
+      {counters.map((counter) => (
+        <CounterTile key={counter.id} counter={counter} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function CounterTile({ counter }: { counter: TypedRecord<'counter'> }): ReactElement {
+  const colors = useColors();
+  const addToCounter = useAddToCounter(counter);
+  const { label, value, step } = counter.data;
+  return (
+    <Touchable
+      label={`${label}: ${value}. Add ${step}`}
+      aria-live="polite"
+      onPress={() => addToCounter(step)}
+      style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
+    >
+      <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text {...TEXT_PROPS} variant="heading" adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text {...TEXT_PROPS} variant="captionBold" color="primary">
+        +{step}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 0, flexShrink: 0, width: COUNTING_TARGET_SIZE },
+  content: { flexGrow: 1, gap: SPACING.xs },
+  tile: { flexGrow: 1, minHeight: COUNTING_TARGET_SIZE, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+});
