@@ -1,3 +1,4 @@
+export { getCopySection } from './assembly/getCopySection';
 export * from './chart';
 export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';
 export * from './measurement';

@@ -25,7 +25,7 @@ interface StitchRange {
 
 const CHAIN_PURPOSES: Partial<Record<ExpandedStitch['role'], string>> = {
   foundation: ' to start',
-  turningChain: ' to reach the height of the row',
+  turningChain: ' to gain height',
   spaceChain: ' to make a space',
 };
 
@@ -152,7 +152,12 @@ export function describeStitches(
   const { run, role, stitch, target } = first;
   const title = capitalize(run.stitch.terms[termsStyle].name);
   if (run.stitch.id === 'ch') {
-    return { title, instruction: formatCount(endIndex - startIndex, 'chain') + (CHAIN_PURPOSES[role] ?? '') };
+    const chainCount = endIndex - startIndex;
+    const isOneOfSeveral = chainCount === 1 && run.stitchCount > 1;
+    const chains = isOneOfSeveral
+      ? `${formatOrdinal(startIndex - run.firstStitchIndex + 1)} of ${run.stitchCount} chains`
+      : formatCount(chainCount, 'chain');
+    return { title, instruction: chains + (CHAIN_PURPOSES[role] ?? '') };
   }
   if (role === 'join' && target.rowOffset === 0) {
     return { title: 'Join', instruction: `1 ${stitch.terms[termsStyle].name} in the start of the round` };

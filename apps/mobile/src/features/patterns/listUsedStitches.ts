@@ -1,7 +1,7 @@
 import { type InstructionNode, parseRow, type PatternContent, type StitchDefinition, STITCHES } from '@crochet/pattern';
 
 /** The parser does not distinguish a magic ring from a ring of chains. */
-const MAGIC_RING = /\b(?:magic|adjustable|mr|mc)\b/i;
+export const MAGIC_RING = /\b(?:magic|adjustable|mr|mc)\b/i;
 
 function listNodeStitches(node: InstructionNode, rowText: string): StitchDefinition[] {
   switch (node.kind) {

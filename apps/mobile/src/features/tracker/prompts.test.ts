@@ -30,13 +30,17 @@ it('names the color that a step refers to by its key', () => {
 });
 
 it('says to turn at the start of a turned row', () => {
-  expect(getPromptAt(createCursorAtRow(STRIPES, 2)).instruction).toBe(
-    'Turn your work. 1 chain to reach the height of the row',
-  );
+  expect(getPromptAt(createCursorAtRow(STRIPES, 2)).instruction).toBe('Turn your work. 1 chain to gain height');
 });
 
 it('says to make the magic ring before the first stitch', () => {
   expect(getPromptAt(createCursorAtRow(BALL, 1)).instruction).toBe('Make a magic ring. 1 single crochet in the ring');
+});
+
+it('counts through a run of chains', () => {
+  const cursor = createCursorAtRow(STRIPES.replace('ch 1, sc', 'ch 3, dc'), 2);
+
+  expect(getPromptAt(advanceTimes(cursor, 1)).instruction).toBe('2nd of 3 chains to gain height');
 });
 
 it('shows a color change', () => {

@@ -1,6 +1,7 @@
 import type { ProjectStatus } from '@crochet/contracts';
 import { capitalize, describeStitches, type ExpandedRow, formatCount, type YarnColor } from '@crochet/pattern';
 
+import { MAGIC_RING } from '../patterns/listUsedStitches';
 import { type Cursor, getRowCount, getSteps, isAfterLastRow } from './position/cursor';
 import type { Focus, StitchFocus } from './position/focus';
 import { formatRowName, getRowNoun, getSectionCopyName, joinLabelParts } from './position/positionLabels';
@@ -10,7 +11,6 @@ const MAX_INLINE_STEP_LENGTH = 80;
 /** "A", "MC" or "CC2". */
 const COLOR_CODE = /^[A-Z]{1,2}\d?$/;
 
-const MAGIC_RING = /\b(?:magic (?:ring|circle|loop)|mr)\b/i;
 /** The color code in "With A" or "Join colour MC". */
 const COLOR_REFERENCE = /\b(?:[Ww]ith|[Uu]sing|[Jj]oin|[Cc]hange to)(?: colou?r| yarn)? ([A-Z]{1,2}\d?)\b(?! \()/g;
 
@@ -96,11 +96,14 @@ function getStitchPrompt({ sequence, workedRowIndex }: Cursor, { row, startIndex
 }
 
 /** Returns what the user does before the row's first stitch, which has no tap of its own. */
-function describeRowPreparation({ isTurned, sourceText }: ExpandedRow, workedRowIndex: number): string | null {
+function describeRowPreparation(
+  { isTurned, sourceText, stitches }: ExpandedRow,
+  workedRowIndex: number,
+): string | null {
   if (workedRowIndex > 0) {
     return isTurned ? 'Turn your work.' : null;
   }
-  return MAGIC_RING.test(sourceText) ? 'Make a magic ring.' : null;
+  return stitches[0]?.target.kind === 'ring' && MAGIC_RING.test(sourceText) ? 'Make a magic ring.' : null;
 }
 
 /** Counts the stitches that the row's total counts or, in a row of chains alone, the chains. */

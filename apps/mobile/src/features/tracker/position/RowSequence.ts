@@ -42,7 +42,7 @@ export class RowSequence {
     readonly repeatRowCounts: RepeatRowCounts,
   ) {
     this.key = { sectionId: section.id, copyIndex };
-    this.sectionIndex = pattern.sections.indexOf(section);
+    this.sectionIndex = pattern.sections.findIndex(({ id }) => id === section.id);
     this.name = formatSectionCopyName(section, this.sectionIndex, copyIndex);
     this.openRepeat = section.rowRepeats.find(
       ({ stepId, rowCount }) => rowCount === null && repeatRowCounts[stepId] === undefined,
@@ -51,8 +51,10 @@ export class RowSequence {
       ? { ...repeatRowCounts, [this.openRepeat.stepId]: OPEN_REPEAT_ROW_COUNT }
       : repeatRowCounts;
     this.workedRows = listWorkedRows(section, openRepeatRowCounts);
+    // `section` can be a colorway of the pattern's own section.
+    const sections = pattern.sections.map((other) => (other.id === section.id ? section : other));
     this.expansion = createTolerantExpansion([...this.workedRows], () =>
-      expandSection(pattern, this.sectionIndex, { openRepeatRowCounts }),
+      expandSection({ ...pattern, sections }, this.sectionIndex, { openRepeatRowCounts }),
     );
     this.rowNumbers = getRowNumbers(this.workedRows);
     this.stepsByRow = groupStepsByRow(section, this.workedRows);

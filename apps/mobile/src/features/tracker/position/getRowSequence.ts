@@ -1,3 +1,4 @@
+import { getCopySection } from '@crochet/geometry';
 import type { PatternContent } from '@crochet/pattern';
 
 import { type RepeatRowCounts, RowSequence } from './RowSequence';
@@ -20,7 +21,9 @@ export function getRowSequence(
   }
   const sequences = sequencesByPattern.get(pattern) ?? new Map<string, RowSequence>();
   const cacheKey = JSON.stringify([sectionId, copyIndex, repeatRowCounts]);
-  const sequence = sequences.get(cacheKey) ?? new RowSequence(pattern, section, copyIndex, repeatRowCounts);
+  const sequence =
+    sequences.get(cacheKey) ??
+    new RowSequence(pattern, getCopySection(pattern, section, copyIndex), copyIndex, repeatRowCounts);
   sequencesByPattern.set(pattern, sequences.set(cacheKey, sequence));
   return sequence;
 }
