@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <HStack gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <Text variant="captionBold" color={foreground}>
+      <Text variant="captionBold" color={foreground} style={styles.label}>
         {label}
       </Text>
     </HStack>
@@ -28,5 +28,6 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  label: { flexShrink: 1 },
+  badge: { maxWidth: '100%', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
 });

@@ -8,6 +8,7 @@ import { MIN_TARGET_SIZE } from './theme';
 interface ScreenTitleProps {
   title: string;
   subtitle?: string;
+  /** Moves under the title where large text leaves it too little width. */
   action?: ReactNode;
 }
 
@@ -15,7 +16,7 @@ interface ScreenTitleProps {
 export function ScreenTitle({ title, subtitle, action }: ScreenTitleProps): ReactElement {
   return (
     <VStack gap="none">
-      <HStack style={styles.row}>
+      <HStack gap="none" wrap style={styles.row}>
         <Heading variant="title" style={styles.title}>
           {title}
         </Heading>
@@ -26,4 +27,4 @@ export function ScreenTitle({ title, subtitle, action }: ScreenTitleProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TARGET_SIZE }, title: { flex: 1 } });
+const styles = StyleSheet.create({ row: { minHeight: MIN_TARGET_SIZE }, title: { flexGrow: 1, flexBasis: '45%' } });

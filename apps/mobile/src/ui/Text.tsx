@@ -10,9 +10,18 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** As in the system's own text styles, large type grows less, so that a long word still fits a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = { title: 1.5, heading: 1.75 };
+
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
   const colors = useColors();
-  return <NativeText style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
 }
 
 /** Text that screen readers offer as a navigation point. */

@@ -8,6 +8,7 @@ export const LIGHT_COLORS = {
   outline: '#94867B',
   text: '#2E2622',
   textSecondary: '#6B5F57',
+  neutralContainer: '#F0E8DE',
   primary: '#A84A32',
   primaryContainer: '#F6E3DA',
   onPrimary: '#FFFFFF',
@@ -29,6 +30,7 @@ export const DARK_COLORS: Colors = {
   outline: '#82766D',
   text: '#F3ECE4',
   textSecondary: '#B8ABA0',
+  neutralContainer: '#37302C',
   primary: '#EBA088',
   primaryContainer: '#46302A',
   onPrimary: '#1C1917',
@@ -47,7 +49,7 @@ export interface ColorPair {
 }
 
 export const TONES = {
-  neutral: { foreground: 'textSecondary', background: 'border' },
+  neutral: { foreground: 'textSecondary', background: 'neutralContainer' },
   primary: { foreground: 'primary', background: 'primaryContainer' },
   success: { foreground: 'success', background: 'successContainer' },
   warning: { foreground: 'warning', background: 'warningContainer' },

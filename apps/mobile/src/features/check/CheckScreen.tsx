@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { ValueKey } from '../../storage/ValueStore';
 import { Button } from '../../ui/Button';
-import { HeaderAction } from '../../ui/HeaderAction';
+import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { PhotoTextButtons } from '../import/PhotoTextButtons';
@@ -64,9 +64,7 @@ export function CheckScreen(): ReactElement {
   );
   return (
     <>
-      <HeaderAction>
-        <Button label="Edit" variant="text" onPress={() => editDraft(draft)} />
-      </HeaderAction>
+      <HeaderButton label="Edit" onPress={() => editDraft(draft)} />
       <DraftReport draft={draft} check={check} onChange={submitDraft} footer={footer} />
     </>
   );

@@ -6,7 +6,7 @@ import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
-import { HeaderAction } from '../../ui/HeaderAction';
+import { HeaderButton } from '../../ui/HeaderButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -85,9 +85,7 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
   );
   return (
     <FormProvider {...form}>
-      <HeaderAction>
-        <Button label="Save" accessibilityLabel="Save pattern" variant="text" onPress={submitForm} />
-      </HeaderAction>
+      <HeaderButton label="Save" accessibilityLabel="Save pattern" onPress={submitForm} />
       <Screen>
         {hasRestoredDraft && (
           <Notice tone="primary" message="Your unsaved changes from last time are here.">

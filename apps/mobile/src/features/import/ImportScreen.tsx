@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { PickedDocument } from '../../services/DocumentPicker';
 import { Button } from '../../ui/Button';
-import { HeaderAction } from '../../ui/HeaderAction';
+import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { PatternTextField } from '../check/PatternTextField';
 import { useDraftCheck } from '../check/useDraftCheck';
@@ -37,9 +37,7 @@ export function ImportScreen(): ReactElement {
   if (check) {
     return (
       <>
-        <HeaderAction>
-          <Button label="Edit" accessibilityLabel="Edit the text" variant="text" onPress={() => editDraft(draft)} />
-        </HeaderAction>
+        <HeaderButton label="Edit" accessibilityLabel="Edit the text" onPress={() => editDraft(draft)} />
         <ImportReview draft={draft} check={check} onChange={submitDraft} />
       </>
     );

@@ -49,7 +49,7 @@ export function PatternOverview({ pattern, children }: PatternOverviewProps): Re
       </VStack>
       {facts.length > 0 && (
         <Card style={styles.facts}>
-          <HStack justify="space-around" wrap>
+          <HStack gap="sm" justify="space-around" wrap>
             {facts.map(({ label, value }) => (
               <VStack
                 key={label}

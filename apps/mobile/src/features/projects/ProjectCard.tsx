@@ -46,7 +46,7 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
                 {caption}
               </Text>
             )}
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
+            <Text variant="heading" numberOfLines={3} style={styles.name}>
               {name}
             </Text>
             <Text variant="caption" color="textSecondary">

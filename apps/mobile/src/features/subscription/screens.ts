@@ -5,7 +5,7 @@ import { PaywallScreen } from './PaywallScreen';
 /** A card and not a native modal, which iOS could not present while a sheet is still closing. */
 const PAYWALL_OPTIONS: NativeStackNavigationOptions = {
   title: 'Crochet Companion Pro',
-  animation: 'slide_from_bottom',
+  animation: 'fade',
   headerBackVisible: false,
   headerLeft: () => null,
 };
