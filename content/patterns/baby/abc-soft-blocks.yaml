@@ -9,6 +9,7 @@ colors: { A: coral, B: teal, C: mustard, D: cream }
 notes:
   - The bases and tops are worked in spirals. The sides are worked in joined rounds, which keeps the letters upright; the ch 1 does not count as a stitch.
   - Work over the unused yarn across each letter, then drop D inside the block until the next round. Stuff lightly, so that the faces stay flat.
+  - The letters are written for right-handed crochet. If you crochet left-handed, read the colour runs of Rnds 11-19 from last to first, or the B and the C will be mirrored.
 pieces:
   - name: First block
     rows: |

@@ -26,14 +26,14 @@ pieces:
       Rnd 11: [sc 11, inc] x 4 (52)
       Rnds 12-21: sc in each st around (52)
       Rnds 22-28: With C, sc in each st around (52)
-    cuffCm: 1.8
+    cuffCm: 1.5
     depth: 0.9
   - name: Stalk
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnds 2-5: sc in each st around (6)
     shape: firm
-    attach: { to: Hat, at: start }
+    attach: { to: Hat, at: start, note: Sew around the base twice. }
     bend: { degrees: 35, toward: right }
   - name: Leaf
     rows: |

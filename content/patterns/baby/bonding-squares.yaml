@@ -8,7 +8,7 @@ hookMm: 4
 colors: { A: cream, B: coral }
 stitchMultiple: { multiple: 2, offset: 0 }
 notes:
-  - The ch 1 at the start of a row does not count as a stitch. Work over the unused colour, so that there are no strands on the back.
+  - The chains at the start of a row do not count as a stitch. Work over the unused colour, so that there are no strands on the back.
   - Ask the nurses before you bring the squares in, and let them place the baby's one. At home, safe sleep means a clear cot, so keep them out of it.
 pieces:
   - name: Square
@@ -16,7 +16,7 @@ pieces:
       With B, ch 20.
       Row 1 (RS): Sc in 2nd ch from hook and in each ch across, turn. (19)
       Row 2: With A, ch 1, sc, [dc, sc] 9 times, turn. (19)
-      Row 3: Ch 1, dc, [sc, dc] 9 times, turn. (19)
+      Row 3: Ch 2, dc, [sc, dc] 9 times, turn. (19)
       Rows 4-5: Ch 1, sc in each st across, turn. (19)
       Row 6: Ch 1, sc 9 in A, sc in B, sc 9 in A, turn. (19)
       Row 7: Ch 1, sc 8 in A, sc 3 in B, sc 8 in A, turn. (19)

@@ -61,5 +61,5 @@ pieces:
     direction: [0.2, 1, 0]
     bend: { degrees: 25, toward: right }
 finishing:
-  - Go over every seam a second time, and check the seams before each use.
+  - Go over every seam a second time and bury the ends deep inside. Check the toy before each use, and keep it out of the cot.
 view: { background: sage, azimuth: 10 }

@@ -9,7 +9,7 @@ colors: { A: silver, B: pink, C: cream }
 fit: foot 6-9 months
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch.
   - These are for babies who are not yet walking, as the soles have no grip.
 pieces:
   - name: Slipper

@@ -88,4 +88,6 @@ pieces:
     shape: flattened
     cup: 0.4
     attach: { to: Head, at: { round: [8, 16], side: sides } }
+finishing:
+  - Sew round the trunk and the ears a second time, so that no part can be pulled or chewed off.
 view: { pose: lying, azimuth: -12, elevation: 66, zoom: 1.05, background: peach }

@@ -10,10 +10,11 @@ fit: head toddler
 notes:
   - The ch 1 at the start of a round or row does not count as a stitch. Join each round with a sl st in its first stitch.
   - In the jewel round, work over the unused yarns and push each bobble to the outside.
+  - The points add about 5.5 cm to the height of the band.
 pieces:
   - name: Band
     rows: |
-      With B, ch 70, join with sl st to form a ring.
+      With B, ch 70 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (70)
       Rnd 2: Ch 1, [puff in next st, hdc] 35 times, join. (70)
       Rnds 3-5: With A, ch 1, sc in each st around, join. (70)
@@ -22,8 +23,8 @@ pieces:
     shape: firm
   - name: Point
     rows: |
-      With the outside facing, join A to the next free stitch of Rnd 8 of the band. Each point uses 10 stitches.
-      Row 1: Ch 1, work 10 sc evenly along the edge, turn. (10)
+      With the outside facing, join A to the next free stitch of Rnd 8 of the band. Each point uses 10 stitches. Start Row 1 in the stitch where you joined.
+      Row 1: Ch 1, sc in next 10 sts, turn. (10)
       Row 2: Ch 1, dec, sc in each st across, turn. (9)
       Rows 3-9: Repeat Row 2. (2)
       Row 10: Ch 1, dec. (1)

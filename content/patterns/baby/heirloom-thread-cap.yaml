@@ -4,11 +4,12 @@ difficulty: advanced
 access: pro
 published: 2026-08-24
 yarn: { weight: 0, fiber: mercerised cotton }
-hookMm: 1.75
+hookMm: 1.9
 colors: { A: white, B: sky }
 fit: head baby
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - Cotton thread hardly stretches, so measure the head first. A 2 mm hook makes a cap about 1.5 cm larger around.
 pieces:
   - name: Cap
     rows: |
@@ -29,11 +30,11 @@ pieces:
       Rnd 17: Ch 2, [FPdc around next st, dc 2, 2 dc in next st, dc 3] 18 times, join. (144)
       Rnds 18-20: Ch 2, [FPdc around next st, dc, skip 2 sts, 5 dc in next st, skip 2 sts, dc] 18 times, join. (144)
       Rnd 21: Ch 2, [FPdc around next st, dc 3, popcorn in next st, dc 3] 18 times, join. (144)
-      Rnds 22-33: Repeat Rnds 18-21. (144)
-      Rnd 34: With B, ch 1, sc in each st around, join. (144)
-      Rnd 35: Ch 2, [cluster in next st, dc] 72 times, join. (144)
-      Rnd 36: Ch 1, sc in each st around, join. (144)
-      Rnd 37: With A, ch 1, [sc in next st, skip 2 sts, (3 dc, picot, 3 dc) in next st, skip 2 sts] 24 times, join. (168)
+      Rnds 22-29: Repeat Rnds 18-21. (144)
+      Rnd 30: With B, ch 1, sc in each st around, join. (144)
+      Rnd 31: Ch 2, [cluster in next st, dc] 72 times, join. (144)
+      Rnd 32: Ch 1, sc in each st around, join. (144)
+      Rnd 33: With A, ch 1, [sc in next st, skip 2 sts, (3 dc, picot, 3 dc) in next st, skip 2 sts] 24 times, join. (168)
     depth: 0.9
 finishing:
   - Dampen the cap and dry it over a rolled towel, pulling each picot to a point. Do not starch it.

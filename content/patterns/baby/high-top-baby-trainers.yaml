@@ -9,8 +9,8 @@ colors: { A: white, B: red, C: navy }
 fit: foot 3-6 months
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - These are for babies who are not yet walking, as the soles have no grip.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch.
+  - These are for babies who are not yet walking, as the soles have no grip. Work Rnds 17-25 loosely, so that the heel slips in.
 pieces:
   - name: Shoe
     rows: |
@@ -31,9 +31,8 @@ pieces:
       Rnd 14: With B, ch 1, sc 14, dec 6 times, sc 24, join. (44)
       Rnd 15: Ch 1, sc 13, dec 4 times, sc 23, join. (40)
       Rnd 16: Ch 1, sc 11, dec 4 times, sc 21, join. (36)
-      Rnd 17: Ch 1, sc 11, dec twice, sc 21, join. (34)
-      Rnds 18-24: Ch 1, sc in each st around, join. (34)
-      Rnd 25: With A, ch 1, sc in each st around, join. (34)
+      Rnds 17-24: Ch 1, sc in each st around, join. (36)
+      Rnd 25: With A, ch 1, sc in each st around, join. (36)
     details:
       - {
           kind: embroidery,

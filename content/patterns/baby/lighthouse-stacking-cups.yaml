@@ -1,5 +1,5 @@
 title: Lighthouse Stacking Cups
-description: Four soft cups that nest inside one another, or turn over and stack into a striped lighthouse. Each is a flat circle with straight sides, and there is nothing to stuff or sew together.
+description: Four soft cups that nest inside one another, or turn over and stack into a striped lighthouse. Each is one piece in single crochet, and there is nothing to stuff or sew together.
 difficulty: beginner
 access: pro
 published: 2026-07-06

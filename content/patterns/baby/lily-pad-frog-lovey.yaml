@@ -84,4 +84,6 @@ pieces:
     direction: [0.7, -1, -0.3]
     details:
       - { kind: embroidery, shape: toes, color: A, at: { round: 3, side: front } }
+finishing:
+  - Sew round the eyes and the feet a second time, so that no part can be pulled or chewed off.
 view: { pose: lying, elevation: 52, background: sky }

@@ -9,6 +9,7 @@ colors: { A: mustard, B: rust, C: cream }
 notes:
   - The chains at the start of a row or round do not count as a stitch.
   - For safe sleep, keep this out of the cot for the first year, and take it away if the baby dozes off. Check every seam before each use.
+  - On the body, a stripe of one row leaves its yarn at the far edge. Cut it at each change, and work over the tails as you go.
 pieces:
   - name: Head
     rows: |
@@ -75,4 +76,6 @@ pieces:
       Rnd 7: [sc 2, dec] x 3 (9)
     shape: stuffed
     attach: { to: Body, at: { row: 11, side: sides } }
+finishing:
+  - Sew round the ears, the paws and the neck a second time, so that no part can be pulled or chewed off.
 view: { pose: lying, background: sage }

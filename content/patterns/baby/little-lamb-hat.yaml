@@ -8,7 +8,7 @@ hookMm: 4
 colors: { A: cream, B: taupe }
 fit: head baby
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch.
   - Push each bobble to the outside as you finish it.
 pieces:
   - name: Hat

@@ -1,5 +1,5 @@
 title: Little Red Car Soft Toy
-description: A squashy round-roofed car that is light enough for a baby to grab and throw. Its wheels and windows are crocheted and sewn down flat, so there is nothing hard on it.
+description: A squashy round-roofed car that is light enough for a baby to grab and throw. Its wheels and windows are crocheted and sewn on, so there is nothing hard on it.
 difficulty: easy
 access: pro
 published: 2026-12-07
@@ -31,7 +31,14 @@ pieces:
       Rnd 25: dec x 9 (9)
     shape: stuffed
     details:
-      - { kind: embroidery, name: headlamps, shape: oval, size: 2.4, color: D, at: { round: 12, side: front, apart: 7 } }
+      - {
+          kind: embroidery,
+          name: headlamps,
+          shape: oval,
+          size: 2.4,
+          color: D,
+          at: { round: 12, side: front, apart: 7 },
+        }
       - { kind: embroidery, shape: smile, size: 3.5, at: { round: 10, side: front } }
   - name: Wheel
     rows: |
@@ -57,4 +64,6 @@ pieces:
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (9)
       Rows 2-3: Ch 1, sc in each st across, turn. (9)
     attach: { to: Body, by: face, at: { round: [18, 20], side: front } }
+finishing:
+  - Go over every seam a second time and bury the ends deep inside. Check the toy before each use, and keep it out of the cot.
 view: { azimuth: 58, background: butter }

@@ -1,5 +1,5 @@
 title: Mary Jane Pram Shoes
-description: Low, round-toed shoes with a cream edging and a daisy embroidered on each toe. The strap is sewn down at both ends and stretches over the foot, so there is no fastening.
+description: Low, round-toed shoes with a cream edging and golden dots embroidered around each toe. The strap is sewn down at both ends and stretches over the foot, so there is no fastening.
 difficulty: intermediate
 access: free
 published: 2026-04-06
@@ -9,7 +9,7 @@ colors: { A: cream, B: raspberry, C: sunflower }
 fit: foot 0-2 months
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
 pieces:
   - name: Shoe
     rows: |
@@ -25,8 +25,14 @@ pieces:
       Rnd 11: Ch 1, sc 12, sc2tog 4 times, sc 28, join. (44)
       Rnd 12: With A, ch 1, sc 34, sc2tog twice, sc 6, join. (42)
     details:
-      - { kind: embroidery, name: daisy, shape: star, size: 2.4, color: A, at: { round: 10, side: front } }
-      - { kind: embroidery, name: daisy centre, shape: oval, size: 0.8, color: C, at: { round: 10, side: front } }
+      - {
+          kind: embroidery,
+          name: dots,
+          shape: oval,
+          size: 1,
+          color: C,
+          at: [{ round: 9, side: front }, { round: 9, side: front, apart: 8 }, { round: 9, side: front, apart: 16 }],
+        }
   - name: Strap
     rows: |
       With B, ch 17.

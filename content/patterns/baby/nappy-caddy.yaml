@@ -51,5 +51,11 @@ pieces:
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (44)
       Rows 2-3: Ch 1, sc in each st across, turn. (44)
       Row 4: Ch 1, sl st in each st across. (44)
-    attach: { to: Caddy, by: ends, at: { round: 22, side: sides } }
+    attach:
+      {
+        to: Caddy,
+        by: ends,
+        at: { round: 22, side: sides },
+        note: The handle runs from one rounded end of the caddy to the other.,
+      }
 view: { azimuth: 20, elevation: 24, background: blush }

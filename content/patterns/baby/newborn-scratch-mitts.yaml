@@ -19,17 +19,17 @@ pieces:
       Rnd 3: [sc, inc] x 7 (21)
       Rnd 4: sc in each st around (21)
       Rnd 5: [sc 2, inc] x 7 (28)
-      Rnds 6-15: sc in each st around (28)
+      Rnds 6-18: sc in each st around (28)
       The next round narrows the wrist.
-      Rnd 16: [sc 5, dec] x 4 (24)
-      Rnd 17: With B, [sc 10, dec] x 2 (22)
-      Rnds 18-21: sc in back loop only of each st around (22)
-      Rnd 22: [sc 10, inc] x 2 (24)
-      Rnd 23: [sc 5, inc] x 4 (28)
+      Rnd 19: [sc 5, dec] x 4 (24)
+      Rnd 20: With B, [sc 10, dec] x 2 (22)
+      Rnds 21-24: sc in back loop only of each st around (22)
+      Rnd 25: [sc 10, inc] x 2 (24)
+      Rnd 26: [sc 5, inc] x 4 (28)
     direction: up
     depth: 0.45
     details:
-      - { kind: embroidery, shape: eye, size: 1, at: { round: 9, side: front, apart: 5 } }
-      - { kind: embroidery, shape: smile, size: 3, at: { round: 12, side: front } }
-      - { kind: embroidery, name: cheeks, shape: oval, size: 1.5, color: C, at: { round: 11, side: front, apart: 8 } }
+      - { kind: embroidery, shape: eye, size: 1, at: { round: 10, side: front, apart: 5 } }
+      - { kind: embroidery, shape: smile, size: 3, at: { round: 13, side: front } }
+      - { kind: embroidery, name: cheeks, shape: oval, size: 1.5, color: C, at: { round: 12, side: front, apart: 8 } }
 view: { background: lilac }

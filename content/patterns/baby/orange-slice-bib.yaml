@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: cream, B: apricot, C: orange, D: green }
 notions: [3 cm of soft sew-on hook-and-loop tape, Sewing needle and thread]
 notes:
-  - The chains at the start of a round or row do not count as a stitch. In two-colour rounds, work over the unused yarn.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch. In two-colour rounds, work over the unused yarn.
 pieces:
   - name: Bib
     rows: |

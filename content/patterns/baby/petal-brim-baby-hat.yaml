@@ -4,11 +4,11 @@ difficulty: intermediate
 access: pro
 week: 12
 yarn: { weight: 2, fiber: cotton }
-hookMm: 3.5
+hookMm: 3.75
 colors: { A: moss, B: pink, C: rose }
 fit: head baby
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch.
   - In the two-colour rounds, work over the unused yarn.
 pieces:
   - name: Hat

@@ -7,11 +7,11 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4.5
 colors: { A: lemon, B: orange, C: turquoise, D: white }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch.
 pieces:
   - name: Mitt
     rows: |
-      With C, ch 36, join with sl st to form a ring.
+      With C, ch 36 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (36)
       Rnds 2-3: Ch 2, [FPdc around next 2 sts, BPdc around next st] 12 times, join. (36)
       The next round makes the bubbles.

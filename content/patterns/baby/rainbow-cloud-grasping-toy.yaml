@@ -55,8 +55,7 @@ pieces:
       {
         to: Cloud base,
         by: ends,
-        at: { round: [14, 25], side: top },
-        note: 'Each arch has one end on each cloud, on the two rounds named.',
+        at: { round: [14, 25], side: top }, note: Each arch has one end on each cloud.,
       }
   - name: Middle arch
     rows: |

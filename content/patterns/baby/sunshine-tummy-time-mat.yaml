@@ -7,7 +7,7 @@ yarn: { weight: 6, fiber: cotton }
 hookMm: 9
 colors: { A: sunflower, B: orange, C: chocolate, D: coral }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
   - The increases move from round to round, which keeps the circle from growing corners.
   - The mat is for play on the floor while the baby is awake and you are watching. For safe sleep, move them to a clear cot, on their back.
 pieces:
@@ -46,8 +46,8 @@ pieces:
         }
   - name: Ray
     rows: |
-      With the right side facing, join B to the next free stitch of Rnd 19 of the mat. Each ray uses 12 stitches.
-      Row 1: Ch 1, work 12 sc evenly along the edge, turn. (12)
+      With the right side facing, join B to the next free stitch of Rnd 19 of the mat. Each ray uses 12 stitches. Start Row 1 in the stitch where you joined.
+      Row 1: Ch 1, sc in next 12 sts, turn. (12)
       Row 2: Ch 1, dec, sc 8, dec, turn. (10)
       Row 3: Ch 1, sc in each st across, turn. (10)
       Row 4: Ch 1, dec, sc 6, dec, turn. (8)

@@ -24,8 +24,8 @@ pieces:
     direction: back
   - name: Hood
     rows: |
-      With the outside facing, join A to the 7th stitch of Rnd 10 of the back. The 12 stitches that Row 1 leaves unworked are the nape.
-      Row 1: Ch 1, work 54 hdc evenly along the edge, turn. (54)
+      With the outside facing, join A to the 7th stitch of Rnd 10 of the back. The 12 stitches that Row 1 leaves unworked are the nape. Start Row 1 in the stitch where you joined.
+      Row 1: Ch 1, hdc in next 54 sts, turn. (54)
       Rows 2-8: Ch 1, hdc in each st across, turn. (54)
       Row 9: With B, ch 1, hdc2tog, hdc 50, hdc2tog, turn. (52)
       Rows 10-11: Ch 1, sc in back loop only of each st across, turn. (52)

@@ -10,6 +10,7 @@ stitchMultiple: { multiple: 2, offset: 1 }
 notes:
   - The ch 1 at the start of a row does not count as a stitch.
   - The top of each stitch is a V. Its front loop is the half nearer to you, and its back loop is the half further away.
+  - To change colour, finish the last stitch of a row with the new yarn. Cut the old yarn, leaving a 10 cm tail.
 pieces:
   - name: Ridged cloth
     rows: |

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 3.5
 colors: { A: sunflower, B: coral, C: cream, D: turquoise, E: denim }
 notes:
-  - Push each bobble and puff to the outside as you finish it. Put the stuffing inside a knotted piece of fine tights, so that none can work out between the taller stitches.
+  - Push each bobble and puff to the outside as you finish it. The stuffing goes inside a piece of fine tights, so that none can work out between the taller stitches.
 notions: [A piece of clean fine tights for a lining]
 pieces:
   - name: Ball
@@ -34,6 +34,7 @@ pieces:
       Rnd 23: With B, [sc 6, dec] x 6 (42)
       Rnd 24: [sc 5, dec] x 6 (36)
       Rnd 25: [sc 4, dec] x 6 (30)
+      Push the tights inside, stuff them and knot them shut while the opening is still wide.
       Rnd 26: [sc 3, dec] x 6 (24)
       Rnd 27: [sc 2, dec] x 6 (18)
       Rnd 28: [sc, dec] x 6 (12)

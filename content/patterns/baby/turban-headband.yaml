@@ -21,5 +21,5 @@ pieces:
     seam: sides
     pinch: true
 finishing:
-  - Take the headband off before the baby sleeps.
+  - Stitch through the wound yarn several times, so that no strand can work loose. Take the headband off before the baby sleeps.
 view: { elevation: 24 }

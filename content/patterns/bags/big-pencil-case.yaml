@@ -40,7 +40,7 @@ pieces:
       Rnd 12: [sc 10, inc] x 3 (36)
       Rnd 13: [sc 8, inc] x 4 (40)
     shape: firm
-    attach: { to: Barrel, at: end }
+    attach: { to: Barrel, at: end, note: 'Either end will do. Leave the point empty, so that long pencils fit.' }
   - name: Rubber
     rows: |
       Rnd 1: With D, 8 sc in a magic ring (8)

@@ -74,5 +74,6 @@ pieces:
         to: Pack,
         by: ends,
         at: [{ round: [13, 44], side: back, offset: -12 }, { round: [13, 44], side: back, offset: 12 }],
+        note: Each runs from the top of the back straight down to the base.,
       }
 view: { azimuth: 42, background: sky }

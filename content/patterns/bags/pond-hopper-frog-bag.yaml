@@ -5,7 +5,7 @@ access: free
 published: 2026-04-20
 yarn: { weight: 4, fiber: cotton }
 hookMm: 4
-colors: { A: green, B: white, C: lemon, D: black }
+colors: { A: green, B: white, C: lemon, D: black, E: pink }
 notes:
   - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
   - The bag is for children over three. Take it off before they climb or sleep.
@@ -30,7 +30,7 @@ pieces:
     depth: 0.5
     details:
       - { kind: embroidery, name: mouth, shape: smile, size: 10, color: D, at: { round: 18, side: front } }
-      - { kind: blush, at: { round: 19, apart: 16 } }
+      - { kind: embroidery, name: cheeks, shape: oval, size: 2.4, color: E, at: { round: 19, apart: 16 } }
   - name: Eye
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
@@ -44,7 +44,7 @@ pieces:
     direction: front
     attach: { to: Bag, by: side, at: { round: 27, apart: 14 }, sink: 1 }
     details:
-      - { kind: safetyEyes, sizeMm: 15, at: start }
+      - { kind: embroidery, name: pupil, shape: eye, size: 2, color: D, at: start }
   - name: Foot
     plural: Feet
     rows: |

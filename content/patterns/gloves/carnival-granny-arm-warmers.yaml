@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Arm warmer
     rows: |
-      With A, ch 36, join with sl st to form a ring.
+      With A, ch 36 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (36)
       Rnds 2-3: Ch 2, [FPdc around next st, BPdc around next st] 18 times, join. (36)
       Rnd 4: With B, ch 2, [3 dc in next st, ch 1, skip 3 sts] 9 times, join. (27 dc)

@@ -9,11 +9,11 @@ colors: { A: slate, B: sunflower }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch.
+  - The chains at the start of a round do not count as a stitch. Try the glove on before you change colour on each finger, and add or leave out a round to suit.
 pieces:
   - name: Hand
     rows: |
-      With B, ch 42, join with sl st to form a ring.
+      With B, ch 42 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (42)
       Rnds 2-6: Ch 2, [FPdc around next st, BPdc around next st] 21 times, join. (42)
       Rnd 7: With A, [sc 20, inc] x 2 (44)
@@ -26,8 +26,8 @@ pieces:
       Rnds 19-22: sc in each st around (56)
       Rnd 23: sc 22, ch 2, skip 12 sts, sc 22 (44 sc, 2 ch)
       Rnd 24: sc in each st and ch around (46)
-      Rnds 25-33: sc in each st around (46)
-      Lay the hand flat with the thumb opening at one edge. Clip the front to the back with three markers, so that from the thumb edge the four openings have 12, 12, 12 and 10 stitches. The first round of each finger adds one stitch in the gap at each side.
+      Rnds 25-35: sc in each st around (46)
+      Fasten off. Lay the hand flat with the thumb opening at one edge. Clip the front to the back with three markers, so that from the thumb edge the four openings have 12, 12, 12 and 10 stitches. The first round of each finger adds one stitch in the gap at each side.
     depth: 0.24
   - name: Index finger
     rows: |

@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Mitt
     rows: |
-      With A, ch 30, join with sl st to form a ring.
+      With A, ch 30 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (30)
       Rnds 2-5: Ch 2, [BPdc around next st, FPdc around next st] 15 times, join. (30)
       Rnd 6: Ch 1, sc 14, inc twice, sc 14, join. (32)

@@ -15,7 +15,7 @@ notes:
 pieces:
   - name: Mitt
     rows: |
-      With A, ch 26, join with sl st to form a ring.
+      With A, ch 26 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, hdc in each ch around, join. (26)
       Rnd 2: Ch 2, hdc in each st around, join. (26)
       Rnds 3-4: With B, ch 2, hdc in each st around, join. (26)

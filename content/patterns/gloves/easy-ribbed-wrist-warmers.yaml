@@ -10,7 +10,7 @@ fit: hand woman M
 pair: true
 stitchMultiple: { multiple: 1, offset: 1 }
 notes:
-  - The rows run along the arm. The back loop is the half of a stitch's top V that is further from you.
+  - The rows run along the arm. The back loop is the half of a stitch's top V that is further from you. The ch 1 at the start of a row does not count as a stitch.
 pieces:
   - name: Warmer
     rows: |
@@ -23,4 +23,10 @@ pieces:
     details:
       - kind: button
         sizeMm: 15
-        at: [{ landmark: start, rise: 4, offset: 3 }, { landmark: start, rise: 8, offset: 3 }, { landmark: start, rise: 12, offset: 3 }]
+        note: They make an upright line on the back of the wrist. Lay the pair with their thumb gaps facing each other first, so that you get a left and a right.
+        at:
+          [
+            { landmark: start, rise: 4, offset: 3 },
+            { landmark: start, rise: 8, offset: 3 },
+            { landmark: start, rise: 12, offset: 3 },
+          ]

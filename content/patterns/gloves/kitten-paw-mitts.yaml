@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Mitt
     rows: |
-      With A, ch 34, join with sl st to form a ring.
+      With A, ch 34 loosely, join with sl st to form a ring.
       Rnd 1: sc in each ch around (34)
       Rnds 2-3: sc in each st around (34)
       Rnds 4-5: With B, sc in each st around (34)

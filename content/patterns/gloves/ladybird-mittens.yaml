@@ -9,12 +9,11 @@ colors: { A: black, B: red, C: white }
 fit: hand child 2-4 years
 pair: true
 notes:
-  - Make the starting chain loosely, so that it stretches over the hand.
   - To change colour, finish the last stitch of the old colour by pulling the new yarn through.
 pieces:
   - name: Mitten
     rows: |
-      With A, ch 26, join with sl st to form a ring.
+      With A, ch 26 loosely, join with sl st to form a ring.
       Rnd 1: sc in each ch around (26)
       Rnds 2-7: sc in back loop only of each st around (26)
       Rnd 8: With B, [sc 12, inc] x 2 (28)
@@ -23,21 +22,21 @@ pieces:
       Rnds 13-14: sc in each st around (32)
       Rnd 15: sc 12, ch 4, skip 8 sts, sc 12 (24 sc, 4 ch)
       Rnd 16: sc in each st and ch around (28)
-      Rnds 17-23: sc in each st around (28)
-      Rnds 24-26: With A, sc in each st around (28)
-      Rnd 27: [sc 5, dec] x 4 (24)
-      Rnd 28: [sc 2, dec] x 6 (18)
-      Rnd 29: [sc, dec] x 6 (12)
-      Rnd 30: dec x 6 (6)
+      Rnds 17-26: sc in each st around (28)
+      Rnds 27-29: With A, sc in each st around (28)
+      Rnd 30: [sc 5, dec] x 4 (24)
+      Rnd 31: [sc 2, dec] x 6 (18)
+      Rnd 32: [sc, dec] x 6 (12)
+      Rnd 33: dec x 6 (6)
     depth: 0.35
     details:
-      - { kind: embroidery, name: eyes, shape: oval, size: 1.5, color: C, at: { round: 26, apart: 4.5 } }
+      - { kind: embroidery, name: eyes, shape: oval, size: 1.5, color: C, at: { round: 29, apart: 4.5 } }
       - {
           kind: embroidery,
           name: line between the wings,
-          shape: [[[0, -6.5], [0, -3], [0, 0], [0, 3], [0, 6.5]]],
+          shape: [[[0, -7.5], [0, -3], [0, 0], [0, 3], [0, 8]]],
           color: A,
-          at: { round: 16 },
+          at: { round: 17 },
           note: Use small backstitches from the cuff to the head.,
         }
   - name: Thumb
@@ -56,7 +55,7 @@ pieces:
       {
         to: Mitten,
         by: face,
-        at: [{ round: 11, apart: 6 }, { round: 16, apart: 8 }, { round: 21, apart: 6 }],
+        at: [{ round: 11, apart: 6 }, { round: 17, apart: 8 }, { round: 23, apart: 6 }],
         note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
       }
 view: { background: butter }

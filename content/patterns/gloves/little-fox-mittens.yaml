@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Mitten
     rows: |
-      With A, ch 28, join with sl st to form a ring.
+      With A, ch 28 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (28)
       Rnds 2-4: Ch 2, [FPdc around next st, BPdc around next st] 14 times, join. (28)
       Rnd 5: With B, [sc 6, inc] x 4 (32)
@@ -24,27 +24,27 @@ pieces:
       Rnds 12-13: sc in each st around (36)
       Rnd 14: sc 14, ch 4, skip 8 sts, sc 14 (28 sc, 4 ch)
       Rnd 15: sc in each st and ch around (32)
-      Rnds 16-23: sc in each st around (32)
-      Rnd 24: [sc 5 in C, sc 6 in B, sc 5 in C] x 2 (32)
-      Rnd 25: [sc 6 in C, sc 4 in B, sc 6 in C] x 2 (32)
-      Rnd 26: [sc 7 in C, sc 2 in B, sc 7 in C] x 2 (32)
-      Rnd 27: With C, [dec, sc 12, dec] x 2 (28)
-      Rnd 28: [dec, sc 10, dec] x 2 (24)
-      Rnd 29: [dec, sc 8, dec] x 2 (20)
-      Rnd 30: [dec, sc 6, dec] x 2 (16)
-      Rnd 31: With A, [dec, sc 4, dec] x 2 (12)
-      Rnd 32: sc in each st around (12)
-      Rnd 33: dec x 6 (6)
+      Rnds 16-24: sc in each st around (32)
+      Rnd 25: [sc 5 in C, sc 6 in B, sc 5 in C] x 2 (32)
+      Rnd 26: [sc 6 in C, sc 4 in B, sc 6 in C] x 2 (32)
+      Rnd 27: [sc 7 in C, sc 2 in B, sc 7 in C] x 2 (32)
+      Rnd 28: With C, [dec, sc 12, dec] x 2 (28)
+      Rnd 29: [dec, sc 10, dec] x 2 (24)
+      Rnd 30: [dec, sc 8, dec] x 2 (20)
+      Rnd 31: [dec, sc 6, dec] x 2 (16)
+      Rnd 32: With A, [dec, sc 4, dec] x 2 (12)
+      Rnd 33: sc in each st around (12)
+      Rnd 34: dec x 6 (6)
     depth: 0.35
     direction: up
     details:
-      - { kind: embroidery, shape: sleepingEye, size: 2.6, color: A, at: { round: 21, apart: 7 } }
+      - { kind: embroidery, shape: sleepingEye, size: 2.6, color: A, at: { round: 22, apart: 7 } }
   - name: Thumb
     rows: |
       Join B to the first skipped stitch of the opening.
       Rnd 1: sc in each of the 8 skipped sts, work 4 sc evenly along the chain (12)
-      Rnds 2-8: sc in each st around (12)
-      Rnd 9: dec x 6 (6)
+      Rnds 2-9: sc in each st around (12)
+      Rnd 10: dec x 6 (6)
     attach: { to: Mitten, at: opening, worked: true }
   - name: Ear
     rows: |

@@ -31,9 +31,9 @@ pieces:
   - name: Thumb
     rows: |
       Join A to the first skipped stitch of the opening.
-      Rnd 1: sc in each of the 5 skipped sts, work 4 sc evenly along the chain (9)
-      Rnds 2-6: sc in each st around (9)
-      Rnd 7: [sc, dec] x 3 (6)
+      Rnd 1: Ch 1, sc in each of the 5 skipped sts, work 4 sc evenly along the chain, join. (9)
+      Rnds 2-6: Ch 1, sc in each st around, join. (9)
+      Rnd 7: Ch 1, [sc, dec] 3 times, join. (6)
     attach: { to: Mitten, at: opening, worked: true, sink: -0.5 }
     direction: [0.9, 1, 0]
 view: { background: sky }

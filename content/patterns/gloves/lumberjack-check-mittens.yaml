@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Mitten
     rows: |
-      With A, ch 30, join with sl st to form a ring.
+      With A, ch 30 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (30)
       Rnds 2-5: Ch 2, [FPdc around next st, BPdc around next st] 15 times, join. (30)
       Rnd 6: Ch 1, [sc 4, inc] 6 times, join. (36)

@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Hand
     rows: |
-      With A, ch 36, join with sl st to form a ring.
+      With A, ch 36 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (36)
       Rnd 2: Ch 2, [FPdc around next 2 sts, BPdc around next 2 sts] 9 times, join. (36)
       Rnd 3: With B, repeat Rnd 2. (36)
@@ -28,7 +28,7 @@ pieces:
       Rnd 15: Ch 1, hdc 19, ch 2, skip 10 sts, hdc 19, join. (38 hdc, 2 ch)
       Rnd 16: Ch 1, hdc in each st and ch around, join. (40)
       Rnds 17-20: Ch 1, hdc in each st around, join. (40)
-      Lay the hand flat with the thumb opening at one edge. Clip the back to the palm with three markers to make four openings of 10 stitches. The first round of each finger uses those stitches, and puts its extra ones in the gaps between the fingers.
+      Fasten off. Lay the hand flat with the thumb opening at one edge. Clip the back to the palm with three markers to make four openings of 10 stitches. The first round of each finger uses those stitches, and puts its extra ones in the gaps between the fingers.
     depth: 0.25
   - name: Index finger
     rows: |

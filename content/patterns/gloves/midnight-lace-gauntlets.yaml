@@ -10,11 +10,11 @@ fit: hand woman M
 pair: true
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - Before a round that is worked into chain spaces, slip stitch to the middle of the first space.
+  - Before a round that is worked only into chain spaces, slip stitch along to the first space. Rounds that also use the stitches start at the join.
 pieces:
   - name: Gauntlet
     rows: |
-      With A, ch 80, join with sl st to form a ring.
+      With A, ch 80 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (80)
       Rnd 2: Ch 3, [skip 3 sts, (3 tr, ch 2, 3 tr) in next st, skip 4 sts] 10 times, join. (60 tr)
       Rnds 3-7: Ch 3, (3 tr, ch 2, 3 tr) in each ch-2 sp around, join. (60 tr)

@@ -9,11 +9,11 @@ colors: { A: denim, B: cream, C: mustard }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. In two-colour rounds, work over the unused yarn.
+  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch. In two-colour rounds, work over the unused yarn.
 pieces:
   - name: Mitt
     rows: |
-      With A, ch 36, join with sl st to form a ring.
+      With A, ch 36 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (36)
       Rnds 2-3: Ch 2, [FPdc around next 2 sts, BPdc around next st] 12 times, join. (36)
       Rnd 4: With C, ch 1, sc in each st around, join. (36)

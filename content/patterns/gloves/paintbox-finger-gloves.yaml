@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Hand
     rows: |
-      With B, ch 40, join with sl st to form a ring.
+      With B, ch 40 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (40)
       Rnds 2-6: Ch 1, [FPhdc around next st, BPhdc around next st] 20 times, join. (40)
       Rnd 7: [sc 9, inc] x 4 (44)
@@ -28,8 +28,8 @@ pieces:
       Rnd 20: sc 21, inc, sc 6, inc, sc 21 (52)
       Rnd 21: sc 21, ch 2, skip 10 sts, sc 21 (42 sc, 2 ch)
       Rnd 22: sc in each st and ch around (44)
-      Rnds 23-29: sc in each st around (44)
-      Flatten the hand with the thumb opening at one edge. Clip the layers together with three markers, so that from the thumb edge the openings have 12, 12, 10 and 10 stitches. The first round of each finger puts its extra stitches in the gaps between the fingers.
+      Rnds 23-32: sc in each st around (44)
+      Fasten off. Flatten the hand with the thumb opening at one edge. Clip the layers together with three markers, so that from the thumb edge the openings have 12, 12, 10 and 10 stitches. The first round of each finger puts its extra stitches in the gaps between the fingers.
     depth: 0.24
   - name: Index finger
     rows: |
@@ -43,8 +43,8 @@ pieces:
     rows: |
       Join E to the second opening.
       Rnd 1: work 14 sc evenly around the opening (14)
-      Rnds 2-17: sc in each st around (14)
-      Rnd 18: dec x 7 (7)
+      Rnds 2-18: sc in each st around (14)
+      Rnd 19: dec x 7 (7)
     attach: { to: Hand, at: { landmark: end, offset: -2.3 }, by: start, worked: true }
     direction: [-0.05, 1, 0]
   - name: Ring finger
@@ -67,9 +67,9 @@ pieces:
     rows: |
       Join C to the first skipped stitch of the thumb opening.
       Rnd 1: sc in each of the 10 skipped sts, work 5 sc evenly along the chain (15)
-      Rnds 2-12: sc in each st around (15)
-      Rnd 13: [sc, dec] x 5 (10)
-      Rnd 14: dec x 5 (5)
+      Rnds 2-13: sc in each st around (15)
+      Rnd 14: [sc, dec] x 5 (10)
+      Rnd 15: dec x 5 (5)
     attach: { to: Hand, at: opening, worked: true }
     direction: [-1, 1, 0]
 finishing:

@@ -12,6 +12,7 @@ stitchMultiple: { multiple: 2, offset: 0 }
 notes:
   - Moss stitch alternates one sc with one chain. Put the hook into the space under a chain, not into the chain itself.
   - The ch 1 at the start of a row does not count as a stitch. Row 1 is the wrist edge.
+  - A stripe of one row leaves its yarn at the far edge. Cut it at each change, and work over the tails as you go.
 pieces:
   - name: Mitt
     rows: |

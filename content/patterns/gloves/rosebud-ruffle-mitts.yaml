@@ -10,11 +10,11 @@ fit: hand woman S
 pair: true
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - In the textured rounds, each sc sits on a dc and each dc on an sc.
+  - In the textured rounds, each sc sits on a dc and each dc on a sc.
 pieces:
   - name: Mitt
     rows: |
-      With A, ch 36, join with sl st to form a ring.
+      With A, ch 36 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (36)
       Rnds 2-3: Ch 2, dc in each st around, join. (36)
       Rnds 4-5: With C, ch 1, sc in each st around, join. (36)

@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Mitten
     rows: |
-      With A, ch 25, join with sl st to form a ring.
+      With A, ch 25 loosely, join with sl st to form a ring.
       Rnd 1: sc in each ch around (25)
       Rnds 2-7: loop st in each st around (25)
       Rnd 8: With B, [sc 6, dec] x 3, sc (22)
@@ -24,11 +24,11 @@ pieces:
       Rnds 14-15: sc in each st around (28)
       Rnd 16: sc 11, ch 2, skip 6 sts, sc 11 (22 sc, 2 ch)
       Rnd 17: sc in each st and ch around (24)
-      Rnds 18-26: sc in each st around (24)
-      Rnd 27: [sc 4, dec] x 4 (20)
-      Rnd 28: [sc 3, dec] x 4 (16)
-      Rnd 29: [sc 2, dec] x 4 (12)
-      Rnd 30: dec x 6 (6)
+      Rnds 18-28: sc in each st around (24)
+      Rnd 29: [sc 4, dec] x 4 (20)
+      Rnd 30: [sc 3, dec] x 4 (16)
+      Rnd 31: [sc 2, dec] x 4 (12)
+      Rnd 32: dec x 6 (6)
     depth: 0.38
     details:
       - {
@@ -36,7 +36,7 @@ pieces:
           name: three lines,
           shape: [[[0, -2], [0, 0], [0, 2.4]], [[-1.3, -2], [-1.6, 0], [-1.9, 2]], [[1.3, -2], [1.6, 0], [1.9, 2]]],
           color: A,
-          at: { round: 20 },
+          at: { round: 21 },
           note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
         }
   - name: Thumb

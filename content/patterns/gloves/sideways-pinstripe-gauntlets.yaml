@@ -1,5 +1,5 @@
 title: Sideways Pinstripe Gauntlets
-description: Long ribbed warmers worked in rows that run from knuckle to forearm. Taller stitches at one end of every row make them flare to fit the arm without a single increase.
+description: Long ribbed warmers worked in rows that run from knuckle to forearm. Taller stitches at one end of the dark stripes make them flare to fit the arm without a single increase.
 difficulty: beginner
 access: pro
 published: 2026-11-23

@@ -9,11 +9,11 @@ colors: { A: green, B: forest, C: orange, D: white }
 fit: hand child 6-8 years
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch.
 pieces:
   - name: Mitten
     rows: |
-      With B, ch 24, join with sl st to form a ring.
+      With B, ch 24 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (24)
       Rnd 2: With A, ch 1, hdc in back loop only of each st around, join. (24)
       Rnd 3: With B, ch 1, hdc in back loop only of each st around, join. (24)
@@ -25,19 +25,19 @@ pieces:
       Rnd 10: Ch 1, hdc in each st around, join. (30)
       Rnd 11: Ch 1, hdc 12, ch 2, skip 6 sts, hdc 12, join. (24 hdc, 2 ch)
       Rnd 12: Ch 1, hdc in each st and ch around, join. (26)
-      Rnds 13-18: Ch 1, hdc in each st around, join. (26)
-      Rnd 19: Ch 1, [hdc2tog, hdc 9, hdc2tog] twice, join. (22)
-      Rnd 20: Ch 1, [hdc2tog, hdc 7, hdc2tog] twice, join. (18)
-      Rnd 21: Ch 1, hdc2tog 9 times, join. (9)
+      Rnds 13-19: Ch 1, hdc in each st around, join. (26)
+      Rnd 20: Ch 1, [hdc2tog, hdc 9, hdc2tog] twice, join. (22)
+      Rnd 21: Ch 1, [hdc2tog, hdc 7, hdc2tog] twice, join. (18)
+      Rnd 22: Ch 1, hdc2tog 9 times, join. (9)
     depth: 0.35
     details:
-      - { kind: embroidery, name: nostril, shape: knot, size: 1, color: B, at: { round: 19, offset: 1.5 } }
+      - { kind: embroidery, name: nostril, shape: knot, size: 1, color: B, at: { round: 20, offset: 1.5 } }
       - {
           kind: embroidery,
           name: zigzag of teeth,
           shape: [[[0, -3], [1.5, -2], [0, -1], [1.5, 0], [0, 1], [1.5, 2], [0, 3]]],
           color: D,
-          at: { round: 16, offset: -4.5 },
+          at: { round: 17, offset: -4.5 },
           note: 'Keep the teeth beside the thumb edge, and mirror the face on the second mitten.',
         }
   - name: Thumb
@@ -73,7 +73,7 @@ pieces:
       {
         to: Mitten,
         by: face,
-        at: { round: 13, offset: 1.5 },
+        at: { round: 14, offset: 1.5 },
         note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
       }
     details:

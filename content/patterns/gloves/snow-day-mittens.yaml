@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Mitten
     rows: |
-      With A, ch 26, join with sl st to form a ring.
+      With A, ch 26 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (26)
       Rnds 2-5: Ch 2, [FPdc around next st, BPdc around next st] 13 times, join. (26)
       Rnd 6: With B, ch 1, [sc 12, inc] twice, join. (28)

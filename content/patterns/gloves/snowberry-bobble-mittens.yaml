@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Mitten
     rows: |
-      With A, ch 30, join with sl st to form a ring.
+      With A, ch 30 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (30)
       Rnds 2-5: Ch 2, [FPdc around next 2 sts, BPdc around next st] 10 times, join. (30)
       Rnd 6: Ch 1, [sc 4, inc] 6 times, join. (36)
@@ -31,11 +31,11 @@ pieces:
       Rnds 18-19: With A, ch 1, hdc in each st around, join. (36)
       Rnd 20: Repeat Rnd 8. (36)
       Rnds 21-22: With A, ch 1, hdc in each st around, join. (36)
-      Rnds 23-27: Repeat Rnds 17-21. (36)
-      Rnd 28: Ch 1, [hdc 4, hdc2tog] 6 times, join. (30)
-      Rnd 29: Ch 1, [hdc 3, hdc2tog] 6 times, join. (24)
-      Rnd 30: Ch 1, [hdc, hdc2tog] 8 times, join. (16)
-      Rnd 31: Ch 1, dec 8 times, join. (8)
+      Rnds 23-28: Repeat Rnds 17-22. (36)
+      Rnd 29: Ch 1, [hdc 4, hdc2tog] 6 times, join. (30)
+      Rnd 30: Ch 1, [hdc 3, hdc2tog] 6 times, join. (24)
+      Rnd 31: Ch 1, [hdc, hdc2tog] 8 times, join. (16)
+      Rnd 32: Ch 1, dec 8 times, join. (8)
     depth: 0.35
     details:
       - {
@@ -49,7 +49,7 @@ pieces:
     rows: |
       Join A to the first skipped stitch of the opening.
       Rnd 1: Ch 1, sc in each of the 8 skipped sts, work 5 sc evenly along the chain, join. (13)
-      Rnds 2-7: Ch 1, hdc in each st around, join. (13)
-      Rnd 8: Ch 1, sc, dec 6 times, join. (7)
+      Rnds 2-8: Ch 1, hdc in each st around, join. (13)
+      Rnd 9: Ch 1, sc, dec 6 times, join. (7)
     attach: { to: Mitten, at: opening, worked: true }
 view: { background: blush }

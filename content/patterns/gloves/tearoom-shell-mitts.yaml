@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Mitt
     rows: |
-      With B, ch 38, join with sl st to form a ring.
+      With B, ch 38 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (38)
       Rnds 2-6: With A, ch 1, hdc in each st around, join. (38)
       Rnd 7: Ch 1, hdc 15, ch 7, skip 8 sts, hdc 15, join. (30 hdc, 7 ch)

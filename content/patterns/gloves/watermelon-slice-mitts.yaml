@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Mitt
     rows: |
-      With A, ch 30, join with sl st to form a ring.
+      With A, ch 30 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (30)
       Rnd 2: Ch 2, dc in each st around, join. (30)
       Rnd 3: With B, ch 2, dc in each st around, join. (30)

@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Mitt
     rows: |
-      With B, ch 42, join with sl st to form a ring.
+      With B, ch 42 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (42)
       Rnd 2: Ch 1, sc in each st around, join. (42)
       Rnd 3: With A, ch 2, dc in each st around, join. (42)

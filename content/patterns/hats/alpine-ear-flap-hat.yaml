@@ -8,11 +8,11 @@ hookMm: 5
 colors: { A: cherry, B: cream, C: navy }
 fit: head woman
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. In two-colour rounds, work over the unused yarn.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch. In two-colour rounds, work over the unused yarn.
 pieces:
   - name: Hat
     rows: |
-      With A, ch 72, join with sl st to form a ring.
+      With A, ch 72 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (72)
       Rnds 2-4: Ch 1, sc in each st around, join. (72)
       Rnd 5: Ch 1, [sc in B, sc in A] 36 times, join. (72)
@@ -42,8 +42,8 @@ pieces:
       - { kind: pompom, color: B, sizeCm: 6, at: end }
   - name: Ear flap
     rows: |
-      Join A to the starting chain, 10 stitches after the join for the first flap and 48 stitches after it for the second.
-      Row 1: Ch 1, work 14 sc evenly along the edge, turn. (14)
+      Hold the hat upside down with the outside facing you. Join A to the starting chain, in the 11th stitch from the join for the first flap and the 49th for the second. Start Row 1 in the stitch where you joined.
+      Row 1: Ch 1, sc in next 14 sts, turn. (14)
       Rows 2-5: Ch 1, sc in each st across, turn. (14)
       Row 6: Ch 1, dec, sc 10, dec, turn. (12)
       Row 7: Ch 1, sc in each st across, turn. (12)
@@ -54,5 +54,5 @@ pieces:
       Row 12: Ch 1, dec twice. (2)
     attach: { to: Hat, at: { landmark: start, side: sides }, worked: true }
     details:
-      - { kind: cord, name: tie, color: B, lengthCm: 6, tip: tassel, at: end }
+      - { kind: cord, name: tie, color: B, lengthCm: 15, tip: tassel, at: end }
 view: { azimuth: 20, background: sky }

@@ -26,17 +26,17 @@ pieces:
       Rnd 11: Ch 1, [FPdc, 2 hdc in next st, hdc 8] 8 times, join. (88)
       Rnd 12: Ch 1, [FPdc, hdc 9, 2 hdc in next st] 8 times, join. (96)
       Rnd 13: Ch 1, [FPdc, 2 hdc in next st, hdc 10] 8 times, join. (104)
-      Rnds 14-17: Ch 1, [FPdc, hdc 12] 8 times, join. (104)
-      Rnd 18: Ch 1, [FPdc, hdc2tog, hdc 10] 8 times, join. (96)
-      Rnd 19: Ch 1, [FPdc, hdc 9, hdc2tog] 8 times, join. (88)
-      Rnd 20: Ch 1, [FPdc, hdc2tog, hdc 8] 8 times, join. (80)
-      Rnds 21-24: With B, ch 1, sc in each st around, join. (80)
+      Rnds 14-19: Ch 1, [FPdc, hdc 12] 8 times, join. (104)
+      Rnd 20: Ch 1, [FPdc, hdc2tog, hdc 10] 8 times, join. (96)
+      Rnd 21: Ch 1, [FPdc, hdc 9, hdc2tog] 8 times, join. (88)
+      Rnd 22: Ch 1, [FPdc, hdc2tog, hdc 8] 8 times, join. (80)
+      Rnds 23-26: With B, ch 1, sc in each st around, join. (80)
     details:
       - { kind: button, sizeMm: 22, color: B, at: start }
   - name: Peak
     rows: |
-      With the outside facing you, join B in the 28th stitch of Rnd 24.
-      Row 1: With B, ch 1, work 26 sc evenly along the edge, turn. (26)
+      With the outside facing you, join B in the 28th stitch of Rnd 26. Start Row 1 in the stitch where you joined.
+      Row 1: With B, ch 1, sc in next 26 sts, turn. (26)
       Row 2: Ch 1, dec, sc, [sc 2, inc, sc 2] 4 times, sc, dec, turn. (28)
       Row 3: Ch 1, dec, sc 24, dec, turn. (26)
       Rows 4-7: Repeat Rows 2-3. (26)

@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Band
     rows: |
-      With A, ch 40, join with sl st to form a ring.
+      With A, ch 40 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (40)
       Rnd 2: Ch 1, [sc in next st, dc in next st] 20 times, join. (40)
       Rnd 3: Ch 2, [dc in next st, sc in next st] 20 times, join. (40)

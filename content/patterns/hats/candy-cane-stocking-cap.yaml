@@ -9,12 +9,11 @@ fit: head woman
 colors: { A: white, B: red, C: forest }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - The finished height is measured with the tail flopped over.
   - Carry the resting colour up the inside at the join.
 pieces:
   - name: Cap
     rows: |
-      With C, ch 72, join with sl st to form a ring.
+      With C, ch 72 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (72)
       Rnds 2-4: Ch 2, [FPdc around next 2 sts, BPdc around next 2 sts] 18 times, join. (72)
       Rnds 5-6: With B, ch 2, dc in each st around, join. (72)
@@ -24,9 +23,9 @@ pieces:
       Rnd 12: Ch 2, dc in each st around, join. (66)
       Rnd 13: With B, ch 2, [dc 9, dc2tog] 6 times, join. (60)
       Rnd 14: Ch 2, [dc 8, dc2tog] 6 times, join. (54)
-  - name: Tail
+  - name: Point
     rows: |
-      With the outside facing you, join A in the first stitch of Rnd 14 of the cap.
+      With the outside facing you, join A in the first stitch of Rnd 14 of the cap. Rnd 1 puts one dc in each of its stitches.
       Rnd 1: With A, ch 2, work 54 dc evenly around the edge, join. (54)
       Rnd 2: Ch 2, [dc 7, dc2tog] 6 times, join. (48)
       Rnd 3: With B, ch 2, [dc 10, dc2tog] 4 times, join. (44)

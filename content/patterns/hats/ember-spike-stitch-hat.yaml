@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Hat
     rows: |
-      With A, ch 40, join with sl st to form a ring.
+      With A, ch 40 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (40)
       Rnd 2: Ch 1, [FPhdc around next st, BPhdc around next st] 20 times, join. (40)
       Rnds 3-4: Ch 1, sc in each st around, join. (40)

@@ -46,6 +46,6 @@ pieces:
       {
         to: Cap,
         at: [{ round: 5, around: 4, offset: 4 }, { round: 14, around: 5, offset: 8 }],
-        note: 'Four go near the top, and five near the rim between the large spots.',
+        note: The lower five go between the large spots.,
       }
 view: { background: sage, elevation: 6, azimuth: 15 }

@@ -10,12 +10,11 @@ colors: { A: teal, B: cream, C: mustard, D: coral }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
   - From Rnd 8, work into the gaps between the groups, not into the stitches. Slip stitch along to the first gap before you change colour.
-  - The finished height is measured with the top slouched back.
-  - Make the starting chain loosely and try the ring on before you go further.
+  - Try the ring of chains on before you go further.
 pieces:
   - name: Hat
     rows: |
-      With A, ch 90, join with sl st to form a ring.
+      With A, ch 90 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, sc in each ch around, join. (90)
       Rnds 2-5: Ch 1, sc in each st around, join. (90)
       Rnd 6: Ch 1, [sc 8, inc] 10 times, join. (100)

@@ -31,8 +31,8 @@ pieces:
       Rnd 23: Ch 1, sc in each st around, join. (72)
   - name: Ear flap
     rows: |
-      With the outside facing you, join A to Rnd 23, in the 11th stitch for the first flap and the 50th for the second.
-      Row 1: With A, ch 1, work 13 sc evenly along the edge, turn. (13)
+      With the outside facing you, join A to Rnd 23, in the 11th stitch for the first flap and the 50th for the second. Start Row 1 in the stitch where you joined.
+      Row 1: With A, ch 1, sc in next 13 sts, turn. (13)
       Row 2: Ch 1, sc, [bobble, sc] 6 times, turn. (13)
       Row 3: Ch 1, hdc2tog, hdc 9, hdc2tog, turn. (11)
       Row 4: Ch 1, sc, [bobble, sc] 5 times, turn. (11)

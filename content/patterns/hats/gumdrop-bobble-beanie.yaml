@@ -13,7 +13,7 @@ notes:
 pieces:
   - name: Hat
     rows: |
-      With E, ch 80, join with sl st to form a ring.
+      With E, ch 80 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (80)
       Rnds 2-3: Ch 2, [FPdc around next st, BPdc around next st] 40 times, join. (80)
       Rnds 4-5: With A, ch 1, sc in each st around, join. (80)

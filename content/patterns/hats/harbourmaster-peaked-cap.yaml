@@ -30,12 +30,12 @@ pieces:
       Rnd 16: [sc 7, inc, sc 7] 7 times. (112)
       Rnd 17: Working in back loops only, sc in each st around. (112)
       Rnd 18: [sc 7, dec, sc 7] 7 times. (105)
-      Rnd 19: Sc in each st around. (105)
-      Rnd 20: [sc 13, dec] 7 times. (98)
-      Rnd 21: Sc in each st around. (98)
-      Rnd 22: [sc 6, dec, sc 6] 7 times. (91)
-      Rnd 23: [sc 11, dec] 7 times. (84)
-      Rnds 24-31: With B, sc in each st around. (84)
+      Rnds 19-20: Sc in each st around. (105)
+      Rnd 21: [sc 13, dec] 7 times. (98)
+      Rnd 22: Sc in each st around. (98)
+      Rnd 23: [sc 6, dec, sc 6] 7 times. (91)
+      Rnd 24: [sc 11, dec] 7 times. (84)
+      Rnds 25-34: With B, sc in each st around. (84)
     shape: firm
     details:
       - {
@@ -48,14 +48,14 @@ pieces:
               [[-1.2, 1.2], [1.2, 1.2]],
               [[-2.2, -0.5], [-1.4, -1.7], [0, -2.2], [1.4, -1.7], [2.2, -0.5]],
             ],
-          at: { round: 27, side: front },
+          at: { round: 29, side: front },
           note: 'It is an upright line, with a short bar near its top and a wide curve at its foot.',
         }
-      - { kind: button, sizeMm: 15, color: C, at: { round: 29, side: front, apart: 24 } }
+      - { kind: button, sizeMm: 15, color: C, at: { round: 32, side: front, apart: 24 } }
   - name: Peak
     rows: |
-      Mark the 28 stitches of Rnd 31 that lie opposite the start of the round. With the outside facing you, join D in the first of them.
-      Row 1: With D, ch 1, work 28 sc evenly along the edge, turn. (28)
+      Mark the 28 stitches of Rnd 34 that lie opposite the start of the round. With the outside facing you, join D in the first of them. Start Row 1 in the stitch where you joined.
+      Row 1: With D, ch 1, sc in next 28 sts, turn. (28)
       Row 2: Ch 1, dec, sc 2, [sc 2, inc, sc 2] 4 times, sc 2, dec, turn. (30)
       Row 3: Ch 1, dec, sc 4, hdc 18, sc 4, dec, turn. (28)
       Rows 4-5: Repeat Rows 2-3. (28)

@@ -10,11 +10,11 @@ colors: { A: violet, B: sunflower, C: teal, D: raspberry }
 notes:
   - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
   - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
-  - Keep the stuffing in the wider half of each point and leave the tip empty, so that it rises and then droops.
+  - When you stuff a point, fill only its wider half and leave the tip empty, so that it rises and then droops.
 pieces:
   - name: Cap
     rows: |
-      With D, ch 88, join with sl st to form a ring.
+      With D, ch 88 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (88)
       Rnd 2: Ch 1, [hdc 3, popcorn] 22 times, join. (88)
       Rnd 3: Ch 1, sc in each st around, join. (88)
@@ -26,19 +26,19 @@ pieces:
       Rnds 14-15: Ch 1, [sc 2 in A, sc 3 in B, sc 3 in A] 11 times, join. (88)
       Rnds 16-17: Ch 1, [sc 3 in A, sc in B, sc 4 in A] 11 times, join. (88)
       Rnd 18: With D, ch 1, sc in each st around, join. (88)
-      Rnds 19-21: With A, ch 1, sc in each st around, join. (88)
-      Rnd 22: Ch 1, [sc 9, dec] 8 times, join. (80)
-      Rnd 23: Ch 1, sc in each st around, join. (80)
-      Rnd 24: Ch 1, [sc 4, dec, sc 4] 8 times, join. (72)
-      Rnd 25: Ch 1, sc in each st around, join. (72)
-      Rnd 26: Ch 1, [sc 7, dec] 8 times, join. (64)
-      Rnd 27: Ch 1, [sc 3, dec, sc 3] 8 times, join. (56)
-      Rnd 28: Ch 1, [sc 5, dec] 8 times, join. (48)
-      Rnd 29: Ch 1, [sc 2, dec, sc 2] 8 times, join. (40)
-      Rnd 30: Ch 1, [sc 3, dec] 8 times, join. (32)
-      Rnd 31: Ch 1, [sc, dec, sc] 8 times, join. (24)
-      Rnd 32: Ch 1, [sc, dec] 8 times, join. (16)
-      Rnd 33: Ch 1, dec 8 times, join. (8)
+      Rnds 19-25: With A, ch 1, sc in each st around, join. (88)
+      Rnd 26: Ch 1, [sc 9, dec] 8 times, join. (80)
+      Rnd 27: Ch 1, sc in each st around, join. (80)
+      Rnd 28: Ch 1, [sc 4, dec, sc 4] 8 times, join. (72)
+      Rnd 29: Ch 1, sc in each st around, join. (72)
+      Rnd 30: Ch 1, [sc 7, dec] 8 times, join. (64)
+      Rnd 31: Ch 1, [sc 3, dec, sc 3] 8 times, join. (56)
+      Rnd 32: Ch 1, [sc 5, dec] 8 times, join. (48)
+      Rnd 33: Ch 1, [sc 2, dec, sc 2] 8 times, join. (40)
+      Rnd 34: Ch 1, [sc 3, dec] 8 times, join. (32)
+      Rnd 35: Ch 1, [sc, dec, sc] 8 times, join. (24)
+      Rnd 36: Ch 1, [sc, dec] 8 times, join. (16)
+      Rnd 37: Ch 1, dec 8 times, join. (8)
   - name: Side point
     rows: |
       Rnd 1: With C, ch 1, 6 sc in a magic ring, join. (6)
@@ -62,7 +62,7 @@ pieces:
       Rnd 31: Ch 1, inc in C, sc 14 in C, inc in C, inc in D, sc 14 in D, inc in D, join. (36)
       Rnds 32-34: Ch 1, sc 18 in C, sc 18 in D, join. (36)
     shape: stuffed
-    attach: { to: Cap, at: { round: [19, 29], side: sides } }
+    attach: { to: Cap, at: { round: [23, 33], side: sides } }
     direction: [1, 0.9, 0]
     bend: { degrees: 120, toward: down }
     details:

@@ -3,10 +3,10 @@ description: A linen summer hat whose oval top widens into a tall, tapered crown
 difficulty: intermediate
 access: pro
 published: 2026-07-27
-yarn: { weight: 3, fiber: linen }
+yarn: { weight: 3, fiber: linen blend }
 hookMm: 3.5
 fit: head man
-colors: { A: linen, B: chocolate, C: teal }
+colors: { A: oatmeal, B: chocolate, C: teal }
 notes:
   - The ends of the oval are the front and back of the hat. Work tightly, so that the crown stands by itself.
 pieces:
@@ -29,22 +29,22 @@ pieces:
       Rnd 14: [sc 15, inc] 5 times. (85)
       Rnds 15-16: Sc in each st around. (85)
       Rnd 17: [sc 16, inc] 5 times. (90)
-      Rnds 18-19: Sc in each st around. (90)
-      Rnd 20: [sc 17, inc] 5 times. (95)
-      Rnds 21-22: Sc in each st around. (95)
-      Rnd 23: [sc 18, inc] 5 times. (100)
-      Rnds 24-25: Sc in each st around. (100)
-      Rnd 26: [sc 19, inc] 5 times. (105)
-      Rnd 27: Sc in each st around. (105)
-      Rnd 28: With B, [sc 20, inc] 5 times. (110)
-      Rnds 29-33: Sc in each st around. (110)
-      Rnd 34: With A, working in front loops only, [sc 10, inc] 10 times. (120)
-      Rnd 35: [sc 11, inc] 10 times. (130)
-      Rnd 36: [sc 12, inc] 10 times. (140)
-      Rnd 37: [sc 13, inc] 10 times. (150)
-      Rnd 38: [sc 14, inc] 10 times. (160)
-      Rnd 39: [sc 19, inc] 8 times. (168)
-      Rnds 40-41: Sc in each st around. (168)
+      Rnds 18-20: Sc in each st around. (90)
+      Rnd 21: [sc 17, inc] 5 times. (95)
+      Rnds 22-24: Sc in each st around. (95)
+      Rnd 25: [sc 18, inc] 5 times. (100)
+      Rnds 26-28: Sc in each st around. (100)
+      Rnd 29: [sc 19, inc] 5 times. (105)
+      Rnds 30-31: Sc in each st around. (105)
+      Rnd 32: With B, [sc 20, inc] 5 times. (110)
+      Rnds 33-39: Sc in each st around. (110)
+      Rnd 40: With A, working in front loops only, [sc 10, inc] 10 times. (120)
+      Rnd 41: [sc 11, inc] 10 times. (130)
+      Rnd 42: [sc 12, inc] 10 times. (140)
+      Rnd 43: [sc 13, inc] 10 times. (150)
+      Rnd 44: [sc 14, inc] 10 times. (160)
+      Rnd 45: [sc 19, inc] 8 times. (168)
+      Rnds 46-47: Sc in each st around. (168)
     shape: firm
     front: { round: 1, stitch: 11 }
   - name: Feather
@@ -52,6 +52,6 @@ pieces:
       With C, ch 13.
       Rnd 1: Sc in 2nd ch from hook, sc in next 2 ch, hdc in next 3 ch, dc in next 4 ch, hdc in next ch, 3 sc in last ch, working along the other side of the chain, hdc in next ch, dc in next 4 ch, hdc in next 3 ch, sc in next 2 ch, 2 sc in last ch. (26)
     shape: flat
-    attach: { to: Hat, at: { round: 26, side: right } }
+    attach: { to: Hat, at: { round: 31, side: right } }
     direction: [0, 1, -0.7]
 view: { background: sky, elevation: 18, azimuth: 55 }

@@ -13,7 +13,7 @@ notes:
   - The ch 1 at the start of a row does not count as a stitch. The six stitches worked in the back loop, the half of the top V further from you, make the lower edge.
   - Colours change at the top edge. Leave the resting yarn there and pick it up two rows later, as the gathering hides the strands.
 pieces:
-  - name: Rectangle
+  - name: Hat
     rows: |
       With A, ch 27.
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (26)

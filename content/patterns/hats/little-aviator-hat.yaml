@@ -30,8 +30,8 @@ pieces:
     depth: 0.9
   - name: Ear flap
     rows: |
-      With the outside facing you, join A to Rnd 19, in the 10th stitch for the first flap and the 46th for the second.
-      Row 1: With A, ch 1, work 12 sc evenly along the edge, turn. (12)
+      With the outside facing you, join A to Rnd 19, in the 10th stitch for the first flap and the 46th for the second. Start Row 1 in the stitch where you joined.
+      Row 1: With A, ch 1, sc in next 12 sts, turn. (12)
       Rows 2-5: Ch 1, hdc in each st across, turn. (12)
       Row 6: Ch 1, hdc2tog, hdc 8, hdc2tog, turn. (10)
       Row 7: Ch 1, hdc2tog, hdc 6, hdc2tog, turn. (8)

@@ -9,7 +9,7 @@ fit: head man
 colors: { A: black, B: burgundy, C: red, D: cream }
 notes:
   - The chains at the start of a round or row do not count as a stitch. Where a round says join, sl st in its first stitch.
-  - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
+  - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before. An hdc inc is 2 hdc in one stitch.
   - Loops form on the side that faces away from you, so they are worked on wrong-side rows. Sew the front panel on with its loops outwards.
 pieces:
   - name: Hat
@@ -33,8 +33,8 @@ pieces:
     depth: 0.9
   - name: Ear flap
     rows: |
-      With the inside of the hat facing you, join D to Rnd 21, in the 12th stitch from the join for the first flap and the 53rd for the second.
-      Row 1: With D, ch 1, work 15 sc evenly along the edge, turn. (15)
+      With the inside of the hat facing you, join D to Rnd 21, in the 12th stitch from the join for the first flap and the 53rd for the second. Start Row 1 in the stitch where you joined.
+      Row 1: With D, ch 1, sc in next 15 sts, turn. (15)
       Row 2: Ch 1, sc in each st across, turn. (15)
       Row 3: Ch 1, loop st in each st across, turn. (15)
       Rows 4-11: Repeat Rows 2-3. (15)

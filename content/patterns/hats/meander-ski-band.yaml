@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Band
     rows: |
-      With C, ch 96, join with sl st to form a ring.
+      With C, ch 96 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (96)
       Rnds 2-3: With A, ch 1, sc in each st around, join. (96)
       Rnd 4: With B, ch 1, sc in each st around, join. (96)

@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Hat
     rows: |
-      With A, ch 112, join with sl st to form a ring.
+      With A, ch 112 loosely, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (112)
       Rnds 2-4: Ch 2, [FPdc around next 2 sts, BPdc around next 2 sts] 28 times, join. (112)
       Rnd 5: With C, ch 1, sc in each st around, join. (112)

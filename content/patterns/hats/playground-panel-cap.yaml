@@ -29,14 +29,16 @@ pieces:
       Rnd 14: Ch 1, [sc 5 in A, inc in A, sc 5 in A, sc 5 in B, inc in B, sc 5 in B, sc 5 in C, inc in C, sc 5 in C] twice, join. (72)
       Rnds 15-16: Ch 1, [sc 12 in A, sc 12 in B, sc 12 in C] twice, join. (72)
       Rnd 17: Ch 1, [sc 5 in A, inc in A, sc 6 in A, sc 5 in B, inc in B, sc 6 in B, sc 5 in C, inc in C, sc 6 in C] twice, join. (78)
-      Rnds 18-28: Ch 1, [sc 13 in A, sc 13 in B, sc 13 in C] twice, join. (78)
-      Rnds 29-30: With D, ch 1, sc in each st around, join. (78)
+      Rnds 18-19: Ch 1, [sc 13 in A, sc 13 in B, sc 13 in C] twice, join. (78)
+      Rnd 20: Ch 1, [sc 6 in A, inc in A, sc 6 in A, sc 6 in B, inc in B, sc 6 in B, sc 6 in C, inc in C, sc 6 in C] twice, join. (84)
+      Rnds 21-28: Ch 1, [sc 14 in A, sc 14 in B, sc 14 in C] twice, join. (84)
+      Rnds 29-30: With D, ch 1, sc in each st around, join. (84)
     details:
       - { kind: button, sizeMm: 18, color: D, at: start }
   - name: Peak
     rows: |
-      With the outside facing you, join D in the 28th stitch of Rnd 30. Work tightly, so that the peak holds itself out.
-      Row 1: With D, ch 1, work 24 sc evenly along the edge, turn. (24)
+      With the outside facing you, join D in the 31st stitch of Rnd 30. Work tightly, so that the peak holds itself out. Start Row 1 in the stitch where you joined.
+      Row 1: With D, ch 1, sc in next 24 sts, turn. (24)
       Row 2: Ch 1, dec, sc 5, inc, sc 8, inc, sc 5, dec, turn. (24)
       Row 3: Ch 1, dec, sc 3, inc, sc 12, inc, sc 3, dec, turn. (24)
       Rows 4-9: Repeat Rows 2-3. (24)

@@ -1,5 +1,5 @@
 title: Quayside Docker Cap
-description: A short, close cap that sits above the ears, with fine ridges circling the crown. Its narrow turn-up carries two pale stripes.
+description: A short, close cap that leaves the earlobes free, with fine ridges circling the crown. Its narrow turn-up carries two pale stripes.
 difficulty: beginner
 access: free
 published: 2026-03-09
@@ -10,7 +10,7 @@ colors: { A: navy, B: cream }
 notes:
   - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
   - The back loop is the half of a stitch's top V that is further from you. Working only into it leaves the other half standing as a ridge.
-  - The cap is meant to be shallow. To cover the ears, repeat Rnd 23 four more times before you start the turn-up, and allow extra yarn.
+  - The cap is meant to be shallow. To cover the ears, repeat Rnd 25 four more times before you start the turn-up, and allow extra yarn.
 pieces:
   - name: Cap
     rows: |
@@ -26,14 +26,14 @@ pieces:
       Rnd 10: Ch 1, working in back loops only, [hdc 8, 2 hdc in next st] 8 times, join. (80)
       Rnd 11: Ch 1, working in back loops only, [hdc 9, 2 hdc in next st] 8 times, join. (88)
       Rnd 12: Ch 1, working in back loops only, [hdc 21, 2 hdc in next st] 4 times, join. (92)
-      Rnds 13-23: Ch 1, hdc in back loop only of each st around, join. (92)
+      Rnds 13-25: Ch 1, hdc in back loop only of each st around, join. (92)
       Work the turn-up in both loops.
-      Rnd 24: Ch 1, [sc 22, inc] 4 times, join. (96)
-      Rnds 25-27: Ch 1, sc in each st around, join. (96)
-      Rnd 28: With B, ch 1, sc in each st around, join. (96)
-      Rnd 29: With A, ch 1, sc in each st around, join. (96)
+      Rnd 26: Ch 1, [sc 22, inc] 4 times, join. (96)
+      Rnds 27-29: Ch 1, sc in each st around, join. (96)
       Rnd 30: With B, ch 1, sc in each st around, join. (96)
-      Rnds 31-32: With A, ch 1, sc in each st around, join. (96)
+      Rnd 31: With A, ch 1, sc in each st around, join. (96)
+      Rnd 32: With B, ch 1, sc in each st around, join. (96)
+      Rnds 33-34: With A, ch 1, sc in each st around, join. (96)
     cuffCm: 4
     depth: 0.9
 view: { background: peach, elevation: 18 }

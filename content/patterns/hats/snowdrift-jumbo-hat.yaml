@@ -14,7 +14,7 @@ notes:
 pieces:
   - name: Hat
     rows: |
-      With A, ch 24, join with sl st to form a ring.
+      With A, ch 24 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (24)
       Rnd 2: Ch 1, sc in back loop only of each st around, join. (24)
       Rnd 3: With B, ch 1, hdc in each st around, join. (24)

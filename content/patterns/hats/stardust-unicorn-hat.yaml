@@ -60,14 +60,14 @@ pieces:
   - name: Pink curl
     rows: |
       With C, ch 15.
-      Row 1: 3 hdc in 2nd ch from hook and in each ch across. (36)
+      Row 1: 3 hdc in 2nd ch from hook and in each ch across. (42)
     shape: coil
     attach: { to: Hat, at: { round: 7, side: front, offset: 1 }, sink: -1 }
     direction: [1, -0.45, 0.1]
   - name: Lavender curl
     rows: |
       With D, ch 13.
-      Row 1: 3 hdc in 2nd ch from hook and in each ch across. (30)
+      Row 1: 3 hdc in 2nd ch from hook and in each ch across. (36)
     shape: coil
     attach: { to: Hat, at: { round: 7, side: front } }
     direction: [-1, -0.45, 0.2]

@@ -9,12 +9,11 @@ fit: head woman
 colors: { A: mauve, B: linen }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - The finished height is measured with the top slouched back.
-  - Pull every loop of a puff to the height of a dc. The ch 1 after it makes the space for the next round.
+  - Pull every loop of a puff to the height of a dc. The ch 1 after it makes the space for the next round, which starts in the space that you slip stitch into.
 pieces:
   - name: Hat
     rows: |
-      With A, ch 72, join with sl st to form a ring.
+      With A, ch 72 loosely, join with sl st to form a ring.
       Rnd 1: Ch 1, hdc in each ch around, join. (72)
       Rnds 2-5: Ch 1, [FPhdc around next st, BPhdc around next st] 36 times, join. (72)
       Rnd 6: Ch 1, [hdc 5, 2 hdc in next st] 12 times, join. (84)

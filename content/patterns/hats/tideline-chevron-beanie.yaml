@@ -9,7 +9,7 @@ fit: head woman
 colors: { A: navy, B: cream, C: turquoise, D: aqua }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
-  - The crown feels loose at Rnd 11. The zigzags draw it in again.
+  - The crown feels loose at Rnd 10. The zigzags draw it in again.
 pieces:
   - name: Hat
     rows: |
@@ -23,12 +23,11 @@ pieces:
       Rnd 8: Ch 2, [dc 8, 2 dc in next st] 8 times, join. (80)
       Rnd 9: Ch 2, [dc 9, 2 dc in next st] 8 times, join. (88)
       Rnd 10: Ch 2, [dc 10, 2 dc in next st] 8 times, join. (96)
-      Rnd 11: Ch 2, dc in each st around, join. (96)
-      Rnd 12: With B, ch 2, [dc2tog, dc 3, 2 dc in each of next 2 sts, dc 3, dc2tog] 8 times, join. (96)
-      Rnds 13-14: With C, repeat Rnd 12. (96)
-      Rnd 15: With B, repeat Rnd 12. (96)
-      Rnds 16-17: With D, repeat Rnd 12. (96)
-      Rnd 18: With B, repeat Rnd 12. (96)
-      Rnds 19-21: With A, repeat Rnd 12. (96)
+      Rnd 11: With B, ch 2, [dc2tog, dc 3, 2 dc in each of next 2 sts, dc 3, dc2tog] 8 times, join. (96)
+      Rnds 12-13: With C, repeat Rnd 11. (96)
+      Rnd 14: With B, repeat Rnd 11. (96)
+      Rnds 15-16: With D, repeat Rnd 11. (96)
+      Rnd 17: With B, repeat Rnd 11. (96)
+      Rnds 18-19: With A, repeat Rnd 11. (96)
     depth: 0.8
 view: { background: butter }

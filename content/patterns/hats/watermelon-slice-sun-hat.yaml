@@ -35,6 +35,5 @@ pieces:
           size: 1,
           color: E,
           at: [{ round: 6, around: 7 }, { round: 8, around: 9, offset: 4 }, { round: 11, around: 9 }],
-          note: 'Put 7 on the first of these rounds and 9 on each of the others.',
         }
 view: { background: sky, elevation: 20 }

@@ -23,7 +23,7 @@ pieces:
       Rnd 8: Ch 2, [FPdc around next st, dc 2, FPdc around next st, 2 dc in next st] 13 times, join. (78)
       Rnd 9: Ch 2, [FPdc around next st, BPdc around next 2 sts] 26 times, join. (78)
       Rnd 10: Ch 2, [FPdc around next st, dc 2] 26 times, join. (78)
-      Rnds 11-18: Repeat Rnds 9-10. (78)
-      Rnds 19-21: With B, ch 1, sc in each st around, join. (78)
+      Rnds 11-16: Repeat Rnds 9-10. (78)
+      Rnds 17-19: With B, ch 1, sc in each st around, join. (78)
     depth: 0.8
 view: { background: sky }

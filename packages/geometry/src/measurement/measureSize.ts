@@ -1,55 +1,88 @@
 import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
 import { buildModel, type Item } from '../assembly/buildModel';
-
+import { sampleForm } from '../assembly/sampleForm';
 import type { TubeForm } from '../surfaces/form';
 import { findMaximum } from '../surfaces/sequences';
-import { getBox } from '../surfaces/vector';
+import { getBox, type Vector } from '../surfaces/vector';
 import { findStandardSize } from '../tables/standardSizes';
+import { measureHat } from './measureHat';
 
 /** Sizes below this are rounded to half a centimeter. */
 const MAX_FINE_SIZE_CM = 15;
 const MIN_STRAIGHT_ROUND_COUNT = 3;
 
 /**
- * Returns the perimeter of the part that grips the body: of the straight parts, the one nearest to `bodyPerimeter`, or
- * else the longest.
+ * Returns the perimeter of the longest straight part. With `bodyPerimeter`, returns that of the part that grips the body:
+ * the nearest in size among the longest straight part and those between it and the open edge.
  */
-function getMainPerimeter({ rounds, getPerimeterAt, length }: TubeForm, bodyPerimeter: number | undefined): number {
+function getMainPerimeter(
+  { rounds, getPerimeterAt, length }: TubeForm,
+  startsAtEdge: boolean,
+  bodyPerimeter: number | undefined,
+): number {
   const perimeters = rounds.slice(1).map(({ perimeter }) => Math.round(perimeter));
   if (perimeters.length === 0) return Math.max(...[0, length / 2, length].map(getPerimeterAt));
   const countRounds = (perimeter: number): number => perimeters.filter((other) => other === perimeter).length;
-  const straightPerimeters = [...new Set(perimeters)].filter(
-    (perimeter) => countRounds(perimeter) >= MIN_STRAIGHT_ROUND_COUNT,
-  );
+  const commonestPerimeter = findMaximum([...new Set(perimeters)].reverse(), countRounds);
+  const straightPerimeters = (
+    startsAtEdge
+      ? perimeters.slice(0, perimeters.lastIndexOf(commonestPerimeter) + 1)
+      : perimeters.slice(perimeters.indexOf(commonestPerimeter))
+  ).filter((perimeter) => countRounds(perimeter) >= MIN_STRAIGHT_ROUND_COUNT);
   return bodyPerimeter && straightPerimeters.length > 0
     ? findMaximum(straightPerimeters, (perimeter) => -Math.abs(perimeter - bodyPerimeter))
-    : findMaximum([...new Set(perimeters)].reverse(), countRounds);
+    : commonestPerimeter;
 }
 
-function isWornAround({ category, assembly }: PatternContent): boolean {
-  const kind = findStandardSize(assembly?.fit)?.kind;
-  return kind === 'head' || kind === 'hand' || category === 'hats' || category === 'gloves' || category === 'scarves';
+/** Returns the perimeter of the round that makes the thumb opening, which lies around the palm. */
+function getPalmPerimeter({ rounds, opening }: TubeForm): number | undefined {
+  return opening ? rounds.find(({ level }) => level > opening.level)?.perimeter : undefined;
+}
+
+function isHat({ category, assembly }: PatternContent): boolean {
+  return category === 'hats' || findStandardSize(assembly?.fit)?.kind === 'head';
+}
+
+function isWornAround(content: PatternContent): boolean {
+  const { category, assembly } = content;
+  return (
+    isHat(content) ||
+    findStandardSize(assembly?.fit)?.kind === 'hand' ||
+    category === 'gloves' ||
+    category === 'scarves'
+  );
+}
+
+/** No seam holds the bend or the tilt of an item in one piece, so that item is measured straight and upright. */
+function listUnposedSamples({ root, instances, bodySamples }: Item): Vector[] {
+  const isPosed = root.definition.bend !== undefined || Array.isArray(root.definition.direction);
+  return isPosed && instances.length === 1 ? sampleForm(root.form) : bodySamples;
 }
 
 /** Measures one item of `content`, without its straps, fringe and pompoms. */
-export function measureItem({ root, bodySamples }: Item, content: PatternContent): FinishedSize {
+export function measureItem(item: Item, content: PatternContent): FinishedSize {
+  const { root } = item;
   const { stitchWidthMm } = buildModel(content);
   const toCm = (stitchWidths: number): number => {
     const sizeCm = (stitchWidths * stitchWidthMm) / 10;
     return sizeCm < MAX_FINE_SIZE_CM ? Math.max(0.5, Math.round(2 * sizeCm) / 2) : Math.round(sizeCm);
   };
-  const [width, height, depth] = getBox(bodySamples).size;
+  const [width, height, depth] = getBox(listUnposedSamples(item)).size;
   if (root.shape === 'flat' && depth < Math.min(width, height) / 2) {
     return { widthCm: toCm(Math.min(width, height)), lengthCm: toCm(Math.max(width, height)) };
   }
   if (root.form.kind === 'tube' && isWornAround(content)) {
     const fit = findStandardSize(content.assembly?.fit);
     const bodyPerimeter = fit && 'rangeCm' in fit ? (10 * fit.rangeCm[0]) / stitchWidthMm : undefined;
-    const circumferenceCm = toCm(getMainPerimeter(root.form, bodyPerimeter));
-    return content.category === 'gloves'
-      ? { circumferenceCm, lengthCm: toCm(height) }
-      : { circumferenceCm, heightCm: toCm(height) };
+    const perimeter = getMainPerimeter(root.form, root.fabric.start === 'line', bodyPerimeter);
+    if (content.category === 'gloves') {
+      return { circumferenceCm: toCm(getPalmPerimeter(root.form) ?? perimeter), lengthCm: toCm(height) };
+    }
+    return {
+      circumferenceCm: toCm(perimeter),
+      heightCm: toCm(isHat(content) ? measureHat(item, perimeter, stitchWidthMm).depth : height),
+    };
   }
   // Samples lie in the middle of the fabric, which is about one stitch thick.
   return {

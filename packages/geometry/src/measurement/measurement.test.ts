@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createPattern, writeRectangle, writeTube } from '../source/testing/builders';
+import { createPattern, CUP, LIMB, writeRectangle, writeTube } from '../source/testing/builders';
 import { estimateWorkingMinutes } from './estimateWorkingMinutes';
 import { measureFinishedSize } from './measureSize';
 import { measureYarn } from './measureYarn';
@@ -39,6 +39,62 @@ describe('measureFinishedSize', () => {
 
   it('takes the rows of a seamed rectangle as its circumference', () => {
     expect(measureFinishedSize(createPanel({ shape: 'tube' }, { category: 'hats' })).circumferenceCm).toBe(40);
+  });
+
+  it('measures a hat over the fabric from crown to edge', () => {
+    expect(measureFinishedSize(createPanel({ rows: CUP }, { category: 'hats' })).heightCm).toBe(5);
+  });
+
+  it.each([{ bend: { degrees: 80, toward: 'back' } }, { direction: [1, 1, 0] }])(
+    'ignores the pose %j of a hat',
+    (pose) => {
+      expect(measureFinishedSize(createPanel({ rows: writeTube(100, 40), ...pose }, { category: 'hats' }))).toEqual({
+        circumferenceCm: 50,
+        heightCm: 20,
+      });
+    },
+  );
+
+  it('adds the whole length of a bent crown to that of its band', () => {
+    const crown = {
+      name: 'Crown',
+      rows: 'Rnd 1: work 100 sc evenly around the edge (100)\nRnds 2-60: sc in each st around (100)',
+      attach: { to: 'Band', worked: true },
+      bend: { degrees: 170, toward: 'right' },
+    };
+    const pattern = createPattern({ category: 'hats', pieces: [{ name: 'Band', rows: writeTube(100, 10) }, crown] });
+    expect(measureFinishedSize(pattern).heightCm).toBe(35);
+  });
+
+  it('excludes a brim from the height of a hat', () => {
+    const rows = `${CUP}\nRnd 11: [sc 4, inc] x 6 (36)\nRnd 12: [sc 5, inc] x 6 (42)`;
+    expect(measureFinishedSize(createPanel({ rows }, { category: 'hats' })).heightCm).toBe(5);
+  });
+
+  it('does not take straight rounds of the crown for the band of a hat', () => {
+    const rows = `${CUP}
+Rnd 11: [sc, inc] x 15 (45)
+Rnds 12-13: sc in each st around (45)
+Rnd 14: [sc 4, inc] x 9 (54)
+Rnds 15-22: sc in each st around (54)`;
+    expect(measureFinishedSize(createPanel({ rows }, { category: 'hats', fit: 'head preemie' }))).toEqual({
+      circumferenceCm: 27,
+      heightCm: 11,
+    });
+  });
+
+  it('ignores the tilt of an item in one piece', () => {
+    expect(measureFinishedSize(createPanel({ rows: LIMB, direction: [1, 1, 0] }))).toEqual(
+      measureFinishedSize(createPanel({ rows: LIMB })),
+    );
+  });
+
+  it('measures a mitt around the palm, not the cuff', () => {
+    const rows = `${writeTube(30, 20)}
+Rnd 21: [sc 2, inc] x 10 (40)
+Rnd 22: sc 17, ch 6, skip 6 sts, sc 17 (34 sc, 6 ch)
+Rnd 23: sc in each st and ch around (40)`;
+    expect(measureFinishedSize(createPanel({ rows }, { category: 'gloves' })).circumferenceCm).toBe(20);
   });
 
   it('adds up joined motifs', () => {

@@ -83,6 +83,7 @@ it.each([
     'needs 11 m of colour A, but the materials list 5 m',
     () => ({ ...createPattern(), materials: [{ name: 'Yarn', qty: 5, unit: 'm', colorKey: 'A' }] }),
   ],
+  ['notesMatchRounds', 'Body: is worked in a spiral, but a note says to join each round', () => createPattern({ notes: ['Join each round with a sl st.'] })],
   ['piecesAreAttached', 'Tail: is never attached', () => createToy({ name: 'Tail', rows: LIMB })],
   ['piecesAreAttached', 'Tail: is never attached', () => importText(`Toy\n\nBody\n${BALL}\n\nTail\n${LIMB}`)],
   [

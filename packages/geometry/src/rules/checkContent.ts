@@ -13,6 +13,7 @@ import { glovesHaveThumbs } from './glovesHaveThumbs';
 import { isComplete } from './isComplete';
 import { isSafeForBabies } from './isSafeForBabies';
 import { materialsCoverYarn } from './materialsCoverYarn';
+import { notesMatchRounds } from './notesMatchRounds';
 import { piecesAreAttached } from './piecesAreAttached';
 import { repeatsFitStitchMultiple } from './repeatsFitStitchMultiple';
 import { rowRepeatsAreWhole } from './rowRepeatsAreWhole';
@@ -45,6 +46,7 @@ const RULES = {
   piecesAreAttached,
   difficultyFits,
   isSafeForBabies,
+  notesMatchRounds,
   isComplete,
   statesStitchMultiple,
   repeatsFitStitchMultiple,

@@ -1,17 +1,22 @@
 import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
-import { buildPieces } from '../assembly/buildPieces';
-import { getSum } from '../chart/numbers';
+import { buildModel, type Item } from '../assembly/buildModel';
+import { measureGlove } from '../measurement/measureGlove';
+import { measureHat } from '../measurement/measureHat';
 import { measureFinishedSize } from '../measurement/measureSize';
-import { getStitchSize } from '../measurement/stitchSize';
 import { BODY_SIZES, findStandardSize, getSizeKey, ITEM_SIZES, type BodySize } from '../tables/standardSizes';
 import type { ContentRule, RuleViolation } from './contentRule';
 import { isCloseInSize } from './sizeMatches';
 
 /** The finished measurement as a fraction of the body's. Hats stretch; mittens and booties need room. */
 const EASE = { head: [0.8, 1.03], hand: [0.88, 1.25], foot: [0.88, 1.15] } as const;
-/** The length from crown to edge of a hat that reaches the ears, as a fraction of the head's circumference. */
-const MIN_HAT_HEIGHT = 0.31;
+/** The least depth as a fraction of `hatDepthCm`. A brim, a peak or an ear flap starts at the top of the ear. */
+const MIN_HAT_DEPTH = { plain: 0.95, extended: 0.85 } as const;
+/** As fractions of the hand's circumference. The size charts give no lengths, so these are estimated proportions. */
+const GLOVE_PROPORTIONS = [
+  { field: 'fingerLength', name: 'length from thumb opening to tip', range: [0.6, 0.8] },
+  { field: 'thumbLength', name: 'thumb', range: [0.28, 0.42] },
+] as const;
 const MIN_COWL_CIRCUMFERENCE_CM = 52;
 const MIN_SCARF_LENGTH_CM = 70;
 
@@ -21,32 +26,34 @@ function checkRange(name: string, sizeCm: number | undefined, minCm: number, max
   return [{ message: `the ${name} is ${sizeCm} cm, but must be ${range} cm to fit` }];
 }
 
-/** Measures over the fabric, without a folded cuff. Returns `undefined` for a headband, which has no crown. */
-function measureHatLengthCm(content: PatternContent): number | undefined {
-  const tubes = buildPieces(content).shapedPieces.flatMap((piece, index) =>
-    piece.form.kind === 'tube' && (index === 0 || piece.definition.attach?.worked)
-      ? { ...piece, length: piece.form.length }
-      : [],
-  );
-  const hasCrown = tubes.some(({ closeEnd, sheet, fabric }) => closeEnd ?? (!sheet && fabric.start !== 'line'));
-  const lengthsCm = tubes.map(
-    ({ length, definition }) => (length * getStitchSize(content).widthMm) / 10 - (definition.cuffCm ?? 0),
-  );
-  return hasCrown ? Math.round(getSum(lengthsCm)) : undefined;
+function checkHatDepth(item: Item, size: FinishedSize, hatDepthCm: number, stitchWidthMm: number): RuleViolation[] {
+  if (size.circumferenceCm === undefined) return [];
+  const { hasCrown, hasExtension } = measureHat(item, (10 * size.circumferenceCm) / stitchWidthMm, stitchWidthMm);
+  const minCm = hatDepthCm * MIN_HAT_DEPTH[hasExtension ? 'extended' : 'plain'];
+  return hasCrown ? checkRange('length from crown to edge', size.heightCm, minCm) : [];
+}
+
+function checkGloveLengths(item: Item, [minCm, maxCm]: BodySize['rangeCm'], stitchWidthMm: number): RuleViolation[] {
+  const lengths = measureGlove(item);
+  return GLOVE_PROPORTIONS.flatMap(({ field, name, range }) => {
+    const length = lengths[field];
+    return checkRange(name, length && Math.round(length * stitchWidthMm) / 10, minCm * range[0], maxCm * range[1]);
+  });
 }
 
 function checkBodyFit(
-  { kind, rangeCm }: Omit<BodySize, 'name'>,
+  { kind, rangeCm, hatDepthCm }: Omit<BodySize, 'name'>,
   size: FinishedSize,
   content: PatternContent,
 ): RuleViolation[] {
   const [minCm, maxCm] = [rangeCm[0] * EASE[kind][0], rangeCm[1] * EASE[kind][1]];
   if (kind === 'foot') return checkRange('sole', size.lengthCm ?? size.widthCm, minCm, maxCm);
+  const { items, stitchWidthMm } = buildModel(content);
+  const [item] = items;
   return [
     ...checkRange('circumference', size.circumferenceCm, minCm, maxCm),
-    ...(kind === 'head'
-      ? checkRange('length from crown to edge', measureHatLengthCm(content), rangeCm[0] * MIN_HAT_HEIGHT)
-      : []),
+    ...(item && hatDepthCm ? checkHatDepth(item, size, hatDepthCm, stitchWidthMm) : []),
+    ...(item && kind === 'hand' ? checkGloveLengths(item, rangeCm, stitchWidthMm) : []),
   ];
 }
 
@@ -61,8 +68,10 @@ function checkCategoryFit(size: FinishedSize, content: PatternContent): RuleViol
   if (content.category !== 'hats' && content.category !== 'gloves') return [];
   if (content.assembly) return [{ message: 'a hat or a glove must state its fit' }];
   const kind = content.category === 'hats' ? 'head' : 'hand';
-  const sizesCm = BODY_SIZES.filter((bodySize) => bodySize.kind === kind).flatMap(({ rangeCm }) => rangeCm);
-  return checkBodyFit({ kind, rangeCm: [Math.min(...sizesCm), Math.max(...sizesCm)] }, size, content);
+  const bodySizes = BODY_SIZES.filter((bodySize) => bodySize.kind === kind);
+  const sizesCm = bodySizes.flatMap(({ rangeCm }) => rangeCm);
+  const [smallest] = bodySizes;
+  return checkBodyFit({ ...smallest, kind, rangeCm: [Math.min(...sizesCm), Math.max(...sizesCm)] }, size, content);
 }
 
 /** A wearable fits the body, and a blanket or a scarf has the standard size that it names. */

@@ -37,6 +37,8 @@ const PATTERN_ID_NAMESPACE = '3d5b7c0e-8f41-4a26-b9d3-6e2a1c74f580';
 const SPIRAL_NOTE =
   'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
 const SAFETY_EYES_NOTE = 'Safety eyes are small parts. For a child under three, embroider the eyes instead.';
+const HAT_HEIGHT_NOTE =
+  'Measure the height over the fabric from top to bottom, leaving out any brim, flaps or trimmings.';
 
 export function derivePatternId(slug: string): string {
   return createUuidV5(slug, PATTERN_ID_NAMESPACE);
@@ -73,6 +75,7 @@ function listNotes({ stitchMultiple, fit, notes, pieces }: PatternSource, sectio
   const hasSafetyEyes = pieces.some(({ details }) => details?.some(({ kind }) => kind === 'safetyEyes'));
   return [
     ...(size && range ? [`Size: ${size.name}, to fit a ${size.kind} ${range} cm ${measure}.`] : []),
+    ...(size?.kind === 'head' ? [HAT_HEIGHT_NOTE] : []),
     ...(sections.some(({ constructionType }) => constructionType === 'spiral') ? [SPIRAL_NOTE] : []),
     ...notes,
     ...(hasSafetyEyes ? [SAFETY_EYES_NOTE] : []),

@@ -5,6 +5,8 @@ export interface BodySize {
   kind: 'head' | 'hand' | 'foot';
   name: string;
   rangeCm: NumberRange;
+  /** Of a head: the depth of a hat from its crown to the middle of the ear. */
+  hatDepthCm?: number;
 }
 
 export interface ItemSize {
@@ -15,17 +17,17 @@ export interface ItemSize {
 }
 
 /**
- * From the Craft Yarn Council's size charts, except the two smallest hands (purlsandpixels.com) and the feet
- * (blitzresults.com).
+ * From the Craft Yarn Council's size charts, except the two smallest hands (purlsandpixels.com), the feet
+ * (blitzresults.com) and the hat depths (treasurie.com).
  */
 export const BODY_SIZES: readonly BodySize[] = [
-  { kind: 'head', name: 'preemie', rangeCm: [23, 30.5] },
-  { kind: 'head', name: 'baby', rangeCm: [35.5, 40.5] },
-  { kind: 'head', name: 'toddler', rangeCm: [40.5, 46] },
-  { kind: 'head', name: 'child', rangeCm: [45.5, 51] },
-  { kind: 'head', name: 'tween', rangeCm: [51, 56] },
-  { kind: 'head', name: 'woman', rangeCm: [53, 58.5] },
-  { kind: 'head', name: 'man', rangeCm: [56, 61] },
+  { kind: 'head', name: 'preemie', rangeCm: [23, 30.5], hatDepthCm: 10.2 },
+  { kind: 'head', name: 'baby', rangeCm: [35.5, 40.5], hatDepthCm: 14 },
+  { kind: 'head', name: 'toddler', rangeCm: [40.5, 46], hatDepthCm: 15.2 },
+  { kind: 'head', name: 'child', rangeCm: [45.5, 51], hatDepthCm: 16.5 },
+  { kind: 'head', name: 'tween', rangeCm: [51, 56], hatDepthCm: 17.8 },
+  { kind: 'head', name: 'woman', rangeCm: [53, 58.5], hatDepthCm: 19.1 },
+  { kind: 'head', name: 'man', rangeCm: [56, 61], hatDepthCm: 20.3 },
   { kind: 'hand', name: '0-3 months', rangeCm: [7.6, 10.2] },
   { kind: 'hand', name: '6 months-3 years', rangeCm: [10.2, 14] },
   { kind: 'hand', name: 'child 2-4 years', rangeCm: [13, 13] },

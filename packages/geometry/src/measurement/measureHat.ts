@@ -1,0 +1,40 @@
+import type { Item } from '../assembly/buildModel';
+import type { ShapedPiece } from '../assembly/piece';
+import { getSum } from '../chart/numbers';
+import type { TubeForm } from '../surfaces/form';
+
+export interface HatMeasurement {
+  /** Over the fabric from the crown to the lower edge, without a brim, ear flaps or a folded cuff. In stitch widths. */
+  depth: number;
+  /** False for a headband. */
+  hasCrown: boolean;
+  /** True when a brim, a peak or ear flaps extend beyond `depth`. */
+  hasExtension: boolean;
+}
+
+/** Final rounds whose perimeter exceeds the band's by this factor are a brim. */
+const MIN_BRIM_SCALE = 1.06;
+
+function getBrimLength({ rounds, length }: TubeForm, bandPerimeter: number): number {
+  const lastBandRound = rounds.findLast(({ perimeter }) => perimeter < MIN_BRIM_SCALE * bandPerimeter);
+  return lastBandRound && lastBandRound !== rounds.at(-1) ? length - lastBandRound.level : 0;
+}
+
+function hasClosedEnd({ closeEnd, definition, sheet, fabric }: ShapedPiece): boolean {
+  return Boolean(closeEnd ?? definition.closeStart) || (!sheet && fabric.start !== 'line');
+}
+
+/** Measures the main piece and the pieces that are crocheted onto it. Their pose does not affect the result. */
+export function measureHat({ root, instances }: Item, bandPerimeter: number, stitchWidthMm: number): HatMeasurement {
+  const pieces = [...new Set(instances.map(({ piece }) => piece))].filter(
+    (piece) => piece === root || piece.definition.attach?.worked,
+  );
+  const tubes = pieces.flatMap((piece) => (piece.form.kind === 'tube' ? { ...piece, form: piece.form } : []));
+  const brimLength = getSum(tubes.map(({ form }) => getBrimLength(form, bandPerimeter)));
+  const cuffLength = (10 * getSum(tubes.map(({ definition }) => definition.cuffCm ?? 0))) / stitchWidthMm;
+  return {
+    depth: getSum(tubes.map(({ form }) => form.length)) - brimLength - cuffLength,
+    hasCrown: tubes.some(hasClosedEnd),
+    hasExtension: brimLength > 0 || tubes.length < pieces.length,
+  };
+}
