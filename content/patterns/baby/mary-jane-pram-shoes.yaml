@@ -1,5 +1,5 @@
 title: Mary Jane Pram Shoes
-description: Low, round-toed shoes with a cream edging and golden dots embroidered around each toe. The strap is sewn down at both ends and stretches over the foot, so there is no fastening.
+description: Low, round-toed shoes with a cream edging and golden petals embroidered around each toe. The strap is sewn down at both ends and stretches over the foot, so there is no fastening.
 difficulty: intermediate
 access: free
 published: 2026-04-06
@@ -27,7 +27,7 @@ pieces:
     details:
       - {
           kind: embroidery,
-          name: dots,
+          name: petals,
           shape: oval,
           size: 1,
           color: C,

@@ -1,5 +1,5 @@
 title: Canyon Tapestry Bucket Bag
-description: Nested diamonds between two saw-tooth borders cover this firm bag on a flat, round base. It has a long striped strap and a pair of tassels, and some rounds carry three colours at once.
+description: Nested diamonds between two saw-tooth borders cover this firm bag on a flat, round base. It has a long striped strap and a pair of tassels, and some rounds carry four colours at once.
 difficulty: advanced
 access: pro
 published: 2026-08-17
@@ -7,7 +7,7 @@ yarn: { weight: 2, fiber: mercerised cotton }
 hookMm: 3
 colors: { A: navy, B: cream, C: rust, D: mustard, E: turquoise }
 notes:
-  - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
   - Work over the unused yarn, and change colour in the last yarn over of the stitch before. Give the carried strands a gentle tug after each repeat so that they do not show.
 pieces:
   - name: Bag

@@ -12,6 +12,7 @@ notions: [Sew-on magnetic clasp, Sewing needle and thread]
 notes:
   - The ch 3 at the start of a row counts as a dc throughout. The ch 1 does not count.
   - Every shell goes into an sc, and every sc into the middle of a shell.
+  - A stripe of one row leaves its yarn at the far edge. Cut it at each change, and work over the tails as you go.
 pieces:
   - name: Clutch
     rows: |

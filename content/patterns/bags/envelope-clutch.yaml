@@ -21,10 +21,15 @@ pieces:
       Rows 55-59: With C, ch 1, sc in each st across, turn. (34)
       Rows 60-73: Ch 1, sc2tog, sc in each st to last 2 sts, sc2tog, turn. (6)
       The chains in the next row make the buttonhole.
-      Row 74: Ch 1, sc2tog, ch 2, skip 2 sts, sc2tog, turn. (2 sc, 2 ch)
-      Row 75: Ch 1, sc in each st and ch across. (4)
+      Row 74: Ch 1, sc, ch 3, skip 4 sts, sc, turn. (2 sc, 3 ch)
+      Row 75: Ch 1, sc in each st and ch across. (5)
     shape: folded
     flapRows: 21
     details:
-      - { kind: button, sizeMm: 25, at: { landmark: start, side: front, rise: 10 } }
+      - {
+          kind: button,
+          sizeMm: 25,
+          at: { landmark: start, side: front, rise: 10 },
+          note: Check that it lies under the buttonhole first.,
+        }
 view: { azimuth: -18, elevation: 18 }

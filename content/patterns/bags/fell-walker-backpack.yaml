@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: cotton cord }
 hookMm: 5
 colors: { A: chestnut, B: moss, C: mustard }
 notes:
-  - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
   - The hook is small for the yarn so that the pack keeps its shape. Sew each strap end with a square of stitches and a cross inside it, since these seams take the whole load.
 pieces:
   - name: Pack

@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: red, B: black, C: white }
 notions: [Sew-on press stud, Sewing needle and thread]
 notes:
-  - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
   - Each round of a shell adds stitches evenly, so it should lie flat. If it cups, try a larger hook. The purse is for children over three.
 pieces:
   - name: Shell
@@ -30,7 +30,7 @@ pieces:
           color: B,
           shape: [[[0, 5], [0, 0], [0, -5], [0, -10]]],
           at: center,
-          note: 'Backstitch straight down from the head to the bottom, through the front only.',
+          note: 'It runs straight down from the head, through the front only.',
         }
   - name: Head
     rows: |

@@ -31,7 +31,7 @@ pieces:
         to: Panel,
         by: face,
         at: { landmark: start, side: front, rise: 24 },
-        note: Leave the last row unsewn as the pocket opening.,
+        note: Sew through the front panel only. Leave the last row unsewn as the pocket opening.,
       }
   - name: Handle
     rows: |

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4
 colors: { A: green, B: white, C: lemon, D: black, E: pink }
 notes:
-  - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Where a round says join, sl st in its first stitch.
   - The bag is for children over three. Take it off before they climb or sleep.
 pieces:
   - name: Bag

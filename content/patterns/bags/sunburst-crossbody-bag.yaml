@@ -22,7 +22,12 @@ pieces:
       rows: 2
       variants: [{}, { colors: [A, D, C] }]
     details:
-      - { kind: button, sizeMm: 18, at: { landmark: end, side: front, rise: -5 } }
+      - {
+          kind: button,
+          sizeMm: 18,
+          at: { landmark: end, side: front, rise: -5 },
+          note: Check that it lies under the buttonhole first.,
+        }
   - name: Top band
     rows: |
       Join C to the top right corner of a panel.

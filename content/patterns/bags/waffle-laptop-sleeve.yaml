@@ -9,7 +9,7 @@ colors: { A: ochre, B: charcoal }
 stitchMultiple: { multiple: 3, offset: 2 }
 notes:
   - The chains at the start of a row do not count as a stitch.
-  - The even rows face outwards and show the raised grid. Hold the first panel against your laptop, where it should be about 1 cm larger on every side.
+  - The even rows face outwards and show the raised grid. Hold the first panel against your laptop, where it should be about 1 cm larger on every side. If it is short, repeat Rows 2-3 before you change to B, and allow extra yarn.
 pieces:
   - name: Panel
     rows: |
@@ -22,7 +22,12 @@ pieces:
     shape: pouch
     depth: 0.1
     details:
-      - { kind: button, sizeMm: 25, at: { landmark: end, side: front, rise: -10 } }
+      - {
+          kind: button,
+          sizeMm: 25,
+          at: { landmark: end, side: front, rise: -10 },
+          note: Check that it lies under the buttonhole first.,
+        }
   - name: Tab
     rows: |
       With B, ch 10.

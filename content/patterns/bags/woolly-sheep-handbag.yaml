@@ -7,8 +7,8 @@ yarn: { weight: 6, fiber: wool-blend }
 hookMm: 7
 colors: { A: white, B: caramel, C: rose }
 notes:
-  - The chains at the start of a round or row do not count as a stitch unless it says so. Join each round with a sl st in its first stitch.
-  - Loops form on the side that faces away from you. When the bag is finished, turn it so that they are on the outside.
+  - The chains at the start of a round or row do not count as a stitch. Where a round says join, sl st in its first stitch.
+  - Loops form on the side that faces away from you. Turn the bag so that they are on the outside before you sew anything to it.
 pieces:
   - name: Bag
     rows: |
