@@ -65,6 +65,7 @@ function formatSizingRules(): string {
       return `- Weight ${weight}, ${commonName}: ${formatGauge(weight, hookMm)}. Toys: ${formatGauge(weight, toyHookMm)}.`;
     }),
     `Body sizes in cm: ${BODY_SIZES.map((size) => `${getSizeKey(size)} ${size.rangeCm.join('-')}`).join('; ')}.`,
+    `Hat depths in cm, from the crown to the middle of the ear: ${BODY_SIZES.flatMap(({ name, hatDepthCm }) => (hatDepthCm ? `${name} ${hatDepthCm}` : [])).join('; ')}.`,
     `Usual sizes in cm: ${ITEM_SIZES.map((size) => `${getSizeKey(size)} ${size.widthCm} x ${size.lengthCm}`).join('; ')}.`,
   ].join('\n');
 }
