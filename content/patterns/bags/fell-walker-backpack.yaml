@@ -55,14 +55,7 @@ pieces:
       Row 1: Hdc in 2nd ch from hook and in each ch across, turn. (20)
       Rows 2-8: Ch 1, hdc in each st across, turn. (20)
       Rows 9-10: With A, ch 1, sc in each st across, turn. (20)
-    attach:
-      {
-        to: Pack,
-        by: face,
-        at: { round: [18, 26], side: front },
-        sink: -0.5,
-        note: Leave the last row unsewn as the pocket opening.,
-      }
+    attach: { to: Pack, by: face, at: { round: [18, 26], side: front }, sink: -0.5 }
   - name: Strap
     rows: |
       With A, ch 81.

@@ -45,6 +45,11 @@ pieces:
       Rnd 15: With B, [sc 3, inc] 4 times. (20)
       Rnd 16: Sc in each st around. (20)
     shape: stuffed
-    attach: { to: Helmet, at: { round: [10, 14], side: sides }, note: The taller stitches go underneath. }
+    attach:
+      {
+        to: Helmet,
+        at: { round: [10, 14], side: sides },
+        note: The taller stitches go underneath so that the horns curve up.,
+      }
     bend: { degrees: 75, toward: up }
 view: { background: sky, azimuth: 10 }

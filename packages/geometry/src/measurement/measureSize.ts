@@ -54,10 +54,13 @@ function isWornAround(content: PatternContent): boolean {
   );
 }
 
-/** No seam holds the bend or the tilt of an item in one piece, so that item is measured straight and upright. */
+/**
+ * No seam holds the bend or the tilt of a single tube, so it is measured straight and upright. The `direction` of flat
+ * fabric is kept, because it aligns the long axis.
+ */
 function listUnposedSamples({ root, instances, bodySamples }: Item): Vector[] {
   const isPosed = root.definition.bend !== undefined || Array.isArray(root.definition.direction);
-  return isPosed && instances.length === 1 ? sampleForm(root.form) : bodySamples;
+  return isPosed && root.form.kind === 'tube' && instances.length === 1 ? sampleForm(root.form) : bodySamples;
 }
 
 /** Measures one item of `content`, without its straps, fringe and pompoms. */

@@ -83,7 +83,7 @@ Rnds 15-22: sc in each st around (54)`;
     });
   });
 
-  it('ignores the tilt of an item in one piece', () => {
+  it('ignores the tilt of a single tube', () => {
     expect(measureFinishedSize(createPanel({ rows: LIMB, direction: [1, 1, 0] }))).toEqual(
       measureFinishedSize(createPanel({ rows: LIMB })),
     );
