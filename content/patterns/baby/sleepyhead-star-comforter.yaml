@@ -74,6 +74,11 @@ pieces:
       Rnd 17: With E, [sc 8, inc] x 5 (50)
       Rnds 18-19: sc in each st around (50)
     shape: firm
-    attach: { to: Head, at: { round: 10 }, note: Sew through every stitch so that the cap cannot come off. }
+    attach:
+      {
+        to: Head,
+        at: { round: 10 },
+        note: Sew through every stitch so that the cap cannot come off. Bend the tip to one side and stitch the fold down.,
+      }
     bend: { degrees: 55, toward: right }
 view: { pose: lying, background: butter }

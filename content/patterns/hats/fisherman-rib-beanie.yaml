@@ -11,6 +11,7 @@ stitchMultiple: { multiple: 1, offset: 1 }
 notes:
   - The rows run from the brim to the crown, so the chain sets the height and the number of rows sets the width.
   - The back loop is the half of a stitch's top V that is further from you. The ch 1 at the start of a row does not count as a stitch.
+  - For an hdc, yarn over, insert the hook and pull up a loop, then yarn over and pull through all three loops.
 pieces:
   - name: Rectangle
     rows: |

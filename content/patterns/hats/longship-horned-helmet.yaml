@@ -46,10 +46,6 @@ pieces:
       Rnd 16: Sc in each st around. (20)
     shape: stuffed
     attach:
-      {
-        to: Helmet,
-        at: { round: [10, 14], side: sides },
-        note: The taller stitches go underneath so that the horns curve up.,
-      }
+      { to: Helmet, at: { round: [10, 14], side: sides }, note: The taller stitches go underneath and make the curve. }
     bend: { degrees: 75, toward: up }
 view: { background: sky, azimuth: 10 }
