@@ -21,7 +21,7 @@ function createProject(platform) {
     ),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['./test/support/limitStackTraces.ts'],
+    setupFilesAfterEnv: ['./test/support/jestSetup.ts'],
   };
 }
 
@@ -30,6 +30,8 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: './test/support/server/globalSetup.cjs',
   maxWorkers: 2,
+  // A worker retains memory from each test file.
+  workerIdleMemoryLimit: '1GB',
   // With a cold cache, a worker's first test also transforms most of the App.
   testTimeout: 240_000,
 };

@@ -134,8 +134,21 @@ describe('with the server', () => {
     return editorApi.request(createPatternEndpoint, { body });
   }
 
-  function updatePattern(pattern, changes) {
-    return editorApi.request(updatePatternEndpoint, { params: pattern, body: { ...pattern, ...changes } });
+  async function updatePattern(pattern, changes) {
+    await act(() => editorApi.request(updatePatternEndpoint, { params: pattern, body: { ...pattern, ...changes } }));
+  }
+
+  async function publishInAdmin(title) {
+    await editorApi.request(sendMagicLinkEndpoint, { body: { email: EDITOR.email, target: 'admin' } });
+    const { url } = await server.call('getMagicLink', EDITOR.email);
+    await promisify(execFile)(process.execPath, [
+      '--import',
+      'tsx',
+      'test/admin/publishInBrowser.ts',
+      server.url,
+      url,
+      title,
+    ]);
   }
 
   async function saveInApp(services) {
@@ -156,17 +169,8 @@ describe('with the server', () => {
 
   it('shows a pattern that an editor publishes in the admin while the app runs', async () => {
     await renderApp(createOnlineServices(server));
-    await editorApi.request(sendMagicLinkEndpoint, { body: { email: EDITOR.email, target: 'admin' } });
-    const { url } = await server.call('getMagicLink', EDITOR.email);
 
-    await promisify(execFile)(process.execPath, [
-      '--import',
-      'tsx',
-      'test/admin/publishInBrowser.ts',
-      server.url,
-      url,
-      'Teapot Mat',
-    ]);
+    await act(() => publishInAdmin('Teapot Mat'));
     await openPattern('Teapot Mat');
 
     expect(await screen.findByRole('button', { name: 'Start project' })).toBeOnTheScreen();

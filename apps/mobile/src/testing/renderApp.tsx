@@ -1,5 +1,5 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../app/App';
@@ -40,8 +40,15 @@ export async function restartApp(services) {
   return renderApp(services);
 }
 
+/** Unlike `fireEvent.press`, this keeps the handler's microtasks inside `act`. */
+async function pressElement(element) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 export async function pressButton(name, view = screen) {
-  fireEvent.press(await view.findByRole('button', { name, disabled: false }));
+  await pressElement(await view.findByRole('button', { name, disabled: false }));
 }
 
 export async function enterText(label, text, view = screen) {
@@ -51,5 +58,5 @@ export async function enterText(label, text, view = screen) {
 /** A tab has the role `tab` on Android and `button` on iOS. The tab bar is the last element of the screen. */
 export async function openTab(name, view = screen) {
   const matches = await view.findAllByRole(/^(tab|button)$/, { name });
-  fireEvent.press(matches.at(-1));
+  await pressElement(matches.at(-1));
 }
