@@ -1,9 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useHeaderHeight } from '@react-navigation/elements';
-import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useContext } from 'react';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './FormScrollView';
 import { VStack } from './Stack';
 import { MAX_CONTENT_WIDTH, SPACING } from './theme';
 
@@ -17,7 +18,7 @@ interface ScreenFrameProps {
 export function ScreenFrame({ children, footer }: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
   const safeAreaStyle = {
     paddingTop: headerHeight > 0 ? 0 : insets.top,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
@@ -44,17 +45,12 @@ export function Screen({
   children,
   footer,
   scrollRef,
-}: ScreenFrameProps & { scrollRef?: Ref<ScrollView> }): ReactElement {
+}: ScreenFrameProps & { scrollRef?: RefObject<ScrollView | null> }): ReactElement {
   return (
     <ScreenFrame footer={footer}>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView ref={scrollRef} keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { HStack } from './Stack';
 import { Heading } from './Text';
@@ -37,12 +38,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </Heading>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </HStack>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.screen }]}
-          >
+          <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.screen }]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

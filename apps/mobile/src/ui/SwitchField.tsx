@@ -26,7 +26,7 @@ export function SwitchField({ label, value, onChange, description }: SwitchField
         )}
       </VStack>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         thumbColor={LIGHT_COLORS.surface}
