@@ -10,7 +10,7 @@ import { describeAttachment } from './describeAttachment';
 import { describeBend } from './describeBend';
 import { describeDetail } from './describeDetail';
 import { referToPiece } from './describeLocation';
-import { describeMotifJoining, findLastSection } from './describeMotifs';
+import { describeMotifJoining, describeMotifVariants, findLastSection, getMotifNoun } from './describeMotifs';
 import { describeShaping } from './describeShaping';
 import { listChildren } from './listChildren';
 import { describeFasteningOff, listPieceSteps } from './listPieceSteps';
@@ -21,23 +21,19 @@ function isShapedEarly(piece: ShapedPiece, content: PatternContent): boolean {
   return piece.sheet !== null && listChildren(piece, content).some(({ definition }) => definition.attach?.worked);
 }
 
+function describeEarlyShaping(piece: ShapedPiece, content: PatternContent): string[] {
+  return isShapedEarly(piece, content) ? describeShaping(piece, content) : [];
+}
+
 function listDerivedSteps(section: Section, content: PatternContent): DerivedStep[] {
-  const { shapedPieces } = buildPieces(content);
   const afterRow = section.rows.at(-1);
   if (!afterRow) return [];
   const toClosingSteps = (text: string | undefined): DerivedStep[] =>
     text ? [{ text, afterRow, isEarly: false }] : [];
-  const ownPiece = shapedPieces.find((piece) => piece.section === section);
-  const joiningTexts = shapedPieces
-    .filter((piece) => findLastSection(piece, content) === section)
-    .flatMap((piece) => [
-      ...describeMotifJoining(piece, content),
-      ...(isShapedEarly(piece, content) ? describeShaping(piece, content) : []),
-    ]);
-  return [
-    ...(ownPiece ? listPieceSteps(ownPiece, content) : toClosingSteps(describeFasteningOff(section))),
-    ...joiningTexts.flatMap(toClosingSteps),
-  ];
+  const piece = buildPieces(content).shapedPieces.find((candidate) => candidate.section === section);
+  if (!piece) return toClosingSteps(describeFasteningOff(section));
+  const shapingTexts = piece.definition.motifs ? [] : describeEarlyShaping(piece, content);
+  return [...listPieceSteps(piece, content), ...shapingTexts.flatMap(toClosingSteps)];
 }
 
 function completeSection(section: Section, content: PatternContent): Section {
@@ -53,6 +49,37 @@ function completeSection(section: Section, content: PatternContent): Section {
     copyCount: Math.max(1, copyCount),
     steps: [...selectSteps(true), ...section.steps, ...selectSteps(false)],
   };
+}
+
+function createStepSection(id: string, name: string, texts: readonly string[]): Section {
+  const steps = texts.map((text, index) => ({ id: `${id}-${index + 1}`, text, afterRowId: null }));
+  return { id, name, constructionType: 'flatRows', copyCount: 1, rows: [], steps, rowRepeats: [] };
+}
+
+function createColorwaySection(piece: ShapedPiece, content: PatternContent): Section {
+  const { id, name } = piece.section;
+  return createStepSection(`${id}-colorways`, `${name} versions`, describeMotifVariants(piece, content));
+}
+
+function createJoiningSection(piece: ShapedPiece, content: PatternContent): Section {
+  const texts = [...describeMotifJoining(piece, content), ...describeEarlyShaping(piece, content)];
+  return createStepSection(`${piece.section.id}-joining`, `Joining the ${getMotifNoun(piece, content)}`, texts);
+}
+
+/** The steps of a section apply to each copy, so those that concern all its motifs get sections of their own. */
+function expandSection(section: Section, content: PatternContent): Section[] {
+  const motifPieces = buildPieces(content).shapedPieces.filter(({ definition }) => definition.motifs);
+  const colorwaySections = motifPieces
+    .filter((piece) => piece.section === section)
+    .map((piece) => createColorwaySection(piece, content));
+  const joiningSections = motifPieces
+    .filter((piece) => findLastSection(piece, content) === section)
+    .map((piece) => createJoiningSection(piece, content));
+  return [
+    ...colorwaySections.filter(({ steps }) => steps.length > 0),
+    completeSection(section, content),
+    ...joiningSections,
+  ];
 }
 
 function listAssemblyTexts(content: PatternContent): string[] {
@@ -83,14 +110,6 @@ export function addInstructions(content: PatternContent, finishingTexts: readonl
   const hasSewnPiece = content.assembly?.pieces.some(({ attach }) => attach && !attach.worked && !attach.along);
   const weavesInEnds = finishingTexts.some((text) => /\bweave in\b/i.test(text));
   const texts = [...listAssemblyTexts(content), ...(weavesInEnds ? [] : ['Weave in all the ends.']), ...finishingTexts];
-  const closingSection: Section = {
-    id: 'assembly',
-    name: hasSewnPiece ? 'Assembly' : 'Finishing',
-    constructionType: 'flatRows',
-    copyCount: 1,
-    rows: [],
-    steps: texts.map((text, index) => ({ id: `assembly-${index + 1}`, text, afterRowId: null })),
-    rowRepeats: [],
-  };
-  return [...content.sections.map((section) => completeSection(section, content)), closingSection];
+  const closingSection = createStepSection('assembly', hasSewnPiece ? 'Assembly' : 'Finishing', texts);
+  return [...content.sections.flatMap((section) => expandSection(section, content)), closingSection];
 }

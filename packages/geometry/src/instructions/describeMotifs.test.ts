@@ -18,13 +18,23 @@ describe('joining motifs', () => {
     [1, 6],
     [6, 1],
   ])('lays out %i by %i motifs as one line', (columns, rows) => {
-    expect(listSectionTexts({ columns, rows, variants })[0]).toContain(
+    expect(listSectionTexts({ columns, rows, variants })[2]).toContain(
       'in one line of 6. The versions go 1-2, repeated to the end.',
     );
   });
 
+  it('counts each colorway in a section before the motif', () => {
+    expect(listSectionTexts({ columns: 3, rows: 3, variants })[0]).toContain(
+      'For version 2, crochet 4 squares with B in place of A.',
+    );
+  });
+
+  it('ends the section of the motif with fastening off', () => {
+    expect(listSectionTexts({ columns: 3, rows: 3, variants })[1]).toMatch(/Fasten off\.$/);
+  });
+
   it('numbers the lines of a grid', () => {
-    expect(listSectionTexts({ columns: 3, rows: 4, variants })[0]).toContain(
+    expect(listSectionTexts({ columns: 3, rows: 4, variants })[2]).toContain(
       'line 1, 1-2-1; line 2, 2-1-2; then repeat from line 1.',
     );
   });
@@ -34,6 +44,6 @@ describe('joining motifs', () => {
       { columns: 2, rows: 2, variants: [{}, { piece: 'Plain square' }] },
       { name: 'Plain square', rows: SQUARE },
     );
-    expect(texts.map((text) => text.includes('whipstitch'))).toEqual([false, true, false]);
+    expect(texts.map((text) => text.includes('whipstitch'))).toEqual([false, false, false, true, false]);
   });
 });

@@ -75,16 +75,22 @@ export function describeMotifVariants(piece: ShapedPiece, content: PatternConten
   return uses.length > 1 ? uses.map((use, index) => describeVariant(use, index, countPanels(piece, content))) : [];
 }
 
+/** Returns "squares", or "motifs" when they come from several sections. */
+export function getMotifNoun(piece: ShapedPiece, content: PatternContent): string {
+  return listUses(piece, content).some((use) => use.piece.fabric !== piece.fabric)
+    ? 'motifs'
+    : getPieceNoun(piece.definition, 2);
+}
+
 /** Returns the steps that lay out and join the motifs of `piece`, if it has any. */
 export function describeMotifJoining(piece: ShapedPiece, content: PatternContent): string[] {
   const { motifs } = piece.definition;
   if (!motifs) return [];
   const panelCount = countPanels(piece, content);
   const uses = listUses(piece, content);
-  const noun = uses.some((use) => use.piece.fabric !== piece.fabric) ? 'motifs' : getPieceNoun(piece.definition, 2);
   return [
     joinWords(
-      `Block the ${noun} to the same size and lay them out${panelCount > 1 ? ` as ${panelCount} panels, each` : ''} in ${describeGrid(motifs)}.`,
+      `Block the ${getMotifNoun(piece, content)} to the same size and lay them out${panelCount > 1 ? ` as ${panelCount} panels, each` : ''} in ${describeGrid(motifs)}.`,
       uses.length > 1 && describeArrangement(motifs),
     ),
     `With ${getJoinColorKey(piece) ?? 'matching yarn'} and the right sides facing up, whipstitch neighbouring edges together through the back loops, stitch for stitch.`,

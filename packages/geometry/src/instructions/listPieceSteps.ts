@@ -4,7 +4,6 @@ import type { ShapedPiece } from '../assembly/piece';
 import { getLastItem } from '../surfaces/sequences';
 import type { DerivedStep } from './derivedStep';
 import { closesParent } from './describeAttachment';
-import { describeMotifVariants } from './describeMotifs';
 import { listChildren } from './listChildren';
 import { listFillingSteps, needsUnstuffedWarning } from './listFillingSteps';
 import { joinWords } from './wording';
@@ -51,13 +50,9 @@ function describeEnding(piece: ShapedPiece, content: PatternContent): string {
   );
 }
 
-/** Returns the steps that belong among the rows of `piece`: closing, joining motifs, safety eyes and stuffing. */
+/** Returns the steps that belong among the rows of `piece`: closing, safety eyes and stuffing. */
 export function listPieceSteps(piece: ShapedPiece, content: PatternContent): DerivedStep[] {
-  const closingTexts = [describeEnding(piece, content), ...describeMotifVariants(piece, content)];
-  return [
-    ...closingTexts
-      .filter(Boolean)
-      .map((text) => ({ text, afterRow: getLastItem(piece.section.rows), isEarly: false })),
-    ...listFillingSteps(piece, content),
-  ];
+  const text = describeEnding(piece, content);
+  const endingSteps = text ? [{ text, afterRow: getLastItem(piece.section.rows), isEarly: false }] : [];
+  return [...endingSteps, ...listFillingSteps(piece, content)];
 }
