@@ -1,4 +1,4 @@
-import { expandSections, type PatternContent } from '@crochet/pattern';
+import { expandSections, type PatternContent, type Section } from '@crochet/pattern';
 
 import { memoizeByIdentity } from '../chart/memoizeByIdentity';
 import { getItem } from '../chart/numbers';
@@ -33,11 +33,16 @@ export function listWorkedPieces(content: PatternContent): WorkedPiece[] {
   return pieces;
 }
 
+function listWorkedSections({ sections }: PatternContent): Section[] {
+  return sections.filter(({ rows }) => rows.length > 0);
+}
+
 /** Lets `content` use the stitches of `original`, from which it must differ only in text that makes no stitch. */
 export function reuseWorkedPieces(content: PatternContent, original: PatternContent): void {
+  const [sections, originalSections] = [listWorkedSections(content), listWorkedSections(original)];
   const pieces = listWorkedPieces(original).map((piece) => ({
     ...piece,
-    section: getItem(content.sections, original.sections.indexOf(piece.section)),
+    section: getItem(sections, originalSections.indexOf(piece.section)),
   }));
   piecesByContent.set(content, pieces);
 }

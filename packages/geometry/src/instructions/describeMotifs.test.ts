@@ -1,6 +1,7 @@
 import { formatSection } from '@crochet/pattern';
 import { describe, expect, it } from 'vitest';
 
+import { listWorkedPieces } from '../assembly/listWorkedPieces';
 import { createPattern, writeRectangle } from '../source/testing/builders';
 
 const SQUARE = writeRectangle(4, 4);
@@ -31,6 +32,13 @@ describe('joining motifs', () => {
 
   it('ends the section of the motif with fastening off', () => {
     expect(listSectionTexts({ columns: 3, rows: 3, variants })[1]).toMatch(/Fasten off\.$/);
+  });
+
+  it('keeps the stitches with their section when a section is inserted before it', () => {
+    const pattern = createPattern({
+      pieces: [{ name: 'Square', rows: SQUARE, motifs: { columns: 2, rows: 2, variants } }],
+    });
+    expect(listWorkedPieces(pattern)[0].section.name).toBe('Square');
   });
 
   it('numbers the lines of a grid', () => {
