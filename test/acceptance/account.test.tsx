@@ -184,7 +184,7 @@ describe('Sign-in', () => {
     expect(getAuthState(services).user.email).toBe('pasted@example.com');
   });
 
-  it('shows the address and asks, for a link that this device did not request', async () => {
+  it('shows the email and asks, for a link that this device did not request', async () => {
     const services = createOnlineServices(server);
     services.links.initialUrl = await requestLinkOnAnotherDevice('other@example.com');
     launchApp(services);
@@ -209,7 +209,7 @@ describe('Sign-in', () => {
     expect(screen.getByRole('button', { name: 'Scarf' })).toBeVisible();
   });
 
-  it('keeps the typed address when offline', async () => {
+  it('keeps the typed email when offline', async () => {
     launchApp(createFakeServices());
 
     await enterText('E-mail address', 'ada@example.com');

@@ -120,7 +120,7 @@ describe('before a request', () => {
 });
 
 describe('drafts', () => {
-  it('syncs a saved pattern with its labelled picture', async () => {
+  it('syncs a saved pattern with its labelled image', async () => {
     const services = await launchTool('Generate');
     await submitPrompt();
     await screen.findByText(/An AI illustration/);
@@ -134,7 +134,7 @@ describe('drafts', () => {
     });
   });
 
-  it('keeps the pattern when its picture fails', async () => {
+  it('keeps the pattern when its image fails', async () => {
     const services = await launchTool('Generate');
     await server.call('setUnavailableAiModels', ['image']);
     await submitPrompt();
@@ -249,7 +249,7 @@ describe('chat', () => {
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Hold to talk' })).not.toBeOnTheScreen());
   });
 
-  it("brings the tracker's row along", async () => {
+  it("attaches the tracker's row", async () => {
     const services = await createSignedInServices(server);
     storeProject(services, { name: 'Twig', text: TWIG_PATTERN, rowNumber: 2 });
     await renderApp(services);

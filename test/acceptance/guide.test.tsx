@@ -117,14 +117,14 @@ it('downloads a Pro video when the connection returns', async () => {
   expect(await screen.findByLabelText(VIDEO_LABEL)).toBeVisible();
 });
 
-it('offers another try when playback fails', async () => {
+it('offers a retry when playback fails', async () => {
   const { video } = await launchAtEntry('Chain');
   act(() => video.props.onError());
   await pressButton('Try again');
   expect(await screen.findByLabelText(VIDEO_LABEL)).toBeVisible();
 });
 
-it("plays an editor's footage, with its step times, in place of a bundled video", async () => {
+it("plays an editor's footage, with its step times, instead of a bundled video", async () => {
   const { version } = await publishFootage('chain', '0,7,15');
   const { video } = await launchAtEntry('Chain', createOnlineServices(server));
   await waitFor(() => expect(video.props.file).toBe(`file:///documents/videos/chain-${version}.mp4`));

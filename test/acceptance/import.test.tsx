@@ -6,7 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { createOnlineServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 
-function createPiece(heading) {
+function createSectionText(heading) {
   return `${heading}
 Rnd 1: 6 sc in magic ring (6)
 Rnd 2: [sc in next st, 2 sc in next
@@ -16,8 +16,11 @@ Fasten off, leaving a long tail.`;
 }
 
 const RABBIT_PAGES = [
-  [`Clover Rabbit\nDesigned by Ada Example\n\n${createPiece('Body')}`, createPiece('Arms (make 2)')],
-  [createPiece('Legs (make 2)'), `${createPiece('Ears (make 2)')}\n\nAssembly\nSew every piece to the body.`],
+  [`Clover Rabbit\nDesigned by Ada Example\n\n${createSectionText('Body')}`, createSectionText('Arms (make 2)')],
+  [
+    createSectionText('Legs (make 2)'),
+    `${createSectionText('Ears (make 2)')}\n\nAssembly\nSew every piece to the body.`,
+  ],
 ];
 
 const server = setUpServer();
@@ -32,7 +35,7 @@ async function choosePdf(content) {
   return services;
 }
 
-async function selectPiece(name) {
+async function selectSectionCopy(name) {
   await pressButton(/Choose a piece/);
   await pressButton(name);
 }
@@ -56,12 +59,12 @@ it('Multi-piece PDF import', async () => {
   expect(services.files.getByteCount(services.pdfViewer.openedPaths[0])).toBe(pdf.length);
 
   await pressButton('Start project');
-  await selectPiece('Arm 2 of 2');
+  await selectSectionCopy('Arm 2 of 2');
   await advanceRounds(3);
   await pressButton('Note');
   await enterText('Your note', 'Changed to grey here');
   await pressButton('Save note');
-  await selectPiece('Ear 1 of 2');
+  await selectSectionCopy('Ear 1 of 2');
   await advanceRounds(2);
 
   await restartApp(services);
@@ -69,10 +72,10 @@ it('Multi-piece PDF import', async () => {
   await pressButton('Clover Rabbit');
   expect(screen.getByText('Round 3 of 6')).toBeVisible();
   expect(screen.queryByText('Changed to grey here')).toBeNull();
-  await selectPiece('Arm 2 of 2');
+  await selectSectionCopy('Arm 2 of 2');
   expect(screen.getByText('Round 4 of 6')).toBeVisible();
   expect(screen.getByText('Changed to grey here')).toBeVisible();
-  await selectPiece('Leg 2 of 2');
+  await selectSectionCopy('Leg 2 of 2');
   expect(screen.getByText('Round 1 of 6')).toBeVisible();
 });
 

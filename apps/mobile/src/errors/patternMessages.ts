@@ -6,15 +6,13 @@ import {
   type PatternErrorCode,
 } from '@crochet/pattern';
 
-function formatLimit(limit: number): string {
-  return limit.toLocaleString('en');
-}
+import { formatInteger } from '../formatting/formatText';
 
 export const PATTERN_MESSAGES: Record<PatternErrorCode, string> = {
   emptyText: 'There is no text yet. Paste or type your pattern.',
   noRows: 'No rows were found in this text. Put each row on its own line, such as “Rnd 2: inc in each st (12)”.',
-  textTooLong: `This text is longer than ${formatLimit(MAX_TEXT_LENGTH)} characters. Try one part at a time.`,
-  tooManyRows: `This pattern has more than ${formatLimit(MAX_ROW_COUNT)} rows. Look for a typo in a row number, or try one part at a time.`,
-  tooManyStitches: `A row has more than ${formatLimit(MAX_STITCHES_PER_ROW)} stitches. Look for a typo in a number.`,
+  textTooLong: `This text is longer than ${formatInteger(MAX_TEXT_LENGTH)} characters. Try one part at a time.`,
+  tooManyRows: `This pattern has more than ${formatInteger(MAX_ROW_COUNT)} rows. Look for a typo in a row number, or try one part at a time.`,
+  tooManyStitches: `A row has more than ${formatInteger(MAX_STITCHES_PER_ROW)} stitches. Look for a typo in a number.`,
   nestingTooDeep: `A row has brackets more than ${MAX_NESTING_DEPTH} levels deep. Look for a missing closing bracket.`,
 };

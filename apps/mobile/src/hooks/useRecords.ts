@@ -1,5 +1,5 @@
 import type { RecordKind, TypedRecord } from '@crochet/contracts';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useStores } from './useStores';
 
@@ -13,4 +13,13 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string): Type
 export function useRecords<Kind extends RecordKind>(kind: Kind, parentId?: string): readonly TypedRecord<Kind>[] {
   const { recordStore } = useStores();
   return useSyncExternalStore(recordStore.subscribe, () => recordStore.listRecords(kind, parentId));
+}
+
+/** Returns the records of `kind`, with the one that was updated last at the front. */
+export function useRecentRecords<Kind extends RecordKind>(kind: Kind): readonly TypedRecord<Kind>[] {
+  const records = useRecords(kind);
+  return useMemo(
+    () => [...records].sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+    [records],
+  );
 }

@@ -1,5 +1,5 @@
 import { createConflictCopy, isLaterVersion } from './conflictCopies';
-import type { StorageServices, Stores } from './openStores';
+import { addDocument, type StorageServices, type Stores } from './openStores';
 
 /**
  * Moves what the server does not have: unsent records and photos, documents and drafts.
@@ -15,7 +15,7 @@ export function moveDeviceOnlyData({ storage, files }: StorageServices, source: 
     }
   }
   for (const name of files.listFiles(source.documentDirectory)) {
-    files.moveFile(`${source.documentDirectory}/${name}`, `${target.documentDirectory}/${name}`);
+    addDocument(files, target, name, `${source.documentDirectory}/${name}`);
   }
 }
 

@@ -1,5 +1,6 @@
 import { getPhotoKey } from '@crochet/contracts';
 
+import type { FileSystem } from '../services/FileSystem';
 import type { Services } from '../services/Services';
 import { EnvelopeStore } from './EnvelopeStore';
 import { PhotoStore } from './PhotoStore';
@@ -61,4 +62,14 @@ export function openStores(
 
 export function getPatternPdfPath({ documentDirectory }: Stores, patternId: string): string {
   return `${documentDirectory}/${patternId}.pdf`;
+}
+
+/** Takes over the file at `sourcePath`. An existing document stays, since the current import draft can refer to it. */
+export function addDocument(files: FileSystem, { documentDirectory }: Stores, name: string, sourcePath: string): void {
+  const path = `${documentDirectory}/${name}`;
+  if (files.hasFile(path)) {
+    files.deleteFile(sourcePath);
+  } else {
+    files.moveFile(sourcePath, path);
+  }
 }

@@ -6,6 +6,7 @@ import {
   getConfigEndpoint,
   type Session,
   signOutEndpoint,
+  type User,
 } from '@crochet/contracts';
 
 import { ApiClient } from '../api/ApiClient';
@@ -90,6 +91,17 @@ export class AccountManager {
     }
   }
 
+  /** Fetches the session's user, and adopts its entitlement. */
+  async refreshUser(signal?: AbortSignal): Promise<User> {
+    const previousState = this.authSession.getState();
+    const { user } = await this.api.request(getAccountEndpoint, { signal });
+    // A purchase that completed meanwhile has brought a later entitlement.
+    if (this.authSession.getState() === previousState) {
+      this.authSession.updateUser(user);
+    }
+    return user;
+  }
+
   /** Local data becomes the account's. The data of a previous account does not. */
   signIn(session: Session): void {
     this.revokeToken();
@@ -156,12 +168,7 @@ export class AccountManager {
   private async refreshServerState(signal: AbortSignal): Promise<void> {
     this.deviceStorage.deviceValueStore.setValue(REMOTE_CONFIG, await this.api.request(getConfigEndpoint, { signal }));
     if (this.accessToken !== null) {
-      const previousState = this.authSession.getState();
-      const { user } = await this.api.request(getAccountEndpoint, { signal });
-      // A purchase that completed meanwhile has brought a later entitlement.
-      if (this.authSession.getState() === previousState) {
-        this.authSession.updateUser(user);
-      }
+      await this.refreshUser(signal);
     }
   }
 

@@ -1,7 +1,7 @@
 import { ApiError } from '@crochet/contracts';
 import type { AppleIdentityProvider, Identity } from '@crochet/server/modules/auth/IdentityProvider';
 
-/** Accepts an Identity as JSON in place of a signed token. */
+/** Accepts an Identity as JSON instead of a signed token. */
 export class FakeIdentityProvider implements AppleIdentityProvider {
   readonly revokedTokens: string[] = [];
 

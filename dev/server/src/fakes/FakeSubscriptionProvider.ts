@@ -7,7 +7,7 @@ import type {
 
 type TokenContent = Pick<SubscriptionState, 'isTrial' | 'purchaserId'> & { expiresAt: string };
 
-/** Accepts a subscription's state as JSON in place of a purchase token, as the app's FakeBilling writes it. */
+/** Accepts a subscription's state as JSON instead of a purchase token, as the app's FakeBilling writes it. */
 export class FakeSubscriptionProvider implements SubscriptionProvider {
   private readonly changesByToken = new Map<string, Partial<SubscriptionState>>();
 

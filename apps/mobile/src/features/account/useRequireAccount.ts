@@ -13,8 +13,9 @@ export function useRequireAccount(): (reason: string) => Promise<boolean> {
   const { authSession } = useAccountManager();
   const isSignedIn = (): boolean => authSession.getState().status === 'signedIn';
   return async (reason) => {
-    if (isSignedIn()) {
-      return true;
+    // The second tap of a double tap finds the screen unfocused, and must not continue the action a second time.
+    if (isSignedIn() || !navigation.isFocused()) {
+      return isSignedIn();
     }
     navigation.navigate('SignIn', { reason });
     await waitForFocus();

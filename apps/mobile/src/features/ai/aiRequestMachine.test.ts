@@ -14,7 +14,7 @@ function startRequest(errors, { isAuthorized = true, isUpgraded = false } = {}) 
   errors.forEach((error) => sendRequest.mockRejectedValueOnce(error));
   const steps = { sendRequest, authorizeRequest: async () => isAuthorized, offerUpgrade: async () => isUpgraded };
   const submitRequest = (requestId, inputKey) =>
-    actor.send({ type: 'submit', request: { requestId, inputKey, steps } });
+    actor.send({ type: 'SUBMIT', request: { requestId, inputKey, steps } });
   submitRequest('first', 'hat');
   return {
     clock,

@@ -30,7 +30,7 @@ const getError = ({ event }: { event: { error: unknown } }): { error: unknown } 
 
 /** One AI request at a time: consent and sign-in, the call, one retry, and the paywall when no use is left. */
 export const aiRequestMachine = setup({
-  types: { context: {} as Context, events: {} as { type: 'submit'; request: AiRequest } | { type: 'reset' } },
+  types: { context: {} as Context, events: {} as { type: 'SUBMIT'; request: AiRequest } | { type: 'RESET' } },
   actors: {
     authorizeRequest: fromPromise(async ({ input }: { input?: AiRequest }) => input?.steps.authorizeRequest()),
     sendRequest: fromPromise(async ({ input }: { input?: AiRequest }) => input?.steps.sendRequest(input.requestId)),
@@ -56,8 +56,8 @@ export const aiRequestMachine = setup({
   states: {
     ready: {
       on: {
-        submit: { target: 'authorizing', actions: { type: 'storeRequest', params: ({ event }) => event.request } },
-        reset: { target: 'ready', reenter: true, actions: 'clearRequest' },
+        SUBMIT: { target: 'authorizing', actions: { type: 'storeRequest', params: ({ event }) => event.request } },
+        RESET: { target: 'ready', reenter: true, actions: 'clearRequest' },
       },
       exit: { type: 'storeError', params: { error: undefined } },
     },

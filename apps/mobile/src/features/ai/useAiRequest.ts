@@ -1,7 +1,6 @@
 import type { AiTool } from '@crochet/contracts';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMachine } from '@xstate/react';
-import { useEffect, useRef } from 'react';
 
 import { useApi } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
@@ -16,7 +15,7 @@ import { AI_USAGE_QUERY_KEY } from './useRemainingUses';
 
 interface AiRequestOptions<Input> {
   tool: AiTool;
-  /** True for a picture or a transcription, which belongs to a use that another request is charged for. */
+  /** True for an image or a transcription, which belongs to a use that another request is charged for. */
   isAuxiliary?: boolean;
   /** Makes one call of `ai` and stores its result. It runs to its end even if the user leaves the screen. */
   execute: (ai: AiService, input: Input) => Promise<void>;
@@ -46,15 +45,10 @@ export function useAiRequest<Input>({
   const requirePro = useRequirePro();
   const trackEvent = useTrackEvent();
   const [snapshot, sendEvent] = useMachine(aiRequestMachine, { clock });
-  // Signing in replaces the stores between `submit` and the call.
-  const latestExecute = useRef(execute);
-  useEffect(() => {
-    latestExecute.current = execute;
-  });
 
   async function sendRequest(requestId: string, input: Input): Promise<void> {
     try {
-      await latestExecute.current(createAiService(api, { requestId, termsStyle, units }), input);
+      await execute(createAiService(api, { requestId, termsStyle, units }), input);
       if (!isAuxiliary) {
         trackEvent({ name: 'ai_tool_used', tool });
       }
@@ -69,12 +63,12 @@ export function useAiRequest<Input>({
       sendRequest: (requestId) => sendRequest(requestId, input),
       offerUpgrade: () => requirePro({ kind: 'aiTool', tool }),
     };
-    sendEvent({ type: 'submit', request: { requestId: createId(), inputKey: JSON.stringify(input), steps } });
+    sendEvent({ type: 'SUBMIT', request: { requestId: createId(), inputKey: JSON.stringify(input), steps } });
   }
 
   return {
     submit,
-    reset: () => sendEvent({ type: 'reset' }),
+    reset: () => sendEvent({ type: 'RESET' }),
     isPending: snapshot.hasTag('pending'),
     error: snapshot.context.error,
   };

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { formatInteger } from '../../formatting/formatText';
 import { Button } from '../../ui/Button';
 import { FormSheet } from '../../ui/FormSheet';
 import { TextField } from '../../ui/TextField';
@@ -54,9 +55,7 @@ export function TextEntrySheet({
         value={text}
         onChangeText={setText}
         error={
-          excessLength > 0
-            ? `The limit is ${maxLength.toLocaleString('en')} characters. Remove ${excessLength}.`
-            : undefined
+          excessLength > 0 ? `The limit is ${formatInteger(maxLength)} characters. Remove ${excessLength}.` : undefined
         }
         multiline
         autoFocus={isRequired && initialText === ''}

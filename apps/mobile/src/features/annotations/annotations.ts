@@ -48,7 +48,7 @@ export function updateAnnotationText(recordStore: RecordStore, { kind, id }: Ann
 
 /**
  * Returns the exact position of a checkpoint, or the start of the row of a note or flag.
- * Returns `undefined` if none of `cursors` is in its piece.
+ * Returns `undefined` if none of `cursors` is in its section copy.
  */
 export function locateAnnotation(cursors: readonly Cursor[], { kind, data }: Annotation): Cursor | undefined {
   const cursor = findCursor(cursors, data);

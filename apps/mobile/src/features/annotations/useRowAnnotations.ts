@@ -7,13 +7,13 @@ import type { RowSequence } from '../tracker/position/RowSequence';
 import { type Annotation, locateAnnotation } from './annotations';
 
 interface RowAnnotations {
-  /** For the whole piece. A tap does not change this array. */
+  /** For the whole section copy. A tap does not change this array. */
   marks: ChartMark[];
   /** Those of the row `workedRowIndex`. */
   annotations: Annotation[];
 }
 
-/** Locates the notes and the unresolved flags of one piece. */
+/** Locates the notes and the unresolved flags of one section copy. */
 export function useRowAnnotations(
   projectId: string,
   sequence: RowSequence | null,

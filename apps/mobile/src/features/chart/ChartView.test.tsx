@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
+import { ServicesContext } from '../../hooks/useServices';
 import { StoresContext } from '../../hooks/useStores';
 import { openTestStores } from '../../testing/openTestStores';
 import { ChartCanvas } from './ChartCanvas';
@@ -24,11 +25,14 @@ Rows 2-200: Ch 1, sc in each st across, turn. (200)`);
 const DISC = createContent('Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc x 6 (12)');
 
 function renderWithSettings(element, settings) {
-  const stores = openTestStores(createFakeServices());
+  const services = createFakeServices();
+  const stores = openTestStores(services);
   stores.recordStore.saveRecord('settings', deriveRecordId('settings'), { ...DEFAULT_SETTINGS, ...settings });
   const wrapper = ({ children }) => (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <StoresContext value={stores}>{children}</StoresContext>
+      <ServicesContext value={services}>
+        <StoresContext value={stores}>{children}</StoresContext>
+      </ServicesContext>
     </SafeAreaInsetsContext>
   );
   render(element, { wrapper });

@@ -7,11 +7,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isRetryableError } from '../../api/ConnectionError';
+import { formatInteger } from '../../formatting/formatText';
 import { useAddPhoto } from '../../hooks/usePhotos';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
-import { useStores } from '../../hooks/useStores';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -28,7 +28,6 @@ import { VoiceButton } from './VoiceButton';
 
 export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }): ReactElement {
   const { files } = useServices();
-  const { accountValueStore } = useStores();
   const { features } = useRemoteConfig();
   const remainingUses = useRemainingUses('chat');
   const addPhoto = useAddPhoto();
@@ -41,15 +40,14 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
     execute: async (ai, audioPath: string) => {
       const transcript = await ai.transcribeAudio(audioPath);
       files.deleteFile(audioPath);
-      const currentDraft = accountValueStore.getValue(CHAT_DRAFT);
-      setDraft({ ...currentDraft, text: `${currentDraft.text} ${transcript}`.trim() });
+      setDraft((current) => ({ ...current, text: `${current.text} ${transcript}`.trim() }));
     },
   });
   const isBusy = request.isPending || transcription.isPending;
   const isTooLong = draft.text.trim().length > MAX_CHAT_TEXT_LENGTH;
 
   function editDraft(changes: Partial<ChatDraft>): void {
-    setDraft({ ...accountValueStore.getValue(CHAT_DRAFT), ...changes });
+    setDraft((current) => ({ ...current, ...changes }));
     request.reset();
     transcription.reset();
   }
@@ -85,7 +83,11 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
         value={draft.text}
         onChangeText={(text) => editDraft({ text })}
         hint={remainingUses}
-        error={isTooLong ? `Use up to ${MAX_CHAT_TEXT_LENGTH} characters. For a whole pattern, use Check.` : undefined}
+        error={
+          isTooLong
+            ? `Use up to ${formatInteger(MAX_CHAT_TEXT_LENGTH)} characters. For a whole pattern, use Check.`
+            : undefined
+        }
         style={styles.input}
       />
       <HStack gap="sm">

@@ -10,7 +10,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { useVoiceRecording } from './useVoiceRecording';
 
-/** A thumb drifts while its owner speaks. */
+/** The touch can move this many points outside the button without ending the recording. */
 const PRESS_RETENTION_OFFSET = 120;
 
 interface VoiceButtonProps {

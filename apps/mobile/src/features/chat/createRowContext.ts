@@ -1,8 +1,9 @@
 import { type ChatRowContext, MAX_CHAT_TEXT_LENGTH } from '@crochet/contracts';
 import { capitalize } from '@crochet/pattern';
 
+import { joinLabelParts } from '../../formatting/formatText';
 import { type Cursor, getAnchorRowIndex } from '../tracker/position/cursor';
-import { formatRowName, getSectionCopyName, joinLabelParts } from '../tracker/position/positionLabels';
+import { formatRowName, getSectionCopyName } from '../tracker/position/positionLabels';
 
 const ROW_OFFSETS = [-1, 0, 1];
 /** The title and the three rows share the limit. */

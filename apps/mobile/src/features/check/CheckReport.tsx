@@ -26,7 +26,7 @@ interface CheckReportProps {
   children?: ReactNode;
 }
 
-/** The summary of a check and a virtualized list of its rows. Place it in a `ScreenFrame`. */
+/** The summary of a check and a virtualized list of its rows. Render it in a `ScreenFrame`. */
 export function CheckReport({
   check: plainCheck,
   checkWithStitches,

@@ -1,14 +1,10 @@
 import type { TermsStyle } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 
-import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
+import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-
-const TERMS_CHOICES: Choice<TermsStyle>[] = [
-  { value: 'US', label: 'US terms' },
-  { value: 'UK', label: 'UK terms' },
-];
+import { TERMS_CHOICES } from '../patterns/patternChoices';
 
 interface TermsChoiceProps {
   value: TermsStyle;

@@ -15,7 +15,7 @@ it('reports the issue in the last row of a range', () => {
   expect(entries[1].issue).toMatchObject({ rowIndex: 4, expected: 8, found: 9 });
 });
 
-it('labels bare numbers as rounds when the piece starts with a ring', () => {
+it('labels bare numbers as rounds when the section starts with a ring', () => {
   const entries = listCheckEntries(checkPatternText('1) 6 sc in magic ring (6)\n2) inc 6 (12)'));
 
   expect(entries.map(({ label }) => label)).toEqual(['Rnd 1', 'Rnd 2']);

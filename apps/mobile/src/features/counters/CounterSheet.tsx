@@ -27,9 +27,12 @@ export function CounterSheet({ counter, projectId, onReset, onClose }: CounterSh
     defaultValues: { label, value: String(value), step: String(step) },
   });
 
+  const isValueEdited = formState.dirtyFields.value === true;
+
   const saveCounter = handleSubmit((values) => {
     if (counter) {
-      recordStore.updateRecord('counter', counter.id, values);
+      // Another device can have changed `value` since the form was opened.
+      recordStore.updateRecord('counter', counter.id, { ...values, value: isValueEdited ? values.value : value });
     } else {
       recordStore.createRecord('counter', { ...values, projectId });
     }

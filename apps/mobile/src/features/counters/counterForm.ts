@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { formatInteger } from '../../formatting/formatText';
+
 export const MAX_COUNTER_LABEL_LENGTH = 60;
 const MAX_COUNTER_INPUT = 999_999;
 const DIGITS = /^\d+$/;
 
 function createIntegerField(minimum: number): z.ZodType<number, string> {
-  const message = `Enter a whole number from ${minimum} to ${MAX_COUNTER_INPUT.toLocaleString('en')}.`;
+  const message = `Enter a whole number from ${minimum} to ${formatInteger(MAX_COUNTER_INPUT)}.`;
   return z
     .string()
     .trim()

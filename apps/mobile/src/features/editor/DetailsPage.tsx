@@ -1,4 +1,3 @@
-import { categorySchema, difficultySchema } from '@crochet/pattern';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Controller, useFieldArray, useFormContext } from 'react-hook-form';
@@ -12,12 +11,10 @@ import { Heading } from '../../ui/Text';
 import { NOTATION_INPUT_PROPS } from '../check/PatternTextField';
 import { TermsChoice } from '../check/TermsChoice';
 import { CreditFields } from '../patterns/CreditFields';
-import { CATEGORY_LABELS, DIFFICULTY_LABELS, DIMENSION_LABELS, DIMENSIONS } from '../patterns/patternLabels';
+import { CATEGORY_CHOICES, DIFFICULTY_CHOICES } from '../patterns/patternChoices';
+import { DIMENSION_LABELS, DIMENSIONS } from '../patterns/patternLabels';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-
-const CATEGORY_CHOICES = categorySchema.options.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
-const DIFFICULTY_CHOICES = difficultySchema.options.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
 
 export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();

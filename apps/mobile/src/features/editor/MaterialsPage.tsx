@@ -9,12 +9,10 @@ import { FormTextField } from '../../ui/FormTextField';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
-import { YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
+import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { ColorFields } from './ColorFields';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-
-const YARN_WEIGHT_CHOICES = [NO_CHOICE, ...YARN_WEIGHT_LABELS.map((label, value) => ({ label, value }))];
 
 export function MaterialsPage(): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();
@@ -27,7 +25,7 @@ export function MaterialsPage(): ReactElement {
   return (
     <>
       <FormTextField control={control} name="hookMm" label="Hook size" suffix="mm" inputMode="decimal" />
-      <EditorChoice name="yarnWeight" label="Yarn weight" choices={YARN_WEIGHT_CHOICES} />
+      <EditorChoice name="yarnWeight" label="Yarn weight" choices={[NO_CHOICE, ...YARN_WEIGHT_CHOICES]} />
       <Heading>Gauge</Heading>
       <HStack align="flex-start">
         {gaugeFields.map(({ name, label }) => (

@@ -9,7 +9,7 @@ import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Sheet } from '../../ui/Sheet';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { getSectionName } from '../patterns/listInstructionLines';
+import { getSectionName } from '../patterns/patternLabels';
 import type { EditorValues } from './editorForm';
 import { SectionFields } from './SectionFields';
 import { createSectionValues } from './toEditorValues';

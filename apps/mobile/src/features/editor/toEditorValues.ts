@@ -1,10 +1,8 @@
 import { type FinishedSize, formatSection, type PatternContent, type Section } from '@crochet/pattern';
 
-import { convertLength, convertSwatchSize, type Units } from '../patterns/formatMeasurements';
+import { convertLength, convertSwatchSize, SWATCH_SIZES, type Units } from '../patterns/formatMeasurements';
 import { toCreditValues } from '../patterns/patternCredit';
 import type { EditorValues, SectionValues } from './editorForm';
-
-const DEFAULT_SWATCH_SIZE_CM = 10;
 
 export function formatSectionBody(section: Section): string {
   return formatSection({ ...section, name: '', copyCount: 1 });
@@ -44,7 +42,7 @@ export function toEditorValues(pattern: PatternContent, createId: () => string, 
     gaugeStitches: String(gauge?.stitches ?? ''),
     gaugeRows: String(gauge?.rows ?? ''),
     units,
-    gaugeSize: String(convertSwatchSize(gauge?.sizeCm ?? DEFAULT_SWATCH_SIZE_CM, units)),
+    gaugeSize: String(convertSwatchSize(gauge?.sizeCm ?? SWATCH_SIZES.cm, units)),
     finishedSize: toFinishedSizeValues(pattern.finishedSize, units),
     colors: pattern.colors,
     materials: pattern.materials.map((material) => ({ ...material, qty: String(material.qty) })),

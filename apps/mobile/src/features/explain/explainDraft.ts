@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
+import { formatInteger } from '../../formatting/formatText';
 
 const MAX_ROW_TEXT_LENGTH = 2000;
 
@@ -37,7 +38,9 @@ export interface DraftExplanation {
 
 function explainText(text: string, options: CountRowOptions, assumedTermsStyle: TermsStyle): DraftExplanation {
   if (text.length > MAX_ROW_TEXT_LENGTH) {
-    return { textError: `A row can have up to ${MAX_ROW_TEXT_LENGTH} characters. For a whole pattern, use Check.` };
+    return {
+      textError: `A row can have up to ${formatInteger(MAX_ROW_TEXT_LENGTH)} characters. For a whole pattern, use Check.`,
+    };
   }
   const instruction = stripRowLabel(text);
   if (instruction === '') {
@@ -63,6 +66,8 @@ export function explainDraft(
   const isCountInvalid = previousCount === undefined && draft.previousCountText.trim() !== '';
   return {
     ...explainText(draft.text, { previousCount, extraStitches }, draft.termsStyle ?? userTermsStyle),
-    previousCountError: isCountInvalid ? `Enter a whole number from 1 to ${MAX_STITCHES_PER_ROW}.` : undefined,
+    previousCountError: isCountInvalid
+      ? `Enter a whole number from 1 to ${formatInteger(MAX_STITCHES_PER_ROW)}.`
+      : undefined,
   };
 }

@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
+import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ProgressCard } from '../../ui/ProgressCard';
 import { SPACING } from '../../ui/theme';
 import { HAS_AI_CONSENT } from '../ai/aiConsent';
-import { setDraftImage } from '../ai/drafts/draftHistory';
-import { useDraftHistory } from '../ai/drafts/useDraftHistory';
+import { DRAFT_HISTORY_KEYS, setDraftImage } from '../ai/drafts/draftHistory';
 import { useAiRequest } from '../ai/useAiRequest';
 import { UserPatternImage } from '../patterns/UserPatternImage';
 
-/** The picture is a request of its own, so its failure leaves the pattern usable. */
+/** The image is a request of its own, so its failure leaves the pattern usable. */
 export function DraftImage({ pattern }: { pattern: Pattern }): ReactElement {
   const { features } = useRemoteConfig();
   return pattern.imageKey === undefined && features.aiImages ? (
@@ -28,18 +28,16 @@ export function DraftImage({ pattern }: { pattern: Pattern }): ReactElement {
 function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
   const { createId } = useServices();
   const { accountValueStore, photoStore, recordStore } = useStores();
-  const [, updateHistory] = useDraftHistory('generate');
+  const [, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS.generate);
   const request = useAiRequest({
     tool: 'generate',
     isAuxiliary: true,
     execute: async (ai, patternId: string) => {
       const imageKey = createId();
       photoStore.addPhoto(imageKey, await ai.generateImage(patternId, pattern), 'draft');
-      updateHistory((history) => setDraftImage(history, patternId, imageKey));
-      // The user can save the pattern before its picture arrives.
-      if (recordStore.getRecord('pattern', patternId)) {
-        recordStore.updateRecord('pattern', patternId, { imageKey, imageSource: 'ai' });
-      }
+      setHistory((history) => setDraftImage(history, patternId, imageKey));
+      // The user can save the pattern before its image arrives.
+      recordStore.updateRecord('pattern', patternId, { imageKey, imageSource: 'ai' });
     },
   });
   const requestFirstImage = useEffectEvent(() => {

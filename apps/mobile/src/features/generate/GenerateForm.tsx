@@ -1,5 +1,4 @@
-import { DIFFICULTY_LABELS, type GenerateInput, MAX_PROMPT_LENGTH, YARN_WEIGHT_LABELS } from '@crochet/contracts';
-import { difficultySchema } from '@crochet/pattern';
+import { type GenerateInput, MAX_PROMPT_LENGTH } from '@crochet/contracts';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -13,10 +12,8 @@ import { TextField } from '../../ui/TextField';
 import { AiErrorNotice } from '../ai/AiErrorNotice';
 import { RemainingUsesCaption } from '../ai/RemainingUsesCaption';
 import type { AiRequestState } from '../ai/useAiRequest';
+import { DIFFICULTY_CHOICES, YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { GENERATE_INPUT, getPromptError } from './generateValues';
-
-const DIFFICULTY_CHOICES = difficultySchema.options.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
-const YARN_WEIGHT_CHOICES = YARN_WEIGHT_LABELS.map((label, value) => ({ value, label }));
 
 export function GenerateForm({ request }: { request: AiRequestState<GenerateInput> }): ReactElement {
   const [input, setInput] = useStoredValue(GENERATE_INPUT);

@@ -1,11 +1,12 @@
 import type { GenerateInput, RefineInput } from '@crochet/contracts';
 import type { ReactElement } from 'react';
 
+import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
 import { ProgressCard } from '../../ui/ProgressCard';
+import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { DraftProgress } from '../ai/drafts/DraftProgress';
 import { DraftView } from '../ai/drafts/DraftView';
-import { useDraftHistory } from '../ai/drafts/useDraftHistory';
 import { useDraftRequest } from '../ai/drafts/useDraftRequest';
 import { DraftImage } from './DraftImage';
 import { GenerateForm } from './GenerateForm';
@@ -14,7 +15,7 @@ import { RefineCard } from './RefineCard';
 
 export function GenerateScreen(): ReactElement {
   const { accountValueStore } = useStores();
-  const [{ drafts, currentIndex }] = useDraftHistory('generate');
+  const [{ drafts, currentIndex }] = useStoredValue(DRAFT_HISTORY_KEYS.generate);
   const request = useDraftRequest('generate', async (ai, input: GenerateInput | RefineInput) => {
     const draft = await ('prompt' in input ? ai.generatePattern(input) : ai.refinePattern(input));
     accountValueStore.setValue(REFINE_INSTRUCTION, '');

@@ -14,7 +14,7 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { AiErrorNotice } from '../ai/AiErrorNotice';
-import { useDraftHistory } from '../ai/drafts/useDraftHistory';
+import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { RemainingUsesCaption } from '../ai/RemainingUsesCaption';
 import type { AiRequestState } from '../ai/useAiRequest';
 import { getPromptError, REFINE_INSTRUCTION } from './generateValues';
@@ -49,8 +49,8 @@ export function RefineCard({
 }
 
 function VersionControls(): ReactElement | null {
-  const [{ drafts, currentIndex }, updateHistory] = useDraftHistory('generate');
-  const selectVersion = (index: number): void => updateHistory((history) => ({ ...history, currentIndex: index }));
+  const [{ drafts, currentIndex }, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS.generate);
+  const selectVersion = (index: number): void => setHistory((history) => ({ ...history, currentIndex: index }));
   if (drafts.length < 2) {
     return null;
   }

@@ -1,4 +1,5 @@
 import type { BannerTint, Collection } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,6 @@ import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { Carousel } from '../library/Carousel';
-import { formatPatternCount } from '../library/formatPatternCount';
 import { GRID_GAP, useGridLayout } from '../library/useGridLayout';
 
 const MAX_BANNER_WIDTH = 312;
@@ -36,14 +36,14 @@ export function CollectionBanners({ collections }: { collections: readonly Colle
         <Touchable
           key={id}
           label={title}
-          accessibilityHint={formatPatternCount(patternIds.length)}
+          accessibilityHint={formatCount(patternIds.length, 'pattern')}
           onPress={() => navigation.navigate('Collection', { collectionId: id })}
           style={[styles.banner, !isStacked && styles.row, { width, backgroundColor: colors[TINT_COLORS[tint]] }]}
         >
           <VStack gap="xs" style={[styles.text, !isStacked && styles.rowText]}>
             <Text variant="heading">{title}</Text>
             <Text variant="caption" color="textSecondary">
-              {formatPatternCount(patternIds.length)}
+              {formatCount(patternIds.length, 'pattern')}
             </Text>
           </VStack>
           <CatalogImage imageKey={bannerImageKey} style={isStacked ? styles.stackedImage : styles.rowImage} />

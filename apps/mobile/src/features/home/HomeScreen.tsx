@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useServices } from '../../hooks/useServices';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
@@ -31,8 +32,8 @@ export function HomeScreen(): ReactElement {
 
 /** Re-renders whenever the user returns to the screen or to the app. */
 function useCurrentTime(): number {
-  const { clock, appLifecycle } = useServices();
+  const { clock } = useServices();
   useIsFocused();
-  useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
+  useIsForeground();
   return clock.getTime();
 }

@@ -30,7 +30,7 @@ export function NewPatterns({ title, patterns }: { title: string; patterns: Patt
 }
 
 const styles = StyleSheet.create({
-  // The button's own padding takes the place of these margins.
+  // The button's own padding replaces these margins.
   header: { marginTop: -SPACING.xs, marginRight: -SPACING.sm },
   title: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import type { KeyValueStorage } from '../../services/KeyValueStorage';
  */
 export class CatalogStore {
   private readonly changes = new Emitter();
-  /** A stored index relies on the chunks of one bundle, so an app update with another bundle starts afresh. */
+  /** A stored index relies on the chunks of one bundle, so an app update with another bundle ignores it. */
   private readonly indexStorageKey: string;
   private index: CatalogIndex;
   private downloadedChunks: CatalogUpdate['chunks'] = {};

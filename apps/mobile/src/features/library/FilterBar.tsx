@@ -1,31 +1,28 @@
-import type { PatternSummary } from '@crochet/contracts';
-import { categorySchema } from '@crochet/pattern';
+import { CATEGORY_LABELS, DIFFICULTY_LABELS, type PatternSummary, YARN_WEIGHT_LABELS } from '@crochet/contracts';
+import { categorySchema, formatCount } from '@crochet/pattern';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { joinLabelParts } from '../../formatting/formatText';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { CATEGORY_LABELS, DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
 import { Carousel } from './Carousel';
 import type { PatternFilter } from './filterPatterns';
 import { type FilterProps, FilterSheet } from './FilterSheet';
-import { formatPatternCount } from './formatPatternCount';
 import { SearchField } from './SearchField';
 
 /** Names the filters that are hidden while the sheet is closed. */
 function describeMatches({ difficulty, yarnWeight, isFreeOnly }: PatternFilter, matchCount: number): string {
-  return [
-    formatPatternCount(matchCount),
+  return joinLabelParts([
+    formatCount(matchCount, 'pattern'),
     difficulty !== null && DIFFICULTY_LABELS[difficulty],
     yarnWeight !== null && YARN_WEIGHT_LABELS[yarnWeight],
     isFreeOnly && 'Free',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function FilterBar({ patterns, ...props }: FilterProps & { patterns: readonly PatternSummary[] }): ReactElement {

@@ -1,17 +1,14 @@
-import { difficultySchema } from '@crochet/pattern';
+import { formatCount } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchField } from '../../ui/SwitchField';
-import { DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '../patterns/patternLabels';
+import { DIFFICULTY_CHOICES, YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import type { PatternFilter } from './filterPatterns';
-import { formatPatternCount } from './formatPatternCount';
 
 const ANY_CHOICE = { value: null, label: 'Any' };
-const DIFFICULTY_CHOICES = difficultySchema.options.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
-const YARN_WEIGHT_CHOICES = YARN_WEIGHT_LABELS.map((name, value) => ({ value, label: `${name} (${value})` }));
 
 export interface FilterProps {
   filter: PatternFilter;
@@ -44,7 +41,7 @@ export function FilterSheet({
         value={filter.isFreeOnly}
         onChange={(isFreeOnly) => onChange({ isFreeOnly })}
       />
-      <Button label={`Show ${formatPatternCount(matchCount)}`} onPress={onClose} />
+      <Button label={`Show ${formatCount(matchCount, 'pattern')}`} onPress={onClose} />
     </Sheet>
   );
 }

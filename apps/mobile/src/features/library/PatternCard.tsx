@@ -1,9 +1,10 @@
-import type { PatternSummary } from '@crochet/contracts';
+import { DIFFICULTY_LABELS, type PatternSummary } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventLineBreaks } from '../../formatting/formatText';
 import { CatalogImage } from '../../ui/CatalogImage';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -11,10 +12,7 @@ import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { formatWorkingTime } from '../patterns/formatMeasurements';
-import { DIFFICULTY_LABELS } from '../patterns/patternLabels';
 import { usePatternLock } from './usePatternLock';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface PatternCardProps {
   pattern: PatternSummary;
@@ -28,7 +26,7 @@ export const PatternCard = memo(function PatternCard({ pattern, width, stepNumbe
   const colors = useColors();
   const isLocked = usePatternLock().isLocked(pattern);
   const title = stepNumber === undefined ? pattern.title : `${stepNumber}. ${pattern.title}`;
-  const workingTime = formatWorkingTime(pattern.workingMinutes).replace(' ', NO_BREAK_SPACE);
+  const workingTime = preventLineBreaks(formatWorkingTime(pattern.workingMinutes));
   const details = `${DIFFICULTY_LABELS[pattern.difficulty]} · ${workingTime}`;
   return (
     <Touchable

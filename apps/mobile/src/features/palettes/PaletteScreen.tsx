@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { useRecords } from '../../hooks/useRecords';
+import { useRecentRecords } from '../../hooks/useRecords';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -34,7 +34,7 @@ export function PaletteScreen(): ReactElement {
   const [history, setHistory] = useState<PaletteDraft[]>([]);
   const [isSaving, setIsSaving] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  const palettes = useRecords('palette');
+  const palettes = useRecentRecords('palette');
   const savedPalette = palettes.find(({ id }) => id === draft.paletteId);
   const { colors } = draft;
 

@@ -26,7 +26,6 @@ export function SavedPalettes({
 }): ReactElement {
   const { recordStore } = useStores();
   const [paletteToDelete, setPaletteToDelete] = useState<Palette | null>(null);
-  const sortedPalettes = [...palettes].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
 
   function deletePalette({ id }: Palette): void {
     recordStore.deleteRecord('palette', id);
@@ -37,7 +36,7 @@ export function SavedPalettes({
     <PatternTopic title="Saved palettes">
       <Card>
         {palettes.length === 0 && <Text color="textSecondary">Tap Save palette to keep your colours here.</Text>}
-        {sortedPalettes.map((palette) => (
+        {palettes.map((palette) => (
           <HStack key={palette.id} gap="none">
             <VStack flex={1}>
               <ListItem

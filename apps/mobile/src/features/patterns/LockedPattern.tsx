@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 
-/** Takes the place of the user's copy of a Pro pattern while they have no entitlement. */
+/** Replaces the user's copy of a Pro pattern while they have no entitlement. */
 export function LockedPattern({ title, onUnlock }: { title: string; onUnlock: () => void }): ReactElement {
   return (
     <Screen>

@@ -1,3 +1,4 @@
+import { RESTORE_PERIOD_DAYS } from '@crochet/contracts';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactElement } from 'react';
 
@@ -10,7 +11,7 @@ export function MissingPattern(): ReactElement {
       <EmptyState
         icon={FileQuestionMark}
         title="This pattern was deleted"
-        message="You can restore it from “Recently deleted” for 30 days."
+        message={`You can restore it from “Recently deleted” for ${RESTORE_PERIOD_DAYS} days.`}
       />
     </Screen>
   );

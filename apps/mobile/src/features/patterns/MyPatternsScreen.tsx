@@ -11,7 +11,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useRecords } from '../../hooks/useRecords';
+import { joinLabelParts } from '../../formatting/formatText';
+import { useRecentRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CatalogImage } from '../../ui/CatalogImage';
@@ -33,7 +34,7 @@ const SOURCE_ICONS: Record<Pattern['source'], LucideIcon> = {
 
 export function MyPatternsScreen(): ReactElement {
   const navigation = useNavigation();
-  const records = [...useRecords('pattern')].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+  const records = useRecentRecords('pattern');
   const footer = (
     <>
       <Button label="Import a pattern" onPress={() => navigation.navigate('Import')} />
@@ -70,7 +71,7 @@ function PatternCard({ record }: { record: TypedRecord<'pattern'> }): ReactEleme
           source === 'curated' && imageKey ? <CatalogImage imageKey={imageKey} style={styles.image} /> : undefined
         }
         title={title}
-        description={[SOURCE_LABELS[source], designerName].filter(Boolean).join(' · ')}
+        description={joinLabelParts([SOURCE_LABELS[source], designerName])}
         onPress={() =>
           navigation.navigate(source === 'curated' ? 'LibraryPattern' : 'UserPattern', { patternId: record.id })
         }

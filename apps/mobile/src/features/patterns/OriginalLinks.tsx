@@ -2,8 +2,8 @@ import type { Pattern } from '@crochet/pattern';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { getPatternPdfPath } from '../../storage/openStores';
@@ -13,6 +13,7 @@ import { ListItem } from '../../ui/ListItem';
 /** Opens the PDF that a pattern was imported from, if it is on this device, and the designer's page. */
 export function OriginalLinks({ pattern }: { pattern: Pattern }): ReactElement | null {
   const { files, pdfViewer, toasts } = useServices();
+  const openUrl = useOpenUrl();
   const pdfPath = getPatternPdfPath(useStores(), pattern.id);
   const hasPdf = files.hasFile(pdfPath);
   const { sourceUrl } = pattern;
@@ -39,7 +40,7 @@ export function OriginalLinks({ pattern }: { pattern: Pattern }): ReactElement |
           icon={Globe}
           title="Open the designer’s page"
           description={sourceUrl}
-          onPress={() => void Linking.openURL(sourceUrl).catch(showFailure)}
+          onPress={() => openUrl(sourceUrl)}
         />
       )}
     </Card>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { ChartPreview } from '../chart/ChartPreview';
-import { getSectionName } from './listInstructionLines';
+import { getSectionName } from './patternLabels';
 import { PatternTopic } from './PatternTopic';
 
 export function PatternCharts({ pattern }: { pattern: PatternContent }): ReactElement | null {

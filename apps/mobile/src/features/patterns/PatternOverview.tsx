@@ -1,7 +1,9 @@
+import { DIFFICULTY_LABELS } from '@crochet/contracts';
 import type { Difficulty, Pattern } from '@crochet/pattern';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinLabelParts } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -11,7 +13,6 @@ import { Text } from '../../ui/Text';
 import { SPACING, type Tone } from '../../ui/theme';
 import { formatWorkingTime } from './formatMeasurements';
 import { listPatternFacts, type PatternFactSource } from './listPatternFacts';
-import { DIFFICULTY_LABELS } from './patternLabels';
 
 const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
   beginner: 'success',
@@ -31,12 +32,10 @@ interface PatternOverviewProps {
 /** The title, badges and key figures of a pattern. It needs no rows. */
 export function PatternOverview({ pattern, children }: PatternOverviewProps): ReactElement {
   const { title, designerName, difficulty, workingMinutes } = pattern;
-  const subtitle = [
+  const subtitle = joinLabelParts([
     designerName && `By ${designerName}`,
-    workingMinutes && `About ${formatWorkingTime(workingMinutes)} to make`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    workingMinutes !== undefined && `About ${formatWorkingTime(workingMinutes)} to make`,
+  ]);
   const facts = listPatternFacts(pattern, useSettings().units);
   return (
     <VStack>

@@ -1,4 +1,4 @@
-import type { RecordData, RecordKind } from '@crochet/contracts';
+import { type RecordData, type RecordKind, RESTORE_PERIOD_DAYS } from '@crochet/contracts';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -35,7 +35,7 @@ export function RecentlyDeleted<Kind extends RecordKind>(props: RecentlyDeletedP
       <Button label="Recently deleted" variant="text" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title="Recently deleted" onClose={() => setIsOpen(false)}>
-          <Text color="textSecondary">These are kept for 30 days after you delete them.</Text>
+          <Text color="textSecondary">These are kept for {RESTORE_PERIOD_DAYS} days after you delete them.</Text>
           {records.map(({ id, data }) => (
             <HStack key={id}>
               <Text variant="bodyBold" style={styles.name}>

@@ -14,7 +14,7 @@ Ch 41.
 Row 1: Sc in 2nd ch from hook and in each ch across, turn. (40)
 Rows 2-50: Ch 1, sc in each st across, turn. (40)`;
 
-it('shows the shape and the size of a pattern without a picture', async () => {
+it('shows the shape and the size of a pattern without an image', async () => {
   const services = createFakeServices();
   const pattern = createPattern(DISHCLOTH);
   openTestStores(services).recordStore.saveRecord('pattern', pattern.id, pattern);

@@ -1,3 +1,4 @@
+import { RESTORE_PERIOD_DAYS } from '@crochet/contracts';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -60,7 +61,9 @@ export function UserPatternScreen({ route }: StaticScreenProps<{ patternId: stri
       )}
       {isConfirmingDeletion && (
         <Sheet title="Delete this pattern?" onClose={() => setIsConfirmingDeletion(false)}>
-          <Text>You can restore it for 30 days. Projects that you started from it keep their own copy.</Text>
+          <Text>
+            You can restore it for {RESTORE_PERIOD_DAYS} days. Projects that you started from it keep their own copy.
+          </Text>
           <Button label="Delete pattern" variant="destructive" onPress={deletePattern} />
         </Sheet>
       )}

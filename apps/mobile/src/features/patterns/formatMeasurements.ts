@@ -3,6 +3,10 @@ import { CM_PER_INCH, formatCount, type Gauge, type MaterialItem, METERS_PER_YAR
 
 export type Units = Settings['units'];
 
+export const YARN_UNITS = { cm: 'm', in: 'yd' } as const;
+/** By convention, a 10 cm swatch and a 4 in swatch are the same. */
+export const SWATCH_SIZES = { cm: 10, in: 4 } as const;
+
 /** A whole or decimal number that is not the end of a fraction, a range or a pair such as "10 x 12". */
 const NUMBER = String.raw`(?<![\w/.,–-]|[x×] |to )\d{1,4}(?:[.,]\d{1,2})?`;
 const UNIT_NAMES: Record<Units, string> = { cm: String.raw`cm\b`, in: String.raw`(?:inch(?:es)?\b|ins\b|["”″])` };
@@ -15,9 +19,8 @@ export function convertLength(lengthCm: number, units: Units): number {
   return roundToTenth(units === 'cm' ? lengthCm : lengthCm / CM_PER_INCH);
 }
 
-/** By convention, a 10 cm swatch and a 4 in swatch are the same. */
 export function convertSwatchSize(sizeCm: number, units: Units): number {
-  return units === 'in' && sizeCm === 10 ? 4 : convertLength(sizeCm, units);
+  return sizeCm === SWATCH_SIZES.cm ? SWATCH_SIZES[units] : convertLength(sizeCm, units);
 }
 
 export function formatLength(lengthCm: number, units: Units): string {

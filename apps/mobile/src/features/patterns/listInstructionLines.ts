@@ -1,16 +1,11 @@
 import type { Settings } from '@crochet/contracts';
-import { groupRows, type PatternContent, type Section } from '@crochet/pattern';
+import { groupRows, type PatternContent } from '@crochet/pattern';
 
 import { annotateLengths } from './formatMeasurements';
-import { formatSectionHeading } from './patternLabels';
+import { formatSectionHeading, getSectionName } from './patternLabels';
 
 export type InstructionLine =
   { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string; rowCount: number };
-
-/** Returns the designer's heading, or "Part 2" where there is none. */
-export function getSectionName({ name }: Pick<Section, 'name'>, sectionIndex: number): string {
-  return name.trim() || (sectionIndex === 0 ? 'Main piece' : `Part ${sectionIndex + 1}`);
-}
 
 /** Lists the headings, rows and steps of a pattern as the screen and the printout show them. */
 export function listInstructionLines({ sections }: PatternContent, units: Settings['units']): InstructionLine[] {

@@ -1,8 +1,8 @@
-import type { Settings } from '@crochet/contracts';
+import { type Settings, YARN_WEIGHT_LABELS } from '@crochet/contracts';
 import type { Pattern } from '@crochet/pattern';
 
 import { formatLength } from './formatMeasurements';
-import { DIMENSION_LABELS, DIMENSIONS, YARN_WEIGHT_LABELS } from './patternLabels';
+import { DIMENSION_LABELS, DIMENSIONS } from './patternLabels';
 
 export type PatternFactSource = Pick<Pattern, 'finishedSize' | 'hookMm' | 'yarnWeight' | 'sizes'>;
 

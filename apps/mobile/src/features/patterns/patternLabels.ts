@@ -1,6 +1,4 @@
-import type { FinishedSize, Pattern, SpecialStitch } from '@crochet/pattern';
-
-export { CATEGORY_LABELS, DIFFICULTY_LABELS, YARN_WEIGHT_LABELS } from '@crochet/contracts';
+import { type FinishedSize, type Pattern, type Section, type SpecialStitch } from '@crochet/pattern';
 
 export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   curated: 'Saved from the library',
@@ -13,6 +11,11 @@ export const SOURCE_LABELS: Record<Pattern['source'], string> = {
 
 export function formatSpecialStitchName({ name, abbreviation }: SpecialStitch): string {
   return abbreviation ? `${name} (${abbreviation})` : name;
+}
+
+/** Returns the designer's heading, or "Part 2" where there is none. */
+export function getSectionName({ name }: Pick<Section, 'name'>, sectionIndex: number): string {
+  return name.trim() || (sectionIndex === 0 ? 'Main piece' : `Part ${sectionIndex + 1}`);
 }
 
 export function formatSectionHeading(name: string, copyCount: number): string {

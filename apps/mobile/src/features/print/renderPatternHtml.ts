@@ -1,12 +1,12 @@
-import type { Settings } from '@crochet/contracts';
+import { DIFFICULTY_LABELS, type Settings } from '@crochet/contracts';
 import { buildStitchGraph, layoutChart, renderChartSvg } from '@crochet/geometry';
 import { convertPatternTerms, expandSection, type PatternContent } from '@crochet/pattern';
 
 import { formatGauge, formatQuantity } from '../patterns/formatMeasurements';
-import { getSectionName, type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
+import { type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { listUsedStitches } from '../patterns/listUsedStitches';
-import { DIFFICULTY_LABELS, formatSpecialStitchName } from '../patterns/patternLabels';
+import { formatSpecialStitchName, getSectionName } from '../patterns/patternLabels';
 
 /** More rows than this are illegible on one page. */
 const MAX_CHART_ROW_COUNT = 60;

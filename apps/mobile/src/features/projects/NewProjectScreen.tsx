@@ -6,7 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 
-import { useRecords } from '../../hooks/useRecords';
+import { useRecentRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
@@ -22,7 +22,7 @@ export function NewProjectScreen(): ReactElement {
   const { startProject } = useProjectActivation();
   const { isLocked, requestUnlock } = usePatternLock();
   const [name, setName] = useState('');
-  const patterns = [...useRecords('pattern')].sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+  const patterns = useRecentRecords('pattern');
 
   function startBlankProject(): void {
     startProject({ pattern: null, name });

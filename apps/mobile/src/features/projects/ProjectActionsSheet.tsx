@@ -77,7 +77,7 @@ export function ProjectActionsSheet({ project, onClose, onDeleted, children }: P
     return (
       <Sheet title="Delete this project?" onClose={onClose}>
         <Text>
-          You can restore “{name}” for {RESTORE_PERIOD_DAYS} days, with your place, notes and photos.{' '}
+          You can restore “{name}” for {RESTORE_PERIOD_DAYS} days, with your place, notes and photos.
         </Text>
         <Button label="Delete project" variant="destructive" onPress={deleteProject} />
         <Button label="Keep project" variant="text" onPress={onClose} />

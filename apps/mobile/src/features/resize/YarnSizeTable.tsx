@@ -3,13 +3,14 @@ import { getYarnWeight } from '@crochet/geometry';
 import type { PatternContent } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 
+import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { PatternTopic } from '../patterns/PatternTopic';
-import { formatPercentage, formatYarnLength } from '../tools/describeResults';
+import { formatYarnLength } from '../tools/describeResults';
 
 /** The size that the unchanged rows give in each yarn weight. */
 export function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactElement {

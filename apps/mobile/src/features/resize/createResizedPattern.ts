@@ -1,17 +1,17 @@
 import type { ResizedPattern } from '@crochet/calculators';
 import { type Pattern, patternContentSchema } from '@crochet/pattern';
 
+import { preventLineBreaks } from '../../formatting/formatText';
 import { createUserPattern } from '../patterns/createUserPattern';
 import { formatLength, type Units } from '../patterns/formatMeasurements';
 
 const SIZE_SUFFIX = / \([\d.]+\s(?:cm|in)\)$/;
-const NO_BREAK_SPACE = '\u00a0';
 
 /** The copy needs the same entitlement as `original`, and has no image, since that shows the original size. */
 export function createResizedPattern(original: Pattern, resized: ResizedPattern, id: string, units: Units): Pattern {
   return {
     ...createUserPattern(patternContentSchema.parse(resized.content), id, 'resized'),
-    title: `${original.title.replace(SIZE_SUFFIX, '')} (${formatLength(resized.widthCm, units).replace(' ', NO_BREAK_SPACE)})`,
+    title: `${original.title.replace(SIZE_SUFFIX, '')} (${preventLineBreaks(formatLength(resized.widthCm, units))})`,
     isPro: original.isPro,
     workingMinutes: original.workingMinutes && Math.ceil(original.workingMinutes * resized.yarnScale),
   };

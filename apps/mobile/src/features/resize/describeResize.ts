@@ -1,7 +1,8 @@
 import type { Dimensions, ResizedPattern, ResizeErrorCode, ResizePlan, ResizeTarget } from '@crochet/calculators';
 
+import { formatPercentage, joinSentences } from '../../formatting/formatText';
 import { formatLength, type Units } from '../patterns/formatMeasurements';
-import { formatPercentage, joinSentences, type ResultText } from '../tools/describeResults';
+import type { ResultText } from '../tools/describeResults';
 
 export const RESIZE_ERROR_MESSAGES: Record<ResizeErrorCode, string> = {
   shaped: 'This piece is shaped stitch by stitch, so new counts would change its shape.',

@@ -1,13 +1,7 @@
-import {
-  convertUnit,
-  MAX_RESIZE_SCALE,
-  MIN_RESIZE_SCALE,
-  type ResizePlan,
-  type ResizeTarget,
-} from '@crochet/calculators';
+import { MAX_RESIZE_SCALE, MIN_RESIZE_SCALE, type ResizePlan, type ResizeTarget } from '@crochet/calculators';
 import { z } from 'zod';
 
-import { roundToTenth, type Units } from '../patterns/formatMeasurements';
+import { convertLength, roundToTenth, type Units } from '../patterns/formatMeasurements';
 import {
   createLengthSchema,
   createNumberSchema,
@@ -36,7 +30,7 @@ export function createResizeForm(
     rows: createGaugeSchema(gauge.rows),
   });
   // A wider scarf is rarely meant to be longer, but a larger hat must be deeper.
-  const length = canSetLength && !isHat ? String(roundToTenth(convertUnit(lengthCm, 'cm', units))) : '';
+  const length = canSetLength && !isHat ? String(convertLength(lengthCm, units)) : '';
   return {
     name: null,
     defaultValues: { width: '', length, stitches: '', rows: '' },

@@ -2,6 +2,7 @@ import type { PhotoAnalysis } from '@crochet/contracts';
 import { capitalize, type ConstructionType, convertTerms } from '@crochet/pattern';
 import type { ReactElement, ReactNode } from 'react';
 
+import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -31,7 +32,7 @@ export function PhotoAnalysisCard({
           <VStack key={index} gap="xs">
             <HStack justify="space-between" gap="xs" wrap>
               <Text variant="bodyBold">{label}</Text>
-              <Text color="textSecondary">{Math.round(confidence * 100)}% sure</Text>
+              <Text color="textSecondary">{formatPercentage(confidence)} sure</Text>
             </HStack>
             <ProgressBar label={`Confidence in ${label}`} fraction={confidence} />
           </VStack>

@@ -4,10 +4,11 @@ import { type ReactElement, useState } from 'react';
 
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
+import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
+import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { DraftProgress } from '../ai/drafts/DraftProgress';
 import { DraftView } from '../ai/drafts/DraftView';
-import { useDraftHistory } from '../ai/drafts/useDraftHistory';
 import { useDraftRequest } from '../ai/drafts/useDraftRequest';
 import { PhotoAnalysisCard } from './PhotoAnalysisCard';
 import { ScanForm } from './ScanForm';
@@ -16,7 +17,7 @@ export function ScanScreen(): ReactElement {
   const navigation = useNavigation();
   const { files } = useServices();
   const [photoPath, setPhotoPath] = useState<string>();
-  const [{ drafts, currentIndex }] = useDraftHistory('scan');
+  const [{ drafts, currentIndex }] = useStoredValue(DRAFT_HISTORY_KEYS.scan);
   const draft = drafts[currentIndex];
   const isSavedByEditor = useRecord('pattern', draft?.pattern.id ?? '') !== undefined;
   const request = useDraftRequest('scan', async (ai, path: string) => {

@@ -4,12 +4,9 @@ import type { ReactElement } from 'react';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Text } from '../../ui/Text';
+import { TERMS_CHOICES } from '../patterns/patternChoices';
 import { SettingsSection } from './SettingsSection';
 
-const TERMS_CHOICES: Choice<Settings['termsStyle']>[] = [
-  { value: 'US', label: 'US terms' },
-  { value: 'UK', label: 'UK terms' },
-];
 const UNIT_CHOICES: Choice<Settings['units']>[] = [
   { value: 'cm', label: 'Centimetres' },
   { value: 'in', label: 'Inches' },

@@ -7,11 +7,12 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { isActiveProject } from '../projects/isActiveProject';
 import { sortByLastUse } from '../projects/sortByLastUse';
 
 export function PauseProjectCard({ onPaused }: { onPaused: () => void }): ReactElement {
   const { recordStore } = useStores();
-  const activeProjects = useRecords('project').filter(({ data }) => data.status === 'active');
+  const activeProjects = useRecords('project').filter(isActiveProject);
 
   function pauseProject(projectId: string): void {
     recordStore.updateRecord('project', projectId, { status: 'paused' });

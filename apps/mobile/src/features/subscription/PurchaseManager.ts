@@ -1,11 +1,4 @@
-import {
-  getAccountEndpoint,
-  getCachedTier,
-  hasProAccess,
-  submitPurchaseEndpoint,
-  type Tier,
-  type User,
-} from '@crochet/contracts';
+import { getCachedTier, hasProAccess, submitPurchaseEndpoint, type Tier, type User } from '@crochet/contracts';
 
 import { hasErrorCode, isRetryableError } from '../../api/ConnectionError';
 import { BillingError, type Plan, type StorePurchase } from '../../services/Billing';
@@ -100,15 +93,8 @@ export class PurchaseManager {
   }
 
   private async refreshUser(): Promise<User> {
-    const { api, authSession } = this.accountManager;
     await this.accountManager.ensureSession();
-    const previousState = authSession.getState();
-    const { user } = await api.request(getAccountEndpoint);
-    // A purchase that completed meanwhile has brought a later entitlement.
-    if (authSession.getState() === previousState) {
-      authSession.updateUser(user);
-    }
-    return user;
+    return this.accountManager.refreshUser();
   }
 
   /** A finished purchase matters only to a user without Pro, such as after a reinstall. */

@@ -5,6 +5,7 @@ import { REMOTE_CONFIG } from '../../api/remoteConfig';
 import type { Stores } from '../../storage/openStores';
 import type { RecordStore } from '../../storage/RecordStore';
 import type { ValueKey } from '../../storage/ValueStore';
+import { isActiveProject } from '../projects/isActiveProject';
 import { getLastUseTime } from '../projects/sortByLastUse';
 
 /** The projects that the limit has paused on this device. */
@@ -21,7 +22,7 @@ export const IS_PAUSE_NOTICE_VISIBLE: ValueKey<boolean> = {
 };
 
 export function listActiveProjects(recordStore: RecordStore): TypedRecord<'project'>[] {
-  return recordStore.listRecords('project').filter(({ data }) => data.status === 'active');
+  return recordStore.listRecords('project').filter(isActiveProject);
 }
 
 /** Pauses the least recently used projects past the limit. Nothing else about them changes. */

@@ -7,6 +7,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
+import { isActiveProject } from '../projects/isActiveProject';
 import { PAUSED_PROJECT_IDS, pauseExcessProjects, resumeExcessProjects } from './projectLimit';
 import type { PurchaseManager } from './PurchaseManager';
 
@@ -16,7 +17,7 @@ export function useProjectLimitEnforcement(purchaseManager: PurchaseManager): vo
   const { subscribe, getStatus } = useSyncClient();
   const { freeLimits } = useRemoteConfig();
   const isPro = hasProAccess(useEntitlement().tier);
-  const activeCount = useRecords('project').filter(({ data }) => data.status === 'active').length;
+  const activeCount = useRecords('project').filter(isActiveProject).length;
   const excessCount = isPro ? 0 : activeCount - freeLimits.activeProjects;
   const [pausedProjectIds] = useStoredValue(PAUSED_PROJECT_IDS);
   const needsResume = isPro && pausedProjectIds.length > 0;

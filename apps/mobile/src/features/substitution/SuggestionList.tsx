@@ -12,9 +12,8 @@ import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import type { Units } from '../patterns/formatMeasurements';
+import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 import { FieldGroup, NumberField } from '../tools/NumberField';
-import { YARN_UNITS } from '../tools/numberFields';
 import { useToolForm } from '../tools/useToolForm';
 import { summarizeYarn } from './describeYarn';
 import { createAmountForm } from './labelForm';
@@ -41,7 +40,7 @@ const FIBER_LABELS: Record<FiberFamily, string> = {
 
 export function SuggestionList({ original, pattern, onChangeOriginal }: SuggestionListProps): ReactElement {
   const [filters, setFilters] = useStoredValue(YARN_FILTERS);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { control, input, units } = useToolForm(
     useCallback((formUnits: Units) => createAmountForm(formUnits, !pattern), [pattern]),
   );
@@ -118,7 +117,7 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
           <Button label="Clear the filters" variant="text" onPress={() => setFilters({})} />
         </Notice>
       )}
-      {suggestions.slice(0, shownCount).map((suggestion) => (
+      {suggestions.slice(0, visibleCount).map((suggestion) => (
         <SuggestionCard
           key={getYarnName(suggestion.yarn)}
           suggestion={suggestion}
@@ -126,8 +125,8 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
           units={units}
         />
       ))}
-      {suggestions.length > shownCount && (
-        <Button label="Show more" variant="secondary" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+      {suggestions.length > visibleCount && (
+        <Button label="Show more" variant="secondary" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
       <YarnDataCredit />
     </Screen>

@@ -1,4 +1,4 @@
-import { MAX_YARN_NAME_LENGTH, YARN_WEIGHT_LABELS } from '@crochet/contracts';
+import { MAX_YARN_NAME_LENGTH } from '@crochet/contracts';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -9,8 +9,9 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Text } from '../../ui/Text';
+import { SWATCH_SIZES, YARN_UNITS } from '../patterns/formatMeasurements';
+import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { FieldGroup, NumberField } from '../tools/NumberField';
-import { SWATCH_SIZES, YARN_UNITS } from '../tools/numberFields';
 import { useToolForm } from '../tools/useToolForm';
 import { DescribeYarnButton } from './DescribeYarnButton';
 import { createLabelForm, toLabelValues } from './labelForm';
@@ -23,7 +24,7 @@ interface YarnLabelFormProps {
   onCancel: () => void;
 }
 
-const WEIGHTS = YARN_WEIGHT_LABELS.map((label, weight) => ({ value: String(weight), label: `${weight} ${label}` }));
+const WEIGHT_CHOICES = YARN_WEIGHT_CHOICES.map(({ value, label }) => ({ value: String(value), label }));
 const MAX_FIBER_TEXT_LENGTH = 200;
 
 export function YarnLabelForm({ searchedName, onSubmit, onCancel }: YarnLabelFormProps): ReactElement {
@@ -57,7 +58,12 @@ export function YarnLabelForm({ searchedName, onSubmit, onCancel }: YarnLabelFor
           onDescribe={(name, description) => reset(toLabelValues(name, description, units))}
         />
       )}
-      <ChoiceGroup label="Weight" choices={WEIGHTS} value={weight.field.value} onChange={weight.field.onChange} />
+      <ChoiceGroup
+        label="Weight"
+        choices={WEIGHT_CHOICES}
+        value={weight.field.value}
+        onChange={weight.field.onChange}
+      />
       {weight.fieldState.error && (
         <Text role="alert" variant="captionBold" color="error">
           {weight.fieldState.error.message}

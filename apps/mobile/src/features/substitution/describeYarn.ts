@@ -8,9 +8,8 @@ import {
 import { getYarnWeight } from '@crochet/geometry';
 import { capitalize } from '@crochet/pattern';
 
-import type { Units } from '../patterns/formatMeasurements';
-import { formatPercentage } from '../tools/describeResults';
-import { SWATCH_SIZES, YARN_UNITS } from '../tools/numberFields';
+import { formatPercentage } from '../../formatting/formatText';
+import { SWATCH_SIZES, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 /** A finding about one property: how the yarns agree, or how they differ. */
 type Finding = { match: string } | { difference: string } | undefined;

@@ -2,14 +2,8 @@ import { convertUnit, parseFibers } from '@crochet/calculators';
 import type { YarnDescription } from '@crochet/contracts';
 import { z } from 'zod';
 
-import type { Units } from '../patterns/formatMeasurements';
-import {
-  createYarnLengthSchema,
-  gramsSchema,
-  makeOptional,
-  swatchCountSchema,
-  YARN_UNITS,
-} from '../tools/numberFields';
+import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
+import { createYarnLengthSchema, gramsSchema, makeOptional, swatchCountSchema } from '../tools/numberFields';
 import type { ToolForm, ToolValues } from '../tools/toolForms';
 import type { OriginalYarn } from './originalYarn';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { useAccountManager } from '../../hooks/useAccount';
+import { useApi, useSyncClient } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { TEMPORARY_DIRECTORY } from '../../services/FileSystem';
 import { useRequireAccount } from '../account/useRequireAccount';
@@ -19,7 +19,8 @@ interface TimelapseExport {
 /** Exports the video and opens the share sheet. Leaving the screen cancels it. */
 export function useTimelapseExport(storageKeys: readonly string[]): TimelapseExport {
   const { clock, files, shareSheet } = useServices();
-  const { api, getSyncClient } = useAccountManager();
+  const api = useApi();
+  const { photoSync } = useSyncClient();
   const requireAccount = useRequireAccount();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const controllerRef = useRef<AbortController>(null);
@@ -31,8 +32,6 @@ export function useTimelapseExport(storageKeys: readonly string[]): TimelapseExp
     }
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    // Signing in replaces the sync client, so it is read only now.
-    const { photoSync } = getSyncClient();
     const path = await exportTimelapse(storageKeys, { api, photoSync, clock, signal, onProgress: setProgress });
     files.moveFile(path, VIDEO_PATH);
     await shareSheet.shareFile(VIDEO_PATH, 'video/mp4');

@@ -12,11 +12,11 @@ import { PendingResult, ResultCard } from './ResultCard';
 import { createHookForm, type HookQuery } from './toolForms';
 import { useToolForm } from './useToolForm';
 
-const TYPES = [
+const TYPE_CHOICES = [
   { value: 'regular', label: 'Regular' },
   { value: 'steel', label: 'Steel, for thread' },
 ];
-const SYSTEMS = [
+const SYSTEM_CHOICES = [
   { value: 'mm', label: 'Metric' },
   { value: 'us', label: 'US' },
   { value: 'uk', label: 'Old UK' },
@@ -29,13 +29,13 @@ export function HookConverterScreen(): ReactElement {
     <Screen>
       <ChoiceGroup
         label="Kind of hook"
-        choices={TYPES}
+        choices={TYPE_CHOICES}
         value={values.type}
         onChange={(type) => setValue('type', type)}
       />
       <ChoiceGroup
         label="Convert from"
-        choices={SYSTEMS}
+        choices={SYSTEM_CHOICES}
         value={values.system}
         onChange={(system) => setValue('system', system)}
       />

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { formatLength } from '../patterns/formatMeasurements';
+import { formatLength, SWATCH_SIZES } from '../patterns/formatMeasurements';
 import { ComparisonBars } from './ComparisonBars';
 import { describeResizedCount } from './describeResults';
 import { FieldGroup, NumberField } from './NumberField';
-import { SWATCH_SIZES } from './numberFields';
 import { PendingResult, ResultCard } from './ResultCard';
 import { createResizerForm } from './toolForms';
 import { useToolForm } from './useToolForm';

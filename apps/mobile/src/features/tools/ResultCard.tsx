@@ -27,7 +27,7 @@ export function ResultCard({
   );
 }
 
-/** Takes the place of the result, and says what is missing. */
+/** Replaces the result, and says what is missing. */
 export function PendingResult<Values extends ToolValues, Input>({
   control,
   message,

@@ -1,11 +1,12 @@
 import { compareTension, type TensionResult } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
+import { formatPercentage } from '../../formatting/formatText';
 import { Screen } from '../../ui/Screen';
+import { SWATCH_SIZES } from '../patterns/formatMeasurements';
 import { ComparisonBars } from './ComparisonBars';
-import { describeTension, formatPercentage } from './describeResults';
+import { describeTension } from './describeResults';
 import { FieldGroup, NumberField } from './NumberField';
-import { SWATCH_SIZES } from './numberFields';
 import { PendingResult, ResultCard } from './ResultCard';
 import { createTensionForm } from './toolForms';
 import { useToolForm } from './useToolForm';

@@ -1,19 +1,20 @@
 import { calculateYardage, YARDAGE_MARGIN } from '@crochet/calculators';
 import { type ReactElement, useState } from 'react';
 
+import { formatPercentage } from '../../formatting/formatText';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Screen } from '../../ui/Screen';
+import { YARN_UNITS } from '../patterns/formatMeasurements';
 import { ComparisonBars } from './ComparisonBars';
-import { describeYardage, formatPercentage, formatYarnLength } from './describeResults';
+import { describeYardage, formatYarnLength } from './describeResults';
 import { FieldGroup, NumberField } from './NumberField';
-import { YARN_UNITS } from './numberFields';
 import { PendingResult, ResultCard } from './ResultCard';
 import { SizePresetSheet } from './SizePresetSheet';
 import { createYardageForm } from './toolForms';
 import { useToolForm } from './useToolForm';
 
-const METHODS = [
+const METHOD_CHOICES = [
   { value: 'length', label: 'Measured it' },
   { value: 'weight', label: 'Weighed it' },
 ];
@@ -38,7 +39,7 @@ export function YardageScreen(): ReactElement {
       </FieldGroup>
       <ChoiceGroup
         label="To find the yarn it took, you"
-        choices={METHODS}
+        choices={METHOD_CHOICES}
         value={values.method}
         onChange={(method) => setValue('method', method)}
       />

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
-import { SWATCH_SIZES } from './numberFields';
+import { SWATCH_SIZES } from '../patterns/formatMeasurements';
 
 const STRAND = { length: 84, height: 30 };
 /** In points, by yarn weight. */

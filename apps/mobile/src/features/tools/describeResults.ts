@@ -14,8 +14,8 @@ import {
 } from '@crochet/calculators';
 import { formatCount } from '@crochet/pattern';
 
-import { formatLength, type Units } from '../patterns/formatMeasurements';
-import { YARN_UNITS } from './numberFields';
+import { formatInteger, formatPercentage, joinSentences } from '../../formatting/formatText';
+import { formatLength, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 export interface ResultText {
   headline: string;
@@ -26,18 +26,10 @@ export interface ResultText {
 const DIFFERENCE_PER_HOOK_SIZE = 0.08;
 const HOOK_LETTER = /[A-Z]/g;
 
-export function joinSentences(...sentences: (string | false | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
-
-export function formatPercentage(fraction: number): string {
-  return `${Math.round(100 * Math.abs(fraction))}%`;
-}
-
 /** Rounds up, so that the yarn is never too short. */
 export function formatYarnLength(meters: number, units: Units): string {
   const length = Math.ceil(Number(convertUnit(meters, 'm', YARN_UNITS[units]).toFixed(3)));
-  return `${Math.max(1, length).toLocaleString('en')} ${YARN_UNITS[units]}`;
+  return `${formatInteger(Math.max(1, length))} ${YARN_UNITS[units]}`;
 }
 
 export function describeYardage({ totalMeters }: Yardage, skeinMeters: number | undefined, units: Units): ResultText {
@@ -46,8 +38,8 @@ export function describeYardage({ totalMeters }: Yardage, skeinMeters: number | 
   if (skeinMeters === undefined) {
     return { headline: length, sentence: `${amount} Add the length of one ball to see how many to buy.` };
   }
-  const balls = formatCount(countSkeins(totalMeters, skeinMeters), 'ball');
-  return { headline: `${length} · ${balls}`, sentence: `${amount} Buy ${balls}.` };
+  const skeinsLabel = formatCount(countSkeins(totalMeters, skeinMeters), 'ball');
+  return { headline: `${length} · ${skeinsLabel}`, sentence: `${amount} Buy ${skeinsLabel}.` };
 }
 
 export function describeGauge(stitches: GaugeResult, rows: GaugeResult | undefined, units: Units): ResultText {

@@ -1,7 +1,7 @@
 import { convertUnit, parseNumber, type Unit } from '@crochet/calculators';
 import { z } from 'zod';
 
-import type { Units } from '../patterns/formatMeasurements';
+import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 interface NumberRule {
   /** The unit in which the user types. */
@@ -16,11 +16,7 @@ interface NumberRule {
 export type NumberSchema = z.ZodType<number, string>;
 export type OptionalNumberSchema = z.ZodType<number | undefined, string>;
 
-export const YARN_UNITS = { cm: 'm', in: 'yd' } as const;
-/** By convention, a 10 cm swatch and a 4 in swatch are the same. */
-export const SWATCH_SIZES = { cm: 10, in: 4 } as const;
-
-function findProblem(
+function getNumberError(
   text: string,
   { unit = 'count', baseUnit = unit, min, max, isWhole }: NumberRule,
 ): string | undefined {
@@ -41,7 +37,7 @@ function findProblem(
 export function createNumberSchema(rule: NumberRule): NumberSchema {
   const { unit = 'count', baseUnit = unit } = rule;
   return z.string().transform((text, context) => {
-    const message = findProblem(text, rule);
+    const message = getNumberError(text, rule);
     if (message !== undefined) {
       context.addIssue({ code: 'custom', message });
     }

@@ -9,7 +9,7 @@ import {
 import { MAX_STITCHES_PER_ROW } from '@crochet/pattern';
 import { z } from 'zod';
 
-import type { Units } from '../patterns/formatMeasurements';
+import { SWATCH_SIZES, type Units } from '../patterns/formatMeasurements';
 import {
   createLengthSchema,
   createNumberSchema,
@@ -17,14 +17,13 @@ import {
   gramsSchema,
   hookMmSchema,
   makeOptional,
-  SWATCH_SIZES,
   swatchCountSchema,
 } from './numberFields';
 
 export type ToolValues<Field extends string = string> = Record<Field, string>;
 
 export interface ToolForm<Values extends ToolValues, Input> {
-  /** Identifies the remembered text; `null` for a form that starts afresh. */
+  /** Identifies the remembered text; `null` for a form that starts with no stored data. */
   name: string | null;
   defaultValues: Values;
   schema: z.ZodType<Input, Values>;

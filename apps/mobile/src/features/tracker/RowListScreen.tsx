@@ -23,7 +23,7 @@ import { useConvertedProjectProgress } from './useProjectProgress';
 
 type RowListScreenProps = StaticScreenProps<{ projectId: string; sectionCopyKey: SectionCopyKey }>;
 
-/** The whole text of one piece. In an active project, a row or its number moves the tracker there. */
+/** The whole text of one section copy. In an active project, a row or its number moves the tracker there. */
 export function RowListScreen({ route }: RowListScreenProps): ReactElement {
   const { projectId, sectionCopyKey } = route.params;
   const jumpTo = useJump(projectId);

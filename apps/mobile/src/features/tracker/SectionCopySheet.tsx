@@ -18,7 +18,7 @@ interface SectionCopySheetProps {
   onClose: () => void;
 }
 
-/** Lists every piece with its position, to work them in any order. */
+/** Lists every section copy with its position, to work them in any order. */
 export function SectionCopySheet({ cursors, currentCursor, onSelect, onClose }: SectionCopySheetProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const listedCursors = isExpanded ? cursors : collapseCopies(cursors, currentCursor);

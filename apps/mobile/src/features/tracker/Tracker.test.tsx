@@ -40,7 +40,7 @@ describe('counting', () => {
     expect(screen.getByRole('heading', { name: /Increase/ })).toBeVisible();
   });
 
-  it('continues with the next piece after the last row', async () => {
+  it('continues with the next section copy after the last row', async () => {
     await startAtRow(BEAR, 4);
 
     await pressButton('Finish last round');
@@ -211,7 +211,7 @@ it('dates a progress photo from the library when it was taken', async () => {
   await startAtRow(BALL, 1);
   await pressButton('Photo');
 
-  await pressButton('Choose from library');
+  await pressButton('Choose from your photos');
 
   expect(await screen.findByRole('button', { name: 'Photo from 24 Dec 2025' })).toBeVisible();
 });

@@ -6,6 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { joinLabelParts } from '../../formatting/formatText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
@@ -13,7 +14,7 @@ import { Heading, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useTimeSpentLabel } from '../workSessions/useTimeSpentLabel';
 import type { Cursor } from './position/cursor';
-import { getSectionCopyName, joinLabelParts } from './position/positionLabels';
+import { getSectionCopyName } from './position/positionLabels';
 import { SectionCopySheet } from './SectionCopySheet';
 import { TrackerMenuSheet } from './TrackerMenuSheet';
 import { useProjectPattern } from './useProjectProgress';

@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useRecord } from '../../hooks/useRecords';
-import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -23,18 +22,16 @@ const MISSING_PATTERN_STATE = {
   message: 'Your place is safe. Connect to the internet, and the pattern will arrive from your other device.',
 };
 
-/** Without `sectionCopyKey`, the tracker shows the piece that was counted last. */
+/** Without `sectionCopyKey`, the tracker shows the section copy that was counted last. */
 type TrackerScreenProps = StaticScreenProps<{ projectId: string; sectionCopyKey?: SectionCopyKey }>;
 
 export function TrackerScreen({ route }: TrackerScreenProps): ReactElement {
   const navigation = useNavigation();
   const { projectId, sectionCopyKey } = route.params;
-  const { instanceId } = useStores();
   const project = useRecord('project', projectId);
   const pattern = useProjectPattern(projectId);
   if (project && (pattern || project.data.patternId === null)) {
-    // The timer holds the record store, which signing in replaces.
-    return <Tracker key={`${instanceId}/${projectId}`} project={project} sectionCopyKey={sectionCopyKey} />;
+    return <Tracker key={projectId} project={project} sectionCopyKey={sectionCopyKey} />;
   }
   return (
     <Screen>

@@ -47,7 +47,7 @@ it('shows a color change', () => {
   expect(getPromptAt(createCursorAtRow(STRIPES, 2)).status).toBe('Change to cream · 0 of 4 stitches made');
 });
 
-it('does not spread an increase over two places when its target is unknown', () => {
+it('does not spread an increase over two stitches when its target is unknown', () => {
   const cursor = createCursorAtRow('Rnd 1: [inc, sc] × 6 (18)', 1);
 
   expect(getPromptAt(cursor).instruction).toBe('2 single crochet where the row says');
@@ -76,6 +76,6 @@ it('asks the user to count an unreadable row by hand', () => {
   });
 });
 
-it('offers to finish the project after the last piece', () => {
+it('offers to finish the project after the last section copy', () => {
   expect(getPromptAt(advanceTimes(createCursorAtRow(BALL, 20), 1)).actionLabel).toBe('Finish project');
 });

@@ -1,10 +1,11 @@
 import type { ProjectStatus } from '@crochet/contracts';
 import { capitalize, describeStitches, type ExpandedRow, formatCount, type YarnColor } from '@crochet/pattern';
 
+import { joinLabelParts } from '../../formatting/formatText';
 import { MAGIC_RING } from '../patterns/listUsedStitches';
 import { type Cursor, getRowCount, getSteps, isAfterLastRow } from './position/cursor';
 import type { Focus, StitchFocus } from './position/focus';
-import { formatRowName, getRowNoun, getSectionCopyName, joinLabelParts } from './position/positionLabels';
+import { formatRowName, getRowNoun, getSectionCopyName } from './position/positionLabels';
 
 /** A longer step does not fit the counting target. */
 const MAX_INLINE_STEP_LENGTH = 80;
@@ -33,7 +34,7 @@ export const INACTIVE_PROMPTS: Record<Exclude<ProjectStatus, 'active'>, Prompt> 
   finished: { title: 'Finished', instruction: 'Well done. Enjoy what you made.', actionLabel: 'Tap to reopen' },
 };
 
-/** `nextCursor` is the unfinished piece to offer when this one is complete. */
+/** `nextCursor` is the unfinished section copy to offer when this one is complete. */
 export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor): Prompt {
   switch (focus.kind) {
     case 'step':

@@ -14,8 +14,8 @@ export interface Counting {
 }
 
 /**
- * Returns the moves of the piece that `shownCursor` is in. Each move starts from the stored position, so two taps
- * within one frame count twice.
+ * Returns the moves of the section copy that `shownCursor` is in. Each move starts from the stored position, so two
+ * taps within one frame count twice.
  */
 export function useCounting(
   projectId: string,

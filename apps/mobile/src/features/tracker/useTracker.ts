@@ -1,7 +1,8 @@
 import type { TypedRecord } from '@crochet/contracts';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useServices } from '../../hooks/useServices';
 import { useWorkTimer } from '../workSessions/useWorkTimer';
 import { type Cursor, getSectionCopyKey } from './position/cursor';
@@ -22,8 +23,8 @@ export interface TrackerState extends ProjectProgress {
 /** Resolves the position to show. While the user works, it runs the timer and keeps the screen on. */
 export function useTracker(project: TypedRecord<'project'>, sectionCopyKey: SectionCopyKey | undefined): TrackerState {
   const navigation = useNavigation();
-  const { appLifecycle, keepAwake } = useServices();
-  const isAppInForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
+  const { keepAwake } = useServices();
+  const isAppInForeground = useIsForeground();
   const isWorking = useIsFocused() && isAppInForeground && project.data.status === 'active';
   const progress = useConvertedProjectProgress(project.id);
   const cursor = (sectionCopyKey && findCursor(progress.cursors, sectionCopyKey)) ?? progress.latestCursor;
@@ -40,7 +41,7 @@ export function useTracker(project: TypedRecord<'project'>, sectionCopyKey: Sect
 
   const counting = useCounting(project.id, cursor, (origin, destination) => {
     recordMove(origin, destination);
-    // Otherwise a tap on another device could switch the piece between two taps here.
+    // Otherwise a tap on another device could switch the section copy between two taps here.
     selectSectionCopy(destination);
   });
   return { ...progress, cursor, isWorking, counting, selectSectionCopy };

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
+import { joinLabelParts } from '../../formatting/formatText';
 import { useRecords } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
 import { Badge } from '../../ui/Badge';
@@ -15,7 +16,7 @@ import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { JumpButton } from '../tracker/JumpButton';
 import { type Cursor, getPosition, isSamePosition, resolvePosition } from '../tracker/position/cursor';
-import { formatPositionLabel, getRowNoun, joinLabelParts } from '../tracker/position/positionLabels';
+import { formatPositionLabel, getRowNoun } from '../tracker/position/positionLabels';
 import { findCursor } from '../tracker/position/projectProgress';
 import { useProjectProgress } from '../tracker/useProjectProgress';
 import { listHistorySessions } from './listHistorySessions';
@@ -52,7 +53,7 @@ export function PositionHistoryScreen({ route }: StaticScreenProps<{ projectId: 
 
 interface SessionCardProps {
   session: TypedRecord<'workSession'>;
-  /** The present position in the session's piece. */
+  /** The present position in the session's section copy. */
   currentCursor: Cursor;
 }
 

@@ -44,7 +44,7 @@ export class WorkSessionRecorder {
 
   /**
    * A move from anywhere but the last position starts a new session. The history thereby keeps a position that another
-   * device has overwritten, and the last position in each piece.
+   * device has overwritten, and the last position in each section copy.
    */
   recordMove(origin: Position, destination: Position): void {
     if (!this.session || !isSamePosition(this.session.lastPosition, origin)) {

@@ -2,6 +2,7 @@ import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { getDraftPdfPath } from '../../features/import/importDraft';
 import { getPatternPdfPath } from '../../storage/openStores';
 import { addProgressPhoto, createEnvelope, createNote, listNoteTexts } from '../../storage/testing/builders';
 import { openTestAccountManager } from '../../testing/openTestStores';
@@ -103,6 +104,18 @@ describe('on the same device', () => {
     await phone.restoreArchive(archive);
 
     expect(listNoteTexts(phone)).toEqual(['Exported', 'Later edit']);
+  });
+
+  it('keeps the PDF of a later import draft', async () => {
+    const phone = createDevice();
+    const path = getDraftPdfPath(phone);
+    phone.files.appendBytes(path, Uint8Array.of(1));
+    const archive = await phone.exportArchive();
+    phone.files.moveFile(phone.files.createTemporaryFile(Uint8Array.of(2)), path);
+
+    await phone.restoreArchive(archive);
+
+    expect(phone.files.readFile(path)).toEqual(Uint8Array.of(2));
   });
 
   it('deletes nothing for a tombstone in the file', async () => {

@@ -3,7 +3,7 @@ import type { RecordEnvelope } from '@crochet/contracts';
 import { TEMPORARY_DIRECTORY } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
 import { createConflictCopy } from '../../storage/conflictCopies';
-import type { Stores } from '../../storage/openStores';
+import { addDocument, type Stores } from '../../storage/openStores';
 import type { RecordContent } from '../../storage/RecordStore';
 import { StorageError } from '../../storage/StorageError';
 import { hasSameData } from '../../storage/storedRecord';
@@ -29,7 +29,7 @@ export async function restoreBackup(
     await yieldToEventLoop();
   }
   for (const [name, range] of backup.documentsByName) {
-    files.moveFile(extractFile(range), `${stores.documentDirectory}/${name}`);
+    addDocument(files, stores, name, extractFile(range));
     await yieldToEventLoop();
   }
   restoreRecords(stores, backup.records);

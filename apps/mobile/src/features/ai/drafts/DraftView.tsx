@@ -6,6 +6,7 @@ import { type ComponentProps, type ReactElement, type ReactNode, useState } from
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../hooks/useServices';
+import { useStoredValue } from '../../../hooks/useStoredValue';
 import { useStores } from '../../../hooks/useStores';
 import { Button } from '../../../ui/Button';
 import { HeaderAction } from '../../../ui/HeaderAction';
@@ -17,8 +18,7 @@ import { Text } from '../../../ui/Text';
 import { PatternView } from '../../patterns/PatternView';
 import { useProjectActivation } from '../../projects/useProjectActivation';
 import { ReportButton } from '../ReportButton';
-import { type DraftTool, EMPTY_HISTORY } from './draftHistory';
-import { useDraftHistory } from './useDraftHistory';
+import { DRAFT_HISTORY_KEYS, type DraftTool, EMPTY_HISTORY } from './draftHistory';
 
 interface DraftViewProps extends Pick<ComponentProps<typeof PatternView>, 'image' | 'previousPattern' | 'children'> {
   tool: DraftTool;
@@ -34,9 +34,9 @@ export function DraftView({ tool, draft, progress, children, ...viewProps }: Dra
   const { toasts } = useServices();
   const { recordStore } = useStores();
   const { startProject } = useProjectActivation();
-  const [, updateHistory] = useDraftHistory(tool);
+  const [, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS[tool]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const discardDraft = (): void => updateHistory(() => EMPTY_HISTORY);
+  const discardDraft = (): void => setHistory(EMPTY_HISTORY);
 
   function savePattern(): void {
     recordStore.saveRecord('pattern', pattern.id, pattern);

@@ -2,10 +2,10 @@ import { type DraftState, getDraftEndpoint, type PatternDraft } from '@crochet/c
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../../hooks/useAccount';
+import { useStoredValue } from '../../../hooks/useStoredValue';
 import type { AiService } from '../AiService';
 import { type AiRequestState, useAiRequest } from '../useAiRequest';
-import { addDraft, type DraftTool } from './draftHistory';
-import { useDraftHistory } from './useDraftHistory';
+import { addDraft, DRAFT_HISTORY_KEYS, type DraftTool } from './draftHistory';
 
 const RECOVERY_POLL_INTERVAL_MS = 3000;
 
@@ -15,23 +15,23 @@ export function useDraftRequest<Input>(
   requestDraft: (ai: AiService, input: Input) => Promise<PatternDraft>,
 ): AiRequestState<Input> {
   const api = useApi();
-  const [{ pendingRequestId }, updateHistory] = useDraftHistory(tool);
+  const [{ pendingRequestId }, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS[tool]);
   const request = useAiRequest({
     tool,
     execute: async (ai, input: Input) => {
-      updateHistory((history) => ({ ...history, pendingRequestId: ai.requestId }));
+      setHistory((history) => ({ ...history, pendingRequestId: ai.requestId }));
       const draft = await requestDraft(ai, input);
-      updateHistory((history) => addDraft(history, draft));
+      setHistory((history) => addDraft(history, draft));
     },
   });
 
   async function recoverDraft(requestId: string, signal: AbortSignal): Promise<DraftState['status']> {
     const state = await api.request(getDraftEndpoint, { params: { requestId }, signal });
     if (state.status === 'ready') {
-      updateHistory((history) => addDraft(history, state.draft));
+      setHistory((history) => addDraft(history, state.draft));
       request.reset();
     } else if (state.status === 'missing') {
-      updateHistory((history) =>
+      setHistory((history) =>
         history.pendingRequestId === requestId ? { ...history, pendingRequestId: undefined } : history,
       );
     }

@@ -8,7 +8,6 @@ import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
 import { useStoredValue } from '../../../hooks/useStoredValue';
-import { useStores } from '../../../hooks/useStores';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
@@ -28,7 +27,7 @@ export interface DefinitionRequestProps extends UnknownRows {
 /** Sends `rows` to the model: by itself for Pro, and after a tap otherwise. */
 export function DefinitionRequest({ tool, ...unknownRows }: DefinitionRequestProps): ReactElement {
   const { clock } = useServices();
-  const { accountValueStore } = useStores();
+  const [, setStoredDefinitions] = useStoredValue(TOKEN_DEFINITIONS);
   const { tier } = useEntitlement();
   const { status } = useAuthState();
   const [hasConsent] = useStoredValue(HAS_AI_CONSENT);
@@ -37,8 +36,7 @@ export function DefinitionRequest({ tool, ...unknownRows }: DefinitionRequestPro
     tool,
     execute: async (ai, input: UnknownRows) => {
       const definitions = await ai.defineTokens(tool, input);
-      const otherDefinitions = omitDefinitions(accountValueStore.getValue(TOKEN_DEFINITIONS), definitions);
-      accountValueStore.setValue(TOKEN_DEFINITIONS, [...otherDefinitions, ...definitions]);
+      setStoredDefinitions((stored) => [...omitDefinitions(stored, definitions), ...definitions]);
     },
   });
 

@@ -47,7 +47,7 @@ it('undoes the taps after a jump before the jump itself', () => {
   expect(store.undoMove(cursor, 'stitch')).toMatchObject({ workedRowIndex: 11, stitchIndex: 1 });
 });
 
-it('marks a piece as counted last even when the clock has moved back', () => {
+it('marks a section copy as counted last even when the clock has moved back', () => {
   const pattern = createPattern(BEAR);
   const [head, firstArm] = getProjectProgress(pattern, []).cursors;
   openPositionStore().saveCursor(head);

@@ -31,7 +31,7 @@ export class PositionStore {
     this.jumpsKey = { name: `positionJumps/${projectId}`, schema: jumpsSchema, defaultValue: [] };
   }
 
-  /** Returns the stored position of the piece that `cursor` is in, or its start if it has none. */
+  /** Returns the stored position of the section copy that `cursor` is in, or its start if it has none. */
   reloadCursor(cursor: Cursor): Cursor {
     const record = this.findRecord(getSectionCopyKey(cursor));
     return record ? resolvePosition(cursor.sequence?.pattern ?? null, record.data) : createCursor(cursor.sequence);
@@ -43,7 +43,7 @@ export class PositionStore {
     const id =
       this.findRecord(position)?.id ??
       deriveRecordId('projectPosition', projectId, position.sectionId, position.copyIndex);
-    // `countedAt` selects the piece that opens next time, so it must increase even when the clock is behind.
+    // `countedAt` selects the section copy that opens next time, so it must increase even when the clock is behind.
     const earliestTimes = this.listRecords().map(({ data }) => Date.parse(data.countedAt) + 1);
     const countedAt = new Date(Math.max(this.clock.getTime(), ...earliestTimes)).toISOString();
     this.stores.recordStore.saveRecord('projectPosition', id, { ...position, projectId, countedAt });

@@ -73,7 +73,7 @@ export function getPosition(cursor: Cursor): Position {
   };
 }
 
-/** Returns true for the same stitch of the same piece, whatever the lengths of its row repeats. */
+/** Returns true for the same stitch of the same section copy, whatever the lengths of its row repeats. */
 export function isSamePosition(first: Position, second: Position): boolean {
   const fields = ['sectionId', 'copyIndex', 'rowId', 'rowNumber', 'isRowComplete', 'stepIndex', 'stitchIndex'] as const;
   return fields.every((field) => first[field] === second[field]);

@@ -1,5 +1,4 @@
-import { capitalize } from '@crochet/pattern';
-
+import { joinLabelParts } from '../../../formatting/formatText';
 import { type Cursor, getRowAnchor, getRowCount, getSteps, isAfterLastRow, isComplete } from './cursor';
 
 export function getRowNoun({ sequence }: Cursor): 'row' | 'round' {
@@ -14,7 +13,7 @@ export function formatRowName(cursor: Cursor): string {
   return `${getRowNoun(cursor)} ${getRowAnchor(cursor).rowNumber}`;
 }
 
-/** Returns "Arm 1 of 2", or `null` in a project that has one piece. */
+/** Returns "Arm 1 of 2", or `null` in a project that has one section copy. */
 export function getSectionCopyName({ sequence }: Cursor): string | null {
   return sequence && (sequence.pattern.sections.length > 1 || sequence.section.copyCount > 1) ? sequence.name : null;
 }
@@ -27,11 +26,6 @@ export function formatRowLabel(cursor: Cursor): string {
 /** Returns "Head · round 5 of 22". */
 export function formatPositionLabel(cursor: Cursor): string {
   return joinLabelParts([getSectionCopyName(cursor), ...listRowLabelParts(cursor)]);
-}
-
-/** Joins the parts that are present with a middle dot, and capitalizes the first. */
-export function joinLabelParts(parts: readonly (string | null | undefined)[]): string {
-  return capitalize(parts.filter(Boolean).join(' · '));
 }
 
 function listRowLabelParts(cursor: Cursor): string[] {

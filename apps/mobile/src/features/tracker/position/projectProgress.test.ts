@@ -7,7 +7,7 @@ import { moveToRow } from './moves';
 import { formatPositionLabel } from './positionLabels';
 import { collapseCopies, findNextIncompleteCursor, getCompletedFraction, getProjectProgress } from './projectProgress';
 
-/** Takes the number of completed rows by piece name, in the order that the pieces were counted. */
+/** Takes the number of completed rows by section copy name, in the order that the section copies were counted. */
 function getBearProgress(completedCounts) {
   const pattern = createPattern(BEAR);
   const { cursors } = getProjectProgress(pattern, []);
@@ -33,13 +33,13 @@ describe('getProjectProgress', () => {
     ]);
   });
 
-  it('selects the piece that was counted last', () => {
+  it('selects the section copy that was counted last', () => {
     expect(getBearProgress({ 'Leg 1 of 2': 2, 'Arm 2 of 2': 3 }).latestCursor.sequence.name).toBe('Arm 2 of 2');
   });
 });
 
 describe('findNextIncompleteCursor', () => {
-  it('skips the pieces that are complete', () => {
+  it('skips the section copies that are complete', () => {
     const { cursors, latestCursor } = getBearProgress({ 'Arm 2 of 2': 6, 'Arm 1 of 2': 6 });
 
     expect(findNextIncompleteCursor(cursors, latestCursor).sequence.name).toBe('Leg 1 of 2');

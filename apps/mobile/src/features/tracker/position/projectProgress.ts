@@ -43,7 +43,7 @@ export function findCursor(cursors: readonly Cursor[], key: SectionCopyKey): Cur
   return cursors.find((cursor) => isSameSectionCopy(getSectionCopyKey(cursor), key));
 }
 
-/** Returns the first unfinished piece after `cursor`, continuing from the start of the pattern. */
+/** Returns the first unfinished section copy after `cursor`, continuing from the start of the pattern. */
 export function findNextIncompleteCursor(cursors: readonly Cursor[], cursor: Cursor): Cursor | undefined {
   const laterCursors = cursors.slice(cursors.indexOf(cursor) + 1);
   return [...laterCursors, ...cursors].find((candidate) => !isComplete(candidate));

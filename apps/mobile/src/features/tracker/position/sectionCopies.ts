@@ -1,6 +1,8 @@
 import type { RowAnchor } from '@crochet/contracts';
 import type { PatternContent, Section } from '@crochet/pattern';
 
+import { getSectionName } from '../../patterns/patternLabels';
+
 /** Identifies one copy of a section, such as the second arm. */
 export type SectionCopyKey = Pick<RowAnchor, 'sectionId' | 'copyIndex'>;
 
@@ -36,7 +38,7 @@ export function isSameSectionCopy(first: SectionCopyKey, second: SectionCopyKey)
 /** Returns "Head", "Arm 1 of 2", or "Part 3" for a section without a heading. */
 export function formatSectionCopyName(section: Section, sectionIndex: number, copyIndex: number): string {
   if (section.copyCount === 1) {
-    return section.name || (sectionIndex === 0 ? 'Main piece' : `Part ${sectionIndex + 1}`);
+    return getSectionName(section, sectionIndex);
   }
   const name = section.name.replace(LAST_WORD, singularizeWord) || 'Piece';
   return `${name} ${copyIndex + 1} of ${section.copyCount}`;

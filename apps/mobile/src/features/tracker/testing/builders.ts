@@ -18,7 +18,7 @@ export function createPattern(text, options = {}) {
   };
 }
 
-/** Returns the cursor at the start of the nth worked row of the first piece. `text` is `null` for a blank project. */
+/** Returns the cursor at the start of the nth worked row of the first section. `text` is `null` for a blank project. */
 export function createCursorAtRow(text, rowNumber = 1) {
   return moveToRow(getProjectProgress(text && createPattern(text), []).latestCursor, rowNumber - 1);
 }

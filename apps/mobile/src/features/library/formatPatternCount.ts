@@ -1,3 +1,0 @@
-export function formatPatternCount(count: number): string {
-  return count === 1 ? '1 pattern' : `${count} patterns`;
-}
