@@ -1,4 +1,4 @@
-import { type FinishedSize, type Pattern, type Section, type SpecialStitch } from '@crochet/pattern';
+import type { FinishedSize, Pattern, Section, SpecialStitch } from '@crochet/pattern';
 
 export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   curated: 'Saved from the library',
