@@ -1,9 +1,10 @@
-import { uploadCatalogImageEndpoint } from '@crochet/contracts';
+import { MAX_IMAGE_BYTES, uploadCatalogImageEndpoint } from '@crochet/contracts';
 import { FormHelperText } from '@mui/material';
 import type { ReactElement } from 'react';
 import { InputHelperText, type InputProps, useInput } from 'react-admin';
 
 import { sendRequest } from '../api/sendRequest';
+import { formatMegabytes } from './formatMegabytes';
 import { UploadButton } from './UploadButton';
 
 /** Uploads the chosen file at once, and holds its image key as the field's value. */
@@ -25,7 +26,7 @@ export function ImageUploadInput(props: Pick<InputProps, 'source' | 'validate'>)
       <FormHelperText error={fieldState.invalid}>
         <InputHelperText
           error={fieldState.error?.message}
-          helperText="Square, on a plain light background. Up to 15 MB."
+          helperText={`Square, on a plain light background. Up to ${formatMegabytes(MAX_IMAGE_BYTES)}.`}
         />
       </FormHelperText>
     </div>

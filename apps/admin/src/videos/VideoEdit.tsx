@@ -16,10 +16,11 @@ import {
 } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 
+import { formatMegabytes } from '../ui/formatMegabytes';
 import { FormLayout, FormSection } from '../ui/FormLayout';
 import type { VideoFormValues, VideoRecord } from './videoClient';
 
-const MAX_SIZE_TEXT = `${MAX_VIDEO_BYTES / 1024 / 1024} MB`;
+const MAX_SIZE_TEXT = formatMegabytes(MAX_VIDEO_BYTES);
 
 function validateSize(upload: VideoFormValues['upload']): string | undefined {
   return upload.rawFile.size > MAX_VIDEO_BYTES ? `This file is larger than ${MAX_SIZE_TEXT}` : undefined;

@@ -9,7 +9,7 @@ import { migrateDatabase } from './migrateDatabase';
 import type { Tables } from './Tables';
 
 const REQUEST_ROLE = 'crochet_user';
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databasePoolSize'>;
 type Logger = Pick<FastifyBaseLogger, 'warn'>;

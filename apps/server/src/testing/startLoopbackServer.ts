@@ -13,7 +13,7 @@ interface ReceivedRequest {
 
 type Responder = (request: ReceivedRequest) => { status?: number; json?: unknown; body?: string };
 
-/** Stands in for a provider's HTTP API until the current test ends, and records the requests. */
+/** Fakes a provider's HTTP API until the current test ends, and records the requests. */
 export async function startLoopbackServer(createResponse: Responder) {
   const requests: ReceivedRequest[] = [];
   const server = createServer(async (incoming, response) => {

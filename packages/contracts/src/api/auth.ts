@@ -4,10 +4,13 @@ import { userSchema } from './account';
 import type { Endpoint } from './Endpoint';
 
 const SIGN_IN_LINK_CODE = /\/auth\/open\/?#code=([\w-]+)/;
+/** The limit of RFC 5321. */
+const MAX_EMAIL_LENGTH = 254;
+const MAX_SECRET_LENGTH = 8192;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
-const secretSchema = z.string().min(1).max(8192);
+const secretSchema = z.string().min(1).max(MAX_SECRET_LENGTH);
 const codeBodySchema = z.object({ code: secretSchema });
 
 export const sessionSchema = z.object({ accessToken: z.string(), user: userSchema });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from './Endpoint';
 
-export const freeLimitsSchema = z.object({
+const freeLimitsSchema = z.object({
   activeProjects: z.int().nonnegative(),
   /** Per AI tool and UTC calendar month. */
   aiUsesPerMonth: z.int().nonnegative(),

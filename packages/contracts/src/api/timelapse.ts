@@ -1,17 +1,18 @@
 import { z } from 'zod';
 
+import { idParamsSchema } from './catalog';
 import type { Endpoint } from './Endpoint';
 import { errorResponseSchema } from './errors';
 
 export const MIN_TIMELAPSE_PHOTO_COUNT = 2;
 export const MAX_TIMELAPSE_PHOTO_COUNT = 300;
+const TARGET_DURATION_SECONDS = 10;
+const MAX_PHOTOS_PER_SECOND = 5;
 
-/** Returns a rate from 1 to 5 that makes a time-lapse last about ten seconds, on the device and in the video. */
+/** Returns the whole rate that brings a time-lapse near its target duration, on the device and in the video. */
 export function getPhotosPerSecond(photoCount: number): number {
-  return Math.min(5, Math.max(1, Math.ceil(photoCount / 10)));
+  return Math.min(MAX_PHOTOS_PER_SECOND, Math.max(1, Math.ceil(photoCount / TARGET_DURATION_SECONDS)));
 }
-
-const idSchema = z.object({ id: z.uuid() });
 
 const timelapseStateSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('encoding'), progress: z.number().min(0).max(1) }),
@@ -27,7 +28,7 @@ export const createTimelapseEndpoint = {
   schema: {
     summary: "Starts encoding the user's photos, in the given order, as an H.264 MP4",
     body: z.object({ photoKeys: z.array(z.uuid()).min(MIN_TIMELAPSE_PHOTO_COUNT).max(MAX_TIMELAPSE_PHOTO_COUNT) }),
-    response: { 200: idSchema },
+    response: { 200: idParamsSchema },
   },
 } satisfies Endpoint;
 
@@ -36,7 +37,7 @@ export const getTimelapseEndpoint = {
   url: '/timelapses/:id',
   schema: {
     summary: 'Returns the progress or the result of a time-lapse',
-    params: idSchema,
+    params: idParamsSchema,
     response: { 200: timelapseStateSchema },
   },
 } satisfies Endpoint;

@@ -4,12 +4,14 @@ import { z } from 'zod';
 import type { Endpoint } from './Endpoint';
 
 export const MAX_VIDEO_BYTES = 30 * 1024 * 1024;
+const VERSION = /^[\w-]+$/;
+const DECIMAL_NUMBER = /^\d+(\.\d+)?$/;
 
 const idSchema = z.object({ id: z.enum(GUIDE_IDS) });
 
 export const videoSchema = idSchema.extend({
   /** Changes whenever the file does. */
-  version: z.string().regex(/^[\w-]+$/),
+  version: z.string().regex(VERSION),
   /** Whether an editor has replaced the rendered animation. */
   isFilmed: z.boolean(),
   durationSeconds: z.number(),
@@ -29,7 +31,7 @@ export function describeRenderedVideo(id: GuideId, version: string): Video {
 const secondsTextSchema = z
   .string()
   .trim()
-  .regex(/^\d+(\.\d+)?$/, 'must be a number of seconds, such as 4.5')
+  .regex(DECIMAL_NUMBER, 'must be a number of seconds, such as 4.5')
   .transform(Number);
 
 export const listVideosEndpoint = {

@@ -1,8 +1,10 @@
 import { categorySchema, difficultySchema, patternSchema, yarnWeightSchema } from '@crochet/pattern';
 import { z } from 'zod';
 
+const CONTENT_KEY = /^[0-9a-f]{20}$/;
+
 /** A hash of the content that it names, so equal content has the same key in the app's bundle and on every server. */
-export const contentKeySchema = z.string().regex(/^[0-9a-f]{20}$/);
+export const contentKeySchema = z.string().regex(CONTENT_KEY);
 
 /** What a grid shows and filters by. */
 export const patternSummarySchema = z.object({
@@ -40,7 +42,7 @@ export const patternPreviewSchema = patternSchema.pick({
 });
 export type PatternPreview = z.infer<typeof patternPreviewSchema>;
 
-export const bannerTintSchema = z.enum(['sage', 'butter', 'peach', 'rose', 'stone']);
+const bannerTintSchema = z.enum(['sage', 'butter', 'peach', 'rose', 'stone']);
 export type BannerTint = z.infer<typeof bannerTintSchema>;
 
 export const MAX_COLLECTION_TITLE_LENGTH = 40;

@@ -16,6 +16,9 @@ export function selectProjectsToPause<ActiveProject extends { id: string; lastUs
     return [];
   }
   return [...activeProjects]
-    .sort((a, b) => Date.parse(b.lastUsedAt) - Date.parse(a.lastUsedAt) || (a.id < b.id ? -1 : 1))
+    .sort(
+      (first, second) =>
+        Date.parse(second.lastUsedAt) - Date.parse(first.lastUsedAt) || (first.id < second.id ? -1 : 1),
+    )
     .slice(limits.activeProjects);
 }

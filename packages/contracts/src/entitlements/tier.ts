@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** How long a device that cannot reach the server assumes that a paid subscription has renewed. */
-export const OFFLINE_GRACE_DAYS = 7;
+const OFFLINE_GRACE_DAYS = 7;
 const MS_PER_DAY = 86_400_000;
 
 const tierSchema = z.enum(['free', 'trial', 'pro']);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_CHAT_TEXT_LENGTH = 4000;
 
 /** The row that a question is about. */
-export const rowContextSchema = z.object({
+const rowContextSchema = z.object({
   /** Such as "Head, round 5". */
   label: z.string().max(MAX_CHAT_TEXT_LENGTH),
   /** The row and its neighbors, one a line. */

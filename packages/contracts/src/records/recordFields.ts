@@ -32,10 +32,7 @@ export function selectReferences(record: UnvalidatedRecord): object {
   for (const path of [parentField, photoField]) {
     const id = readIdField(record, path);
     if (path !== undefined && id !== undefined) {
-      Object.assign(
-        references,
-        path.split('.').reduceRight<unknown>((value, field) => ({ [field]: value }), id),
-      );
+      Object.assign(references, nestValue(path, id));
     }
   }
   return references;
@@ -44,4 +41,9 @@ export function selectReferences(record: UnvalidatedRecord): object {
 function readIdField({ data }: UnvalidatedRecord, path: string | undefined): string | undefined {
   const value = path?.split('.').reduce((parent, field) => getDataFields({ data: parent })[field], data);
   return value === undefined ? undefined : recordEnvelopeSchema.shape.id.safeParse(value).data;
+}
+
+/** Returns `{ pattern: { imageKey: value } }` for the path "pattern.imageKey". */
+function nestValue(path: string, value: unknown): unknown {
+  return path.split('.').reduceRight((nested, field) => ({ [field]: nested }), value);
 }

@@ -29,7 +29,7 @@ export const progressPhotoSchema = z.object({
   storageKey: z.uuid(),
 });
 
-/** One stretch of work on one piece and one device. A project's sessions are its time spent and its position history. */
+/** One period of work on one section copy and device. A project's sessions are its time spent and its position history. */
 export const workSessionSchema = z.object({
   projectId: z.uuid(),
   startedAt: z.iso.datetime(),

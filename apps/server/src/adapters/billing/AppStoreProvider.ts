@@ -95,7 +95,7 @@ async function fetchStatus(
       .flatMap((group) => group.lastTransactions ?? [])
       .find((item) => item.originalTransactionId === originalTransactionId);
   } catch (cause) {
-    // Apple has signed this transaction, so even a 404 is a delay or a fault of the configuration.
+    // Apple has signed this transaction, so even a 404 is a delay or a configuration error.
     const detail = cause instanceof APIException ? `status ${cause.httpStatusCode}` : 'no response';
     throw new ApiError('service_unavailable', `The App Store Server API failed with ${detail}`, { cause });
   }

@@ -3,7 +3,7 @@ import { createRemoteJWKSet, errors, type JWTPayload, jwtVerify } from 'jose';
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 
-/** jose's errors for a failure to download the key set, as opposed to a fault of the token. */
+/** jose's errors for a failure to download the key set, as opposed to an invalid token. */
 const KEY_SET_ERROR_CODES = [errors.JOSEError.code, errors.JWKSTimeout.code, errors.JWKSInvalid.code];
 
 interface TokenIssuer {

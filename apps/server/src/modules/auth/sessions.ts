@@ -5,7 +5,7 @@ import type { Tables } from '../../database/Tables';
 import type { ModuleContext } from '../../ServerModule';
 import { addDays } from '../../time';
 import { createSecret, hashSecret } from './secrets';
-import { toUser } from './users';
+import { readUser, toUser } from './users';
 
 /** A session expires after this many days without a request. */
 const SESSION_LIFETIME_DAYS = 90;
@@ -16,8 +16,7 @@ export async function createSession(system: Kysely<Tables>, userId: string, now:
     .insertInto('sessions')
     .values({ token_hash: hashSecret(accessToken), owner_id: userId, expires_at: addDays(now, SESSION_LIFETIME_DAYS) })
     .execute();
-  const row = await system.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-  return { accessToken, user: toUser(row, now) };
+  return { accessToken, user: await readUser(system, userId, now) };
 }
 
 export function createAnonymousSession({ database, clock }: ModuleContext): Promise<Session> {

@@ -30,3 +30,8 @@ export async function findOrCreateAccount(system: Kysely<Tables>, email: string 
     .executeTakeFirstOrThrow();
   return id;
 }
+
+export async function readUser(system: Kysely<Tables>, userId: string, now: Date): Promise<User> {
+  const row = await system.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  return toUser(row, now);
+}

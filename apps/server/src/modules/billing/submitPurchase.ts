@@ -1,7 +1,7 @@
 import { ApiError, type StoreName, type User } from '@crochet/contracts';
 
 import type { ModuleContext } from '../../ServerModule';
-import { toUser } from '../auth/users';
+import { readUser } from '../auth/users';
 import { refreshSubscription, requireProvider } from './refreshSubscription';
 
 interface Purchase {
@@ -24,6 +24,5 @@ export async function submitPurchase(
   if (subscription.owner_id !== userId) {
     throw new ApiError('purchase_in_use', 'The subscription of purchaseToken entitles another account');
   }
-  const users = context.database.system.selectFrom('users').selectAll();
-  return toUser(await users.where('id', '=', userId).executeTakeFirstOrThrow(), now);
+  return readUser(context.database.system, userId, now);
 }

@@ -36,3 +36,7 @@ export async function readImage(system: Kysely<Tables>, key: string): Promise<Bu
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `No catalog image has the key ${key}`));
   return bytes;
 }
+
+export async function assertImageExists(system: Kysely<Tables>, key: string): Promise<void> {
+  await readImage(system, key);
+}

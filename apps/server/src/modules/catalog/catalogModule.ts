@@ -24,9 +24,7 @@ export const catalogModule: ServerModule = {
     server.route({
       ...getCatalogEndpoint,
       config,
-      handler: async (request) => {
-        return selectCatalogUpdate(await getSnapshot(), request.query.knownKeys.split(','));
-      },
+      handler: async ({ query }) => selectCatalogUpdate(await getSnapshot(), query.knownKeys.split(',')),
     });
 
     server.route({

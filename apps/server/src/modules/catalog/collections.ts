@@ -6,7 +6,7 @@ import { type Insertable, type Kysely, sql } from 'kysely';
 import type { Database } from '../../database/openDatabase';
 import type { Tables } from '../../database/Tables';
 import { assertRevision } from './assertRevision';
-import { readImage } from './catalogImages';
+import { assertImageExists } from './catalogImages';
 import { changeCatalog } from './changeCatalog';
 import type { CatalogCollectionsTable } from './tables';
 
@@ -40,7 +40,7 @@ export function listCollections(system: Kysely<Tables>): Promise<EditableCollect
 
 export function createCollection(database: Database, input: CollectionInput): Promise<EditableCollection> {
   return changeCatalog(database, async (transaction) => {
-    await readImage(transaction, input.bannerImageKey);
+    await assertImageExists(transaction, input.bannerImageKey);
     const id = randomUUID();
     const lastOrder = (await listCollections(transaction)).at(-1)?.order ?? 0;
     await transaction
@@ -58,7 +58,7 @@ export function updateCollection(
 ): Promise<EditableCollection> {
   return changeCatalog(database, async (transaction) => {
     assertRevision(await getCollection(transaction, id), input);
-    await readImage(transaction, input.bannerImageKey);
+    await assertImageExists(transaction, input.bannerImageKey);
     await transaction
       .updateTable('catalog_collections')
       .set({ ...toCollectionColumns(input), revision: input.revision + 1, seed_hash: null })

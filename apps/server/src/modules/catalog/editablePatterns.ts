@@ -8,7 +8,7 @@ import type { Insertable, Kysely, NotNull } from 'kysely';
 import type { Database } from '../../database/openDatabase';
 import type { Tables } from '../../database/Tables';
 import { assertRevision } from './assertRevision';
-import { readImage } from './catalogImages';
+import { assertImageExists } from './catalogImages';
 import { changeCatalog } from './changeCatalog';
 import { summarizePattern } from './summarizePattern';
 import type { CatalogPatternsTable } from './tables';
@@ -69,7 +69,7 @@ async function compileRow(
 ): Promise<Insertable<CatalogPatternsTable>> {
   const { source, category, imageKey, imageSource, publishedAt } = input;
   if (imageKey !== null) {
-    await readImage(system, imageKey);
+    await assertImageExists(system, imageKey);
   }
   const review = reviewPatternSource(source, category);
   const pattern = review.pattern && imageKey !== null ? { ...review.pattern, id, imageKey, imageSource } : null;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import { ApiError } from '@crochet/contracts';
-import type { Generated, Transaction } from 'kysely';
+import type { Transaction } from 'kysely';
 
 import { acquireLock } from '../../database/acquireLock';
 import type { Tables } from '../../database/Tables';
@@ -10,18 +10,6 @@ import { enqueueJob } from '../../jobs/enqueueJob';
 import type { ModuleContext } from '../../ServerModule';
 import type { FileContent } from './MediaStorage';
 import type { StoredFile } from './sendStoredFile';
-
-declare module '../../database/Tables' {
-  interface Tables {
-    media_files: {
-      owner_id: Generated<string>;
-      key: string;
-      storage_key: string;
-      content_type: string;
-      byte_count: number;
-    };
-  }
-}
 
 /** Much longer than a write to storage can take. */
 const ORPHAN_CHECK_DELAY_SECONDS = 3600;

@@ -7,12 +7,6 @@ import { sql } from 'kysely';
 import { RateLimitError } from '../../http/RateLimitError';
 import type { ModuleContext } from '../../ServerModule';
 
-declare module '../../database/Tables' {
-  interface Tables {
-    rate_limits: { key_hash: Buffer; request_count: number; expires_at: Date };
-  }
-}
-
 export interface RateLimit {
   name: string;
   maxRequestCount: number;

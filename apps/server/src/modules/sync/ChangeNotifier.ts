@@ -3,13 +3,13 @@ import { EventEmitter } from 'node:events';
 import { type Kysely, sql } from 'kysely';
 import pg from 'pg';
 
+import { CONNECTION_TIMEOUT_MS } from '../../database/openDatabase';
 import type { Tables } from '../../database/Tables';
 import type { ModuleContext } from '../../ServerModule';
 
 const CHANNEL = 'user_changed';
 const PUBLISH_DELAY_MS = 10;
 const RECONNECT_DELAY_MS = 500;
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Wakes the users' long polls on every instance. In a transaction, it takes effect at commit. */
 export async function notifyUsers(system: Kysely<Tables>, userIds: string[]): Promise<void> {

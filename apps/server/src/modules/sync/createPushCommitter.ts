@@ -51,7 +51,7 @@ async function commitPushes({ database, clock, settings }: ModuleContext, pushes
   // Concurrent batches cannot deadlock when all of them lock the users' counters in the same order.
   const orderedPushes = pushes
     .map(({ userId, writes }, index) => ({ push_index: index, user_id: userId, writes }))
-    .sort((a, b) => a.user_id.localeCompare(b.user_id, 'en'));
+    .sort((first, second) => first.user_id.localeCompare(second.user_id, 'en'));
   const { rows } = await database.requestPool.query<ResultRow>({
     ...COMMIT_PUSHES,
     values: [JSON.stringify(orderedPushes), clock.now(), MAX_PUSH_BYTES, settings.recordQuotaBytes],

@@ -10,7 +10,7 @@ import { createTestUser } from '../../testing/createTestUser';
 import { uploadImage } from '../media/testing/mediaRequests';
 import { deleteExpiredTimelapses } from './timelapses';
 
-const stubEncoder = { encodeVideo: () => Promise.resolve(Buffer.from('video')) };
+const fakeEncoder = { encodeVideo: () => Promise.resolve(Buffer.from('video')) };
 
 async function setUpUser(dependencies = {}) {
   const environment = { MEDIA_DIRECTORY: createTestDirectory().path, PATH: process.env.PATH };
@@ -67,7 +67,7 @@ it("fails for another user's photos", async () => {
 });
 
 it("hides another user's time-lapse", async () => {
-  const { server, user } = await setUpUser({ videoEncoder: stubEncoder });
+  const { server, user } = await setUpUser({ videoEncoder: fakeEncoder });
   const { videoKey } = await exportTimelapse(user);
   const otherUser = await createTestUser(server);
 
@@ -97,7 +97,7 @@ it.each([1, 301])('rejects %i photos', async (photoCount) => {
 
 it('deletes the video after a day', async () => {
   let time = Date.now();
-  const { server, user } = await setUpUser({ videoEncoder: stubEncoder, clock: { now: () => new Date(time) } });
+  const { server, user } = await setUpUser({ videoEncoder: fakeEncoder, clock: { now: () => new Date(time) } });
   const { videoKey } = await exportTimelapse(user);
   time += 25 * 3_600_000;
 

@@ -1,28 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError, type ApiErrorCode, type TimelapseState } from '@crochet/contracts';
-import type { Generated } from 'kysely';
+import { ApiError, type TimelapseState } from '@crochet/contracts';
 
 import { enqueueJob } from '../../jobs/enqueueJob';
 import type { ModuleContext } from '../../ServerModule';
+import { addDays, addMinutes } from '../../time';
 import { deleteUserFile } from '../media/userFiles';
 import type { TimelapseJob } from './encodeTimelapse';
 
-declare module '../../database/Tables' {
-  interface Tables {
-    timelapses: {
-      owner_id: string;
-      id: string;
-      progress: Generated<number>;
-      error_code: ApiErrorCode | null;
-      created_at: Date;
-    };
-  }
-}
-
 /** The job of a crashed instance stays locked for hours, so the client is told to start again after this long. */
-const ENCODING_TIMEOUT_MS = 15 * 60_000;
-const RETENTION_MS = 24 * 3_600_000;
+const ENCODING_TIMEOUT_MINUTES = 15;
+const RETENTION_DAYS = 1;
 
 /** Queues the encoding and returns the id of the time-lapse. */
 export async function createTimelapse(
@@ -55,7 +43,7 @@ export async function getTimelapseState(
   if (row.progress === 1) {
     return { status: 'ready', videoKey: id };
   }
-  const isOverdue = clock.now().getTime() - row.created_at.getTime() > ENCODING_TIMEOUT_MS;
+  const isOverdue = clock.now() > addMinutes(row.created_at, ENCODING_TIMEOUT_MINUTES);
   if (row.error_code !== null || isOverdue) {
     return { status: 'failed', code: row.error_code ?? 'service_unavailable' };
   }
@@ -64,7 +52,7 @@ export async function getTimelapseState(
 
 export async function deleteExpiredTimelapses(context: ModuleContext): Promise<void> {
   const { system } = context.database;
-  const cutoff = new Date(context.clock.now().getTime() - RETENTION_MS);
+  const cutoff = addDays(context.clock.now(), -RETENTION_DAYS);
   const expiredRows = await system.selectFrom('timelapses').selectAll().where('created_at', '<', cutoff).execute();
   for (const row of expiredRows) {
     await deleteUserFile(context, row.owner_id, row.id);

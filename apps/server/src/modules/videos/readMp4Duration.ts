@@ -21,6 +21,14 @@ function readBoxes(bytes: Buffer = Buffer.alloc(0)): Map<string, Buffer> {
   return boxes;
 }
 
+/** The time scale and the duration follow 4 bytes of version and flags and two times, which have 64 bits in version 1. */
+function readMovieHeader(header: Buffer): { ticksPerSecond: number; tickCount: number } {
+  const version = header.readUInt8(0);
+  return version === 1
+    ? { ticksPerSecond: header.readUInt32BE(20), tickCount: Number(header.readBigUInt64BE(24)) }
+    : { ticksPerSecond: header.readUInt32BE(12), tickCount: header.readUInt32BE(16) };
+}
+
 /** Returns the duration in seconds. Rejects anything but a complete MP4 with H.264 video, which every phone plays. */
 export function readMp4Duration(bytes: Buffer): number {
   const boxes = readBoxes(bytes);
@@ -35,9 +43,7 @@ export function readMp4Duration(bytes: Buffer): number {
   ) {
     throw new ApiError('unsupported_media_type', 'file must be a complete MP4 with H.264 video');
   }
-  const has64BitTimes = header[0] === 1;
-  const ticksPerSecond = header.readUInt32BE(has64BitTimes ? 20 : 12);
-  const tickCount = has64BitTimes ? Number(header.readBigUInt64BE(24)) : header.readUInt32BE(16);
+  const { ticksPerSecond, tickCount } = readMovieHeader(header);
   if (tickCount === 0 || ticksPerSecond === 0) {
     throw new ApiError('unsupported_media_type', 'file must state its duration; a fragmented MP4 does not');
   }

@@ -7,7 +7,7 @@ import { createTestUser } from '../../testing/createTestUser';
 import { videosModule } from './videosModule';
 
 const readRenderedFile = (id) => readFileSync(`content/videos/${id}.mp4`);
-/** Stands in for filmed footage. It lasts 23 seconds. */
+/** Fake filmed footage, with a duration of 23 seconds. */
 const FOOTAGE = readRenderedFile('slip-knot');
 
 async function requestFile(client, id, headers = {}) {

@@ -98,6 +98,13 @@ describe('generate', () => {
     expect((await sendAiRequest(user, 'generate', GENERATE_INPUT)).json().pattern.sections[0].name).toBe('Fruit');
   });
 
+  it('keeps the first proposal when the repair call fails', async () => {
+    const { user } = await startWithOutputs([DETACHED_LEAF, { pattern: null }]);
+    expect((await sendAiRequest(user, 'generate', GENERATE_INPUT)).json().warnings).toEqual([
+      'Leaf: is never attached',
+    ]);
+  });
+
   it('reports a request that the model declines', async () => {
     const { user } = await startWithOutputs([{ pattern: null }]);
     expect((await sendAiRequest(user, 'generate', GENERATE_INPUT)).json().code).toBe('ai_refused');

@@ -16,6 +16,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { readUploadedFile } from '../../../http/readUploadedFile';
 import type { ModuleContext, Server } from '../../../ServerModule';
+import { SECONDS_PER_DAY } from '../../../time';
 import { getUser } from '../../auth/authorization';
 import { normalizeImage } from '../../media/normalizeImage';
 import { enforceRateLimit, type RateLimit } from '../../rateLimits/enforceRateLimit';
@@ -33,7 +34,7 @@ const IMAGES_PER_DRAFT: RateLimit = { name: 'aiImagesPerDraft', maxRequestCount:
 const TOTAL_IMAGES_PER_DRAFT: RateLimit = {
   name: 'aiTotalImagesPerDraft',
   maxRequestCount: 8,
-  windowSeconds: 60 * 86_400,
+  windowSeconds: 60 * SECONDS_PER_DAY,
 };
 const config = { access: 'session' } as const;
 

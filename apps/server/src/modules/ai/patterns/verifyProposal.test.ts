@@ -44,13 +44,15 @@ it('reports a row that cannot be counted', () => {
 });
 
 it('rejects a proposal without rows', () => {
-  expect(verifyProposal(createProposal(['Make something pretty.'])).content).toBeUndefined();
+  expect(verifyProposal(createProposal(['Make something pretty.']))).toEqual({
+    findings: [expect.stringContaining('must have numbered rows')],
+  });
 });
 
 it('rejects a proposal that exceeds an input limit', () => {
-  expect(
-    verifyProposal(createProposal([...OPENING, 'Rnds 4-90000: sc in each st around (18)'])).content,
-  ).toBeUndefined();
+  expect(verifyProposal(createProposal([...OPENING, 'Rnds 4-90000: sc in each st around (18)']))).toEqual({
+    findings: [expect.stringContaining('5000')],
+  });
 });
 
 it('computes the size from the rows, the yarn and the hook', () => {

@@ -34,22 +34,28 @@ async function requestProposal(
   return pattern;
 }
 
-/** Sends the findings back once. Keeps the first proposal if the second is no better. */
+/** Sends the findings back once. Keeps a verified first proposal if the second call fails or its proposal is worse. */
 async function requestWithRepair(callModel: CallModel, system: string, message: PromptMessage): Promise<Verification> {
   const pattern = await requestProposal(callModel, system, [message]);
   const first = verifyProposal(pattern);
   if (first.content && first.findings.length === 0) {
     return first;
   }
-  const second = verifyProposal(
-    await requestProposal(callModel, system, [
-      message,
-      { role: 'assistant', text: JSON.stringify({ pattern }) },
-      { role: 'user', text: JSON.stringify({ findings: first.findings.slice(0, MAX_FINDING_COUNT) }) },
-    ]),
-  );
-  const isFirstBetter = first.content && (!second.content || first.findings.length < second.findings.length);
-  return isFirstBetter ? first : second;
+  const repairMessages: PromptMessage[] = [
+    message,
+    { role: 'assistant', text: JSON.stringify({ pattern }) },
+    { role: 'user', text: JSON.stringify({ findings: first.findings.slice(0, MAX_FINDING_COUNT) }) },
+  ];
+  try {
+    const second = verifyProposal(await requestProposal(callModel, system, repairMessages));
+    const isFirstBetter = first.content && (!second.content || first.findings.length < second.findings.length);
+    return isFirstBetter ? first : second;
+  } catch (error) {
+    if (first.content && error instanceof ApiError) {
+      return first;
+    }
+    throw error;
+  }
 }
 
 export async function writeVerifiedDraft(

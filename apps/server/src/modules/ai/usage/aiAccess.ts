@@ -2,13 +2,22 @@ import { ApiError, hasProAccess, type User } from '@crochet/contracts';
 import type { FastifyRequest } from 'fastify';
 
 import type { ModuleContext } from '../../../ServerModule';
+import { SECONDS_PER_DAY } from '../../../time';
 import { getUser } from '../../auth/authorization';
 import { enforceRateLimit, getClientNetwork, type RateLimit } from '../../rateLimits/enforceRateLimit';
 
 const HOURLY_PER_USER: RateLimit = { name: 'aiHourlyPerUser', maxRequestCount: 60, windowSeconds: 3600 };
 const HOURLY_PER_NETWORK: RateLimit = { name: 'aiHourlyPerNetwork', maxRequestCount: 200, windowSeconds: 3600 };
-const DAILY_PER_FREE_USER: RateLimit = { name: 'aiDailyPerFreeUser', maxRequestCount: 50, windowSeconds: 86_400 };
-const DAILY_PER_PRO_USER: RateLimit = { name: 'aiDailyPerProUser', maxRequestCount: 300, windowSeconds: 86_400 };
+const DAILY_PER_FREE_USER: RateLimit = {
+  name: 'aiDailyPerFreeUser',
+  maxRequestCount: 50,
+  windowSeconds: SECONDS_PER_DAY,
+};
+const DAILY_PER_PRO_USER: RateLimit = {
+  name: 'aiDailyPerProUser',
+  maxRequestCount: 300,
+  windowSeconds: SECONDS_PER_DAY,
+};
 
 /** Anyone can create anonymous sessions, so they have no free uses. */
 export function getAiUser(request: FastifyRequest): User {
