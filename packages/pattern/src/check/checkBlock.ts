@@ -23,6 +23,9 @@ interface SizeCounts {
   rows: CountedRow[];
 }
 
+/** A round of lace can pass over this many slots before its join. */
+const MAX_JOIN_GAP = 4;
+
 function countRows({ counter, contexts }: SizeState, source: DocumentRow): SizeCounts {
   const rows: CountedRow[] = [];
   source.rowNumbers.forEach((_, position) => {
@@ -74,7 +77,13 @@ function findIssue(sizes: readonly SizeCounts[], location: BlockLocation): Check
 }
 
 function getInterpretationCost({ assessment }: CountedRow): number {
-  return assessment ? assessment.cost + assessment.execution.setup.interpretation.flips.length : 0;
+  if (!assessment) {
+    return 0;
+  }
+  const { cursor, setup } = assessment.execution;
+  const isUnfinishedRound =
+    setup.isRound && cursor.hasJumped && cursor.track !== null && cursor.end - cursor.position > MAX_JOIN_GAP;
+  return assessment.cost + setup.interpretation.flips.length + (isUnfinishedRound ? 1 : 0);
 }
 
 function getStatus(row: CountedRow, issue: CheckIssue | null): RowStatus {
@@ -112,6 +121,7 @@ export function checkBlock(
       statedCount,
       totalSpan,
       interpretationCost: getInterpretationCost(row),
+      alternatives: row.alternatives,
       status: getStatus(row, issue),
       issue,
     };

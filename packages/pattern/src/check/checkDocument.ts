@@ -20,6 +20,21 @@ function isDecisive({ issue, statedCount }: CheckedRow): boolean {
   return issue !== null || statedCount !== null;
 }
 
+/** Gives each ambiguous row the interpretation that the row after it is worked into. */
+function resolveAlternatives(rows: readonly CheckedRow[]): void {
+  let nextRow: CheckedRow | undefined;
+  for (const row of rows.toReversed()) {
+    const requiredCount = nextRow?.status === 'verified' ? nextRow.previousCount : null;
+    if (row.status === 'verified' && row.producedCount !== requiredCount) {
+      Object.assign(
+        row,
+        row.alternatives.find(({ producedCount }) => producedCount === requiredCount),
+      );
+    }
+    nextRow = row;
+  }
+}
+
 function applyStep(states: readonly SizeState[], step: DocumentStep): SizeState[] {
   return states.map(({ counter, contexts }) => ({ counter, contexts: counter.countStep(contexts, step) }));
 }
@@ -80,6 +95,7 @@ export function checkDocument(document: PatternDocument, options: CountOptions =
     });
   });
 
+  resolveAlternatives(rows);
   const countStatus = (status: RowStatus): number => rows.filter((row) => row.status === status).length;
   return {
     rows,

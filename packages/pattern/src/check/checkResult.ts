@@ -21,6 +21,8 @@ export interface RowCounts {
   statedCount: number | null;
 }
 
+export type AlternativeCounts = Omit<RowCounts, 'statedCount'>;
+
 export interface RowLocation {
   sectionIndex: number;
   /** The designer's row number. */
@@ -48,6 +50,8 @@ export interface CheckedRow extends RowLocation, RowCounts {
   totalSpan: Span | null;
   /** 0 when the plain interpretation of the row fits; higher for each unusual interpretation or poor fit. */
   interpretationCost: number;
+  /** The counts of the other interpretations that fit the previous row. */
+  alternatives: readonly AlternativeCounts[];
   status: RowStatus;
   issue: CheckIssue | null;
 }

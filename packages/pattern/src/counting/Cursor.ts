@@ -27,8 +27,8 @@ export class Cursor {
   suspended: TrackPosition | null = null;
   /** What "same st" refers to. */
   target: StitchTarget | null = null;
-  /** True when several stitches are worked into `target`. */
-  isTargetShared = false;
+  /** The stitches that the latest instruction worked into `target`. A group counts as 3. */
+  targetStitchCount = 0;
   firstTarget: StitchTarget | null = null;
   skippedTarget: StitchTarget | null = null;
   /** Increases whenever a move depends on the order of the slots, and not only on their number. */

@@ -39,6 +39,10 @@ export type Choice =
   | 'quantityIsSize'
   /** The stitches before an open repeat are the end of its last pass: "inc, *sc, inc; rep around". */
   | 'roundStartsWithinPass'
+  /** "Ending with sc in last st" replaces the last step of a counted repeat. */
+  | 'endingReplacesLastStep'
+  /** The second stitch of "between next 2 sts" is the first of the next pair. */
+  | 'gapsAreAdjacent'
   | 'openingSlipStitchesTravel'
   | 'closingSlipStitchJoins'
   /** The "x 5" of "3 sc, inc x 5" applies to the whole row. */
@@ -47,6 +51,8 @@ export type Choice =
   | 'bracketsRepeat'
   /** A row such as "2 sc, inc" repeats to its end without saying so. */
   | 'rowRepeats'
+  /** "3 sc inc" is "3 sc, inc". */
+  | 'commaIsOmitted'
   /** A bare "2 sc" is an increase. */
   | 'pairIsIncrease';
 
@@ -72,6 +78,7 @@ const HABITUAL_CHOICES: ReadonlySet<Choice> = new Set([
   'totalIncludesSlipStitches',
   'multiplierCoversRow',
   'rowRepeats',
+  'commaIsOmitted',
   'pairIsIncrease',
 ]);
 

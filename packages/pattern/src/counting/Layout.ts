@@ -1,5 +1,6 @@
 import type { TargetNoun } from '../parser/syntaxTree';
 import type { StitchDefinition } from '../stitches/stitchTable';
+import { isRound } from './executeRow';
 import type { Slot } from './fabric';
 
 /** Consecutive slots that one instruction can name: a stitch, a chain space, a shell. */
@@ -23,7 +24,7 @@ interface Group extends Feature {
   writtenStitch: StitchDefinition;
 }
 
-const SQUARE_CORNER_COUNT = 4;
+export const SQUARE_CORNER_COUNT = 4;
 const MIN_CORNER_STITCH_COUNT = 3;
 
 function createFeature(kind: Feature['kind'], start: number, length: number): Feature {

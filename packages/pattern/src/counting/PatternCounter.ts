@@ -13,7 +13,9 @@ import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
 import { applyProse, findStatedFabric } from './applyProse';
 import { CountCache } from './CountCache';
 import type { CountedRow } from './countStitches';
+import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
+import { type BranchBase, findBranchRows } from './findBranchRows';
 import { findChainRules } from './findChainRules';
 import { deduplicateContexts } from './listNextContexts';
 import { planReference } from './planReference';
@@ -43,6 +45,7 @@ export class PatternCounter {
   private readonly fabricsByRowNumber = new Map<number | undefined, Fabric | null>();
   /** By the label of the row that is worked into it, so that a replacement of that row's text finds the same fabric. */
   private readonly baseFabrics = new Map<DocumentRow['label'], Fabric | null>();
+  private readonly branchRows: ReadonlyMap<DocumentRow['label'], BranchBase>;
   private readonly plans = new Map<readonly InstructionNode[], RowPlan>();
   private readonly referencePlans = new Map<string, RowPlan>();
 
@@ -53,6 +56,7 @@ export class PatternCounter {
     );
     this.parser = parser;
     this.size = size;
+    this.branchRows = findBranchRows(document, parser);
     this.initialContexts = [{ ...INITIAL_CONTEXT, chainRules, recipes: parser.recipes, colorKey }];
   }
 
@@ -69,11 +73,8 @@ export class PatternCounter {
 
   /** Counts `row.rowNumbers[position]`. The total of a range describes its last row, and no repetition of it. */
   countRow(previousContexts: Contexts, row: DocumentRow, position: number, isRepetition = false): CountedRow {
-    const { nodes, totals, baseRowNumber } = this.parser.parse(row.text);
-    const contexts =
-      baseRowNumber === null || position > 0 || isRepetition
-        ? previousContexts
-        : this.returnToRow(previousContexts, row, baseRowNumber);
+    const { nodes, totals } = this.parser.parse(row.text);
+    const contexts = position > 0 || isRepetition ? previousContexts : this.selectBase(previousContexts, row);
     const target = this.findReferenceTarget(row, position);
     const isLast = position === row.rowNumbers.length - 1;
     // The length of "Rows 5-12 (14, 16)" is known for the first size only.
@@ -147,8 +148,13 @@ export class PatternCounter {
     }));
   }
 
-  /** Returns `contexts` with the fabric of the earlier row `rowNumber`, whose free loops `row` is worked into. */
-  private returnToRow(contexts: Contexts, { label }: DocumentRow, rowNumber: number): Contexts {
+  /** Replaces the fabric of `contexts` when `row` is worked into an earlier row: its free loops, or another size. */
+  private selectBase(contexts: Contexts, { label, text }: DocumentRow): Contexts {
+    const branch = contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
+    const rowNumber = this.parser.parse(text).baseRowNumber ?? (branch?.kind === 'row' ? branch.rowNumber : null);
+    if (rowNumber === null) {
+      return branch ? contexts.slice(0, 1).map((context) => ({ ...context, fabric: null })) : contexts;
+    }
     if (!this.baseFabrics.has(label)) {
       this.baseFabrics.set(label, this.fabricsByRowNumber.get(rowNumber) ?? null);
     }

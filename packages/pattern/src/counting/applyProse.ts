@@ -2,8 +2,9 @@ import type { RowParser } from '../parser/createRowParser';
 import { isStitchWork } from '../parser/nodes';
 import type { InstructionNode } from '../parser/syntaxTree';
 import { createWordSet } from '../parser/TokenStream';
-import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
+import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
+import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
 import { createStatedFabric, deduplicateContexts } from './listNextContexts';
@@ -14,6 +15,7 @@ import { NO_NODES, type RowContext } from './rowContext';
 const DOUBT_WORDS = createWordSet(
   'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick',
 );
+const MIN_RING_LENGTH = 3;
 const CONTINUATION_WORDS = createWordSet('until times continue each');
 const RESULT_WORDS = createWordSet('to have are until total rem on over');
 
@@ -33,7 +35,15 @@ function listFoundationNodes(nodes: readonly InstructionNode[], text: string): I
     (node, index) => node.kind === 'ring' || node.kind === 'join' || isChainInstruction(node, nodes[index + 1], text),
   );
   const firstIndex = parts.findIndex((node) => node.kind !== 'join');
-  return firstIndex === -1 || nodes.some(isStitchWork) ? [] : parts.slice(firstIndex);
+  if (firstIndex === -1 || nodes.some(isStitchWork)) {
+    return [];
+  }
+  // In "Ch 4 and close it into a ring" the ring is made of the chain.
+  const [first, second] = parts.slice(firstIndex);
+  if (first?.kind === 'chain' && second?.kind === 'ring' && (first.quantity?.values[0] ?? 0) >= MIN_RING_LENGTH) {
+    return [first, { ...second, kind: 'join', purpose: 'formRing', stitch: STITCHES.slst, placement: null }];
+  }
+  return parts.slice(firstIndex);
 }
 
 /** Returns the nodes of a step such as "Skip next 8 sts, join yarn in next st", which opens the next row. */

@@ -1,7 +1,7 @@
-import type { RowCounts } from '../check/checkResult';
+import type { AlternativeCounts, RowCounts } from '../check/checkResult';
 import type { TotalNode } from '../parser/syntaxTree';
 import type { Span } from '../tokenizer/token';
-import { type Assessment, assessRow } from './assessRow';
+import { type Assessment, assessRow, isAcceptable } from './assessRow';
 import { getChainUse, listStitchTotals, sumTotals } from './compareCounts';
 import type { RowRequest } from './executeRow';
 import { createContextFromTotals, isReliable, listNextContexts } from './listNextContexts';
@@ -20,11 +20,13 @@ export interface CountedRow extends RowCounts {
   hasWrongTotal: boolean;
   hasWrongConsumedCount: boolean;
   isVerified: boolean;
+  /** The counts of the other interpretations that fit, when no total decides between them. */
+  alternatives: readonly AlternativeCounts[];
   /** The contexts from which the next row may continue. Never empty. */
   nextContexts: readonly RowContext[];
 }
 
-type Verdict = Omit<CountedRow, 'statedCount' | 'undefinedSpans' | 'nextContexts'>;
+type Verdict = Omit<CountedRow, 'statedCount' | 'undefinedSpans' | 'alternatives' | 'nextContexts'>;
 
 function createUncountedVerdict(previousCount: number | null, requiredCount: number | null = null): Verdict {
   return {
@@ -72,6 +74,16 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
   };
 }
 
+function listAlternatives(best: Assessment, assessments: readonly Assessment[]): AlternativeCounts[] {
+  return assessments
+    .filter((other) => other !== best && isAcceptable(other))
+    .map(({ context, execution, consumedCount }) => ({
+      previousCount: execution.isInRing ? null : (context.fabric?.stitchCount ?? null),
+      producedCount: execution.output.producedCount,
+      consumedCount,
+    }));
+}
+
 /** Counts a row under each of `previousContexts`, the possible states after the previous row, and keeps the best fit. */
 export function countStitches(
   request: RowRequest,
@@ -96,6 +108,7 @@ export function countStitches(
     {
       statedCount: sumTotals(stitchTotals, sizeIndex),
       undefinedSpans,
+      alternatives: isCounted && stitchTotals.length === 0 ? listAlternatives(best, assessments) : [],
       nextContexts: isCounted
         ? listNextContexts(request, totals, best, assessments)
         : [createContextFromTotals(request, totals, likelyContext)],

@@ -1,4 +1,4 @@
-import type { Extent, InstructionNode } from '../parser/syntaxTree';
+import type { DirectiveNode, Extent, InstructionNode } from '../parser/syntaxTree';
 import type { Execution, WorkNodes } from './Execution';
 import { findFirstPlacement, isMovement } from './planRow';
 import { findLastPosition, isLandmark, resolveSearch } from './takeTarget';
@@ -52,7 +52,8 @@ export function findLimit(execution: Execution, extent: Extent, tail: Tail): num
   // The only marker of a round without further stitches marks its end.
   const isEndMarker = extent.kind === 'toNext' && extent.target.kind === 'marker' && execution.setup.isRound;
   if (extent.kind === 'end' || (isEndMarker && !tail.nodes.some(isMovement))) {
-    return findEndLimit(execution, tail);
+    const unworkedCount = tail.nodes.find((node): node is DirectiveNode => 'unworkedCount' in node)?.unworkedCount;
+    return findEndLimit(execution, tail) - (unworkedCount ? execution.getValue(unworkedCount) : 0);
   }
   if (extent.target.kind === 'elsewhere' || extent.target.kind === 'marker') {
     return null;

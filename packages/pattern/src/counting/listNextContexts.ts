@@ -86,7 +86,7 @@ export function createContextFromTotals(
     statesThisSize &&
     !plan.hasInnerChain &&
     (plan.isReadable || plan.trailingChainNodes.length === 0);
-  const fabric = createStatedFabric(totals, sizeIndex);
+  const fabric = createStatedFabric(totals, sizeIndex) ?? (plan.mayKeepCount ? context.fabric : null);
   const next = advanceContext(request, context, fabric && { ...fabric, isRound: isRound(request, context) }, isCertain);
   const colorNode = [...plan.nodes, ...plan.closingNodes].findLast((node) => node.kind === 'color');
   next.colorKey = colorNode?.colorKey ?? context.colorKey;

@@ -1,4 +1,4 @@
-import { findLastInstruction, flattenNodes, isPlaceable, isStitchWork } from '../parser/nodes';
+import { findLastInstruction, flattenNodes, isAnnotation, isPlaceable, isStitchWork } from '../parser/nodes';
 import type {
   ChainRuleNode,
   DirectiveNode,
@@ -8,7 +8,7 @@ import type {
   StitchNode,
   TargetNoun,
 } from '../parser/syntaxTree';
-import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import { NO_NODES } from './rowContext';
 
 /** The facts about a row's instructions that do not depend on the rows before it. */
@@ -41,6 +41,8 @@ export interface RowPlan {
   /** True when a remark among the stitches may change what they are worked into. */
   hasInstructiveRemark: boolean;
   isReadable: boolean;
+  /** True for a row that is only described, as in "Work Chart 1", and names no shaping. */
+  mayKeepCount: boolean;
 }
 
 const LACE_TARGET_KINDS: readonly TargetNoun['kind'][] = ['space', 'chain', 'group', 'corner'];
@@ -99,6 +101,25 @@ function listTrailingChainNodes(closingNodes: readonly InstructionNode[]): reado
   return nodes[0]?.kind === 'chain' ? nodes : NO_NODES;
 }
 
+function mayKeepCount(node: InstructionNode): boolean {
+  switch (node.kind) {
+    case 'unknown':
+      return node.isColorwork ?? false;
+    case 'stitch':
+      return (
+        node.stitch.group === 'basic' &&
+        (node.quantity?.values[0] ?? 1) === 1 &&
+        node.placements.every(({ extent, target }) => extent?.kind === 'end' && target.kind === 'stitch')
+      );
+    case 'chain':
+      return (node.quantity?.values[0] ?? 1) <= MAX_TURNING_CHAIN_LENGTH;
+    case 'directive':
+      return node.directive === 'turn' || node.directive === 'fastenOff';
+    default:
+      return node.kind === 'join' || isAnnotation(node);
+  }
+}
+
 export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
   const descendants = flattenNodes(allNodes);
   const bodyLength = allNodes.findLastIndex(isMovement) + 1 || allNodes.length;
@@ -132,6 +153,7 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     isFastenedOff: hasDirective(closingNodes, 'fastenOff'),
     leavesStitchesUnworked: hasDirective(descendants, 'leaveUnworked'),
     hasInstructiveRemark: nodes.some((node) => node.kind === 'remark' && node.isInstruction),
+    mayKeepCount: descendants.some(({ kind }) => kind === 'unknown') && descendants.every(mayKeepCount),
     isReadable: descendants.every((node) => node.kind !== 'unknown' && node.kind !== 'reference'),
   };
 }

@@ -1,5 +1,7 @@
-import { isStitchWork } from '../parser/nodes';
+import { flattenNodes, isPlaceable, isStitchWork } from '../parser/nodes';
+import { isRound } from './executeRow';
 import { createAssumedFabric } from './fabric';
+import { SQUARE_CORNER_COUNT } from './Layout';
 import { findFirstPlacement, type RowPlan } from './planRow';
 import type { RowContext } from './rowContext';
 import { isLandmark } from './takeTarget';
@@ -36,7 +38,28 @@ function selectFabric(context: RowContext, { nodes }: RowPlan): RowContext {
   return isAfterFinishedPiece || (isElsewhere && context.isRound !== true) ? { ...context, fabric: null } : context;
 }
 
+/** Gives four corner spaces to a round of which only the total is known, when the next round works into them. */
+function assumeSquare(context: RowContext, plan: RowPlan): RowContext {
+  const { fabric } = context;
+  if (!plan.hasSpaceTarget || !fabric?.isRound || fabric.stitches.length > 0 || fabric.hasChains) {
+    return context;
+  }
+  const spaces = flattenNodes(plan.nodes)
+    .filter(isPlaceable)
+    .flatMap(({ placements }) => placements.map(({ target }) => target))
+    .filter(({ kind }) => kind !== 'stitch');
+  const corner = spaces.find(({ kind, isCorner }) => kind === 'space' && isCorner);
+  const hasOnlyCorners = spaces.every(
+    ({ kind, isCorner, chainLength }) => isCorner || (kind === 'space' && chainLength === corner?.chainLength),
+  );
+  if (!corner || !hasOnlyCorners || fabric.stitchCount % SQUARE_CORNER_COUNT !== 0) {
+    return context;
+  }
+  const square = createAssumedFabric(fabric.stitchCount, SQUARE_CORNER_COUNT, corner.chainLength ?? 1);
+  return { ...context, fabric: { ...square, isRound: true }, isCertain: false };
+}
+
 /** Adapts the context after the previous row to the row that `plan` describes. */
 export function prepareContext(context: RowContext, plan: RowPlan): RowContext {
-  return selectFabric(addRecipes(context, plan), plan);
+  return assumeSquare(selectFabric(addRecipes(context, plan), plan), plan);
 }

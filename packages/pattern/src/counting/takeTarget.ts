@@ -2,6 +2,7 @@ import type { StitchTarget } from '../expansion/expandedRow';
 import { createTarget } from '../parser/nodes';
 import type { Placement, TargetNoun } from '../parser/syntaxTree';
 import { createUnknownTarget } from './Cursor';
+import { isRound } from './executeRow';
 import { type Execution, RING_TARGET } from './Execution';
 import { matchesStitch } from './Layout';
 
@@ -55,6 +56,13 @@ export function turnToOppositeSide(execution: Execution): void {
   execution.isOval = true;
 }
 
+/** Several stitches in the last chain turn the work, as at the end of an oval. In a flat row two are only an increase. */
+function turnsAtChainEnd({ cursor, setup, repeatShortfall }: Execution): boolean {
+  const { plan, isRound } = setup;
+  const isCurved = cursor.targetStitchCount > (plan.hasClosingTurn ? 2 : 1);
+  return repeatShortfall === 0 && (isCurved || (isRound && plan.stitchNodes.length > 1));
+}
+
 /** Leaves a chain that is used up, or that `noun` does not name. */
 export function leaveFinishedChain(execution: Execution, noun: TargetNoun): void {
   const { cursor, setup } = execution;
@@ -62,13 +70,11 @@ export function leaveFinishedChain(execution: Execution, noun: TargetNoun): void
     return;
   }
   const isFinished = cursor.position >= cursor.end;
-  // Several stitches in the last chain turn the work, as at the end of an oval.
-  const isRoundedEnd = (cursor.isTargetShared || setup.isRound) && execution.repeatShortfall === 0;
   if (cursor.suspended && (isFinished || noun.stitch || isLandmark(noun))) {
     cursor.leaveChain();
   } else if (isFinished && noun.stitch && !setup.isRound) {
     cursor.leaveTrack();
-  } else if (isFinished && isRoundedEnd && !execution.isOval && cursor.track?.isReversed) {
+  } else if (isFinished && turnsAtChainEnd(execution) && !execution.isOval && cursor.track?.isReversed) {
     turnToOppositeSide(execution);
   }
 }
@@ -87,6 +93,17 @@ function takeSearchedTarget({ cursor }: Execution, noun: TargetNoun, slotCount: 
   return slotCount === 1 ? first : cursor.setTarget({ ...first, indexes: targets.flatMap(({ indexes }) => indexes) });
 }
 
+function takeGap(execution: Execution): StitchTarget {
+  const { cursor, setup } = execution;
+  const target = cursor.takeSlots(2, 'between');
+  const isOnePerGap =
+    !setup.plan.hasInnerChain && setup.plan.stitchNodes.every(({ quantity }) => execution.getValue(quantity) === 1);
+  cursor.position -= execution.choose('gapsAreAdjacent', isOnePerGap) ? 1 : 0;
+  cursor.hasJumped = true;
+  execution.isGuess = true;
+  return target;
+}
+
 /** Moves to the next position that `noun` names and returns it. A decrease takes a `slotCount` above 1. */
 export function takeTarget(execution: Execution, noun: TargetNoun, slotCount = 1): StitchTarget {
   const { cursor } = execution;
@@ -101,8 +118,7 @@ export function takeTarget(execution: Execution, noun: TargetNoun, slotCount = 1
   }
   leaveFinishedChain(execution, noun);
   if (noun.kind === 'between' && noun.stitch) {
-    cursor.hasJumped = true;
-    return cursor.takeSlots(2, 'between');
+    return takeGap(execution);
   }
   const search = resolveSearch(execution, noun);
   return search ? takeSearchedTarget(execution, search, slotCount) : cursor.takeSlots(slotCount);

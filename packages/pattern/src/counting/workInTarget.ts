@@ -1,6 +1,6 @@
 import type { StitchTarget } from '../expansion/expandedRow';
 import type { ChainNode, GroupNode, InstructionNode, StitchNode } from '../parser/syntaxTree';
-import { deriveTogetherStitch, STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { deriveTogetherStitch, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { NO_TARGET } from './RowOutput';
 
@@ -24,7 +24,9 @@ export function addCountingChain(
 }
 
 export function addSpace(execution: Execution, node: ChainNode): void {
-  const isCounted = execution.choose('totalIncludesChains', execution.setup.plan.isTerse && !execution.isInRing);
+  const { plan, baseStitch } = execution.setup;
+  const isAmigurumi = plan.isTerse && baseStitch.height < STITCHES.dc.height;
+  const isCounted = execution.choose('totalIncludesChains', isAmigurumi && !execution.isInRing);
   execution.output.addSpace(execution.getValue(node.quantity), isCounted);
 }
 
@@ -133,7 +135,7 @@ function addStitches(
 
 /** Works `count` of the stitch of `node`, or the members of its group, into one `target`. */
 export function workInTarget(execution: Execution, node: PlaceableNode, target: StitchTarget, count: number): void {
-  execution.cursor.isTargetShared = node.kind === 'group' || count > 1 || node.stitch.producedCount !== 1;
+  execution.cursor.targetStitchCount = count * ((node.kind === 'stitch' ? node.stitch.producedCount : null) ?? 3);
   if (node.kind === 'group') {
     addMembers(execution, node.children, target, false);
   } else {

@@ -1,5 +1,5 @@
 import type { RepeatPass } from '../expansion/expandedRow';
-import { createPlacement, isAnnotation, TO_END } from '../parser/nodes';
+import { createPlacement, isAnnotation, isStitchWork, TO_END } from '../parser/nodes';
 import type { ChainNode, DirectiveNode, InstructionNode, JoinNode, RepeatNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import { countPasses, type Passes } from './countPasses';
@@ -40,7 +40,8 @@ function resolvePasses(execution: Execution, node: RepeatNode, tail: Tail): Pass
     return countPasses(execution, node, count.extent, tail);
   }
   if (count.kind === 'unstated') {
-    const repeats = !execution.isInRing && execution.choose('bracketsRepeat', isWholeRow(execution, node));
+    const canRepeat = !execution.isInRing && execution.setup.plan.nodes.includes(node);
+    const repeats = canRepeat && execution.choose('bracketsRepeat', isWholeRow(execution, node));
     return repeats ? countPasses(execution, node, TO_END, tail) : { fullCount: 1, partialLength: 0 };
   }
   const isMore =
@@ -48,6 +49,9 @@ function resolvePasses(execution: Execution, node: RepeatNode, tail: Tail): Pass
       ? execution.choose('timesMeansMore', count.likelyKind === 'more')
       : count.kind === 'more';
   const passCount = execution.getValue(count.quantity) + (isMore ? 1 : 0);
+  if (node.hasEnding && lastPassLength === null && execution.choose('endingReplacesLastStep', false)) {
+    return { fullCount: passCount - 1, partialLength: Math.max(0, node.children.findLastIndex(isStitchWork)) };
+  }
   return { fullCount: passCount - (lastPassLength === null ? 0 : 1), partialLength: lastPassLength ?? 0 };
 }
 

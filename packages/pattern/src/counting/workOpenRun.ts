@@ -21,7 +21,9 @@ export interface OpenRun {
  */
 export function findCompanion(node: InstructionNode, following: readonly InstructionNode[]): PlaceableNode | undefined {
   const first = isPlaceable(node) ? node.placements.at(-1) : undefined;
-  const companion = first?.extent?.kind === 'end' ? following.find((other) => other.kind !== 'remark') : undefined;
+  const extent = first?.extent;
+  const isWholeSide = extent?.kind === 'end' || (extent?.kind === 'toNext' && extent.target.kind === 'corner');
+  const companion = isWholeSide ? following.find((other) => other.kind !== 'remark') : undefined;
   if (!first || !isPlaceable(companion)) {
     return undefined;
   }

@@ -13,6 +13,12 @@ export function isSlipStitch(node: InstructionNode | undefined): node is StitchN
   return node?.kind === 'stitch' && node.stitch.id === 'slst';
 }
 
+/** True for the "sl st in first 4 sts" of an armhole, and false when the stitches after it grow taller one by one. */
+function isInset({ setup }: Execution, slipPlacement: Placement | undefined): boolean {
+  const heights = new Set(setup.plan.stitchNodes.map(({ stitch }) => stitch.height));
+  return !setup.isRound && slipPlacement?.position === 'first' && slipPlacement.count !== null && heights.size <= 2;
+}
+
 /** Returns the number of leading `nodes` that only prepare the row: chains, joins, and slip stitches that travel. */
 export function measureOpening(execution: Execution, nodes: readonly InstructionNode[]): number {
   const movementIndex = nodes.findIndex(isMovement);
@@ -33,7 +39,10 @@ export function measureOpening(execution: Execution, nodes: readonly Instruction
   }
   const isScallop = nodes.slice(stitchIndex, -1).some(isSlipStitch);
   const hasChainAfter = nodes.slice(slipIndex, bodyIndex).some((node) => node.kind === 'chain');
-  const isLikely = (hasChainAfter && !isScallop) || findFirstPlacement(nodes.slice(bodyIndex))?.position === 'same';
+
+  const isLikely =
+    ((hasChainAfter || isInset(execution, slipPlacement)) && !isScallop) ||
+    findFirstPlacement(nodes.slice(bodyIndex))?.position === 'same';
   return execution.choose('openingSlipStitchesTravel', isLikely || slipPlacement?.target.kind === 'space')
     ? bodyIndex
     : movementIndex;

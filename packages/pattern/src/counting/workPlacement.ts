@@ -205,6 +205,7 @@ export function workPlacement(execution: Execution, node: PlaceableNode, placeme
   } else if (position === 'fromHook' || (position === 'nth' && target.kind === 'chain')) {
     workFromHook(execution, node, tail);
   } else if (position === 'nth') {
+    execution.isCountable &&= !placement.hasEach;
     moveToOrdinal(execution, placement);
     workTargets(execution, node, placement, 1);
   } else if (position === 'first') {

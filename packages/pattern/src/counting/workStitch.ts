@@ -24,6 +24,18 @@ function isTripleShaping({ stitch, stitchSpan, quantity }: StitchNode): boolean 
   return (stitch.id === 'inc' || stitch.id === 'dec') && quantity?.values[0] === 3 && quantity.start === stitchSpan.end;
 }
 
+/** Returns the run and the shaping of "3 sc inc" when they are read as two instructions. */
+function splitShaping(execution: Execution, node: StitchNode): StitchNode[] | null {
+  const { id, baseId } = node.stitch;
+  if (!baseId || (id !== 'inc' && id !== 'dec' && id !== 'invdec') || !execution.choose('commaIsOmitted', false)) {
+    return null;
+  }
+  return [
+    { ...node, stitch: STITCHES[baseId] },
+    { ...node, quantity: null },
+  ];
+}
+
 function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail): void {
   const { stitchNodes, nodes } = execution.setup.plan;
   const isAlone =
@@ -37,11 +49,13 @@ function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail):
     workEach(execution, node, createPlacement('each', 'stitch', node), tail);
   } else if (isPair && execution.choose('pairIsIncrease', isPlainRepeat(nodes, node))) {
     workInTarget(execution, node, takeTarget(execution, ANY_STITCH), 2);
+  } else if (node.stitch.consumedCount > 2 && node.stitch.height > 1 && execution.choose('togetherIsCluster', false)) {
+    workRun(execution, { ...node, stitch: { ...node.stitch, consumedCount: 1 } });
   } else if (isTripleShaping(node) && execution.choose('quantityIsSize', false)) {
     const stitch = node.stitch.id === 'inc' ? { ...node.stitch, producedCount: 3 } : STITCHES.sc3tog;
     workRun(execution, { ...node, stitch, quantity: null });
   } else {
-    workRun(execution, node);
+    (splitShaping(execution, node) ?? [node]).forEach((run) => workRun(execution, run));
   }
 }
 

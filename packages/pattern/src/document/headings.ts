@@ -26,6 +26,9 @@ const FRONT_MATTER_HEADING =
 /** "Ears (make 2): " or "HEAD: " before an instruction on the same line. */
 const INLINE_HEADING = /^[a-z][a-z' &/-]{1,40}(?::? *\([^()]{1,40}\) *[:.]?|:) *(?=\S)/;
 
+/** The "Pants " of "Pants With F, ch 7". */
+const HEADING_BEFORE_COLOR = /^(?!beg)(?:[a-z'&/-]+ ){1,3}(?=(?:with|using) [a-z]{1,2}, (?:ch|chain) ?\d)/;
+
 export interface Heading {
   name: string;
   copyCount: number | null;
@@ -89,7 +92,7 @@ export function isHeading(line: Line): boolean {
 
 /** Returns the length of a heading that shares its line with the start of a piece, or 0. */
 export function measureInlineHeading(foldedText: string): number {
-  const headingText = INLINE_HEADING.exec(foldedText)?.[0];
+  const headingText = (INLINE_HEADING.exec(foldedText) ?? HEADING_BEFORE_COLOR.exec(foldedText))?.[0];
   if (
     headingText === undefined ||
     isFrontMatterHeading(headingText) ||

@@ -27,7 +27,7 @@ describe('row labels', () => {
     ['3rd rnd: 9 sc', [3]],
     ['6th to 8th rows: 9 sc', [6, 7, 8]],
     ['From 6th to 8th round: 9 sc', [6, 7, 8]],
-    ['2nd set-up rnd: 9 sc', [2]],
+    ['2nd dec rnd: 9 sc', [2]],
     ['Rw 3: 9 sc', [3]],
     ['2nd row--9 sc', [2]],
     ['Third round: 9 sc', [3]],

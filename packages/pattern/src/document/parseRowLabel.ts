@@ -39,6 +39,9 @@ const ALTERNATE_ROWS = /(?:and|&) +(?:(?:all|every|each|following|foll) +)*(?:al
 const ALTERNATE_ROWS_AFTER_UNIT = new RegExp(`${ALTERNATE_ROWS.source}[a-z -]* (?:row|round|rnd)s?\\b`, 'y');
 const ALTERNATE_WORD = / (?:alt|other|even|odd|[rw]s )/;
 const BARE_NUMBER_PREFIX = /step\b|from(?= +\d+(?:st|nd|rd|th) +to )|#|\((?=\d+\) +[\w([*])/y;
+const NUMBER_BEFORE_COLON = /\d[\d -]*(?:\([^()]*\) *)?:/y;
+/** The numbers of "Set-up Rnd 1" and "2nd set-up row" are not those of the piece's rows. */
+export const SETUP_WORD = /\bset[- ]?up\b/i;
 const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
 /** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
@@ -93,7 +96,10 @@ function readUnnumberedHead(scanner: Scanner): LabelHead | null {
   const rowCount = Math.max(1, readNumber(scanner) ?? 1);
   scanner.accept(/\([\d, -]+\)/y);
   const unitWord = readUnitWord(scanner);
-  return unitWord && { form: 'unnumbered', rowNumbers: [], rowCount, unit: unitWord.unit };
+  // In "Edging Row 1:" the name is a heading.
+  return !unitWord || scanner.isAt(NUMBER_BEFORE_COLON)
+    ? null
+    : { form: 'unnumbered', rowNumbers: [], rowCount, unit: unitWord.unit };
 }
 
 function readTerminator(scanner: Scanner): Terminator {
@@ -118,7 +124,10 @@ function parseLabelAt(foldedText: string, offset: number): RowLabel | null {
     const scanner = new Scanner(foldedText, offset);
     const head = readHead(scanner);
     if (head !== null) {
-      const { form, rowNumbers, rowCount, unit } = head;
+      const { rowCount, unit } = head;
+      const isSetup = SETUP_WORD.test(foldedText.slice(offset, scanner.offset));
+      const form = isSetup ? 'unnumbered' : head.form;
+      const rowNumbers = isSetup ? [] : head.rowNumbers;
       const isAlternating =
         scanner.accept(ALTERNATE_ROWS_AFTER_UNIT) || ALTERNATE_WORD.test(foldedText.slice(offset, scanner.offset));
       const isOpenEnded = scanner.accept(OPEN_END);

@@ -1,5 +1,6 @@
 import { foldText } from './foldText';
-import { parseRowReference, parseSameRowsReference, type ParsedRowReference } from './parseRowReference';
+import { SETUP_WORD } from './parseRowLabel';
+import { type ParsedRowReference, parseRowReference, parseSameRowsReference } from './parseRowReference';
 import type { DocumentBlock, DocumentRow, DocumentSection, DocumentStep, ReferenceTarget } from './patternDocument';
 import { assertRowCount, createRange } from './readRowNumbers';
 import type { ReferenceExtent } from './referenceExtent';
@@ -153,7 +154,7 @@ function resolveStep(step: DocumentStep, history: History): void {
 /** Continues from the rows worked so far, including those of row repeats. A "Foundation row" before row 1 is row 0. */
 function numberRow(row: DocumentRow, blocks: DocumentBlock[], lastRowNumber: number): void {
   const rows = lastRowNumber === 0 ? blocks.filter((block) => block.kind === 'row') : [];
-  const nextRow = rows[rows.indexOf(row) + 1];
+  const nextRow = rows.slice(rows.indexOf(row) + 1).find(({ label }) => !SETUP_WORD.test(label.text));
   const precedesFirstRow = nextRow?.isNumbered === true && nextRow.rowNumbers[0] === 1;
   row.rowNumbers = createRange(precedesFirstRow ? 0 : lastRowNumber + 1, row.rowNumbers.length);
 }

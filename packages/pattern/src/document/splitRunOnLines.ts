@@ -1,7 +1,7 @@
 import { isHeadingText, measureInlineHeading } from './headings';
 import { startsRowRepeat } from './parseRowReference';
 import type { Line } from './splitLines';
-import { endsWithBracketedTotal, usesInstructionWords, worksStitch } from './vocabulary';
+import { endsWithBracketedTotal, isFoundation, usesInstructionWords, worksStitch } from './vocabulary';
 
 const SENTENCE_BOUNDARY = /\.\** +(?=[a-z])/g;
 const END_OF_PIECE = /(?:fasten off|weave in)[^.]*\. +$/;
@@ -29,8 +29,16 @@ function startsParagraph(line: Line, offset: number, precedesFirstRow: boolean):
   const firstSentence = opening.split('. ', 1)[0] ?? '';
   const isTrailingHeading = precedesFirstRow && isHeadingText(opening) && !usesInstructionWords(opening);
   const followsEndOfPiece = END_OF_PIECE.test(line.foldedText.slice(Math.max(0, offset - MAX_OPENING_LENGTH), offset));
+  const isFoundationAfterNotes =
+    precedesFirstRow &&
+    line.label === null &&
+    isFoundation(firstSentence) &&
+    isFoundation(opening) &&
+    !isFoundation(line.foldedText.slice(0, offset + firstSentence.length)) &&
+    line.foldedText.length - offset <= 2 * MAX_OPENING_LENGTH;
   return (
     isTrailingHeading ||
+    isFoundationAfterNotes ||
     (precedesFirstRow && followsEndOfPiece && !worksStitch(line.foldedText.slice(offset))) ||
     measureInlineHeading(firstSentence) > 0
   );

@@ -14,7 +14,7 @@ const BRACKETED_TOTAL_AT_END = /(?:[([{] *=? *\d+ *[a-z]*\.? *[)\]}]|= *\d+ *[a-
 const SENTENCE_TOTAL_AT_END = /[-.] *\d+ *(?:\([\d, -]+\) *)?(?:sts|stitches|sc|hdc|dc|htr|tr)(?: rem)?\.? *$/;
 
 const FOUNDATION_CHAIN =
-  /\b(?:ch|chain|chaining)(?: of|:)? *\d+|\d ?(?:ch|chs|chains?)\b|\b(?:magic|adjustable) (?:ring|circle|loop)\b/;
+  /\b(?:ch|chain|chaining)(?: of|:| \(ch\))? *\d+|\d ?(?:ch|chs|chains?)\b|\b(?:magic|adjustable) (?:ring|circle|loop)\b/;
 const WORKED_STITCH = /(?:^|[^a-z])(?:[fb]p)?(?:sc|hdc|dc|htr|dtr|tr|inc|dec)(?:[fb][pl])?(?![a-z])/;
 const ROW_WORDING =
   /\b(?:skip|miss|rep|repeat|counts?|counted|top of (?:beg|ch)|(?:ch|chain) ?[1-4]\W+(?:and )?turn)\b/;

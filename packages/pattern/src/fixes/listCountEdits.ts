@@ -1,6 +1,6 @@
 import type { RowCounts } from '../check/checkResult';
 import { MAX_STITCHES_PER_ROW } from '../document/limits';
-import { EDIT_COSTS, MAX_COUNTED_DISTANCE, type CandidateEdit } from './editCosts';
+import { type CandidateEdit, EDIT_COSTS, MAX_COUNTED_DISTANCE } from './editCosts';
 import type { CountSlot } from './findCountSlots';
 
 const NEARBY_OFFSETS = [-3, -2, -1, 1, 2, 3];
@@ -37,12 +37,17 @@ function isTransposition(first: number, second: number): boolean {
   return Number(Array.from(String(first)).reverse().join('')) === second;
 }
 
-function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts): number {
+/** Returns the stitches that the row's other increases put into one stitch. */
+function getUsualIncrease(slot: CountSlot, slots: CountSlot[]): number {
+  return slots.find((other) => other !== slot && other.role === 'perStitch' && other.value > 1)?.value ?? 2;
+}
+
+function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts, usualIncrease: number): number {
   if (role === 'total') {
     const fitsPreviousRow = counts.previousCount !== null && counts.consumedCount === counts.previousCount;
     return fitsPreviousRow ? EDIT_COSTS.totalOfFittingRow : EDIT_COSTS.total;
   }
-  if (role === 'perStitch' && value > 2 && newValue === 2) {
+  if (role === 'perStitch' && value > 1 && newValue === usualIncrease) {
     return EDIT_COSTS.restoredIncrease;
   }
   const distance = isTransposition(value, newValue) ? 1 : Math.min(Math.abs(newValue - value), MAX_COUNTED_DISTANCE);
@@ -80,7 +85,8 @@ export function listCountEdits(slots: CountSlot[], counts: RowCounts): Candidate
         end,
         replacement: format(newValue),
         kind: role === 'total' ? 'total' : 'instruction',
-        cost: getCost(slot, newValue, counts) + getRegularityCost(slot, newValue, runSlots),
+        cost:
+          getCost(slot, newValue, counts, getUsualIncrease(slot, slots)) + getRegularityCost(slot, newValue, runSlots),
       }));
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_NESTING_DEPTH } from '../document/limits';
 import { PatternError } from '../document/patternError';
-import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
 import { createRepeatNode, hasOwnChildren, isStitchWork, type Multiplier } from './nodes';
 import type { InstructionNode, RepeatNode } from './syntaxTree';
@@ -64,11 +64,6 @@ export class Sequence {
 
   findSegment(from: string, to: string): InstructionNode[] | undefined {
     return this.segments.findLast((segment) => segment.from === from && segment.to === to)?.nodes;
-  }
-
-  /** Returns the latest segment that ends at the marker `to`. */
-  findSegmentEndingAt(to: string, firstNode: InstructionNode | undefined): InstructionNode[] | undefined {
-    return this.segments.findLast((segment) => segment.to === to && segment.nodes[0] === firstNode)?.nodes;
   }
 
   /** Replaces the nodes from `nodeIndex` on with a repeat of them. */

@@ -1,7 +1,8 @@
 import type { CountOptions } from '../counting/countOptions';
 import type { SpecialStitch } from '../schema/pattern';
-import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import { addPhrase, createStitchLexeme, defineCustomStitch, type PhraseTable } from '../tokenizer/lexicon';
+import { omitGlosses } from '../tokenizer/omitGlosses';
 import type { Token } from '../tokenizer/token';
 import { tokenizeRow } from '../tokenizer/tokenizeRow';
 import { isGrammarWord } from './familiarWords';
@@ -78,7 +79,7 @@ export function createRowParser(
   );
   const customPhrases: PhraseTable = new Map();
   const recipes = new Map<string, InstructionNode[]>();
-  const tokenize = (text: string): Token[] => tokenizeRow(text, { termsStyle, sizeCount, customPhrases });
+  const tokenize = (text: string): Token[] => omitGlosses(tokenizeRow(text, { termsStyle, sizeCount, customPhrases }));
   const addName = (tokens: Token[], stitch: StitchDefinition): void =>
     addPhrase(
       customPhrases,

@@ -6,6 +6,7 @@ import { parseDetachedPlacement } from './parseDetachedPlacement';
 import { parseDefinition, parseDirective, parseRing, parseRowLoop, parseSkip } from './parseDirective';
 import { isHookMovement, parseHookMovements } from './parseHookMovements';
 import { parseJoin } from './parseJoin';
+import { parseLeadingRepeat } from './parseLeadingRepeat';
 import { parseMultiplier } from './parseMultiplier';
 import { parseProse, parseProseSentence, parseRowCount } from './parseProse';
 import { parseReference } from './parseReference';
@@ -70,6 +71,8 @@ function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNo
 }
 
 function parseNodes(stream: TokenStream, sequence: Sequence): InstructionNode[] | null {
+  // "Shell of (3 dc, ch 1, 3 dc)" is the group itself.
+  stream.index += stream.isAt('of', 1) && stream.isAt('(', 2) && stream.peek().stitch?.group === 'special' ? 2 : 0;
   const offset = stream.isAt('(') ? 1 : 0;
   // "Dec as follows: draw up a loop…" spells out the stitch before it.
   const isExplanation = stream.isAt(':', -1) && findLastInstruction(sequence.nodes)?.kind === 'stitch';
@@ -126,6 +129,7 @@ function parseInstruction(stream: TokenStream, sequence: Sequence): boolean {
     return true;
   }
   return (
+    parseLeadingRepeat(stream, sequence, parseClause) ||
     parseRepeatClause(stream, sequence) ||
     parseRepeatEnding(stream, sequence) ||
     parseDetachedPlacement(stream, sequence, parseClause) ||
@@ -147,5 +151,5 @@ export function parseClause(stream: TokenStream, sequence: Sequence): void {
     }
   } while (stream.index - startIndex < MAX_FILLER_COUNT && stream.acceptAny(FILLERS));
   stream.backtrack(startIndex);
-  sequence.push(parseProse(stream, sequence.hasStitches));
+  sequence.push(parseProse(stream, sequence));
 }

@@ -8,7 +8,7 @@ const START_WORDS = createWordSet('start beg working');
 const PLACEMENT_OPENERS = createWordSet('in from at on with each all around across to until');
 const INSTRUCTION_OPENERS = createWordSet(', : work make a');
 
-type ParseClause = (stream: TokenStream, sequence: Sequence) => void;
+export type ParseClause = (stream: TokenStream, sequence: Sequence) => void;
 
 /** Records "starting in 2nd ch from hook" as a skip, before the run that it follows in "9 sc starting in…". */
 function addStartingPoint({ nodes }: Sequence, placement: Placement, start: number): void {

@@ -1,10 +1,10 @@
 import type { Token } from '../tokenizer/token';
 import { createPlacement, createRemarkNode } from './nodes';
+import { parseExtent } from './parseExtent';
 import { parseLoop } from './parseLoop';
 import { parsePosition } from './parsePosition';
 import { parseStitchName } from './parseStitch';
 import type { DirectiveNode, InstructionNode, Placement } from './syntaxTree';
-import { parseExtent } from './parseExtent';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const CONNECTIVES = createWordSet('and then');
@@ -87,7 +87,12 @@ export function parseDirective(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
   const directive = parseDirectiveKind(stream);
-  return directive ? { kind: 'directive', directive, start, end: stream.getEnd() } : stream.backtrack(startIndex);
+  if (!directive) {
+    return stream.backtrack(startIndex);
+  }
+  const node: DirectiveNode = { kind: 'directive', directive, start, end: stream.getEnd() };
+  const count = directive === 'leaveUnworked' && stream.listSince(startIndex).find(({ kind }) => kind === 'number');
+  return count ? { ...node, unworkedCount: { values: count.values, start: count.start, end: count.end } } : node;
 }
 
 /** Parses "magic ring", "start with a magic ring" or the "mr of" of "mr of 6 sc". */
@@ -136,6 +141,10 @@ export function parseDefinition(stream: TokenStream): InstructionNode | null {
     return stream.backtrack(startIndex);
   }
   const end = stream.getEnd();
+  if (isStart && stitch.group === 'decrease' && !stream.listSince(0).some(({ text }) => text === 'through')) {
+    // In "ch 2, dc in next st (beginning dc2tog made)" the chain is one leg of the decrease.
+    return { kind: 'chainRule', rule: { isCounted: true, stitch, spaceLength: 0 }, start, end };
+  }
   return isStart ? createRemarkNode(start, end) : { kind: 'definition', stitch, start, end };
 }
 

@@ -5,6 +5,7 @@ import { createWordSet, type TokenStream } from './TokenStream';
 
 const DIRECTIONS = createWordSet('around across along down throughout rnd');
 const LIMIT_PREPOSITIONS = createWordSet('to until for');
+const EXCEPTION_WORDS = createWordSet('but except');
 const LIMIT_FILLERS = createWordSet("you you've there are is have reach reached get come back to only within just");
 const WHOLE_ROW_MODIFIERS = createWordSet('end of this that your entire whole rem foundation');
 const WHOLE_ROW_NOUNS = createWordSet('row rnd ch work piece');
@@ -29,7 +30,7 @@ function parseLimit(stream: TokenStream): Extent | null {
   const startIndex = stream.index;
   stream.accept('up');
   const isDuration = stream.isAt('for');
-  if (!stream.acceptAny(LIMIT_PREPOSITIONS)) {
+  if (!stream.acceptAny(LIMIT_PREPOSITIONS) && !(stream.isAt('last', 1) && stream.acceptAny(EXCEPTION_WORDS))) {
     return stream.backtrack(startIndex);
   }
   stream.skipAll(LIMIT_FILLERS);
@@ -50,7 +51,7 @@ function parseLimit(stream: TokenStream): Extent | null {
     return isBeforeEnd ? { kind: 'toLast', count, target } : { kind: 'toNext', target: createTarget('marker') };
   }
   if (count) {
-    return stream.backtrack(startIndex);
+    return target.isCenter ? { kind: 'toNext', target: createTarget('marker') } : stream.backtrack(startIndex);
   }
   const isRoundStart = position === 'start' || (position === 'first' && target.kind === 'stitch');
   return isRoundStart ? TO_END : { kind: 'toNext', target };
@@ -66,7 +67,11 @@ export function parseExtent(stream: TokenStream): Extent | null {
     return parseLimit(stream);
   }
   if (!acceptWholeRow(stream) && stream.isAtAny(SIDE_MODIFIERS)) {
+    const descriptionIndex = stream.index;
     skipDescription(stream);
+    if (stream.listSince(descriptionIndex).some(({ text }) => text === 'side')) {
+      return parseLimit(stream) ?? { kind: 'toNext', target: createTarget('corner') };
+    }
     // "around legs 1 and 2"
     while (stream.peek().kind === 'number' && (stream.isAtClauseEnd(1) || stream.isAt('and', 1))) {
       stream.index += stream.isAt('and', 1) ? 2 : 1;

@@ -1,4 +1,4 @@
-import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
 import { isUnfamiliarWord } from './familiarWords';
 import { createPlacement, createRemarkNode, createStitchNode } from './nodes';
@@ -10,6 +10,7 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const JOIN_VERBS = createWordSet('join joining close');
 const JOIN_FILLERS = createWordSet('with a an yarn new your color rnd row it by invisible end tog strand strands of');
 const JOIN_END_WORDS = createWordSet('and then turn');
+const OBJECT_END_WORDS = new Set([...JOIN_END_WORDS, 'with']);
 const PURPOSE_VERBS = createWordSet('join close make complete finish end');
 const RING_NOUNS = createWordSet('ring lp');
 
@@ -76,8 +77,12 @@ export function parseJoin(stream: TokenStream, hasStitches: boolean): Instructio
     stream.skipClause(JOIN_END_WORDS);
     return [{ ...color, start, end: stream.getEnd() }];
   }
-  if (!stitchSpan && !placement && !color && isUnfamiliarWord(stream.peek())) {
-    stream.skipClause(JOIN_END_WORDS);
+  if (!stitchSpan && (!placement || placement.position === 'nth') && !color && isUnfamiliarWord(stream.peek())) {
+    stream.skipClause(OBJECT_END_WORDS);
+    // The stitches of "join the arm with 4 sc" belong to the row.
+    if (stream.peek(1).kind !== 'number') {
+      stream.skipClause(JOIN_END_WORDS);
+    }
     return [createRemarkNode(start, stream.getEnd(), true)];
   }
   const statedPurpose = parseJoinPurpose(stream);

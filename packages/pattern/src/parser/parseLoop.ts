@@ -56,7 +56,7 @@ export function parseLoop(stream: TokenStream): Loop | null {
   }
   parseLoopRowNumber(stream);
   stream.accept('only');
-  if (stream.isAt('made')) {
+  if (stream.isAt('made') || (loop === 'third' && stream.isAt('at'))) {
     // "in horizontal bar created below st in previous row"
     stream.skipClause();
   }

@@ -48,7 +48,7 @@ function parseEdgePlacement(stream: TokenStream): Placement | null {
   return createPlacement('evenly', namesPlace ? 'elsewhere' : 'stitch', { start, end: stream.getEnd() });
 }
 
-function parseExtentPlacement(stream: TokenStream): Placement | null {
+export function parseExtentPlacement(stream: TokenStream): Placement | null {
   const { start } = stream.peek();
   const extent = parseExtent(stream);
   return extent && { ...createPlacement('each', 'stitch', { start, end: stream.getEnd() }), extent };

@@ -13,6 +13,7 @@ const PART_NOUNS = createWordSet('post back front bottom underside');
 const ARTICLES = createWordSet('a an');
 const ROW_NOUNS = createWordSet('row rnd');
 const BELOW_WORDS = createWordSet('below down beneath');
+const SIDE_PREPOSITIONS = createWordSet('before after');
 const OWNER_PREPOSITIONS = createWordSet('of from on');
 const CURRENT_ROW_MODIFIERS = createWordSet('previous last this your beg start of');
 /** Words that end a descriptive phrase because they begin the next instruction or an extent. */
@@ -152,8 +153,11 @@ function parseComparison(stream: TokenStream, placement: Placement): boolean {
   return true;
 }
 
-/** Parses "between next 2 dc" after "sp". */
+/** Parses "between next 2 dc" or "before next group" after "sp". */
 function parseBetween(stream: TokenStream, { target }: Placement): boolean {
+  if (target.kind === 'space' && stream.acceptAny(SIDE_PREPOSITIONS)) {
+    return parsePosition(stream) !== null;
+  }
   if (target.kind !== 'space' || !stream.accept('between')) {
     return false;
   }

@@ -1,7 +1,8 @@
 import type { Token } from '../tokenizer/token';
 import { COMMON_WORDS, COUNT_WORDS, isUnfamiliarWord } from './familiarWords';
-import { createRemarkNode } from './nodes';
+import { createRemarkNode, isPlaceable } from './nodes';
 import { isHookMovement } from './parseHookMovements';
+import { Sequence } from './Sequence';
 import type { RemarkNode, UnknownNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
@@ -21,6 +22,13 @@ const REMARK_END_WORDS = createWordSet('facing hook yarn color');
 const INTRODUCTION_END_WORDS = createWordSet('row rnd work make do tail');
 const ASIDE_OPENERS = createWordSet('if or note tip alternate alternatively alternative optional');
 const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
+const CHART_WORD = /\b(?:chart|graph)\b/i;
+const SHAPING_WORD = /\b(?:inc|dec|shap)/i;
+const QUANTIFYING_WORDS = createWordSet(
+  'each across around along evenly rep times x until skip tog rem all but except chart pat work continue omit ending',
+);
+const PLACEMENT_OPENERS = createWordSet('in st over next');
+const MIN_DESCRIPTION_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 8;
 const INSTRUCTION_VERBS = createWordSet('join turn fo working skip');
 const INSTRUCTION_CONNECTIVES = createWordSet('and then');
@@ -67,6 +75,29 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
   return !isUnknownPlace && (!hasWords || tokens.some(({ text }) => COMMON_WORDS.has(text)));
 }
 
+/** True for words that only describe a place or the work, such as "next to the last post st" after a stitch. */
+function isDescription(tokens: readonly Token[], followsPlacement: boolean): boolean {
+  const isAboutJoin = tokens.some(({ text }) => text === 'join');
+  const instructionTokens = isAboutJoin ? tokens.filter(({ text }) => text !== 'sl st' && text !== 'ch') : tokens;
+  if (hasStitchInstruction(instructionTokens) || tokens.some(({ text }) => QUANTIFYING_WORDS.has(text))) {
+    return false;
+  }
+  const [first] = tokens;
+  if (
+    first?.kind !== 'word' ||
+    isHookMovement(first, tokens[1]) ||
+    tokens.some(({ stitch }) => stitch && stitch.group !== 'basic' && stitch.group !== 'post')
+  ) {
+    return false;
+  }
+  const mayNameStitch = tokens.some(
+    (token, index) => isUnfamiliarWord(token) && PLACEMENT_OPENERS.has(tokens[index + 1]?.text ?? ''),
+  );
+  const isSentence =
+    tokens.length >= MIN_DESCRIPTION_LENGTH && (isAboutJoin || tokens.every(({ kind }) => kind !== 'number'));
+  return !mayNameStitch && (isSentence || (followsPlacement && (tokens.length > 1 || !isUnfamiliarWord(first))));
+}
+
 /** True for a remark that could also be a step in words that the grammar lacks: "sc 3, do a twirl, sc 3". */
 function mayBeInstruction(tokens: readonly Token[], stream: TokenStream): boolean {
   const isRecognized = REMARK_OPENERS.has(tokens[0]?.text ?? '') || tokens.some(({ text }) => REMARK_TOPICS.has(text));
@@ -91,7 +122,7 @@ function isAtInstruction(stream: TokenStream, hasStitches: boolean): boolean {
 }
 
 /** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
-export function parseProse(stream: TokenStream, hasStitches: boolean): RemarkNode | UnknownNode {
+export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence): RemarkNode | UnknownNode {
   const isAttached = stream.index > 0 && !stream.isAtClauseEnd(-1);
   const { start } = stream.peek();
   const tokens = [stream.next()];
@@ -99,11 +130,20 @@ export function parseProse(stream: TokenStream, hasStitches: boolean): RemarkNod
     tokens.push(stream.next());
   }
   const end = stream.getEnd();
-  if (isRemark(tokens, isAttached)) {
+  // "Buttonhole: Ch 1, …" titles the row.
+  const isTitle =
+    !hasStitches && stream.isAt(':') && tokens.every(({ kind, text }) => kind === 'word' && text !== 'rep');
+  if (isTitle || isRemark(tokens, isAttached)) {
     return createRemarkNode(start, end, mayBeInstruction(tokens, stream));
   }
+  const previous = nodes.at(-1);
+  if (isDescription(tokens, isAttached && isPlaceable(previous) && previous.placements.length > 0)) {
+    return createRemarkNode(start, end, true);
+  }
   const unknownToken = tokens.find(isUnfamiliarWord) ?? { start, end };
-  return { kind: 'unknown', tokenSpan: { start: unknownToken.start, end: unknownToken.end }, start, end };
+  const tokenSpan = { start: unknownToken.start, end: unknownToken.end };
+  const isColorwork = CHART_WORD.test(stream.source) && !SHAPING_WORD.test(stream.source);
+  return { kind: 'unknown', tokenSpan, isColorwork, start, end };
 }
 
 function measureSentence(stream: TokenStream): number {

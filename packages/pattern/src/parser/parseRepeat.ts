@@ -9,8 +9,9 @@ import {
   TO_END,
 } from './nodes';
 import { parseMultiplier, parseNumericMultiplier, parseRepeatCount } from './parseMultiplier';
+import { parseBracketedTotals } from './parseTotals';
 import type { Marker, Sequence } from './Sequence';
-import type { InstructionNode, RepeatCount } from './syntaxTree';
+import type { InstructionNode, RepeatCount, RepeatNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
 const REPEAT_FILLERS = createWordSet('this that these pat sequence steps instructions it again all of : in brackets');
@@ -47,6 +48,15 @@ function parseMarkerRange(stream: TokenStream): MarkerRange | null {
 function parseBareCount(stream: TokenStream): RepeatCount {
   const quantity = stream.isAtClauseEnd(1) ? stream.acceptNumber() : null;
   return quantity ? { kind: 'ambiguous', quantity, likelyKind: 'total' } : { kind: 'unstated' };
+}
+
+/** True at the brackets of "repeat (sc, inc) to end", and false at those of "repeat (18 sc)". */
+function isAtBracketedStitches(stream: TokenStream): boolean {
+  const startIndex = stream.index;
+  const namesStitch = stream.peek(1).kind === 'stitch' || stream.peek(2).kind === 'stitch' || stream.isAt('skip', 1);
+  const isInstruction = stream.isAt('(') && namesStitch && parseBracketedTotals(stream) === null;
+  stream.backtrack(startIndex);
+  return isInstruction;
 }
 
 function isAtSequenceEnd(sequence: Sequence, marker: Marker): boolean {
@@ -134,7 +144,7 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
   const range = leadingRange ?? (stream.isAt('from') ? parseMarkerRange(stream) : null);
   const isComplete = isBracketed
     ? stream.accept(')')
-    : count.kind !== 'unstated' || range !== null || stream.isAtClauseEnd();
+    : count.kind !== 'unstated' || range !== null || (stream.isAtClauseEnd() && !isAtBracketedStitches(stream));
   if (isComplete && applyRepeat(sequence, range, { count, start, end: stream.getEnd() })) {
     return true;
   }
@@ -180,6 +190,12 @@ export function closeMarkerPair({ markers, nodes }: Sequence): void {
   }
 }
 
+/** Returns the number of children of `repeat` before the marker `text`, or -1 when no such marker is among them. */
+function countChildrenBefore(text: string, { children, countSpan }: RepeatNode, stream: TokenStream): number {
+  const marker = stream.listSince(0).findLast((token) => token.text === text && token.start < countSpan.start);
+  return children.filter(({ start }) => start < (marker?.start ?? 0)).length || -1;
+}
+
 /** Parses what changes a repeat's last pass: "ending last rep at **", "omit last sc", or the "ending with" of a tail. */
 export function parseRepeatEnding(stream: TokenStream, sequence: Sequence): boolean {
   const startIndex = stream.index;
@@ -199,7 +215,7 @@ export function parseRepeatEnding(stream: TokenStream, sequence: Sequence): bool
     );
   } else if (repeat && stream.isAt('at') && isMarker(stream.peek(1))) {
     stream.next();
-    lastPassLength = sequence.findSegmentEndingAt(stream.next().text, repeat.children[0])?.length ?? -1;
+    lastPassLength = countChildrenBefore(stream.next().text, repeat, stream);
   } else if (!isOmission && (stream.acceptAny(ENDING_PREPOSITIONS) || stream.peek().kind !== 'word')) {
     if (repeat) {
       repeat.hasEnding = true;

@@ -1,4 +1,4 @@
-import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import { createRemarkNode, createRepeatNode, createStitchNode, TO_END } from './nodes';
 import type { InstructionNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
@@ -25,7 +25,10 @@ function parseEvenShaping(stream: TokenStream, { group }: StitchDefinition, star
 
 /** Parses the rest of "increase every 5th stitch", which is "(4 sc, inc) around". */
 function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, start: number): InstructionNode | null {
-  const shaping = createStitchNode(stitch, stream.peek(-1));
+  const shaping = createStitchNode(stitch, {
+    start,
+    end: stream.index === 0 ? start : Math.max(start, stream.getEnd()),
+  });
   stream.accept('in');
   if (!stream.accept('each')) {
     return null;
@@ -49,10 +52,24 @@ function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, sta
 export function parseShaping(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
   const { stitch, start } = stream.peek();
+  if (stream.isAt('each') && stream.isAt('and', 2) && (stream.isAt('tog', 5) || stream.isAt('tog', 4))) {
+    return parseIntervalShaping(stream, STITCHES.dec, start) ?? stream.backtrack(startIndex);
+  }
+  if (
+    stream.isAt('2') &&
+    stream.peek(1).stitch?.id === 'sc' &&
+    stream.isAt('each', 3) &&
+    stream.peek(4).kind === 'ordinal' &&
+    !stream.isAt('with', -1)
+  ) {
+    stream.index += 2;
+    return parseIntervalShaping(stream, STITCHES.inc, start) ?? stream.backtrack(startIndex);
+  }
   if ((stitch?.id !== 'inc' && stitch?.id !== 'dec') || (startIndex > 0 && stream.isAtClauseEnd(1))) {
     return null;
   }
-  if (startIndex === 0 && stream.isAtAny(TITLE_SUFFIXES, 1) && (!stream.isAt('-', 1) || stream.isAtClauseEnd(2))) {
+  const isTitlePosition = startIndex === 0 || (stream.isAt('(', -1) && stream.isAt(')', 2));
+  if (isTitlePosition && stream.isAtAny(TITLE_SUFFIXES, 1) && (!stream.isAt('-', 1) || stream.isAtClauseEnd(2))) {
     // "Decrease round: …" titles the row.
     stream.index += 2;
     return createRemarkNode(start, stream.getEnd());

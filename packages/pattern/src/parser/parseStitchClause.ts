@@ -3,7 +3,7 @@ import { defineCustomStitch } from '../tokenizer/lexicon';
 import { createRemarkNode, createRepeatNode, createStitchNode, findLastInstruction, TO_END } from './nodes';
 import { parseColor } from './parseColor';
 import { parseMultiplier } from './parseMultiplier';
-import { parsePlacements } from './parsePlacements';
+import { parseExtentPlacement, parsePlacements } from './parsePlacements';
 import { parseStitch } from './parseStitch';
 import { parseStitchJoin } from './parseStitchJoin';
 import type { Sequence } from './Sequence';
@@ -78,6 +78,7 @@ function parseColoredStitch(stream: TokenStream, sequence: Sequence): StitchNode
 export function parsePatternStitch(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
+  const leadingPlacement = parseExtentPlacement(stream);
   stream.skipAll(PATTERN_PREFIXES);
   if (!stream.isAt('pat')) {
     return stream.backtrack(startIndex);
@@ -87,6 +88,9 @@ export function parsePatternStitch(stream: TokenStream): InstructionNode | null 
   const quantity = stream.acceptNumber();
   stream.accept('st');
   const { placements } = parsePlacements(stream, PATTERN_STITCH);
+  if (leadingPlacement && !quantity && placements.length === 0) {
+    placements.push(leadingPlacement);
+  }
   if (!quantity && placements.length === 0) {
     return stream.backtrack(startIndex);
   }

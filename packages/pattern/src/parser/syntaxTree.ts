@@ -1,3 +1,4 @@
+import { isInstruction } from '../document/vocabulary';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
 
@@ -172,6 +173,8 @@ export interface DirectiveNode extends Span {
     | 'workElsewhere'
     /** "work even", "unchanged": one stitch in each stitch. */
     | 'workEven';
+  /** The 4 of "leave last 4 sts unworked". */
+  unworkedCount?: Quantity;
 }
 
 /** "Rep Row 3", "as 4th and 5th rnds", "rep last 2 rows". */
@@ -209,6 +212,8 @@ export interface UnknownNode extends Span {
   kind: 'unknown';
   /** The unrecognized word, or the whole clause when every word is known. */
   tokenSpan: Span;
+  /** True in a row that refers to a colour chart and names no shaping. */
+  isColorwork?: boolean;
 }
 
 export type InstructionNode =

@@ -17,6 +17,9 @@ function isAbbreviationDot(before: Token | undefined, previous: Token, next: Tok
   if (previous.text === 'ch' && next.kind === 'number') {
     return before === undefined || CLAUSE_SEPARATORS.has(before.text);
   }
+  if ((previous.text === 'inc' || previous.text === 'dec') && next.kind === 'number') {
+    return next.start === previous.end + 1;
+  }
   if (previous.text === 'st' || previous.text === 'sp') {
     return CONTINUING_WORDS.has(next.text) && (next.text !== 'in' || before?.kind === 'stitch' || before?.text === '.');
   }

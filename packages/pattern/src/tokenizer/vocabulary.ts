@@ -41,6 +41,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   times: 'time',
   more: 'additional, extra, further',
   tog: 'together',
+  increased: "inc'd",
+  decreased: "dec'd",
   work: 'crochet, knit, works, worked',
   working: 'crocheting, having, placing, work ing',
   make: 'making, create, creating, form, forming',
