@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { checkPatternText } from '@crochet/pattern';
+import { checkPatternText } from '@crochet/pattern/checker';
 
 import { createJsonReport, createTextReport } from './createReport';
 

@@ -1,4 +1,5 @@
-import { applyFirstFixes, type PatternCheck, type PatternIssue, type TermsStyle } from '@crochet/pattern';
+import type { PatternCheck, PatternIssue, TermsStyle } from '@crochet/pattern';
+import { applyFirstFixes } from '@crochet/pattern/checker';
 
 /** One line of `pattern:check --json`. These fields are public. */
 interface JsonReport {

@@ -25,7 +25,7 @@ function resolveAlternatives(rows: readonly CheckedRow[]): void {
   let nextRow: CheckedRow | undefined;
   for (const row of rows.toReversed()) {
     const requiredCount = nextRow?.status === 'verified' ? nextRow.previousCount : null;
-    if (row.status === 'verified' && row.producedCount !== requiredCount) {
+    if (row.alternatives.length > 0 && row.status === 'verified' && row.producedCount !== requiredCount) {
       Object.assign(
         row,
         row.alternatives.find(({ producedCount }) => producedCount === requiredCount),

@@ -29,10 +29,16 @@ export interface SizeSelection {
   sizeCount: number;
 }
 
+const CLOSING_MARKER = /\*{2,}$/;
+const PASSAGE_REFERENCE = /\bfrom (\*{2,}) to \1 (?:as|of)\b/i;
 const SIZE_LIST_START = /\d\s*[([]\d+\s*[,)\]-]/;
 
 function markUncertain(contexts: Contexts): RowContext[] {
   return contexts.map((context) => (context.isCertain ? { ...context, isCertain: false } : context));
+}
+
+function replaceFabric(contexts: Contexts, fabric: Fabric | null): RowContext[] {
+  return contexts.slice(0, 1).map((context) => ({ ...context, fabric, isCertain: false, isFastenedOff: false }));
 }
 
 /** Counts the blocks of one document in one size. Each method maps the contexts before a block to those after it. */
@@ -43,6 +49,8 @@ export class PatternCounter {
   private readonly cache = new CountCache();
   /** The latest fabric with each row number. */
   private readonly fabricsByRowNumber = new Map<number | undefined, Fabric | null>();
+  /** The fabric at the end of each passage that asterisks delimit, for "Work from ** to ** as for Back". */
+  private readonly fabricsByMarker = new Map<string, Fabric | null>();
   /** By the label of the row that is worked into it, so that a replacement of that row's text finds the same fabric. */
   private readonly baseFabrics = new Map<DocumentRow['label'], Fabric | null>();
   private readonly branchRows: ReadonlyMap<DocumentRow['label'], BranchBase>;
@@ -87,6 +95,7 @@ export class PatternCounter {
       row.rowNumbers[position] === 1 && !isRepetition,
     );
     this.fabricsByRowNumber.set(row.rowNumbers[position], result.nextContexts[0]?.fabric ?? null);
+    this.recordPassageEnd(row.text, result.nextContexts);
     const hasAfterthought = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
     return hasAfterthought && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
   }
@@ -98,6 +107,23 @@ export class PatternCounter {
   }
 
   countStep(contexts: Contexts, step: DocumentStep): Contexts {
+    const marker = PASSAGE_REFERENCE.exec(step.text)?.[1];
+    if (marker !== undefined) {
+      return replaceFabric(contexts, this.fabricsByMarker.get(marker) ?? null);
+    }
+    const nextContexts = this.countParagraph(contexts, step);
+    this.recordPassageEnd(step.text, nextContexts);
+    return nextContexts;
+  }
+
+  private recordPassageEnd(text: string, contexts: Contexts): void {
+    const marker = text.endsWith('*') ? CLOSING_MARKER.exec(text)?.[0] : undefined;
+    if (marker !== undefined) {
+      this.fabricsByMarker.set(marker, contexts[0]?.fabric ?? null);
+    }
+  }
+
+  private countParagraph(contexts: Contexts, step: DocumentStep): Contexts {
     if (step.reference) {
       return this.countRowRepeat(
         contexts,
@@ -153,13 +179,12 @@ export class PatternCounter {
     const branch = contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
     const rowNumber = this.parser.parse(text).baseRowNumber ?? (branch?.kind === 'row' ? branch.rowNumber : null);
     if (rowNumber === null) {
-      return branch ? contexts.slice(0, 1).map((context) => ({ ...context, fabric: null })) : contexts;
+      return branch ? replaceFabric(contexts, null) : contexts;
     }
     if (!this.baseFabrics.has(label)) {
       this.baseFabrics.set(label, this.fabricsByRowNumber.get(rowNumber) ?? null);
     }
-    const fabric = this.baseFabrics.get(label) ?? null;
-    return contexts.slice(0, 1).map((context) => ({ ...context, fabric, isCertain: false, isFastenedOff: false }));
+    return replaceFabric(contexts, this.baseFabrics.get(label) ?? null);
   }
 
   private countPlan(

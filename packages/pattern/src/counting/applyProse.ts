@@ -16,7 +16,8 @@ const DOUBT_WORDS = createWordSet(
   'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick',
 );
 const MIN_RING_LENGTH = 3;
-const CONTINUATION_WORDS = createWordSet('until times continue each');
+const CONTINUATION_WORDS = createWordSet('until times continue each edge');
+const UNWRITTEN_ROWS_PHRASES = ['all sizes', 'work same as', 'work as for', 'work as given', 'to correspond'];
 const RESULT_WORDS = createWordSet('to have are until total rem on over');
 
 /** True for a chain that is made, and false for one that a sentence is about: "Ch 3 at beg of rnd counts as dc". */
@@ -112,14 +113,15 @@ export function findStatedFabric(text: string, parser: RowParser, sizeIndex: num
   );
 }
 
-/** True when the count after the paragraph cannot be derived: "Continue increasing until…", "All sizes:". */
+function isShaping({ stitch }: Token): boolean {
+  return stitch?.group === 'increase' || stitch?.group === 'decrease';
+}
+
+/** True when the count after the paragraph cannot be derived: "Continue increasing until…", "Work as for Back". */
 function changesCount(tokens: readonly Token[]): boolean {
-  const hasWord = (words: ReadonlySet<string>): boolean => tokens.some(({ text }) => words.has(text));
-  const isShaping = tokens.some(({ stitch }) => stitch?.group === 'increase' || stitch?.group === 'decrease');
-  return (
-    (isShaping && hasWord(CONTINUATION_WORDS)) ||
-    tokens.some(({ text }, index) => text === 'all' && tokens[index + 1]?.text === 'sizes')
-  );
+  const describesShaping = tokens.some(isShaping) && tokens.some(({ text }) => CONTINUATION_WORDS.has(text));
+  const phrase = ` ${tokens.map(({ text }) => text).join(' ')} `;
+  return describesShaping || UNWRITTEN_ROWS_PHRASES.some((words) => phrase.includes(` ${words} `));
 }
 
 /** Applies a paragraph between rows, which can start a piece, change the color, or make the count uncertain. */

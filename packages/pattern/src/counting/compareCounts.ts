@@ -1,13 +1,16 @@
 import { getSizeValue } from '../parser/nodes';
-import type { TotalNode } from '../parser/syntaxTree';
 import { isStitchGroup } from '../parser/parseTargetNoun';
+import type { TotalNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { matchesStitch } from './Layout';
 import { ANY_SPACE, ANY_STITCH } from './takeTarget';
 
 /** Returns the totals that count stitches, as opposed to spaces, shells or petals. */
-export function listStitchTotals(totals: readonly TotalNode[]): TotalNode[] {
+export function listStitchTotals(totals: readonly TotalNode[]): readonly TotalNode[] {
+  if (totals.length === 0 || (totals.length === 1 && totals[0]?.unit === 'stitch' && !totals[0].stitch)) {
+    return totals;
+  }
   const stitchTotals = totals.filter(({ unit, stitch }) => unit === 'stitch' && !(stitch && isStitchGroup(stitch)));
   const overall = stitchTotals.findLast(({ stitch }) => !stitch);
   if (overall) {

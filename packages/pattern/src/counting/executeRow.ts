@@ -1,4 +1,5 @@
 import type { RowUnit } from '../document/patternDocument';
+import { isFoundation } from '../document/vocabulary';
 import type { InstructionNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { Execution, type RowSetup } from './Execution';
@@ -92,6 +93,12 @@ function createSetup(request: RowRequest, context: RowContext, flips: readonly C
   };
 }
 
+/** True for "work 40 sc evenly along the edge", whose count is known although its place is not. */
+function isCountedEdging({ stitchNodes, nodes }: RowPlan): boolean {
+  const [node, otherNode] = stitchNodes;
+  return !otherNode && node?.stitch.id === 'sc' && node.placements[0]?.position === 'evenly' && nodes.includes(node);
+}
+
 function runExecution(setup: RowSetup, output: RowOutput): Execution {
   const { plan, context, track } = setup;
   const execution = new Execution(setup, output);
@@ -100,7 +107,7 @@ function runExecution(setup: RowSetup, output: RowOutput): Execution {
   execution.isInRing = setup.isInRing;
   execution.hasUsedChain = track?.fabric.isFoundation ?? false;
   workRow(execution, listCarriedNodes(plan, setup.isRound));
-  execution.isGuess ||= execution.cursor.hasLeftTrack || plan.hasInstructiveRemark;
+  execution.isGuess ||= (execution.cursor.hasLeftTrack && !isCountedEdging(plan)) || plan.hasInstructiveRemark;
   execution.isCountable &&= !execution.hasUnmeasuredRun;
   return execution;
 }

@@ -1,4 +1,4 @@
-import type { DocumentRow, PatternDocument } from '../document/patternDocument';
+import type { DocumentBlock, DocumentRow, PatternDocument } from '../document/patternDocument';
 import type { RowParser } from '../parser/createRowParser';
 
 /** What the first row of a passage such as "Size M only" is worked into. */
@@ -13,6 +13,10 @@ export function findBranchRows(
   parser: RowParser,
 ): Map<DocumentRow['label'], BranchBase> {
   const bases = new Map<DocumentRow['label'], BranchBase>();
+  const isTitle = ({ kind, text }: DocumentBlock): boolean => kind === 'step' && BRANCH_TITLE.test(text);
+  if (!sections.some(({ name, blocks }) => BRANCH_TITLE.test(name) || blocks.some(isTitle))) {
+    return bases;
+  }
   let title: string | null = null;
   let lastRowNumber = 0;
   let variesBySize = false;
@@ -20,7 +24,7 @@ export function findBranchRows(
     title = BRANCH_TITLE.test(name) ? name : title;
     for (const block of blocks) {
       if (block.kind === 'step') {
-        title = BRANCH_TITLE.test(block.text) ? block.text : title;
+        title = isTitle(block) ? block.text : title;
         title = block.reference || parser.parse(block.text).totals.length > 0 ? null : title;
         continue;
       }

@@ -1,4 +1,5 @@
 import { MAX_STITCHES_PER_ROW } from '../document/limits';
+import { isStitchGroup } from '../parser/parseTargetNoun';
 import type { TotalNode } from '../parser/syntaxTree';
 import { type Assessment, isAcceptable } from './assessRow';
 import { listStitchTotals, sumTotals } from './compareCounts';
@@ -9,10 +10,18 @@ import { findStatedRule } from './workStartingChain';
 
 const MAX_CONTEXT_COUNT = 4;
 
+/** True for "5 sc and 4 shells", which omits the stitches of the shells. */
+function isPartOfRow(totals: readonly TotalNode[]): boolean {
+  const countsGroups = totals.some(({ unit, stitch, chainLength }) =>
+    stitch ? isStitchGroup(stitch) : unit === 'other' && chainLength === null,
+  );
+  return countsGroups && listStitchTotals(totals).every(({ stitch }) => stitch);
+}
+
 export function createStatedFabric(totals: readonly TotalNode[], sizeIndex: number): Fabric | null {
   const stitchCount = sumTotals(listStitchTotals(totals), sizeIndex);
   const spaceTotals = totals.filter(({ unit }) => unit === 'space');
-  if (stitchCount === null || !Number.isInteger(stitchCount)) {
+  if (stitchCount === null || !Number.isInteger(stitchCount) || isPartOfRow(totals)) {
     return null;
   }
   const fabric = createAssumedFabric(

@@ -136,7 +136,8 @@ export function workOpening(
   const isDecrease = first?.kind === 'stitch' && first.placements.length > 1 && first.stitch.consumedCount > 1;
   const isStartUsed =
     execution.phase !== 'start' || (!isDecrease && (placement?.position === 'same' || placement?.position === 'start'));
-  const isNextSpace = placement?.position === 'next' && isLandmark(placement.target);
+  const isCorner = placement?.target.kind === 'corner' || placement?.target.isCorner;
+  const isNextSpace = placement?.position === 'next' && isLandmark(placement.target) && !isCorner;
   if (
     start !== null &&
     !execution.hasUsedChain &&

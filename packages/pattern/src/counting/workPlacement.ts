@@ -142,7 +142,8 @@ function workFromHook(execution: Execution, node: PlaceableNode, tail: Tail): vo
   if (isBeforeRun && execution.choose('hookStitchStartsRun', false)) {
     return;
   }
-  const canBeRun = quantity > 1 && chainCount >= quantity && cursor.isOnChain();
+  const continuesInEach = node.placements.length > 1 && quantity < chainCount - 1;
+  const canBeRun = quantity > 1 && chainCount >= quantity && cursor.isOnChain() && !continuesInEach;
   if (
     quantity === 1 ||
     (canBeRun && execution.choose('quantityIsSpread', quantity > 3 && quantity >= chainCount - 1))

@@ -1,13 +1,13 @@
 import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_END } from '../parser/nodes';
 import type { InstructionNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
+import { isRound } from './executeRow';
 import type { Execution } from './Execution';
 import { hasDirective } from './planRow';
 import { NO_TARGET } from './RowOutput';
 import { workJoin, workNodes } from './workNodes';
 import { isSlipStitch, measureOpening, workOpening } from './workOpening';
 
-/** Applies the interpretations in which more is repeated than the notation shows: "3 sc, inc x 5", "2 sc, inc (24)". */
 function changesCount(node: InstructionNode): boolean {
   if (node.kind !== 'stitch') {
     return false;
@@ -106,12 +106,12 @@ export function workRow(execution: Execution, carriedNodes: readonly Instruction
   }
   const openingLength = measureOpening(execution, nodes);
   const body = nodes.slice(openingLength);
-  workOpening(execution, [...context.pendingNodes, ...nodes.slice(0, openingLength)], body);
+  if (openingLength > 0 || context.pendingNodes.length > 0 || execution.hasUsedChain || !plan.isTerse) {
+    workOpening(execution, context.pendingNodes.concat(nodes.slice(0, openingLength)), body);
+  }
   const join = isImplicitJoin(execution, body) ? body.pop() : undefined;
-  workNodes(execution, [
-    ...widenRepeat(execution, body),
-    ...(join ? [] : plan.closingNodes.filter((node) => !carriedNodes.includes(node))),
-  ]);
+  const closingNodes = join ? [] : plan.closingNodes.filter((node) => !carriedNodes.includes(node));
+  workNodes(execution, widenRepeat(execution, body).concat(closingNodes));
   if (isSlipStitch(join)) {
     workJoin(execution, join);
     workNodes(

@@ -180,7 +180,14 @@ export function workStartingChain(
     return;
   }
   const foundation = chains[0] && isFoundation(execution, chains[0], placement) ? chains.slice(0, 1) : [];
-  const [turningChain, ...spaces] = chains.slice(foundation.length);
+  const ownChains = chains.slice(foundation.length);
+  // After "ch 1, turn" a row can open with a turning chain of its own.
+  const isRestated =
+    ownChains.length > 1 &&
+    first?.kind !== 'skip' &&
+    sumLengths(execution, ownChains.slice(0, 1)) === 1 &&
+    !setup.plan.hasSpaceTarget;
+  const [turningChain, ...spaces] = ownChains.slice(isRestated ? 1 : 0);
   if (foundation.length > 0 || (cursor.isOnChain() && cursor.track?.isReversed)) {
     const skipsChains = !turningChain && first?.kind !== 'skip' && execution.choose('skipsChainsAtHook', true);
     workFoundation(execution, foundation, skipsChains ? setup.baseStitch.height : 0);

@@ -125,11 +125,11 @@ function parseLabelAt(foldedText: string, offset: number): RowLabel | null {
     const head = readHead(scanner);
     if (head !== null) {
       const { rowCount, unit } = head;
-      const isSetup = SETUP_WORD.test(foldedText.slice(offset, scanner.offset));
+      const headText = foldedText.slice(offset, scanner.offset);
+      const isSetup = headText.includes('set') && SETUP_WORD.test(headText);
       const form = isSetup ? 'unnumbered' : head.form;
       const rowNumbers = isSetup ? [] : head.rowNumbers;
-      const isAlternating =
-        scanner.accept(ALTERNATE_ROWS_AFTER_UNIT) || ALTERNATE_WORD.test(foldedText.slice(offset, scanner.offset));
+      const isAlternating = scanner.accept(ALTERNATE_ROWS_AFTER_UNIT) || ALTERNATE_WORD.test(headText);
       const isOpenEnded = scanner.accept(OPEN_END);
       const terminator = readTerminator(scanner);
       return { form, rowNumbers, rowCount, unit, isOpenEnded, isAlternating, terminator, end: scanner.offset };

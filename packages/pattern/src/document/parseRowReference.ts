@@ -1,5 +1,5 @@
 import { createRange, readNumber, readRowNumbers, readUnitWord } from './readRowNumbers';
-import { isRowNumber, readExtent, STITCH_PATTERN, type ReferenceExtent } from './referenceExtent';
+import { isRowNumber, readExtent, type ReferenceExtent, STITCH_PATTERN } from './referenceExtent';
 import { Scanner } from './scanner';
 
 /** A reference as written, before its rows are looked up. */
@@ -23,6 +23,9 @@ const VERB =
 const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
 const UNNUMBERED_ROWS =
   /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
+/** "Dec 1 st at each end of next 3 rows" and "Rep from ** to ** as for Back". */
+const DESCRIBED_ROWS =
+  /^(?:(?:inc|dec)(?:rease)? \d+ [a-z]+ at [^.]{1,40}\b(?:next|every)\b[^.]{0,30}\br(?:ow|nd|ound)|(?:rep(?:eat)?|work) from \*+ to \*+ as\b)/;
 const THROUGH = /through|to (?:the )?end of|up to/y;
 const PIECE_BEFORE_LAST_ROW = new RegExp(
   `(?!r(?:ow|ound|nd)|even)[a-z][\\w# ]{1,30}?(?= +(?:${THROUGH.source}) +r[a-z]* ?\\d)`,
@@ -130,6 +133,8 @@ export function startsWithRowReference(foldedText: string): boolean {
 /** Also matches rows that refer to no others: "Work 3 rows even", "Cont in pat until it measures 20 cm". */
 export function startsRowRepeat(foldedText: string): boolean {
   return (
-    UNNUMBERED_ROWS.test(foldedText) || (!TURNING_CHAIN_OPENING.test(foldedText) && startsWithRowReference(foldedText))
+    UNNUMBERED_ROWS.test(foldedText) ||
+    DESCRIBED_ROWS.test(foldedText) ||
+    (!TURNING_CHAIN_OPENING.test(foldedText) && startsWithRowReference(foldedText))
   );
 }

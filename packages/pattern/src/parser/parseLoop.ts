@@ -1,10 +1,11 @@
+import type { Token } from '../tokenizer/token';
 import type { Loop } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const LOOP_PREPOSITIONS = createWordSet('in through on under');
 const LOOP_ADJECTIVES = createWordSet('only unworked free rem');
 const OWNER_PREPOSITIONS = createWordSet('of from on left only');
-const LOOP_NOUNS = createWordSet('blo flo lp');
+
 const ROW_NOUNS = createWordSet('row rnd r');
 const BAR_ADJECTIVES = createWordSet('back horizontal front');
 
@@ -36,11 +37,15 @@ function parseLoopRowNumber(stream: TokenStream): number | null {
     : stream.backtrack(startIndex);
 }
 
+export function isLoopNoun({ text }: Token): boolean {
+  return text === 'blo' || text === 'flo' || text === 'lp';
+}
+
 /** Finds the 5 of "in the front loops of Rnd 5" anywhere in the row. */
 export function findLoopRowNumber(stream: TokenStream): number | null {
   let rowNumber: number | null = null;
   for (stream.index = 0; rowNumber === null && !stream.isAtEnd();) {
-    rowNumber = LOOP_NOUNS.has(stream.next().text) ? parseLoopRowNumber(stream) : null;
+    rowNumber = isLoopNoun(stream.next()) ? parseLoopRowNumber(stream) : null;
   }
   return rowNumber;
 }

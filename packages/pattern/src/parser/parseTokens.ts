@@ -1,7 +1,7 @@
 import type { Token } from '../tokenizer/token';
 import { createRemarkNode, flattenNodes, isStitchWork } from './nodes';
 import { CLAUSE_SEPARATORS, parseClause } from './parseClause';
-import { findLoopRowNumber } from './parseLoop';
+import { findLoopRowNumber, isLoopNoun } from './parseLoop';
 import { closeMarkerPair } from './parseRepeat';
 import { parseRowTotals } from './parseRowTotals';
 import { Sequence } from './Sequence';
@@ -103,7 +103,7 @@ export function parseTokens(
     unknownSpans: flattenNodes(nodes)
       .filter((node) => node.kind === 'unknown')
       .map((node) => node.tokenSpan),
-    baseRowNumber: findLoopRowNumber(stream),
+    baseRowNumber: tokens.some(isLoopNoun) ? findLoopRowNumber(stream) : null,
     sizeCount: tokens.reduce((sizeCount, { values }) => Math.max(sizeCount, values.length), 1),
   };
 }

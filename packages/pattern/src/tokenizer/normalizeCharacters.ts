@@ -1,5 +1,7 @@
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/g;
 const INVISIBLE_CHARACTER = /[\s\u00ad\u200b-\u200f\u2060]/;
+/** Text from a PDF can hold a ligature's name in its place: "/f_irst". */
+const LIGATURE_GLYPH_NAME = /\/f_(?=[il])/g;
 const FULL_WIDTH_FIRST_CODE = 0xff01;
 const FULL_WIDTH_LAST_CODE = 0xff5e;
 const FULL_WIDTH_CODE_OFFSET = 0xfee0;
@@ -39,5 +41,6 @@ function normalizeCharacter(character: string): string {
 
 /** Returns `text` in lower case with ASCII punctuation. The length is preserved, so offsets apply to both texts. */
 export function normalizeCharacters(text: string): string {
-  return text.replace(NON_ASCII_CHARACTER, normalizeCharacter).toLowerCase();
+  const normalized = text.replace(NON_ASCII_CHARACTER, normalizeCharacter).toLowerCase();
+  return normalized.includes('/f_') ? normalized.replace(LIGATURE_GLYPH_NAME, '  f') : normalized;
 }

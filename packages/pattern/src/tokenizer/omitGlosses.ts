@@ -1,14 +1,11 @@
 import type { Token } from './token';
 
 function isGloss(tokens: readonly Token[], index: number): boolean {
+  if (index < 2 || index + 1 >= tokens.length || tokens[index + 1]?.text !== ')') {
+    return false;
+  }
   const term = tokens[index];
-  return (
-    index >= 2 &&
-    tokens[index - 1]?.text === '(' &&
-    tokens[index + 1]?.text === ')' &&
-    term?.kind !== 'number' &&
-    term?.text === tokens[index - 2]?.text
-  );
+  return term?.kind !== 'number' && tokens[index - 1]?.text === '(' && term?.text === tokens[index - 2]?.text;
 }
 
 /** Removes each abbreviation that follows its own term, as in "single crochet (sc)" and "chain (ch) 4". */

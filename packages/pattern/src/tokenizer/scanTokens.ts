@@ -3,15 +3,15 @@ import { normalizeCharacters } from './normalizeCharacters';
 import type { Token } from './token';
 import { FREQUENCY_WORDS, IGNORED_WORDS } from './vocabulary';
 
-const WORD = /[\u0307a-zà-öø-ž\u0400-\u04ff\u3040-\u9fff\uac00-\ud7afﬁﬂ]+(?:'[a-z]+)?(?:\(e?s\))?|&/y;
+const WORD = /[\u0307a-zà-öø-ž\u0400-\u04ff\u3040-\u9fff\uac00-\ud7afﬀﬁﬂ]+(?:'[a-z]+)?(?:\(e?s\))?|&/y;
 const NUMBER = /\d+(?:\.\d+(?= ?(?:mm|cm|inch|")))?/y;
 const ORDINAL_SUFFIX = /(?:st|nd|rd|th)(?![a-z])/y;
 const MARKER = /\*+|†+/y;
-const IRREGULAR_WORD_PART = /[ﬁﬂ]|\u0307|\(e?s\)|'s$/g;
-const LIGATURES: Readonly<Record<string, string>> = { ﬁ: 'fi', ﬂ: 'fl' };
+const IRREGULAR_WORD_PART = /[ﬀﬁﬂ]|\u0307|\(e?s\)|'s$/g;
+const LIGATURES: Readonly<Record<string, string>> = { ﬀ: 'ff', ﬁ: 'fi', ﬂ: 'fl' };
 /** "scbl", "hdctbl", "BLdc" and "scinc": a stitch code and a modifier written as one word. */
 const COMPOUND_WORD = /^(?:(sc|hdc|dc|htr|tr|slst)(t?[bf]lo?|inc|dec|tog)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
-const IGNORED_CHARACTERS = new Set(" \t\r\n_'`");
+const IGNORED_CHARACTERS = new Set("\t\r\n_'`");
 
 const PUNCTUATION = new Map<string, Lexeme>(
   Object.entries({ '(': '([{<', ')': ')]}>', '.': '.!?', ',': ',+', ';': ';|' }).flatMap(([text, characters]) =>
@@ -54,7 +54,7 @@ function pushWord(tokens: Token[], spelling: string, start: number, lexicon: Lex
 function pushNumber(tokens: Token[], text: string, start: number): number {
   const digitsEnd = matchAt(NUMBER, text, start);
   const value = Number(text.slice(start, digitsEnd));
-  const suffixEnd = matchAt(ORDINAL_SUFFIX, text, digitsEnd);
+  const suffixEnd = text.charAt(digitsEnd) >= 'a' ? matchAt(ORDINAL_SUFFIX, text, digitsEnd) : digitsEnd;
   // "34st" is 34 stitches, since the ordinal is written "34th".
   const isStitchCount = text[digitsEnd] === 's' && (value % 10 !== 1 || value === 11);
   const isOrdinal = suffixEnd > digitsEnd && !isStitchCount;
@@ -71,8 +71,8 @@ export function scanTokens(source: string, lexicon: Lexicon): Token[] {
   while (offset < text.length) {
     const start = offset;
     const character = text.charAt(start);
-    const punctuation = PUNCTUATION.get(character);
-    if (IGNORED_CHARACTERS.has(character)) {
+    const punctuation = character === ' ' ? undefined : PUNCTUATION.get(character);
+    if (character === ' ' || IGNORED_CHARACTERS.has(character)) {
       offset += 1;
     } else if (punctuation) {
       offset += 1;
