@@ -17,6 +17,12 @@ it.each([
   ['Sc in first st, [2 sc in next st*, sc in next st] around, ending last repeat at *', 10, 15],
   ['Ch 2, dc in next st (beginning dc2tog made), *dc2tog; rep from * around, join', 16, 8],
   ['Ch 2, *hdc between next 2 hdc; rep from * around, join', 18, 18],
+  ['*sc, inc* repeat around all sts', 10, 15],
+  ['Ch 1, hdc in scs', 10, 10],
+  ['(inc) repeat 7 times', 7, 14],
+  ['(Sl stbl) twice in each st around', 7, 14],
+
+  ['Sl st in next st', 7, 1],
   ['2 sc in every 5th st', 20, 24],
   ['crochet every 4th and 5th st together', 20, 16],
   ['sc 4, dc4tog, sc 7', 12, 12],
@@ -28,6 +34,7 @@ it.each([
 
 it.each([
   ['Ch 1, 2 hdc/f_l in /f_irst st, hdc to end', 12, 13],
+  ['Ch 1, sc across. Turn. Both rows of the Moss Pat stand now.', 12, 12],
   ['Eyelets: Ch 1, sc across, turn', 12, 12],
   ['Ch 1, hdc across, leaving last 3 sts unworked, turn', 12, 9],
   ['Ch 1, sc in all but the last 2 sts, turn', 12, 10],
@@ -71,6 +78,10 @@ describe('the previous row', () => {
     ];
 
     expect(listProducedCounts(lines)).toEqual([9, 9, 9]);
+  });
+
+  it('offers its stitches as "each sp" when it has no spaces', () => {
+    expect(listProducedCounts(['Rnd 1: 7 hdc in ring', 'Rnd 2: Ch 1, 2 hdc in each sp to end'])).toEqual([7, 14]);
   });
 
   it('keeps its count through a colour chart', () => {

@@ -15,6 +15,8 @@ export type Choice =
   | 'totalIncludesSlipStitches'
   /** "Each st" includes the chains of the previous row. */
   | 'chainsAreStitches'
+  /** "Each sp" means each stitch, since the previous row has no chain spaces. */
+  | 'spaceMeansStitch'
   /** "Next dc" passes over stitches of other kinds. */
   | 'seeksNamedStitch'
   /** "3 sc in next 3 sts" is one in each. */

@@ -138,6 +138,7 @@ export class PatternCounter {
     const isRow =
       result?.isVerified &&
       result.assessment?.cost === 0 &&
+      result.producedCount !== 1 &&
       (totals.length > 0 || !result.assessment.execution.dependsOnPrevious);
     return isRow
       ? markUncertain(deduplicateContexts([...result.nextContexts, ...afterProse.filter(({ fabric }) => fabric)]))

@@ -68,7 +68,7 @@ export function matchesByChain(
 }
 
 /** True when the row leaves the rest of the previous row unworked, and its wording shows that this is intended. */
-function isPartialOnPurpose({ setup, isRejoined }: Execution): boolean {
+function isPartialOnPurpose({ setup, output, isRejoined }: Execution): boolean {
   const { plan, context } = setup;
   const endsAtLastStitch = plan.stitchNodes.some(({ placements }) =>
     placements.some(({ position, target }) => position === 'last' || target.kind === 'turningChain'),
@@ -78,7 +78,11 @@ function isPartialOnPurpose({ setup, isRejoined }: Execution): boolean {
   const stopsEarly =
     (isTurned && !plan.hasClosingJoin) ||
     (plan.isFastenedOff && !hasCountedRepeat && plan.stitchNodes.every(({ stitch }) => stitch.group !== 'decrease'));
-  return plan.leavesStitchesUnworked || (!endsAtLastStitch && (stopsEarly || (isRejoined && !setup.isRound)));
+  const isOnlyJoin =
+    plan.stitchNodes.length === 1 && plan.stitchNodes[0]?.stitch.id === 'slst' && output.producedCount === 1;
+  return (
+    plan.leavesStitchesUnworked || isOnlyJoin || (!endsAtLastStitch && (stopsEarly || (isRejoined && !setup.isRound)))
+  );
 }
 
 /** Returns the stitches of the previous row that the row consumes, or `null` when that number says nothing. */

@@ -4,6 +4,7 @@ import type { Placement, TargetNoun } from '../parser/syntaxTree';
 import { createUnknownTarget } from './Cursor';
 import { isRound } from './executeRow';
 import { type Execution, RING_TARGET } from './Execution';
+import type { Fabric } from './fabric';
 import { matchesStitch } from './Layout';
 
 export const ANY_STITCH = createTarget('stitch');
@@ -12,6 +13,24 @@ export const ANY_SPACE = createTarget('space');
 /** True for a noun that names part of a lace or shell pattern, and so passes over the stitches before it. */
 export function isLandmark({ kind, isCenter }: TargetNoun): boolean {
   return kind === 'space' || kind === 'group' || kind === 'corner' || kind === 'between' || isCenter;
+}
+
+/** Some designers write "sp" for a stitch. A group of three or more stitches goes into a gap instead. */
+function isStitchCalledSpace(execution: Execution, noun: TargetNoun, fabric: Fabric): boolean {
+  if (
+    noun.kind !== 'space' ||
+    noun.chainLength !== null ||
+    noun.isCorner ||
+    fabric.hasChains ||
+    fabric.stitches.length === 0
+  ) {
+    return false;
+  }
+  const { stitchNodes, hasInnerChain } = execution.setup.plan;
+  const isPlainRow =
+    !hasInnerChain &&
+    stitchNodes.every(({ stitch, quantity }) => stitch.group !== 'special' && (quantity?.values[0] ?? 1) < 3);
+  return execution.choose('spaceMeansStitch', isPlainRow);
 }
 
 /** Returns the noun to search the previous row for, or `null` when `noun` simply means the next slot. */
@@ -24,7 +43,7 @@ export function resolveSearch(execution: Execution, noun: TargetNoun): TargetNou
   if (isLandmark(noun)) {
     // Only a chain space is identified beyond doubt.
     execution.isGuess ||= noun.kind !== 'space' || !fabric.hasChains;
-    return noun;
+    return isStitchCalledSpace(execution, noun, fabric) ? null : noun;
   }
   if (noun.kind === 'chain' || noun.kind === 'stitchOrSpace' || noun.kind === 'stitchOrChain') {
     return fabric.hasChains ? noun : null;

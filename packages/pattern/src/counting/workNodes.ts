@@ -42,6 +42,8 @@ function resolvePasses(execution: Execution, node: RepeatNode, tail: Tail): Pass
   if (count.kind === 'unstated') {
     const canRepeat = !execution.isInRing && execution.setup.plan.nodes.includes(node);
     const repeats = canRepeat && execution.choose('bracketsRepeat', isWholeRow(execution, node));
+    // An edging that is given without a count is fitted by eye.
+    execution.isGuess ||= repeats && node.children.filter(({ kind }) => kind === 'skip').length > 1;
     return repeats ? countPasses(execution, node, TO_END, tail) : { fullCount: 1, partialLength: 0 };
   }
   const isMore =

@@ -100,6 +100,14 @@ it('carries a color into the following rows', () => {
   expect(stitches.map(({ colorKey }) => colorKey)).toEqual(['B', 'B', 'C', 'C']);
 });
 
+it('attaches yarn with a slip stitch in the new color', () => {
+  const { stitches } = expandLines(['Rnd 1: With B, 4 sc in MR', 'Rnd 2: Join C in any st, ch 1, sc around']).expandRow(
+    1,
+  );
+
+  expect(stitches[0]).toMatchObject({ role: 'join', colorKey: 'C' });
+});
+
 it('makes no slip stitch for "Join B" at the end of a row', () => {
   const { stitches } = expandLines([...FLAT_START, 'Row 2: Sc across. Join B. Turn.']).expandRow(1);
 

@@ -22,8 +22,10 @@ export const EDIT_COSTS = {
   missingClause: 1.6,
   /** Added for each unit by which a count changes, up to `MAX_COUNTED_DISTANCE`. */
   countDistance: 0.05,
+  /** Added when a total changes by more than `MAX_COUNTED_DISTANCE`. */
+  distantTotal: 0.03,
   /** Added when the row has no number at that position. */
-  unwrittenCount: 0.04,
+  unwrittenCount: 0.06,
   /** Added for each unit by which a run moves away from the most similar other run. */
   asymmetry: 0.004,
   /** Added when a fix changes both the instruction and the total. */

@@ -45,7 +45,8 @@ function getUsualIncrease(slot: CountSlot, slots: CountSlot[]): number {
 function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts, usualIncrease: number): number {
   if (role === 'total') {
     const fitsPreviousRow = counts.previousCount !== null && counts.consumedCount === counts.previousCount;
-    return fitsPreviousRow ? EDIT_COSTS.totalOfFittingRow : EDIT_COSTS.total;
+    const distanceCost = Math.abs(newValue - value) > MAX_COUNTED_DISTANCE ? EDIT_COSTS.distantTotal : 0;
+    return (fitsPreviousRow ? EDIT_COSTS.totalOfFittingRow : EDIT_COSTS.total) + distanceCost;
   }
   if (role === 'perStitch' && value > 1 && newValue === usualIncrease) {
     return EDIT_COSTS.restoredIncrease;

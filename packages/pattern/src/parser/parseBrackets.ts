@@ -5,6 +5,7 @@ import type { Sequence } from './Sequence';
 import type { InstructionNode, Placement } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
+const ROW_NOUNS = createWordSet('row rnd last');
 const GROUP_PREPOSITIONS = createWordSet('in all over between under on');
 
 type ParseChildren = (stream: TokenStream, parent: Sequence) => InstructionNode[];
@@ -77,6 +78,10 @@ function parseSuffixes(
   return outerMultiplier ? createRepeatNode('bracket', [group], outerMultiplier, start) : group;
 }
 
+function createUnstatedRepeat(children: InstructionNode[], start: number, end: number): InstructionNode {
+  return createRepeatNode('bracket', children, { count: { kind: 'unstated' }, start: end, end }, start);
+}
+
 /** Classifies brackets that neither a multiplier nor a placement follows. */
 function resolvePlainBrackets(
   children: InstructionNode[],
@@ -98,7 +103,7 @@ function resolvePlainBrackets(
     ];
   }
   if (instructions.some(isStitchWork)) {
-    return [createRepeatNode('bracket', children, { count: { kind: 'unstated' }, start: end, end }, start)];
+    return [createUnstatedRepeat(children, start, end)];
   }
   return children.length === 1 ? children.map((node) => ({ ...node, start, end })) : children;
 }
@@ -127,5 +132,9 @@ export function parseBrackets(
   // "sc (dc) in next st" gives one stitch in both US and UK terms.
   const isTranslation = isAttached && previous.placements.length === 0 && children.length === 1 && stream.isAt('in');
   const node = isTranslation || children.every(isAnnotation) ? null : parseSuffixes(stream, sequence, children, start);
+  if (!node && stream.isAt('rep') && !stream.isAtAny(ROW_NOUNS, 1) && !isAttached && children.some(isStitchWork)) {
+    // The count of "(inc) repeat 6 times" follows as a clause of its own.
+    return [createUnstatedRepeat(children, start, end)];
+  }
   return node ? [node] : resolvePlainBrackets(children, isAttached, start, end);
 }

@@ -66,7 +66,7 @@ export function parseExtent(stream: TokenStream): Extent | null {
   if (isRoundLabel || !stream.acceptAny(DIRECTIONS)) {
     return parseLimit(stream);
   }
-  if (!acceptWholeRow(stream) && stream.isAtAny(SIDE_MODIFIERS)) {
+  if (!stream.acceptSequence('all', 'st') && !acceptWholeRow(stream) && stream.isAtAny(SIDE_MODIFIERS)) {
     const descriptionIndex = stream.index;
     skipDescription(stream);
     if (stream.listSince(descriptionIndex).some(({ text }) => text === 'side')) {

@@ -99,9 +99,10 @@ export function parseJoin(stream: TokenStream, hasStitches: boolean): Instructio
   };
   const colors = color ? [color] : [];
   if (hasStitches || stitch.id === 'slst' || !stitchSpan) {
-    return [join, ...colors];
+    // The slip stitch that closes a round is in the old color, and one that attaches yarn is in the new.
+    return hasStitches ? [join, ...colors] : [...colors, join];
   }
   const firstStitch = createStitchNode(stitch, stitchSpan);
   firstStitch.placements = [createPlacement('same', isRing ? 'ring' : 'stitch', placement ?? stitchSpan)];
-  return [join, ...colors, firstStitch];
+  return [...colors, join, firstStitch];
 }

@@ -1,7 +1,7 @@
 import { isUnfamiliarWord } from './familiarWords';
 import { createPlacement, createTarget, TO_END } from './nodes';
 import { parseColorName } from './parseColor';
-import { isAtDescriptor, parseTargetNoun } from './parseTargetNoun';
+import { isAtDescriptor, isPlural, parseTargetNoun } from './parseTargetNoun';
 import type { Placement, Quantity, TargetNoun } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
@@ -248,6 +248,18 @@ export function parsePosition(stream: TokenStream): Placement | null {
     return stream.backtrack(startIndex);
   }
   const { words, count, ordinal } = modifiers;
+  if (
+    words.length === 0 &&
+    !count &&
+    !ordinal &&
+    target.stitch &&
+    stream.isAt('in', -2) &&
+    isPlural(stream, -1) &&
+    target.stitch.id !== 'slst'
+  ) {
+    // "dc in dcs"
+    words.push('each');
+  }
   const isChainOfTurningChain = ordinal !== null && target.kind === 'chain' && words.includes('of');
   target.kind = isChainOfTurningChain ? 'turningChain' : resolveTargetKind(modifiers, target);
   target.isCorner ||= words.includes('corner');
@@ -258,7 +270,7 @@ export function parsePosition(stream: TokenStream): Placement | null {
   const placement = createPlacement(position, 'stitch', firstToken);
   placement.target = words.includes('base') ? placement.target : target;
   placement.count = isTurningChain ? null : (ordinal ?? count);
-  placement.hasEach = words.includes('each');
+  placement.hasEach = words.includes('each') || (words.includes('all') && target.kind === 'space');
   placement.isAlternate = position === 'each' && words.includes('other');
   if (!stream.isAtClauseEnd()) {
     QUALIFIER_PARSERS.forEach((parseQualifier) => parseQualifier(stream, placement));

@@ -23,7 +23,7 @@ const SIMPLE_NOUNS = new Map<string, TargetNoun['kind']>([
   ['marker', 'marker'],
 ]);
 
-function isPlural(stream: TokenStream, offset: number): boolean {
+export function isPlural(stream: TokenStream, offset: number): boolean {
   return stream.source.charAt(stream.peek(offset).end - 1).toLowerCase() === 's';
 }
 

@@ -39,7 +39,18 @@ function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandid
   return closing ?? topLevel.find(({ remark }) => !nodes.slice(0, nodes.indexOf(remark)).some(isInstruction));
 }
 
-/** Returns the index from which the nodes are afterthoughts: after the total, or after the yarn is fastened off. */
+/** Returns the index of a turn or a join that separates the last stitch from unknown text, or else `nodes.length`. */
+function findClosingIndex(nodes: readonly InstructionNode[]): number {
+  const lastWorkIndex = nodes.findLastIndex((node) => isStitchWork(node) || node.kind === 'skip');
+  const closingIndex = nodes.findIndex(
+    (node, index) =>
+      index > lastWorkIndex && (node.kind === 'join' || (node.kind === 'directive' && node.directive === 'turn')),
+  );
+  const isProseNext = nodes.slice(closingIndex).find(isInstruction)?.kind === 'unknown';
+  return lastWorkIndex !== -1 && closingIndex !== -1 && isProseNext ? closingIndex : nodes.length;
+}
+
+/** Returns the index from which the nodes are afterthoughts: after the total, the closing turn or the fastening off. */
 function findRowEnd(nodes: readonly InstructionNode[], total: TotalCandidate | undefined): number {
   const firstWorkIndex = nodes.findIndex(isInstruction);
   const totalIndex = total ? nodes.indexOf(total.remark) : -1;
@@ -53,7 +64,10 @@ function findRowEnd(nodes: readonly InstructionNode[], total: TotalCandidate | u
   const isRejoined = nodes
     .slice(fastenIndex, nodes.findLastIndex(isStitchWork))
     .some((node) => node.kind === 'join' || node.kind === 'color');
-  return fastenIndex > firstWorkIndex && !isRejoined ? fastenIndex : nodes.length;
+  if (fastenIndex > firstWorkIndex && !isRejoined) {
+    return Math.min(fastenIndex, findClosingIndex(nodes));
+  }
+  return findClosingIndex(nodes);
 }
 
 /** Parses the `tokens` of `text`. `colorKeys` maps the pattern's color keys and names, in lower case, to the keys. */

@@ -10,7 +10,8 @@ const MARKER = /\*+|†+/y;
 const IRREGULAR_WORD_PART = /[ﬀﬁﬂ]|\u0307|\(e?s\)|'s$/g;
 const LIGATURES: Readonly<Record<string, string>> = { ﬀ: 'ff', ﬁ: 'fi', ﬂ: 'fl' };
 /** "scbl", "hdctbl", "BLdc" and "scinc": a stitch code and a modifier written as one word. */
-const COMPOUND_WORD = /^(?:(sc|hdc|dc|htr|tr|slst)(t?[bf]lo?|inc|dec|tog)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
+const COMPOUND_WORD =
+  /^(?:(sc|hdc|dc|htr|tr|slst|st)(t?[bf]lo?|inc|dec|tog)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
 const IGNORED_CHARACTERS = new Set("\t\r\n_'`");
 
 const PUNCTUATION = new Map<string, Lexeme>(
