@@ -1,10 +1,9 @@
+import { formatDimensions } from '@crochet/geometry';
 import type { Pattern } from '@crochet/pattern';
 
 /** Returns the computed size, yarn and working time on one line. */
 export function formatSummary(pattern: Pattern): string {
-  const dimensions = Object.entries(pattern.finishedSize ?? {}).map(
-    ([name, sizeCm]) => `${name.replace('Cm', '')} ${sizeCm} cm`,
-  );
   const yarns = pattern.materials.flatMap(({ colorKey, qty }) => (colorKey ? `${colorKey} ${qty} m` : []));
-  return `${dimensions.join(', ')}; ${yarns.join(', ')}; ${((pattern.workingMinutes ?? 0) / 60).toFixed(1)} hours`;
+  const hours = (pattern.workingMinutes ?? 0) / 60;
+  return `${formatDimensions(pattern.finishedSize)}; ${yarns.join(', ')}; ${hours.toFixed(1)} hours`;
 }

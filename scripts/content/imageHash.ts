@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 
 import { listWorkedPieces, memoizeByIdentity, type RowStructure } from '@crochet/geometry/model';
@@ -10,7 +10,7 @@ const RENDERER_VERSION = 1;
 const WORDING_FIELDS = new Set(['name', 'plural', 'note']);
 
 function getDigest(text: string): string {
-  return createHash('sha256').update(text).digest('hex').slice(0, 24);
+  return hash('sha256', text).slice(0, 24);
 }
 
 const getRowDigest = memoizeByIdentity(({ nodes, attachments }: RowStructure): string =>

@@ -33,7 +33,8 @@ export function listPatternFiles(selectors: readonly string[] = []): PatternFile
     .sort()
     .map((name) => {
       const sourcePath = path.join(PATTERN_DIRECTORY, name);
-      return { slug: path.basename(name, '.yaml'), sourcePath, imagePath: sourcePath.replace(/yaml$/, 'webp') };
+      const slug = path.basename(name, '.yaml');
+      return { slug, sourcePath, imagePath: path.join(path.dirname(sourcePath), `${slug}.webp`) };
     });
   if (selectors.length === 0) return files;
   const selectFiles = (selector: string): PatternFile[] => {

@@ -1,11 +1,15 @@
-import type { Vector } from '@crochet/geometry/model';
+import { parseHexChannels, type Vector } from '@crochet/geometry/math';
 
 /** Red, green and blue in linear light. */
 export type Color = Vector;
 
 export const GAMMA = 2.2;
 
+function toLinearLight(channel: number): number {
+  return (channel / 255) ** GAMMA;
+}
+
 export function parseColor(hex: string): Color {
-  const parseChannel = (start: number): number => (parseInt(hex.slice(start, start + 2), 16) / 255) ** GAMMA;
-  return [parseChannel(1), parseChannel(3), parseChannel(5)];
+  const [red, green, blue] = parseHexChannels(hex);
+  return [toLinearLight(red), toLinearLight(green), toLinearLight(blue)];
 }

@@ -1,4 +1,4 @@
-import type { Vector } from '@crochet/geometry/model';
+import type { Vector } from '@crochet/geometry/math';
 
 /** Returns the next value in [-1, 1). */
 export type Random = () => number;

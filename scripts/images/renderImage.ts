@@ -1,4 +1,5 @@
-import { buildModel, createSequence, getCyclicItem, getItem } from '@crochet/geometry/model';
+import { createSequence, getCyclicItem, getItem } from '@crochet/geometry/math';
+import { buildModel } from '@crochet/geometry/model';
 import type { PatternContent } from '@crochet/pattern';
 
 import { GAMMA } from './color';
@@ -43,8 +44,8 @@ function createScene(content: PatternContent, sizePx: number): Scene {
 /** Lists the pixels that show yarn and are the `sampleIndex`th of their square of four. */
 function listYarnPixels({ camera: { sizePx }, visibility }: Scene, sampleIndex: number): number[] {
   const pixels: number[] = [];
-  for (let y = sampleIndex >> 1; y < sizePx; y += 2) {
-    for (let x = sampleIndex & 1; x < sizePx; x += 2) {
+  for (let y = Math.floor(sampleIndex / 2); y < sizePx; y += 2) {
+    for (let x = sampleIndex % 2; x < sizePx; x += 2) {
       if (visibility.segmentIndexes[y * sizePx + x] !== -1) pixels.push(y * sizePx + x);
     }
   }

@@ -1,3 +1,5 @@
+import { getGaussian, getSum } from '@crochet/geometry/math';
+
 import { Frame, type Point, translatePoint } from './point';
 import type { FabricNode, Scene, SceneValues } from './scene';
 import { sampleTracks } from './Track';
@@ -45,10 +47,9 @@ export class Projection {
 
   private getLift([x, y]: Point): number {
     const [anchorX, anchorY] = this.anchor;
-    const weight = this.values.liftProgress * Math.exp(-(((y - anchorY) / LIFT_REACH) ** 2));
-    return LIFT_PROFILE.reduce(
-      (sum, { height, centerX, width }) => sum + weight * height * Math.exp(-(((x - anchorX - centerX) / width) ** 2)),
-      0,
+    const weight = this.values.liftProgress * getGaussian(y - anchorY, LIFT_REACH);
+    return getSum(
+      LIFT_PROFILE.map(({ height, centerX, width }) => weight * height * getGaussian(x - anchorX - centerX, width)),
     );
   }
 }

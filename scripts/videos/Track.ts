@@ -1,4 +1,4 @@
-import { smoothstep } from './point';
+import { getSmoothStep } from '@crochet/geometry/math';
 
 /** An animated number. Its tweens add up, so overlapping ones blend into one curved movement. */
 export class Track {
@@ -20,7 +20,7 @@ export class Track {
   getValue(seconds: number): number {
     let value = this.initialValue;
     for (const { change, startSeconds, endSeconds } of this.tweens) {
-      value += change * smoothstep(startSeconds, endSeconds, seconds);
+      value += change * getSmoothStep(startSeconds, endSeconds, seconds);
     }
     return value;
   }

@@ -1,3 +1,4 @@
+import { createSequence } from '@crochet/geometry/math';
 import { getVideoScript, type GuideId, type MotionSchedule, scheduleMotions } from '@crochet/pattern';
 
 import { buildScene } from './choreography/buildScene';
@@ -44,7 +45,7 @@ function listFocusPoints(projection: Projection): Point[] {
 /** Returns the smallest square that shows the work throughout the video. */
 function fitViewport(scene: Scene, durationSeconds: number): Viewport {
   const sampleCount = Math.ceil(durationSeconds / FIT_INTERVAL_SECONDS);
-  const points = Array.from({ length: sampleCount }, (_, index) =>
+  const points = createSequence(sampleCount, (index) =>
     listFocusPoints(new Projection(scene, index * FIT_INTERVAL_SECONDS)),
   ).flat();
   const getRange = (axis: 0 | 1): [min: number, max: number] => {

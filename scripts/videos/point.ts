@@ -1,29 +1,20 @@
+import { getItem, interpolate } from '@crochet/geometry/math';
 import { glMatrix, vec2, vec3 } from 'gl-matrix';
 
 /** Scene units: x points right, y down and z toward the viewer. The yarn is 19 units thick. */
 export type Point = [x: number, y: number, z: number];
 
-export function clamp(value: number, min = 0, max = 1): number {
-  return Math.max(min, Math.min(max, value));
-}
-
-export function lerp(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
-/** Eases from 0 at `start` to 1 at `end`. `end` may be less than `start`. */
-export function smoothstep(start: number, end: number, value: number): number {
-  const fraction = clamp((value - start) / (end - start));
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 /** `depthFraction` lets a strand change its layer earlier or later than its position. */
-export function lerpPoint(from: Point, to: Point, fraction: number, depthFraction = fraction): Point {
-  return [lerp(from[0], to[0], fraction), lerp(from[1], to[1], fraction), lerp(from[2], to[2], depthFraction)];
+export function interpolatePoint(from: Point, to: Point, fraction: number, depthFraction = fraction): Point {
+  return [
+    interpolate(from[0], to[0], fraction),
+    interpolate(from[1], to[1], fraction),
+    interpolate(from[2], to[2], depthFraction),
+  ];
 }
 
-export function lerpShape(from: Point[], to: Point[], fraction: number, depthFraction = fraction): Point[] {
-  return from.map((point, index) => lerpPoint(point, getItem(to, index), fraction, depthFraction));
+export function interpolateShape(from: Point[], to: Point[], fraction: number, depthFraction = fraction): Point[] {
+  return from.map((point, index) => interpolatePoint(point, getItem(to, index), fraction, depthFraction));
 }
 
 export function setDepth([x, y]: Point, z: number): Point {
@@ -64,13 +55,4 @@ export class Frame {
 
 function rotatePoint(point: Point, radians: number): Point {
   return vec3.rotateZ([0, 0, 0], point, [0, 0, 0], radians) as Point;
-}
-
-/** Like `items.at(index)`, for an index that must exist. */
-export function getItem<Item>(items: readonly Item[], index: number): Item {
-  const item = items.at(index);
-  if (item === undefined) {
-    throw new RangeError(`index ${index} is outside an array of length ${items.length}`);
-  }
-  return item;
 }

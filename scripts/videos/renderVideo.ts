@@ -15,17 +15,18 @@ const POSTER_WIDTH = 540;
 
 /** The poster shows where the hook goes if that is what sets the entry apart, and the result otherwise. */
 function getPosterSeconds({ motions, repeatStartSeconds, durationSeconds }: MotionSchedule): number {
-  const specialInsertion = motions.findLast(
+  const showsInsertion = motions.some(({ motion, startSeconds }) => startSeconds >= 0 && motion.kind === 'insertHook');
+  if (!showsInsertion) {
+    return durationSeconds;
+  }
+  const oneLoopInsertion = motions.findLast(
     ({ motion, startSeconds }) =>
       motion.kind === 'insertHook' &&
       ['back', 'front'].includes(motion.part) &&
       startSeconds < (repeatStartSeconds ?? 0),
   );
-  if (motions.every(({ motion, startSeconds }) => startSeconds < 0 || motion.kind !== 'insertHook')) {
-    return durationSeconds;
-  }
-  return specialInsertion
-    ? specialInsertion.startSeconds + specialInsertion.durationSeconds
+  return oneLoopInsertion
+    ? oneLoopInsertion.startSeconds + oneLoopInsertion.durationSeconds
     : (repeatStartSeconds ?? durationSeconds);
 }
 

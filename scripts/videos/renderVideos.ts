@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -20,7 +20,7 @@ function readManifest(): Partial<Record<GuideId, string>> {
 function getSourceHash(id: GuideId): string {
   const script = getVideoScript(id);
   const source = JSON.stringify([RENDERER_VERSION, script.foundation, scheduleMotions(script)]);
-  return createHash('sha256').update(source).digest('hex').slice(0, 16);
+  return hash('sha256', source).slice(0, 16);
 }
 
 export function listStaleVideos(): GuideId[] {

@@ -50,16 +50,19 @@ export const INITIAL_SCENE_VALUES = {
 };
 export type SceneValues = typeof INITIAL_SCENE_VALUES;
 
+/** A yarn over rises behind the hook, drapes in front of it, and is caught in the throat. */
+export const WRAP_PHASES = { straight: 0, raised: 1, draped: 2, caught: 3 };
+/** The age of a loop sets its color. */
+export const LOOP_AGES = { workingYarn: 0, onHook: 1, finished: 2, previousRow: 3 };
+
 export const INITIAL_LOOP_VALUES = {
   /** The distance from the hook's throat toward its handle. */
   shaftOffset: 0,
-  /** 0 is straight, 1 raised behind the hook, 2 draped in front of it, 3 caught in the throat. */
-  wrapPhase: 0,
+  wrapPhase: WRAP_PHASES.straight,
   /** From caught in the throat to sitting around the shaft. */
   openProgress: 0,
   releaseProgress: 0,
-  /** 0 is working yarn, 1 on the hook, 2 finished work, 3 the previous row. */
-  age: 0,
+  age: LOOP_AGES.workingYarn,
 };
 export type LoopValues = typeof INITIAL_LOOP_VALUES;
 

@@ -1,4 +1,4 @@
-// The three-dimensional model and its mathematics, for the image renderer and the resizer.
+// The three-dimensional model, for the image renderer and the resizer.
 export { buildModel, type Item, type Model } from './assembly/buildModel';
 export { buildPieces } from './assembly/buildPieces';
 export { warpOrnament, YARN_RADIUS, type Ball, type Ornament, type Strand } from './assembly/details/ornament';
@@ -6,14 +6,11 @@ export { createFrame } from './assembly/details/trims';
 export { listWorkedPieces, reuseWorkedPieces } from './assembly/listWorkedPieces';
 export type { ShapedPiece } from './assembly/piece';
 export type { PhysicalStitch } from './chart/layoutPhysicalFabric';
-export { memoizeByIdentity } from './chart/memoizeByIdentity';
-export * from './chart/numbers';
-export { addScaled, interpolatePoints, type Point } from './chart/point';
+export { memoizeByIdentity } from './caching/memoizeByIdentity';
 export type { RowStructure } from './graph/stitchGraph';
 export { addInstructions } from './instructions/addInstructions';
-export { edgeCountsFit } from './rules/edgeCountsFit';
+export { CLOSING_SECTION_ID, isDerivedStep } from './instructions/derivedStep';
+export { checkEdgeCountsFit } from './rules/edgeCountsFit';
 export { getSurfaceNormal, type Layer } from './surfaces/form';
 export { getExtent } from './surfaces/outline';
-export * from './surfaces/sequences';
 export type { SheetRow, Surface } from './surfaces/sheet';
-export * from './surfaces/vector';

@@ -1,16 +1,15 @@
 import {
-  createFrame,
   createSequence,
   getBox,
   getDotProduct,
   getSeparation,
   mixVectors,
+  type Vector,
   X_AXIS,
-  YARN_RADIUS,
   Z_AXIS,
   ZERO,
-  type Vector,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
+import { createFrame, YARN_RADIUS } from '@crochet/geometry/model';
 
 import { SEGMENT, type SegmentList } from '../yarn/SegmentList';
 import type { Light } from './lights';

@@ -1,4 +1,5 @@
-import { addVectors, mixVectors, normalizeVector, YARN_RADIUS, type Vector } from '@crochet/geometry/model';
+import { addVectors, mixVectors, normalizeVector, type Vector } from '@crochet/geometry/math';
+import { YARN_RADIUS } from '@crochet/geometry/model';
 
 import type { Color } from '../color';
 import { createRandom, getRandomVector } from '../random';

@@ -1,10 +1,10 @@
-import { addVectors, clamp, getSum, interpolate, scaleVector, Y_AXIS } from '@crochet/geometry/model';
+import { addVectors, clampFraction, getSum, interpolate, scaleVector, Y_AXIS } from '@crochet/geometry/math';
 import type { AssemblyView } from '@crochet/pattern';
 
 import { parseColor } from '../color';
 import type { Camera } from '../stage/camera';
 import type { Light } from './lights';
-import { createReceivers, readVector, writeVector, type Receivers } from './receivers';
+import { createReceivers, readVector, type Receivers, writeVector } from './receivers';
 
 /** Shadows on the ground are soft, so it is lit once for each square of this many pixels. */
 const CELL_SIZE_PX = 4;
@@ -88,7 +88,7 @@ export function drawGround(
 
   for (let index = 0; index < count; index++) {
     const [[narrowKey, narrowDome], [wideKey, wideDome]] = [readVector(narrow, index), readVector(wide, index)];
-    const openness = clamp((wideDome / fullDome - 0.2) / 0.4, 0, 1);
+    const openness = clampFraction((wideDome / fullDome - 0.2) / 0.4);
     const key = interpolate(narrowKey, wideKey, openness) / fullKey;
     const dome = Math.max(0, interpolate(narrowDome, wideDome, openness) / fullDome);
     const [column, row] = [index % size, Math.floor(index / size)];

@@ -1,6 +1,7 @@
-import { createFrame, createSequence, GOLDEN_ANGLE, normalizeVector, ZERO, type Vector } from '@crochet/geometry/model';
+import { createSequence, GOLDEN_ANGLE, normalizeVector, type Vector, ZERO } from '@crochet/geometry/math';
+import { createFrame } from '@crochet/geometry/model';
 
-import { getSphericalDirection, type Camera } from '../stage/camera';
+import { type Camera, getSphericalDirection } from '../stage/camera';
 import { getFibonacciDirection } from '../yarn/addOrnament';
 
 /** One direction from which a soft light shines. */

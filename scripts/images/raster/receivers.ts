@@ -1,4 +1,4 @@
-import type { Vector } from '@crochet/geometry/model';
+import type { Vector } from '@crochet/geometry/math';
 
 /** Points that receive light. Each array has three values a point. */
 export interface Receivers {

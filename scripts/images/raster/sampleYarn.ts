@@ -1,6 +1,7 @@
 import {
   addVectors,
   clamp,
+  FULL_TURN,
   getCrossProduct,
   getDotProduct,
   getGaussian,
@@ -9,16 +10,16 @@ import {
   mixVectors,
   normalizeVector,
   scaleVector,
-  type Ball,
   type Vector,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
+import type { Ball } from '@crochet/geometry/model';
 
 import { parseColor } from '../color';
 import { hashInteger } from '../random';
 import type { Camera } from '../stage/camera';
 import { MATERIALS, SEGMENT, type SegmentList } from '../yarn/SegmentList';
 import type { VisibilityBuffer } from './rasterizeSegments';
-import { createReceivers, readVector, writeVector, type Receivers } from './receivers';
+import { createReceivers, readVector, type Receivers, writeVector } from './receivers';
 
 /** The visible surface at a set of pixels. */
 export interface YarnSamples extends Receivers {
@@ -53,11 +54,11 @@ function applyTwist(
   camera: Camera,
 ): [normal: Vector, gain: number] {
   const side = normalizeVector(getCrossProduct(tangent, camera.backward));
-  const turn = Math.asin(clamp(getDotProduct(radial, side), -1, 1)) / (2 * Math.PI);
+  const turn = Math.asin(clamp(getDotProduct(radial, side), -1, 1)) / FULL_TURN;
   const plyPhase = PLY_COUNT * (turn + distanceInRadii / PLY_PITCH);
   const plyOffset = 2 * (plyPhase - Math.floor(plyPhase)) - 1;
   const fiberNoise = hashInteger(Math.floor(FIBERS_PER_PLY * plyPhase + 0.5 * distanceInRadii));
-  const acrossPly = addVectors(getCrossProduct(tangent, radial), tangent, (2 * Math.PI) / PLY_PITCH);
+  const acrossPly = addVectors(getCrossProduct(tangent, radial), tangent, FULL_TURN / PLY_PITCH);
   return [
     normalizeVector(addVectors(radial, acrossPly, strength * (PLY_SLOPE * plyOffset + 0.12 * fiberNoise))),
     0.95 + strength * (0.08 + FIBER_CONTRAST * fiberNoise - GROOVE_DARKENING * plyOffset * plyOffset),

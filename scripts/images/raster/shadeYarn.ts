@@ -1,14 +1,14 @@
 import {
-  clamp,
-  createFrame,
+  clampFraction,
   getDotProduct,
   reflectVector,
   scaleVector,
+  type Vector,
   X_AXIS,
   Z_AXIS,
   ZERO,
-  type Vector,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
+import { createFrame } from '@crochet/geometry/model';
 
 import type { Color } from '../color';
 import type { Camera } from '../stage/camera';
@@ -31,7 +31,7 @@ function shadeGlass(normal: Vector, domeIrradiance: number, camera: Camera): num
     (getDotProduct(reflection, keyFrame(X_AXIS)) ** 4 + getDotProduct(reflection, keyFrame(Z_AXIS)) ** 4) ** 0.25;
   const highlight =
     getDotProduct(reflection, keyDirection) > 0
-      ? clamp((SOFTBOX.halfWidth - distanceFromKey) / SOFTBOX.edgeWidth, 0, 1)
+      ? clampFraction((SOFTBOX.halfWidth - distanceFromKey) / SOFTBOX.edgeWidth)
       : 0;
   const fresnel = 0.02 * Math.max(0, reflection[1]) + 0.35 * (1 - getDotProduct(normal, camera.backward)) ** 3;
   return 0.003 + SOFTBOX.intensity * highlight ** 2 + domeIrradiance * fresnel;

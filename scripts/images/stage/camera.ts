@@ -7,9 +7,9 @@ import {
   normalizeVector,
   subtractVectors,
   toRadians,
-  Y_AXIS,
   type Vector,
-} from '@crochet/geometry/model';
+  Y_AXIS,
+} from '@crochet/geometry/math';
 import type { AssemblyView, StitchId } from '@crochet/pattern';
 
 import type { Stage } from './createStage';

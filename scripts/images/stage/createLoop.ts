@@ -6,7 +6,7 @@ import {
   sampleFractions,
   toRadians,
   type Warp,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
 
 interface LoopOptions {
   width: number;

@@ -1,21 +1,18 @@
 import {
   addVectors,
-  buildModel,
   chainWarps,
   createSequence,
   getBox,
   getItem,
   getSum,
-  warpOrnament,
   rotateVector,
   subtractVectors,
   toRadians,
-  Y_AXIS,
-  type Item,
-  type Ornament,
   type Vector,
   type Warp,
-} from '@crochet/geometry/model';
+  Y_AXIS,
+} from '@crochet/geometry/math';
+import { buildModel, type Item, type Ornament, warpOrnament } from '@crochet/geometry/model';
 import type { PatternContent } from '@crochet/pattern';
 
 import { listStitchFrames, orientOutwards, type StitchFrame } from '../yarn/stitchFrame';
@@ -34,6 +31,8 @@ const GROUND_CLEARANCE = { lying: 0.45, standing: -0.05 };
 const PAIR_SPLAY_DEGREES = -9;
 /** The space between the items of a set, as a fraction of the widest. */
 const ITEM_GAP = 0.05;
+/** A pose that is seen from higher than this lies on the ground. */
+const MAX_STANDING_ELEVATION_DEGREES = 30;
 
 /** Lays the part of a cord or a fringe that would hang below the ground on it. */
 function restOnGround(ornament: Ornament): Ornament {
@@ -84,7 +83,7 @@ function poseItem(item: Item, copyIndex: number, content: PatternContent): Stage
 /** Stands `stages` on the ground in centered lines, with the first line at the back. */
 function arrangeStages(stages: readonly Stage[]): Stage[] {
   const boxes = stages.map(({ frames }) => getBox(frames.flatMap(({ base, top }) => [base, top])));
-  const isLying = getItem(stages, 0).elevation > 30;
+  const isLying = getItem(stages, 0).elevation > MAX_STANDING_ELEVATION_DEGREES;
   const columnCount = isLying || stages.length > 3 ? Math.ceil(Math.sqrt(stages.length)) : stages.length;
   const gap = ITEM_GAP * Math.max(...boxes.map(({ size }) => size[0])) + 1;
   const lineDepth = Math.max(...boxes.map(({ size }) => size[2])) + gap;

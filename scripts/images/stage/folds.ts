@@ -1,4 +1,12 @@
-import { getGaussian, getSmoothStep, rotateVector, toRadians, Z_AXIS, type Warp } from '@crochet/geometry/model';
+import {
+  FULL_TURN,
+  getGaussian,
+  getSmoothStep,
+  rotateVector,
+  toRadians,
+  type Warp,
+  Z_AXIS,
+} from '@crochet/geometry/math';
 
 // These warps act on fabric that lies in the x-y plane, with z as the height above the ground.
 
@@ -45,7 +53,7 @@ export function createRidges(ridges: readonly Ridge[]): Warp {
 }
 
 export function createRipples(wavelength: number): Warp {
-  const frequency = (2 * Math.PI) / wavelength;
+  const frequency = FULL_TURN / wavelength;
   return ([x, y, z]) => {
     const wave =
       Math.sin(frequency * (0.45 * x + y) + 1.2 * Math.sin(0.7 * frequency * x)) +
@@ -62,7 +70,7 @@ export function createRoll(startY: number, rolledLength: number, layerSpacing: n
   return ([x, y, z]) => {
     if (y <= startY) return [x, y, z];
     const radius = getRadius(rolledLength - (y - startY));
-    const angle = (2 * Math.PI * (outerRadius - radius)) / layerSpacing;
+    const angle = (FULL_TURN * (outerRadius - radius)) / layerSpacing;
     return [x + 0.05 * angle, startY + (radius - z) * Math.sin(angle), outerRadius - (radius - z) * Math.cos(angle)];
   };
 }

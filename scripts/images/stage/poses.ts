@@ -2,13 +2,14 @@ import {
   chainWarps,
   createSequence,
   findMaximum,
+  FULL_TURN,
   getBox,
   getGaussian,
   toRadians,
-  type Item,
   type Vector,
   type Warp,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
+import type { Item } from '@crochet/geometry/model';
 import type { AssemblyView, Category } from '@crochet/pattern';
 
 import { createLoop } from './createLoop';
@@ -30,6 +31,24 @@ export interface Pose {
 const CLOSE_UP_WIDTH = 68;
 const STACK_LAYER_SPACING = 1.9;
 const MIN_STRIP_ASPECT_RATIO = 3.5;
+/** These are in stitch widths. */
+const ROLL_LAYER_SPACING = 1.7;
+const STRIP_FOLD_HEIGHT = 2.4;
+const MAX_SMOOTH_SIDE_LENGTH = 40;
+/** The angle of the camera above the ground. */
+const ELEVATION_DEGREES = {
+  standing: 14,
+  standingFirm: 24,
+  slouched: 27,
+  rolled: 36,
+  stacked: 40,
+  rippled: 42,
+  corner: 48,
+  wrapped: 52,
+  folded: 55,
+  looped: 56,
+  lying: 66,
+};
 
 const layDown: Warp = ([x, y, z]) => [x, z, -y];
 
@@ -46,7 +65,13 @@ function createCornerPose(
   const viewWidth = Math.min(CLOSE_UP_WIDTH, 0.95 * Math.min(width, length));
   const moveCorner: Warp = ([x, y, z]) => [x - width / 2, y + length / 2, z];
   return {
-    ...createFlatPose(48, moveCorner, createSpin(-33), createDrape(viewWidth), createRipples(0.5 * viewWidth)),
+    ...createFlatPose(
+      ELEVATION_DEGREES.corner,
+      moveCorner,
+      createSpin(-33),
+      createDrape(viewWidth),
+      createRipples(0.5 * viewWidth),
+    ),
     focus: { center: [-0.17 * viewWidth, 0, -focusDistance * viewWidth], width: viewWidth },
   };
 }
@@ -85,7 +110,7 @@ function createStack([width, length]: Vector): Pose {
     createFold(0.18 * length, 3 * spacing),
     turnOver,
   ];
-  const pose = createFlatPose(40, ...folds, createRipples(0.3 * width));
+  const pose = createFlatPose(ELEVATION_DEGREES.stacked, ...folds, createRipples(0.3 * width));
   return {
     ...pose,
     azimuth: 22,
@@ -107,7 +132,7 @@ function createCape({ bodySamples }: Item, [width, height]: Vector): Pose {
     const radius = slant * coneSine * (1 + ((0.13 * slant) / width) * Math.cos(7 * angle)) + z;
     return [1.15 * radius * Math.sin(angle), -slant * Math.sqrt(1 - coneSine ** 2), 0.8 * radius * Math.cos(angle)];
   };
-  return { warp, elevation: 14 };
+  return { warp, elevation: ELEVATION_DEGREES.standing };
 }
 
 /** Folds a strip at `foldY`, so that the folded part lies at an angle of twice `degrees` to the rest. */
@@ -121,7 +146,7 @@ function createSlouch([width, height]: Vector): Pose {
   const warp: Warp = ([x, y, z]) => {
     const angle = Math.atan2(x, z);
     const level = y / height + 0.5;
-    const fold = Math.sin(2 * Math.PI * foldCount * level + 1.5 * Math.sin(angle + 0.5) + 0.7 * Math.sin(2 * angle));
+    const fold = Math.sin(FULL_TURN * foldCount * level + 1.5 * Math.sin(angle + 0.5) + 0.7 * Math.sin(2 * angle));
     const scale =
       1.06 -
       0.2 * level +
@@ -129,7 +154,31 @@ function createSlouch([width, height]: Vector): Pose {
       0.025 * Math.sin(3 * angle + 4 * level);
     return [1.06 * x * scale, level * height * (0.95 - 0.17 * getGaussian(angle, 1.2)), 0.92 * z * scale];
   };
-  return { warp, elevation: 27 };
+  return { warp, elevation: ELEVATION_DEGREES.slouched };
+}
+
+function createRippledStrip(width: number, length: number): Pose {
+  const ridges = createSequence(Math.ceil(length / width), (index) => ({
+    y: (1.3 + 1.25 * index) * width - length / 2,
+    height: 0.3 * width,
+    width: 0.26 * width,
+  }));
+  const pose = createFlatPose(ELEVATION_DEGREES.rippled, createRidges(ridges), createSpin(42));
+  const [x, , z] = pose.warp([0, 0.8 * width - length / 2, 0]);
+  return { ...pose, focus: { center: [x, 0, z], width: 2.9 * width } };
+}
+
+function createRolledStrip(width: number, length: number): Pose {
+  const tailLength = Math.min(0.5 * length, 1.5 * width);
+  const roll = createRoll(tailLength - length / 2, 1.06 * length - tailLength, ROLL_LAYER_SPACING);
+  return { ...createFlatPose(ELEVATION_DEGREES.rolled, roll), azimuth: 34 };
+}
+
+function createFoldedStrip(width: number, length: number, ripples: Warp): Pose {
+  const slantDegrees = (46 * width) / length;
+  const fold = createSlantedFold(0.03 * length, slantDegrees, STRIP_FOLD_HEIGHT);
+  const pose = createFlatPose(ELEVATION_DEGREES.folded, fold, ripples, createSpin(-30));
+  return { ...pose, focus: { center: pose.warp([0.3 * width, width * 0.8 - length / 2, 0]), width: 3.2 * width } };
 }
 
 function createStripPose(name: PoseName, width: number, length: number): Pose {
@@ -137,44 +186,30 @@ function createStripPose(name: PoseName, width: number, length: number): Pose {
   switch (name) {
     case 'looped':
       return createFlatPose(
-        56,
+        ELEVATION_DEGREES.looped,
         createLoop({ width, length, loopFraction: 0.42, turnDegrees: 246, bankDegrees: 48 }),
         ripples,
       );
     case 'wrapped':
       return createFlatPose(
-        52,
+        ELEVATION_DEGREES.wrapped,
         createLoop({ width, length, loopFraction: 0.34, turnDegrees: 208, bankDegrees: 62 }),
         ripples,
         createSpin(-32),
       );
-    case 'rippled': {
-      const ridges = createSequence(Math.ceil(length / width), (index) => ({
-        y: (1.3 + 1.25 * index) * width - length / 2,
-        height: 0.3 * width,
-        width: 0.26 * width,
-      }));
-      const pose = createFlatPose(42, createRidges(ridges), createSpin(42));
-      const [x, , z] = pose.warp([0, 0.8 * width - length / 2, 0]);
-      return { ...pose, focus: { center: [x, 0, z], width: 2.9 * width } };
-    }
-    case 'rolled': {
-      const tailLength = Math.min(0.5 * length, 1.5 * width);
-      return {
-        ...createFlatPose(36, createRoll(tailLength - length / 2, 1.06 * length - tailLength, 1.7)),
-        azimuth: 34,
-      };
-    }
-    default: {
-      const pose = createFlatPose(
-        55,
-        createSlantedFold(0.03 * length, (46 * width) / length, 2.4),
-        ripples,
-        createSpin(-30),
-      );
-      return { ...pose, focus: { center: pose.warp([0.3 * width, width * 0.8 - length / 2, 0]), width: 3.2 * width } };
-    }
+    case 'rippled':
+      return createRippledStrip(width, length);
+    case 'rolled':
+      return createRolledStrip(width, length);
+    default:
+      return createFoldedStrip(width, length, ripples);
   }
+}
+
+function createLyingPose({ root }: Item, [width, length]: Vector): Pose {
+  const longerSide = Math.max(width, length);
+  const hasRipples = root.shape === 'flat' && longerSide > MAX_SMOOTH_SIDE_LENGTH;
+  return createFlatPose(ELEVATION_DEGREES.lying, ...(hasRipples ? [createRipples(0.4 * longerSide)] : []));
 }
 
 export function choosePose({ root }: Item, [width, length]: Vector, category: Category | undefined): PoseName {
@@ -192,14 +227,12 @@ export function createPose(name: PoseName, item: Item, size: Vector): Pose {
   const [width, length] = size;
   switch (name) {
     case 'standing':
-      return { warp: chainWarps(), elevation: root.shape === 'firm' ? 24 : 14 };
+      return {
+        warp: chainWarps(),
+        elevation: root.shape === 'firm' ? ELEVATION_DEGREES.standingFirm : ELEVATION_DEGREES.standing,
+      };
     case 'lying':
-      return createFlatPose(
-        66,
-        ...(root.shape === 'flat' && Math.max(width, length) > 40
-          ? [createRipples(0.4 * Math.max(width, length))]
-          : []),
-      );
+      return createLyingPose(item, size);
     case 'draped':
       return root.form.kind === 'tube' ? createSlouch(size) : createCornerPose(size, createDrapeRidges, 0.48);
     case 'turnedBack':

@@ -1,4 +1,4 @@
-import { getClampedItem, getItem, getSeparation, type Vector } from '@crochet/geometry/model';
+import { getClampedItem, getItem, getSeparation, type Vector } from '@crochet/geometry/math';
 
 import type { Color } from '../color';
 import { hashInteger } from '../random';
@@ -11,6 +11,7 @@ export const SEGMENT = { start: 0, end: 3, color: 6, radius: 9, arcLength: 10, m
 
 /** In radii of the strand. */
 const SEGMENT_LENGTH = 1.1;
+const INITIAL_CAPACITY = 65_536;
 
 /** Evaluates a Catmull-Rom spline between `start` and `end`. */
 function interpolateSpline(before: number, start: number, end: number, after: number, fraction: number): number {
@@ -21,7 +22,7 @@ function interpolateSpline(before: number, start: number, end: number, after: nu
 
 /** The geometry of an image: capsules, in one flat array. */
 export class SegmentList {
-  values = new Float32Array(SEGMENT.stride << 16);
+  values = new Float32Array(SEGMENT.stride * INITIAL_CAPACITY);
   count = 0;
   private readonly minSegmentLength: number;
 

@@ -1,16 +1,13 @@
 import {
   addVectors,
-  createFrame,
   FULL_TURN,
   GOLDEN_ANGLE,
   normalizeVector,
   sampleFractions,
   scaleVector,
-  YARN_RADIUS,
-  type Ball,
-  type Ornament,
   type Vector,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
+import { type Ball, createFrame, type Ornament, YARN_RADIUS } from '@crochet/geometry/model';
 
 import { parseColor } from '../color';
 import { getRandomVector } from '../random';

@@ -9,10 +9,10 @@ import {
   normalizeVector,
   scaleVector,
   subtractVectors,
-  YARN_RADIUS,
-  ZERO,
   type Vector,
-} from '@crochet/geometry/model';
+  ZERO,
+} from '@crochet/geometry/math';
+import { YARN_RADIUS } from '@crochet/geometry/model';
 import type { StitchId } from '@crochet/pattern';
 
 import type { Color } from '../color';

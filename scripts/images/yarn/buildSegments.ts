@@ -1,8 +1,9 @@
-import { getDotProduct, getItem, scaleVector, subtractVectors, type Model, type Vector } from '@crochet/geometry/model';
+import { getDotProduct, getItem, scaleVector, subtractVectors, type Vector } from '@crochet/geometry/math';
+import type { Model } from '@crochet/geometry/model';
 
 import { parseColor } from '../color';
 import { createRandom } from '../random';
-import { projectPosition, type Camera } from '../stage/camera';
+import { type Camera, projectPosition } from '../stage/camera';
 import type { Stage } from '../stage/createStage';
 import { addOrnament } from './addOrnament';
 import { addStitch } from './addStitch';

@@ -1,4 +1,4 @@
-import { createSequence, sampleFractions, type Vector } from '@crochet/geometry/model';
+import { createSequence, FULL_TURN, sampleFractions, type Vector } from '@crochet/geometry/math';
 
 /**
  * The control points of one strand of a stitch, as [across, along, outward]. `along` runs from 0 at the base to 1 at
@@ -66,7 +66,7 @@ export const PILE_LOOP: Curve = [
 export function createTallPost(wrapCount: number): Curve[] {
   const legs = [-1, 1].map((side) =>
     sampleFractions(2 * wrapCount + 2, (along): Vector => {
-      const outward = 0.08 - 0.22 * Math.cos(2 * Math.PI * (wrapCount + 1) * along);
+      const outward = 0.08 - 0.22 * Math.cos(FULL_TURN * (wrapCount + 1) * along);
       return [side * (0.13 + 0.08 * along), 1.08 * along - 0.12, outward];
     }),
   );

@@ -5,16 +5,13 @@ import {
   getDotProduct,
   getSeparation,
   getSum,
-  getSurfaceNormal,
   getUnitVector,
   interpolatePoints,
   scaleVector,
   subtractVectors,
-  type PhysicalStitch,
-  type SheetRow,
-  type Surface,
   type Vector,
-} from '@crochet/geometry/model';
+} from '@crochet/geometry/math';
+import { getSurfaceNormal, type PhysicalStitch, type SheetRow, type Surface } from '@crochet/geometry/model';
 
 /** The position of one stitch in space. */
 export interface StitchFrame {

@@ -1,11 +1,13 @@
+import { clamp, clampFraction, getSmoothStep } from '@crochet/geometry/math';
 import type { Foundation, InsertHook, ScheduledMotion } from '@crochet/pattern';
 
-import { clamp, Frame, getDistance, type Point, smoothstep } from '../point';
+import { Frame, getDistance, type Point } from '../point';
 import { Projection } from '../Projection';
 import {
   type FabricNode,
   INITIAL_LOOP_VALUES,
   INITIAL_SCENE_VALUES,
+  LOOP_AGES,
   type LoopValues,
   type Scene,
   type SceneValues,
@@ -130,7 +132,7 @@ export class Choreographer {
   /** Gives the loops that have left the hook the color of finished work. */
   markFinishedLoops(interval: Interval): void {
     for (const loop of this.scene.loops.filter((candidate) => !this.hookLoops.includes(candidate))) {
-      this.animate(loop.tracks, { age: Math.max(2, loop.tracks.age.finalValue) }, interval);
+      this.animate(loop.tracks, { age: Math.max(LOOP_AGES.finished, loop.tracks.age.finalValue) }, interval);
     }
   }
 
@@ -165,9 +167,9 @@ export class Choreographer {
     const pushX = clearance === undefined ? 0 : Math.max(0, anchorX + clearance - leftmostX);
     for (const node of raisedNodes) {
       const position = getRestPosition(node);
-      const falloff = smoothstep(PULL_REACH, 0, getDistance(position, top));
+      const falloff = getSmoothStep(PULL_REACH, 0, getDistance(position, top));
       const isFinished = this.workedNodes.indexOf(node) <= topIndex;
-      const weight = isFinished ? falloff * clamp((baseY - node.y.finalValue) / topHeight) ** 1.5 : 0;
+      const weight = isFinished ? falloff * clampFraction((baseY - node.y.finalValue) / topHeight) ** 1.5 : 0;
       const pullX = Math.max((goalX - top[0]) * weight, pushX * falloff);
       this.animate(node, { pullX, pullY: (goalY - top[1]) * weight }, interval);
     }

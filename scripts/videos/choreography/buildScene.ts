@@ -1,13 +1,13 @@
 import type { Foundation, Motion, ScheduledMotion } from '@crochet/pattern';
 
-import { LEVEL_HEIGHT, type Scene, SLOT_SPACING, startsWithRing, STITCH_PITCH } from '../scene';
+import { LEVEL_HEIGHT, LOOP_AGES, type Scene, SLOT_SPACING, startsWithRing, STITCH_PITCH, WRAP_PHASES } from '../scene';
 import { Track } from '../Track';
 import { Choreographer, FIRST_SLOT } from './Choreographer';
 import { createNode } from './fabric';
 import { insertHook } from './insertHook';
 import { pullThroughLoops } from './pullThroughLoops';
 import { pullUpLoop } from './pullUpLoop';
-import * as specialMotions from './specialMotions';
+import { SPECIAL_MOTIONS } from './specialMotions';
 import { wrapYarn } from './wrapYarn';
 
 const CROWDED_LOOP_COUNT = 6;
@@ -28,7 +28,7 @@ function applyMotion(work: Choreographer, motion: Motion, nextMotion: Motion | u
       pullThroughLoops(work, motion);
       break;
     default:
-      specialMotions[motion.kind](work, nextMotion);
+      SPECIAL_MOTIONS[motion.kind](work, nextMotion);
   }
 }
 
@@ -39,7 +39,12 @@ export function buildScene(foundation: Foundation, motions: ScheduledMotion[]): 
   );
   const work = new Choreographer(foundation, isCrowded ? CROWDED_SLOT_SPACING : SLOT_SPACING);
   if (!startsWithRing(foundation)) {
-    const firstLoop = work.addLoop({ shaftOffset: FIRST_SLOT, wrapPhase: 3, openProgress: 1, age: 1 });
+    const firstLoop = work.addLoop({
+      shaftOffset: FIRST_SLOT,
+      wrapPhase: WRAP_PHASES.caught,
+      openProgress: 1,
+      age: LOOP_AGES.onHook,
+    });
     firstLoop.gates.push({
       node: createNode(STITCH_PITCH, -LEVEL_HEIGHT),
       kind: 'loops',

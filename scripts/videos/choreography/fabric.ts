@@ -1,3 +1,4 @@
+import { createSequence, getMean } from '@crochet/geometry/math';
 import type { Foundation } from '@crochet/pattern';
 
 import { type FabricNode, HOLE_OFFSET, LEVEL_HEIGHT, STITCH_PITCH, type TargetLoop } from '../scene';
@@ -23,9 +24,7 @@ export function createOffsetNode(node: FabricNode, offsetX: number, offsetY: num
 }
 
 export function createCenterNode(nodes: FabricNode[]): FabricNode {
-  const getMean = (axis: 'x' | 'y'): number =>
-    nodes.reduce((sum, node) => sum + node[axis].finalValue, 0) / nodes.length;
-  return createNode(getMean('x'), getMean('y'));
+  return createNode(getMean(nodes.map(({ x }) => x.finalValue)), getMean(nodes.map(({ y }) => y.finalValue)));
 }
 
 export function createTargetLoop(gateNode: FabricNode, restNode: FabricNode): TargetLoop {
@@ -33,7 +32,7 @@ export function createTargetLoop(gateNode: FabricNode, restNode: FabricNode): Ta
 }
 
 function listColumnCenters(count: number, pitch: number, startX = 0): number[] {
-  return Array.from({ length: count }, (_, index) => startX - (count - 1 - index) * pitch);
+  return createSequence(count, (index) => startX - (count - 1 - index) * pitch);
 }
 
 function createTop(centerX: number, y: number, pitch: number): TargetLoop {

@@ -1,6 +1,6 @@
+import { FULL_TURN, getItem } from '@crochet/geometry/math';
 import type { InsertHook } from '@crochet/pattern';
 
-import { getItem } from '../point';
 import { type FabricNode, HOLE_OFFSET, isPostPart, RING_HOLE_OFFSET, STITCH_PITCH, type TargetLoop } from '../scene';
 import type { Choreographer, HookPose, Insertion } from './Choreographer';
 import { createCenterNode, createNode, createOffsetNode } from './fabric';
@@ -89,7 +89,7 @@ function resolveInsertion(work: Choreographer, motion: InsertHook): Insertion {
   }
   const { foundation, tracks } = work.scene;
   // The first stitch of a closed ring comes round again after one circumference.
-  const circumference = foundation === 'magicRing' ? (2 * Math.PI) / tracks.ringRadiansPerUnit.finalValue : 0;
+  const circumference = foundation === 'magicRing' ? FULL_TURN / tracks.ringRadiansPerUnit.finalValue : 0;
   return { motion, target, node: createOffsetNode(createHoleNode(target), -circumference, 0) };
 }
 

@@ -1,7 +1,8 @@
+import { clampFraction, getItem, getLastItem } from '@crochet/geometry/math';
 import type { PullThroughLoops } from '@crochet/pattern';
 
-import { clamp, Frame, getItem } from '../point';
-import { type FabricNode, HOLE_OFFSET, LEVEL_HEIGHT, STITCH_PITCH, type YarnLoop } from '../scene';
+import { Frame } from '../point';
+import { type FabricNode, HOLE_OFFSET, LEVEL_HEIGHT, LOOP_AGES, STITCH_PITCH, type YarnLoop } from '../scene';
 import { Track } from '../Track';
 import { type Choreographer, FIRST_SLOT, type HookPose } from './Choreographer';
 import { createCenterNode, createOffsetNode, createTargetLoop } from './fabric';
@@ -25,14 +26,14 @@ const FINISHED_POSE: HookPose = { shaftOffset: FIRST_SLOT, x: -24, y: -92, degre
 const BESIDE_PICOT_POSE: HookPose = { shaftOffset: FIRST_SLOT, x: -104, y: -92, degrees: -32 };
 
 function createChainNode(work: Choreographer, { chainDirection = 'up' }: PullThroughLoops, loop: YarnLoop): FabricNode {
-  const { node, kind } = getItem(loop.gates, -1);
+  const { node, kind } = getLastItem(loop.gates);
   const [x, y] = CHAIN_OFFSETS[chainDirection];
   const locksMagicRing = kind !== 'loops' && work.scene.foundation === 'magicRing';
   return createOffsetNode(node, x, locksMagicRing ? y - 14 : y);
 }
 
 function createStitchNode(work: Choreographer, releasedLoops: YarnLoop[]): FabricNode {
-  const { node, motion } = getItem(work.insertions, -1);
+  const { node, motion } = getLastItem(work.insertions);
   if (releasedLoops.length === 1) {
     return motion.part === 'side' ? createOffsetNode(node, 22, 16) : createOffsetNode(node, 0, -SLIP_STITCH_HEIGHT);
   }
@@ -74,7 +75,7 @@ function releaseLoops(work: Choreographer, loops: YarnLoop[], node: FabricNode):
     work.animate(loop.tracks, { age: RELEASED_AGE }, [0.8, 1]);
   });
   const travel = startOffset - firstTrack.finalValue;
-  return (shaftOffset) => RETRACTION_END * invertSmoothstep(clamp((startOffset - shaftOffset) / travel));
+  return (shaftOffset) => RETRACTION_END * invertSmoothstep(clampFraction((startOffset - shaftOffset) / travel));
 }
 
 function invertSmoothstep(value: number): number {
@@ -95,7 +96,7 @@ function getPoseAboveStitch({ hookLoops, insertions }: Choreographer): HookPose 
 }
 
 function finishStitch(work: Choreographer, topLoop: YarnLoop, node: FabricNode): void {
-  topLoop.stitchTop = createTargetLoop(getItem(topLoop.gates, -1).node, node);
+  topLoop.stitchTop = createTargetLoop(getLastItem(topLoop.gates).node, node);
   work.stitchTops.push(topLoop.stitchTop);
   work.insertions = [];
   work.relaxFabric([RETRACTION_END, 0.95]);
@@ -109,7 +110,7 @@ function finishStitch(work: Choreographer, topLoop: YarnLoop, node: FabricNode):
 export function pullThroughLoops(work: Choreographer, motion: PullThroughLoops): void {
   const loop = getItem(work.hookLoops, 0);
   const releasedLoops = work.hookLoops.splice(1, motion.loopCount);
-  const topLoop = getItem(releasedLoops, -1);
+  const topLoop = getLastItem(releasedLoops);
   const isChain = motion.loopCount === 1 && loop.gates.length === 0;
   const isFinished = work.hookLoops.length === 1;
   work.levelCount += 1;
@@ -124,7 +125,7 @@ export function pullThroughLoops(work: Choreographer, motion: PullThroughLoops):
 
   work.moveHook(node, getPoseAboveStitch(work), [RETRACTION_END, 0.98]);
   work.arrangeLoops(work.hookLoops, FIRST_SLOT, [0.74, 1]);
-  work.animate(loop.tracks, { age: 1 }, [0.84, 1]);
+  work.animate(loop.tracks, { age: LOOP_AGES.onHook }, [0.84, 1]);
   if (isFinished) {
     finishStitch(work, topLoop, node);
   } else {

@@ -1,7 +1,8 @@
+import { getItem, getLastItem } from '@crochet/geometry/math';
 import type { Motion } from '@crochet/pattern';
 
-import { Frame, getItem } from '../point';
-import { isPostPart, STITCH_PITCH } from '../scene';
+import { Frame } from '../point';
+import { isPostPart, LOOP_AGES, STITCH_PITCH } from '../scene';
 import { Track } from '../Track';
 import { type Choreographer, FIRST_SLOT, type HookPose, type Insertion } from './Choreographer';
 import { createCenterNode, createOffsetNode } from './fabric';
@@ -28,7 +29,7 @@ function getRaisedPose({ motion }: Insertion, loopCount: number): HookPose {
 
 /** Draws the hook out of the fabric, with the caught yarn in its throat. */
 function withdrawHook(work: Choreographer): void {
-  const { node, motion } = getItem(work.openInsertions, -1);
+  const { node, motion } = getLastItem(work.openInsertions);
   const x = (isPostPart(motion.part) ? 96 : 62) + (work.openInsertions.length - 1) * STITCH_PITCH;
   const isLifted = work.scene.tracks.liftProgress.finalValue > 0;
   work.moveHook(node, { shaftOffset: 0, x, y: isLifted ? -34 : 4, degrees: isLifted ? -6 : 0 }, [0, 0.48]);
@@ -39,7 +40,7 @@ function withdrawHook(work: Choreographer): void {
 }
 
 export function pullUpLoop(work: Choreographer, nextMotion: Motion | undefined): void {
-  const insertion = getItem(work.openInsertions, -1);
+  const insertion = getLastItem(work.openInsertions);
   const { part, leanDegrees } = insertion.motion;
   const loop = getItem(work.hookLoops, 0);
   const center = createCenterNode(work.openInsertions.map(({ node }) => node));
@@ -66,7 +67,7 @@ export function pullUpLoop(work: Choreographer, nextMotion: Motion | undefined):
   }
   work.moveHook(node, getRaisedPose(insertion, work.hookLoops.length), [0.5, 0.92]);
   work.arrangeLoops(work.hookLoops, FIRST_SLOT, [0.66, 1]);
-  work.animate(loop.tracks, { age: 1 }, [0.82, 1]);
+  work.animate(loop.tracks, { age: LOOP_AGES.onHook }, [0.82, 1]);
   if (loop.gates.length > 1) {
     closePopcorn(work, node);
   } else {

@@ -1,7 +1,7 @@
+import { FULL_TURN, getCyclicItem, getItem, getLastItem, interpolate } from '@crochet/geometry/math';
 import type { Motion } from '@crochet/pattern';
 
-import { getItem, lerp } from '../point';
-import { type FabricNode, LEVEL_HEIGHT, STITCH_PITCH, type TargetLoop } from '../scene';
+import { type FabricNode, LEVEL_HEIGHT, LOOP_AGES, STITCH_PITCH, type TargetLoop } from '../scene';
 import { type Choreographer, FIRST_SLOT, type Interval } from './Choreographer';
 import { createOffsetNode } from './fabric';
 
@@ -16,28 +16,30 @@ const PICOT_OFFSETS = [
   [84, -88],
 ] as const;
 const POPCORN_STITCH_COUNT = 5;
+/** The distance that the hook draws back to leave its last loop. */
+const RELEASE_DISTANCE = 260;
 
 /** Before an insertion into a counted stitch, lights up the stitches one by one, back from the hook. */
-export function hold(work: Choreographer, nextMotion: Motion | undefined): void {
+function highlightCountedStitches(work: Choreographer, nextMotion: Motion | undefined): void {
   const count = nextMotion?.kind === 'insertHook' && typeof nextMotion.target === 'number' ? nextMotion.target : 0;
   for (let number = 1; number <= count; number++) {
-    const { tracks } = getItem(work.stitchTops, -number);
+    const { tracks } = getCyclicItem(work.stitchTops, -number);
     work.animate(tracks, { highlight: 1 }, [(number - 1) / count, (number - 0.7) / count]);
     work.animate(tracks, { highlight: 0 }, [(number - 0.1) / count, (number + 0.1) / count]);
   }
 }
 
-export function changeYarn(work: Choreographer): void {
+function changeYarn(work: Choreographer): void {
   work.animateScene({ yarnChangeProgress: 1 }, [0, 1]);
 }
 
-export function formRing(work: Choreographer): void {
+function formRing(work: Choreographer): void {
   work.animateScene({ fingerProgress: 1 }, [-1, -0.9]);
   work.animateScene({ ringWindProgress: 1 }, [0, 1]);
 }
 
-export function closeRing(work: Choreographer): void {
-  const { node } = getItem(getItem(work.hookLoops, 0).gates, -1);
+function closeRing(work: Choreographer): void {
+  const { node } = getLastItem(getItem(work.hookLoops, 0).gates);
   work.insertions = [];
   if (work.scene.foundation !== 'magicRing') {
     work.animateScene({ ringRadius: KNOT_RADIUS, ringCloseProgress: 1 }, [0.05, 0.9]);
@@ -47,70 +49,70 @@ export function closeRing(work: Choreographer): void {
   const circumference = RING_JOIN_WIDTH * STITCH_PITCH - node.x.finalValue;
   work.animateScene({ ringHighlight: 1 }, [0, 0.12]);
   work.animateScene(
-    { ringRadius: CLOSED_RING_RADIUS, ringRadiansPerUnit: (2 * Math.PI) / circumference, ringCloseProgress: 1 },
+    { ringRadius: CLOSED_RING_RADIUS, ringRadiansPerUnit: FULL_TURN / circumference, ringCloseProgress: 1 },
     [0.15, 0.9],
   );
   work.animateScene({ ringHighlight: 0 }, [0.92, 1]);
   work.markFinishedLoops([0, 0.12]);
 }
 
-export function turnWork(work: Choreographer): void {
+function turnWork(work: Choreographer): void {
   work.animateScene({ turnProgress: 1 }, [0, 1]);
   // The last two loops are the turning chain and the loop on the hook.
-  work.scene.loops.slice(0, -2).forEach(({ tracks }) => work.animate(tracks, { age: 3 }, [0.7, 1]));
+  work.scene.loops.slice(0, -2).forEach(({ tracks }) => work.animate(tracks, { age: LOOP_AGES.previousRow }, [0.7, 1]));
 }
 
-export function cutYarn(work: Choreographer): void {
+function cutYarn(work: Choreographer): void {
   work.animateScene({ scissorsProgress: 1 }, [0, 0.35]);
   work.animateScene({ cutProgress: 1 }, [0.4, 0.55]);
   work.animateScene({ separationProgress: 1, scissorsProgress: 0 }, [0.55, 1]);
 }
 
-export function pullTail(work: Choreographer): void {
-  const { node } = getItem(getItem(work.hookLoops, 0).gates, -1);
+function pullTail(work: Choreographer): void {
+  const { node } = getLastItem(getItem(work.hookLoops, 0).gates);
   work.moveHook(node, { shaftOffset: FIRST_SLOT, x: 0, y: -190, degrees: 4 }, [0, 0.8]);
   work.animateScene({ tailProgress: 1 }, [0, 1]);
 }
 
 /** Takes the hook away from the tail and slides the last chain down onto its stitch. */
-export function tightenLoop(work: Choreographer): void {
-  const { gateNode, restNode } = getItem(work.stitchTops, -1);
+function tightenLoop(work: Choreographer): void {
+  const { gateNode, restNode } = getLastItem(work.stitchTops);
   releaseLastLoop(work, createOffsetNode(restNode, -110, -150), [0, 0.6]);
-  work.slideHook(260, [0, 0.5]);
-  work.slideHook(260, [0.4, 0.9]);
+  work.slideHook(RELEASE_DISTANCE, [0, 0.5]);
+  work.slideHook(RELEASE_DISTANCE, [0.4, 0.9]);
   work.animate(restNode, { x: gateNode.x.finalValue - 10, y: gateNode.y.finalValue - 30 }, [0.4, 1]);
 }
 
 function releaseLastLoop(work: Choreographer, node: FabricNode, interval: Interval): void {
   const loop = getItem(work.hookLoops.splice(0), 0);
   loop.rest = { node, depthOffset: 0, bulge: 0 };
-  work.animate(loop.tracks, { shaftOffset: FIRST_SLOT - 260 }, [0, 0.5]);
+  work.animate(loop.tracks, { shaftOffset: FIRST_SLOT - RELEASE_DISTANCE }, [0, 0.5]);
   work.animate(loop.tracks, { releaseProgress: 1 }, interval);
 }
 
-export function dropLoop(work: Choreographer): void {
-  const firstTop = getItem(work.stitchTops, -POPCORN_STITCH_COUNT);
-  work.slideHook(260, [0, 0.5]);
-  const droppedNode = createOffsetNode(getItem(work.stitchTops, -1).restNode, -24, -112);
+function dropLoop(work: Choreographer): void {
+  const firstTop = getCyclicItem(work.stitchTops, -POPCORN_STITCH_COUNT);
+  work.slideHook(RELEASE_DISTANCE, [0, 0.5]);
+  const droppedNode = createOffsetNode(getLastItem(work.stitchTops).restNode, -24, -112);
   releaseLastLoop(work, droppedNode, [0.3, 0.7]);
   work.moveHook(firstTop.restNode, { shaftOffset: 0, x: 60, y: -100, degrees: -10 }, [0.5, 1]);
 }
 
 /** Draws the tops of a popcorn's stitches toward the first one, and the dropped loop onto the hook. */
-export function catchLoop(work: Choreographer): void {
-  const loop = getItem(work.scene.loops, -1);
+function catchLoop(work: Choreographer): void {
+  const loop = getLastItem(work.scene.loops);
   const tops = work.stitchTops.slice(-POPCORN_STITCH_COUNT).map((top) => top.restNode);
   const { x, y } = getItem(tops, 0);
   for (const node of tops) {
     work.animate(
       node,
-      { x: lerp(node.x.finalValue, x.finalValue, 0.5), y: lerp(node.y.finalValue, y.finalValue, 0.6) },
+      { x: interpolate(node.x.finalValue, x.finalValue, 0.5), y: interpolate(node.y.finalValue, y.finalValue, 0.6) },
       [0, 0.6],
     );
   }
   work.hookLoops.push(loop);
   work.animate(loop.tracks, { shaftOffset: -70 }, [-0.1, 0]);
-  work.animate(loop.tracks, { releaseProgress: 0, age: 0 }, [0, 0.5]);
+  work.animate(loop.tracks, { releaseProgress: 0, age: LOOP_AGES.workingYarn }, [0, 0.5]);
   work.animate(loop.tracks, { shaftOffset: 24 }, [0.4, 0.8]);
   work.animate(loop.tracks, { shaftOffset: 0, openProgress: 0 }, [0.8, 1]);
 }
@@ -134,9 +136,23 @@ export function closePopcorn(work: Choreographer, gateNode: FabricNode): void {
 export function foldPicot(work: Choreographer, firstChain: TargetLoop): void {
   const { x, y } = firstChain.gateNode;
   PICOT_OFFSETS.forEach(([offsetX, offsetY], index) => {
-    const { restNode } = getItem(work.stitchTops, index - PICOT_OFFSETS.length);
+    const { restNode } = getCyclicItem(work.stitchTops, index - PICOT_OFFSETS.length);
     work.animate(restNode, { x: x.finalValue + offsetX }, [0, 0.3]);
     work.animate(restNode, { y: y.finalValue + offsetY }, [0.08, 0.4]);
     work.workedNodes.splice(work.workedNodes.indexOf(restNode), 1);
   });
 }
+
+/** The motions that only a few entries use, by `Motion.kind`. */
+export const SPECIAL_MOTIONS = {
+  hold: highlightCountedStitches,
+  changeYarn,
+  formRing,
+  closeRing,
+  turnWork,
+  cutYarn,
+  pullTail,
+  tightenLoop,
+  dropLoop,
+  catchLoop,
+};

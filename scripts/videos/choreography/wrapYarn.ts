@@ -1,5 +1,6 @@
 import type { Motion } from '@crochet/pattern';
 
+import { LOOP_AGES, WRAP_PHASES } from '../scene';
 import { type Choreographer, FIRST_SLOT } from './Choreographer';
 
 /** The room that the loops on the hook make for the wrap. An earlier yarn over is wider than a loop. */
@@ -16,12 +17,12 @@ export function wrapYarn(work: Choreographer, nextMotion: Motion | undefined): v
     work.slideHook(-clearance, [0, 0.35 * end]);
   }
   const { tracks } = work.addLoop();
-  work.animate(tracks, { wrapPhase: 1 }, [0, 0.4 * end]);
-  work.animate(tracks, { wrapPhase: 2 }, [0.32 * end, 0.8 * end]);
-  work.animate(tracks, { wrapPhase: 3 }, [0.75 * end, end]);
+  work.animate(tracks, { wrapPhase: WRAP_PHASES.raised }, [0, 0.4 * end]);
+  work.animate(tracks, { wrapPhase: WRAP_PHASES.draped }, [0.32 * end, 0.8 * end]);
+  work.animate(tracks, { wrapPhase: WRAP_PHASES.caught }, [0.75 * end, end]);
   if (staysOnHook && nearestLoop) {
     work.slideHook(nearestLoop.tracks.shaftOffset.finalValue - FIRST_SLOT - work.scene.slotSpacing, [end, 1]);
     work.arrangeLoops(work.hookLoops, FIRST_SLOT, [end, 1]);
-    work.animate(tracks, { age: 1 }, [0.8, 1]);
+    work.animate(tracks, { age: LOOP_AGES.onHook }, [0.8, 1]);
   }
 }

@@ -1,4 +1,6 @@
-import { getItem, lerpPoint, type Point, setDepth, smoothstep, translatePoint } from '../point';
+import { getItem, getLastItem, getSmoothStep } from '@crochet/geometry/math';
+
+import { interpolatePoint, type Point, setDepth, translatePoint } from '../point';
 import type { Projection } from '../Projection';
 import { isPostPart, type TargetLoop } from '../scene';
 import { sampleTracks } from '../Track';
@@ -37,22 +39,22 @@ function selectStrands({ points }: YarnSection, { part }: TargetLoop): YarnPoint
 /** Lays a horizontal strand over the shaft, as far as the shaft has risen against it. */
 function drapeStrand(strand: YarnPoint[], { hook }: Projection, center: Point, shift: number, progress: number): void {
   const leg = strand.slice(1, 4);
-  const runsLeft = getItem(leg, 0).position[0] > getItem(leg, -1).position[0];
+  const runsLeft = getItem(leg, 0).position[0] > getLastItem(leg).position[0];
   const [shaftOffset] = hook.toLocal(center);
   const across = hook.toLocal(getItem(strand, MIDDLE_INDEX).position)[1];
-  const isOverTip = smoothstep(-50, -20, shaftOffset);
-  const contact = progress * isOverTip * smoothstep(-30, 10, across);
+  const isOverTip = getSmoothStep(-50, -20, shaftOffset);
+  const contact = progress * isOverTip * getSmoothStep(-30, 10, across);
   (runsLeft ? leg : leg.reverse()).forEach((point, index) => {
     const draped = hook.toScene(
       translatePoint(getItem(DRAPE_SHAPE, index), shaftOffset + shift, Math.min(0, shift * (1 - index / 2))),
     );
-    point.position = lerpPoint(point.position, draped, contact, progress);
+    point.position = interpolatePoint(point.position, draped, contact, progress);
   });
 }
 
 function moveToDepth(points: YarnPoint[], depth: number, progress: number): void {
   for (const point of points) {
-    point.position = lerpPoint(point.position, setDepth(point.position, depth), progress);
+    point.position = interpolatePoint(point.position, setDepth(point.position, depth), progress);
   }
 }
 
@@ -62,7 +64,11 @@ export function applyTarget(section: YarnSection, target: TargetLoop, projection
   if (highlight === 0 && shiftX === 0) {
     return;
   }
-  const center = lerpPoint(projection.projectNode(target.gateNode), projection.projectNode(target.restNode), 0.5);
+  const center = interpolatePoint(
+    projection.projectNode(target.gateNode),
+    projection.projectNode(target.restNode),
+    0.5,
+  );
   selectStrands(section, target).forEach((strand, index, strands) => {
     strand.forEach((point) => (point.color = mixColors(point.color, TARGET_COLOR, highlight)));
     strand.slice(1, 4).forEach((point) => (point.position = translatePoint(point.position, shiftX, 0)));

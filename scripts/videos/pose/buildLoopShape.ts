@@ -1,15 +1,6 @@
-import {
-  clamp,
-  Frame,
-  getItem,
-  lerp,
-  lerpPoint,
-  lerpShape,
-  type Point,
-  setDepth,
-  smoothstep,
-  translatePoint,
-} from '../point';
+import { clampFraction, getItem, getLastItem, getSmoothStep, interpolate } from '@crochet/geometry/math';
+
+import { Frame, interpolatePoint, interpolateShape, type Point, setDepth, translatePoint } from '../point';
 import type { Projection } from '../Projection';
 import { BACK_DEPTH, type Gate, isPostPart, SLOT_SPACING, type YarnLoop } from '../scene';
 import { sampleTracks } from '../Track';
@@ -38,7 +29,7 @@ function locateGate({ node, kind, releasedLoops }: Gate, projection: Projection)
   }
   const { shaftOffset, releaseProgress } = sampleTracks(firstLoop.tracks, projection.seconds);
   const onHook = projection.hook.toScene([shaftOffset, HANGING_GATE_OFFSET, 0]);
-  return { kind, position: lerpPoint(onHook, position, smoothstep(0, 0.7, releaseProgress)) };
+  return { kind, position: interpolatePoint(onHook, position, getSmoothStep(0, 0.7, releaseProgress)) };
 }
 
 /** Takes the yarn after a yarn over up behind the shaft and, for an insertion, across the top edge of the fabric. */
@@ -50,20 +41,25 @@ function leaveCoil(coil: Point[], slot: Frame, loop: YarnLoop, { projection, nex
   const openProgress = loop.tracks.openProgress.getValue(seconds);
   const aboveShaft = slot.toScene(COIL_EXIT);
   if (!loop.edgeNode) {
-    return routeCoilExit(coil, slot, aboveShaft, openProgress - clamp(nextLoop.tracks.wrapPhase.getValue(seconds)));
+    return routeCoilExit(
+      coil,
+      slot,
+      aboveShaft,
+      openProgress - clampFraction(nextLoop.tracks.wrapPhase.getValue(seconds)),
+    );
   }
   const edge = translatePoint(projection.projectNode(loop.edgeNode), 0, 0, FEED_DEPTH);
-  const edgeWeight = seconds >= nextLoop.startSeconds ? 1 : smoothstep(20, -25, slot.toLocal(edge)[1]);
+  const edgeWeight = seconds >= nextLoop.startSeconds ? 1 : getSmoothStep(20, -25, slot.toLocal(edge)[1]);
   const routed = routeCoilExit(
     coil,
     slot,
-    lerpPoint(aboveShaft, edge, Math.max(edgeWeight, values.isPiercing)),
+    interpolatePoint(aboveShaft, edge, Math.max(edgeWeight, values.isPiercing)),
     openProgress,
   );
   const staysInFront = isPostPart(getItem(nextLoop.gates, 0).kind);
   return staysInFront
     ? routed
-    : routed.with(-1, setDepth(getItem(routed, -1), lerp(FEED_DEPTH, BACK_DEPTH, openProgress)));
+    : routed.with(-1, setDepth(getLastItem(routed), interpolate(FEED_DEPTH, BACK_DEPTH, openProgress)));
 }
 
 function buildShapeOnHook(loop: YarnLoop, context: LoopContext): Point[] {
@@ -79,15 +75,15 @@ function buildShapeOnHook(loop: YarnLoop, context: LoopContext): Point[] {
     const closingLoop = gate.releasedLoops.at(-1);
     // The legs stay between the front and back of the loops that they pass, until those have left the hook.
     const settleProgress = closingLoop
-      ? smoothstep(0.7, 1, closingLoop.tracks.releaseProgress.getValue(seconds))
+      ? getSmoothStep(0.7, 1, closingLoop.tracks.releaseProgress.getValue(seconds))
       : openProgress;
     const pulled = attachLegs(buildHookArc(slot, getItem(positions, index).position, openProgress, widthScale), {
       gates: positions.slice(0, index + 1),
       center: slot.toScene([12 * (1 - openProgress), 0, 0]),
-      frontDepth: lerp(-4, -56, settleProgress),
+      frontDepth: interpolate(-4, -56, settleProgress),
       backLength: 56 * openProgress,
     });
-    return lerpShape(shape, pulled, gate.progress.getValue(seconds));
+    return interpolateShape(shape, pulled, gate.progress.getValue(seconds));
   }, wrap);
 }
 
@@ -121,14 +117,14 @@ export function buildLoopShape(loop: YarnLoop, context: LoopContext): Point[] {
   }
   // The front half changes depth after the back half, so that it does not cut through the loop inside it.
   const lead = loop.rest.depthOffset < 0 ? 0.25 : 0;
-  const frontProgress = smoothstep(0.5 - lead, 1 - lead, releaseProgress);
-  const backProgress = smoothstep(0, 0.8 - lead, releaseProgress);
+  const frontProgress = getSmoothStep(0.5 - lead, 1 - lead, releaseProgress);
+  const backProgress = getSmoothStep(0, 0.8 - lead, releaseProgress);
   return buildShapeOnHook(loop, context).map((point, index) => {
     const isFront = index >= FRONT_HALF_INDEX || point[2] > 30;
-    return lerpPoint(
+    return interpolatePoint(
       point,
       getItem(atRest, index),
-      smoothstep(0, 0.7, releaseProgress),
+      getSmoothStep(0, 0.7, releaseProgress),
       isFront ? frontProgress : backProgress,
     );
   });

@@ -1,4 +1,6 @@
-import { clamp, Frame, getItem, lerp, lerpPoint, type Point, setDepth, smoothstep, translatePoint } from '../point';
+import { clampFraction, getCyclicItem, getItem, getLastItem, getSmoothStep, interpolate } from '@crochet/geometry/math';
+
+import { Frame, interpolatePoint, type Point, setDepth, translatePoint } from '../point';
 import { Projection } from '../Projection';
 import {
   BACK_DEPTH,
@@ -16,8 +18,8 @@ import { buildLoopShape } from './buildLoopShape';
 import { buildRing } from './buildRing';
 import { getYarnColor, mixColors, ROW_COLOR, TARGET_COLOR } from './colors';
 import { FEED_DEPTH } from './hookShapes';
-import { paintLoop } from './paintLoop';
 import { APPROACH_POINT_COUNT, LEG_POINT_COUNT, POST_ROW_DEPTH_OFFSETS } from './legShapes';
+import { paintLoop } from './paintLoop';
 import { paintShape, type Pose, type PropPose, type Strand, type YarnSection } from './pose';
 import { buildRestLoop } from './restShapes';
 
@@ -27,12 +29,12 @@ const LOWER_ROW_DEPTH_OFFSET = -35;
 const CUT_POSITION: Point = [-250, -173, 0];
 
 function getEnd(strand: Strand): Point {
-  return getItem(getItem(strand, -1).points, -1).position;
+  return getLastItem(getLastItem(strand).points).position;
 }
 
 function buildFeed(start: Point, end: Point, age: number, isSecondColor: boolean): YarnSection {
   const shape = FEED_FRACTIONS.map((fraction) =>
-    setDepth(lerpPoint(start, end, fraction), Math.min(start[2], FEED_DEPTH)),
+    setDepth(interpolatePoint(start, end, fraction), Math.min(start[2], FEED_DEPTH)),
   );
   return { ...paintShape(shape, getYarnColor(age, isSecondColor)), followsTip: true };
 }
@@ -51,7 +53,7 @@ function appendLoops(start: YarnSection, loops: YarnLoop[], projection: Projecti
     if (gate) {
       // The yarn behind the gate is part of the previous loop's stitch.
       const previousAge = loops[index - 1]?.tracks.age.getValue(seconds) ?? age;
-      const entryColor = getYarnColor(lerp(age, previousAge, clamp(age)), loop.isSecondColor);
+      const entryColor = getYarnColor(interpolate(age, previousAge, clampFraction(age)), loop.isSecondColor);
       const exitPoints = loop.gates.length > 1 ? section.points.slice(-APPROACH_POINT_COUNT) : [];
       [...section.points.slice(0, APPROACH_POINT_COUNT), ...exitPoints].forEach((point) => (point.color = entryColor));
     }
@@ -66,23 +68,26 @@ function appendLoops(start: YarnSection, loops: YarnLoop[], projection: Projecti
 /** Removes `pointCount` control points, which may be fractional, from the end of `section`. */
 function trimSection({ points }: YarnSection, pointCount: number): YarnSection {
   const kept = points.slice(0, points.length - Math.floor(pointCount));
-  const last = getItem(kept, -1);
+  const last = getLastItem(kept);
   return {
-    points: kept.with(-1, { ...last, position: lerpPoint(last.position, getItem(kept, -2).position, pointCount % 1) }),
+    points: kept.with(-1, {
+      ...last,
+      position: interpolatePoint(last.position, getCyclicItem(kept, -2).position, pointCount % 1),
+    }),
   };
 }
 
 /** Returns the work with its short tail, which is then pulled through the last loop, and the yarn from the ball. */
 function cutStrand(strand: Strand, feed: Point, { values }: Projection): Strand[] {
   const end = getEnd(strand);
-  const ballEnd = lerpPoint(CUT_POSITION, feed, values.separationProgress * 0.9);
+  const ballEnd = interpolatePoint(CUT_POSITION, feed, values.separationProgress * 0.9);
   const ballStrand = [paintShape([ballEnd, feed], getYarnColor(0))];
   const pullProgress = values.tailProgress * 2;
   if (pullProgress < 1) {
-    return [[...strand, buildFeed(end, lerpPoint(CUT_POSITION, end, pullProgress), 0, false)], ballStrand];
+    return [[...strand, buildFeed(end, interpolatePoint(CUT_POSITION, end, pullProgress), 0, false)], ballStrand];
   }
   return [
-    strand.with(-1, trimSection(getItem(strand, -1), lerp(4, LEG_POINT_COUNT + 3, pullProgress - 1))),
+    strand.with(-1, trimSection(getLastItem(strand), interpolate(4, LEG_POINT_COUNT + 3, pullProgress - 1))),
     ballStrand,
   ];
 }
@@ -91,8 +96,8 @@ function cutStrand(strand: Strand, feed: Point, { values }: Projection): Strand[
 function changeStrand(strand: Strand, feed: Point, projection: Projection): Strand[] {
   const { yarnChangeProgress } = projection.values;
   const end = getEnd(strand);
-  const dropProgress = smoothstep(0, 0.5, yarnChangeProgress);
-  const dropped = lerpPoint(feed, translatePoint(end, -120, 420), dropProgress);
+  const dropProgress = getSmoothStep(0, 0.5, yarnChangeProgress);
+  const dropped = interpolatePoint(feed, translatePoint(end, -120, 420), dropProgress);
   const lastAge =
     projection.scene.loops.findLast((loop) => !loop.isSecondColor)?.tracks.age.getValue(projection.seconds) ?? 0;
   const tailOffsets: Point[] = [
@@ -101,7 +106,7 @@ function changeStrand(strand: Strand, feed: Point, projection: Projection): Stra
     [30, -20, 0],
     [-10, -46, 0],
   ];
-  const [entryX, entryY] = lerpPoint(feed, end, smoothstep(0.2, 1, yarnChangeProgress));
+  const [entryX, entryY] = interpolatePoint(feed, end, getSmoothStep(0.2, 1, yarnChangeProgress));
   const tail = tailOffsets.map((offset) => translatePoint(offset, entryX, entryY, BACK_DEPTH - 10));
   const secondLoops = projection.scene.loops.filter((loop) => loop.isSecondColor);
   const second = appendLoops(paintShape(tail, getYarnColor(0, true)), secondLoops, projection, feed);
@@ -163,12 +168,12 @@ function buildRowStrand(loop: TargetLoop, kind: Gate['kind'], projection: Projec
 function listProps({ values }: Projection): PropPose[] {
   const props: PropPose[] = [];
   if (values.fingerProgress > 0) {
-    const position: Point = [lerp(-640, 0, values.fingerProgress), values.ringRadius + 28, 0];
+    const position: Point = [interpolate(-640, 0, values.fingerProgress), values.ringRadius + 28, 0];
     props.push({ name: 'fingers', frame: new Frame(position, 0), depth: FABRIC_DEPTH });
   }
   if (values.scissorsProgress > 0) {
-    const pivot = Frame.fromDegrees(CUT_POSITION, 20).toScene([0, lerp(-520, -70, values.scissorsProgress), 0]);
-    const openDegrees = 20 * clamp(1 - values.cutProgress);
+    const pivot = Frame.fromDegrees(CUT_POSITION, 20).toScene([0, interpolate(-520, -70, values.scissorsProgress), 0]);
+    const openDegrees = 20 * clampFraction(1 - values.cutProgress);
     props.push(
       { name: 'upperBlade', frame: Frame.fromDegrees(pivot, 110 + openDegrees), depth: 100 },
       { name: 'lowerBlade', frame: Frame.fromDegrees(pivot, 110 - openDegrees), depth: 2 * BACK_DEPTH },

@@ -1,4 +1,6 @@
-import { Frame, getItem, lerp, lerpPoint, lerpShape, type Point, setDepth, smoothstep, translatePoint } from '../point';
+import { createSequence, getItem, getLastItem, getSmoothStep, interpolate } from '@crochet/geometry/math';
+
+import { Frame, interpolatePoint, interpolateShape, type Point, setDepth, translatePoint } from '../point';
 import type { Projection } from '../Projection';
 import { BACK_DEPTH, FABRIC_DEPTH, RING_HOLE_OFFSET } from '../scene';
 
@@ -27,7 +29,7 @@ export interface Ring {
 
 function buildTail(start: Frame, radius: number, closeProgress: number, isMagicRing: boolean): Point[] {
   const depth = isMagicRing
-    ? lerp(FABRIC_DEPTH + DEPTH_SWING, BACK_DEPTH - 20, smoothstep(0, 0.2, closeProgress))
+    ? interpolate(FABRIC_DEPTH + DEPTH_SWING, BACK_DEPTH - 20, getSmoothStep(0, 0.2, closeProgress))
     : FABRIC_DEPTH + DEPTH_SWING;
   const root = start.toScene([-24, -radius, depth]);
   const hanging: Point[] = [
@@ -48,7 +50,7 @@ function buildTail(start: Frame, radius: number, closeProgress: number, isMagicR
       ];
   return [
     ...hanging.map((offset, index) =>
-      translatePoint(root, ...lerpPoint(offset, getItem(pulled, index), closeProgress)),
+      translatePoint(root, ...interpolatePoint(offset, getItem(pulled, index), closeProgress)),
     ),
     root,
   ];
@@ -63,35 +65,37 @@ export function buildRing(projection: Projection, feed: Point): Ring {
     ? [0, ringRadius, 0]
     : projection.projectPosition(0, Math.max(ringRadius, RING_HOLE_OFFSET));
   const radius = isMagicRing ? ringRadius - 18 * ringCloseProgress : ringRadius;
-  const strandOffset = lerp(11, 5, ringCloseProgress);
+  const strandOffset = interpolate(11, 5, ringCloseProgress);
   const knotDegrees = isMagicRing ? (-values.scrollX * values.ringRadiansPerUnit * 180) / Math.PI : 0;
   const tuckProgress = getItem(getItem(scene.loops, 0).gates, 0).progress.getValue(seconds);
-  const startDegrees = isMagicRing ? lerp(-92, -20, ringCloseProgress) : -92;
-  const crossingDegrees = lerp(lerp(50, 38, tuckProgress), isMagicRing ? 70 : 130, ringCloseProgress);
-  const endDegrees = lerp(-20, 360 + knotDegrees - crossingDegrees, ringWindProgress);
+  const startDegrees = isMagicRing ? interpolate(-92, -20, ringCloseProgress) : -92;
+  const crossingDegrees = interpolate(interpolate(50, 38, tuckProgress), isMagicRing ? 70 : 130, ringCloseProgress);
+  const endDegrees = interpolate(-20, 360 + knotDegrees - crossingDegrees, ringWindProgress);
 
-  const circle = Array.from({ length: CIRCLE_POINT_COUNT }, (_, index) => {
-    const degrees = lerp(startDegrees, endDegrees, index / (CIRCLE_POINT_COUNT - 1));
+  const circle = createSequence(CIRCLE_POINT_COUNT, (index) => {
+    const degrees = interpolate(startDegrees, endDegrees, index / (CIRCLE_POINT_COUNT - 1));
     const frame = Frame.fromDegrees(center, degrees);
     // The tail lies outside the second turn, so that both strands show.
-    const offset = lerp(strandOffset, -strandOffset, smoothstep(knotDegrees + 20, knotDegrees + 90, degrees));
+    const offset = interpolate(strandOffset, -strandOffset, getSmoothStep(knotDegrees + 20, knotDegrees + 90, degrees));
     return frame.toScene([0, -radius - offset, FABRIC_DEPTH - DEPTH_SWING * Math.sin(frame.radians)]);
   });
-  const end = Frame.fromDegrees(getItem(circle, -1), endDegrees);
-  const crossProgress = smoothstep(0.8, 1, ringWindProgress);
-  const crossing = lerpShape(
-    lerpShape(OPEN_CROSSING, TUCKED_CROSSING, tuckProgress),
+  const end = Frame.fromDegrees(getLastItem(circle), endDegrees);
+  const crossProgress = getSmoothStep(0.8, 1, ringWindProgress);
+  const crossing = interpolateShape(
+    interpolateShape(OPEN_CROSSING, TUCKED_CROSSING, tuckProgress),
     TIGHT_CROSSING,
     ringCloseProgress,
   );
   return {
     center,
-    feed: lerpPoint(end.toScene([WINDING_FEED_LENGTH, 0, 0]), feed, crossProgress),
+    feed: interpolatePoint(end.toScene([WINDING_FEED_LENGTH, 0, 0]), feed, crossProgress),
     shape: [
       ...buildTail(Frame.fromDegrees(center, startDegrees), radius + strandOffset, ringCloseProgress, isMagicRing),
       ...circle,
       ...crossing.map((point, index) =>
-        end.toScene(lerpPoint(setDepth([8 * (index + 1), 0, 0], getWindingDepth(endDegrees)), point, crossProgress)),
+        end.toScene(
+          interpolatePoint(setDepth([8 * (index + 1), 0, 0], getWindingDepth(endDegrees)), point, crossProgress),
+        ),
       ),
     ],
   };

@@ -1,4 +1,6 @@
-import { clamp, lerpPoint } from '../point';
+import { clampFraction } from '@crochet/geometry/math';
+
+import { interpolatePoint } from '../point';
 
 export type Color = [red: number, green: number, blue: number];
 
@@ -20,7 +22,7 @@ const SECOND_YARN: Palette = [
 ];
 
 export function mixColors(from: Color, to: Color, fraction: number): Color {
-  return lerpPoint(from, to, clamp(fraction));
+  return interpolatePoint(from, to, clampFraction(fraction));
 }
 
 export function getYarnColor(age: number, isSecondColor = false): Color {

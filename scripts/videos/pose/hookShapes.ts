@@ -1,14 +1,20 @@
 import {
   clamp,
+  clampFraction,
+  createSequence,
+  getItem,
+  getLastItem,
+  getSmoothStep,
+  interpolate,
+} from '@crochet/geometry/math';
+
+import {
   type Frame,
   getDistance,
-  getItem,
-  lerp,
-  lerpPoint,
-  lerpShape,
+  interpolatePoint,
+  interpolateShape,
   type Point,
   setDepth,
-  smoothstep,
   translatePoint,
 } from '../point';
 import { ARC_POINT_COUNT, buildLine, LEG_POINT_COUNT, LOOP_POINT_COUNT } from './legShapes';
@@ -22,7 +28,7 @@ const RING_RADIUS_ALONG = 21;
 const RING_RADIUS_ACROSS = 29.5;
 const RING_DEPTH = 44;
 
-// Each shape is relative to the loop's place on the shaft: the 7 points of the arc, then 4 of the exit.
+// Each shape is relative to the loop's position on the shaft: the 7 points of the arc, then 4 of the exit.
 // prettier-ignore
 const RAISED: Point[] = [
   [60, 24, -14], [55, 2, -14], [49, -20, -14], [39, -42, 0], [26, -58, 40], [10, -70, 40], [-8, -79, 40],
@@ -45,7 +51,7 @@ const COILED: Point[] = [
 ];
 
 export interface WrapOptions {
-  /** The origin is the loop's place on the shaft. */
+  /** The origin is the loop's position on the shaft. */
   slot: Frame;
   /** The end of the previous loop. */
   source: Point;
@@ -59,24 +65,32 @@ export interface WrapOptions {
 }
 
 function getWrapKeyShape({ wrapPhase, coilProgress, widthScale }: WrapOptions): Point[] {
-  const catchProgress = clamp(wrapPhase - 2);
+  const catchProgress = clampFraction(wrapPhase - 2);
   // The strand must be below the barb's depth before it slides into the throat.
   const wrap =
     wrapPhase < 2
-      ? lerpShape(RAISED, DRAPED, clamp(wrapPhase - 1))
-      : lerpShape(DRAPED, CAUGHT, catchProgress, smoothstep(0, 0.15, catchProgress));
+      ? interpolateShape(RAISED, DRAPED, clampFraction(wrapPhase - 1))
+      : interpolateShape(DRAPED, CAUGHT, catchProgress, getSmoothStep(0, 0.15, catchProgress));
   const coil = COILED.map(([x, y, z]): Point => [x * widthScale, y, z]);
-  return lerpShape(wrap, coil, coilProgress, smoothstep(0.3, 0.7, coilProgress));
+  return interpolateShape(wrap, coil, coilProgress, getSmoothStep(0.3, 0.7, coilProgress));
 }
 
 /** Returns a curve that stays at the depth of `source` until it nears the hook, and arrives in line with `arc`. */
 function buildEntry(source: Point, arc: Point[]): Point[] {
   const end = getItem(arc, 0);
-  const inLine = lerpPoint(getItem(arc, 1), end, 2.1);
-  const control = lerpPoint(lerpPoint(source, end, 0.5), inLine, smoothstep(30, 90, getDistance(source, end)));
-  return Array.from({ length: LEG_POINT_COUNT }, (_, index) => {
+  const inLine = interpolatePoint(getItem(arc, 1), end, 2.1);
+  const control = interpolatePoint(
+    interpolatePoint(source, end, 0.5),
+    inLine,
+    getSmoothStep(30, 90, getDistance(source, end)),
+  );
+  return createSequence(LEG_POINT_COUNT, (index) => {
     const fraction = (index + 1) / (LEG_POINT_COUNT + 1);
-    const point = lerpPoint(lerpPoint(source, control, fraction), lerpPoint(control, end, fraction), fraction);
+    const point = interpolatePoint(
+      interpolatePoint(source, control, fraction),
+      interpolatePoint(control, end, fraction),
+      fraction,
+    );
     return setDepth(point, source[2]);
   });
 }
@@ -88,32 +102,32 @@ export function buildWrap(options: WrapOptions): Point[] {
   // Yarn that comes from above the hook goes straight to the top of the shaft.
   const localSource = slot.toLocal(source);
   const top = getItem(keyShape, TOP_INDEX);
-  const aboveWeight = smoothstep(20, -45, localSource[1]);
-  const directEntry = buildLine(lerpPoint(localSource, top, 0.5), top, TOP_INDEX);
+  const aboveWeight = getSmoothStep(20, -45, localSource[1]);
+  const directEntry = buildLine(interpolatePoint(localSource, top, 0.5), top, TOP_INDEX);
   const points = keyShape.map((point, index) =>
-    slot.toScene(lerpPoint(point, directEntry[index] ?? point, aboveWeight, 0)),
+    slot.toScene(interpolatePoint(point, directEntry[index] ?? point, aboveWeight, 0)),
   );
   const arc = points.slice(0, ARC_POINT_COUNT);
   const exit = points
     .slice(ARC_POINT_COUNT)
-    .flatMap((point, index) => [lerpPoint(getItem(points, ARC_POINT_COUNT - 1 + index), point, 0.5), point]);
+    .flatMap((point, index) => [interpolatePoint(getItem(points, ARC_POINT_COUNT - 1 + index), point, 0.5), point]);
   const wrap = [...buildEntry(source, arc), ...arc, ...exit];
   if (wrapPhase >= 1) {
     return wrap;
   }
   const start = setDepth(source, Math.min(source[2], FEED_DEPTH));
-  const end = lerpPoint(start, feed, Math.min(1, STRAIGHT_LENGTH / getDistance(start, feed)), 0);
-  return lerpShape(buildLine(start, end, LOOP_POINT_COUNT), wrap, wrapPhase, smoothstep(0.8, 1, wrapPhase));
+  const end = interpolatePoint(start, feed, Math.min(1, STRAIGHT_LENGTH / getDistance(start, feed)), 0);
+  return interpolateShape(buildLine(start, end, LOOP_POINT_COUNT), wrap, wrapPhase, getSmoothStep(0.8, 1, wrapPhase));
 }
 
 /** Leads the exit of `coil` to `edge`: behind the shaft if `edge` is above it, and straight down otherwise. */
 export function routeCoilExit(coil: Point[], slot: Frame, edge: Point, weight: number): Point[] {
   const start = coil.slice(0, -LEG_POINT_COUNT);
   const underShaft = COILED.slice(ARC_POINT_COUNT).map(slot.toScene);
-  const around = [...underShaft, ...buildLine(getItem(underShaft, -1), edge, 2)];
-  const direct = buildLine(getItem(start, -1), edge, around.length);
-  const exit = lerpShape(around, direct, smoothstep(15, 60, slot.toLocal(edge)[1]));
-  return lerpShape(coil, [...start, ...exit, edge, translatePoint(edge, -20, -2)], weight);
+  const around = [...underShaft, ...buildLine(getLastItem(underShaft), edge, 2)];
+  const direct = buildLine(getLastItem(start), edge, around.length);
+  const exit = interpolateShape(around, direct, getSmoothStep(15, 60, slot.toLocal(edge)[1]));
+  return interpolateShape(coil, [...start, ...exit, edge, translatePoint(edge, -20, -2)], weight);
 }
 
 /** Returns the arc of a loop that comes from `gate`, between caught in the throat and open around the shaft. */
@@ -121,20 +135,20 @@ export function buildHookArc(slot: Frame, gate: Point, openProgress: number, wid
   const [gateAlong, gateAcross] = slot.toLocal(gate);
   const across = gateAcross / RING_RADIUS_ACROSS;
   // A gate that is level with the shaft counts as being on the handle's side, where the loop is behind the shaft.
-  const along = lerp(
+  const along = interpolate(
     Math.max(gateAlong / RING_RADIUS_ALONG, 1.5),
     gateAlong / RING_RADIUS_ALONG,
-    smoothstep(0.8, 2.2, Math.abs(across)),
+    getSmoothStep(0.8, 2.2, Math.abs(across)),
   );
   const heading = Math.atan2(-across, -along);
   const halfSpan = Math.PI - Math.acos(1 / Math.max(1.6, Math.hypot(along, across))) + 0.15;
-  const ring = Array.from({ length: ARC_POINT_COUNT }, (_, index): Point => {
+  const ring = createSequence(ARC_POINT_COUNT, (index): Point => {
     const radians = heading + halfSpan * (1 - index / TOP_INDEX);
     const depth = -RING_DEPTH * clamp(1.6 * Math.cos(radians), -1, 1);
     return [RING_RADIUS_ALONG * widthScale * Math.cos(radians), RING_RADIUS_ACROSS * Math.sin(radians), depth];
   });
   const caught = CAUGHT.slice(0, ARC_POINT_COUNT);
   const trailing = caught.with(0, [16, 26, -14]).with(1, [29, 4, -14]).with(-1, [-12, 16, 14]);
-  const pulled = lerpShape(caught, trailing, smoothstep(20, -50, gateAlong));
-  return lerpShape(pulled, ring, openProgress, smoothstep(0.4, 0.8, openProgress)).map(slot.toScene);
+  const pulled = interpolateShape(caught, trailing, getSmoothStep(20, -50, gateAlong));
+  return interpolateShape(pulled, ring, openProgress, getSmoothStep(0.4, 0.8, openProgress)).map(slot.toScene);
 }

@@ -1,4 +1,6 @@
-import { Frame, getItem, lerp, lerpPoint, type Point, setDepth, translatePoint } from '../point';
+import { createSequence, getItem, getLastItem, interpolate } from '@crochet/geometry/math';
+
+import { Frame, interpolatePoint, type Point, setDepth, translatePoint } from '../point';
 import { BACK_DEPTH, type Gate, isPostPart } from '../scene';
 
 /**
@@ -70,30 +72,30 @@ function buildLeg(options: LegOptions, side: number, arcEnd: Point): Point[] {
   const { gates, center, bulge = 0 } = options;
   // Two legs at one depth would flicker where they overlap.
   const frontDepth = options.frontDepth - side * 4;
-  const { position, kind } = getItem(gates, -1);
+  const { position, kind } = getLastItem(gates);
   const frame = Frame.fromUpAxis(position, position, center);
   const start = isPostPart(kind)
     ? translatePoint(position, 40 + side * 10, side * 8 - 4)
     : frame.toScene([side * LEG_SPACING, 0, 0]);
   const buildPoint = (fraction: number, spread: number, z: number): Point =>
-    new Frame(lerpPoint(start, arcEnd, fraction), frame.radians).toScene([(side * 4 + bulge) * spread, 0, z]);
+    new Frame(interpolatePoint(start, arcEnd, fraction), frame.radians).toScene([(side * 4 + bulge) * spread, 0, z]);
   // A loop that comes out of a hole stays in front until it has cleared the stitch above that hole.
   const [middleBlend, endBlend] = kind === 'loops' ? [arcEnd[2] < frontDepth ? 1 : 0.5, 1] : [0, 0.85];
   return [
     ...buildApproach(options, side),
     setDepth(start, frontDepth - 4),
     buildPoint(0.22, 0.7, frontDepth),
-    buildPoint(0.5, 1.1, lerp(frontDepth, arcEnd[2], middleBlend)),
-    buildPoint(0.76, 0.8, lerp(frontDepth, arcEnd[2], arcEnd[2] > frontDepth ? 0.9 : endBlend)),
+    buildPoint(0.5, 1.1, interpolate(frontDepth, arcEnd[2], middleBlend)),
+    buildPoint(0.76, 0.8, interpolate(frontDepth, arcEnd[2], arcEnd[2] > frontDepth ? 0.9 : endBlend)),
   ];
 }
 
 /** Returns all the points of a loop whose `arc` runs counterclockwise. */
 export function attachLegs(arc: Point[], options: LegOptions): Point[] {
-  return [...buildLeg(options, 1, getItem(arc, 0)), ...arc, ...buildLeg(options, -1, getItem(arc, -1)).reverse()];
+  return [...buildLeg(options, 1, getItem(arc, 0)), ...arc, ...buildLeg(options, -1, getLastItem(arc)).reverse()];
 }
 
 /** Returns `count` evenly spaced points strictly between `from` and `to`. */
 export function buildLine(from: Point, to: Point, count: number): Point[] {
-  return Array.from({ length: count }, (_, index) => lerpPoint(from, to, (index + 1) / (count + 1)));
+  return createSequence(count, (index) => interpolatePoint(from, to, (index + 1) / (count + 1)));
 }

@@ -1,4 +1,6 @@
-import { getItem, type Point } from '../point';
+import { getCyclicItem } from '@crochet/geometry/math';
+
+import type { Point } from '../point';
 import { type Color, mixColors } from './colors';
 import { APPROACH_POINT_COUNT } from './legShapes';
 import { paintShape, type YarnSection } from './pose';
@@ -10,10 +12,10 @@ const GATE_SHADOW = 0.1;
 export function paintLoop(shape: Point[], color: Color, gateProgress: number): YarnSection {
   const section = paintShape(shape, color);
   for (const index of [APPROACH_POINT_COUNT, -APPROACH_POINT_COUNT - 1]) {
-    getItem(section.points, index).color = mixColors(color, SHADOW_COLOR, GATE_SHADOW * gateProgress);
+    getCyclicItem(section.points, index).color = mixColors(color, SHADOW_COLOR, GATE_SHADOW * gateProgress);
   }
   for (const index of [APPROACH_POINT_COUNT, -APPROACH_POINT_COUNT]) {
-    getItem(section.points, index).followsGate = gateProgress === 1;
+    getCyclicItem(section.points, index).followsGate = gateProgress === 1;
   }
   return section;
 }

@@ -1,4 +1,6 @@
-import { Frame, getItem, type Point, setDepth } from '../point';
+import { createSequence, getItem, getLastItem } from '@crochet/geometry/math';
+
+import { Frame, type Point, setDepth } from '../point';
 import { BACK_DEPTH, FABRIC_DEPTH } from '../scene';
 import { ARC_POINT_COUNT, attachLegs, buildLine, type GatePosition, LEG_POINT_COUNT } from './legShapes';
 
@@ -32,10 +34,10 @@ interface RestLoopOptions {
 
 /** Returns a loop that has left the hook and lies around `center`. */
 export function buildRestLoop({ gates, center, depthOffset = 0, bulge }: RestLoopOptions): Point[] {
-  const { position, kind } = getItem(gates, -1);
+  const { position, kind } = getLastItem(gates);
   const frame = Frame.fromUpAxis(center, position, center);
   const [radius, setback] = depthOffset < 0 ? [21, 5] : [25.5, 3];
-  const arc = Array.from({ length: ARC_POINT_COUNT }, (_, index) => {
+  const arc = createSequence(ARC_POINT_COUNT, (index) => {
     const degrees = ARC_DEGREES * (0.5 - index / (ARC_POINT_COUNT - 1));
     return frame.toScene(Frame.fromDegrees([0, setback, 0], degrees).toScene([0, -radius, FABRIC_DEPTH + depthOffset]));
   });

@@ -1,4 +1,6 @@
-import { getDistance, getItem, lerpPoint, type Point } from '../point';
+import { getItem } from '@crochet/geometry/math';
+
+import { getDistance, interpolatePoint, type Point } from '../point';
 import { mixColors } from './colors';
 import type { Strand, YarnPoint } from './pose';
 
@@ -36,12 +38,16 @@ export function sampleStrand(strand: Strand): YarnSample[] {
       previous.followsGate ||= followsGate;
       const before = getItem(points, Math.max(0, index - 1));
       const after = getItem(points, Math.min(points.length - 1, index + 1));
-      const start = lerpPoint(before.position, control, 0.5);
-      const end = lerpPoint(control, after.position, 0.5);
+      const start = interpolatePoint(before.position, control, 0.5);
+      const end = interpolatePoint(control, after.position, 0.5);
       const segmentCount = countSegments(start, control, end);
       for (let step = 1; step <= segmentCount; step++) {
         const fraction = step / segmentCount;
-        const position = lerpPoint(lerpPoint(start, control, fraction), lerpPoint(control, end, fraction), fraction);
+        const position = interpolatePoint(
+          interpolatePoint(start, control, fraction),
+          interpolatePoint(control, end, fraction),
+          fraction,
+        );
         const length = getDistance(previous.position, position);
         if (length >= MIN_SEGMENT_LENGTH) {
           const strandDistance = previous.strandDistance + length;

@@ -1,4 +1,6 @@
-import { type Frame, type Point, smoothstep } from '../point';
+import { getSmoothStep } from '@crochet/geometry/math';
+
+import type { Frame, Point } from '../point';
 import { BACKGROUND_COLOR } from '../pose/colors';
 import type { YarnSample } from '../pose/sampleStrand';
 import { type Sprite, SPRITE_SCALE } from './sprites';
@@ -44,7 +46,7 @@ function darkenChannel(value: number): number {
 /** An RGBA image on which yarn and sprites are painted from back to front, with antialiased edges. */
 export class Canvas {
   readonly pixels: Int32Array;
-  /** For each pixel: the color below its top surface, that surface's place on the yarn, and its squared distance from the axis. */
+  /** For each pixel: the color below its top surface, that surface's position along the yarn, and its squared distance from the axis. */
   private readonly backdrops: Int32Array;
   private readonly surfaceIds: Float32Array;
   private readonly squaredDistances: Float32Array;
@@ -86,7 +88,7 @@ export class Canvas {
     const plyFrequency = PLY_PROFILE.length / (PLY_PERIOD * scale);
     const plyStart = (end.sectionDistance * scale - length) * plyFrequency;
     // Pale yarn is background, and a texture on it would take most of the video's bits.
-    const plyContrast = PLY_CONTRAST * smoothstep(185, 125, Math.min(green, blue));
+    const plyContrast = PLY_CONTRAST * getSmoothStep(185, 125, Math.min(green, blue));
     const roundness = 62 / (fillRadius * fillRadius);
 
     const reachY = radius * Math.abs(directionX) + capLength * Math.abs(directionY);
@@ -173,7 +175,7 @@ export class Canvas {
     const firstRow = Math.floor(lastRow - FADE_HEIGHT * this.scale);
     pixels.fill(background, lastRow * width);
     for (let row = firstRow; row < lastRow; row++) {
-      const weight = Math.round(smoothstep(firstRow, lastRow, row) * 256);
+      const weight = Math.round(getSmoothStep(firstRow, lastRow, row) * 256);
       for (let index = row * width; index < (row + 1) * width; index++) {
         pixels[index] = blendColors(pixels[index] ?? 0, background, weight);
       }

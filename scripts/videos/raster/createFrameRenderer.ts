@@ -1,4 +1,6 @@
-import { getItem, type Point, smoothstep } from '../point';
+import { getLastItem, getSmoothStep } from '@crochet/geometry/math';
+
+import type { Point } from '../point';
 import type { Pose, Strand } from '../pose/pose';
 import { sampleStrand, type YarnSample } from '../pose/sampleStrand';
 import { BACK_DEPTH, FABRIC_DEPTH } from '../scene';
@@ -57,14 +59,14 @@ export function createFrameRenderer(width: number, viewport: Viewport, sprites: 
         const surfaceId = strandId + start.strandDistance;
         const capFraction = Math.max(getTurn(samples[index - 2], start, end), getTurn(start, end, samples[index + 1]));
         const depth = (start.position[2] + end.position[2]) / 2;
-        const shadow = end.followsTip ? 0 : BACK_SHADOW * smoothstep(FABRIC_DEPTH + 30, BACK_DEPTH, depth);
+        const shadow = end.followsTip ? 0 : BACK_SHADOW * getSmoothStep(FABRIC_DEPTH + 30, BACK_DEPTH, depth);
         const isBehindFabric = end.followsTip && hook.toLocal(end.position)[0] < piercingOffset;
         layers.push({
           depth: Math.round(depth / DEPTH_STEP) * DEPTH_STEP + (isBehindFabric ? PIERCING_DEPTH_OFFSET : 0),
           draw: () => canvas.drawSegment(start, end, surfaceId, capFraction, shadow),
         });
       });
-      strandId += getItem(samples, -1).strandDistance + STRAND_ID_SPACING;
+      strandId += getLastItem(samples).strandDistance + STRAND_ID_SPACING;
     }
     return layers;
   }

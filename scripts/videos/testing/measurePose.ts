@@ -5,7 +5,7 @@ import { sampleStrand } from '../pose/sampleStrand';
 const HOOK_AXIS_Y = -7;
 const HOOK_TIP_X = -38;
 
-/** Returns the places where any yarn crosses the hook in the image. */
+/** Returns the points where any yarn crosses the hook in the image. */
 function listHookCrossings({ strands, hook }) {
   return strands.flatMap((strand) => {
     const samples = sampleStrand(strand);
@@ -21,7 +21,7 @@ function listHookCrossings({ strands, hook }) {
   });
 }
 
-/** Counts the places where the worked yarn passes in front of the hook, by direction. */
+/** Counts the points where the worked yarn passes in front of the hook, by direction. */
 export function countFrontCrossings(pose) {
   const crossings = listHookCrossings(pose).filter(
     ({ isInFront, isWorked, isTarget }) => isInFront && isWorked && !isTarget,

@@ -1,4 +1,4 @@
-import { findMaximum } from '@crochet/geometry/model';
+import { findMaximum } from '@crochet/geometry/math';
 
 import { HOOK_SIZES, type HookSize, type HookType } from './hookSizes';
 

@@ -7,10 +7,11 @@ const MINUS_SIGN = /^[-−–] ?/;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(?:[, ]\d{3})+(?:\.\d+)?$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?[/⁄] ?([1-9]\d*)$/;
+const THOUSANDS_SEPARATOR = /[, ]/g;
 
 function parseMagnitude(text: string): number | undefined {
   if (GROUPED_THOUSANDS.test(text)) {
-    return Number(text.replace(/[, ]/g, ''));
+    return Number(text.replace(THOUSANDS_SEPARATOR, ''));
   }
   if (DECIMAL.test(text)) {
     return Number(text.replace(',', '.'));

@@ -1,5 +1,5 @@
 import { YARN_SHADES } from '@crochet/geometry';
-import { findMaximum } from '@crochet/geometry/model';
+import { findMaximum } from '@crochet/geometry/math';
 import { colord, extend, type HslColor } from 'colord';
 import harmoniesPlugin from 'colord/plugins/harmonies';
 import labPlugin from 'colord/plugins/lab';

@@ -1,5 +1,5 @@
 import { YARN_SHADES } from '@crochet/geometry';
-import { clamp, findMaximum, getCyclicItem, getItem, getModulo } from '@crochet/geometry/model';
+import { clamp, findMaximum, getCyclicItem, getItem, getModulo } from '@crochet/geometry/math';
 
 import { convertHexToHsl, convertHslToHex, getColorDistance, type Harmony, listHarmonyHues } from './colors';
 

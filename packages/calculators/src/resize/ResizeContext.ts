@@ -1,4 +1,4 @@
-import { getItem, getLastItem } from '@crochet/geometry/model';
+import { getItem, getLastItem } from '@crochet/geometry/math';
 import {
   checkDocument,
   type CheckResult,
@@ -12,7 +12,7 @@ import {
 
 import type { Piece, SourceRow } from './piece';
 
-/** The engine's reading of the original pattern. */
+/** The parsed and checked rows of the original pattern. */
 export interface ResizeContext {
   content: PatternContent;
   parser: RowParser;
@@ -23,7 +23,7 @@ export interface ResizeContext {
 /** Expands the row at `position` among all rows of a pattern, as it is worked in the pass `repeatIndex`. */
 type RowExpander = (position: number, repeatIndex?: number) => ExpandedRow;
 
-export function checkContent(content: PatternContent): CheckResult {
+export function checkRows(content: PatternContent): CheckResult {
   return checkDocument(toPatternDocument(content), content);
 }
 
@@ -46,7 +46,7 @@ function continuesFabric({ checked, stored }: SourceRow, previous: SourceRow): b
 
 export function createResizeContext(content: PatternContent): ResizeContext {
   const parser = createRowParser(content, content.specialStitches);
-  const checkedRows = checkContent(content).rows;
+  const checkedRows = checkRows(content).rows;
   const sourceRows = content.sections
     .flatMap((section) => section.rows.map((stored) => ({ section, stored })))
     .map((row, position) => ({

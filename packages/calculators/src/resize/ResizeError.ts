@@ -1,7 +1,7 @@
 export type ResizeErrorCode =
   /** A toy, a mitten or another piece whose shaping cannot be scaled. */
   | 'shaped'
-  /** A row or a step places stitches at fixed positions, as for a picture. */
+  /** A row or a step places stitches at fixed positions, as for a motif. */
   | 'fixedDesign'
   /** Another piece has to fit the main one and cannot be resized with it. */
   | 'dependentPiece'

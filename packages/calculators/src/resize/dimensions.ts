@@ -1,5 +1,6 @@
 import { estimateGauge, measureFinishedSize } from '@crochet/geometry';
-import { buildPieces, findMaximum, getItem, type ShapedPiece } from '@crochet/geometry/model';
+import { findMaximum, getItem, roundSizeCm } from '@crochet/geometry/math';
+import { buildPieces, type ShapedPiece } from '@crochet/geometry/model';
 import {
   BASE_STITCH_IDS,
   type FinishedSize,
@@ -83,6 +84,5 @@ export function measureByGauge(
 }
 
 export function toFinishedSize({ widthCm, lengthCm, fields }: Measurement): FinishedSize {
-  const roundLength = (sizeCm: number): number => Math.max(0.5, Math.round(2 * sizeCm) / 2);
-  return { [fields.width]: roundLength(widthCm), [fields.length]: lengthCm && roundLength(lengthCm) };
+  return { [fields.width]: roundSizeCm(widthCm), [fields.length]: lengthCm && roundSizeCm(lengthCm) };
 }

@@ -1,5 +1,5 @@
-import { estimateStitchSize, YARN_WEIGHTS } from '@crochet/geometry';
-import { getItem } from '@crochet/geometry/model';
+import { DEFAULT_YARN_WEIGHT, estimateStitchSize, YARN_WEIGHTS } from '@crochet/geometry';
+import { getItem, roundSizeCm } from '@crochet/geometry/math';
 import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
 import { findNearestHook } from '../hooks/findHooks';
@@ -14,13 +14,12 @@ export interface YarnSize {
   isOriginal: boolean;
 }
 
-const DEFAULT_YARN_WEIGHT = 4;
 /** Model-labelled, by yarn weight. Toys and baskets take the tight hook. */
 const HOOKS_MM = { usual: [2, 3, 3.5, 4, 5, 6.5, 9, 15], tight: [1.25, 2.25, 2.5, 3, 3.5, 4.5, 6.5, 12] };
 
 function scaleSize(size: FinishedSize, scale: number): FinishedSize {
   return Object.fromEntries(
-    Object.entries(size).map(([field, sizeCm]) => [field, sizeCm && Math.max(0.5, Math.round(2 * sizeCm * scale) / 2)]),
+    Object.entries(size).map(([field, sizeCm]) => [field, sizeCm && roundSizeCm(sizeCm * scale)]),
   );
 }
 

@@ -1,5 +1,6 @@
 import { BODY_SIZES, findStandardSize, getSizeKey, measureFinishedSize } from '@crochet/geometry';
-import { addInstructions, edgeCountsFit, findMaximum } from '@crochet/geometry/model';
+import { findMaximum, roundToHalf } from '@crochet/geometry/math';
+import { addInstructions, checkEdgeCountsFit } from '@crochet/geometry/model';
 import type { Assembly, Gauge, PatternContent } from '@crochet/pattern';
 
 import { type Dimensions, measureAssembledItem, type Measurement, toFinishedSize } from './dimensions';
@@ -61,9 +62,7 @@ function measureResized(
   }
   const measurement = measureAssembledItem(content, isSideways);
   // On a cone, the model can take the circumference at another round than it did for the original.
-  return original.fields.width === 'circumferenceCm'
-    ? { ...measurement, widthCm: Math.round(2 * widthCm) / 2 }
-    : measurement;
+  return original.fields.width === 'circumferenceCm' ? { ...measurement, widthCm: roundToHalf(widthCm) } : measurement;
 }
 
 function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern {
@@ -85,7 +84,7 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
     gauge: target.gauge ? gauge : original.gauge,
     assembly: rewritten.assembly && { ...rewritten.assembly, fit: findNearestFit(rewritten.assembly, target.widthCm) },
   };
-  const [violation] = content.assembly ? edgeCountsFit(content) : [];
+  const [violation] = content.assembly ? checkEdgeCountsFit(content) : [];
   if (violation) {
     throw new ResizeError('sizeUnavailable', violation.message);
   }

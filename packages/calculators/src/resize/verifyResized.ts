@@ -1,4 +1,4 @@
-import { getItem } from '@crochet/geometry/model';
+import { getItem } from '@crochet/geometry/math';
 import {
   applyEdits,
   type CheckedRow,
@@ -9,7 +9,7 @@ import {
 } from '@crochet/pattern';
 
 import type { DraftRow, Piece } from './piece';
-import { checkContent, createRowExpander, type ResizeContext } from './ResizeContext';
+import { checkRows, createRowExpander, type ResizeContext } from './ResizeContext';
 import { ResizeError } from './ResizeError';
 
 /** A wrong total can hide the next one, so each range of a growing piece may need its own pass. */
@@ -100,24 +100,24 @@ export function verifyResized(
   context: ResizeContext,
 ): PatternContent {
   let content = draftContent;
-  let { rows } = checkContent(content);
+  let { rows } = checkRows(content);
   for (let passIndex = 0; passIndex < MAX_CORRECTION_PASS_COUNT; passIndex += 1) {
     const corrections = listTotalCorrections(rows, drafts);
     if (corrections.length === 0) {
       break;
     }
     content = replaceRowTexts(content, new Map(corrections), context);
-    rows = checkContent(content).rows;
+    rows = checkRows(content).rows;
   }
   const maxCosts = getMaxCosts(context);
-  const faultyRow = rows.find(({ status, interpretationCost }, position) => {
+  const invalidRow = rows.find(({ status, interpretationCost }, position) => {
     const original = getItem(drafts, position).source.checked;
     return status !== original.status || interpretationCost > (maxCosts.get(original.source) ?? 0);
   });
-  if (faultyRow) {
+  if (invalidRow) {
     throw new ResizeError(
       'sizeUnavailable',
-      `the checker does not verify row ${faultyRow.rowIndex}: "${faultyRow.source.text}"`,
+      `the checker does not verify row ${invalidRow.rowIndex}: "${invalidRow.source.text}"`,
     );
   }
   assertNoNewGaps(content, drafts, context);

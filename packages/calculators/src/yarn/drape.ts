@@ -1,4 +1,4 @@
-import { getSum } from '@crochet/geometry/model';
+import { getSum } from '@crochet/geometry/math';
 
 import { FIBERS } from './fibers';
 import type { YarnProfile } from './yarn';

@@ -1,4 +1,4 @@
-import { getSum } from '@crochet/geometry/model';
+import { getSum } from '@crochet/geometry/math';
 
 import type { Fiber } from './yarn';
 
@@ -43,6 +43,8 @@ const SYNONYMS = new Map([
 const COMPOUND_NAME = /\b(merino|alpaca|bamboo) (?:wool|viscose|rayon)\b/g;
 const WORD = /[a-z]+/g;
 const PERCENTAGE = /\d{1,3}(?:\.\d)?(?= ?%)/g;
+/** The similarity of two different fibers of one family. */
+const FAMILY_WEIGHT = 0.75;
 
 /** Finds the fibers in text such as "80% acrylic, 20% wool". Without a percentage for each, they get equal shares. */
 export function parseFibers(text: string): Fiber[] {
@@ -69,5 +71,5 @@ export function getFiberSimilarity(first: readonly Fiber[], second: readonly Fib
         Math.min(percentage, second.find((fiber) => fiber.name === name)?.percentage ?? 0) / 100,
     ),
   );
-  return (3 * familyOverlap + exactOverlap) / 4;
+  return FAMILY_WEIGHT * familyOverlap + (1 - FAMILY_WEIGHT) * exactOverlap;
 }

@@ -1,4 +1,4 @@
-import { getYarnWeight } from '@crochet/geometry';
+import { GAUGE_SIZE_CM, getYarnWeight } from '@crochet/geometry';
 import { type MaterialItem, type PatternContent, STITCHES } from '@crochet/pattern';
 
 import { parseFibers } from './fibers';
@@ -30,7 +30,7 @@ export function listYarnRequirements({ materials, colors }: PatternContent): Yar
 function findLabelGauge({ gauge, hookMm = 0, termsStyle }: PatternContent, weight: number): number | undefined {
   const isUsualHook = hookMm >= getYarnWeight(weight).hookMm[0] - LABEL_HOOK_MARGIN_MM;
   const isSingleCrochet = gauge?.stitchName === STITCHES.sc.terms[termsStyle].abbreviation;
-  return isUsualHook && isSingleCrochet ? (10 * gauge.stitches) / gauge.sizeCm : undefined;
+  return isUsualHook && isSingleCrochet ? (GAUGE_SIZE_CM * gauge.stitches) / gauge.sizeCm : undefined;
 }
 
 /** Returns what `content` says about its yarn, or `undefined` when it names no weight. */

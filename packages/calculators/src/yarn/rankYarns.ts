@@ -1,5 +1,5 @@
 import { getYarnWeight } from '@crochet/geometry';
-import { getSum } from '@crochet/geometry/model';
+import { getSum } from '@crochet/geometry/math';
 
 import { compareYarns, type YarnComparison } from './compareYarns';
 import { type FiberFamily, getFamilyShare } from './fibers';
@@ -43,7 +43,7 @@ function getRatioDistance(ratio = ASSUMED.ratio): number {
   return Math.abs(Math.log(ratio));
 }
 
-/** Without the original's length per 100 g, the median of its weight stands in, at a lower cost. */
+/** Without the original's length per 100 g, the median of its weight is used, at a lower cost. */
 function getLengthCost(original: YarnProfile, { yarn, comparison }: YarnSuggestion): number {
   if (getMetersPer100g(original) !== undefined) {
     return COSTS.length * getRatioDistance(comparison.lengthRatio);

@@ -1,6 +1,6 @@
+import { type Box, chainWarps, getBox, mixVectors, subtractVectors, type Vector, type Warp } from '../math/vector';
 import { createCup, createPinch } from '../surfaces/deformations';
 import type { TubeForm } from '../surfaces/form';
-import { chainWarps, getBox, mixVectors, subtractVectors, type Box, type Vector, type Warp } from '../surfaces/vector';
 import type { ShapedPiece } from './piece';
 import { sampleForm } from './sampleForm';
 import { findRow } from './tracks';

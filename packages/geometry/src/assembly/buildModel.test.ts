@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { getSeparation } from '../math/vector';
 import { BALL, createPattern, createToy, CUP, DISC, LIMB, writeRectangle } from '../source/testing/builders';
-import { getSeparation } from '../surfaces/vector';
 import { buildModel } from './buildModel';
 
 /** Returns where Rnd 1 of each copy of a piece is, in whole stitch widths. */

@@ -1,11 +1,11 @@
 import type { PatternContent, PieceShape } from '@crochet/pattern';
 
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import { resolveYarnColor } from '../chart/drawing/yarnColors';
-import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import type { Vector } from '../math/vector';
 import { getStitchSize } from '../measurement/stitchSize';
 import type { Layer } from '../surfaces/form';
-import type { Vector } from '../surfaces/vector';
-import { buildPieces } from './buildPieces';
+import { buildPieces, listChildren } from './buildPieces';
 import { countInstances } from './countCopies';
 import { createOrnaments, type DetailContext } from './details/createOrnaments';
 import type { Ornament } from './details/ornament';
@@ -51,16 +51,13 @@ function createHexLookup(content: PatternContent): DetailContext['getHex'] {
  * @throws {AssemblyError} When the assembly data does not fit the sections.
  */
 export const buildModel = memoizeByIdentity((content: PatternContent): Model => {
-  const { shapedPieces } = buildPieces(content);
   const context = { stitchWidthMm: getStitchSize(content).widthMm, getHex: createHexLookup(content) };
-  const listChildren = (parent: ShapedPiece | null): ShapedPiece[] =>
-    shapedPieces.filter((piece) => piece.parent === parent);
   const addDescendants = (instance: Instance): Instance[] => [
     instance,
-    ...listChildren(instance.piece).flatMap((child) => placePiece(child, instance).flatMap(addDescendants)),
+    ...listChildren(instance.piece, content).flatMap((child) => placePiece(child, instance).flatMap(addDescendants)),
   ];
 
-  const items = listChildren(null).map((root): Item => {
+  const items = listChildren(null, content).map((root): Item => {
     const instances = addDescendants(placeRoot(root, content));
     return {
       root,

@@ -1,11 +1,15 @@
 import type { PatternContent } from '@crochet/pattern';
 
-import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import { AssemblyError } from './AssemblyError';
 import { findPiece } from './buildSheet';
 import { listWorkedPieces } from './listWorkedPieces';
 import type { PieceSet, ShapedPiece, WorkedPiece } from './piece';
 import { shapePiece } from './shapePiece';
+
+function assertPieceExists(pieces: readonly WorkedPiece[], name: string, referrer: string): void {
+  findPiece(pieces, name, referrer);
+}
 
 function isPartOfSheet({ definition }: WorkedPiece, pieces: readonly WorkedPiece[]): boolean {
   const variants = pieces.flatMap((piece) => piece.definition.motifs?.variants ?? []);
@@ -20,9 +24,10 @@ function isPartOfSheet({ definition }: WorkedPiece, pieces: readonly WorkedPiece
  */
 export const buildPieces = memoizeByIdentity((content: PatternContent): PieceSet => {
   const workedPieces = listWorkedPieces(content);
-  content.assembly?.pieces.forEach(({ name, attach }) =>
-    [name, attach?.to ?? name].map((used) => findPiece(workedPieces, used, name)),
-  );
+  for (const { name, attach } of content.assembly?.pieces ?? []) {
+    assertPieceExists(workedPieces, name, name);
+    if (attach) assertPieceExists(workedPieces, attach.to, name);
+  }
 
   const ownPieces = workedPieces.filter((piece) => !isPartOfSheet(piece, workedPieces));
   const shapeDescendants = (parent: ShapedPiece | null): ShapedPiece[] =>
@@ -46,3 +51,8 @@ export const buildPieces = memoizeByIdentity((content: PatternContent): PieceSet
   }
   return { workedPieces, shapedPieces };
 });
+
+/** Returns the pieces that are attached to `parent`, or the roots for `null`. */
+export function listChildren(parent: ShapedPiece | null, content: PatternContent): ShapedPiece[] {
+  return buildPieces(content).shapedPieces.filter((piece) => piece.parent === parent);
+}

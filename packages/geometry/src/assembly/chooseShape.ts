@@ -1,11 +1,10 @@
 import type { Category, PieceShape } from '@crochet/pattern';
 
-import { measureRow } from '../chart/layout/measureRow';
+import { getMeanStitchHeight, measureRow } from '../chart/layout/measureRow';
 import { createPhysicalMetrics } from '../chart/layoutPhysicalFabric';
-import { getItem, getMean } from '../chart/numbers';
 import type { Fabric } from '../graph/stitchGraph';
-import { getLastItem } from '../surfaces/sequences';
-import { FULL_TURN } from '../surfaces/vector';
+import { getItem, getLastItem } from '../math/lists';
+import { FULL_TURN } from '../math/vector';
 import type { Join, WorkedPiece } from './piece';
 
 /** A round with less than this fraction of the stitches of a flat circle pulls the fabric into a cup. */
@@ -17,9 +16,8 @@ export function measureFlatFills({ start, foundation, rows }: Fabric, aspectRati
   const spineLength = start === 'oval' ? foundation.structure.nodes.length - 1 : 0;
   let radius = 0;
   return rows.map(({ structure }) => {
-    const { heights, length } = measureRow(structure, metrics);
-    radius += getMean(heights.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
-    return length / (FULL_TURN * radius + 2 * spineLength);
+    radius += getMeanStitchHeight(structure, metrics);
+    return measureRow(structure, metrics).length / (FULL_TURN * radius + 2 * spineLength);
   });
 }
 

@@ -1,6 +1,6 @@
-import type { PatternContent, PieceLocations } from '@crochet/pattern';
+import type { PatternContent, PieceLocations, Section } from '@crochet/pattern';
 
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
 import { listCorners } from '../surfaces/outline';
 import { buildPieces } from './buildPieces';
 import { listMotifUses, type MotifUse } from './buildSheet';
@@ -45,4 +45,9 @@ export function listPieceUses(content: PatternContent): PieceUse[] {
     ];
     return uses.map((use) => ({ ...use, count: use.count * countPanels(piece, content) }));
   });
+}
+
+/** Returns the number of times that `section` is crocheted. */
+export function countSectionCopies(section: Section, content: PatternContent): number {
+  return getSum(listPieceUses(content).map(({ piece, count }) => (piece.section === section ? count : 0)));
 }

@@ -1,6 +1,5 @@
-import { clamp } from '../chart/numbers';
-import { addScaled, type Point } from '../chart/point';
-import type { TubeForm } from '../surfaces/form';
+import { clamp } from '../math/numbers';
+import { addScaled, type Point } from '../math/point';
 import {
   addVectors,
   FULL_TURN,
@@ -12,8 +11,9 @@ import {
   scaleVector,
   type Vector,
   type Warp,
-} from '../surfaces/vector';
-import { getOutwardDirection, resolveDirection, type Anchor, type Instance } from './instance';
+} from '../math/vector';
+import type { TubeForm } from '../surfaces/form';
+import { type Anchor, getOutwardDirection, type Instance, resolveDirection } from './instance';
 
 /** Flat coordinates that lie on a surface: x is to the right, y is up, and z is the height above the fabric. */
 export interface Decal {
@@ -24,6 +24,10 @@ export interface Decal {
 const MIN_CONE_SLOPE = 0.08;
 /** Keeps a point off the pole of a closed end, where the normal is undefined. */
 export const POLE_MARGIN = 0.03;
+const MIN_PERIMETER = 0.01;
+const MAX_POLE_PERIMETER = 2;
+/** A surface is horizontal when its normal is this near to the vertical. */
+const MIN_HORIZONTAL_COSINE = 0.95;
 
 /** Returns a function that moves from `origin` over the cone that touches `form` there, as if it were unrolled. */
 function unrollTube(
@@ -31,14 +35,14 @@ function unrollTube(
   origin: Point,
   followsRound: boolean,
 ): (offset: Point) => Point {
-  const perimeter = Math.max(0.01, getPerimeterAt(origin.y));
+  const perimeter = Math.max(MIN_PERIMETER, getPerimeterAt(origin.y));
   const [below, above] = [clamp(origin.y - 1, 0, length), clamp(origin.y + 1, 0, length)];
   const slope = clamp((getPerimeterAt(above) - getPerimeterAt(below)) / FULL_TURN / (above - below), -1, 1);
   if (followsRound || !(Math.abs(slope) > MIN_CONE_SLOPE)) {
     return ({ x, y }) => ({ x: origin.x + x / perimeter, y: origin.y + y });
   }
   // At a pole the fabric surrounds the origin, whatever its slope.
-  const coneSlope = perimeter < 2 ? Math.sign(slope) : slope;
+  const coneSlope = perimeter < MAX_POLE_PERIMETER ? Math.sign(slope) : slope;
   const apexDistance = perimeter / FULL_TURN / coneSlope;
   return ({ x, y }) => ({
     x: origin.x + Math.atan2(x, Math.sign(slope) * (apexDistance + y)) / Math.abs(coneSlope) / FULL_TURN,
@@ -69,7 +73,8 @@ export function createDecal(
   const [xTangent, yTangent] = [getTangent(0.5, 0), getTangent(0, 0.5)];
   const normal = scaleVector(normalizeVector(getCrossProduct(xTangent, yTangent)), instance.symmetry.handedness);
   const itemUp = resolveDirection('up', symmetry);
-  const defaultUp = Math.abs(getDotProduct(itemUp, normal)) > 0.95 ? resolveDirection('back', symmetry) : itemUp;
+  const defaultUp =
+    Math.abs(getDotProduct(itemUp, normal)) > MIN_HORIZONTAL_COSINE ? resolveDirection('back', symmetry) : itemUp;
   const up = orthogonalizeVector(options.up ?? defaultUp, normal);
   const right = scaleVector(getCrossProduct(up, normal), symmetry.handedness);
 

@@ -1,9 +1,9 @@
 import type { Direction } from '@crochet/pattern';
 
-import type { Point } from '../chart/point';
+import type { Point } from '../math/point';
+import { chainWarps, normalizeVector, reflectVector, scaleVector, type Vector, type Warp } from '../math/vector';
 import { getSurfaceNormal } from '../surfaces/form';
 import type { Surface } from '../surfaces/sheet';
-import { chainWarps, normalizeVector, reflectVector, scaleVector, type Vector, type Warp } from '../surfaces/vector';
 import type { ShapedPiece } from './piece';
 
 /** How a mirrored or rotated copy changes the directions that are stated for the first copy. */

@@ -1,9 +1,9 @@
 import { expandSections, type PatternContent, type Section } from '@crochet/pattern';
 
-import { memoizeByIdentity } from '../chart/memoizeByIdentity';
-import { getItem } from '../chart/numbers';
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import { buildStitchGraph } from '../graph/buildStitchGraph';
 import type { Fabric, GraphNode } from '../graph/stitchGraph';
+import { getItem } from '../math/lists';
 import type { WorkedPiece } from './piece';
 
 const piecesByContent = new WeakMap<PatternContent, WorkedPiece[]>();

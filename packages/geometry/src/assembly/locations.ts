@@ -1,6 +1,6 @@
 import type { PieceLocation, PieceLocations } from '@crochet/pattern';
 
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
 
 export function listLocations(locations: PieceLocations = 'end'): PieceLocation[] {
   if (typeof locations === 'string') return [{ landmark: locations }];
@@ -20,4 +20,10 @@ export function countPositions(locations: PieceLocations | undefined, cornerCoun
       return scatter ?? around ?? (side === 'sides' ? 2 : 1) * (apart === undefined ? 1 : 2);
     }),
   );
+}
+
+/** Returns the round number when `location` names one round and no position within it. */
+export function getWholeRound({ round, ...otherFields }: PieceLocation): number | undefined {
+  const hasPosition = Object.values<unknown>(otherFields).some((value) => value !== undefined);
+  return typeof round === 'number' && !hasPosition ? round : undefined;
 }

@@ -1,10 +1,7 @@
 import type { PatternContent, PieceLocation } from '@crochet/pattern';
 
-import { clamp, getItem } from '../chart/numbers';
-import { createFlap } from '../surfaces/createFlap';
-import { LAYER_SPACING } from '../surfaces/createTube';
-import { createBend } from '../surfaces/deformations';
-import { createSequence, findMaximum } from '../surfaces/sequences';
+import { createSequence, findMaximum, getItem } from '../math/lists';
+import { clampFraction } from '../math/numbers';
 import {
   addVectors,
   chainWarps,
@@ -18,13 +15,16 @@ import {
   scaleVector,
   type Vector,
   type Warp,
-} from '../surfaces/vector';
-import { alignPiece, type AlignedPiece } from './alignPiece';
+} from '../math/vector';
+import { createFlap } from '../surfaces/createFlap';
+import { LAYER_SPACING } from '../surfaces/createTube';
+import { createBend } from '../surfaces/deformations';
+import { type AlignedPiece, alignPiece } from './alignPiece';
 import { AssemblyError } from './AssemblyError';
 import { createArch } from './createArch';
 import { createDecal } from './createDecal';
-import { IDENTITY_SYMMETRY, resolveDirection, type Anchor, type Instance, type Symmetry } from './instance';
-import { listLocations } from './locations';
+import { type Anchor, IDENTITY_SYMMETRY, type Instance, resolveDirection, type Symmetry } from './instance';
+import { getWholeRound, listLocations } from './locations';
 import type { ShapedPiece } from './piece';
 import { createAxialAnchor, resolveLocation } from './resolveLocation';
 
@@ -34,6 +34,18 @@ const SEAM_OVERLAP = 0.25;
 const SIDE_COMPRESSION = 0.25;
 /** An open end encircles a round of its parent when it has at least this fraction of that round's stitches. */
 export const MIN_ENCIRCLING_FRACTION = 0.75;
+/** A facing that is nearer to the axis than this cannot orient a piece about that axis. */
+const MAX_FACING_COSINES = { stated: 0.99, default: 0.75 };
+/** Samples within this many stitch widths of the joined end belong to its edge. */
+const JOINED_EDGE_HEIGHT = 0.6;
+/** Both are in radii of the joined edge. */
+const MAX_SAGITTA_FRACTION = 0.4;
+const SLANT_INSET_FACTOR = 1.2;
+/** The height of fabric that is sewn flat onto its parent. */
+const OVERLAY_HEIGHT = 0.8 * LAYER_SPACING;
+const STRAP_END_FRACTIONS = [0.05, 0.95];
+/** The insets are in radii of the piece that is worked into the opening. */
+const OPENING_ENTRY = { radialInset: 0.95, axialInset: 0.35, slope: 0.7 };
 
 function createInstance(piece: ShapedPiece, warp: Warp, symmetry: Symmetry): Instance {
   return { piece, warp, symmetry, surface: (point) => warp(piece.form.surface(point)) };
@@ -49,7 +61,11 @@ function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, a
   const facings = [facing ?? 'front', 'up', 'front'] as const;
   const usableFacing = facings
     .map((name) => resolveDirection(name, symmetry))
-    .find((direction, index) => Math.abs(getDotProduct(direction, axis)) < (facing && index === 0 ? 0.99 : 0.75));
+    .find(
+      (direction, index) =>
+        Math.abs(getDotProduct(direction, axis)) <
+        (facing && index === 0 ? MAX_FACING_COSINES.stated : MAX_FACING_COSINES.default),
+    );
   const zAxis = orthogonalizeVector(usableFacing ?? resolveDirection('right', symmetry), axis);
   const xAxis = scaleVector(getCrossProduct(axis, zAxis), symmetry.handedness);
   const rotation: Warp = ([x, y, z]) => addVectors(addVectors(scaleVector(xAxis, x), axis, y), zAxis, z);
@@ -72,12 +88,18 @@ function getJoinedPerimeter({ form, join }: ShapedPiece): number {
 /** Returns how far the joined end sinks into a curved or slanted parent until its whole edge touches. */
 function getEndInset({ samples }: AlignedPiece, parent: Instance, anchor: Anchor, axis: Vector): number {
   if (anchor.isInOpening || parent.piece.form.kind === 'flat') return SEAM_OVERLAP;
-  const edgeRadius = Math.max(0, ...samples.filter(([, y]) => y < 0.6).map(([x, , z]) => Math.hypot(x, z)));
+  const edgeRadius = Math.max(
+    0,
+    ...samples.filter(([, y]) => y < JOINED_EDGE_HEIGHT).map(([x, , z]) => Math.hypot(x, z)),
+  );
   const { form } = parent.piece;
   const parentRadius = Math.max(edgeRadius, form.getPerimeterAt(form.length / 2) / FULL_TURN);
-  const sagitta = Math.min(0.4 * edgeRadius, parentRadius - Math.sqrt(parentRadius ** 2 - edgeRadius ** 2));
-  const cosine = clamp(getDotProduct(axis, anchor.outward), 0, 1);
-  return SEAM_OVERLAP + (sagitta + 1.2 * edgeRadius * Math.sqrt(1 - cosine ** 2)) * cosine;
+  const sagitta = Math.min(
+    MAX_SAGITTA_FRACTION * edgeRadius,
+    parentRadius - Math.sqrt(parentRadius ** 2 - edgeRadius ** 2),
+  );
+  const cosine = clampFraction(getDotProduct(axis, anchor.outward));
+  return SEAM_OVERLAP + (sagitta + SLANT_INSET_FACTOR * edgeRadius * Math.sqrt(1 - cosine ** 2)) * cosine;
 }
 
 function placeRigidly(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, anchor: Anchor): Warp {
@@ -107,7 +129,7 @@ function placeOnSurface(
 ): Warp {
   const statedUp = definition.direction && resolveDirection(definition.direction, anchor.symmetry);
   if (join === 'face') {
-    const lift = 0.8 * LAYER_SPACING - box.minimum[2] - (definition.attach?.sink ?? 0);
+    const lift = OVERLAY_HEIGHT - box.minimum[2] - (definition.attach?.sink ?? 0);
     const decal = createDecal(parent, anchor, { up: statedUp, followsRound: box.size[0] > 3 * box.size[1] });
     return chainWarps(createTranslation([0, 0, lift]), decal.warp);
   }
@@ -132,8 +154,10 @@ function placeFlap(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance):
 function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, location: PieceLocation): Instance[] {
   const positions = resolveLocation(parent, location);
   const ends =
-    positions.length > 1 ? positions : [0.05, 0.95].flatMap((fraction) => resolveLocation(parent, location, fraction));
-  return createSequence(ends.length >> 1, (index) => {
+    positions.length > 1
+      ? positions
+      : STRAP_END_FRACTIONS.flatMap((fraction) => resolveLocation(parent, location, fraction));
+  return createSequence(Math.floor(ends.length / 2), (index) => {
     const [start, end] = [getItem(ends, 2 * index), getItem(ends, 2 * index + 1)];
     const { direction = positions.length > 1 ? 'up' : undefined } = piece.definition;
     const arch = createArch(
@@ -142,7 +166,7 @@ function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance
       direction ? resolveDirection(direction, start.symmetry) : start.outward,
       aligned.box.size[1],
     );
-    const lift = createTranslation([0, 0, positions.length > 1 ? 0.8 * LAYER_SPACING - aligned.box.minimum[2] : 0]);
+    const lift = createTranslation([0, 0, positions.length > 1 ? OVERLAY_HEIGHT - aligned.box.minimum[2] : 0]);
     return createInstance(piece, chainWarps(aligned.warp, lift, arch), { ...start.symmetry, handedness: 1 });
   });
 }
@@ -150,7 +174,7 @@ function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance
 /** Centers an open end on a whole round of its parent, as for a hat or a frill, where `location` allows it. */
 function encircleParent(piece: ShapedPiece, parent: Instance, location: PieceLocation, anchor: Anchor): Anchor {
   const { form } = parent.piece;
-  const isWholeRound = form.kind === 'tube' && typeof location.round === 'number' && Object.keys(location).length === 1;
+  const isWholeRound = form.kind === 'tube' && getWholeRound(location) !== undefined;
   if (!isWholeRound || getJoinedPerimeter(piece) < MIN_ENCIRCLING_FRACTION * form.getPerimeterAt(anchor.point.y))
     return anchor;
   const pointsToEnd = piece.definition.attach?.worked ?? anchor.point.y > form.length / 2;
@@ -161,8 +185,17 @@ function encircleParent(piece: ShapedPiece, parent: Instance, location: PieceLoc
 function enterOpening(piece: ShapedPiece, parent: Instance, anchor: Anchor): Anchor {
   const axis = createAxialAnchor(parent, anchor.point, -1).outward;
   const radius = getJoinedPerimeter(piece) / FULL_TURN;
-  const position = addVectors(addVectors(anchor.position, anchor.outward, -0.95 * radius), axis, -0.35 * radius);
-  return { ...anchor, position, outward: normalizeVector(addVectors(axis, anchor.outward, 0.7)), isInOpening: true };
+  const position = addVectors(
+    addVectors(anchor.position, anchor.outward, -OPENING_ENTRY.radialInset * radius),
+    axis,
+    -OPENING_ENTRY.axialInset * radius,
+  );
+  return {
+    ...anchor,
+    position,
+    outward: normalizeVector(addVectors(axis, anchor.outward, OPENING_ENTRY.slope)),
+    isInOpening: true,
+  };
 }
 
 function placeAt(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance, location: PieceLocation): Instance[] {

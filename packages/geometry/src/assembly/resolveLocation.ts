@@ -1,9 +1,9 @@
 import type { PieceLocation } from '@crochet/pattern';
 
-import { getModulo } from '../chart/numbers';
-import { addScaled, getDirection, type Point } from '../chart/point';
-import { getExtent, listCorners } from '../surfaces/outline';
-import { createSequence, findMaximum, sampleFractions } from '../surfaces/sequences';
+import { sampleFractions } from '../math/interpolation';
+import { createSequence, findMaximum } from '../math/lists';
+import { getModulo } from '../math/numbers';
+import { addScaled, getDirection, type Point } from '../math/point';
 import {
   addVectors,
   chainWarps,
@@ -18,11 +18,12 @@ import {
   orthogonalizeVector,
   rotateVector,
   subtractVectors,
-  Y_AXIS,
   type Vector,
-} from '../surfaces/vector';
+  Y_AXIS,
+} from '../math/vector';
+import { getExtent, listCorners } from '../surfaces/outline';
 import { createDecal } from './createDecal';
-import { getOutwardDirection, mirrorSymmetry, resolveDirection, type Anchor, type Instance } from './instance';
+import { type Anchor, getOutwardDirection, type Instance, mirrorSymmetry, resolveDirection } from './instance';
 import { createTrack, type Track } from './tracks';
 
 const SIDE_SAMPLE_COUNT = 48;
@@ -32,6 +33,9 @@ const OFFSET_DIRECTION: [number, number, number] = [1, 0.2, 0.5];
 const MIN_OPEN_PERIMETER = 3;
 /** The fraction of a round over which copies are scattered on one side. */
 const SIDE_SCATTER_SPAN = 0.42;
+const ROW_SCATTER_SPAN = 0.9;
+/** As a fraction of a track. */
+const TANGENT_STEP = 0.02;
 
 /** Returns the direction in which flat fabric would continue beyond `point` on its edge. */
 function getEdgeDirection({ piece, surface }: Instance, point: Point, isRowEdge: boolean): Vector {
@@ -80,10 +84,10 @@ function placeOnSide(instance: Instance, track: Track, location: PieceLocation, 
   const { offset = 0, apart } = location;
   const getPosition = (step: number): Vector => instance.surface(track.getPoint(sideFraction + step));
   const alignment = getDotProduct(
-    getUnitVector(getPosition(-0.02), getPosition(0.02)),
+    getUnitVector(getPosition(-TANGENT_STEP), getPosition(TANGENT_STEP)),
     resolveDirection(OFFSET_DIRECTION, instance.symmetry),
   );
-  const createAt = (stitches: number): Anchor =>
+  const createOffsetAnchor = (stitches: number): Anchor =>
     createTrackAnchor(
       instance,
       track,
@@ -91,8 +95,8 @@ function placeOnSide(instance: Instance, track: Track, location: PieceLocation, 
       location,
     );
   return apart === undefined
-    ? [createAt(offset)]
-    : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
+    ? [createOffsetAnchor(offset)]
+    : pairAnchors(createOffsetAnchor(offset + apart / 2), createOffsetAnchor(offset - apart / 2));
 }
 
 function placeAround(
@@ -122,7 +126,7 @@ function placeAround(
 function placeScattered(instance: Instance, location: PieceLocation, centerFraction: number, count: number): Anchor[] {
   return createSequence(count, (index) => {
     const track = createTrack(instance.piece, location, (index + 0.5) / count);
-    const openSpan = track.isClosed ? 1 : 0.9;
+    const openSpan = track.isClosed ? 1 : ROW_SCATTER_SPAN;
     const span = track.isClosed && location.side ? SIDE_SCATTER_SPAN : openSpan;
     const spread = getModulo(0.5 + (index * GOLDEN_ANGLE) / FULL_TURN, 1) - 0.5;
     return createTrackAnchor(instance, track, centerFraction + span * spread, location);
@@ -142,14 +146,14 @@ function placeOnEnd(instance: Instance, point: Point, location: PieceLocation, i
   const { landmark, offset = 0, rise = 0, apart } = location;
   const center = createAxialAnchor(instance, point, landmark === 'start' ? 1 : -1);
   const right = orthogonalizeVector(resolveDirection([1, 0, 0.01], instance.symmetry), center.outward);
-  const createAt = (x: number): Anchor => {
+  const createOffsetAnchor = (x: number): Anchor => {
     if (isOpen) return { ...center, position: addVectors(center.position, right, x) };
     if (x === 0 && rise === 0) return { ...center, isInOpening: false };
     return createAnchor(instance, createDecal(instance, center).getPoint(x, rise));
   };
   return apart === undefined
-    ? [createAt(offset)]
-    : pairAnchors(createAt(offset + apart / 2), createAt(offset - apart / 2));
+    ? [createOffsetAnchor(offset)]
+    : pairAnchors(createOffsetAnchor(offset + apart / 2), createOffsetAnchor(offset - apart / 2));
 }
 
 /**

@@ -1,11 +1,13 @@
-import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
+import { sampleFractions } from '../math/interpolation';
+import { createSequence } from '../math/lists';
+import type { Vector } from '../math/vector';
 import type { Form } from '../surfaces/form';
 import { getCornerPolygon, getExtent } from '../surfaces/outline';
-import { createSequence, sampleFractions } from '../surfaces/sequences';
-import type { Vector } from '../surfaces/vector';
 
 const LEVEL_INTERVAL_COUNT = 14;
 const TURN_SAMPLE_COUNT = 12;
+const MAX_OUTLINE_SAMPLE_COUNT = 60;
 
 /** Returns points of `form` that are enough to measure its extent. */
 export const sampleForm = memoizeByIdentity((form: Form): Vector[] => {
@@ -18,7 +20,7 @@ export const sampleForm = memoizeByIdentity((form: Form): Vector[] => {
   }
   const points = [
     getExtent(form.outline).center,
-    ...(form.outline.length > 60 ? getCornerPolygon(form.outline) : form.outline),
+    ...(form.outline.length > MAX_OUTLINE_SAMPLE_COUNT ? getCornerPolygon(form.outline) : form.outline),
   ];
   return form.layers.flatMap(({ surface }) => points.map(surface));
 });

@@ -1,6 +1,7 @@
 import type { PatternContent, PieceShape } from '@crochet/pattern';
 
-import { getItem } from '../chart/numbers';
+import { getClampedItem, getItem, getLastItem } from '../math/lists';
+import { MM_PER_CM } from '../math/units';
 import { getStitchSize } from '../measurement/stitchSize';
 import { createCoil, createFlatForm, createPillow, createRoll } from '../surfaces/createFlatForm';
 import { createRoundForm, MAX_CLOSING_STITCH_COUNT } from '../surfaces/createRoundForm';
@@ -9,19 +10,20 @@ import type { TubeOptions, TubeShape } from '../surfaces/createTube';
 import type { Form } from '../surfaces/form';
 import { layoutTube, type TubeRound } from '../surfaces/layoutTube';
 import { listCorners } from '../surfaces/outline';
-import { getClampedItem, getLastItem } from '../surfaces/sequences';
 import type { Sheet } from '../surfaces/sheet';
 import { AssemblyError } from './AssemblyError';
 import { buildSheet } from './buildSheet';
 import { chooseJoin, chooseShape } from './chooseShape';
 import { listWorkedPieces } from './listWorkedPieces';
-import { listLocations } from './locations';
+import { getWholeRound, listLocations } from './locations';
 import type { Join, ShapedPiece, WorkedPiece } from './piece';
 import { findRow } from './tracks';
 
 const TUBE_SHAPES: readonly PieceShape[] = ['stuffed', 'firm', 'soft', 'flattened', 'ring'] satisfies TubeShape[];
 const PILLOW_DEPTH = 0.36;
 const ROUND_POUCH_DEPTH = 0.2;
+/** The distance of a drawstring below the top of its round, in stitch widths. */
+const DRAWSTRING_DEPTH = 0.7;
 
 function isTubeShape(shape: PieceShape): shape is TubeShape {
   return TUBE_SHAPES.includes(shape);
@@ -38,7 +40,7 @@ function hasFlap({ definition }: WorkedPiece, { assembly }: PatternContent): boo
 function getTubeOptions(piece: WorkedPiece, shape: TubeShape, content: PatternContent): TubeOptions {
   const { depth, lobes, closeStart, closeEnd, cuffCm = 0 } = piece.definition;
 
-  const cuffLength = (cuffCm * 10) / getStitchSize(content).widthMm;
+  const cuffLength = (cuffCm * MM_PER_CM) / getStitchSize(content).widthMm;
   // A flap holds the opening shut, as a seam does.
   return { shape, depth, lobes, cuffLength, closeStart, closeEnd: hasFlap(piece, content) ? 'seam' : closeEnd };
 }
@@ -57,10 +59,8 @@ function chooseEndClosure(
 
 /** Returns the perimeter of the whole round of `parent` that `piece` is crocheted onto, as a frill is. */
 function getBasePerimeter({ definition }: WorkedPiece, parent: ShapedPiece | null): number | undefined {
-  const { round, ...otherFields } = getItem(listLocations(definition.attach?.at), 0);
-  const isOnWholeRound =
-    definition.attach?.worked && typeof round === 'number' && Object.keys(otherFields).length === 0;
-  if (!isOnWholeRound || parent?.form.kind !== 'tube') return undefined;
+  const round = getWholeRound(getItem(listLocations(definition.attach?.at), 0));
+  if (!definition.attach?.worked || round === undefined || parent?.form.kind !== 'tube') return undefined;
   return parent.form.getPerimeterAt(findRow(parent.form.rounds, round, parent.definition.name).level);
 }
 
@@ -79,7 +79,7 @@ function shapeRounds(
   const form = createRoundForm(piece.fabric, rounds, {
     ...options,
     closeEnd: options.closeEnd ?? closeEnd,
-    drawstringLevel: drawstring && findRow(rounds, drawstring.round, name).level - 0.7,
+    drawstringLevel: drawstring && findRow(rounds, drawstring.round, name).level - DRAWSTRING_DEPTH,
     statedFrontTurn:
       front && getClampedItem(findRow(rounds, front.round, name).stitches, Math.round(front.stitch) - 1).top.x,
     basePerimeter: getBasePerimeter(piece, parent),

@@ -1,10 +1,11 @@
 import type { PieceLocation } from '@crochet/pattern';
 
-import { getItem, getModulo, interpolate } from '../chart/numbers';
-import { interpolatePoints, type Point } from '../chart/point';
+import { interpolate } from '../math/interpolation';
+import { getClampedItem, getItem } from '../math/lists';
+import { getModulo } from '../math/numbers';
+import { interpolatePoints, type Point } from '../math/point';
 import type { FlatForm, TubeForm } from '../surfaces/form';
 import { createPath, getExtent } from '../surfaces/outline';
-import { getClampedItem } from '../surfaces/sequences';
 import type { SheetRow } from '../surfaces/sheet';
 import { AssemblyError } from './AssemblyError';
 import { POLE_MARGIN } from './createDecal';

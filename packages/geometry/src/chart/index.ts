@@ -1,4 +1,4 @@
-export type { Bounds } from './bounds';
+export type { Bounds } from '../math/bounds';
 export {
   continueRounds,
   getFittingScale,

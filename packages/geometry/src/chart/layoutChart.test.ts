@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { getBounds } from './bounds';
+import { getBounds } from '../math/bounds';
+import { getDistance } from '../math/point';
 import { getFollowingCamera } from './drawing/camera';
 import { getRowSymbols } from './drawing/symbolChunks';
-import { getDistance } from './point';
 import { renderChartSvg } from './renderChartSvg';
 import { createChart, getRow, getStitches } from './testing/createChart';
 import { findOverlaps } from './testing/findOverlaps';

@@ -1,11 +1,11 @@
-import { PairCache } from '../graph/PairCache';
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
+import { PairCache } from '../caching/PairCache';
 import type { Fabric, RowStructure, StitchGraph } from '../graph/stitchGraph';
-import { getBounds, translateBounds, uniteBounds, type Bounds } from './bounds';
+import { type Bounds, getBounds, translateBounds, uniteBounds } from '../math/bounds';
+import { getMean } from '../math/numbers';
 import { layoutFabric, type Panel } from './layout/layoutFabric';
 import type { StitchMetrics } from './layout/measureRow';
 import type { PlacedRow, RowShape } from './layout/rowShape';
-import { memoizeByIdentity } from './memoizeByIdentity';
-import { getMean } from './numbers';
 
 export interface ChartRow {
   /** Unique within a chart. */

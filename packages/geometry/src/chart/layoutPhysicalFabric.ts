@@ -1,23 +1,17 @@
-import type { Loop, StitchDefinition } from '@crochet/pattern';
-
-import { isUncountedTurningChain, type Fabric, type GraphNode } from '../graph/stitchGraph';
+import { type Fabric, type GraphNode, isUncountedTurningChain } from '../graph/stitchGraph';
+import { getItem } from '../math/lists';
+import type { Point } from '../math/point';
 import { layoutFlatFabric } from './layout/layoutFabric';
 import type { StitchMetrics } from './layout/measureRow';
 import type { PlacedRow } from './layout/rowShape';
-import { getItem } from './numbers';
-import type { Point } from './point';
 
-/** A stitch as it lies in the fabric. Coordinates are in stitch widths, with y increasing upwards. */
-export interface PhysicalStitch {
-  /** A `chain` lies along the top edge, centered on `top`. A `turningChain` stands from `base` to `top`. */
-  kind: GraphNode['kind'];
-  /** `null` in a row that the engine cannot read. */
-  stitch: StitchDefinition | null;
-  loop: Loop;
-  colorKey: string | null;
-  /** It stands for `stitchCount` entries of `ExpandedRow.stitches` from `stitchIndex`: several for a turning chain. */
-  stitchIndex: number;
-  stitchCount: number;
+type StitchFields = Pick<GraphNode, 'kind' | 'stitch' | 'loop' | 'colorKey' | 'stitchIndex' | 'stitchCount'>;
+
+/**
+ * A stitch as it lies in the fabric. Coordinates are in stitch widths, with y increasing upwards.
+ * A `chain` lies along the top edge, centered on `top`. A `turningChain` stands from `base` to `top`.
+ */
+export interface PhysicalStitch extends StitchFields {
   base: Point;
   top: Point;
   /** For a decrease, the base of each leg. */

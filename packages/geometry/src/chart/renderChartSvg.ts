@@ -29,9 +29,10 @@ const FONT_SIZE = 12;
 const LINE_HEIGHT = 28;
 const LEGEND_SYMBOL_SIZE = 24;
 const LEGEND_COLUMN_WIDTH = 320;
+const XML_SPECIAL_CHARACTER = /[&<>"']/g;
 
 function escapeXml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return text.replace(XML_SPECIAL_CHARACTER, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function renderElement(name: string, attributes: Record<string, string | number>, children = ''): string {

@@ -1,8 +1,8 @@
 import type { ConstructionType, ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from '@crochet/pattern';
 
+import { PairCache } from '../caching/PairCache';
 import { buildRowStructure, EMPTY_STRUCTURE } from './buildRowStructure';
 import { buildFoundationStructure, getFoundationLength, isFoundationOnly, resolveStart } from './foundation';
-import { PairCache } from './PairCache';
 import type { Fabric, GraphNode, GraphRow, RowStructure, StitchGraph } from './stitchGraph';
 
 type Stitches = readonly ExpandedStitch[];

@@ -75,3 +75,9 @@ export function resolveStart(
   );
   return { start: 'oval', structure: { ...structure, nodes, groups: groupNodes(nodes) } };
 }
+
+/** True when the first row starts at the first chain, as a round does on a chain that is joined into a ring. */
+export function startsAtFirstChain({ rows }: Fabric): boolean {
+  const baseIndexes = rows[0]?.structure.nodes.flatMap((node) => node.baseIndexes) ?? [];
+  return (baseIndexes[0] ?? 0) < (baseIndexes[Math.floor(baseIndexes.length / 2)] ?? 0);
+}

@@ -75,3 +75,8 @@ export interface StitchGraph {
 export function isUncountedTurningChain(node: GraphNode): boolean {
   return node.kind === 'turningChain' && !node.isCounted;
 }
+
+/** True from half double crochet upwards. An unreadable or missing stitch counts as a single crochet. */
+export function isTallStitch(stitch: StitchDefinition | null | undefined): boolean {
+  return (stitch?.height ?? 1) > 1;
+}

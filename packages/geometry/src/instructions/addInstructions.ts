@@ -1,20 +1,20 @@
 import type { PatternContent, Section, Step } from '@crochet/pattern';
 
-import { buildPieces } from '../assembly/buildPieces';
-import { listPieceUses } from '../assembly/countCopies';
+import { buildPieces, listChildren } from '../assembly/buildPieces';
+import { countSectionCopies } from '../assembly/countCopies';
 import type { ShapedPiece } from '../assembly/piece';
-import { getSum } from '../chart/numbers';
 import { getStitchSize } from '../measurement/stitchSize';
-import type { DerivedStep } from './derivedStep';
+import { CLOSING_SECTION_ID, createDerivedStepId, type DerivedStep } from './derivedStep';
 import { describeAttachment } from './describeAttachment';
 import { describeBend } from './describeBend';
 import { describeDetail } from './describeDetail';
 import { referToPiece } from './describeLocation';
 import { describeMotifJoining, describeMotifVariants, findLastSection, getMotifNoun } from './describeMotifs';
 import { describeShaping } from './describeShaping';
-import { listChildren } from './listChildren';
 import { describeFasteningOff, listPieceSteps } from './listPieceSteps';
 import { joinWords } from './wording';
+
+const WEAVING_WORDS = /\bweave in\b/i;
 
 /** A piece is seamed in its own section when another is crocheted onto the result. */
 function isShapedEarly(piece: ShapedPiece, content: PatternContent): boolean {
@@ -39,11 +39,11 @@ function listDerivedSteps(section: Section, content: PatternContent): DerivedSte
 function completeSection(section: Section, content: PatternContent): Section {
   const derivedSteps = listDerivedSteps(section, content).map(({ text, afterRow, isEarly }, index) => ({
     isEarly,
-    step: { id: `${section.id}-step-${index + 1}`, text, afterRowId: afterRow?.id ?? null },
+    step: { id: createDerivedStepId(section, index), text, afterRowId: afterRow?.id ?? null },
   }));
   const selectSteps = (isEarly: boolean): Step[] =>
     derivedSteps.filter((entry) => entry.isEarly === isEarly).map(({ step }) => step);
-  const copyCount = getSum(listPieceUses(content).map(({ piece, count }) => (piece.section === section ? count : 0)));
+  const copyCount = countSectionCopies(section, content);
   return {
     ...section,
     copyCount: Math.max(1, copyCount),
@@ -67,7 +67,7 @@ function createJoiningSection(piece: ShapedPiece, content: PatternContent): Sect
 }
 
 /** The steps of a section apply to each copy, so those that concern all its motifs get sections of their own. */
-function expandSection(section: Section, content: PatternContent): Section[] {
+function addMotifSections(section: Section, content: PatternContent): Section[] {
   const motifPieces = buildPieces(content).shapedPieces.filter(({ definition }) => definition.motifs);
   const colorwaySections = motifPieces
     .filter((piece) => piece.section === section)
@@ -108,8 +108,8 @@ function listAssemblyTexts(content: PatternContent): string[] {
  */
 export function addInstructions(content: PatternContent, finishingTexts: readonly string[]): Section[] {
   const hasSewnPiece = content.assembly?.pieces.some(({ attach }) => attach && !attach.worked && !attach.along);
-  const weavesInEnds = finishingTexts.some((text) => /\bweave in\b/i.test(text));
+  const weavesInEnds = finishingTexts.some((text) => WEAVING_WORDS.test(text));
   const texts = [...listAssemblyTexts(content), ...(weavesInEnds ? [] : ['Weave in all the ends.']), ...finishingTexts];
-  const closingSection = createStepSection('assembly', hasSewnPiece ? 'Assembly' : 'Finishing', texts);
-  return [...content.sections.flatMap((section) => expandSection(section, content)), closingSection];
+  const closingSection = createStepSection(CLOSING_SECTION_ID, hasSewnPiece ? 'Assembly' : 'Finishing', texts);
+  return [...content.sections.flatMap((section) => addMotifSections(section, content)), closingSection];
 }

@@ -1,4 +1,4 @@
-import type { Row } from '@crochet/pattern';
+import type { Row, Section, Step } from '@crochet/pattern';
 
 export interface DerivedStep {
   text: string;
@@ -6,4 +6,16 @@ export interface DerivedStep {
   afterRow: Row | null;
   /** True when it precedes the designer's steps after the same row. */
   isEarly: boolean;
+}
+
+/** The id of the section that `addInstructions` appends. */
+export const CLOSING_SECTION_ID = 'assembly';
+const DERIVED_STEP_ID = /-step-\d+$/;
+
+export function createDerivedStepId(section: Section, index: number): string {
+  return `${section.id}-step-${index + 1}`;
+}
+
+export function isDerivedStep({ id }: Step): boolean {
+  return DERIVED_STEP_ID.test(id);
 }

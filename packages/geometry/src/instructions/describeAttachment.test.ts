@@ -78,8 +78,8 @@ describe('seams', () => {
     );
   });
 
-  it('sews a lid to a whole round', () => {
-    const lid = createPiece('Soil', { round: 9 }, { rows: DISC, shape: 'firm', attach: { to: 'Pot' } });
+  it.each([{ round: 9 }, { round: 9, stitch: undefined }])('sews a lid to the whole round of %o', (location) => {
+    const lid = createPiece('Soil', location, { rows: DISC, shape: 'firm', attach: { to: 'Pot' } });
     const pattern = createPattern({ pieces: [{ name: 'Pot', rows: CUP, shape: 'firm' }, lid] });
     expect(listAssemblySteps(pattern)[0]).toBe('Centre the soil on Rnd 9 of the pot, and sew it on all the way round.');
   });

@@ -1,11 +1,11 @@
 import type { PatternContent } from '@crochet/pattern';
 
 import { countCopiesPerParent, countInstances } from '../assembly/countCopies';
-import { listLocations } from '../assembly/locations';
+import { getWholeRound, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
 import { MIN_ENCIRCLING_FRACTION } from '../assembly/placePiece';
 import { findRow } from '../assembly/tracks';
-import { getLastItem } from '../surfaces/sequences';
+import { getLastItem } from '../math/lists';
 import { describeBend } from './describeBend';
 import { describeDirection, describeFacing } from './describeDirection';
 import { describeLocations, referToPiece } from './describeLocation';
@@ -60,8 +60,9 @@ function describeSewing(piece: ShapedPiece, pronoun: string): string {
 function encirclesParent({ form, join, definition }: ShapedPiece, parent: ShapedPiece): boolean {
   if (join !== 'end' || form.kind !== 'tube' || form.rounds.length === 0 || parent.form.kind !== 'tube') return false;
   const parentRounds = parent.form.rounds;
-  return listLocations(definition.attach?.at).every(({ round, ...otherFields }) => {
-    if (typeof round !== 'number' || Object.keys(otherFields).length > 0) return false;
+  return listLocations(definition.attach?.at).every((location) => {
+    const round = getWholeRound(location);
+    if (round === undefined) return false;
     const { perimeter } = findRow(parentRounds, round, parent.definition.name);
     return getLastItem(form.rounds).perimeter >= MIN_ENCIRCLING_FRACTION * perimeter;
   });

@@ -3,15 +3,13 @@ import type { Detail } from '@crochet/pattern';
 import { countPositionsOn } from '../assembly/countCopies';
 import { CORD_TIP_SIZES_CM, FRINGE_SPACING } from '../assembly/details/createOrnaments';
 import type { ShapedPiece } from '../assembly/piece';
-import { getDrawstringCm, STRAND_COUNTS } from '../measurement/measureYarn';
+import { getDrawstringCm, KNOT_ALLOWANCE_CM, STRAND_COUNTS } from '../measurement/measureYarn';
 import { describeEmbroidery } from './describeEmbroidery';
 import { describeLocations } from './describeLocation';
 import { formatQuantity, joinWords } from './wording';
 
 type PlacedDetail = Extract<Detail, { at: unknown }>;
 
-/** The yarn that the knot of a fringe or a tuft and its trimming take from each strand. */
-const KNOT_ALLOWANCE_CM = 4;
 /** A shorter strand is too hard to pull through with a hook. */
 const MIN_STRAND_CM = 10;
 /** With more wraps, a short tassel is wider than it is long. */

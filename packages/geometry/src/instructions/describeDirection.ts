@@ -3,8 +3,8 @@ import type { Direction, PieceLocation } from '@crochet/pattern';
 import { IDENTITY_SYMMETRY, resolveDirection } from '../assembly/instance';
 import { listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
-import { findMaximum } from '../surfaces/sequences';
-import { getDotProduct } from '../surfaces/vector';
+import { findMaximum } from '../math/lists';
+import { getDotProduct } from '../math/vector';
 import { joinPhrases } from './wording';
 
 type Axis = Parameters<typeof resolveDirection>[0];

@@ -3,7 +3,7 @@ import type { Category, PatternContent, PieceLocation, PieceLocations } from '@c
 import { countInstances, countPositionsOn } from '../assembly/countCopies';
 import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
-import { getItem } from '../chart/numbers';
+import { getItem } from '../math/lists';
 import { isMirrored } from './describeDirection';
 import { formatCount, formatStitches, getPieceNoun, joinClauses, joinPhrases, joinWords } from './wording';
 
@@ -27,6 +27,8 @@ const TUBE_SIDES = {
 const MIRRORED_TUBE_SIDES = { ...TUBE_SIDES, left: 'inner side', right: 'outer side' };
 /** What the main piece is called once its flat fabric is seamed and closed at one end. */
 const SEAMED_ITEM_NOUNS: Partial<Record<Category, string>> = { hats: 'hat', bags: 'bag' };
+const FIRST_WORD = /^\w+/;
+const LEADING_DIGIT = /^\d/;
 
 /** Returns "the head", "each foot" or "the joined squares". */
 export function referToPiece(piece: ShapedPiece, content: PatternContent): string {
@@ -79,7 +81,7 @@ function describeLevel(
   if (range && isStrap && countPositionsOn(piece, location) === 1)
     return `on ${getRowUnit(piece)}s ${range.join(' and ')}`;
   const level = range ? describeRows(piece, range, isBetweenRows) : `at ${describeLandmark(piece, location)}`;
-  return rise ? level.replace(/^\w+/, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : level;
+  return rise ? level.replace(FIRST_WORD, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : level;
 }
 
 function describeSide(piece: ShapedPiece, { side, stitch }: PieceLocation): string | undefined {
@@ -144,7 +146,7 @@ function describeLocationList(
   const items = locations.map((location, index) => {
     const distinct = getItem(phraseLists, index).filter((phrase) => !shared.includes(phrase));
     const text = joinClauses(...distinct) || 'in the centre';
-    return joinWords(describeCopyCount(piece, location, wording), /^\d/.test(text) && 'set', text);
+    return joinWords(describeCopyCount(piece, location, wording), LEADING_DIGIT.test(text) && 'set', text);
   });
   const opening = shared.includes(getItem(firstPhrases, 0))
     ? formatPhrases(shared, wording)

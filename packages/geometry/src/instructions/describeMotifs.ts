@@ -5,9 +5,9 @@ import { listMotifUses, type MotifUse } from '../assembly/buildSheet';
 import { countPanels } from '../assembly/countCopies';
 import { listColorKeys } from '../assembly/listWorkedPieces';
 import type { ShapedPiece } from '../assembly/piece';
+import { createSequence } from '../math/lists';
 import { getJoinColorKey } from '../measurement/measureYarn';
 import { listMotifCells } from '../surfaces/joinMotifs';
-import { createSequence } from '../surfaces/sequences';
 import { getPieceNoun, joinPhrases, joinWords } from './wording';
 
 const QUARTER_TURN_WORDING = ['', 'a quarter turn clockwise', 'a half turn', 'a quarter turn anticlockwise'];

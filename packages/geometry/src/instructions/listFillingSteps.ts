@@ -1,14 +1,14 @@
 import type { PatternContent, Row } from '@crochet/pattern';
 
+import { listChildren } from '../assembly/buildPieces';
 import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
+import { getLastItem } from '../math/lists';
 import { getStitchSize } from '../measurement/stitchSize';
 import type { TubeRound } from '../surfaces/layoutTube';
-import { getLastItem } from '../surfaces/sequences';
 import type { DerivedStep } from './derivedStep';
 import { describeDetail } from './describeDetail';
 import { describeDirection } from './describeDirection';
-import { listChildren } from './listChildren';
 
 /** Fingers, washers and stuffing no longer pass through a round with fewer stitches. */
 const MIN_REACHABLE_STITCH_COUNT = 18;

@@ -1,10 +1,10 @@
 import type { PatternContent, Section } from '@crochet/pattern';
 
+import { listChildren } from '../assembly/buildPieces';
 import type { ShapedPiece } from '../assembly/piece';
-import { getLastItem } from '../surfaces/sequences';
+import { getLastItem } from '../math/lists';
 import type { DerivedStep } from './derivedStep';
 import { closesParent } from './describeAttachment';
-import { listChildren } from './listChildren';
 import { listFillingSteps, needsUnstuffedWarning } from './listFillingSteps';
 import { joinWords } from './wording';
 

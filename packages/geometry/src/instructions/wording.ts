@@ -10,10 +10,11 @@ const IRREGULAR_PLURALS: readonly (readonly [ending: RegExp, plural: string])[] 
   [/s$/, 's'],
 ];
 const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
+const LEADING_VOWEL_SOUND = /^(?:[aeiou]|8|11\b|18\b)/;
 
 export function pluralize(noun: string): string {
-  const [ending, plural] = IRREGULAR_PLURALS.find(([candidate]) => candidate.test(noun)) ?? [/$/, 's'];
-  return noun.replace(ending, plural);
+  const irregular = IRREGULAR_PLURALS.find(([ending]) => ending.test(noun));
+  return irregular ? noun.replace(...irregular) : `${noun}s`;
 }
 
 export function getPieceNoun({ name, plural }: AssemblyPiece, count = 1): string {
@@ -27,7 +28,7 @@ export function formatCount(count: number): string {
 /** Returns "a pompom" or "two pompoms". */
 export function formatQuantity(count: number, noun: string): string {
   if (count > 1) return `${formatCount(count)} ${pluralize(noun)}`;
-  return `${/^(?:[aeiou]|8|11\b|18\b)/.test(noun) ? 'an' : 'a'} ${noun}`;
+  return `${LEADING_VOWEL_SOUND.test(noun) ? 'an' : 'a'} ${noun}`;
 }
 
 export function formatStitches(count: number): string {

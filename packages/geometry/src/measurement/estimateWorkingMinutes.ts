@@ -1,7 +1,7 @@
 import type { PatternContent } from '@crochet/pattern';
 
 import { listPieceUses } from '../assembly/countCopies';
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
 import { measureFabricYarn } from './measureYarn';
 
 /** An unhurried pace. Other stitches take time in proportion to their yarn. */

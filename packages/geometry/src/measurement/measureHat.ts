@@ -1,6 +1,7 @@
 import type { Item } from '../assembly/buildModel';
 import type { ShapedPiece } from '../assembly/piece';
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
+import { MM_PER_CM } from '../math/units';
 import type { TubeForm } from '../surfaces/form';
 
 export interface HatMeasurement {
@@ -31,7 +32,7 @@ export function measureHat({ root, instances }: Item, bandPerimeter: number, sti
   );
   const tubes = pieces.flatMap((piece) => (piece.form.kind === 'tube' ? { ...piece, form: piece.form } : []));
   const brimLength = getSum(tubes.map(({ form }) => getBrimLength(form, bandPerimeter)));
-  const cuffLength = (10 * getSum(tubes.map(({ definition }) => definition.cuffCm ?? 0))) / stitchWidthMm;
+  const cuffLength = (MM_PER_CM * getSum(tubes.map(({ definition }) => definition.cuffCm ?? 0))) / stitchWidthMm;
   return {
     depth: getSum(tubes.map(({ form }) => form.length)) - brimLength - cuffLength,
     hasCrown: tubes.some(hasClosedEnd),

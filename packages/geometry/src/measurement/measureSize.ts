@@ -2,15 +2,18 @@ import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
 import { buildModel, type Item } from '../assembly/buildModel';
 import { sampleForm } from '../assembly/sampleForm';
+import { findMaximum } from '../math/lists';
+import { MM_PER_CM, roundSizeCm } from '../math/units';
+import { getBox, type Vector } from '../math/vector';
 import type { TubeForm } from '../surfaces/form';
-import { findMaximum } from '../surfaces/sequences';
-import { getBox, type Vector } from '../surfaces/vector';
 import { findStandardSize } from '../tables/standardSizes';
 import { measureHat } from './measureHat';
 
 /** Sizes below this are rounded to half a centimeter. */
 const MAX_FINE_SIZE_CM = 15;
 const MIN_STRAIGHT_ROUND_COUNT = 3;
+/** The length of a solid item is stated when it exceeds the width by this factor. */
+const MIN_STATED_DEPTH_RATIO = 1.15;
 
 /**
  * Returns the perimeter of the longest straight part. With `bodyPerimeter`, returns that of the part that grips the body:
@@ -68,8 +71,8 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
   const { root } = item;
   const { stitchWidthMm } = buildModel(content);
   const toCm = (stitchWidths: number): number => {
-    const sizeCm = (stitchWidths * stitchWidthMm) / 10;
-    return sizeCm < MAX_FINE_SIZE_CM ? Math.max(0.5, Math.round(2 * sizeCm) / 2) : Math.round(sizeCm);
+    const sizeCm = (stitchWidths * stitchWidthMm) / MM_PER_CM;
+    return sizeCm < MAX_FINE_SIZE_CM ? roundSizeCm(sizeCm) : Math.round(sizeCm);
   };
   const [width, height, depth] = getBox(listUnposedSamples(item)).size;
   if (root.shape === 'flat' && depth < Math.min(width, height) / 2) {
@@ -77,7 +80,7 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
   }
   if (root.form.kind === 'tube' && isWornAround(content)) {
     const fit = findStandardSize(content.assembly?.fit);
-    const bodyPerimeter = fit && 'rangeCm' in fit ? (10 * fit.rangeCm[0]) / stitchWidthMm : undefined;
+    const bodyPerimeter = fit && 'rangeCm' in fit ? (MM_PER_CM * fit.rangeCm[0]) / stitchWidthMm : undefined;
     const perimeter = getMainPerimeter(root.form, root.fabric.start === 'line', bodyPerimeter);
     if (content.category === 'gloves') {
       return { circumferenceCm: toCm(getPalmPerimeter(root.form) ?? perimeter), lengthCm: toCm(height) };
@@ -91,7 +94,7 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
   return {
     widthCm: toCm(width + 1),
     heightCm: toCm(height + 1),
-    ...(depth > 1.15 * width && { lengthCm: toCm(depth + 1) }),
+    ...(depth > MIN_STATED_DEPTH_RATIO * width && { lengthCm: toCm(depth + 1) }),
   };
 }
 

@@ -1,8 +1,9 @@
-import { BASE_STITCH_IDS, STITCHES, type BaseStitchId, type Gauge, type PatternContent } from '@crochet/pattern';
+import { BASE_STITCH_IDS, type BaseStitchId, type Gauge, type PatternContent, STITCHES } from '@crochet/pattern';
 
 import { RELATIVE_HEIGHTS } from '../chart/layoutPhysicalFabric';
-import { clamp, getItem } from '../chart/numbers';
-import { findMaximum } from '../surfaces/sequences';
+import { findMaximum, getItem } from '../math/lists';
+import { clamp, roundToHalf } from '../math/numbers';
+import { MM_PER_CM } from '../math/units';
 import { getYarnWeight } from '../tables/yarnWeights';
 
 /** The size of one single crochet. */
@@ -14,7 +15,7 @@ export interface StitchSize {
 
 type YarnAndHook = Pick<PatternContent, 'yarnWeight' | 'hookMm'>;
 
-const DEFAULT_YARN_WEIGHT = 4;
+export const DEFAULT_YARN_WEIGHT = 4;
 export const GAUGE_SIZE_CM = 10;
 /** By yarn weight, from the middle of its range of wraps per inch. */
 const YARN_DIAMETERS_MM = [0.75, 1.2, 1.7, 2, 2.4, 3.4, 4.6, 9];
@@ -24,6 +25,7 @@ const WIDTH_PER_YARN_MM = 0.6;
 /** A hook below this multiple of the yarn diameter gives the tight fabric of toys and baskets. */
 const TIGHT_HOOK_RATIO = 1.7;
 const ASPECT_RATIOS = { tight: 1.08, relaxed: 1.16, minimum: 0.7, maximum: 1.7 };
+const MIN_WHOLE_GAUGE_COUNT = 8;
 
 function getRelativeHeight(stitchId: BaseStitchId): number {
   return getItem(RELATIVE_HEIGHTS, STITCHES[stitchId].height);
@@ -42,8 +44,9 @@ export function estimateStitchSize({ yarnWeight = DEFAULT_YARN_WEIGHT, hookMm }:
 /** Returns the usual gauge in `stitchId`, in whole stitches and rows, or in halves where there are few. */
 export function estimateGauge(yarnAndHook: YarnAndHook, stitchId: BaseStitchId): Gauge {
   const { widthMm, aspectRatio } = estimateStitchSize(yarnAndHook);
-  const roundCount = (count: number): number => (count < 8 ? Math.round(count * 2) / 2 : Math.round(count));
-  const stitches = roundCount((GAUGE_SIZE_CM * 10) / widthMm);
+  const roundCount = (count: number): number =>
+    count < MIN_WHOLE_GAUGE_COUNT ? roundToHalf(count) : Math.round(count);
+  const stitches = roundCount((GAUGE_SIZE_CM * MM_PER_CM) / widthMm);
   const rows = roundCount((stitches * aspectRatio) / getRelativeHeight(stitchId));
   return { stitches, rows, sizeCm: GAUGE_SIZE_CM, stitchName: stitchId };
 }
@@ -59,7 +62,7 @@ export function getStitchSize(content: PatternContent): StitchSize {
     BASE_STITCH_IDS.find((id) => STITCHES[id].terms[termsStyle].abbreviation === gauge.stitchName) ??
     findMaximum(BASE_STITCH_IDS, (id) => -Math.abs(getAspectRatio(id) - estimate.aspectRatio));
   return {
-    widthMm: (gauge.sizeCm * 10) / gauge.stitches,
+    widthMm: (gauge.sizeCm * MM_PER_CM) / gauge.stitches,
     aspectRatio: clamp(getAspectRatio(stitchId), ASPECT_RATIOS.minimum, ASPECT_RATIOS.maximum),
   };
 }

@@ -1,5 +1,6 @@
-import { clamp } from '../chart/numbers';
-import type { Vector } from '../surfaces/vector';
+import { clamp } from '../math/numbers';
+import { parseHexChannels } from '../math/parseHexChannels';
+import type { Vector } from '../math/vector';
 
 /** Round-capped strokes of one color and width. */
 export interface ShapePath {
@@ -21,11 +22,8 @@ export interface StrokeStyle {
 export const DRAWING_SCALE = 10;
 
 function scaleColor(hex: string, brightness: number): string {
-  const scaleChannel = (start: number): string =>
-    clamp(Math.round(parseInt(hex.slice(start, start + 2), 16) * brightness), 0, 255)
-      .toString(16)
-      .padStart(2, '0');
-  return `#${scaleChannel(1)}${scaleChannel(3)}${scaleChannel(5)}`;
+  const channels = parseHexChannels(hex).map((channel) => clamp(Math.round(channel * brightness), 0, 255));
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
 function formatPoint(point: Vector): string {

@@ -3,7 +3,7 @@ import type { FinishedSize, PatternContent } from '@crochet/pattern';
 import { AssemblyError } from '../assembly/AssemblyError';
 import { buildModel, type Item } from '../assembly/buildModel';
 import { listWorkedPieces } from '../assembly/listWorkedPieces';
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
 import { measureItem } from '../measurement/measureSize';
 import { drawItem } from './drawItem';
 import { DRAWING_SCALE, type ShapePath } from './StrokeBatches';

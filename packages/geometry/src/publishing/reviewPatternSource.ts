@@ -22,7 +22,7 @@ export function reviewPatternSource(fields: unknown, category: Category): Source
     error: ({ input }) => ((input ?? '') === '' ? 'is missing' : undefined),
   });
   if (error) {
-    return { problems: error.issues.map(({ path, message }) => `${formatPath(path)}: ${message}`) };
+    return { problems: error.issues.map(({ path, message }) => `${formatFieldPath(path)}: ${message}`) };
   }
   try {
     const { pattern } = compilePatternSource(source, { slug: source.title, category });
@@ -39,6 +39,6 @@ export function reviewPatternSource(fields: unknown, category: Category): Source
 }
 
 /** Counts list items from 1: "pieces 2 rows". */
-function formatPath(path: readonly PropertyKey[]): string {
+function formatFieldPath(path: readonly PropertyKey[]): string {
   return path.map((key) => (typeof key === 'number' ? key + 1 : String(key))).join(' ') || 'pattern';
 }

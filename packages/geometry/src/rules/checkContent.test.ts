@@ -83,7 +83,11 @@ it.each([
     'needs 11 m of colour A, but the materials list 5 m',
     () => ({ ...createPattern(), materials: [{ name: 'Yarn', qty: 5, unit: 'm', colorKey: 'A' }] }),
   ],
-  ['notesMatchRounds', 'Body: is worked in a spiral, but a note says to join each round', () => createPattern({ notes: ['Join each round with a sl st.'] })],
+  [
+    'notesMatchRounds',
+    'Body: is worked in a spiral, but a note says to join each round',
+    () => createPattern({ notes: ['Join each round with a sl st.'] }),
+  ],
   ['piecesAreAttached', 'Tail: is never attached', () => createToy({ name: 'Tail', rows: LIMB })],
   ['piecesAreAttached', 'Tail: is never attached', () => importText(`Toy\n\nBody\n${BALL}\n\nTail\n${LIMB}`)],
   [
@@ -105,6 +109,11 @@ it.each([
     'isSafeForBabies',
     'is for a baby, so it must not have "ribbon"',
     () => createPattern({ category: 'blankets', title: 'Baby Blanket', finishing: ['Tie on a ribbon.'] }),
+  ],
+  [
+    'isComplete',
+    'the sections "Ear A" and "Ear-a" get the same id; rename one',
+    () => createToy({ name: 'Ear A', rows: LIMB }, { name: 'Ear-a', rows: LIMB }),
   ],
   ['isComplete', 'Body, row 2: states no total', () => createBody({ rows: BALL.replace(' (12)', '') })],
   [

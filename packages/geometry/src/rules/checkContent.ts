@@ -2,26 +2,26 @@ import type { PatternContent } from '@crochet/pattern';
 
 import { AssemblyError } from '../assembly/AssemblyError';
 import { buildModel } from '../assembly/buildModel';
-import { closedPiecesClose } from './closedPiecesClose';
+import { checkClosedPiecesClose } from './closedPiecesClose';
 import type { ContentRule, RuleViolation } from './contentRule';
-import { difficultyFits } from './difficultyFits';
-import { edgeCountsFit } from './edgeCountsFit';
-import { fitsStandardSize } from './fitsStandardSize';
-import { flatPiecesLieFlat } from './flatPiecesLieFlat';
-import { gaugeIsPlausible } from './gaugeIsPlausible';
-import { glovesHaveThumbs } from './glovesHaveThumbs';
-import { isComplete } from './isComplete';
-import { isSafeForBabies } from './isSafeForBabies';
-import { materialsCoverYarn } from './materialsCoverYarn';
-import { notesMatchRounds } from './notesMatchRounds';
-import { piecesAreAttached } from './piecesAreAttached';
-import { repeatsFitStitchMultiple } from './repeatsFitStitchMultiple';
-import { rowRepeatsAreWhole } from './rowRepeatsAreWhole';
-import { rowsAreVerified } from './rowsAreVerified';
-import { sizeMatches } from './sizeMatches';
-import { statesStitchMultiple } from './statesStitchMultiple';
+import { checkDifficultyFits } from './difficultyFits';
+import { checkEdgeCountsFit } from './edgeCountsFit';
+import { checkFitsStandardSize } from './fitsStandardSize';
+import { checkFlatPiecesLieFlat } from './flatPiecesLieFlat';
+import { checkGaugeIsPlausible } from './gaugeIsPlausible';
+import { checkGlovesHaveThumbs } from './glovesHaveThumbs';
+import { checkCompleteness } from './isComplete';
+import { checkBabySafety } from './isSafeForBabies';
+import { checkMaterialsCoverYarn } from './materialsCoverYarn';
+import { checkNotesMatchRounds } from './notesMatchRounds';
+import { checkPiecesAreAttached } from './piecesAreAttached';
+import { checkRepeatsFitStitchMultiple } from './repeatsFitStitchMultiple';
+import { checkRowRepeatsAreWhole } from './rowRepeatsAreWhole';
+import { checkRowsAreVerified } from './rowsAreVerified';
+import { checkSizeMatches } from './sizeMatches';
+import { checkStitchMultipleIsStated } from './statesStitchMultiple';
 
-const assemblyIsValid: ContentRule = (content) => {
+const checkAssemblyIsValid: ContentRule = (content) => {
   try {
     buildModel(content).items.forEach((item) => item.listOrnaments());
     return [];
@@ -32,25 +32,25 @@ const assemblyIsValid: ContentRule = (content) => {
 };
 
 /** The other rules measure the stitches and the assembled item, which is meaningless until these pass. */
-const PRECONDITIONS = { rowsAreVerified, assemblyIsValid };
+const PRECONDITIONS = { rowsAreVerified: checkRowsAreVerified, assemblyIsValid: checkAssemblyIsValid };
 
 const RULES = {
-  edgeCountsFit,
-  gaugeIsPlausible,
-  flatPiecesLieFlat,
-  closedPiecesClose,
-  sizeMatches,
-  fitsStandardSize,
-  glovesHaveThumbs,
-  materialsCoverYarn,
-  piecesAreAttached,
-  difficultyFits,
-  isSafeForBabies,
-  notesMatchRounds,
-  isComplete,
-  statesStitchMultiple,
-  repeatsFitStitchMultiple,
-  rowRepeatsAreWhole,
+  edgeCountsFit: checkEdgeCountsFit,
+  gaugeIsPlausible: checkGaugeIsPlausible,
+  flatPiecesLieFlat: checkFlatPiecesLieFlat,
+  closedPiecesClose: checkClosedPiecesClose,
+  sizeMatches: checkSizeMatches,
+  fitsStandardSize: checkFitsStandardSize,
+  glovesHaveThumbs: checkGlovesHaveThumbs,
+  materialsCoverYarn: checkMaterialsCoverYarn,
+  piecesAreAttached: checkPiecesAreAttached,
+  difficultyFits: checkDifficultyFits,
+  isSafeForBabies: checkBabySafety,
+  notesMatchRounds: checkNotesMatchRounds,
+  isComplete: checkCompleteness,
+  statesStitchMultiple: checkStitchMultipleIsStated,
+  repeatsFitStitchMultiple: checkRepeatsFitStitchMultiple,
+  rowRepeatsAreWhole: checkRowRepeatsAreWhole,
 };
 
 export type ContentRuleName = keyof typeof PRECONDITIONS | keyof typeof RULES;

@@ -1,7 +1,7 @@
 import { buildPieces } from '../assembly/buildPieces';
 import { listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
-import { getLastItem } from '../surfaces/sequences';
+import { getLastItem } from '../math/lists';
 import type { ContentRule } from './contentRule';
 
 /** Gathering more stitches than this leaves a hole through which stuffing shows. */
@@ -17,7 +17,7 @@ function isCovered(piece: ShapedPiece, end: 'start' | 'end', pieces: readonly Sh
 }
 
 /** Each end of a stuffed piece is closed or is joined to another piece. */
-export const closedPiecesClose: ContentRule = (content) => {
+export const checkClosedPiecesClose: ContentRule = (content) => {
   const { shapedPieces } = buildPieces(content);
   const texts = content.sections.flatMap(({ steps, rows }) => [...steps, ...rows.slice(-1)]);
   if (!content.assembly && texts.some(({ text }) => CLOSING_WORDS.test(text))) return [];

@@ -8,5 +8,5 @@ export interface RuleViolation {
   rowIndex?: number;
 }
 
-/** A rule reports nothing about data that `content` lacks; `isComplete` reports that. */
+/** A rule reports nothing about data that `content` lacks; `checkCompleteness` reports that. */
 export type ContentRule = (content: PatternContent) => RuleViolation[];

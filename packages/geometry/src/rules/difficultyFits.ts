@@ -1,6 +1,8 @@
-import { difficultySchema, type Difficulty, type PatternContent } from '@crochet/pattern';
+import { difficultySchema, type Difficulty, type PatternContent, STITCHES } from '@crochet/pattern';
 
 import { listDistinctValues, listWorkedPieces } from '../assembly/listWorkedPieces';
+import type { WorkedPiece } from '../assembly/piece';
+import type { GraphRow } from '../graph/stitchGraph';
 import type { ContentRule } from './contentRule';
 
 interface Demand {
@@ -11,30 +13,35 @@ interface Demand {
 const MAX_PIECE_COUNTS = { beginner: 5, easy: 9 };
 /** A pattern with this many different rows can be advanced whatever its stitches. */
 const MIN_INTRICATE_ROW_COUNT = 30;
+const MAX_EASY_SPECIAL_STITCH_COUNT = 3;
+const MAX_EASY_COLORWORK_ROW_COUNT = 12;
+const MIN_COLORWORK_CHANGE_COUNT = 3;
+
+function listSpecialStitchNames(pieces: readonly WorkedPiece[]): string[] {
+  const names = pieces
+    .flatMap(({ fabric }) => listDistinctValues(fabric, ({ stitch }) => stitch))
+    .filter(({ group, height }) => group === 'post' || group === 'special' || height > STITCHES.dc.height)
+    .map(({ terms }) => terms.US.name.toLowerCase());
+  return [...new Set(names)];
+}
+
+/** A change after the first node does not count, since a turning chain can have the color of the row below. */
+function isColorworkRow({ structure: { nodes } }: GraphRow): boolean {
+  const changes = nodes.filter(({ colorKey }, index) => index > 1 && colorKey !== nodes[index - 1]?.colorKey);
+  return changes.length >= MIN_COLORWORK_CHANGE_COUNT;
+}
 
 function listDemands(content: PatternContent): Demand[] {
   const pieces = listWorkedPieces(content);
-  const stitches = [...new Set(pieces.flatMap(({ fabric }) => listDistinctValues(fabric, ({ stitch }) => stitch)))];
-  const specialNames = [
-    ...new Set(
-      stitches
-        .filter(({ group, height }) => group === 'post' || group === 'special' || height > 3)
-        .map(({ terms }) => terms.US.name.toLowerCase()),
-    ),
-  ];
-  const colorworkRowCount = pieces
-    .flatMap(({ fabric }) => fabric.rows)
-    .filter(
-      ({ structure: { nodes } }) =>
-        nodes.filter(({ colorKey }, index) => index > 1 && colorKey !== nodes[index - 1]?.colorKey).length > 2,
-    ).length;
+  const specialNames = listSpecialStitchNames(pieces);
+  const colorworkRowCount = pieces.flatMap(({ fabric }) => fabric.rows).filter(isColorworkRow).length;
   const demands: (Demand | false)[] = [
     specialNames.length > 0 && {
-      difficulty: specialNames.length > 3 ? 'intermediate' : 'easy',
+      difficulty: specialNames.length > MAX_EASY_SPECIAL_STITCH_COUNT ? 'intermediate' : 'easy',
       reason: `uses ${specialNames.join(', ')}`,
     },
     colorworkRowCount > 0 && {
-      difficulty: colorworkRowCount > 12 ? 'intermediate' : 'easy',
+      difficulty: colorworkRowCount > MAX_EASY_COLORWORK_ROW_COUNT ? 'intermediate' : 'easy',
       reason: `has ${colorworkRowCount} rows of colourwork`,
     },
     pieces.length > MAX_PIECE_COUNTS.beginner && {
@@ -47,7 +54,7 @@ function listDemands(content: PatternContent): Demand[] {
 }
 
 /** The stated difficulty is at least what the techniques demand, and `advanced` is earned. */
-export const difficultyFits: ContentRule = (content) => {
+export const checkDifficultyFits: ContentRule = (content) => {
   const { difficulty, sections } = content;
   if (!difficulty) return [];
   const getRank = (level: Difficulty): number => difficultySchema.options.indexOf(level);

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { createToy, CUP } from '../source/testing/builders';
-import { edgeCountsFit } from './edgeCountsFit';
+import { checkEdgeCountsFit } from './edgeCountsFit';
 
 it('ignores a piece that starts in its own ring and is joined by its own text', () => {
   expect(
-    edgeCountsFit(createToy({ name: 'Basket', rows: CUP, attach: { to: 'Body', by: 'end', worked: true } })),
+    checkEdgeCountsFit(createToy({ name: 'Basket', rows: CUP, attach: { to: 'Body', by: 'end', worked: true } })),
   ).toEqual([]);
 });

@@ -1,13 +1,15 @@
 import { buildPieces } from '../assembly/buildPieces';
 import type { ShapedPiece, WorkedPiece } from '../assembly/piece';
-import { getItem } from '../chart/numbers';
 import { isUncountedTurningChain } from '../graph/stitchGraph';
+import { getItem } from '../math/lists';
 import type { ContentRule, RuleViolation } from './contentRule';
 
 /** Stitches for each stitch width of an edge. Fewer pucker it, and more make it wavy. */
 const EDGE_DENSITY = { minimum: 0.85, maximum: 1.15 };
 /** A thumb also takes the chains that bridge its opening and a stitch in each corner. */
 const MAX_EXTRA_OPENING_COUNT = 7;
+/** One further stitch for each corner. */
+const CORNER_ALLOWANCE = 4;
 
 function checkFirstRow({ definition, fabric }: WorkedPiece, minCount: number, maxCount: number): RuleViolation[] {
   const { structure, rowNumber } = getItem(fabric.rows, 0);
@@ -18,7 +20,7 @@ function checkFirstRow({ definition, fabric }: WorkedPiece, minCount: number, ma
 }
 
 function checkEdge(piece: WorkedPiece, length: number): RuleViolation[] {
-  return checkFirstRow(piece, EDGE_DENSITY.minimum * length, EDGE_DENSITY.maximum * length + 4);
+  return checkFirstRow(piece, EDGE_DENSITY.minimum * length, EDGE_DENSITY.maximum * length + CORNER_ALLOWANCE);
 }
 
 function checkWorkedRounds(piece: ShapedPiece): RuleViolation[] {
@@ -31,7 +33,7 @@ function checkWorkedRounds(piece: ShapedPiece): RuleViolation[] {
 }
 
 /** The stitches that are worked evenly along an edge or around an opening suit its length. */
-export const edgeCountsFit: ContentRule = (content) =>
+export const checkEdgeCountsFit: ContentRule = (content) =>
   buildPieces(content).shapedPieces.flatMap((piece) => [
     ...piece.borders.flatMap((border) => checkEdge(border.piece, getItem(border.edgeLengths, 0))),
     ...checkWorkedRounds(piece),

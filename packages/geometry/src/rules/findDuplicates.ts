@@ -13,12 +13,15 @@ export interface DuplicateReport<Entry> {
 
 const MIN_DISTINCT_FRACTION = 300 / 360;
 const COLOR_PHRASE = /\b(?:(?:[Ww]ith|in|[Cc]hange to|[Jj]oin) )?(?:[A-H]|MC|CC)\b/g;
+const DIGIT = /\d/;
+const NON_LETTER = /[^a-z]/g;
+const NON_ALPHANUMERIC = /[^a-z0-9]/g;
 
 function getSignature({ sections }: PatternContent, ignoredCharacters: RegExp): string {
   const sectionSignatures = sections.map(({ rows }) =>
     rows
       .map(({ text }) => text.replace(COLOR_PHRASE, '').toLowerCase().replace(ignoredCharacters, ''))
-      .filter((text, index, texts) => /\d/.test(text) || text !== texts[index - 1])
+      .filter((text, index, texts) => DIGIT.test(text) || text !== texts[index - 1])
       .join('|'),
   );
   return sectionSignatures.filter(Boolean).sort().join('\n');
@@ -40,9 +43,9 @@ function groupEntries<Entry extends { pattern: PatternContent }>(
 export function findDuplicates<Entry extends { pattern: PatternContent }>(
   entries: readonly Entry[],
 ): DuplicateReport<Entry> {
-  const groupsWithoutNumbers = groupEntries(entries, /[^a-z]/g);
+  const groupsWithoutNumbers = groupEntries(entries, NON_LETTER);
   return {
-    duplicateGroups: groupEntries(entries, /[^a-z0-9]/g).filter((group) => group.length > 1),
+    duplicateGroups: groupEntries(entries, NON_ALPHANUMERIC).filter((group) => group.length > 1),
     similarGroups: groupsWithoutNumbers.filter((group) => group.length > 1),
     distinctCount: groupsWithoutNumbers.length,
     minDistinctCount: Math.floor(entries.length * MIN_DISTINCT_FRACTION),

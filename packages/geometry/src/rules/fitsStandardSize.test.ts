@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createPattern, writeTube } from '../source/testing/builders';
-import { fitsStandardSize } from './fitsStandardSize';
+import { checkFitsStandardSize } from './fitsStandardSize';
 
 const PEAK = {
   name: 'Peak',
@@ -34,43 +34,43 @@ Rnds 23-${20 + fingerRoundCount}: sc in each st around (40)`,
 
 describe('hats', () => {
   it('accepts a beanie that reaches the middle of the ear', () => {
-    expect(fitsStandardSize(createHat(38))).toEqual([]);
+    expect(checkFitsStandardSize(createHat(38))).toEqual([]);
   });
 
   it('rejects a beanie that ends above the ear', () => {
-    expect(fitsStandardSize(createHat(34))).toEqual([
+    expect(checkFitsStandardSize(createHat(34))).toEqual([
       { message: 'the length from crown to edge is 17 cm, but must be at least 18.1 cm to fit' },
     ]);
   });
 
   it('accepts a peaked cap that ends above the ear', () => {
-    expect(fitsStandardSize(createHat(34, PEAK))).toEqual([]);
+    expect(checkFitsStandardSize(createHat(34, PEAK))).toEqual([]);
   });
 
   it('accepts a headband of any height', () => {
     const pieces = [{ name: 'Band', rows: writeTube(104, 10) }];
-    expect(fitsStandardSize(createPattern({ category: 'hats', fit: 'head woman', pieces }))).toEqual([]);
+    expect(checkFitsStandardSize(createPattern({ category: 'hats', fit: 'head woman', pieces }))).toEqual([]);
   });
 });
 
 describe('mittens', () => {
   it('accepts lengths in proportion to the hand', () => {
-    expect(fitsStandardSize(createMitten({}))).toEqual([]);
+    expect(checkFitsStandardSize(createMitten({}))).toEqual([]);
   });
 
   it('rejects a mitten that is too short for the fingers', () => {
-    expect(fitsStandardSize(createMitten({ fingerRoundCount: 18 }))).toEqual([
+    expect(checkFitsStandardSize(createMitten({ fingerRoundCount: 18 }))).toEqual([
       { message: 'the length from thumb opening to tip is 9 cm, but must be 11.4 to 15.2 cm to fit' },
     ]);
   });
 
   it('rejects a closed thumb that is too short', () => {
-    expect(fitsStandardSize(createMitten({ thumbRoundCount: 8 }))).toEqual([
+    expect(checkFitsStandardSize(createMitten({ thumbRoundCount: 8 }))).toEqual([
       { message: 'the thumb is 4 cm, but must be 5.3 to 8.0 cm to fit' },
     ]);
   });
 
   it('accepts short lengths when the tips are open', () => {
-    expect(fitsStandardSize(createMitten({ fingerRoundCount: 8, thumbRoundCount: 4, closure: {} }))).toEqual([]);
+    expect(checkFitsStandardSize(createMitten({ fingerRoundCount: 8, thumbRoundCount: 4, closure: {} }))).toEqual([]);
   });
 });

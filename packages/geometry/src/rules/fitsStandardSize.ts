@@ -1,10 +1,11 @@
 import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
 import { buildModel, type Item } from '../assembly/buildModel';
+import { MM_PER_CM } from '../math/units';
 import { measureGlove } from '../measurement/measureGlove';
 import { measureHat } from '../measurement/measureHat';
 import { measureFinishedSize } from '../measurement/measureSize';
-import { BODY_SIZES, findStandardSize, getSizeKey, ITEM_SIZES, type BodySize } from '../tables/standardSizes';
+import { BODY_SIZES, type BodySize, findStandardSize, getSizeKey, ITEM_SIZES } from '../tables/standardSizes';
 import type { ContentRule, RuleViolation } from './contentRule';
 import { isCloseInSize } from './sizeMatches';
 
@@ -28,7 +29,11 @@ function checkRange(name: string, sizeCm: number | undefined, minCm: number, max
 
 function checkHatDepth(item: Item, size: FinishedSize, hatDepthCm: number, stitchWidthMm: number): RuleViolation[] {
   if (size.circumferenceCm === undefined) return [];
-  const { hasCrown, hasExtension } = measureHat(item, (10 * size.circumferenceCm) / stitchWidthMm, stitchWidthMm);
+  const { hasCrown, hasExtension } = measureHat(
+    item,
+    (MM_PER_CM * size.circumferenceCm) / stitchWidthMm,
+    stitchWidthMm,
+  );
   const minCm = hatDepthCm * MIN_HAT_DEPTH[hasExtension ? 'extended' : 'plain'];
   return hasCrown ? checkRange('length from crown to edge', size.heightCm, minCm) : [];
 }
@@ -37,7 +42,12 @@ function checkGloveLengths(item: Item, [minCm, maxCm]: BodySize['rangeCm'], stit
   const lengths = measureGlove(item);
   return GLOVE_PROPORTIONS.flatMap(({ field, name, range }) => {
     const length = lengths[field];
-    return checkRange(name, length && Math.round(length * stitchWidthMm) / 10, minCm * range[0], maxCm * range[1]);
+    return checkRange(
+      name,
+      length && Math.round(length * stitchWidthMm) / MM_PER_CM,
+      minCm * range[0],
+      maxCm * range[1],
+    );
   });
 }
 
@@ -75,7 +85,7 @@ function checkCategoryFit(size: FinishedSize, content: PatternContent): RuleViol
 }
 
 /** A wearable fits the body, and a blanket or a scarf has the standard size that it names. */
-export const fitsStandardSize: ContentRule = (content) => {
+export const checkFitsStandardSize: ContentRule = (content) => {
   const fit = content.assembly?.fit;
   const size = measureFinishedSize(content) ?? {};
   if (fit === undefined) return checkCategoryFit(size, content);

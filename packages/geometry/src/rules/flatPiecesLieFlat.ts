@@ -7,16 +7,20 @@ import type { ContentRule } from './contentRule';
 const MAX_SOLID_FILL = 1.75;
 
 /** Rounds that are used as flat fabric neither cup nor ruffle. Blocking corrects a single round, but not two. */
-export const flatPiecesLieFlat: ContentRule = (content) =>
+export const checkFlatPiecesLieFlat: ContentRule = (content) =>
   buildPieces(content).shapedPieces.flatMap(({ definition, fabric, isInRounds, sheet }) => {
     if (!sheet || !isInRounds) return [];
-    const faults = measureFlatFills(fabric, getStitchSize(content).aspectRatio).map((fill, index) => {
+    const deviations = measureFlatFills(fabric, getStitchSize(content).aspectRatio).map((fill, index) => {
       if (fill < MIN_FLAT_FILL) return 'few';
       const isSolid = fabric.rows[index]?.structure.nodes.every(({ kind }) => kind !== 'chain');
       return isSolid && fill > MAX_SOLID_FILL ? 'many' : null;
     });
-    const index = faults.findIndex((fault, at) => at > 1 && fault !== null && fault === faults[at - 1]);
-    const fault = faults[index];
-    const rowIndex = fabric.rows[index]?.rowNumber ?? undefined;
-    return fault ? { sectionName: definition.name, rowIndex, message: `has too ${fault} stitches to lie flat` } : [];
+    const roundIndex = deviations.findIndex(
+      (deviation, index) => index > 1 && deviation !== null && deviation === deviations[index - 1],
+    );
+    const deviation = deviations[roundIndex];
+    const rowIndex = fabric.rows[roundIndex]?.rowNumber ?? undefined;
+    return deviation
+      ? { sectionName: definition.name, rowIndex, message: `has too ${deviation} stitches to lie flat` }
+      : [];
   });

@@ -1,3 +1,4 @@
+import { MM_PER_CM } from '../math/units';
 import { estimateStitchSize, getStitchSize } from '../measurement/stitchSize';
 import { getYarnWeight } from '../tables/yarnWeights';
 import type { ContentRule } from './contentRule';
@@ -9,7 +10,7 @@ const MAX_WIDTH_ERROR = 0.25;
 const ASPECT_RATIO_RANGE = { minimum: 0.8, maximum: 1.55 };
 
 /** The hook suits the yarn weight, and the gauge suits both. */
-export const gaugeIsPlausible: ContentRule = (content) => {
+export const checkGaugeIsPlausible: ContentRule = (content) => {
   const { yarnWeight, hookMm, gauge } = content;
   if (yarnWeight === undefined || hookMm === undefined) return [];
   const standardHooksMm = getYarnWeight(yarnWeight).hookMm;
@@ -21,7 +22,7 @@ export const gaugeIsPlausible: ContentRule = (content) => {
     ];
   }
   if (!gauge) return [];
-  const expectedCount = (gauge.sizeCm * 10) / estimateStitchSize(content).widthMm;
+  const expectedCount = (gauge.sizeCm * MM_PER_CM) / estimateStitchSize(content).widthMm;
   if (Math.abs(gauge.stitches / expectedCount - 1) > MAX_WIDTH_ERROR) {
     return [
       {

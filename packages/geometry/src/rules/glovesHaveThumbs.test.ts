@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { createPattern, writeRectangle } from '../source/testing/builders';
-import { glovesHaveThumbs } from './glovesHaveThumbs';
+import { checkGlovesHaveThumbs } from './glovesHaveThumbs';
 
 function createSeamedMittWithCuff(note) {
   const hand = { name: 'Hand', rows: writeRectangle(32, 20), shape: 'tube', seam: 'sides', note };
@@ -14,11 +14,11 @@ function createSeamedMittWithCuff(note) {
 }
 
 it('accepts a thumb gap in the seam of a mitt with a cuff in rounds', () => {
-  expect(glovesHaveThumbs(createSeamedMittWithCuff('Leave a 4 cm gap for the thumb.'))).toEqual([]);
+  expect(checkGlovesHaveThumbs(createSeamedMittWithCuff('Leave a 4 cm gap for the thumb.'))).toEqual([]);
 });
 
 it('rejects a mitt with a cuff in rounds and a closed seam', () => {
-  expect(glovesHaveThumbs(createSeamedMittWithCuff('Match the stripes.'))).toEqual([
+  expect(checkGlovesHaveThumbs(createSeamedMittWithCuff('Match the stripes.'))).toEqual([
     { message: 'has no opening for the thumb' },
   ]);
 });

@@ -4,7 +4,7 @@ import type { ContentRule } from './contentRule';
 const THUMB_WORD = /\bthumb/i;
 
 /** A glove in rounds skips stitches for the thumb. One that is sewn from flat fabric says where to leave a gap. */
-export const glovesHaveThumbs: ContentRule = (content) => {
+export const checkGlovesHaveThumbs: ContentRule = (content) => {
   if (content.category !== 'gloves') return [];
   const { shapedPieces } = buildPieces(content);
   const hasOpening = shapedPieces.some(({ form }) => form.kind === 'tube' && form.opening);

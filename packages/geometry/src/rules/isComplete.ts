@@ -14,13 +14,14 @@ const REQUIRED_FIELDS = [
 const SENTENCE_END = /[.!?](?:\s|$)/g;
 /** A total in any unit, such as "(6 shells)". */
 const BRACKETED_TOTAL = /\(\d+[^()]*\)\W*$/;
+const WORD_SEPARATOR = /\W+/;
 
 function checkSection(
   { name, rows, steps, rowRepeats }: Section,
   { colors, assembly }: PatternContent,
 ): RuleViolation[] {
   const openingWords = [...steps.filter(({ afterRowId }) => afterRowId === null), ...rows.slice(0, 1)].flatMap(
-    ({ text }) => text.split(/\W+/),
+    ({ text }) => text.split(WORD_SEPARATOR),
   );
   const lacksColor = rows.length > 0 && colors.length > 1 && !colors.some(({ key }) => openingWords.includes(key));
   const hasOpenRepeat = assembly !== undefined && rowRepeats.some(({ rowCount }) => rowCount === null);
@@ -36,8 +37,19 @@ function checkSection(
   ].map((violation) => ({ sectionName: name, ...violation }));
 }
 
+/** Positions and notes refer to a section by its id, which is derived from the letters and digits of its name. */
+function listNameConflicts(sections: readonly Section[]): string[] {
+  return sections.flatMap(({ id, name }, index) => {
+    const earlier = sections.slice(0, index).find((other) => other.name === name || other.id === id);
+    if (!earlier) return [];
+    return earlier.name === name
+      ? `two sections are named "${name}"`
+      : `the sections "${earlier.name}" and "${name}" get the same id; rename one`;
+  });
+}
+
 /** A library pattern can be made from its text alone. */
-export const isComplete: ContentRule = (content) => {
+export const checkCompleteness: ContentRule = (content) => {
   const { description, colors, materials, sections } = content;
   const messages = [
     ...REQUIRED_FIELDS.filter((field) => content[field] === undefined).map((field) => `has no ${field}`),
@@ -47,9 +59,7 @@ export const isComplete: ContentRule = (content) => {
     ...colors
       .filter(({ key }) => colors.length > 1 && materials.every(({ colorKey }) => colorKey !== key))
       .map(({ key }) => `colour ${key} is never used, or is missing from the materials`),
-    ...sections
-      .filter(({ name }, index) => sections.findIndex((other) => other.name === name) < index)
-      .map(({ name }) => `two sections are named "${name}"`),
+    ...listNameConflicts(sections),
   ];
   return [
     ...messages.map((message) => ({ message })),

@@ -15,7 +15,7 @@ function isForBaby({ category, title, assembly }: PatternContent): boolean {
 }
 
 /** Anything for a baby has embroidered features and no small parts, cords or pompoms. */
-export const isSafeForBabies: ContentRule = (content) => {
+export const checkBabySafety: ContentRule = (content) => {
   if (!isForBaby(content)) return [];
   const detailKinds = (content.assembly?.pieces ?? []).flatMap(({ details = [] }) => details.map(({ kind }) => kind));
   const unsafeKinds = detailKinds.filter((kind) => kind !== 'embroidery');

@@ -1,9 +1,9 @@
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
 import { measureYarn } from '../measurement/measureYarn';
 import type { ContentRule } from './contentRule';
 
 /** The materials list enough yarn: of each color where they name colors, and otherwise in all. */
-export const materialsCoverYarn: ContentRule = (content) => {
+export const checkMaterialsCoverYarn: ContentRule = (content) => {
   const yarns = content.materials.filter(({ unit }) => unit === 'm');
   const lengths = measureYarn(content);
   const isByColor = yarns.some(({ colorKey }) => colorKey !== undefined);

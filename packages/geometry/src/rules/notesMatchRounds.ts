@@ -3,7 +3,7 @@ import type { ContentRule } from './contentRule';
 const JOIN_ALL_ROUNDS = /\bJoin (?:each|every) round with\b/;
 
 /** A note that joins all rounds, without naming a piece, contradicts a piece that is worked in a spiral. */
-export const notesMatchRounds: ContentRule = ({ notes, sections }) => {
+export const checkNotesMatchRounds: ContentRule = ({ notes, sections }) => {
   if (!notes.some((note) => JOIN_ALL_ROUNDS.test(note))) return [];
   return sections
     .filter(({ constructionType }) => constructionType === 'spiral')

@@ -1,12 +1,12 @@
 import type { PatternContent } from '@crochet/pattern';
 
 import { buildPieces } from '../assembly/buildPieces';
-import { listPieceUses } from '../assembly/countCopies';
-import { getSum } from '../chart/numbers';
+import { countSectionCopies } from '../assembly/countCopies';
 import { pluralize } from '../instructions/wording';
 import type { ContentRule, RuleViolation } from './contentRule';
 
 const JOINING_WORDS = /\b(?:sew|attach|join|pin|stitch|whipstitch|seam)\b/i;
+const PLURAL_SUFFIX = /s$/;
 
 /** Without assembly data, a step must name each further piece that has a start of its own, and join it. */
 function checkWrittenJoins(content: PatternContent): RuleViolation[] {
@@ -17,23 +17,22 @@ function checkWrittenJoins(content: PatternContent): RuleViolation[] {
     .workedPieces.slice(1)
     .filter(({ fabric }) => fabric.start !== 'line' || fabric.foundation.structure.nodes.length > 0)
     .filter(({ section }) => {
-      const noun = section.name.toLowerCase().replace(/s$/, '');
+      const noun = section.name.toLowerCase().replace(PLURAL_SUFFIX, '');
       return !joiningTexts.some((text) => text.includes(noun) || text.includes(pluralize(noun)));
     })
     .map(({ section }) => ({ sectionName: section.name, message: 'is never attached' }));
 }
 
 /** Every piece belongs to the finished item, and is made as often as the assembly uses it. */
-export const piecesAreAttached: ContentRule = (content) => {
+export const checkPiecesAreAttached: ContentRule = (content) => {
   if (!content.assembly) return checkWrittenJoins(content);
   const looseRoots = buildPieces(content).shapedPieces.filter(
     ({ parent, definition }, index) => index > 0 && !parent && !definition.separate,
   );
-  const uses = listPieceUses(content);
   return [
     ...looseRoots.map(({ section }) => ({ sectionName: section.name, message: 'is never attached' })),
     ...content.sections.flatMap((section) => {
-      const usedCount = getSum(uses.map(({ piece, count }) => (piece.section === section ? count : 0)));
+      const usedCount = countSectionCopies(section, content);
       if (section.rows.length === 0 || usedCount === section.copyCount) return [];
       return {
         sectionName: section.name,

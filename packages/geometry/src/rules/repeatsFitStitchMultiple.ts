@@ -33,7 +33,7 @@ function listRepeatWidths(text: string, rowWidth: number, { termsStyle, colors }
 }
 
 /** Adding `stitchMultiple.multiple` chains adds a whole number of passes to each repeat of the main piece. */
-export const repeatsFitStitchMultiple: ContentRule = (content) => {
+export const checkRepeatsFitStitchMultiple: ContentRule = (content) => {
   const [piece] = buildPieces(content).shapedPieces;
   if (!piece || !content.stitchMultiple) return [];
   const { multiple } = content.stitchMultiple;

@@ -3,7 +3,7 @@ import { toPatternDocument } from '@crochet/pattern';
 import type { ContentRule } from './contentRule';
 
 /** A range such as "Rows 7-19: Repeat Rows 2-6" does not say that it ends within a pass, so it must not. */
-export const rowRepeatsAreWhole: ContentRule = (content) =>
+export const checkRowRepeatsAreWhole: ContentRule = (content) =>
   toPatternDocument(content).sections.flatMap(({ name, blocks }) =>
     blocks.flatMap((block) => {
       if (block.kind !== 'row' || !block.reference) return [];

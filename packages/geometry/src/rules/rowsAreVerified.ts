@@ -14,7 +14,7 @@ function describeIssue({ rule, expected, found, source, unknownSpans, fixes }: P
   return fixes[0] ? `${causes[rule]}; try "${fixes[0].text}"` : causes[rule];
 }
 
-export const rowsAreVerified: ContentRule = (content) => {
+export const checkRowsAreVerified: ContentRule = (content) => {
   const { rows, issues } = checkPattern(content);
   const uncheckedRows = rows.filter(({ status, issue }) => status === 'unchecked' && !issue);
   return [...issues, ...uncheckedRows]

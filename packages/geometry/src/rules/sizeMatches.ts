@@ -1,4 +1,5 @@
 import { buildModel } from '../assembly/buildModel';
+import { getDimensionName } from '../measurement/formatDimensions';
 import { measureFinishedSize } from '../measurement/measureSize';
 import type { ContentRule } from './contentRule';
 
@@ -11,12 +12,12 @@ export function isCloseInSize(sizeCm: number, expectedCm: number): boolean {
 }
 
 /** The stated size is the one that the rows and the gauge give. Several pieces can be measured only when assembled. */
-export const sizeMatches: ContentRule = (content) => {
+export const checkSizeMatches: ContentRule = (content) => {
   if (!content.assembly && buildModel(content).items.length !== 1) return [];
   const computedSize = measureFinishedSize(content);
   return DIMENSIONS.flatMap((dimension) => {
     const [stated, computed] = [content.finishedSize?.[dimension], computedSize?.[dimension]];
     if (stated === undefined || computed === undefined || isCloseInSize(stated, computed)) return [];
-    return { message: `the stated ${dimension.replace('Cm', '')} is ${stated} cm, but the rows make ${computed} cm` };
+    return { message: `the stated ${getDimensionName(dimension)} is ${stated} cm, but the rows make ${computed} cm` };
   });
 };

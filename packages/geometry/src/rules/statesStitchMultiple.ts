@@ -1,6 +1,5 @@
 import { buildPieces } from '../assembly/buildPieces';
-import { getItem } from '../chart/numbers';
-import { getLastItem } from '../surfaces/sequences';
+import { getItem, getLastItem } from '../math/lists';
 import type { ContentRule } from './contentRule';
 
 const FOUNDATION_CHAIN = /\bch (\d+)/i;
@@ -8,11 +7,12 @@ const FOUNDATION_CHAIN = /\bch (\d+)/i;
 const MAX_STRAIGHT_RATIO = 1.5;
 
 /** A pattern whose main piece is a flat rectangle states the multiple of its foundation chain, and keeps to it. */
-export const statesStitchMultiple: ContentRule = (content) => {
+export const checkStitchMultipleIsStated: ContentRule = (content) => {
   const [piece] = buildPieces(content).shapedPieces;
   if (!piece || piece.isInRounds || piece.definition.motifs || piece.fabric.start !== 'line') return [];
   const { section, fabric } = piece;
-  const widths = [getItem(fabric.rows, 0), getLastItem(fabric.rows), getItem(fabric.rows, fabric.rows.length >> 1)].map(
+  const middleRow = getItem(fabric.rows, Math.floor(fabric.rows.length / 2));
+  const widths = [getItem(fabric.rows, 0), middleRow, getLastItem(fabric.rows)].map(
     ({ structure }) => structure.nodes.length,
   );
   if (Math.max(...widths) > MAX_STRAIGHT_RATIO * Math.min(...widths)) return [];

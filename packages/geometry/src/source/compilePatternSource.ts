@@ -1,8 +1,9 @@
 import {
   BASE_STITCH_IDS,
-  importSectionText,
   type BaseStitchId,
+  capitalize,
   type Category,
+  importSectionText,
   type Pattern,
   type PatternContent,
   type Section,
@@ -12,10 +13,10 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import { reuseWorkedPieces } from '../assembly/listWorkedPieces';
 import { addInstructions } from '../instructions/addInstructions';
+import { findMaximum } from '../math/lists';
 import { estimateWorkingMinutes } from '../measurement/estimateWorkingMinutes';
 import { measureFinishedSize } from '../measurement/measureSize';
 import { estimateGauge, GAUGE_SIZE_CM } from '../measurement/stitchSize';
-import { findMaximum } from '../surfaces/sequences';
 import { findStandardSize } from '../tables/standardSizes';
 import { listMaterials } from './listMaterials';
 import { listSpecialStitches } from './listSpecialStitches';
@@ -39,14 +40,15 @@ const SPIRAL_NOTE =
 const SAFETY_EYES_NOTE = 'Safety eyes are small parts. For a child under three, embroider the eyes instead.';
 const HAT_HEIGHT_NOTE =
   'Measure the height over the fabric from top to bottom, leaving out any brim, flaps or trimmings.';
+const WORD_SEPARATOR = /[^a-z0-9]+/g;
 
-export function derivePatternId(slug: string): string {
+function derivePatternId(slug: string): string {
   return createUuidV5(slug, PATTERN_ID_NAMESPACE);
 }
 
 /** Ids count within their section, so that an edit of one piece leaves the ids of the others unchanged. */
 function createSection({ name, rows }: PatternSource['pieces'][number]): Section {
-  const id = name.toLowerCase().replace(/[^a-z0-9]+/g, '-');
+  const id = name.toLowerCase().replace(WORD_SEPARATOR, '-');
   let idCount = 0;
   return {
     id,
@@ -58,7 +60,7 @@ function createSection({ name, rows }: PatternSource['pieces'][number]): Section
 
 /** Returns the plain stitch that most rows of the first piece name. */
 function findMainStitch([section]: readonly Section[]): BaseStitchId {
-  const rowWords = section?.rows.map(({ text }) => text.toLowerCase().split(/\W+/)) ?? [];
+  const rowWords = section?.rows.map(({ text }) => text.toLowerCase().split(WORD_SEPARATOR)) ?? [];
   const countRows = (id: BaseStitchId): number => rowWords.filter((words) => words.includes(id)).length;
   return findMaximum(BASE_STITCH_IDS, countRows);
 }
@@ -101,7 +103,7 @@ function createDraft(source: PatternSource, category: Category): PatternContent 
     stitchMultiple,
     colors: Object.entries(source.colors).map(([key, { name, hex }]) => ({
       key,
-      name: name.charAt(0).toUpperCase() + name.slice(1),
+      name: capitalize(name),
       hex,
     })),
     materials: [],

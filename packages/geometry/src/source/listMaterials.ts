@@ -3,10 +3,10 @@ import type { Detail, MaterialItem, PatternContent } from '@crochet/pattern';
 import { buildPieces } from '../assembly/buildPieces';
 import { countInstances, countPositionsOn } from '../assembly/countCopies';
 import { sampleForm } from '../assembly/sampleForm';
-import { getSum } from '../chart/numbers';
+import { getSum } from '../math/numbers';
+import { getBox } from '../math/vector';
 import { measureYarn } from '../measurement/measureYarn';
 import { getStitchSize } from '../measurement/stitchSize';
-import { getBox } from '../surfaces/vector';
 import { getYarnWeight } from '../tables/yarnWeights';
 import type { PatternSource } from './patternSource';
 

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { patternSourceSchema, type PatternSource } from './patternSource';
 
 /** Text that is not valid YAML or does not match the source schema. */
-export class PatternSourceError extends Error {
+class PatternSourceError extends Error {
   override name = 'PatternSourceError';
 }
 

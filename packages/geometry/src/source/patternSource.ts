@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { YARN_SHADES } from './yarnShades';
 
 const SHADE_HEXES = new Map<string, string>(Object.entries(YARN_SHADES));
+export const COLOR_KEY = /^[A-H]$/;
 
 const colorSchema = z.preprocess(
   (color) => (typeof color === 'string' ? { name: color, hex: SHADE_HEXES.get(color) } : color),
@@ -37,7 +38,7 @@ export const patternSourceSchema = z
     gauge: z
       .strictObject({ stitch: z.enum(BASE_STITCH_IDS), stitches: z.number().positive(), rows: z.number().positive() })
       .optional(),
-    colors: z.record(z.string().regex(/^[A-H]$/), colorSchema),
+    colors: z.record(z.string().regex(COLOR_KEY), colorSchema),
     stitchMultiple: stitchMultipleSchema.optional(),
     notions: z.array(z.string()).default([]),
     notes: z.array(z.string()).default([]),

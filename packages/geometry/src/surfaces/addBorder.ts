@@ -1,16 +1,17 @@
 import type { PhysicalStitch } from '../chart/layoutPhysicalFabric';
-import { getItem, getMean, getModulo } from '../chart/numbers';
-import { addScaled, getDirection, ORIGIN, type Point } from '../chart/point';
+import { createSequence, getCyclicItem, getItem, getLastItem } from '../math/lists';
+import { getMean, getModulo } from '../math/numbers';
+import { addScaled, getDirection, ORIGIN, type Point } from '../math/point';
 import type { TubeRound } from './layoutTube';
 import { createPath, getCornerPolygon, getOutwardNormal, offsetPolyline } from './outline';
-import { createSequence, getCyclicItem, getLastItem } from './sequences';
 import type { Sheet, SheetRow } from './sheet';
 
 /** The first round is worked into the edge stitches, this far inside the outline. */
 const EDGE_OVERLAP = 0.3;
 /** The length over which stitches fan out around a corner. */
 const CORNER_LENGTH = 2.4;
-const LEAN_WINDOW_SIZE = 13;
+/** The lean of a side is the mean over this many stitches in each direction. */
+const LEAN_WINDOW_RADIUS = 6;
 
 function placeBorderRound(round: TubeRound, baseLevel: number, edge: readonly Point[]): SheetRow {
   const isClosed = edge[0] === edge.at(-1);
@@ -26,7 +27,7 @@ function placeBorderRound(round: TubeRound, baseLevel: number, edge: readonly Po
     const [tangent, normal] = [getDirection(before, after), getOutwardNormal(before, after)];
     // On a cylinder, corner increases make whole sides lean. Along a polygon they stand upright.
     const sideLean = getMean(
-      createSequence(LEAN_WINDOW_SIZE, (at) => getCyclicItem(leans, index + at - (LEAN_WINDOW_SIZE >> 1))),
+      createSequence(2 * LEAN_WINDOW_RADIUS + 1, (offset) => getCyclicItem(leans, index + offset - LEAN_WINDOW_RADIUS)),
     );
     const movePoint = (origin: Point, turns: number, rise: number): Point =>
       addScaled(addScaled(origin, tangent, -turns * path.length), normal, rise);

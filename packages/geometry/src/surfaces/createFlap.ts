@@ -1,6 +1,6 @@
+import { addVectors, getSeparation, getUnitVector, mixVectors } from '../math/vector';
 import { LAYER_SPACING, type Tube } from './createTube';
 import type { Surface } from './sheet';
-import { addVectors, getSeparation, getUnitVector, mixVectors } from './vector';
 
 /**
  * Returns a surface that leaves the back of the end of `tube`, arches over the opening and lies on the front.

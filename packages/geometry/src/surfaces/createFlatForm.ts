@@ -1,12 +1,11 @@
-import { getItem } from '../chart/numbers';
-import { getDistance, type Point } from '../chart/point';
+import { createSequence, getItem, getLastItem } from '../math/lists';
+import { getDistance, type Point } from '../math/point';
+import { FULL_TURN } from '../math/vector';
 import { LAYER_SPACING } from './createTube';
 import type { FlatForm } from './form';
 import type { TubeRound } from './layoutTube';
 import { createPath, getExtent } from './outline';
-import { createSequence, getLastItem } from './sequences';
 import type { Sheet, SheetRow, Surface } from './sheet';
-import { FULL_TURN } from './vector';
 
 const OUTLINE_SAMPLE_COUNT = 96;
 const COIL_CORE_RADIUS = 0.35;

@@ -1,11 +1,10 @@
 import { layoutPhysicalFabric, type PhysicalStitch } from '../chart/layoutPhysicalFabric';
-import { getItem } from '../chart/numbers';
-import { addScaled, type Point } from '../chart/point';
 import type { Fabric } from '../graph/stitchGraph';
+import { getItem, getLastItem } from '../math/lists';
+import { addScaled, type Point } from '../math/point';
 import { isStar, layoutStar } from './layoutStar';
 import { memoizeLayout } from './memoizeLayout';
 import { orientAnticlockwise } from './outline';
-import { getLastItem } from './sequences';
 import type { Sheet, SheetRow } from './sheet';
 
 /** Returns the stitches in the working order of the first row. */
@@ -29,7 +28,7 @@ function traceRows(rows: readonly SheetRow[]): Point[] {
   ];
 }
 
-function layoutRows(fabric: Fabric, isInRounds: boolean, aspectRatio: number): SheetRow[] {
+function layoutSheetRows(fabric: Fabric, isInRounds: boolean, aspectRatio: number): SheetRow[] {
   const rowNumbers = new Map(fabric.rows.map(({ workedRowIndex, rowNumber }) => [workedRowIndex, rowNumber]));
   return layoutPhysicalFabric(fabric, isInRounds, aspectRatio)
     .filter(({ stitches }) => stitches.length > 0)
@@ -40,9 +39,9 @@ function layoutRows(fabric: Fabric, isInRounds: boolean, aspectRatio: number): S
     }));
 }
 
-const layoutFlatRows = memoizeLayout((fabric, aspectRatio) => layoutRows(fabric, false, aspectRatio));
+const layoutFlatRows = memoizeLayout((fabric, aspectRatio) => layoutSheetRows(fabric, false, aspectRatio));
 const layoutFlatRounds = memoizeLayout((fabric, aspectRatio) =>
-  isStar(fabric) ? layoutStar(fabric, aspectRatio) : layoutRows(fabric, true, aspectRatio),
+  isStar(fabric) ? layoutStar(fabric, aspectRatio) : layoutSheetRows(fabric, true, aspectRatio),
 );
 
 /** Lays out rows, or rounds that lie flat. */

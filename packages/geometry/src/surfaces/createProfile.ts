@@ -1,14 +1,8 @@
-import { clamp, getItem, interpolate } from '../chart/numbers';
+import { findFractionalIndex, getGaussian, interpolate, interpolateAt, sampleFractions } from '../math/interpolation';
+import { createSequence, getClampedItem, getItem, getLastItem } from '../math/lists';
+import { accumulateValues, clamp, getSum } from '../math/numbers';
+import { FULL_TURN } from '../math/vector';
 import type { Ring } from './measureRings';
-import {
-  accumulateValues,
-  findFractionalIndex,
-  getClampedItem,
-  getGaussian,
-  getLastItem,
-  interpolateAt,
-  sampleFractions,
-} from './sequences';
 
 /** The cross-sections of a tube, sampled every `step` along its level. */
 export interface Profile {
@@ -42,6 +36,12 @@ const MIN_CREASE_CONCAVITY = 0.8;
 const MIN_SMOOTHING = 0.45;
 /** A short segment is rounded as if its radius were at most this fraction of its length. */
 const MAX_RADIUS_PER_LENGTH = 0.42;
+const KERNEL_RADIUS_IN_SIGMAS = 2.5;
+const MAX_BULGE_SCALE = 1.15;
+/** These are in stitch widths. */
+const SMOOTHING_SIGMAS = { axis: 0.7, excess: 0.5 };
+const MAX_POLE_RADIUS = 0.5;
+const MIN_RESTORED_BULGE = 0.1;
 
 /** Limits each radius to what the fabric between it and its neighbors can reach. */
 function limitRadii(rings: readonly Ring[]): number[] {
@@ -74,17 +74,17 @@ function listCreaseLevels(rings: readonly Ring[]): number[] {
 /** Applies a Gaussian filter. Beyond an end, values are reflected through its pivot, or repeat where that is `null`. */
 function smoothValues(values: readonly number[], sigma: number, pivots: readonly (number | null)[]): number[] {
   const lastIndex = values.length - 1;
-  const reach = Math.min(lastIndex, Math.ceil(2.5 * sigma));
+  const reach = Math.min(lastIndex, Math.ceil(KERNEL_RADIUS_IN_SIGMAS * sigma));
   const weights = sampleFractions(2 * reach, (fraction) => getGaussian((2 * fraction - 1) * reach, Math.SQRT2 * sigma));
-  const weightSum = weights.reduce((sum, weight) => sum + weight);
-  const padded = Array.from({ length: values.length + 2 * reach }, (_, paddedIndex) => {
+  const weightSum = getSum(weights);
+  const padded = createSequence(values.length + 2 * reach, (paddedIndex) => {
     const index = paddedIndex - reach;
     const endIndex = clamp(index, 0, lastIndex);
     const pivot = index === endIndex ? null : (pivots[index < 0 ? 0 : 1] ?? null);
     return pivot === null ? getItem(values, endIndex) : 2 * pivot - getItem(values, 2 * endIndex - index);
   });
   return values.map(
-    (_, index) => weights.reduce((sum, weight, at) => sum + weight * (padded[index + at] ?? 0), 0) / weightSum,
+    (_, index) => weights.reduce((sum, weight, offset) => sum + weight * (padded[index + offset] ?? 0), 0) / weightSum,
   );
 }
 
@@ -97,7 +97,7 @@ function roundSegment(radii: readonly number[], step: number, rounding: number):
   const angles = radii
     .slice(1)
     .map((radius, index) => Math.acos(clamp((radius - getItem(radii, index)) / step, -1, 1)));
-  const poleAngles = [startRadius < 0.5 ? 0 : null, endRadius < 0.5 ? Math.PI : null];
+  const poleAngles = [startRadius < MAX_POLE_RADIUS ? 0 : null, endRadius < MAX_POLE_RADIUS ? Math.PI : null];
   const rises = (angles.length > 1 ? smoothValues(angles, sigma, poleAngles) : angles).map(Math.sin);
 
   // Smoothing lowers the widest point, so the bulge beyond the chord is scaled back to it.
@@ -105,7 +105,8 @@ function roundSegment(radii: readonly number[], step: number, rounding: number):
   const getChord = (index: number): number => interpolate(startRadius, endRadius, index / angles.length);
   const peakIndex = smoothed.indexOf(Math.max(...smoothed));
   const peakBulge = getItem(smoothed, peakIndex) - getChord(peakIndex);
-  const scale = peakBulge > 0.1 ? clamp((maxRadius - getChord(peakIndex)) / peakBulge, 1, 1.15) : 1;
+  const scale =
+    peakBulge > MIN_RESTORED_BULGE ? clamp((maxRadius - getChord(peakIndex)) / peakBulge, 1, MAX_BULGE_SCALE) : 1;
   return {
     radii: smoothed.map((radius, index) => Math.min(maxRadius, interpolate(getChord(index), radius, scale))),
     rises,
@@ -123,7 +124,7 @@ export function createProfile(rings: readonly Ring[], options: ProfileOptions): 
   const resample = (values: readonly number[]): number[] =>
     positions.map((position) => interpolateAt(values, position));
   const resampleSmoothly = (getValue: (ring: Ring) => number): number[] =>
-    smoothValues(resample(rings.map(getValue)), 0.7 / step, []);
+    smoothValues(resample(rings.map(getValue)), SMOOTHING_SIGMAS.axis / step, []);
 
   const fabricRadii = resample(rings.map(({ radius }) => radius));
   const limitedRadii = resample(limitRadii(rings)).map((radius, index) =>
@@ -133,7 +134,9 @@ export function createProfile(rings: readonly Ring[], options: ProfileOptions): 
     ),
   );
   const creaseLevels = [0, length, ...listCreaseLevels(rings), ...gathers.map(({ level }) => level)];
-  const creaseIndexes = [...new Set(creaseLevels.map((level) => Math.round(level / step)))].sort((a, b) => a - b);
+  const creaseIndexes = [...new Set(creaseLevels.map((level) => Math.round(level / step)))].sort(
+    (first, second) => first - second,
+  );
   const segments = creaseIndexes
     .slice(1)
     .map((endIndex, index) =>
@@ -148,7 +151,7 @@ export function createProfile(rings: readonly Ring[], options: ProfileOptions): 
     spines: resampleSmoothly(({ spine }) => spine),
     centerXs: resampleSmoothly(({ center }) => center[0]),
     centerZs: resampleSmoothly(({ center }) => center[2]),
-    excesses: smoothValues(excesses, 0.5 / step, []),
+    excesses: smoothValues(excesses, SMOOTHING_SIGMAS.excess / step, []),
   };
 }
 
@@ -156,8 +159,8 @@ export function createProfile(rings: readonly Ring[], options: ProfileOptions): 
 export function closeIntoTorus(profile: Profile): Profile {
   const intervalCount = profile.radii.length - 1;
   const innerRadius = getItem(profile.radii, 0);
-  const tubeRadius = (profile.step * intervalCount) / (2 * Math.PI);
-  const angles = sampleFractions(intervalCount, (fraction) => 2 * Math.PI * fraction);
+  const tubeRadius = (profile.step * intervalCount) / FULL_TURN;
+  const angles = sampleFractions(intervalCount, (fraction) => FULL_TURN * fraction);
   return {
     ...profile,
     radii: angles.map((angle) => innerRadius + tubeRadius * (1 - Math.cos(angle))),

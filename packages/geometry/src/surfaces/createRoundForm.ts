@@ -1,10 +1,10 @@
-import { getItem } from '../chart/numbers';
-import type { Fabric } from '../graph/stitchGraph';
+import { type Fabric, isTallStitch } from '../graph/stitchGraph';
+import { getItem, getLastItem } from '../math/lists';
+import { accumulateValues } from '../math/numbers';
 import { createTube, type TubeOptions } from './createTube';
 import type { TubeForm } from './form';
 import type { TubeRound } from './layoutTube';
 import { findFrontTurn, findOpening, measureRings } from './measureRings';
-import { accumulateValues, getLastItem } from './sequences';
 import type { SheetRow } from './sheet';
 
 export interface RoundFormOptions extends TubeOptions {
@@ -21,7 +21,7 @@ const ROUND_DRIFT = 0.3;
 /** True when nothing shows where in a round a stitch lies: no color change and no textured stitch. */
 function isPlain({ stitches }: TubeRound): boolean {
   return stitches.every(
-    ({ colorKey, stitch }) => colorKey === stitches[0]?.colorKey && (stitch?.height ?? 1) <= 1 && !stitch?.post,
+    ({ colorKey, stitch }) => colorKey === stitches[0]?.colorKey && !isTallStitch(stitch) && !stitch?.post,
   );
 }
 

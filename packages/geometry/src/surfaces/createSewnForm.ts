@@ -1,13 +1,13 @@
 import type { AssemblyPiece } from '@crochet/pattern';
 
-import { getMean } from '../chart/numbers';
+import { getClampedItem } from '../math/lists';
+import { getMean } from '../math/numbers';
+import { FULL_TURN, ZERO } from '../math/vector';
 import { createFlap } from './createFlap';
 import { createTube, type Tube, type TubeOptions } from './createTube';
 import type { TubeForm } from './form';
 import { getExtent } from './outline';
-import { getClampedItem } from './sequences';
 import type { Sheet, Surface } from './sheet';
-import { FULL_TURN, ZERO } from './vector';
 
 const BAG_DEPTH = 0.18;
 

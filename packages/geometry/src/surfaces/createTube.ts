@@ -1,20 +1,21 @@
 import type { AssemblyPiece } from '@crochet/pattern';
 
-import { clamp, getItem } from '../chart/numbers';
+import { getSmoothStep, interpolateAt } from '../math/interpolation';
+import { getItem, getLastItem } from '../math/lists';
+import { clamp } from '../math/numbers';
+import { FULL_TURN } from '../math/vector';
+import { closeIntoTorus, createProfile, type Profile, type ProfileOptions } from './createProfile';
 import {
   createCrossSection,
+  type CrossSection,
   flattenCrossSection,
   getOvalThickness,
   getPerimeter,
   getPerimeterPoint,
   getThickness,
-  type CrossSection,
 } from './crossSection';
-import { closeIntoTorus, createProfile, type Profile, type ProfileOptions } from './createProfile';
 import type { Ring } from './measureRings';
-import { getLastItem, getSmoothStep, interpolateAt } from './sequences';
 import type { Surface } from './sheet';
-import { FULL_TURN } from './vector';
 
 export type TubeShape = 'stuffed' | 'firm' | 'soft' | 'flattened' | 'ring';
 
@@ -47,6 +48,8 @@ const SEAM_THICKNESS = 0.4;
 const DRAWSTRING_RADIUS_FRACTION = 0.3;
 const LOBE_DEPTH = 0.2;
 const WRINKLE_AMPLITUDE = 0.016;
+const WAVES = { countPerRadius: 1.1, minCount: 6, maxCount: 13, amplitudeScale: 1.5, minExcess: 0.001 };
+const OVAL_BULGE = { atCenter: 0.1, falloff: 0.3 };
 
 function listGathers(rings: readonly Ring[], options: TubeOptions): ProfileOptions['gathers'] {
   const { level, radius } = getLastItem(rings);
@@ -81,13 +84,27 @@ function foldCuff(level: number, length: number, cuffLength: number, isAtEnd: bo
   return [level + (isAtEnd ? -2 : 2) * Math.max(0, distancePastFold), lift];
 }
 
+/** Excess fabric forms irregular waves that are perpendicular to the profile. */
+function getWaveHeight(excess: number, radius: number, angle: number, waveCount: number): number {
+  if (excess <= WAVES.minExcess) return 0;
+  const amplitude = ((WAVES.amplitudeScale * radius) / waveCount) * Math.sqrt(excess);
+  return amplitude * Math.sin(waveCount * angle + Math.sin(2 * angle));
+}
+
+/** Returns the factor by which the long sides of an oval bulge at `x`. */
+function getOvalBulge({ width, cornerRadius }: CrossSection, lift: number, x: number): number {
+  if (width === 0) return 1;
+  const halfWidth = width / 2 + cornerRadius + lift;
+  return 1 + (width / halfWidth) * (OVAL_BULGE.atCenter - OVAL_BULGE.falloff * (x / halfWidth) ** 2);
+}
+
 function createSurface(profile: Profile, squareness: number, options: TubeOptions): Surface {
   const { step, radii, depths, spines, centerXs, centerZs, excesses } = profile;
   const { shape, closeStart, closeEnd, cuffLength } = options;
   const lastIndex = radii.length - 1;
   const length = step * lastIndex;
   const isCuffAtEnd = getItem(radii, 0) === 0 || closeStart !== undefined;
-  const waveCount = Math.round(clamp(1.1 * Math.max(...radii), 6, 13));
+  const waveCount = Math.round(clamp(WAVES.countPerRadius * Math.max(...radii), WAVES.minCount, WAVES.maxCount));
   const widthScale = shape === 'flattened' ? FLATTENED_WIDTH_SCALE : 1;
   // Flattening widens one-sided shaping as much as the rest, so the opposite edge stays straight.
   const centerScale = options.depth ? getOvalThickness(Math.PI, options.depth) / options.depth : 1;
@@ -99,12 +116,7 @@ function createSurface(profile: Profile, squareness: number, options: TubeOption
     const radius = Math.max(0, interpolateAt(radii, position));
     const angle = turn * FULL_TURN;
 
-    // Excess fabric forms waves that are perpendicular to the profile.
-    const excess = interpolateAt(excesses, innerPosition);
-    const wave =
-      excess > 0.001
-        ? ((1.5 * radius) / waveCount) * Math.sqrt(excess) * Math.sin(waveCount * angle + Math.sin(2 * angle))
-        : 0;
+    const wave = getWaveHeight(interpolateAt(excesses, innerPosition), radius, angle, waveCount);
     const slope = wave === 0 ? 0 : clamp((interpolateAt(radii, position + 1) - radius) / step, -1, 1);
     const radialWave = wave * Math.sqrt(1 - slope * slope);
 
@@ -118,12 +130,7 @@ function createSurface(profile: Profile, squareness: number, options: TubeOption
       lift > 0 ? { ...section, cornerRadius: section.cornerRadius + lift } : section,
       turn,
     );
-    // The long sides of an oval bulge.
-    const halfWidth = section.width / 2 + section.cornerRadius + lift;
-    const bulge =
-      squareness > 0 || section.width === 0
-        ? 1
-        : 1 + (section.width / halfWidth) * (0.1 - 0.3 * (point.x / halfWidth) ** 2);
+    const bulge = squareness > 0 ? 1 : getOvalBulge(section, lift, point.x);
     const scale = getRadialScale(angle, level / length, options);
     return [
       interpolateAt(centerXs, innerPosition) * centerScale + point.x * scale * widthScale,

@@ -1,6 +1,6 @@
-import { getModulo } from '../chart/numbers';
-import type { Point } from '../chart/point';
-import { FULL_TURN } from './vector';
+import { getModulo } from '../math/numbers';
+import type { Point } from '../math/point';
+import { FULL_TURN } from '../math/vector';
 
 /** A rectangle with rounded corners. `width` and `depth` are the lengths of its straight sides. */
 export interface CrossSection {

@@ -1,9 +1,9 @@
-import { getGaussian, getSmoothStep } from './sequences';
-import { addVectors, getDotProduct, Y_AXIS, type Box, type Vector, type Warp } from './vector';
+import { getGaussian, getSmoothStep } from '../math/interpolation';
+import { addVectors, type Box, getDotProduct, type Vector, type Warp, Y_AXIS } from '../math/vector';
 
 const PINCH_DEPTH = 0.62;
 
-/** Bends the y axis into an arc towards the horizontal unit vector `toward`. The origin keeps its place and direction. */
+/** Bends the y axis into an arc towards the horizontal unit vector `toward`. The origin keeps its position and direction. */
 export function createBend(toward: Vector, radiansPerUnit: number): Warp {
   const bendRadius = 1 / radiansPerUnit;
   return (position) => {

@@ -1,9 +1,9 @@
-import type { Point } from '../chart/point';
+import type { Point } from '../math/point';
+import { getCrossProduct, normalizeVector, subtractVectors, type Vector } from '../math/vector';
+import type { Tube } from './createTube';
 import type { TubeRound } from './layoutTube';
 import type { Opening } from './measureRings';
 import type { SheetRow, Surface } from './sheet';
-import type { Tube } from './createTube';
-import { getCrossProduct, normalizeVector, subtractVectors, type Vector } from './vector';
 
 /** One thickness of fabric in space. */
 export interface Layer {

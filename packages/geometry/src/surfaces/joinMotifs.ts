@@ -1,11 +1,11 @@
 import type { MotifLayout, MotifVariant } from '@crochet/pattern';
 
-import { getItem, getMean } from '../chart/numbers';
-import { addScaled, getDistance, ORIGIN, rotatePoint, type Point } from '../chart/point';
+import { createSequence, findMaximum, getCyclicItem, getItem } from '../math/lists';
+import { getMean } from '../math/numbers';
+import { addScaled, getDistance, ORIGIN, type Point, rotatePoint } from '../math/point';
+import { FULL_TURN } from '../math/vector';
 import { getExtent } from './outline';
-import { createSequence, findMaximum, getCyclicItem } from './sequences';
-import { transformRow, transformSheet, type Sheet, type SheetRow } from './sheet';
-import { FULL_TURN } from './vector';
+import { type Sheet, type SheetRow, transformRow, transformSheet } from './sheet';
 
 export interface MotifCell {
   /** From the top. */
@@ -50,8 +50,8 @@ function traceCells(centers: readonly Point[], pitch: number, sideCount: number)
   const cornerDistance = pitch / 2 / Math.cos(Math.PI / sideCount);
   const getOffset = (halfSteps: number, distance: number): Point =>
     rotatePoint({ x: distance, y: 0 }, (-Math.PI * halfSteps) / sideCount);
-  const getKey = ({ x, y }: Point): string =>
-    `${Math.round((4 * x) / pitch) + 0},${Math.round((4 * y) / pitch + 0.01) + 0}`;
+  // Centers are compared on a grid of quarter pitches, which absorbs floating-point error.
+  const getKey = ({ x, y }: Point): string => `${Math.round((4 * x) / pitch)},${Math.round((4 * y) / pitch + 0.01)}`;
   const centerKeys = new Set(centers.map(getKey));
   const sides = centers.flatMap((center) =>
     createSequence(sideCount, (index) => index)

@@ -1,11 +1,10 @@
-import { getItem } from '../chart/numbers';
-import { addScaled, getDirection, getDistance, type Point } from '../chart/point';
 import type { Fabric } from '../graph/stitchGraph';
+import { findMaximum, getItem, getLastItem } from '../math/lists';
+import { addScaled, getDirection, getDistance, type Point } from '../math/point';
+import { FULL_TURN } from '../math/vector';
 import { layoutTube } from './layoutTube';
 import { isRippleRound } from './ripple';
-import { findMaximum, getLastItem } from './sequences';
 import type { SheetRow } from './sheet';
-import { FULL_TURN } from './vector';
 
 /** True for flat rounds that are mostly chevrons, which form a star. */
 export function isStar({ start, rows }: Fabric): boolean {

@@ -1,12 +1,14 @@
 import { forEachChainRun, measureRow, type StitchMetrics } from '../chart/layout/measureRow';
 import { CHAIN_LENGTH, createPhysicalMetrics, type PhysicalStitch } from '../chart/layoutPhysicalFabric';
-import { clamp, getItem, getMean, getSum, interpolate } from '../chart/numbers';
-import type { Point } from '../chart/point';
-import { isUncountedTurningChain, type Fabric, type GraphRow, type RowStructure } from '../graph/stitchGraph';
+import { startsAtFirstChain } from '../graph/foundation';
+import { type Fabric, type GraphRow, isUncountedTurningChain, type RowStructure } from '../graph/stitchGraph';
+import { interpolate } from '../math/interpolation';
+import { createSequence, getCyclicItem, getItem } from '../math/lists';
+import { accumulateValues, clamp, getMean, getSum } from '../math/numbers';
+import type { Point } from '../math/point';
 import { listSkippedIndexes } from './listSkippedIndexes';
 import { memoizeLayout } from './memoizeLayout';
 import { isRippleRound, measureRipple } from './ripple';
-import { accumulateValues, createSequence, getCyclicItem } from './sequences';
 import type { SheetRow } from './sheet';
 
 /** A round in tube coordinates. The first round is worked towards negative x. */
@@ -35,6 +37,8 @@ const FAN_RADIANS_PER_STITCH = 0.48;
 const MAX_FAN_RADIANS = 2.5;
 /** A stitch that is worked into a space starts this far below the top of the round below. */
 const SPACE_DEPTH = 0.3;
+/** The height of an arch as a fraction of the length of chain that its span leaves over. */
+const ARCH_HEIGHT_FACTOR = 0.42;
 
 /** Returns the turn that is equivalent to `turn` and nearest to `reference`. */
 export function unwrapTurn(turn: number, reference: number): number {
@@ -88,7 +92,7 @@ function archChains({ nodes }: RowStructure, levels: number[], spans: readonly n
   forEachChainRun(nodes, (firstIndex, lastIndex) => {
     const chainCount = lastIndex - firstIndex + 1;
     const slack = Math.max(0, CHAIN_LENGTH ** 2 - getItem(spans, firstIndex) ** 2);
-    const archHeight = 0.42 * chainCount * Math.sqrt(slack);
+    const archHeight = ARCH_HEIGHT_FACTOR * chainCount * Math.sqrt(slack);
     const [startLevel, endLevel] = [getCyclicItem(levels, firstIndex - 1), getCyclicItem(levels, lastIndex + 1)];
     for (let index = firstIndex; index <= lastIndex; index++) {
       const fraction = (index - firstIndex + 0.5) / chainCount;
@@ -131,7 +135,7 @@ function createStitches(round: RoundBelow, bases: readonly (Point | null)[], bel
   });
 }
 
-function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, isCrown: boolean): TubeRound {
+function placeTubeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, isCrown: boolean): TubeRound {
   const { structure, direction, rowNumber } = row;
   const widths = measureWidths(structure);
   const length = Math.max(1, getSum(widths));
@@ -169,12 +173,12 @@ function placeRound(row: GraphRow, below: RoundBelow, metrics: StitchMetrics, is
 }
 
 /** A ring and the chain of an oval have no positions: the first round is spaced evenly around them. */
-function placeFoundation({ start, foundation: { structure }, rows }: Fabric): TubeRound {
-  const chainCount = start === 'line' ? structure.nodes.length : 0;
-  const baseIndexes = rows[0]?.structure.nodes.flatMap((node) => node.baseIndexes) ?? [];
-  const isAscending = (baseIndexes[0] ?? 0) < (baseIndexes[baseIndexes.length >> 1] ?? 0);
+function placeTubeFoundation(fabric: Fabric): TubeRound {
+  const { structure } = fabric.foundation;
+  const chainCount = fabric.start === 'line' ? structure.nodes.length : 0;
+  const sign = startsAtFirstChain(fabric) ? -1 : 1;
   const tops = createSequence(chainCount, (index) => ({
-    x: ((isAscending ? -1 : 1) * (index + 0.5)) / chainCount,
+    x: (sign * (index + 0.5)) / chainCount,
     y: 0,
   }));
   const round = { structure, tops, level: 0, perimeter: chainCount };
@@ -185,12 +189,12 @@ function placeFoundation({ start, foundation: { structure }, rows }: Fabric): Tu
 /** Places the stitches of rounds on a cylinder. The first entry is the foundation. */
 export const layoutTube = memoizeLayout((fabric, aspectRatio): TubeRound[] => {
   const metrics = createPhysicalMetrics(aspectRatio);
-  const rounds = [placeFoundation(fabric)];
+  const rounds = [placeTubeFoundation(fabric)];
   let isCrown = fabric.start !== 'line';
   fabric.rows.forEach((row, index) => {
     const below = getItem(rounds, index);
     isCrown &&= index < 2 || row.structure.nodes.length > getItem(rounds, index - 1).structure.nodes.length;
-    rounds.push(placeRound(row, below, metrics, isCrown));
+    rounds.push(placeTubeRound(row, below, metrics, isCrown));
   });
   return rounds;
 });

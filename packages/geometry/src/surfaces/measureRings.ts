@@ -1,10 +1,10 @@
 import { findCorners } from '../chart/layout/findCorners';
-import { getItem, getMean } from '../chart/numbers';
-import { isUncountedTurningChain, type Fabric } from '../graph/stitchGraph';
-import { unwrapTurn, type TubeRound } from './layoutTube';
+import { type Fabric, isUncountedTurningChain } from '../graph/stitchGraph';
+import { findMaximum, getItem, getLastItem } from '../math/lists';
+import { getMean } from '../math/numbers';
+import { addVectors, FULL_TURN, getDotProduct, scaleVector, type Vector, ZERO } from '../math/vector';
+import { type TubeRound, unwrapTurn } from './layoutTube';
 import { listSkippedIndexes } from './listSkippedIndexes';
-import { findMaximum, getLastItem } from './sequences';
-import { addVectors, FULL_TURN, getDotProduct, scaleVector, ZERO, type Vector } from './vector';
 
 /** The cross-section of a tube at one level: a circle that a spine stretches into an oval, or a rounded rectangle. */
 export interface Ring {
@@ -31,6 +31,8 @@ const SQUARENESS = 0.8;
 const MIN_OPENING_STITCH_COUNT = 3;
 /** An oval whose decreases on one end exceed those on the other by this many is a foot. */
 const MIN_TOE_DECREASE_COUNT = 3;
+const MIN_ONE_LOOP_SHARE = 0.8;
+const MIN_RADIUS = 0.3;
 
 /** Returns the outward direction at `turn`, where turn 0 is the front. */
 function getRadialDirection(turn: number): Vector {
@@ -78,7 +80,7 @@ export function findOpening(rounds: readonly TubeRound[]): Opening | null {
 function findCornerTurn(fabric: Fabric, rounds: readonly TubeRound[]): number | null {
   const cornersByRound = findCorners(fabric.rows);
   const index = cornersByRound.findLastIndex(
-    (corners, at) => corners.length === 4 && cornersByRound[at - 1]?.length === 4,
+    (corners, roundIndex) => corners.length === 4 && cornersByRound[roundIndex - 1]?.length === 4,
   );
   const group = cornersByRound[index]?.[1]?.[0];
   if (!group) return null;
@@ -124,7 +126,8 @@ export function findFrontTurn(fabric: Fabric, rounds: readonly TubeRound[], stat
 function isInOneLoop(round: TubeRound | undefined): boolean {
   const stitches = round?.stitches ?? [];
   return (
-    stitches.filter(({ loop, stitch }) => loop !== 'both' || stitch?.post === 'back').length > 0.8 * stitches.length
+    stitches.filter(({ loop, stitch }) => loop !== 'both' || stitch?.post === 'back').length >
+    MIN_ONE_LOOP_SHARE * stitches.length
   );
 }
 
@@ -143,7 +146,7 @@ function getNextRing(ring: Ring, round: TubeRound, below: TubeRound, frontTurn: 
   return {
     ...ring,
     level: round.level,
-    radius: Math.max(0.3, (round.perimeter - 2 * nextLength) / FULL_TURN),
+    radius: Math.max(MIN_RADIUS, (round.perimeter - 2 * nextLength) / FULL_TURN),
     spine: Math.sign(ring.spine) * nextLength,
     center: addVectors(addVectors(ring.center, radialShift), spineBias, 1 / 4),
   };

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../chart/memoizeByIdentity';
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import type { Fabric } from '../graph/stitchGraph';
 
 type Layout<Result> = (fabric: Fabric, aspectRatio: number) => Result;

@@ -1,9 +1,10 @@
 import type { Edge } from '@crochet/pattern';
 
-import { getBounds, getCenter } from '../chart/bounds';
-import { getItem, getSum } from '../chart/numbers';
-import { addScaled, getDirection, getDistance, getDistanceAlong, ORIGIN, type Point } from '../chart/point';
-import { accumulateValues, findFractionalIndex, findMaximum, getCyclicItem, interpolateAt } from './sequences';
+import { getBounds, getCenter } from '../math/bounds';
+import { findFractionalIndex, interpolateAt } from '../math/interpolation';
+import { createSequence, findMaximum, getCyclicItem, getItem, getLastItem } from '../math/lists';
+import { accumulateValues, getSum } from '../math/numbers';
+import { addScaled, getDirection, getDistance, getDistanceAlong, ORIGIN, type Point } from '../math/point';
 
 export interface Extent {
   width: number;
@@ -17,7 +18,7 @@ export interface Path {
   getPoint: (fraction: number) => Point;
 }
 
-export const EDGE_NORMALS = {
+const EDGE_NORMALS = {
   top: { x: 0, y: 1 },
   bottom: { x: 0, y: -1 },
   left: { x: -1, y: 0 },
@@ -86,9 +87,7 @@ function selectEdge(polygon: readonly Point[], normal: Point): Point[] {
   };
   const firstIndex = polygon.findIndex((_, index) => isSelected(index) && !isSelected(index - 1));
   const segmentCount = polygon.filter((_, index) => isSelected(index)).length;
-  return Array.from({ length: Math.max(1, segmentCount) + 1 }, (_, index) =>
-    getCyclicItem(polygon, firstIndex + index),
-  );
+  return createSequence(Math.max(1, segmentCount) + 1, (index) => getCyclicItem(polygon, firstIndex + index));
 }
 
 /** Returns one polyline for each edge that `edge` names. That of `all` ends at its first point. */
@@ -114,7 +113,7 @@ export function offsetPolyline(points: readonly Point[], distance: number): Poin
 
 export function createPath(points: readonly Point[]): Path {
   const distances = accumulateValues(points.slice(1).map((point, index) => getDistance(getItem(points, index), point)));
-  const length = getCyclicItem(distances, -1);
+  const length = getLastItem(distances);
   const xs = points.map(({ x }) => x);
   const ys = points.map(({ y }) => y);
   const getPoint = (fraction: number): Point => {

@@ -1,7 +1,7 @@
-import { clamp, getItem, getMean } from '../chart/numbers';
 import type { RowStructure } from '../graph/stitchGraph';
+import { getItem } from '../math/lists';
+import { accumulateValues, clamp, getMean } from '../math/numbers';
 import { listSkippedIndexes } from './listSkippedIndexes';
-import { accumulateValues } from './sequences';
 
 const MIN_PEAK_COUNT = 3;
 const MAX_SLOPE = 0.75;

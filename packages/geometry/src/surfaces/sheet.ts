@@ -1,6 +1,6 @@
 import type { PhysicalStitch } from '../chart/layoutPhysicalFabric';
-import { addScaled, getDirection, type Point } from '../chart/point';
-import type { Vector } from './vector';
+import { addScaled, getDirection, type Point } from '../math/point';
+import type { Vector } from '../math/vector';
 
 /**
  * A row in the two-dimensional coordinates of its fabric. For flat fabric both are in stitch widths. For a tube, x is

@@ -1,4 +1,4 @@
-import { getItem } from '../chart/numbers';
+import { getItem } from '../math/lists';
 
 export type NumberRange = readonly [minimum: number, maximum: number];
 
@@ -102,7 +102,7 @@ export const YARN_WEIGHTS: readonly YarnWeight[] = [
     weight: 7,
     name: 'Jumbo',
     commonName: 'Jumbo',
-    regionalNames: { US: ['jumbo', 'roving'], UK: ['jumbo'], AU: [''] },
+    regionalNames: { US: ['jumbo', 'roving'], UK: ['jumbo'], AU: [] },
     crochetGauge: [0, 6],
     knitGauge: [0, 6],
     hookMm: [15, Infinity],

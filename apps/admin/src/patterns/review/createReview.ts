@@ -1,4 +1,4 @@
-import { buildStitchGraph, layoutChart, renderChartSvg, renderShapeSvg } from '@crochet/geometry';
+import { buildStitchGraph, formatDimensions, layoutChart, renderChartSvg, renderShapeSvg } from '@crochet/geometry';
 import { reviewPatternSource } from '@crochet/geometry/content';
 import { expandSection, formatPattern, type Pattern } from '@crochet/pattern';
 
@@ -33,10 +33,7 @@ export function createReview(values: PatternFormValues): Review {
 
 function renderShapes(pattern: Pattern): Figure[] {
   const svg = renderShapeSvg(pattern);
-  const dimensions = Object.entries(pattern.finishedSize ?? {}).map(
-    ([field, lengthCm]) => `${field.replace('Cm', '')} ${lengthCm} cm`,
-  );
-  return svg === null ? [] : [{ label: `Shape (${dimensions.join(', ')})`, svg }];
+  return svg === null ? [] : [{ label: `Shape (${formatDimensions(pattern.finishedSize)})`, svg }];
 }
 
 function renderCharts(pattern: Pattern): Figure[] {

@@ -1,9 +1,12 @@
 // Strict structured output needs an object at the root and every property required, so absence is `null`.
 import { tokenDefinitionSchema, yarnDescriptionSchema } from '@crochet/contracts';
+import { COLOR_KEY } from '@crochet/geometry/content';
 import { categorySchema, constructionTypeSchema, difficultySchema, yarnWeightSchema } from '@crochet/pattern';
 import { z } from 'zod';
 
 const NOT_BLANK = /\S/;
+const HEX_COLOR = /^#[0-9a-fA-F]{6}$/;
+
 const textSchema = z.string().refine((text) => NOT_BLANK.test(text), 'must not be blank');
 
 const proposalSchema = z.object({
@@ -15,7 +18,7 @@ const proposalSchema = z.object({
   fiber: textSchema.describe('In lower case, such as "cotton"'),
   hookMm: z.number().min(0.5).max(30),
   colors: z
-    .array(z.object({ key: z.string().regex(/^[A-H]$/), name: textSchema, hex: z.string().regex(/^#[0-9a-fA-F]{6}$/) }))
+    .array(z.object({ key: z.string().regex(COLOR_KEY), name: textSchema, hex: z.string().regex(HEX_COLOR) }))
     .min(1)
     .max(8),
   notions: z.array(textSchema).describe('Such as safety eyes. Not yarn, hook, stuffing, marker or needle'),

@@ -1,4 +1,5 @@
-import { buildPieces, getItem } from '@crochet/geometry/model';
+import { getItem } from '@crochet/geometry/math';
+import { buildPieces } from '@crochet/geometry/model';
 import { getStatedCount, type PatternContent, type Row, type Section, type Step } from '@crochet/pattern';
 
 import { isResized, type PieceDraft } from '../piece';

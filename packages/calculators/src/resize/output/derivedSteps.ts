@@ -1,4 +1,4 @@
-import { addInstructions, reuseWorkedPieces } from '@crochet/geometry/model';
+import { addInstructions, CLOSING_SECTION_ID, isDerivedStep, reuseWorkedPieces } from '@crochet/geometry/model';
 import type { PatternContent, Section } from '@crochet/pattern';
 
 import { ResizeError } from '../ResizeError';
@@ -10,8 +10,6 @@ export interface BareContent {
   finishingTexts: string[] | null;
 }
 
-const CLOSING_SECTION_ID = 'assembly';
-const DERIVED_STEP_ID = /-step-\d+$/;
 const WEAVING_STEP = /^Weave in\b/;
 
 function listStepTexts(sections: readonly Section[]): string[] {
@@ -30,7 +28,7 @@ export function removeDerivedSteps(original: PatternContent): BareContent {
   }
   const sections = original.sections
     .filter((section) => section !== closingSection)
-    .map((section) => ({ ...section, steps: section.steps.filter(({ id }) => !DERIVED_STEP_ID.test(id)) }));
+    .map((section) => ({ ...section, steps: section.steps.filter((step) => !isDerivedStep(step)) }));
   const content = { ...original, sections };
   reuseWorkedPieces(content, original);
   const derivedTexts = listStepTexts(addInstructions(content, []));

@@ -1,3 +1,4 @@
+import { roundSizeCm } from '@crochet/geometry/math';
 import type {
   Assembly,
   AssemblyPiece,
@@ -82,7 +83,7 @@ function resizeDefinition(piece: AssemblyPiece, change: Change): AssemblyPiece {
     shape: change.shape,
     motifs: motifs && { ...motifs, ...draft.motifGrid },
     front: front && { round: mapRowNumber(front.round), stitch: front.stitch * draft.scales.stitches },
-    cuffCm: cuffCm && Math.max(0.5, Math.round(2 * cuffCm * vertical) / 2),
+    cuffCm: cuffCm && roundSizeCm(cuffCm * vertical),
     flapRows: flapRows && Math.max(1, mapRowNumber(lastRowNumber) - mapRowNumber(lastRowNumber - flapRows)),
     note: updateNote(piece.note, change),
     details: details?.map((detail) => ({ ...moveDetail(detail, change), note: updateNote(detail.note, change) })),

@@ -1,5 +1,5 @@
 import { measureYarn } from '@crochet/geometry';
-import { getSum } from '@crochet/geometry/model';
+import { getSum } from '@crochet/geometry/math';
 import type { MaterialItem, PatternContent } from '@crochet/pattern';
 
 import { isYarnLength } from '../../yarn/patternYarn';
@@ -13,6 +13,8 @@ const YARN_AMOUNT = /\d ?(?:g|grams?|oz|m|met(?:er|re)s?|yds?|yards?|balls?|skei
 const STUFFING_NAME = /\b(?:stuffing|filling|fib(?:er|re) ?fill)\b/i;
 /** Keeps a floating-point error from rounding an unchanged amount up. */
 const ROUNDING_ERROR = 1e-6;
+/** Meters and grams are rounded up to a multiple of this. */
+const MEASURED_AMOUNT_STEP = 5;
 
 export function measureYarnScale(original: PatternContent, resized: PatternContent): YarnScale {
   const [originalLengths, resizedLengths] = [measureYarn(original), measureYarn(resized)];
@@ -37,7 +39,7 @@ export function resizeMaterials(materials: readonly MaterialItem[], getYarnScale
     }
     // Yarn grows with the area, and stuffing with the volume.
     const scale = STUFFING_NAME.test(name) ? getYarnScale() ** 1.5 : getYarnScale(colorKey);
-    const step = isYarnLength(material) || unit === 'g' ? 5 : 1;
+    const step = isYarnLength(material) || unit === 'g' ? MEASURED_AMOUNT_STEP : 1;
     return { ...material, qty: step * Math.max(1, Math.ceil((qty * scale) / step - ROUNDING_ERROR)) };
   });
 }

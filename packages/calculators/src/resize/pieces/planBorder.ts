@@ -1,4 +1,4 @@
-import { getItem, getMean, getSum } from '@crochet/geometry/model';
+import { getItem, getMean, getSum } from '@crochet/geometry/math';
 import type { Edge, Step } from '@crochet/pattern';
 
 import { getProducedCount, type Piece, type PieceDraft, type Scales } from '../piece';

@@ -1,4 +1,5 @@
-import { buildPieces, getExtent, getItem, type ShapedPiece } from '@crochet/geometry/model';
+import { getItem } from '@crochet/geometry/math';
+import { buildPieces, getExtent, type ShapedPiece } from '@crochet/geometry/model';
 import { flattenNodes } from '@crochet/pattern';
 
 import { assertNoStitchPositions, mentionsStitchCount } from '../output/prose';

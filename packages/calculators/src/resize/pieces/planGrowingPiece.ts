@@ -1,4 +1,4 @@
-import { getItem, getLastItem, getSum } from '@crochet/geometry/model';
+import { getItem, getLastItem, getSum } from '@crochet/geometry/math';
 
 import { createUnchangedDraft, type DraftRow, getProducedCount, type Piece, type PieceResizer } from '../piece';
 import { listRepeatSteps } from '../rows/planLength';

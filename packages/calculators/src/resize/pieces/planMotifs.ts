@@ -1,4 +1,4 @@
-import { clamp } from '@crochet/geometry/model';
+import { clamp } from '@crochet/geometry/math';
 import type { MotifLayout } from '@crochet/pattern';
 
 import { createUnchangedDraft, type Piece, type PieceResizer } from '../piece';

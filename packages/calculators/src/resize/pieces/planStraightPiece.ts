@@ -1,4 +1,4 @@
-import { createSequence, findMaximum, getItem, getLastItem } from '@crochet/geometry/model';
+import { createSequence, findMaximum, getItem, getLastItem } from '@crochet/geometry/math';
 import { flattenNodes, isStitchWork } from '@crochet/pattern';
 
 import { roundToStitchMultiple } from '../../formulas/stitchMultiple';

@@ -1,4 +1,4 @@
-import { findMaximum } from '@crochet/geometry/model';
+import { findMaximum } from '@crochet/geometry/math';
 import type { PatternContent } from '@crochet/pattern';
 
 import { getProducedCount, type SourceRow } from '../piece';

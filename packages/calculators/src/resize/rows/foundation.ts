@@ -1,4 +1,4 @@
-import { findMaximum, getItem } from '@crochet/geometry/model';
+import { findMaximum, getItem } from '@crochet/geometry/math';
 import type { ParseResult, Quantity, Step } from '@crochet/pattern';
 
 import type { DraftRow, Piece, PieceDraft } from '../piece';

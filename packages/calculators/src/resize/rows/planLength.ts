@@ -1,4 +1,4 @@
-import { getItem, getSum } from '@crochet/geometry/model';
+import { getItem, getSum, roundToHalf } from '@crochet/geometry/math';
 import type { RowRepeat, Step } from '@crochet/pattern';
 
 import { parseNumber } from '../../numbers/parseNumber';
@@ -39,7 +39,7 @@ function planMeasuredRepeat({ repeat, step }: RepeatStep): LengthPlan['resize'] 
   }
   return (draft, addedCount, lengthScale) => {
     const text = step.text.replace(MEASURED_NUMBER, (digits) =>
-      lengthScale === 1 ? digits : String(Math.round(2 * (parseNumber(digits) ?? 0) * lengthScale) / 2),
+      lengthScale === 1 ? digits : String(roundToHalf((parseNumber(digits) ?? 0) * lengthScale)),
     );
     return {
       draft: replaceRepeatStep(draft, step, text, { ...repeat, untilLengthCm: untilLengthCm * lengthScale }),

@@ -1,4 +1,4 @@
-import { findMaximum, getSum } from '@crochet/geometry/model';
+import { findMaximum, getSum } from '@crochet/geometry/math';
 import { isStitchWork, type PatternContent } from '@crochet/pattern';
 
 import { getProducedCount, type SourceRow } from '../piece';
@@ -44,6 +44,8 @@ export const MAX_EDGE_STITCH_COUNT = 4;
 /** Increases that are closer together than this belong to a stitch pattern or a ruffle. */
 const MIN_SHAPING_PERIOD = 5;
 const MAX_SIDE_COUNT = 4;
+/** A part runs along a side when it covers this share of the shortest edge. */
+const MIN_SIDE_COVERAGE = 0.7;
 
 /** True when the row is worked into one stitch or chain for each unit of `width`, so that periods are exact. */
 function isOnPlainFabric({ checked }: SourceRow, width: number): boolean {
@@ -66,7 +68,7 @@ function findEdgeParts(
           }))
         : { part, copyCount: 1 },
     )
-    .filter(({ part }) => getCoveredCount(part) > 0.7 * Math.min(...edgeCounts));
+    .filter(({ part }) => getCoveredCount(part) > MIN_SIDE_COVERAGE * Math.min(...edgeCounts));
   if (getSum(sides.map(({ copyCount }) => copyCount)) < 2) {
     return [];
   }
@@ -76,7 +78,7 @@ function findEdgeParts(
   });
 }
 
-/** Finds the one part that makes up most of the row. A row with several large parts draws a picture. */
+/** Finds the one part that makes up most of the row. A row with several large parts is a fixed design. */
 function findMainParts(row: SourceRow, parts: readonly RowPart[], width: number): StretchedPart[] {
   const mainPart = parts.find((part) => getCoveredCount(part) > width / 2);
   if (mainPart) {

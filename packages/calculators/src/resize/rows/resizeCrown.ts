@@ -1,4 +1,4 @@
-import { createSequence, getClampedItem, getItem, getLastItem, interpolateAt } from '@crochet/geometry/model';
+import { createSequence, getClampedItem, getItem, getLastItem, interpolateAt } from '@crochet/geometry/math';
 import { capitalize, isStitchWork, type PatternContent } from '@crochet/pattern';
 
 import { createDraftRow, type DraftRow, getProducedCount, type SourceRow } from '../piece';

@@ -1,4 +1,4 @@
-import { createSequence, getItem, getLastItem, getSum } from '@crochet/geometry/model';
+import { createSequence, getItem, getLastItem, getSum } from '@crochet/geometry/math';
 import { flattenNodes, type RowReference } from '@crochet/pattern';
 
 import type { DraftRow, Piece, SourceRow } from '../piece';

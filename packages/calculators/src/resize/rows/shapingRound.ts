@@ -1,4 +1,4 @@
-import { getItem } from '@crochet/geometry/model';
+import { getItem } from '@crochet/geometry/math';
 import {
   flattenNodes,
   type InstructionNode,

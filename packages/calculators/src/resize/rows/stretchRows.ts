@@ -1,4 +1,4 @@
-import { createSequence, getItem } from '@crochet/geometry/model';
+import { createSequence, getItem } from '@crochet/geometry/math';
 import type { TextEdit, TotalNode } from '@crochet/pattern';
 
 import { createDraftRow, type DraftRow } from '../piece';

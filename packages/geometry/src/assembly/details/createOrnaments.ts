@@ -1,18 +1,19 @@
 import type { Detail } from '@crochet/pattern';
 
-import { getItem } from '../../chart/numbers';
-import { addScaled, getDistance, type Point } from '../../chart/point';
+import { sampleFractions } from '../../math/interpolation';
+import { createSequence, findMaximum, getItem } from '../../math/lists';
+import { addScaled, getDistance, type Point } from '../../math/point';
+import { MM_PER_CM } from '../../math/units';
+import { addVectors, getBox, getUnitVector, normalizeVector, type Vector, X_AXIS } from '../../math/vector';
 import type { FlatForm, TubeForm } from '../../surfaces/form';
 import { createPath, getOutwardNormal, listEdges } from '../../surfaces/outline';
-import { createSequence, findMaximum, sampleFractions } from '../../surfaces/sequences';
-import { addVectors, getBox, getUnitVector, normalizeVector, X_AXIS, type Vector } from '../../surfaces/vector';
 import { createDecal } from '../createDecal';
-import { getOutwardDirection, resolveDirection, type Anchor, type Instance } from '../instance';
+import { type Anchor, getOutwardDirection, type Instance, resolveDirection } from '../instance';
 import { listLocations } from '../locations';
 import { resolveLocation } from '../resolveLocation';
 import { sampleForm } from '../sampleForm';
 import { createEmbroidery, THREAD_HEX } from './embroidery';
-import { createStrand, type Ball, type Ornament } from './ornament';
+import { type Ball, createStrand, type Ornament } from './ornament';
 import * as trims from './trims';
 
 export interface DetailContext {
@@ -27,7 +28,12 @@ type Ray = readonly [position: Vector, direction: Vector];
 /** In stitches. */
 export const FRINGE_SPACING = 2;
 export const CORD_TIP_SIZES_CM = { tassel: 7, pompom: 4 };
-const BLUSH = { hex: '#e8837c', radius: 1.5 };
+/** Radii, and heights above the middle of the fabric, are in stitch widths. */
+const BLUSH = { hex: '#e8837c', radius: 1.5, height: 0.4 };
+const EYE = { hex: '#000000', minHeight: 0.35, maxHeight: 0.9 };
+const BUTTON_HEIGHTS = { plain: 1, overFlap: 2.3 };
+/** From the point where a pompom is sewn on to its center, in its radii. */
+const POMPOM_OFFSETS = { onFabric: 0.75, onCord: 0.7 };
 const WOOD_HEX = '#b98a58';
 const TRIM_BUILDERS = {
   tassel: trims.createTassel,
@@ -51,7 +57,9 @@ function createCordTip({ tip }: DetailOf<'cord'>, cord: trims.Trim, stitchesPerC
   if (tip === 'tassel') return trims.createTassel({ ...cord, frame, length: CORD_TIP_SIZES_CM.tassel * stitchesPerCm });
   if (tip === 'knot') return [trims.createWraps(frame, [0.45, 0.45], 2, cord.hex)];
   const radius = (CORD_TIP_SIZES_CM.pompom * stitchesPerCm) / 2;
-  return tip ? [{ kind: 'pompom', center: frame([0, 0.7 * radius, 0]), normal: X_AXIS, radius, hex: cord.hex }] : [];
+  return tip
+    ? [{ kind: 'pompom', center: frame([0, POMPOM_OFFSETS.onCord * radius, 0]), normal: X_AXIS, radius, hex: cord.hex }]
+    : [];
 }
 
 function createHangingTrim(
@@ -61,7 +69,7 @@ function createHangingTrim(
   context: DetailContext,
 ): Ornament[] {
   const { position, outward, symmetry } = anchor;
-  const stitchesPerCm = 10 / context.stitchWidthMm;
+  const stitchesPerCm = MM_PER_CM / context.stitchWidthMm;
   const hangsDown = detail.kind === 'tassel' && instance.piece.shape !== 'flat';
   const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
   const direction = detail.direction ? resolveDirection(detail.direction, symmetry) : defaultDirection;
@@ -77,7 +85,7 @@ function createHangingTrim(
   ];
 }
 
-function createAt(
+function createAnchoredOrnaments(
   detail: Extract<Detail, { at: unknown }>,
   instance: Instance,
   anchor: Anchor,
@@ -88,13 +96,13 @@ function createAt(
     case 'safetyEyes': {
       const radius = detail.sizeMm / 2 / stitchWidthMm;
       // A small eye sits higher, so that no stitch covers it.
-      return [createBall('eye', anchor, radius, Math.max(0.35, 0.9 - radius / 2), '#000000')];
+      return [createBall('eye', anchor, radius, Math.max(EYE.minHeight, EYE.maxHeight - radius / 2), EYE.hex)];
     }
     case 'blush':
-      return [createBall('blush', anchor, BLUSH.radius, 0.4, BLUSH.hex)];
+      return [createBall('blush', anchor, BLUSH.radius, BLUSH.height, BLUSH.hex)];
     case 'button': {
       // A button shows through the buttonhole of a flap.
-      const height = instance.piece.hasFlap ? 2.3 : 1;
+      const height = instance.piece.hasFlap ? BUTTON_HEIGHTS.overFlap : BUTTON_HEIGHTS.plain;
       return [
         createBall(
           'button',
@@ -106,8 +114,8 @@ function createAt(
       ];
     }
     case 'pompom': {
-      const radius = (detail.sizeCm * 5) / stitchWidthMm;
-      return [createBall('pompom', anchor, radius, 0.75 * radius, getHex(detail.color))];
+      const radius = (detail.sizeCm * MM_PER_CM) / 2 / stitchWidthMm;
+      return [createBall('pompom', anchor, radius, POMPOM_OFFSETS.onFabric * radius, getHex(detail.color))];
     }
     case 'embroidery':
       return createEmbroidery(
@@ -192,7 +200,10 @@ export function createOrnaments(instance: Instance, mainColorKey: string | null,
   const ornaments = details.flatMap((detail) => {
     if (detail.kind === 'drawstring') return createDrawstring(instance, detail.round, context.getHex(detail.color));
     if (detail.kind === 'fringe') {
-      const bundle = { length: (detail.lengthCm * 10) / context.stitchWidthMm, hex: context.getHex(detail.color) };
+      const bundle = {
+        length: (detail.lengthCm * MM_PER_CM) / context.stitchWidthMm,
+        hex: context.getHex(detail.color),
+      };
       return listFringeRays(instance, detail).flatMap((ray, index) =>
         trims.createFringeBundle({ ...bundle, frame: trims.createFrame(...ray), seed: 7 * index }),
       );
@@ -201,7 +212,7 @@ export function createOrnaments(instance: Instance, mainColorKey: string | null,
     const rangeFraction = detail.kind === 'safetyEyes' ? 1 : 0.5;
     return listLocations(detail.at)
       .flatMap((location) => resolveLocation(instance, location, rangeFraction))
-      .flatMap((anchor) => createAt(detail, instance, anchor, context));
+      .flatMap((anchor) => createAnchoredOrnaments(detail, instance, anchor, context));
   });
   return pinch ? [...ornaments, createPinchWraps(instance, context.getHex(mainColorKey))] : ornaments;
 }

@@ -1,9 +1,10 @@
 import type { Detail, EmbroideryShape } from '@crochet/pattern';
 
-import type { Point } from '../../chart/point';
+import { sampleFractions } from '../../math/interpolation';
+import { createSequence } from '../../math/lists';
+import type { Point } from '../../math/point';
+import { FULL_TURN, type Warp } from '../../math/vector';
 import { createPath } from '../../surfaces/outline';
-import { createSequence, sampleFractions } from '../../surfaces/sequences';
-import { FULL_TURN, type Warp } from '../../surfaces/vector';
 import { createStrand, type Strand } from './ornament';
 
 type Line = (readonly [x: number, y: number])[];

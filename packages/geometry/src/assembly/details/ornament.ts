@@ -1,4 +1,4 @@
-import { addVectors, getUnitVector, type Vector, type Warp } from '../../surfaces/vector';
+import { addVectors, getUnitVector, type Vector, type Warp } from '../../math/vector';
 
 /** A length of yarn or thread that is not a stitch. */
 export interface Strand {

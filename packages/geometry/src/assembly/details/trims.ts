@@ -1,17 +1,17 @@
-import { interpolate } from '../../chart/numbers';
-import { createSequence, getSmoothStep, sampleFractions } from '../../surfaces/sequences';
+import { getSmoothStep, interpolate, sampleFractions } from '../../math/interpolation';
+import { createSequence } from '../../math/lists';
 import {
   addVectors,
   FULL_TURN,
   getCrossProduct,
   GOLDEN_ANGLE,
   orthogonalizeVector,
-  Y_AXIS,
-  Z_AXIS,
   type Vector,
   type Warp,
-} from '../../surfaces/vector';
-import { createStrand, getJitter, YARN_RADIUS, type Strand } from './ornament';
+  Y_AXIS,
+  Z_AXIS,
+} from '../../math/vector';
+import { createStrand, getJitter, type Strand, YARN_RADIUS } from './ornament';
 
 /** A trim that starts at the origin of `frame` and runs along its y axis. */
 export interface Trim {

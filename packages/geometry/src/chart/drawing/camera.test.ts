@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { getBounds, intersectsBounds } from '../bounds';
-import { interpolatePoints } from '../point';
+import { getBounds, intersectsBounds } from '../../math/bounds';
+import { interpolatePoints } from '../../math/point';
 import { createChart } from '../testing/createChart';
 import { FLAT_SAMPLES } from '../testing/flatSamples';
 import { ROUND_SAMPLES } from '../testing/roundSamples';

@@ -1,7 +1,8 @@
-import { getCenter, type Bounds } from '../bounds';
+import { type Bounds, getCenter } from '../../math/bounds';
+import { getItem, getLastItem } from '../../math/lists';
+import { clamp } from '../../math/numbers';
+import { interpolatePoints, type Point } from '../../math/point';
 import type { Chart, ChartPanel, ChartRow } from '../layoutChart';
-import { clamp, getItem } from '../numbers';
-import { interpolatePoints, type Point } from '../point';
 import type { StitchRange } from './drawRow';
 import { getChunks } from './symbolChunks';
 
@@ -43,18 +44,18 @@ export function getFittingScale({ left, top, right, bottom }: Bounds, { width, h
 
 /** Moves `camera` so that it shows no more than it must beyond `bounds`. */
 function constrainCamera({ x, y, scale }: Camera, bounds: Bounds, { width, height }: ViewportSize): Camera {
-  const constrain = (value: number, start: number, end: number, length: number): number => {
+  const constrainAxis = (value: number, start: number, end: number, length: number): number => {
     const margin = Math.min(length / scale, end - start) / 2;
     return clamp(value, start + margin, end - margin);
   };
   return {
-    x: constrain(x, bounds.left, bounds.right, width),
-    y: constrain(y, bounds.top, bounds.bottom, height),
+    x: constrainAxis(x, bounds.left, bounds.right, width),
+    y: constrainAxis(y, bounds.top, bounds.bottom, height),
     scale,
   };
 }
 
-/** Shows the whole chart or, where that would be illegible, the place where it starts. */
+/** Shows the whole chart or, where that would be illegible, its start. */
 export function getPreviewCamera(chart: Chart, size: ViewportSize): Camera {
   const scale = getFittingScale(chart.bounds, size);
   if (scale >= MIN_LEGIBLE_SCALE) return { ...getCenter(chart.bounds), scale };
@@ -83,9 +84,9 @@ export function findCurrentRow(
 function getFocus({ shape, offsetY }: ChartRow, stitchIndex: number): Point {
   const chunks = getChunks(shape);
   const isUnworked = (symbol: StitchRange): boolean => symbol.stitchEndIndex > stitchIndex;
-  const chunk = chunks.find(({ symbols }) => isUnworked(getItem(symbols, symbols.length - 1)));
-  const { symbols } = chunk ?? getItem(chunks, chunks.length - 1);
-  const { foot, top } = symbols.find(isUnworked) ?? getItem(symbols, symbols.length - 1);
+  const chunk = chunks.find(({ symbols }) => isUnworked(getLastItem(symbols)));
+  const { symbols } = chunk ?? getLastItem(chunks);
+  const { foot, top } = symbols.find(isUnworked) ?? getLastItem(symbols);
   const { x, y } = interpolatePoints(foot, top, 0.5);
   // Along a straight row the camera keeps its height, although the stitches may differ in theirs.
   const { points } = shape.band;

@@ -1,5 +1,6 @@
 import type { GraphNode } from '../../graph/stitchGraph';
-import { addScaled, getPerpendicular, type Point } from '../point';
+import { addScaled, getPerpendicular, type Point } from '../../math/point';
+import { NO_LEGS } from '../layout/rowShape';
 import type { SymbolPlacement } from '../symbols/symbolPlacement';
 
 export interface ChartSymbol extends SymbolPlacement {
@@ -15,8 +16,6 @@ export const MAX_CHAIN_LENGTH = 0.74;
 /** The gap between consecutive chains, and the gap between a stem and the row below. */
 export const SYMBOL_GAP = 0.13;
 export const FOOT_GAP = 0.2;
-
-const NO_LEGS: readonly Point[] = [];
 
 export function createSymbol(source: SymbolSource, foot: Point, top: Point, tangent: Point): ChartSymbol {
   const { stitch, loop, colorKey, stitchIndex } = source;

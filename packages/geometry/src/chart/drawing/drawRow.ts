@@ -1,6 +1,7 @@
+import { memoizeByIdentity } from '../../caching/memoizeByIdentity';
+import { isTallStitch } from '../../graph/stitchGraph';
+import { addScaled, getDistance, interpolatePoints } from '../../math/point';
 import type { RowShape } from '../layout/rowShape';
-import { memoizeByIdentity } from '../memoizeByIdentity';
-import { addScaled, getDistance, interpolatePoints } from '../point';
 import { drawSymbol } from '../symbols/drawSymbol';
 import { formatPath, roundCoordinate, type Stroke } from '../symbols/stroke';
 import { SYMBOL_STROKE_WIDTH } from '../symbols/symbolPlacement';
@@ -48,19 +49,20 @@ const TALL_MARKER_WIDTH = 1;
 const OUTLINE_MARGIN = 0.2;
 const OUTLINE_WIDTH = 0.04;
 const EMPHASIZED_STROKE_WIDTH = 0.1;
+const TALL_MARKER_INSET = 0.15;
+const TINT_INSET = TINT_WIDTH * 0.4;
+const INCREASE_TINT_HALF_LENGTH = 0.3;
+/** Below 0.5, so that a line that is inset from both ends keeps a length. */
+const MAX_INSET_FRACTION = 0.49;
 
 const getSymbolPath = memoizeByIdentity((symbol: ChartSymbol) => formatPath(drawSymbol(symbol)));
 const getChunkPath = memoizeByIdentity(({ symbols }: SymbolChunk) => symbols.map(getSymbolPath).join(''));
 const getBandPath = memoizeByIdentity(({ band }: RowShape) => formatPath([{ points: band.points, isCurved: false }]));
 
-function isTall({ stitch }: ChartSymbol): boolean {
-  return (stitch?.height ?? 1) > 1;
-}
-
 /** Returns the lines that cover a symbol when they are stroked about one stitch wide. */
 function traceSymbol({ foot, top, legFeet }: ChartSymbol, inset: number): Stroke[] {
   return (legFeet.length > 0 ? legFeet : [foot]).map((legFoot) => {
-    const fraction = Math.min(0.49, inset / getDistance(legFoot, top));
+    const fraction = Math.min(MAX_INSET_FRACTION, inset / getDistance(legFoot, top));
     return {
       points: [interpolatePoints(legFoot, top, fraction), interpolatePoints(top, legFoot, fraction)],
       isCurved: false,
@@ -70,9 +72,17 @@ function traceSymbol({ foot, top, legFeet }: ChartSymbol, inset: number): Stroke
 
 function traceTint(symbol: ChartSymbol): Stroke[] {
   const { foot, top, tangent, width } = symbol;
-  if (width <= 1 || isTall(symbol)) return traceSymbol(symbol, TINT_WIDTH * 0.4);
+  if (width <= 1 || isTallStitch(symbol.stitch)) return traceSymbol(symbol, TINT_INSET);
   const center = interpolatePoints(foot, top, 0.5);
-  return [{ points: [addScaled(center, tangent, -0.3), addScaled(center, tangent, 0.3)], isCurved: false }];
+  return [
+    {
+      points: [
+        addScaled(center, tangent, -INCREASE_TINT_HALF_LENGTH),
+        addScaled(center, tangent, INCREASE_TINT_HALF_LENGTH),
+      ],
+      isCurved: false,
+    },
+  ];
 }
 
 const getTintPaths = memoizeByIdentity(({ symbols }: SymbolChunk) => {
@@ -133,7 +143,9 @@ function drawCurrentRow(chunks: readonly SymbolChunk[], range: StitchRange, pale
   });
   const marker = {
     id: 'marker',
-    path: formatPath(current.flatMap((symbol) => traceSymbol(symbol, isTall(symbol) ? 0.15 : Infinity))),
+    path: formatPath(
+      current.flatMap((symbol) => traceSymbol(symbol, isTallStitch(symbol.stitch) ? TALL_MARKER_INSET : Infinity)),
+    ),
     color: palette.marker,
     strokeWidth: current.every(({ stitch }) => stitch?.height === 1) ? SHORT_MARKER_WIDTH : TALL_MARKER_WIDTH,
   };

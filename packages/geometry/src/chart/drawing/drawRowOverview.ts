@@ -1,9 +1,9 @@
+import { memoizeByIdentity } from '../../caching/memoizeByIdentity';
+import { getItem } from '../../math/lists';
+import { interpolatePoints, type Point } from '../../math/point';
 import type { RowShape } from '../layout/rowShape';
-import { memoizeByIdentity } from '../memoizeByIdentity';
-import { getItem } from '../numbers';
-import { interpolatePoints, type Point } from '../point';
 import { formatPath, roundCoordinate } from '../symbols/stroke';
-import { getRowOpacity, type ChartPalette, type PathLayer, type RowProgress } from './drawRow';
+import { type ChartPalette, getRowOpacity, type PathLayer, type RowProgress } from './drawRow';
 
 /** Within a run of one color, the line passes through every node whose index is a multiple of this. */
 const NODE_STRIDE = 2;

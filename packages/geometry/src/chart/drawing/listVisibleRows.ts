@@ -1,11 +1,11 @@
-import { intersectsBounds } from '../bounds';
+import { intersectsBounds } from '../../math/bounds';
 import type { Chart, ChartRow } from '../layoutChart';
 import {
+  type Camera,
+  type ChartPosition,
   findCurrentRow,
   getVisibleRegion,
   MIN_LEGIBLE_SCALE,
-  type Camera,
-  type ChartPosition,
   type ViewportSize,
 } from './camera';
 import { isInRange, type RowProgress, type StitchRange } from './drawRow';

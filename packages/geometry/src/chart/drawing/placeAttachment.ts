@@ -1,10 +1,10 @@
-import { STITCHES, type StitchDefinition } from '@crochet/pattern';
+import { type StitchDefinition, STITCHES } from '@crochet/pattern';
 
 import type { Attachment } from '../../graph/stitchGraph';
+import { getItem, getLastItem } from '../../math/lists';
+import { addScaled, getDirection, getDistance, getPerpendicular, type Point } from '../../math/point';
 import type { RowShape } from '../layout/rowShape';
-import { getItem } from '../numbers';
-import { addScaled, getDirection, getDistance, getPerpendicular, type Point } from '../point';
-import { createCenteredSymbol, FOOT_GAP, MAX_CHAIN_LENGTH, SYMBOL_GAP, type ChartSymbol } from './chartSymbol';
+import { type ChartSymbol, createCenteredSymbol, FOOT_GAP, MAX_CHAIN_LENGTH, SYMBOL_GAP } from './chartSymbol';
 
 const JOIN_DISTANCE = 0.42;
 /** The distance along the first stitch at which a join clears a chain at its foot or its top. */
@@ -32,7 +32,7 @@ function getClosingJoinCenter(shape: RowShape): Point {
     return getPointBeforeRow(shape, getDistance(foot, top) - depth);
   }
   // A round that is cut open is joined at its far end.
-  const { top, tangent } = getItem(nodes, nodes.length - 1);
+  const { top, tangent } = getLastItem(nodes);
   return addScaled(addScaled(top, tangent, direction * MAX_CHAIN_LENGTH), getPerpendicular(tangent), -FOOT_GAP);
 }
 

@@ -1,8 +1,16 @@
-import { getCenter, type Bounds } from '../bounds';
+import { memoizeByIdentity } from '../../caching/memoizeByIdentity';
+import { type Bounds, getCenter } from '../../math/bounds';
+import { getItem } from '../../math/lists';
+import { clamp, getModulo } from '../../math/numbers';
+import {
+  addScaled,
+  getDirection,
+  getDistance,
+  getDistanceAlong,
+  interpolatePoints,
+  type Point,
+} from '../../math/point';
 import type { RowShape } from '../layout/rowShape';
-import { memoizeByIdentity } from '../memoizeByIdentity';
-import { clamp, getItem, getModulo } from '../numbers';
-import { addScaled, getDirection, getDistance, getDistanceAlong, interpolatePoints, type Point } from '../point';
 import { roundCoordinate } from '../symbols/stroke';
 import type { ChartSymbol } from './chartSymbol';
 import { getRowSymbols } from './symbolChunks';
@@ -35,15 +43,19 @@ const SEARCHED_SYMBOL_COUNT = 20;
 const SUFFICIENT_CLEARANCE = 0.3;
 /** The clearance that one stitch width of distance from the start of the round is worth. */
 const DISTANCE_PENALTY = 0.02;
+const SYMBOL_RADII = { cross: 0.3, shaping: 0.5, stem: 0.17 };
 
 /** Returns the distance from `point` to the outline of `symbol`, which is taken to be a disc or a thick line. */
 export function getClearance(point: Point, { foot, top, stitch }: ChartSymbol): number {
   if (stitch?.height === 1) {
-    return getDistance(point, interpolatePoints(foot, top, 0.5)) - (stitch.group === 'basic' ? 0.3 : 0.5);
+    return (
+      getDistance(point, interpolatePoints(foot, top, 0.5)) -
+      (stitch.group === 'basic' ? SYMBOL_RADII.cross : SYMBOL_RADII.shaping)
+    );
   }
   const axis = getDirection(foot, top);
   const nearest = addScaled(foot, axis, clamp(getDistanceAlong(foot, point, axis), 0, getDistance(foot, top)));
-  return getDistance(point, nearest) - 0.17;
+  return getDistance(point, nearest) - SYMBOL_RADII.stem;
 }
 
 /** Returns a point on the band of a round that is clear of its symbols and near to its start. */

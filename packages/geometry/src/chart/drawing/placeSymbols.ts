@@ -1,11 +1,7 @@
-import { deriveStitch, STITCHES, type StitchDefinition } from '@crochet/pattern';
+import { deriveStitch, type StitchDefinition, STITCHES } from '@crochet/pattern';
 
-import type { GraphNode, NodeGroup } from '../../graph/stitchGraph';
-import { getArcLength, getHalfAngle, sampleArc } from '../layout/arc';
-import { CHAIN_THICKNESS } from '../layout/measureRow';
-import { MAGIC_RING_RADIUS } from '../layout/placeFoundation';
-import type { PlacedNode, RowShape } from '../layout/rowShape';
-import { getItem } from '../numbers';
+import { type GraphNode, isTallStitch, type NodeGroup } from '../../graph/stitchGraph';
+import { createSequence, getItem } from '../../math/lists';
 import {
   addScaled,
   getDirection,
@@ -14,16 +10,20 @@ import {
   getPerpendicular,
   interpolatePoints,
   ORIGIN,
-  UP,
   type Point,
-} from '../point';
+  UP,
+} from '../../math/point';
+import { getArcLength, getHalfAngle, sampleArc } from '../layout/arc';
+import { CHAIN_THICKNESS } from '../layout/measureRow';
+import { MAGIC_RING_RADIUS } from '../layout/placeFoundation';
+import type { PlacedNode, RowShape } from '../layout/rowShape';
 import {
+  type ChartSymbol,
   createCenteredSymbol,
   createSymbol,
   FOOT_GAP,
   MAX_CHAIN_LENGTH,
   SYMBOL_GAP,
-  type ChartSymbol,
   type SymbolSource,
 } from './chartSymbol';
 import { placeAttachment } from './placeAttachment';
@@ -53,7 +53,7 @@ function getTurningChainStart(node: GraphNode, index: number, { nodes, structure
   }
   // A chain that is worked into nothing is square to its row, or parallel to the outer leg of a tall decrease.
   const next = nodes[index + 1];
-  const outerLegFoot = (structure.nodes[index + 1]?.stitch?.height ?? 1) > 1 ? next?.legFeet[0] : undefined;
+  const outerLegFoot = isTallStitch(structure.nodes[index + 1]?.stitch) ? next?.legFeet[0] : undefined;
   const up = next && outerLegFoot ? getDirection(outerLegFoot, next.top) : getPerpendicular(tangent);
   return addScaled(top, up, SYMBOL_GAP - getDistanceAlong(foot, top, getPerpendicular(tangent)));
 }
@@ -67,7 +67,7 @@ function placeTurningChain(node: GraphNode, nodeIndex: number, shape: RowShape):
   const halfAngle = outwardSign * getHalfAngle(getDistance(start, top), stitchCount * MIN_TURNING_CHAIN_LENGTH);
   const arc = { start, end: top, halfAngle };
   const length = getChainLength(getArcLength(arc) / stitchCount);
-  return Array.from({ length: stitchCount }, (_, index) => {
+  return createSequence(stitchCount, (index) => {
     const { point, direction } = sampleArc(arc, (index + 0.5) / stitchCount);
     return createCenteredSymbol({ ...node, loop: 'both', stitchIndex: stitchIndex + index }, point, direction, length);
   });
@@ -113,7 +113,7 @@ function placeNode(node: GraphNode, index: number, shape: RowShape): ChartSymbol
   if (node.kind === 'turningChain') return placeTurningChain(node, index, shape);
   if (node.kind === 'chain') return placeChain(node, index, shape);
   const placed = getItem(shape.nodes, index);
-  return (node.stitch?.height ?? 1) > 1 ? placeTallStitch(node, placed) : placeShortStitch(node, placed);
+  return isTallStitch(node.stitch) ? placeTallStitch(node, placed) : placeShortStitch(node, placed);
 }
 
 /** Returns the one symbol for single crochets that share a stitch, or `null` for any other group. */

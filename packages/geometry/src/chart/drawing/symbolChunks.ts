@@ -1,7 +1,8 @@
-import { getBounds, intersectsBounds, type Bounds } from '../bounds';
+import { memoizeByIdentity } from '../../caching/memoizeByIdentity';
+import { type Bounds, getBounds, intersectsBounds } from '../../math/bounds';
+import { createSequence } from '../../math/lists';
 import type { RowShape } from '../layout/rowShape';
 import type { ChartRow } from '../layoutChart';
-import { memoizeByIdentity } from '../memoizeByIdentity';
 import type { ChartSymbol } from './chartSymbol';
 import { placeSymbols } from './placeSymbols';
 
@@ -18,7 +19,7 @@ export const getRowSymbols = memoizeByIdentity(placeSymbols);
 
 export const getChunks = memoizeByIdentity((shape: RowShape): SymbolChunk[] => {
   const rowSymbols = getRowSymbols(shape);
-  return Array.from({ length: Math.ceil(rowSymbols.length / CHUNK_LENGTH) }, (_, index) => {
+  return createSequence(Math.ceil(rowSymbols.length / CHUNK_LENGTH), (index) => {
     const symbols = rowSymbols.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
     const points = symbols.flatMap(({ foot, top, legFeet }) => [foot, top, ...legFeet]);
     return { symbols, bounds: getBounds(points, CHUNK_MARGIN) };

@@ -1,7 +1,7 @@
 import type { YarnColor } from '@crochet/pattern';
 
+import { getItem } from '../../math/lists';
 import type { Chart } from '../layoutChart';
-import { getItem } from '../numbers';
 
 const NAMED_COLORS = new Map(
   Object.entries({

@@ -1,6 +1,6 @@
 import type { NodeGroup, RowStructure } from '../../graph/stitchGraph';
-import { getItem } from '../numbers';
-import { unwrapAlong, type FramePosition } from './frame';
+import { getItem, getLastItem } from '../../math/lists';
+import { type FramePosition, unwrapAlong } from './frame';
 
 /** A group of nodes, and the part of the row below that it is worked into. */
 export interface Anchor extends NodeGroup {
@@ -26,7 +26,7 @@ export function findAnchors(
       bases = bases.map(({ along, level }) => ({ along: unwrapAlong(along, reference, period), level }));
     }
     if (bases.length > 1) bases.sort((first, second) => first.along - second.along);
-    previousAlong = (getItem(bases, 0).along + getItem(bases, bases.length - 1).along) / 2;
+    previousAlong = (getItem(bases, 0).along + getLastItem(bases).along) / 2;
     return { firstIndex, lastIndex, bases, along: previousAlong, weight: 1 };
   });
 }

@@ -1,4 +1,4 @@
-import { addScaled, getDirection, getDistance, rotatePoint, type Point } from '../point';
+import { addScaled, getDirection, getDistance, type Point, rotatePoint } from '../../math/point';
 
 /** A circular arc. A positive `halfAngle`, in radians, bulges upwards when `start` is to the right of `end`. */
 export interface Arc {

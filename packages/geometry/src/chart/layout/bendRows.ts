@@ -1,6 +1,8 @@
-import { clamp, getItem, getMean, getSum } from '../numbers';
-import { getDistance, interpolatePoints, ORIGIN, rotatePoint, type Point } from '../point';
-import { transformShape, type PlacedRow, type RowShape, type ShapeTransform } from './rowShape';
+import { sampleFractions } from '../../math/interpolation';
+import { createSequence, getItem, getLastItem } from '../../math/lists';
+import { clamp, getMean, getSum } from '../../math/numbers';
+import { getDistance, interpolatePoints, ORIGIN, type Point, rotatePoint } from '../../math/point';
+import { type PlacedRow, type RowShape, type ShapeTransform, transformShape } from './rowShape';
 
 /** The sideways displacement of a group for each unit of its height, at `x`. */
 interface Lean {
@@ -69,9 +71,9 @@ function measureSlopes(rowCounts: ReadonlyMap<RowShape, number>): Map<number, Sl
 function createBend(bins: ReadonlyMap<number, SlopeBin>, pivot: Point): ShapeTransform & { stretch: number } {
   const binIndexes = [...bins.keys()].sort((first, second) => first - second);
   const firstBinIndex = getItem(binIndexes, 0);
-  const binCount = getItem(binIndexes, binIndexes.length - 1) - firstBinIndex + 1;
+  const binCount = getLastItem(binIndexes) - firstBinIndex + 1;
   let start: Point = { x: firstBinIndex * BIN_WIDTH, y: 0 };
-  const segments = Array.from({ length: binCount }, (_, index) => {
+  const segments = createSequence(binCount, (index) => {
     const bin = bins.get(firstBinIndex + index);
     const angle = Math.atan(clamp(bin ? bin.slopeSum / bin.rowCount : 0, -MAX_SLOPE, MAX_SLOPE));
     const end = { x: start.x + BIN_WIDTH * Math.cos(angle), y: start.y + BIN_WIDTH * Math.sin(angle) };
@@ -101,9 +103,9 @@ function createBend(bins: ReadonlyMap<number, SlopeBin>, pivot: Point): ShapeTra
 
 function subdivideBand(shape: RowShape): RowShape {
   const start = getItem(shape.band.points, 0);
-  const end = getItem(shape.band.points, shape.band.points.length - 1);
+  const end = getLastItem(shape.band.points);
   const stepCount = Math.max(1, Math.ceil(getDistance(start, end) / BIN_WIDTH));
-  const points = Array.from({ length: stepCount + 1 }, (_, index) => interpolatePoints(start, end, index / stepCount));
+  const points = sampleFractions(stepCount, (fraction) => interpolatePoints(start, end, fraction));
   return { ...shape, band: { ...shape.band, points } };
 }
 

@@ -1,6 +1,6 @@
 import { haveSameBase } from '../../graph/buildRowStructure';
 import type { GraphRow, NodeGroup, RowStructure } from '../../graph/stitchGraph';
-import { getItem } from '../numbers';
+import { getItem } from '../../math/lists';
 
 /** The groups at one corner: two where a round starts and ends in it, otherwise one. */
 export type Corner = NodeGroup[];
@@ -12,7 +12,7 @@ const MIN_CORNER_COUNT = 3;
 const MAX_CORNER_COUNT = 8;
 
 /** Returns the widest groups of a row, if they are wide enough to turn a corner. */
-export function findWidestGroups({ nodes, groups }: RowStructure): Corner[] {
+function findWidestGroups({ nodes, groups }: RowStructure): Corner[] {
   const candidates = groups.map((group) => ({ corner: [group], nodeCount: group.lastIndex - group.firstIndex + 1 }));
   const first = groups[0];
   const last = groups.at(-1);

@@ -1,4 +1,4 @@
-import { LEFT, type Point } from '../point';
+import { LEFT, type Point } from '../../math/point';
 
 export interface FramePosition {
   /** The distance along the row, in the working direction of a right-handed first row: leftwards, or anticlockwise. */

@@ -1,5 +1,5 @@
 import type { GraphNode, RowStructure } from '../../graph/stitchGraph';
-import type { Point } from '../point';
+import type { Point } from '../../math/point';
 
 const EDGE_TOLERANCE = 0.02;
 /** The longest stitch pattern, in rows, whose repeats are recognized. */

@@ -1,12 +1,12 @@
 import { groupNodes } from '../../graph/buildRowStructure';
-import { isUncountedTurningChain, type Fabric, type GraphRow } from '../../graph/stitchGraph';
-import { getItem, getMean } from '../numbers';
-import type { Point } from '../point';
+import { type Fabric, type GraphRow, isUncountedTurningChain } from '../../graph/stitchGraph';
+import { getItem } from '../../math/lists';
+import type { Point } from '../../math/point';
 import { bendRows } from './bendRows';
-import { getSpreadLength, layoutRows } from './layoutRows';
 import { layoutRounds, SPACING_DEPTH } from './layoutRounds';
-import { measureRow, type StitchMetrics } from './measureRow';
-import { placeFoundation, type PlacedFoundation } from './placeFoundation';
+import { getSpreadLength, layoutRows } from './layoutRows';
+import { getMeanStitchHeight, measureRow, type StitchMetrics } from './measureRow';
+import { type PlacedFoundation, placeFoundation } from './placeFoundation';
 import { getPerimeter } from './roundFrame';
 import type { PlacedRow } from './rowShape';
 import { spaceEvenly } from './spaceNodes';
@@ -24,11 +24,6 @@ export interface Panel {
 const MIN_FLAT_FILL = 0.6;
 const OUTER_ROUND_COUNT = 3;
 
-function getRowHeight({ structure }: GraphRow, metrics: StitchMetrics): number {
-  const { heights } = measureRow(structure, metrics);
-  return getMean(heights.filter((_, index) => structure.nodes[index]?.kind === 'stitch'));
-}
-
 function getNodeCount({ structure }: GraphRow): number {
   return structure.nodes.length;
 }
@@ -40,7 +35,7 @@ function countFlatRounds(rounds: readonly GraphRow[], foundation: PlacedFoundati
   let level = Math.abs(getItem(foundation.edge, 0).y) - SPACING_DEPTH;
   let flatCount = 1;
   for (const [index, round] of rounds.entries()) {
-    level += getRowHeight(round, metrics);
+    level += getMeanStitchHeight(round.structure, metrics);
     const minNodeCount = MIN_FLAT_FILL * getPerimeter(outline, level);
     if (maxNodeCount < minNodeCount) break;
     if (getNodeCount(round) >= minNodeCount) flatCount = index + 1;

@@ -1,14 +1,16 @@
 import type { GraphRow } from '../../graph/stitchGraph';
-import { getItem, getMean } from '../numbers';
-import { interpolatePoints, rotatePoint, type Point } from '../point';
-import { findAnchors, type Anchor } from './anchors';
-import { findCorners, getCornerBaseIndexes, type Corner } from './findCorners';
+import { getItem, getLastItem } from '../../math/lists';
+import { getMean } from '../../math/numbers';
+import { interpolatePoints, type Point, rotatePoint } from '../../math/point';
+import { FULL_TURN } from '../../math/vector';
+import { type Anchor, findAnchors } from './anchors';
+import { type Corner, findCorners, getCornerBaseIndexes } from './findCorners';
 import { orientFrame, unwrapAlong } from './frame';
 import { measureRow, type RowMeasures, type StitchMetrics } from './measureRow';
 import type { PlacedFoundation } from './placeFoundation';
 import { getTopEdge, placeRow } from './placeRow';
 import { createRoundFrame, getAngle, getLevelOfPerimeter, type Outline } from './roundFrame';
-import { transformShape, type PlacedRow, type RowShape } from './rowShape';
+import { type PlacedRow, type RowShape, transformShape } from './rowShape';
 import { packToLength, spaceEvenly, spaceNodes } from './spaceNodes';
 
 interface RoundsOptions {
@@ -89,13 +91,13 @@ function getPolygonRotation(
   outline: Outline,
 ): number | null {
   if (outline.spineLength > 0) return corners.length === 4 ? 0 : null;
-  const sideAngle = (2 * Math.PI) / corners.length;
+  const sideAngle = FULL_TURN / corners.length;
   const errors = corners.map((corner, index) => {
     const bases = getCornerBaseIndexes(row.structure, corner).map((baseIndex) => getItem(edge, baseIndex));
-    const angle = getAngle(interpolatePoints(getItem(bases, 0), getItem(bases, bases.length - 1), 0.5));
+    const angle = getAngle(interpolatePoints(getItem(bases, 0), getLastItem(bases), 0.5));
     return (row.direction * index + 0.5) * sideAngle - angle;
   });
-  const rotations = errors.map((error) => unwrapAlong(error, getItem(errors, 0), 2 * Math.PI));
+  const rotations = errors.map((error) => unwrapAlong(error, getItem(errors, 0), FULL_TURN));
   const rotation = getMean(rotations);
   const isRegular = rotations.every((other) => Math.abs(other - rotation) < MAX_CORNER_ERROR * sideAngle);
   return isRegular ? unwrapAlong(rotation, 0, sideAngle) : null;

@@ -1,15 +1,15 @@
-import { PairCache } from '../../graph/PairCache';
+import { memoizeByIdentity } from '../../caching/memoizeByIdentity';
+import { PairCache } from '../../caching/PairCache';
 import type { GraphRow, RowStructure } from '../../graph/stitchGraph';
-import { memoizeByIdentity } from '../memoizeByIdentity';
-import { getMean } from '../numbers';
-import type { Point } from '../point';
+import { getMean } from '../../math/numbers';
+import type { Point } from '../../math/point';
 import { findAnchors } from './anchors';
 import { orientFrame, STRAIGHT_FRAME } from './frame';
 import { areEdgesEqual, areStructuresCongruent, createInterner } from './interning';
 import { measureRow, type StitchMetrics } from './measureRow';
 import { getTopEdge, placeRow } from './placeRow';
 import type { PlacedRow, RowShape } from './rowShape';
-import { getBaseExtent, spaceFlatRow, type FlatRowInput } from './spaceFlatRow';
+import { type FlatRowInput, getBaseExtent, spaceFlatRow } from './spaceFlatRow';
 import { packWidths, spaceEvenly, spaceNodes, squeezeWidths } from './spaceNodes';
 
 interface RowsOptions {

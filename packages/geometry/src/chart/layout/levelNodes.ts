@@ -1,6 +1,8 @@
-import type { GraphNode } from '../../graph/stitchGraph';
-import { clamp, getItem, interpolate } from '../numbers';
-import { getGroupCenter, type Anchor } from './anchors';
+import { type GraphNode, isTallStitch } from '../../graph/stitchGraph';
+import { interpolate } from '../../math/interpolation';
+import { getItem, getLastItem } from '../../math/lists';
+import { clamp } from '../../math/numbers';
+import { type Anchor, getGroupCenter } from './anchors';
 import type { FramePosition } from './frame';
 import type { Skyline } from './skyline';
 
@@ -40,7 +42,7 @@ const SKYLINE_CLEARANCE = 0.75;
 function interpolateBases(bases: readonly FramePosition[], along: number): number {
   const nextIndex = bases.findIndex((base) => base.along > along);
   const previous = bases[nextIndex - 1];
-  const next = bases[nextIndex] ?? getItem(bases, bases.length - 1);
+  const next = bases[nextIndex] ?? getLastItem(bases);
   if (!previous) return next.level;
   return interpolate(previous.level, next.level, (along - previous.along) / (next.along - previous.along));
 }
@@ -62,9 +64,9 @@ function getFoot(anchor: Anchor, index: number, { nodes, alongs, heights }: Leve
 
 function isScallop({ firstIndex, lastIndex }: Anchor, { nodes }: LevelInput): boolean {
   if (lastIndex - firstIndex < 2) return false;
-  const isShortStitch = (node?: GraphNode): boolean => node?.kind === 'stitch' && (node.stitch?.height ?? 1) <= 1;
+  const isShortStitch = (node?: GraphNode): boolean => node?.kind === 'stitch' && !isTallStitch(node.stitch);
   const hasShortNeighbor = isShortStitch(nodes[firstIndex - 1]) || isShortStitch(nodes[lastIndex + 1]);
-  return hasShortNeighbor && nodes.slice(firstIndex, lastIndex + 1).some((node) => (node.stitch?.height ?? 0) > 1);
+  return hasShortNeighbor && nodes.slice(firstIndex, lastIndex + 1).some((node) => isTallStitch(node.stitch));
 }
 
 /** Returns the nodes that are worked into the row below; the other entries are `undefined`. */

@@ -1,5 +1,6 @@
-import { isUncountedTurningChain, type GraphNode, type RowStructure } from '../../graph/stitchGraph';
-import { getItem, getSum } from '../numbers';
+import { type GraphNode, isUncountedTurningChain, type RowStructure } from '../../graph/stitchGraph';
+import { getItem } from '../../math/lists';
+import { getMean, getSum } from '../../math/numbers';
 
 /** The proportions of stitches, in stitch widths. */
 export interface StitchMetrics {
@@ -91,4 +92,9 @@ export function measureRow({ nodes, groups }: RowStructure, metrics: StitchMetri
     length: getSum(widths),
     minLength: getSum(minWidths),
   };
+}
+
+/** Ignores chains and turning chains. */
+export function getMeanStitchHeight({ nodes }: RowStructure, metrics: StitchMetrics): number {
+  return getMean(measureHeights(nodes, metrics).filter((_, index) => nodes[index]?.kind === 'stitch'));
 }

@@ -1,5 +1,7 @@
+import { startsAtFirstChain } from '../../graph/foundation';
 import type { Fabric, GraphRow } from '../../graph/stitchGraph';
-import { LEFT, ORIGIN, rotatePoint, type Point } from '../point';
+import { LEFT, ORIGIN, type Point, rotatePoint } from '../../math/point';
+import { FULL_TURN } from '../../math/vector';
 import { CHAIN_THICKNESS } from './measureRow';
 import { placeChain } from './placeRow';
 import type { PlacedNode, PlacedRow } from './rowShape';
@@ -27,9 +29,9 @@ function createPlacedRow(row: GraphRow, nodes: PlacedNode[], bandPoints: Point[]
 
 function placeRing(row: GraphRow): PlacedFoundation {
   const chainCount = row.structure.nodes.length;
-  const radius = Math.max(MAGIC_RING_RADIUS, (chainCount * RING_CHAIN_LENGTH) / (2 * Math.PI) + HALF_THICKNESS);
+  const radius = Math.max(MAGIC_RING_RADIUS, (chainCount * RING_CHAIN_LENGTH) / FULL_TURN + HALF_THICKNESS);
   const nodes = row.structure.nodes.map((_, index) => {
-    const angle = (2 * Math.PI * index) / chainCount;
+    const angle = (FULL_TURN * index) / chainCount;
     const top = rotatePoint({ x: 0, y: chainCount === 1 ? -HALF_THICKNESS : -radius }, angle);
     return placeChain(top, rotatePoint(LEFT, angle), RING_CHAIN_LENGTH);
   });
@@ -38,12 +40,6 @@ function placeRing(row: GraphRow): PlacedFoundation {
     edge: [{ x: 0, y: -radius }],
     spineLength: 0,
   };
-}
-
-/** True when the first row starts at the first chain, as a round does on a chain that is joined into a ring. */
-function startsAtFirstChain({ rows }: Fabric): boolean {
-  const baseIndexes = rows[0]?.structure.nodes.flatMap((node) => node.baseIndexes) ?? [];
-  return (baseIndexes[0] ?? 0) < (baseIndexes[Math.floor(baseIndexes.length / 2)] ?? 0);
 }
 
 /** Returns the near side of every chain followed by the far side. The ends face outwards along the spine. */

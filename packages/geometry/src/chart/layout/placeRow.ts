@@ -1,5 +1,7 @@
-import { isUncountedTurningChain, type GraphRow } from '../../graph/stitchGraph';
-import { clamp, getItem, interpolate } from '../numbers';
+import { type GraphRow, isUncountedTurningChain } from '../../graph/stitchGraph';
+import { interpolate, sampleFractions } from '../../math/interpolation';
+import { getItem, getLastItem } from '../../math/lists';
+import { clamp } from '../../math/numbers';
 import {
   addScaled,
   getDirection,
@@ -8,13 +10,13 @@ import {
   interpolatePoints,
   ORIGIN,
   type Point,
-} from '../point';
+} from '../../math/point';
 import type { Anchor } from './anchors';
 import { getArcLength, getHalfAngle, sampleArc } from './arc';
 import type { Frame, FramePosition } from './frame';
-import { levelNodes, type LeveledNode } from './levelNodes';
+import { type LeveledNode, levelNodes } from './levelNodes';
 import { CHAIN_THICKNESS, forEachChainRun, type StitchMetrics } from './measureRow';
-import type { PlacedNode, RowShape } from './rowShape';
+import { NO_LEGS, type PlacedNode, type RowShape } from './rowShape';
 import { createSkyline, type Skyline } from './skyline';
 
 interface PlacementInput {
@@ -34,7 +36,6 @@ interface PlacementInput {
 const DEFAULT_ELASTICITY = 0.14;
 /** Chains follow the frame only as far as a rounded corner; their own length can arch them further. */
 const MAX_FOLLOWING_HALF_ANGLE = 0.95;
-const NO_LEGS: readonly Point[] = [];
 
 export function placeChain(top: Point, tangent: Point, width: number): PlacedNode {
   return { top, foot: addScaled(top, getPerpendicular(tangent), -CHAIN_THICKNESS), legFeet: NO_LEGS, tangent, width };
@@ -106,10 +107,10 @@ function placeBand({ row, frame, alongs, heights }: PlacementInput, leveled: rea
     if (topLevel > top) top = topLevel;
   });
   const start = getItem(alongs, 0);
-  const end = frame.period === null ? getItem(alongs, alongs.length - 1) : start + frame.period;
+  const end = frame.period === null ? getLastItem(alongs) : start + frame.period;
   const stepCount = Math.max(1, Math.ceil((end - start) / frame.sampleSpacing));
-  const points = Array.from({ length: stepCount + 1 }, (_, index) =>
-    frame.toPoint(interpolate(start, end, index / stepCount), (bottom + top) / 2),
+  const points = sampleFractions(stepCount, (fraction) =>
+    frame.toPoint(interpolate(start, end, fraction), (bottom + top) / 2),
   );
   return { points, height: top - bottom, isClosed: frame.period !== null };
 }

@@ -1,5 +1,7 @@
-import { getModulo } from '../numbers';
-import { addScaled, getDirection, rotatePoint, UP, type Point } from '../point';
+import { createSequence } from '../../math/lists';
+import { getModulo } from '../../math/numbers';
+import { addScaled, getDirection, type Point, rotatePoint, UP } from '../../math/point';
+import { FULL_TURN } from '../../math/vector';
 import type { Frame, FramePosition } from './frame';
 
 /** A circle or a regular polygon, cut in half and extended by a horizontal spine for an oval or a rectangle. */
@@ -14,7 +16,6 @@ export interface RoundFrame extends Frame {
   cornerAlongs: number[];
 }
 
-const FULL_TURN = 2 * Math.PI;
 /** Half of the distance over which the tangent turns at a corner. */
 const TANGENT_STEP = 0.45;
 
@@ -81,7 +82,7 @@ export function createRoundFrame(outline: Outline, referenceLevel: number): Roun
     return { along: x > 0 ? rightAlong : endDistance, level };
   };
 
-  const cornerAlongs = Array.from({ length: cornerCount }, (_, index) => {
+  const cornerAlongs = createSequence(cornerCount, (index) => {
     const endDistance = ((index + 0.5) * 2 * endLength) / cornerCount;
     return endDistance < endLength ? endDistance : endDistance + spineLength;
   });

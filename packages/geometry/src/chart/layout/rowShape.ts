@@ -1,5 +1,5 @@
 import type { GraphRow, RowStructure } from '../../graph/stitchGraph';
-import type { Point } from '../point';
+import type { Point } from '../../math/point';
 
 export interface PlacedNode {
   /** On the top edge of the row. */
@@ -38,6 +38,9 @@ export interface ShapeTransform {
   mapPoint: (point: Point) => Point;
   mapTangent: (tangent: Point, point: Point) => Point;
 }
+
+/** One shared array, since most of the stitches of a blanket have no legs. */
+export const NO_LEGS: readonly Point[] = [];
 
 export function transformShape(shape: RowShape, { mapPoint, mapTangent }: ShapeTransform): RowShape {
   return {

@@ -1,4 +1,4 @@
-import { getModulo } from '../numbers';
+import { getModulo } from '../../math/numbers';
 import type { FramePosition } from './frame';
 
 /** Returns the highest level of the row below near `along`, or -Infinity beyond its ends. */

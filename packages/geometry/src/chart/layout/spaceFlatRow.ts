@@ -1,6 +1,6 @@
-import { isUncountedTurningChain, type GraphNode } from '../../graph/stitchGraph';
-import { getItem } from '../numbers';
-import { getGroupCenter, type Anchor } from './anchors';
+import { type GraphNode, isUncountedTurningChain } from '../../graph/stitchGraph';
+import { getItem, getLastItem } from '../../math/lists';
+import { type Anchor, getGroupCenter } from './anchors';
 import type { FramePosition } from './frame';
 import type { RowMeasures } from './measureRow';
 import { packWidths, spaceNodes, squeezeWidths } from './spaceNodes';
@@ -26,17 +26,17 @@ const SKIP_SLACK = 0.8;
 const MAX_ADJACENT_DISTANCE = 1.5;
 const TOLERANCE = 0.01;
 
-function getExtent(first: number, last: number): Extent {
+function createExtent(first: number, last: number): Extent {
   return { center: (first + last) / 2, length: Math.abs(last - first) };
 }
 
 export function getBaseExtent(basePositions: readonly FramePosition[]): Extent {
-  return getExtent(basePositions[0]?.along ?? 0, basePositions.at(-1)?.along ?? 0);
+  return createExtent(basePositions[0]?.along ?? 0, basePositions.at(-1)?.along ?? 0);
 }
 
 function getRowExtent(nodes: readonly GraphNode[], alongs: readonly number[]): Extent {
   const isFabric = (node: GraphNode): boolean => !isUncountedTurningChain(node);
-  return getExtent(alongs[nodes.findIndex(isFabric)] ?? 0, alongs[nodes.findLastIndex(isFabric)] ?? 0);
+  return createExtent(alongs[nodes.findIndex(isFabric)] ?? 0, alongs[nodes.findLastIndex(isFabric)] ?? 0);
 }
 
 /** Returns the length by which lace with more stitches than the row below must be narrowed to stay above its bases. */
@@ -69,7 +69,7 @@ function loosenAtSkips(widths: readonly number[], anchors: readonly Anchor[]): n
   let slack = 0;
   anchors.forEach(({ firstIndex, bases }, anchorIndex) => {
     const previousBases = anchors[anchorIndex - 1]?.bases ?? bases;
-    const distance = getItem(bases, 0).along - getItem(previousBases, previousBases.length - 1).along;
+    const distance = getItem(bases, 0).along - getLastItem(previousBases).along;
     if (distance > MAX_ADJACENT_DISTANCE) slack += SKIP_SLACK;
     const nextIndex = anchors[anchorIndex + 1]?.firstIndex ?? loose.length;
     for (let index = firstIndex; slack > 0 && index < nextIndex; index++) loose[index] = getItem(loose, index) + slack;
@@ -85,7 +85,7 @@ function releaseEdges(anchors: readonly Anchor[], tight: readonly number[]): rea
     const isInStitch = anchor.bases.length === 1;
     return { ...anchor, along: anchor.along + (isInStitch ? inwardSign * halfWidth : 0), weight: EDGE_WEIGHT };
   };
-  return [release(getItem(anchors, 0), 1), ...anchors.slice(1, -1), release(getItem(anchors, anchors.length - 1), -1)];
+  return [release(getItem(anchors, 0), 1), ...anchors.slice(1, -1), release(getLastItem(anchors), -1)];
 }
 
 /** Returns the sideways error of a whole row. Least squares leaves one where a chevron has an odd number of slopes. */
@@ -94,7 +94,7 @@ function getRowDrift({ nodes, anchors, basePositions }: FlatRowInput, alongs: re
   if (drifts.every((drift) => drift < TOLERANCE && drift > -TOLERANCE)) return 0;
   drifts.sort((first, second) => first - second);
   const quartileIndex = Math.floor(drifts.length / 4);
-  const quartiles = getExtent(getItem(drifts, quartileIndex), getItem(drifts, drifts.length - 1 - quartileIndex));
+  const quartiles = createExtent(getItem(drifts, quartileIndex), getItem(drifts, drifts.length - 1 - quartileIndex));
   const row = getRowExtent(nodes, alongs);
   const base = getBaseExtent(basePositions);
   const keepsWidth = Math.abs(row.length - base.length) < TOLERANCE;

@@ -1,5 +1,7 @@
-import { clamp, getItem, interpolate } from '../numbers';
-import { getGroupCenter, type Anchor } from './anchors';
+import { interpolate } from '../../math/interpolation';
+import { getItem } from '../../math/lists';
+import { clampFraction } from '../../math/numbers';
+import { type Anchor, getGroupCenter } from './anchors';
 import { fitMonotonic } from './fitMonotonic';
 import type { RowMeasures } from './measureRow';
 
@@ -27,7 +29,7 @@ export function packWidths(widths: readonly number[]): number[] {
 /** Narrows the nodes towards their minimum widths until the row is no longer than `maxLength`. */
 export function squeezeWidths({ widths, minWidths, length, minLength }: RowMeasures, maxLength: number): number[] {
   if (length <= maxLength) return widths;
-  const fraction = clamp((length - maxLength) / (length - minLength), 0, 1);
+  const fraction = clampFraction((length - maxLength) / (length - minLength));
   return widths.map((width, index) => interpolate(width, getItem(minWidths, index), fraction));
 }
 

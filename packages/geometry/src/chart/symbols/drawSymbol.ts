@@ -1,6 +1,6 @@
 import type { Loop, StitchDefinition } from '@crochet/pattern';
 
-import { addScaled, getDirection, getDistance } from '../point';
+import { addScaled, getDirection, getDistance } from '../../math/point';
 import { drawShortStitch } from './drawShortStitch';
 import { drawTallStitch } from './drawTallStitch';
 import { createGlyphAxes, type GlyphAxes, type Stroke } from './stroke';

@@ -1,6 +1,7 @@
 import { BASE_STITCH_IDS, type StitchDefinition } from '@crochet/pattern';
 
-import { addScaled, getDirection, getDistance, type Point } from '../point';
+import { createSequence } from '../../math/lists';
+import { addScaled, getDirection, getDistance, type Point } from '../../math/point';
 import { createGlyphAxes, type GlyphAxes, type Stroke } from './stroke';
 import type { SymbolPlacement } from './symbolPlacement';
 
@@ -47,7 +48,7 @@ function drawClusterLegs(stitch: StitchDefinition, axes: GlyphAxes, length: numb
   const legCount = Math.min(getClusterLegCount(stitch), isDetailed ? 5 : 3);
   const slashHalfWidth = legCount > 3 ? 0.055 : 0.09;
   const halfWidth = legCount > 3 ? CLUSTER_HALF_WIDTH : CLUSTER_HALF_WIDTH * 0.85;
-  return Array.from({ length: legCount }, (_, index) => {
+  return createSequence(legCount, (index) => {
     const right = halfWidth * ((2 * index) / (legCount - 1) - 1);
     const control = (right * 4) / 3;
     const leg = axes.drawCurve([0, 0], [control, length * 0.3], [control, length * 0.75], [right * topSpread, length]);

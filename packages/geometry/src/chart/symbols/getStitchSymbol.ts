@@ -1,7 +1,8 @@
-import { STITCHES, type Loop, type StitchDefinition } from '@crochet/pattern';
+import { type Loop, type StitchDefinition, STITCHES } from '@crochet/pattern';
 
-import { getBounds } from '../bounds';
-import { ORIGIN, rotatePoint, type Point } from '../point';
+import { getBounds } from '../../math/bounds';
+import { createSequence } from '../../math/lists';
+import { ORIGIN, type Point, rotatePoint } from '../../math/point';
 import { drawSymbol } from './drawSymbol';
 import { formatPath, roundCoordinate } from './stroke';
 import { SYMBOL_STROKE_WIDTH, type SymbolPlacement } from './symbolPlacement';
@@ -25,7 +26,7 @@ function placeUpright(stitch: StitchDefinition, loop: Loop): SymbolPlacement {
   const length = stitch.height > 1 ? 0.2 + 0.55 * stitch.height : 0.9;
   const legCount = stitch.group === 'decrease' ? stitch.consumedCount : 0;
   const legSpacing = legCount === 2 ? 1.1 : 0.75;
-  const legFeet = Array.from({ length: legCount }, (_, index) => ({
+  const legFeet = createSequence(legCount, (index) => ({
     x: (index - (legCount - 1) / 2) * legSpacing,
     y: 0,
   }));
@@ -38,7 +39,7 @@ function placeChain(y: number): SymbolPlacement {
 
 function placeFan({ baseId }: StitchDefinition, stitchCount: number, fanRadians: number): SymbolPlacement[] {
   const upright = placeUpright(STITCHES[baseId ?? 'dc'], 'both');
-  return Array.from({ length: stitchCount }, (_, index) => {
+  return createSequence(stitchCount, (index) => {
     const angle = fanRadians * (index / (stitchCount - 1) - 0.5);
     return { ...upright, top: rotatePoint(upright.top, angle), tangent: rotatePoint(RIGHT, angle), width: 0.85 };
   });

@@ -1,4 +1,4 @@
-import { getPerpendicular, type Point } from '../point';
+import { getPerpendicular, type Point } from '../../math/point';
 
 export interface Stroke {
   /** The vertices of a polyline or, when `isCurved`, a start point and three points for each cubic Bézier segment. */

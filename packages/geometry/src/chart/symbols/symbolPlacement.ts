@@ -1,6 +1,6 @@
 import type { Loop, StitchDefinition } from '@crochet/pattern';
 
-import type { Point } from '../point';
+import type { Point } from '../../math/point';
 
 /** The line width of every symbol, in stitch widths. */
 export const SYMBOL_STROKE_WIDTH = 0.075;

@@ -1,6 +1,6 @@
-import { getBounds, intersectsBounds } from '../bounds';
+import { getBounds, intersectsBounds } from '../../math/bounds';
+import { interpolatePoints } from '../../math/point';
 import { getRowSymbols } from '../drawing/symbolChunks';
-import { interpolatePoints } from '../point';
 import { drawSymbol } from '../symbols/drawSymbol';
 
 const CURVE_FRACTIONS = [0.2, 0.4, 0.6, 0.8, 1];

@@ -1,5 +1,6 @@
 import type { AiPreferences } from '@crochet/contracts';
 import { BODY_SIZES, estimateGauge, getSizeKey, ITEM_SIZES, YARN_WEIGHTS } from '@crochet/geometry';
+import { roundToHalf } from '@crochet/geometry/math';
 import { formatPattern, type PatternContent } from '@crochet/pattern';
 
 import { DATA_INSTRUCTION, describePreferences } from '../sharedInstructions';
@@ -61,7 +62,7 @@ function formatSizingRules(): string {
     '# Sizing',
     'Work out the counts from the intended size and these gauges for 10 cm.',
     ...YARN_WEIGHTS.map(({ weight, commonName, hookMm: [hookMm] }) => {
-      const toyHookMm = Math.round(2 * TOY_HOOK_SCALE * hookMm) / 2;
+      const toyHookMm = roundToHalf(TOY_HOOK_SCALE * hookMm);
       return `- Weight ${weight}, ${commonName}: ${formatGauge(weight, hookMm)}. Toys: ${formatGauge(weight, toyHookMm)}.`;
     }),
     `Body sizes in cm: ${BODY_SIZES.map((size) => `${getSizeKey(size)} ${size.rangeCm.join('-')}`).join('; ')}.`,

@@ -3,8 +3,12 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return value > maximum ? maximum : value;
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
+export function clampFraction(value: number): number {
+  return clamp(value, 0, 1);
+}
+
+export function roundToHalf(value: number): number {
+  return Math.round(2 * value) / 2;
 }
 
 /** Returns the remainder in [0, divisor), also for a negative `value`. */
@@ -21,9 +25,8 @@ export function getMean(values: readonly number[]): number {
   return getSum(values) / Math.max(1, values.length);
 }
 
-/** Returns `items[index]` for an index that the caller knows to be in range. */
-export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
-  const item = items[index];
-  if (item === undefined) throw new RangeError(`index must be in [0, ${items.length}), received ${index}`);
-  return item;
+/** Returns 0 followed by the running totals of `values`. */
+export function accumulateValues(values: readonly number[]): number[] {
+  let total = 0;
+  return [0, ...values.map((value) => (total += value))];
 }

@@ -1,39 +1,13 @@
-import { clamp, getItem, interpolate } from '../chart/numbers';
+import { createSequence, getClampedItem, getItem } from './lists';
+import { clamp, clampFraction } from './numbers';
 
-export function createSequence<Item>(length: number, createItem: (index: number) => Item): Item[] {
-  return Array.from({ length }, (_, index) => createItem(index));
+export function interpolate(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
 }
 
 /** Calls `getSample` with `intervalCount + 1` evenly spaced fractions from 0 to 1. */
 export function sampleFractions<Item>(intervalCount: number, getSample: (fraction: number) => Item): Item[] {
   return createSequence(intervalCount + 1, (index) => getSample(index / intervalCount));
-}
-
-/** Returns the first item with the highest score. `items` must not be empty. */
-export function findMaximum<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
-  const scores = items.map(getScore);
-  const bestIndex = scores.reduce((best, score, index) => (score > getItem(scores, best) ? index : best), 0);
-  return getItem(items, bestIndex);
-}
-
-export function getLastItem<Item>(items: readonly Item[]): Item {
-  return getItem(items, items.length - 1);
-}
-
-/** Returns `items[index]`, where an index outside the list wraps around. */
-export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  return getItem(items, ((index % items.length) + items.length) % items.length);
-}
-
-/** Returns `items[index]`, where an index outside the list selects the nearer end. */
-export function getClampedItem<Item>(items: readonly Item[], index: number): Item {
-  return getItem(items, clamp(index, 0, items.length - 1));
-}
-
-/** Returns 0 followed by the running totals of `values`. */
-export function accumulateValues(values: readonly number[]): number[] {
-  let total = 0;
-  return [0, ...values.map((value) => (total += value))];
 }
 
 /** Interpolates at a fractional index, and extrapolates beyond the ends. */
@@ -57,7 +31,7 @@ export function findFractionalIndex(values: readonly number[], value: number): n
 
 /** Rises smoothly from 0 at `start` to 1 at `end`. */
 export function getSmoothStep(start: number, end: number, value: number): number {
-  const fraction = clamp((value - start) / (end - start), 0, 1);
+  const fraction = clampFraction((value - start) / (end - start));
   return fraction * fraction * (3 - 2 * fraction);
 }
 
