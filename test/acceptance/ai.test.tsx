@@ -4,6 +4,7 @@ import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/test
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { requestSignInLink } from '../../apps/mobile/src/features/account/testing/requestSignInLink';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 
@@ -97,10 +98,8 @@ describe('before a request', () => {
     await openStudioTool('Generate');
     await submitPrompt();
     await pressButton('Allow and continue');
-    await enterText('E-mail address', 'generate@example.com');
-    await pressButton('Send me a sign-in link');
-    await screen.findByText('Check your e-mail');
-    const { url } = await server.call('getMagicLink', 'generate@example.com');
+    const url = await requestSignInLink(server, 'generate@example.com');
+
     act(() => services.links.receiveUrl(url));
     expect(await findDraft()).toBeVisible();
   });

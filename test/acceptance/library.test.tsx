@@ -10,6 +10,7 @@ import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet
 import { createRows, createSource } from '@crochet/server/modules/catalog/testing/createSource';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { searchLibrary } from '../../apps/mobile/src/features/library/testing/searchLibrary';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 
@@ -60,8 +61,7 @@ describe('offline, with the bundled catalog', () => {
     );
     const services = { ...createFakeServices(), bundledCatalog };
     await renderApp(services);
-    await openTab('Library');
-    await enterText('Search by title', title);
+    await searchLibrary(title);
     await pressButton(title);
 
     await pressButton('Start project');

@@ -5,6 +5,7 @@ import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet
 import { importPattern } from '@crochet/pattern';
 import { act, screen } from '@testing-library/react-native';
 
+import { openMyPatterns } from '../../apps/mobile/src/features/patterns/testing/openMyPatterns';
 import { createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 
@@ -35,8 +36,7 @@ async function launchPattern(overrides = {}) {
   const pattern = { ...createUserPattern(importPattern(MAT, services), services.createId(), 'imported'), ...overrides };
   openTestStores(services).recordStore.saveRecord('pattern', pattern.id, pattern);
   await renderApp(services);
-  await openTab('AI Studio');
-  await pressButton('My patterns');
+  await openMyPatterns();
   await pressButton('Table Mat');
   return services;
 }

@@ -7,6 +7,7 @@ import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, pressButton, renderApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { requestSignInLink } from '../../apps/mobile/src/features/account/testing/requestSignInLink';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { renderTwoApps } from '../support/renderTwoApps';
 import { setUpServer } from '../support/setUpServer';
@@ -105,10 +106,7 @@ it('asks for sign-in, then exports the progress photos as an MP4 to the share sh
 
   await pressButton('Play time-lapse');
   await pressButton('Export video');
-  await enterText('E-mail address', 'video@example.com');
-  await pressButton('Send me a sign-in link');
-  await screen.findByText('Check your e-mail');
-  await enterText('Or paste the link here', (await server.call('getMagicLink', 'video@example.com')).url);
+  await enterText('Or paste the link here', await requestSignInLink(server, 'video@example.com'));
   await pressButton('Sign in with this link');
 
   await waitWithClocksRunning([services], () => expect(services.shareSheet.sharedFiles).toHaveLength(1));

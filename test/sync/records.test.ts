@@ -47,6 +47,19 @@ describe('conflicts', () => {
     expect(phone.listNoteTexts()).toEqual(['From the phone', 'From the tablet']);
   });
 
+  it('keeps the text of a mistake flag that another device resolves later', async () => {
+    const [phone, tablet] = await createDevices(server);
+    const { id } = phone.recordStore.createRecord('mistakeFlag', createNote('', { note: '', resolved: false }));
+    await syncDevices(phone, tablet);
+    phone.recordStore.updateRecord('mistakeFlag', id, { note: 'One short' });
+    tablet.services.clock.advanceTime(100);
+    tablet.recordStore.updateRecord('mistakeFlag', id, { resolved: true });
+
+    await syncDevices(phone, tablet, phone);
+
+    expect(phone.recordStore.listRecords('mistakeFlag').map(({ data }) => data.note)).toEqual(['', 'One short']);
+  });
+
   it('keeps the losing version of a pattern under another title and id', async () => {
     const [phone, tablet] = await createDevices(server);
     const pattern = { ...createPattern('Row 1: ch 11, sc 10 (10)'), title: 'Hat' };

@@ -54,7 +54,7 @@ describe('writing', () => {
   it('rejects invalid data without writing', () => {
     const { store, storage } = createDevice();
 
-    expect(() => store.createRecord('project', createProject({ name: '' }))).toThrow();
+    expect(() => store.createRecord('project', createProject({ name: '' }))).toThrow(/"name"/);
     expect(storage.getAllKeys()).toEqual([]);
   });
 

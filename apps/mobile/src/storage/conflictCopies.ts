@@ -15,6 +15,7 @@ interface ConflictRule {
 /** The kinds whose losing version is kept. For all others, the last write wins. */
 const CONFLICT_RULES: readonly ConflictRule[] = [
   { kind: 'rowNote', selectText: ({ text }) => text, copyData: (data) => data },
+  { kind: 'mistakeFlag', selectText: ({ note }) => note, copyData: (data) => data },
   {
     kind: 'pattern',
     selectText: (data) => data,
@@ -38,7 +39,8 @@ export function createConflictCopy(loser: RecordEnvelope, winner: RecordEnvelope
     return undefined;
   }
   const data = getDataFields(loser);
-  if (JSON.stringify(rule.selectText(data)) === JSON.stringify(rule.selectText(getDataFields(winner)))) {
+  const text = rule.selectText(data);
+  if (text === '' || JSON.stringify(text) === JSON.stringify(rule.selectText(getDataFields(winner)))) {
     return undefined;
   }
   const id = deriveRecordId(rule.kind, 'conflictCopy', loser.id, loser.updatedAt, loser.deviceId);

@@ -1,16 +1,22 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { expect, it } from 'vitest';
 
+import { PROJECT_ID } from '../../storage/testing/builders';
 import { openTestStores } from '../../testing/openTestStores';
 import { getProjectProgress } from '../tracker/position/projectProgress';
 import { advanceTimes, createCursorAtRow, createPattern } from '../tracker/testing/builders';
 import { BALL, BEAR, BLANKET } from '../tracker/testing/patternTexts';
-import { createAnnotation, locateAnnotation } from './annotations';
+import { createAnnotation, locateAnnotation, updateAnnotationText } from './annotations';
+
+let recordStore;
+
+beforeEach(() => {
+  recordStore = openTestStores(createFakeServices()).recordStore;
+});
 
 function annotateCursor(kind, cursor, text = 'Check the count') {
-  const services = createFakeServices();
-  const fields = { projectId: services.createId(), createdAt: '2027-01-01T00:00:00.000Z' };
-  return createAnnotation(openTestStores(services).recordStore, { kind, cursor, text, ...fields });
+  const fields = { projectId: PROJECT_ID, createdAt: '2027-01-01T00:00:00.000Z' };
+  return createAnnotation(recordStore, { kind, cursor, text, ...fields });
 }
 
 it('locates a checkpoint at its stitch', () => {
@@ -32,4 +38,13 @@ it('does not locate a note of the first arm in the second', () => {
   const [, firstArm, secondArm] = getProjectProgress(createPattern(BEAR), []).cursors;
 
   expect(locateAnnotation([secondArm], annotateCursor('rowNote', firstArm))).toBeUndefined();
+});
+
+it('saves the text of a note that was deleted during the edit', () => {
+  const note = annotateCursor('rowNote', createCursorAtRow(null));
+  recordStore.deleteRecord('rowNote', note.id);
+
+  updateAnnotationText(recordStore, note, 'Edited');
+
+  expect(recordStore.listRecords('rowNote')).toMatchObject([{ data: { text: 'Edited' } }]);
 });

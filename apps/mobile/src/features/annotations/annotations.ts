@@ -41,8 +41,10 @@ export function getAnnotationText({ kind, data }: Annotation): string {
   }
 }
 
+/** Restores an annotation that another device deleted while the user was typing. */
 export function updateAnnotationText(recordStore: RecordStore, { kind, id }: Annotation, text: string): void {
   const changesByKind = { rowNote: { text }, mistakeFlag: { note: text }, checkpoint: { label: text } };
+  recordStore.restoreRecord(kind, id);
   recordStore.updateRecord(kind, id, changesByKind[kind]);
 }
 

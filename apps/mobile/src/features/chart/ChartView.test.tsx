@@ -54,7 +54,7 @@ function renderChart({ content = BLANKET, workedRowIndex = 0, stitchIndex = 0, m
 
 const getLayerProps = () => screen.UNSAFE_getAllByType(PathLayers).map(({ props }) => props);
 const getCamera = () => screen.UNSAFE_getAllByType(ChartCanvas).at(-1).props.camera;
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 /** Returns the test ids of the rows that `action` renders. */
 function findRenderedRows(action) {
@@ -128,7 +128,7 @@ describe('ChartView', () => {
 describe('the full-screen chart', () => {
   function openChart(options) {
     renderChart({ workedRowIndex: 100, stitchIndex: 100, ...options });
-    press(/^Chart/);
+    pressButton(/^Chart/);
   }
 
   it("names the symbols in the user's terms", () => {
@@ -136,7 +136,7 @@ describe('the full-screen chart', () => {
     expect(screen.getByText('double crochet (dc)')).toBeOnTheScreen();
   });
 
-  it('pans', async () => {
+  it('pans by the dragged distance', async () => {
     openChart();
     const startX = getCamera().x;
     await act(async () =>
@@ -153,7 +153,7 @@ describe('the full-screen chart', () => {
 
   it('draws rows as lines when their symbols would be illegible', () => {
     openChart();
-    for (let count = 0; count < 3; count++) press('Zoom out');
+    for (let count = 0; count < 3; count++) pressButton('Zoom out');
     const { layers } = within(screen.getByRole('img', { name: /^Chart/ }))
       .UNSAFE_getAllByType(PathLayers)
       .at(-1).props;
@@ -163,14 +163,14 @@ describe('the full-screen chart', () => {
   it('returns to the current stitch', () => {
     openChart();
     const homeCamera = getCamera();
-    press('Zoom in');
-    press('Show the current stitch');
+    pressButton('Zoom in');
+    pressButton('Show the current stitch');
     expect(getCamera()).toEqual(homeCamera);
   });
 
-  it('closes', () => {
+  it('closes with its button', () => {
     openChart();
-    press('Close chart');
+    pressButton('Close chart');
     expect(screen.queryByText(/^Key/)).toBeNull();
   });
 });

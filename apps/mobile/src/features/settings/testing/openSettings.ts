@@ -1,0 +1,6 @@
+import { openTab, pressButton } from '../../../testing/renderApp';
+
+export async function openSettings() {
+  await openTab('Home');
+  await pressButton('Settings');
+}
