@@ -1,5 +1,5 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
 import { PROJECT_ID } from '../../storage/testing/builders';
 import { openTestStores } from '../../testing/openTestStores';
