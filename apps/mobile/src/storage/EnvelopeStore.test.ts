@@ -48,3 +48,12 @@ it('lists a child under its parent after an earlier release stored it as an unkn
   expect(openStore().listEnvelopes('rowNote', PROJECT_ID)).toEqual([note]);
   expect(storage.getAllKeys()).toEqual([`record/rowNote/${note.id}/${PROJECT_ID}`]);
 });
+
+it('lists a child once after an interrupted move to its parent', () => {
+  const { storage, openStore } = createDevice();
+  const note = createStoredEnvelope();
+  storage.set(`record/rowNote/${note.id}/`, JSON.stringify(note));
+  storage.set(`record/rowNote/${note.id}/${PROJECT_ID}`, JSON.stringify(note));
+
+  expect(openStore().listEnvelopes('rowNote', PROJECT_ID)).toEqual([note]);
+});

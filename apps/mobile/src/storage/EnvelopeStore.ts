@@ -2,7 +2,7 @@ import { findDefinition, getParentId } from '@crochet/contracts';
 
 import { Emitter } from '../services/Emitter';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { listStoredKinds, RecordIndex } from './RecordIndex';
+import { formatRecordKey, groupKeysByKind, lacksParentId, RecordIndex } from './RecordIndex';
 import { StorageError, type StorageErrorHandler } from './StorageError';
 import { hasLaterSchemaVersion, isUnsent, type StoredEnvelope, storedEnvelopeSchema } from './storedRecord';
 
@@ -15,7 +15,7 @@ const MARKER_PREFIX = 'unsent/';
  * is written before the record and removed after it: an interruption can leave an extra marker, never a missing one.
  */
 export class EnvelopeStore {
-  private readonly initialKeys: readonly string[];
+  private readonly initialKeysByKind: ReadonlyMap<string, string[]>;
   private readonly markerKeys: Set<string>;
   private readonly indexesByKind = new Map<string, RecordIndex>();
   /** An entry is `undefined` for a value that is not an envelope. */
@@ -28,33 +28,39 @@ export class EnvelopeStore {
     private readonly storage: KeyValueStorage,
     private readonly onError: StorageErrorHandler,
   ) {
-    this.initialKeys = storage.getAllKeys();
-    this.markerKeys = new Set(this.initialKeys.filter((key) => key.startsWith(MARKER_PREFIX)));
+    const keys = storage.getAllKeys();
+    this.initialKeysByKind = groupKeysByKind(keys);
+    this.markerKeys = new Set(keys.filter((key) => key.startsWith(MARKER_PREFIX)));
   }
 
   readonly subscribe = this.writes.subscribe;
 
   getEnvelope(kind: string, id: string): StoredEnvelope | undefined {
     const key = this.getIndex(kind).getKey(id);
-    if (key === undefined) {
-      return undefined;
-    }
-    if (!this.envelopesByKey.has(key)) {
-      this.envelopesByKey.set(key, this.loadEnvelope(key));
-    }
-    return this.envelopesByKey.get(key);
+    return key === undefined ? undefined : this.readEnvelope(key);
   }
 
   /** Includes tombstones. */
   listEnvelopes(kind: string, parentId?: string): StoredEnvelope[] {
     return this.getIndex(kind)
-      .listIds(parentId)
-      .flatMap((id) => this.getEnvelope(kind, id) ?? []);
+      .listKeys(parentId)
+      .flatMap((key) => this.readEnvelope(key) ?? []);
   }
 
   listAllEnvelopes(): StoredEnvelope[] {
-    const kinds = new Set([...listStoredKinds(this.initialKeys), ...this.indexesByKind.keys()]);
-    return [...kinds].flatMap((kind) => this.listEnvelopes(kind));
+    return [...this.iterateEnvelopes()];
+  }
+
+  /** Reads each record of `kinds`, by default all, only when the iteration reaches it. */
+  *iterateEnvelopes(
+    kinds: Iterable<string> = new Set([...this.initialKeysByKind.keys(), ...this.indexesByKind.keys()]),
+  ): Generator<StoredEnvelope> {
+    for (const key of [...kinds].flatMap((kind) => this.getIndex(kind).listKeys())) {
+      const envelope = this.readEnvelope(key);
+      if (envelope) {
+        yield envelope;
+      }
+    }
   }
 
   /** Reads no record. After an interruption it can be too high until the queue is next iterated. */
@@ -103,7 +109,7 @@ export class EnvelopeStore {
 
   /** Reports a record whose data failed validation, and keeps a copy that survives a later write to its id. */
   quarantineEnvelope(envelope: StoredEnvelope, cause: unknown): void {
-    const key = this.getIndex(envelope.kind).formatKey(envelope.id, getParentId(envelope));
+    const key = formatRecordKey(envelope.kind, envelope.id, getParentId(envelope));
     const code = hasLaterSchemaVersion(envelope) ? 'unsupported_version' : 'invalid_value';
     this.quarantineValue(JSON.stringify(envelope), new StorageError(code, key, cause));
   }
@@ -111,28 +117,37 @@ export class EnvelopeStore {
   private getIndex(kind: string): RecordIndex {
     let index = this.indexesByKind.get(kind);
     if (!index) {
-      index = new RecordIndex(kind, this.initialKeys);
+      const keys = this.initialKeysByKind.get(kind) ?? [];
+      const lacksParentIds = findDefinition(kind)?.parentField !== undefined && keys.some(lacksParentId);
+      // After an interrupted move, a record is stored under both keys.
+      index = new RecordIndex(kind, lacksParentIds ? [...new Set(keys.map((key) => this.addParentId(key)))] : keys);
       this.indexesByKind.set(kind, index);
-      if (findDefinition(kind)?.parentField !== undefined) {
-        this.addMissingParentIds(index);
-      }
     }
     return index;
   }
 
-  /** An earlier release that did not know the kind has stored its records without the parent's id in their key. */
-  private addMissingParentIds(index: RecordIndex): void {
-    for (const id of index.listIds('')) {
-      const previousKey = index.formatKey(id, '');
-      const envelope = this.loadEnvelope(previousKey);
-      if (envelope && getParentId(envelope) !== '') {
-        const key = index.addRecord(id, getParentId(envelope));
-        this.tryWrite(key, () => {
-          this.storage.set(key, this.storage.getString(key) ?? JSON.stringify(envelope));
-          this.storage.remove(previousKey);
-        });
-      }
+  /**
+   * Returns the current key of a record. An earlier release that did not know its kind has stored it without the
+   * parent's id in the key, and such a record is moved.
+   */
+  private addParentId(previousKey: string): string {
+    const envelope = lacksParentId(previousKey) ? this.loadEnvelope(previousKey) : undefined;
+    if (!envelope || getParentId(envelope) === '') {
+      return previousKey;
     }
+    const key = formatRecordKey(envelope.kind, envelope.id, getParentId(envelope));
+    this.tryWrite(key, () => {
+      this.storage.set(key, this.storage.getString(key) ?? JSON.stringify(envelope));
+      this.storage.remove(previousKey);
+    });
+    return key;
+  }
+
+  private readEnvelope(key: string): StoredEnvelope | undefined {
+    if (!this.envelopesByKey.has(key)) {
+      this.envelopesByKey.set(key, this.loadEnvelope(key));
+    }
+    return this.envelopesByKey.get(key);
   }
 
   private loadEnvelope(key: string): StoredEnvelope | undefined {

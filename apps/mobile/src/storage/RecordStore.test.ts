@@ -32,6 +32,17 @@ describe('writing', () => {
     expect(persistedNames).toEqual(['Hat']);
   });
 
+  it('notifies listeners once when several records are deleted', () => {
+    const { store } = createDevice();
+    const ids = ['Hat', 'Scarf'].map((name) => store.createRecord('project', createProject({ name })).id);
+    const projectCounts = [];
+    store.subscribe(() => projectCounts.push(store.listRecords('project').length));
+
+    store.deleteRecords('project', ids);
+
+    expect(projectCounts).toEqual([0]);
+  });
+
   it('increments localRevision and leaves acknowledgedRevision', () => {
     const { store } = createDevice();
     const { id } = store.createRecord('project', createProject());

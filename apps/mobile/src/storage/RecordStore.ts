@@ -101,10 +101,17 @@ export class RecordStore {
 
   /** Replaces the record with a tombstone. Its children stay, so that restoring it restores them. */
   deleteRecord(kind: RecordKind, id: string): void {
-    const envelope = this.dependencies.envelopeStore.getEnvelope(kind, id);
-    if (envelope?.deletedAt === null) {
-      this.writeContents([{ ...envelope, deletedAt: getTimestamp(this.dependencies.clock) }]);
-    }
+    this.deleteRecords(kind, [id]);
+  }
+
+  /** Like `deleteRecord`, and notifies the listeners once. */
+  deleteRecords(kind: RecordKind, ids: readonly string[]): void {
+    const { envelopeStore, clock } = this.dependencies;
+    const tombstones = ids.flatMap((id) => {
+      const envelope = envelopeStore.getEnvelope(kind, id);
+      return envelope?.deletedAt === null ? { ...envelope, deletedAt: getTimestamp(clock) } : [];
+    });
+    this.writeContents(tombstones);
   }
 
   restoreRecord(kind: RecordKind, id: string): void {

@@ -3,6 +3,10 @@ import { findDefinition, getParentId, getPhotoKey, RECORD_DEFINITIONS, type Reco
 import type { EnvelopeStore } from './EnvelopeStore';
 import { isPastRestorePeriod } from './storedRecord';
 
+export const PHOTO_KINDS = Object.keys(RECORD_DEFINITIONS).filter(
+  (kind) => findDefinition(kind)?.photoField !== undefined,
+);
+
 /** A record is expired once it, or its project, can no longer be restored. */
 export function isExpired(envelopeStore: EnvelopeStore, envelope: RecordEnvelope, time: number): boolean {
   const project = envelopeStore.getEnvelope('project', getParentId(envelope));
@@ -16,8 +20,7 @@ export function classifyPhotoKeys(
 ): { usedKeys: string[]; expiredKeys: string[] } {
   const usedKeys = new Set<string>();
   const expiredKeys = new Set<string>();
-  const photoKinds = Object.keys(RECORD_DEFINITIONS).filter((kind) => findDefinition(kind)?.photoField !== undefined);
-  for (const envelope of photoKinds.flatMap((kind) => envelopeStore.listEnvelopes(kind))) {
+  for (const envelope of PHOTO_KINDS.flatMap((kind) => envelopeStore.listEnvelopes(kind))) {
     const storageKey = getPhotoKey(envelope);
     if (storageKey !== undefined) {
       (isExpired(envelopeStore, envelope, time) ? expiredKeys : usedKeys).add(storageKey);

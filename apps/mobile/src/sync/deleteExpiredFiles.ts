@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import type { Services } from '../services/Services';
-import { classifyPhotoKeys } from '../storage/expiredRecords';
+import { classifyPhotoKeys, PHOTO_KINDS } from '../storage/expiredRecords';
 import { getPatternPdfPath, type Stores } from '../storage/openStores';
 import { isPastRestorePeriod } from '../storage/storedRecord';
 import { hasValueContaining, type ValueKey } from '../storage/ValueStore';
+import { collectInTimeSlices } from './yielding';
 
 const DELETED_PHOTO_KEYS: ValueKey<string[]> = {
   name: 'deletedPhotoKeys',
@@ -19,6 +20,8 @@ export async function deleteExpiredFiles(
   deleteRemotePhoto?: (storageKey: string) => Promise<void>,
 ): Promise<void> {
   const { envelopeStore, photoStore, syncValueStore } = stores;
+  // Fills the store's cache, so that the search below sees one state of the records without blocking a tap.
+  await collectInTimeSlices(envelopeStore.iterateEnvelopes(PHOTO_KINDS), clock);
   envelopeStore
     .listEnvelopes('pattern')
     .filter((pattern) => isPastRestorePeriod(pattern, clock.getTime()))

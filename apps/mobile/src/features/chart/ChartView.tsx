@@ -1,6 +1,6 @@
 import type { ChartPosition } from '@crochet/geometry';
 import type { PatternContent, SectionExpansion } from '@crochet/pattern';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChartMark } from './ChartCanvas';
@@ -18,6 +18,13 @@ interface ChartViewProps extends ChartPosition {
 const ROW_BATCH_SIZE = 40;
 const LOOKAHEAD_ROW_COUNT = 8;
 
+/** The tap that nears the end of a batch is drawn from that batch, and the next is laid out in a background render. */
+function useMaxRowCount(workedRowIndex: number): number {
+  const maxRowCount = Math.ceil((workedRowIndex + LOOKAHEAD_ROW_COUNT) / ROW_BATCH_SIZE) * ROW_BATCH_SIZE;
+  const previousMaxRowCount = useDeferredValue(maxRowCount);
+  return workedRowIndex < previousMaxRowCount ? previousMaxRowCount : maxRowCount;
+}
+
 /** The tracker's chart, which fills its parent and follows the current stitch. */
 export function ChartView({
   content,
@@ -26,11 +33,11 @@ export function ChartView({
   marks,
   ...position
 }: ChartViewProps): ReactElement | null {
+  const maxRowCount = useMaxRowCount(position.workedRowIndex);
   const section = content.sections[sectionIndex];
   const workedRowCount = expansion.workedRows.length;
   if (!section || workedRowCount === 0) return null;
-  const batchCount = Math.ceil((position.workedRowIndex + LOOKAHEAD_ROW_COUNT) / ROW_BATCH_SIZE);
-  const rowCount = Math.min(workedRowCount, batchCount * ROW_BATCH_SIZE);
+  const rowCount = Math.min(workedRowCount, maxRowCount);
   const isOpenEnded = section.rowRepeats.some((repeat) => repeat.rowCount === null);
   return (
     <ChartCard

@@ -7,6 +7,7 @@ import {
 } from '@crochet/contracts';
 import { z } from 'zod';
 
+import { sortNewestFirst } from '../../storage/sortNewestFirst';
 import type { ValueKey } from '../../storage/ValueStore';
 
 /** An account has one thread, on all of its devices. */
@@ -21,6 +22,11 @@ export const CHAT_DRAFT: ValueKey<ChatDraft> = {
   schema: chatDraftSchema,
   defaultValue: { text: '' },
 };
+
+/** Returns `messages` oldest first. */
+export function sortMessages(messages: readonly ChatMessage[]): ChatMessage[] {
+  return sortNewestFirst(messages, ({ createdAt }) => Date.parse(createdAt)).reverse();
+}
 
 /** Returns the end of the thread and `draft`, with only the latest of their photos. */
 export function createChatInput(

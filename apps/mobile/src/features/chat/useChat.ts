@@ -6,7 +6,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { type AiRequestState, useAiRequest } from '../ai/useAiRequest';
-import { CHAT_DRAFT, type ChatDraft, createChatInput, createExchange } from './chatThread';
+import { CHAT_DRAFT, type ChatDraft, createChatInput, createExchange, sortMessages } from './chatThread';
 
 interface Chat {
   /** Oldest first. */
@@ -19,13 +19,7 @@ export function useChat(): Chat {
   const { clock, files } = useServices();
   const { accountValueStore, photoStore, recordStore } = useStores();
   const records = useRecords('chatMessage');
-  const thread = useMemo(
-    () =>
-      records
-        .map(({ data }) => data)
-        .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt)),
-    [records],
-  );
+  const thread = useMemo(() => sortMessages(records.map(({ data }) => data)), [records]);
 
   function readImageBase64(imageKey: string): string | undefined {
     const path = photoStore.getPath(imageKey);
@@ -48,6 +42,10 @@ export function useChat(): Chat {
   return {
     thread,
     request,
-    clearThread: () => records.forEach(({ id }) => recordStore.deleteRecord('chatMessage', id)),
+    clearThread: () =>
+      recordStore.deleteRecords(
+        'chatMessage',
+        records.map(({ id }) => id),
+      ),
   };
 }

@@ -16,6 +16,7 @@ import { useRecentRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CatalogImage } from '../../ui/CatalogImage';
+import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ScreenFrame } from '../../ui/Screen';
@@ -34,7 +35,6 @@ const SOURCE_ICONS: Record<Pattern['source'], LucideIcon> = {
 
 export function MyPatternsScreen(): ReactElement {
   const navigation = useNavigation();
-  const records = useRecentRecords('pattern');
   const footer = (
     <>
       <Button label="Import a pattern" onPress={() => navigation.navigate('Import')} />
@@ -43,20 +43,29 @@ export function MyPatternsScreen(): ReactElement {
   );
   return (
     <ScreenFrame footer={footer}>
-      <FlatList
-        data={records}
-        renderItem={({ item }) => <PatternCard record={item} />}
-        contentContainerStyle={styles.content}
-        ListEmptyComponent={
-          <EmptyState
-            icon={FileText}
-            title="No patterns yet"
-            message="Bring one in from a PDF, photos or pasted text, or write your own. They all work offline."
-          />
-        }
-        ListFooterComponent={<RecentlyDeleted kind="pattern" getName={({ title }) => title} />}
-      />
+      <Deferred>
+        <PatternList />
+      </Deferred>
     </ScreenFrame>
+  );
+}
+
+function PatternList(): ReactElement {
+  const records = useRecentRecords('pattern');
+  return (
+    <FlatList
+      data={records}
+      renderItem={({ item }) => <PatternCard record={item} />}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <EmptyState
+          icon={FileText}
+          title="No patterns yet"
+          message="Bring one in from a PDF, photos or pasted text, or write your own. They all work offline."
+        />
+      }
+      ListFooterComponent={<RecentlyDeleted kind="pattern" getName={({ title }) => title} />}
+    />
   );
 }
 

@@ -7,6 +7,7 @@ import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -68,7 +69,9 @@ export function PatternView({
       {image}
       <VStack gap="screen" style={styles.header}>
         <PatternOverview pattern={pattern}>
-          <CheckBadge pattern={pattern} />
+          <Deferred>
+            <CheckBadge pattern={pattern} />
+          </Deferred>
           <Badge label={`${termsStyle} terms${conversionNote}`} />
         </PatternOverview>
         <PatternActions pattern={pattern} />
@@ -81,7 +84,9 @@ export function PatternView({
             <Text>{formatGauge(gauge, units)}</Text>
           </PatternTopic>
         )}
-        <UsedStitches pattern={converted} />
+        <Deferred>
+          <UsedStitches pattern={converted} />
+        </Deferred>
         {notes.length > 0 && (
           <PatternTopic title="Notes">
             {notes.map((note, index) => (
@@ -89,7 +94,9 @@ export function PatternView({
             ))}
           </PatternTopic>
         )}
-        <PatternCharts pattern={pattern} />
+        <Deferred>
+          <PatternCharts pattern={pattern} />
+        </Deferred>
       </VStack>
     </>
   );

@@ -1,4 +1,5 @@
 import { MAX_PROJECT_NAME_LENGTH } from '@crochet/contracts';
+import type { Pattern } from '@crochet/pattern';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
@@ -9,6 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { useRecentRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Deferred } from '../../ui/Deferred';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
@@ -20,9 +22,7 @@ import { useProjectActivation } from './useProjectActivation';
 export function NewProjectScreen(): ReactElement {
   const navigation = useNavigation();
   const { startProject } = useProjectActivation();
-  const { isLocked, requestUnlock } = usePatternLock();
   const [name, setName] = useState('');
-  const patterns = useRecentRecords('pattern');
 
   function startBlankProject(): void {
     startProject({ pattern: null, name });
@@ -57,17 +57,25 @@ export function NewProjectScreen(): ReactElement {
           icon={ClipboardPaste}
           onPress={() => navigation.navigate('Import')}
         />
-        {patterns.map(({ id, data }) => (
-          <ListItem
-            key={id}
-            title={data.title}
-            description={data.designerName}
-            icon={isLocked(data) ? Lock : FileText}
-            tone="neutral"
-            onPress={() => (isLocked(data) ? requestUnlock() : startProject({ pattern: data, name }))}
-          />
-        ))}
+        <Deferred>
+          <StoredPatternItems onSelect={(pattern) => startProject({ pattern, name })} />
+        </Deferred>
       </Card>
     </Screen>
   );
+}
+
+function StoredPatternItems({ onSelect }: { onSelect: (pattern: Pattern) => void }): ReactElement[] {
+  const { isLocked, requestUnlock } = usePatternLock();
+  const patterns = useRecentRecords('pattern');
+  return patterns.map(({ id, data }) => (
+    <ListItem
+      key={id}
+      title={data.title}
+      description={data.designerName}
+      icon={isLocked(data) ? Lock : FileText}
+      tone="neutral"
+      onPress={() => (isLocked(data) ? requestUnlock() : onSelect(data))}
+    />
+  ));
 }

@@ -1,22 +1,30 @@
-import type { TypedRecord } from '@crochet/contracts';
+import type { ProjectStatus } from '@crochet/contracts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 
+import { useRecords } from '../../hooks/useRecords';
+import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { VStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { ProjectCard } from './ProjectCard';
+import { sortByLastUse } from './sortByLastUse';
 
 const PAGE_SIZE = 12;
 
 interface ProjectSectionProps {
   title: string;
-  projects: readonly TypedRecord<'project'>[];
+  status: ProjectStatus;
   onOpenMenu: (projectId: string) => void;
 }
 
-export function ProjectSection({ title, projects, onOpenMenu }: ProjectSectionProps): ReactElement | null {
+export function ProjectSection({ title, status, onOpenMenu }: ProjectSectionProps): ReactElement | null {
+  const { recordStore } = useStores();
+  const projects = sortByLastUse(
+    recordStore,
+    useRecords('project').filter(({ data }) => data.status === status),
+  );
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (projects.length === 0) {
     return null;

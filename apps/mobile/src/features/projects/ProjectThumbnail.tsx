@@ -1,5 +1,5 @@
 import Volleyball from 'lucide-react-native/icons/volleyball';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CatalogImage } from '../../ui/CatalogImage';
@@ -13,7 +13,13 @@ import { useProjectPattern } from '../tracker/useProjectProgress';
 const THUMBNAIL_SIZE = 72;
 
 /** The latest progress photo, or else the pattern's image, or else an icon. */
-export function ProjectThumbnail({ projectId, style }: { projectId: string; style?: ViewStyle }): ReactElement {
+export const ProjectThumbnail = memo(function ProjectThumbnail({
+  projectId,
+  style,
+}: {
+  projectId: string;
+  style?: ViewStyle;
+}): ReactElement {
   const colors = useColors();
   const latestPhoto = useProgressPhotos(projectId).at(-1);
   const { source, imageKey } = useProjectPattern(projectId) ?? {};
@@ -33,7 +39,7 @@ export function ProjectThumbnail({ projectId, style }: { projectId: string; styl
   ) : (
     <StoredPhoto storageKey={imageKey} label="Picture of the pattern" style={frameStyle} />
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumbnail: {

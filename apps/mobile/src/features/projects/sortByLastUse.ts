@@ -1,16 +1,14 @@
 import type { TypedRecord } from '@crochet/contracts';
 
 import type { RecordStore } from '../../storage/RecordStore';
+import { sortNewestFirst } from '../../storage/sortNewestFirst';
 
 /** Returns `projects` with the one that was counted or created last at the front. */
 export function sortByLastUse(
   recordStore: RecordStore,
   projects: readonly TypedRecord<'project'>[],
 ): TypedRecord<'project'>[] {
-  return projects
-    .map((project) => ({ project, lastUseTime: getLastUseTime(recordStore, project) }))
-    .sort((first, second) => second.lastUseTime - first.lastUseTime)
-    .map(({ project }) => project);
+  return sortNewestFirst(projects, (project) => getLastUseTime(recordStore, project));
 }
 
 export function getLastUseTime(recordStore: RecordStore, project: TypedRecord<'project'>): number {

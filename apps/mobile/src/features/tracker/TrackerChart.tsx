@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Deferred } from '../../ui/Deferred';
 import { RADIUS } from '../../ui/theme';
 import type { ChartMark } from '../chart/ChartCanvas';
 import { ChartView } from '../chart/ChartView';
@@ -23,15 +24,17 @@ export function TrackerChart({ projectId, cursor, focus, marks }: TrackerChartPr
     return <ProjectThumbnail projectId={projectId} style={styles.image} />;
   }
   return sequence ? (
-    <ChartView
-      content={sequence.pattern}
-      sectionIndex={sequence.sectionIndex}
-      expansion={sequence.expansion}
-      marks={marks}
-      workedRowIndex={workedRowIndex}
-      stitchIndex={focus.kind === 'stitches' ? focus.startIndex : stitchIndex}
-      stitchEndIndex={focus.kind === 'stitches' ? focus.endIndex : stitchIndex}
-    />
+    <Deferred>
+      <ChartView
+        content={sequence.pattern}
+        sectionIndex={sequence.sectionIndex}
+        expansion={sequence.expansion}
+        marks={marks}
+        workedRowIndex={workedRowIndex}
+        stitchIndex={focus.kind === 'stitches' ? focus.startIndex : stitchIndex}
+        stitchEndIndex={focus.kind === 'stitches' ? focus.endIndex : stitchIndex}
+      />
+    </Deferred>
   ) : (
     <BlankChart rowNumber={workedRowIndex + 1} />
   );

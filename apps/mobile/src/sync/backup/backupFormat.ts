@@ -10,8 +10,3 @@ export const manifestSchema = z.object({
   version: z.int(),
   createdAt: z.iso.datetime(),
 });
-
-/** File operations are synchronous, so a long series of them lets the screen respond in between. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}

@@ -8,7 +8,8 @@ import { classifyPhotoKeys, isExpired } from '../../storage/expiredRecords';
 import { toEnvelope } from '../../storage/storedRecord';
 import type { PhotoSync } from '../PhotoSync';
 import type { SyncClient } from '../SyncClient';
-import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_ENTRY_NAME, yieldToEventLoop } from './backupFormat';
+import { collectInTimeSlices, yieldToEventLoop } from '../yielding';
+import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_ENTRY_NAME } from './backupFormat';
 import { TarWriter } from './tarArchive';
 
 const RECORDS_PER_ENTRY = 500;
@@ -26,7 +27,7 @@ export async function exportBackup(
 ): Promise<ExportResult> {
   const { envelopeStore, photoStore, documentDirectory } = stores;
   const time = clock.getTime();
-  const records = envelopeStore.listAllEnvelopes().filter((envelope) => !isExpired(envelopeStore, envelope, time));
+  const envelopes = await collectInTimeSlices(envelopeStore.iterateEnvelopes(), clock);
   const { usedKeys } = classifyPhotoKeys(envelopeStore, time);
   await downloadPhotos(photoSync, usedKeys);
 
@@ -37,8 +38,11 @@ export async function exportBackup(
     version: BACKUP_VERSION,
     createdAt: getTimestamp(clock),
   });
-  for (let start = 0; start < records.length; start += RECORDS_PER_ENTRY) {
-    archive.addJson(`records/${start}.json`, records.slice(start, start + RECORDS_PER_ENTRY).map(toEnvelope));
+  for (let start = 0; start < envelopes.length; start += RECORDS_PER_ENTRY) {
+    const records = envelopes
+      .slice(start, start + RECORDS_PER_ENTRY)
+      .filter((envelope) => !isExpired(envelopeStore, envelope, time));
+    archive.addJson(`records/${start}.json`, records.map(toEnvelope));
     await yieldToEventLoop();
   }
   let missingPhotoCount = 0;

@@ -2,8 +2,9 @@ import { type RecordEnvelope, recordEnvelopeSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
 import type { FileSystem } from '../../services/FileSystem';
+import { yieldToEventLoop } from '../yielding';
 import { BackupError } from './BackupError';
-import { BACKUP_VERSION, MANIFEST_ENTRY_NAME, manifestSchema, yieldToEventLoop } from './backupFormat';
+import { BACKUP_VERSION, MANIFEST_ENTRY_NAME, manifestSchema } from './backupFormat';
 import { type FileRange, readTarEntries } from './tarArchive';
 
 // An entry with any other name is ignored, so none can be written outside the account's directory.

@@ -7,7 +7,7 @@ import { addDocument, type Stores } from '../../storage/openStores';
 import type { RecordContent } from '../../storage/RecordStore';
 import { StorageError } from '../../storage/StorageError';
 import { hasSameData } from '../../storage/storedRecord';
-import { yieldToEventLoop } from './backupFormat';
+import { yieldToEventLoop } from '../yielding';
 import type { Backup } from './readBackup';
 import { appendRange, type FileRange } from './tarArchive';
 
