@@ -93,6 +93,12 @@ describe('ChartView', () => {
     expect(getCamera().x - startX).toBeCloseTo(10);
   });
 
+  it('lays out the next rows before the user reaches them', () => {
+    const moveTo = renderChart({ workedRowIndex: 0 });
+    moveTo({ workedRowIndex: 39, stitchIndex: 0 });
+    expect(getLayerProps().map(({ testID }) => testID)).toContain('chart-row-41');
+  });
+
   it('draws only the visible part of a blanket', () => {
     renderChart({ workedRowIndex: 189, stitchIndex: 100 });
     const paths = getLayerProps().flatMap(({ layers }) => layers.map(({ path }) => path));
