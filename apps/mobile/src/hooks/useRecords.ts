@@ -1,6 +1,7 @@
 import type { RecordKind, TypedRecord } from '@crochet/contracts';
 import { useMemo, useSyncExternalStore } from 'react';
 
+import { sortByLastUpdate } from '../storage/sortNewestFirst';
 import { useStores } from './useStores';
 
 /** Returns one record, and re-renders only when it changes. */
@@ -18,8 +19,5 @@ export function useRecords<Kind extends RecordKind>(kind: Kind, parentId?: strin
 /** Returns the records of `kind`, with the one that was updated last at the front. */
 export function useRecentRecords<Kind extends RecordKind>(kind: Kind): readonly TypedRecord<Kind>[] {
   const records = useRecords(kind);
-  return useMemo(
-    () => [...records].sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
-    [records],
-  );
+  return useMemo(() => sortByLastUpdate(records), [records]);
 }
