@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { HStack, VStack } from '../../ui/Stack';
+import { Swatch } from '../../ui/Swatch';
 import { Heading, Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme';
-import { useColors } from '../../ui/useColors';
+import { SPACING } from '../../ui/theme';
 import { StitchSymbol } from './StitchSymbol';
 import type { StyledChart } from './useStyledChart';
 
@@ -26,7 +26,6 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
 /** The symbols and yarn colors of a chart, named in the user's terms. */
 export function ChartLegend({ styledChart }: { styledChart: StyledChart }): ReactElement {
   const { chart, yarnColors, isMirrored } = styledChart;
-  const colors = useColors();
   const { termsStyle } = useSettings();
   const entries = useMemo(() => listLegendEntries(chart, termsStyle), [chart, termsStyle]);
   return (
@@ -40,7 +39,9 @@ export function ChartLegend({ styledChart }: { styledChart: StyledChart }): Reac
         ))}
         {yarnColors.map((color) => (
           <LegendItem key={color.key} label={formatYarnLabel(color)}>
-            <View style={[styles.swatch, { backgroundColor: color.hex, borderColor: colors.outline }]} />
+            <View style={styles.swatch}>
+              <Swatch hex={color.hex} size={20} />
+            </View>
           </LegendItem>
         ))}
       </HStack>
@@ -54,5 +55,5 @@ export function ChartLegend({ styledChart }: { styledChart: StyledChart }): Reac
 const styles = StyleSheet.create({
   item: { maxWidth: '100%', paddingRight: SPACING.sm },
   label: { flexShrink: 1 },
-  swatch: { width: 20, height: 20, margin: SPACING.xs, borderRadius: RADIUS.pill, borderWidth: 1 },
+  swatch: { margin: SPACING.xs },
 });

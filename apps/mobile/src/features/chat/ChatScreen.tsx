@@ -4,15 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
-import { Button } from '../../ui/Button';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { EmptyState } from '../../ui/EmptyState';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { IconButton } from '../../ui/IconButton';
 import { ProgressCard } from '../../ui/ProgressCard';
 import { ScreenFrame } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { ChatComposer } from './ChatComposer';
 import { CHAT_DRAFT } from './chatThread';
@@ -23,11 +21,6 @@ export function ChatScreen(): ReactElement {
   const { thread, request, clearThread } = useChat();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const isEmpty = thread.length === 0 && !request.isPending;
-
-  function confirmClear(): void {
-    clearThread();
-    setIsConfirmingClear(false);
-  }
 
   return (
     <ScreenFrame footer={<ChatComposer request={request} />}>
@@ -50,10 +43,14 @@ export function ChatScreen(): ReactElement {
         contentContainerStyle={styles.content}
       />
       {isConfirmingClear && (
-        <Sheet title="Clear the chat?" onClose={() => setIsConfirmingClear(false)}>
-          <Text>Every message is removed, on all your devices.</Text>
-          <Button label="Clear all messages" variant="destructive" onPress={confirmClear} />
-        </Sheet>
+        <ConfirmationSheet
+          title="Clear the chat?"
+          message="Every message is removed, on all your devices."
+          confirmLabel="Clear all messages"
+          cancelLabel="Keep messages"
+          onConfirm={clearThread}
+          onClose={() => setIsConfirmingClear(false)}
+        />
       )}
     </ScreenFrame>
   );

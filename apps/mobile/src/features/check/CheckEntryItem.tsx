@@ -7,7 +7,7 @@ import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
-import { AiAssistedBadge } from '../ai/tokens/TokenAssistance';
+import { AiAssistedBadge } from '../ai/tokens/AiAssistedBadge';
 import { describeIssue } from './describeIssue';
 import { type FixHandler, IssueCard } from './IssueCard';
 import type { CheckEntry } from './listCheckEntries';

@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { HStack, VStack } from '../../ui/Stack';
+import { Swatch } from '../../ui/Swatch';
 import { Heading } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ColorPickerSheet } from '../palettes/ColorPickerSheet';
-import { Swatch } from '../palettes/Swatch';
 import type { EditorValues } from './editorForm';
 
 const COLOR_KEYS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H'];

@@ -6,9 +6,8 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
-import { Sheet } from '../../ui/Sheet';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { getSectionName } from '../patterns/patternLabels';
 import type { EditorValues } from './editorForm';
 import { SectionFields } from './SectionFields';
@@ -43,11 +42,6 @@ export function RowsPage({ original, sectionId, onSelectSection }: RowsPageProps
     onSelectSection(section.sectionId);
   }
 
-  function removeSection(): void {
-    setIsConfirmingRemoval(false);
-    remove(sectionIndex);
-  }
-
   return (
     <>
       {choices.length > 1 && (
@@ -64,10 +58,14 @@ export function RowsPage({ original, sectionId, onSelectSection }: RowsPageProps
         )}
       </HStack>
       {isConfirmingRemoval && (
-        <Sheet title="Remove this section?" onClose={() => setIsConfirmingRemoval(false)}>
-          <Text>“{choices[sectionIndex]?.label}” and all its rows will be removed.</Text>
-          <Button label="Remove section" variant="destructive" onPress={removeSection} />
-        </Sheet>
+        <ConfirmationSheet
+          title="Remove this section?"
+          message={`“${choices[sectionIndex]?.label ?? ''}” and all its rows will be removed.`}
+          confirmLabel="Remove section"
+          cancelLabel="Keep section"
+          onConfirm={() => remove(sectionIndex)}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
       )}
     </>
   );

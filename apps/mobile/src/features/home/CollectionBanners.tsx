@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Carousel } from '../../ui/Carousel';
 import { CatalogImage } from '../../ui/CatalogImage';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { Carousel } from '../library/Carousel';
 import { GRID_GAP, useGridLayout } from '../library/useGridLayout';
 
 const MAX_BANNER_WIDTH = 312;

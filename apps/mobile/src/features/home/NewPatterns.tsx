@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/Button';
+import { Carousel } from '../../ui/Carousel';
 import { HStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { Carousel } from '../library/Carousel';
 import { PatternCard } from '../library/PatternCard';
 import { GRID_GAP, useGridLayout } from '../library/useGridLayout';
 

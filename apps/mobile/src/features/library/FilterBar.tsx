@@ -5,12 +5,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { joinLabelParts } from '../../formatting/formatText';
+import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { Carousel } from './Carousel';
 import type { PatternFilter } from './filterPatterns';
 import { type FilterProps, FilterSheet } from './FilterSheet';
 import { SearchField } from './SearchField';

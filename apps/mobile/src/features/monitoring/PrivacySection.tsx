@@ -5,19 +5,19 @@ import type { ReactElement } from 'react';
 import { useOpenLegalPage } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { ListItem } from '../../ui/ListItem';
+import { TitledCard } from '../../ui/TitledCard';
 import { AdPrivacyItem } from '../ads/AdPrivacyItem';
-import { SettingsSection } from '../settings/SettingsSection';
 import { MonitoringSwitches } from './MonitoringSwitches';
 
 export function PrivacySection(): ReactElement {
   const { ads } = useServices();
   const openLegalPage = useOpenLegalPage();
   return (
-    <SettingsSection title="Privacy">
+    <TitledCard title="Privacy">
       <MonitoringSwitches />
       {ads && <AdPrivacyItem ads={ads} />}
       <ListItem title="Privacy policy" icon={ShieldCheck} onPress={() => openLegalPage('privacy')} />
       <ListItem title="Terms of use" icon={FileText} onPress={() => openLegalPage('terms')} />
-    </SettingsSection>
+    </TitledCard>
   );
 }

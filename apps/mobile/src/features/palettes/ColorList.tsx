@@ -11,11 +11,11 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
+import { Swatch } from '../../ui/Swatch';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ColorPickerSheet } from './ColorPickerSheet';
-import { Swatch } from './Swatch';
 
 export function ColorList({
   colors,

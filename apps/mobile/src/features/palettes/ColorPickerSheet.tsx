@@ -7,10 +7,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { FormSheet } from '../../ui/FormSheet';
 import { HStack, VStack } from '../../ui/Stack';
+import { Swatch } from '../../ui/Swatch';
 import { TextField } from '../../ui/TextField';
 import { Touchable } from '../../ui/Touchable';
 import { ChannelSlider } from './ChannelSlider';
-import { Swatch } from './Swatch';
 
 interface ColorPickerSheetProps {
   initialHex: string;

@@ -33,7 +33,7 @@ export function PalettePreview({ hexes }: { hexes: string[] }): ReactElement {
 
 function Frame({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View accessible accessibilityRole="image" accessibilityLabel={label} style={styles.frame}>
+    <View accessible role="img" aria-label={label} style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PREVIEW_SIZE} ${PREVIEW_SIZE}`}>
         {children}
       </Svg>

@@ -14,7 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { PatternTopic } from '../patterns/PatternTopic';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { ColorList } from './ColorList';
 import { createPaletteDraft, listHexes, PALETTE_DRAFT, type PaletteDraft } from './paletteDraft';
 import { PalettePreview } from './PalettePreview';
@@ -58,13 +58,13 @@ export function PaletteScreen(): ReactElement {
         <IconButton icon={Undo2} label="Undo" disabled={history.length === 0} onPress={undoChange} />
       </HeaderAction>
       <PalettePreview hexes={listHexes(draft)} />
-      <PatternTopic title={savedPalette?.data.name ?? 'Your colours'}>
+      <TitledGroup title={savedPalette?.data.name ?? 'Your colours'}>
         <ColorList colors={colors} onChange={changeColors} />
         {colors.length < MAX_PALETTE_COLOR_COUNT && (
           <Button label="Add a colour" icon={Plus} variant="text" onPress={() => changeColors(addColor(colors))} />
         )}
-      </PatternTopic>
-      <PatternTopic title="Try a harmony">
+      </TitledGroup>
+      <TitledGroup title="Try a harmony">
         <HStack gap="sm" wrap>
           {HARMONIES.map((harmony) => (
             <Chip
@@ -77,7 +77,7 @@ export function PaletteScreen(): ReactElement {
         <Text variant="caption" color="textSecondary">
           A harmony starts from your first locked colour, or else the first one. Locked colours stay.
         </Text>
-      </PatternTopic>
+      </TitledGroup>
       <SavedPalettes
         palettes={palettes}
         onOpen={(palette) => {

@@ -5,15 +5,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStores } from '../../hooks/useStores';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { IconButton } from '../../ui/IconButton';
 import { ListItem } from '../../ui/ListItem';
-import { Sheet } from '../../ui/Sheet';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
-import { PatternTopic } from '../patterns/PatternTopic';
+import { TitledGroup } from '../../ui/TitledGroup';
 
 type Palette = TypedRecord<'palette'>;
 
@@ -27,13 +26,8 @@ export function SavedPalettes({
   const { recordStore } = useStores();
   const [paletteToDelete, setPaletteToDelete] = useState<Palette | null>(null);
 
-  function deletePalette({ id }: Palette): void {
-    recordStore.deleteRecord('palette', id);
-    setPaletteToDelete(null);
-  }
-
   return (
-    <PatternTopic title="Saved palettes">
+    <TitledGroup title="Saved palettes">
       <Card>
         {palettes.length === 0 && <Text color="textSecondary">Tap Save palette to keep your colours here.</Text>}
         {palettes.map((palette) => (
@@ -56,11 +50,16 @@ export function SavedPalettes({
         ))}
       </Card>
       {paletteToDelete && (
-        <Sheet title={`Delete ${paletteToDelete.data.name}?`} onClose={() => setPaletteToDelete(null)}>
-          <Button label="Delete palette" variant="destructive" onPress={() => deletePalette(paletteToDelete)} />
-        </Sheet>
+        <ConfirmationSheet
+          title={`Delete ${paletteToDelete.data.name}?`}
+          message="It is removed on all your devices."
+          confirmLabel="Delete palette"
+          cancelLabel="Keep palette"
+          onConfirm={() => recordStore.deleteRecord('palette', paletteToDelete.id)}
+          onClose={() => setPaletteToDelete(null)}
+        />
       )}
-    </PatternTopic>
+    </TitledGroup>
   );
 }
 

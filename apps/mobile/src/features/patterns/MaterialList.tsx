@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { HStack } from '../../ui/Stack';
+import { Swatch } from '../../ui/Swatch';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { useColors } from '../../ui/useColors';
 import { formatQuantity } from './formatMeasurements';
-import { PatternTopic } from './PatternTopic';
 
 export function MaterialList({
   pattern,
@@ -21,17 +22,16 @@ export function MaterialList({
     return null;
   }
   return (
-    <PatternTopic title="You will need">
+    <TitledGroup title="You will need">
       {pattern.materials.map((material, index) => {
         const hex = pattern.colors.find(({ key }) => key === material.colorKey)?.hex;
         return (
           <HStack key={index} accessible>
-            <View
-              style={[
-                hex ? styles.swatch : styles.bullet,
-                { backgroundColor: hex ?? colors.outline, borderColor: colors.outline },
-              ]}
-            />
+            {hex ? (
+              <Swatch hex={hex} size={18} />
+            ) : (
+              <View style={[styles.bullet, { backgroundColor: colors.outline }]} />
+            )}
             <Text style={styles.name}>{capitalize(material.name)}</Text>
             <Text variant="caption" color="textSecondary">
               {formatQuantity(material, units)}
@@ -39,12 +39,11 @@ export function MaterialList({
           </HStack>
         );
       })}
-    </PatternTopic>
+    </TitledGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 18, height: 18, borderRadius: RADIUS.pill, borderWidth: StyleSheet.hairlineWidth },
   bullet: { width: 6, height: 6, margin: 6, borderRadius: RADIUS.pill },
   name: { flex: 1 },
 });

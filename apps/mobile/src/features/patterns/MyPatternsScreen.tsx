@@ -55,7 +55,7 @@ function PatternList(): ReactElement {
   return (
     <FlatList
       data={records}
-      renderItem={({ item }) => <PatternCard record={item} />}
+      renderItem={({ item }) => <SavedPatternCard record={item} />}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <EmptyState
@@ -69,7 +69,7 @@ function PatternList(): ReactElement {
   );
 }
 
-function PatternCard({ record }: { record: TypedRecord<'pattern'> }): ReactElement {
+function SavedPatternCard({ record }: { record: TypedRecord<'pattern'> }): ReactElement {
   const navigation = useNavigation();
   const { title, source, designerName, imageKey } = record.data;
   return (

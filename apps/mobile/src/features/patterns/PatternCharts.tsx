@@ -2,9 +2,9 @@ import type { PatternContent } from '@crochet/pattern';
 import { type ReactElement, useState } from 'react';
 
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { ChartPreview } from '../chart/ChartPreview';
 import { getSectionName } from './patternLabels';
-import { PatternTopic } from './PatternTopic';
 
 export function PatternCharts({ pattern }: { pattern: PatternContent }): ReactElement | null {
   const [selectedIndex, setSelectedIndex] = useState<number>();
@@ -16,11 +16,11 @@ export function PatternCharts({ pattern }: { pattern: PatternContent }): ReactEl
     return null;
   }
   return (
-    <PatternTopic title="Chart">
+    <TitledGroup title="Chart">
       <ChartPreview content={pattern} sectionIndex={choice.value} />
       {choices.length > 1 && (
         <ChoiceGroup label="Piece" choices={choices} value={choice.value} onChange={setSelectedIndex} />
       )}
-    </PatternTopic>
+    </TitledGroup>
   );
 }

@@ -12,6 +12,7 @@ import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { getSummaryTitle } from '../check/describeSummary';
 import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { useProjectActivation } from '../projects/useProjectActivation';
@@ -23,7 +24,6 @@ import { MaterialList } from './MaterialList';
 import { PatternActions } from './PatternActions';
 import { PatternCharts } from './PatternCharts';
 import { PatternOverview } from './PatternOverview';
-import { PatternTopic } from './PatternTopic';
 import { ShapePreview } from './ShapePreview';
 import { UsedStitches } from './UsedStitches';
 
@@ -80,19 +80,19 @@ export function PatternView({
         {(pattern.imageKey === undefined || pattern.imageSource === 'ai') && <ShapePreview pattern={pattern} />}
         <MaterialList pattern={converted} />
         {gauge && (
-          <PatternTopic title="Gauge">
+          <TitledGroup title="Gauge">
             <Text>{formatGauge(gauge, units)}</Text>
-          </PatternTopic>
+          </TitledGroup>
         )}
         <Deferred>
           <UsedStitches pattern={converted} />
         </Deferred>
         {notes.length > 0 && (
-          <PatternTopic title="Notes">
+          <TitledGroup title="Notes">
             {notes.map((note, index) => (
               <Text key={index}>{note}</Text>
             ))}
-          </PatternTopic>
+          </TitledGroup>
         )}
         <Deferred>
           <PatternCharts pattern={pattern} />

@@ -23,5 +23,5 @@ it('shows the shape and the size of a pattern without an image', async () => {
 
   await pressButton('Dishcloth');
 
-  expect(await screen.findByRole('image', { name: 'Shape of the piece, Width 20 cm, Length 25 cm' })).toBeVisible();
+  expect(await screen.findByRole('img', { name: 'Shape of the piece, Width 20 cm, Length 25 cm' })).toBeVisible();
 });

@@ -8,8 +8,8 @@ import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { listPatternFacts } from './listPatternFacts';
-import { PatternTopic } from './PatternTopic';
 
 const DRAWING_HEIGHTS = { only: 220, oneOfSeveral: 110 };
 
@@ -32,7 +32,7 @@ export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactEle
   }
   const height = drawings.length === 1 ? DRAWING_HEIGHTS.only : DRAWING_HEIGHTS.oneOfSeveral;
   return (
-    <PatternTopic title="What it makes">
+    <TitledGroup title="What it makes">
       <View style={styles.grid}>
         {drawings.map((drawing, index) => (
           <ShapeCard key={index} drawing={drawing} height={height} />
@@ -41,7 +41,7 @@ export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactEle
       <Text variant="caption" color="textSecondary">
         Drawn from the stitch counts. {describeSizeBasis(pattern)}
       </Text>
-    </PatternTopic>
+    </TitledGroup>
   );
 }
 
@@ -55,8 +55,8 @@ function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number 
   return (
     <Card
       accessible
-      accessibilityRole="image"
-      accessibilityLabel={[`Shape of ${title || 'the piece'}`, ...sizeLines].join(', ')}
+      role="img"
+      aria-label={[`Shape of ${title || 'the piece'}`, ...sizeLines].join(', ')}
       gap="xs"
       style={styles.card}
     >

@@ -4,10 +4,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { Chip } from '../../ui/Chip';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { listUsedStitches } from './listUsedStitches';
 import { formatSpecialStitchName } from './patternLabels';
-import { PatternTopic } from './PatternTopic';
 
 export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactElement | null {
   const { termsStyle, specialStitches } = pattern;
@@ -17,7 +17,7 @@ export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactEle
     return null;
   }
   return (
-    <PatternTopic title="Stitches used">
+    <TitledGroup title="Stitches used">
       <HStack gap="sm" wrap>
         {stitches.map((stitch) => {
           const { name } = stitch.terms[termsStyle];
@@ -35,6 +35,6 @@ export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactEle
           onClose={() => setSelectedStitch(undefined)}
         />
       )}
-    </PatternTopic>
+    </TitledGroup>
   );
 }

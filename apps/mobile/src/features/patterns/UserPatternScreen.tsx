@@ -7,12 +7,10 @@ import { type ReactElement, useState } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { Button } from '../../ui/Button';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { IconButton } from '../../ui/IconButton';
-import { Sheet } from '../../ui/Sheet';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { usePatternLock } from '../library/usePatternLock';
 import { LockedPattern } from './LockedPattern';
 import { MissingPattern } from './MissingPattern';
@@ -60,12 +58,14 @@ export function UserPatternScreen({ route }: StaticScreenProps<{ patternId: stri
         </PatternView>
       )}
       {isConfirmingDeletion && (
-        <Sheet title="Delete this pattern?" onClose={() => setIsConfirmingDeletion(false)}>
-          <Text>
-            You can restore it for {RESTORE_PERIOD_DAYS} days. Projects that you started from it keep their own copy.
-          </Text>
-          <Button label="Delete pattern" variant="destructive" onPress={deletePattern} />
-        </Sheet>
+        <ConfirmationSheet
+          title="Delete this pattern?"
+          message={`You can restore it for ${RESTORE_PERIOD_DAYS} days. Projects that you started from it keep their own copy.`}
+          confirmLabel="Delete pattern"
+          cancelLabel="Keep pattern"
+          onConfirm={deletePattern}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
       )}
     </>
   );

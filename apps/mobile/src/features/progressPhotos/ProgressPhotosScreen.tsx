@@ -5,6 +5,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatShortDate } from '../../formatting/formatDates';
 import { useAddPhoto } from '../../hooks/usePhotos';
 import { useStores } from '../../hooks/useStores';
 import type { PhotoSource } from '../../services/PhotoPicker';
@@ -17,7 +18,7 @@ import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { formatPhotoDate, type ProgressPhoto, useProgressPhotos } from './useProgressPhotos';
+import { type ProgressPhoto, useProgressPhotos } from './useProgressPhotos';
 
 export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { projectId } = route.params;
@@ -64,7 +65,7 @@ export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: s
       </HStack>
       {openPhoto && (
         <FormSheet
-          title={formatPhotoDate(openPhoto)}
+          title={formatShortDate(openPhoto.data.takenAt)}
           noun="photo"
           isDirty={false}
           onDelete={() => recordStore.deleteRecord('progressPhoto', openPhoto.id)}
@@ -83,7 +84,7 @@ export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: s
 }
 
 function PhotoTile({ photo, onPress }: { photo: ProgressPhoto; onPress: () => void }): ReactElement {
-  const date = formatPhotoDate(photo);
+  const date = formatShortDate(photo.data.takenAt);
   return (
     <Touchable label={`Photo from ${date}`} onPress={onPress} style={styles.tile}>
       <StoredPhoto storageKey={photo.data.storageKey} label="Progress photo" style={styles.photo} />

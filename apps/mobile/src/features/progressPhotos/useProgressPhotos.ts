@@ -1,5 +1,4 @@
 import type { TypedRecord } from '@crochet/contracts';
-import dayjs from 'dayjs';
 import { useMemo } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
@@ -13,8 +12,4 @@ export function useProgressPhotos(projectId: string): ProgressPhoto[] {
     () => [...photos].sort((first, second) => Date.parse(first.data.takenAt) - Date.parse(second.data.takenAt)),
     [photos],
   );
-}
-
-export function formatPhotoDate({ data }: ProgressPhoto): string {
-  return dayjs(data.takenAt).format('D MMM YYYY');
 }

@@ -18,8 +18,10 @@ import { formatGauge, formatLength, type Units } from '../patterns/formatMeasure
 import { MaterialList } from '../patterns/MaterialList';
 import { DIMENSION_LABELS } from '../patterns/patternLabels';
 import { ComparisonBars } from '../tools/ComparisonBars';
-import { FieldGroup, NumberField } from '../tools/NumberField';
-import { PendingResult, ResultCard } from '../tools/ResultCard';
+import { FieldGroup } from '../tools/FieldGroup';
+import { NumberField } from '../tools/NumberField';
+import { PendingResult } from '../tools/PendingResult';
+import { ResultCard } from '../tools/ResultCard';
 import { useToolForm } from '../tools/useToolForm';
 import { createResizedPattern } from './createResizedPattern';
 import { describeDimensions, describeResized, RESIZE_ERROR_MESSAGES } from './describeResize';

@@ -8,8 +8,8 @@ import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { TitledGroup } from '../../ui/TitledGroup';
 import { listPatternFacts } from '../patterns/listPatternFacts';
-import { PatternTopic } from '../patterns/PatternTopic';
 import { formatYarnLength } from '../tools/describeResults';
 
 /** The size that the unchanged rows give in each yarn weight. */
@@ -17,7 +17,7 @@ export function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactEl
   const { units } = useSettings();
   const totalMeters = listYarnRequirements(pattern).reduce((sum, { meters }) => sum + meters, 0);
   return (
-    <PatternTopic title="Same rows, different yarn">
+    <TitledGroup title="Same rows, different yarn">
       <Card gap="lg">
         {listYarnSizes(pattern).map(({ yarnWeight, hookMm, scale, finishedSize, isOriginal }) => {
           const color = isOriginal ? 'primary' : 'text';
@@ -49,6 +49,6 @@ export function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactEl
         {pattern.yarnWeight === undefined && 'The pattern names no yarn weight, so worsted is assumed. '}
         These are estimates. Choose eyes, buttons and other trims to match the new size.
       </Text>
-    </PatternTopic>
+    </TitledGroup>
   );
 }

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useAuthState } from '../../hooks/useAccount';
 import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
-import { SettingsSection } from './SettingsSection';
+import { TitledCard } from '../../ui/TitledCard';
 import { SignOutSheet } from './SignOutSheet';
 import { StatusRow } from './StatusRow';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -18,7 +18,7 @@ export function AccountSection(): ReactElement {
   const [isSigningOut, setIsSigningOut] = useState(false);
   if (status === 'local') {
     return (
-      <SettingsSection title="Account">
+      <TitledCard title="Account">
         <StatusRow
           icon={Smartphone}
           tone="neutral"
@@ -26,11 +26,11 @@ export function AccountSection(): ReactElement {
           description="Sign in to keep your work safe and use it on other devices."
         />
         <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-      </SettingsSection>
+      </TitledCard>
     );
   }
   return (
-    <SettingsSection title="Account">
+    <TitledCard title="Account">
       <StatusRow
         icon={UserRound}
         tone="neutral"
@@ -40,6 +40,6 @@ export function AccountSection(): ReactElement {
       {status === 'signedIn' && <SyncStatusRow />}
       <ListItem title="Sign out" icon={LogOut} onPress={() => setIsSigningOut(true)} />
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
-    </SettingsSection>
+    </TitledCard>
   );
 }

@@ -3,18 +3,18 @@ import { type ReactElement, useState } from 'react';
 
 import { useAuthState } from '../../hooks/useAccount';
 import { ListItem } from '../../ui/ListItem';
+import { TitledCard } from '../../ui/TitledCard';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { EraseDataSheet } from './EraseDataSheet';
 import { ExportItem } from './ExportItem';
 import { RestoreItem } from './RestoreItem';
-import { SettingsSection } from './SettingsSection';
 
 export function DataSection(): ReactElement {
   const isLocal = useAuthState().status === 'local';
   const [isDeleting, setIsDeleting] = useState(false);
   const DeletionSheet = isLocal ? EraseDataSheet : DeleteAccountSheet;
   return (
-    <SettingsSection title="Your data">
+    <TitledCard title="Your data">
       <ExportItem />
       <RestoreItem />
       <ListItem
@@ -25,6 +25,6 @@ export function DataSection(): ReactElement {
         onPress={() => setIsDeleting(true)}
       />
       {isDeleting && <DeletionSheet onClose={() => setIsDeleting(false)} />}
-    </SettingsSection>
+    </TitledCard>
   );
 }

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Text } from '../../ui/Text';
+import { TitledCard } from '../../ui/TitledCard';
 import { TERMS_CHOICES } from '../patterns/patternChoices';
-import { SettingsSection } from './SettingsSection';
 
 const UNIT_CHOICES: Choice<Settings['units']>[] = [
   { value: 'cm', label: 'Centimetres' },
@@ -20,7 +20,7 @@ export function PreferencesSection(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   return (
-    <SettingsSection title="How you crochet">
+    <TitledCard title="How you crochet">
       <ChoiceGroup
         label="Stitch names"
         choices={TERMS_CHOICES}
@@ -44,6 +44,6 @@ export function PreferencesSection(): ReactElement {
           Charts and videos are mirrored for you.
         </Text>
       )}
-    </SettingsSection>
+    </TitledCard>
   );
 }

@@ -1,10 +1,10 @@
 import type { RecordKind } from '@crochet/contracts';
 import { formatCount } from '@crochet/pattern';
 import { useMutation } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 
+import { formatDate } from '../../formatting/formatDates';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { Backup } from '../../sync/backup/readBackup';
@@ -40,7 +40,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
         <StatusRow
           icon={Archive}
           tone="neutral"
-          title={`Exported ${dayjs(backup.createdAt).format('D MMMM YYYY')}`}
+          title={`Exported ${formatDate(backup.createdAt)}`}
           description={describeContent(backup)}
         />
       </Card>

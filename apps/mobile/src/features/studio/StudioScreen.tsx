@@ -15,7 +15,8 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { HStack, VStack } from '../../ui/Stack';
 import { SwitchField } from '../../ui/SwitchField';
 import { HAS_AI_CONSENT } from '../ai/aiConsent';
-import { ToolCard, useToolStatus } from './ToolCard';
+import { ToolCard } from './ToolCard';
+import { useToolStatus } from './useToolStatus';
 
 /** Each title is also the name of the tool's route. */
 const TOOLS = [

@@ -3,15 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Card } from '../../ui/Card';
 import { IconCircle } from '../../ui/Icon';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useRemainingUses } from '../ai/useRemainingUses';
+import { useToolStatus } from './useToolStatus';
 
 /** From this font scale, a card takes a whole row. */
 const SINGLE_COLUMN_FONT_SCALE = 1.3;
@@ -25,17 +23,6 @@ interface ToolCardProps {
   /** True for a tool that needs a model only for unknown stitches. */
   worksOffline?: boolean;
   onPress: () => void;
-}
-
-/** Returns the remaining uses of `tool`, or why no model can be reached. */
-export function useToolStatus(tool: AiTool): { label: string; isReachable: boolean } {
-  const isOnline = useIsOnline();
-  const { features } = useRemoteConfig();
-  const label = useRemainingUses(tool);
-  if (isOnline && features.aiText) {
-    return { label, isReachable: true };
-  }
-  return { label: isOnline ? 'Not available at the moment' : 'Needs a connection', isReachable: false };
 }
 
 export function ToolCard({

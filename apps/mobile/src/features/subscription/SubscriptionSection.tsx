@@ -7,7 +7,7 @@ import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
 import { VStack } from '../../ui/Stack';
-import { SettingsSection } from '../settings/SettingsSection';
+import { TitledCard } from '../../ui/TitledCard';
 import { StatusRow } from '../settings/StatusRow';
 import { describeEntitlement } from './describeEntitlement';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
@@ -21,7 +21,7 @@ export function SubscriptionSection(): ReactElement {
   const requirePro = useRequirePro();
   const isPro = hasProAccess(entitlement.tier);
   return (
-    <SettingsSection title="Subscription">
+    <TitledCard title="Subscription">
       <StatusRow icon={Crown} {...describeEntitlement(entitlement, freeLimits, clock.getTime())} />
       <VStack gap="xs">
         {!isPro && (
@@ -31,6 +31,6 @@ export function SubscriptionSection(): ReactElement {
         {(isPro || entitlement.subscription) && <ManageSubscriptionButton />}
         <RestorePurchasesButton key={entitlement.tier} onRestored={() => toasts.showSuccess('Pro is active')} />
       </VStack>
-    </SettingsSection>
+    </TitledCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { Entitlement, FreeLimits } from '@crochet/contracts';
 import { formatCount } from '@crochet/pattern';
-import dayjs from 'dayjs';
 
+import { formatDate } from '../../formatting/formatDates';
 import type { Tone } from '../../ui/theme';
 
 interface EntitlementDescription {
@@ -17,7 +17,7 @@ export function describeEntitlement(
   time: number,
 ): EntitlementDescription {
   const { tier, proExpiresAt, subscription } = entitlement;
-  const date = dayjs(proExpiresAt).format('D MMMM YYYY');
+  const date = proExpiresAt === null ? '' : formatDate(proExpiresAt);
   const hasExpired = proExpiresAt !== null && Date.parse(proExpiresAt) <= time;
   if (tier === 'free') {
     const allowance = `${formatCount(limits.activeProjects, 'active project')}, and ${formatCount(limits.aiUsesPerMonth, 'use')} of each AI tool a month.`;

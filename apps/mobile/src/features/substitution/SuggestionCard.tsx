@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
+import { Swatch } from '../../ui/Swatch';
 import { Heading, Text } from '../../ui/Text';
-import { Swatch } from '../palettes/Swatch';
 import type { Units } from '../patterns/formatMeasurements';
 import { describeSuggestion, listYarnDetails, summarizeYarn } from './describeYarn';
 

@@ -1,11 +1,11 @@
 import { FIBER_FAMILIES, type FiberFamily, getYarnName, listYarnRequirements, rankYarns } from '@crochet/calculators';
 import type { PatternContent } from '@crochet/pattern';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -13,7 +13,8 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
-import { FieldGroup, NumberField } from '../tools/NumberField';
+import { FieldGroup } from '../tools/FieldGroup';
+import { NumberField } from '../tools/NumberField';
 import { useToolForm } from '../tools/useToolForm';
 import { summarizeYarn } from './describeYarn';
 import { createAmountForm } from './labelForm';
@@ -80,13 +81,7 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
         </FieldGroup>
       )}
       <VStack gap="sm">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fibers}
-          contentContainerStyle={styles.fiberContent}
-        >
+        <Carousel role="radiogroup" aria-label="Fibre" gap={SPACING.sm}>
           {[undefined, ...FIBER_FAMILIES].map((family) => (
             <Chip
               key={family ?? 'any'}
@@ -96,7 +91,7 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
               onPress={() => setFilters({ ...filters, fiberFamily: family })}
             />
           ))}
-        </ScrollView>
+        </Carousel>
         <HStack gap="sm" wrap>
           <Chip
             role="checkbox"
@@ -132,8 +127,3 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fibers: { marginHorizontal: -SPACING.screen },
-  fiberContent: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
-});

@@ -6,6 +6,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { formatShortDate } from '../../formatting/formatDates';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
@@ -13,7 +14,7 @@ import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
-import { formatPhotoDate, type ProgressPhoto } from '../progressPhotos/useProgressPhotos';
+import type { ProgressPhoto } from '../progressPhotos/useProgressPhotos';
 
 /** Plays `photos` once, at the rate of the exported video. */
 export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }): ReactElement {
@@ -85,7 +86,7 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
         />
       </HStack>
       <Text color="textSecondary" align="center">
-        Photo {photoIndex + 1} of {photos.length} · {photo && formatPhotoDate(photo)}
+        Photo {photoIndex + 1} of {photos.length} · {photo && formatShortDate(photo.data.takenAt)}
       </Text>
     </VStack>
   );

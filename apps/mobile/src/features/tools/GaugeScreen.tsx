@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../ui/Screen';
 import { describeGauge } from './describeResults';
-import { FieldGroup, NumberField } from './NumberField';
-import { PendingResult, ResultCard } from './ResultCard';
+import { FieldGroup } from './FieldGroup';
+import { NumberField } from './NumberField';
+import { PendingResult } from './PendingResult';
+import { ResultCard } from './ResultCard';
 import { createGaugeForm } from './toolForms';
 import { useToolForm } from './useToolForm';
 

@@ -7,8 +7,10 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { describeHook } from './describeResults';
-import { FieldGroup, NumberField } from './NumberField';
-import { PendingResult, ResultCard } from './ResultCard';
+import { FieldGroup } from './FieldGroup';
+import { NumberField } from './NumberField';
+import { PendingResult } from './PendingResult';
+import { ResultCard } from './ResultCard';
 import { createHookForm, type HookQuery } from './toolForms';
 import { useToolForm } from './useToolForm';
 

@@ -1,11 +1,9 @@
 import type { Unit } from '@crochet/calculators';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '../../ui/FormTextField';
-import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
 import type { ToolValues } from './toolForms';
 
 interface NumberFieldProps<Values extends ToolValues, Input> {
@@ -38,30 +36,6 @@ export function NumberField<Values extends ToolValues, Input>({
         {...props}
       />
     </View>
-  );
-}
-
-export function FieldGroup({
-  title,
-  hint,
-  children,
-}: {
-  title?: string;
-  hint?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <VStack gap="sm">
-      {title !== undefined && <Heading>{title}</Heading>}
-      <HStack align="flex-start" wrap>
-        {children}
-      </HStack>
-      {hint !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      )}
-    </VStack>
   );
 }
 

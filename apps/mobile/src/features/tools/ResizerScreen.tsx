@@ -6,8 +6,10 @@ import { Text } from '../../ui/Text';
 import { formatLength, SWATCH_SIZES } from '../patterns/formatMeasurements';
 import { ComparisonBars } from './ComparisonBars';
 import { describeResizedCount } from './describeResults';
-import { FieldGroup, NumberField } from './NumberField';
-import { PendingResult, ResultCard } from './ResultCard';
+import { FieldGroup } from './FieldGroup';
+import { NumberField } from './NumberField';
+import { PendingResult } from './PendingResult';
+import { ResultCard } from './ResultCard';
 import { createResizerForm } from './toolForms';
 import { useToolForm } from './useToolForm';
 

@@ -7,8 +7,8 @@ import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { TitledGroup } from '../../ui/TitledGroup';
 import type { Units } from '../patterns/formatMeasurements';
-import { PatternTopic } from '../patterns/PatternTopic';
 
 interface SizePresetSheetProps {
   units: Units;
@@ -29,7 +29,7 @@ export function SizePresetSheet({ units, onSelect, onClose }: SizePresetSheetPro
   return (
     <Sheet title="Standard sizes" onClose={onClose}>
       {Object.entries(GROUP_TITLES).map(([kind, title]) => (
-        <PatternTopic key={kind} title={title}>
+        <TitledGroup key={kind} title={title}>
           <Card gap="none">
             {sizes
               .filter((size) => size.kind === kind)
@@ -42,7 +42,7 @@ export function SizePresetSheet({ units, onSelect, onClose }: SizePresetSheetPro
                 />
               ))}
           </Card>
-        </PatternTopic>
+        </TitledGroup>
       ))}
       <Text variant="caption" color="textSecondary">
         These are customary sizes from published guides, and designers vary.

@@ -6,8 +6,10 @@ import { Screen } from '../../ui/Screen';
 import { SWATCH_SIZES } from '../patterns/formatMeasurements';
 import { ComparisonBars } from './ComparisonBars';
 import { describeTension } from './describeResults';
-import { FieldGroup, NumberField } from './NumberField';
-import { PendingResult, ResultCard } from './ResultCard';
+import { FieldGroup } from './FieldGroup';
+import { NumberField } from './NumberField';
+import { PendingResult } from './PendingResult';
+import { ResultCard } from './ResultCard';
 import { createTensionForm } from './toolForms';
 import { useToolForm } from './useToolForm';
 

@@ -10,12 +10,11 @@ import Volleyball from 'lucide-react-native/icons/volleyball';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 
-import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { TitledCard } from '../../ui/TitledCard';
 import { StitchGuideCard } from '../guide/StitchGuideCard';
-import { PatternTopic } from '../patterns/PatternTopic';
 
 const TOOL_GROUPS = [
   {
@@ -58,13 +57,11 @@ export function ToolsScreen(): ReactElement {
     <Screen>
       <ScreenTitle title="Tools" subtitle="All free, and they work offline." />
       {TOOL_GROUPS.map(({ title, tone, tools }) => (
-        <PatternTopic key={title} title={title}>
-          <Card>
-            {tools.map(({ route, ...tool }) => (
-              <ListItem key={route} tone={tone} onPress={() => navigation.navigate(route)} {...tool} />
-            ))}
-          </Card>
-        </PatternTopic>
+        <TitledCard key={title} title={title}>
+          {tools.map(({ route, ...tool }) => (
+            <ListItem key={route} tone={tone} onPress={() => navigation.navigate(route)} {...tool} />
+          ))}
+        </TitledCard>
       ))}
       <StitchGuideCard />
     </Screen>

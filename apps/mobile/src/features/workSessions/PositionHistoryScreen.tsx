@@ -1,9 +1,9 @@
 import type { TypedRecord } from '@crochet/contracts';
 import type { StaticScreenProps } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 
+import { formatDateTime } from '../../formatting/formatDates';
 import { joinLabelParts } from '../../formatting/formatText';
 import { useRecords } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
@@ -65,10 +65,7 @@ function SessionCard({ session, currentCursor }: SessionCardProps): ReactElement
   return (
     <Card gap="xs">
       <Text variant="caption" color="textSecondary">
-        {joinLabelParts([
-          dayjs(startedAt).format('ddd D MMM YYYY, HH:mm'),
-          session.deviceId === deviceId ? 'this device' : 'another device',
-        ])}
+        {joinLabelParts([formatDateTime(startedAt), session.deviceId === deviceId ? 'this device' : 'another device'])}
       </Text>
       <Text variant="bodyBold">{formatPositionLabel(cursor)}</Text>
       <HStack justify="space-between" wrap>

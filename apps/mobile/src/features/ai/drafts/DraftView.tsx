@@ -9,12 +9,11 @@ import { useServices } from '../../../hooks/useServices';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import { useStores } from '../../../hooks/useStores';
 import { Button } from '../../../ui/Button';
+import { ConfirmationSheet } from '../../../ui/ConfirmationSheet';
 import { HeaderAction } from '../../../ui/HeaderAction';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
-import { Sheet } from '../../../ui/Sheet';
 import { HStack, VStack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
 import { PatternView } from '../../patterns/PatternView';
 import { useProjectActivation } from '../../projects/useProjectActivation';
 import { ReportButton } from '../ReportButton';
@@ -82,10 +81,14 @@ export function DraftView({ tool, draft, progress, children, ...viewProps }: Dra
         </VStack>
       </PatternView>
       {isConfirmingDiscard && (
-        <Sheet title="Discard this draft?" onClose={() => setIsConfirmingDiscard(false)}>
-          <Text>It has not been saved, and cannot be brought back.</Text>
-          <Button label="Discard draft" variant="destructive" onPress={discardDraft} />
-        </Sheet>
+        <ConfirmationSheet
+          title="Discard this draft?"
+          message="It has not been saved, and cannot be brought back."
+          confirmLabel="Discard draft"
+          cancelLabel="Keep draft"
+          onConfirm={discardDraft}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
       )}
     </>
   );

@@ -1,16 +1,15 @@
 import { MAX_UNKNOWN_ROW_COUNT, MAX_UNKNOWN_ROW_LENGTH, type TokenDefinition } from '@crochet/contracts';
 import { capitalize, formatCount } from '@crochet/pattern';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { useRemoteConfig } from '../../../hooks/useRemoteConfig';
 import { useStoredValue } from '../../../hooks/useStoredValue';
-import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { HStack, VStack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { ReportButton } from '../ReportButton';
+import { AiAssistedBadge } from './AiAssistedBadge';
 import { DefinitionRequest, type DefinitionRequestProps } from './DefinitionRequest';
 import { omitDefinitions, TOKEN_DEFINITIONS } from './tokenDefinitions';
 
@@ -21,14 +20,6 @@ interface TokenAssistanceProps extends DefinitionRequestProps {
 
 function describeCounts({ consumedCount, producedCount }: TokenDefinition): string {
   return `Counted as using ${formatCount(consumedCount, 'stitch')} and making ${producedCount}.`;
-}
-
-export function AiAssistedBadge(): ReactElement {
-  return (
-    <HStack>
-      <Badge tone="primary" icon={Sparkles} label="AI-assisted" />
-    </HStack>
-  );
 }
 
 /** Shows the model's definitions, and offers its help with the `rows` that are still unknown. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
-import { SPACING } from '../../ui/theme';
+import { SPACING } from './theme';
 
 /** A row that scrolls sideways through the margins of its screen. */
 export function Carousel({ gap, ...props }: ScrollViewProps & { gap: number }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '../../ui/theme';
-import { useColors } from '../../ui/useColors';
+import { RADIUS } from './theme';
+import { useColors } from './useColors';
 
 export function Swatch({ hex, size }: { hex: string; size: number }): ReactElement {
   const colors = useColors();
