@@ -53,6 +53,18 @@ it('derives the number and the layout of motifs again', () => {
   expect(text).toContain('in 11 lines of 12');
 });
 
+it('replaces the sections that count and join the motifs', () => {
+  const { content } = resizeSlug('cottage-garden-granny-blanket', 1.5, 1);
+
+  expect(content.sections.map(({ name }) => name)).toEqual([
+    'Square versions',
+    'Square',
+    'Joining the squares',
+    'Border',
+    'Finishing',
+  ]);
+});
+
 it('lengthens only the sides of a border that have grown', () => {
   const text = formatPattern(resizeSlug('cottage-garden-granny-blanket', 1.5, 1).content);
 

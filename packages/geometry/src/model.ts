@@ -9,7 +9,7 @@ export type { PhysicalStitch } from './chart/layoutPhysicalFabric';
 export { memoizeByIdentity } from './caching/memoizeByIdentity';
 export type { RowStructure } from './graph/stitchGraph';
 export { addInstructions } from './instructions/addInstructions';
-export { CLOSING_SECTION_ID, isDerivedStep } from './instructions/derivedStep';
+export { isDerivedSection, isDerivedStep } from './instructions/derivedStep';
 export { checkEdgeCountsFit } from './rules/edgeCountsFit';
 export { getSurfaceNormal, type Layer } from './surfaces/form';
 export { getExtent } from './surfaces/outline';

@@ -13,6 +13,14 @@ const FIBER_DENSITY = 13;
 const STEP_LENGTH = 0.42 * YARN_RADIUS;
 /** A fiber is drawn one pixel wide, so it is fainter where a stitch is narrower than this. */
 const FULL_OPACITY_STITCH_WIDTH_PX = 34;
+const MAX_FIBER_PROBABILITY = 0.1;
+const LIGHT_WEIGHTS = { ambient: 0.08, key: 0.55, dome: 0.35, scatter: 0.7 };
+/** A single fiber is paler than its yarn. */
+const PALENESS_EXPONENT = 0.9;
+/** Most fibers are short. */
+const STEP_COUNT = { minimum: 4, range: 14, skewExponent: 6 };
+const DIRECTION_WEIGHTS = { normal: 0.6, curl: 0.22, noise: 0.3 };
+const OPACITY = { atRoot: 0.52, fade: 0.33 };
 
 function drawLine(
   image: Float32Array,
@@ -41,30 +49,43 @@ export function drawStrayFibers(
 ): void {
   const { camera, segments, visibility } = scene;
   const random = createRandom();
-  const probability = Math.min(0.1, (FIBER_DENSITY * pixelsPerSample) / camera.stitchWidthPx ** 2);
+  const probability = Math.min(MAX_FIBER_PROBABILITY, (FIBER_DENSITY * pixelsPerSample) / camera.stitchWidthPx ** 2);
   const opacity = Math.min(1, camera.stitchWidthPx / FULL_OPACITY_STITCH_WIDTH_PX);
 
   samples.pixels.forEach((pixel, index) => {
     if (Math.abs(random()) > probability) return;
     if (segments.getValue(visibility.segmentIndexes[pixel] ?? 0, SEGMENT.material) !== MATERIALS.yarn) return;
     const [key, dome, scatter] = readVector(samples.irradiances, index);
-    const light = 0.08 + 0.55 * key + 0.35 * dome + 0.7 * scatter;
+    const light =
+      LIGHT_WEIGHTS.ambient + LIGHT_WEIGHTS.key * key + LIGHT_WEIGHTS.dome * dome + LIGHT_WEIGHTS.scatter * scatter;
     const [red, green, blue] = readVector(samples.albedos, index);
-    const color: Color = [light * red ** 0.9, light * green ** 0.9, light * blue ** 0.9];
+    const color: Color = [
+      light * red ** PALENESS_EXPONENT,
+      light * green ** PALENESS_EXPONENT,
+      light * blue ** PALENESS_EXPONENT,
+    ];
 
-    const stepCount = 4 + Math.floor(14 * random() ** 6);
+    const stepCount = STEP_COUNT.minimum + Math.floor(STEP_COUNT.range * random() ** STEP_COUNT.skewExponent);
     const curl = getRandomVector(random);
     let position = readVector(samples.positions, index);
-    let direction = normalizeVector(addVectors(getRandomVector(random), readVector(samples.normals, index), 0.6));
+    let direction = normalizeVector(
+      addVectors(getRandomVector(random), readVector(samples.normals, index), DIRECTION_WEIGHTS.normal),
+    );
     for (let step = 0; step < stepCount; step++) {
-      direction = normalizeVector(addVectors(addVectors(direction, curl, 0.22), getRandomVector(random), 0.3));
+      direction = normalizeVector(
+        addVectors(
+          addVectors(direction, curl, DIRECTION_WEIGHTS.curl),
+          getRandomVector(random),
+          DIRECTION_WEIGHTS.noise,
+        ),
+      );
       const next = addVectors(position, direction, STEP_LENGTH);
       drawLine(
         image,
         projectPosition(camera, position),
         projectPosition(camera, next),
         color,
-        opacity * (0.52 - (0.33 * step) / stepCount),
+        opacity * (OPACITY.atRoot - (OPACITY.fade * step) / stepCount),
         scene,
       );
       position = next;

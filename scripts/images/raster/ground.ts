@@ -1,7 +1,7 @@
 import { addVectors, clampFraction, getSum, interpolate, scaleVector, Y_AXIS } from '@crochet/geometry/math';
 import type { AssemblyView } from '@crochet/pattern';
 
-import { parseColor } from '../color';
+import { type Color, parseColor } from '../color';
 import type { Camera } from '../stage/camera';
 import type { Light } from './lights';
 import { createReceivers, readVector, type Receivers, writeVector } from './receivers';
@@ -22,6 +22,13 @@ const BACKGROUNDS: Record<NonNullable<AssemblyView['background']>, string> = {
   lilac: '#e7e0ed',
   stone: '#d9d3cb',
 };
+/** Two passes in each direction. */
+const BLUR_PASS_COUNT = 4;
+const VIGNETTE = { strength: 0.18, centerX: 0.35, centerY: 0.45 };
+const LIGHT_WEIGHTS = { ambient: 0.07, key: 0.36, dome: 0.6 };
+/** Both darken the ground where the subject hides most of the dome. */
+const CONTACT_SHADOW = { keyScale: 1.5, domeExponent: 1.6 };
+const TINT_EXPONENTS = { red: 0.9, green: 1.01, blue: 1.12 };
 
 export function createGroundReceivers({
   origin,
@@ -64,8 +71,21 @@ function blurAndTranspose(source: Float32Array, size: number, radius: number): F
 
 function blurImage(image: Float32Array, size: number, relativeRadius: number): Float32Array {
   let blurred = image;
-  for (let pass = 0; pass < 4; pass++) blurred = blurAndTranspose(blurred, size, Math.ceil(relativeRadius * size));
+  for (let pass = 0; pass < BLUR_PASS_COUNT; pass++)
+    blurred = blurAndTranspose(blurred, size, Math.ceil(relativeRadius * size));
   return blurred;
+}
+
+/** `key` and `dome` are the unshadowed fractions of each light. Shadows are warmer than the light. */
+function shadeGround([red, green, blue]: Color, key: number, dome: number, vignette: number): Color {
+  const keyLight = LIGHT_WEIGHTS.key * key * Math.min(1, CONTACT_SHADOW.keyScale * dome);
+  const domeLight = LIGHT_WEIGHTS.dome * dome ** CONTACT_SHADOW.domeExponent;
+  const light = (LIGHT_WEIGHTS.ambient + keyLight + domeLight) * vignette;
+  return [
+    red * light ** TINT_EXPONENTS.red,
+    green * light ** TINT_EXPONENTS.green,
+    blue * light ** TINT_EXPONENTS.blue,
+  ];
 }
 
 /** Returns an image of the lit ground, in linear light. */
@@ -82,7 +102,7 @@ export function drawGround(
     blurImage(irradiances, size, BLUR_RADII.narrow),
     blurImage(irradiances, size, BLUR_RADII.wide),
   ];
-  const [red, green, blue] = parseColor(BACKGROUNDS[background]);
+  const albedo = parseColor(BACKGROUNDS[background]);
   const sizePx = size * CELL_SIZE_PX;
   const image = new Float32Array(3 * sizePx ** 2);
 
@@ -92,10 +112,9 @@ export function drawGround(
     const key = interpolate(narrowKey, wideKey, openness) / fullKey;
     const dome = Math.max(0, interpolate(narrowDome, wideDome, openness) / fullDome);
     const [column, row] = [index % size, Math.floor(index / size)];
-    const vignette = 1 - 0.18 * ((column / size - 0.35) ** 2 + (row / size - 0.45) ** 2);
-    const light = (0.07 + 0.36 * key * Math.min(1, 1.5 * dome) + 0.6 * dome ** 1.6) * vignette;
-    // Shadows are warmer than the light.
-    const color = [red * light ** 0.9, green * light ** 1.01, blue * light ** 1.12] as const;
+    const vignette =
+      1 - VIGNETTE.strength * ((column / size - VIGNETTE.centerX) ** 2 + (row / size - VIGNETTE.centerY) ** 2);
+    const color = shadeGround(albedo, key, dome, vignette);
     for (let cellPixel = 0; cellPixel < CELL_SIZE_PX ** 2; cellPixel++) {
       const y = row * CELL_SIZE_PX + Math.floor(cellPixel / CELL_SIZE_PX);
       writeVector(image, y * sizePx + column * CELL_SIZE_PX + (cellPixel % CELL_SIZE_PX), color);

@@ -43,13 +43,16 @@ const POST_OFFSETS = { raised: 0.68, recessed: -0.3 };
 const RIB_DEPTH = 0.3;
 /** The yarn inside dense fabric, which keeps the background from showing through. */
 const FILLING = { radius: 0.28, outward: -0.22, brightness: 0.62 };
+/** The largest random deviations of a stitch, of a strand's radius and of a control point. */
+const JITTER = { across: 0.035, along: 0.025, outward: 0.05, shear: 0.07, radius: 0.07, point: 0.02 };
 
 function addCurves(
   { segments, color, random }: Brush,
   stitchCurves: readonly curves.Curve[],
   mapPoint: CurveMap,
 ): void {
-  for (const curve of stitchCurves) segments.addStrand(curve.map(mapPoint), YARN_RADIUS * (1 + 0.07 * random()), color);
+  for (const curve of stitchCurves)
+    segments.addStrand(curve.map(mapPoint), YARN_RADIUS * (1 + JITTER.radius * random()), color);
 }
 
 function addChain(brush: Brush, center: Vector, span: Vector, normal: Vector): void {
@@ -90,18 +93,18 @@ function createCurveMap(frame: StitchFrame, random: Random, legOffset = ZERO): C
   const bow = subtractVectors(middle, mixVectors(base, top, 0.5));
   const foot = addVectors(base, legOffset, 0.85);
   const [shiftAcross, shiftAlong, shiftOutward, shear] = [
-    0.035 * random(),
-    0.025 * random(),
-    0.05 * random(),
-    0.07 * random(),
+    JITTER.across * random(),
+    JITTER.along * random(),
+    JITTER.outward * random(),
+    JITTER.shear * random(),
   ];
 
   return ([x, y, z]) => {
     const along = y + shiftAlong;
     const taper = isFanned ? clamp(0.6 + 0.6 * along, 0.6, 1) : 1;
     const center = addVectors(mixVectors(foot, top, along), bow, Math.max(-1, 4 * along * (1 - along)));
-    const offset = x * taper + shiftAcross + shear * (along - 0.5) + 0.02 * random();
-    return addVectors(addVectors(center, across, offset), normal, z + shiftOutward + 0.02 * random());
+    const offset = x * taper + shiftAcross + shear * (along - 0.5) + JITTER.point * random();
+    return addVectors(addVectors(center, across, offset), normal, z + shiftOutward + JITTER.point * random());
   };
 }
 

@@ -1,6 +1,7 @@
 import { clampFraction } from '@crochet/geometry/math';
 
 import { interpolatePoint } from '../point';
+import { LOOP_AGES } from '../scene';
 
 export type Color = [red: number, green: number, blue: number];
 
@@ -8,7 +9,7 @@ export const BACKGROUND_COLOR: Color = [251, 247, 240];
 export const ROW_COLOR: Color = [240, 231, 216];
 export const TARGET_COLOR: Color = [112, 198, 180];
 
-/** The colors of a loop at the ages 0, 1 and 2. */
+/** The colors of a loop at the first three of `LOOP_AGES`. */
 type Palette = [working: Color, current: Color, finished: Color];
 const FIRST_YARN: Palette = [
   [248, 184, 62],
@@ -27,8 +28,10 @@ export function mixColors(from: Color, to: Color, fraction: number): Color {
 
 export function getYarnColor(age: number, isSecondColor = false): Color {
   const [working, current, finished] = isSecondColor ? SECOND_YARN : FIRST_YARN;
-  if (age > 2) {
-    return mixColors(finished, ROW_COLOR, age - 2);
+  if (age > LOOP_AGES.finished) {
+    return mixColors(finished, ROW_COLOR, age - LOOP_AGES.finished);
   }
-  return age < 1 ? mixColors(working, current, age) : mixColors(current, finished, age - 1);
+  return age < LOOP_AGES.onHook
+    ? mixColors(working, current, age)
+    : mixColors(current, finished, age - LOOP_AGES.onHook);
 }

@@ -17,6 +17,7 @@ import {
   setDepth,
   translatePoint,
 } from '../point';
+import { WRAP_PHASES } from '../scene';
 import { ARC_POINT_COUNT, buildLine, LEG_POINT_COUNT, LOOP_POINT_COUNT } from './legShapes';
 
 /** The depth of the working yarn, unless it comes from further back. */
@@ -65,11 +66,11 @@ export interface WrapOptions {
 }
 
 function getWrapKeyShape({ wrapPhase, coilProgress, widthScale }: WrapOptions): Point[] {
-  const catchProgress = clampFraction(wrapPhase - 2);
+  const catchProgress = clampFraction(wrapPhase - WRAP_PHASES.draped);
   // The strand must be below the barb's depth before it slides into the throat.
   const wrap =
-    wrapPhase < 2
-      ? interpolateShape(RAISED, DRAPED, clampFraction(wrapPhase - 1))
+    wrapPhase < WRAP_PHASES.draped
+      ? interpolateShape(RAISED, DRAPED, clampFraction(wrapPhase - WRAP_PHASES.raised))
       : interpolateShape(DRAPED, CAUGHT, catchProgress, getSmoothStep(0, 0.15, catchProgress));
   const coil = COILED.map(([x, y, z]): Point => [x * widthScale, y, z]);
   return interpolateShape(wrap, coil, coilProgress, getSmoothStep(0.3, 0.7, coilProgress));
@@ -112,7 +113,7 @@ export function buildWrap(options: WrapOptions): Point[] {
     .slice(ARC_POINT_COUNT)
     .flatMap((point, index) => [interpolatePoint(getItem(points, ARC_POINT_COUNT - 1 + index), point, 0.5), point]);
   const wrap = [...buildEntry(source, arc), ...arc, ...exit];
-  if (wrapPhase >= 1) {
+  if (wrapPhase >= WRAP_PHASES.raised) {
     return wrap;
   }
   const start = setDepth(source, Math.min(source[2], FEED_DEPTH));

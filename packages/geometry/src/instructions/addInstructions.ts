@@ -4,7 +4,7 @@ import { buildPieces, listChildren } from '../assembly/buildPieces';
 import { countSectionCopies } from '../assembly/countCopies';
 import type { ShapedPiece } from '../assembly/piece';
 import { getStitchSize } from '../measurement/stitchSize';
-import { CLOSING_SECTION_ID, createDerivedStepId, type DerivedStep } from './derivedStep';
+import { CLOSING_SECTION_ID, createDerivedStepId, createMotifSectionId, type DerivedStep } from './derivedStep';
 import { describeAttachment } from './describeAttachment';
 import { describeBend } from './describeBend';
 import { describeDetail } from './describeDetail';
@@ -57,13 +57,14 @@ function createStepSection(id: string, name: string, texts: readonly string[]): 
 }
 
 function createColorwaySection(piece: ShapedPiece, content: PatternContent): Section {
-  const { id, name } = piece.section;
-  return createStepSection(`${id}-colorways`, `${name} versions`, describeMotifVariants(piece, content));
+  const id = createMotifSectionId(piece.section, 'colorways');
+  return createStepSection(id, `${piece.section.name} versions`, describeMotifVariants(piece, content));
 }
 
 function createJoiningSection(piece: ShapedPiece, content: PatternContent): Section {
   const texts = [...describeMotifJoining(piece, content), ...describeEarlyShaping(piece, content)];
-  return createStepSection(`${piece.section.id}-joining`, `Joining the ${getMotifNoun(piece, content)}`, texts);
+  const id = createMotifSectionId(piece.section, 'joining');
+  return createStepSection(id, `Joining the ${getMotifNoun(piece, content)}`, texts);
 }
 
 /** The steps of a section apply to each copy, so those that concern all its motifs get sections of their own. */

@@ -1,4 +1,4 @@
-import { addInstructions, CLOSING_SECTION_ID, isDerivedStep, reuseWorkedPieces } from '@crochet/geometry/model';
+import { addInstructions, isDerivedSection, isDerivedStep, reuseWorkedPieces } from '@crochet/geometry/model';
 import type { PatternContent, Section } from '@crochet/pattern';
 
 import { ResizeError } from '../ResizeError';
@@ -22,12 +22,12 @@ function listStepTexts(sections: readonly Section[]): string[] {
  * @throws {ResizeError} When the user has reworded one of them, since deriving it again would lose the edit.
  */
 export function removeDerivedSteps(original: PatternContent): BareContent {
-  const closingSection = original.sections.find(({ id }) => id === CLOSING_SECTION_ID);
-  if (!original.assembly || !closingSection) {
+  const derivedSections = original.sections.filter(isDerivedSection);
+  if (!original.assembly || derivedSections.length === 0) {
     return { content: original, finishingTexts: null };
   }
   const sections = original.sections
-    .filter((section) => section !== closingSection)
+    .filter((section) => !isDerivedSection(section))
     .map((section) => ({ ...section, steps: section.steps.filter((step) => !isDerivedStep(step)) }));
   const content = { ...original, sections };
   reuseWorkedPieces(content, original);
@@ -37,5 +37,5 @@ export function removeDerivedSteps(original: PatternContent): BareContent {
   if (editedText !== undefined) {
     throw new ResizeError('fixedDesign', `the derived step "${editedText}" was edited`);
   }
-  return { content, finishingTexts: listStepTexts([closingSection]).filter((text) => !derivedTexts.includes(text)) };
+  return { content, finishingTexts: listStepTexts(derivedSections).filter((text) => !derivedTexts.includes(text)) };
 }
