@@ -86,7 +86,7 @@ it('US pattern in UK terms', async () => {
   await openTracker('Everyday Hat');
   expect(screen.getByText('UK terms')).toBeVisible();
   expect(screen.getByRole('button', { name: '8 dc in magic ring' })).toBeVisible();
-  expect(screen.getByText('1 double crochet in the ring')).toBeVisible();
+  expect(screen.getByText('Make a magic ring. 1 double crochet in the ring')).toBeVisible();
 
   await pressButton('Next round');
   expect(screen.getByText(/^1 treble.* in the next stitch$/)).toBeVisible();

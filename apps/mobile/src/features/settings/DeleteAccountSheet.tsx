@@ -25,7 +25,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         <Notice
           tone="warning"
           title="This does not cancel Pro"
-          message="Cancel the subscription in your app store's settings, or you will still be billed."
+          message="Cancel the subscription in your app store’s settings, or you will still be billed."
         >
           <ManageSubscriptionButton />
         </Notice>

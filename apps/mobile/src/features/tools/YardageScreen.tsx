@@ -85,7 +85,7 @@ export function YardageScreen(): ReactElement {
       ) : (
         <PendingResult
           control={control}
-          message="Enter your swatch and your project's size to see how much yarn to buy."
+          message="Enter your swatch and your project’s size to see how much yarn to buy."
         />
       )}
       {isChoosingSize && (

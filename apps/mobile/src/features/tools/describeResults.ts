@@ -74,7 +74,7 @@ export function describeResizedCount(
       `Start with ${stitches}. It will be about ${formatLength(result.widthCm, units)} wide.`,
       multiple > 1 && `That is ${formatCount(result.repeatCount, 'repeat')} of ${multiple}${plus}.`,
       (originalCount - offset) % multiple !== 0 &&
-        `Check the repeat: the pattern's ${originalCount} is not a multiple of ${multiple}${plus}.`,
+        `Check the repeat: the pattern’s ${originalCount} is not a multiple of ${multiple}${plus}.`,
     ),
   };
 }

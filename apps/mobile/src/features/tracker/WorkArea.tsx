@@ -11,10 +11,6 @@ import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { isAfterLastRow } from './position/cursor';
 import { RowInstruction } from './RowInstruction';
 import { TrackerChart, type TrackerChartProps } from './TrackerChart';
-import { useTrackerLayout } from './trackerLayout';
-
-/** Leaves room for one note above the smallest chart. */
-const HEADER_MIN_HEIGHT = MIN_TARGET_SIZE + SPACING.xs;
 
 interface WorkAreaProps extends TrackerChartProps {
   /** Shown above the chart. */
@@ -39,7 +35,6 @@ export function WorkArea({
   footer,
 }: WorkAreaProps): ReactElement {
   const { termsStyle } = useSettings();
-  const { minChartHeight } = useTrackerLayout();
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
     (row: ExpandedRow, run: StitchRun) =>
@@ -51,10 +46,10 @@ export function WorkArea({
   const row = isAfterLastRow(cursor) ? undefined : cursor.sequence?.expandRow(cursor.workedRowIndex);
   return (
     <VStack flex={1} gap="sm">
-      <HStack gap="xs" align="stretch" style={[styles.upperArea, { minHeight: minChartHeight + HEADER_MIN_HEIGHT }]}>
+      <HStack gap="xs" align="stretch" style={styles.upperArea}>
         <VStack flex={1} gap="xs">
           {header}
-          <VStack flex={1} style={{ minHeight: minChartHeight }}>
+          <VStack flex={1} style={styles.chart}>
             {longText === undefined ? (
               <TrackerChart projectId={projectId} cursor={cursor} focus={focus} marks={marks} />
             ) : (
@@ -91,7 +86,9 @@ function StepCard({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  upperArea: { flexGrow: 1, flexBasis: '45%' },
+  upperArea: { flexGrow: 1, flexBasis: '62%' },
+  /** Notes and counters scroll rather than hide the chart. */
+  chart: { minHeight: '45%' },
   row: { flexGrow: 0, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
   rowContent: { gap: SPACING.sm },
   card: { padding: 0, overflow: 'hidden' },

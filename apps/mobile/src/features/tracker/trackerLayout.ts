@@ -9,13 +9,11 @@ interface TrackerLayout {
   isCompact: boolean;
   /** Independent of the content, so that the main target never moves under the user's thumb. */
   targetHeight: number;
-  /** Notes, counters and the written row scroll rather than take this height. */
-  minChartHeight: number;
 }
 
 export function useTrackerLayout(): TrackerLayout {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const compactTargetHeight = fontScale > 1 ? 196 : 176;
-  return { isCompact, targetHeight: isCompact ? compactTargetHeight : 244, minChartHeight: isCompact ? 64 : 88 };
+  return { isCompact, targetHeight: isCompact ? compactTargetHeight : 244 };
 }
