@@ -17,7 +17,7 @@ import { getSummaryTitle } from '../check/describeSummary';
 import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { useProjectActivation } from '../projects/useProjectActivation';
 import { findChangedLines } from './findChangedLines';
-import { formatGauge } from './formatMeasurements';
+import { annotateLengths, formatGauge } from './formatMeasurements';
 import { InstructionLineItem } from './InstructionLineItem';
 import { listInstructionLines } from './listInstructionLines';
 import { MaterialList } from './MaterialList';
@@ -90,7 +90,7 @@ export function PatternView({
         {notes.length > 0 && (
           <TitledGroup title="Notes">
             {notes.map((note, index) => (
-              <Text key={index}>{note}</Text>
+              <Text key={index}>{annotateLengths(note, units)}</Text>
             ))}
           </TitledGroup>
         )}

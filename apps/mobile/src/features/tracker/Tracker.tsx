@@ -2,6 +2,7 @@ import type { TypedRecord } from '@crochet/contracts';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSettings } from '../../hooks/useSettings';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
@@ -38,6 +39,7 @@ interface TrackerProps {
 
 export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement {
   const { resumeProject } = useProjectActivation();
+  const { units } = useSettings();
   const [tapUnit] = useTapUnit();
   const { isCompact } = useTrackerLayout();
   const [isFinishOffered, setIsFinishOffered] = useState(false);
@@ -50,7 +52,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const nextCursor = findNextIncompleteCursor(cursors, cursor);
   const repeat = findOpenEndedRepeat(cursor);
   const focus = getFocus(cursor, tapUnit);
-  const prompt = isActive ? getPrompt(cursor, focus, nextCursor) : INACTIVE_PROMPTS[status];
+  const prompt = isActive ? getPrompt(cursor, focus, nextCursor, units) : INACTIVE_PROMPTS[status];
   const handsFree = useHandsFree({
     isAllowed: isWorking,
     announcement: formatAnnouncement(cursor, prompt, annotations.map(getAnnotationText)),

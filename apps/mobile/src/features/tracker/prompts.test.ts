@@ -43,6 +43,14 @@ it('counts through a run of chains', () => {
   expect(getPromptAt(advanceTimes(cursor, 1)).instruction).toBe('2nd of 3 chains to gain height');
 });
 
+it("adds the user's units to a length in a step", () => {
+  const cursor = createCursorAtRow(BALL.replace('Stuff firmly.', 'Cut a 30 cm tail.'), 19);
+
+  expect(getPrompt(cursor, getFocus(cursor, 'stitch'), undefined, 'in').instruction).toBe(
+    'Cut a 30 cm (11.8 in) tail.',
+  );
+});
+
 it('shows a color change', () => {
   expect(getPromptAt(createCursorAtRow(STRIPES, 2)).status).toBe('Change to cream · 0 of 4 stitches made');
 });

@@ -2,6 +2,7 @@ import type { ProjectStatus } from '@crochet/contracts';
 import { capitalize, describeStitches, type ExpandedRow, formatCount, type YarnColor } from '@crochet/pattern';
 
 import { joinLabelParts } from '../../formatting/formatText';
+import { annotateLengths, type Units } from '../patterns/formatMeasurements';
 import { MAGIC_RING } from '../patterns/listUsedStitches';
 import { type Cursor, getRowCount, getSteps, isAfterLastRow } from './position/cursor';
 import type { Focus, StitchFocus } from './position/focus';
@@ -35,10 +36,13 @@ export const INACTIVE_PROMPTS: Record<Exclude<ProjectStatus, 'active'>, Prompt> 
 };
 
 /** `nextCursor` is the unfinished section copy to offer when this one is complete. */
-export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor): Prompt {
+export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor, units: Units = 'cm'): Prompt {
   switch (focus.kind) {
     case 'step':
-      return getStepPrompt(cursor, appendColorNames(focus.step.text, cursor.sequence?.pattern.colors ?? []));
+      return getStepPrompt(
+        cursor,
+        appendColorNames(annotateLengths(focus.step.text, units), cursor.sequence?.pattern.colors ?? []),
+      );
     case 'stitches':
       return getStitchPrompt(cursor, focus);
     case 'manual':
