@@ -35,6 +35,7 @@ it.each([
 it.each([
   ['Ch 1, 2 hdc/f_l in /f_irst st, hdc to end', 12, 13],
   ['Ch 1, sc across. Turn. Both rows of the Moss Pat stand now.', 12, 12],
+  ['Ch 1, 2 sc in first st, sc to last st, 2 sc in last st. Turn. 2 sc increased.', 12, 14],
   ['Eyelets: Ch 1, sc across, turn', 12, 12],
   ['Ch 1, hdc across, leaving last 3 sts unworked, turn', 12, 9],
   ['Ch 1, sc in all but the last 2 sts, turn', 12, 10],
@@ -44,6 +45,12 @@ it.each([
   ['Chain (ch) 1, single crochet (sc) in each remaining (rem) stitch (st)', 12, 12],
 ])('counts "%s" after a row of %i stitches', (text, previousCount, producedCount) => {
   expect(checkRowAfter(previousCount, text)).toMatchObject({ producedCount, issue: null });
+});
+
+it('counts decreases among the stitches of a lone total', () => {
+  const { issue } = checkRowAfter(9, 'Ch 1, sc2tog, sc in next 5 sts, sc2tog, turn - 5 sc.');
+
+  expect(issue).toMatchObject({ rule: 'totalMatches', expected: 7, found: 5 });
 });
 
 describe('the previous row', () => {

@@ -1,6 +1,5 @@
 import type { TargetNoun } from '../parser/syntaxTree';
 import type { StitchDefinition } from '../stitches/stitchTable';
-import { isRound } from './executeRow';
 import type { Slot } from './fabric';
 
 /** Consecutive slots that one instruction can name: a stitch, a chain space, a shell. */

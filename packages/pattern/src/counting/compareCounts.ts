@@ -1,7 +1,7 @@
 import { getSizeValue } from '../parser/nodes';
 import { isStitchGroup } from '../parser/parseTargetNoun';
 import type { TotalNode } from '../parser/syntaxTree';
-import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition } from '../stitches/stitchTable';
+import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { matchesStitch } from './Layout';
 import { ANY_SPACE, ANY_STITCH } from './takeTarget';
@@ -24,9 +24,12 @@ export function sumTotals(totals: readonly TotalNode[], sizeIndex: number): numb
 }
 
 /** Lists what "18 dc" may count in a mixed row: the plain dc, those and the dc2tog, or every stitch made of dc. */
-function listNamedCounts({ output }: Execution, named: StitchDefinition): number[] {
+function listNamedCounts({ output }: Execution, named: StitchDefinition, isOnlyTotal: boolean): number[] {
+  // An sc2tog looks like an sc, so a lone "18 sc" includes it.
+  const includesDecreases = isOnlyTotal && named.height < STITCHES.dc.height;
   const predicates: ((stitch: StitchDefinition) => boolean)[] = [
-    ({ id }) => id === named.id,
+    ({ id, group, baseId }) =>
+      id === named.id || (includesDecreases && group === 'decrease' && baseId === named.baseId),
     (stitch) => matchesStitch(stitch, named),
     ({ baseId }) => baseId === named.baseId,
   ];
@@ -42,7 +45,8 @@ export function matchesStitchTotals(execution: Execution, totals: readonly Total
     sumTotals(totals, sizeIndex) === execution.output.producedCount ||
     totals.every(
       (total) =>
-        total.stitch && listNamedCounts(execution, total.stitch).includes(getSizeValue(total.quantity, sizeIndex)),
+        total.stitch &&
+        listNamedCounts(execution, total.stitch, totals.length === 1).includes(getSizeValue(total.quantity, sizeIndex)),
     )
   );
 }

@@ -1,5 +1,4 @@
 import { flattenNodes, isPlaceable, isStitchWork } from '../parser/nodes';
-import { isRound } from './executeRow';
 import { createAssumedFabric } from './fabric';
 import { SQUARE_CORNER_COUNT } from './Layout';
 import { findFirstPlacement, type RowPlan } from './planRow';

@@ -1,7 +1,6 @@
 import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_END } from '../parser/nodes';
 import type { InstructionNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
-import { isRound } from './executeRow';
 import type { Execution } from './Execution';
 import { hasDirective } from './planRow';
 import { NO_TARGET } from './RowOutput';

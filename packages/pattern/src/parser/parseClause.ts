@@ -8,7 +8,7 @@ import { isHookMovement, parseHookMovements } from './parseHookMovements';
 import { parseJoin } from './parseJoin';
 import { parseLeadingRepeat } from './parseLeadingRepeat';
 import { parseMultiplier } from './parseMultiplier';
-import { parseProse, parseProseSentence, parseRowCount } from './parseProse';
+import { parseCountChange, parseProse, parseProseSentence, parseRowCount } from './parseProse';
 import { parseReference } from './parseReference';
 import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
 import { parseShaping } from './parseShaping';
@@ -42,6 +42,7 @@ function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | n
   const chain = isPlainStitch ? null : ((sequence.depth > 0 ? parseChainRule(stream) : null) ?? parseChain(stream));
   return (
     chain ??
+    parseCountChange(stream) ??
     parseShaping(stream) ??
     parseDefinition(stream) ??
     parseStitchClause(stream, sequence) ??

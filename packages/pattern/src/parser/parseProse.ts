@@ -27,6 +27,8 @@ const SHAPING_WORD = /\b(?:inc|dec|shap)/i;
 const QUANTIFYING_WORDS = createWordSet(
   'each across around along evenly rep times x until skip tog rem all but except chart pat work continue omit ending',
 );
+const CHANGE_PARTICIPLES = createWordSet('increased decreased added');
+const MANNER_PREPOSITIONS = createWordSet('around over behind');
 const PLACEMENT_OPENERS = createWordSet('in st over next');
 const MIN_DESCRIPTION_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 8;
@@ -77,6 +79,9 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
 
 /** True for words that only describe a place or the work, such as "next to the last post st" after a stitch. */
 function isDescription(tokens: readonly Token[], followsPlacement: boolean): boolean {
+  if (tokens[0]?.text === 'working' && MANNER_PREPOSITIONS.has(tokens[1]?.text ?? '') && tokens[2]?.text === 'ch') {
+    return true;
+  }
   const isAboutJoin = tokens.some(({ text }) => text === 'join');
   const instructionTokens = isAboutJoin ? tokens.filter(({ text }) => text !== 'sl st' && text !== 'ch') : tokens;
   if (hasStitchInstruction(instructionTokens) || tokens.some(({ text }) => QUANTIFYING_WORDS.has(text))) {
@@ -182,6 +187,16 @@ export function parseProseSentence(stream: TokenStream): RemarkNode | null {
   return isInstruction && !isAside
     ? stream.backtrack(startIndex)
     : createRemarkNode(start, stream.getEnd(), isInstruction);
+}
+
+/** Consumes "8 hdc increased", which is a difference and not an instruction. */
+export function parseCountChange(stream: TokenStream): RemarkNode | null {
+  const { kind, start } = stream.peek();
+  if (kind !== 'number' || stream.peek(1).kind !== 'stitch' || !stream.isAtAny(CHANGE_PARTICIPLES, 2)) {
+    return null;
+  }
+  stream.skipClause();
+  return createRemarkNode(start, stream.getEnd());
 }
 
 /** Consumes the "3 rounds of" of "3 rounds of 18 sc", which the row's label already gives. */
