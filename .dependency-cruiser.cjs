@@ -48,7 +48,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^apps/((admin|server)/dist|mobile/(dist|android|ios|catalog))/' },
+    exclude: { path: '^(apps|dev)/[^/]+/dist/|^apps/mobile/(android|ios|catalog)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default'] },
   },
