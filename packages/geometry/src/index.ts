@@ -1,6 +1,7 @@
 export { getCopySection } from './assembly/getCopySection';
 export * from './chart';
 export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';
+export { isColorwaySection } from './instructions/derivedStep';
 export * from './measurement';
 export * from './preview';
 export { YARN_SHADES } from './source/yarnShades';

@@ -30,3 +30,8 @@ export function isDerivedSection({ id, rows }: Section): boolean {
   const isMotifSection = rows.length === 0 && MOTIF_SECTION_KINDS.some((kind) => id.endsWith(`-${kind}`));
   return isMotifSection || id === CLOSING_SECTION_ID;
 }
+
+/** Returns true for the section that lists a motif's colorways in words. */
+export function isColorwaySection({ id }: Section, sections: readonly Section[]): boolean {
+  return sections.some((section) => createMotifSectionId(section, 'colorways') === id);
+}

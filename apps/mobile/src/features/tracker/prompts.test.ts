@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 
 import { getFocus } from './position/focus';
+import { getProjectProgress } from './position/projectProgress';
 import { getPrompt } from './prompts';
-import { advanceTimes, createCursorAtRow } from './testing/builders';
+import { advanceTimes, createCursorAtRow, createPattern } from './testing/builders';
 import { BALL } from './testing/patternTexts';
 
 function getPromptAt(cursor, tapUnit = 'stitch') {
@@ -48,6 +49,25 @@ it("adds the user's units to a length in a step", () => {
 
   expect(getPrompt(cursor, getFocus(cursor, 'stitch'), undefined, 'in').instruction).toBe(
     'Cut a 30 cm (11.8 in) tail.',
+  );
+});
+
+it('shortens a status that has both a color and a repeat', () => {
+  const cursor = createCursorAtRow(
+    STRIPES.replace('sc in each st across', '[sc, inc] × 2').replace(/\(4\)$/, '(6)'),
+    2,
+  );
+
+  expect(getPromptAt(advanceTimes(cursor, 2)).status).toBe('Cream · repeat 1 of 2 · 1 of 6 made');
+});
+
+it("does not ask the user to work the list of a motif's colorways", () => {
+  const pattern = createPattern(BALL);
+  const steps = [{ id: 'step', text: 'For version 1, crochet 22 squares as written.', afterRowId: null }];
+  const sections = [{ ...pattern.sections[0], id: 'square-colorways', rows: [], steps }];
+
+  expect(getPromptAt(getProjectProgress({ ...pattern, sections }, []).latestCursor).actionLabel).toBe(
+    'Tap to continue',
   );
 });
 

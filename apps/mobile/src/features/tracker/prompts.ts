@@ -1,4 +1,5 @@
 import type { ProjectStatus } from '@crochet/contracts';
+import { isColorwaySection } from '@crochet/geometry';
 import { capitalize, describeStitches, type ExpandedRow, formatCount, type YarnColor } from '@crochet/pattern';
 
 import { joinLabelParts } from '../../formatting/formatText';
@@ -66,6 +67,10 @@ function getStepPrompt(cursor: Cursor, text: string): Prompt {
     getRowCount(cursor) > 0 ? timing : getSectionCopyName(cursor),
     stepCount > 1 ? `step ${cursor.stepIndex + 1} of ${stepCount}` : null,
   ]);
+  if (cursor.sequence && isColorwaySection(cursor.sequence.section, cursor.sequence.pattern.sections)) {
+    const instruction = 'Just read this for now. Each one will come up in its own colours.';
+    return { status, instruction, longText: text, spokenText: text, actionLabel: 'Tap to continue' };
+  }
   // A section without rows has no chart, so its steps take that space.
   const content =
     text.length > MAX_INLINE_STEP_LENGTH || getRowCount(cursor) === 0
@@ -93,7 +98,7 @@ function getStitchPrompt({ sequence, workedRowIndex }: Cursor, { row, startIndex
     status: joinLabelParts([
       colorName && previousStitch && isColorChange ? `change to ${colorName}` : colorName,
       repeat && `repeat ${repeat.index + 1} of ${repeat.count}`,
-      formatStitchProgress(row, startIndex),
+      formatStitchProgress(row, startIndex, { isShort: Boolean(colorName && repeat) }),
     ]),
     colorHex: color?.hex,
     actionLabel: 'Tap when done',
@@ -112,12 +117,16 @@ function describeRowPreparation(
 }
 
 /** Counts the stitches that the row's total counts or, in a row of chains alone, the chains. */
-function formatStitchProgress({ stitches, producedCount }: ExpandedRow, stitchIndex: number): string {
+function formatStitchProgress(
+  { stitches, producedCount }: ExpandedRow,
+  stitchIndex: number,
+  { isShort }: { isShort: boolean },
+): string {
   if (!producedCount) {
     return `${stitchIndex} of ${stitches.length} made`;
   }
   const completedCount = stitches.slice(0, stitchIndex).filter(({ isCounted }) => isCounted).length;
-  return `${completedCount} of ${formatCount(producedCount, 'stitch')} made`;
+  return `${completedCount} of ${isShort ? producedCount : formatCount(producedCount, 'stitch')} made`;
 }
 
 function getManualPrompt(cursor: Cursor, stitchCount: number | null): Prompt {
