@@ -32,6 +32,6 @@ export function isDerivedSection({ id, rows }: Section): boolean {
 }
 
 /** Returns true for the section that lists a motif's colorways in words. */
-export function isColorwaySection({ id }: Section, sections: readonly Section[]): boolean {
-  return sections.some((section) => createMotifSectionId(section, 'colorways') === id);
+export function isColorwaySection({ id, rows }: Section): boolean {
+  return rows.length === 0 && id.endsWith('-colorways');
 }

@@ -67,7 +67,7 @@ function getStepPrompt(cursor: Cursor, text: string): Prompt {
     getRowCount(cursor) > 0 ? timing : getSectionCopyName(cursor),
     stepCount > 1 ? `step ${cursor.stepIndex + 1} of ${stepCount}` : null,
   ]);
-  if (cursor.sequence && isColorwaySection(cursor.sequence.section, cursor.sequence.pattern.sections)) {
+  if (cursor.sequence && isColorwaySection(cursor.sequence.section)) {
     const instruction = 'Just read this for now. Each one will come up in its own colours.';
     return { status, instruction, longText: text, spokenText: text, actionLabel: 'Tap to continue' };
   }
