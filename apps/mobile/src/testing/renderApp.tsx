@@ -40,23 +40,23 @@ export async function restartApp(services) {
   return renderApp(services);
 }
 
-/** Unlike `fireEvent.press`, this keeps the handler's microtasks inside `act`. */
-async function pressElement(element) {
+/** Unlike `fireEvent`, this keeps the handler's microtasks, such as a form's validation, inside `act`. */
+async function sendEvent(element, eventName, ...data) {
   await act(async () => {
-    fireEvent.press(element);
+    fireEvent(element, eventName, ...data);
   });
 }
 
 export async function pressButton(name, view = screen) {
-  await pressElement(await view.findByRole('button', { name, disabled: false }));
+  await sendEvent(await view.findByRole('button', { name, disabled: false }), 'press');
 }
 
 export async function enterText(label, text, view = screen) {
-  fireEvent.changeText(await view.findByLabelText(label), text);
+  await sendEvent(await view.findByLabelText(label), 'changeText', text);
 }
 
 /** A tab has the role `tab` on Android and `button` on iOS. The tab bar is the last element of the screen. */
 export async function openTab(name, view = screen) {
   const matches = await view.findAllByRole(/^(tab|button)$/, { name });
-  await pressElement(matches.at(-1));
+  await sendEvent(matches.at(-1), 'press');
 }
