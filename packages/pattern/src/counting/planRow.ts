@@ -53,7 +53,7 @@ function hasTarget(nodes: readonly { placements: Placement[] }[], kinds: readonl
 }
 
 export function hasDirective(nodes: readonly InstructionNode[], directive: DirectiveNode['directive']): boolean {
-  return nodes.some((node) => node.kind === 'directive' && node.directive === directive);
+  return nodes.length > 0 && nodes.some((node) => node.kind === 'directive' && node.directive === directive);
 }
 
 /** True for a node that moves along the previous row. */
@@ -96,6 +96,9 @@ function listRecipes(nodes: readonly InstructionNode[]): RowPlan['recipes'] {
 }
 
 function listTrailingChainNodes(closingNodes: readonly InstructionNode[]): readonly InstructionNode[] {
+  if (closingNodes.length === 0) {
+    return NO_NODES;
+  }
   const joinIndex = closingNodes.findLastIndex((node) => node.kind === 'join');
   const nodes = closingNodes.slice(joinIndex + 1).filter((node) => node.kind === 'chain' || node.kind === 'chainRule');
   return nodes[0]?.kind === 'chain' ? nodes : NO_NODES;
@@ -153,7 +156,7 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     isFastenedOff: hasDirective(closingNodes, 'fastenOff'),
     leavesStitchesUnworked: hasDirective(descendants, 'leaveUnworked'),
     hasInstructiveRemark: nodes.some((node) => node.kind === 'remark' && node.isInstruction),
-    mayKeepCount: descendants.some(({ kind }) => kind === 'unknown') && descendants.every(mayKeepCount),
+    mayKeepCount: descendants.every(mayKeepCount) && descendants.some(({ kind }) => kind === 'unknown'),
     isReadable: descendants.every((node) => node.kind !== 'unknown' && node.kind !== 'reference'),
   };
 }

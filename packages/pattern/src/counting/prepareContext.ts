@@ -12,7 +12,11 @@ function addRecipes(context: RowContext, { recipes }: RowPlan): RowContext {
 
 /** Decides which stitches a row is worked into when it attaches new yarn, or starts a section after a finished piece. */
 function selectFabric(context: RowContext, { nodes }: RowPlan): RowContext {
-  const opening = context.pendingNodes.concat(nodes.slice(0, Math.max(0, nodes.findIndex(isStitchWork))));
+  const openingLength = Math.max(0, nodes.findIndex(isStitchWork));
+  if (openingLength === 0 && context.pendingNodes.length === 0 && !context.isFastenedOff) {
+    return context;
+  }
+  const opening = context.pendingNodes.concat(nodes.slice(0, openingLength));
   const join = opening.find((node) => node.kind === 'join');
   const placement =
     join?.purpose === 'attachYarn' && !context.isFoundationPending

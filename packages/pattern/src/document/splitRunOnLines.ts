@@ -54,6 +54,9 @@ function splitLine(line: Line, nextLine: Line | undefined): Line[] {
 
 /** Moves a row repeat or a heading that follows other text on the same line to a line of its own. */
 export function splitRunOnLines(lines: Line[]): Line[] {
+  if (!lines.some(({ foldedText }) => foldedText.includes('.'))) {
+    return lines;
+  }
   return lines.flatMap((line, index) =>
     line.foldedText.search(SENTENCE_BOUNDARY) === -1 ? line : splitLine(line, lines[index + 1]),
   );

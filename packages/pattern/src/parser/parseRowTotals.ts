@@ -80,7 +80,8 @@ export function parseRowTotals(stream: TokenStream, nodes: readonly InstructionN
   const startIndex = stream.index;
   // "Ch 3 (= 1 dc)" is about the chain.
   const isChainRule = nodes.at(-1)?.kind === 'chain' && stream.isAt('=', 1) && stream.isAt('1', 2);
-  if (stream.peek().kind === 'stitch' || isChainRule) {
+  const isBracketedStitch = stream.isAt('(') && stream.peek(1).kind === 'stitch';
+  if (stream.peek().kind === 'stitch' || isBracketedStitch || isChainRule) {
     return null;
   }
   const list = stream.isAt('(') ? parseBracketedTotals(stream) : parseUnbracketedTotals(stream, nodes);

@@ -110,6 +110,10 @@ export function parseBareTotal(stream: TokenStream): TotalList | null {
 export function parseBracketedTotals(stream: TokenStream): TotalList | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
+  // No total is followed by the name of a stitch, as the run of "(2 sc, inc)" is.
+  if (stream.peek(2).kind === 'stitch' && stream.isAt(',', 3) && stream.peek(4).kind === 'stitch') {
+    return null;
+  }
   const parseList = stream.isAt(')', 2) ? parseBareTotal : parseTotalList;
   const list = stream.accept('(') ? parseList(stream) : null;
   if (list?.isDefinite && stream.isAtClauseEnd() && !stream.isAt(')') && stream.peek(1).kind === 'word') {

@@ -10,7 +10,7 @@ function isGloss(tokens: readonly Token[], index: number): boolean {
 
 /** Removes each abbreviation that follows its own term, as in "single crochet (sc)" and "chain (ch) 4". */
 export function omitGlosses(tokens: Token[]): Token[] {
-  if (!tokens.some((_, index) => isGloss(tokens, index))) {
+  if (!tokens.some(({ text }, index) => text === '(' && isGloss(tokens, index + 1))) {
     return tokens;
   }
   return tokens.filter((_, index) => [index - 1, index, index + 1].every((center) => !isGloss(tokens, center)));

@@ -43,7 +43,7 @@ function isWordHyphen(previous: Token, hyphen: Token, next: Token, after: Token 
 }
 
 function isInsideTerm(token: Token, index: number, tokens: readonly Token[]): boolean {
-  if (token.kind !== 'punctuation' || index === 0) {
+  if (index === 0 || token.text === '(' || token.text === ')') {
     return false;
   }
   const previous = tokens[index - 1];
@@ -104,6 +104,6 @@ function repairWord(token: Token, index: number, tokens: readonly Token[], lexic
 /** Removes punctuation that does not separate clauses, and repairs words whose neighbors show their meaning. */
 export function repairTokens(tokens: readonly Token[], lexicon: Lexicon): Token[] {
   return tokens
-    .filter((token, index) => !isInsideTerm(token, index, tokens))
+    .filter((token, index) => token.kind !== 'punctuation' || !isInsideTerm(token, index, tokens))
     .map((token, index, kept) => repairWord(token, index, kept, lexicon));
 }

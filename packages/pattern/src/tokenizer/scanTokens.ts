@@ -28,10 +28,9 @@ function matchAt(pattern: RegExp, text: string, start: number): number {
 
 function pushWord(tokens: Token[], spelling: string, start: number, lexicon: Lexicon): void {
   const end = start + spelling.length;
-  const word = lexicon.words.has(spelling)
-    ? spelling
-    : spelling.replace(IRREGULAR_WORD_PART, (part) => LIGATURES[part] ?? '');
-  const lexeme = lexicon.words.get(word);
+  const knownLexeme = lexicon.words.get(spelling);
+  const word = knownLexeme ? spelling : spelling.replace(IRREGULAR_WORD_PART, (part) => LIGATURES[part] ?? '');
+  const lexeme = knownLexeme ?? lexicon.words.get(word);
   if (lexeme) {
     tokens.push(createToken(lexeme, start, end));
     return;
