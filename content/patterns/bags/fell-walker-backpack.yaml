@@ -1,5 +1,5 @@
 title: Fell Walker Backpack
-description: A day pack with a tough dark base, raised ribs, a patch pocket and a rounded flap that buttons down. Two wide shoulder straps and a hanging loop are sewn to the back.
+description: A day pack with a tough dark base, raised ribs, three patch pockets and a flap that buttons down on two dark bands. Two wide shoulder straps and a grab handle are sewn to the back.
 difficulty: advanced
 access: pro
 published: 2026-09-07
@@ -9,6 +9,7 @@ colors: { A: chestnut, B: moss, C: mustard }
 notes:
   - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
   - The hook is small for the yarn so that the pack keeps its shape. Sew each strap end with a square of stitches and a cross inside it, since these seams take the whole load.
+  - On the flap, work over the unused yarn, and change colour in the last yarn over of the stitch before.
 pieces:
   - name: Pack
     rows: |
@@ -35,27 +36,40 @@ pieces:
       - {
           kind: button,
           sizeMm: 22,
-          at: { round: 34, side: front },
-          note: Check that it lies under the buttonhole first.,
+          at: { round: 34, side: front, apart: 15 },
+          note: Check that they lie under the buttonholes first.,
         }
-      - { kind: loop, name: hanging loop, color: A, lengthCm: 16, at: { round: 46, side: back }, direction: up }
   - name: Flap
     rows: |
       With C, ch 33.
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (32)
-      Rows 2-12: Ch 1, sc in each st across, turn. (32)
-      Rows 13-16: Ch 1, sc2tog, sc in each st to last 2 sts, sc2tog, turn. (24)
-      Row 17: Ch 1, sc2tog, sc 9, ch 2, skip 2 sts, sc 9, sc2tog, turn. (20 sc, 2 ch)
-      Row 18: Ch 1, sc in each st and ch across, turn. (22)
-      Row 19: Ch 1, sc3tog, sc 16, sc3tog. (18)
+      Rows 2-15: Ch 1, sc 7 in C, sc 4 in A, sc 10 in C, sc 4 in A, sc 7 in C, turn. (32)
+      Row 16: Ch 1, sc2tog in C, sc 5 in C, sc 4 in A, sc 10 in C, sc 4 in A, sc 5 in C, sc2tog in C, turn. (30)
+      Row 17: With A, ch 1, sc2tog, sc 5, ch 2, skip 2 sts, sc 12, ch 2, skip 2 sts, sc 5, sc2tog, turn. (24 sc, 4 ch)
+      Row 18: Ch 1, sc in each st and ch across, turn. (28)
+      Row 19: Ch 1, sc3tog, sc 22, sc3tog. (24)
     attach: { to: Pack, by: flap }
-  - name: Pocket
+  - name: Front pocket
     rows: |
-      With C, ch 21.
-      Row 1: Hdc in 2nd ch from hook and in each ch across, turn. (20)
-      Rows 2-8: Ch 1, hdc in each st across, turn. (20)
-      Rows 9-10: With A, ch 1, sc in each st across, turn. (20)
+      With C, ch 25.
+      Row 1: Hdc in 2nd ch from hook and in each ch across, turn. (24)
+      Rows 2-9: Ch 1, hdc in each st across, turn. (24)
+      Rows 10-11: With A, ch 1, sc in each st across, turn. (24)
     attach: { to: Pack, by: face, at: { round: [18, 26], side: front }, sink: -0.5 }
+  - name: Side pocket
+    rows: |
+      With C, ch 15.
+      Row 1: Hdc in 2nd ch from hook and in each ch across, turn. (14)
+      Rows 2-9: Ch 1, hdc in each st across, turn. (14)
+      Rows 10-11: With A, ch 1, sc in each st across, turn. (14)
+    attach: { to: Pack, by: face, at: { round: [18, 26], side: sides }, sink: -1.2 }
+  - name: Grab handle
+    rows: |
+      With A, ch 27.
+      Row 1: Sc in 2nd ch from hook and in each ch across, turn. (26)
+      Row 2: Ch 1, sc in each st across. (26)
+    direction: up
+    attach: { to: Pack, by: ends, at: { round: 45, side: back, apart: 11 } }
   - name: Strap
     rows: |
       With A, ch 81.
@@ -69,4 +83,4 @@ pieces:
         at: [{ round: [13, 44], side: back, offset: -12 }, { round: [13, 44], side: back, offset: 12 }],
         note: Each runs from the top of the back straight down to the base.,
       }
-view: { azimuth: 42, background: sky }
+view: { azimuth: 10, elevation: 12, background: sky }

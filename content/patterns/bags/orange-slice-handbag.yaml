@@ -1,12 +1,12 @@
-title: Orange Slice Coin Purse
-description: Two tapestry circles with eight juicy segments, a ring of pith and a bright rind make a pocket-sized purse. It closes with a short zip along the top.
+title: Orange Slice Handbag
+description: Two tapestry circles with eight juicy segments, a ring of pith and a bright rind make a small summer bag. It has a leafy green handle and a zip along the top.
 difficulty: intermediate
 access: free
 published: 2026-07-27
-yarn: { weight: 1, fiber: mercerised cotton }
-hookMm: 2.25
+yarn: { weight: 4, fiber: cotton }
+hookMm: 4.5
 colors: { A: cream, B: orange, C: green }
-notions: ['Zip, 10 cm', Sewing needle and thread]
+notions: ['Zip, 20 cm', Sewing needle and thread]
 notes:
   - The chains at the start of a round or row do not count as a stitch. Where a round says join, sl st in its first stitch.
   - Work over the unused yarn, and change colour in the last yarn over of the stitch before.
@@ -36,8 +36,21 @@ pieces:
       Rnd 9: [sc 2, dec] x 3 (9)
       Rnd 10: [sc, dec] x 3 (6)
     shape: flattened
-    direction: [1, 0.8, 0]
-    attach: { to: Slice, at: { landmark: center, offset: 9, rise: 11 }, note: Sew through the front slice only. }
+    direction: [0.7, 1, 0.2]
+    attach: { to: Slice, at: { landmark: center, offset: 2, rise: 14 }, note: Sew through the front slice only. }
+  - name: Handle
+    rows: |
+      With C, ch 61.
+      Row 1: Sc in 2nd ch from hook and in each ch across, turn. (60)
+      Row 2: Ch 1, sc in each st across, turn. (60)
+      Row 3: Ch 1, sc in each st across. (60)
+    attach:
+      {
+        to: Slice,
+        by: ends,
+        at: { landmark: center, apart: 27, rise: 8 },
+        note: Each end lies at the top of a side seam; sew through both slices.,
+      }
 finishing:
   - Open the zip, pin it inside the opening, and backstitch each tape to one slice with sewing thread.
-view: { pose: standing, azimuth: -10, background: sky }
+view: { pose: standing, azimuth: -16, background: sky }
