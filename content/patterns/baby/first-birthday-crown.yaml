@@ -10,7 +10,6 @@ fit: head toddler
 notes:
   - The ch 1 at the start of a round or row does not count as a stitch. Join each round with a sl st in its first stitch.
   - In the jewel round, work over the unused yarns and push each bobble to the outside.
-  - The points add about 5.5 cm to the height of the band.
 pieces:
   - name: Band
     rows: |

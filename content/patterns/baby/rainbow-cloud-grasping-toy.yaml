@@ -6,8 +6,6 @@ published: 2026-11-09
 yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: white, B: turquoise, C: sunflower, D: coral }
-notes:
-  - The finished height is that of the clouds. The rainbow stands about 8 cm above them.
 pieces:
   - name: Cloud base
     rows: |
@@ -51,12 +49,7 @@ pieces:
       Rnds 2-20: sc in each st around (9)
     shape: stuffed
     direction: up
-    attach:
-      {
-        to: Cloud base,
-        by: ends,
-        at: { round: [14, 25], side: top }, note: Each arch has one end on each cloud.,
-      }
+    attach: { to: Cloud base, by: ends, at: { round: [14, 25], side: top }, note: Each arch has one end on each cloud. }
   - name: Middle arch
     rows: |
       With C, ch 9, join with sl st to form a ring.

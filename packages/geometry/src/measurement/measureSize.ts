@@ -66,6 +66,13 @@ function listUnposedSamples({ root, instances, bodySamples }: Item): Vector[] {
   return isPosed && root.form.kind === 'tube' && instances.length === 1 ? sampleForm(root.form) : bodySamples;
 }
 
+/** An arch is part of a toy, whereas the size of a bag or a basket excludes its straps and handles. */
+function listMeasuredSamples(item: Item, { category }: PatternContent): Vector[] {
+  const isToy = category === 'amigurumi' || item.root.shape === 'stuffed' || item.root.shape === 'ring';
+  const arches = isToy ? item.instances.filter(({ piece }) => piece.join === 'ends') : [];
+  return [...listUnposedSamples(item), ...arches.flatMap(({ piece, warp }) => sampleForm(piece.form).map(warp))];
+}
+
 /** Measures one item of `content`, without its straps, fringe and pompoms. */
 export function measureItem(item: Item, content: PatternContent): FinishedSize {
   const { root } = item;
@@ -74,7 +81,7 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
     const sizeCm = (stitchWidths * stitchWidthMm) / MM_PER_CM;
     return sizeCm < MAX_FINE_SIZE_CM ? roundSizeCm(sizeCm) : Math.round(sizeCm);
   };
-  const [width, height, depth] = getBox(listUnposedSamples(item)).size;
+  const [width, height, depth] = getBox(listMeasuredSamples(item, content)).size;
   if (root.shape === 'flat' && depth < Math.min(width, height) / 2) {
     return { widthCm: toCm(Math.min(width, height)), lengthCm: toCm(Math.max(width, height)) };
   }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createPattern, CUP, LIMB, writeRectangle, writeTube } from '../source/testing/builders';
+import { BALL, createPattern, CUP, LIMB, writeRectangle, writeTube } from '../source/testing/builders';
+import { estimateStuffingGrams } from './estimateStuffingGrams';
 import { estimateWorkingMinutes } from './estimateWorkingMinutes';
 import { measureFinishedSize } from './measureSize';
 import { measureYarn } from './measureYarn';
@@ -13,6 +14,13 @@ function createPanel(pieceFields = {}, fields = {}) {
     ...fields,
   });
 }
+
+const ARCH = {
+  name: 'Arch',
+  rows: writeRectangle(30, 2),
+  direction: 'up',
+  attach: { to: 'Body', by: 'ends', at: { round: 8, side: 'sides' } },
+};
 
 describe('measureFinishedSize', () => {
   it('measures a rectangle from its gauge', () => {
@@ -83,6 +91,26 @@ Rnds 15-22: sc in each st around (54)`;
     });
   });
 
+  it('adds the points of a crown to the height of its band', () => {
+    const point = {
+      name: 'Point',
+      rows: writeRectangle(4, 10),
+      attach: { to: 'Band', at: { landmark: 'end', around: 5 }, worked: true },
+    };
+    const pattern = createPattern({ category: 'hats', pieces: [{ name: 'Band', rows: writeTube(100, 10) }, point] });
+    expect(measureFinishedSize(pattern).heightCm).toBe(10);
+  });
+
+  it('includes an arch in the height of a stuffed toy', () => {
+    const pattern = createPattern({ category: 'baby', pieces: [{ name: 'Body', rows: BALL, shape: 'stuffed' }, ARCH] });
+    expect(measureFinishedSize(pattern).heightCm).toBe(9);
+  });
+
+  it('excludes a handle from the size of a bag', () => {
+    const pattern = createPattern({ category: 'bags', pieces: [{ name: 'Body', rows: CUP }, ARCH] });
+    expect(measureFinishedSize(pattern)).toEqual(measureFinishedSize(createPanel({ rows: CUP }, { category: 'bags' })));
+  });
+
   it('ignores the tilt of a single tube', () => {
     expect(measureFinishedSize(createPanel({ rows: LIMB, direction: [1, 1, 0] }))).toEqual(
       measureFinishedSize(createPanel({ rows: LIMB })),
@@ -110,6 +138,19 @@ Rnd 23: sc in each st and ch around (40)`;
     };
     const pattern = createPattern({ pieces: [{ name: 'Panel', rows: writeRectangle(40, 80) }, border] });
     expect(measureFinishedSize(pattern)).toEqual({ widthCm: 24, lengthCm: 44 });
+  });
+});
+
+describe('estimateStuffingGrams', () => {
+  it('fills a 40 cm square cushion with about 450 g', () => {
+    const pattern = createPanel({ rows: writeRectangle(80, 80), shape: 'pillow' });
+    expect(estimateStuffingGrams(pattern)).toBeCloseTo(450, -2);
+  });
+
+  it('fills a triangular cushion of the same extent with about 200 g', () => {
+    const rows = `${writeRectangle(80, 3)}
+Rows 4-80: Ch 1, dec, sc in each st across, turn. (3)`;
+    expect(estimateStuffingGrams(createPanel({ rows, shape: 'pillow' }))).toBeCloseTo(200, -2);
   });
 });
 

@@ -2,19 +2,14 @@ import type { Detail, MaterialItem, PatternContent } from '@crochet/pattern';
 
 import { buildPieces } from '../assembly/buildPieces';
 import { countInstances, countPositionsOn } from '../assembly/countCopies';
-import { sampleForm } from '../assembly/sampleForm';
 import { getSum } from '../math/numbers';
-import { getBox } from '../math/vector';
+import { estimateStuffingGrams } from '../measurement/estimateStuffingGrams';
 import { measureYarn } from '../measurement/measureYarn';
-import { getStitchSize } from '../measurement/stitchSize';
 import { getYarnWeight } from '../tables/yarnWeights';
 import type { PatternSource } from './patternSource';
 
 /** Covers the error of the estimate and a gauge swatch. */
 const YARN_MARGIN = 1.15;
-const STUFFING_GRAMS_PER_CUBIC_CM = 0.05;
-/** The fraction of its bounding box that a stuffed piece fills. */
-const BOX_FILL = 0.55;
 /** A fiber that ends with one of these needs no "yarn" after it. */
 const YARN_NOUN = /\b(?:cord|raffia|string|thread|twine|yarn)$/i;
 const COUNTED_NOTION_NOUNS = { safetyEyes: 'Safety eye', button: 'Button' };
@@ -39,15 +34,7 @@ function listYarns(content: PatternContent, { weight, fiber }: PatternSource['ya
 }
 
 function listStuffing(content: PatternContent): MaterialItem[] {
-  const volumes = buildPieces(content)
-    .shapedPieces.filter(({ shape }) => shape === 'stuffed' || shape === 'ring' || shape === 'pillow')
-    .map((piece) =>
-      getBox(sampleForm(piece.form)).size.reduce(
-        (product, size) => product * size,
-        BOX_FILL * countInstances(piece, content),
-      ),
-    );
-  const grams = getSum(volumes) * (getStitchSize(content).widthMm / 10) ** 3 * STUFFING_GRAMS_PER_CUBIC_CM;
+  const grams = estimateStuffingGrams(content);
   return grams > 0 ? [{ name: 'Polyester stuffing', qty: roundUpAmount(grams), unit: 'g' }] : [];
 }
 

@@ -44,9 +44,13 @@ function getSignedArea(first: Point, second: Point, third: Point): number {
   return (second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x);
 }
 
+/** The result is negative when `polygon` is clockwise. */
+export function getPolygonArea(polygon: readonly Point[]): number {
+  return getSum(polygon.map((point, index) => getSignedArea(ORIGIN, point, getCyclicItem(polygon, index + 1)))) / 2;
+}
+
 export function orientAnticlockwise(polygon: readonly Point[]): readonly Point[] {
-  const area = getSum(polygon.map((point, index) => getSignedArea(ORIGIN, point, getCyclicItem(polygon, index + 1))));
-  return area < 0 ? [...polygon].reverse() : polygon;
+  return getPolygonArea(polygon) < 0 ? [...polygon].reverse() : polygon;
 }
 
 function getHalfHull(sortedPoints: readonly Point[]): Point[] {
