@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import type { GuideId, MotionSchedule } from '@crochet/pattern';
+import { getSceneSeconds, type GuideId, type MotionSchedule } from '@crochet/pattern';
 import sharp from 'sharp';
 
 import { createAnimation } from './createAnimation';
@@ -40,8 +40,9 @@ export async function renderVideo(id: GuideId, outputDirectory: string, sprites:
   const renderFrame = createFrameRenderer(VIDEO_WIDTH, viewport, sprites);
   let frame = renderFrame(buildPose(scene, 0));
   let frameSeconds = 0;
-  await encodeVideo(join(outputDirectory, `${id}.mp4`), VIDEO_WIDTH, schedule.durationSeconds, (seconds) => {
-    if (hasMotionBetween(scene, frameSeconds, seconds)) {
+  await encodeVideo(join(outputDirectory, `${id}.mp4`), VIDEO_WIDTH, schedule.durationSeconds, (videoSeconds) => {
+    const seconds = getSceneSeconds(schedule, videoSeconds);
+    if (seconds < frameSeconds || hasMotionBetween(scene, frameSeconds, seconds)) {
       frame = renderFrame(buildPose(scene, seconds));
       frameSeconds = seconds;
     }

@@ -38,7 +38,7 @@ export const NAMED_STITCH_GUIDES: Partial<Record<StitchId, (baseName: string) =>
     ],
     tips: [
       'Leave a tail as long as your hand, and weave it around the ring so that it cannot work loose.',
-      'If the ring is fiddly, chain 2 and work the first round into the first chain instead.',
+      'If the ring is fiddly, chain 2 and work the first round into the second chain from the hook instead.',
     ],
   }),
   invdec: () => ({
@@ -72,7 +72,7 @@ export const NAMED_STITCH_GUIDES: Partial<Record<StitchId, (baseName: string) =>
   popcorn: (baseName) => ({
     summary: 'Several finished stitches in one place, folded into a firm, raised cup.',
     steps: [
-      `Work 5 ${baseName} in the next stitch.`,
+      `Work 5 ${baseName} stitches into the next stitch, finishing each one.`,
       'Lengthen the loop a little and take the hook out.',
       'Insert the hook from front to back through the top of the first of the 5 stitches.',
       'Catch the dropped loop and pull it through.',
@@ -112,7 +112,11 @@ export const NAMED_STITCH_GUIDES: Partial<Record<StitchId, (baseName: string) =>
   }),
   picot: () => ({
     summary: 'A tiny loop of chains that decorates an edge.',
-    steps: ['Chain 3.', 'Insert the hook into the first of those chains.', 'Yarn over and pull through all the loops.'],
+    steps: [
+      'Chain 3.',
+      'Insert the hook into the first of those chains.',
+      'Yarn over and pull through that chain and the loop on your hook.',
+    ],
     tips: ['A picot does not count as a stitch.', DESIGNER_TIP],
   }),
   spike: (baseName) => ({

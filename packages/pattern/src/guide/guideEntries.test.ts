@@ -3,10 +3,15 @@ import { expect, it } from 'vitest';
 import { deriveShapingStitch, STITCHES } from '../stitches/stitchTable';
 import { findGuideId, getGuideEntry } from './guideEntries';
 import { GUIDE_IDS } from './guideIds';
+import { scheduleMotions } from './scheduleMotions';
 import { getVideoScript } from './videoScripts';
 
 it.each(GUIDE_IDS)('has motions for each written step of %s', (id) => {
   expect(getVideoScript(id).steps).toHaveLength(getGuideEntry(id, 'US').steps.length);
+});
+
+it('demonstrates every entry at working speed', () => {
+  expect(GUIDE_IDS.filter((id) => scheduleMotions(getVideoScript(id)).repeatStartSeconds === null)).toEqual([]);
 });
 
 it('shows different motions in every video', () => {

@@ -1,5 +1,11 @@
 export * from './guideEntries';
 export * from './guideIds';
 export type * from './motion';
-export { type MotionSchedule, type ScheduledMotion, scheduleMotions, type StepTimes } from './scheduleMotions';
+export {
+  getSceneSeconds,
+  type MotionSchedule,
+  type ScheduledMotion,
+  scheduleMotions,
+  type StepTimes,
+} from './scheduleMotions';
 export { getVideoScript } from './videoScripts';

@@ -48,6 +48,6 @@ export interface VideoScript {
   setup: Motion[];
   /** The motions of each written step of the entry. */
   steps: Motion[][];
-  /** Each is one more demonstration, at working speed. */
+  /** Each is one more demonstration, at working speed. If there are none, `steps` are replayed at that speed. */
   repeats: Motion[][];
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { setSpeed, WRAP_YARN } from './motionSequences';
-import { scheduleMotions } from './scheduleMotions';
+import { getSceneSeconds, scheduleMotions } from './scheduleMotions';
 
 function createScript(fields) {
   return { foundation: 'row', setup: [], steps: [[WRAP_YARN]], repeats: [], ...fields };
@@ -25,4 +25,17 @@ it('shortens a motion by its speed', () => {
 it('plays repeats at working speed after the steps', () => {
   const { repeatStartSeconds, motions } = scheduleMotions(createScript({ repeats: [[WRAP_YARN]] }));
   expect([repeatStartSeconds, motions[1].durationSeconds]).toEqual([3, 0.5]);
+});
+
+it('starts a replay after the closing pause of a script without repeats', () => {
+  expect(scheduleMotions(createScript({})).repeatStartSeconds).toBe(4.5);
+});
+
+it.each([
+  ['a time before the replay to itself', 2, 2],
+  ['the start of the replay to the first frame', 4.5, 0],
+  ['the middle of a replayed motion to the middle of its source', 5.25, 1.5],
+  ['a time after the replay to the end of the last motion', 7, 2.5],
+])('maps %s', (_name, videoSeconds, expectedSeconds) => {
+  expect(getSceneSeconds(scheduleMotions(createScript({})), videoSeconds)).toBe(expectedSeconds);
 });

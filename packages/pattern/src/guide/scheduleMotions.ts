@@ -40,14 +40,38 @@ export interface StepTimes {
   repeatStartSeconds: number | null;
 }
 
+interface ReplayedMotion {
+  source: ScheduledMotion;
+  startSeconds: number;
+  durationSeconds: number;
+}
+
 export interface MotionSchedule extends StepTimes {
   motions: ScheduledMotion[];
   durationSeconds: number;
+  /** The motions of the steps again, at working speed. Only a script without repeats has it. */
+  replay?: ReplayedMotion[];
 }
 
 function getSlowSeconds(motion: Motion): number {
   const closedLoopCount = motion.kind === 'pullThroughLoops' ? motion.loopCount : 0;
   return MOTION_SECONDS[motion.kind] + closedLoopCount * SECONDS_PER_CLOSED_LOOP;
+}
+
+function getPauseSeconds(speed: number): number {
+  return PAUSE_SECONDS / speed ** 2;
+}
+
+function appendReplay(schedule: MotionSchedule): MotionSchedule {
+  const repeatStartSeconds = schedule.durationSeconds;
+  const replay: ReplayedMotion[] = [];
+  let startSeconds = repeatStartSeconds + OPENING_SECONDS;
+  for (const source of schedule.motions.filter((scheduled) => scheduled.startSeconds >= 0)) {
+    const durationSeconds = getSlowSeconds(source.motion) / WORKING_SPEED;
+    replay.push({ source, startSeconds, durationSeconds });
+    startSeconds += durationSeconds + getPauseSeconds(WORKING_SPEED);
+  }
+  return { ...schedule, repeatStartSeconds, durationSeconds: startSeconds + CLOSING_SECONDS, replay };
 }
 
 export function scheduleMotions({ setup, steps, repeats }: VideoScript): MotionSchedule {
@@ -71,12 +95,23 @@ export function scheduleMotions({ setup, steps, repeats }: VideoScript): MotionS
         durationSeconds,
         startsDemonstration: startsDemonstration && index === 0,
       });
-      nextStartSeconds += durationSeconds + PAUSE_SECONDS / speed ** 2;
+      nextStartSeconds += durationSeconds + getPauseSeconds(speed);
     });
     return sequenceStartSeconds;
   }
 
   const stepStartSeconds = steps.map((sequence, index) => appendMotions(sequence, index === 0));
   const [repeatStartSeconds = null] = repeats.map((sequence) => appendMotions(sequence, true, WORKING_SPEED));
-  return { motions, stepStartSeconds, repeatStartSeconds, durationSeconds: nextStartSeconds + CLOSING_SECONDS };
+  const durationSeconds = nextStartSeconds + CLOSING_SECONDS;
+  const schedule = { motions, stepStartSeconds, repeatStartSeconds, durationSeconds };
+  return repeats.length > 0 ? schedule : appendReplay(schedule);
+}
+
+/** Maps `videoSeconds` to the timeline of `motions`. The two differ only during a replay. */
+export function getSceneSeconds({ replay, repeatStartSeconds }: MotionSchedule, videoSeconds: number): number {
+  if (!replay || repeatStartSeconds === null || videoSeconds < repeatStartSeconds) return videoSeconds;
+  const current = replay.findLast(({ startSeconds }) => startSeconds <= videoSeconds);
+  if (!current) return 0;
+  const progress = Math.min(1, (videoSeconds - current.startSeconds) / current.durationSeconds);
+  return current.source.startSeconds + progress * current.source.durationSeconds;
 }

@@ -24,7 +24,7 @@ export const WORKING_INTO_CHAIN: Explanation = {
   summary: 'The first row of a flat piece is worked back along the starting chain.',
   steps: [
     'Hold the chain flat, with its Vs facing you. Count back from the hook, leaving out the loop on it.',
-    ...listShortStitchSteps('into the middle of the second V, under its top strand'),
+    ...listShortStitchSteps('into the second chain from the hook, under the top strand of its V'),
   ],
   tips: [
     'Then work one stitch into every chain, as far as the slip knot.',

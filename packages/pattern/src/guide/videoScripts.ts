@@ -84,6 +84,27 @@ function createPuffScript(): VideoScript {
   return createRowScript('hdc', [first, setSpeed(others.flat(), FAMILIAR_SPEED), closeLoops(7)]);
 }
 
+function createBobbleScript(): VideoScript {
+  const steps = [...listGroupSteps(listUnfinishedFan('dc', listFanInsertions(5, 17))), closeLoops(6)];
+  return createRowScript('dc', steps, workStitches('dc', 1));
+}
+
+function createPopcornScript(): VideoScript {
+  const insertions = listFanInsertions(5, 0).map((insertion, index) => ({ ...insertion, leanDegrees: -15 * index }));
+  const steps: Motion[][] = [
+    listGroupSteps(workFan('dc', insertions)).flat(),
+    [{ kind: 'dropLoop' }],
+    [insertHook({ target: 5 })],
+    [{ kind: 'catchLoop' }, PULL_UP_LOOP],
+  ];
+  return createRowScript('dc', steps, workStitches('dc', 1));
+}
+
+function createShellScript(): VideoScript {
+  const steps = listGroupSteps(workFan('dc', listFanInsertions(5, 22, 1)));
+  return createRowScript('sc', steps, workStitches('sc', 1, { skipCount: 1 }));
+}
+
 function createVStitchScript(): VideoScript {
   const [first = [], second = []] = workFan('dc', listFanInsertions(2, 56, 2));
   const steps = setFamiliarSpeed([first, workChains(1, 'forward'), second]);
@@ -99,7 +120,7 @@ function createPicotScript(): VideoScript {
 function createGrannyScript(): VideoScript {
   const cluster = workFan('dc', listFanInsertions(3, 27, 3));
   const steps = [...listGroupSteps(cluster), workChains(1, 'forward')];
-  return { foundation: 'spaces', setup: repeatItem(steps, 2).flat(2), steps, repeats: [] };
+  return { foundation: 'spaces', setup: repeatItem(steps, 2).flat(2), steps, repeats: [steps.flat()] };
 }
 
 const SCRIPT_FACTORIES: Record<GuideId, () => VideoScript> = {
@@ -168,31 +189,9 @@ const SCRIPT_FACTORIES: Record<GuideId, () => VideoScript> = {
   'front-post': () => createPlainScript('dc', { part: 'frontPost' }, 'frontPosts'),
   'back-post': () => createPlainScript('dc', { part: 'backPost' }, 'backPosts'),
   puff: createPuffScript,
-  bobble: () => ({
-    ...createRowScript('dc', [...listGroupSteps(listUnfinishedFan('dc', listFanInsertions(5, 17))), closeLoops(6)]),
-    repeats: [],
-  }),
-  popcorn: () => ({
-    foundation: 'row',
-    setup: workStitches('dc', NEIGHBOR_COUNT),
-    steps: [
-      setSpeed(
-        workFan(
-          'dc',
-          listFanInsertions(5, 0).map((insertion, index) => ({ ...insertion, leanDegrees: -15 * index })),
-        ).flat(),
-        WORKING_SPEED,
-      ),
-      [{ kind: 'dropLoop' }],
-      [insertHook({ target: 5 })],
-      [{ kind: 'catchLoop' }, PULL_UP_LOOP],
-    ],
-    repeats: [],
-  }),
-  shell: () => ({
-    ...createRowScript('sc', listGroupSteps(workFan('dc', listFanInsertions(5, 22, 1)))),
-    repeats: [],
-  }),
+  bobble: createBobbleScript,
+  popcorn: createPopcornScript,
+  shell: createShellScript,
   'v-stitch': createVStitchScript,
   picot: createPicotScript,
   'granny-cluster': createGrannyScript,

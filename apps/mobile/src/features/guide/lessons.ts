@@ -60,7 +60,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
       ],
       [
         'Turning chains',
-        'A turning chain of 1 does not usually count as a stitch. A chain of 3 or more usually does. The pattern says which, often in its notes.',
+        'A turning chain of 1 does not usually count as a stitch. A chain of 3 or more usually does, and a chain of 2 can go either way. The pattern says which, often in its notes.',
       ],
       [
         'Rounds',
@@ -69,7 +69,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
       ['Long rows', 'Place a marker every 20 stitches, so that you never have to count from the beginning again.'],
       [
         'When the number is wrong',
-        'Check both ends of the row first. A piece that narrows has lost its first or last stitch. One that widens has an extra stitch at the base of the turning chain.',
+        'Check both ends of the row first. A piece that narrows has lost its first or last stitch. One that widens has a stitch in a turning chain that does not count, or at the base of one that does.',
       ],
     ],
     nextEntryIds: ['turning', 'joining-round'],
@@ -81,7 +81,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
     sections: [
       [
         'Check the terms first',
-        'US and UK patterns use the same names for different stitches. A US single crochet (sc) is a UK double crochet (dc). If you see “sc”, the pattern is in US terms, as the examples here are.',
+        'US and UK patterns use the same names for different stitches. A US single crochet (sc) is a UK double crochet (dc). If you see “sc”, the pattern is in US terms, as the examples here are. UK patterns may also say “miss” for skip, “yarn round hook” for yarn over, and “tension” for gauge.',
       ],
       [
         'Numbers',

@@ -30,7 +30,7 @@ export function StepCaption({ steps, chapterIndex, chapterCount, onSelectChapter
         />
         <VStack accessible aria-live="polite" flex={1} gap="none">
           <Text variant="captionBold" color="primary" align="center">
-            {step === undefined ? 'Keep going' : `Step ${chapterIndex + 1} of ${steps.length}`}
+            {step === undefined ? 'Once more' : `Step ${chapterIndex + 1} of ${steps.length}`}
           </Text>
           <Text align="center">{step ?? 'This is how it looks at working speed.'}</Text>
         </VStack>
