@@ -79,6 +79,20 @@ it('Multi-piece PDF import', async () => {
   expect(screen.getByText('Round 1 of 6')).toBeVisible();
 });
 
+it('keeps the PDF when clearing its text is undone', async () => {
+  await choosePdf(await createPdf(RABBIT_PAGES));
+  await pressButton('Send and read');
+  await pressButton('Edit the text');
+
+  await pressButton('Clear');
+  await pressButton('Undo');
+  await pressButton('Review pattern');
+  await pressButton('Continue');
+  await pressButton('Save pattern');
+
+  expect(await screen.findByRole('button', { name: 'Open the original PDF' })).toBeVisible();
+});
+
 it('names the cause when a PDF is a scan', async () => {
   await choosePdf(await createPdf([[]]));
 

@@ -71,6 +71,27 @@ it.each([null, 'bea'])("shows nothing of an account's data when accountId is %s"
   expect(readContent(createServicesWithData('ada'), accountId)).toEqual(EMPTY_CONTENT);
 });
 
+it('restores a retained draft when the local draft was emptied', () => {
+  const services = createServicesWithData('ada');
+
+  launchStorage(services, null).getStores().accountValueStore.setValue(DRAFT, '');
+
+  expect(readContent(services, 'ada').draft).toBe('Row 1: sc');
+});
+
+it('erases at the next launch what was written to a closed instance', () => {
+  const services = createFakeServices();
+  const deviceStorage = launchStorage(services, 'ada');
+  const { instanceId, recordStore } = deviceStorage.getStores();
+  deviceStorage.selectAccount(null);
+  deviceStorage.completeChanges();
+  recordStore.createRecord('rowNote', createNote('Late'));
+
+  launchStorage(services, null);
+
+  expect(services.storage.openStorage(instanceId).getAllKeys()).toEqual([]);
+});
+
 it('retains only what the server lacks after a sign-out', () => {
   const services = createServicesWithData('ada');
   const stores = launchStorage(services, 'ada').getStores();

@@ -36,6 +36,8 @@ export class DeviceStorage {
   readonly deviceValueStore: ValueStore;
   readonly secureValueStore: ValueStore;
   private readonly context: DeviceContext;
+  /** A pending request can still write to these instances, so the next launch erases them again. */
+  private readonly idsClosedSinceLaunch = new Set<string>();
   private stores: Stores;
 
   constructor(services: StorageServices, onError: StorageErrorHandler) {
@@ -107,6 +109,7 @@ export class DeviceStorage {
 
   private closeInstance(retainingAccountId: string | null): void {
     const { instanceId, closedInstances } = this.getRegistry();
+    this.idsClosedSinceLaunch.add(instanceId);
     this.stores = openStores(this.context, `account-${this.context.services.createId()}`);
     this.updateRegistry({
       instanceId: this.stores.instanceId,
@@ -122,7 +125,8 @@ export class DeviceStorage {
         this.moveData(openStores(this.context, instanceId), this.openRetainedStores(accountId));
       }
       this.clearInstance(instanceId);
-      this.updateRegistry({ closedInstances: this.getRegistry().closedInstances.slice(1) });
+      const requeuedInstances = this.idsClosedSinceLaunch.has(instanceId) ? [{ instanceId, accountId: null }] : [];
+      this.updateRegistry({ closedInstances: [...this.getRegistry().closedInstances.slice(1), ...requeuedInstances] });
     }
   }
 

@@ -12,6 +12,8 @@ export interface ValueKey<Value> {
 }
 
 const DEFAULT_KEY_PREFIX = 'value/';
+/** Stored in place of a value that equals its default, such as an emptied draft. It is not valid JSON. */
+const UNSET_MARKER = 'unset';
 
 /** Returns whether the JSON of any stored value, such as a draft, contains `text`. */
 export function hasValueContaining(storage: KeyValueStorage, text: string): boolean {
@@ -40,9 +42,10 @@ export class ValueStore {
     return this.valuesByName.get(key.name) as Value;
   }
 
-  setValue<Value>({ name }: ValueKey<Value>, value: Value): void {
+  setValue<Value>({ name, defaultValue }: ValueKey<Value>, value: Value): void {
+    const json = JSON.stringify(value);
     try {
-      this.storage.set(this.keyPrefix + name, JSON.stringify(value));
+      this.storage.set(this.keyPrefix + name, json === JSON.stringify(defaultValue) ? UNSET_MARKER : json);
     } catch (error) {
       this.onError(new StorageError('write_failed', this.keyPrefix + name, error));
     }
@@ -54,7 +57,7 @@ export class ValueStore {
   addMissingValues(source: KeyValueStorage): void {
     for (const key of source.getAllKeys().filter((candidate) => candidate.startsWith(this.keyPrefix))) {
       const json = source.getString(key);
-      if (json !== undefined && this.storage.getString(key) === undefined) {
+      if (json !== undefined && this.readJson(key) === undefined) {
         this.storage.set(key, json);
         this.valuesByName.delete(key.slice(this.keyPrefix.length));
       }
@@ -62,9 +65,14 @@ export class ValueStore {
     this.changes.emit();
   }
 
+  private readJson(key: string): string | undefined {
+    const json = this.storage.getString(key);
+    return json === UNSET_MARKER ? undefined : json;
+  }
+
   private loadValue<Value>({ name, schema, defaultValue }: ValueKey<Value>): Value {
     try {
-      const json = this.storage.getString(this.keyPrefix + name);
+      const json = this.readJson(this.keyPrefix + name);
       return json === undefined ? defaultValue : schema.parse(JSON.parse(json));
     } catch (error) {
       this.onError(new StorageError('invalid_value', this.keyPrefix + name, error));

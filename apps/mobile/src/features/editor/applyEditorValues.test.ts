@@ -13,9 +13,10 @@ const VALUES = toEditorValues(PATTERN, randomUUID);
 const TEAL = { key: 'A', name: 'teal', hex: '#2c8585' };
 const [FIRST_ID, SECOND_ID, THIRD_ID] = PATTERN.sections[0].rows.map(({ id }) => id);
 
-function editSection(lines) {
-  const sections = [{ ...VALUES.sections[0], text: lines.join('\n') }];
-  return applyEditorValues(PATTERN, { ...VALUES, sections }, randomUUID).sections[0];
+function editSection(lines, pattern = PATTERN) {
+  const values = toEditorValues(pattern, randomUUID);
+  const sections = [{ ...values.sections[0], text: lines.join('\n') }];
+  return applyEditorValues(pattern, { ...values, sections }, randomUUID).sections[0];
 }
 
 function listRowIds(lines) {
@@ -42,6 +43,21 @@ it('keeps the id of a row that a deletion renumbers', () => {
 
 it('keeps the id of a row that is corrected while another is added', () => {
   expect(listRowIds([ROWS[0], 'Row 2: hdc 10 BLO (10)', ROWS[2], 'Row 4: tr 10 (10)'])[1]).toBe(SECOND_ID);
+});
+
+it('keeps the ids of rows between an insertion and a deletion', () => {
+  expect(listRowIds(['Row 1: tr 10 (10)', 'Row 2: sc 10 (10)', 'Row 3: hdc 10 (10)']).slice(1)).toEqual([
+    FIRST_ID,
+    SECOND_ID,
+  ]);
+});
+
+it('keeps the order of the ids in a range that an insertion renumbers', () => {
+  const pattern = createPattern('Rows 1-3: sc 10 (10)');
+
+  const { rows } = editSection(['Row 1: tr 10 (10)', 'Rows 2-4: sc 10 (10)'], pattern);
+
+  expect(rows.slice(1).map(({ id }) => id)).toEqual(pattern.sections[0].rows.map(({ id }) => id));
 });
 
 it('keeps the ids in a row repeat', () => {

@@ -1,5 +1,5 @@
 import type { PdfText } from '@crochet/contracts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
@@ -9,7 +9,7 @@ import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { PatternTextField } from '../check/PatternTextField';
 import { useDraftCheck } from '../check/useDraftCheck';
-import { getDraftPdfPath, IMPORT_DRAFT_KEY } from './importDraft';
+import { deleteUnusedDraftPdf, getDraftPdfPath, IMPORT_DRAFT_KEY, type ImportDraft } from './importDraft';
 import { ImportReview } from './ImportReview';
 import { PdfSource } from './PdfSource';
 import { PhotoTextButtons } from './PhotoTextButtons';
@@ -18,6 +18,9 @@ export function ImportScreen(): ReactElement {
   const { files } = useServices();
   const stores = useStores();
   const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(IMPORT_DRAFT_KEY);
+  const [clearedDraft, setClearedDraft] = useState<ImportDraft>();
+  // Clearing the text can be undone until the screen closes.
+  useEffect(() => () => deleteUnusedDraftPdf(files, stores), [files, stores]);
 
   function handlePdf({ name, path }: PickedDocument, { text, pageNumbersWithoutText }: PdfText): void {
     files.moveFile(path, getDraftPdfPath(stores));
@@ -27,8 +30,10 @@ export function ImportScreen(): ReactElement {
 
   function changeText(text: string): void {
     if (text === '') {
-      files.deleteFile(getDraftPdfPath(stores));
+      setClearedDraft(draft);
       editDraft({ text });
+    } else if (draft.text === '' && text === clearedDraft?.text) {
+      editDraft(clearedDraft);
     } else {
       editDraft({ text, pdf: draft.pdf, credit: draft.credit });
     }

@@ -1,6 +1,7 @@
 import { importPattern, type PatternContent } from '@crochet/pattern';
 import { z } from 'zod';
 
+import type { FileSystem } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
 import { getPatternPdfPath, type Stores } from '../../storage/openStores';
 import type { ValueKey } from '../../storage/ValueStore';
@@ -24,6 +25,12 @@ export const IMPORT_DRAFT_KEY: ValueKey<ImportDraft> = {
 
 export function getDraftPdfPath(stores: Stores): string {
   return getPatternPdfPath(stores, 'draft');
+}
+
+export function deleteUnusedDraftPdf(files: FileSystem, stores: Stores): void {
+  if (!stores.accountValueStore.getValue(IMPORT_DRAFT_KEY).pdf) {
+    files.deleteFile(getDraftPdfPath(stores));
+  }
 }
 
 export function toPatternContent({ text, termsStyle, sizeIndex }: ImportDraft, createId: () => string): PatternContent {
