@@ -78,7 +78,7 @@ describe('replacing', () => {
     await uploadFootage(editor, 'puff');
     expect((await server.inject({ url: '/videos/puff' })).json()).toMatchObject({
       isFilmed: true,
-      durationSeconds: expect.closeTo(23, 0),
+      durationSeconds: expect.closeTo(29.4, 1),
       stepStartSeconds: [0, 4.5, 9],
       repeatStartSeconds: null,
     });
