@@ -135,6 +135,7 @@ describe('any text', () => {
   ];
   const PHRASES = [
     '6 sc in magic ring',
+    'dc3tog in next st',
     'sc in each st across',
     'sc in 2nd ch from hook',
     '(2 dc, ch 2, 2 dc) in next ch-sp',

@@ -14,6 +14,8 @@ const DECREASE_SLASH_FRACTION = 0.38;
 const CLUSTER_HALF_WIDTH = 0.38;
 /** A shorter cluster has no room for slashes or for more than three legs. */
 const MIN_DETAILED_CLUSTER_LENGTH = 1.2;
+/** The 3 of "dc3tog". Worked into one stitch, it has three legs and a `consumedCount` of 1. */
+const TOGETHER_COUNT = /[2-9](?=tog)/;
 
 /** One slash for each yarn over: none for hdc, one for dc, two for tr. */
 function getSlashCount({ baseId }: StitchDefinition): number {
@@ -38,7 +40,7 @@ function drawBar({ top, tangent, width }: SymbolPlacement): Stroke {
 }
 
 function getClusterLegCount(stitch: StitchDefinition): number {
-  if (stitch.group === 'decrease') return Math.min(stitch.consumedCount, 5);
+  if (stitch.group === 'decrease') return Math.min(Number(TOGETHER_COUNT.exec(stitch.id)?.[0] ?? 2), 5);
   return stitch.id === 'bobble' || stitch.id === 'popcorn' ? 5 : 3;
 }
 
