@@ -97,7 +97,7 @@ function getStatus(row: CountedRow, issue: CheckIssue | null): RowStatus {
 export function checkBlock(
   states: readonly SizeState[],
   location: BlockLocation,
-): { rows: CheckedRow[]; nextStates: SizeState[] } {
+): { rows: CheckedRow[]; countedRows: CountedRow[]; nextStates: SizeState[] } {
   const { source, sectionIndex } = location;
   const sizes = states.map((state) => countRows(state, source));
   const blockIssue = findIssue(sizes, location);
@@ -121,13 +121,13 @@ export function checkBlock(
       statedCount,
       totalSpan,
       interpretationCost: getInterpretationCost(row),
-      alternatives: row.alternatives,
       status: getStatus(row, issue),
       issue,
     };
   });
   return {
     rows,
+    countedRows,
     nextStates: sizes.map(({ counter, rows: sizeRows }) => ({
       counter,
       contexts: sizeRows.at(-1)?.nextContexts ?? [],

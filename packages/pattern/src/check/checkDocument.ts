@@ -1,4 +1,5 @@
 import type { CountOptions } from '../counting/countOptions';
+import { type CountedRow, selectAlternative } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
 import type { DocumentBlock, DocumentRow, DocumentStep, PatternDocument } from '../document/patternDocument';
 import { type BlockLocation, checkBlock, type SizeState } from './checkBlock';
@@ -21,17 +22,17 @@ function isDecisive({ issue, statedCount }: CheckedRow): boolean {
 }
 
 /** Gives each ambiguous row the interpretation that the row after it is worked into. */
-function resolveAlternatives(rows: readonly CheckedRow[]): void {
-  let nextRow: CheckedRow | undefined;
-  for (const row of rows.toReversed()) {
-    const requiredCount = nextRow?.status === 'verified' ? nextRow.previousCount : null;
-    if (row.alternatives.length > 0 && row.status === 'verified' && row.producedCount !== requiredCount) {
-      Object.assign(
-        row,
-        row.alternatives.find(({ producedCount }) => producedCount === requiredCount),
-      );
+function resolveAlternatives(rows: CheckedRow[], countedRows: CountedRow[]): void {
+  for (let index = rows.length - 2; index >= 0; index--) {
+    const row = rows[index];
+    const nextRow = rows[index + 1];
+    const counted = countedRows[index];
+    if (counted?.alternatives.length && row?.status === 'verified' && nextRow?.status === 'verified') {
+      const resolved = selectAlternative(counted, nextRow.previousCount);
+      const { previousCount, producedCount, consumedCount } = resolved;
+      countedRows[index] = resolved;
+      rows[index] = { ...row, previousCount, producedCount, consumedCount };
     }
-    nextRow = row;
   }
 }
 
@@ -73,6 +74,7 @@ function checkReplacementAt({ states, location, blocks, blockIndex }: Checkpoint
  */
 export function checkDocument(document: PatternDocument, options: CountOptions = {}): CheckResult {
   const rows: CheckedRow[] = [];
+  const countedRows: CountedRow[] = [];
   const checkpoints = new Map<DocumentRow, Checkpoint>();
   let states: SizeState[] = createCounters(document, options).map((counter) => ({
     counter,
@@ -91,14 +93,16 @@ export function checkDocument(document: PatternDocument, options: CountOptions =
       checkpoints.set(block, { states, location, blocks, blockIndex });
       const result = checkBlock(states, location);
       rows.push(...result.rows);
+      countedRows.push(...result.countedRows);
       states = result.nextStates;
     });
   });
 
-  resolveAlternatives(rows);
+  resolveAlternatives(rows, countedRows);
   const countStatus = (status: RowStatus): number => rows.filter((row) => row.status === status).length;
   return {
     rows,
+    countedRows,
     issues: rows.map(({ issue }) => issue).filter((issue) => issue !== null),
     summary: {
       verifiedCount: countStatus('verified'),

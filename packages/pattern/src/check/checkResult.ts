@@ -1,3 +1,4 @@
+import type { CountedRow } from '../counting/countStitches';
 import type { DocumentRow } from '../document/patternDocument';
 import type { Span } from '../tokenizer/token';
 
@@ -20,8 +21,6 @@ export interface RowCounts {
   consumedCount: number | null;
   statedCount: number | null;
 }
-
-export type AlternativeCounts = Omit<RowCounts, 'statedCount'>;
 
 export interface RowLocation {
   sectionIndex: number;
@@ -50,8 +49,6 @@ export interface CheckedRow extends RowLocation, RowCounts {
   totalSpan: Span | null;
   /** 0 when the plain interpretation of the row fits; higher for each unusual interpretation or poor fit. */
   interpretationCost: number;
-  /** The counts of the other interpretations that fit the previous row. */
-  alternatives: readonly AlternativeCounts[];
   status: RowStatus;
   issue: CheckIssue | null;
 }
@@ -72,6 +69,8 @@ export interface ReplacementResult {
 export interface CheckResult {
   /** In text order, with ranges expanded. */
   rows: CheckedRow[];
+  /** The interpretation of each of `rows`. */
+  countedRows: CountedRow[];
   issues: CheckIssue[];
   summary: CheckSummary;
   /** Checks `text` in place of `source.text`, in every size, without checking the earlier rows again. */

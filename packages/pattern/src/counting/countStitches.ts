@@ -1,4 +1,4 @@
-import type { AlternativeCounts, RowCounts } from '../check/checkResult';
+import type { RowCounts } from '../check/checkResult';
 import type { TotalNode } from '../parser/syntaxTree';
 import type { Span } from '../tokenizer/token';
 import { type Assessment, assessRow, isAcceptable } from './assessRow';
@@ -8,6 +8,8 @@ import { createContextFromTotals, isReliable, listNextContexts } from './listNex
 import { prepareContext } from './prepareContext';
 import { INITIAL_CONTEXT, type RowContext } from './rowContext';
 import { selectBest } from './selectBest';
+
+type Alternative = Pick<CountedRow, 'previousCount' | 'producedCount' | 'consumedCount' | 'assessment'>;
 
 /** The counts of one row, and the evidence that the check rules report. */
 export interface CountedRow extends RowCounts {
@@ -21,7 +23,7 @@ export interface CountedRow extends RowCounts {
   hasWrongConsumedCount: boolean;
   isVerified: boolean;
   /** The counts of the other interpretations that fit, when no total decides between them. */
-  alternatives: readonly AlternativeCounts[];
+  alternatives: readonly Alternative[];
   /** The contexts from which the next row may continue. Never empty. */
   nextContexts: readonly RowContext[];
 }
@@ -74,14 +76,25 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
   };
 }
 
-function listAlternatives(best: Assessment, assessments: readonly Assessment[]): AlternativeCounts[] {
+function listAlternatives(best: Assessment, assessments: readonly Assessment[]): Alternative[] {
   return assessments
     .filter((other) => other !== best && isAcceptable(other))
-    .map(({ context, execution, consumedCount }) => ({
-      previousCount: execution.isInRing ? null : (context.fabric?.stitchCount ?? null),
-      producedCount: execution.output.producedCount,
-      consumedCount,
+    .map((assessment) => ({
+      previousCount: assessment.execution.isInRing ? null : (assessment.context.fabric?.stitchCount ?? null),
+      producedCount: assessment.execution.output.producedCount,
+      consumedCount: assessment.consumedCount,
+      assessment,
     }));
+}
+
+/** Returns `row` under the interpretation that makes `producedCount` stitches, or `row` itself when it has none. */
+export function selectAlternative(row: CountedRow, producedCount: number | null): CountedRow {
+  const alternative = row.alternatives.find((other) => other.producedCount === producedCount);
+  if (!alternative || row.producedCount === producedCount) {
+    return row;
+  }
+  const nextContexts = row.nextContexts.filter(({ fabric }) => fabric?.stitchCount === producedCount);
+  return { ...row, ...alternative, nextContexts: nextContexts.length > 0 ? nextContexts : row.nextContexts };
 }
 
 /** Counts a row under each of `previousContexts`, the possible states after the previous row, and keeps the best fit. */

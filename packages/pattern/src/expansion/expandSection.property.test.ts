@@ -69,3 +69,36 @@ it('targets only stitches that exist already, for any sequence of phrases', () =
     PARAMETERS,
   );
 });
+
+const AMBIGUOUS_ROWS = [
+  'Next row: Ch 2, hdc in each st across, turn.',
+  'Next row: Ch 2, hdc in same st, hdc across, turn.',
+  'Next row: Ch 3, 2 dc in first st, dc across, turn.',
+  'Next row: Ch 1, *sc, inc; rep from * 2 times, sc to end, turn.',
+  'Next row: Sl st in first 2 sts, sc across, turn.',
+  'Rep last row 2 more times.',
+  'Rep last row until you have 24 sts.',
+];
+
+it('gives every row the count of the checker, when a later total decides between interpretations', () => {
+  const middleRows = fc.array(fc.constantFrom(...AMBIGUOUS_ROWS), { maxLength: 4 });
+  fc.assert(
+    fc.property(middleRows, fc.integer({ min: 16, max: 24 }), (rows, statedCount) => {
+      const lines = [
+        'Ch 20.',
+        'Row 1: Hdc in 3rd ch from hook and in each ch, turn.',
+        ...rows,
+        `Next row: Ch 1, sc across (${statedCount})`,
+      ];
+      const { workedRows, expandRow } = expandLines(lines);
+      const expandedCounts = workedRows.flatMap(({ repeatStepId }, index) =>
+        repeatStepId === null ? [expandRow(index).producedCount] : [],
+      );
+      const checkedCounts = checkLines(lines).rows.map(
+        ({ producedCount }, index) => producedCount ?? expandedCounts[index],
+      );
+      expect(expandedCounts).toEqual(checkedCounts);
+    }),
+    PARAMETERS,
+  );
+});

@@ -1,11 +1,14 @@
+import { checkDocument } from '../check/checkDocument';
+import type { CheckResult } from '../check/checkResult';
 import type { ExtraStitch } from '../counting/countOptions';
 import type { CountedRow } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
+import { memoize } from '../counting/fabric';
 import type { Contexts, PatternCounter } from '../counting/PatternCounter';
 import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
 import type { PatternContent } from '../schema/pattern';
-import type { Section } from '../schema/section';
+import type { Row, Section } from '../schema/section';
 import type { ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from './expandedRow';
 import { listWorkedRows, type OpenRepeatRowCounts } from './listWorkedRows';
 import { type Recording, recordRow, resolveTargets } from './recordRow';
@@ -22,6 +25,13 @@ interface RowSource {
   position: number;
   /** The steps directly before the row, without the row repeats, which the worked rows already include. */
   precedingSteps: DocumentStep[];
+  followsRowRepeat: boolean;
+}
+
+interface CountSources {
+  counter: PatternCounter;
+  /** Returns the checker's interpretation of each written row, by row id. The first call checks the whole pattern. */
+  getCheckedRows: () => ReadonlyMap<string, CountedRow>;
 }
 
 interface CountedWorkedRow {
@@ -46,25 +56,39 @@ function indexRowSources({ blocks }: DocumentSection, { rowRepeats }: Section): 
   let steps: DocumentStep[] = [];
   for (const block of blocks) {
     if (block.kind === 'row') {
+      const precedingSteps = steps.filter(({ id }) => rowRepeats.every(({ stepId }) => stepId !== id));
+      const followsRowRepeat = precedingSteps.length < steps.length;
       block.rowIds?.forEach((id, position) =>
-        sources.set(id, { block, position, precedingSteps: position === 0 ? steps : [] }),
+        sources.set(id, { block, position, precedingSteps: position === 0 ? precedingSteps : [], followsRowRepeat }),
       );
       steps = [];
-    } else if (rowRepeats.every(({ stepId }) => stepId !== block.id)) {
+    } else {
       steps.push(block);
     }
   }
   return sources;
 }
 
-/** Returns a function that counts `workedRows` up to a given index, and remembers the results. */
+function indexCheckedRows({ rows, countedRows }: CheckResult): Map<string, CountedRow> {
+  const rowIds = [...new Set(rows.map(({ source }) => source))].flatMap((source) => source.rowIds ?? []);
+  return new Map(countedRows.map((row, index) => [rowIds[index] ?? '', row]));
+}
+
+/** The checker's count applies wherever it has one. It has none after an open-ended repeat that changes the count. */
+function selectCountedRow(counted: CountedRow, checked: CountedRow | undefined): CountedRow {
+  return checked?.assessment && checked.producedCount !== counted.producedCount ? checked : counted;
+}
+
+/** Returns a function that counts `workedRows` up to a given index, and caches the results. */
 function createRowCounter(
-  counter: PatternCounter,
+  { counter, getCheckedRows }: CountSources,
   initialContexts: Contexts,
   workedRows: readonly WorkedRow[],
   sources: ReadonlyMap<string, RowSource>,
 ): (workedRowIndex: number) => CountedWorkedRow | undefined {
   const results: CountedWorkedRow[] = [];
+  // Before the first ambiguous row or row repeat, the counts equal the checker's without consulting it.
+  let needsCheck = false;
   return (workedRowIndex) => {
     for (const workedRow of workedRows.slice(results.length, Math.max(0, workedRowIndex + 1))) {
       const source = sources.get(workedRow.row.id);
@@ -77,9 +101,11 @@ function createRowCounter(
         results.at(-1)?.counted.nextContexts ?? initialContexts,
       );
       const counted = counter.countRow(contexts, source.block, source.position, isRepetition);
+      needsCheck ||= counted.alternatives.length > 0 || source.followsRowRepeat;
+      const checked = needsCheck && !isRepetition ? getCheckedRows().get(workedRow.row.id) : undefined;
       results.push({
         workedRow,
-        counted,
+        counted: selectCountedRow(counted, checked),
         sourceText: (counter.findReferenceTarget(source.block, source.position)?.row ?? source.block).text,
       });
     }
@@ -88,14 +114,14 @@ function createRowCounter(
 }
 
 function createExpansion(
-  counter: PatternCounter,
+  countSources: CountSources,
   contexts: Contexts,
   section: Section,
   documentSection: DocumentSection,
   options: ExpandOptions,
 ): SectionExpansion {
   const workedRows = listWorkedRows(section, options.openRepeatRowCounts);
-  const countUpTo = createRowCounter(counter, contexts, workedRows, indexRowSources(documentSection, section));
+  const countUpTo = createRowCounter(countSources, contexts, workedRows, indexRowSources(documentSection, section));
   const recordings = new Map<CountedRow, CachedRecording>();
   const getRecording = (row: CountedRow): CachedRecording =>
     getOrCreate(recordings, row, (): CachedRecording => ({ ...recordRow(row), stitchesByPrevious: new Map() }));
@@ -131,12 +157,9 @@ function expandLeadingSections(
 ): SectionExpansion[] {
   const document = toPatternDocument(content);
   const { termsStyle, colors, sizes } = content;
-  const [counter] = createCounters(document, {
-    termsStyle,
-    colors,
-    sizeIndex: sizes?.selectedIndex,
-    extraStitches: options.extraStitches,
-  });
+  const countOptions = { termsStyle, colors, sizeIndex: sizes?.selectedIndex, extraStitches: options.extraStitches };
+  const [counter] = createCounters(document, countOptions);
+  const getCheckedRows = memoize(() => indexCheckedRows(checkDocument(document, countOptions)));
   let contexts = counter.initialContexts;
   return content.sections.slice(0, sectionCount).flatMap((section, sectionIndex) => {
     const previousBlocks = document.sections[sectionIndex - 1]?.blocks ?? [];
@@ -144,7 +167,9 @@ function expandLeadingSections(
     contexts = counter.startSection(
       previousBlocks.reduce((current, block) => counter.countBlock(current, block), contexts),
     );
-    return documentSection ? createExpansion(counter, contexts, section, documentSection, options) : [];
+    return documentSection
+      ? createExpansion({ counter, getCheckedRows }, contexts, section, documentSection, options)
+      : [];
   });
 }
 
