@@ -40,16 +40,31 @@ function applyStep(states: readonly SizeState[], step: DocumentStep): SizeState[
   return states.map(({ counter, contexts }) => ({ counter, contexts: counter.countStep(contexts, step) }));
 }
 
+/** Returns `block` with its references to `row` redirected to `replacement`. */
+function redirectReference(block: DocumentBlock, row: DocumentRow, replacement: DocumentRow): DocumentBlock {
+  if (!block.reference) {
+    return block;
+  }
+  const targets = block.reference.targets.map((target) =>
+    target.row === row ? { ...target, row: replacement } : target,
+  );
+  return { ...block, reference: { ...block.reference, targets } };
+}
+
 function checkReplacementAt({ states, location, blocks, blockIndex }: Checkpoint, text: string): ReplacementResult {
-  const { sectionIndex } = location;
+  const { source, sectionIndex } = location;
+  const replacement = { ...source, text };
+  const followingBlocks = blocks
+    .slice(blockIndex + 1, blockIndex + 1 + MAX_LOOKAHEAD_BLOCK_COUNT)
+    .map((block) => redirectReference(block, source, replacement));
   const { rows, nextStates } = checkBlock(states, {
-    source: { ...location.source, text },
+    source: replacement,
     sectionIndex,
     numberingFinding: undefined,
   });
   let current = nextStates;
   const followingRows: CheckedRow[] = [];
-  for (const block of blocks.slice(blockIndex + 1, blockIndex + 1 + MAX_LOOKAHEAD_BLOCK_COUNT)) {
+  for (const block of followingBlocks) {
     if (block.kind === 'row') {
       const next = checkBlock(current, { source: block, sectionIndex, numberingFinding: undefined });
       followingRows.push(...next.rows);
@@ -81,9 +96,9 @@ export function checkDocument(document: PatternDocument, options: CountOptions =
     contexts: counter.initialContexts,
   }));
 
-  document.sections.forEach(({ blocks }, sectionIndex) => {
+  document.sections.forEach(({ name, blocks }, sectionIndex) => {
     const numberingFindings = checkSequentialNumbers(blocks);
-    states = states.map(({ counter, contexts }) => ({ counter, contexts: counter.startSection(contexts) }));
+    states = states.map(({ counter, contexts }) => ({ counter, contexts: counter.startSection(contexts, name) }));
     blocks.forEach((block, blockIndex) => {
       if (block.kind === 'step') {
         states = applyStep(states, block);

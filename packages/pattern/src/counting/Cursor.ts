@@ -65,7 +65,7 @@ export class Cursor {
     }
   }
 
-  /** Continues at a place that the previous row does not describe. */
+  /** Continues at a position that the previous row does not describe. */
   leaveTrack(): void {
     this.track = null;
     this.suspended = null;

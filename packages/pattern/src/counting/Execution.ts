@@ -4,6 +4,7 @@ import { getSizeValue } from '../parser/nodes';
 import type { InstructionNode, Quantity } from '../parser/syntaxTree';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import { Cursor } from './Cursor';
+import { isRound } from './executeRow';
 import type { Choice, Interpretation } from './Interpretation';
 import type { RowPlan } from './planRow';
 import type { RowContext } from './rowContext';
@@ -88,7 +89,8 @@ export class Execution {
     }
     const { values } = quantity;
     const { sizeIndex, sizeCount } = this.setup;
-    this.isGuess ||= values.length > 1 && values.length !== sizeCount;
+    // A passage for some of the sizes has shorter lists, whose first values still belong together.
+    this.isGuess ||= sizeIndex > 0 && values.length > 1 && values.length !== sizeCount;
     return getSizeValue(quantity, sizeIndex);
   }
 

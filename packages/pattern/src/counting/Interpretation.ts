@@ -84,7 +84,7 @@ const HABITUAL_CHOICES: ReadonlySet<Choice> = new Set([
   'pairIsIncrease',
 ]);
 
-/** One way to read a row: the likely answer to every choice, except the opposite answer to those in `flips`. */
+/** One interpretation of a row: the likely answer to every choice, except the opposite answer to those in `flips`. */
 export class Interpretation {
   readonly flips: readonly Choice[];
   /** The choices that the row has raised so far, with their latest answers. */

@@ -13,6 +13,7 @@ import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
 import { applyProse, findStatedFabric } from './applyProse';
 import { CountCache } from './CountCache';
 import type { CountedRow } from './countStitches';
+import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { type BranchBase, findBranchRows } from './findBranchRows';
 import { findChainRules } from './findChainRules';
@@ -28,6 +29,7 @@ export interface SizeSelection {
   sizeCount: number;
 }
 
+const SHAPING_HEADING = /\bshap(?:e|ing)\b/i;
 const CLOSING_MARKER = /\*{2,}$/;
 const PASSAGE_REFERENCE = /\bfrom (\*{2,}) to \1 (?:as|of)\b/i;
 const SIZE_LIST_START = /\d\s*[([]\d+\s*[,)\]-]/;
@@ -52,6 +54,8 @@ export class PatternCounter {
   private readonly fabricsByMarker = new Map<string, Fabric | null>();
   /** By the label of the row that is worked into it, so that a replacement of that row's text finds the same fabric. */
   private readonly baseFabrics = new Map<DocumentRow['label'], Fabric | null>();
+  /** The fabric before each size passage, by the label of the passage's first row. */
+  private readonly fabricsBeforeBranch = new Map<DocumentRow['label'], Fabric | null>();
   private readonly branchRows: ReadonlyMap<DocumentRow['label'], BranchBase>;
   private readonly plans = new Map<readonly InstructionNode[], RowPlan>();
   private readonly referencePlans = new Map<string, RowPlan>();
@@ -67,12 +71,12 @@ export class PatternCounter {
     this.initialContexts = [{ ...INITIAL_CONTEXT, chainRules, recipes: parser.recipes, colorKey }];
   }
 
-  /** A section may continue the previous one ("Shape crown") or begin a new piece. */
-  startSection(contexts: Contexts): Contexts {
+  /** A section with a `name` such as "Shape crown" continues the previous one. Any other may begin a new piece. */
+  startSection(contexts: Contexts, name: string): Contexts {
     return contexts.map((context) => ({
       ...context,
       pendingNodes: context.isFoundationPending ? context.pendingNodes : NO_NODES,
-      isCertain: false,
+      isCertain: context.isCertain && !context.isFastenedOff && SHAPING_HEADING.test(name),
       isTurnPending: false,
       isRound: null,
     }));
@@ -95,8 +99,8 @@ export class PatternCounter {
     );
     this.fabricsByRowNumber.set(row.rowNumbers[position], result.nextContexts[0]?.fabric ?? null);
     this.recordPassageEnd(row.text, result.nextContexts);
-    const hasAfterthought = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
-    return hasAfterthought && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
+    const hasTrailingInstruction = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
+    return hasTrailingInstruction && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
   }
 
   /** Returns the row that `row.rowNumbers[position]` repeats. A row with stitches of its own repeats none. */
@@ -177,9 +181,15 @@ export class PatternCounter {
   /** Replaces the fabric of `contexts` when `row` is worked into an earlier row: its free loops, or another size. */
   private selectBase(contexts: Contexts, { label, text }: DocumentRow): Contexts {
     const branch = contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
+    if (branch) {
+      this.fabricsBeforeBranch.set(label, contexts[0]?.fabric ?? null);
+    }
+    if (branch?.kind === 'beforeBranch' && this.size.sizeIndex === 0) {
+      return replaceFabric(contexts, this.fabricsBeforeBranch.get(branch.label) ?? null);
+    }
     const rowNumber = this.parser.parse(text).baseRowNumber ?? (branch?.kind === 'row' ? branch.rowNumber : null);
     if (rowNumber === null) {
-      return branch ? replaceFabric(contexts, null) : contexts;
+      return branch && branch.kind !== 'previous' ? replaceFabric(contexts, null) : contexts;
     }
     if (!this.baseFabrics.has(label)) {
       this.baseFabrics.set(label, this.fabricsByRowNumber.get(rowNumber) ?? null);

@@ -4,6 +4,7 @@ import type { InstructionNode } from '../parser/syntaxTree';
 import { createWordSet } from '../parser/TokenStream';
 import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
+import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
 import { createStatedFabric, deduplicateContexts } from './listNextContexts';
@@ -105,7 +106,11 @@ function applyFoundation(
 /** Returns the fabric whose count a paragraph states: "Rep last row 4 times. 30 sts.", "… until 4 sts remain". */
 export function findStatedFabric(text: string, parser: RowParser, sizeIndex: number): Fabric | null {
   const quantity = findResultingCount(parser.tokenize(text));
-  const stated = createStatedFabric(parser.parse(text).totals, sizeIndex);
+  // Within a sentence, a number without a unit or brackets is a measurement.
+  const totals = parser
+    .parse(text)
+    .totals.filter((total) => total.end > total.quantity.end || total.end >= text.length - 1);
+  const stated = createStatedFabric(totals, sizeIndex);
   return (
     stated ??
     (quantity ? createStatedFabric([{ ...quantity, quantity, unit: 'stitch', chainLength: null }], sizeIndex) : null)

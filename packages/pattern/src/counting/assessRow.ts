@@ -1,10 +1,10 @@
 import type { TotalNode } from '../parser/syntaxTree';
 import {
   getConsumedCount,
-  isAwkward,
+  isMisaligned,
   listStitchTotals,
-  matchesStitchTotals,
   matchesByChain,
+  matchesStitchTotals,
   sumTotals,
 } from './compareCounts';
 import { executeRow, type RowRequest } from './executeRow';
@@ -68,7 +68,7 @@ function assessInterpretation(
     stitchTotals.length > 0 ? matchesStitchTotals(execution, stitchTotals) || matchesByChain(execution, totals) : null;
   const consumesPrevious = consumedCount === null || !cursor.track || consumedCount === cursor.track.fabric.stitchCount;
   const fitsPrevious = consumesPrevious && execution.repeatShortfall === 0;
-  const isDoubtful = isAwkward(execution) || (spaceCount !== null && spaceCount > output.spaceCount);
+  const isDoubtful = isMisaligned(execution) || (spaceCount !== null && spaceCount > output.spaceCount);
   const isPartial =
     consumedCount === null &&
     !cursor.hasJumped &&

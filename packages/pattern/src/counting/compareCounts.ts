@@ -4,6 +4,7 @@ import type { TotalNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { matchesStitch } from './Layout';
+import { findFirstMovement } from './planRow';
 import { ANY_SPACE, ANY_STITCH } from './takeTarget';
 
 /** Returns the totals that count stitches, as opposed to spaces, shells or petals. */
@@ -72,7 +73,7 @@ export function matchesByChain(
 }
 
 /** True when the row leaves the rest of the previous row unworked, and its wording shows that this is intended. */
-function isPartialOnPurpose({ setup, output, isRejoined }: Execution): boolean {
+function isIntentionallyPartial({ setup, output, isRejoined }: Execution): boolean {
   const { plan, context } = setup;
   const endsAtLastStitch = plan.stitchNodes.some(({ placements }) =>
     placements.some(({ position, target }) => position === 'last' || target.kind === 'turningChain'),
@@ -89,6 +90,11 @@ function isPartialOnPurpose({ setup, output, isRejoined }: Execution): boolean {
   );
 }
 
+/** A round that opens with "ch 5, skip next 2 sts" starts from the joined stitch, which no instruction names. */
+function startsWithSpace({ setup }: Execution): boolean {
+  return setup.isRound && setup.plan.hasInnerChain && findFirstMovement(setup.plan.nodes)?.kind === 'skip';
+}
+
 /** Returns the stitches of the previous row that the row consumes, or `null` when that number says nothing. */
 export function getConsumedCount(execution: Execution): number | null {
   const { cursor } = execution;
@@ -101,7 +107,9 @@ export function getConsumedCount(execution: Execution): number | null {
   const { fabric } = cursor.track;
   const hasUncountedChains = fabric.slotCount > fabric.stitchCount && cursor.position < cursor.end;
   const unworkedCount = hasUncountedChains ? cursor.listFeatures(ANY_STITCH).length : cursor.end - cursor.position;
-  return unworkedCount > 0 && isPartialOnPurpose(execution) ? null : fabric.stitchCount - unworkedCount;
+  const isIntended =
+    unworkedCount > 0 && (isIntentionallyPartial(execution) || (unworkedCount === 1 && startsWithSpace(execution)));
+  return isIntended ? null : fabric.stitchCount - unworkedCount;
 }
 
 /** The chains that a first row can be worked into, and those that it consumes. */
@@ -121,7 +129,7 @@ export function getChainUse(execution: Execution): ChainUse | null {
 }
 
 /** True when a row without a consumed count does not end where its chain or the spaces of the previous row end. */
-export function isAwkward({ cursor, isInRing, setup }: Execution): boolean {
+export function isMisaligned({ cursor, isInRing, setup }: Execution): boolean {
   if (!cursor.track || isInRing) {
     return false;
   }

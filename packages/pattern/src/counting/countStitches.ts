@@ -58,7 +58,7 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
     );
   }
   const hasEverySize = stitchTotals.every(({ quantity }) => quantity.values.length === sizeCount);
-  const isTotalComparable = hasEverySize || (sizeIndex === 0 && stitchTotals[0]?.quantity.values.length === 1);
+  const isTotalComparable = hasEverySize || sizeIndex === 0;
   if (matchesTotal === false && !(isReliable(best) && isTotalComparable)) {
     return createUncountedVerdict(previousCount);
   }

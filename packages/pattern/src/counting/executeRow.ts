@@ -1,5 +1,6 @@
 import type { RowUnit } from '../document/patternDocument';
-import type { InstructionNode } from '../parser/syntaxTree';
+import { isFoundation } from '../document/vocabulary';
+import type { InstructionNode, StitchNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { Execution, type RowSetup } from './Execution';
 import { type Fabric, listSlots, memoize } from './fabric';
@@ -92,10 +93,13 @@ function createSetup(request: RowRequest, context: RowContext, flips: readonly C
   };
 }
 
-/** True for "work 40 sc evenly along the edge", whose count is known although its place is not. */
-function isCountedEdging({ stitchNodes, nodes }: RowPlan): boolean {
-  const [node, otherNode] = stitchNodes;
-  return !otherNode && node?.stitch.id === 'sc' && node.placements[0]?.position === 'evenly' && nodes.includes(node);
+/** True for "work 40 sc along the edge, 3 sc in corner", whose count is known although its targets are not. */
+function isCountedEdging({ stitchNodes, hasInnerChain }: RowPlan): boolean {
+  const hasStatedCount = ({ quantity, placements }: StitchNode): boolean =>
+    placements.length > 0 &&
+    (quantity !== null || placements.every(({ count, target }) => count !== null || target.kind === 'stitch'));
+  const isEdging = stitchNodes.some(({ placements }) => placements[0]?.position === 'evenly');
+  return isEdging && !hasInnerChain && stitchNodes.every((node) => node.stitch.baseId === 'sc' && hasStatedCount(node));
 }
 
 function runExecution(setup: RowSetup, output: RowOutput): Execution {

@@ -49,8 +49,11 @@ export function findLimit(execution: Execution, extent: Extent, tail: Tail): num
   if (!cursor.track || cursor.hasFailed) {
     return null;
   }
-  // The only marker of a round without further stitches marks its end.
-  const isEndMarker = extent.kind === 'toNext' && extent.target.kind === 'marker' && execution.setup.isRound;
+  // When no stitch follows, a marker or the beginning chain is the end of the round.
+  const isEndMarker =
+    extent.kind !== 'end' &&
+    (extent.target.kind === 'marker' || extent.target.kind === 'turningChain') &&
+    execution.setup.isRound;
   if (extent.kind === 'end' || (isEndMarker && !tail.nodes.some(isMovement))) {
     const unworkedCount = tail.nodes.find((node): node is DirectiveNode => 'unworkedCount' in node)?.unworkedCount;
     return findEndLimit(execution, tail) - (unworkedCount ? execution.getValue(unworkedCount) : 0);

@@ -1,5 +1,6 @@
-import { findLastInstruction, flattenNodes, isAnnotation, isPlaceable, isStitchWork } from '../parser/nodes';
+import { findLastInstruction, flattenNodes, isPlaceable, isStitchWork } from '../parser/nodes';
 import type {
+  ChainNode,
   ChainRuleNode,
   DirectiveNode,
   EvenShapingNode,
@@ -8,7 +9,9 @@ import type {
   StitchNode,
   TargetNoun,
 } from '../parser/syntaxTree';
-import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import { isCountedMesh } from './isCountedMesh';
+import { mayKeepCount } from './mayKeepCount';
 import { NO_NODES } from './rowContext';
 
 /** The facts about a row's instructions that do not depend on the rows before it. */
@@ -32,6 +35,8 @@ export interface RowPlan {
   hasSpaceTarget: boolean;
   /** True when a chain follows the first stitch. */
   hasInnerChain: boolean;
+  /** True for "1 dc in next st. Ch 2. Skip next 2 sts", whose house style includes the chains in the total. */
+  isCountedMesh: boolean;
   hasRing: boolean;
   hasOpeningTurn: boolean;
   hasClosingTurn: boolean;
@@ -41,7 +46,7 @@ export interface RowPlan {
   /** True when a remark among the stitches may change what they are worked into. */
   hasInstructiveRemark: boolean;
   isReadable: boolean;
-  /** True for a row that is only described, as in "Work Chart 1", and names no shaping. */
+  /** True for an unreadable row that names no shaping. */
   mayKeepCount: boolean;
 }
 
@@ -104,25 +109,6 @@ function listTrailingChainNodes(closingNodes: readonly InstructionNode[]): reado
   return nodes[0]?.kind === 'chain' ? nodes : NO_NODES;
 }
 
-function mayKeepCount(node: InstructionNode): boolean {
-  switch (node.kind) {
-    case 'unknown':
-      return node.isColorwork ?? false;
-    case 'stitch':
-      return (
-        node.stitch.group === 'basic' &&
-        (node.quantity?.values[0] ?? 1) === 1 &&
-        node.placements.every(({ extent, target }) => extent?.kind === 'end' && target.kind === 'stitch')
-      );
-    case 'chain':
-      return (node.quantity?.values[0] ?? 1) <= MAX_TURNING_CHAIN_LENGTH;
-    case 'directive':
-      return node.directive === 'turn' || node.directive === 'fastenOff';
-    default:
-      return node.kind === 'join' || isAnnotation(node);
-  }
-}
-
 export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
   const descendants = flattenNodes(allNodes);
   const bodyLength = allNodes.findLastIndex(isMovement) + 1 || allNodes.length;
@@ -134,6 +120,11 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
   const baseId = stitchNodes.find(({ stitch }) => stitch.baseId !== null)?.stitch.baseId;
   const firstMovementIndex = nodes.findIndex(isMovement);
   const chainRule = descendants.find((node) => node.kind === 'chainRule');
+  const innerChains = descendants.filter(
+    (node): node is ChainNode =>
+      node.kind === 'chain' && node.start > (stitchNodes[0]?.start ?? 0) && !trailingChainNodes.includes(node),
+  );
+  const isReadable = descendants.every((node) => node.kind !== 'unknown' && node.kind !== 'reference');
   return {
     nodes,
     closingNodes,
@@ -145,18 +136,18 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     recipes: descendants.some((node) => node.kind === 'definition') ? listRecipes(allNodes) : [],
     isTerse: placeables.every(({ placements }) => placements.length === 0),
     hasSpaceTarget: hasTarget(placeables, LACE_TARGET_KINDS),
-    hasInnerChain: descendants.some(
-      (node) =>
-        node.kind === 'chain' && node.start > (stitchNodes[0]?.start ?? 0) && !trailingChainNodes.includes(node),
-    ),
+    hasInnerChain: innerChains.length > 0,
+    isCountedMesh: innerChains.length > 0 && isCountedMesh(descendants, innerChains),
     hasRing: hasTarget(placeables, RING_TARGET_KINDS) || allNodes.some((node) => node.kind === 'ring'),
     hasOpeningTurn: hasDirective(firstMovementIndex === -1 ? nodes : nodes.slice(0, firstMovementIndex), 'turn'),
     hasClosingTurn: hasDirective(closingNodes, 'turn'),
     hasClosingJoin: closingNodes.some((node) => node.kind === 'join'),
     isFastenedOff: hasDirective(closingNodes, 'fastenOff'),
     leavesStitchesUnworked: hasDirective(descendants, 'leaveUnworked'),
-    hasInstructiveRemark: nodes.some((node) => node.kind === 'remark' && node.isInstruction),
-    mayKeepCount: descendants.every(mayKeepCount) && descendants.some(({ kind }) => kind === 'unknown'),
-    isReadable: descendants.every((node) => node.kind !== 'unknown' && node.kind !== 'reference'),
+    hasInstructiveRemark: descendants.some(
+      (node) => node.kind === 'remark' && node.isInstruction && !closingNodes.includes(node),
+    ),
+    mayKeepCount: !isReadable && innerChains.length === 0 && mayKeepCount(descendants),
+    isReadable,
   };
 }

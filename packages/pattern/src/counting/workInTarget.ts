@@ -26,7 +26,7 @@ export function addCountingChain(
 export function addSpace(execution: Execution, node: ChainNode): void {
   const { plan, baseStitch } = execution.setup;
   const isAmigurumi = plan.isTerse && baseStitch.height < STITCHES.dc.height;
-  const isCounted = execution.choose('totalIncludesChains', isAmigurumi && !execution.isInRing);
+  const isCounted = execution.choose('totalIncludesChains', plan.isCountedMesh || (isAmigurumi && !execution.isInRing));
   execution.output.addSpace(execution.getValue(node.quantity), isCounted);
 }
 

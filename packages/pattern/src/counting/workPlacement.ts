@@ -98,6 +98,20 @@ function workSame(execution: Execution, node: PlaceableNode, placement: Placemen
   }
 }
 
+/** True when the last stitches of a round that began in a space may complete that corner. */
+function closesInStartingSpace(
+  { cursor, setup }: Execution,
+  node: PlaceableNode,
+  { position, target }: Placement,
+): boolean {
+  return (
+    position === 'next' &&
+    target.kind === 'space' &&
+    cursor.firstTarget?.kind === 'space' &&
+    setup.plan.nodes.at(-1) === node
+  );
+}
+
 function workFirst(execution: Execution, node: PlaceableNode, placement: Placement): void {
   const { cursor, phase, setup } = execution;
   const isSingleStitch = !placement.count && (node.kind === 'group' || node.stitch.consumedCount === 1);
@@ -209,7 +223,7 @@ export function workPlacement(execution: Execution, node: PlaceableNode, placeme
     execution.isCountable &&= !placement.hasEach;
     moveToOrdinal(execution, placement);
     workTargets(execution, node, placement, 1);
-  } else if (position === 'first') {
+  } else if (position === 'first' || closesInStartingSpace(execution, node, placement)) {
     workFirst(execution, node, placement);
   } else if (position === 'last' || (target.kind === 'turningChain' && execution.phase === 'body')) {
     workLast(execution, node, placement);

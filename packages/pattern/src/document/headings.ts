@@ -17,7 +17,7 @@ const BRACKETED_TEXT = /\([^()]*\)/g;
 const SENTENCE_PUNCTUATION = /[.!?;,=]$|[.!?;=] /;
 /** The opening words of short remarks such as "Stuff firmly" and "With pink yarn". */
 const REMARK_OPENING =
-  /^(?:[({*[]|\d+ ?(?!(?:st|nd|rd|th) [a-z]+:$)[a-z]|(?:add|and|any|attach|begin|bind|break|by|designed|change|close|continue|cut|do|don't|embroider|fasten|fill|finish off|fo|f\/o|flatten|fold|if|in|insert|join|leave|make|mark|now|or|place|pull|put|rep|repeat|set aside|sew|start|starting|stuff|switch|then|tie|to|turn|use|using|weave|with|work|working|you)\b)/;
+  /^(?:[({*[]|\d+ ?(?!(?:st|nd|rd|th) (?:[a-z]+:|(?!r(?:ow|nd|ound)|chain|stitch|loop|hdc|colou?r)[a-z]{3,})$)[a-z]|(?:add|and|any|attach|begin|bind|break|by|designed|change|close|continue|cut|do|don't|embroider|fasten|fill|finish off|fo|f\/o|flatten|fold|if|in|insert|join|leave|make|mark|now|or|place|pull|put|rep|repeat|set aside|sew|start|starting|stuff|switch|then|tie|to|turn|use|using|weave|with|work|working|you)\b)/;
 /** "sc: single crochet" and "Level: Beginner", but not "Part 1: Head". */
 const DEFINITION = /^(?!stage|part|step|section)(?:[^:(]+: +[^ (].*[^:]$|[a-z ()]{1,6} - (?!make))/;
 const COLOR_REMARK = /\b(?:yarn|colou?r(?: \w)?|change)\W*$/;

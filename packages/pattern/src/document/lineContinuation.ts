@@ -21,7 +21,7 @@ export interface RowContext {
 }
 
 const UNFINISHED_ENDING =
-  /(?:[-,([{&+*]|(?:^|\. )repeat|ﬁrst|\b(?:a|and|as|at|beg|between|each|every|first|following|for|from|in|into|last|miss|next|of|on|or|over|rep|same|sk|skip|the|then|to|until|with|work))$/;
+  /(?:[-,([{&+*]|(?:^|\. )repeat|ﬁrst|\brep(?:eat)? last \d+|\b(?:a|and|as|at|beg|between|each|every|first|following|for|from|in|into|last|miss|next|of|on|or|over|rep|same|sk|skip|the|then|to|until|with|work))$/;
 /** "ch" after a comma or a full stop awaits its count. */
 const AWAITS_NUMBER = /(?:[,.;:]|\btop of(?: beg| beginning)?) *(?:ch|chain)$/;
 const TOTAL_ONLY =

@@ -22,7 +22,7 @@ const VERB =
   /(?:(?:work|rep|repeat|crochet|do) +)?(?:(?:the )?same +)?(?:as|like)(?: +(?:given )?(?:for|in))?\b|(?:rep|rpt|repeat|repeating|work|follow)\b\.?(?: +(?:instructions|pattern|steps))?(?: +(?:for|from))?/y;
 const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
 const UNNUMBERED_ROWS =
-  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
+  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|(?:to )?(?:inc|dec)|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
 /** "Dec 1 st at each end of next 3 rows" and "Rep from ** to ** as for Back". */
 const DESCRIBED_ROWS =
   /^(?:(?:inc|dec)(?:rease)? \d+ [a-z]+ at [^.]{1,40}\b(?:next|every)\b[^.]{0,30}\br(?:ow|nd|ound)|(?:rep(?:eat)?|work) from \*+ to \*+ as\b)/;
@@ -50,7 +50,7 @@ function readReferencedRows(scanner: Scanner): ReferencedRows | null {
     return readUnitWord(scanner) && { kind: 'last', rowCount };
   }
   const hasLeadingUnit = readUnitWord(scanner) !== null;
-  const rowNumbers = readRowNumbers(scanner, isRowNumber);
+  const rowNumbers = readRowNumbers(scanner, isRowNumber, { allowsDescendingPair: true });
   // "Work 5 rows" is a number of rows; "Work 5th row" is a reference.
   const isOrdinal = ORDINAL_SUFFIX.test(scanner.text.slice(scanner.offset - 2, scanner.offset));
   const isReference = rowNumbers !== null && (hasLeadingUnit || (isOrdinal && readUnitWord(scanner) !== null));

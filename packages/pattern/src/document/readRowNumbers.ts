@@ -1,6 +1,7 @@
 import { MAX_ROW_COUNT } from './limits';
 import type { RowUnit } from './patternDocument';
 import { PatternError } from './patternError';
+import { isRowNumber } from './referenceExtent';
 import type { Scanner } from './scanner';
 
 const CARDINAL_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -11,6 +12,9 @@ const NUMBER_WORD = new RegExp(`(?:${[...CARDINAL_WORDS, ...ORDINAL_WORDS].join(
 const UNIT = /(?:row|round|rnd|rd|rw|r)(?:s|\(s\)|'s)?(?![a-z])\.?(?: ?#)?/y;
 const RANGE_SEPARATOR = /\.? *(?:--?|~|(?:to|through|thru)\b)/y;
 const LIST_SEPARATOR = /(?:, *)?(?:and\b|&)|[,+/]/y;
+
+/** The "(12, 14)" of "Rows 10 (12, 14)-20 (22, 24)". */
+const SIZE_LIST_WITHIN_RANGE = /\([\d, ]+\)(?= *(?:-|and|to) *\d+ *\(\d)/y;
 
 export interface UnitWord {
   unit: RowUnit | null;
@@ -53,11 +57,12 @@ export function createRange(first: number, count: number): number[] {
 
 /**
  * Reads "3", "6-9", "4th and 5th" or "R6-R9, 11", and expands the ranges. `isRowNumber` is called after each number
- * but the first, to tell "Row 5 - 12: sc" from "Row 5 - 12 sc".
+ * but the first, to tell "Row 5 - 12: sc" from "Row 5 - 12 sc". `allowsDescendingPair` accepts "4 and 2".
  */
 export function readRowNumbers(
   scanner: Scanner,
   isRowNumber: (scanner: Scanner, value: number) => boolean,
+  { allowsDescendingPair = false } = {},
 ): number[] | null {
   let lastNumber = readNumber(scanner);
   if (lastNumber === null) {
@@ -66,13 +71,19 @@ export function readRowNumbers(
   const rowNumbers = [lastNumber];
   for (;;) {
     const separatorStart = scanner.offset;
+    scanner.accept(SIZE_LIST_WITHIN_RANGE);
+    const isPair = scanner.isAt(/and\b/y) && rowNumbers.length === 1 && allowsDescendingPair;
     const isRange = scanner.accept(RANGE_SEPARATOR);
     if (!isRange && !scanner.accept(LIST_SEPARATOR)) {
       return rowNumbers;
     }
     const repeatsUnit = readUnitWord(scanner) !== null;
     const nextNumber = readNumber(scanner);
-    if (nextNumber === null || nextNumber <= lastNumber || !(repeatsUnit || isRowNumber(scanner, nextNumber))) {
+    if (
+      nextNumber === null ||
+      (nextNumber <= lastNumber && !isPair) ||
+      !(repeatsUnit || isRowNumber(scanner, nextNumber))
+    ) {
       scanner.offset = separatorStart;
       return rowNumbers;
     }

@@ -15,7 +15,7 @@ export interface RecognitionState {
 
 /** After a label without a colon, these words show that the line is a sentence about that row. */
 const PROSE_AFTER_LABEL =
-  /^ *(?:is|are|was|will|should|has|have|forms?|sets?|makes|until|of|and|or|for (?:pat|a total)|once|twice|again|(?:\d+|[a-z]+) (?:more )?times?)\b/;
+  /^ *(?:is|are|was|will|should|has|have|forms?|sets?|makes|until|of|and|or|for (?:pat|a total)|once|twice|again|times|(?:\d+|[a-z]+) (?:more )?times?)\b/;
 const NOTE_WORDING = /\b(?:counts? as|is|are|will|should|can|may)\b/;
 const TABLE_CELL_OPENING = /^ +(?:\d+ ?[a-z]|[([*]|[a-z]+ +(?:x ?)?(?:\d|in |around))/;
 const ABBREVIATION = /^[a-z ]+(?:[:=]| - ) *[a-z ]+$/;

@@ -4,6 +4,8 @@ import type { Line } from './splitLines';
 import { endsWithBracketedTotal, isFoundation, usesInstructionWords, worksStitch } from './vocabulary';
 
 const SENTENCE_BOUNDARY = /\.\** +(?=[a-z])/g;
+/** The start of "With B, rep⏎last 2 rows". A bare "Repeat" ends a row instead. */
+const WRAPPED_REPEAT = /^(?:with [a-z]+, )?(?:rep|cont|work)\b[^.*]*$/;
 const END_OF_PIECE = /(?:fasten off|weave in)[^.]*\. +$/;
 /** Bounds the text that is examined after each sentence boundary. */
 const MAX_OPENING_LENGTH = 100;
@@ -17,9 +19,15 @@ function sliceLine(line: Line, start: number, end: number): Line {
 }
 
 /** Whether the sentence at `offset` is a row repeat or a heading rather than a part of the text before it. */
-function startsParagraph(line: Line, offset: number, precedesFirstRow: boolean): boolean {
+function startsParagraph(line: Line, offset: number, nextLine: Line | undefined): boolean {
+  const precedesFirstRow = nextLine?.label?.rowNumbers[0] === 1 || line.foldedText.endsWith(':');
   const opening = line.foldedText.slice(offset, offset + MAX_OPENING_LENGTH);
-  if (startsRowRepeat(opening)) {
+  const isWrapped =
+    nextLine !== undefined &&
+    !nextLine.followsBlankLine &&
+    nextLine.label?.terminator !== 'colon' &&
+    WRAPPED_REPEAT.test(opening);
+  if (startsRowRepeat(isWrapped ? `${opening} ${nextLine.foldedText.slice(0, MAX_OPENING_LENGTH)}` : opening)) {
     // In "Row 5: Change to B. Rep Row 2." the reference is the row's instruction.
     return line.label === null || worksStitch(line.foldedText.slice(line.label.end, offset));
   }
@@ -45,10 +53,9 @@ function startsParagraph(line: Line, offset: number, precedesFirstRow: boolean):
 }
 
 function splitLine(line: Line, nextLine: Line | undefined): Line[] {
-  const precedesFirstRow = nextLine?.label?.rowNumbers[0] === 1 || line.foldedText.endsWith(':');
   const offsets = [...line.foldedText.matchAll(SENTENCE_BOUNDARY)]
     .map((match) => match.index + match[0].length)
-    .filter((offset) => offset > (line.label?.end ?? 0) + 1 && startsParagraph(line, offset, precedesFirstRow));
+    .filter((offset) => offset > (line.label?.end ?? 0) + 1 && startsParagraph(line, offset, nextLine));
   return [0, ...offsets].map((start, index) => sliceLine(line, start, offsets[index] ?? line.foldedText.length));
 }
 

@@ -166,6 +166,7 @@ function expandLeadingSections(
     const documentSection = document.sections[sectionIndex];
     contexts = counter.startSection(
       previousBlocks.reduce((current, block) => counter.countBlock(current, block), contexts),
+      documentSection?.name ?? '',
     );
     return documentSection
       ? createExpansion({ counter, getCheckedRows }, contexts, section, documentSection, options)

@@ -11,6 +11,8 @@ export const EDIT_COSTS = {
   runCount: 1,
   /** A count that becomes the 2 of "2 sc in next st". */
   restoredIncrease: 1,
+  /** The 1 of "1 sc in last st" that becomes an increase. */
+  missingIncrease: 1.07,
   /** The total of a row that uses exactly the stitches of the previous row. */
   totalOfFittingRow: 1.08,
   oppositeShaping: 1.1,

@@ -10,11 +10,13 @@ export interface CountSlot extends Span {
   isWritten: boolean;
   /** `perStitch` is the 2 of "2 sc in next st" and of "sc2tog". */
   role: 'run' | 'perStitch' | 'total';
+  /** True for a `perStitch` count in the first, the last or every stitch, where increases are usual. */
+  isAtUsualIncrease?: boolean;
   /** Writes the phrase with another count. */
   format: (value: number) => string;
 }
 
-type SlotContent = Pick<CountSlot, 'value' | 'role' | 'format'>;
+type SlotContent = Pick<CountSlot, 'value' | 'role' | 'isAtUsualIncrease' | 'format'>;
 
 interface SlotForm {
   phrase: RegExp;
@@ -30,6 +32,7 @@ interface PhraseTexts {
 
 const DIGITS = /\d+/;
 const SINGLE_POSITION = /^(?:tog| ?[a-z]+ (?:all )?in(?:to)? )/;
+const INCREASE_POSITION = /^ ?[a-z]+ +in +(?:first|last|same|each) +(?!of|\d)/;
 const RING_POSITION = /^[^,.;]*\b(?:ring|circle|magic|mr|mc|from (?:the )?hook|(?:beg|first)\W+ch)/;
 
 function createPositionSlot({ written, folded }: PhraseTexts, style: NotationStyle): SlotContent {
@@ -66,7 +69,12 @@ function createTimesSlot({ folded }: PhraseTexts, style: NotationStyle): SlotCon
 
 function createNumberSlot({ folded, following }: PhraseTexts): SlotContent {
   const isPerStitch = SINGLE_POSITION.test(following) && (folded === '1' || !RING_POSITION.test(following));
-  return { value: Number(folded), role: isPerStitch ? 'perStitch' : 'run', format: String };
+  return {
+    value: Number(folded),
+    role: isPerStitch ? 'perStitch' : 'run',
+    isAtUsualIncrease: INCREASE_POSITION.test(following),
+    format: String,
+  };
 }
 
 /** Where phrases overlap, the earlier form applies. */

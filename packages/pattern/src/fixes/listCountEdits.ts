@@ -42,7 +42,12 @@ function getUsualIncrease(slot: CountSlot, slots: CountSlot[]): number {
   return slots.find((other) => other !== slot && other.role === 'perStitch' && other.value > 1)?.value ?? 2;
 }
 
-function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts, usualIncrease: number): number {
+function getCost(
+  { role, value, isAtUsualIncrease }: CountSlot,
+  newValue: number,
+  counts: RowCounts,
+  usualIncrease: number,
+): number {
   if (role === 'total') {
     const fitsPreviousRow = counts.previousCount !== null && counts.consumedCount === counts.previousCount;
     const distanceCost = Math.abs(newValue - value) > MAX_COUNTED_DISTANCE ? EDIT_COSTS.distantTotal : 0;
@@ -50,6 +55,9 @@ function getCost({ role, value }: CountSlot, newValue: number, counts: RowCounts
   }
   if (role === 'perStitch' && value > 1 && newValue === usualIncrease) {
     return EDIT_COSTS.restoredIncrease;
+  }
+  if (role === 'perStitch' && isAtUsualIncrease && newValue === usualIncrease) {
+    return EDIT_COSTS.missingIncrease;
   }
   const distance = isTransposition(value, newValue) ? 1 : Math.min(Math.abs(newValue - value), MAX_COUNTED_DISTANCE);
   return (role === 'run' ? EDIT_COSTS.runCount : EDIT_COSTS.perStitchCount) + distance * EDIT_COSTS.countDistance;

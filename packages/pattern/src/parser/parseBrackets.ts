@@ -60,7 +60,12 @@ function parseSuffixes(
   if (!placement) {
     return repeat;
   }
-  if (isAdvancing(children)) {
+  // "(Sc2tog) twice over last 4 sts" names the stitches that the repeat consumes.
+  const isDecreaseSpan =
+    placement.count !== null &&
+    !placement.hasEach &&
+    children.some((node) => node.kind === 'stitch' && node.stitch.group === 'decrease');
+  if (isDecreaseSpan || isAdvancing(children)) {
     const { extent } = placement;
     const count = extent ? ({ kind: 'open', extent } as const) : ({ kind: 'unstated' } as const);
     return (

@@ -23,12 +23,30 @@ function addStartingPoint({ nodes }: Sequence, placement: Placement, start: numb
   nodes.splice(stitchIndex === -1 ? nodes.length : stitchIndex, 0, skip);
 }
 
+/** Turns the end of "2 dc, ch 1 in each sp" into a group. */
+function groupStitchWithChain(nodes: InstructionNode[], placements: Placement[]): boolean {
+  const [stitch, chain] = nodes.slice(-2);
+  const [placement] = placements;
+  const isUnplaced = stitch?.kind === 'stitch' && stitch.placements.length === 0 && stitch.stitch.baseId !== null;
+  if (!isUnplaced || chain?.kind !== 'chain' || !placement || (placement.position === 'each' && !placement.hasEach)) {
+    return false;
+  }
+  nodes.splice(-2, 2, {
+    kind: 'group',
+    children: [stitch, chain],
+    placements,
+    start: stitch.start,
+    end: placement.end,
+  });
+  return true;
+}
+
 /** Adds `placements` to the last stitch, from which a remark or a comma separates them. */
 function continueLastStitch({ nodes }: Sequence, placements: Placement[]): boolean {
   const previous = findLastInstruction(nodes);
   const [first] = placements;
   if (!isPlaceable(previous) || !first) {
-    return false;
+    return groupStitchWithChain(nodes, placements);
   }
   const isBareExtent = first.position === 'each' && !first.hasEach;
   const lastPosition = previous.placements.at(-1)?.position;

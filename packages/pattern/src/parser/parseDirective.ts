@@ -20,6 +20,7 @@ const SIDE_WORDS = createWordSet('side edge ch');
 const FREE_LOOP_WORDS = createWordSet('rem unworked free');
 const ELSEWHERE_WORDS = createWordSet('edge side sideways end');
 const UNWORKED_WORDS = createWordSet('unworked rem');
+const NOUN_PREFIXES = createWordSet('of first previous next');
 const USED_STITCH_WORDS = createWordSet('behind under underneath');
 
 /** Consumes the words of a clause, up to a stitch instruction that follows without punctuation. */
@@ -28,8 +29,12 @@ function skipWords(stream: TokenStream): string[] {
   const isAtInstruction = ({ kind, text }: Token): boolean =>
     kind === 'number'
       ? stream.peek(1).kind === 'stitch'
-      : kind === 'stitch' && (text !== 'ch' || (stream.peek(1).kind === 'number' && !stream.isAt('of', -1)));
-  while (!stream.isAtClauseEnd() && !stream.isAtAny(CONNECTIVES) && !isAtInstruction(stream.peek())) {
+      : kind === 'stitch' && (text !== 'ch' || stream.peek(1).kind === 'number');
+  while (
+    !stream.isAtClauseEnd() &&
+    !stream.isAtAny(CONNECTIVES) &&
+    (stream.isAtAny(NOUN_PREFIXES, -1) || !isAtInstruction(stream.peek()))
+  ) {
     texts.push(stream.next().text);
   }
   return texts;

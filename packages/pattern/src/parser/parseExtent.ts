@@ -42,6 +42,9 @@ function parseLimit(stream: TokenStream): Extent | null {
     return stream.backtrack(startIndex);
   }
   const { position, count, target } = limit;
+  // "to last ch-1 sp and sc"
+  stream.index +=
+    target.kind === 'space' && stream.isAt('and') && stream.peek(1).stitch?.baseId && stream.isAtClauseEnd(2) ? 2 : 0;
   if (stream.acceptAny(REMAINING_WORDS) || position === 'last' || target.kind === 'turningChain') {
     return { kind: 'toLast', count, target };
   }

@@ -23,8 +23,8 @@ export function parseLeadingRepeat(stream: TokenStream, sequence: Sequence, pars
   stream.skipAll(INTRODUCTION_WORDS);
   const pointsForward = !sequence.hasStitches || stream.listSince(startIndex).some(({ text }) => text === 'next');
   const multiplier = pointsForward ? parseMultiplier(stream) : null;
-  const isPlace = multiplier?.count.kind === 'open' && multiplier.start === start;
-  if (!multiplier || isPlace || !stream.accept(':')) {
+  const isPlacement = multiplier?.count.kind === 'open' && multiplier.start === start;
+  if (!multiplier || isPlacement || !stream.accept(':')) {
     stream.backtrack(startIndex);
     return false;
   }

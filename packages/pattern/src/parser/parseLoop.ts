@@ -7,6 +7,7 @@ const LOOP_ADJECTIVES = createWordSet('only unworked free rem');
 const OWNER_PREPOSITIONS = createWordSet('of from on left only');
 
 const ROW_NOUNS = createWordSet('row rnd r');
+const POSITION_WORDS = createWordSet('each next first');
 const BAR_ADJECTIVES = createWordSet('back horizontal front');
 
 function parseLoopName(stream: TokenStream): Loop | null {
@@ -63,7 +64,9 @@ export function parseLoop(stream: TokenStream): Loop | null {
   stream.accept('only');
   if (stream.isAt('made') || (loop === 'third' && stream.isAt('at'))) {
     // "in horizontal bar created below st in previous row"
-    stream.skipClause();
+    while (!stream.isAtClauseEnd() && !(stream.isAt('in') && stream.isAtAny(POSITION_WORDS, 1))) {
+      stream.next();
+    }
   }
   return loop;
 }

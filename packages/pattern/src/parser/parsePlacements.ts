@@ -36,16 +36,16 @@ function parseEdgePlacement(stream: TokenStream): Placement | null {
   if (!stream.isAtAny(EVENLY_WORDS) && !isEdge && !isPiece) {
     return null;
   }
-  let namesPlace = false;
+  let namesEdge = false;
   while (
     !stream.isAtClauseEnd() &&
     !stream.isAtAny(EDGE_END_WORDS) &&
     !(stream.isAt('and') && stream.peek(1).kind !== 'word')
   ) {
     const { text } = stream.next();
-    namesPlace ||= !EVENLY_WORDS.has(text) && text !== 'around';
+    namesEdge ||= !EVENLY_WORDS.has(text) && text !== 'around';
   }
-  return createPlacement('evenly', namesPlace ? 'elsewhere' : 'stitch', { start, end: stream.getEnd() });
+  return createPlacement('evenly', namesEdge ? 'elsewhere' : 'stitch', { start, end: stream.getEnd() });
 }
 
 export function parseExtentPlacement(stream: TokenStream): Placement | null {

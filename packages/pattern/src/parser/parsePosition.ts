@@ -154,7 +154,8 @@ function parseComparison(stream: TokenStream, placement: Placement): boolean {
 }
 
 /** Parses "between next 2 dc" or "before next group" after "sp". */
-function parseBetween(stream: TokenStream, { target }: Placement): boolean {
+function parseBetween(stream: TokenStream, placement: Placement): boolean {
+  const { target } = placement;
   if (target.kind === 'space' && stream.acceptAny(SIDE_PREPOSITIONS)) {
     return parsePosition(stream) !== null;
   }
@@ -162,6 +163,7 @@ function parseBetween(stream: TokenStream, { target }: Placement): boolean {
     return false;
   }
   const sides = parsePosition(stream);
+  placement.position = sides?.position === 'each' ? 'each' : placement.position;
   if (target.chainLength === null) {
     target.kind = 'between';
     target.stitch = sides?.target.kind === 'stitch' ? sides.target.stitch : null;
@@ -224,7 +226,7 @@ function parseOwner(stream: TokenStream, placement: Placement): boolean {
   return true;
 }
 
-/** Consumes words that describe a place, up to the next instruction. */
+/** Consumes words that describe a position, up to the next instruction. */
 export function skipDescription(stream: TokenStream): void {
   for (;;) {
     const isRowNumber = stream.peek().kind === 'number' && (stream.isAtAny(ROW_NOUNS, -1) || stream.isAt('r', -1));

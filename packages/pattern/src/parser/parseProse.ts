@@ -1,5 +1,6 @@
 import type { Token } from '../tokenizer/token';
 import { COMMON_WORDS, COUNT_WORDS, isUnfamiliarWord } from './familiarWords';
+import { guessUnknownMeaning } from './guessUnknownMeaning';
 import { createRemarkNode, isPlaceable } from './nodes';
 import { isHookMovement } from './parseHookMovements';
 import { Sequence } from './Sequence';
@@ -22,8 +23,6 @@ const REMARK_END_WORDS = createWordSet('facing hook yarn color');
 const INTRODUCTION_END_WORDS = createWordSet('row rnd work make do tail');
 const ASIDE_OPENERS = createWordSet('if or note tip alternate alternatively alternative optional');
 const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
-const CHART_WORD = /\b(?:chart|graph)\b/i;
-const SHAPING_WORD = /\b(?:inc|dec|shap)/i;
 const QUANTIFYING_WORDS = createWordSet(
   'each across around along evenly rep times x until skip tog rem all but except chart pat work continue omit ending',
 );
@@ -64,7 +63,12 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
   ) {
     return false;
   }
-  if (REMARK_OPENERS.has(firstText) || firstText === 'count' || tokens.some(({ text }) => REMARK_TOPICS.has(text))) {
+  const isStitchName = (firstText === 'ws' || firstText === 'rs') && secondText === 'in';
+  if (
+    (REMARK_OPENERS.has(firstText) && !isStitchName) ||
+    firstText === 'count' ||
+    tokens.some(({ text }) => REMARK_TOPICS.has(text))
+  ) {
     return !tokens.some(({ text }) => text === 'rep' || text === 'chart');
   }
   if (tokens.some(({ kind, text }) => kind === 'stitch' || kind === 'number' || COUNT_WORDS.has(text))) {
@@ -72,12 +76,12 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
     const isRowNote = secondText === 'row' || secondText === 'rnd';
     return isRowNote || (tokens.length === 1 && firstText === 'st');
   }
-  const isUnknownPlace = isAttached && firstText === 'in';
+  const isUnknownPosition = isAttached && firstText === 'in';
   const hasWords = tokens.some(({ kind }) => kind === 'word');
-  return !isUnknownPlace && (!hasWords || tokens.some(({ text }) => COMMON_WORDS.has(text)));
+  return !isUnknownPosition && (!hasWords || tokens.some(({ text }) => COMMON_WORDS.has(text)));
 }
 
-/** True for words that only describe a place or the work, such as "next to the last post st" after a stitch. */
+/** True for words that only describe a position or the work, such as "next to the last post st" after a stitch. */
 function isDescription(tokens: readonly Token[], followsPlacement: boolean): boolean {
   if (tokens[0]?.text === 'working' && MANNER_PREPOSITIONS.has(tokens[1]?.text ?? '') && tokens[2]?.text === 'ch') {
     return true;
@@ -129,6 +133,7 @@ function isAtInstruction(stream: TokenStream, hasStitches: boolean): boolean {
 /** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
 export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence): RemarkNode | UnknownNode {
   const isAttached = stream.index > 0 && !stream.isAtClauseEnd(-1);
+  const isPieceName = stream.isAt('of', -1) && stream.peek().kind === 'word' && stream.isAtClauseEnd(1);
   const { start } = stream.peek();
   const tokens = [stream.next()];
   while (!stream.isAtClauseEnd() && !isAtInstruction(stream, hasStitches)) {
@@ -142,13 +147,12 @@ export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence
     return createRemarkNode(start, end, mayBeInstruction(tokens, stream));
   }
   const previous = nodes.at(-1);
-  if (isDescription(tokens, isAttached && isPlaceable(previous) && previous.placements.length > 0)) {
+  if (isPieceName || isDescription(tokens, isAttached && isPlaceable(previous) && previous.placements.length > 0)) {
     return createRemarkNode(start, end, true);
   }
   const unknownToken = tokens.find(isUnfamiliarWord) ?? { start, end };
   const tokenSpan = { start: unknownToken.start, end: unknownToken.end };
-  const isColorwork = CHART_WORD.test(stream.source) && !SHAPING_WORD.test(stream.source);
-  return { kind: 'unknown', tokenSpan, isColorwork, start, end };
+  return { kind: 'unknown', tokenSpan, likelyMeaning: guessUnknownMeaning(tokens, stream.source), start, end };
 }
 
 function measureSentence(stream: TokenStream): number {

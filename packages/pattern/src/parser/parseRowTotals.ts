@@ -75,6 +75,17 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
   return (first?.stitch && !(isProse && list.isDefinite)) || isWorkAhead(stream) ? null : list;
 }
 
+/** Parses "(dc 12)" at the end of the text. */
+function parseStitchFirstTotal(stream: TokenStream): TotalNode[] | null {
+  if (stream.peek(2).kind !== 'number' || !stream.isAt(')', 3) || !stream.isAt('', 4) || stream.isAt('ch', 1)) {
+    return null;
+  }
+  const { start } = stream.next();
+  const { stitch } = stream.next();
+  const quantity = stream.nextQuantity();
+  return [{ quantity, unit: 'stitch', stitch, chainLength: null, start, end: stream.next().end }];
+}
+
 /** Parses the stated totals at the current position, if `nodes`, the row so far, leave no other interpretation. */
 export function parseRowTotals(stream: TokenStream, nodes: readonly InstructionNode[]): TotalNode[] | null {
   const startIndex = stream.index;
@@ -82,7 +93,7 @@ export function parseRowTotals(stream: TokenStream, nodes: readonly InstructionN
   const isChainRule = nodes.at(-1)?.kind === 'chain' && stream.isAt('=', 1) && stream.isAt('1', 2);
   const isBracketedStitch = stream.isAt('(') && stream.peek(1).kind === 'stitch';
   if (stream.peek().kind === 'stitch' || isBracketedStitch || isChainRule) {
-    return null;
+    return isBracketedStitch && nodes.at(-1)?.kind === 'join' && hasWork(nodes) ? parseStitchFirstTotal(stream) : null;
   }
   const list = stream.isAt('(') ? parseBracketedTotals(stream) : parseUnbracketedTotals(stream, nodes);
   const isChainTotal = list?.totals[0]?.unit === 'chain' && nodes.length > 0;

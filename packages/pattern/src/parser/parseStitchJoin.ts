@@ -37,6 +37,15 @@ function isImplicitJoin({ stitch, placements }: StitchNode, sequence: Sequence):
   );
 }
 
+/** Consumes the "at start of round" of "ss in 3rd ch at start of round". */
+function acceptRoundStart(stream: TokenStream): boolean {
+  const isMatch = stream.acceptSequence('at', 'start') || stream.acceptSequence('at', 'beg');
+  if (isMatch) {
+    stream.acceptSequence('of', 'rnd');
+  }
+  return isMatch;
+}
+
 /** Turns `node` into a join if its placement or the words after it say so: "sl st to join", "sl st join". */
 export function parseStitchJoin(stream: TokenStream, node: StitchNode, sequence: Sequence): JoinNode | null {
   const { stitch, quantity, start } = node;
@@ -46,6 +55,8 @@ export function parseStitchJoin(stream: TokenStream, node: StitchNode, sequence:
   }
   if (stitch.id === 'slst' && !placement && stream.accept('join')) {
     [placement = null] = parsePlacements(stream, stitch).placements;
+  } else if (stitch.id === 'slst' && sequence.hasStitches && acceptRoundStart(stream)) {
+    parseJoinPurpose(stream);
   } else if (!parseJoinPurpose(stream) && !isImplicitJoin(node, sequence)) {
     return null;
   }

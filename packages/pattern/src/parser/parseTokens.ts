@@ -50,7 +50,7 @@ function findClosingIndex(nodes: readonly InstructionNode[]): number {
   return lastWorkIndex !== -1 && closingIndex !== -1 && isProseNext ? closingIndex : nodes.length;
 }
 
-/** Returns the index from which the nodes are afterthoughts: after the total, the closing turn or the fastening off. */
+/** Returns the index from which the nodes are trailing remarks: after the total, the closing turn or the fastening off. */
 function findRowEnd(nodes: readonly InstructionNode[], total: TotalCandidate | undefined): number {
   const firstWorkIndex = nodes.findIndex(isInstruction);
   const totalIndex = total ? nodes.indexOf(total.remark) : -1;

@@ -26,12 +26,15 @@ export interface TotalList {
 function parseTotal(stream: TokenStream): TotalNode | null {
   const startIndex = stream.index;
   const quantity = stream.acceptNumber();
+  // "6 x V-st", "12 x 1-ch sp"
+  stream.index += stream.isAt('x') && (stream.peek(1).stitch?.group === 'special' || stream.isAt('sp', 3)) ? 1 : 0;
   if (!quantity || (stream.isAtAny(NON_UNITS) && !stream.isAt('all', 1) && !stream.isAt('total', 1))) {
     return stream.backtrack(startIndex);
   }
   const isSubset = !stream.isAt('total') && stream.isAtAny(UNIT_ADJECTIVES);
   stream.index += stream.isAtAny(UNIT_ADJECTIVES) && !stream.isAtClauseEnd(1) ? 1 : 0;
   const isLoop = stream.isAt('lp');
+  stream.index += stream.isAt('x', -1) && stream.isAt('ch', 1) ? 1 : 0;
   const noun = stream.peek().kind === 'number' && !isAtDescriptor(stream) ? null : parseTargetNoun(stream);
   let unit: TotalNode['unit'] = 'other';
   if (noun?.kind === 'space' || noun?.kind === 'chain') {

@@ -1,3 +1,4 @@
+import { isInstruction } from '../document/vocabulary';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
 
@@ -211,8 +212,8 @@ export interface UnknownNode extends Span {
   kind: 'unknown';
   /** The unrecognized word, or the whole clause when every word is known. */
   tokenSpan: Span;
-  /** True in a row that refers to a colour chart and names no shaping. */
-  isColorwork?: boolean;
+  /** `plainRow` for a color chart without shaping or "xyz in each st across"; `plainStitch` for "xyz in next st". */
+  likelyMeaning?: 'plainRow' | 'plainStitch';
 }
 
 export type InstructionNode =

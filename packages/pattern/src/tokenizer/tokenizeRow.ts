@@ -23,5 +23,5 @@ export function tokenizeRow(text: string, options: TokenizeOptions = {}): Token[
   const words = repairTokens(scanTokens(text, lexicon), lexicon);
   const standardTerms = mergeDerivedStitches(mergePhrases(words, lexicon.phrases));
   const terms = customPhrases?.size ? mergePhrases(standardTerms, customPhrases) : standardTerms;
-  return mergeSizeLists(resolveBareRuns(resolveShorthand(terms)), sizeCount);
+  return resolveBareRuns(mergeSizeLists(resolveShorthand(terms), sizeCount));
 }

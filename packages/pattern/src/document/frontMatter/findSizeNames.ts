@@ -5,6 +5,8 @@ const SIZE_LIST_PREFIX =
 const OTHER_SIZES_CLAUSE = /[.;,] *changes for (?:sizes? )?| are (?:given )?in (?:parenthes[ie]s|brackets).*/gi;
 const SIZE_SEPARATOR = /[,;()[\]（），]|\b(?:and|or)\b/i;
 const MEASUREMENT = /\d *(?:cm|mm|"|in\b|inch)|\b(?:approx|about|wide|tall|long|hook)/;
+/** "Sizes M, L and XL only:" is not the list of the pattern's sizes. */
+const PASSAGE_TITLE = /\bonly\b/i;
 const MAX_SIZE_NAME_LENGTH = 24;
 
 function parseSizeList(text: string): string[] {
@@ -21,7 +23,7 @@ function parseSizeList(text: string): string[] {
 export function findSizeNames(paragraphs: string[]): string[] {
   for (const [index, paragraph] of paragraphs.entries()) {
     const prefix = SIZE_LIST_PREFIX.exec(foldText(paragraph))?.[0];
-    if (prefix !== undefined) {
+    if (prefix !== undefined && !PASSAGE_TITLE.test(paragraph)) {
       const isHeading = prefix.length === paragraph.length;
       const names = parseSizeList(isHeading ? (paragraphs[index + 1] ?? '') : paragraph.slice(prefix.length));
       if (names.length > 0) {
