@@ -17,6 +17,7 @@ it.each([
   ['Ch 1. 1 hdc in first st. *Ch 2. Skip next 2 sts. 1 hdc in next st. Rep from * across.', 10, 10],
   ['Ch 1. (Hdc2tog) 3 times over first 6 sts. 1 hdc in each st across.', 10, 7],
   ['Ch 1. 1 sc in horizontal bar made behind the top loops in each st across.', 10, 10],
+  ['Ch 1. 2 cross sc in first sc. 1 cross sc in each sc across. T urn.', 10, 11],
   ['Ch 1, working in front loops only of cuff, sc in each st across', 10, 10],
 ])('counts "%s" after a row of %i stitches', (text, previousCount, producedCount) => {
   expect(checkRowAfter(previousCount, text)).toMatchObject({ producedCount, issue: null });
@@ -28,6 +29,7 @@ it.each([
   ['3ch (counts as dc), dc in each st, ss into 3rd ch at start of round', 8, 8],
   ['Ch 1, 2 hdc in each st, sl st to join (hdc 16)', 8, 16],
   ['Ch 3, dc in each dc to beginning ch-3; join in top of beginning ch-3', 8, 8],
+  ['1 sc, (3 same, 1 sc) x3, 3 same', 8, 16],
   ['[Dec] 4 (5, 6) times', 8, 4],
 ])('counts "%s" after a round of %i stitches', (text, previousCount, producedCount) => {
   expect(checkRoundAfter(previousCount, text)).toMatchObject({ producedCount, issue: null });

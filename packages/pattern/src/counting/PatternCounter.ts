@@ -13,7 +13,6 @@ import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
 import { applyProse, findStatedFabric } from './applyProse';
 import { CountCache } from './CountCache';
 import type { CountedRow } from './countStitches';
-import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { type BranchBase, findBranchRows } from './findBranchRows';
 import { findChainRules } from './findChainRules';

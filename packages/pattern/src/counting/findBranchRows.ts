@@ -62,6 +62,7 @@ function findTitles({ sections }: PatternDocument, parser: RowParser): Map<Docum
   const titles = new Map<DocumentRow, string>();
   let title: string | null = null;
   for (const { name, blocks } of sections) {
+    title = title !== null && ALL_SIZES_TITLE.test(title) ? null : title;
     title = isTitle(name) ? name : title;
     for (const block of blocks) {
       if (block.kind === 'step') {

@@ -1,7 +1,6 @@
 import { MAX_ROW_COUNT } from './limits';
 import type { RowUnit } from './patternDocument';
 import { PatternError } from './patternError';
-import { isRowNumber } from './referenceExtent';
 import type { Scanner } from './scanner';
 
 const CARDINAL_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -71,8 +70,11 @@ export function readRowNumbers(
   const rowNumbers = [lastNumber];
   for (;;) {
     const separatorStart = scanner.offset;
+    if (scanner.text[separatorStart] === ':') {
+      return rowNumbers;
+    }
     scanner.accept(SIZE_LIST_WITHIN_RANGE);
-    const isPair = scanner.isAt(/and\b/y) && rowNumbers.length === 1 && allowsDescendingPair;
+    const isPair = allowsDescendingPair && rowNumbers.length === 1 && scanner.isAt(/and\b/y);
     const isRange = scanner.accept(RANGE_SEPARATOR);
     if (!isRange && !scanner.accept(LIST_SEPARATOR)) {
       return rowNumbers;

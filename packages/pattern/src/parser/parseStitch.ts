@@ -1,4 +1,4 @@
-import { deriveShapingStitch, deriveTogetherStitch, STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { deriveShapingStitch, deriveTogetherStitch, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import { createStitchNode } from './nodes';
 import { parseLoop } from './parseLoop';
 import { parsePlacements } from './parsePlacements';
@@ -76,7 +76,12 @@ function acceptImpliedStitch(stream: TokenStream, hasQuantity: boolean): boolean
   if (!hasQuantity) {
     return stream.isAt('in', 1) && stream.accept('st');
   }
-  return stream.accept('st') || stream.isAt('mr', -2) || (stream.isAt('in') && !stream.isAtClauseEnd(1));
+  return (
+    stream.accept('st') ||
+    stream.isAt('mr', -2) ||
+    stream.isAt('same') ||
+    (stream.isAt('in') && !stream.isAtClauseEnd(1))
+  );
 }
 
 /** Applies the "tog" of "sc next 2 sts tog". */

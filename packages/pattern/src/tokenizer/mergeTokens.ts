@@ -3,8 +3,8 @@ import {
   deriveFoundationStitch,
   derivePostStitch,
   deriveTogetherStitch,
-  STITCHES,
   type StitchDefinition,
+  STITCHES,
 } from '../stitches/stitchTable';
 import { createStitchLexeme, createToken, type Lexeme, type PhraseTable } from './lexicon';
 import type { Token } from './token';
@@ -47,9 +47,20 @@ const STITCH_PREFIXES = new Map<string, (base: StitchDefinition) => StitchDefini
   ['foundation', deriveFoundationStitch],
   ['reverse', () => STITCHES.revsc],
   ['spike', () => STITCHES.spike],
-  ...['standing', 'long', 'linked', 'stacked', 'split', 'regular', 'normal', 'mosaic'].map(
-    (word) => [word, (base: StitchDefinition) => base] as const,
-  ),
+  ...[
+    'standing',
+    'long',
+    'linked',
+    'stacked',
+    'split',
+    'regular',
+    'normal',
+    'mosaic',
+    'cross',
+    'modified',
+    'twisted',
+    'waistcoat',
+  ].map((word) => [word, (base: StitchDefinition) => base] as const),
 ]);
 
 function matchStitch(stitch: StitchDefinition, tokenCount: number): TokenMatch {

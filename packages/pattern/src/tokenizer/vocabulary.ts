@@ -8,7 +8,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   chsp: 'chsps, chspace, chspaces',
   tch: 't ch',
   row: 'rows, rw, rws',
-  turn: 'flip, trn',
+  // Kerning in a PDF splits these two words after their capital.
+  turn: 'flip, trn, t urn',
+  yoh: 'y oh',
   rnd: 'rnds, round, rounds, rd, rds',
   ring: 'circle',
   group: 'groups, grouping, groupings, grp, grps, gr, sets',
