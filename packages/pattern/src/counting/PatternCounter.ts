@@ -179,7 +179,8 @@ export class PatternCounter {
 
   /** Replaces the fabric of `contexts` when `row` is worked into an earlier row: its free loops, or another size. */
   private selectBase(contexts: Contexts, { label, text }: DocumentRow): Contexts {
-    const branch = contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
+    const branch =
+      this.branchRows.size === 0 || contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
     if (branch) {
       this.fabricsBeforeBranch.set(label, contexts[0]?.fabric ?? null);
     }

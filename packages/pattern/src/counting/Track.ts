@@ -26,9 +26,12 @@ export class Track {
     return new Track(this.fabric, !this.isReversed, this.ownRowIndex);
   }
 
-  /** A position past the last slot continues at the first, as a round does. */
+  /** A position past the last slot continues at the first, as a round does. Past a flat row it is unknown. */
   createTarget(kind: Feature['kind'], position: number, length: number): StitchTarget {
-    const { slotCount } = this.fabric;
+    const { slotCount, isRound, isFoundation } = this.fabric;
+    if (position + length > slotCount && !isRound && !isFoundation) {
+      return { kind: 'unknown', rowOffset: 1, indexes: [] };
+    }
     const indexes: number[] = [];
     for (let offset = 0; offset < length && slotCount > 0; offset++) {
       const index = (position + offset) % slotCount;

@@ -31,6 +31,10 @@ describe('targets', () => {
     expect(listTargets([...FLAT_START, 'Row 2: Ch 1, sc in first 3 sts, turn.'])).toBe('5 4 3');
   });
 
+  it('gives no target to a stitch past the end of a flat row', () => {
+    expect(listTargets([...FLAT_START, 'Row 2: Ch 1, sc 7.'])).toBe('5 4 3 2 1 0 ');
+  });
+
   it('passes over the skipped stitches of a chevron', () => {
     expect(listTargets([...FLAT_START, 'Row 2: Ch 1, inc, sc, skip 2, sc, inc.'])).toBe('5 5 4 1 0 0');
   });

@@ -17,18 +17,20 @@ interface TokenMatch {
 type TokenMatcher = (token: Token, index: number, tokens: readonly Token[]) => TokenMatch | null;
 
 /** Replaces each sequence of tokens that `matchTokens` matches with one token. */
-function mergeTokens(tokens: readonly Token[], matchTokens: TokenMatcher): Token[] {
-  const merged: Token[] = [];
+function mergeTokens(tokens: Token[], matchTokens: TokenMatcher): Token[] {
+  // Most rows have no match, so `tokens` is copied only at the first one.
+  let merged: Token[] | null = null;
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
     const match = matchTokens(token, index, tokens);
+    merged ??= match && tokens.slice(0, index);
     index += match?.tokenCount ?? 1;
-    merged.push(match ? createToken(match.lexeme, token.start, (tokens[index - 1] ?? token).end) : token);
+    merged?.push(match ? createToken(match.lexeme, token.start, (tokens[index - 1] ?? token).end) : token);
   }
-  return merged;
+  return merged ?? tokens;
 }
 
-export function mergePhrases(tokens: readonly Token[], table: PhraseTable): Token[] {
+export function mergePhrases(tokens: Token[], table: PhraseTable): Token[] {
   return mergeTokens(tokens, (token, index) => {
     const phrase = (token.kind === 'punctuation' ? undefined : table.get(token.text))?.find(({ texts }) =>
       texts.every((text, offset) => tokens[index + offset]?.text === text),
