@@ -30,10 +30,18 @@ export function addSpace(execution: Execution, node: ChainNode): void {
   execution.output.addSpace(execution.getValue(node.quantity), isCounted);
 }
 
+/** True for "sl st in side of that row", which only attaches the row to other fabric. */
+function isAttachment({ quantity, placements: [placement] }: StitchNode): boolean {
+  return placement?.target.kind === 'elsewhere' && !quantity && !placement.count && !placement.extent;
+}
+
 function addSlipStitch(execution: Execution, target: StitchTarget): void {
   const { stitchNodes, hasSpaceTarget } = execution.setup.plan;
-  const isOnlyStitch = stitchNodes.every(({ stitch }) => stitch.id === 'slst');
-  if (isOnlyStitch || execution.choose('totalIncludesSlipStitches', !hasSpaceTarget || execution.hasUsedChain)) {
+  const slipStitchNodes = stitchNodes.filter(({ stitch }) => stitch.id === 'slst');
+  const isOnlyStitch = slipStitchNodes.length === stitchNodes.length;
+  const isAttachedOnly = slipStitchNodes.length > 0 && slipStitchNodes.every(isAttachment);
+  const isLikelyCounted = (!hasSpaceTarget || execution.hasUsedChain) && !isAttachedOnly;
+  if (isOnlyStitch || execution.choose('totalIncludesSlipStitches', isLikelyCounted)) {
     execution.output.addCounted(STITCHES.slst, 'fabric', target);
   } else {
     execution.output.addUncounted(STITCHES.slst, 'fabric', target);

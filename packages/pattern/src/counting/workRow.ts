@@ -1,8 +1,8 @@
 import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_END } from '../parser/nodes';
-import type { InstructionNode } from '../parser/syntaxTree';
+import type { InstructionNode, Placement, StitchNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
-import { hasDirective } from './planRow';
+import { findFirstPlacement, hasDirective } from './planRow';
 import { NO_TARGET } from './RowOutput';
 import { workJoin, workNodes } from './workNodes';
 import { isSlipStitch, measureOpening, workOpening } from './workOpening';
@@ -19,6 +19,18 @@ function repeatToEnd(nodes: InstructionNode[], { end }: InstructionNode): Instru
   return [
     createRepeatNode('bare', nodes, { count: { kind: 'open', extent: TO_END }, start: end, end }, nodes[0]?.start ?? 0),
   ];
+}
+
+/** Repeats both steps of "2 dc in next st, dc in next 2 sts around". A first pass "in same st" is worked once. */
+function repeatSteps(leading: InstructionNode[], last: StitchNode, placement: Placement): InstructionNode[] {
+  const position = findFirstPlacement(leading)?.position;
+  const hasOpeningPass = position === 'same' || position === 'start';
+  const startIndex = hasOpeningPass ? leading.findLastIndex((node, index) => index > 0 && changesCount(node)) : 0;
+  if (startIndex === -1) {
+    return [...leading, last];
+  }
+  const step: StitchNode = { ...last, placements: [{ ...placement, position: 'next', extent: null }] };
+  return [...leading.slice(0, startIndex), ...repeatToEnd([...leading.slice(startIndex), step], last)];
 }
 
 /** Applies the interpretations in which more is repeated than the notation shows: "3 sc, inc x 5", "2 sc, inc (24)". */
@@ -42,6 +54,9 @@ function widenRepeat(execution: Execution, body: InstructionNode[]): Instruction
     return body;
   }
   const [placement] = last.placements;
+  if (placement?.isNextToEnd && leading.some(changesCount)) {
+    return execution.choose('multiplierCoversRow', true) ? repeatSteps(leading, last, placement) : body;
+  }
   if (placement?.position === 'each') {
     // "Sc 2, inc around" and "sc 2, 2 sc around"
     const isLikely = last.stitch.group !== 'basic' || last.quantity !== null;

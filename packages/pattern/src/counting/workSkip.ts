@@ -1,7 +1,14 @@
 import type { Placement, SkipNode } from '../parser/syntaxTree';
+import { STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { findLimit, type Tail } from './findLimit';
 import { isLandmark, takeTarget } from './takeTarget';
+
+/** True for "skip sl st" when the previous row's total includes no slip stitch, so that it has no slot. */
+function isUncountedSlipStitch({ cursor }: Execution, { target }: Placement): boolean {
+  const stitches = cursor.track?.fabric.stitches ?? [];
+  return target.stitch?.id === 'slst' && stitches.length > 0 && !stitches.includes(STITCHES.slst);
+}
 
 function skipPlacement(execution: Execution, placement: Placement, tail: Tail): void {
   const { cursor, phase } = execution;
@@ -25,6 +32,8 @@ function skipPlacement(execution: Execution, placement: Placement, tail: Tail): 
 
 export function workSkip(execution: Execution, node: SkipNode, tail: Tail): void {
   for (const placement of node.placements) {
-    skipPlacement(execution, placement, tail);
+    if (!isUncountedSlipStitch(execution, placement)) {
+      skipPlacement(execution, placement, tail);
+    }
   }
 }

@@ -35,6 +35,7 @@ export function createPlacement(position: Placement['position'], kind: TargetNou
     count: null,
     hasEach: false,
     isAlternate: false,
+    isNextToEnd: false,
     target: createTarget(kind),
     extent,
     start: span.start,

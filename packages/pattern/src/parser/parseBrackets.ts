@@ -122,6 +122,8 @@ export function parseBrackets(
   const { start } = stream.peek();
   const previous = sequence.nodes.at(-1);
   const isAttached = isPlaceable(previous) && previous.end === stream.getEnd();
+  const isAfterJoin =
+    previous?.kind === 'join' && previous.purpose === 'closeRound' && previous.end === stream.getEnd();
   const leadingMultiplier = parseLeadingMultiplier(stream);
   if (!stream.accept('(')) {
     return null;
@@ -141,5 +143,5 @@ export function parseBrackets(
     // The count of "(inc) repeat 6 times" follows as a clause of its own.
     return [createUnstatedRepeat(children, start, end)];
   }
-  return node ? [node] : resolvePlainBrackets(children, isAttached, start, end);
+  return node ? [node] : resolvePlainBrackets(children, isAttached || isAfterJoin, start, end);
 }

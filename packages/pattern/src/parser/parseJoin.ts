@@ -12,6 +12,7 @@ const JOIN_FILLERS = createWordSet('with a an yarn new your color rnd row it by 
 const JOIN_END_WORDS = createWordSet('and then turn');
 const OBJECT_END_WORDS = new Set([...JOIN_END_WORDS, 'with']);
 const PURPOSE_VERBS = createWordSet('join close make complete finish end');
+const STRAND_NOUNS = createWordSet('strand strands');
 const RING_NOUNS = createWordSet('ring lp');
 
 interface JoinParts {
@@ -49,7 +50,7 @@ function parseJoinParts(stream: TokenStream): JoinParts {
       parts.stitchSpan = { start, end: stream.next().end };
     } else if (
       !stream.acceptAny(JOIN_FILLERS) &&
-      !((stream.isAt('with', -1) || stream.isAt('strands', 1)) && stream.acceptNumber())
+      !((stream.isAt('with', -1) || stream.isAtAny(STRAND_NOUNS, 1)) && stream.acceptNumber())
     ) {
       const [placement] = parts.placement ? [] : parsePlacements(stream, STITCHES.slst).placements;
       if (!placement) {

@@ -158,11 +158,25 @@ function parseTrailingExtent(stream: TokenStream, placement: Placement, placemen
     placements.push(following);
     return;
   }
+  placement.isNextToEnd = placement.position === 'next' && following.extent?.kind === 'end';
   if (placement.position === 'each' || (placement.position === 'next' && !placement.count)) {
     placement.position = placement.target.kind === 'ring' ? 'next' : 'each';
     placement.extent = following.extent;
   }
   placement.end = following.end;
+}
+
+/** Consumes the ", ch-1" of "each dc, ch-1 and ch-3 sp". The last item of the list then selects every space. */
+function skipListedSpaces(stream: TokenStream): void {
+  const startIndex = stream.index;
+  while (stream.acceptSequence(',', 'ch')) {
+    stream.acceptNumber();
+    stream.accept('sp');
+  }
+  stream.accept(',');
+  if (!(stream.isAt('and') && stream.isAt('ch', 1) && stream.isAt('sp', 3))) {
+    stream.backtrack(startIndex);
+  }
 }
 
 /** Parses every placement after `stitch`, which is `null` for a group: "in 2nd ch from hook and in each ch across". */
@@ -183,6 +197,9 @@ export function parsePlacements(stream: TokenStream, stitch: StitchDefinition | 
       break;
     }
     appendPlacement(list.placements, placement);
+    if (placement.position === 'each') {
+      skipListedSpaces(stream);
+    }
     list.loop = parseLoop(stream) ?? list.loop;
     parseTrailingExtent(stream, list.placements.at(-1) ?? placement, list.placements);
   }

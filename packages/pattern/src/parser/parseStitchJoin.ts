@@ -1,8 +1,8 @@
-import { isStitchWork } from './nodes';
+import { flattenNodes, isPlaceable, isStitchWork } from './nodes';
 import { parseJoinPurpose } from './parseJoin';
 import { parsePlacements } from './parsePlacements';
 import type { Sequence } from './Sequence';
-import type { JoinNode, StitchNode } from './syntaxTree';
+import type { JoinNode, Placement, StitchNode } from './syntaxTree';
 import type { TokenStream } from './TokenStream';
 
 /** After a turn within the row, "first st" is no longer the start of the round. */
@@ -11,11 +11,29 @@ function hasTurnedWithinRow({ nodes }: Sequence): boolean {
   return nodes.slice(0, turnIndex + 1).some(isStitchWork);
 }
 
+/** True for "in 3rd ch" when the row's only chain is the one that opens it, and no stitch is worked into a chain. */
+function isInOpeningChain({ position, target }: Placement, sequence: Sequence): boolean {
+  if (position !== 'nth' || target.kind !== 'chain') {
+    return false;
+  }
+  const nodes = flattenNodes(sequence.nodes);
+  const lastChainIndex = nodes.findLastIndex((node) => node.kind === 'chain');
+  const placements = nodes.filter(isPlaceable).flatMap((node) => node.placements);
+  return (
+    lastChainIndex !== -1 &&
+    lastChainIndex < nodes.findIndex(isStitchWork) &&
+    placements.every((placement) => placement.target.kind !== 'chain' && placement.position !== 'fromHook')
+  );
+}
+
 /** True for a stitch that joins without saying so: "sl st in first sc", "ch 2, hdc in first sc". */
 function isImplicitJoin({ stitch, placements }: StitchNode, sequence: Sequence): boolean {
   const [placement] = placements;
-  if (!placement || placements.length > 1 || placement.count || hasTurnedWithinRow(sequence)) {
+  if (!placement || placements.length > 1 || hasTurnedWithinRow(sequence)) {
     return false;
+  }
+  if (placement.count) {
+    return stitch.id === 'slst' && isInOpeningChain(placement, sequence);
   }
   const { position, target } = placement;
   const isAfterChain = sequence.nodes.at(-1)?.kind === 'chain';

@@ -60,6 +60,8 @@ export interface Placement extends Span {
   hasEach: boolean;
   /** True for "in every other st". */
   isAlternate: boolean;
+  /** True for "in next 2 sts around", whose "around" may also repeat the instructions before it. */
+  isNextToEnd: boolean;
   target: TargetNoun;
   /** Set when `position` is `each`. */
   extent: Extent | null;

@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { checkLines, checkRoundAfter, checkRowAfter } from './testing/checkLines';
+
+describe('a closing slip stitch in a numbered chain', () => {
+  it('joins a first round', () => {
+    const { rows } = checkLines(['Rnd 1: Ch 3 (counts as dc), 9 dc in ring, slip stitch into the third chain']);
+    expect(rows[0].producedCount).toBe(10);
+  });
+
+  it('ignores a stitch name in brackets that describes the chain', () => {
+    const { rows } = checkLines(['Rnd 1: Ch 3 (counts as dc), 9 dc in ring, sl st in 3rd ch (first dc)']);
+    expect(rows[0].producedCount).toBe(10);
+  });
+
+  it.each(['third chain', '3rd ch'])('consumes no stitch for "%s"', (target) => {
+    const row = checkRoundAfter(10, `Ch 3, dc in same st, 2 dc in each remaining st, sl st into ${target}`);
+    expect(row).toMatchObject({ consumedCount: 10, producedCount: 20 });
+  });
+});
+
+describe('"around" after steps without brackets', () => {
+  it.each([
+    [10, '2 sc in next st, sc in next st around', 15],
+    [15, '2 sc in next st, sc in next 2 sts around', 20],
+    [20, 'sc2tog, sc in next 2 sts around', 15],
+    [30, 'Ch 3 (counts as dc), dc in same st, dc in next 2 sts, 2 dc in next st, dc in next 2 sts around, join', 40],
+  ])('repeats both steps over %i stitches in "%s"', (previousCount, text, expected) => {
+    expect(checkRoundAfter(previousCount, text).producedCount).toBe(expected);
+  });
+
+  it('repeats only the last step when it names each stitch', () => {
+    expect(checkRoundAfter(10, '2 sc in next st, sc in each st around').producedCount).toBe(11);
+  });
+
+  it('repeats only the last step when the total requires it', () => {
+    expect(checkRoundAfter(10, '2 sc in next st, sc in next st around (11)').producedCount).toBe(11);
+  });
+});
+
+it('counts a round that joins a single strand', () => {
+  expect(checkRoundAfter(9, 'Join 1 strand of C, 2 hdc in each st around').producedCount).toBe(18);
+});
+
+it.each(['sc, ch-1 and ch-2 sp', 'sc, ch-1, and ch-2 sp', 'sc, ch-1 sp and ch-2 sp'])(
+  'works into every item of "each %s"',
+  (targets) => {
+    const { rows } = checkLines([
+      'Rnd 1: 8 sc in magic ring (8)',
+      'Rnd 2: *Sc in next st, ch 1, sc in next st, ch 2; rep from * around, join (8 sc)',
+      `Rnd 3: Ch 1, hdc in each ${targets} around, join`,
+    ]);
+    expect(rows.at(-1).producedCount).toBe(16);
+  },
+);
+
+it('does not count a slip stitch that attaches a heel row', () => {
+  const row = checkRowAfter(6, 'Ch 1, hdc across, hdc in unworked st of row below, sl st in side of that row, turn');
+  expect(row.producedCount).toBe(7);
+});
+
+it('consumes no stitch when it skips an uncounted slip stitch', () => {
+  const { rows } = checkLines([
+    'Row 1: sc in each st across, turn (6)',
+    'Row 2: Ch 1, hdc across, hdc in unworked st of row below, sl st in side of that row, turn (7)',
+    'Row 3: Skip sl st, hdc across, turn',
+  ]);
+  expect(rows.at(-1).producedCount).toBe(7);
+});
