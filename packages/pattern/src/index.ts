@@ -23,6 +23,7 @@ export { stripRowLabel } from './document/stripRowLabel';
 export * from './explanation';
 export { checkDocument } from './check/checkDocument';
 export * from './check/countRow';
+export type { RowCounts } from './counting/countStitches';
 export * from './expansion/expandSection';
 export * from './expansion/listWorkedRows';
 export { parseRow } from './parser/parseRow';

@@ -1,4 +1,4 @@
-import type { CountedRow } from '../counting/countStitches';
+import type { CountedRow, RowCounts } from '../counting/countStitches';
 import type { DocumentRow } from '../document/patternDocument';
 import type { Span } from '../tokenizer/token';
 
@@ -11,15 +11,6 @@ export interface Finding {
   rule: 'knownTokens' | 'repeatFits' | 'totalMatches' | 'previousRowFits' | 'sequentialNumbers';
   expected: number | null;
   found: number | null;
-}
-
-export interface RowCounts {
-  /** The stitches of the row below. Each count is `null` when it cannot be computed or is not stated. */
-  previousCount: number | null;
-  producedCount: number | null;
-  /** `null` also for a row that is worked into a ring, a foundation chain or chain spaces, or is partial on purpose. */
-  consumedCount: number | null;
-  statedCount: number | null;
 }
 
 export interface RowLocation {

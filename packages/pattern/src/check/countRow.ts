@@ -1,11 +1,11 @@
 import type { CountOptions } from '../counting/countOptions';
-import { countStitches } from '../counting/countStitches';
+import { countStitches, type RowCounts } from '../counting/countStitches';
 import { createAssumedFabric } from '../counting/fabric';
 import { planRow } from '../counting/planRow';
 import { INITIAL_CONTEXT } from '../counting/rowContext';
 import { parseRow } from '../parser/parseRow';
 import type { InstructionNode, ParseResult } from '../parser/syntaxTree';
-import type { Finding, RowCounts } from './checkResult';
+import type { Finding } from './checkResult';
 import { findCountIssue } from './findCountIssue';
 
 export interface CountRowOptions extends CountOptions {

@@ -1,4 +1,3 @@
-import type { RowCounts } from '../check/checkResult';
 import type { TotalNode } from '../parser/syntaxTree';
 import type { Span } from '../tokenizer/token';
 import { type Assessment, assessRow, isAcceptable } from './assessRow';
@@ -8,6 +7,15 @@ import { createContextFromTotals, isReliable, listNextContexts } from './listNex
 import { prepareContext } from './prepareContext';
 import { INITIAL_CONTEXT, type RowContext } from './rowContext';
 import { selectBest } from './selectBest';
+
+export interface RowCounts {
+  /** The stitches of the row below. Each count is `null` when it cannot be computed or is not stated. */
+  previousCount: number | null;
+  producedCount: number | null;
+  /** `null` also for a row that is worked into a ring, a foundation chain or chain spaces, or is partial on purpose. */
+  consumedCount: number | null;
+  statedCount: number | null;
+}
 
 type Alternative = Pick<CountedRow, 'previousCount' | 'producedCount' | 'consumedCount' | 'assessment'>;
 

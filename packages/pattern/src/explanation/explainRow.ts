@@ -1,4 +1,5 @@
-import type { Finding, RowCounts } from '../check/checkResult';
+import type { Finding } from '../check/checkResult';
+import type { RowCounts } from '../counting/countStitches';
 import { countRow, type CountRowOptions } from '../check/countRow';
 import type { InstructionNode, ParseResult } from '../parser/syntaxTree';
 import type { BaseStitchId } from '../stitches/stitchTable';

@@ -1,4 +1,4 @@
-import type { RowCounts } from '../check/checkResult';
+import type { RowCounts } from '../counting/countStitches';
 import { MAX_STITCHES_PER_ROW } from '../document/limits';
 import { type CandidateEdit, EDIT_COSTS, MAX_COUNTED_DISTANCE } from './editCosts';
 import type { CountSlot } from './findCountSlots';
