@@ -19,6 +19,10 @@ function addPhoto({ services, stores }) {
   return addProgressPhoto(services, stores);
 }
 
+function listStoredKinds(userId) {
+  return server.call('runSql', 'SELECT kind FROM records WHERE owner_id = $1', [userId]);
+}
+
 function waitForUploadState(device, storageKey, uploadState) {
   return expect.poll(() => device.syncClient.photoSync.getUploadState(storageKey)).toBe(uploadState);
 }
@@ -69,9 +73,54 @@ describe('sessions', () => {
 
     phone.manager.signIn(await server.call('createSession', { email }));
 
-    await expect
-      .poll(() => server.call('runSql', 'SELECT kind FROM records WHERE owner_id = $1', [id]))
-      .toEqual([{ kind: 'rowNote' }]);
+    await expect.poll(() => listStoredKinds(id)).toEqual([{ kind: 'rowNote' }]);
+  });
+
+  it('sends acknowledged records that the server has lost, after a sign-out from the expired session', async () => {
+    const [phone] = await createDevices(server, 1);
+    const { id, email } = getAuthState(phone).user;
+    phone.addNote('Acknowledged');
+    await syncDevices(phone);
+    await server.call('runSql', 'DELETE FROM records WHERE owner_id = $1', [id]);
+    phone.manager.authSession.expireSession();
+
+    phone.manager.signOut();
+    phone.manager.signIn(await server.call('createSession', { email }));
+    await syncDevices(phone);
+
+    expect(await listStoredKinds(id)).toEqual([{ kind: 'rowNote' }]);
+  });
+
+  it('gives the data of an account that the server has lost to the new account of its email', async () => {
+    const [phone] = await createDevices(server, 1);
+    const { id, email } = getAuthState(phone).user;
+    await phone.syncClient.photoSync.uploadPhoto(addPhoto(phone).storageKey);
+    await syncDevices(phone, phone);
+    await server.call('runSql', 'DELETE FROM users WHERE id = $1', [id]);
+    phone.manager.authSession.expireSession();
+
+    phone.manager.signIn(await server.call('createSession', { email }));
+    await phone.startAndWaitForSync();
+
+    expect(await listStoredKinds(getAuthState(phone).user.id)).toEqual([{ kind: 'progressPhoto' }]);
+    await expect.poll(() => phone.countRequests(UPLOAD)).toBe(2);
+  });
+
+  it('stores the writes that a full disk rejected on returning to the foreground', async () => {
+    const phone = new TestDevice(createOnlineServices(server));
+    phone.services.network.setAirplaneMode(true);
+    phone.start();
+    phone.services.storage.isFull = true;
+    phone.addNote('Unsaved');
+    phone.manager.signIn(await server.call('createSession'));
+    phone.services.appLifecycle.setForeground(false);
+    phone.services.storage.isFull = false;
+
+    phone.services.appLifecycle.setForeground(true);
+    phone.restart();
+
+    expect(phone.listNoteTexts()).toEqual(['Unsaved']);
+    expect(getAuthState(phone).status).toBe('signedIn');
   });
 
   it('revokes the token at sign-out', async () => {

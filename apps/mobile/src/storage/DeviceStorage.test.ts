@@ -1,10 +1,12 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 
 import { DeviceStorage } from './DeviceStorage';
 import { getPatternPdfPath } from './openStores';
+import { switchToAlternate } from './switchToAlternate';
 import { addProgressPhoto, createNote, createStoredEnvelope, listNoteTexts } from './testing/builders';
+import { getAlternatesKey } from './ValueStore';
 
 const DRAFT = { name: 'draft', schema: z.string(), defaultValue: '' };
 const EMPTY_CONTENT = { notes: [], draft: '', photoCount: 0, documents: [] };
@@ -79,6 +81,67 @@ it('restores a retained draft when the local draft was emptied', () => {
   expect(readContent(services, 'ada').draft).toBe('Row 1: sc');
 });
 
+describe('a draft that is typed while signed out', () => {
+  function typeWhileSignedOut(services, text) {
+    launchStorage(services, null).getStores().accountValueStore.setValue(DRAFT, text);
+  }
+
+  /** Returns the current draft, followed by its alternates. */
+  function listDrafts(services, accountId = 'ada') {
+    const { accountValueStore } = launchStorage(services, accountId).getStores();
+    return [accountValueStore.getValue(DRAFT), ...accountValueStore.getValue(getAlternatesKey(DRAFT))];
+  }
+
+  function createServicesWithTwoDrafts() {
+    const services = createServicesWithData('ada');
+    typeWhileSignedOut(services, 'Row 1: dc');
+    return services;
+  }
+
+  it("keeps the account's draft as an alternate, wherever a crash interrupts the sign-in", () => {
+    for (let maxWriteCount = 0, hasCrashed = true; hasCrashed; maxWriteCount += 1) {
+      const services = createServicesWithTwoDrafts();
+      const signingIn = limitWrites(services, maxWriteCount);
+
+      launchStorage(signingIn, 'ada');
+
+      expect(listDrafts(services)).toEqual(['Row 1: dc', 'Row 1: sc']);
+      hasCrashed = signingIn.hasCrashed();
+    }
+  });
+
+  it('keeps the alternates of an earlier sign-in', () => {
+    const services = createServicesWithTwoDrafts();
+    launchStorage(services, 'ada');
+
+    typeWhileSignedOut(services, 'Row 1: tr');
+
+    expect(listDrafts(services)).toEqual(['Row 1: tr', 'Row 1: dc', 'Row 1: sc']);
+  });
+
+  it("gets no alternate from another account's draft", () => {
+    expect(listDrafts(createServicesWithTwoDrafts(), 'bea')).toEqual(['Row 1: dc']);
+  });
+
+  it('becomes the alternate after a switch', () => {
+    const services = createServicesWithTwoDrafts();
+
+    switchToAlternate(launchStorage(services, 'ada').getStores().accountValueStore, DRAFT);
+
+    expect(listDrafts(services)).toEqual(['Row 1: sc', 'Row 1: dc']);
+  });
+
+  it('does not become an alternate once it is empty', () => {
+    const services = createServicesWithTwoDrafts();
+    const { accountValueStore } = launchStorage(services, 'ada').getStores();
+    accountValueStore.setValue(DRAFT, '');
+
+    switchToAlternate(accountValueStore, DRAFT);
+
+    expect(listDrafts(services)).toEqual(['Row 1: sc']);
+  });
+});
+
 it('erases at the next launch what was written to a closed instance', () => {
   const services = createFakeServices();
   const deviceStorage = launchStorage(services, 'ada');
@@ -127,6 +190,21 @@ it('erases nothing while the disk is too full to retain it', () => {
   services.storage.isFull = false;
 
   expect(readContent(services, 'ada')).toEqual(DEVICE_ONLY_CONTENT);
+});
+
+it('retains the writes that failed before a sign-out, once the disk has space', () => {
+  const services = createFakeServices();
+  const deviceStorage = launchStorage(services, 'ada');
+  services.storage.isFull = true;
+  deviceStorage.getStores().recordStore.createRecord('rowNote', createNote('Unsaved'));
+  deviceStorage.getStores().accountValueStore.setValue(DRAFT, 'Row 1: sc');
+  deviceStorage.selectAccount(null);
+  deviceStorage.completeChanges();
+
+  services.storage.isFull = false;
+  deviceStorage.completeChanges();
+
+  expect(readContent(services, 'ada')).toMatchObject({ notes: ['Unsaved'], draft: 'Row 1: sc' });
 });
 
 it('erases retained data with the local data', () => {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { TEMPORARY_DIRECTORY } from '../services/FileSystem';
 import { moveDeviceOnlyData } from './moveDeviceOnlyData';
-import { type DeviceContext, openStores, type StorageServices, type Stores } from './openStores';
-import { StorageError, type StorageErrorHandler } from './StorageError';
+import { type DeviceContext, flushStores, openStores, type StorageServices, type Stores } from './openStores';
+import { type StorageErrorHandler, tryWrite } from './StorageError';
 import { type ValueKey, ValueStore } from './ValueStore';
 
 const DEVICE_ID: ValueKey<string | null> = { name: 'deviceId', schema: z.uuid(), defaultValue: null };
@@ -36,8 +36,8 @@ export class DeviceStorage {
   readonly deviceValueStore: ValueStore;
   readonly secureValueStore: ValueStore;
   private readonly context: DeviceContext;
-  /** A pending request can still write to these instances, so the next launch erases them again. */
-  private readonly idsClosedSinceLaunch = new Set<string>();
+  /** Closed since the launch. A pending request can still write to them, so the next launch erases them again. */
+  private readonly closedStoresById = new Map<string, Stores>();
   private stores: Stores;
 
   constructor(services: StorageServices, onError: StorageErrorHandler) {
@@ -67,6 +67,11 @@ export class DeviceStorage {
     }
   }
 
+  /** Makes the current instance local, so that the next `selectAccount` takes it over. */
+  releaseInstance(): void {
+    this.updateRegistry({ accountId: null });
+  }
+
   /** Replaces the current instance with an empty local one, and retains nothing. */
   eraseInstance(): void {
     this.closeInstance(null);
@@ -86,30 +91,24 @@ export class DeviceStorage {
     });
   }
 
-  /** Carries out the recorded changes. Call it when no screen uses a closed instance any more. */
+  /** Retries failed writes, and carries out the recorded changes. Call it when no screen uses a closed instance. */
   completeChanges(): void {
-    this.tryWrite(REGISTRY.name, () => {
+    flushStores(this.stores);
+    const applyRegistry = (): void => {
       this.eraseClosedInstances();
       this.restoreRetainedData();
-    });
+    };
+    tryWrite(REGISTRY.name, applyRegistry, this.context.onError);
   }
 
   deleteTemporaryFiles(): void {
-    this.tryWrite(TEMPORARY_DIRECTORY, () => this.context.services.files.deleteDirectory(TEMPORARY_DIRECTORY));
-  }
-
-  /** A failure must not prevent the launch. The next launch tries again. */
-  private tryWrite(key: string, write: () => void): void {
-    try {
-      write();
-    } catch (error) {
-      this.context.onError(new StorageError('write_failed', key, error));
-    }
+    const { services, onError } = this.context;
+    tryWrite(TEMPORARY_DIRECTORY, () => services.files.deleteDirectory(TEMPORARY_DIRECTORY), onError);
   }
 
   private closeInstance(retainingAccountId: string | null): void {
     const { instanceId, closedInstances } = this.getRegistry();
-    this.idsClosedSinceLaunch.add(instanceId);
+    this.closedStoresById.set(instanceId, this.stores);
     this.stores = openStores(this.context, `account-${this.context.services.createId()}`);
     this.updateRegistry({
       instanceId: this.stores.instanceId,
@@ -122,10 +121,11 @@ export class DeviceStorage {
     for (const { instanceId, accountId } of this.getRegistry().closedInstances) {
       if (accountId !== null) {
         this.updateRegistry({ retainedAccountIds: [...new Set(this.getRegistry().retainedAccountIds).add(accountId)] });
-        this.moveData(openStores(this.context, instanceId), this.openRetainedStores(accountId));
+        const closedStores = this.closedStoresById.get(instanceId) ?? openStores(this.context, instanceId);
+        this.moveData(closedStores, this.openRetainedStores(accountId));
       }
       this.clearInstance(instanceId);
-      const requeuedInstances = this.idsClosedSinceLaunch.has(instanceId) ? [{ instanceId, accountId: null }] : [];
+      const requeuedInstances = this.closedStoresById.has(instanceId) ? [{ instanceId, accountId: null }] : [];
       this.updateRegistry({ closedInstances: [...this.getRegistry().closedInstances.slice(1), ...requeuedInstances] });
     }
   }
@@ -142,10 +142,10 @@ export class DeviceStorage {
 
   /** Throws if a write fails, so that the source is not erased. */
   private moveData(source: Stores, target: Stores): void {
+    assertFlushed(source);
+    assertFlushed(target);
     moveDeviceOnlyData(this.context.services, source, target);
-    if (target.envelopeStore.hasUnsavedWrites()) {
-      throw new Error(`Records of ${source.instanceId} could not be written to ${target.instanceId}`);
-    }
+    assertFlushed(target);
   }
 
   private openRetainedStores(accountId: string): Stores {
@@ -164,6 +164,12 @@ export class DeviceStorage {
 
   private updateRegistry(changes: Partial<Registry>): void {
     this.deviceValueStore.setValue(REGISTRY, { ...this.getRegistry(), ...changes });
+  }
+}
+
+function assertFlushed(stores: Stores): void {
+  if (!flushStores(stores)) {
+    throw new Error(`Instance ${stores.instanceId} has writes that did not reach storage`);
   }
 }
 

@@ -3,8 +3,9 @@ import { findDefinition, getParentId } from '@crochet/contracts';
 import { Emitter } from '../services/Emitter';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { formatRecordKey, groupKeysByKind, lacksParentId, RecordIndex } from './RecordIndex';
-import { StorageError, type StorageErrorHandler } from './StorageError';
+import { StorageError, type StorageErrorHandler, tryWrite } from './StorageError';
 import { hasLaterSchemaVersion, isUnsent, type StoredEnvelope, storedEnvelopeSchema } from './storedRecord';
+import { WriteQueue } from './WriteQueue';
 
 const MARKER_PREFIX = 'unsent/';
 
@@ -15,13 +16,13 @@ const MARKER_PREFIX = 'unsent/';
  * is written before the record and removed after it: an interruption can leave an extra marker, never a missing one.
  */
 export class EnvelopeStore {
+  /** An envelope whose write failed can still be read and synced. */
+  readonly writeQueue: WriteQueue;
   private readonly initialKeysByKind: ReadonlyMap<string, string[]>;
   private readonly markerKeys: Set<string>;
   private readonly indexesByKind = new Map<string, RecordIndex>();
   /** An entry is `undefined` for a value that is not an envelope. */
   private readonly envelopesByKey = new Map<string, StoredEnvelope | undefined>();
-  /** Envelopes whose write failed. They can still be synced, and each later write retries them. */
-  private readonly unsavedEnvelopesByKey = new Map<string, StoredEnvelope>();
   private readonly writes = new Emitter<readonly StoredEnvelope[]>();
 
   constructor(
@@ -29,6 +30,7 @@ export class EnvelopeStore {
     private readonly onError: StorageErrorHandler,
   ) {
     const keys = storage.getAllKeys();
+    this.writeQueue = new WriteQueue(onError);
     this.initialKeysByKind = groupKeysByKind(keys);
     this.markerKeys = new Set(keys.filter((key) => key.startsWith(MARKER_PREFIX)));
   }
@@ -83,7 +85,7 @@ export class EnvelopeStore {
   }
 
   hasUnsavedWrites(): boolean {
-    return this.unsavedEnvelopesByKey.size > 0;
+    return !this.writeQueue.isEmpty();
   }
 
   /** Writes `envelopes` in order, then notifies the listeners once. */
@@ -92,9 +94,7 @@ export class EnvelopeStore {
       const index = this.getIndex(envelope.kind);
       const key = index.getKey(envelope.id) ?? index.addRecord(envelope.id, getParentId(envelope));
       this.envelopesByKey.set(key, envelope);
-      // Deleting first moves the key to the end of the write order.
-      this.unsavedEnvelopesByKey.delete(key);
-      this.unsavedEnvelopesByKey.set(key, envelope);
+      this.writeQueue.addWrite(key, () => this.saveEnvelope(key, envelope));
       if (isUnsent(envelope)) {
         this.markerKeys.add(formatMarkerKey(envelope));
       } else {
@@ -102,7 +102,7 @@ export class EnvelopeStore {
       }
     }
     if (envelopes.length > 0) {
-      this.saveEnvelopes();
+      this.writeQueue.flushWrites();
       this.writes.emit(envelopes);
     }
   }
@@ -136,10 +136,11 @@ export class EnvelopeStore {
       return previousKey;
     }
     const key = formatRecordKey(envelope.kind, envelope.id, getParentId(envelope));
-    this.tryWrite(key, () => {
+    const moveEnvelope = (): void => {
       this.storage.set(key, this.storage.getString(key) ?? JSON.stringify(envelope));
       this.storage.remove(previousKey);
-    });
+    };
+    tryWrite(key, moveEnvelope, this.onError);
     return key;
   }
 
@@ -161,17 +162,8 @@ export class EnvelopeStore {
   }
 
   private quarantineValue(value: string, error: StorageError): void {
-    this.tryWrite(error.key, () => this.storage.set(`invalid/${error.key}`, value));
+    tryWrite(error.key, () => this.storage.set(`invalid/${error.key}`, value), this.onError);
     this.onError(error);
-  }
-
-  private saveEnvelopes(): void {
-    for (const [key, envelope] of this.unsavedEnvelopesByKey) {
-      if (!this.tryWrite(key, () => this.saveEnvelope(key, envelope))) {
-        return;
-      }
-      this.unsavedEnvelopesByKey.delete(key);
-    }
   }
 
   private saveEnvelope(key: string, envelope: StoredEnvelope): void {
@@ -181,16 +173,6 @@ export class EnvelopeStore {
     } else {
       this.storage.set(key, JSON.stringify(envelope));
       this.storage.remove(formatMarkerKey(envelope));
-    }
-  }
-
-  private tryWrite(key: string, write: () => void): boolean {
-    try {
-      write();
-      return true;
-    } catch (error) {
-      this.onError(new StorageError('write_failed', key, error));
-      return false;
     }
   }
 }

@@ -11,3 +11,14 @@ export class StorageError extends Error {
 }
 
 export type StorageErrorHandler = (error: StorageError) => void;
+
+/** Returns whether `write` succeeded. A failure goes to `onError` as `write_failed`. */
+export function tryWrite(key: string, write: () => void, onError: StorageErrorHandler): boolean {
+  try {
+    write();
+    return true;
+  } catch (error) {
+    onError(new StorageError('write_failed', key, error));
+    return false;
+  }
+}

@@ -7,7 +7,7 @@ import { addDocument, type StorageServices, type Stores } from './openStores';
  */
 export function moveDeviceOnlyData({ storage, files }: StorageServices, source: Stores, target: Stores): void {
   copyUnsentRecords(source, target);
-  target.accountValueStore.addMissingValues(storage.openStorage(source.instanceId));
+  target.accountValueStore.mergeValues(storage.openStorage(source.instanceId));
   for (const storageKey of source.photoStore.listKeys(['pending', 'unverified', 'draft'])) {
     const path = source.photoStore.getPath(storageKey);
     if (path !== undefined) {

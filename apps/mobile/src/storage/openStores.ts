@@ -60,6 +60,13 @@ export function openStores(
   };
 }
 
+/** Retries the writes that have failed. Returns whether everything has reached storage. */
+export function flushStores({ deviceValueStore, envelopeStore, accountValueStore, syncValueStore }: Stores): boolean {
+  return [deviceValueStore, envelopeStore, accountValueStore, syncValueStore].every(({ writeQueue }) =>
+    writeQueue.flushWrites(),
+  );
+}
+
 export function getPatternPdfPath({ documentDirectory }: Stores, patternId: string): string {
   return `${documentDirectory}/${patternId}.pdf`;
 }

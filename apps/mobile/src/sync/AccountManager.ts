@@ -62,7 +62,12 @@ export class AccountManager {
   /** Starts the background work, and returns the function that stops it. */
   start(): () => void {
     const { network, appLifecycle, clock } = this.services;
-    const subscriptions = [network, appLifecycle].map(({ subscribe }) => subscribe(() => this.restartTasks()));
+    const subscriptions = [
+      // The user leaves the app to free space on a full disk.
+      appLifecycle.subscribe(() => this.deviceStorage.completeChanges()),
+      appLifecycle.subscribe(() => this.restartTasks()),
+      network.subscribe(() => this.restartTasks()),
+    ];
     const cleanupTimerId = clock.setTimeout(() => this.deleteExpiredLocalFiles(), CLEANUP_DELAY_MS);
     this.isStarted = true;
     this.restartTasks();
@@ -104,12 +109,14 @@ export class AccountManager {
 
   /** Local data becomes the account's. The data of a previous account does not. */
   signIn(session: Session): void {
+    this.leaveExpiredAccount(session.user);
     this.revokeToken();
     this.authSession.startSession(session);
   }
 
   /** Works offline. Data that exists only on this device is retained for the account's next sign-in. */
   signOut(): void {
+    this.leaveExpiredAccount(null);
     this.revokeToken();
     this.authSession.endSession();
   }
@@ -133,6 +140,22 @@ export class AccountManager {
   private getAccountId(): string | null {
     const { status, user } = this.authSession.getState();
     return status === 'local' ? null : user.id;
+  }
+
+  /**
+   * A session also expires when the server's database is restored from a backup. This device can then have the only
+   * copy of acknowledged records, so all of them count as unsent. If the backup predates the account, signing in with
+   * its email creates another account, which takes them over.
+   */
+  private leaveExpiredAccount(nextUser: User | null): void {
+    const { status, user } = this.authSession.getState();
+    if (status !== 'expired' || user.id === nextUser?.id) {
+      return;
+    }
+    this.syncClient.recordSync.resetProgress();
+    if (user.email !== null && user.email === nextUser?.email) {
+      this.deviceStorage.releaseInstance();
+    }
   }
 
   private applyAuthState(): void {

@@ -99,6 +99,13 @@ export class RecordSync {
     }
   }
 
+  /** Assumes that the server has none of this device's data, and that the device has none of the server's. */
+  resetProgress(): void {
+    this.queueEverything();
+    this.position = SYNC_POSITION.defaultValue;
+    this.stores.syncValueStore.setValue(SYNC_POSITION, this.position);
+  }
+
   private mergeRecords(records: readonly RecordEnvelope[]): void {
     const { envelopeStore } = this.stores;
     this.applyResults(records.map((record) => mergeRecord(envelopeStore.getEnvelope(record.kind, record.id), record)));

@@ -1,0 +1,54 @@
+import Files from 'lucide-react-native/icons/files';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { useStores } from '../../hooks/useStores';
+import { switchToAlternate } from '../../storage/switchToAlternate';
+import { getAlternatesKey, type ValueKey } from '../../storage/ValueStore';
+import { Button } from '../../ui/Button';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { Notice } from '../../ui/Notice';
+import { HStack } from '../../ui/Stack';
+
+interface AlternateDraftNoticeProps<Draft> {
+  draftKey: ValueKey<Draft>;
+  /** For a form that keeps its own copy of the draft. */
+  onSwitch?: (draft: Draft) => void;
+}
+
+/** Renders nothing unless the form had a draft both in the account and on the signed-out device at sign-in. */
+export function AlternateDraftNotice<Draft>({
+  draftKey,
+  onSwitch,
+}: AlternateDraftNoticeProps<Draft>): ReactElement | null {
+  const { accountValueStore } = useStores();
+  const [alternates, setAlternates] = useStoredValue(useMemo(() => getAlternatesKey(draftKey), [draftKey]));
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  function switchDraft(): void {
+    switchToAlternate(accountValueStore, draftKey);
+    onSwitch?.(accountValueStore.getValue(draftKey));
+  }
+
+  if (alternates.length === 0) {
+    return null;
+  }
+  return (
+    <Notice tone="primary" icon={Files} message="You have another draft here, from before you signed in.">
+      <HStack justify="space-between" gap="none" wrap>
+        <Button label="Switch drafts" variant="text" onPress={switchDraft} />
+        <Button label="Keep only this one" variant="text" onPress={() => setIsDiscarding(true)} />
+      </HStack>
+      {isDiscarding && (
+        <ConfirmationSheet
+          title="Keep only this draft?"
+          message="What you see now stays, and any other draft here is deleted. To look at it first, switch drafts."
+          confirmLabel="Delete the other draft"
+          cancelLabel="Keep both"
+          onConfirm={() => setAlternates([])}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Notice>
+  );
+}
