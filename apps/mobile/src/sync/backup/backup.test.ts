@@ -2,7 +2,6 @@ import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { getDraftPdfPath } from '../../features/import/importDraft';
 import { getPatternPdfPath } from '../../storage/openStores';
 import { addProgressPhoto, createEnvelope, createNote, listNoteTexts } from '../../storage/testing/builders';
 import { openTestAccountManager } from '../../testing/openTestStores';
@@ -108,7 +107,7 @@ describe('on the same device', () => {
 
   it('keeps the PDF of a later import draft', async () => {
     const phone = createDevice();
-    const path = getDraftPdfPath(phone);
+    const path = getPatternPdfPath(phone, 'draft');
     phone.files.appendBytes(path, Uint8Array.of(1));
     const archive = await phone.exportArchive();
     phone.files.moveFile(phone.files.createTemporaryFile(Uint8Array.of(2)), path);
