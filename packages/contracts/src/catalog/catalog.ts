@@ -24,6 +24,11 @@ export const patternSummarySchema = z.object({
 });
 export type PatternSummary = z.infer<typeof patternSummarySchema>;
 
+/** True for a pattern that a new user can open and make. */
+export function isStarterPattern({ isPro, difficulty }: PatternSummary): boolean {
+  return !isPro && (difficulty === 'beginner' || difficulty === 'easy');
+}
+
 /** The fields of a Pro pattern that everyone may see. Parsing a pattern with it removes all others. */
 export const patternPreviewSchema = patternSchema.pick({
   id: true,
