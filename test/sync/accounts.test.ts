@@ -1,7 +1,11 @@
 import { getAccountEndpoint } from '@crochet/contracts';
 import { REMOTE_CONFIG } from '@crochet/mobile/src/api/remoteConfig';
-import { addProgressPhoto } from '@crochet/mobile/src/storage/testing/builders';
+import { addProgressPhoto, PROJECT_ID } from '@crochet/mobile/src/storage/testing/builders';
+import { exportBackup } from '@crochet/mobile/src/sync/backup/exportBackup';
+import { readBackup } from '@crochet/mobile/src/sync/backup/readBackup';
+import { restoreBackup } from '@crochet/mobile/src/sync/backup/restoreBackup';
 import { CLEANUP_DELAY_MS } from '@crochet/mobile/src/sync/SyncClient';
+import { createPosition, createProject } from '@crochet/mobile/src/testing/builders';
 import { describe, expect, it } from 'vitest';
 
 import { createOnlineServices } from '../support/createDeviceServices';
@@ -185,6 +189,49 @@ describe('sessions', () => {
   });
 });
 
+describe('a file that is restored before the first pull', () => {
+  async function restoreOnNewPhone(newPhone, archive) {
+    const { services, stores } = newPhone;
+    await restoreBackup(
+      services,
+      stores,
+      await readBackup(services.files, services.files.createTemporaryFile(archive)),
+    );
+    await syncDevices(newPhone);
+  }
+
+  async function exportArchive({ services, syncClient }) {
+    return services.files.readFile((await exportBackup(services, syncClient)).path);
+  }
+
+  it("keeps the account's later position", async () => {
+    const [phone, newPhone] = await createDevices(server);
+    const { id } = phone.recordStore.createRecord('projectPosition', createPosition({ projectId: PROJECT_ID }));
+    const archive = await exportArchive(phone);
+    phone.recordStore.updateRecord('projectPosition', id, { rowNumber: 120 });
+    await syncDevices(phone);
+    newPhone.services.clock.advanceTime(1000);
+
+    await restoreOnNewPhone(newPhone, archive);
+
+    expect(newPhone.recordStore.getRecord('projectPosition', id).data.rowNumber).toBe(120);
+  });
+
+  it('keeps a project that was deleted at the time of the export', async () => {
+    const [phone, newPhone] = await createDevices(server);
+    const { id } = phone.recordStore.createRecord('project', createProject());
+    phone.recordStore.deleteRecord('project', id);
+    const archive = await exportArchive(phone);
+    phone.recordStore.restoreRecord('project', id);
+    await syncDevices(phone);
+    newPhone.services.clock.advanceTime(1000);
+
+    await restoreOnNewPhone(newPhone, archive);
+
+    expect(newPhone.recordStore.listRecords('project')).toMatchObject([{ id }]);
+  });
+});
+
 describe('photos', () => {
   it("downloads another device's photo as a JPEG", async () => {
     const [phone, tablet] = await createDevices(server);
@@ -242,8 +289,9 @@ describe('photos', () => {
     const [phone, tablet] = await createDevices(server);
     const { id, storageKey } = addPhoto(phone);
     await phone.syncClient.photoSync.uploadPhoto(storageKey);
+    phone.services.clock.advanceTime(-31 * MS_PER_DAY);
     phone.recordStore.deleteRecord('progressPhoto', id);
-    phone.services.clock.advanceTime(30 * MS_PER_DAY);
+    phone.services.clock.advanceTime(31 * MS_PER_DAY);
     phone.services.appLifecycle.setForeground(false);
     await phone.startAndWaitForSync();
 

@@ -56,6 +56,7 @@ export interface Credentials {
 /** Calls the endpoints of `@crochet/contracts`. Rejects with an ApiError or a ConnectionError, and never retries. */
 export class ApiClient {
   private readonly fetch: $Fetch;
+  private lastResponseDate: string | null = null;
 
   constructor(
     private readonly services: Pick<Services, 'network' | 'clock' | 'files' | 'createId'>,
@@ -88,6 +89,11 @@ export class ApiClient {
     return path;
   }
 
+  /** Returns the server's time at its latest response, in epoch milliseconds, if that had a Date header. */
+  getLastServerTime(): number | undefined {
+    return this.lastResponseDate === null ? undefined : Date.parse(this.lastResponseDate);
+  }
+
   private async send(endpoint: Endpoint, options: UntypedOptions, responseType: BodyType): Promise<RawBody> {
     const accessToken = this.credentials.getAccessToken();
     const response = await this.fetchResponse(endpoint, options, responseType, accessToken);
@@ -101,6 +107,7 @@ export class ApiClient {
     if (response.headers.get('content-type')?.startsWith('text/html')) {
       throw new ConnectionError('invalid_response');
     }
+    this.lastResponseDate = response.headers.get('date');
     return response._data;
   }
 

@@ -32,7 +32,8 @@ const RootStack = createNativeStackNavigator({
   }),
   screens: {
     ...welcomeScreens,
-    Tabs: { screen: Tabs, options: { headerShown: false } },
+    // The title names the back button of the next screen.
+    Tabs: { screen: Tabs, options: { headerShown: false, title: 'Crochet Companion' } },
     ...accountScreens,
     ...aiScreens,
     ...checkScreens,

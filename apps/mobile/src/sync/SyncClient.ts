@@ -116,9 +116,10 @@ export class SyncClient {
     await waitForDelay(this.services.clock, CLEANUP_DELAY_MS, signal);
     if (!signal.aborted && !this.hasDeletedExpiredFiles) {
       this.hasDeletedExpiredFiles = true;
-      await deleteExpiredFiles(this.services, this.stores, (key) =>
-        this.api.request(deleteMediaEndpoint, { params: { key }, signal }),
-      );
+      await deleteExpiredFiles(this.services, this.stores, {
+        time: this.api.getLastServerTime(),
+        deletePhoto: (key) => this.api.request(deleteMediaEndpoint, { params: { key }, signal }),
+      });
     }
   }
 

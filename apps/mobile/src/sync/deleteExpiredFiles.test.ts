@@ -24,6 +24,18 @@ it.each([
   expect(stores.photoStore.listKeys()).toHaveLength(expectedCount);
 });
 
+it("keeps a deleted photo when only the device's clock is past the restore period", async () => {
+  const services = createFakeServices();
+  const stores = openTestStores(services);
+  const remote = { time: services.clock.getTime(), deletePhoto: () => Promise.resolve() };
+  stores.recordStore.deleteRecord('progressPhoto', addProgressPhoto(services, stores).id);
+  services.clock.advanceTime(365 * 86_400_000);
+
+  await deleteExpiredFiles(services, stores, remote);
+
+  expect(stores.photoStore.listKeys()).toHaveLength(1);
+});
+
 describe('the photo of a draft', () => {
   function addDraftPhoto() {
     const services = createFakeServices();

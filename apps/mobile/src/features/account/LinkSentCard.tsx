@@ -20,6 +20,13 @@ export function LinkSentCard({ email, isSending, onSendAgain, onChangeEmail }: L
   const [linkText, setLinkText] = useState('');
   const [submittedCode, setSubmittedCode] = useState<string>();
   const code = parseSignInCode(linkText);
+
+  /** Empties the field, since the next link would be pasted after the one that failed. */
+  function sendAgain(): void {
+    setLinkText('');
+    onSendAgain();
+  }
+
   return (
     <VStack>
       <Notice
@@ -41,7 +48,7 @@ export function LinkSentCard({ email, isSending, onSendAgain, onChangeEmail }: L
       />
       {code !== undefined && <Button label="Sign in with this link" onPress={() => setSubmittedCode(code)} />}
       <HStack justify="space-between" gap="none" wrap>
-        <Button label="Send again" variant="text" isBusy={isSending} onPress={onSendAgain} />
+        <Button label="Send again" variant="text" isBusy={isSending} onPress={sendAgain} />
         <Button label="Change address" variant="text" onPress={onChangeEmail} />
       </HStack>
       {submittedCode !== undefined && (

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
+import { UnsentWorkNotice } from '../settings/UnsentWorkNotice';
 import { SignInError } from './SignInError';
 import { LINK_REQUEST } from './signInValues';
 import { useCompleteSignIn } from './useCompleteSignIn';
@@ -47,10 +48,11 @@ export function SignInLinkSheet({ code, sheetKey, onClose }: SignInLinkSheetProp
 
   const failedStep = [inspection, verification].find(({ isError }) => isError);
   if (failedStep) {
+    const canRetry = isRetryableError(failedStep.error);
     return (
-      <Sheet key={sheetKey} title="That link did not work" onClose={onClose}>
+      <Sheet key={sheetKey} title={canRetry ? 'You are not signed in yet' : 'That link did not work'} onClose={onClose}>
         <SignInError error={failedStep.error} />
-        {isRetryableError(failedStep.error) ? (
+        {canRetry ? (
           <Button label="Try again" onPress={() => failedStep.mutate()} />
         ) : (
           <Button label="OK" variant="secondary" onPress={onClose} />
@@ -75,6 +77,7 @@ export function SignInLinkSheet({ code, sheetKey, onClose }: SignInLinkSheetProp
           ? 'If you continue, the projects, notes and photos on this device move into that account.'
           : 'If you continue, you are signed out of your current account. Its data stays with it.'}
       </Text>
+      {status !== 'local' && <UnsentWorkNotice />}
       <Button label="Yes, sign me in" onPress={verification.mutate} />
       <Button label="No, cancel" variant="text" onPress={onClose} />
     </Sheet>

@@ -26,6 +26,11 @@ export function SignInMethods(): ReactElement {
     },
   });
 
+  function changeEmail(): void {
+    sendLink.reset();
+    setIsLinkSent(false);
+  }
+
   return (
     <VStack>
       {isLinkSent && linkRequest ? (
@@ -35,7 +40,7 @@ export function SignInMethods(): ReactElement {
           onSendAgain={() =>
             sendLink.mutate(linkRequest.email, { onSuccess: () => toasts.showSuccess('New link sent') })
           }
-          onChangeEmail={() => setIsLinkSent(false)}
+          onChangeEmail={changeEmail}
         />
       ) : (
         <EmailForm

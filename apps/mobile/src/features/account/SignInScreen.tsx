@@ -8,7 +8,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SignInMethods } from './SignInMethods';
 
 const DEFAULT_REASON = 'Everything on this device moves into your account, and is there on your other devices too.';
-const EXPIRED_REASON = 'Your work is safe on this device. It syncs again as soon as you are signed in.';
+const EXPIRED_REASON = 'Your work is safe on this device. Sign in the same way as before, and it syncs again.';
 
 export function SignInScreen({ route }: StaticScreenProps<{ reason: string } | undefined>): ReactElement {
   const navigation = useNavigation();

@@ -1,16 +1,16 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
-import { Image, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import appIcon from '../../../assets/icon.png';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { AccountDeletedNotice } from './AccountDeletedNotice';
 import { SignInMethods } from './SignInMethods';
 import { HAS_SKIPPED_SIGN_IN } from './signInValues';
+import { WelcomeArtwork } from './WelcomeArtwork';
 
 function subscribeToKeyboard(listener: () => void): () => void {
   const subscriptions = [
@@ -28,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen>
       <AccountDeletedNotice />
       <VStack align="center" justify="center" style={isKeyboardVisible ? styles.hidden : styles.introduction}>
-        <Image source={appIcon} aria-hidden style={styles.icon} />
+        <WelcomeArtwork />
         <Heading variant="title" align="center">
           Crochet Companion
         </Heading>
@@ -50,5 +50,4 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, paddingVertical: SPACING.lg },
   hidden: { display: 'none' },
-  icon: { width: 104, height: 104, marginBottom: SPACING.sm, borderRadius: RADIUS.sheet },
 });

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useAuthState } from '../../hooks/useAccount';
 import { ListItem } from '../../ui/ListItem';
 import { TitledCard } from '../../ui/TitledCard';
+import { useRequireAccount } from '../account/useRequireAccount';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { EraseDataSheet } from './EraseDataSheet';
 import { ExportItem } from './ExportItem';
@@ -11,8 +12,14 @@ import { RestoreItem } from './RestoreItem';
 
 export function DataSection(): ReactElement {
   const isLocal = useAuthState().status === 'local';
+  const requireAccount = useRequireAccount();
   const [isDeleting, setIsDeleting] = useState(false);
   const DeletionSheet = isLocal ? EraseDataSheet : DeleteAccountSheet;
+
+  async function startDeletion(): Promise<void> {
+    setIsDeleting(isLocal || (await requireAccount('To delete your account, first sign in again.')));
+  }
+
   return (
     <TitledCard title="Your data">
       <ExportItem />
@@ -22,7 +29,7 @@ export function DataSection(): ReactElement {
         description={isLocal ? 'Removes everything from this device' : 'Removes all of your data, everywhere'}
         icon={Trash}
         tone="error"
-        onPress={() => setIsDeleting(true)}
+        onPress={() => void startDeletion()}
       />
       {isDeleting && <DeletionSheet onClose={() => setIsDeleting(false)} />}
     </TitledCard>

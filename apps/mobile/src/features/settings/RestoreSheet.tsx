@@ -2,13 +2,13 @@ import type { RecordKind } from '@crochet/contracts';
 import { formatCount } from '@crochet/pattern';
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { formatDate } from '../../formatting/formatDates';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { Backup } from '../../sync/backup/readBackup';
-import { restoreBackup } from '../../sync/backup/restoreBackup';
+import { listRevertedProjects, restoreBackup } from '../../sync/backup/restoreBackup';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -22,6 +22,18 @@ function describeContent({ records, photosByKey }: Backup): string {
   const projects = formatCount(countRecords('project'), 'project');
   const patterns = formatCount(countRecords('pattern'), 'pattern');
   return `${projects}, ${patterns} and ${formatCount(photosByKey.size, 'photo')}`;
+}
+
+function RevertedProjectsNotice({ backup }: { backup: Backup }): ReactElement | null {
+  const stores = useStores();
+  const [projects] = useState(() => listRevertedProjects(stores, backup));
+  return projects.length === 0 ? null : (
+    <Notice
+      tone="warning"
+      title={`${formatCount(projects.length, 'project')} will go back to that day`}
+      message={`This undoes later counting and pattern edits in ${projects.map(({ data }) => `“${data.name}”`).join(', ')}.`}
+    />
+  );
 }
 
 export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactElement {
@@ -44,9 +56,10 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
           description={describeContent(backup)}
         />
       </Card>
+      <RevertedProjectsNotice backup={backup} />
       <Text>
-        The projects in this file go back to the row they were on that day. Notes and patterns that you have changed
-        since are kept in both versions. Nothing is deleted.
+        Everything in the file comes back as it was. Anything that you have added since stays, and an edited note or
+        pattern of your own is kept in both versions.
       </Text>
       {isError && (
         <Notice tone="error" title="Not everything was restored" message="Free up some storage, and try again." />

@@ -2,25 +2,18 @@ import type { ReactElement } from 'react';
 
 import { useAccountManager } from '../../hooks/useAccount';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { describeUnsentItems } from './describeSyncStatus';
+import { UnsentWorkNotice } from './UnsentWorkNotice';
 import { useSyncStatus } from './useSyncStatus';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
-  const unsentItems = describeUnsentItems(useSyncStatus());
-  const hasUnsentItems = unsentItems !== '';
+  const hasUnsentItems = describeUnsentItems(useSyncStatus()) !== '';
   return (
     <Sheet title="Sign out?" onClose={onClose}>
-      {hasUnsentItems && (
-        <Notice
-          tone="warning"
-          title={`${unsentItems} not sent yet`}
-          message="Unsent work stays hidden on this device, and reaches your account only if you sign in here again."
-        />
-      )}
+      <UnsentWorkNotice />
       <Text>Your projects stay in your account, and leave this device until you sign in again.</Text>
       <Button
         label={hasUnsentItems ? 'Sign out anyway' : 'Yes, sign out'}

@@ -8,12 +8,13 @@ import { RADIUS } from '../../ui/theme';
 
 const IMAGE_COUNT = 3;
 
-/** A decorative row of library images. They are bundled, so the paywall never waits for them. */
+/** A decorative row of images of Pro patterns. They are bundled, so the paywall never waits for them. */
 export function PatternStrip(): ReactElement {
   const { bundledCatalog } = useServices();
+  const proPatterns = bundledCatalog.index.newestPatterns.filter(({ isPro }) => isPro);
   return (
     <HStack gap="sm">
-      {bundledCatalog.index.newestPatterns.slice(0, IMAGE_COUNT).map(({ id, imageKey }) => (
+      {proPatterns.slice(0, IMAGE_COUNT).map(({ id, imageKey }) => (
         <CatalogImage key={id} imageKey={imageKey} style={styles.image} />
       ))}
     </HStack>

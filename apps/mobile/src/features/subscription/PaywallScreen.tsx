@@ -1,31 +1,25 @@
 import { type BillingPeriod, hasProAccess } from '@crochet/contracts';
 import { type StaticScreenProps, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
-import type { Plan } from '../../services/Billing';
-import { Button } from '../../ui/Button';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { Text } from '../../ui/Text';
 import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { BenefitList } from './BenefitList';
 import { describePaywallReason, type PaywallReason } from './describePaywallReason';
-import { describePlan } from './describePlan';
 import { PatternStrip } from './PatternStrip';
 import { PauseProjectCard } from './PauseProjectCard';
 import { PlanPicker } from './PlanPicker';
-import { PurchaseNotice } from './PurchaseNotice';
+import { PurchaseAction } from './PurchaseAction';
 import { RestorePurchasesButton } from './RestorePurchasesButton';
 import { SubscriptionTerms } from './SubscriptionTerms';
 import { usePlans } from './usePlans';
-import { usePurchaseManager } from './usePurchaseManager';
 
 /** Open it with `useRequirePro`. It closes by itself as soon as the user has Pro. */
 export function PaywallScreen({ route }: StaticScreenProps<{ reason: PaywallReason }>): ReactElement {
@@ -34,13 +28,11 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: PaywallReas
   const isFocused = useIsFocused();
   const { toasts } = useServices();
   const trackEvent = useTrackEvent();
-  const purchaseManager = usePurchaseManager();
   const isPro = hasProAccess(useEntitlement().tier);
   const { title, message } = describePaywallReason(reason, useRemoteConfig().freeLimits);
   const plansQuery = usePlans();
   const [period, setPeriod] = useState<BillingPeriod>();
   const selectedPlan = plansQuery.data?.find((plan) => plan.period === period) ?? plansQuery.data?.[0];
-  const purchase = useMutation({ mutationFn: (plan: Plan) => purchaseManager.purchasePlan(plan) });
 
   useEffect(() => trackEvent({ name: 'paywall_shown', reason: reason.kind }), [trackEvent, reason.kind]);
 
@@ -51,21 +43,8 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: PaywallReas
     }
   }, [isPro, isFocused, navigation, toasts]);
 
-  const footer = selectedPlan && (
-    <>
-      <PurchaseNotice outcome={purchase.data} error={purchase.error} />
-      <Text variant="captionBold" align="center">
-        {describePlan(selectedPlan).terms}
-      </Text>
-      <Button
-        label={describePlan(selectedPlan).action}
-        isBusy={purchase.isPending}
-        onPress={() => purchase.mutate(selectedPlan)}
-      />
-    </>
-  );
   return (
-    <Screen footer={footer}>
+    <Screen>
       <HeaderAction>
         <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
       </HeaderAction>
@@ -73,6 +52,7 @@ export function PaywallScreen({ route }: StaticScreenProps<{ reason: PaywallReas
       {reason.kind === 'projects' ? <PauseProjectCard onPaused={() => navigation.goBack()} /> : <PatternStrip />}
       <BenefitList />
       <PlanPicker query={plansQuery} selectedPeriod={selectedPlan?.period} onSelect={setPeriod} />
+      {selectedPlan && <PurchaseAction plan={selectedPlan} />}
       <RestorePurchasesButton />
       <SubscriptionTerms />
     </Screen>

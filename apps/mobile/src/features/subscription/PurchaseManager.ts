@@ -1,12 +1,13 @@
 import { getCachedTier, hasProAccess, submitPurchaseEndpoint, type Tier, type User } from '@crochet/contracts';
 
 import { hasErrorCode, isRetryableError } from '../../api/ConnectionError';
-import { BillingError, type Plan, type StorePurchase } from '../../services/Billing';
+import type { Plan, StorePurchase } from '../../services/Billing';
 import type { Services } from '../../services/Services';
 import type { AccountManager } from '../../sync/AccountManager';
 import { RetryingTask } from '../../sync/RetryingTask';
 
-export type PurchaseOutcome = 'entitled' | 'pending' | 'cancelled' | 'notFound';
+/** `pending` waits for the store. `unconfirmed` is paid, and waits for the server to become reachable. */
+export type PurchaseOutcome = 'entitled' | 'pending' | 'unconfirmed' | 'cancelled' | 'notFound';
 
 /** Takes the store's purchases to the server. A transaction is finished only after the server has recorded it. */
 export class PurchaseManager {
@@ -51,7 +52,10 @@ export class PurchaseManager {
     try {
       await this.submitPurchase(result.purchase);
     } catch (error) {
-      throw isRetryableError(error) ? new BillingError('purchase_unconfirmed', error) : error;
+      if (!isRetryableError(error)) {
+        throw error;
+      }
+      return 'unconfirmed';
     }
     return this.getOutcome();
   }

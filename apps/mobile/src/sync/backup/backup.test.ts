@@ -4,11 +4,12 @@ import { describe, expect, it } from 'vitest';
 
 import { getPatternPdfPath } from '../../storage/openStores';
 import { addProgressPhoto, createEnvelope, createNote, listNoteTexts } from '../../storage/testing/builders';
+import { createPosition, createProject } from '../../testing/builders';
 import { openTestAccountManager } from '../../testing/openTestStores';
 import { BACKUP_FORMAT, MANIFEST_ENTRY_NAME } from './backupFormat';
 import { exportBackup } from './exportBackup';
 import { readBackup } from './readBackup';
-import { restoreBackup } from './restoreBackup';
+import { listRevertedProjects, restoreBackup } from './restoreBackup';
 import { TarWriter } from './tarArchive';
 
 const MANIFEST = { format: BACKUP_FORMAT, version: 1, createdAt: '2027-01-01T00:00:00.000Z' };
@@ -103,6 +104,31 @@ describe('on the same device', () => {
     await phone.restoreArchive(archive);
 
     expect(listNoteTexts(phone)).toEqual(['Exported', 'Later edit']);
+  });
+
+  it('lists only the projects whose later progress a restore would replace', async () => {
+    const phone = createDevice();
+    const [scarfPosition] = ['Scarf', 'Hat'].map((name) => {
+      const projectId = phone.recordStore.createRecord('project', createProject({ name })).id;
+      return phone.recordStore.createRecord('projectPosition', createPosition({ projectId }));
+    });
+    const backup = await readBackup(phone.files, phone.files.createTemporaryFile(await phone.exportArchive()));
+
+    phone.recordStore.updateRecord('projectPosition', scarfPosition.id, { rowNumber: 120 });
+
+    expect(listRevertedProjects(phone, backup)).toMatchObject([{ data: { name: 'Scarf' } }]);
+  });
+
+  it('deletes the partial archive of an export that fills the disk', async () => {
+    const phone = createDevice();
+    const { appendBytes } = phone.files;
+    phone.files.appendBytes = (path, bytes) => {
+      appendBytes(path, bytes);
+      throw new Error('No space left on device');
+    };
+
+    await expect(phone.exportArchive()).rejects.toThrow('No space left');
+    expect(phone.files.contentsByPath.size).toBe(0);
   });
 
   it('keeps the PDF of a later import draft', async () => {

@@ -5,6 +5,7 @@ import { getTimestamp } from '../../services/Clock';
 import { TEMPORARY_DIRECTORY } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
 import { classifyPhotoKeys, isExpired } from '../../storage/expiredRecords';
+import type { Stores } from '../../storage/openStores';
 import { toEnvelope } from '../../storage/storedRecord';
 import type { PhotoSync } from '../PhotoSync';
 import type { SyncClient } from '../SyncClient';
@@ -14,6 +15,8 @@ import { TarWriter } from './tarArchive';
 
 const RECORDS_PER_ENTRY = 500;
 
+type ExportServices = Pick<Services, 'files' | 'clock'>;
+
 export interface ExportResult {
   path: string;
   /** Photos of other devices that could not be downloaded. */
@@ -21,9 +24,22 @@ export interface ExportResult {
 }
 
 /** Writes the account's records, photos and documents to one archive in TEMPORARY_DIRECTORY. */
-export async function exportBackup(
-  { files, clock }: Pick<Services, 'files' | 'clock'>,
-  { stores, photoSync }: SyncClient,
+export async function exportBackup(services: ExportServices, { stores, photoSync }: SyncClient): Promise<ExportResult> {
+  const path = `${TEMPORARY_DIRECTORY}/crochet-backup-${dayjs(services.clock.getTime()).format('YYYY-MM-DD')}.tar`;
+  try {
+    return await writeArchive(services, stores, photoSync, path);
+  } catch (error) {
+    // On a full disk, the partial archive would hold the space that the next write of a record needs.
+    services.files.deleteFile(path);
+    throw error;
+  }
+}
+
+async function writeArchive(
+  { files, clock }: ExportServices,
+  stores: Stores,
+  photoSync: PhotoSync,
+  path: string,
 ): Promise<ExportResult> {
   const { envelopeStore, photoStore, documentDirectory } = stores;
   const time = clock.getTime();
@@ -31,7 +47,6 @@ export async function exportBackup(
   const { usedKeys } = classifyPhotoKeys(envelopeStore, time);
   await downloadPhotos(photoSync, usedKeys);
 
-  const path = `${TEMPORARY_DIRECTORY}/crochet-backup-${dayjs(time).format('YYYY-MM-DD')}.tar`;
   const archive = new TarWriter(files, path, time);
   archive.addJson(MANIFEST_ENTRY_NAME, {
     format: BACKUP_FORMAT,
