@@ -25,7 +25,6 @@ const BACKUP_MESSAGES: Record<BackupErrorCode, string> = {
 const BILLING_MESSAGES: Record<BillingErrorCode, string> = {
   store_unavailable: 'Your app store is not answering. Check that you are online and signed in to it.',
   purchase_failed: 'The store could not complete the purchase. Please try again.',
-  purchase_unconfirmed: 'Your purchase is safe, but we could not confirm it yet. Pro starts as soon as we can.',
 };
 
 /** Returns the text that the user reads for `error`. Every coded error is mapped here. */

@@ -27,7 +27,7 @@ export interface StorePurchase {
 export type PurchaseResult =
   { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' | 'cancelled' | 'alreadyOwned' };
 
-export type BillingErrorCode = 'store_unavailable' | 'purchase_failed' | 'purchase_unconfirmed';
+export type BillingErrorCode = 'store_unavailable' | 'purchase_failed';
 
 export class BillingError extends Error {
   override readonly name = 'BillingError';
