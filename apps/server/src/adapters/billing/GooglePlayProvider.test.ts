@@ -35,6 +35,9 @@ beforeEach(async () => {
     if (path === '/keys') {
       return { json: keySet };
     }
+    if (path === '/token') {
+      return { status: 400, json: { error: 'invalid_grant' } };
+    }
     return method === 'POST' ? { json: {} } : (responsesByToken.get(basename(path)) ?? { status: 400, json: {} });
   });
   server = await createTestServer({ subscriptionProviders: { googlePlay: createLoopbackProvider() } });
@@ -43,14 +46,14 @@ beforeEach(async () => {
   setGoogleState('ACTIVE');
 });
 
-function createLoopbackProvider() {
+function createLoopbackProvider(credentials = { access_token: 'access-1' }) {
   const keyPath = join(createTestDirectory().path, 'key.json');
   writeFileSync(keyPath, JSON.stringify({ client_email: 'server@example.com', private_key: 'unused' }));
   const variables = { APPLICATION_ID: packageName, GOOGLE_PLAY_KEY_FILE: keyPath, GOOGLE_PLAY_PUSH_EMAIL: pushEmail };
-  const staticAuth = new auth.OAuth2({ credentials: { access_token: 'access-1' } });
+  const loopbackAuth = new auth.OAuth2({ credentials, endpoints: { oauth2TokenUrl: `${google.url}/token` } });
   return createGooglePlayProvider(
     { ...testEnvironment, ...variables },
-    { auth: staticAuth, rootUrl: google.url, keySetUrl: `${google.url}/keys` },
+    { auth: loopbackAuth, rootUrl: google.url, keySetUrl: `${google.url}/keys` },
   );
 }
 
@@ -145,6 +148,15 @@ describe('a purchase', () => {
     responsesByToken.set(token, { status: 503, json: {} });
 
     expect((await submitToken()).code).toBe('service_unavailable');
+  });
+
+  it("gets a retryable error while Google rejects the server's credentials", async () => {
+    const provider = createLoopbackProvider({ refresh_token: 'revoked' });
+
+    await expect(provider.fetchSubscription(token)).rejects.toMatchObject({
+      code: 'service_unavailable',
+      message: 'Google rejected GOOGLE_PLAY_KEY_FILE with invalid_grant',
+    });
   });
 });
 

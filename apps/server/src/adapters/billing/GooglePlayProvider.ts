@@ -22,6 +22,8 @@ const UNPAID_STATES = ['PENDING', 'PENDING_PURCHASE_CANCELED'];
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
 
 const failureSchema = z.object({ status: z.number() });
+/** The OAuth endpoint's `error` is a string, and the API's is an object. Both can have the status 400. */
+const oauthFailureSchema = z.object({ response: z.object({ data: z.object({ error: z.string() }) }) });
 const purchaseReferenceSchema = z.object({ purchaseToken: z.string() }).optional();
 const pushBodySchema = z.object({ message: z.object({ data: z.base64() }) });
 const notificationSchema = z.object({
@@ -82,6 +84,10 @@ export class GooglePlayProvider implements SubscriptionProvider {
 
 /** The client's error is not kept as the cause, since it holds the purchase token and would be logged. */
 function throwApiError(error: unknown): never {
+  const oauthErrorCode = oauthFailureSchema.safeParse(error).data?.response.data.error;
+  if (oauthErrorCode !== undefined) {
+    throw new ApiError('service_unavailable', `Google rejected GOOGLE_PLAY_KEY_FILE with ${oauthErrorCode}`);
+  }
   const status = failureSchema.safeParse(error).data?.status;
   if (status === undefined) {
     throw new ApiError('service_unavailable', 'The Google Play Developer API did not respond');

@@ -34,6 +34,16 @@ it('reads a byte range', async () => {
   expect([requests[0].headers.range, await text(stream)]).toEqual(['bytes=1-3', 'mag']);
 });
 
+it('serves a request while 50 downloads are unread', async () => {
+  const { storage } = await createStorage({ body: 'x'.repeat(200_000) });
+  const downloads = await Promise.all(Array.from({ length: 50 }, () => storage.readFile('users/a')));
+
+  const stream = await storage.readFile('users/b');
+
+  expect(await text(stream)).toHaveLength(200_000);
+  downloads.forEach((download) => download.destroy());
+});
+
 it('returns undefined for a missing object', async () => {
   const { storage } = await createStorage({ status: 404, body: '<Error><Code>NoSuchKey</Code></Error>' });
 

@@ -6,6 +6,9 @@ import { z } from 'zod';
 import type { MediaStorage } from '../../modules/media/MediaStorage';
 import { type Environment, parseEnvironment } from '../../settings/environment';
 
+/** A download holds its socket for as long as the phone reads. The SDK's limit of 50 would block other requests. */
+const AGENT_OPTIONS = { maxSockets: Infinity };
+
 const variablesSchema = z.object({
   S3_BUCKET: z.string(),
   S3_REGION: z.string().default('us-east-1'),
@@ -22,7 +25,12 @@ export function createS3Storage(environment: Environment): MediaStorage {
     endpoint: variables.S3_ENDPOINT,
     forcePathStyle: variables.S3_ENDPOINT !== undefined,
     credentials: { accessKeyId: variables.S3_ACCESS_KEY_ID, secretAccessKey: variables.S3_SECRET_ACCESS_KEY },
-    requestHandler: { connectionTimeout: 10_000, socketTimeout: 60_000 },
+    requestHandler: {
+      connectionTimeout: 10_000,
+      socketTimeout: 60_000,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
+    },
     // Some compatible services return the whole object's checksum with a range, or reject checksum headers.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
