@@ -22,6 +22,22 @@ it("associates a release build with the server's host", async () => {
   expect(config.ios.associatedDomains).toEqual(['applinks:crochet.example']);
 });
 
+it('uses the default for an empty variable', async () => {
+  vi.stubEnv('APPLICATION_ID', '');
+
+  const config = await loadConfig('development', undefined);
+
+  expect(config.ios.bundleIdentifier).toBe('com.example.crochet');
+});
+
+it('adopts the scene life cycle that Xcode 27 requires', async () => {
+  const config = await loadConfig('development', undefined);
+
+  const [, buildProperties] = config.plugins.find(([name]) => name === 'expo-build-properties');
+
+  expect(buildProperties.ios.enableSceneSupport).toBe(true);
+});
+
 it('needs no server for a dev build', async () => {
   const config = await loadConfig('development', undefined);
 

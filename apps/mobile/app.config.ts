@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
+/** An empty variable counts as unset. */
+const VARIABLES: Partial<Record<string, string>> = Object.fromEntries(
+  Object.entries(process.env).filter(([, value]) => value !== ''),
+);
+
 /** The defaults suit a dev build. The AdMob ids are Google's sample ids; its SDK crashes at launch without one. */
 const {
   APPLICATION_ID = 'com.example.crochet',
@@ -11,7 +16,7 @@ const {
   NODE_ENV,
   SENTRY_ORG,
   SENTRY_PROJECT,
-} = process.env as Partial<Record<string, string>>;
+} = VARIABLES;
 
 /** Both platforms block cleartext HTTP in a release build. */
 const RELEASE_API_URL = /^https:\/\/\S*[^\s/]$/;
@@ -45,6 +50,7 @@ const PERMISSION_TEXTS = {
   camera: 'Take progress photos, and photograph a pattern or a piece of crochet.',
   microphone: 'Count hands-free, and ask a crochet question with your voice.',
   photos: 'Choose photos of your projects and patterns.',
+  savingToPhotos: 'Save the time-lapse of a project to your photos.',
   speechRecognition: 'Say "next", "back" or "repeat" while your hands are busy. Speech is recognised on this device.',
   tracking: 'Show more relevant ads in the free pattern library.',
 };
@@ -64,11 +70,17 @@ const config: ExpoConfig = {
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    // The share sheet's "Save Video" needs this key.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.savingToPhotos },
     associatedDomains: SIGN_IN_LINK_HOSTS.map((host) => `applinks:${host}`),
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#A84A32' },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#A84A32',
+    },
     intentFilters: SIGN_IN_LINK_HOSTS.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -76,7 +88,12 @@ const config: ExpoConfig = {
       data: { scheme: 'https', host, path: '/auth/open' },
     })),
     permissions: ['android.permission.CAMERA'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Expo's template declares these. The system's photo and document pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     ...GOOGLE_SIGN_IN_PLUGINS,
@@ -87,7 +104,11 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-video',
     ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
-    ['expo-build-properties', { android: { extraProguardRules: CONSENT_SDK_KEEP_RULE } }],
+    // Without scene support, an app that Xcode 27 builds crashes at launch.
+    [
+      'expo-build-properties',
+      { android: { extraProguardRules: CONSENT_SDK_KEEP_RULE }, ios: { enableSceneSupport: true } },
+    ],
     [
       'expo-image-picker',
       {
@@ -96,6 +117,8 @@ const config: ExpoConfig = {
         photosPermission: PERMISSION_TEXTS.photos,
       },
     ],
+    // The app is in English, so its layout must not be mirrored on a phone with a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     // The plugin's rules would leave every project out of Android's backup and of a transfer to a new phone.
     // A restored token cannot be decrypted there, and SecureStore discards it.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -10,12 +10,13 @@ const PERMISSIONS_BY_PACKAGE: Record<string, string[]> = {
   'expo-audio': ['NSMicrophoneUsageDescription', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS'],
   'expo-speech-recognition': ['NSMicrophoneUsageDescription', 'NSSpeechRecognitionUsageDescription', 'RECORD_AUDIO'],
   'expo-tracking-transparency': ['NSUserTrackingUsageDescription', 'AD_ID'],
+  'expo-sharing': ['NSPhotoLibraryAddUsageDescription'],
   'expo-haptics': ['VIBRATE'],
   'expo-iap': ['BILLING'],
 };
 
-/** Added by the dev launcher and by Expo's template; the storage permissions apply up to Android 12. */
-const TEMPLATE_PERMISSIONS = ['NSLocalNetworkUsageDescription', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+/** The dev launcher adds this key, and removes it from a release build. */
+const DEV_LAUNCHER_PERMISSION = 'NSLocalNetworkUsageDescription';
 
 const GENERATED_DIRECTORIES = ['android', 'ios', 'dist', '.expo'];
 const USAGE_DESCRIPTION_KEY = /NS\w+UsageDescription/g;
@@ -41,7 +42,7 @@ export function readDeclaredPermissions(copyDirectory: string): string[] {
 }
 
 export function findPermissionErrors(declaredPermissions: string[], sourcePaths: string[]): string[] {
-  const allowedPermissions = [...Object.values(PERMISSIONS_BY_PACKAGE).flat(), ...TEMPLATE_PERMISSIONS];
+  const allowedPermissions = [...Object.values(PERMISSIONS_BY_PACKAGE).flat(), DEV_LAUNCHER_PERMISSION];
   const unexpected = declaredPermissions
     .filter((permission) => !allowedPermissions.includes(permission))
     .map((permission) => `${permission} is declared, but no feature needs it`);
