@@ -2,7 +2,7 @@ import { PostHog, type PostHogOptions } from 'posthog-react-native';
 
 import type { Analytics } from '../../services/Monitoring';
 
-/** Turns off everything that the SDK would send or fetch by itself. */
+/** Turns off every event that the SDK would send by itself. It always fetches the project's remote configuration. */
 const OPTIONS: PostHogOptions = {
   captureAppLifecycleEvents: false,
   capturePushNotificationOpened: false,

@@ -3,7 +3,9 @@ import { expect, it } from 'vitest';
 import { redactErrorEvent } from './redactErrorEvent';
 
 const USER_CONTENT = 'Rnd 3: a note for ada@example.com';
-const stacktrace = { frames: [{ function: 'parseRow', lineno: 12 }] };
+const bytecodeFrame = { function: 'parseRow', lineno: 1, colno: 1200 };
+const messageLineFrame = { function: USER_CONTENT, filename: USER_CONTENT };
+const stacktrace = { frames: [bytecodeFrame, messageLineFrame] };
 const event = {
   message: USER_CONTENT,
   breadcrumbs: [{ message: USER_CONTENT }],
@@ -20,5 +22,7 @@ it("removes every field that can hold the user's content", () => {
 });
 
 it("keeps the error's type and stack trace", () => {
-  expect(redactErrorEvent(event).exception.values).toMatchObject([{ type: 'RangeError', stacktrace }]);
+  expect(redactErrorEvent(event).exception.values).toMatchObject([
+    { type: 'RangeError', stacktrace: { frames: [bytecodeFrame] } },
+  ]);
 });

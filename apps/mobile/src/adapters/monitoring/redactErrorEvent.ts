@@ -1,4 +1,4 @@
-import type { ErrorEvent, Exception } from '@sentry/react-native';
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
 /**
  * Keeps the error's type and stack trace, the release, and the models of device and system. Any other field can quote
@@ -24,5 +24,14 @@ export function redactErrorEvent(event: ErrorEvent): ErrorEvent {
 }
 
 function redactException({ type, stacktrace, mechanism }: Exception): Exception {
-  return { type, stacktrace, mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled } };
+  return {
+    type,
+    stacktrace: stacktrace && { frames: stacktrace.frames?.filter(isBytecodeFrame) },
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  };
+}
+
+/** Sentry also parses the later lines of an error's message as frames. A real frame is at an offset in line 1. */
+function isBytecodeFrame({ lineno, colno }: StackFrame): boolean {
+  return lineno === 1 && colno !== undefined;
 }
