@@ -1,12 +1,13 @@
-import { PermissionStatus } from 'expo';
 import { getLocales } from 'expo-localization';
 import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule,
   type SetCategoryOptions,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type { ListenOptions, SpeechRecognizer } from '../services/SpeechRecognizer';
+import type { MicrophonePermission } from './MicrophonePermission';
 
 /** These only announce the `end` event. */
 const HARMLESS_ERROR_CODES: ExpoSpeechRecognitionErrorCode[] = ['aborted', 'no-speech', 'speech-timeout'];
@@ -17,13 +18,20 @@ const IOS_AUDIO_CATEGORY: SetCategoryOptions = {
   mode: 'default',
 };
 
+function supportsOnDeviceEnglish(): boolean {
+  // iOS reports on the device's language only, and uses a server for a language that has no on-device model.
+  const isReportValid = Platform.OS !== 'ios' || getLocales()[0].languageCode === 'en';
+  return isReportValid && ExpoSpeechRecognitionModule.supportsOnDeviceRecognition();
+}
+
 export class ExpoSpeechRecognizer implements SpeechRecognizer {
   /** Set by `checkAvailability`. */
   private locale: string | undefined;
 
+  constructor(private readonly permission: MicrophonePermission) {}
+
   async checkAvailability(): Promise<boolean> {
-    const { status } = await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync();
-    if (status === PermissionStatus.DENIED || !ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) {
+    if ((await this.permission.isDenied()) || !supportsOnDeviceEnglish()) {
       return false;
     }
     // Android 12 and earlier can send audio to a server despite `requiresOnDeviceRecognition`. They list no locale.
@@ -35,12 +43,12 @@ export class ExpoSpeechRecognizer implements SpeechRecognizer {
 
   /** On-device recognition needs only the microphone, not iOS's permission for server-based recognition. */
   async requestPermission(): Promise<boolean> {
-    const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
-    if (granted) {
+    const isGranted = await this.permission.requestPermission();
+    if (isGranted) {
       // The first instruction is spoken before listening starts, and the silent switch mutes iOS's default category.
       ExpoSpeechRecognitionModule.setCategoryIOS(IOS_AUDIO_CATEGORY);
     }
-    return granted;
+    return isGranted;
   }
 
   startListening({ expectedPhrases, onTranscript, onEnd, onError }: ListenOptions): () => void {

@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, useEffect, useImperativeHandle } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { StitchVideoProps } from '../services/StitchVideo';
 
@@ -24,7 +24,12 @@ export function ExpoStitchVideo({
 }: StitchVideoProps): ReactElement {
   const player = useVideoPlayer(file, configurePlayer);
   useEventListener(player, 'timeUpdate', ({ currentTime }) => onTimeUpdate(currentTime));
-  useEventListener(player, 'playingChange', ({ isPlaying }) => onPlayingChange(isPlaying));
+  useEventListener(player, 'playingChange', ({ isPlaying }) => {
+    // Android stops playing while it buffers after each seek, which is not a pause.
+    if (isPlaying || player.status !== 'loading') {
+      onPlayingChange(isPlaying);
+    }
+  });
   useEventListener(player, 'playToEnd', onEnd);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') {
@@ -35,27 +40,37 @@ export function ExpoStitchVideo({
     const wasPlaying = player.playing;
     player.playbackRate = playbackRate;
     // Setting the rate of an AVPlayer starts it.
-    if (!wasPlaying) {
+    if (Platform.OS === 'ios' && !wasPlaying) {
       player.pause();
     }
   }, [player, playbackRate]);
   useImperativeHandle(ref, () => ({
     play: () => player.play(),
-    pause: () => player.pause(),
+    pause: () => {
+      player.pause();
+      // A buffering player sends no event.
+      onPlayingChange(false);
+    },
     seekTo: (seconds) => {
       player.currentTime = seconds;
     },
   }));
-  // Android's default SurfaceView ignores the mirror transform and the rounded corners of its parent.
   return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      surfaceType="textureView"
-      allowsVideoFrameAnalysis={false}
-      style={styles.video}
-    />
+    <View style={styles.container}>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        // Android's default SurfaceView ignores the mirror transform and the rounded corners of its parent.
+        surfaceType="textureView"
+        allowsVideoFrameAnalysis={false}
+        style={styles.video}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
+const styles = StyleSheet.create({
+  // On Android, VideoView consumes each touch and dispatches a copy. The parent must receive the original.
+  container: { flex: 1, pointerEvents: 'none' },
+  video: { width: '100%', height: '100%' },
+});

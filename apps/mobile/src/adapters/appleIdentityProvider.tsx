@@ -10,6 +10,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import type { IdentityProvider, SignInButtonProps } from '../services/IdentityProvider';
 import { RADIUS } from '../ui/theme';
+import { getNativeErrorCode } from './getNativeErrorCode';
 
 function SignInButton({ onPress }: SignInButtonProps): ReactElement {
   const isDark = useColorScheme() === 'dark';
@@ -39,7 +40,7 @@ export const appleIdentityProvider: IdentityProvider = {
       }
       return { provider: 'apple', identityToken, authorizationCode: authorizationCode ?? undefined };
     } catch (error) {
-      if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') {
+      if (getNativeErrorCode(error) === 'ERR_REQUEST_CANCELED') {
         return null;
       }
       throw error;

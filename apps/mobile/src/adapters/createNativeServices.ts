@@ -1,11 +1,13 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { bundledCatalog } from '../../catalog';
 import type { Services } from '../services/Services';
-import { ExpoBilling } from './billing/ExpoBilling';
+import { expoBilling } from './billing/expoBilling';
 import { burntToasts } from './burntToasts';
 import { createAdMobAds } from './createAdMobAds';
+import { createExpoVoiceRecorder } from './createExpoVoiceRecorder';
 import { createIdentityProviders } from './createIdentityProviders';
 import { createNetInfoNetwork } from './createNetInfoNetwork';
 import { expoClipboard } from './expoClipboard';
@@ -18,9 +20,9 @@ import { expoSecureStorage } from './expoSecureStorage';
 import { expoShareSheet } from './expoShareSheet';
 import { ExpoSpeechRecognizer } from './ExpoSpeechRecognizer';
 import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
-import { expoVoiceRecorder } from './expoVoiceRecorder';
-import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { ExpoStitchVideo } from './ExpoStitchVideo';
+import { MicrophonePermission } from './MicrophonePermission';
+import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { mmkvStorage } from './mmkvStorage';
 import { createPostHogAnalytics } from './monitoring/createPostHogAnalytics';
 import { createSentryCrashReporter } from './monitoring/createSentryCrashReporter';
@@ -31,11 +33,12 @@ import { nativePhotoPicker } from './nativePhotoPicker';
 import { systemClock } from './systemClock';
 
 export function createNativeServices(): Services {
+  const microphonePermission = new MicrophonePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync);
   return {
     ads: createAdMobAds(),
     analytics: createPostHogAnalytics(),
     appLifecycle: nativeAppLifecycle,
-    billing: new ExpoBilling(),
+    billing: expoBilling,
     bundledCatalog,
     clipboard: expoClipboard,
     clock: systemClock,
@@ -54,12 +57,12 @@ export function createNativeServices(): Services {
     regionCode: getLocales()[0].regionCode,
     secureStorage: expoSecureStorage,
     shareSheet: expoShareSheet,
-    speechRecognizer: new ExpoSpeechRecognizer(),
+    speechRecognizer: new ExpoSpeechRecognizer(microphonePermission),
     speechSynthesizer: expoSpeechSynthesizer,
     StitchVideo: ExpoStitchVideo,
     storage: mmkvStorage,
     textRecognizer: mlKitTextRecognizer,
     toasts: burntToasts,
-    voiceRecorder: expoVoiceRecorder,
+    voiceRecorder: createExpoVoiceRecorder(microphonePermission),
   };
 }

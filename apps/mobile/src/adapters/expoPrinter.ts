@@ -2,6 +2,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 
 import type { Printer } from '../services/Printer';
 import { moveToTemporaryDirectory } from './expoFileSystem';
+import { getNativeErrorCode } from './getNativeErrorCode';
 
 /** In points. iOS ignores the margins of the document's `@page` rule, and Android ignores these. */
 const PAGE_MARGINS = { top: 42, right: 42, bottom: 42, left: 42 };
@@ -13,8 +14,7 @@ export const expoPrinter: Printer = {
     try {
       await printAsync({ html, margins: PAGE_MARGINS });
     } catch (error) {
-      const isCancelled = error instanceof Error && 'code' in error && error.code === CANCELLATION_CODE;
-      if (!isCancelled) {
+      if (getNativeErrorCode(error) !== CANCELLATION_CODE) {
         throw error;
       }
     }

@@ -16,6 +16,7 @@ import {
 import { Platform } from 'react-native';
 
 import { type Billing, BillingError, type Plan, type PurchaseResult, type StorePurchase } from '../../services/Billing';
+import { getNativeErrorCode } from '../getNativeErrorCode';
 import { toAppStorePlan, toGooglePlayPlan } from './storePlans';
 
 /** The outcomes that expo-iap reports as errors. */
@@ -27,71 +28,31 @@ const RESULT_BY_ERROR_CODE = new Map<unknown, PurchaseResult>([
   [ErrorCode.DuplicatePurchase, { status: 'alreadyOwned' }],
 ]);
 
-export class ExpoBilling implements Billing {
-  readonly store = Platform.OS === 'ios' ? 'appStore' : 'googlePlay';
-  private connection: Promise<boolean> | undefined;
-
-  readonly subscribe: Billing['subscribe'] = (listener) => {
+export const expoBilling: Billing = {
+  store: Platform.OS === 'ios' ? 'appStore' : 'googlePlay',
+  listPlans: () => callStore(listPlans),
+  requestPurchase: (plan, userId) => callStore(() => purchasePlan(plan, userId)),
+  listPurchases: () => callStore(listPurchases),
+  reloadPurchases: () => callStore(reloadPurchases),
+  subscribe: (listener) => {
     const subscription = purchaseUpdatedListener(() => listener());
     return () => subscription.remove();
-  };
+  },
+};
 
-  readonly listPlans = (): Promise<Plan[]> =>
-    this.callStore(async () => {
-      const plans = [await fetchPlan('month'), await fetchPlan('year')];
-      return plans.filter((plan) => plan !== undefined);
-    });
-
-  readonly requestPurchase = (plan: Plan, userId: string): Promise<PurchaseResult> =>
-    this.callStore(async () => {
-      try {
-        const purchase = await launchPurchaseFlow(plan, userId);
-        return purchase.purchaseState === 'pending'
-          ? { status: 'pending' }
-          : { status: 'purchased', purchase: toStorePurchase(purchase, false) };
-      } catch (error) {
-        const result = RESULT_BY_ERROR_CODE.get(getErrorCode(error));
-        if (!result) {
-          throw new BillingError('purchase_failed', error);
-        }
-        return result;
-      }
-    });
-
-  readonly listPurchases = (): Promise<StorePurchase[]> =>
-    this.callStore(async () => {
-      const current = await getAvailablePurchases();
-      const unfinished = Platform.OS === 'ios' ? await getPendingTransactionsIOS() : current.filter(isUnacknowledged);
-      const finished = current.filter(({ id }) => !unfinished.some((purchase) => purchase.id === id));
-      return [
-        ...unfinished.filter(isPaidProPurchase).map((purchase) => toStorePurchase(purchase, false)),
-        ...finished.filter(isPaidProPurchase).map((purchase) => toStorePurchase(purchase, true)),
-      ];
-    });
-
-  readonly reloadPurchases = (): Promise<boolean> =>
-    this.callStore(async () => {
-      try {
-        await restorePurchases();
-        return true;
-      } catch (error) {
-        if (getErrorCode(error) !== ErrorCode.UserCancelled) {
-          throw error;
-        }
-        return false;
-      }
-    });
-
-  /** Connects on first use, and again after a failure, since Google Play can drop the connection. */
-  private async callStore<Result>(runOperation: () => Promise<Result>): Promise<Result> {
-    try {
-      await (this.connection ??= initConnection());
-      return await runOperation();
-    } catch (error) {
-      this.connection = undefined;
-      throw error instanceof BillingError ? error : new BillingError('store_unavailable', error);
-    }
+async function callStore<Result>(runOperation: () => Promise<Result>): Promise<Result> {
+  try {
+    // Google Play can drop the connection at any time. While it is open, this resolves at once.
+    await initConnection();
+    return await runOperation();
+  } catch (error) {
+    throw error instanceof BillingError ? error : new BillingError('store_unavailable', error);
   }
+}
+
+async function listPlans(): Promise<Plan[]> {
+  const plans = [await fetchPlan('month'), await fetchPlan('year')];
+  return plans.filter((plan) => plan !== undefined);
 }
 
 async function fetchPlan(period: BillingPeriod): Promise<Plan | undefined> {
@@ -104,6 +65,21 @@ async function fetchPlan(period: BillingPeriod): Promise<Plan | undefined> {
   }
   const groupId = product.subscriptionGroupIdIOS;
   return toAppStorePlan(product, period, groupId ? await isEligibleForIntroOfferIOS(groupId) : false);
+}
+
+async function purchasePlan(plan: Plan, userId: string): Promise<PurchaseResult> {
+  try {
+    const purchase = await launchPurchaseFlow(plan, userId);
+    return purchase.purchaseState === 'pending'
+      ? { status: 'pending' }
+      : { status: 'purchased', purchase: toStorePurchase(purchase, false) };
+  } catch (error) {
+    const result = RESULT_BY_ERROR_CODE.get(getNativeErrorCode(error));
+    if (!result) {
+      throw new BillingError('purchase_failed', error);
+    }
+    return result;
+  }
 }
 
 /** The outcome arrives as an event, which on iOS can repeat an earlier transaction. */
@@ -127,6 +103,28 @@ async function launchPurchaseFlow({ period, offerToken }: Plan, userId: string):
   }
 }
 
+async function listPurchases(): Promise<StorePurchase[]> {
+  const current = await getAvailablePurchases();
+  const unfinished = Platform.OS === 'ios' ? await getPendingTransactionsIOS() : current.filter(isUnacknowledged);
+  const finished = current.filter(({ id }) => !unfinished.some((purchase) => purchase.id === id));
+  return [
+    ...unfinished.filter(isPaidProPurchase).map((purchase) => toStorePurchase(purchase, false)),
+    ...finished.filter(isPaidProPurchase).map((purchase) => toStorePurchase(purchase, true)),
+  ];
+}
+
+async function reloadPurchases(): Promise<boolean> {
+  try {
+    await restorePurchases();
+    return true;
+  } catch (error) {
+    if (getNativeErrorCode(error) !== ErrorCode.UserCancelled) {
+      throw error;
+    }
+    return false;
+  }
+}
+
 function toStorePurchase(purchase: Purchase, isFinished: boolean): StorePurchase {
   return {
     purchaseToken: purchase.purchaseToken ?? '',
@@ -141,8 +139,4 @@ function isPaidProPurchase({ productId, purchaseState }: Purchase): boolean {
 
 function isUnacknowledged(purchase: Purchase): boolean {
   return !('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid);
-}
-
-function getErrorCode(error: unknown): unknown {
-  return error instanceof Object && 'code' in error ? error.code : undefined;
 }
