@@ -10,7 +10,9 @@ export class FakeAppLifecycle implements AppLifecycle {
   isForeground = (): boolean => this.isInForeground;
 
   setForeground(isForeground: boolean): void {
-    this.isInForeground = isForeground;
-    this.changes.emit();
+    if (isForeground !== this.isInForeground) {
+      this.isInForeground = isForeground;
+      this.changes.emit();
+    }
   }
 }

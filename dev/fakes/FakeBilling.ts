@@ -17,7 +17,7 @@ export class FakeBilling implements Billing {
   readonly purchases: StorePurchase[] = [];
   isTrialEligible = true;
   /** What happens in the store's payment sheet. */
-  nextStatus: 'purchased' | 'pending' | 'cancelled' | 'failed' = 'purchased';
+  nextStatus: PurchaseResult['status'] | 'failed' = 'purchased';
   private pendingRequest: { plan: Plan; userId: string } | undefined;
   private readonly deliveries = new Emitter();
 
