@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { createCatalogSnapshot, selectCatalogUpdate } from './createCatalogSnapshot';
@@ -32,4 +34,28 @@ it('sends only the newest chunk when a pattern is added', () => {
   ]);
 
   expect(Object.values(chunks).map((chunk) => chunk.length)).toEqual([11]);
+});
+
+it('lists only free patterns of low difficulty as starters', () => {
+  const variants = [{ difficulty: 'beginner' }, { difficulty: 'advanced' }, { difficulty: 'easy', isPro: true }];
+  const summaries = createSummaries(3).map((summary, index) => ({ ...summary, ...variants[index] }));
+
+  expect(createCatalogSnapshot(summaries, []).index.starterPatterns).toEqual([summaries[0]]);
+});
+
+it('lists the published patterns of the first sequence in its order', () => {
+  const sequence = {
+    id: randomUUID(),
+    title: 'First steps',
+    description: 'Make these in order.',
+    tint: 'sage',
+    bannerImageKey: 'a'.repeat(20),
+    isSequence: true,
+    patternIds: [randomUUID(), randomUUID(), randomUUID()],
+    order: 1,
+  };
+  const [firstId, , thirdId] = sequence.patternIds;
+  const summaries = [thirdId, firstId].map((id) => ({ id, publishedAt: '2027-01-01T00:00:00.000Z' }));
+
+  expect(createCatalogSnapshot(summaries, [sequence]).index.sequencePatterns).toEqual(summaries.toReversed());
 });

@@ -3,6 +3,7 @@ import {
   type CatalogUpdate,
   type Collection,
   collectionSchema,
+  isStarterPattern,
   type PatternSummary,
 } from '@crochet/contracts';
 
@@ -10,7 +11,8 @@ import { hashContent } from './hashContent';
 import { splitIntoChunks } from './splitIntoChunks';
 
 const PATTERNS_PER_CHUNK = 100;
-const NEWEST_PATTERN_COUNT = 8;
+/** The maximum length of each list of patterns in the index. */
+const MAX_LIST_LENGTH = 12;
 
 export interface CatalogSnapshot {
   index: CatalogIndex;
@@ -32,9 +34,16 @@ export function createCatalogSnapshot(
     .map((chunk) => chunk.toReversed())
     .map((chunk) => [hashContent(chunk), chunk] as const)
     .reverse();
+  const newestFirst = oldestFirst.toReversed();
+  const visibleCollections = selectVisibleCollections(collections, new Set(patterns.map(({ id }) => id)));
+  const sequenceIds = visibleCollections.find(({ isSequence }) => isSequence)?.patternIds ?? [];
   const content = {
-    collections: selectVisibleCollections(collections, new Set(patterns.map(({ id }) => id))),
-    newestPatterns: oldestFirst.slice(-NEWEST_PATTERN_COUNT).reverse(),
+    collections: visibleCollections,
+    newestPatterns: newestFirst.slice(0, MAX_LIST_LENGTH),
+    starterPatterns: newestFirst.filter(isStarterPattern).slice(0, MAX_LIST_LENGTH),
+    sequencePatterns: sequenceIds
+      .slice(0, MAX_LIST_LENGTH)
+      .flatMap((patternId) => patterns.find(({ id }) => id === patternId) ?? []),
     chunkKeys: chunkEntries.map(([key]) => key),
   };
   return { index: { key: hashContent(content), ...content }, chunks: Object.fromEntries(chunkEntries) };
