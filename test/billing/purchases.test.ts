@@ -36,6 +36,12 @@ it.each(['cancelled', 'pending'])('stays on the free tier after a %s purchase', 
   expect(manager.getTier()).toBe('free');
 });
 
+it('finds no subscription when the store reports one that it does not list', async () => {
+  billing.nextStatus = 'alreadyOwned';
+
+  expect(await manager.purchasePlan(PLAN)).toBe('notFound');
+});
+
 it("rejects with the store's failure", async () => {
   billing.nextStatus = 'failed';
 

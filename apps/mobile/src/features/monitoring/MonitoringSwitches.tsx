@@ -15,7 +15,7 @@ export function MonitoringSwitches(): ReactElement {
   if (status === 'local') {
     return (
       <Text variant="caption" color="textSecondary">
-        Without an account, the app sends no usage statistics or crash reports.
+        Without an account, the app sends us no usage statistics or crash reports.
       </Text>
     );
   }

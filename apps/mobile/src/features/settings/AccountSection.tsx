@@ -34,8 +34,8 @@ export function AccountSection(): ReactElement {
       <StatusRow
         icon={UserRound}
         tone="neutral"
-        title={user.email ?? 'Your account'}
-        description={status === 'signedIn' ? 'Signed in' : 'Sign-in has expired'}
+        title={status === 'signedIn' ? 'Signed in' : 'Sign-in has expired'}
+        description={user.email ?? 'With Apple or Google'}
       />
       {status === 'signedIn' && <SyncStatusRow />}
       <ListItem title="Sign out" icon={LogOut} onPress={() => setIsSigningOut(true)} />

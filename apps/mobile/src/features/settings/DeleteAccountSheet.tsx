@@ -1,4 +1,3 @@
-import { hasProAccess } from '@crochet/contracts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -13,7 +12,7 @@ import { ManageSubscriptionButton } from '../subscription/ManageSubscriptionButt
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const accountManager = useAccountManager();
-  const { tier } = useEntitlement();
+  const { subscription } = useEntitlement();
   const { mutate, isPending, error } = useMutation({ mutationFn: () => accountManager.deleteAccount() });
   return (
     <Sheet title="Delete your account?" onClose={onClose}>
@@ -21,7 +20,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         All of your projects, patterns, notes and photos are removed from your devices, and from our server within 30
         days. This cannot be undone. To keep a copy, export your data first.
       </Text>
-      {hasProAccess(tier) && (
+      {subscription && subscription.renewal !== 'cancelled' && (
         <Notice
           tone="warning"
           title="This does not cancel Pro"

@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import { type Backup, readBackup } from '../../sync/backup/readBackup';
+import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
 import { Spinner } from '../../ui/Spinner';
 import { RestoreSheet } from './RestoreSheet';
 
@@ -45,7 +47,12 @@ export function RestoreItem(): ReactElement {
         trailing={isPending ? <Spinner /> : undefined}
         onPress={isPending ? () => undefined : mutate}
       />
-      {error && <Notice tone="error" title="Nothing was restored" message={getErrorMessage(error)} />}
+      {error && (
+        <Sheet title="Nothing was restored" onClose={reset}>
+          <Notice tone="error" message={getErrorMessage(error)} />
+          <Button label="OK" variant="secondary" onPress={reset} />
+        </Sheet>
+      )}
       {backup && <RestoreSheet backup={backup} onClose={() => closeBackup(backup)} />}
     </>
   );

@@ -23,7 +23,7 @@ export function SubscriptionSection(): ReactElement {
   return (
     <TitledCard title="Subscription">
       <StatusRow icon={Crown} {...describeEntitlement(entitlement, freeLimits, clock.getTime())} />
-      <VStack gap="xs">
+      <VStack gap="sm">
         {!isPro && (
           <Button label="See what Pro adds" variant="secondary" onPress={() => void requirePro({ kind: 'request' })} />
         )}
