@@ -1,5 +1,5 @@
 import { createRows, createSource } from '@crochet/server/modules/catalog/testing/createSource';
-import { createPng } from '@crochet/server/modules/catalog/testing/createPng';
+import { createImage } from '@crochet/server/modules/media/testing/mediaRequests';
 
 /** Follows a mailed link, whose host is the PUBLIC_URL of the tests. */
 export async function openSignInLink(page, serverUrl, mailedUrl) {
@@ -8,12 +8,12 @@ export async function openSignInLink(page, serverUrl, mailedUrl) {
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-export async function uploadFile(page, button, file) {
+async function uploadFile(page, button, file) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
   await fileChooser.setFiles(file);
 }
 
-export async function selectOption(page, label, option) {
+async function selectOption(page, label, option) {
   await page.getByRole('combobox', { name: label }).click();
   await page.getByRole('option', { name: option }).click();
 }
@@ -30,7 +30,7 @@ export async function writePattern(page, title) {
   await page.getByRole('spinbutton', { name: 'Hook (mm)' }).fill('5');
   await page.getByRole('textbox', { name: 'Rows' }).fill(createRows());
   await page.getByRole('textbox', { name: 'Other fields' }).fill('stitchMultiple: { multiple: 1, offset: 0 }');
-  const image = { name: 'mat.png', mimeType: 'image/png', buffer: await createPng() };
+  const image = { name: 'mat.png', mimeType: 'image/png', buffer: await createImage().png().toBuffer() };
   await uploadFile(page, page.getByRole('button', { name: 'Upload a picture' }), image);
   await page.getByRole('button', { name: 'Replace the picture' }).waitFor();
 }

@@ -10,10 +10,7 @@
     <header>Crochet Companion</header>
     <main>
       <h1>Privacy policy</h1>
-      <p>
-        “We” are the publisher named on the app's page in the App Store or Google Play, where you can also contact us
-        about your data.
-      </p>
+      <p>“We” are {{publisher}}. You can contact us about your data {{contact}}.</p>
       <h2>Without an account</h2>
       <p>
         Your work stays on your device, and the app sends no usage statistics or crash reports. If you buy Pro, we keep
@@ -37,7 +34,8 @@
         </li>
         <li>
           <strong>An AI provider</strong> receives what you send to an AI tool, after you have agreed to that in the
-          app.
+          app. With an account, we keep each answer for 7 days, in case it did not reach you. An answer that you report
+          is shown to our editors, without your name.
         </li>
         <li>
           <strong>Google AdMob</strong> shows the free plan's ads in the library, and receives your IP address and

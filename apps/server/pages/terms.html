@@ -11,8 +11,8 @@
     <main>
       <h1>Terms of use</h1>
       <p>
-        “We” are the publisher named on the app's page in the App Store or Google Play, where you can also contact us.
-        That store's standard licence terms apply too. Nothing here limits your rights as a consumer.
+        “We” are {{publisher}}. You can contact us {{contact}}. The standard licence terms of the store where you got
+        the app apply too. Nothing here limits your rights as a consumer.
       </p>
       <h2>Pro</h2>
       <p>

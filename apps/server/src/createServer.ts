@@ -54,6 +54,8 @@ async function createHttpServer(settings: Settings): Promise<Server> {
     logController: new RequestLogController(),
     trustProxy: settings.trustedProxies,
     requestTimeout: REQUEST_BODY_TIMEOUT_MS,
+    // A request on an open connection is still served during shutdown, so a rolling restart fails none.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);

@@ -49,3 +49,11 @@ it('names DATABASE_URL and the cause when it cannot connect', async () => {
     'Cannot connect to DATABASE_URL: database "crochet_missing" does not exist',
   );
 });
+
+it('names the restricted role when that cannot reach the tables', async () => {
+  const emptyDatabase = await createTemporaryDatabase();
+  onTestFinished(emptyDatabase.drop);
+  await sql`REVOKE USAGE ON SCHEMA public FROM PUBLIC`.execute((await openTestDatabase(emptyDatabase.url)).system);
+
+  await expect(openTestDatabase(emptyDatabase.url)).rejects.toThrow('as the role crochet_user');
+});

@@ -9,7 +9,11 @@ import { migrateDatabase } from './migrateDatabase';
 import type { Tables } from './Tables';
 
 const REQUEST_ROLE = 'crochet_user';
-export const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+};
 
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databasePoolSize'>;
 type Logger = Pick<FastifyBaseLogger, 'warn'>;
@@ -31,10 +35,14 @@ export async function openDatabase(settings: DatabaseSettings, logger: Logger): 
   const requestPool = createPool(addRequestRole(settings.databaseUrl), settings.databasePoolSize, logger);
   const database = createDatabase(systemPool, requestPool);
   try {
-    await verifyConnection(systemPool, 'Cannot connect to DATABASE_URL');
+    await verifyAccess(systemPool, 'SELECT', 'Cannot connect to DATABASE_URL');
     await migrateDatabase(database.system);
     await migrateJobQueue({ pgPool: systemPool });
-    await verifyConnection(requestPool, `The login of DATABASE_URL cannot assume the role ${REQUEST_ROLE}`);
+    await verifyAccess(
+      requestPool,
+      'SELECT FROM records LIMIT 0',
+      `Cannot query DATABASE_URL as the role ${REQUEST_ROLE}`,
+    );
   } catch (error) {
     await database.close();
     throw error;
@@ -60,7 +68,7 @@ function createDatabase(systemPool: pg.Pool, requestPool: pg.Pool): Database {
 }
 
 function createPool(connectionString: string, size: number, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString, max: size, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, max: size });
   const logConnectionError = (error: Error): void => logger.warn(`Database connection lost: ${error.message}`);
   // An 'error' event with no listener ends the process. The pool listens only to its idle clients.
   pool.on('error', logConnectionError);
@@ -76,9 +84,9 @@ function addRequestRole(databaseUrl: string): string {
   return url.href;
 }
 
-async function verifyConnection(pool: pg.Pool, failureSummary: string): Promise<void> {
+async function verifyAccess(pool: pg.Pool, query: string, failureSummary: string): Promise<void> {
   try {
-    await pool.query('SELECT');
+    await pool.query(query);
   } catch (error) {
     throw ConfigurationError.fromCause(failureSummary, error);
   }

@@ -5,16 +5,24 @@ import { createRecord, pushRecords } from '../modules/sync/testing/syncRequests'
 import { createTestServer } from '../testing/createTestServer';
 import { createTestUser } from '../testing/createTestUser';
 
-/** A table is owned if it has an owner_id column or if the request role can write to it. */
+/** A table is owned if it has an owner_id column or if the request role has access to it. */
 const selectUnprotectedTables = sql`
   SELECT relname FROM pg_class
   WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'p')
     AND (EXISTS (SELECT FROM pg_attribute WHERE attrelid = pg_class.oid AND attname = 'owner_id')
-      OR has_table_privilege('crochet_user', oid, 'INSERT, UPDATE, DELETE'))
+      OR has_table_privilege('crochet_user', oid, 'SELECT, INSERT, UPDATE, DELETE'))
     AND NOT (relrowsecurity AND EXISTS (SELECT FROM pg_policy WHERE polrelid = pg_class.oid))`;
 
-const selectKeysThatBlockUserDeletion = sql`
-  SELECT conname FROM pg_constraint WHERE confrelid = 'users'::regclass AND confdeltype NOT IN ('c', 'n')`;
+/** Also finds a table that has no foreign key, whose rows would outlive the account. */
+const selectTablesWithoutCascade = sql`
+  SELECT relname FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid AND attname = 'owner_id'
+  WHERE relkind IN ('r', 'p') AND NOT EXISTS (
+    SELECT FROM pg_constraint WHERE conrelid = pg_class.oid AND conkey = ARRAY[attnum] AND confdeltype IN ('c', 'n'))`;
+
+const selectTablesWithoutOwnerIndex = sql`
+  SELECT relname FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid AND attname = 'owner_id'
+  WHERE relkind IN ('r', 'p') AND NOT EXISTS (
+    SELECT FROM pg_index WHERE indrelid = pg_class.oid AND indkey[0] = attnum AND indpred IS NULL)`;
 
 let server;
 let database;
@@ -28,8 +36,12 @@ it('has a policy on every owned table', async () => {
   expect((await selectUnprotectedTables.execute(database.system)).rows).toEqual([]);
 });
 
-it('has ON DELETE CASCADE or SET NULL on every reference to users', async () => {
-  expect((await selectKeysThatBlockUserDeletion.execute(database.system)).rows).toEqual([]);
+it('has ON DELETE CASCADE or SET NULL on every owner_id', async () => {
+  expect((await selectTablesWithoutCascade.execute(database.system)).rows).toEqual([]);
+});
+
+it('has an index that starts with owner_id on every owned table', async () => {
+  expect((await selectTablesWithoutOwnerIndex.execute(database.system)).rows).toEqual([]);
 });
 
 describe("with another user's record", () => {

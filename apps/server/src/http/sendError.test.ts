@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { ApiError } from '@crochet/contracts';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 
+import { saveUserFile } from '../modules/media/userFiles';
 import { createTestServer } from '../testing/createTestServer';
 
 async function postToRoute({ handler = () => ({}), payload = '{"name":"Whale"}', contentType = 'application/json' }) {
@@ -59,6 +62,30 @@ it('rejects a string that PostgreSQL cannot store', async () => {
   });
 
   expect(response).toMatchObject({ status: 400, code: 'invalid_request' });
+});
+
+it('asks for a retry when the database connection is lost during a query', async () => {
+  const response = await postToRoute({
+    handler: ({ server }) => sql`SELECT pg_terminate_backend(pg_backend_pid())`.execute(server.context.database.system),
+  });
+
+  expect(response).toMatchObject({ status: 503, code: 'service_unavailable' });
+});
+
+it('asks for a retry when the user is deleted during a request', async () => {
+  const content = { bytes: Buffer.from('photo'), contentType: 'image/jpeg' };
+
+  const response = await postToRoute({ handler: ({ server }) => saveUserFile(server.context, randomUUID(), content) });
+
+  expect(response).toMatchObject({ status: 503, code: 'service_unavailable' });
+});
+
+it('rejects a range past the end of a static file', async () => {
+  const server = await createTestServer();
+
+  const response = await server.inject({ url: '/pages/style.css', headers: { range: 'bytes=999999-' } });
+
+  expect([response.statusCode, response.headers['content-range']]).toEqual([416, expect.stringContaining('bytes */')]);
 });
 
 it.each([

@@ -23,3 +23,13 @@ it('removes a trailing slash from PUBLIC_URL', () => {
 
   expect(settings.publicUrl).toBe('https://crochet.example');
 });
+
+it('accepts addresses and ranges in TRUSTED_PROXIES', () => {
+  const settings = parseSettings({ ...REQUIRED_VARIABLES, TRUSTED_PROXIES: '::1, 10.0.0.0/8' });
+
+  expect(settings.trustedProxies).toEqual(['::1', '10.0.0.0/8']);
+});
+
+it.each(['true', '0.0.0.0/0'])('rejects TRUSTED_PROXIES=%s', (value) => {
+  expect(() => parseSettings({ ...REQUIRED_VARIABLES, TRUSTED_PROXIES: value })).toThrow('TRUSTED_PROXIES is invalid');
+});

@@ -1,4 +1,4 @@
-import { DEFAULT_REMOTE_CONFIG } from '@crochet/contracts';
+import { DEFAULT_REMOTE_CONFIG, emailSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
 import { commaSeparatedSchema, type Environment, parseEnvironment } from './environment';
@@ -7,6 +7,12 @@ const { freeLimits } = DEFAULT_REMOTE_CONFIG;
 const TRAILING_SLASHES = /\/+$/;
 const countSchema = z.coerce.number().int().nonnegative();
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' });
+const proxySchema = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+    'expected IP addresses or CIDR ranges',
+  )
+  .refine((range) => !range.endsWith('/0'), 'a /0 range would trust every client');
 
 const settingsSchema = z
   .object({
@@ -15,10 +21,12 @@ const settingsSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: countSchema.max(65_535).default(3000),
     PUBLIC_URL: httpUrlSchema,
+    PUBLISHER_NAME: z.string().optional(),
+    PUBLISHER_EMAIL: emailSchema.optional(),
     TERMS_URL: httpUrlSchema.optional(),
     PRIVACY_URL: httpUrlSchema.optional(),
     CORS_ORIGIN: z.string().optional(),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: commaSeparatedSchema.pipe(z.array(proxySchema)).optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     FREE_ACTIVE_PROJECTS: countSchema.default(freeLimits.activeProjects),
     FREE_AI_USES_PER_MONTH: countSchema.default(freeLimits.aiUsesPerMonth),
@@ -35,6 +43,7 @@ const settingsSchema = z
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL.replace(TRAILING_SLASHES, ''),
+    publisher: { name: variables.PUBLISHER_NAME, email: variables.PUBLISHER_EMAIL },
     legalPageUrls: { terms: variables.TERMS_URL, privacy: variables.PRIVACY_URL },
     corsOrigin: variables.CORS_ORIGIN,
     trustedProxies: variables.TRUSTED_PROXIES,

@@ -5,8 +5,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../../testing/createTestServer';
 import { createTestUser } from '../../testing/createTestUser';
 import { addDays } from '../../time';
+import { createImage } from '../media/testing/mediaRequests';
 import { createCatalogServer, PAST_DATE } from './testing/catalogRequests';
-import { createPng } from './testing/createPng';
 import { createRows, createSource } from './testing/createSource';
 
 const MISCOUNTED_SOURCE = createSource({ rows: `${createRows()}\nRow 9: Ch 1, sc in each st across. (11)` });
@@ -155,7 +155,7 @@ describe('access', () => {
 
 describe('images', () => {
   it('serves an upload to everyone, as WebP of at most 1080 px', async () => {
-    const { key } = await catalog.uploadImage(await createPng(1200));
+    const { key } = await catalog.uploadImage(await createImage(1200, 1200).png().toBuffer());
 
     const { rawPayload } = await catalog.server.inject(`/catalog/images/${key}`);
 

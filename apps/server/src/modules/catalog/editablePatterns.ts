@@ -7,6 +7,7 @@ import type { Insertable, Kysely, NotNull } from 'kysely';
 
 import type { Database } from '../../database/openDatabase';
 import type { Tables } from '../../database/Tables';
+import { isWithinDepth, MAX_JSON_DEPTH } from '../../isWithinDepth';
 import { assertRevision } from './assertRevision';
 import { assertImageExists } from './catalogImages';
 import { changeCatalog } from './changeCatalog';
@@ -68,6 +69,9 @@ async function compileRow(
   input: PatternInput,
 ): Promise<Insertable<CatalogPatternsTable>> {
   const { source, category, imageKey, imageSource, publishedAt } = input;
+  if (!isWithinDepth(source, MAX_JSON_DEPTH)) {
+    throw new ApiError('invalid_request', `source depth must be <= ${MAX_JSON_DEPTH}`);
+  }
   if (imageKey !== null) {
     await assertImageExists(system, imageKey);
   }

@@ -1,7 +1,9 @@
 import { ApiError, getHealthEndpoint } from '@crochet/contracts';
-import { sql } from 'kysely';
 
 import type { ServerModule } from '../../ServerModule';
+
+/** A database host that vanishes in a failover closes no connection, so only a timeout detects it. */
+const PING = { text: 'SELECT', query_timeout: 5000 };
 
 export const healthModule: ServerModule = {
   registerRoutes(server, { database }) {
@@ -10,7 +12,7 @@ export const healthModule: ServerModule = {
       config: { access: 'public' },
       handler: async () => {
         try {
-          await sql`SELECT`.execute(database.system);
+          await database.systemPool.query(PING);
         } catch (cause) {
           throw new ApiError('service_unavailable', 'The database is unreachable', { cause });
         }

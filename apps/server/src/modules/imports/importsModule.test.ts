@@ -1,6 +1,7 @@
 import { MAX_PDF_BYTES } from '@crochet/contracts';
 import { beforeEach, expect, it } from 'vitest';
 
+import { createFileForm } from '../../testing/createFileForm';
 import { createTestServer } from '../../testing/createTestServer';
 import { createTestUser } from '../../testing/createTestUser';
 import { createPdf } from './testing/createPdf';
@@ -14,9 +15,7 @@ beforeEach(async () => {
 });
 
 async function uploadPdf(client, bytes) {
-  const payload = new FormData();
-  payload.append('file', new Blob([bytes]), 'pattern.pdf');
-  return (await client.inject({ method: 'POST', url: '/imports/pdf', payload })).json();
+  return (await client.inject({ method: 'POST', url: '/imports/pdf', payload: createFileForm(bytes) })).json();
 }
 
 it('returns the text to an anonymous session', async () => {

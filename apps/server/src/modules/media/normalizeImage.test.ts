@@ -35,6 +35,14 @@ it('rejects more than 50 megapixels', async () => {
   await expect(normalizeImage(bytes)).rejects.toMatchObject({ code: 'payload_too_large' });
 });
 
+it('accepts a JPEG with extraneous bytes before its scan', async () => {
+  const bytes = await createImage().toBuffer();
+  const scanOffset = bytes.indexOf(Buffer.from([0xff, 0xda]));
+  const padded = Buffer.concat([bytes.subarray(0, scanOffset), Buffer.from([1, 2, 3]), bytes.subarray(scanOffset)]);
+
+  expect((await normalizeImage(padded)).contentType).toBe('image/jpeg');
+});
+
 it('rejects a truncated image whose header is valid', async () => {
   const bytes = await createImage(800, 800).toBuffer();
 

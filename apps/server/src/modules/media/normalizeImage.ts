@@ -8,7 +8,8 @@ const ENCODER_OPTIONS = { jpeg: { quality: 88 }, png: {}, webp: { quality: 88 } 
 
 /** Validates an image by decoding it. Returns it upright, at most MAX_SIDE_PX a side, and with no metadata. */
 export async function normalizeImage(input: Buffer): Promise<FileContent> {
-  const image = sharp(input, { limitInputPixels: false });
+  // The default rejects a decoder warning, which the intact JPEG files of some phone cameras cause.
+  const image = sharp(input, { failOn: 'error', limitInputPixels: false });
   const { format, width, height } = await image.metadata().catch(rejectUndecodableImage);
   if (format !== 'jpeg' && format !== 'png' && format !== 'webp') {
     throw new ApiError('unsupported_media_type', `The image must be JPEG, PNG or WebP, received ${format}`);

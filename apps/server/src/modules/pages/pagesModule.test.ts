@@ -100,6 +100,14 @@ it.each([
   expect(response.body).toContain(expectedHeading);
 });
 
+it.each(['/legal/terms', '/legal/privacy'])('names the configured publisher in %s', async (url) => {
+  const environment = { PUBLISHER_NAME: 'Loop & <Hook> Ltd', PUBLISHER_EMAIL: 'hello@example.com' };
+
+  const page = await openPage(await createTestServer({ environment }), url);
+
+  expect(await page.getByRole('main').innerText()).toMatch(/“We” are Loop & <Hook> Ltd\. .* at hello@example\.com\./);
+});
+
 it('redirects /legal/terms to TERMS_URL', async () => {
   const configuredServer = await createTestServer({ environment: { TERMS_URL: 'https://example.com/terms' } });
 

@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 import { type Kysely, sql } from 'kysely';
 import pg from 'pg';
 
-import { CONNECTION_TIMEOUT_MS } from '../../database/openDatabase';
+import { CONNECTION_OPTIONS } from '../../database/openDatabase';
 import type { Tables } from '../../database/Tables';
 import type { ModuleContext } from '../../ServerModule';
 
@@ -35,11 +35,7 @@ export class ChangeNotifier {
   async start(): Promise<void> {
     const { settings, logger } = this.context;
     const logError = (error: unknown): void => logger.warn(`LISTEN ${CHANNEL} failed: ${String(error)}`);
-    const client = new pg.Client({
-      connectionString: settings.databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: settings.databaseUrl });
     this.client = client;
     client.on('notification', ({ payload = '' }) => this.subscribers.emit(payload));
     client.on('error', logError);

@@ -3,12 +3,11 @@ import { hash } from 'node:crypto';
 import { getParentId, MAX_RECORD_BYTES, type PushResult, recordEnvelopeSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
+import { isWithinDepth, MAX_JSON_DEPTH } from '../../isWithinDepth';
 import type { RecordsTable } from './tables';
 
 /** An `updatedAt` further ahead of the server's clock than this is clamped. */
 const CLOCK_SKEW_TOLERANCE_MS = 2000;
-/** Far below the depth at which JSON.stringify overflows the stack. */
-const MAX_DATA_DEPTH = 64;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 const timestampSchema = recordEnvelopeSchema.shape.updatedAt
@@ -26,7 +25,7 @@ const storableRecordSchema = recordEnvelopeSchema.extend({
   data: z
     .unknown()
     .refine((data) => data !== undefined, 'data is required')
-    .refine((data) => isWithinDepth(data, MAX_DATA_DEPTH), `depth must be <= ${MAX_DATA_DEPTH}`),
+    .refine((data) => isWithinDepth(data, MAX_JSON_DEPTH), `depth must be <= ${MAX_JSON_DEPTH}`),
 });
 
 /** One element of the `writes` parameter of `push_records`. */
@@ -70,11 +69,4 @@ export function prepareWrite(candidate: { id: string }, now: Date): { status: 'v
       seen_device_id: serverVersion?.deviceId,
     },
   };
-}
-
-function isWithinDepth(value: unknown, maxDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) {
-    return true;
-  }
-  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
 }

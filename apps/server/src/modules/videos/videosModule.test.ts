@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
+import { createFileForm } from '../../testing/createFileForm';
 import { createTestServer } from '../../testing/createTestServer';
 import { createTestUser } from '../../testing/createTestUser';
 import { videosModule } from './videosModule';
@@ -16,8 +17,7 @@ async function requestFile(client, id, headers = {}) {
 }
 
 function uploadFootage(user, id, { bytes = FOOTAGE, stepStartSeconds = '0, 4.5,9' } = {}) {
-  const payload = new FormData();
-  payload.set('file', new Blob([bytes], { type: 'video/mp4' }), 'footage.mp4');
+  const payload = createFileForm(bytes);
   return user.inject({ method: 'PUT', url: `/videos/${id}`, query: { stepStartSeconds }, payload });
 }
 

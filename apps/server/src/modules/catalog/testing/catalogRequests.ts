@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
+import { createFileForm } from '../../../testing/createFileForm';
 import { createTestServer } from '../../../testing/createTestServer';
 import { createTestUser } from '../../../testing/createTestUser';
-import { createPng } from './createPng';
+import { createImage } from '../../media/testing/mediaRequests';
 import { createSource } from './createSource';
 
 export const PAST_DATE = '2020-01-06T00:00:00.000Z';
@@ -18,12 +19,8 @@ export async function createCatalogServer(dependencies = {}) {
     const response = await editor.inject({ method, url: `/editor/${path}`, body });
     return response.body === '' ? undefined : response.json();
   }
-  function uploadImage(bytes) {
-    const formData = new FormData();
-    formData.append('file', new Blob([bytes]), 'image');
-    return sendAsEditor('POST', 'images', formData);
-  }
-  const { key: imageKey } = await uploadImage(await createPng());
+  const uploadImage = (bytes) => sendAsEditor('POST', 'images', createFileForm(bytes));
+  const { key: imageKey } = await uploadImage(await createImage().toBuffer());
   const getCatalog = async (knownKeys = []) =>
     (await server.inject(`/catalog?knownKeys=${knownKeys.join(',')}`)).json();
 

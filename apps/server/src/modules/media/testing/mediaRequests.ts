@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 
+import { createFileForm } from '../../../testing/createFileForm';
+
 export function createImage(width = 40, height = 30) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } }).jpeg();
 }
 
 export function uploadFile(user, bytes: Buffer | string, { fieldName = 'file', query = {} } = {}) {
-  const payload = new FormData();
-  payload.set(fieldName, new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
-  return user.inject({ method: 'POST', url: '/media', query, payload });
+  return user.inject({ method: 'POST', url: '/media', query, payload: createFileForm(bytes, fieldName) });
 }
 
 /** Returns the URL of the uploaded image. */
