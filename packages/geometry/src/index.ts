@@ -1,6 +1,6 @@
 export { getCopySection } from './assembly/getCopySection';
 export * from './chart';
-export { buildStitchGraph, getRowNumbers } from './graph/buildStitchGraph';
+export { buildStitchGraph, buildStitchGraphInSteps, getRowNumbers } from './graph/buildStitchGraph';
 export { isColorwaySection } from './instructions/derivedStep';
 export * from './measurement';
 export * from './preview';

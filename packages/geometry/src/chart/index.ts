@@ -1,4 +1,5 @@
 export type { Bounds } from '../math/bounds';
+export type { Task } from '../tasks/task';
 export {
   continueRounds,
   getFittingScale,
@@ -15,7 +16,7 @@ export { describeReadingOrder, formatYarnLabel, listLegendEntries } from './draw
 export { listVisibleRows, type VisibleRow } from './drawing/listVisibleRows';
 export { BASELINE_OFFSET, PINNED_LABEL_RADIUS, type RowLabel } from './drawing/placeRowLabel';
 export { getYarnTints, listYarnColors } from './drawing/yarnColors';
-export { layoutChart, type Chart, type ChartRow } from './layoutChart';
+export { layoutChart, layoutChartInSteps, type Chart, type ChartRow } from './layoutChart';
 export { layoutPhysicalFabric, type PhysicalRow, type PhysicalStitch } from './layoutPhysicalFabric';
 export { renderChartSvg } from './renderChartSvg';
 export { getStitchSymbol } from './symbols/getStitchSymbol';

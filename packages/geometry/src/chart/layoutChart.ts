@@ -3,9 +3,10 @@ import { PairCache } from '../caching/PairCache';
 import type { Fabric, RowStructure, StitchGraph } from '../graph/stitchGraph';
 import { type Bounds, getBounds, translateBounds, uniteBounds } from '../math/bounds';
 import { getMean } from '../math/numbers';
+import { completeTask, mapInSteps, type Task } from '../tasks/task';
 import { layoutFabric, type Panel } from './layout/layoutFabric';
 import type { StitchMetrics } from './layout/measureRow';
-import type { PlacedRow, RowShape } from './layout/rowShape';
+import { listNodePoints, type PlacedRow, type RowShape } from './layout/rowShape';
 
 export interface ChartRow {
   /** Unique within a chart. */
@@ -53,15 +54,14 @@ const SYMBOL_MARGIN = 1;
 /** Room beside the rows for a row number and a mark. */
 const LABEL_MARGIN = 2;
 
-const getShapeBounds = memoizeByIdentity(({ nodes, band }: RowShape): Bounds => {
-  const points = [...nodes.map(({ top }) => top), ...nodes.map(({ foot }) => foot), ...band.points];
-  return getBounds(points, SYMBOL_MARGIN);
-});
+const getShapeBounds = memoizeByIdentity(({ nodes, band }: RowShape): Bounds =>
+  getBounds(listNodePoints(nodes).concat(band.points), SYMBOL_MARGIN),
+);
 
 /** Places `panel` with its lower edge at `bottom`, or where it is for the first panel. */
-function stackPanel({ kind, placedRows, outerRounds = [] }: Panel, bottom: number | undefined): ChartPanel {
+function* stackPanel({ kind, placedRows, outerRounds = [] }: Panel, bottom: number | undefined): Task<ChartPanel> {
   const ownBounds = uniteBounds(
-    placedRows.map(({ shape, offsetY }) => translateBounds(getShapeBounds(shape), offsetY)),
+    yield* mapInSteps(placedRows, ({ shape, offsetY }) => translateBounds(getShapeBounds(shape), offsetY)),
   );
   const panelOffsetY = bottom === undefined ? 0 : bottom - ownBounds.bottom;
   const coloredShapes = new PairCache<RowShape, RowStructure, RowShape>();
@@ -90,11 +90,11 @@ function removeEmptyFoundation(panel: Panel, { start }: Fabric): Panel {
 }
 
 /** Places every symbol of `graph` above the stitch that it is worked into. */
-export function layoutChart({ fabrics, isInRounds, isComplete }: StitchGraph): Chart {
+export function* layoutChartInSteps({ fabrics, isInRounds, isComplete }: StitchGraph): Task<Chart> {
   const panels: ChartPanel[] = [];
   for (const fabric of fabrics) {
-    for (const panel of layoutFabric(fabric, isInRounds, CHART_METRICS)) {
-      panels.push(stackPanel(removeEmptyFoundation(panel, fabric), panels.at(-1)?.bounds.top));
+    for (const panel of yield* layoutFabric(fabric, isInRounds, CHART_METRICS)) {
+      panels.push(yield* stackPanel(removeEmptyFoundation(panel, fabric), panels.at(-1)?.bounds.top));
     }
   }
   const bounds = uniteBounds(panels.map((panel) => panel.bounds));
@@ -107,4 +107,8 @@ export function layoutChart({ fabrics, isInRounds, isComplete }: StitchGraph): C
     bounds,
     rowHeight: getMean(rows.map(({ shape }) => shape.band.height)),
   };
+}
+
+export function layoutChart(graph: StitchGraph): Chart {
+  return completeTask(layoutChartInSteps(graph));
 }

@@ -1,6 +1,7 @@
 import { type Fabric, type GraphNode, isUncountedTurningChain } from '../graph/stitchGraph';
 import { getItem } from '../math/lists';
 import type { Point } from '../math/point';
+import { completeTask } from '../tasks/task';
 import { layoutFlatFabric } from './layout/layoutFabric';
 import type { StitchMetrics } from './layout/measureRow';
 import type { PlacedRow } from './layout/rowShape';
@@ -78,7 +79,7 @@ function toPhysicalStitches({ row, shape, offsetY }: PlacedRow): PhysicalStitch[
 export function layoutPhysicalFabric(fabric: Fabric, isInRounds: boolean, stitchAspectRatio: number): PhysicalRow[] {
   const isLace = fabric.rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'chain'));
   const metrics = { ...createPhysicalMetrics(stitchAspectRatio), ...(isLace && { maxSag: MAX_LACE_SAG }) };
-  return layoutFlatFabric(fabric, isInRounds, metrics).placedRows.map((placedRow) => ({
+  return completeTask(layoutFlatFabric(fabric, isInRounds, metrics)).placedRows.map((placedRow) => ({
     workedRowIndex: placedRow.row.workedRowIndex,
     isFoundation: placedRow.row === fabric.foundation,
     isReversed: placedRow.row.direction === -1,

@@ -1,6 +1,7 @@
 import type { ConstructionType, ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from '@crochet/pattern';
 
 import { PairCache } from '../caching/PairCache';
+import { completeTask, type Task } from '../tasks/task';
 import { buildRowStructure, EMPTY_STRUCTURE } from './buildRowStructure';
 import { buildFoundationStructure, getFoundationLength, isFoundationOnly, resolveStart } from './foundation';
 import type { Fabric, GraphNode, GraphRow, RowStructure, StitchGraph } from './stitchGraph';
@@ -68,11 +69,11 @@ function isWorkedIntoRing({ stitches }: ExpandedRow): boolean {
 }
 
 /** Connects every stitch of the first `maxRowCount` rows of a section to the stitches that it is worked into. */
-export function buildStitchGraph(
+export function* buildStitchGraphInSteps(
   expansion: SectionExpansion,
   constructionType: ConstructionType,
   maxRowCount = Infinity,
-): StitchGraph {
+): Task<StitchGraph> {
   const fabrics: Fabric[] = [];
   const structures = new PairCache<Stitches, Stitches, RowStructure>();
   let previousStitches: Stitches = [];
@@ -97,10 +98,15 @@ export function buildStitchGraph(
     previousStitches = row.stitches;
     stitchCount += row.stitches.length;
     workedRowIndex++;
+    yield;
   }
   return {
     isInRounds: constructionType !== 'flatRows',
     isComplete: workedRowIndex === expansion.workedRows.length,
     fabrics,
   };
+}
+
+export function buildStitchGraph(...parameters: Parameters<typeof buildStitchGraphInSteps>): StitchGraph {
+  return completeTask(buildStitchGraphInSteps(...parameters));
 }

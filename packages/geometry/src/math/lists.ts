@@ -1,7 +1,10 @@
 import { clamp, getModulo } from './numbers';
 
+/** A loop, since `Array.from` is several times slower on Hermes. */
 export function createSequence<Item>(length: number, createItem: (index: number) => Item): Item[] {
-  return Array.from({ length }, (_, index) => createItem(index));
+  const items: Item[] = [];
+  for (let index = 0; index + 1 <= length; index++) items.push(createItem(index));
+  return items;
 }
 
 /** Returns the first item with the highest score. `items` must not be empty. */

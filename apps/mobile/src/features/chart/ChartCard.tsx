@@ -4,10 +4,11 @@ import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
+import { Spinner } from '../../ui/Spinner';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { ChartCanvas, type ChartMark } from './ChartCanvas';
+import { ChartCanvas, type ChartMark, type ChartScene } from './ChartCanvas';
 import { describeChart } from './describeChart';
 import { FullScreenChart } from './FullScreenChart';
 import { type ChartSource, useStyledChart } from './useStyledChart';
@@ -36,6 +37,19 @@ const ExpandBadge = memo(function ExpandBadge(): ReactElement {
   );
 });
 
+/** Fills its parent, and shows the current stitch or, without one, the start of the chart. */
+function FollowingCanvas({ scene }: { scene: ChartScene }): ReactElement {
+  const [size, handleLayout] = useViewportSize(ESTIMATED_HEIGHT);
+  const { styledChart, position } = scene;
+  const chart = position ? continueRounds(styledChart.chart, position) : styledChart.chart;
+  const camera = position ? getFollowingCamera(chart, position, size) : getPreviewCamera(chart, size);
+  return (
+    <View style={styles.canvas} onLayout={handleLayout}>
+      <ChartCanvas scene={{ ...scene, styledChart: { ...styledChart, chart } }} camera={camera} size={size} />
+    </View>
+  );
+}
+
 /** A chart in a card, which opens in full screen when pressed. */
 export function ChartCard({
   title,
@@ -48,40 +62,34 @@ export function ChartCard({
 }: ChartCardProps): ReactElement {
   const colors = useColors();
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const [size, handleLayout] = useViewportSize(ESTIMATED_HEIGHT);
-  const styledChart = useStyledChart(source, rowCount);
-  const chart = position ? continueRounds(styledChart.chart, position) : styledChart.chart;
-  const scene = { styledChart: { ...styledChart, chart }, position, marks };
-  const camera = position ? getFollowingCamera(chart, position, size) : getPreviewCamera(chart, size);
+  const styledChart = useStyledChart(source, isFullScreen ? fullRowCount : rowCount);
+  const cardStyle = [styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style];
+  if (!styledChart) {
+    return (
+      <View style={cardStyle}>
+        <Spinner label="Drawing the chart" />
+      </View>
+    );
+  }
+  const scene = { styledChart, position, marks };
   return (
     <>
       <Touchable
         label={describeChart(scene)}
         accessibilityHint="Opens the chart and its key in full screen"
         onPress={() => setIsFullScreen(true)}
-        style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style]}
+        style={cardStyle}
       >
-        <View style={styles.canvas} onLayout={handleLayout}>
-          <ChartCanvas scene={scene} camera={camera} size={size} />
-        </View>
+        <FollowingCanvas scene={scene} />
         <ExpandBadge />
       </Touchable>
-      {isFullScreen && (
-        <FullScreenChart
-          title={title}
-          source={source}
-          rowCount={fullRowCount}
-          position={position}
-          marks={marks}
-          onClose={() => setIsFullScreen(false)}
-        />
-      )}
+      {isFullScreen && <FullScreenChart title={title} scene={scene} onClose={() => setIsFullScreen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
+  card: { justifyContent: 'center', borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
   canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, padding: 6, borderRadius: RADIUS.pill },
 });

@@ -1,7 +1,9 @@
-import { expandSection, type PatternContent } from '@crochet/pattern';
+import { expandSection, listWorkedRows, type PatternContent } from '@crochet/pattern';
 import { type ReactElement, useMemo } from 'react';
 
 import { ChartCard } from './ChartCard';
+import { PREVIEW_ROW_COUNT } from './chartLayout';
+import { createTolerantExpansion } from './createTolerantExpansion';
 
 interface ChartPreviewProps {
   /** The layout is kept for as long as this is the same object. */
@@ -11,8 +13,6 @@ interface ChartPreviewProps {
   height?: number;
 }
 
-const PREVIEW_ROW_COUNT = 40;
-
 /** The chart of a section without a project. It renders nothing for a section without rows. */
 export function ChartPreview({
   content,
@@ -20,12 +20,11 @@ export function ChartPreview({
   height = 240,
 }: ChartPreviewProps): ReactElement | null {
   const section = content.sections[sectionIndex];
-  const hasRows = section !== undefined && section.rows.length > 0;
   const expansion = useMemo(
-    () => (hasRows ? expandSection(content, sectionIndex) : null),
-    [content, sectionIndex, hasRows],
+    () => section && createTolerantExpansion(listWorkedRows(section), () => expandSection(content, sectionIndex)),
+    [content, section, sectionIndex],
   );
-  if (!section || !expansion) return null;
+  if (!section?.rows.length || !expansion) return null;
   return (
     <ChartCard
       title={section.name || content.title}

@@ -1,4 +1,3 @@
-import type { ChartPosition } from '@crochet/geometry';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
@@ -10,31 +9,19 @@ import { HStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
-import type { ChartMark } from './ChartCanvas';
+import type { ChartScene } from './ChartCanvas';
 import { ChartLegend } from './ChartLegend';
-import { type ChartSource, useStyledChart } from './useStyledChart';
 import { ZoomableChart } from './ZoomableChart';
 
 interface FullScreenChartProps {
   title: string;
-  source: ChartSource;
-  rowCount: number;
-  position?: ChartPosition;
-  marks?: readonly ChartMark[];
+  scene: ChartScene;
   onClose: () => void;
 }
 
-export function FullScreenChart({
-  title,
-  source,
-  rowCount,
-  position,
-  marks,
-  onClose,
-}: FullScreenChartProps): ReactElement {
+export function FullScreenChart({ title, scene, onClose }: FullScreenChartProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const styledChart = useStyledChart(source, rowCount);
   const safeAreaPadding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
@@ -49,12 +36,13 @@ export function FullScreenChart({
           </Heading>
           <IconButton icon={X} label="Close chart" onPress={onClose} />
         </HStack>
-        <ZoomableChart scene={{ styledChart, position, marks }} />
+        {/* Further rows can move the earlier ones, so their arrival resets the camera. */}
+        <ZoomableChart key={scene.styledChart.chart.rows.length} scene={scene} />
         <ScrollView
           style={styles.legend}
           contentContainerStyle={[styles.legendContent, { paddingBottom: insets.bottom + SPACING.md }]}
         >
-          <ChartLegend styledChart={styledChart} />
+          <ChartLegend styledChart={scene.styledChart} />
         </ScrollView>
       </GestureHandlerRootView>
     </Modal>

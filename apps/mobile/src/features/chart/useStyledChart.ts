@@ -1,17 +1,13 @@
-import {
-  buildStitchGraph,
-  type Chart,
-  type ChartPalette,
-  getYarnTints,
-  layoutChart,
-  listYarnColors,
-} from '@crochet/geometry';
+import { type Chart, type ChartPalette, getYarnTints, listYarnColors } from '@crochet/geometry';
 import type { ConstructionType, SectionExpansion, YarnColor } from '@crochet/pattern';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
+import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import type { Colors } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
+import { layoutSection } from './chartLayout';
+import { runInTimeSlices } from './runInTimeSlices';
 
 /** A section that has at least one row. */
 export interface ChartSource {
@@ -39,18 +35,36 @@ function createPalette(colors: Colors, yarnColors: readonly YarnColor[]): ChartP
   };
 }
 
-/** Lays out the first `maxRowCount` rows of `source`, for the user's theme and hand. */
-export function useStyledChart(
-  { expansion, constructionType, patternColors }: ChartSource,
-  maxRowCount: number,
-): StyledChart {
+function useChart({ expansion, constructionType }: ChartSource, rowCount: number): Chart | null {
+  const { clock } = useServices();
+  const [layout, setLayout] = useState<{ expansion: SectionExpansion; chart: Chart }>();
+  useEffect(
+    () =>
+      runInTimeSlices(layoutSection(expansion, constructionType, rowCount), clock, {
+        onResult: (chart) => setLayout({ expansion, chart }),
+        // An error that an updater throws reaches the error boundary.
+        onError: (error) =>
+          setLayout(() => {
+            throw error;
+          }),
+      }),
+    [clock, expansion, constructionType, rowCount],
+  );
+  return layout?.expansion === expansion ? layout.chart : null;
+}
+
+/**
+ * Lays out the first `rowCount` rows of `source` in the background, for the user's theme and hand.
+ * Meanwhile it returns the chart of the previous `rowCount`, or `null` for a new `source`.
+ */
+export function useStyledChart(source: ChartSource, rowCount: number): StyledChart | null {
   const colors = useColors();
   const { handedness } = useSettings();
-  const chart = useMemo(
-    () => layoutChart(buildStitchGraph(expansion, constructionType, maxRowCount)),
-    [expansion, constructionType, maxRowCount],
-  );
-  const yarnColors = useMemo(() => listYarnColors(chart, patternColors), [chart, patternColors]);
-  const palette = useMemo(() => createPalette(colors, yarnColors), [colors, yarnColors]);
-  return { chart, yarnColors, palette, isMirrored: handedness === 'left' };
+  const chart = useChart(source, rowCount);
+  const { patternColors } = source;
+  return useMemo(() => {
+    if (!chart) return null;
+    const yarnColors = listYarnColors(chart, patternColors);
+    return { chart, yarnColors, palette: createPalette(colors, yarnColors), isMirrored: handedness === 'left' };
+  }, [chart, patternColors, colors, handedness]);
 }

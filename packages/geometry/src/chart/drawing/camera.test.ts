@@ -2,11 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { getBounds, intersectsBounds } from '../../math/bounds';
 import { interpolatePoints } from '../../math/point';
-import { createChart } from '../testing/createChart';
+import { createChart, getRowSymbols } from '../testing/createChart';
 import { FLAT_SAMPLES } from '../testing/flatSamples';
 import { ROUND_SAMPLES } from '../testing/roundSamples';
 import { continueRounds, findCurrentRow, getFollowingCamera, getVisibleRegion } from './camera';
-import { getRowSymbols } from './symbolChunks';
 
 const SMALL_VIEWPORT = { width: 280, height: 70 };
 

@@ -4,7 +4,7 @@ import { clamp } from '../../math/numbers';
 import { interpolatePoints, type Point } from '../../math/point';
 import type { Chart, ChartPanel, ChartRow } from '../layoutChart';
 import type { StitchRange } from './drawRow';
-import { getChunks } from './symbolChunks';
+import { getChunks, getSymbols } from './symbolChunks';
 
 /** The point of a chart at the center of a viewport, and the number of screen points per stitch width. */
 export interface Camera extends Point {
@@ -84,8 +84,8 @@ export function findCurrentRow(
 function getFocus({ shape, offsetY }: ChartRow, stitchIndex: number): Point {
   const chunks = getChunks(shape);
   const isUnworked = (symbol: StitchRange): boolean => symbol.stitchEndIndex > stitchIndex;
-  const chunk = chunks.find(({ symbols }) => isUnworked(getLastItem(symbols)));
-  const { symbols } = chunk ?? getLastItem(chunks);
+  const nodeIndex = shape.structure.nodeIndexes[stitchIndex] ?? stitchIndex;
+  const symbols = getSymbols(chunks.find(({ endIndex }) => nodeIndex < endIndex) ?? getLastItem(chunks));
   const { foot, top } = symbols.find(isUnworked) ?? getLastItem(symbols);
   const { x, y } = interpolatePoints(foot, top, 0.5);
   // Along a straight row the camera keeps its height, although the stitches may differ in theirs.

@@ -6,7 +6,7 @@ import { drawSymbol } from '../symbols/drawSymbol';
 import { formatPath, roundCoordinate, type Stroke } from '../symbols/stroke';
 import { SYMBOL_STROKE_WIDTH } from '../symbols/symbolPlacement';
 import type { ChartSymbol } from './chartSymbol';
-import type { SymbolChunk } from './symbolChunks';
+import { getSymbols, type SymbolChunk } from './symbolChunks';
 
 /** A path that is stroked with round caps and joins, and not filled. */
 export interface PathLayer {
@@ -56,7 +56,7 @@ const INCREASE_TINT_HALF_LENGTH = 0.3;
 const MAX_INSET_FRACTION = 0.49;
 
 const getSymbolPath = memoizeByIdentity((symbol: ChartSymbol) => formatPath(drawSymbol(symbol)));
-const getChunkPath = memoizeByIdentity(({ symbols }: SymbolChunk) => symbols.map(getSymbolPath).join(''));
+const getChunkPath = memoizeByIdentity((chunk: SymbolChunk) => getSymbols(chunk).map(getSymbolPath).join(''));
 const getBandPath = memoizeByIdentity(({ band }: RowShape) => formatPath([{ points: band.points, isCurved: false }]));
 
 /** Returns the lines that cover a symbol when they are stroked about one stitch wide. */
@@ -85,9 +85,9 @@ function traceTint(symbol: ChartSymbol): Stroke[] {
   ];
 }
 
-const getTintPaths = memoizeByIdentity(({ symbols }: SymbolChunk) => {
+const getTintPaths = memoizeByIdentity((chunk: SymbolChunk) => {
   const paths = new Map<string | null, string>();
-  for (const symbol of symbols)
+  for (const symbol of getSymbols(chunk))
     paths.set(symbol.colorKey, (paths.get(symbol.colorKey) ?? '') + formatPath(traceTint(symbol)));
   return paths;
 });
@@ -131,7 +131,7 @@ export function drawBand(shape: RowShape, palette: ChartPalette): PathLayer[] {
 }
 
 function drawCurrentRow(chunks: readonly SymbolChunk[], range: StitchRange, palette: ChartPalette): PathLayer[] {
-  const symbols = chunks.flatMap((chunk) => chunk.symbols);
+  const symbols = chunks.flatMap(getSymbols);
   const worked = symbols.filter(({ stitchEndIndex }) => stitchEndIndex <= range.stitchIndex);
   const coming = symbols.filter(({ stitchIndex }) => stitchIndex >= range.stitchEndIndex);
   const current = symbols.filter((symbol) => isInRange(symbol, range));

@@ -28,6 +28,12 @@ describe('listVisibleRows', () => {
     expect(sides).toEqual([1, -1, 1]);
   });
 
+  it('omits the rounds that pass around the viewport', () => {
+    const rounds = Array.from({ length: 18 }, (_, index) => `Rnd ${index + 3}: (${index + 1} sc, inc) x 6`);
+    const rows = listRows(['Rnd 1: 6 sc in magic ring', 'Rnd 2: inc x 6', ...rounds].join('\n'), 0, 0);
+    expect(rows.at(-1).row.rowNumber).toBeLessThan(18);
+  });
+
   it('hides the number of a round only while the marker would cover it', () => {
     const isHidden = (stitchIndex) => listRows(ROUND_SAMPLES.disc, 4, stitchIndex).at(-1).label === null;
     expect([0, 2].map(isHidden)).toEqual([true, false]);

@@ -1,4 +1,4 @@
-import { intersectsBounds } from '../../math/bounds';
+import { type Bounds, intersectsBounds } from '../../math/bounds';
 import type { Chart, ChartRow } from '../layoutChart';
 import {
   type Camera,
@@ -9,8 +9,8 @@ import {
   type ViewportSize,
 } from './camera';
 import { isInRange, type RowProgress, type StitchRange } from './drawRow';
-import { getClearance, placeRowLabel, type RowLabel } from './placeRowLabel';
-import { findVisibleChunks, type SymbolChunk } from './symbolChunks';
+import { getClearance, listEndChunks, placeRowLabel, type RowLabel } from './placeRowLabel';
+import { findVisibleChunks, getSymbols, type SymbolChunk } from './symbolChunks';
 
 export interface VisibleRow {
   row: ChartRow;
@@ -36,9 +36,22 @@ function getRowProgress(
 
 function isUnderMarker(label: RowLabel, chunks: readonly SymbolChunk[], progress: RowProgress): boolean {
   if (typeof progress === 'string') return false;
-  return chunks.some(({ symbols }) =>
-    symbols.some((symbol) => isInRange(symbol, progress) && getClearance(label, symbol) < MARKER_CLEARANCE),
+  return chunks.some((chunk) =>
+    getSymbols(chunk).some((symbol) => isInRange(symbol, progress) && getClearance(label, symbol) < MARKER_CLEARANCE),
   );
+}
+
+function getVisibleLabel(
+  { shape, rowNumber }: ChartRow,
+  chunks: readonly SymbolChunk[],
+  progress: RowProgress,
+  region: Bounds,
+): RowLabel | null {
+  if (rowNumber === null) return null;
+  if (!shape.band.isClosed) return placeRowLabel(shape, region);
+  if (!listEndChunks(shape).some((chunk) => chunks.includes(chunk))) return null;
+  const label = placeRowLabel(shape, region);
+  return isUnderMarker(label, chunks, progress) ? null : label;
 }
 
 /** Returns what `camera` sees. Without `position`, or past the last row, every row counts as worked. */
@@ -53,12 +66,12 @@ export function listVisibleRows(
   const isLegible = camera.scale >= MIN_LEGIBLE_SCALE;
   return chart.rows
     .filter((row) => intersectsBounds(row.bounds, row.offsetY, region))
-    .map((row) => {
+    .flatMap((row): VisibleRow | [] => {
       const progress = getRowProgress(row, currentRow, position);
       if (!isLegible) return { row, progress, chunks: null, label: null };
       const chunks = findVisibleChunks(row, region);
-      const label = row.rowNumber === null ? null : placeRowLabel(row.shape, region);
-      const isCovered = label !== null && row.shape.band.isClosed && isUnderMarker(label, chunks, progress);
-      return { row, progress, chunks, label: isCovered ? null : label };
+      // The bounds of a round also contain every region within the round.
+      if (chunks.length === 0 && row.shape.band.isClosed) return [];
+      return { row, progress, chunks, label: getVisibleLabel(row, chunks, progress, region) };
     });
 }

@@ -10,6 +10,13 @@ const JOIN_DISTANCE = 0.42;
 /** The distance along the first stitch at which a join clears a chain at its foot or its top. */
 const JOIN_RISE = 0.65;
 
+export const ATTACHMENT_STITCHES: Record<Attachment['kind'], StitchDefinition> = {
+  picot: STITCHES.picot,
+  extensionChain: STITCHES.ch,
+  openingJoin: STITCHES.slst,
+  closingJoin: STITCHES.slst,
+};
+
 /** Returns the point beside the first stitch of a row, on the side away from the row, at `distance` from its foot. */
 function getPointBeforeRow({ nodes, direction }: RowShape, distance: number): Point {
   const { foot, top } = getItem(nodes, 0);
@@ -37,18 +44,19 @@ function getClosingJoinCenter(shape: RowShape): Point {
 }
 
 export function placeAttachment({ kind, nodeIndex, stitchIndex, colorKey }: Attachment, shape: RowShape): ChartSymbol {
-  const createAt = (stitch: StitchDefinition, center: Point, axis: Point, length = MAX_CHAIN_LENGTH): ChartSymbol =>
+  const stitch = ATTACHMENT_STITCHES[kind];
+  const createAt = (center: Point, axis: Point, length = MAX_CHAIN_LENGTH): ChartSymbol =>
     createCenteredSymbol({ stitch, loop: 'both', colorKey, stitchIndex }, center, axis, length);
   const { top, foot, tangent } = getItem(shape.nodes, kind === 'openingJoin' ? 0 : nodeIndex);
   const up = getPerpendicular(tangent);
   switch (kind) {
     case 'picot':
-      return createAt(STITCHES.picot, addScaled(top, up, (MAX_CHAIN_LENGTH + SYMBOL_GAP) / 2), up);
+      return createAt(addScaled(top, up, (MAX_CHAIN_LENGTH + SYMBOL_GAP) / 2), up);
     case 'extensionChain':
-      return createAt(STITCHES.ch, addScaled(foot, up, -FOOT_GAP), tangent);
+      return createAt(addScaled(foot, up, -FOOT_GAP), tangent);
     case 'openingJoin':
-      return createAt(STITCHES.slst, getOpeningJoinCenter(shape, nodeIndex), up, FOOT_GAP);
+      return createAt(getOpeningJoinCenter(shape, nodeIndex), up, FOOT_GAP);
     case 'closingJoin':
-      return createAt(STITCHES.slst, getClosingJoinCenter(shape), up, FOOT_GAP);
+      return createAt(getClosingJoinCenter(shape), up, FOOT_GAP);
   }
 }

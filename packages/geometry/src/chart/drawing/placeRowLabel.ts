@@ -13,7 +13,7 @@ import {
 import type { RowShape } from '../layout/rowShape';
 import { roundCoordinate } from '../symbols/stroke';
 import type { ChartSymbol } from './chartSymbol';
-import { getRowSymbols } from './symbolChunks';
+import { getChunks, getSymbols, type SymbolChunk } from './symbolChunks';
 
 export interface RowLabel {
   x: number;
@@ -40,6 +40,7 @@ const PINNED_INSET = 0.7;
 /** The number of a round is placed within this distance along the band, before or after its first stitch. */
 const SEARCH_RANGE = { start: -1.5, end: 7, step: 0.125 };
 const SEARCHED_SYMBOL_COUNT = 20;
+const END_CHUNK_COUNT = 2;
 const SUFFICIENT_CLEARANCE = 0.3;
 /** The clearance that one stitch width of distance from the start of the round is worth. */
 const DISTANCE_PENALTY = 0.02;
@@ -58,11 +59,17 @@ export function getClearance(point: Point, { foot, top, stitch }: ChartSymbol): 
   return getDistance(point, nearest) - SYMBOL_RADII.stem;
 }
 
+/** Returns the chunks on either side of the start of a round, among which its number is placed. */
+export function listEndChunks(shape: RowShape): SymbolChunk[] {
+  const chunks = getChunks(shape);
+  return chunks.toSpliced(END_CHUNK_COUNT, Math.max(0, chunks.length - 2 * END_CHUNK_COUNT));
+}
+
 /** Returns a point on the band of a round that is clear of its symbols and near to its start. */
 function findRoundGap(shape: RowShape): Point {
   const { points } = shape.band;
-  const rowSymbols = getRowSymbols(shape);
-  const symbols = [...rowSymbols.slice(0, SEARCHED_SYMBOL_COUNT), ...rowSymbols.slice(-SEARCHED_SYMBOL_COUNT / 4)];
+  const endSymbols = listEndChunks(shape).flatMap(getSymbols);
+  const symbols = [...endSymbols.slice(0, SEARCHED_SYMBOL_COUNT), ...endSymbols.slice(-SEARCHED_SYMBOL_COUNT / 4)];
   const segmentCount = points.length - 1;
   const segmentLength = getDistance(getItem(points, 0), getItem(points, 1));
   let best = { point: getItem(points, 0), score: -Infinity };
@@ -84,7 +91,7 @@ function findRoundGap(shape: RowShape): Point {
 /** Returns the middle of the symbols of the first node: one stitch, or a whole turning chain. */
 function getRowStart(shape: RowShape): Point {
   const { stitchIndex, stitchCount } = getItem(shape.structure.nodes, 0);
-  const symbols = getRowSymbols(shape);
+  const symbols = getSymbols(getItem(getChunks(shape), 0));
   const firstIndex = symbols.findIndex((symbol) => symbol.stitchIndex === stitchIndex);
   const first = getItem(symbols, firstIndex);
   const last = symbols[firstIndex + stitchCount - 1] ?? first;

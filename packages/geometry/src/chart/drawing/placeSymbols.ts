@@ -26,7 +26,6 @@ import {
   SYMBOL_GAP,
   type SymbolSource,
 } from './chartSymbol';
-import { placeAttachment } from './placeAttachment';
 
 const SHORT_SYMBOL_LENGTH = 0.86;
 const MIN_TURNING_CHAIN_LENGTH = 0.5;
@@ -116,21 +115,32 @@ function placeNode(node: GraphNode, index: number, shape: RowShape): ChartSymbol
   return isTallStitch(node.stitch) ? placeTallStitch(node, placed) : placeShortStitch(node, placed);
 }
 
-/** Returns the one symbol for single crochets that share a stitch, or `null` for any other group. */
-function placeShortIncrease({ firstIndex, lastIndex }: NodeGroup, shape: RowShape): ChartSymbol | null {
+/** Returns the stitch whose one symbol stands for single crochets that share a stitch; none for any other group. */
+export function findShortIncrease(
+  { firstIndex, lastIndex }: NodeGroup,
+  nodes: readonly GraphNode[],
+): StitchDefinition | undefined {
   const stitch = SHORT_INCREASES[lastIndex - firstIndex + 1];
-  if (!stitch) return null;
-  const members = shape.structure.nodes.slice(firstIndex, lastIndex + 1);
-  const firstMember = getItem(members, 0);
   const isMergeable = (node: GraphNode): boolean =>
-    node.stitch?.id === 'sc' && node.targetKind === 'stitch' && node.colorKey === firstMember.colorKey;
-  if (!members.every(isMergeable)) return null;
+    node.stitch?.id === 'sc' && node.targetKind === 'stitch' && node.colorKey === nodes[firstIndex]?.colorKey;
+  return stitch && nodes.slice(firstIndex, lastIndex + 1).every(isMergeable) ? stitch : undefined;
+}
+
+function placeShortIncrease(
+  stitch: StitchDefinition,
+  { firstIndex, lastIndex }: NodeGroup,
+  shape: RowShape,
+): ChartSymbol {
+  const nodeCount = lastIndex - firstIndex + 1;
   const first = getItem(shape.nodes, Math.floor((firstIndex + lastIndex) / 2));
   const last = getItem(shape.nodes, Math.ceil((firstIndex + lastIndex) / 2));
   const top = interpolatePoints(first.top, last.top, 0.5);
   const tangent = getDirection(ORIGIN, interpolatePoints(first.tangent, last.tangent, 0.5));
-  const symbol = placeShortStitch({ ...firstMember, stitch }, { ...first, top, tangent });
-  return { ...symbol, stitchEndIndex: symbol.stitchIndex + members.length, width: members.length };
+  const symbol = placeShortStitch(
+    { ...getItem(shape.structure.nodes, firstIndex), stitch },
+    { ...first, top, tangent },
+  );
+  return { ...symbol, stitchEndIndex: symbol.stitchIndex + nodeCount, width: nodeCount };
 }
 
 function placeMagicRing(center: Point): ChartSymbol {
@@ -138,19 +148,18 @@ function placeMagicRing(center: Point): ChartSymbol {
   return createCenteredSymbol(source, center, UP, 2 * MAGIC_RING_RADIUS - SYMBOL_GAP);
 }
 
-/** Returns the symbols of a row in working order. */
-export function placeSymbols(shape: RowShape): ChartSymbol[] {
-  const { nodes, groups, attachments } = shape.structure;
+/** Returns the symbols of the nodes from `startIndex` up to `endIndex`, which must not divide an increase. */
+export function placeSymbols(shape: RowShape, startIndex: number, endIndex: number): ChartSymbol[] {
+  const { nodes, groups } = shape.structure;
   if (nodes.length === 0) return [placeMagicRing(getItem(shape.band.points, 0))];
-  const symbolsByNode = nodes.map((node, index) => placeNode(node, index, shape));
-  for (const group of groups) {
-    const increase = placeShortIncrease(group, shape);
+  const symbolsByNode = nodes
+    .slice(startIndex, endIndex)
+    .map((node, offset) => placeNode(node, startIndex + offset, shape));
+  for (const group of groups.filter(({ firstIndex }) => firstIndex >= startIndex && firstIndex < endIndex)) {
+    const increase = findShortIncrease(group, nodes);
     if (!increase) continue;
-    symbolsByNode.fill([], group.firstIndex, group.lastIndex + 1);
-    symbolsByNode[group.firstIndex] = increase;
+    symbolsByNode.fill([], group.firstIndex - startIndex, group.lastIndex + 1 - startIndex);
+    symbolsByNode[group.firstIndex - startIndex] = placeShortIncrease(increase, group, shape);
   }
-  const symbols = symbolsByNode.flat();
-  if (attachments.length === 0) return symbols;
-  const attachedSymbols = attachments.map((attachment) => placeAttachment(attachment, shape));
-  return [...symbols, ...attachedSymbols].sort((first, second) => first.stitchIndex - second.stitchIndex);
+  return symbolsByNode.flat();
 }

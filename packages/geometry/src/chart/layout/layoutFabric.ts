@@ -2,6 +2,7 @@ import { groupNodes } from '../../graph/buildRowStructure';
 import { type Fabric, type GraphRow, isUncountedTurningChain } from '../../graph/stitchGraph';
 import { getItem } from '../../math/lists';
 import type { Point } from '../../math/point';
+import type { Task } from '../../tasks/task';
 import { bendRows } from './bendRows';
 import { layoutRounds, SPACING_DEPTH } from './layoutRounds';
 import { getSpreadLength, layoutRows } from './layoutRows';
@@ -82,43 +83,45 @@ function anchorOnRing(rows: readonly GraphRow[]): GraphRow[] {
 }
 
 /** Places `fabric` as one panel, as it would lie if it were flat. */
-export function layoutFlatFabric(fabric: Fabric, isInRounds: boolean, metrics: StitchMetrics): Panel {
+export function* layoutFlatFabric(fabric: Fabric, isInRounds: boolean, metrics: StitchMetrics): Task<Panel> {
   const { start, rows } = fabric;
   const foundation = placeFoundation(fabric);
   const isClosed = start === 'oval' || (start === 'ring' && isInRounds);
   if (isClosed || (start === 'ring' && isHalfCircle(rows))) {
-    const rounds = layoutRounds(rows, foundation, { metrics, turnFraction: isClosed ? 1 : 0.5 });
+    const rounds = yield* layoutRounds(rows, foundation, { metrics, turnFraction: isClosed ? 1 : 0.5 });
     return { kind: 'rounds', placedRows: [foundation.placedRow, ...rounds] };
   }
   if (start === 'ring') {
-    const placedRows = layoutRows(anchorOnRing(rows), foundation.edge, { metrics });
+    const placedRows = yield* layoutRows(anchorOnRing(rows), foundation.edge, { metrics });
     return { kind: 'rows', placedRows: [foundation.placedRow, ...bendRows(placedRows, foundation.edge[0])] };
   }
-  return {
-    kind: 'rows',
-    placedRows: bendRows([foundation.placedRow, ...layoutRows(rows, foundation.edge, { metrics })]),
-  };
+  const placedRows = yield* layoutRows(rows, foundation.edge, { metrics });
+  return { kind: 'rows', placedRows: bendRows([foundation.placedRow, ...placedRows]) };
 }
 
 /** Places `fabric` for a chart: the part that lies flat, followed by the part that forms a tube. */
-export function layoutFabric(fabric: Fabric, isInRounds: boolean, metrics: StitchMetrics): Panel[] {
+export function* layoutFabric(fabric: Fabric, isInRounds: boolean, metrics: StitchMetrics): Task<Panel[]> {
   const { start, rows } = fabric;
-  if (rows.length === 0 || (!isInRounds && start !== 'oval')) return [layoutFlatFabric(fabric, false, metrics)];
+  if (rows.length === 0 || (!isInRounds && start !== 'oval')) return [yield* layoutFlatFabric(fabric, false, metrics)];
   const foundation = placeFoundation(fabric);
   if (start === 'line') {
     const chainCount = foundation.edge.length;
     const tubeLength = chainCount > 0 ? chainCount + metrics.turningChainWidth : getTubeLength(rows, metrics);
-    const placedRows = layoutRows(rows, foundation.edge, { metrics, tubeLength });
+    const placedRows = yield* layoutRows(rows, foundation.edge, { metrics, tubeLength });
     return [{ kind: 'tube', placedRows: bendRows([foundation.placedRow, ...placedRows]) }];
   }
   const flatCount = countFlatRounds(rows, foundation, metrics);
-  const base = layoutFlatFabric({ ...fabric, rows: rows.slice(0, flatCount + OUTER_ROUND_COUNT) }, true, metrics);
+  const base = yield* layoutFlatFabric(
+    { ...fabric, rows: rows.slice(0, flatCount + OUTER_ROUND_COUNT) },
+    true,
+    metrics,
+  );
   if (flatCount === rows.length) return [base];
   const tubeLength = getTubeLength(rows.slice(flatCount - 1), metrics);
   const edge = unrollEdge(getItem(rows, flatCount - 1), tubeLength, metrics);
   const outerIndex = base.placedRows.findIndex(({ row }) => row === rows[flatCount]);
   return [
     { ...base, placedRows: base.placedRows.slice(0, outerIndex), outerRounds: base.placedRows.slice(outerIndex) },
-    { kind: 'tube', placedRows: layoutRows(rows.slice(flatCount), edge, { metrics, tubeLength }) },
+    { kind: 'tube', placedRows: yield* layoutRows(rows.slice(flatCount), edge, { metrics, tubeLength }) },
   ];
 }

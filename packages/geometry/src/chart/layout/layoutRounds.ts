@@ -3,6 +3,7 @@ import { getItem, getLastItem } from '../../math/lists';
 import { getMean } from '../../math/numbers';
 import { interpolatePoints, type Point, rotatePoint } from '../../math/point';
 import { FULL_TURN } from '../../math/vector';
+import type { Task } from '../../tasks/task';
 import { type Anchor, findAnchors } from './anchors';
 import { type Corner, findCorners, getCornerBaseIndexes } from './findCorners';
 import { orientFrame, unwrapAlong } from './frame';
@@ -104,16 +105,16 @@ function getPolygonRotation(
 }
 
 /** Places `rounds` around `foundation`, as circles, ovals or polygons. */
-export function layoutRounds(
+export function* layoutRounds(
   rounds: readonly GraphRow[],
   foundation: PlacedFoundation,
   options: RoundsOptions,
-): PlacedRow[] {
+): Task<PlacedRow[]> {
   const cornersByRound = options.turnFraction === 1 ? findCorners(rounds) : [];
   let outline: Outline = { cornerCount: 0, spineLength: foundation.spineLength };
   let shapes: RowShape[] = [];
   let edge = foundation.edge;
-  rounds.forEach((row, index) => {
+  for (const [index, row] of rounds.entries()) {
     const candidates = cornersByRound[index] ?? [];
     const changesOutline = candidates.length > 0 && candidates.length !== outline.cornerCount;
     const rotation = changesOutline ? getPolygonRotation(row, candidates, edge, outline) : null;
@@ -127,6 +128,7 @@ export function layoutRounds(
     const shape = placeRound({ ...options, row, basePoints: edge, outline, corners });
     shapes.push(shape);
     edge = getTopEdge(shape);
-  });
+    yield;
+  }
   return rounds.map((row, index) => ({ row, shape: getItem(shapes, index), offsetY: 0 }));
 }

@@ -3,6 +3,7 @@ import { PairCache } from '../../caching/PairCache';
 import type { GraphRow, RowStructure } from '../../graph/stitchGraph';
 import { getMean } from '../../math/numbers';
 import type { Point } from '../../math/point';
+import { mapInSteps, type Task } from '../../tasks/task';
 import { findAnchors } from './anchors';
 import { orientFrame, STRAIGHT_FRAME } from './frame';
 import { areEdgesEqual, areStructuresCongruent, createInterner } from './interning';
@@ -63,13 +64,17 @@ function placeFlatRow(
 }
 
 /** Stacks rows upwards from `baseEdge`. Congruent rows on equal edges are placed once and share their shape. */
-export function layoutRows(rows: readonly GraphRow[], baseEdge: readonly Point[], options: RowsOptions): PlacedRow[] {
+export function layoutRows(
+  rows: readonly GraphRow[],
+  baseEdge: readonly Point[],
+  options: RowsOptions,
+): Task<PlacedRow[]> {
   const internEdge = createInterner(areEdgesEqual);
   const internStructure = memoizeByIdentity(createInterner(areStructuresCongruent));
   const steps = new PairCache<RowStructure, readonly Point[], RowStep>();
   let edge = baseEdge;
   let offsetY = 0;
-  return rows.map((row, rowIndex) => {
+  return mapInSteps(rows, (row, rowIndex) => {
     const { shape, topEdge, rise } = steps.getOrCreate(internStructure(row.structure), edge, () => {
       const placedShape = placeFlatRow(row, edge, isWideningAt(rows, rowIndex), options);
       const points = getTopEdge(placedShape);

@@ -1,6 +1,6 @@
 import { createSequence } from '../../math/lists';
 import { getModulo } from '../../math/numbers';
-import { addScaled, getDirection, type Point, rotatePoint, UP } from '../../math/point';
+import { getDirection, type Point, rotatePoint, UP } from '../../math/point';
 import { FULL_TURN } from '../../math/vector';
 import type { Frame, FramePosition } from './frame';
 
@@ -30,9 +30,8 @@ function getUnitPerimeter(cornerCount: number): number {
 }
 
 /** Returns the point at level 1 that is `distance` along the outline from the middle of its top. */
-function getUnitPoint(cornerCount: number, distance: number): Point {
+function getUnitPoint(cornerCount: number, sideLength: number, distance: number): Point {
   if (cornerCount === 0) return rotatePoint(UP, distance);
-  const sideLength = getUnitPerimeter(cornerCount) / cornerCount;
   const sideIndex = Math.round(distance / sideLength);
   return rotatePoint({ x: sideIndex * sideLength - distance, y: -1 }, (sideIndex * FULL_TURN) / cornerCount);
 }
@@ -63,6 +62,7 @@ export function createRoundFrame(outline: Outline, referenceLevel: number): Roun
   const period = getPerimeter(outline, referenceLevel);
   const endLength = period / 2 - spineLength;
   const endX = spineLength / 2;
+  const sideLength = getUnitPerimeter(cornerCount) / cornerCount;
 
   const toPoint = (along: number, level: number): Point => {
     const distance = getModulo(along, period);
@@ -70,7 +70,8 @@ export function createRoundFrame(outline: Outline, referenceLevel: number): Roun
     const spineDistance = (distance % (period / 2)) - endLength;
     if (spineDistance > 0) return { x: side * (endX - spineDistance), y: -side * level };
     const endDistance = side === -1 ? distance : distance - spineLength;
-    return addScaled({ x: side * endX, y: 0 }, getUnitPoint(cornerCount, endDistance / referenceLevel), level);
+    const unitPoint = getUnitPoint(cornerCount, sideLength, endDistance / referenceLevel);
+    return { x: side * endX + unitPoint.x * level, y: unitPoint.y * level };
   };
 
   const project = ({ x, y }: Point): FramePosition => {

@@ -42,6 +42,10 @@ export interface ShapeTransform {
 /** One shared array, since most of the stitches of a blanket have no legs. */
 export const NO_LEGS: readonly Point[] = [];
 
+export function listNodePoints(nodes: readonly PlacedNode[]): Point[] {
+  return nodes.map(({ top }) => top).concat(nodes.map(({ foot }) => foot));
+}
+
 export function transformShape(shape: RowShape, { mapPoint, mapTangent }: ShapeTransform): RowShape {
   return {
     ...shape,

@@ -1,6 +1,7 @@
 import { expandSection, importPattern } from '@crochet/pattern';
 
 import { buildStitchGraph } from '../../graph/buildStitchGraph';
+import { getChunks, getSymbols } from '../drawing/symbolChunks';
 import { layoutChart } from '../layoutChart';
 
 export function createGraph(text) {
@@ -16,6 +17,10 @@ export function createChart(text) {
 
 export function getRow(chart, rowNumber) {
   return chart.rows.find((row) => row.rowNumber === rowNumber);
+}
+
+export function getRowSymbols(shape) {
+  return getChunks(shape).flatMap(getSymbols);
 }
 
 /** Returns the foot and the top of each stitch of a row in chart coordinates, without chains. */

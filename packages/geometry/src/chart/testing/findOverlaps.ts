@@ -1,7 +1,7 @@
 import { getBounds, intersectsBounds } from '../../math/bounds';
 import { interpolatePoints } from '../../math/point';
-import { getRowSymbols } from '../drawing/symbolChunks';
 import { drawSymbol } from '../symbols/drawSymbol';
+import { getRowSymbols } from './createChart';
 
 const CURVE_FRACTIONS = [0.2, 0.4, 0.6, 0.8, 1];
 

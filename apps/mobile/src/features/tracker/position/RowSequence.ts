@@ -12,7 +12,7 @@ import {
   type WorkedRow,
 } from '@crochet/pattern';
 
-import { createTolerantExpansion } from './createTolerantExpansion';
+import { createTolerantExpansion } from '../../chart/createTolerantExpansion';
 import { groupStepsByRow } from './groupStepsByRow';
 import { formatSectionCopyName, type SectionCopyKey } from './sectionCopies';
 

@@ -1,0 +1,37 @@
+import type { Task } from '@crochet/geometry';
+
+import type { Clock } from '../../services/Clock';
+
+/** A slice ends with the step that exceeds this, and the longest steps take about as long again. */
+const TIME_SLICE_MS = 8;
+
+interface TaskHandlers<Result> {
+  onResult: (result: Result) => void;
+  onError: (error: unknown) => void;
+}
+
+/** Runs the first slice of `task` at once, and lets taps be handled before each further one. Returns a function that cancels it. */
+export function runInTimeSlices<Result>(
+  task: Task<Result>,
+  clock: Clock,
+  { onResult, onError }: TaskHandlers<Result>,
+): () => void {
+  let timerId: number | undefined;
+
+  function runSlice(): void {
+    const endTime = clock.getTime() + TIME_SLICE_MS;
+    try {
+      let step = task.next();
+      while (!step.done && clock.getTime() < endTime) step = task.next();
+      if (step.done) onResult(step.value);
+      else timerId = clock.setTimeout(runSlice, 0);
+    } catch (error) {
+      onError(error);
+    }
+  }
+
+  runSlice();
+  return () => {
+    if (timerId !== undefined) clock.clearTimeout(timerId);
+  };
+}
