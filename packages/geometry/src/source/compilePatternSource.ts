@@ -59,7 +59,7 @@ function createSection({ name, rows }: PatternSource['pieces'][number]): Section
 }
 
 /** Returns the plain stitch that most rows of the first piece name. */
-function findMainStitch([section]: readonly Section[]): BaseStitchId {
+export function findMainStitch([section]: readonly Section[]): BaseStitchId {
   const rowWords = section?.rows.map(({ text }) => text.toLowerCase().split(WORD_SEPARATOR)) ?? [];
   const countRows = (id: BaseStitchId): number => rowWords.filter((words) => words.includes(id)).length;
   return findMaximum(BASE_STITCH_IDS, countRows);

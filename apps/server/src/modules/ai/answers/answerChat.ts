@@ -4,6 +4,7 @@ import { normalizeImage } from '../../media/normalizeImage';
 import type { CallModel, PromptMessage } from '../AiModels';
 import { chatAnswerOutputSchema } from '../outputSchemas';
 import { DATA_INSTRUCTION, describePreferences } from '../sharedInstructions';
+import { stripMarkdown } from '../stripMarkdown';
 
 const INSTRUCTIONS = `You are a patient crochet teacher in a phone app. Answer the last "question". "currentRow", when present, names the row that the user is working and quotes it with its neighbours.
 - Start with the answer, and use at most 200 words of plain text without Markdown. Put each step on a numbered line.
@@ -37,5 +38,5 @@ export async function answerChat(
     outputName: 'chatAnswer',
     outputSchema: chatAnswerOutputSchema,
   });
-  return { text: answer.trim().slice(0, MAX_CHAT_TEXT_LENGTH) };
+  return { text: stripMarkdown(answer).trim().slice(0, MAX_CHAT_TEXT_LENGTH) };
 }

@@ -73,6 +73,15 @@ describe('generate', () => {
     expect(listPrompts()[0].system.match(/\w+ (Beanie|Tote)/g)).toEqual(['Free Beanie']);
   });
 
+  it('takes the kind of the examples from a matching Pro pattern', async () => {
+    const { server, user, listPrompts } = await startWithOutputs();
+    await insertCatalogPattern(server, { title: 'Pro Octopus', category: 'amigurumi', isPro: true });
+    await insertCatalogPattern(server, { title: 'Free Whale', category: 'amigurumi' });
+    await insertCatalogPattern(server, { title: 'Free Throw', category: 'blankets' });
+    await sendAiRequest(user, 'generate', { ...GENERATE_INPUT, prompt: 'An octopus' });
+    expect(listPrompts()[0].system.match(/\w+ (Octopus|Whale|Throw)/g)).toEqual(['Free Whale']);
+  });
+
   it('sends the findings back to the model, for one use', async () => {
     const { user, listPrompts } = await startWithOutputs([UNCOUNTABLE, SAMPLE_OUTPUTS.pattern]);
     await sendAiRequest(user, 'generate', GENERATE_INPUT);

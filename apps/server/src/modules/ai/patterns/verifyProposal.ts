@@ -1,5 +1,11 @@
 import { AssemblyError, estimateGauge, measureFinishedSize } from '@crochet/geometry';
-import { checkContent, type ContentRuleName, formatViolation, listMaterials } from '@crochet/geometry/content';
+import {
+  checkContent,
+  type ContentRuleName,
+  findMainStitch,
+  formatViolation,
+  listMaterials,
+} from '@crochet/geometry/content';
 import {
   applyFixToPattern,
   checkPattern,
@@ -10,19 +16,25 @@ import {
 } from '@crochet/pattern';
 
 import type { PatternProposal } from '../outputSchemas';
+import { stripMarkdown } from '../stripMarkdown';
+import { assembleContent, type AssembledContent } from './assembleContent';
 
 /** A proposal with more errors than this goes back to the model. */
 const MAX_APPLIED_FIX_COUNT = 12;
 /** Bounds the time that measuring takes. A king-size blanket has about 150,000 stitches. */
 const MAX_STITCH_COUNT = 250_000;
-/** These concern publishing, and not whether the item can be made. */
+/** These concern publishing or a stated size, and not whether the item can be made. */
 const IGNORED_RULES: ContentRuleName[] = [
   'isComplete',
+  'sizeMatches',
   'statesStitchMultiple',
   'repeatsFitStitchMultiple',
   'rowRepeatsAreWhole',
 ];
-const YARN_NOTE = 'The yarn amounts cover the crocheted stitches. Allow extra for any seams, pompoms, cords or fringe.';
+/** Rows that repeat "until it measures 180 cm" have no count, so the size and the yarn would omit them. */
+const OPEN_ENDED_REPEAT = /\b(?:until|desired)\b[^.,]*\b(?:measures?|long|length|tall|height|wide|size|cm|inches)\b/i;
+const ESTIMATE_NOTE =
+  'The size and yarn amounts are estimated from the stitches. Allow extra yarn for any seams, pompoms, cords or fringe.';
 
 export interface Verification {
   /** Absent unless every row is verified. */
@@ -34,7 +46,7 @@ function createSections({ pieces, finishing }: PatternProposal): Section[] {
   let idCount = 0;
   const createId = (): string => `ai-${idCount++}`;
   const sections = pieces.map(({ name, copyCount, lines }) => ({
-    ...importSectionText(lines.join('\n'), { termsStyle: 'US', createId }),
+    ...importSectionText(stripMarkdown(lines.join('\n')), { termsStyle: 'US', createId }),
     id: createId(),
     name,
     copyCount,
@@ -51,12 +63,13 @@ function createSections({ pieces, finishing }: PatternProposal): Section[] {
 
 function createContent(proposal: PatternProposal): PatternContent {
   const { fiber, notions, pieces, finishing, ...fields } = proposal;
+  const sections = createSections(proposal);
   return {
     ...fields,
     termsStyle: 'US',
-    gauge: estimateGauge(proposal, 'sc'),
+    gauge: estimateGauge(proposal, findMainStitch(sections)),
     materials: [],
-    sections: createSections(proposal),
+    sections,
   };
 }
 
@@ -69,23 +82,26 @@ function applyUnambiguousFixes(content: PatternContent, remainingCount = MAX_APP
     : content;
 }
 
-/** The engine does not read joins and folds from prose, so it can measure only an item that needs neither. */
-function hasOverallSize({ sections, category }: PatternContent): boolean {
-  const [section, ...otherSections] = sections.filter(({ rows }) => rows.length > 0);
-  if (!section || otherSections.length > 0 || section.copyCount > 2) {
-    return false;
-  }
-  const isUsedFlat = section.copyCount === 1 && (category === 'scarves' || category === 'blankets');
-  return section.constructionType !== 'flatRows' || isUsedFlat;
-}
-
-function addMeasurements(content: PatternContent, { yarnWeight, fiber, notions }: PatternProposal): PatternContent {
+function addMeasurements(
+  content: PatternContent,
+  { yarnWeight, fiber, notions }: PatternProposal,
+  assembled: AssembledContent | undefined,
+): PatternContent {
+  const countedContent = assembled?.usesEveryCopy ? assembled.content : content;
   return {
     ...content,
-    notes: [...new Set([...content.notes, YARN_NOTE])],
-    finishedSize: hasOverallSize(content) ? measureFinishedSize(content) : undefined,
-    materials: listMaterials(content, { yarn: { weight: yarnWeight, fiber }, notions }),
+    notes: [...new Set([...content.notes, ESTIMATE_NOTE])],
+    finishedSize: assembled && measureFinishedSize(assembled.content),
+    materials: listMaterials(countedContent, { yarn: { weight: yarnWeight, fiber }, notions }),
   };
+}
+
+function listOpenEndedRepeats({ pieces }: PatternProposal): string[] {
+  return pieces.flatMap(({ name, lines }) =>
+    lines
+      .filter((line) => OPEN_ENDED_REPEAT.test(line))
+      .map((line) => `${name}: give row numbers in place of "${line}"`),
+  );
 }
 
 function checkProposal(proposal: PatternProposal): Verification {
@@ -95,11 +111,19 @@ function checkProposal(proposal: PatternProposal): Verification {
   if (rows.length === 0 || stitchCount > MAX_STITCH_COUNT) {
     return { findings: [`the pattern must have numbered rows, with at most ${MAX_STITCH_COUNT} stitches in all`] };
   }
+  const openEndedRepeats = listOpenEndedRepeats(proposal);
   if (rows.some(({ status }) => status !== 'verified')) {
-    return { findings: checkContent(fixedContent).map(formatViolation) };
+    return { findings: [...openEndedRepeats, ...checkContent(fixedContent).map(formatViolation)] };
   }
-  const content = addMeasurements(fixedContent, proposal);
-  const violations = checkContent(content).filter(({ rule }) => !IGNORED_RULES.includes(rule));
+  if (openEndedRepeats.length > 0) {
+    return { findings: openEndedRepeats };
+  }
+  const assembled = assembleContent(fixedContent, proposal);
+  const content = addMeasurements(fixedContent, proposal, assembled);
+  const violations = [
+    ...checkContent(content).filter(({ rule }) => !IGNORED_RULES.includes(rule)),
+    ...(assembled?.borderViolations ?? []),
+  ];
   return { content, findings: violations.map(formatViolation) };
 }
 

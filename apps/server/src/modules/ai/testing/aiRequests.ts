@@ -40,11 +40,15 @@ export async function getUsedCounts(user) {
   return (await user.inject({ url: '/ai/usage' })).json().usedCounts;
 }
 
+export function createPiece(name, lines, fields = {}) {
+  return { ...SAMPLE_PROPOSAL.pieces[0], name, lines, shape: 'flat', ...fields };
+}
+
 export function createProposal(lines, fields = {}) {
   return {
     ...SAMPLE_PROPOSAL,
     category: 'home',
-    pieces: [{ name: 'Mat', copyCount: 1, lines }],
+    pieces: [createPiece('Mat', lines)],
     finishing: [],
     ...fields,
   };
