@@ -1,4 +1,5 @@
 import { MAX_RECORD_BYTES } from '@crochet/contracts';
+import { pauseExcessProjects } from '@crochet/mobile/src/features/subscription/projectLimit';
 import { createPattern } from '@crochet/mobile/src/features/tracker/testing/builders';
 import { createEnvelope, createNote } from '@crochet/mobile/src/storage/testing/builders';
 import { PUSH_INTERVAL_MS } from '@crochet/mobile/src/sync/SyncClient';
@@ -85,6 +86,20 @@ describe('conflicts', () => {
     await syncDevices(phone, tablet, phone);
 
     expect(phone.listNoteTexts()).toEqual(['Edited offline']);
+  });
+
+  it('keeps a rename against the project limit of a stale device', async () => {
+    const [phone, tablet] = await createDevices(server);
+    const projectIds = [1, 2, 3].map(() => phone.recordStore.createRecord('project', createProject()).id);
+    await syncDevices(phone, tablet);
+    phone.services.clock.advanceTime(100);
+    projectIds.forEach((id) => phone.recordStore.updateRecord('project', id, { name: 'Hat' }));
+    tablet.services.clock.advanceTime(200);
+    pauseExcessProjects(tablet.stores, 'free');
+
+    await syncDevices(phone, tablet);
+
+    expect(tablet.recordStore.listRecords('project').map(({ data }) => data.name)).toEqual(['Hat', 'Hat', 'Hat']);
   });
 
   it('restores a deleted project with the note that another device added meanwhile', async () => {

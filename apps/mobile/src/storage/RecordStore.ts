@@ -99,6 +99,18 @@ export class RecordStore {
     }
   }
 
+  /**
+   * Like `updateRecord`, for a change that the user did not ask for. The new version directly follows the current one,
+   * so it loses to any edit on another device.
+   */
+  applyAutomaticUpdate<Kind extends RecordKind>(kind: Kind, id: string, changes: Partial<RecordData<Kind>>): void {
+    const record = this.getRecord(kind, id);
+    if (record) {
+      const content = { ...record, data: RECORD_DEFINITIONS[kind].schema.parse({ ...record.data, ...changes }) };
+      this.dependencies.envelopeStore.writeEnvelopes([this.createLocalVersion(content, Date.parse(record.updatedAt))]);
+    }
+  }
+
   /** Replaces the record with a tombstone. Its children stay, so that restoring it restores them. */
   deleteRecord(kind: RecordKind, id: string): void {
     this.deleteRecords(kind, [id]);
@@ -131,13 +143,13 @@ export class RecordStore {
     this.writeContents(contents.filter(({ kind, id }) => !this.dependencies.envelopeStore.getEnvelope(kind, id)));
   }
 
-  private createLocalVersion(content: RecordContent): StoredEnvelope {
-    const { envelopeStore, clock, deviceId } = this.dependencies;
+  private createLocalVersion(content: RecordContent, time = this.dependencies.clock.getTime()): StoredEnvelope {
+    const { envelopeStore, deviceId } = this.dependencies;
     const previous = envelopeStore.getEnvelope(content.kind, content.id);
     const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
     return {
       ...content,
-      updatedAt: new Date(Math.max(clock.getTime(), earliestTime)).toISOString(),
+      updatedAt: new Date(Math.max(time, earliestTime)).toISOString(),
       deviceId,
       localRevision: (previous?.localRevision ?? 0) + 1,
       acknowledgedRevision: previous?.acknowledgedRevision ?? 0,

@@ -21,3 +21,11 @@ it("states the date of an expiry and the server's limits", () => {
     'Pro ended on 1 March 2027. 1 active project, and 3 uses of each AI tool a month.',
   );
 });
+
+it('does not say that Pro ended while the store may still be billing', () => {
+  const entitlement = { tier: 'free', proExpiresAt, subscription: { renewal: 'automatic' } };
+
+  expect(describeEntitlement(entitlement, LIMITS, Date.parse(proExpiresAt)).description).toContain(
+    'Pro was due to renew on 1 March 2027',
+  );
+});

@@ -21,7 +21,12 @@ export function describeEntitlement(
   const hasExpired = proExpiresAt !== null && Date.parse(proExpiresAt) <= time;
   if (tier === 'free') {
     const allowance = `${formatCount(limits.activeProjects, 'active project')}, and ${formatCount(limits.aiUsesPerMonth, 'use')} of each AI tool a month.`;
-    const description = hasExpired ? `Pro ended on ${date}. ${allowance}` : allowance;
+    // A trial that expires offline has usually become a paid subscription.
+    const expiry =
+      subscription?.renewal === 'automatic'
+        ? `Pro was due to renew on ${date}, and returns once we can confirm the payment.`
+        : `Pro ended on ${date}.`;
+    const description = hasExpired ? `${expiry} ${allowance}` : allowance;
     return { title: 'Free plan', description, tone: 'neutral' };
   }
   const title = tier === 'trial' ? 'Pro trial' : 'Pro';

@@ -34,7 +34,7 @@ export function pauseExcessProjects({ recordStore, accountValueStore, deviceValu
   const { freeLimits } = deviceValueStore.getValue(REMOTE_CONFIG);
   const projectIds = selectProjectsToPause(activeProjects, tier, freeLimits).map(({ id }) => id);
   if (projectIds.length > 0) {
-    projectIds.forEach((id) => recordStore.updateRecord('project', id, { status: 'paused' }));
+    projectIds.forEach((id) => recordStore.applyAutomaticUpdate('project', id, { status: 'paused' }));
     accountValueStore.setValue(PAUSED_PROJECT_IDS, [...accountValueStore.getValue(PAUSED_PROJECT_IDS), ...projectIds]);
     accountValueStore.setValue(IS_PAUSE_NOTICE_VISIBLE, true);
   }
@@ -44,7 +44,7 @@ export function pauseExcessProjects({ recordStore, accountValueStore, deviceValu
 export function resumeExcessProjects({ recordStore, accountValueStore }: Stores): void {
   for (const projectId of accountValueStore.getValue(PAUSED_PROJECT_IDS)) {
     if (recordStore.getRecord('project', projectId)?.data.status === 'paused') {
-      recordStore.updateRecord('project', projectId, { status: 'active' });
+      recordStore.applyAutomaticUpdate('project', projectId, { status: 'active' });
     }
   }
   accountValueStore.setValue(PAUSED_PROJECT_IDS, []);
