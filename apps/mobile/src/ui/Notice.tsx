@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { HStack, VStack } from './Stack';
@@ -37,6 +38,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { foreground } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? message : '', { announcesOnMount: true });
   return (
     <Card tone={tone}>
       <HStack accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite" align="flex-start">
