@@ -2,7 +2,7 @@ export * from './formulas/gauge';
 export * from './formulas/stitchMultiple';
 export * from './formulas/tension';
 export * from './formulas/yardage';
-export { findHooksByDiameter, findHooksByName } from './hooks/findHooks';
+export { detectHookSystem, findHooksByDiameter, findHooksByName, type HookMatch } from './hooks/findHooks';
 export type { HookSize, HookType } from './hooks/hookSizes';
 export * from './numbers/parseNumber';
 export { convertUnit, type Unit } from './numbers/units';

@@ -16,6 +16,10 @@ describe('resizeStitchCount', () => {
     expect(resizeStitchCount({ ...input, stitchesPerCm: 1.5 }).stitchCount).toBe(121);
   });
 
+  it('rounds a half up despite a floating-point error', () => {
+    expect(roundToStitchMultiple(22.499999999999996, { multiple: 1, offset: 0 })).toBe(23);
+  });
+
   it('keeps at least one repeat', () => {
     expect(roundToStitchMultiple(2, { multiple: 6, offset: 1 })).toBe(7);
   });

@@ -1,3 +1,5 @@
+import { removeRoundingError } from '../numbers/removeRoundingError';
+
 /** The gauge along one direction of a swatch: stitches across it, or rows up it. */
 export interface GaugeResult {
   countPerCm: number;
@@ -10,6 +12,6 @@ export function calculateGauge(count: number, swatchLengthCm: number, targetLeng
   if (targetLengthCm === undefined) {
     return { countPerCm };
   }
-  const targetCount = Math.max(1, Math.round(countPerCm * targetLengthCm));
+  const targetCount = Math.max(1, Math.round(removeRoundingError(countPerCm * targetLengthCm)));
   return { countPerCm, target: { count: targetCount, lengthCm: targetCount / countPerCm } };
 }

@@ -1,5 +1,6 @@
 import { findAdjacentHook } from '../hooks/findHooks';
 import type { HookSize } from '../hooks/hookSizes';
+import { removeRoundingError } from '../numbers/removeRoundingError';
 
 export interface TensionInput {
   /** Both counts are stitches over the same width. */
@@ -19,13 +20,11 @@ export interface TensionResult {
 }
 
 export const TENSION_TOLERANCE = 0.05;
-/** Keeps a difference of exactly the tolerance within it. */
-const ROUNDING_ERROR = 1e-9;
 
 export function compareTension({ targetCount, measuredCount, hookMm }: TensionInput): TensionResult {
-  const relativeDifference = (measuredCount - targetCount) / targetCount;
+  const relativeDifference = removeRoundingError((measuredCount - targetCount) / targetCount);
   const widthRatio = targetCount / measuredCount;
-  if (Math.abs(relativeDifference) <= TENSION_TOLERANCE + ROUNDING_ERROR) {
+  if (Math.abs(relativeDifference) <= TENSION_TOLERANCE) {
     return { relativeDifference, widthRatio, advice: 'keep' };
   }
   const advice = relativeDifference > 0 ? 'up' : 'down';

@@ -1,3 +1,5 @@
+import { removeRoundingError } from '../numbers/removeRoundingError';
+
 interface Rectangle {
   widthCm: number;
   lengthCm: number;
@@ -16,8 +18,6 @@ export interface Yardage {
 }
 
 export const YARDAGE_MARGIN = 0.1;
-/** Keeps a floating-point error from adding a skein to an exact multiple. */
-const SKEIN_TOLERANCE = 1e-9;
 
 export function calculateYardage({ swatch, swatchMeters, project }: YardageInput): Yardage {
   const fabricMeters = (swatchMeters / (swatch.widthCm * swatch.lengthCm)) * project.widthCm * project.lengthCm;
@@ -29,5 +29,5 @@ export function convertGramsToMeters(grams: number, skein: { skeinGrams: number;
 }
 
 export function countSkeins(meters: number, skeinMeters: number): number {
-  return Math.max(1, Math.ceil(meters / skeinMeters - SKEIN_TOLERANCE));
+  return Math.max(1, Math.ceil(removeRoundingError(meters / skeinMeters)));
 }

@@ -1,23 +1,65 @@
 import { findMaximum } from '@crochet/geometry/math';
 
+import { parseNumber } from '../numbers/parseNumber';
 import { HOOK_SIZES, type HookSize, type HookType } from './hookSizes';
 
 /** Labels round 3.125 mm to 3.12 or 3.13. */
 const DIAMETER_TOLERANCE_MM = 0.01;
-const NAME_FILLER = /\b(?:us|uk|size|no|hook|steel)\b\.?/g;
+const NAME_FILLER = /\b(?:us|old|uk|size|no|hook|steel)(?![a-z])\.?/g;
 const WRITTEN_HALF = / ?(?:1\/2|½|,5)/;
 const NAME_PART = /[a-z]+|\d+(?:\.\d+)?/g;
 const NEGATIVE_NUMBER = /^\s*-/;
+const STATED_DIAMETER = /\d*[.,]?\d+ ?mm\b/i;
+const UK_MARK = /\buk/i;
+const US_MARK = /\bus|\b[b-x](?![a-z])/i;
 
-/** Returns the hook of diameter `mm` or, if there is none, its neighbors in the table. */
-export function findHooksByDiameter(mm: number, type: HookType): { isExact: boolean; hooks: HookSize[] } {
+type HookSystem = 'mm' | 'us' | 'uk';
+
+export interface HookMatch {
+  type: HookType;
+  /** `variant` is a diameter that only some manufacturers give to `hooks`. */
+  kind: 'exact' | 'variant' | 'nearest';
+  hooks: HookSize[];
+}
+
+/** Returns the system that `text` itself names, as "h8", "UK 6" and "H-8 (5 mm)" do, and the size in that system. */
+export function detectHookSystem(text: string): { system: HookSystem; size: string } | undefined {
+  const diameter = STATED_DIAMETER.exec(text)?.[0];
+  if (parseNumber(text, 'mm') !== undefined) {
+    return diameter === undefined ? undefined : { system: 'mm', size: text };
+  }
+  if (!UK_MARK.test(text) && !US_MARK.test(text)) {
+    return undefined;
+  }
+  if (diameter !== undefined) {
+    return { system: 'mm', size: diameter };
+  }
+  return { system: UK_MARK.test(text) ? 'uk' : 'us', size: text };
+}
+
+/** Only steel hooks are thinner than every regular one, and only regular hooks thicker than every steel one. */
+function chooseHookType(mm: number, preferredType: HookType): HookType {
+  if (HOOK_SIZES.regular.every((hook) => mm < hook.mm)) {
+    return 'steel';
+  }
+  return HOOK_SIZES.steel.every((hook) => mm > hook.mm) ? 'regular' : preferredType;
+}
+
+/** Returns the hooks that are sold with diameter `mm` or, if there are none, its neighbors in the table. */
+export function findHooksByDiameter(mm: number, preferredType: HookType): HookMatch {
+  const type = chooseHookType(mm, preferredType);
   const sizes = HOOK_SIZES[type];
-  const exactHook = sizes.find((hook) => Math.abs(hook.mm - mm) <= DIAMETER_TOLERANCE_MM);
+  const isEqual = (otherMm: number): boolean => Math.abs(otherMm - mm) <= DIAMETER_TOLERANCE_MM;
+  const exactHook = sizes.find((hook) => isEqual(hook.mm));
   if (exactHook) {
-    return { isExact: true, hooks: [exactHook] };
+    return { type, kind: 'exact', hooks: [exactHook] };
+  }
+  const variants = sizes.filter((hook) => hook.otherMm?.some(isEqual));
+  if (variants.length > 0) {
+    return { type, kind: 'variant', hooks: variants };
   }
   const neighbors = [sizes.findLast((hook) => hook.mm < mm), sizes.find((hook) => hook.mm > mm)];
-  return { isExact: false, hooks: neighbors.filter((hook) => hook !== undefined) };
+  return { type, kind: 'nearest', hooks: neighbors.filter((hook) => hook !== undefined) };
 }
 
 /** Splits "Size K/10½" into "k" and "10.5". */

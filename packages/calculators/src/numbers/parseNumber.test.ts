@@ -13,6 +13,10 @@ it.each(['5.5', '5,5', '5 1/2', '5-1/2', '11/2', '5½', '5 ½', ' 5.50 ', '5.5mm
 it.each([
   ['1,200', 1200],
   ['1 200', 1200],
+  ['1.200', 1200],
+  ['1’200', 1200],
+  ['1.200,5', 1200.5],
+  ['1,200.5', 1200.5],
   ['0,125', 0.125],
   ['.5', 0.5],
   ['5.', 5],
@@ -28,8 +32,16 @@ it.each(['', ' ', 'abc', '1/0', '1e9', 'Infinity', 'NaN', '1.2.3', '5 5', '0x10'
   },
 );
 
-it.each(['4 in', '4"', '4″', '4 inches'])('converts "%s" to the unit of the field', (text) => {
+it.each(['4 in', '4"', '4″', "4''", '4 inches'])('converts "%s" to the unit of the field', (text) => {
   expect(parseNumber(text, 'cm')).toBe(10.16);
+});
+
+it.each(['3.125', '3,125'])('parses "%s" millimeters as a decimal', (text) => {
+  expect(parseNumber(text, 'mm')).toBe(3.125);
+});
+
+it('converts feet to inches', () => {
+  expect(parseNumber('6 ft', 'in')).toBeCloseTo(72);
 });
 
 it('rejects a unit that cannot be converted to that of the field', () => {

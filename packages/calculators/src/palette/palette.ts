@@ -10,7 +10,7 @@ export interface PaletteColor {
 
 /** In percent. Outside these ranges a hue is hard to recognize, or brighter than dyed yarn. */
 const LIGHTNESS = { minimum: 24, range: 68 };
-const SATURATION = { minimum: 22, maximum: 58 };
+const SATURATION = { minimum: 22, maximum: 40 };
 
 /**
  * Recolors the unlocked colors around a base, which is the first locked color or else the first. Lightness is spread

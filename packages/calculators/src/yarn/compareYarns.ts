@@ -38,6 +38,6 @@ export function compareYarns(original: YarnProfile, candidate: YarnProfile): Yar
     fiberSimilarity: hasFibers ? getFiberSimilarity(original.fibers, candidate.fibers) : undefined,
     drapeDifference: hasFibers ? candidateDrape - originalDrape : undefined,
     gauge: compareGauges(original, candidate),
-    hasSameSurface: classifySurface(original.texture) === classifySurface(candidate.texture),
+    hasSameSurface: classifySurface(original) === classifySurface(candidate),
   };
 }

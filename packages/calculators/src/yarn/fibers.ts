@@ -1,5 +1,6 @@
 import { getSum } from '@crochet/geometry/math';
 
+import { parseNumber } from '../numbers/parseNumber';
 import type { Fiber } from './yarn';
 
 export const FIBER_FAMILIES = ['cotton', 'wool', 'acrylic', 'polyester', 'hair', 'silky'] as const;
@@ -15,6 +16,8 @@ export const FIBERS = new Map<string, FiberProperties>([
   ['cotton', { family: 'cotton', drape: 0.3 }],
   ['linen', { family: 'cotton', drape: 0.6 }],
   ['hemp', { family: 'cotton', drape: 0.3 }],
+  ['jute', { family: 'cotton', drape: 0.1 }],
+  ['raffia', { family: 'cotton', drape: 0.1 }],
   ['wool', { family: 'wool', drape: 0.42 }],
   ['merino', { family: 'wool', drape: 0.55 }],
   ['acrylic', { family: 'acrylic', drape: 0.45 }],
@@ -25,6 +28,9 @@ export const FIBERS = new Map<string, FiberProperties>([
   ['alpaca', { family: 'hair', drape: 0.85 }],
   ['mohair', { family: 'hair', drape: 0.65 }],
   ['cashmere', { family: 'hair', drape: 0.75 }],
+  ['angora', { family: 'hair', drape: 0.65 }],
+  ['llama', { family: 'hair', drape: 0.8 }],
+  ['yak', { family: 'hair', drape: 0.65 }],
   ['silk', { family: 'silky', drape: 0.95 }],
   ['bamboo', { family: 'silky', drape: 0.95 }],
   ['viscose', { family: 'silky', drape: 0.95 }],
@@ -38,19 +44,24 @@ const SYNONYMS = new Map([
   ['tencel', 'lyocell'],
   ['microfibre', 'microfiber'],
   ['lambswool', 'wool'],
+  ['polyacrylic', 'acrylic'],
+  ['flax', 'linen'],
 ]);
-/** The second word of "merino wool" or "bamboo viscose" names no further fiber. */
-const COMPOUND_NAME = /\b(merino|alpaca|bamboo) (?:wool|viscose|rayon)\b/g;
+/** "Merino wool" and "rayon from bamboo" each name one fiber. */
+const COMPOUND_NAME = /\b(merino|alpaca|bamboo) (?:wool|viscose|rayon)\b|\b(?:viscose|rayon) from (?=bamboo)/g;
 const WORD = /[a-z]+/g;
-const PERCENTAGE = /\d{1,3}(?:\.\d)?(?= ?%)/g;
+const PERCENTAGE = /\d{1,3}(?:[.,]\d(?!\d))?(?= ?%)/g;
+const WHOLE_NUMBER = /\d+/g;
 /** The similarity of two different fibers of one family. */
 const FAMILY_WEIGHT = 0.75;
 
-/** Finds the fibers in text such as "80% acrylic, 20% wool". Without a percentage for each, they get equal shares. */
+/** Finds the fibers in text such as "80% acrylic, 20% wool" or "75/25 wool nylon". Unstated shares are equal. */
 export function parseFibers(text: string): Fiber[] {
   const words = text.toLowerCase().replace(COMPOUND_NAME, '$1').match(WORD) ?? [];
   const names = [...new Set(words.map((word) => SYNONYMS.get(word) ?? word))].filter((name) => FIBERS.has(name));
-  const percentages = (text.match(PERCENTAGE) ?? []).map(Number);
+  const percentages = (text.match(PERCENTAGE) ?? text.match(WHOLE_NUMBER) ?? []).map(
+    (digits) => parseNumber(digits) ?? 0,
+  );
   const hasShares = percentages.length === names.length && Math.round(getSum(percentages)) === 100;
   return names.map((name, index) => ({ name, percentage: hasShares ? (percentages[index] ?? 0) : 100 / names.length }));
 }
@@ -58,6 +69,10 @@ export function parseFibers(text: string): Fiber[] {
 /** Returns the fraction of `fibers` that belongs to `family`. */
 export function getFamilyShare(fibers: readonly Fiber[], family: FiberFamily): number {
   return getSum(fibers.map(({ name, percentage }) => (FIBERS.get(name)?.family === family ? percentage : 0))) / 100;
+}
+
+export function getAnimalShare(fibers: readonly Fiber[]): number {
+  return getFamilyShare(fibers, 'wool') + getFamilyShare(fibers, 'hair');
 }
 
 /** Returns 1 for equal blends and 0 for unrelated ones. Related fibers, such as wool and merino, count for most. */

@@ -12,6 +12,8 @@ export interface YarnRequirement {
 }
 
 const NOTION_WORD = /\b(?:stuffing|filling|fib(?:er|re) ?fill|embroidery|sewing|lining|fabric|felt|ribbon|needles?)\b/i;
+/** In "cotton yarn in linen (A)", linen is a color. */
+const COLOR_SUFFIX = / in [a-z ]+(?: \(\w+\))?$/;
 /** Labels recommend hooks down to this far below the standard range of their weight. */
 const LABEL_HOOK_MARGIN_MM = 0.5;
 
@@ -39,7 +41,15 @@ export function getPatternYarn(content: PatternContent): YarnProfile | undefined
   if (weight === undefined) {
     return undefined;
   }
-  const texts = [...materials.map(({ name }) => name), ...notes].filter((text) => !NOTION_WORD.test(text));
+  const names = materials.map(({ name, colorKey }) => (colorKey === undefined ? name : name.replace(COLOR_SUFFIX, '')));
+  const texts = [...names, ...notes].filter((text) => !NOTION_WORD.test(text));
   const text = texts.find((candidate) => parseFibers(candidate).length > 0) ?? texts[0] ?? '';
-  return { weight, hookMm, fibers: parseFibers(text), texture: text, crochetGauge: findLabelGauge(content, weight) };
+  return {
+    weight,
+    hookMm,
+    fibers: parseFibers(text),
+    hasAssumedShares: !text.includes('%'),
+    texture: text,
+    crochetGauge: findLabelGauge(content, weight),
+  };
 }

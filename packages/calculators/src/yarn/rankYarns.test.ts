@@ -56,6 +56,32 @@ describe('rankYarns', () => {
     expect(rankLines([createYarn('original')], { filters: { excludedName: 'Brand original' } })).toEqual([]);
   });
 
+  it('suggests one colorway of a line', () => {
+    expect(rankLines([createYarn('Soft'), createYarn('Soft Prints')])).toEqual(['Soft']);
+  });
+
+  it('ranks an equal length above an equal weight label', () => {
+    const candidates = [createYarn('same label', { skeinMeters: 230 }), createYarn('same length', { weight: 3 })];
+
+    expect(rankLines(candidates)).toEqual(['same length', 'same label']);
+  });
+
+  it('ranks an unknown fiber below an unrelated one', () => {
+    const candidates = ['unknown', 'acrylic'].map((text) => createYarn(text, { fibers: parseFibers(text) }));
+
+    expect(rankLines(candidates)).toEqual(['acrylic', 'unknown']);
+  });
+
+  it('replaces cotton with acrylic rather than with wool', () => {
+    const candidates = ['wool', 'acrylic'].map((text) => createYarn(text, { fibers: parseFibers(text) }));
+
+    expect(rankLines(candidates)).toEqual(['acrylic', 'wool']);
+  });
+
+  it('takes the surface from the name of a line', () => {
+    expect(rankLines([createYarn('Ethereal Eyelash'), createYarn('Plain')])).toEqual(['Plain', 'Ethereal Eyelash']);
+  });
+
   it('treats animal fibers and unknown fibers as wool', () => {
     const candidates = ['90% acrylic 10% merino', 'alpaca', 'unknown', 'acrylic'].map((text) =>
       createYarn(text, { fibers: parseFibers(text) }),
@@ -104,6 +130,8 @@ describe('the catalog', () => {
 it.each([
   ['75% Merino Wool, 25% polyamide', { merino: 75, nylon: 25 }],
   ['cotton 60 % / acrylic 40 %', { cotton: 60, acrylic: 40 }],
+  ['75/25 wool nylon', { wool: 75, nylon: 25 }],
+  ['52,5% cotton 47,5% rayon from bamboo', { cotton: 52.5, bamboo: 47.5 }],
   ['wool and alpaca blend', { wool: 50, alpaca: 50 }],
 ])('parses the fibers of "%s"', (text, expected) => {
   expect(Object.fromEntries(parseFibers(text).map(({ name, percentage }) => [name, percentage]))).toEqual(expected);
@@ -130,6 +158,12 @@ describe('getPatternYarn', () => {
 
   it('takes the fiber from the yarn and not from the stuffing', () => {
     expect(getPatternYarn(content).fibers).toEqual([{ name: 'cotton', percentage: 100 }]);
+  });
+
+  it('does not take a color for a fiber', () => {
+    const materials = [{ name: 'Cotton yarn in linen (A)', colorKey: 'A' }];
+
+    expect(getPatternYarn({ ...content, materials }).fibers).toEqual([{ name: 'cotton', percentage: 100 }]);
   });
 
   it('ignores a gauge that was worked with a small hook', () => {

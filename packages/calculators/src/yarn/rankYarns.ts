@@ -2,7 +2,7 @@ import { getYarnWeight } from '@crochet/geometry';
 import { getSum } from '@crochet/geometry/math';
 
 import { compareYarns, type YarnComparison } from './compareYarns';
-import { type FiberFamily, getFamilyShare } from './fibers';
+import { type FiberFamily, getAnimalShare, getFamilyShare } from './fibers';
 import { type CatalogYarn, getMetersPer100g, getYarnName, type YarnProfile } from './yarn';
 
 export interface YarnFilters {
@@ -11,7 +11,7 @@ export interface YarnFilters {
   /** Also excludes alpaca, mohair, cashmere and yarns of unknown fiber. */
   isWoolFree?: boolean;
   isMachineWashable?: boolean;
-  /** The name of the original, when it is in the catalog. */
+  /** The name of the original, which is excluded in all its colorways. */
   excludedName?: string;
 }
 
@@ -21,21 +21,31 @@ export interface YarnSuggestion {
 }
 
 /** The cost of one unit of each difference. Ratios are measured as logarithms, so 10% in length costs about 1. */
-const COSTS = { weight: 5, length: 10, typicalLength: 3, fiber: 4, drape: 3, gauge: 6, surface: 4, yearUnseen: 0.2 };
-/** An unknown value costs as much as a moderate difference, so that missing data is no advantage. */
-const ASSUMED = { ratio: 1.12, fiberSimilarity: 0.3, drapeDifference: 0.15, yearsUnseen: 5 };
+const COSTS = {
+  weight: 5,
+  labelledWeight: 2,
+  length: 10,
+  typicalLength: 3,
+  fiber: 5,
+  addedWool: 2,
+  drape: 3,
+  gauge: 6,
+  surface: 6,
+  yearUnseen: 0.2,
+};
+/** The values that are assumed where data is missing, so that missing data is no advantage. */
+const ASSUMED = { ratio: 1.12, fiberSimilarity: 0, drapeDifference: 0.5, yearsUnseen: 5 };
 const MAX_WEIGHT_DIFFERENCE = 1;
 const MIN_FAMILY_SHARE = 0.5;
+const COLORWAY_WORD =
+  / (?:Batik(?: Design)?|Brights|Brites|Colors$|Gradient|Heathers$|Metallic|Ombres|Paints|Party|Prints?|Solids?|Sparkle|Stripes|Twists|Variegated|Wildflowers)\b/;
 
 function matchesFilters(yarn: CatalogYarn, filters: YarnFilters): boolean {
   const { fibers } = yarn;
-  const isWoolFree = (): boolean =>
-    fibers.length > 0 && getFamilyShare(fibers, 'wool') + getFamilyShare(fibers, 'hair') === 0;
   return (
     (!filters.fiberFamily || getFamilyShare(fibers, filters.fiberFamily) >= MIN_FAMILY_SHARE) &&
-    (!filters.isWoolFree || isWoolFree()) &&
-    (!filters.isMachineWashable || yarn.isMachineWashable === true) &&
-    getYarnName(yarn) !== filters.excludedName
+    (!filters.isWoolFree || (fibers.length > 0 && getAnimalShare(fibers) === 0)) &&
+    (!filters.isMachineWashable || yarn.isMachineWashable === true)
   );
 }
 
@@ -43,22 +53,29 @@ function getRatioDistance(ratio = ASSUMED.ratio): number {
   return Math.abs(Math.log(ratio));
 }
 
-/** Without the original's length per 100 g, the median of its weight is used, at a lower cost. */
-function getLengthCost(original: YarnProfile, { yarn, comparison }: YarnSuggestion): number {
+/**
+ * Manufacturers label equal yarns with different weights, so the length per 100 g counts for more. Where the original's
+ * is unknown, the weight decides, and its median length is used at a lower cost.
+ */
+function getThicknessCost(original: YarnProfile, { yarn, comparison }: YarnSuggestion): number {
+  const weightDistance = Math.abs(comparison.weightDifference);
   if (getMetersPer100g(original) !== undefined) {
-    return COSTS.length * getRatioDistance(comparison.lengthRatio);
+    const weightCost = comparison.lengthRatio === undefined ? COSTS.weight : COSTS.labelledWeight;
+    return weightCost * weightDistance + COSTS.length * getRatioDistance(comparison.lengthRatio);
   }
   const length = getMetersPer100g(yarn);
-  return COSTS.typicalLength * getRatioDistance(length && length / getYarnWeight(original.weight).metersPer100g);
+  const typicalRatio = length && length / getYarnWeight(original.weight).metersPer100g;
+  return COSTS.weight * weightDistance + COSTS.typicalLength * getRatioDistance(typicalRatio);
 }
 
 function getCost(original: YarnProfile, suggestion: YarnSuggestion, latestYear: number): number {
   const { yarn, comparison } = suggestion;
   const yearsUnseen = yarn.lastSeenYear === undefined ? ASSUMED.yearsUnseen : latestYear - yarn.lastSeenYear;
+  const addsWool = original.fibers.length > 0 && getAnimalShare(original.fibers) === 0;
   return getSum([
-    COSTS.weight * Math.abs(comparison.weightDifference),
-    getLengthCost(original, suggestion),
+    getThicknessCost(original, suggestion),
     COSTS.fiber * (1 - (comparison.fiberSimilarity ?? ASSUMED.fiberSimilarity)),
+    addsWool ? COSTS.addedWool * getAnimalShare(yarn.fibers) : 0,
     COSTS.drape * Math.abs(comparison.drapeDifference ?? ASSUMED.drapeDifference),
     COSTS.gauge * getRatioDistance(comparison.gauge?.ratio),
     comparison.hasSameSurface ? 0 : COSTS.surface,
@@ -70,6 +87,17 @@ function hasSkeinLength(yarn: CatalogYarn): yarn is YarnSuggestion['yarn'] {
   return yarn.skeinMeters !== undefined;
 }
 
+/** Keeps the first of the lines that are one yarn in several colorways, such as "Super Saver Prints". */
+function removeColorways(suggestions: readonly YarnSuggestion[], excludedName = ''): YarnSuggestion[] {
+  const seenNames = new Set([excludedName.replace(COLORWAY_WORD, '')]);
+  return suggestions.filter(({ yarn }) => {
+    const name = getYarnName(yarn).replace(COLORWAY_WORD, '');
+    const isFirst = !seenNames.has(name);
+    seenNames.add(name);
+    return isFirst;
+  });
+}
+
 /** Returns the yarns of `catalog` that can replace `original`, closest first. */
 export function rankYarns(
   original: YarnProfile,
@@ -77,7 +105,7 @@ export function rankYarns(
   filters: YarnFilters = {},
 ): YarnSuggestion[] {
   const latestYear = Math.max(...catalog.map(({ lastSeenYear = 0 }) => lastSeenYear));
-  return catalog
+  const suggestions = catalog
     .filter(hasSkeinLength)
     .filter((yarn) => Math.abs(yarn.weight - original.weight) <= MAX_WEIGHT_DIFFERENCE && matchesFilters(yarn, filters))
     .map((yarn) => {
@@ -86,4 +114,5 @@ export function rankYarns(
     })
     .sort((first, second) => first.cost - second.cost)
     .map(({ suggestion }) => suggestion);
+  return removeColorways(suggestions, filters.excludedName);
 }

@@ -15,6 +15,10 @@ export const yarnProfileSchema = z.object({
   /** The hook of `crochetGauge`. */
   hookMm: optionalAmountSchema,
   texture: z.string().optional(),
+  /** The product's name without its brand. */
+  line: z.string().optional(),
+  /** True when the source names the fibers without their percentages. */
+  hasAssumedShares: z.boolean().optional(),
   /** The fields that a language model supplied, and that were not checked against a source. */
   modelLabelledFields: z.array(z.string()).optional(),
 });

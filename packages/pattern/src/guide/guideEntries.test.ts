@@ -22,6 +22,18 @@ it('names a stitch in UK terms', () => {
   expect(getGuideEntry('single-crochet', 'UK').title).toBe('Double crochet');
 });
 
+it('gives the turning chains in UK terms', () => {
+  expect(getGuideEntry('turning', 'UK').tips[0]).toContain(
+    '1 for a row of double crochet, 2 for half treble and 3 for treble',
+  );
+});
+
+it('writes every step for either hand', () => {
+  const steps = GUIDE_IDS.flatMap((id) => getGuideEntry(id, 'US').steps);
+
+  expect(steps.filter((step) => /\b(?:left|right|clockwise)\b/.test(step))).toEqual([]);
+});
+
 it.each([
   ['inc', STITCHES.inc, 'both', 'increase'],
   ['dc inc', deriveShapingStitch(STITCHES.dc, STITCHES.inc), 'both', 'dc-increase'],

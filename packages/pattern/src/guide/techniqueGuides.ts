@@ -8,6 +8,16 @@ function listShortStitchSteps(hookPath: string): string[] {
   return [...listOpeningSteps('sc', hookPath), 'Yarn over and pull through both loops.'];
 }
 
+function getStitchNames(termsStyle: TermsStyle): Record<'sc' | 'hdc' | 'dc', string> {
+  const { sc, hdc, dc } = STITCHES;
+  return { sc: sc.terms[termsStyle].name, hdc: hdc.terms[termsStyle].name, dc: dc.terms[termsStyle].name };
+}
+
+function formatLoopTip(abbreviation: string, termsStyle: TermsStyle): string {
+  const { sc } = getStitchNames(termsStyle);
+  return `Patterns shorten it to ${abbreviation}. These steps make a ${sc}, but any stitch can be worked this way.`;
+}
+
 export const SLIP_KNOT: Explanation = {
   title: 'Slip knot',
   summary: 'The adjustable loop that puts the yarn on your hook. Every chain starts with one.',
@@ -19,32 +29,39 @@ export const SLIP_KNOT: Explanation = {
   tips: ['The loop should slide freely along the hook.', 'The slip knot never counts as a stitch.'],
 };
 
-export const WORKING_INTO_CHAIN: Explanation = {
-  title: 'Working into a chain',
-  summary: 'The first row of a flat piece is worked back along the starting chain.',
-  steps: [
-    'Hold the chain flat, with its Vs facing you. Count back from the hook, leaving out the loop on it.',
-    ...listShortStitchSteps('into the second chain from the hook, under the top strand of its V'),
-  ],
-  tips: [
-    'Then work one stitch into every chain, as far as the slip knot.',
-    'Taller stitches start further from the hook. The pattern says in which chain.',
-  ],
-};
+export function explainWorkingIntoChain(termsStyle: TermsStyle): Explanation {
+  const { sc, hdc, dc } = getStitchNames(termsStyle);
+  return {
+    title: 'Working into a chain',
+    summary: `The first row of a flat piece is worked back along the starting chain. These steps make a ${sc}.`,
+    steps: [
+      'Hold the chain flat, with its Vs facing you. Count back from the hook, leaving out the loop on it.',
+      ...listShortStitchSteps('into the second chain from the hook, under the top strand of its V'),
+    ],
+    tips: [
+      'Then work one stitch into every chain, as far as the slip knot.',
+      `Taller stitches start further from the hook: usually the third chain for a ${hdc}, and the fourth for a ${dc}.`,
+    ],
+  };
+}
 
-export const TURNING: Explanation = {
-  title: 'Turning',
-  summary: 'At the end of a row, a turning chain lifts the hook to the height of the next one.',
-  steps: [
-    'After the last stitch of the row, make the turning chain. Here it is 1 chain.',
-    'Keep the hook in the loop and turn the work over, like the page of a book.',
-    'Skip the chain and work into the first stitch, under both of its top loops.',
-  ],
-  tips: [
-    'Turn the same way every time, for even edges.',
-    'If the pattern says that the turning chain counts as a stitch, skip the stitch at its base too.',
-  ],
-};
+export function explainTurning(termsStyle: TermsStyle): Explanation {
+  const { sc, hdc, dc } = getStitchNames(termsStyle);
+  return {
+    title: 'Turning',
+    summary: 'At the end of a row, a turning chain lifts the hook to the height of the next one.',
+    steps: [
+      'After the last stitch of the row, make the turning chain. Here it is 1 chain.',
+      'Keep the hook in the loop and turn the work over, like the page of a book.',
+      'Skip the chain and work into the first stitch, under both of its top loops.',
+    ],
+    tips: [
+      `Unless the pattern says otherwise, chain 1 for a row of ${sc}, 2 for ${hdc} and 3 for ${dc}.`,
+      'Turn the same way every time, for even edges.',
+      'If the pattern says that the turning chain counts as a stitch, skip the stitch at its base too.',
+    ],
+  };
+}
 
 export const JOINING_ROUND: Explanation = {
   title: 'Joining a round',
@@ -85,31 +102,35 @@ export const FASTENING_OFF: Explanation = {
   tips: ['If you will sew with the tail, leave three times the length of the seam.'],
 };
 
-export const BACK_LOOP: Explanation = {
-  title: LOOP_TOPICS.back.title,
-  summary: 'Leaves the front loops as a ridge. Row after row, it makes a stretchy rib.',
-  steps: listShortStitchSteps('down into the middle of the next V, under its back loop only'),
-  tips: [LOOP_TOPICS.back.tip, 'Patterns shorten it to BLO. Any stitch can be worked this way.'],
-  stitch: STITCHES.sc,
-  loop: 'back',
-};
+export function explainBackLoop(termsStyle: TermsStyle): Explanation {
+  return {
+    title: LOOP_TOPICS.back.title,
+    summary: 'Leaves the front loops as a ridge. Row after row, it makes a stretchy rib.',
+    steps: listShortStitchSteps('down into the middle of the next V, under its back loop only'),
+    tips: [LOOP_TOPICS.back.tip, formatLoopTip('BLO', termsStyle)],
+    stitch: STITCHES.sc,
+    loop: 'back',
+  };
+}
 
-export const FRONT_LOOP: Explanation = {
-  title: LOOP_TOPICS.front.title,
-  summary: 'Leaves the back loops free behind the work, and makes a softer fabric that bends towards you.',
-  steps: listShortStitchSteps('up under the front loop only of the next stitch, and out through the middle of its V'),
-  tips: [LOOP_TOPICS.front.tip, 'Patterns shorten it to FLO. Any stitch can be worked this way.'],
-  stitch: STITCHES.sc,
-  loop: 'front',
-};
+export function explainFrontLoop(termsStyle: TermsStyle): Explanation {
+  return {
+    title: LOOP_TOPICS.front.title,
+    summary: 'Leaves the back loops free behind the work, and makes a softer fabric that bends towards you.',
+    steps: listShortStitchSteps('up under the front loop only of the next stitch, and out through the middle of its V'),
+    tips: [LOOP_TOPICS.front.tip, formatLoopTip('FLO', termsStyle)],
+    stitch: STITCHES.sc,
+    loop: 'front',
+  };
+}
 
 export function explainGrannyCluster(termsStyle: TermsStyle): Explanation {
-  const { name } = STITCHES.dc.terms[termsStyle];
+  const { dc } = getStitchNames(termsStyle);
   return {
     title: 'Granny cluster',
-    summary: `Three ${name} stitches in one space: the building block of granny squares and stripes.`,
+    summary: `Three ${dc} stitches in one space: the building block of granny squares and stripes.`,
     steps: [
-      `Work 1 ${name} into the next chain space. The hook goes into the gap, under the whole chain.`,
+      `Work 1 ${dc} into the next chain space. The hook goes into the gap, under the whole chain.`,
       'Work 2 more into the same space, finishing each one.',
       'Chain 1 to make the space for the next row.',
     ],

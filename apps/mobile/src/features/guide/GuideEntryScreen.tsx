@@ -2,22 +2,25 @@ import { getGuideEntry, type GuideId, type StitchDefinition, termsStyleSchema } 
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, useWindowDimensions } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { ExplanationSummary, TipsCard } from '../explain/ExplanationDetails';
 import { EntryVideo } from './EntryVideo';
 
+const MIN_NAME_WIDTH = 110;
+
 function StitchNames({ terms }: Pick<StitchDefinition, 'terms'>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
-      <HStack align="flex-start">
+      <HStack align="flex-start" wrap>
         {termsStyleSchema.options.map((style) => (
-          <VStack key={style} accessible flex={1} gap="none">
+          <VStack key={style} accessible gap="none" style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
             <Text variant="caption" color="textSecondary">
               {style} name
             </Text>
@@ -39,7 +42,10 @@ export function GuideEntryScreen({ route }: StaticScreenProps<{ id: GuideId }>):
   return (
     <Screen scrollRef={scrollRef}>
       <EntryVideo key={entry.id} entry={entry} onStepPress={() => scrollRef.current?.scrollTo({ y: 0 })} />
-      <ExplanationSummary explanation={entry} />
+      <VStack gap="sm">
+        <Heading variant="bodyBold">What it is</Heading>
+        <ExplanationSummary explanation={entry} />
+      </VStack>
       {entry.terms && <StitchNames terms={entry.terms} />}
       <TipsCard tips={entry.tips} />
       <TipsCard title="Common mistakes" tone="warning" icon={TriangleAlert} tips={entry.mistakes} />

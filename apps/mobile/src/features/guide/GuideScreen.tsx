@@ -2,20 +2,37 @@ import { GUIDE_GROUPS } from '@crochet/pattern';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useEntitlement } from '../../hooks/useEntitlement';
 import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TitledCard } from '../../ui/TitledCard';
 import { GuideListItem } from './GuideListItem';
-import { LESSON_IDS, LESSONS } from './lessons';
+import { LESSON_IDS, type LessonId, LESSONS } from './lessons';
+
+const [FIRST_LESSON_ID, ...OTHER_LESSON_IDS] = LESSON_IDS;
+
+function LessonListItem({ id }: { id: LessonId }): ReactElement {
+  const navigation = useNavigation();
+  const { title, summary, icon } = LESSONS[id];
+  return (
+    <ListItem title={title} description={summary} icon={icon} onPress={() => navigation.navigate('Lesson', { id })} />
+  );
+}
 
 export function GuideScreen(): ReactElement {
-  const navigation = useNavigation();
   const { termsStyle } = useSettings();
+  const { tier } = useEntitlement();
   return (
     <Screen>
-      <Text color="textSecondary">Every stitch, step by step, in {termsStyle} terms.</Text>
+      <Text color="textSecondary">
+        Every stitch, step by step, in {termsStyle} terms.{tier === 'free' && ' The written steps are all free.'}
+      </Text>
+      <Card>
+        <LessonListItem id={FIRST_LESSON_ID} />
+      </Card>
       {GUIDE_GROUPS.map(({ title, ids }) => (
         <TitledCard key={title} title={title}>
           {ids.map((id) => (
@@ -24,18 +41,9 @@ export function GuideScreen(): ReactElement {
         </TitledCard>
       ))}
       <TitledCard title="Short lessons">
-        {LESSON_IDS.map((id) => {
-          const { title, summary, icon } = LESSONS[id];
-          return (
-            <ListItem
-              key={id}
-              title={title}
-              description={summary}
-              icon={icon}
-              onPress={() => navigation.navigate('Lesson', { id })}
-            />
-          );
-        })}
+        {OTHER_LESSON_IDS.map((id) => (
+          <LessonListItem key={id} id={id} />
+        ))}
       </TitledCard>
     </Screen>
   );

@@ -19,7 +19,7 @@ interface Lesson {
 export const LESSONS: Record<LessonId, Lesson> = {
   holding: {
     title: 'Holding the hook and yarn',
-    summary: 'Find a grip that stays comfortable',
+    summary: 'New to crochet? Start here',
     icon: Hand,
     sections: [
       [
@@ -97,7 +97,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
       ],
       [
         'Charts',
-        'Each symbol is one stitch. Read rows from the bottom up, changing direction each row. Read rounds from the centre outwards.',
+        'Each symbol is one stitch. Read rows from the bottom up, the first from right to left and the next back again. Read rounds from the centre outwards, anticlockwise. Left-handers go the opposite way in both.',
       ],
       ['When a row puzzles you', 'Paste it into Explain, in the AI Studio, and tap any part of it.'],
     ],

@@ -6,7 +6,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -16,6 +16,9 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ColorPickerSheet } from './ColorPickerSheet';
+
+/** The buttons move under a color where enlarged text leaves it less than this. */
+const MIN_COLOR_WIDTH = 110;
 
 export function ColorList({
   colors,
@@ -35,26 +38,28 @@ export function ColorList({
       {colors.map((color, index) => {
         const name = `colour ${index + 1}`;
         return (
-          <HStack key={index} gap="none">
+          <HStack key={index} gap="none" justify="flex-end" wrap>
             <ColorButton name={name} hex={color.hex} onPress={() => setEditedColor(color)} />
-            <IconButton
-              icon={ChevronUp}
-              label={`Move ${name} up`}
-              disabled={index === 0}
-              onPress={() => onChange(moveColor(colors, index, index - 1))}
-            />
-            <IconButton
-              icon={ChevronDown}
-              label={`Move ${name} down`}
-              disabled={index === colors.length - 1}
-              onPress={() => onChange(moveColor(colors, index, index + 1))}
-            />
-            <IconButton
-              icon={color.isLocked ? Lock : LockOpen}
-              tone={color.isLocked ? 'primary' : undefined}
-              label={`${color.isLocked ? 'Unlock' : 'Lock'} ${name}`}
-              onPress={() => updateColor(color, { isLocked: !color.isLocked })}
-            />
+            <HStack gap="none">
+              <IconButton
+                icon={ChevronUp}
+                label={`Move ${name} up`}
+                disabled={index === 0}
+                onPress={() => onChange(moveColor(colors, index, index - 1))}
+              />
+              <IconButton
+                icon={ChevronDown}
+                label={`Move ${name} down`}
+                disabled={index === colors.length - 1}
+                onPress={() => onChange(moveColor(colors, index, index + 1))}
+              />
+              <IconButton
+                icon={color.isLocked ? Lock : LockOpen}
+                tone={color.isLocked ? 'primary' : undefined}
+                label={`${color.isLocked ? 'Unlock' : 'Lock'} ${name}`}
+                onPress={() => updateColor(color, { isLocked: !color.isLocked })}
+              />
+            </HStack>
           </HStack>
         );
       })}
@@ -75,9 +80,14 @@ export function ColorList({
 }
 
 function ColorButton({ name, hex, onPress }: { name: string; hex: string; onPress: () => void }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const shadeName = useMemo(() => getShadeName(hex), [hex]);
   return (
-    <Touchable label={`Change ${name}, ${shadeName}`} onPress={onPress} style={styles.color}>
+    <Touchable
+      label={`Change ${name}, ${shadeName}`}
+      onPress={onPress}
+      style={{ flexGrow: 1, flexBasis: MIN_COLOR_WIDTH * fontScale }}
+    >
       <HStack>
         <Swatch hex={hex} size={40} />
         <VStack flex={1} gap="none">
@@ -93,4 +103,4 @@ function ColorButton({ name, hex, onPress }: { name: string; hex: string; onPres
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.sm }, color: { flex: 1 } });
+const styles = StyleSheet.create({ card: { padding: SPACING.sm } });

@@ -1,16 +1,13 @@
 import { convertHexToHsl, convertHslToHex, type HslColor, parseHexCode } from '@crochet/calculators';
-import { YARN_SHADES } from '@crochet/geometry';
-import { capitalize } from '@crochet/pattern';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { FormSheet } from '../../ui/FormSheet';
 import { HStack, VStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
 import { TextField } from '../../ui/TextField';
-import { Touchable } from '../../ui/Touchable';
 import { ChannelSlider } from './ChannelSlider';
+import { ShadeGrid } from './ShadeGrid';
 
 interface ColorPickerSheetProps {
   initialHex: string;
@@ -59,18 +56,7 @@ export function ColorPickerSheet({ initialHex, onSelect, onDelete, onClose }: Co
           />
         </VStack>
       </HStack>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" aria-label="Yarn shades">
-        {Object.entries(YARN_SHADES).map(([name, shadeHex]) => (
-          <Touchable
-            key={name}
-            label={capitalize(name)}
-            onPress={() => changeCode(shadeHex.toUpperCase())}
-            style={styles.shade}
-          >
-            <Swatch hex={shadeHex} size={36} />
-          </Touchable>
-        ))}
-      </ScrollView>
+      <ShadeGrid selectedHex={hex} onSelect={(shadeHex) => changeCode(shadeHex.toUpperCase())} />
       <VStack gap="none">
         <ChannelSlider label="Hue" channel="h" hsl={hsl} onChange={changeHsl} />
         <ChannelSlider label="Saturation" channel="s" hsl={hsl} onChange={changeHsl} />
@@ -80,5 +66,3 @@ export function ColorPickerSheet({ initialHex, onSelect, onDelete, onClose }: Co
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ shade: { alignItems: 'center' } });

@@ -8,13 +8,16 @@ import type { ScrollView } from 'react-native';
 import { useRecentRecords } from '../../hooks/useRecords';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
+import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { HStack } from '../../ui/Stack';
+import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { ColorList } from './ColorList';
 import { createPaletteDraft, listHexes, PALETTE_DRAFT, type PaletteDraft } from './paletteDraft';
 import { PalettePreview } from './PalettePreview';
@@ -52,20 +55,21 @@ export function PaletteScreen(): ReactElement {
     setHistory(history.slice(0, -1));
   }
 
+  /** Also links the earlier versions of the draft, so that Undo changes its colors only. */
+  function linkToPalette(paletteId: string): void {
+    setHistory(history.map((earlier) => (earlier.paletteId === draft.paletteId ? { ...earlier, paletteId } : earlier)));
+    setDraft({ ...draft, paletteId });
+  }
+
   return (
     <Screen scrollRef={scrollRef} footer={<Button label="Save palette" onPress={() => setIsSaving(true)} />}>
       <HeaderAction>
         <IconButton icon={Undo2} label="Undo" disabled={history.length === 0} onPress={undoChange} />
       </HeaderAction>
+      <AlternateDraftNotice draftKey={PALETTE_DRAFT} />
       <PalettePreview hexes={listHexes(draft)} />
-      <TitledGroup title={savedPalette?.data.name ?? 'Your colours'}>
-        <ColorList colors={colors} onChange={changeColors} />
-        {colors.length < MAX_PALETTE_COLOR_COUNT && (
-          <Button label="Add a colour" icon={Plus} variant="text" onPress={() => changeColors(addColor(colors))} />
-        )}
-      </TitledGroup>
-      <TitledGroup title="Try a harmony">
-        <HStack gap="sm" wrap>
+      <VStack gap="xs">
+        <Carousel gap={SPACING.sm}>
           {HARMONIES.map((harmony) => (
             <Chip
               key={harmony}
@@ -73,10 +77,16 @@ export function PaletteScreen(): ReactElement {
               onPress={() => changeColors(applyHarmony(colors, harmony))}
             />
           ))}
-        </HStack>
+        </Carousel>
         <Text variant="caption" color="textSecondary">
-          A harmony starts from your first locked colour, or else the first one. Locked colours stay.
+          Tap a harmony to build on your first colour, or lock the ones to keep.
         </Text>
+      </VStack>
+      <TitledGroup title={savedPalette?.data.name ?? 'Your colours'}>
+        <ColorList colors={colors} onChange={changeColors} />
+        {colors.length < MAX_PALETTE_COLOR_COUNT && (
+          <Button label="Add a colour" icon={Plus} variant="text" onPress={() => changeColors(addColor(colors))} />
+        )}
       </TitledGroup>
       <SavedPalettes
         palettes={palettes}
@@ -89,7 +99,7 @@ export function PaletteScreen(): ReactElement {
         <SavePaletteSheet
           hexes={listHexes(draft)}
           savedPalette={savedPalette}
-          onSaved={(paletteId) => setDraft({ ...draft, paletteId })}
+          onSaved={linkToPalette}
           onClose={() => setIsSaving(false)}
         />
       )}

@@ -43,6 +43,7 @@ export function SavePaletteSheet({ hexes, savedPalette, onSaved, onClose }: Save
         onChangeText={setName}
         error={isSubmitted && isNameMissing ? 'Give the palette a name.' : undefined}
         maxLength={MAX_PALETTE_NAME_LENGTH}
+        autoFocus={!savedPalette}
         returnKeyType="done"
       />
       {savedPalette && <Button label="Save changes" onPress={() => savePalette(savedPalette.id)} />}

@@ -51,8 +51,8 @@ export function SavedPalettes({
       </Card>
       {paletteToDelete && (
         <ConfirmationSheet
-          title={`Delete ${paletteToDelete.data.name}?`}
-          message="It is removed on all your devices."
+          title="Delete this palette?"
+          message={`“${paletteToDelete.data.name}” will be removed on all your devices.`}
           confirmLabel="Delete palette"
           cancelLabel="Keep palette"
           onConfirm={() => recordStore.deleteRecord('palette', paletteToDelete.id)}

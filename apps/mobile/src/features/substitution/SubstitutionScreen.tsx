@@ -1,40 +1,22 @@
 import type { Pattern } from '@crochet/pattern';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { findOriginalYarn, LAST_ORIGINAL_YARN, type OriginalYarn } from './originalYarn';
 import { SuggestionList } from './SuggestionList';
-import { YarnLabelForm } from './YarnLabelForm';
-import { YarnSearch } from './YarnSearch';
+import { YarnSearchScreen } from './YarnSearchScreen';
 
-/** Suggests substitutes for the yarn of a pattern or, without parameters, for a yarn that the user chooses. */
-export function SubstitutionScreen({ route }: StaticScreenProps<{ pattern: Pattern } | undefined>): ReactElement {
-  const pattern = route.params?.pattern;
-  const [lastOriginal, setLastOriginal] = useStoredValue(LAST_ORIGINAL_YARN);
-  const [original, setOriginal] = useState(() => (pattern ? findOriginalYarn(pattern) : lastOriginal));
-  const [step, setStep] = useState<'search' | 'label' | 'suggestions'>('suggestions');
-  const [query, setQuery] = useState('');
+type SubstitutionScreenProps = StaticScreenProps<{ pattern?: Pattern; selectedYarn?: OriginalYarn } | undefined>;
 
-  function selectOriginal(yarn: OriginalYarn): void {
-    setOriginal(yarn);
-    setLastOriginal(yarn);
-    setStep('suggestions');
-  }
-
-  if (step === 'label') {
-    return <YarnLabelForm searchedName={query.trim()} onSubmit={selectOriginal} onCancel={() => setStep('search')} />;
-  }
-  if (step === 'search' || !original) {
-    return (
-      <YarnSearch
-        query={query}
-        onChangeQuery={setQuery}
-        onSelect={selectOriginal}
-        onEnterLabel={() => setStep('label')}
-        onCancel={original ? () => setStep('suggestions') : undefined}
-      />
-    );
-  }
-  return <SuggestionList original={original} pattern={pattern} onChangeOriginal={() => setStep('search')} />;
+/** Suggests substitutes for the selected yarn, or else for that of the pattern, or else for the last one. */
+export function SubstitutionScreen({ route }: SubstitutionScreenProps): ReactElement {
+  const { pattern, selectedYarn } = route.params ?? {};
+  const [lastYarn] = useStoredValue(LAST_ORIGINAL_YARN);
+  const original = useMemo(
+    () => selectedYarn ?? (pattern ? findOriginalYarn(pattern) : lastYarn),
+    [selectedYarn, pattern, lastYarn],
+  );
+  // The key resets the scroll position and the fiber filter for another yarn.
+  return original ? <SuggestionList key={original.name} original={original} pattern={pattern} /> : <YarnSearchScreen />;
 }

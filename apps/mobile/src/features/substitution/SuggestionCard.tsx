@@ -8,7 +8,7 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
 import { Heading, Text } from '../../ui/Text';
 import type { Units } from '../patterns/formatMeasurements';
-import { describeSuggestion, listYarnDetails, summarizeYarn } from './describeYarn';
+import { describeSuggestion, formatYarnDetails, summarizeYarn } from './describeYarn';
 
 interface SuggestionCardProps {
   suggestion: YarnSuggestion;
@@ -26,8 +26,9 @@ export function SuggestionCard({ suggestion, requirements, units }: SuggestionCa
           {yarn.brand}
         </Text>
         <Heading>{yarn.line}</Heading>
+        <Text variant="captionBold">{summarizeYarn(yarn, units)}</Text>
         <Text variant="caption" color="textSecondary">
-          {[summarizeYarn(yarn, units), ...listYarnDetails(suggestion, units)].join(' · ')}
+          {formatYarnDetails(suggestion, units)}
         </Text>
       </VStack>
       <VStack accessible gap="none">

@@ -1,6 +1,8 @@
 import { FIBER_FAMILIES, type FiberFamily, getYarnName, listYarnRequirements, rankYarns } from '@crochet/calculators';
 import type { PatternContent } from '@crochet/pattern';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
@@ -26,10 +28,11 @@ import { YarnDataCredit } from './YarnDataCredit';
 interface SuggestionListProps {
   original: OriginalYarn;
   pattern: PatternContent | undefined;
-  onChangeOriginal: () => void;
 }
 
 const PAGE_SIZE = 5;
+/** The button moves under the name where enlarged text leaves it less than this. */
+const MIN_NAME_WIDTH = 120;
 const FIBER_LABELS: Record<FiberFamily, string> = {
   cotton: 'Cotton or linen',
   wool: 'Wool',
@@ -39,25 +42,33 @@ const FIBER_LABELS: Record<FiberFamily, string> = {
   silky: 'Bamboo or silk',
 };
 
-export function SuggestionList({ original, pattern, onChangeOriginal }: SuggestionListProps): ReactElement {
+export function SuggestionList({ original, pattern }: SuggestionListProps): ReactElement {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const [fiberFamily, setFiberFamily] = useState<FiberFamily>();
   const [filters, setFilters] = useStoredValue(YARN_FILTERS);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { control, input, units } = useToolForm(
     useCallback((formUnits: Units) => createAmountForm(formUnits, !pattern), [pattern]),
   );
   const suggestions = useMemo(
-    () => rankYarns(original.profile, loadYarnCatalog(), { ...filters, excludedName: original.name }),
-    [original, filters],
+    () => rankYarns(original.profile, loadYarnCatalog(), { ...filters, fiberFamily, excludedName: original.name }),
+    [original, filters, fiberFamily],
   );
   const patternRequirements = pattern ? listYarnRequirements(pattern) : [];
   const requirements = input?.amount ? [{ name: 'In all', meters: input.amount }] : patternRequirements;
-  const { fiberFamily, isWoolFree, isMachineWashable } = filters;
+  const { isWoolFree, isMachineWashable } = filters;
+
+  function clearFilters(): void {
+    setFilters({});
+    setFiberFamily(undefined);
+  }
 
   return (
     <Screen>
       <Card tone="primary">
-        <HStack>
-          <VStack accessible flex={1} gap="none">
+        <HStack gap="xs" wrap>
+          <VStack accessible gap="none" style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
             <Text variant="bodyBold">{original.name}</Text>
             <Text variant="caption">{summarizeYarn(original.profile, units)}</Text>
           </VStack>
@@ -65,7 +76,7 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
             label="Change"
             accessibilityLabel="Change the yarn to replace"
             variant="text"
-            onPress={onChangeOriginal}
+            onPress={() => navigation.navigate('YarnSearch')}
           />
         </HStack>
       </Card>
@@ -88,7 +99,7 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
               role="radio"
               label={family ? FIBER_LABELS[family] : 'Any fibre'}
               isSelected={family === fiberFamily}
-              onPress={() => setFilters({ ...filters, fiberFamily: family })}
+              onPress={() => setFiberFamily(family)}
             />
           ))}
         </Carousel>
@@ -109,7 +120,7 @@ export function SuggestionList({ original, pattern, onChangeOriginal }: Suggesti
       </VStack>
       {suggestions.length === 0 && (
         <Notice message="No yarn of a similar weight passes these filters.">
-          <Button label="Clear the filters" variant="text" onPress={() => setFilters({})} />
+          <Button label="Clear the filters" variant="text" onPress={clearFilters} />
         </Notice>
       )}
       {suggestions.slice(0, visibleCount).map((suggestion) => (

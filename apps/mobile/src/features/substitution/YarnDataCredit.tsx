@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { HStack, VStack } from '../../ui/Stack';
@@ -24,7 +25,7 @@ export function YarnDataCredit(): ReactElement {
       </Text>
       <HStack gap="lg" wrap>
         {Object.entries(LINKS).map(([label, url]) => (
-          <Touchable key={url} role="link" label={label} onPress={() => openUrl(url)}>
+          <Touchable key={url} role="link" label={label} onPress={() => openUrl(url)} style={styles.link}>
             <Text variant="captionBold" color="primary">
               {label}
             </Text>
@@ -34,3 +35,5 @@ export function YarnDataCredit(): ReactElement {
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ link: { maxWidth: '100%' } });

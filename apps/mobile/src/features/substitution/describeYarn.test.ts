@@ -16,5 +16,17 @@ it('says what matches and what differs', () => {
 });
 
 it('marks model-labelled fibers', () => {
-  expect(summarizeYarn({ ...COTTON, modelLabelledFields: ['fibers'] }, 'cm')).toBe('DK · 100% cotton* · 100 m in 50 g');
+  expect(summarizeYarn({ ...COTTON, modelLabelledFields: ['fibers'] }, 'cm')).toContain('100% cotton*');
+});
+
+it('states no percentage that the source does not give', () => {
+  const yarn = { weight: 3, fibers: parseFibers('cotton-bamboo'), hasAssumedShares: true };
+
+  expect(summarizeYarn(yarn, 'cm')).toBe('DK · cotton, bamboo');
+});
+
+it('predicts no change in size from the weight label alone', () => {
+  const [suggestion] = rankYarns(COTTON, [{ ...COTTON, weight: 4 }]);
+
+  expect(describeSuggestion(suggestion).differences).toBe('It is labelled one weight thicker, so swatch first.');
 });

@@ -6,9 +6,8 @@ import {
   type YarnSuggestion,
 } from '@crochet/calculators';
 import { getYarnWeight } from '@crochet/geometry';
-import { capitalize } from '@crochet/pattern';
 
-import { formatPercentage } from '../../formatting/formatText';
+import { formatPercentage, joinLabelParts, preventLineBreaks } from '../../formatting/formatText';
 import { SWATCH_SIZES, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 /** A finding about one property: how the yarns agree, or how they differ. */
@@ -16,10 +15,19 @@ type Finding = { match: string } | { difference: string } | undefined;
 
 const TOLERANCES = { length: 0.1, gauge: 0.07, drape: 0.1 };
 const FIBER_SIMILARITIES = { same: 0.99, similar: 0.7 };
-const SURFACE_NAMES = { smooth: 'smooth', chenille: 'a velvety chenille', fluffy: 'fluffy', textured: 'textured' };
+const SURFACE_NAMES = {
+  smooth: 'smooth',
+  chenille: 'a velvety chenille',
+  fluffy: 'fluffy',
+  furry: 'furry',
+  scrubby: 'a rough scrubbing yarn',
+  textured: 'textured',
+};
 
-export function formatFibers({ fibers, modelLabelledFields }: YarnProfile): string {
-  const text = fibers.map(({ name, percentage }) => `${Math.round(percentage)}% ${name}`).join(', ');
+function formatFibers({ fibers, hasAssumedShares, modelLabelledFields }: YarnProfile): string {
+  const text = fibers
+    .map(({ name, percentage }) => (hasAssumedShares ? name : `${Math.round(percentage)}% ${name}`))
+    .join(', ');
   return modelLabelledFields?.includes('fibers') ? `${text}*` : text;
 }
 
@@ -28,29 +36,38 @@ export function summarizeYarn(yarn: YarnProfile, units: Units): string {
   const { weight, skeinMeters, skeinGrams } = yarn;
   const length = skeinMeters && `${Math.round(convertUnit(skeinMeters, 'm', YARN_UNITS[units]))} ${YARN_UNITS[units]}`;
   const skein = length && (skeinGrams ? `${length} in ${Math.round(skeinGrams)} g` : `${length} a ball`);
-  return [getYarnWeight(weight).commonName, formatFibers(yarn), skein].filter(Boolean).join(' · ');
+  return joinLabelParts([
+    getYarnWeight(weight).commonName,
+    formatFibers(yarn),
+    skein ? preventLineBreaks(skein) : null,
+  ]);
 }
 
-export function listYarnDetails({ yarn }: YarnSuggestion, units: Units): string[] {
+export function formatYarnDetails({ yarn }: YarnSuggestion, units: Units): string {
   const drape = estimateDrape(yarn);
   const gauge = yarn.crochetGauge ?? yarn.knitGauge;
-  return [
-    drape && `${capitalize(drape)} drape`,
-    gauge && `${gauge} ${yarn.crochetGauge ? 'crochet' : 'knit'} stitches to ${SWATCH_SIZES[units]} ${units}`,
+  return joinLabelParts([
+    drape && `${drape} drape`,
+    gauge !== undefined &&
+      `${gauge} ${yarn.crochetGauge ? 'crochet' : 'knit'} stitches to ${SWATCH_SIZES[units]} ${units}`,
     yarn.isMachineWashable && 'Machine washable',
-    yarn.lastSeenYear && `Seen on sale in ${yarn.lastSeenYear}`,
-  ].filter((detail) => typeof detail === 'string');
+    yarn.lastSeenYear !== undefined && `Seen on sale in ${yarn.lastSeenYear}`,
+  ]);
 }
 
-function compareWeight({ comparison: { weightDifference } }: YarnSuggestion): Finding {
+function isSimilarLength(lengthRatio: number | undefined): boolean {
+  return lengthRatio !== undefined && Math.abs(lengthRatio - 1) <= TOLERANCES.length;
+}
+
+function compareWeight({ comparison: { weightDifference, lengthRatio } }: YarnSuggestion): Finding {
   if (weightDifference === 0) {
     return { match: 'the same weight' };
   }
+  const [thickness, size] = weightDifference > 0 ? ['thicker', 'larger'] : ['thinner', 'smaller'];
   return {
-    difference:
-      weightDifference > 0
-        ? 'It is one weight thicker, so your work will be larger.'
-        : 'It is one weight thinner, so your work will be smaller.',
+    difference: isSimilarLength(lengthRatio)
+      ? `It is labelled one weight ${thickness}, so swatch first.`
+      : `It is one weight ${thickness}, so your work will be ${size}.`,
   };
 }
 
@@ -62,7 +79,7 @@ function compareLength({ comparison: { lengthRatio } }: YarnSuggestion): Finding
     lengthRatio > 1
       ? 'more length per 100 g, so the fabric is lighter'
       : 'less length per 100 g, so the fabric is heavier';
-  return Math.abs(lengthRatio - 1) <= TOLERANCES.length
+  return isSimilarLength(lengthRatio)
     ? { match: 'a similar length per 100 g' }
     : { difference: `It has ${formatPercentage(lengthRatio - 1)} ${effect}.` };
 }
@@ -96,14 +113,14 @@ function compareGauge({ comparison: { gauge } }: YarnSuggestion): Finding {
 }
 
 function compareSurface({ yarn, comparison }: YarnSuggestion): Finding {
-  const surface = classifySurface(yarn.texture);
+  const surface = classifySurface(yarn);
   const mark = yarn.modelLabelledFields?.includes('texture') ? '*' : '';
   if (comparison.hasSameSurface) {
     return surface === 'smooth' ? undefined : { match: `the same texture${mark}` };
   }
   return {
     difference:
-      yarn.texture === undefined
+      yarn.texture === undefined && surface === 'smooth'
         ? 'Its texture may differ.'
         : `It is ${SURFACE_NAMES[surface]}${mark}, unlike the original.`,
   };

@@ -1,4 +1,4 @@
-import { FIBER_FAMILIES, getPatternYarn, yarnProfileSchema } from '@crochet/calculators';
+import { getPatternYarn, yarnProfileSchema } from '@crochet/calculators';
 import type { PatternContent } from '@crochet/pattern';
 import { z } from 'zod';
 
@@ -8,8 +8,8 @@ const originalYarnSchema = z.object({ name: z.string(), profile: yarnProfileSche
 /** The yarn that the user wants to replace. */
 export type OriginalYarn = z.infer<typeof originalYarnSchema>;
 
+/** The filters that describe the user rather than one project. */
 const filtersSchema = z.object({
-  fiberFamily: z.enum(FIBER_FAMILIES).optional(),
   isWoolFree: z.boolean().optional(),
   isMachineWashable: z.boolean().optional(),
 });

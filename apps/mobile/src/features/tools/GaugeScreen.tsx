@@ -1,7 +1,7 @@
 import { calculateGauge } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/Screen';
+import { CalculatorScreen } from './CalculatorScreen';
 import { describeGauge } from './describeResults';
 import { FieldGroup } from './FieldGroup';
 import { NumberField } from './NumberField';
@@ -15,8 +15,9 @@ export function GaugeScreen(): ReactElement {
   const stitches = input && calculateGauge(input.stitchCount, input.swatchWidth, input.targetWidth);
   const rows =
     input?.rowCount === undefined ? undefined : calculateGauge(input.rowCount, input.swatchHeight, input.targetLength);
+  const text = stitches && describeGauge(stitches, rows, units);
   return (
-    <Screen>
+    <CalculatorScreen headline={text?.headline}>
       <FieldGroup title="Your swatch">
         <NumberField control={control} name="stitchCount" label="Stitches" />
         <NumberField control={control} name="swatchWidth" label="Over a width of" unit={units} />
@@ -29,11 +30,11 @@ export function GaugeScreen(): ReactElement {
         <NumberField control={control} name="targetWidth" label="Width" unit={units} placeholder="Optional" />
         <NumberField control={control} name="targetLength" label="Length" unit={units} placeholder="Optional" />
       </FieldGroup>
-      {stitches ? (
-        <ResultCard {...describeGauge(stitches, rows, units)} />
+      {text ? (
+        <ResultCard {...text} />
       ) : (
         <PendingResult control={control} message="Enter the stitches in your swatch to see your gauge." />
       )}
-    </Screen>
+    </CalculatorScreen>
   );
 }

@@ -1,17 +1,17 @@
-import { findHooksByDiameter, findHooksByName } from '@crochet/calculators';
+import type { HookMatch } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { FormTextField } from '../../ui/FormTextField';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { CalculatorScreen } from './CalculatorScreen';
 import { describeHook } from './describeResults';
 import { FieldGroup } from './FieldGroup';
 import { NumberField } from './NumberField';
 import { PendingResult } from './PendingResult';
 import { ResultCard } from './ResultCard';
-import { createHookForm, type HookQuery } from './toolForms';
+import { createHookForm } from './toolForms';
 import { useToolForm } from './useToolForm';
 
 const TYPE_CHOICES = [
@@ -23,12 +23,18 @@ const SYSTEM_CHOICES = [
   { value: 'us', label: 'US' },
   { value: 'uk', label: 'Old UK' },
 ];
+const MATCH_MESSAGES = {
+  variant: 'Makers differ, and only some of them sell this size. It goes by the US name below.',
+  nearest: 'This is not a standard size, so it has no equivalent. Here is what comes nearest.',
+};
 const MAX_NAME_LENGTH = 20;
 
 export function HookConverterScreen(): ReactElement {
   const { control, setValue, values, input } = useToolForm(createHookForm);
+  const [hook, secondHook] = input?.kind === 'exact' ? input.hooks : [];
+  const headline = input && hook && !secondHook ? describeHook(hook, input.type).headline : undefined;
   return (
-    <Screen>
+    <CalculatorScreen headline={headline}>
       <ChoiceGroup
         label="Kind of hook"
         choices={TYPE_CHOICES}
@@ -58,7 +64,7 @@ export function HookConverterScreen(): ReactElement {
         />
       )}
       {input ? (
-        <HookResults query={input} />
+        <HookResults {...input} />
       ) : (
         <PendingResult control={control} message="Enter a hook size to see its other names." />
       )}
@@ -66,32 +72,24 @@ export function HookConverterScreen(): ReactElement {
         When in doubt, go by the millimetres. US sizes are the Craft Yarn Council’s. Old UK sizes are from
         crochetcalc.com, matifs.com and Tanulj horgolni.
       </Text>
-    </Screen>
+    </CalculatorScreen>
   );
 }
 
-function HookResults({ query }: { query: HookQuery }): ReactElement {
-  const { isExact, hooks } =
-    query.system === 'mm'
-      ? findHooksByDiameter(query.diameter, query.type)
-      : { isExact: true, hooks: findHooksByName(query.name, query.system, query.type) };
+function HookResults({ type, kind, hooks }: HookMatch): ReactElement {
   if (hooks.length === 0) {
     return (
       <Notice
         tone="warning"
-        message={`No ${query.type} hook has this size. Check the kind of hook and what you are converting from.`}
+        message={`No ${type} hook has this size. Check the kind of hook and what you are converting from.`}
       />
     );
   }
   return (
     <>
-      {!isExact && (
-        <Notice
-          message={`This is not a standard ${query.type} size, so it has no equivalent. Here is what comes nearest.`}
-        />
-      )}
+      {kind !== 'exact' && <Notice message={MATCH_MESSAGES[kind]} />}
       {hooks.map((hook) => (
-        <ResultCard key={hook.mm} {...describeHook(hook, query.type)} />
+        <ResultCard key={hook.mm} {...describeHook(hook, type)} />
       ))}
     </>
   );

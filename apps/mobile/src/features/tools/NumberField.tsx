@@ -1,7 +1,7 @@
 import type { Unit } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '../../ui/FormTextField';
 import type { ToolValues } from './toolForms';
@@ -16,6 +16,8 @@ interface NumberFieldProps<Values extends ToolValues, Input> {
 
 const MIN_FIELD_WIDTH = 120;
 const MAX_TEXT_LENGTH = 20;
+/** Inches are typed as fractions, and the decimal pad has no slash or space. */
+const FRACTION_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 /** A field of a `FieldGroup`. Two share a line unless the text is enlarged. */
 export function NumberField<Values extends ToolValues, Input>({
@@ -27,8 +29,7 @@ export function NumberField<Values extends ToolValues, Input>({
     <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
       <FormTextField
         suffix={unit}
-        // Inches are typed as fractions, and the decimal pad has no slash.
-        keyboardType={unit === 'in' ? 'numbers-and-punctuation' : 'decimal-pad'}
+        keyboardType={unit === 'in' ? FRACTION_KEYBOARD : 'decimal-pad'}
         returnKeyType="done"
         autoCorrect={false}
         selectTextOnFocus

@@ -1,9 +1,9 @@
 import { resizeStitchCount } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { formatLength, SWATCH_SIZES } from '../patterns/formatMeasurements';
+import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeResizedCount } from './describeResults';
 import { FieldGroup } from './FieldGroup';
@@ -16,8 +16,9 @@ import { useToolForm } from './useToolForm';
 export function ResizerScreen(): ReactElement {
   const { control, input, units } = useToolForm(createResizerForm);
   const result = input && resizeStitchCount(input);
+  const text = input && result && describeResizedCount(input, result, units);
   return (
-    <Screen>
+    <CalculatorScreen headline={text?.headline}>
       <FieldGroup title="The pattern">
         <NumberField control={control} name="stitchCount" label="Stitches across" />
         <NumberField control={control} name="originalWidth" label="Width as written" unit={units} />
@@ -26,7 +27,7 @@ export function ResizerScreen(): ReactElement {
         <NumberField control={control} name="multiple" label="Multiple of" placeholder="Optional" />
         <NumberField control={control} name="offset" label="Plus" placeholder="Optional" />
       </FieldGroup>
-      <FieldGroup title="Yours">
+      <FieldGroup title="Yours" hint="Add the stitches of your own swatch if you use another yarn or hook.">
         <NumberField control={control} name="targetWidth" label="Width you want" unit={units} />
         <NumberField
           control={control}
@@ -35,8 +36,8 @@ export function ResizerScreen(): ReactElement {
           placeholder="Optional"
         />
       </FieldGroup>
-      {input && result ? (
-        <ResultCard {...describeResizedCount(input, result, units)}>
+      {input && result && text ? (
+        <ResultCard {...text}>
           <ComparisonBars
             reference={{
               label: 'As written',
@@ -52,6 +53,6 @@ export function ResizerScreen(): ReactElement {
       <Text variant="caption" color="textSecondary">
         To have every row rewritten for you, open a pattern and tap Resize.
       </Text>
-    </Screen>
+    </CalculatorScreen>
   );
 }

@@ -1,10 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { preventLineBreaks } from '../../formatting/formatText';
 import { Card } from '../../ui/Card';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { type Tone, TONES } from '../../ui/theme';
 import type { ResultText } from './describeResults';
+
+const FIGURE_WITH_UNIT = /\b(?:US|UK) \S|\d (?:mm|cm|m|in|yd|balls?|rows?)\b/g;
+
+function keepUnitsWithFigures(text: string): string {
+  return text.replace(FIGURE_WITH_UNIT, preventLineBreaks);
+}
 
 export function ResultCard({
   headline,
@@ -16,9 +23,9 @@ export function ResultCard({
     <Card tone={tone}>
       <VStack accessible aria-live="polite" gap="xs">
         <Text variant="title" color={TONES[tone].foreground}>
-          {headline}
+          {keepUnitsWithFigures(headline)}
         </Text>
-        <Text>{sentence}</Text>
+        <Text>{keepUnitsWithFigures(sentence)}</Text>
       </VStack>
       {children}
     </Card>

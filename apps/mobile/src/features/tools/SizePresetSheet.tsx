@@ -30,14 +30,15 @@ export function SizePresetSheet({ units, onSelect, onClose }: SizePresetSheetPro
     <Sheet title="Standard sizes" onClose={onClose}>
       {Object.entries(GROUP_TITLES).map(([kind, title]) => (
         <TitledGroup key={kind} title={title}>
-          <Card gap="none">
+          <Card gap="sm">
             {sizes
               .filter((size) => size.kind === kind)
               .map(({ name, width, length }) => (
                 <ListItem
                   key={name}
                   title={capitalize(name)}
-                  trailing={<Text color="textSecondary">{`${width} × ${length} ${units}`}</Text>}
+                  description={`${width} × ${length} ${units}`}
+                  trailing={null}
                   onPress={() => onSelect(width, length)}
                 />
               ))}

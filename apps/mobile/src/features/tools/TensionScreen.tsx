@@ -2,8 +2,8 @@ import { compareTension, type TensionResult } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
 import { formatPercentage } from '../../formatting/formatText';
-import { Screen } from '../../ui/Screen';
 import { SWATCH_SIZES } from '../patterns/formatMeasurements';
+import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeTension } from './describeResults';
 import { FieldGroup } from './FieldGroup';
@@ -15,8 +15,9 @@ import { useToolForm } from './useToolForm';
 
 export function TensionScreen(): ReactElement {
   const { control, input, units } = useToolForm(createTensionForm);
+  const result = input && compareTension(input);
   return (
-    <Screen>
+    <CalculatorScreen headline={result && describeTension(result).headline}>
       <FieldGroup
         title={`Stitches in ${SWATCH_SIZES[units]} ${units}`}
         hint="Count half stitches too: over a whole piece they add up."
@@ -27,12 +28,12 @@ export function TensionScreen(): ReactElement {
       <FieldGroup>
         <NumberField control={control} name="hookMm" label="The hook you used" unit="mm" placeholder="Optional" />
       </FieldGroup>
-      {input ? (
-        <TensionCard result={compareTension(input)} />
+      {result ? (
+        <TensionCard result={result} />
       ) : (
         <PendingResult control={control} message="Enter both counts to see whether to change hooks." />
       )}
-    </Screen>
+    </CalculatorScreen>
   );
 }
 

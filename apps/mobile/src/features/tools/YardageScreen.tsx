@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { formatPercentage } from '../../formatting/formatText';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
-import { Screen } from '../../ui/Screen';
 import { YARN_UNITS } from '../patterns/formatMeasurements';
+import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeYardage, formatYarnLength } from './describeResults';
 import { FieldGroup } from './FieldGroup';
@@ -26,6 +26,7 @@ export function YardageScreen(): ReactElement {
   const [isChoosingSize, setIsChoosingSize] = useState(false);
   const isWeighed = values.method === 'weight';
   const yardage = input && calculateYardage(input);
+  const text = yardage && describeYardage(yardage, input.skeinMeters, units);
 
   function applyPreset(width: number, length: number): void {
     setValue('projectWidth', String(width));
@@ -34,7 +35,7 @@ export function YardageScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <CalculatorScreen headline={text?.headline}>
       <FieldGroup title="Your swatch">
         <NumberField control={control} name="swatchWidth" label="Swatch width" unit={units} />
         <NumberField control={control} name="swatchLength" label="Swatch height" unit={units} />
@@ -45,7 +46,10 @@ export function YardageScreen(): ReactElement {
         value={values.method}
         onChange={(method) => setValue('method', method)}
       />
-      <FieldGroup key={values.method}>
+      <FieldGroup
+        key={values.method}
+        hint={isWeighed ? 'A ball’s weight and length are on its label.' : 'Unravel the swatch and measure its yarn.'}
+      >
         {isWeighed ? (
           <>
             <NumberField control={control} name="swatchGrams" label="Swatch weight" unit="g" />
@@ -67,8 +71,8 @@ export function YardageScreen(): ReactElement {
         <NumberField control={control} name="projectLength" label="Length" unit={units} />
       </FieldGroup>
       <Button label="Choose a standard size" variant="text" onPress={() => setIsChoosingSize(true)} />
-      {input && yardage ? (
-        <ResultCard {...describeYardage(yardage, input.skeinMeters, units)}>
+      {yardage && text ? (
+        <ResultCard {...text}>
           <ComparisonBars
             reference={{
               label: 'The fabric alone',
@@ -91,6 +95,6 @@ export function YardageScreen(): ReactElement {
       {isChoosingSize && (
         <SizePresetSheet units={units} onSelect={applyPreset} onClose={() => setIsChoosingSize(false)} />
       )}
-    </Screen>
+    </CalculatorScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { type NumberRange, YARN_WEIGHTS, type YarnWeight } from '@crochet/geometry';
 import { capitalize, STITCHES } from '@crochet/pattern';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useSettings } from '../../hooks/useSettings';
@@ -12,6 +12,8 @@ import { Heading, Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
 import { SWATCH_SIZES } from '../patterns/formatMeasurements';
 
+/** A value moves under its label where enlarged text leaves it less than this. */
+const LABEL_WIDTH = 104;
 const STRAND = { length: 84, height: 30 };
 /** In points, by yarn weight. */
 const STRAND_THICKNESSES = [2.5, 4, 5.5, 7, 9, 12, 16, 24];
@@ -42,6 +44,7 @@ export function YarnWeightsScreen(): ReactElement {
 
 function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElement {
   const { termsStyle, units } = useSettings();
+  const { fontScale } = useWindowDimensions();
   const { weight, name, regionalNames, crochetGauge, hookMm, wrapsPerInch } = yarnWeight;
   const { abbreviation } = STITCHES[weight === 0 ? 'dc' : 'sc'].terms[termsStyle];
   const facts = {
@@ -55,16 +58,16 @@ function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElemen
   };
   return (
     <Card gap="xs">
-      <HStack justify="space-between">
-        <Heading style={styles.value}>{`${weight} · ${name}`}</Heading>
+      <HStack justify="space-between" gap="none" wrap>
+        <Heading>{`${weight} · ${name}`}</Heading>
         <Strand thickness={STRAND_THICKNESSES[weight] ?? 1} />
       </HStack>
       {Object.entries(facts).map(([label, value]) => (
-        <HStack key={label} accessible align="baseline">
-          <Text variant="caption" color="textSecondary" style={styles.label}>
+        <HStack key={label} accessible align="baseline" gap="none" wrap>
+          <Text variant="caption" color="textSecondary" style={{ width: LABEL_WIDTH * fontScale }}>
             {label}
           </Text>
-          <Text style={styles.value}>{capitalize(value)}</Text>
+          <Text style={{ flexGrow: 1, flexBasis: LABEL_WIDTH * fontScale }}>{capitalize(value)}</Text>
         </HStack>
       ))}
     </Card>
@@ -86,5 +89,3 @@ function Strand({ thickness }: { thickness: number }): ReactElement {
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({ label: { flex: 2 }, value: { flex: 3 } });

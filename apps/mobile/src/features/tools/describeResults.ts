@@ -14,7 +14,7 @@ import {
 } from '@crochet/calculators';
 import { formatCount } from '@crochet/pattern';
 
-import { formatInteger, formatPercentage, joinSentences } from '../../formatting/formatText';
+import { formatInteger, formatPercentage, joinLabelParts, joinSentences } from '../../formatting/formatText';
 import { formatLength, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 export interface ResultText {
@@ -46,14 +46,15 @@ export function describeGauge(stitches: GaugeResult, rows: GaugeResult | undefin
   const unitName = units === 'cm' ? 'cm' : 'inch';
   const formatRate = ({ countPerCm }: GaugeResult, noun: string): string =>
     formatCount(Number((countPerCm * convertUnit(1, units, 'cm')).toFixed(2)), noun);
+  const rates = [formatRate(stitches, 'stitch'), rows && formatRate(rows, 'row')].filter(Boolean);
+  const stitchCount = stitches.target && formatCount(stitches.target.count, 'stitch');
+  const rowCount = rows?.target && formatCount(rows.target.count, 'row');
   return {
-    headline: `${formatRate(stitches, 'stitch')} per ${unitName}`,
+    headline: joinLabelParts([stitchCount, rowCount]) || `${formatRate(stitches, 'stitch')} per ${unitName}`,
     sentence: joinSentences(
-      rows && `You work ${formatRate(rows, 'row')} per ${unitName}.`,
-      stitches.target &&
-        `Work ${formatCount(stitches.target.count, 'stitch')} for a width of ${formatLength(stitches.target.lengthCm, units)}.`,
-      rows?.target &&
-        `Work ${formatCount(rows.target.count, 'row')} for a length of ${formatLength(rows.target.lengthCm, units)}.`,
+      `You work ${rates.join(' and ')} per ${unitName}.`,
+      stitches.target && `For a width of ${formatLength(stitches.target.lengthCm, units)}, start with ${stitchCount}.`,
+      rows?.target && `For a length of ${formatLength(rows.target.lengthCm, units)}, work ${rowCount}.`,
       !stitches.target && 'Add a width to get the number of stitches.',
       !rows && 'Add the rows of your swatch to get rows too.',
     ),

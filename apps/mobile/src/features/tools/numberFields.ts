@@ -59,8 +59,8 @@ export function createLengthSchema(units: Units, min = 1, max = 1000): NumberSch
 }
 
 /** A length of yarn in the user's units, parsed to meters. */
-export function createYarnLengthSchema(units: Units): NumberSchema {
-  return createNumberSchema({ unit: YARN_UNITS[units], baseUnit: 'm', min: 0.1, max: 20_000 });
+export function createYarnLengthSchema(units: Units, max = 20_000): NumberSchema {
+  return createNumberSchema({ unit: YARN_UNITS[units], baseUnit: 'm', min: 0.1, max });
 }
 
 export const swatchCountSchema = createNumberSchema({ min: 1, max: 200 });

@@ -1,6 +1,8 @@
 import { PaletteScreen } from '../palettes/PaletteScreen';
 import { ResizePatternScreen } from '../resize/ResizePatternScreen';
 import { SubstitutionScreen } from '../substitution/SubstitutionScreen';
+import { YarnLabelScreen } from '../substitution/YarnLabelScreen';
+import { YarnSearchScreen } from '../substitution/YarnSearchScreen';
 import { GaugeScreen } from './GaugeScreen';
 import { HookConverterScreen } from './HookConverterScreen';
 import { ResizerScreen } from './ResizerScreen';
@@ -17,5 +19,7 @@ export const toolScreens = {
   Substitution: { screen: SubstitutionScreen, options: { title: 'Substitute yarn' } },
   Tension: { screen: TensionScreen, options: { title: 'Tension tester' } },
   Yardage: { screen: YardageScreen, options: { title: 'Yardage calculator' } },
+  YarnLabel: { screen: YarnLabelScreen, options: { title: 'Substitute yarn' } },
+  YarnSearch: { screen: YarnSearchScreen, options: { title: 'Substitute yarn' } },
   YarnWeights: { screen: YarnWeightsScreen, options: { title: 'Yarn weights' } },
 };

@@ -1,9 +1,9 @@
-import { compareTension, findHooksByDiameter, resizeStitchCount } from '@crochet/calculators';
+import { calculateGauge, compareTension, findHooksByDiameter, resizeStitchCount } from '@crochet/calculators';
 import { expect, it } from 'vitest';
 
-import { describeHook, describeResizedCount, describeTension, describeYardage } from './describeResults';
+import { describeGauge, describeHook, describeResizedCount, describeTension, describeYardage } from './describeResults';
 import { createLengthSchema } from './numberFields';
-import { createResizerForm, createYardageForm } from './toolForms';
+import { createHookForm, createResizerForm, createYardageForm } from './toolForms';
 
 function parseForm({ schema, defaultValues }, values) {
   return schema.safeParse({ ...defaultValues, ...values });
@@ -68,4 +68,25 @@ it.each([
   [1.4, 'steel', 'The 1.4 mm steel hook is US 9 and UK 5. Makers differ: this US size can also be 1.25 mm.'],
 ])('describes the %d mm %s hook', (mm, type, expected) => {
   expect(describeHook(findHooksByDiameter(mm, type).hooks[0], type).sentence).toBe(expected);
+});
+
+it.each([
+  { diameter: 'h8' },
+  { diameter: 'uk6' },
+  { system: 'us', name: '5mm' },
+  { system: 'uk', name: 'H/8 5.00 MM' },
+])('finds the 5 mm hook from %j', (values) => {
+  expect(parseForm(createHookForm(), values).data.hooks).toMatchObject([{ mm: 5 }]);
+});
+
+it('rejects more yarn than a swatch can hold', () => {
+  const values = { swatchYarn: '1.250', projectWidth: '20', projectLength: '150' };
+
+  expect(parseForm(createYardageForm('cm'), values).error.issues[0].message).toBe('Enter 0.1 to 900 m.');
+});
+
+it('headlines the counts for a target size', () => {
+  const { headline } = describeGauge(calculateGauge(14, 10, 50), calculateGauge(16, 10, 120), 'cm');
+
+  expect(headline).toBe('70 stitches · 192 rows');
 });

@@ -1,7 +1,10 @@
 import {
   convertGramsToMeters,
   convertUnit,
-  type HookType,
+  detectHookSystem,
+  findHooksByDiameter,
+  findHooksByName,
+  type HookMatch,
   type StitchCountInput,
   type TensionInput,
   type YardageInput,
@@ -30,6 +33,8 @@ export interface ToolForm<Values extends ToolValues, Input> {
 }
 
 const MAX_SWATCH_SIZE_CM = 100;
+const MAX_SWATCH_METERS = 900;
+const MAX_SWATCH_GRAMS = 900;
 
 interface GaugeInput {
   stitchCount: number;
@@ -125,12 +130,12 @@ export function createYardageForm(
   const fields = z.discriminatedUnion('method', [
     sizes.extend({
       method: z.literal('length'),
-      swatchYarn: yarnLengthSchema,
+      swatchYarn: createYarnLengthSchema(units, MAX_SWATCH_METERS),
       skeinLength: makeOptional(yarnLengthSchema),
     }),
     sizes.extend({
       method: z.literal('weight'),
-      swatchGrams: gramsSchema,
+      swatchGrams: createNumberSchema({ unit: 'g', min: 0.1, max: MAX_SWATCH_GRAMS }),
       skeinLength: yarnLengthSchema,
       skeinGrams: gramsSchema,
     }),
@@ -162,24 +167,31 @@ export function createYardageForm(
   };
 }
 
-export type HookQuery = { type: HookType } & (
-  { system: 'mm'; diameter: number } | { system: 'us' | 'uk'; name: string }
-);
 type HookField = 'type' | 'system' | 'diameter' | 'name';
 
-export function createHookForm(): ToolForm<ToolValues<HookField>, HookQuery> {
-  const type = z.enum(['regular', 'steel']);
-  const fields = z.discriminatedUnion('system', [
-    z.object({ type, system: z.literal('mm'), diameter: hookMmSchema }),
-    z.object({
-      type,
-      system: z.enum(['us', 'uk']),
-      name: z.string().trim().min(1, 'Enter the size printed on the hook.'),
-    }),
-  ]);
+export function createHookForm(): ToolForm<ToolValues<HookField>, HookMatch> {
+  const fields = z.object({
+    type: z.string().pipe(z.enum(['regular', 'steel'])),
+    system: z.string().pipe(z.enum(['mm', 'us', 'uk'])),
+    diameter: z.string(),
+    name: z.string(),
+  });
   return {
     name: 'hook',
     defaultValues: { type: 'regular', system: 'mm', diameter: '', name: '' },
-    schema: z.preprocess((values: ToolValues<HookField>) => values, fields),
+    schema: fields.transform(({ type, ...values }, context): HookMatch => {
+      const field = values.system === 'mm' ? 'diameter' : 'name';
+      const { system, size } = detectHookSystem(values[field]) ?? { system: values.system, size: values[field] };
+      if (system !== 'mm' && size.trim() !== '') {
+        return { type, kind: 'exact', hooks: findHooksByName(size, system, type) };
+      }
+      const diameter = hookMmSchema.safeParse(size);
+      if (diameter.success) {
+        return findHooksByDiameter(diameter.data, type);
+      }
+      const message = system === 'mm' ? diameter.error.issues[0]?.message : 'Enter the size printed on the hook.';
+      context.addIssue({ code: 'custom', path: [field], message });
+      return z.NEVER;
+    }),
   };
 }

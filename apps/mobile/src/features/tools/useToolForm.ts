@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { type DefaultValues, type Path, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -28,7 +28,8 @@ const storedValuesSchema = z.record(z.string(), z.string());
 export function useToolForm<Values extends ToolValues, Input>(
   createForm: (units: Units) => ToolForm<Values, Input>,
 ): ToolFormState<Values, Input> {
-  const { units } = useSettings();
+  // A change of units that syncs from another device must not reinterpret the typed numbers.
+  const [units] = useState(useSettings().units);
   const { accountValueStore } = useStores();
   const { name, defaultValues, schema } = useMemo(() => createForm(units), [createForm, units]);
   const key = useMemo<ValueKey<ToolValues> | null>(

@@ -2,6 +2,7 @@ import { measureYarn } from '@crochet/geometry';
 import { getSum } from '@crochet/geometry/math';
 import type { MaterialItem, PatternContent } from '@crochet/pattern';
 
+import { removeRoundingError } from '../../numbers/removeRoundingError';
 import { isYarnLength } from '../../yarn/patternYarn';
 import { markAsOriginal, markOriginalFigures } from './prose';
 
@@ -11,8 +12,6 @@ export type YarnScale = (colorKey?: string) => number;
 const SKEIN_NAME = /^(?:balls?|skeins?|hanks?|cakes?)\b/i;
 const YARN_AMOUNT = /\d ?(?:g|grams?|oz|m|met(?:er|re)s?|yds?|yards?|balls?|skeins?|hanks?|cakes?)\b/i;
 const STUFFING_NAME = /\b(?:stuffing|filling|fib(?:er|re) ?fill)\b/i;
-/** Keeps a floating-point error from rounding an unchanged amount up. */
-const ROUNDING_ERROR = 1e-6;
 /** Meters and grams are rounded up to a multiple of this. */
 const MEASURED_AMOUNT_STEP = 5;
 
@@ -40,6 +39,6 @@ export function resizeMaterials(materials: readonly MaterialItem[], getYarnScale
     // Yarn grows with the area, and stuffing with the volume.
     const scale = STUFFING_NAME.test(name) ? getYarnScale() ** 1.5 : getYarnScale(colorKey);
     const step = isYarnLength(material) || unit === 'g' ? MEASURED_AMOUNT_STEP : 1;
-    return { ...material, qty: step * Math.max(1, Math.ceil((qty * scale) / step - ROUNDING_ERROR)) };
+    return { ...material, qty: step * Math.max(1, Math.ceil(removeRoundingError((qty * scale) / step))) };
   });
 }

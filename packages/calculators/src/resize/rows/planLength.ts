@@ -39,7 +39,7 @@ function planMeasuredRepeat({ repeat, step }: RepeatStep): LengthPlan['resize'] 
   }
   return (draft, addedCount, lengthScale) => {
     const text = step.text.replace(MEASURED_NUMBER, (digits) =>
-      lengthScale === 1 ? digits : String(roundToHalf((parseNumber(digits) ?? 0) * lengthScale)),
+      lengthScale === 1 ? digits : String(roundToHalf((parseNumber(digits, 'in') ?? 0) * lengthScale)),
     );
     return {
       draft: replaceRepeatStep(draft, step, text, { ...repeat, untilLengthCm: untilLengthCm * lengthScale }),

@@ -17,7 +17,7 @@ import { useColors } from '../../../ui/useColors';
 import type { VideoController } from './VideoController';
 import { formatVideoTime } from './videoTimes';
 
-interface OptionButtonProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface OptionButtonProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'accessibilityHint'> {
   icon: LucideIcon;
   label: string;
   isActive: boolean;
@@ -31,7 +31,14 @@ function OptionButton({ icon, label, isActive, onPress, ...accessibilityProps }:
   return (
     <Touchable label={label} onPress={() => onPress()} style={[styles.option, stateStyle]} {...accessibilityProps}>
       <Icon icon={icon} color={foreground} size={20} />
-      <Text variant="captionBold" color={foreground} align="center">
+      <Text
+        variant="captionBold"
+        color={foreground}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Touchable>
@@ -58,12 +65,14 @@ export function PlayerOptions({ controller, isMirrored, onToggleMirror }: Player
         <OptionButton
           icon={ArrowRightFromLine}
           label={formatMarker('A', startSeconds)}
+          accessibilityHint="Starts the loop here"
           isActive={startSeconds !== null}
           onPress={controller.setLoopStart}
         />
         <OptionButton
           icon={ArrowRightToLine}
           label={formatMarker('B', endSeconds)}
+          accessibilityHint="Ends the loop here"
           isActive={endSeconds !== null}
           onPress={controller.setLoopEnd}
         />
@@ -78,12 +87,13 @@ export function PlayerOptions({ controller, isMirrored, onToggleMirror }: Player
         <OptionButton
           icon={Gauge}
           label={playbackRate === 1 ? 'Slower' : `${playbackRate}×`}
+          accessibilityHint="Changes the speed"
           isActive={playbackRate !== 1}
           onPress={controller.cyclePlaybackRate}
         />
       </HStack>
       {startSeconds !== null && (
-        <HStack>
+        <HStack gap="none" justify="space-between" wrap>
           <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.loopStatus}>
             {endSeconds === null ? 'Now set B where the loop should end.' : 'Looping from A to B.'}
           </Text>
@@ -95,6 +105,13 @@ export function PlayerOptions({ controller, isMirrored, onToggleMirror }: Player
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, alignItems: 'center', paddingVertical: SPACING.sm, borderRadius: RADIUS.control, borderWidth: 1 },
-  loopStatus: { flex: 1 },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  loopStatus: { flexShrink: 1 },
 });

@@ -57,7 +57,7 @@ export function ScrubBar({ controller }: { controller: VideoController }): React
           style={styles.slider}
         />
       </View>
-      <Text variant="caption" color="textSecondary" style={styles.time}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.time}>
         {formatVideoTime(currentSeconds)} / {formatVideoTime(durationSeconds)}
       </Text>
     </HStack>

@@ -52,9 +52,11 @@ export class VideoController {
     },
   };
 
+  readonly pause = (): void => this.videoRef.current?.pause();
+
   readonly togglePlayback = (): void => {
     if (this.store.getState().isPlaying) {
-      this.videoRef.current?.pause();
+      this.pause();
     } else {
       this.play();
     }
@@ -77,7 +79,7 @@ export class VideoController {
 
   readonly startScrubbing = (): void => {
     this.scrub = { wasPlaying: this.store.getState().isPlaying };
-    this.videoRef.current?.pause();
+    this.pause();
   };
 
   readonly finishScrubbing = (seconds: number): void => {

@@ -1,5 +1,6 @@
 import type { GuideEntry } from '@crochet/pattern';
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,12 +8,12 @@ import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { VStack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { StepList } from './StepList';
-import { VideoFrame } from '../VideoFrame';
 import type { PlayableVideo } from '../useGuideVideo';
+import { VideoFrame } from '../VideoFrame';
 import { PlayerOptions } from './PlayerOptions';
 import { ScrubBar } from './ScrubBar';
 import { StepCaption } from './StepCaption';
+import { StepList } from './StepList';
 import { VideoController } from './VideoController';
 import { findChapterIndex, listChapterTimes } from './videoTimes';
 
@@ -26,10 +27,13 @@ interface VideoPlayerProps {
 
 /** The video with its controls, and the written steps that follow it. */
 export function VideoPlayer({ entry, video, onStepPress, onError }: VideoPlayerProps): ReactElement {
+  const navigation = useNavigation();
   const { StitchVideo } = useServices();
   const { handedness } = useSettings();
   const [isMirrored, setIsMirrored] = useState(handedness === 'left');
   const [controller] = useState(() => new VideoController(video.durationSeconds));
+  // A covered screen stays mounted, so its video would keep playing.
+  useEffect(() => navigation.addListener('blur', controller.pause), [navigation, controller]);
   const chapterTimes = listChapterTimes(video);
   const chapterIndex = useStore(controller.store, (state) => findChapterIndex(chapterTimes, state.currentSeconds));
   const playbackRate = useStore(controller.store, (state) => state.playbackRate);
@@ -57,16 +61,16 @@ export function VideoPlayer({ entry, video, onStepPress, onError }: VideoPlayerP
         </Pressable>
       </VideoFrame>
       <ScrubBar controller={controller} />
-      <PlayerOptions
-        controller={controller}
-        isMirrored={isMirrored}
-        onToggleMirror={() => setIsMirrored(!isMirrored)}
-      />
       <StepCaption
         steps={entry.steps}
         chapterIndex={chapterIndex}
         chapterCount={chapterTimes.length}
         onSelectChapter={playChapter}
+      />
+      <PlayerOptions
+        controller={controller}
+        isMirrored={isMirrored}
+        onToggleMirror={() => setIsMirrored(!isMirrored)}
       />
       {!video.isFilmed && (
         <Text variant="caption" color="textSecondary">

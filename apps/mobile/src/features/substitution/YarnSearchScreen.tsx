@@ -1,6 +1,7 @@
 import { getYarnName } from '@crochet/calculators';
-import { createSearchMatcher, foldSearchText, MAX_YARN_NAME_LENGTH } from '@crochet/contracts';
-import { type ReactElement, useMemo } from 'react';
+import { MAX_YARN_NAME_LENGTH } from '@crochet/contracts';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
@@ -10,57 +11,45 @@ import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { createYarnSearch } from './createYarnSearch';
 import { summarizeYarn } from './describeYarn';
 import { loadYarnCatalog } from './loadYarnCatalog';
-import type { OriginalYarn } from './originalYarn';
+import { useSelectYarn } from './useSelectYarn';
 import { YarnDataCredit } from './YarnDataCredit';
-
-interface YarnSearchProps {
-  query: string;
-  onChangeQuery: (query: string) => void;
-  onSelect: (yarn: OriginalYarn) => void;
-  onEnterLabel: () => void;
-  onCancel?: () => void;
-}
 
 const MAX_MATCH_COUNT = 12;
 
-export function YarnSearch({ query, onChangeQuery, onSelect, onEnterLabel, onCancel }: YarnSearchProps): ReactElement {
+export function YarnSearchScreen(): ReactElement {
+  const navigation = useNavigation();
   const { units } = useSettings();
-  const entries = useMemo(
-    () =>
-      loadYarnCatalog().map((yarn) => ({
-        name: getYarnName(yarn),
-        profile: yarn,
-        searchText: foldSearchText(getYarnName(yarn)),
-      })),
-    [],
-  );
-  const hasQuery = query.trim() !== '';
-  const matchesQuery = createSearchMatcher(query);
-  const matches = hasQuery ? entries.filter(({ searchText }) => matchesQuery(searchText)) : [];
+  const selectYarn = useSelectYarn();
+  const [query, setQuery] = useState('');
+  const searchYarns = useMemo(() => createYarnSearch(loadYarnCatalog()), []);
+  const searchedName = query.trim();
+  const matches = searchedName === '' ? [] : searchYarns(searchedName);
+  const openLabelForm = (): void => navigation.navigate('YarnLabel', { searchedName });
   return (
-    <Screen footer={<Button label="My yarn is not listed" variant="secondary" onPress={onEnterLabel} />}>
+    <Screen footer={<Button label="My yarn is not listed" variant="secondary" onPress={openLabelForm} />}>
       <ScreenTitle title="Which yarn are you replacing?" />
       <TextField
         role="searchbox"
         label="Brand or yarn name"
         placeholder="Stylecraft Special DK"
-        hint={`Searches ${entries.length} yarns, offline.`}
+        hint={`Searches ${loadYarnCatalog().length} yarns, offline.`}
         value={query}
-        onChangeText={onChangeQuery}
+        onChangeText={setQuery}
         maxLength={MAX_YARN_NAME_LENGTH}
         autoCorrect={false}
         returnKeyType="search"
       />
-      {hasQuery && (
+      {searchedName !== '' && (
         <Card>
-          {matches.slice(0, MAX_MATCH_COUNT).map(({ name, profile }) => (
+          {matches.slice(0, MAX_MATCH_COUNT).map((yarn) => (
             <ListItem
-              key={name}
-              title={name}
-              description={summarizeYarn(profile, units)}
-              onPress={() => onSelect({ name, profile })}
+              key={getYarnName(yarn)}
+              title={getYarnName(yarn)}
+              description={summarizeYarn(yarn, units)}
+              onPress={() => selectYarn({ name: getYarnName(yarn), profile: yarn })}
             />
           ))}
           {matches.length === 0 && (
@@ -71,7 +60,6 @@ export function YarnSearch({ query, onChangeQuery, onSelect, onEnterLabel, onCan
           )}
         </Card>
       )}
-      {onCancel && <Button label="Back to the matches" variant="text" onPress={onCancel} />}
       {matches.length > 0 && <YarnDataCredit />}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { MAX_YARN_NAME_LENGTH } from '@crochet/contracts';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Button } from '../../ui/Button';
@@ -8,6 +10,7 @@ import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SWATCH_SIZES, YARN_UNITS } from '../patterns/formatMeasurements';
 import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
@@ -16,23 +19,20 @@ import { NumberField } from '../tools/NumberField';
 import { useToolForm } from '../tools/useToolForm';
 import { DescribeYarnButton } from './DescribeYarnButton';
 import { createLabelForm, toLabelValues } from './labelForm';
-import type { OriginalYarn } from './originalYarn';
-
-interface YarnLabelFormProps {
-  /** What the user searched for. Another name than the remembered one starts a new label. */
-  searchedName: string;
-  onSubmit: (yarn: OriginalYarn) => void;
-  onCancel: () => void;
-}
+import { useSelectYarn } from './useSelectYarn';
 
 const WEIGHT_CHOICES = YARN_WEIGHT_CHOICES.map(({ value, label }) => ({ value: String(value), label }));
 const MAX_FIBER_TEXT_LENGTH = 200;
 
-export function YarnLabelForm({ searchedName, onSubmit, onCancel }: YarnLabelFormProps): ReactElement {
+/** A `searchedName` other than the remembered name starts a new label. */
+export function YarnLabelScreen({ route }: StaticScreenProps<{ searchedName: string }>): ReactElement {
+  const { searchedName } = route.params;
+  const selectYarn = useSelectYarn();
+  const scrollRef = useRef<ScrollView>(null);
+  const [weightOffset, setWeightOffset] = useState(0);
   const { features } = useRemoteConfig();
   const { control, reset, handleSubmit, values, units } = useToolForm(createLabelForm);
   const weight = useController({ control, name: 'weight' });
-  const submitLabel = handleSubmit((yarn) => onSubmit(yarn));
   const startLabel = useEffectEvent(() => {
     if (searchedName !== '' && searchedName !== values.name) {
       reset({ ...createLabelForm(units).defaultValues, name: searchedName });
@@ -40,11 +40,16 @@ export function YarnLabelForm({ searchedName, onSubmit, onCancel }: YarnLabelFor
   });
   useEffect(() => startLabel(), []);
 
+  function submitLabel(): void {
+    // The form focuses an invalid text field by itself, but chips take no focus.
+    void handleSubmit(selectYarn, (errors) => errors.weight && scrollRef.current?.scrollTo({ y: weightOffset }))();
+  }
+
   return (
-    <Screen footer={<Button label="Find substitutes" onPress={() => void submitLabel()} />}>
+    <Screen scrollRef={scrollRef} footer={<Button label="Find substitutes" onPress={submitLabel} />}>
       <ScreenTitle
         title="What is on its label?"
-        subtitle="Only the weight is needed. The rest makes the matches closer."
+        subtitle="Only the yarn weight is needed. The rest makes the matches closer."
       />
       <FormTextField
         control={control}
@@ -59,17 +64,19 @@ export function YarnLabelForm({ searchedName, onSubmit, onCancel }: YarnLabelFor
           onDescribe={(name, description) => reset(toLabelValues(name, description, units))}
         />
       )}
-      <ChoiceGroup
-        label="Weight"
-        choices={WEIGHT_CHOICES}
-        value={weight.field.value}
-        onChange={weight.field.onChange}
-      />
-      {weight.fieldState.error && (
-        <Text role="alert" variant="captionBold" color="error">
-          {weight.fieldState.error.message}
-        </Text>
-      )}
+      <VStack gap="xs" onLayout={({ nativeEvent }) => setWeightOffset(nativeEvent.layout.y)}>
+        <ChoiceGroup
+          label="Yarn weight"
+          choices={WEIGHT_CHOICES}
+          value={weight.field.value}
+          onChange={weight.field.onChange}
+        />
+        {weight.fieldState.error && (
+          <Text role="alert" variant="captionBold" color="error">
+            {weight.fieldState.error.message}
+          </Text>
+        )}
+      </VStack>
       <FormTextField
         control={control}
         name="fibers"
@@ -86,7 +93,6 @@ export function YarnLabelForm({ searchedName, onSubmit, onCancel }: YarnLabelFor
         <NumberField control={control} name="knitGauge" label="Knit gauge" />
         <NumberField control={control} name="crochetGauge" label="Crochet gauge" />
       </FieldGroup>
-      <Button label="Back to the search" variant="text" onPress={onCancel} />
     </Screen>
   );
 }
