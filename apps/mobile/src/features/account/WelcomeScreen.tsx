@@ -1,6 +1,7 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -12,20 +13,20 @@ import { SignInMethods } from './SignInMethods';
 import { HAS_SKIPPED_SIGN_IN } from './signInValues';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
-/** Sign-in at the first launch. The introduction is hidden while the keyboard is open, so that the form fits. */
+/** Sign-in at the first launch. Only the form shows while the keyboard is open, so that it fits. */
 export function WelcomeScreen(): ReactElement {
   const [, setHasSkippedSignIn] = useStoredValue(HAS_SKIPPED_SIGN_IN);
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const footer = (
+    <VStack gap="none">
+      <Button label="Continue without account" variant="text" onPress={() => setHasSkippedSignIn(true)} />
+      <Text variant="caption" color="textSecondary" align="center">
+        Everything then stays on this device.
+      </Text>
+    </VStack>
+  );
   return (
-    <Screen>
+    <Screen footer={!isKeyboardVisible && footer}>
       <AccountDeletedNotice />
       <VStack align="center" justify="center" style={isKeyboardVisible ? styles.hidden : styles.introduction}>
         <WelcomeArtwork />
@@ -37,12 +38,6 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </VStack>
       <SignInMethods />
-      <VStack gap="none">
-        <Button label="Continue without account" variant="text" onPress={() => setHasSkippedSignIn(true)} />
-        <Text variant="caption" color="textSecondary" align="center">
-          Everything then stays on this device.
-        </Text>
-      </VStack>
     </Screen>
   );
 }
