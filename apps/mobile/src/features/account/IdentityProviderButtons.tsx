@@ -41,11 +41,11 @@ export function IdentityProviderButtons(): ReactElement | null {
       <Text variant="caption" color="textSecondary" align="center">
         or
       </Text>
+      {signIn.isError && <SignInError title="You are not signed in" error={signIn.error} />}
       {providers.map((provider) => (
         <provider.SignInButton key={provider.name} onPress={() => startSignIn(provider)} />
       ))}
       {signIn.isPending && <Spinner label="Signing in" />}
-      {signIn.isError && <SignInError title="You are not signed in" error={signIn.error} />}
     </VStack>
   );
 }

@@ -33,6 +33,7 @@ export function SignInMethods(): ReactElement {
 
   return (
     <VStack>
+      {sendLink.isError && <SignInError title="The link was not sent" error={sendLink.error} />}
       {isLinkSent && linkRequest ? (
         <LinkSentCard
           email={linkRequest.email}
@@ -49,7 +50,6 @@ export function SignInMethods(): ReactElement {
           onSubmit={sendLink.mutate}
         />
       )}
-      {sendLink.isError && <SignInError title="The link was not sent" error={sendLink.error} />}
       {!isLinkSent && <IdentityProviderButtons />}
     </VStack>
   );
