@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
-import { HStack, VStack } from '../../ui/Stack';
+import { HStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
 import { Heading } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ColorPickerSheet } from '../palettes/ColorPickerSheet';
 import type { EditorValues } from './editorForm';
+import { FieldColumn } from './FieldColumn';
 
 const COLOR_KEYS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H'];
 const NEW_COLOR_HEX = '#b8b0a4';
@@ -41,7 +42,7 @@ function ColorRow({ index, onDelete }: { index: number; onDelete: () => void }):
   const { field } = useController({ control, name: `colors.${index}.hex` });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <HStack align="flex-start">
+    <HStack align="flex-start" wrap>
       <Touchable
         label={`Change or delete colour ${index + 1}`}
         onPress={() => setIsPickerOpen(true)}
@@ -49,10 +50,10 @@ function ColorRow({ index, onDelete }: { index: number; onDelete: () => void }):
       >
         <Swatch hex={field.value} size={MIN_TARGET_SIZE} />
       </Touchable>
-      <VStack flex={2}>
+      <FieldColumn minWidth={100}>
         <FormTextField control={control} name={`colors.${index}.name`} label={`Colour ${index + 1}`} />
-      </VStack>
-      <VStack flex={1}>
+      </FieldColumn>
+      <FieldColumn minWidth={56}>
         <FormTextField
           control={control}
           name={`colors.${index}.key`}
@@ -60,7 +61,7 @@ function ColorRow({ index, onDelete }: { index: number; onDelete: () => void }):
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </VStack>
+      </FieldColumn>
       {isPickerOpen && (
         <ColorPickerSheet
           initialHex={field.value}

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Controller, useFieldArray, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -15,6 +14,7 @@ import { CATEGORY_CHOICES, DIFFICULTY_CHOICES } from '../patterns/patternChoices
 import { DIMENSION_LABELS, DIMENSIONS } from '../patterns/patternLabels';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
+import { FieldColumn } from './FieldColumn';
 
 export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();
@@ -37,7 +37,7 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
       <Heading>Finished size</Heading>
       <HStack align="flex-start" wrap>
         {DIMENSIONS.map((name) => (
-          <View key={name} style={styles.dimension}>
+          <FieldColumn key={name} minWidth={120}>
             <FormTextField
               control={control}
               name={`finishedSize.${name}`}
@@ -45,7 +45,7 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
               suffix={getValues('units')}
               inputMode="decimal"
             />
-          </View>
+          </FieldColumn>
         ))}
       </HStack>
       <Heading>Special stitches</Heading>
@@ -78,5 +78,3 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({ dimension: { flexGrow: 1, flexBasis: '40%' } });

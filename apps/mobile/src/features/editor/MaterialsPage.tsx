@@ -7,12 +7,13 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { IconButton } from '../../ui/IconButton';
-import { HStack, VStack } from '../../ui/Stack';
+import { HStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { ColorFields } from './ColorFields';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
+import { FieldColumn } from './FieldColumn';
 
 export function MaterialsPage(): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();
@@ -27,11 +28,11 @@ export function MaterialsPage(): ReactElement {
       <FormTextField control={control} name="hookMm" label="Hook size" suffix="mm" inputMode="decimal" />
       <EditorChoice name="yarnWeight" label="Yarn weight" choices={[NO_CHOICE, ...YARN_WEIGHT_CHOICES]} />
       <Heading>Gauge</Heading>
-      <HStack align="flex-start">
+      <HStack align="flex-start" wrap>
         {gaugeFields.map(({ name, label }) => (
-          <VStack key={name} flex={1}>
+          <FieldColumn key={name} minWidth={72}>
             <FormTextField control={control} name={name} label={label} inputMode="decimal" />
-          </VStack>
+          </FieldColumn>
         ))}
       </HStack>
       <ColorFields />
@@ -39,11 +40,11 @@ export function MaterialsPage(): ReactElement {
       {fields.map(({ id }, index) => (
         <Card key={id}>
           <FormTextField control={control} name={`materials.${index}.name`} label={`Item ${index + 1}`} />
-          <HStack align="flex-end">
-            <VStack flex={1}>
+          <HStack align="flex-end" wrap>
+            <FieldColumn minWidth={64}>
               <FormTextField control={control} name={`materials.${index}.qty`} label="Amount" inputMode="decimal" />
-            </VStack>
-            <VStack flex={1}>
+            </FieldColumn>
+            <FieldColumn minWidth={64}>
               <FormTextField
                 control={control}
                 name={`materials.${index}.unit`}
@@ -51,7 +52,7 @@ export function MaterialsPage(): ReactElement {
                 placeholder="m, g"
                 autoCapitalize="none"
               />
-            </VStack>
+            </FieldColumn>
             <IconButton icon={Trash} label={`Remove item ${index + 1}`} onPress={() => remove(index)} />
           </HStack>
         </Card>

@@ -26,6 +26,7 @@ export function PageTabs({ page, onChange }: { page: Page; onChange: (page: Page
             variant={name === page ? 'bodyBold' : 'body'}
             color={name === page ? 'primary' : 'textSecondary'}
             align="center"
+            maxFontSizeMultiplier={1.5}
           >
             {name}
           </Text>

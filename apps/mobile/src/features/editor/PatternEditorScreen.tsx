@@ -1,15 +1,16 @@
 import { checkPattern } from '@crochet/pattern';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
-import { Button } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { MissingPattern } from '../patterns/MissingPattern';
 import { applyEditorValues } from './applyEditorValues';
 import { DetailsPage } from './DetailsPage';
@@ -17,6 +18,7 @@ import type { EditorValues } from './editorForm';
 import { LineCorrection } from './LineCorrection';
 import { MaterialsPage } from './MaterialsPage';
 import { type Page, PageTabs } from './PageTabs';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { RowsPage } from './RowsPage';
 import { findSectionLine } from './sectionLine';
 import { useEditorForm } from './useEditorForm';
@@ -39,10 +41,12 @@ export function PatternEditorScreen({ route }: StaticScreenProps<EditorParams>):
 function PatternEditor({ target, params }: { target: EditorTarget; params: EditorParams }): ReactElement {
   const { createId, toasts } = useServices();
   const { original } = target;
-  const { form, hasRestoredDraft, discardDraft, deleteDraft } = useEditorForm(target);
+  const { form, draftKey, restoredDraft, discardDraft, deleteDraft } = useEditorForm(target);
   const [page, setPage] = useState<Page>(original.title === '' ? 'Details' : 'Rows');
   const [sectionId, setSectionId] = useState(params.sectionId);
   const [line] = useState(() => findSectionLine(original, params.sectionId, params.instructionId));
+  const scrollRef = useRef<ScrollView>(null);
+  const isProjectCopy = params.projectId !== undefined;
   const saveErrorMessage = form.formState.errors.root?.message;
 
   function saveValues(values: EditorValues): void {
@@ -51,7 +55,7 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
       showSaveError(NO_ROWS_MESSAGE);
       return;
     }
-    target.savePattern(pattern);
+    target.savePattern(pattern, values.baseUpdatedAt);
     deleteDraft();
     toasts.showSuccess('Pattern saved');
   }
@@ -59,7 +63,12 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
   function showSaveError(message: string): void {
     form.setError('root', { message });
     setPage('Rows');
-    toasts.showError('Not saved yet');
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function selectSection(selectedId: string): void {
+    setSectionId(selectedId);
+    scrollRef.current?.scrollTo({ y: 0 });
   }
 
   function showInvalidField(errors: FieldErrors<EditorValues>): void {
@@ -80,20 +89,19 @@ function PatternEditor({ target, params }: { target: EditorTarget; params: Edito
       <PageTabs page={page} onChange={setPage} />
       {page === 'Details' && <DetailsPage sizeNames={original.sizes?.names} />}
       {page === 'Materials' && <MaterialsPage />}
-      {page === 'Rows' && <RowsPage original={original} sectionId={sectionId} onSelectSection={setSectionId} />}
+      {page === 'Rows' && <RowsPage original={original} sectionId={sectionId} onSelectSection={selectSection} />}
     </>
   );
   return (
     <FormProvider {...form}>
       <HeaderButton label="Save" accessibilityLabel="Save pattern" onPress={submitForm} />
-      <Screen>
-        {hasRestoredDraft && (
-          <Notice tone="primary" message="Your unsaved changes from last time are here.">
-            <Button label="Discard all changes" variant="text" onPress={discardDraft} />
-          </Notice>
+      <Screen scrollRef={scrollRef}>
+        <AlternateDraftNotice draftKey={draftKey} onSwitch={(draft) => draft && form.reset(draft)} />
+        {restoredDraft && (
+          <RestoredDraftNotice {...restoredDraft} isProjectCopy={isProjectCopy} onDiscard={discardDraft} />
         )}
         {saveErrorMessage !== undefined && <Notice tone="error" message={saveErrorMessage} />}
-        {params.projectId !== undefined && (
+        {isProjectCopy && (
           <Text color="textSecondary">This changes only this project. Your place and notes are kept.</Text>
         )}
         {line ? (

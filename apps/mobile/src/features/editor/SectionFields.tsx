@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import type { Choice } from '../../ui/ChoiceGroup';
 import { FormTextField } from '../../ui/FormTextField';
-import { HStack, VStack } from '../../ui/Stack';
+import { HStack } from '../../ui/Stack';
 import { NOTATION_INPUT_PROPS, PATTERN_PLACEHOLDER } from '../check/PatternTextField';
 import { EditorChoice } from './EditorChoice';
 import type { EditorValues } from './editorForm';
+import { FieldColumn } from './FieldColumn';
 import { SectionCheck } from './SectionCheck';
 
 const CONSTRUCTION_CHOICES: Choice<ConstructionType | null>[] = [
@@ -22,18 +23,18 @@ export function SectionFields({ original, sectionIndex }: { original: Pattern; s
   const { control } = useFormContext<EditorValues>();
   return (
     <>
-      <HStack align="flex-start">
-        <VStack flex={5}>
+      <HStack align="flex-start" wrap>
+        <FieldColumn minWidth={170}>
           <FormTextField control={control} name={`sections.${sectionIndex}.name`} label="Section name" />
-        </VStack>
-        <VStack flex={2}>
+        </FieldColumn>
+        <FieldColumn minWidth={70}>
           <FormTextField
             control={control}
             name={`sections.${sectionIndex}.copyCount`}
             label="How many"
             inputMode="numeric"
           />
-        </VStack>
+        </FieldColumn>
       </HStack>
       <FormTextField
         control={control}

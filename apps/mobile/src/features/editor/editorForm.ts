@@ -47,6 +47,8 @@ export type SectionValues = z.infer<typeof sectionValuesSchema>;
 
 /** The shape of the form. It accepts unfinished input, so that a draft can always be stored. */
 export const editorValuesSchema = creditValuesSchema.extend({
+  /** The `updatedAt` of the stored pattern from which editing started. */
+  baseUpdatedAt: z.string().optional(),
   description: z.string(),
   /** One note a line. */
   notes: z.string(),

@@ -12,8 +12,9 @@ import type { EditorTarget } from './useEditorTarget';
 
 interface EditorForm {
   form: UseFormReturn<EditorValues>;
-  /** True when the form opened with changes from an earlier visit. */
-  hasRestoredDraft: boolean;
+  draftKey: ValueKey<EditorValues | null>;
+  /** Set when the form opened with changes from an earlier visit. An outdated draft predates the stored pattern. */
+  restoredDraft: { isOutdated: boolean } | null;
   /** Deletes the draft and resets the form to the original pattern. */
   discardDraft: () => void;
   deleteDraft: () => void;
@@ -24,16 +25,16 @@ function createDraftKey(draftId: string): ValueKey<EditorValues | null> {
 }
 
 /** The editor's form. Every change is stored as a draft, which survives leaving the screen and a restart. */
-export function useEditorForm({ original, draftId }: EditorTarget): EditorForm {
+export function useEditorForm({ original, updatedAt, draftId }: EditorTarget): EditorForm {
   const { createId } = useServices();
   const { accountValueStore } = useStores();
   const { units } = useSettings();
   const draftKey = useMemo(() => createDraftKey(draftId), [draftId]);
-  const [restoredDraft, setRestoredDraft] = useState(() => accountValueStore.getValue(draftKey));
-  const [originalValues] = useState(() => toEditorValues(original, createId, units));
+  const [draft, setDraft] = useState(() => accountValueStore.getValue(draftKey));
+  const [originalValues] = useState(() => ({ ...toEditorValues(original, createId, units), baseUpdatedAt: updatedAt }));
   const form = useForm<EditorValues>({
     resolver: zodResolver(editorFormSchema),
-    defaultValues: restoredDraft ?? originalValues,
+    defaultValues: draft ?? originalValues,
     mode: 'onTouched',
   });
 
@@ -53,9 +54,10 @@ export function useEditorForm({ original, draftId }: EditorTarget): EditorForm {
 
   function discardDraft(): void {
     form.reset(originalValues);
-    setRestoredDraft(null);
+    setDraft(null);
     deleteDraft();
   }
 
-  return { form, hasRestoredDraft: restoredDraft !== null, discardDraft, deleteDraft };
+  const isOutdated = draft?.baseUpdatedAt !== undefined && draft.baseUpdatedAt !== originalValues.baseUpdatedAt;
+  return { form, draftKey, restoredDraft: draft && { isOutdated }, discardDraft, deleteDraft };
 }

@@ -7,6 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useStores } from '../../hooks/useStores';
 import { createUserPattern } from '../patterns/createUserPattern';
+import { saveEditedPattern } from './saveEditedPattern';
 
 /** With neither `pattern` nor `projectId`, the editor starts a new pattern. */
 export type EditorParams = {
@@ -22,10 +23,12 @@ export type EditorParams = {
 
 export interface EditorTarget {
   original: Pattern;
+  /** `undefined` if `original` is not stored yet. */
+  updatedAt: string | undefined;
   /** Identifies the unsaved draft. */
   draftId: string;
   /** Stores `pattern` and leaves the editor. */
-  savePattern: (pattern: Pattern) => void;
+  savePattern: (pattern: Pattern, baseUpdatedAt: string | undefined) => void;
 }
 
 function createEmptyPattern(id: string, termsStyle: TermsStyle): Pattern {
@@ -42,17 +45,19 @@ export function useEditorTarget({ pattern, projectId }: EditorParams): EditorTar
   const [emptyPattern] = useState(() => createEmptyPattern(createId(), termsStyle));
 
   if (projectId === undefined) {
-    const savePattern = (edited: Pattern): void => {
-      recordStore.saveRecord('pattern', edited.id, edited);
+    const savePattern = (edited: Pattern, baseUpdatedAt: string | undefined): void => {
+      saveEditedPattern(recordStore, edited, baseUpdatedAt);
       navigation.dispatch(StackActions.popTo('UserPattern', { patternId: edited.id }));
     };
-    return { original: pattern ?? emptyPattern, draftId: pattern?.id ?? 'new', savePattern };
+    const record = pattern && recordStore.getRecord('pattern', pattern.id);
+    const original = record?.data ?? pattern ?? emptyPattern;
+    return { original, updatedAt: record?.updatedAt, draftId: pattern?.id ?? 'new', savePattern };
   }
   const recordId = deriveRecordId('projectPattern', projectId);
-  const original = recordStore.getRecord('projectPattern', recordId)?.data.pattern;
+  const record = recordStore.getRecord('projectPattern', recordId);
   const savePattern = (edited: Pattern): void => {
     recordStore.updateRecord('projectPattern', recordId, { pattern: edited });
     navigation.goBack();
   };
-  return original && { original, draftId: projectId, savePattern };
+  return record && { original: record.data.pattern, updatedAt: record.updatedAt, draftId: projectId, savePattern };
 }

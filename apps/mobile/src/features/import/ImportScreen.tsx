@@ -7,25 +7,26 @@ import type { PickedDocument } from '../../services/DocumentPicker';
 import { Button } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { PatternTextField } from '../check/PatternTextField';
 import { useDraftCheck } from '../check/useDraftCheck';
-import { deleteUnusedDraftPdf, getDraftPdfPath, IMPORT_DRAFT_KEY, type ImportDraft } from './importDraft';
+import { deleteUnusedDraftPdfs, IMPORT_DRAFT_KEY, type ImportDraft, storeDraftPdf } from './importDraft';
 import { ImportReview } from './ImportReview';
 import { PdfSource } from './PdfSource';
 import { PhotoTextButtons } from './PhotoTextButtons';
 
 export function ImportScreen(): ReactElement {
-  const { files } = useServices();
+  const services = useServices();
   const stores = useStores();
   const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(IMPORT_DRAFT_KEY);
   const [clearedDraft, setClearedDraft] = useState<ImportDraft>();
   // Clearing the text can be undone until the screen closes.
-  useEffect(() => () => deleteUnusedDraftPdf(files, stores), [files, stores]);
+  useEffect(() => () => deleteUnusedDraftPdfs(services.files, stores), [services, stores]);
 
   function handlePdf({ name, path }: PickedDocument, { text, pageNumbersWithoutText }: PdfText): void {
-    files.moveFile(path, getDraftPdfPath(stores));
+    const documentId = storeDraftPdf(services, stores, path);
     appendText(text);
-    submitDraft({ pdf: { name, pageNumbersWithoutText } });
+    submitDraft({ pdf: { name, documentId, pageNumbersWithoutText } });
   }
 
   function changeText(text: string): void {
@@ -47,13 +48,18 @@ export function ImportScreen(): ReactElement {
       </>
     );
   }
+  const hasText = draft.text !== '';
+  const hint = draft.pdf
+    ? `From “${draft.pdf.name}”. Clear it to import something else.`
+    : 'Photos add to this text. Clear it to choose a PDF instead.';
   return (
-    <Screen footer={<Button label="Review pattern" onPress={submitDraft} />}>
-      {draft.text === '' && <PdfSource onRead={handlePdf} />}
+    <Screen footer={hasText && <Button label="Review pattern" onPress={submitDraft} />}>
+      <AlternateDraftNotice draftKey={IMPORT_DRAFT_KEY} onSwitch={editDraft} />
+      {!hasText && <PdfSource onRead={handlePdf} />}
       <PhotoTextButtons onText={appendText} />
       <PatternTextField
         label="Pattern text"
-        hint={draft.pdf && `From “${draft.pdf.name}”`}
+        hint={hasText ? hint : undefined}
         value={draft.text}
         onChangeText={changeText}
         error={errorMessage}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useAccountManager, useAuthState } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import type { PickedDocument } from '../../services/DocumentPicker';
 import { PDF_MIME_TYPE } from '../../services/PdfViewer';
@@ -12,14 +13,21 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
+import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressCard } from '../../ui/ProgressCard';
 
-const TOO_LARGE_MESSAGE = `This PDF is larger than ${MAX_PDF_BYTES / 2 ** 20} MB. Copy its text and paste it here instead.`;
+function describeInvalidSize(byteCount: number): string | undefined {
+  if (byteCount > MAX_PDF_BYTES) {
+    return `This PDF is larger than ${MAX_PDF_BYTES / 2 ** 20} MB. Copy its text and paste it here instead.`;
+  }
+  return byteCount === 0 ? 'This file is empty. Download it again and try the new copy.' : undefined;
+}
 
 /** Picks a PDF and has the server extract its text. A user without an account is asked first. */
 export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfText: PdfText) => void }): ReactElement {
   const { documentPicker, files } = useServices();
   const accountManager = useAccountManager();
+  const isOnline = useIsOnline();
   const needsConsent = useAuthState().status === 'local';
 
   const extraction = useMutation({
@@ -33,10 +41,10 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
     mutationFn: async () => {
       extraction.reset();
       const document = await documentPicker.pickDocument(PDF_MIME_TYPE);
-      return document && { ...document, isTooLarge: files.getByteCount(document.path) > MAX_PDF_BYTES };
+      return document && { ...document, sizeErrorMessage: describeInvalidSize(files.getByteCount(document.path)) };
     },
     onSuccess: (document) => {
-      if (document && !document.isTooLarge && !needsConsent) {
+      if (document && !document.sizeErrorMessage && !needsConsent) {
         extraction.mutate(document);
       }
     },
@@ -44,10 +52,14 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
 
   const document = selection.data;
   const error = selection.error ?? extraction.error;
+  const errorMessage = error ? getErrorMessage(error) : document?.sizeErrorMessage;
   if (extraction.isPending) {
     return <ProgressCard message={`Reading “${extraction.variables.name}”…`} />;
   }
-  if (document && !document.isTooLarge && needsConsent && extraction.isIdle) {
+  if (!isOnline) {
+    return <OfflineNotice message="Go online to import a PDF. Photos and pasted text work offline." />;
+  }
+  if (document && !document.sizeErrorMessage && needsConsent && extraction.isIdle) {
     return (
       <Notice
         tone="primary"
@@ -61,13 +73,12 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
   }
   return (
     <>
-      {document?.isTooLarge && <Notice tone="error" message={TOO_LARGE_MESSAGE} />}
-      {error && <Notice tone="error" title="The PDF was not read" message={getErrorMessage(error)} />}
+      {errorMessage ? <Notice tone="error" title="The PDF was not read" message={errorMessage} /> : null}
       <Card>
         <ListItem
           icon={FileText}
           title="Choose a PDF"
-          description="Our server reads its text and keeps nothing"
+          description="Read by our server, never stored"
           onPress={selection.mutate}
         />
       </Card>

@@ -4,14 +4,23 @@ import { z } from 'zod';
 import type { FileSystem } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
 import { getPatternPdfPath, type Stores } from '../../storage/openStores';
-import type { ValueKey } from '../../storage/ValueStore';
+import { getAlternatesKey, type ValueKey } from '../../storage/ValueStore';
 import { patternTextDraftSchema } from '../check/patternTextDraft';
 import { createUserPattern } from '../patterns/createUserPattern';
 import { type CreditValues, creditValuesSchema, toPatternCredit } from '../patterns/patternCredit';
 
+const DRAFT_DOCUMENT_PREFIX = 'draft';
+
+const draftPdfSchema = z.object({
+  name: z.string(),
+  /** The argument of `getPatternPdfPath`. The default is that of drafts that were stored without this field. */
+  documentId: z.string().default(DRAFT_DOCUMENT_PREFIX),
+  pageNumbersWithoutText: z.array(z.int()),
+});
+
 const importDraftSchema = patternTextDraftSchema.extend({
-  /** Set when the text came from the file at `getDraftPdfPath`. */
-  pdf: z.object({ name: z.string(), pageNumbersWithoutText: z.array(z.int()) }).optional(),
+  /** Set when the text came from a PDF. */
+  pdf: draftPdfSchema.optional(),
   /** Read from the text until the user edits it. */
   credit: creditValuesSchema.optional(),
 });
@@ -23,14 +32,26 @@ export const IMPORT_DRAFT_KEY: ValueKey<ImportDraft> = {
   defaultValue: { text: '' },
 };
 
-export function getDraftPdfPath(stores: Stores): string {
-  return getPatternPdfPath(stores, 'draft');
+/** Takes over the file at `path`, and returns its `documentId`. */
+export function storeDraftPdf({ createId, files }: Services, stores: Stores, path: string): string {
+  const documentId = `${DRAFT_DOCUMENT_PREFIX}-${createId()}`;
+  files.moveFile(path, getPatternPdfPath(stores, documentId));
+  return documentId;
 }
 
-export function deleteUnusedDraftPdf(files: FileSystem, stores: Stores): void {
-  if (!stores.accountValueStore.getValue(IMPORT_DRAFT_KEY).pdf) {
-    files.deleteFile(getDraftPdfPath(stores));
-  }
+export function deleteUnusedDraftPdfs(files: FileSystem, stores: Stores): void {
+  const { accountValueStore, documentDirectory } = stores;
+  const drafts = [
+    accountValueStore.getValue(IMPORT_DRAFT_KEY),
+    ...accountValueStore.getValue(getAlternatesKey(IMPORT_DRAFT_KEY)),
+  ];
+  const usedPaths = drafts.map(({ pdf }) => pdf && getPatternPdfPath(stores, pdf.documentId));
+  files
+    .listFiles(documentDirectory)
+    .filter((name) => name.startsWith(DRAFT_DOCUMENT_PREFIX))
+    .map((name) => `${documentDirectory}/${name}`)
+    .filter((path) => !usedPaths.includes(path))
+    .forEach((path) => files.deleteFile(path));
 }
 
 export function toPatternContent({ text, termsStyle, sizeIndex }: ImportDraft, createId: () => string): PatternContent {
@@ -47,8 +68,8 @@ export function saveImportDraft(
   const content = { ...toPatternContent(draft, createId), ...toPatternCredit(credit) };
   const pattern = createUserPattern(content, createId(), 'imported');
   stores.recordStore.saveRecord('pattern', pattern.id, pattern);
-  const draftPdfPath = getDraftPdfPath(stores);
-  if (draft.pdf && files.hasFile(draftPdfPath)) {
+  const draftPdfPath = draft.pdf && getPatternPdfPath(stores, draft.pdf.documentId);
+  if (draftPdfPath && files.hasFile(draftPdfPath)) {
     files.moveFile(draftPdfPath, getPatternPdfPath(stores, pattern.id));
   }
   return pattern.id;
