@@ -4,6 +4,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
+import { sortNewestFirst } from '../../storage/sortNewestFirst';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -24,11 +25,14 @@ export function AnnotationsScreen({ route }: StaticScreenProps<{ projectId: stri
   const { projectId } = route.params;
   const { cursors } = useProjectProgress(projectId);
   const [editedAnnotation, setEditedAnnotation] = useState<Annotation | null>(null);
-  const annotations = [
-    ...useRecords('rowNote', projectId),
-    ...useRecords('mistakeFlag', projectId),
-    ...useRecords('checkpoint', projectId),
-  ].sort((first, second) => second.data.createdAt.localeCompare(first.data.createdAt));
+  const annotations = sortNewestFirst(
+    [
+      ...useRecords('rowNote', projectId),
+      ...useRecords('mistakeFlag', projectId),
+      ...useRecords('checkpoint', projectId),
+    ],
+    ({ data }) => Date.parse(data.createdAt),
+  );
   return (
     <Screen>
       {annotations.length === 0 && (

@@ -22,8 +22,8 @@ const MARK_STROKE_WIDTH = 0.13;
 
 /** Each path is centered on the origin, in multiples of the font size. */
 const MARKS: Record<MarkKind, { color: ColorName; path: string }> = {
-  note: { color: 'success', path: 'M-.35-.29H.35M-.35 0H.35M-.35 .29H.08' },
-  flag: { color: 'warning', path: 'M-.26 .48V-.43H.4L.19-.18L.4 .08H-.26' },
+  note: { color: 'warning', path: 'M-.35-.29H.35M-.35 0H.35M-.35 .29H.08' },
+  flag: { color: 'error', path: 'M-.26 .48V-.43H.4L.19-.18L.4 .08H-.26' },
 };
 
 /** The number of a row and its mark. Text is sized in screen points, since platforms lay out tiny fonts badly. */

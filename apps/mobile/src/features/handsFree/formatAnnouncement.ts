@@ -2,7 +2,7 @@ import { capitalize } from '@crochet/pattern';
 
 import { type Cursor, isAfterLastRow } from '../tracker/position/cursor';
 import { formatRowName } from '../tracker/position/positionLabels';
-import type { Prompt } from '../tracker/prompts';
+import type { Prompt } from '../tracker/Prompt';
 
 /** Returns the text to say aloud. The row's name and notes are said once, when the row comes up. */
 export function formatAnnouncement(

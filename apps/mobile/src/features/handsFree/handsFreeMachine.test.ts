@@ -12,7 +12,7 @@ beforeEach(() => {
   clock = new FakeClock();
   speechRecognizer = new FakeSpeechRecognizer();
   speechSynthesizer = new FakeSpeechSynthesizer();
-  actions = { advance: vi.fn(), undo: vi.fn(), reportDenial: vi.fn(), reportFailure: vi.fn() };
+  actions = { advance: vi.fn(), advanceRow: vi.fn(), undo: vi.fn(), reportDenial: vi.fn(), reportFailure: vi.fn() };
   actor = createActor(handsFreeMachine.provide({ actions }), { clock, input: { speechRecognizer, speechSynthesizer } });
   actor.start().send({ type: 'ANNOUNCE', announcement: 'Increase' });
 });
@@ -47,6 +47,7 @@ it('says the instruction with the microphone off', async () => {
 
 it.each([
   ['next', 'advance'],
+  ['next row', 'advanceRow'],
   ['back', 'undo'],
 ])('obeys "%s" once, although it arrives as a partial and a final result', async (command, action) => {
   await startListening();

@@ -2,7 +2,7 @@ import { assign, type EventObject, fromCallback, fromPromise, setup } from 'xsta
 
 import type { SpeechRecognizer } from '../../services/SpeechRecognizer';
 import type { SpeechSynthesizer } from '../../services/SpeechSynthesizer';
-import { parseVoiceCommand, VOICE_COMMANDS, type VoiceCommand } from './parseVoiceCommand';
+import { COMMANDS_BY_PHRASE, parseVoiceCommand, type VoiceCommand } from './parseVoiceCommand';
 
 interface HandsFreeInput {
   speechRecognizer: SpeechRecognizer;
@@ -24,7 +24,7 @@ type HandsFreeEvent =
 
 /**
  * Alternates between saying the instruction and listening for a command.
- * The microphone is off during speech, because instructions contain all three command words.
+ * The microphone is off during speech, because instructions contain the command words.
  */
 export const handsFreeMachine = setup({
   types: { input: {} as HandsFreeInput, context: {} as HandsFreeContext, events: {} as HandsFreeEvent },
@@ -37,7 +37,7 @@ export const handsFreeMachine = setup({
     ),
     recognizeSpeech: fromCallback<EventObject, HandsFreeContext>(({ input, sendBack }) =>
       input.speechRecognizer.startListening({
-        expectedPhrases: [...VOICE_COMMANDS],
+        expectedPhrases: [...COMMANDS_BY_PHRASE.keys()],
         onTranscript: (transcript) => sendBack({ type: 'TRANSCRIPT', transcript }),
         onEnd: () => sendBack({ type: 'RECOGNITION_ENDED' }),
         onError: () => sendBack({ type: 'RECOGNITION_FAILED' }),
@@ -47,6 +47,7 @@ export const handsFreeMachine = setup({
   // The caller provides these.
   actions: {
     advance: () => undefined,
+    advanceRow: () => undefined,
     undo: () => undefined,
     reportDenial: () => undefined,
     reportFailure: () => undefined,
@@ -112,6 +113,11 @@ export const handsFreeMachine = setup({
               after: {
                 endOfUtterance: [
                   { guard: ({ context }) => context.command === 'next', target: '#on.waiting', actions: 'advance' },
+                  {
+                    guard: ({ context }) => context.command === 'nextRow',
+                    target: '#on.waiting',
+                    actions: 'advanceRow',
+                  },
                   { guard: ({ context }) => context.command === 'back', target: '#on.waiting', actions: 'undo' },
                   { guard: ({ context }) => context.command === 'repeat', target: '#on.waiting' },
                   { target: '#on.restarting' },

@@ -6,6 +6,7 @@ it.each([
   ['Next.', 'next'],
   [' OK, next stitch', 'next'],
   ['next next', 'next'],
+  ['Next round', 'nextRow'],
   ['go back', 'back'],
   ['Repeat that, please', 'repeat'],
   ['see you next week', null],

@@ -1,5 +1,12 @@
-export const VOICE_COMMANDS = ['next', 'back', 'repeat'] as const;
-export type VoiceCommand = (typeof VOICE_COMMANDS)[number];
+export type VoiceCommand = 'next' | 'nextRow' | 'back' | 'repeat';
+
+export const COMMANDS_BY_PHRASE: ReadonlyMap<string, VoiceCommand> = new Map([
+  ['next', 'next'],
+  ['next row', 'nextRow'],
+  ['next round', 'nextRow'],
+  ['back', 'back'],
+  ['repeat', 'repeat'],
+]);
 
 const FILLER_WORDS = new Set(['and', 'go', 'ok', 'okay', 'one', 'please', 'stitch', 'that']);
 const WORD = /[a-z]+/g;
@@ -8,5 +15,5 @@ const WORD = /[a-z]+/g;
 export function parseVoiceCommand(transcript: string): VoiceCommand | null {
   const allWords = transcript.toLowerCase().match(WORD) ?? [];
   const words = new Set(allWords.filter((word) => !FILLER_WORDS.has(word)));
-  return VOICE_COMMANDS.find((command) => words.size === 1 && words.has(command)) ?? null;
+  return COMMANDS_BY_PHRASE.get([...words].join(' ')) ?? null;
 }

@@ -11,6 +11,7 @@ interface HandsFreeOptions {
   /** Changes with every move, since two stitches in a row can have the same `announcement`. */
   moveKey: string | null;
   onNext: () => void;
+  onNextRow: () => void;
   onBack: () => void;
 }
 
@@ -20,16 +21,24 @@ interface HandsFree {
   toggle: () => void;
 }
 
-export function useHandsFree({ isAllowed, announcement, moveKey, onNext, onBack }: HandsFreeOptions): HandsFree {
+export function useHandsFree({
+  isAllowed,
+  announcement,
+  moveKey,
+  onNext,
+  onNextRow,
+  onBack,
+}: HandsFreeOptions): HandsFree {
   const { clock, speechRecognizer, speechSynthesizer, toasts } = useServices();
   const [isAvailable, setIsAvailable] = useState(false);
   const machine = handsFreeMachine.provide({
     actions: {
       advance: onNext,
+      advanceRow: onNextRow,
       undo: onBack,
       reportDenial: () => {
         setIsAvailable(false);
-        toasts.showError('Hands-free needs the microphone');
+        toasts.showError('Allow the microphone in Settings');
       },
       reportFailure: () => toasts.showError('Hands-free stopped'),
     },

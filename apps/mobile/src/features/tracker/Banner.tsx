@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, type Tone, TONES } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { useTrackerLayout } from './trackerLayout';
+import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -31,13 +31,14 @@ export function Banner({ icon, tone, text, actionLabel, onPress }: BannerProps):
       <Icon icon={icon} color={foreground} size={18} />
       <Text
         variant={actionLabel === undefined && !isCompact ? 'body' : 'caption'}
-        numberOfLines={isCompact ? 2 : 3}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
       >
         {text}
       </Text>
       {actionLabel !== undefined && (
-        <Text variant="captionBold" color={foreground}>
+        <Text variant="captionBold" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {actionLabel}
         </Text>
       )}

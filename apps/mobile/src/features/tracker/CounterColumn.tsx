@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Text } from '../../ui/Text';
-import { COUNTING_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-import { useColors } from '../../ui/useColors';
+import { SPACING } from '../../ui/theme';
 import { useAddToCounter } from '../counters/useAddToCounter';
 import { useCounters } from '../counters/useCounters';
+import { SideTile } from './SideTile';
 import { MAX_FONT_SCALE } from './trackerLayout';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE, align: 'center' } as const;
@@ -28,16 +27,10 @@ export function CounterColumn({ projectId }: { projectId: string }): ReactElemen
 }
 
 function CounterTile({ counter }: { counter: TypedRecord<'counter'> }): ReactElement {
-  const colors = useColors();
   const addToCounter = useAddToCounter(counter);
   const { label, value, step } = counter.data;
   return (
-    <Touchable
-      label={`${label}: ${value}. Add ${step}`}
-      aria-live="polite"
-      onPress={() => addToCounter(step)}
-      style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
-    >
+    <SideTile label={`${label}: ${value}. Add ${step}`} aria-live="polite" onPress={() => addToCounter(step)}>
       <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -47,12 +40,11 @@ function CounterTile({ counter }: { counter: TypedRecord<'counter'> }): ReactEle
       <Text {...TEXT_PROPS} variant="captionBold" color="primary">
         +{step}
       </Text>
-    </Touchable>
+    </SideTile>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 0, flexShrink: 0, width: COUNTING_TARGET_SIZE },
-  content: { flexGrow: 1, gap: SPACING.xs },
-  tile: { flexGrow: 1, minHeight: COUNTING_TARGET_SIZE, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+  column: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACING.xs },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, type TEXT_VARIANTS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import type { Prompt } from './prompts';
+import type { Prompt } from './Prompt';
 import { TargetButton } from './TargetButton';
 import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
 
@@ -28,12 +28,14 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_FONT_SCALE,
 } as const;
 
+/** A longer instruction is set in smaller type. */
+const MAX_SHORT_INSTRUCTION_LENGTH = 60;
+
 /** The one large target, which shows what to do next. */
 export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: CountingTargetProps): ReactElement {
   const colors = useColors();
   const { isCompact, targetHeight } = useTrackerLayout();
   const { status, title, instruction, actionLabel, colorHex } = prompt;
-  const instructionVariant = title === undefined ? 'heading' : 'bodyLarge';
   return (
     <View style={{ height: targetHeight }}>
       <Touchable
@@ -46,7 +48,7 @@ export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: Cou
           {colorHex !== undefined && (
             <View style={[styles.swatch, { backgroundColor: colorHex, borderColor: colors.onPrimary }]} />
           )}
-          <Text {...TEXT_PROPS} variant={isCompact ? 'caption' : 'body'} numberOfLines={1} style={styles.status}>
+          <Text {...TEXT_PROPS} variant={isCompact ? 'caption' : 'body'} numberOfLines={1} style={styles.shrinking}>
             {status}
           </Text>
         </HStack>
@@ -64,8 +66,9 @@ export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: Cou
           )}
           <Text
             {...TEXT_PROPS}
-            variant={isCompact ? 'body' : instructionVariant}
-            numberOfLines={title === undefined ? 4 : 2}
+            variant={getInstructionVariant(prompt, isCompact)}
+            numberOfLines={title === undefined ? 4 : 3}
+            style={styles.shrinking}
           >
             {instruction}
           </Text>
@@ -87,6 +90,16 @@ export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: Cou
   );
 }
 
+function getInstructionVariant({ title, instruction }: Prompt, isCompact: boolean): keyof typeof TEXT_VARIANTS {
+  if (title === undefined) {
+    return isCompact ? 'body' : 'heading';
+  }
+  if (instruction.length > MAX_SHORT_INSTRUCTION_LENGTH) {
+    return isCompact ? 'caption' : 'body';
+  }
+  return isCompact ? 'body' : 'bodyLarge';
+}
+
 /** "Increase" is as large as a counter, and "Half double crochet" still fits one line. */
 function getTitleSize(title: string): { fontSize: number; lineHeight: number } {
   const lineWidth = 290;
@@ -104,7 +117,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   compactTarget: { paddingTop: SPACING.md },
-  status: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   swatch: { width: 16, height: 16, borderRadius: RADIUS.pill, borderWidth: 1.5 },
   action: { height: MIN_TARGET_SIZE, justifyContent: 'center', marginHorizontal: MIN_TARGET_SIZE + SPACING.sm },
   leftCorner: { position: 'absolute', left: SPACING.sm, bottom: SPACING.xs },

@@ -4,13 +4,15 @@ import { type ReactElement, useState } from 'react';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { annotateLengths } from '../patterns/formatMeasurements';
 import { Banner } from './Banner';
+import { formatInstructionText } from './formatInstructionText';
 import type { Cursor } from './position/cursor';
 import { getRowNoun } from './position/positionLabels';
 import { listRepeatEndings, reopenRepeat, type RepeatEnding } from './position/rowRepeats';
+import { SideTile } from './SideTile';
 
 const ENDING_LABELS: Record<RepeatEnding['kind'], (rowName: string) => string> = {
   previousRow: (rowName) => `${capitalize(rowName)} was my last`,
@@ -22,24 +24,31 @@ interface RepeatBannerProps {
   cursor: Cursor;
   repeat: RowRepeat;
   onJump: (destination: Cursor) => void;
+  /** Shows only the action, as a `SideTile`. */
+  isTile?: boolean;
 }
 
 /** Shows the condition of an open-ended row repeat, and lets the user end it. */
-export function RepeatBanner({ cursor, repeat, onJump }: RepeatBannerProps): ReactElement {
+export function RepeatBanner({ cursor, repeat, onJump, isTile = false }: RepeatBannerProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { units } = useSettings();
   const step = cursor.sequence?.section.steps.find(({ id }) => id === repeat.stepId);
-  const text = annotateLengths(step?.text ?? '', units);
+  const text = formatInstructionText(step?.text ?? '', cursor.sequence?.pattern, units);
   const isEnded = cursor.sequence?.repeatRowCounts[repeat.stepId] !== undefined;
+  const actionLabel = isEnded ? 'Repeat more' : 'End repeat';
+  const handlePress = (): void => (isEnded ? onJump(reopenRepeat(cursor, repeat)) : setIsSheetOpen(true));
   return (
     <>
-      <Banner
-        icon={Repeat}
-        tone="primary"
-        text={text}
-        actionLabel={isEnded ? 'Repeat more' : 'End repeat'}
-        onPress={() => (isEnded ? onJump(reopenRepeat(cursor, repeat)) : setIsSheetOpen(true))}
-      />
+      {isTile ? (
+        <SideTile label={`${text} ${actionLabel}`} onPress={handlePress}>
+          <Icon icon={Repeat} color="primary" size={18} />
+          <Text variant="captionBold" color="primary" align="center" allowFontScaling={false}>
+            {actionLabel}
+          </Text>
+        </SideTile>
+      ) : (
+        <Banner icon={Repeat} tone="primary" text={text} actionLabel={actionLabel} onPress={handlePress} />
+      )}
       {isSheetOpen && (
         <Sheet title="End the repeat" onClose={() => setIsSheetOpen(false)}>
           <Text>{text}</Text>

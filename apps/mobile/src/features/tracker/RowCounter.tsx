@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { COUNTING_TARGET_SIZE } from '../../ui/theme';
-import { type Cursor, getRowAnchor, getRowCount, isAfterLastRow } from './position/cursor';
+import { type Cursor, getRowAnchor, isAfterLastRow, isLastRow } from './position/cursor';
 import { formatRowLabel, getRowNoun } from './position/positionLabels';
 import { MAX_FONT_SCALE } from './trackerLayout';
 
@@ -20,41 +20,43 @@ interface RowCounterProps {
 
 export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): ReactElement {
   const noun = getRowNoun(cursor);
-  const hasNextRow = cursor.workedRowIndex + 1 < getRowCount(cursor);
+  const hasNextRow = !isLastRow(cursor) && !isAfterLastRow(cursor);
   const rowLabel = formatRowLabel(cursor);
   useVoiceOverAnnouncement(rowLabel);
   return (
-    <HStack gap="xs">
-      <IconButton
-        icon={Minus}
-        label={`Previous ${noun}`}
-        tone="primary"
-        size={COUNTING_TARGET_SIZE}
-        disabled={disabled || cursor.workedRowIndex === 0}
-        onPress={() => onChangeRow(-1)}
-      />
-      <VStack flex={1} gap="none" align="center">
+    <VStack gap="none">
+      <HStack gap="xs" justify="space-between">
+        <IconButton
+          icon={Minus}
+          label={`Previous ${noun}`}
+          tone="primary"
+          size={COUNTING_TARGET_SIZE}
+          disabled={disabled || cursor.workedRowIndex === 0}
+          onPress={() => onChangeRow(-1)}
+        />
         <Text aria-hidden variant="counter" allowFontScaling={false}>
           {getRowAnchor(cursor).rowNumber}
         </Text>
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {rowLabel}
-        </Text>
-      </VStack>
-      <IconButton
-        icon={hasNextRow ? Plus : Check}
-        label={hasNextRow ? `Next ${noun}` : `Finish last ${noun}`}
-        tone="primary"
-        size={COUNTING_TARGET_SIZE}
-        disabled={disabled || isAfterLastRow(cursor)}
-        onPress={() => onChangeRow(1)}
-      />
-    </HStack>
+        <IconButton
+          icon={hasNextRow ? Plus : Check}
+          label={hasNextRow ? `Next ${noun}` : `Finish last ${noun}`}
+          tone="primary"
+          size={COUNTING_TARGET_SIZE}
+          disabled={disabled || isAfterLastRow(cursor)}
+          onPress={() => onChangeRow(1)}
+        />
+      </HStack>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {rowLabel}
+      </Text>
+    </VStack>
   );
 }

@@ -1,6 +1,6 @@
-import type { ExpandedRow, StitchRun } from '@crochet/pattern';
+import type { ExpandedRow, PatternContent, StitchRun } from '@crochet/pattern';
 import { memo, type ReactElement, useMemo } from 'react';
-import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -8,12 +8,19 @@ import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { splitRowText } from './splitRowText';
+import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
 
 /** A longer row is set in smaller type. */
 const MAX_SHORT_ROW_LENGTH = 32;
 
+interface RowTextProps {
+  variant: 'body' | 'bodyLarge';
+  maxFontSizeMultiplier: number | undefined;
+}
+
 interface RowInstructionProps {
   row: ExpandedRow;
+  sizes: PatternContent['sizes'];
   /** The offset in `row.sourceText` of the instruction that is being worked. */
   activeOffset: number | undefined;
   onPressRun: (row: ExpandedRow, run: StitchRun) => void;
@@ -24,19 +31,28 @@ interface RowInstructionProps {
 /** The row as written, with a chip for each instruction. */
 export const RowInstruction = memo(function RowInstruction({
   row,
+  sizes,
   activeOffset = -1,
   onPressRun,
   onActiveChipLayout,
 }: RowInstructionProps): ReactElement {
-  const segments = useMemo(() => splitRowText(row), [row]);
-  const variant = row.sourceText.length > MAX_SHORT_ROW_LENGTH ? 'body' : 'bodyLarge';
+  const segments = useMemo(() => splitRowText(row, sizes), [row, sizes]);
+  const { fontScale } = useWindowDimensions();
+  const { isCompact } = useTrackerLayout();
+  const textProps: RowTextProps = {
+    variant: row.sourceText.length > MAX_SHORT_ROW_LENGTH ? 'body' : 'bodyLarge',
+    // A small window has room for one line of chips.
+    maxFontSizeMultiplier: isCompact ? MAX_FONT_SCALE : undefined,
+  };
+  const { labelRemark } = row.row;
 
   return (
-    <HStack gap="xs" justify="center" wrap>
+    <HStack gap="xs" justify="center" wrap style={{ columnGap: SPACING.xs * fontScale }}>
+      {labelRemark !== undefined && <Text {...textProps}>({labelRemark})</Text>}
       {segments.map(({ start, end, text, run }) => {
         if (!run) {
           return (
-            <Text key={start} variant={variant}>
+            <Text key={start} {...textProps}>
               {text}
             </Text>
           );
@@ -47,7 +63,7 @@ export const RowInstruction = memo(function RowInstruction({
           <InstructionChip
             key={isActive ? `active-${start}` : start}
             text={text}
-            variant={variant}
+            textProps={textProps}
             isActive={isActive}
             onLayout={isActive ? ({ nativeEvent }) => onActiveChipLayout(nativeEvent.layout.y) : undefined}
             onPress={() => onPressRun(row, run)}
@@ -60,13 +76,13 @@ export const RowInstruction = memo(function RowInstruction({
 
 interface InstructionChipProps {
   text: string;
-  variant: 'body' | 'bodyLarge';
+  textProps: RowTextProps;
   isActive: boolean;
   onPress: () => void;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function InstructionChip({ text, variant, isActive, onPress, onLayout }: InstructionChipProps): ReactElement {
+function InstructionChip({ text, textProps, isActive, onPress, onLayout }: InstructionChipProps): ReactElement {
   const colors = useColors();
   const stateStyle = isActive
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
@@ -80,7 +96,7 @@ function InstructionChip({ text, variant, isActive, onPress, onLayout }: Instruc
       onLayout={onLayout}
       style={[styles.chip, isActive && styles.activeChip, stateStyle]}
     >
-      <Text variant={variant} color={isActive ? 'primary' : 'text'}>
+      <Text {...textProps} color={isActive ? 'primary' : 'text'}>
         {text}
       </Text>
     </Touchable>

@@ -3,6 +3,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { joinLabelParts } from '../../formatting/formatText';
+import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ScreenFrame } from '../../ui/Screen';
@@ -11,8 +13,9 @@ import { Heading, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { type Cursor, getRowAnchor, getRowCount } from './position/cursor';
-import { moveToRow, moveToRowNumber } from './position/moves';
+import { formatInstructionText } from './formatInstructionText';
+import { type Cursor, getRowAnchor, getRowCount, isAfterLastRow } from './position/cursor';
+import { moveToRowNumber, moveToWrittenRow } from './position/moves';
 import { getRowNoun, getSectionCopyName } from './position/positionLabels';
 import { findCursor } from './position/projectProgress';
 import { findOpenEndedRepeat } from './position/rowRepeats';
@@ -97,29 +100,30 @@ interface EntryItemProps {
 }
 
 function EntryItem({ entry, cursor, onJump }: EntryItemProps): ReactElement {
+  const { units } = useSettings();
+  const text = formatInstructionText(
+    (entry.kind === 'step' ? entry.step : entry.rows[0]).text,
+    cursor.sequence?.pattern,
+    units,
+  );
   if (entry.kind === 'step') {
-    return <Text color="textSecondary">{entry.step.text}</Text>;
+    return <Text color="textSecondary">{text}</Text>;
   }
-  const [firstRow] = entry.rows;
   const isCurrent = entry.rows.some(({ id }) => id === getRowAnchor(cursor).rowId);
-  const workedRowIndex = cursor.sequence?.workedRows.findIndex(({ row }) => row === firstRow) ?? 0;
+  const destination = isCurrent && !isAfterLastRow(cursor) ? cursor : moveToWrittenRow(cursor, entry.rows[0]);
   const card = (
     <Card gap="none" tone={isCurrent ? 'primary' : undefined} style={styles.row}>
       <Text variant="captionBold" color={isCurrent ? 'primary' : 'textSecondary'}>
-        {isCurrent ? `${entry.label} · you are here` : entry.label}
+        {joinLabelParts([entry.label, isCurrent ? 'you are here' : null, destination ? null : 'after the repeat'])}
       </Text>
-      <Text>{firstRow.text}</Text>
+      <Text>{text}</Text>
     </Card>
   );
-  if (!onJump) {
+  if (!onJump || !destination) {
     return card;
   }
   return (
-    <Touchable
-      label={`${entry.label}: ${firstRow.text}`}
-      aria-selected={isCurrent}
-      onPress={() => onJump(moveToRow(cursor, workedRowIndex))}
-    >
+    <Touchable label={`${entry.label}: ${text}`} aria-selected={isCurrent} onPress={() => onJump(destination)}>
       {card}
     </Touchable>
   );

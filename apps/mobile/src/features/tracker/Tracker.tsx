@@ -15,7 +15,7 @@ import { useProjectActivation } from '../projects/useProjectActivation';
 import { CounterColumn } from './CounterColumn';
 import { CountingTarget } from './CountingTarget';
 import { FinishProjectSheet } from './FinishProjectSheet';
-import { getAnchorRowIndex, getRowCount } from './position/cursor';
+import { getAnchorRowIndex, getRowCount, isAfterLastRow } from './position/cursor';
 import { getFocus } from './position/focus';
 import { findNextIncompleteCursor } from './position/projectProgress';
 import { findOpenEndedRepeat } from './position/rowRepeats';
@@ -53,11 +53,13 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const repeat = findOpenEndedRepeat(cursor);
   const focus = getFocus(cursor, tapUnit);
   const prompt = isActive ? getPrompt(cursor, focus, nextCursor, units) : INACTIVE_PROMPTS[status];
+  const voiceHint = focus.kind === 'manual' ? 'Say next, next row, back' : 'Say next, back, repeat';
   const handsFree = useHandsFree({
     isAllowed: isWorking,
     announcement: formatAnnouncement(cursor, prompt, annotations.map(getAnnotationText)),
     moveKey: countedAt,
     onNext: followPrompt,
+    onNextRow: () => (isAfterLastRow(cursor) ? followPrompt() : counting.changeRow(1)),
     onBack: counting.undo,
   });
 
@@ -73,6 +75,9 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
     }
   }
 
+  const repeatControl = isActive && repeat && (
+    <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} isTile={isCompact} />
+  );
   return (
     <ScreenFrame>
       <TrackerHeader project={project} cursors={cursors} cursor={cursor} onSelectSectionCopy={selectSectionCopy} />
@@ -87,12 +92,19 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
           marks={marks}
           longText={prompt.longText}
           header={<RowPanel projectId={project.id} annotations={annotations} />}
-          sidebar={isCompact && <CounterColumn projectId={project.id} />}
-          footer={isActive && repeat && <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} />}
+          sidebar={
+            isCompact && (
+              <>
+                {repeatControl}
+                <CounterColumn projectId={project.id} />
+              </>
+            )
+          }
+          footer={!isCompact && repeatControl}
         />
         <CountingTarget
           prompt={prompt}
-          hint={handsFree.isOn ? 'Say next, back, repeat' : lastTapLabel}
+          hint={handsFree.isOn ? voiceHint : lastTapLabel}
           onPress={followPrompt}
           onUndo={isActive ? counting.undo : undefined}
           accessory={

@@ -42,7 +42,14 @@ export function TrackerHeader({
   const shownTerms = cursor.sequence?.pattern.termsStyle;
   const isConverted = useProjectPattern(project.id)?.termsStyle !== shownTerms;
   const termsLabel = shownTerms && isConverted ? `${shownTerms} terms` : null;
-  const subtitle = joinLabelParts([getSectionCopyName(cursor), useTimeSpentLabel(project.id), termsLabel]);
+  const sizes = cursor.sequence?.pattern.sizes;
+  const sizeName = sizes?.names[sizes.selectedIndex];
+  const subtitle = joinLabelParts([
+    getSectionCopyName(cursor),
+    sizeName && `size ${sizeName}`,
+    useTimeSpentLabel(project.id),
+    termsLabel,
+  ]);
   const hasSeveralCopies = cursors.length > 1;
 
   useLayoutEffect(() => {

@@ -17,7 +17,7 @@ interface WorkAreaProps extends TrackerChartProps {
   header: ReactNode;
   /** Shown beside the chart. */
   sidebar: ReactNode;
-  /** Shown under the written row, and scrolls with it. */
+  /** Shown under the written row. */
   footer: ReactNode;
   /** Replaces the chart. */
   longText?: string;
@@ -60,16 +60,17 @@ export function WorkArea({
         {sidebar}
       </HStack>
       {row && (
-        <ScrollView ref={scrollRef} persistentScrollbar style={styles.row} contentContainerStyle={styles.rowContent}>
+        <ScrollView ref={scrollRef} persistentScrollbar style={styles.row}>
           <RowInstruction
             row={row}
+            sizes={cursor.sequence?.pattern.sizes}
             activeOffset={focus.kind === 'stitches' ? focus.run.span?.start : undefined}
             onPressRun={explainRun}
             onActiveChipLayout={scrollToOffset}
           />
-          {footer}
         </ScrollView>
       )}
+      {footer}
       {explanation && <ExplanationSheet explanation={explanation} onClose={() => setExplanation(null)} />}
     </VStack>
   );
@@ -86,11 +87,10 @@ function StepCard({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  upperArea: { flexGrow: 1, flexBasis: '62%' },
+  upperArea: { flexGrow: 1, flexBasis: '56%' },
   /** Notes and counters scroll rather than hide the chart. */
   chart: { minHeight: '45%' },
   row: { flexGrow: 0, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
-  rowContent: { gap: SPACING.sm },
   card: { padding: 0, overflow: 'hidden' },
   stepText: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
 });

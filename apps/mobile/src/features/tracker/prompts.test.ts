@@ -38,6 +38,67 @@ it('says to make the magic ring before the first stitch', () => {
   expect(getPromptAt(createCursorAtRow(BALL, 1)).instruction).toBe('Make a magic ring. 1 single crochet in the ring');
 });
 
+it('says to make the magic ring before a turning chain', () => {
+  const cursor = createCursorAtRow('Rnd 1: ch 1, 8 hdc in a magic ring, join (8)');
+
+  expect(getPromptAt(cursor).instruction).toBe('Make a magic ring. 1 chain to gain height');
+});
+
+/** Returns the instruction of each run of a second round. */
+function listRunInstructions(roundText, runCount) {
+  const cursor = createCursorAtRow(`Rnd 1: With red, 6 sc in magic ring (6)\nRnd 2: ${roundText}`, 2);
+  return Array.from(
+    { length: runCount },
+    (_, index) => getPromptAt(advanceTimes(cursor, index, 'run'), 'run').instruction,
+  );
+}
+
+const THREE_STITCHES = '1 single crochet in each of the next 3 stitches';
+
+it('announces a color change in the stitch before it', () => {
+  expect(listRunInstructions('sc 3, change to white, sc 3 (6)', 2)).toEqual([
+    `${THREE_STITCHES}. Make the last yarn over with white`,
+    THREE_STITCHES,
+  ]);
+});
+
+it("announces the next row's color in the last stitch of a row", () => {
+  expect(getPromptAt(advanceTimes(createCursorAtRow(STRIPES, 1), 4)).instruction).toBe(
+    '1 single crochet in the next chain. Make the last yarn over with cream',
+  );
+});
+
+it('gives the directions that end a row before the row disappears', () => {
+  expect(listRunInstructions('sc 3, sc 3 (6). Fasten off. Start stuffing.', 2)).toEqual([
+    THREE_STITCHES,
+    `${THREE_STITCHES}. Then: fasten off, start stuffing`,
+  ]);
+});
+
+it('gives a direction within a repeat in every pass', () => {
+  expect(listRunInstructions('[sc 3, place marker] x 2 (6)', 2)).toEqual([
+    `${THREE_STITCHES}. Then: place marker`,
+    `${THREE_STITCHES}. Then: place marker`,
+  ]);
+});
+
+it('says when to continue along the other side of the chain', () => {
+  const cursor = createCursorAtRow(
+    'Ch 4.\nRnd 1: sc in 2nd ch from hook, sc, 3 sc in last ch, working along the other side of the chain, sc, inc (8)',
+  );
+
+  expect(getPromptAt(advanceTimes(cursor, 6)).instruction).toBe(
+    'Working along the other side of the chain. 1 single crochet in the next chain',
+  );
+});
+
+it("gives a step in the user's size", () => {
+  const text = 'Top\nSizes: S (M, L)\n\nCh 11 (13, 15).\nRow 1: sc in 2nd ch from hook and in each ch across';
+  const { latestCursor } = getProjectProgress(createPattern(text, { sizeIndex: 1 }), []);
+
+  expect(getPromptAt(latestCursor).instruction).toBe('Ch 13.');
+});
+
 it('counts through a run of chains', () => {
   const cursor = createCursorAtRow(STRIPES.replace('ch 1, sc', 'ch 3, dc'), 2);
 

@@ -1,4 +1,6 @@
-import type { ExpandedRow, Span, StitchRun } from '@crochet/pattern';
+import type { ExpandedRow, PatternContent, Span, StitchRun } from '@crochet/pattern';
+
+import { selectSize } from './selectSize';
 
 export interface RowSegment extends Span {
   text: string;
@@ -10,24 +12,28 @@ const WORD = /\S+/g;
 const SEPARATOR = /^[,;.]$/;
 
 /** Splits the text of `row` into one segment for each instruction and one for each word between instructions. */
-export function splitRowText({ sourceText, runs, isReadable }: ExpandedRow): RowSegment[] {
+export function splitRowText(
+  { sourceText, runs, isReadable }: ExpandedRow,
+  sizes?: PatternContent['sizes'],
+): RowSegment[] {
   const instructions = isReadable ? runs.flatMap((run) => (run.span ? { ...run.span, run } : [])) : [];
   instructions.sort((first, second) => first.start - second.start);
 
+  const getText = (start: number, end?: number): string => selectSize(sourceText.slice(start, end), sizes);
   const segments: RowSegment[] = [];
   let offset = 0;
   for (const { start, end, run } of instructions) {
     // Every pass of a repeat has the same span.
     if (start >= offset) {
-      segments.push(...splitWords(sourceText, offset, start), { start, end, run, text: sourceText.slice(start, end) });
+      segments.push(...splitWords(getText(offset, start), offset), { start, end, run, text: getText(start, end) });
       offset = end;
     }
   }
-  return [...segments, ...splitWords(sourceText, offset, sourceText.length)];
+  return [...segments, ...splitWords(getText(offset), offset)];
 }
 
-function splitWords(sourceText: string, start: number, end: number): RowSegment[] {
-  return [...sourceText.slice(start, end).matchAll(WORD)]
+function splitWords(phrase: string, start: number): RowSegment[] {
+  return [...phrase.matchAll(WORD)]
     .filter(([text]) => !SEPARATOR.test(text))
     .map(({ 0: text, index }) => ({ text, start: start + index, end: start + index + text.length, run: null }));
 }

@@ -33,6 +33,10 @@ export function getSteps({ sequence, workedRowIndex }: Cursor): readonly Step[] 
   return sequence?.getSteps(workedRowIndex) ?? [];
 }
 
+export function isLastRow(cursor: Cursor): boolean {
+  return cursor.workedRowIndex === getRowCount(cursor) - 1;
+}
+
 export function isAfterLastRow(cursor: Cursor): boolean {
   return cursor.workedRowIndex >= getRowCount(cursor);
 }

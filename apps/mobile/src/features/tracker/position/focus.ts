@@ -1,6 +1,7 @@
 import type { ExpandedRow, Step, StitchRun } from '@crochet/pattern';
 
 import { type Cursor, getSteps, isAfterLastRow } from './cursor';
+import type { RowSequence } from './RowSequence';
 
 /** What one tap completes: one written stitch (an increase is one), or a whole run such as "sc 8". */
 export type TapUnit = 'stitch' | 'run';
@@ -8,6 +9,7 @@ export type TapUnit = 'stitch' | 'run';
 /** The entries `row.stitches[startIndex]` to `row.stitches[endIndex - 1]`, all of `run`. */
 export interface StitchFocus {
   kind: 'stitches';
+  sequence: RowSequence;
   row: ExpandedRow;
   run: StitchRun;
   startIndex: number;
@@ -30,8 +32,9 @@ export function getFocus(cursor: Cursor, tapUnit: TapUnit): Focus {
   if (isAfterLastRow(cursor)) {
     return { kind: 'complete' };
   }
-  const row = cursor.sequence?.expandRow(cursor.workedRowIndex);
-  const stitchFocus = row?.isReadable ? getStitchFocus(row, cursor.stitchIndex, tapUnit) : null;
+  const { sequence } = cursor;
+  const row = sequence?.expandRow(cursor.workedRowIndex);
+  const stitchFocus = sequence && row?.isReadable ? getStitchFocus(sequence, row, cursor.stitchIndex, tapUnit) : null;
   return stitchFocus ?? { kind: 'manual', stitchCount: row?.stitches.length ? row.stitches.length : null };
 }
 
@@ -41,7 +44,12 @@ export function getFirstStitchIndex(row: ExpandedRow): number {
   return firstWrittenRun && row.stitches[0]?.role === 'foundation' ? firstWrittenRun.firstStitchIndex : 0;
 }
 
-function getStitchFocus(row: ExpandedRow, completedCount: number, tapUnit: TapUnit): StitchFocus | null {
+function getStitchFocus(
+  sequence: RowSequence,
+  row: ExpandedRow,
+  completedCount: number,
+  tapUnit: TapUnit,
+): StitchFocus | null {
   // A correction can make the row shorter than `completedCount`.
   const stitchIndex = Math.min(Math.max(completedCount, getFirstStitchIndex(row)), row.stitches.length - 1);
   const run = row.stitches[stitchIndex]?.run;
@@ -52,7 +60,7 @@ function getStitchFocus(row: ExpandedRow, completedCount: number, tapUnit: TapUn
   const entryCount = countEntriesPerStitch(row, run);
   const startIndex = stitchIndex - ((stitchIndex - run.firstStitchIndex) % entryCount);
   const endIndex = tapUnit === 'run' ? runEndIndex : Math.min(startIndex + entryCount, runEndIndex);
-  return { kind: 'stitches', row, run, startIndex, endIndex };
+  return { kind: 'stitches', sequence, row, run, startIndex, endIndex };
 }
 
 /** Returns the number of `row.stitches` that one written stitch of `run` makes: 2 for inc, 5 for a five-dc shell. */

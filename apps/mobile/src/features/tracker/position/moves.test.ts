@@ -5,7 +5,7 @@ import { advanceTimes, createCursorAtRow } from '../testing/builders';
 import { BALL, BLANKET } from '../testing/patternTexts';
 import { isComplete } from './cursor';
 import { getFocus } from './focus';
-import { advanceCursor, moveToRow, moveToRowNumber, retreatCursor } from './moves';
+import { advanceCursor, moveToRow, moveToRowNumber, moveToWrittenRow, retreatCursor } from './moves';
 
 describe('advanceCursor', () => {
   it('completes one stitch', () => {
@@ -117,5 +117,22 @@ describe('moveToRow', () => {
 
   it('focuses the step that precedes the row', () => {
     expect(getFocus(moveToRow(createCursorAtRow(BALL), 18), 'stitch').step.text).toBe('Stuff firmly.');
+  });
+});
+
+describe('moveToWrittenRow', () => {
+  const cursor = createCursorAtRow(BLANKET, 137);
+  const { rows } = cursor.sequence.section;
+
+  it('stays in the current pass of a row repeat', () => {
+    expect(moveToWrittenRow(cursor, rows[2]).workedRowIndex).toBe(134);
+  });
+
+  it('moves to a row before the repeat', () => {
+    expect(moveToWrittenRow(cursor, rows[0]).workedRowIndex).toBe(0);
+  });
+
+  it('rejects a row after a repeat that has not ended', () => {
+    expect(moveToWrittenRow(cursor, rows.at(-1))).toBeNull();
   });
 });

@@ -1,3 +1,5 @@
+import type { Row } from '@crochet/pattern';
+
 import { createCursor, type Cursor, getRowCount, getSteps } from './cursor';
 import { getFirstStitchIndex, getFocus, type TapUnit } from './focus';
 
@@ -10,6 +12,20 @@ export function moveToRow(cursor: Cursor, workedRowIndex: number): Cursor {
 export function moveToRowNumber(cursor: Cursor, rowNumber: number): Cursor | null {
   const workedRowIndex = cursor.sequence?.rowNumbers.indexOf(rowNumber) ?? rowNumber - 1;
   return Number.isSafeInteger(workedRowIndex) && workedRowIndex >= 0 ? moveToRow(cursor, workedRowIndex) : null;
+}
+
+/**
+ * Moves to `row` in the cursor's pass of a row repeat or, failing that, to where it is first worked.
+ * Returns `null` for a row after a repeat that the user has not ended, since its number is not known yet.
+ */
+export function moveToWrittenRow(cursor: Cursor, row: Row): Cursor | null {
+  const workedRows = cursor.sequence?.workedRows ?? [];
+  const repeatIndex = workedRows[cursor.workedRowIndex]?.repeatIndex;
+  const indexInPass = workedRows.findIndex((entry) => entry.row === row && entry.repeatIndex === repeatIndex);
+  const index = indexInPass >= 0 ? indexInPass : workedRows.findIndex((entry) => entry.row === row);
+  const openRepeatStepId = cursor.sequence?.openRepeat?.stepId;
+  const lastOpenIndex = workedRows.findLastIndex(({ repeatStepId }) => repeatStepId === openRepeatStepId);
+  return lastOpenIndex >= 0 && index > lastOpenIndex ? null : moveToRow(cursor, index);
 }
 
 /** Completes the current step, stitch or run, and rolls over to the next row after the last stitch. */
