@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { type PhotoSource, pickPhotos } from '../services/PhotoPicker';
+import { type PhotoSource, type PickedPhoto, pickPhotos } from '../services/PhotoPicker';
 import type { UploadState } from '../sync/PhotoSync';
 import { useAuthState, useSyncClient } from './useAccount';
 import { useServices } from './useServices';
@@ -24,27 +24,32 @@ interface AddedPhoto {
 }
 
 /**
- * Returns a function that lets the user pick a photo and stores it. The photo is uploaded once a record refers to it.
- * The function resolves to `null` if the user cancels or has been shown an error.
+ * Returns a function that lets the user pick up to `maxCount` photos and stores them. A photo is uploaded once a record
+ * refers to it. The function resolves to no photos if the user cancels or has been shown an error.
  */
-export function useAddPhoto(): (source: PhotoSource) => Promise<AddedPhoto | null> {
+export function useAddPhotos(maxCount: number): (source: PhotoSource) => Promise<AddedPhoto[]> {
   const { photoPicker, clock, createId, toasts } = useServices();
   const { photoStore } = useStores();
+
+  function storePhoto({ path, captureTime = Infinity }: PickedPhoto): AddedPhoto {
+    const storageKey = createId();
+    photoStore.addPhoto(storageKey, path, 'draft');
+    return { storageKey, takenAt: new Date(Math.min(captureTime, clock.getTime())).toISOString() };
+  }
+
   return async (source) => {
     try {
-      const [photo] = await pickPhotos(photoPicker, source);
-      if (!photo) {
-        return null;
-      }
-      const storageKey = createId();
-      photoStore.addPhoto(storageKey, photo.path, 'draft');
-      const takenTime = Math.min(photo.captureTime ?? Infinity, clock.getTime());
-      return { storageKey, takenAt: new Date(takenTime).toISOString() };
+      return (await pickPhotos(photoPicker, source, maxCount)).map(storePhoto);
     } catch {
       toasts.showError('That photo could not be added');
-      return null;
+      return [];
     }
   };
+}
+
+export function useAddPhoto(): (source: PhotoSource) => Promise<AddedPhoto | null> {
+  const addPhotos = useAddPhotos(1);
+  return async (source) => (await addPhotos(source))[0] ?? null;
 }
 
 /** Downloads the photo if another device took it. */

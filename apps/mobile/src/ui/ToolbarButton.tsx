@@ -35,4 +35,6 @@ export function ToolbarButton({ icon, label, onPress, color = 'primary' }: Toolb
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+});

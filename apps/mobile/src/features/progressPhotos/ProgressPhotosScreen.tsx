@@ -1,68 +1,80 @@
 import { MIN_TIMELAPSE_PHOTO_COUNT } from '@crochet/contracts';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { formatShortDate } from '../../formatting/formatDates';
-import { useAddPhoto } from '../../hooks/usePhotos';
+import { useAddPhotos } from '../../hooks/usePhotos';
 import { useStores } from '../../hooks/useStores';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormSheet } from '../../ui/FormSheet';
-import { Screen } from '../../ui/Screen';
-import { HStack } from '../../ui/Stack';
+import { ScreenFrame } from '../../ui/Screen';
 import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { type ProgressPhoto, useProgressPhotos } from './useProgressPhotos';
 
+const MAX_PICKED_PHOTO_COUNT = 20;
+const COLUMN_COUNT = 3;
+
 export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { projectId } = route.params;
   const navigation = useNavigation();
   const { recordStore } = useStores();
-  const addPhoto = useAddPhoto();
+  const addPhotos = useAddPhotos(MAX_PICKED_PHOTO_COUNT);
   const photos = useProgressPhotos(projectId);
   const [openPhoto, setOpenPhoto] = useState<ProgressPhoto | null>(null);
 
-  async function addProgressPhoto(source: PhotoSource): Promise<void> {
-    const photo = await addPhoto(source);
-    if (photo) {
-      recordStore.createRecord('progressPhoto', { projectId, ...photo });
-    }
-  }
+  const adding = useMutation({
+    mutationFn: addPhotos,
+    networkMode: 'always',
+    onSuccess: (addedPhotos) =>
+      addedPhotos.forEach((photo) => recordStore.createRecord('progressPhoto', { projectId, ...photo })),
+  });
 
   const footer = (
     <>
-      <Button label="Take a photo" icon={Camera} onPress={() => void addProgressPhoto('camera')} />
-      <Button label="Choose from your photos" variant="text" onPress={() => void addProgressPhoto('library')} />
+      <Button label="Take a photo" icon={Camera} isBusy={adding.isPending} onPress={() => adding.mutate('camera')} />
+      <Button
+        label="Choose from your photos"
+        variant="text"
+        disabled={adding.isPending}
+        onPress={() => adding.mutate('library')}
+      />
     </>
   );
+  const playButton = (
+    <Button
+      label="Play time-lapse"
+      icon={Clapperboard}
+      variant="secondary"
+      onPress={() => navigation.navigate('Timelapse', { projectId }, { pop: true })}
+      style={styles.playButton}
+    />
+  );
   return (
-    <Screen footer={footer}>
-      {photos.length === 0 && (
-        <EmptyState
-          icon={Camera}
-          title="No photos yet"
-          message="Take one from the same spot each time you stop, and they become a time-lapse."
-        />
-      )}
-      {photos.length >= MIN_TIMELAPSE_PHOTO_COUNT && (
-        <Button
-          label="Play time-lapse"
-          icon={Clapperboard}
-          variant="secondary"
-          onPress={() => navigation.navigate('Timelapse', { projectId }, { pop: true })}
-        />
-      )}
-      <HStack gap="none" align="flex-start" wrap style={styles.grid}>
-        {photos.toReversed().map((photo) => (
-          <PhotoTile key={photo.id} photo={photo} onPress={() => setOpenPhoto(photo)} />
-        ))}
-      </HStack>
+    <ScreenFrame footer={footer}>
+      <FlatList
+        data={photos.toReversed()}
+        numColumns={COLUMN_COUNT}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={photos.length >= MIN_TIMELAPSE_PHOTO_COUNT ? playButton : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Camera}
+            title="No photos yet"
+            message="Take one from the same spot each time you stop, and they become a time-lapse."
+          />
+        }
+        renderItem={({ item }) => <PhotoTile photo={item} onPress={() => setOpenPhoto(item)} />}
+      />
       {openPhoto && (
         <FormSheet
           title={formatShortDate(openPhoto.data.takenAt)}
@@ -79,7 +91,7 @@ export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: s
           />
         </FormSheet>
       )}
-    </Screen>
+    </ScreenFrame>
   );
 }
 
@@ -96,7 +108,8 @@ function PhotoTile({ photo, onPress }: { photo: ProgressPhoto; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -SPACING.xs },
-  tile: { width: '33.33%', gap: SPACING.xs, padding: SPACING.xs },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.screen - SPACING.xs, paddingVertical: SPACING.md },
+  playButton: { marginHorizontal: SPACING.xs, marginBottom: SPACING.md },
+  tile: { width: `${100 / COLUMN_COUNT}%`, justifyContent: 'flex-start', gap: SPACING.xs, padding: SPACING.xs },
   photo: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.control },
 });
