@@ -37,7 +37,7 @@ export function AlternateDraftNotice<Draft>({
     <Notice tone="primary" icon={Files} message="You have another draft here, from before you signed in.">
       <HStack justify="space-between" gap="none" wrap>
         <Button label="Switch drafts" variant="text" onPress={switchDraft} />
-        <Button label="Keep only this one" variant="text" onPress={() => setIsDiscarding(true)} />
+        <Button label="Keep this one" variant="text" onPress={() => setIsDiscarding(true)} />
       </HStack>
       {isDiscarding && (
         <ConfirmationSheet
