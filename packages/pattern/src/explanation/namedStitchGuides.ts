@@ -11,7 +11,7 @@ export const NAMED_STITCH_GUIDES: Partial<Record<StitchId, (baseName: string) =>
     steps: [
       'Begin with one loop on the hook. For a new piece, that is a slip knot.',
       'Yarn over: bring the yarn over the hook from back to front.',
-      'Turn the hook down and pull the yarn through the loop. That is one chain.',
+      'With the hook facing down, pull the yarn through the loop. That is one chain.',
     ],
     tips: [
       'Count the Vs. The slip knot and the loop on your hook do not count.',
@@ -82,7 +82,7 @@ export const NAMED_STITCH_GUIDES: Partial<Record<StitchId, (baseName: string) =>
   puff: () => ({
     summary: 'Long, soft loops gathered in one stitch. It looks the same on both sides.',
     steps: [
-      'Yarn over, insert the hook into the next stitch and pull up a loop as tall as the row.',
+      'Yarn over and insert the hook into the next stitch. Yarn over again and pull up a loop as tall as the row. You have 3 loops on the hook.',
       'Do the same twice more in that stitch. You have 7 loops on the hook.',
       'Yarn over and pull through all 7 loops.',
     ],

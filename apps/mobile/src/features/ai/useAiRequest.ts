@@ -22,8 +22,11 @@ interface AiRequestOptions<Input> {
 }
 
 export interface AiRequestState<Input> {
-  /** `input` must be JSON. Close any sheet first, since consent, sign-in or the paywall can open. */
-  submit: (input: Input) => void;
+  /**
+   * `input` must be JSON. Close any sheet first, since consent, sign-in or the paywall can open.
+   * Pass `requestId` to repeat a request that an earlier instance of the screen made.
+   */
+  submit: (input: Input, requestId?: string) => void;
   /** Discards the failed request and its error. */
   reset: () => void;
   isPending: boolean;
@@ -57,13 +60,13 @@ export function useAiRequest<Input>({
     }
   }
 
-  function submit(input: Input): void {
+  function submit(input: Input, requestId = createId()): void {
     const steps: AiRequestSteps = {
       authorizeRequest,
       sendRequest: (requestId) => sendRequest(requestId, input),
       offerUpgrade: () => requirePro({ kind: 'aiTool', tool }),
     };
-    sendEvent({ type: 'SUBMIT', request: { requestId: createId(), inputKey: JSON.stringify(input), steps } });
+    sendEvent({ type: 'SUBMIT', request: { requestId, inputKey: JSON.stringify(input), steps } });
   }
 
   return {

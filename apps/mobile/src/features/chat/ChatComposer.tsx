@@ -3,14 +3,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { isRetryableError } from '../../api/ConnectionError';
 import { formatInteger } from '../../formatting/formatText';
 import { useAddPhoto } from '../../hooks/usePhotos';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
-import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Badge } from '../../ui/Badge';
@@ -20,34 +18,38 @@ import { HStack, VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';
 import { TextField } from '../../ui/TextField';
 import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
-import { AiErrorNotice } from '../ai/AiErrorNotice';
-import { type AiRequestState, useAiRequest } from '../ai/useAiRequest';
+import type { AiRequestState } from '../ai/useAiRequest';
 import { useRemainingUses } from '../ai/useRemainingUses';
-import { CHAT_DRAFT, type ChatDraft } from './chatThread';
+import { CHAT_DRAFT, type ChatDraft, editChatDraft, getQuestion } from './chatThread';
+import { useVoiceRecording } from './useVoiceRecording';
 import { VoiceButton } from './VoiceButton';
 
-export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }): ReactElement {
-  const { files } = useServices();
+interface ChatComposerProps {
+  request: AiRequestState<ChatDraft>;
+  transcription: AiRequestState<string>;
+}
+
+/** The thumb covers the voice button, so the state of a recording is shown under the field. */
+function describeVoiceState(isRecording: boolean, isTranscribing: boolean): string | undefined {
+  if (isRecording) {
+    return 'Speak now, and let go when you have finished.';
+  }
+  return isTranscribing ? 'Writing down your words…' : undefined;
+}
+
+export function ChatComposer({ request, transcription }: ChatComposerProps): ReactElement {
   const { features } = useRemoteConfig();
   const remainingUses = useRemainingUses('chat');
   const addPhoto = useAddPhoto();
+  const recording = useVoiceRecording(transcription.submit);
   const [storedDraft, setDraft] = useStoredValue(CHAT_DRAFT);
-  const [recordedPath, setRecordedPath] = useState<string>();
-  const draft = request.isPending ? CHAT_DRAFT.defaultValue : storedDraft;
-  const transcription = useAiRequest({
-    tool: 'chat',
-    isAuxiliary: true,
-    execute: async (ai, audioPath: string) => {
-      const transcript = await ai.transcribeAudio(audioPath);
-      files.deleteFile(audioPath);
-      setDraft((current) => ({ ...current, text: `${current.text} ${transcript}`.trim() }));
-    },
-  });
+  const { requestId, ...draft } = request.isPending ? CHAT_DRAFT.defaultValue : storedDraft;
+  const question = getQuestion(draft);
   const isBusy = request.isPending || transcription.isPending;
-  const isTooLong = draft.text.trim().length > MAX_CHAT_TEXT_LENGTH;
+  const isTooLong = question.length > MAX_CHAT_TEXT_LENGTH;
 
   function editDraft(changes: Partial<ChatDraft>): void {
-    setDraft((current) => ({ ...current, ...changes }));
+    setDraft((current) => editChatDraft(current, changes));
     request.reset();
     transcription.reset();
   }
@@ -59,22 +61,14 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
     }
   }
 
-  function transcribeRecording(audioPath: string): void {
-    setRecordedPath(audioPath);
-    transcription.submit(audioPath);
-  }
-
   function sendDraft(): void {
     transcription.reset();
-    request.submit(draft);
+    Keyboard.dismiss();
+    request.submit(draft, requestId);
   }
 
   return (
     <>
-      <AiErrorNotice error={transcription.error ?? request.error} />
-      {recordedPath !== undefined && isRetryableError(transcription.error) && (
-        <Button label="Try the recording again" variant="text" onPress={() => transcribeRecording(recordedPath)} />
-      )}
       <Attachments draft={draft} onChange={editDraft} />
       <TextField
         label="Your question"
@@ -82,7 +76,8 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
         readOnly={request.isPending}
         value={draft.text}
         onChangeText={(text) => editDraft({ text })}
-        hint={remainingUses}
+        placeholder={question}
+        hint={describeVoiceState(recording.isRecording, transcription.isPending) ?? remainingUses}
         error={
           isTooLong
             ? `Use up to ${formatInteger(MAX_CHAT_TEXT_LENGTH)} characters. For a whole pattern, use Check.`
@@ -99,15 +94,13 @@ export function ChatComposer({ request }: { request: AiRequestState<ChatDraft> }
           onPress={() => void attachPhoto('library')}
         />
         <VStack flex={1}>
-          {features.aiTranscription && (
-            <VoiceButton isTranscribing={transcription.isPending} disabled={isBusy} onRecorded={transcribeRecording} />
-          )}
+          {features.aiTranscription && recording.isAllowed && <VoiceButton recording={recording} disabled={isBusy} />}
         </VStack>
         <IconButton
           icon={ArrowUp}
           label="Send"
           tone="primary"
-          disabled={isBusy || isTooLong || draft.text.trim() === ''}
+          disabled={isBusy || isTooLong || question === ''}
           onPress={sendDraft}
         />
       </HStack>

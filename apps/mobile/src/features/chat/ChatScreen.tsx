@@ -1,9 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { Button } from '../../ui/Button';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { EmptyState } from '../../ui/EmptyState';
 import { HeaderAction } from '../../ui/HeaderAction';
@@ -11,37 +11,38 @@ import { IconButton } from '../../ui/IconButton';
 import { ProgressCard } from '../../ui/ProgressCard';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
-import { SPACING } from '../../ui/theme';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
+import { AiErrorNotice } from '../ai/AiErrorNotice';
 import { ChatComposer } from './ChatComposer';
-import { CHAT_DRAFT } from './chatThread';
+import { CHAT_DRAFT, getQuestion } from './chatThread';
 import { MessageBubble } from './MessageBubble';
+import { MessageList } from './MessageList';
 import { useChat } from './useChat';
+import { useTranscription } from './useTranscription';
 
 export function ChatScreen(): ReactElement {
   const { thread, request, clearThread } = useChat();
+  const transcription = useTranscription();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const isEmpty = thread.length === 0 && !request.isPending;
+  const status = request.isPending ? (
+    <PendingExchange />
+  ) : (
+    <VStack gap="sm">
+      <AlternateDraftNotice draftKey={CHAT_DRAFT} />
+      <AiErrorNotice error={transcription.error ?? request.error} />
+      {transcription.retry && <Button label="Try the recording again" variant="text" onPress={transcription.retry} />}
+    </VStack>
+  );
 
   return (
-    <ScreenFrame footer={<ChatComposer request={request} />}>
+    <ScreenFrame footer={<ChatComposer request={request} transcription={transcription} />}>
       {thread.length > 0 && (
         <HeaderAction>
           <IconButton icon={Trash} label="Clear the chat" onPress={() => setIsConfirmingClear(true)} />
         </HeaderAction>
       )}
-      {/* An inverted list draws its header at the bottom and its footer at the top. */}
-      <FlatList
-        inverted
-        data={[...thread].reverse()}
-        keyExtractor={({ createdAt, role }) => `${createdAt} ${role}`}
-        renderItem={({ item }) => <MessageBubble {...item} />}
-        ListHeaderComponent={request.isPending ? PendingExchange : null}
-        ListFooterComponent={isEmpty ? Introduction : null}
-        ListFooterComponentStyle={styles.introduction}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-      />
+      <MessageList messages={thread} introduction={isEmpty ? <Introduction /> : null} status={status} />
       {isConfirmingClear && (
         <ConfirmationSheet
           title="Clear the chat?"
@@ -70,13 +71,8 @@ function PendingExchange(): ReactElement {
   const [draft] = useStoredValue(CHAT_DRAFT);
   return (
     <VStack>
-      <MessageBubble role="user" {...draft} />
+      <MessageBubble role="user" {...draft} text={getQuestion(draft)} />
       <ProgressCard message="Thinking…" />
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
-  introduction: { flexGrow: 1 },
-});

@@ -42,5 +42,5 @@ export function MessageBubble({
 const styles = StyleSheet.create({
   answer: { alignSelf: 'flex-start', maxWidth: '92%', paddingBottom: SPACING.xs },
   question: { alignSelf: 'flex-end', maxWidth: '85%', paddingVertical: SPACING.md },
-  photo: { width: 180, height: 180, borderRadius: RADIUS.control },
+  photo: { minWidth: 200, height: 200, borderRadius: RADIUS.control },
 });

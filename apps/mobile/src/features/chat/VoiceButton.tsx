@@ -8,29 +8,21 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { useVoiceRecording } from './useVoiceRecording';
+import type { VoiceRecording } from './useVoiceRecording';
 
 /** The touch can move this many points outside the button without ending the recording. */
 const PRESS_RETENTION_OFFSET = 120;
+/** The label shares one line with three other buttons. */
+const MAX_LABEL_FONT_SCALE = 1.1;
 
-interface VoiceButtonProps {
-  isTranscribing: boolean;
-  disabled: boolean;
-  onRecorded: (audioPath: string) => void;
-}
-
-/** Renders nothing when the microphone is denied. */
-export function VoiceButton({ isTranscribing, disabled, onRecorded }: VoiceButtonProps): ReactElement | null {
+export function VoiceButton({ recording, disabled }: { recording: VoiceRecording; disabled: boolean }): ReactElement {
   const colors = useColors();
-  const { isAllowed, isRecording, startRecording, stopRecording } = useVoiceRecording(onRecorded);
-  if (!isAllowed) {
-    return null;
-  }
+  const { isRecording, startRecording, stopRecording } = recording;
   const foreground = isRecording ? 'onPrimary' : 'primary';
-  const idleLabel = isTranscribing ? 'One moment…' : 'Hold to talk';
   return (
     <Touchable
       label="Hold to talk"
+      accessibilityHint="Double-tap and hold while you speak"
       disabled={disabled}
       onPressIn={startRecording}
       onPressOut={stopRecording}
@@ -39,8 +31,14 @@ export function VoiceButton({ isTranscribing, disabled, onRecorded }: VoiceButto
     >
       <HStack gap="xs" justify="center">
         <Icon icon={Mic} color={foreground} size={18} />
-        <Text variant="captionBold" color={foreground} numberOfLines={1} style={styles.label}>
-          {isRecording ? 'Listening…' : idleLabel}
+        <Text
+          variant="captionBold"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}
+        >
+          {isRecording ? 'Listening…' : 'Hold to talk'}
         </Text>
       </HStack>
     </Touchable>

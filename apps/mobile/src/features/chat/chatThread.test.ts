@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createChatInput, createExchange } from './chatThread';
+import { createChatInput, createExchange, editChatDraft, getQuestion } from './chatThread';
 
 const readImageBase64 = (imageKey) => `content of ${imageKey}`;
 
@@ -19,4 +19,17 @@ it('sends only the latest photo', () => {
 it('orders an exchange after a message that is dated in the future', () => {
   const exchange = createExchange([{ createdAt: '2030-01-01T00:00:00.000Z' }], { text: 'Why?' }, 'Because.', 0);
   expect(exchange.map(({ createdAt }) => createdAt)).toEqual(['2030-01-01T00:00:00.001Z', '2030-01-01T00:00:00.002Z']);
+});
+
+it.each([
+  [{ text: ' Why? ', imageKey: 'photo' }, 'Why?'],
+  [{ text: '', imageKey: 'photo' }, 'What can you tell me about this?'],
+  [{ text: '', rowContext: { label: 'Round 2', text: 'inc x 6' } }, 'How do I work this?'],
+  [{ text: ' ' }, ''],
+])('derives the question of the draft %j', (draft, expectedQuestion) => {
+  expect(getQuestion(draft)).toBe(expectedQuestion);
+});
+
+it('drops the request id of a draft that is edited', () => {
+  expect(editChatDraft({ text: 'Why?', requestId: 'first' }, { text: 'How?' })).toEqual({ text: 'How?' });
 });

@@ -13,7 +13,11 @@ import type { ValueKey } from '../../storage/ValueStore';
 /** An account has one thread, on all of its devices. */
 const THREAD_ID = deriveRecordId('chatMessage', 'thread');
 
-const chatDraftSchema = chatMessageSchema.pick({ imageKey: true, rowContext: true }).extend({ text: z.string() });
+const chatDraftSchema = chatMessageSchema.pick({ imageKey: true, rowContext: true }).extend({
+  text: z.string(),
+  /** Set once the draft has been sent, so that sending it again after a restart or a lost response is charged once. */
+  requestId: z.uuid().optional(),
+});
 export type ChatDraft = z.infer<typeof chatDraftSchema>;
 
 /** It joins the thread only with its answer, so a failed message stays in the field. */
@@ -22,6 +26,22 @@ export const CHAT_DRAFT: ValueKey<ChatDraft> = {
   schema: chatDraftSchema,
   defaultValue: { text: '' },
 };
+
+/** An edited draft is another request. */
+export function editChatDraft(draft: ChatDraft, changes: Partial<ChatDraft>): ChatDraft {
+  return { ...draft, ...changes, requestId: undefined };
+}
+
+/** Returns the text to send for `draft`: its own, or else a question about its attachment, or else an empty string. */
+export function getQuestion({ text, imageKey, rowContext }: ChatDraft): string {
+  if (text.trim() !== '') {
+    return text.trim();
+  }
+  if (rowContext) {
+    return imageKey === undefined ? 'How do I work this?' : 'Does this look right?';
+  }
+  return imageKey === undefined ? '' : 'What can you tell me about this?';
+}
 
 /** Returns `messages` oldest first. */
 export function sortMessages(messages: readonly ChatMessage[]): ChatMessage[] {
@@ -49,7 +69,7 @@ export function createChatInput(
 /** Dates the pair after the last message, which can come from a device whose clock is ahead. */
 export function createExchange(
   thread: readonly ChatMessage[],
-  draft: ChatDraft,
+  { text, imageKey, rowContext }: ChatDraft,
   answer: string,
   time: number,
 ): ChatMessage[] {
@@ -57,10 +77,11 @@ export function createExchange(
   const questionTime = Math.max(time, lastMessage ? Date.parse(lastMessage.createdAt) + 1 : 0);
   return [
     {
-      ...draft,
       threadId: THREAD_ID,
       role: 'user',
-      text: draft.text.trim(),
+      text,
+      imageKey,
+      rowContext,
       createdAt: new Date(questionTime).toISOString(),
     },
     { threadId: THREAD_ID, role: 'assistant', text: answer, createdAt: new Date(questionTime + 1).toISOString() },

@@ -1,12 +1,13 @@
 import { type ChatMessage, deriveRecordId } from '@crochet/contracts';
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { type AiRequestState, useAiRequest } from '../ai/useAiRequest';
-import { CHAT_DRAFT, type ChatDraft, createChatInput, createExchange, sortMessages } from './chatThread';
+import { CHAT_DRAFT, type ChatDraft, createChatInput, createExchange, getQuestion, sortMessages } from './chatThread';
 
 interface Chat {
   /** Oldest first. */
@@ -29,12 +30,15 @@ export function useChat(): Chat {
   const request = useAiRequest({
     tool: 'chat',
     execute: async (ai, draft: ChatDraft) => {
-      const answer = await ai.answerChat(createChatInput(thread, draft, readImageBase64));
-      for (const message of createExchange(thread, draft, answer, clock.getTime())) {
+      accountValueStore.setValue(CHAT_DRAFT, { ...draft, requestId: ai.requestId });
+      const question = { ...draft, text: getQuestion(draft) };
+      const answer = await ai.answerChat(createChatInput(thread, question, readImageBase64));
+      for (const message of createExchange(thread, question, answer, clock.getTime())) {
         recordStore.saveRecord('chatMessage', deriveRecordId('chatMessage', ai.requestId, message.role), message);
       }
+      AccessibilityInfo.announceForAccessibility(answer);
       // The user may have reopened the screen and typed another question meanwhile.
-      if (accountValueStore.getValue(CHAT_DRAFT).text === draft.text) {
+      if (accountValueStore.getValue(CHAT_DRAFT).requestId === ai.requestId) {
         accountValueStore.setValue(CHAT_DRAFT, CHAT_DRAFT.defaultValue);
       }
     },

@@ -7,7 +7,8 @@ import { useServices } from '../../hooks/useServices';
 /** A shorter press is a tap, or was ended by the permission dialog. */
 const MIN_RECORDING_MS = 500;
 
-interface VoiceRecording {
+export interface VoiceRecording {
+  /** False when the microphone is denied. */
   isAllowed: boolean;
   isRecording: boolean;
   startRecording: () => void;
@@ -16,7 +17,7 @@ interface VoiceRecording {
 
 /** Records from `startRecording` until `stopRecording` or the time limit. Unmounting discards the recording. */
 export function useVoiceRecording(onRecorded: (audioPath: string) => void): VoiceRecording {
-  const { voiceRecorder, clock, files, toasts } = useServices();
+  const { voiceRecorder, clock, files, haptics, toasts } = useServices();
   const [isRecording, setIsRecording] = useState(false);
   const endPress = useRef<(outcome: 'keep' | 'discard') => void>(undefined);
   const denial = useQuery({ queryKey: ['isMicrophoneDenied'], queryFn: voiceRecorder.isDenied });
@@ -32,6 +33,7 @@ export function useVoiceRecording(onRecorded: (audioPath: string) => void): Voic
       return;
     }
     setIsRecording(true);
+    haptics.playFeedback('medium');
     const startTime = clock.getTime();
     const timerId = clock.setTimeout(stopRecording, MAX_RECORDING_SECONDS * 1000);
     const outcome = await pressEnd;

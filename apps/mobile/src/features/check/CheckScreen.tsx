@@ -4,48 +4,40 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import type { ValueKey } from '../../storage/ValueStore';
 import { Button } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { PhotoTextButtons } from '../import/PhotoTextButtons';
 import { createUserPattern } from '../patterns/createUserPattern';
 import { useProjectActivation } from '../projects/useProjectActivation';
 import { DraftReport } from './DraftReport';
-import { type PatternTextDraft, patternTextDraftSchema } from './patternTextDraft';
+import { CHECK_DRAFT } from './patternTextDraft';
 import { PatternTextField } from './PatternTextField';
 import { useDraftCheck } from './useDraftCheck';
-
-const DRAFT_KEY: ValueKey<PatternTextDraft> = {
-  name: 'checkDraft',
-  schema: patternTextDraftSchema,
-  defaultValue: { text: '' },
-};
 
 export function CheckScreen(): ReactElement {
   const { createId, toasts } = useServices();
   const { recordStore } = useStores();
   const { startProject } = useProjectActivation();
-  const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(DRAFT_KEY);
+  const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(CHECK_DRAFT);
 
   function saveAndStartProject(termsStyle: TermsStyle): void {
     const content = importPattern(draft.text, { createId, termsStyle, sizeIndex: draft.sizeIndex });
     const pattern = createUserPattern(content, createId(), 'imported');
     recordStore.saveRecord('pattern', pattern.id, pattern);
     toasts.showSuccess('Saved to My patterns');
-    editDraft(DRAFT_KEY.defaultValue);
+    editDraft(CHECK_DRAFT.defaultValue);
     startProject({ pattern });
   }
 
   if (!check) {
     return (
       <Screen footer={<Button label="Check pattern" onPress={submitDraft} />}>
-        <Text color="textSecondary">
-          Paste a whole pattern, notes and all. Every row is counted on your phone, even offline.
-        </Text>
+        <AlternateDraftNotice draftKey={CHECK_DRAFT} onSwitch={editDraft} />
         <PatternTextField
           label="Pattern text"
+          hint="Paste a whole pattern, notes and all. Every row is counted on your phone, even offline."
           value={draft.text}
           onChangeText={(text) => editDraft({ text })}
           error={errorMessage}

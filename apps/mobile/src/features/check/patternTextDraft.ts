@@ -1,6 +1,8 @@
 import { checkPatternText, type ExtraStitch, type PatternCheck, termsStyleSchema } from '@crochet/pattern';
 import { z } from 'zod';
 
+import type { ValueKey } from '../../storage/ValueStore';
+
 /** Pattern text with the user's answers about how to read it. */
 export const patternTextDraftSchema = z.object({
   text: z.string(),
@@ -9,6 +11,12 @@ export const patternTextDraftSchema = z.object({
   sizeIndex: z.int().nonnegative().optional(),
 });
 export type PatternTextDraft = z.infer<typeof patternTextDraftSchema>;
+
+export const CHECK_DRAFT: ValueKey<PatternTextDraft> = {
+  name: 'checkDraft',
+  schema: patternTextDraftSchema,
+  defaultValue: { text: '' },
+};
 
 /** @throws {PatternError} If the text is not a pattern or exceeds a limit. */
 export function checkDraft(

@@ -3,34 +3,29 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
-import type { ValueKey } from '../../storage/ValueStore';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { TokenAssistance } from '../ai/tokens/TokenAssistance';
 import { PatternTextField } from '../check/PatternTextField';
 import { TermsChoice } from '../check/TermsChoice';
-import { type RowDraft, rowDraftSchema } from './explainDraft';
+import { EXPLAIN_DRAFT } from './explainDraft';
 import { ExplanationSheet } from './ExplanationSheet';
 import { RowChips } from './RowChips';
 import { RowCountNotice } from './RowCountNotice';
 import { getChipExplanation, useAssistedExplanation } from './useAssistedExplanation';
 
-const DRAFT_KEY: ValueKey<RowDraft> = {
-  name: 'explainDraft',
-  schema: rowDraftSchema,
-  defaultValue: { text: '', previousCountText: '' },
-};
-
 export function ExplainScreen(): ReactElement {
-  const [draft, setDraft] = useStoredValue(DRAFT_KEY);
+  const [draft, setDraft] = useStoredValue(EXPLAIN_DRAFT);
   const [selectedChip, setSelectedChip] = useState<RowChip>();
   const { explanation, assumedTermsStyle, textError, previousCountError, termsStyle, definitions, unknownRows } =
     useAssistedExplanation(draft);
   return (
     <Screen>
+      <AlternateDraftNotice draftKey={EXPLAIN_DRAFT} />
       <VStack gap="none">
         <PatternTextField
           label="Row"

@@ -13,6 +13,7 @@ import { z } from 'zod';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { formatInteger } from '../../formatting/formatText';
+import type { ValueKey } from '../../storage/ValueStore';
 
 const MAX_ROW_TEXT_LENGTH = 2000;
 
@@ -23,6 +24,12 @@ export const rowDraftSchema = z.object({
   termsStyle: termsStyleSchema.optional(),
 });
 export type RowDraft = z.infer<typeof rowDraftSchema>;
+
+export const EXPLAIN_DRAFT: ValueKey<RowDraft> = {
+  name: 'explainDraft',
+  schema: rowDraftSchema,
+  defaultValue: { text: '', previousCountText: '' },
+};
 
 const previousCountSchema = z.coerce.number().int().min(1).max(MAX_STITCHES_PER_ROW);
 

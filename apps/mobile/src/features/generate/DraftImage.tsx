@@ -2,6 +2,8 @@ import type { Pattern } from '@crochet/pattern';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../../api/ConnectionError';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
@@ -25,8 +27,18 @@ export function DraftImage({ pattern }: { pattern: Pattern }): ReactElement {
   );
 }
 
+function describeMissingImage(isOnline: boolean, error: unknown): string {
+  if (!isOnline) {
+    return 'The picture needs a connection. The pattern is complete without it.';
+  }
+  return hasErrorCode(error, 'rate_limited')
+    ? 'The picture can be tried again later. The pattern is complete without it.'
+    : 'There is no picture yet. The pattern is complete without it.';
+}
+
 function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
   const { createId } = useServices();
+  const isOnline = useIsOnline();
   const { accountValueStore, photoStore, recordStore } = useStores();
   const [, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS.generate);
   const request = useAiRequest({
@@ -52,8 +64,8 @@ function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
       {request.isPending ? (
         <ProgressCard message="Drawing a picture…" />
       ) : (
-        <Notice message="There is no picture yet. The pattern is complete without it.">
-          <Button label="Draw the picture" variant="text" onPress={() => request.submit(pattern.id)} />
+        <Notice message={describeMissingImage(isOnline, request.error)}>
+          {isOnline && <Button label="Draw the picture" variant="text" onPress={() => request.submit(pattern.id)} />}
         </Notice>
       )}
     </View>

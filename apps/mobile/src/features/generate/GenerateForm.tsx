@@ -4,13 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
-import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
-import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { AiErrorNotice } from '../ai/AiErrorNotice';
-import { RemainingUsesCaption } from '../ai/RemainingUsesCaption';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
+import { DraftRequestScreen } from '../ai/drafts/DraftRequestScreen';
 import type { AiRequestState } from '../ai/useAiRequest';
 import { DIFFICULTY_CHOICES, YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { GENERATE_INPUT, getPromptError } from './generateValues';
@@ -27,18 +24,10 @@ export function GenerateForm({ request }: { request: AiRequestState<GenerateInpu
     }
   }
 
-  const footer = (
-    <>
-      <AiErrorNotice error={request.error} />
-      <Button label="Write my pattern" icon={Sparkles} onPress={submitForm} />
-      <RemainingUsesCaption tool="generate" />
-    </>
-  );
+  const action = { label: 'Write my pattern', icon: Sparkles, onPress: submitForm };
   return (
-    <Screen footer={footer}>
-      <Text color="textSecondary">
-        Say what it is, how big and in which colours. Every row is counted before you see it.
-      </Text>
+    <DraftRequestScreen tool="generate" error={request.error} action={action}>
+      <AlternateDraftNotice draftKey={GENERATE_INPUT} />
       <TextField
         label="What would you like to make?"
         placeholder="A palm-sized sleepy fox in rust and cream"
@@ -48,7 +37,7 @@ export function GenerateForm({ request }: { request: AiRequestState<GenerateInpu
           setInput({ ...input, prompt });
           request.reset();
         }}
-        hint={`${input.prompt.length} of ${MAX_PROMPT_LENGTH} characters`}
+        hint={`Say what it is, how big and in which colours. ${input.prompt.length} of ${MAX_PROMPT_LENGTH} characters.`}
         error={getPromptError(input.prompt, isSubmitted)}
       />
       <ChoiceGroup
@@ -63,6 +52,6 @@ export function GenerateForm({ request }: { request: AiRequestState<GenerateInpu
         value={input.yarnWeight}
         onChange={(yarnWeight) => setInput({ ...input, yarnWeight })}
       />
-    </Screen>
+    </DraftRequestScreen>
   );
 }

@@ -3,8 +3,9 @@ import type { Pattern } from '@crochet/pattern';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,6 +14,7 @@ import { Sheet } from '../../ui/Sheet';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { AiErrorNotice } from '../ai/AiErrorNotice';
 import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { RemainingUsesCaption } from '../ai/RemainingUsesCaption';
@@ -26,7 +28,14 @@ export function RefineCard({
   pattern: Pattern;
   request: AiRequestState<RefineInput>;
 }): ReactElement {
+  const { toasts } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The card with the cause can be scrolled out of view.
+  useEffect(() => {
+    if (request.error !== undefined) {
+      toasts.showError('The pattern was not changed');
+    }
+  }, [request.error, toasts]);
 
   function submitInstruction(instruction: string): void {
     setIsSheetOpen(false);
@@ -35,13 +44,14 @@ export function RefineCard({
 
   return (
     <Card>
+      <AiErrorNotice error={request.error} />
       <ListItem
         icon={WandSparkles}
         title="Refine"
         description="Ask for another size, colour or stitch"
         onPress={() => setIsSheetOpen(true)}
       />
-      <AiErrorNotice error={request.error} />
+      <AlternateDraftNotice draftKey={REFINE_INSTRUCTION} />
       <VersionControls />
       {isSheetOpen && <RefineSheet onSubmit={submitInstruction} onClose={() => setIsSheetOpen(false)} />}
     </Card>

@@ -8,10 +8,9 @@ import { useServices } from '../../hooks/useServices';
 import { type PhotoSource, pickPhotos } from '../../services/PhotoPicker';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
 import { RADIUS } from '../../ui/theme';
-import { AiErrorNotice } from '../ai/AiErrorNotice';
-import { RemainingUsesCaption } from '../ai/RemainingUsesCaption';
+import { useColors } from '../../ui/useColors';
+import { DraftRequestScreen } from '../ai/drafts/DraftRequestScreen';
 import type { AiRequestState } from '../ai/useAiRequest';
 
 interface ScanFormProps {
@@ -21,6 +20,7 @@ interface ScanFormProps {
 }
 
 export function ScanForm({ photoPath, onChangePhoto, request }: ScanFormProps): ReactElement {
+  const colors = useColors();
   const { photoPicker, files, toasts } = useServices();
 
   function pickPhoto(source: PhotoSource): void {
@@ -38,7 +38,7 @@ export function ScanForm({ photoPath, onChangePhoto, request }: ScanFormProps): 
 
   if (photoPath === undefined) {
     return (
-      <Screen footer={<RemainingUsesCaption tool="scan" />}>
+      <DraftRequestScreen tool="scan" error={request.error}>
         <EmptyState
           icon={ScanSearch}
           title="How was it made?"
@@ -47,26 +47,22 @@ export function ScanForm({ photoPath, onChangePhoto, request }: ScanFormProps): 
           <Button label="Take a photo" icon={Camera} onPress={() => pickPhoto('camera')} />
           <Button label="Choose from your photos" variant="text" onPress={() => pickPhoto('library')} />
         </EmptyState>
-      </Screen>
+      </DraftRequestScreen>
     );
   }
-  const footer = (
-    <>
-      <AiErrorNotice error={request.error} />
-      <Button label="Scan this photo" icon={ScanSearch} onPress={() => request.submit(photoPath)} />
-      <RemainingUsesCaption tool="scan" />
-    </>
-  );
+  const action = { label: 'Scan this photo', icon: ScanSearch, onPress: () => request.submit(photoPath) };
   return (
-    <Screen footer={footer}>
+    <DraftRequestScreen tool="scan" error={request.error} action={action}>
       <Image
         accessible
         accessibilityLabel="Your photo"
+        cachePolicy="memory"
         source={{ uri: files.getUri(photoPath) }}
-        style={styles.photo}
+        contentFit="contain"
+        style={[styles.photo, { backgroundColor: colors.border }]}
       />
       <Button label="Use another photo" variant="text" onPress={() => removePhoto(photoPath)} />
-    </Screen>
+    </DraftRequestScreen>
   );
 }
 

@@ -5,26 +5,30 @@ import { type ReactElement, useState } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { DraftProgress } from '../ai/drafts/DraftProgress';
 import { DraftView } from '../ai/drafts/DraftView';
 import { useDraftRequest } from '../ai/drafts/useDraftRequest';
+import { UserPatternImage } from '../patterns/UserPatternImage';
 import { PhotoAnalysisCard } from './PhotoAnalysisCard';
 import { ScanForm } from './ScanForm';
 
 export function ScanScreen(): ReactElement {
   const navigation = useNavigation();
-  const { files } = useServices();
+  const { createId } = useServices();
+  const { photoStore } = useStores();
   const [photoPath, setPhotoPath] = useState<string>();
   const [{ drafts, currentIndex }] = useStoredValue(DRAFT_HISTORY_KEYS.scan);
   const draft = drafts[currentIndex];
   const isSavedByEditor = useRecord('pattern', draft?.pattern.id ?? '') !== undefined;
   const request = useDraftRequest('scan', async (ai, path: string) => {
     const scannedDraft = await ai.scanPhoto(path);
+    const imageKey = createId();
     setPhotoPath(undefined);
-    files.deleteFile(path);
-    return scannedDraft;
+    photoStore.addPhoto(imageKey, path, 'draft');
+    return { ...scannedDraft, pattern: { ...scannedDraft.pattern, imageKey, imageSource: 'photo' } };
   });
 
   if (request.isPending) {
@@ -34,7 +38,7 @@ export function ScanScreen(): ReactElement {
     return <ScanForm photoPath={photoPath} onChangePhoto={setPhotoPath} request={request} />;
   }
   return (
-    <DraftView tool="scan" draft={draft}>
+    <DraftView tool="scan" draft={draft} image={<UserPatternImage pattern={draft.pattern} />}>
       <PhotoAnalysisCard analysis={draft.analysis}>
         <Button
           label="Edit the draft"

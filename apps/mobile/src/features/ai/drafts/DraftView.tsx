@@ -14,6 +14,7 @@ import { HeaderAction } from '../../../ui/HeaderAction';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { HStack, VStack } from '../../../ui/Stack';
+import { AlternateDraftNotice } from '../../account/AlternateDraftNotice';
 import { PatternView } from '../../patterns/PatternView';
 import { useProjectActivation } from '../../projects/useProjectActivation';
 import { ReportButton } from '../ReportButton';
@@ -24,6 +25,11 @@ interface DraftViewProps extends Pick<ComponentProps<typeof PatternView>, 'image
   draft: PatternDraft;
   /** Replaces Save and Start project while the draft is changing. */
   progress?: ReactNode;
+}
+
+/** Turns "Tail: is never attached" into a sentence. */
+function formatWarning(warning: string): string {
+  return `${capitalize(warning.replace(': ', ' '))}.`;
 }
 
 /** A whole screen that shows an unsaved AI pattern, and saves, starts, reports or discards it. */
@@ -65,11 +71,12 @@ export function DraftView({ tool, draft, progress, children, ...viewProps }: Dra
         <IconButton icon={X} label="Close and keep the draft" onPress={() => navigation.goBack()} />
       </HeaderAction>
       <PatternView {...viewProps} pattern={pattern} footer={progress ?? actions}>
+        {!progress && <AlternateDraftNotice draftKey={DRAFT_HISTORY_KEYS[tool]} />}
         {warnings.length > 0 && (
           <Notice
             tone="warning"
             title="Worth a look before you start"
-            message={warnings.map((warning) => `${capitalize(warning)}.`).join('\n')}
+            message={warnings.map(formatWarning).join('\n')}
           />
         )}
         <VStack gap="none">

@@ -1,5 +1,6 @@
-import { type DraftState, getDraftEndpoint, type PatternDraft } from '@crochet/contracts';
+import { ApiError, type DraftState, getDraftEndpoint, type PatternDraft } from '@crochet/contracts';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useApi } from '../../../hooks/useAccount';
 import { useStoredValue } from '../../../hooks/useStoredValue';
@@ -16,6 +17,8 @@ export function useDraftRequest<Input>(
 ): AiRequestState<Input> {
   const api = useApi();
   const [{ pendingRequestId }, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS[tool]);
+  // The error of a request that failed while the screen was closed.
+  const [recoveryError, setRecoveryError] = useState<ApiError>();
   const request = useAiRequest({
     tool,
     execute: async (ai, input: Input) => {
@@ -31,6 +34,7 @@ export function useDraftRequest<Input>(
       setHistory((history) => addDraft(history, state.draft));
       request.reset();
     } else if (state.status === 'missing') {
+      setRecoveryError(new ApiError('ai_unavailable', `Request ${requestId} ended without a draft`));
       setHistory((history) =>
         history.pendingRequestId === requestId ? { ...history, pendingRequestId: undefined } : history,
       );
@@ -46,5 +50,16 @@ export function useDraftRequest<Input>(
         : ({ signal }) => recoverDraft(pendingRequestId, signal),
     refetchInterval: RECOVERY_POLL_INTERVAL_MS,
   });
-  return { ...request, isPending: request.isPending || (recovery.isSuccess && recovery.data === 'pending') };
+  return {
+    submit: (input) => {
+      setRecoveryError(undefined);
+      request.submit(input);
+    },
+    reset: () => {
+      setRecoveryError(undefined);
+      request.reset();
+    },
+    isPending: request.isPending || (recovery.isSuccess && recovery.data === 'pending'),
+    error: request.error ?? recoveryError,
+  };
 }
