@@ -31,6 +31,18 @@ it('describes a skip at the start of a row', () => {
   expect(instruction).toBe('Skip 2, then 1 single crochet in the next stitch');
 });
 
+it.each([
+  ['Join B in any ch-2 sp, ch 3, 3 dc in each ch-2 sp around', '1 slip stitch in any 2-chain space'],
+  ['Sl st to next ch-2 sp, ch 3, 3 dc in each ch-2 sp around', 'Slip stitch along to the next 2-chain space'],
+  ['sc in each dc and ch-sp around', '1 single crochet in each of the next 16 stitches and chain spaces'],
+  ['40 sc evenly along the edge', '40 single crochet evenly along the edge'],
+])('says where the first run of "%s" is worked', (instruction, expectedText) => {
+  const text = `Rnd 1: [3 dc in magic ring, ch 2] 4 times, join\nRnd 2: ${instruction}`;
+  const row = expandSection(importPattern(text, { createId: randomUUID, termsStyle: 'US' }), 0).expandRow(1);
+
+  expect(describeStitches(row, 0, row.runs[0].stitchCount, 'US').instruction).toBe(expectedText);
+});
+
 it('describes stitches in a ring', () => {
   expect(describeLastRun('Rnd 1: 6 sc in mr').instruction).toBe('6 single crochet in the ring');
 });

@@ -1,8 +1,9 @@
 import type { ExpandedRow, ExpandedStitch, StitchRun, StitchTarget } from '../expansion/expandedRow';
 import { parseRow } from '../parser/parseRow';
+import type { JoinNode, Placement, StitchNode } from '../parser/syntaxTree';
 import type { TermsStyle } from '../schema/pattern';
 import { STITCHES } from '../stitches/stitchTable';
-import { LOOP_PHRASES } from './describePlacement';
+import { describePlacement, LOOP_PHRASES } from './describePlacement';
 import { describeNextStitches, formatStitchCount } from './describeStitchNode';
 import { capitalize, formatCount, formatOrdinal, formatTimes } from './wording';
 
@@ -18,6 +19,7 @@ interface StitchRange {
   row: ExpandedRow;
   startIndex: number;
   endIndex: number;
+  termsStyle: TermsStyle;
   first: ExpandedStitch;
   /** The last target that the row worked into before `first`. */
   previousTarget: StitchTarget | undefined;
@@ -28,6 +30,9 @@ const CHAIN_PURPOSES: Partial<Record<ExpandedStitch['role'], string>> = {
   turningChain: ' to gain height',
   spaceChain: ' to make a space',
 };
+
+/** The "to" of "sl st to next ch-2 sp". */
+const TRAVEL_PREPOSITION = /^(?:across |along )?to /i;
 
 function isSameTarget(first: StitchTarget, second: StitchTarget): boolean {
   const hasPosition = first.kind === 'ring' || first.indexes.length > 0;
@@ -96,8 +101,63 @@ function countSkippedStitches({ row, first: { target, run }, previousTarget }: S
   return Math.max(0, Math.min(...distances) - 1);
 }
 
-function describeTargets({ row, startIndex, first, previousTarget }: StitchRange, targetCount: number): string {
+/** Parses the instruction that the stitches come from, which says more about some positions than their targets do. */
+function parseRun({ row, first, termsStyle }: StitchRange): {
+  text: string;
+  node?: JoinNode | StitchNode;
+  placement?: Placement;
+} {
+  const text = row.sourceText.slice(first.run.span?.start ?? 0, first.run.span?.end ?? 0);
+  const node = parseRow(text, { termsStyle }).nodes.find((other) => other.kind === 'join' || other.kind === 'stitch');
+  return { text, node, placement: node?.kind === 'join' ? (node.placement ?? undefined) : node?.placements[0] };
+}
+
+/** Describes a slip stitch that attaches yarn or moves to the start of the row, whose target is not always the next one. */
+function describeOpeningJoin(range: StitchRange): StitchDescription | null {
+  const { text, node, placement } = parseRun(range);
+  if (!placement) {
+    return null;
+  }
+  const { termsStyle } = range;
+  const { name } = STITCHES.slst.terms[termsStyle];
+  const position = describePlacement(placement, {
+    text,
+    termsStyle,
+    sizeIndex: 0,
+    baseId: 'sc',
+    defaultPosition: 'next',
+    passCounts: new Map(),
+  });
+  const isTravel = node?.kind === 'stitch' && TRAVEL_PREPOSITION.test(text.slice(placement.start));
+  return {
+    title: node?.kind === 'join' ? 'Join the yarn' : capitalize(name),
+    instruction: isTravel ? `${capitalize(name)} along ${position.replace('in', 'to')}` : `1 ${name} ${position}`,
+  };
+}
+
+/** Returns "evenly along the edge" for stitches that are worked outside the previous row, or else `null`. */
+function describeOutsidePosition(range: StitchRange): string | null {
+  const { text, placement } = parseRun(range);
+  if (!placement || placement.position === 'each') {
+    return null;
+  }
+  const { position, target, hasEach, start, end } = placement;
+  if (hasEach) {
+    return target.kind === 'skipped' ? 'in the skipped stitches' : null;
+  }
+  const isOutside = position === 'evenly' || target.kind === 'elsewhere' || target.kind === 'corner';
+  return isOutside ? text.slice(start, end) : null;
+}
+
+function describeTargets(
+  { row, startIndex, endIndex, first, previousTarget }: StitchRange,
+  targetCount: number,
+): string {
   const { target, stitch } = first;
+  const targetKinds = new Set(row.stitches.slice(startIndex, endIndex).map((entry) => entry.target.kind));
+  if (targetKinds.has('stitch') && targetKinds.has('space')) {
+    return `in each of the next ${targetCount} stitches and chain spaces`;
+  }
   switch (target.kind) {
     case 'none':
       return '';
@@ -120,18 +180,24 @@ function describeTargets({ row, startIndex, first, previousTarget }: StitchRange
   }
 }
 
-function describeFabricStitches(range: StitchRange, termsStyle: TermsStyle): string {
+function describeFabricStitches(range: StitchRange): string {
+  const { startIndex, endIndex, termsStyle } = range;
   const { stitch, target, run } = range.first;
+  const outsidePosition = target.kind === 'unknown' ? describeOutsidePosition(range) : null;
   const loop = run.stitch.id === 'invdec' ? 'front' : range.first.loop;
   const groups = groupByTarget(range.row.stitches.slice(range.startIndex, range.endIndex));
   const skippedCount = countSkippedStitches(range);
   const isDecrease = target.kind === 'stitch' && target.indexes.length > 1;
   const baseName = STITCHES[stitch.baseId ?? 'sc'].terms[termsStyle].name;
+  const stitches =
+    outsidePosition !== null && endIndex - startIndex === 1 && run.stitchCount > 1
+      ? `${formatOrdinal(startIndex - run.firstStitchIndex + 1)} of ${formatStitchCount(run.stitchCount, stitch, termsStyle)}`
+      : listStitches(groups[0] ?? [], termsStyle);
   const phrases = [
     skippedCount > 0 && `skip ${skippedCount}, then `,
     isDecrease
       ? `${baseName} the next ${target.indexes.length} stitches together`
-      : `${listStitches(groups[0] ?? [], termsStyle)} ${describeTargets(range, groups.length)}`.trimEnd(),
+      : `${stitches} ${outsidePosition ?? describeTargets(range, groups.length)}`.trimEnd(),
     isDecrease && groups.length > 1 && `, ${formatTimes(groups.length)}`,
     loop !== 'both' && `, ${LOOP_PHRASES[loop]}`,
   ];
@@ -162,6 +228,8 @@ export function describeStitches(
   if (role === 'join' && target.rowOffset === 0) {
     return { title: 'Join', instruction: `1 ${stitch.terms[termsStyle].name} in the start of the round` };
   }
-  const range = { row, startIndex, endIndex, first, previousTarget: findPreviousTarget(row, startIndex) };
-  return { title, instruction: describeFabricStitches(range, termsStyle) };
+  const range = { row, startIndex, endIndex, termsStyle, first, previousTarget: findPreviousTarget(row, startIndex) };
+  const openingJoin =
+    role === 'join' && stitch.id === 'slst' && run.stitchCount === 1 ? describeOpeningJoin(range) : null;
+  return openingJoin ?? { title, instruction: describeFabricStitches(range) };
 }
