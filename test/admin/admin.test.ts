@@ -43,6 +43,10 @@ async function openPattern(overrides) {
   await page.goto(`${serverUrl}/admin/#/patterns/${id}`);
 }
 
+function endAllSessions() {
+  return catalog.server.context.database.system.deleteFrom('sessions').execute();
+}
+
 function expectText(locator) {
   return expect.poll(async () => (await locator.allInnerTexts()).join('\n'));
 }
@@ -94,6 +98,31 @@ describe('as an editor', () => {
     await expectText(page.getByRole('status')).toContain('Mat, row 9');
   });
 
+  it('names a missing picture before the editor saves', async () => {
+    await openPattern({ imageKey: null, publishedAt: null });
+
+    await expectText(page.getByRole('status')).toContain('picture: is missing');
+  });
+
+  it('keeps the rows of a piece when its removal is cancelled', async () => {
+    await openPattern();
+
+    await page.getByRole('button', { name: 'Remove this piece' }).click();
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    expect(await page.getByRole('textbox', { name: 'Rows' }).inputValue()).toBe(createRows());
+  });
+
+  it('loads a list again after a failed request', async () => {
+    await catalog.createPattern();
+    await page.route('**/editor/patterns', (route) => route.abort(), { times: 1 });
+    await page.goto(`${serverUrl}/admin/#/patterns`);
+
+    await page.getByRole('button', { name: 'Try again' }).click();
+
+    await expectText(page.getByRole('table')).toContain('Mug Mat');
+  });
+
   it('previews the shape and the chart', async () => {
     await openPattern();
 
@@ -113,6 +142,25 @@ describe('as an editor', () => {
 
     await expectText(page.getByRole('alert')).toMatch(/Not saved[^]*Mat, row 9/);
     expect(await page.getByRole('textbox', { name: 'Rows' }).inputValue()).toBe(MISCOUNTED_ROWS);
+  });
+
+  it('keeps the typed title when the session has ended', async () => {
+    await openPattern();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Teapot Mat');
+    await endAllSessions();
+
+    await savePattern(page, 'Published');
+
+    await expectText(page.getByRole('alert')).toContain('Your session has ended');
+    expect(await page.getByRole('textbox', { name: 'Title' }).inputValue()).toBe('Teapot Mat');
+  });
+
+  it('opens on the sign-in page when the session has ended', async () => {
+    await endAllSessions();
+
+    await page.goto(`${serverUrl}/admin/`);
+
+    await expectText(page.getByRole('heading')).toBe('Edit the library');
   });
 
   it('withdraws a pattern and publishes it again from the same form', async () => {

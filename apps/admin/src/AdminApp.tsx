@@ -5,7 +5,8 @@ import VideosIcon from '@mui/icons-material/SmartDisplayOutlined';
 import { CssBaseline } from '@mui/material';
 import { QueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { Admin, Layout, Resource } from 'react-admin';
+import { Admin, AppBar, Layout, Resource, ToggleThemeButton } from 'react-admin';
+import { Navigate } from 'react-router-dom';
 
 import { dataProvider } from './api/dataProvider';
 import { authProvider } from './auth/authProvider';
@@ -30,9 +31,18 @@ const queryClient = new QueryClient({
   },
 });
 
+/** Has no refresh button, for the same reason. */
+function AdminAppBar(): ReactElement {
+  return <AppBar alwaysOn toolbar={<ToggleThemeButton />} />;
+}
+
+function RedirectToSchedule(): ReactElement {
+  return <Navigate to="/" replace />;
+}
+
 function AdminLayout({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Layout appBarAlwaysOn>
+    <Layout appBar={AdminAppBar} appBarAlwaysOn>
       <CssBaseline enableColorScheme />
       {children}
     </Layout>
@@ -51,6 +61,7 @@ export function AdminApp(): ReactElement {
       loginPage={LoginPage}
       authCallbackPage={SignInLinkPage}
       dashboard={SchedulePage}
+      catchAll={RedirectToSchedule}
       layout={AdminLayout}
       lightTheme={lightTheme}
       darkTheme={darkTheme}

@@ -29,7 +29,8 @@
       </section>
       <section id="sent" hidden>
         <h1>Check your e-mail</h1>
-        <p>Open the link that we sent you to continue. Nothing has been deleted yet.</p>
+        <p>We sent a link to <strong id="sent-email"></strong>. Open it to continue. Nothing has been deleted yet.</p>
+        <p class="hint">No e-mail? Look in your spam folder, or <a href="delete">try again</a>.</p>
       </section>
       <section id="confirm" hidden>
         <h1>Delete this account?</h1>

@@ -60,7 +60,9 @@ async function showConfirmation() {
 }
 
 handleSubmit('request-form', async () => {
-  await postJson('/auth/magic-link', { email: document.getElementById('email').value, target: 'accountDeletion' });
+  const email = document.getElementById('email').value;
+  await postJson('/auth/magic-link', { email, target: 'accountDeletion' });
+  document.getElementById('sent-email').textContent = email;
   showSection('sent');
 });
 

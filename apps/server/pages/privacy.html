@@ -13,15 +13,17 @@
       <p>“We” are {{publisher}}. You can contact us about your data {{contact}}.</p>
       <h2>Without an account</h2>
       <p>
-        Your work stays on your device, and the app sends no usage statistics or crash reports. If you buy Pro, we keep
-        the subscription and a count of your AI uses under a random identifier. A PDF that you ask us to read is not
-        kept.
+        Your work stays on your device, and the app sends us no usage statistics or crash reports. If you buy Pro, we
+        keep the subscription and a count of your AI uses under a random identifier. A PDF that you ask us to read is
+        not kept.
       </p>
       <h2>With an account</h2>
       <p>
         We store your e-mail address or Apple or Google sign-in, and your projects, patterns, notes, photos and chats,
-        so that they reach your other devices.
+        so that they reach your other devices. We keep each AI answer for 7 days, in case it did not reach you.
       </p>
+      <h2>Reported answers</h2>
+      <p>If you report an AI answer, our editors see that answer, but not who reported it.</p>
       <h2>Server logs</h2>
       <p>
         With or without an account, our server sees your IP address, and uses it to run the service and limit abuse.
@@ -34,13 +36,16 @@
         </li>
         <li>
           <strong>An AI provider</strong> receives what you send to an AI tool, after you have agreed to that in the
-          app. With an account, we keep each answer for 7 days, in case it did not reach you. An answer that you report
-          is shown to our editors, without your name.
+          app.
         </li>
         <li>
           <strong>Google AdMob</strong> shows the free plan's ads in the library, and receives your IP address and
           details of your device. It uses your advertising identifier only as your consent and your device's settings
           allow.
+        </li>
+        <li>
+          <strong>Google ML Kit</strong> reads the text in a photo on your device. It sends Google usage and performance
+          figures, with or without an account, but never the photo or its text.
         </li>
         <li>
           <strong>PostHog and Sentry</strong> may receive usage statistics and crash reports. These hold no pattern

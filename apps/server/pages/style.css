@@ -8,6 +8,7 @@
   --primary: #a84a32;
   --on-primary: #ffffff;
   --error: #a82f3b;
+  --error-container: #fae3e4;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -20,6 +21,7 @@
     --primary: #eba088;
     --on-primary: #1c1917;
     --error: #f29aa2;
+    --error-container: #45262a;
   }
 }
 
@@ -52,6 +54,14 @@ h2 {
   font:
     600 1.25rem/1.25 Georgia,
     serif;
+}
+
+ul {
+  padding-left: 1.25rem;
+}
+
+li {
+  margin: 0.5rem 0;
 }
 
 a {
@@ -104,6 +114,9 @@ input {
   color: var(--text-secondary);
 }
 
-[role='alert'] {
+[role='alert']:not(:empty) {
+  padding: 0.75rem 1rem;
+  border-radius: 0.75rem;
+  background: var(--error-container);
   color: var(--error);
 }

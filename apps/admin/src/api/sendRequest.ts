@@ -14,10 +14,14 @@ export const NOT_AN_EDITOR_MESSAGE =
 /** A code without an entry shows the server's message, which names the field or the limit. */
 const EDITOR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   invalid_code: 'This sign-in link has expired or was already used.',
-  unauthenticated: 'Your session has ended. Please sign in again.',
+  unauthenticated: 'Your session has ended. Sign in again, in a new tab if you have unsaved changes here.',
   editor_required: NOT_AN_EDITOR_MESSAGE,
   edit_conflict:
     'Not saved: someone else changed this after you opened it. Open it in a new tab and carry your changes over.',
+  payload_too_large: 'That is too large to upload.',
+  unsupported_media_type: 'That file cannot be used. A picture must be JPEG, PNG or WebP, and a video MP4 (H.264).',
+  internal_error: 'Something went wrong on the server. Please try again.',
+  service_unavailable: 'The server cannot do that just now. Please try again in a minute.',
   rate_limited: 'Too many tries. Please wait a few minutes.',
 };
 

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 
 import { useAllPatterns } from '../patterns/useAllPatterns';
 import { CatalogImage } from '../ui/CatalogImage';
+import { COLORS } from '../ui/theme';
 
 export const TINTS: Record<BannerTint, { name: string; light: string; dark: string }> = {
-  sage: { name: 'Sage', light: '#E3EEE4', dark: '#26352B' },
-  butter: { name: 'Butter', light: '#FBEFD3', dark: '#3B311B' },
-  peach: { name: 'Peach', light: '#F6E3DA', dark: '#46302A' },
-  rose: { name: 'Rose', light: '#FAE3E4', dark: '#45262A' },
-  stone: { name: 'Stone', light: '#EAE1D6', dark: '#3D3632' },
+  sage: { name: 'Sage', ...COLORS.successContainer },
+  butter: { name: 'Butter', ...COLORS.warningContainer },
+  peach: { name: 'Peach', ...COLORS.primaryContainer },
+  rose: { name: 'Rose', ...COLORS.errorContainer },
+  stone: { name: 'Stone', ...COLORS.border },
 };
 
 /** A collection's banner as Home shows it. */

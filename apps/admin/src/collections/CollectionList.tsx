@@ -1,9 +1,11 @@
 import { type EditableCollection, orderCollectionsEndpoint } from '@crochet/contracts';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { DataTable, List, useListContext, useNotify, useRefresh } from 'react-admin';
+import { DataTable, useListContext, useNotify, useRefresh } from 'react-admin';
 
 import { sendRequest } from '../api/sendRequest';
+import { ResourceList } from '../ui/ResourceList';
+import { WIDE_ONLY_COLUMN } from '../ui/theme';
 import { Banner } from './Banner';
 import { MoveButtons } from './MoveButtons';
 
@@ -11,9 +13,9 @@ const Column = DataTable.Col<EditableCollection>;
 
 export function CollectionList(): ReactElement {
   return (
-    <List sort={{ field: 'order', order: 'ASC' }} perPage={Number.MAX_SAFE_INTEGER} pagination={false} exporter={false}>
+    <ResourceList sort={{ field: 'order', order: 'ASC' }} perPage={Number.MAX_SAFE_INTEGER} pagination={false}>
       <CollectionTable />
-    </List>
+    </ResourceList>
   );
 }
 
@@ -29,9 +31,9 @@ function CollectionTable(): ReactElement {
   return (
     <DataTable bulkActionButtons={false}>
       <Column label="Banner" render={(collection) => <Banner collection={collection} />} />
-      <Column source="description" disableSort />
+      <Column source="description" disableSort sx={WIDE_ONLY_COLUMN} />
       <Column
-        label="Order on Home"
+        label="Order"
         render={({ id, title }) => <MoveButtons ids={ids} id={id} title={title} onChange={saveOrder} />}
       />
     </DataTable>

@@ -38,16 +38,7 @@ function PatternForm(): ReactElement {
     return <Loading />;
   }
   const toolbar = (
-    <Toolbar
-      sx={{
-        position: 'sticky',
-        bottom: 0,
-        zIndex: 2,
-        bgcolor: 'background.paper',
-        borderTop: 1,
-        borderColor: 'divider',
-      }}
-    >
+    <Toolbar>
       <SaveButton alwaysEnable />
     </Toolbar>
   );

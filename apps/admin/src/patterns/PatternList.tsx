@@ -1,9 +1,11 @@
 import { CATEGORY_LABELS, DIFFICULTY_LABELS } from '@crochet/contracts';
 import { Chip } from '@mui/material';
 import type { ReactElement } from 'react';
-import { DataTable, DateField, List, SearchInput, SelectInput } from 'react-admin';
+import { DataTable, DateField, SearchInput, SelectInput } from 'react-admin';
 
 import { CatalogImage } from '../ui/CatalogImage';
+import { ResourceList } from '../ui/ResourceList';
+import { WIDE_ONLY_COLUMN } from '../ui/theme';
 import { toChoices } from '../ui/toChoices';
 import type { PatternRecord } from './patternClient';
 import { STATUS_LABELS } from './publicationStatus';
@@ -20,23 +22,30 @@ const Column = DataTable.Col<PatternRecord>;
 
 export function PatternList(): ReactElement {
   return (
-    <List filters={FILTERS} sort={{ field: 'publishedAt', order: 'DESC' }} perPage={25} exporter={false}>
+    <ResourceList filters={FILTERS} sort={{ field: 'publishedAt', order: 'DESC' }} perPage={25}>
       <DataTable bulkActionButtons={false}>
         <Column label="Picture" render={({ imageKey }) => <CatalogImage imageKey={imageKey} size={56} />} />
         <Column source="title" sx={{ fontWeight: 700 }} />
-        <Column source="category" render={({ category }) => CATEGORY_LABELS[category]} />
-        <Column source="difficulty" render={({ difficulty }) => difficulty && DIFFICULTY_LABELS[difficulty]} />
-        <Column source="isPro" label="Access" render={({ isPro }) => isPro !== undefined && (isPro ? 'Pro' : 'Free')} />
+        <Column source="category" sx={WIDE_ONLY_COLUMN} render={({ category }) => CATEGORY_LABELS[category]} />
+        <Column
+          label="Difficulty"
+          sx={WIDE_ONLY_COLUMN}
+          render={({ difficulty }) => difficulty && DIFFICULTY_LABELS[difficulty]}
+        />
+        <Column
+          source="isPro"
+          label="Access"
+          sx={WIDE_ONLY_COLUMN}
+          render={({ isPro }) => isPro !== undefined && (isPro ? 'Pro' : 'Free')}
+        />
         <Column
           source="status"
           render={({ status }) => (
             <Chip size="small" variant="outlined" label={STATUS_LABELS[status]} color={STATUS_COLORS[status]} />
           )}
         />
-        <Column source="publishedAt" label="Date">
-          <DateField source="publishedAt" locales="en-GB" options={{ dateStyle: 'medium' }} />
-        </Column>
+        <Column source="publishedAt" label="Date" sx={WIDE_ONLY_COLUMN} field={DateField} />
       </DataTable>
-    </List>
+    </ResourceList>
   );
 }

@@ -19,6 +19,7 @@ import { FormSection, InputRow } from '../ui/FormLayout';
 import { ImageUploadInput } from '../ui/ImageUploadInput';
 import { toChoices } from '../ui/toChoices';
 import { type PatternFormValues, validateYamlFields } from './formValues';
+import { AddItemButton, RemovePieceButton } from './ItemButtons';
 
 const ACCESS_CHOICES = toChoices({ free: 'Free', pro: 'Pro' });
 const IMAGE_SOURCE_CHOICES = toChoices({
@@ -107,7 +108,7 @@ export function YarnSection(): ReactElement {
         <NumberInput source="plainFields.hookMm" label="Hook (mm)" min={0} step={0.25} />
       </InputRow>
       <ArrayInput source="colors" label={false} validate={validateColorKeys}>
-        <SimpleFormIterator disableClear disableReordering>
+        <SimpleFormIterator disableClear disableReordering addButton={<AddItemButton label="Add a colour" />}>
           <InputRow>
             <SelectInput source="key" label="Letter" choices={COLOR_KEYS} validate={required()} helperText={false} />
             <TextInput source="name" label="Colour name" validate={required()} helperText={false} />
@@ -130,7 +131,11 @@ export function PiecesSection(): ReactElement {
   return (
     <FormSection title="Pieces">
       <ArrayInput source="pieces" label={false}>
-        <SimpleFormIterator disableClear>
+        <SimpleFormIterator
+          disableClear
+          addButton={<AddItemButton label="Add a piece" />}
+          removeButton={<RemovePieceButton />}
+        >
           <TextInput source="name" label="Piece" helperText={false} />
           <TextInput
             source="rows"

@@ -1,8 +1,11 @@
 import { type AiReport, REPORT_REASON_LABELS } from '@crochet/contracts';
 import { capitalize } from '@crochet/pattern';
+import ReviewedIcon from '@mui/icons-material/Check';
 import { Box, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { DataTable, DateField, DeleteWithConfirmButton, List } from 'react-admin';
+import { DataTable, DateField, DeleteWithConfirmButton } from 'react-admin';
+
+import { ResourceList } from '../ui/ResourceList';
 
 const Column = DataTable.Col<AiReport>;
 
@@ -10,12 +13,11 @@ const ANSWER_STYLE = { maxHeight: 240, overflowY: 'auto', overflowWrap: 'anywher
 
 export function ReportList(): ReactElement {
   return (
-    <List
+    <ResourceList
       sort={{ field: 'createdAt', order: 'DESC' }}
-      exporter={false}
       empty={<Typography sx={{ p: 4 }}>No reported answers are waiting for review.</Typography>}
     >
-      <DataTable bulkActionButtons={false} rowClick={false}>
+      <DataTable bulkActionButtons={false} rowClick={false} size="medium" sx={{ td: { verticalAlign: 'top' } }}>
         <Column source="createdAt" label="Reported" field={DateField} />
         <Column source="tool" render={({ tool }) => capitalize(tool)} />
         <Column source="reason" render={({ reason }) => REPORT_REASON_LABELS[reason]} />
@@ -23,12 +25,13 @@ export function ReportList(): ReactElement {
         <Column>
           <DeleteWithConfirmButton
             label="Reviewed"
+            icon={<ReviewedIcon />}
+            color="primary"
             confirmTitle="Remove this report?"
             confirmContent="It will be removed for every editor."
-            successMessage="Report removed"
           />
         </Column>
       </DataTable>
-    </List>
+    </ResourceList>
   );
 }

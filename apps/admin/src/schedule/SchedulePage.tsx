@@ -1,29 +1,31 @@
+import AddIcon from '@mui/icons-material/Add';
 import WarningIcon from '@mui/icons-material/WarningAmber';
 import { Alert, Button, Card, Chip, List, ListItem, Stack, Typography } from '@mui/material';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { CreateButton, Loading, Title } from 'react-admin';
+import { Loading, Title } from 'react-admin';
 import { Link } from 'react-router-dom';
 
 import type { PatternRecord } from '../patterns/patternClient';
 import { useAllPatterns } from '../patterns/useAllPatterns';
 import { CatalogImage } from '../ui/CatalogImage';
+import { LoadError } from '../ui/LoadError';
 import { listComingWeeks, type Week } from './listComingWeeks';
 
 const PUBLICATION_HOUR = 9;
-const MAX_LISTED_COUNT = 6;
+const MAX_LISTED_COUNT = 12;
 
 export function SchedulePage(): ReactElement {
   const { data: patterns, error } = useAllPatterns();
   if (!patterns) {
-    return error ? <Alert severity="error">{error.message}</Alert> : <Loading />;
+    return error ? <LoadError error={error} /> : <Loading />;
   }
   const weeks = listComingWeeks(patterns, new Date());
   const emptyCount = weeks.filter((week) => week.patterns.length === 0).length;
   return (
     <Stack spacing={2} sx={{ pt: 2 }}>
       <Title title="Coming weeks" />
-      <Alert severity={emptyCount === 0 ? 'success' : 'warning'} variant="outlined">
+      <Alert severity={emptyCount === 0 ? 'success' : 'warning'}>
         {emptyCount === 0
           ? `Each of these ${weeks.length} weeks has a new pattern.`
           : `There is no new pattern in ${emptyCount} of these ${weeks.length} weeks.`}
@@ -43,7 +45,7 @@ function WeekItem({ start, patterns }: Week<PatternRecord>): ReactElement {
   const nextHour = dayjs().add(1, 'hour').startOf('hour');
   const scheduledAt = (start.isBefore(nextHour) ? nextHour : start.hour(PUBLICATION_HOUR)).toISOString();
   return (
-    <ListItem divider sx={{ gap: 2, minHeight: 64 }}>
+    <ListItem divider sx={{ display: { xs: 'block', sm: 'flex' }, gap: 2, minHeight: 64 }}>
       <Typography sx={{ width: 140, flexShrink: 0, fontWeight: 700 }}>
         {start.format('D MMM')} – {start.endOf('isoWeek').format('D MMM')}
       </Typography>
@@ -64,7 +66,14 @@ function WeekItem({ start, patterns }: Week<PatternRecord>): ReactElement {
         ))}
         {patterns.length > MAX_LISTED_COUNT && `and ${patterns.length - MAX_LISTED_COUNT} more`}
       </Stack>
-      <CreateButton resource="patterns" label="Write one" state={{ record: { status: 'scheduled', scheduledAt } }} />
+      <Button
+        component={Link}
+        to="/patterns/create"
+        state={{ record: { status: 'scheduled', scheduledAt }, _scrollToTop: true }}
+        startIcon={<AddIcon />}
+      >
+        Write one
+      </Button>
     </ListItem>
   );
 }

@@ -10,7 +10,6 @@ import {
   required,
   SaveButton,
   SimpleForm,
-  TextField,
   Toolbar,
   useRecordContext,
 } from 'react-admin';
@@ -33,7 +32,7 @@ export function VideoEdit(): ReactElement {
     </Toolbar>
   );
   return (
-    <Edit mutationMode="pessimistic" title={<TextField source="title" variant="inherit" />}>
+    <Edit mutationMode="pessimistic">
       <SimpleForm noValidate warnWhenUnsavedChanges toolbar={toolbar}>
         <FormLayout preview={<UploadPreview />}>
           <FormSection title="New video">

@@ -1,20 +1,15 @@
 import { FREE_VIDEO_IDS } from '@crochet/contracts';
 import type { ReactElement } from 'react';
-import { DataTable, DeleteWithConfirmButton, List } from 'react-admin';
+import { DataTable, DeleteWithConfirmButton } from 'react-admin';
 
+import { ResourceList } from '../ui/ResourceList';
 import type { VideoRecord } from './videoClient';
 
 const Column = DataTable.Col<VideoRecord>;
 
 export function VideoList(): ReactElement {
   return (
-    <List
-      sort={{ field: 'title', order: 'ASC' }}
-      perPage={Number.MAX_SAFE_INTEGER}
-      pagination={false}
-      actions={false}
-      sx={{ mt: 2 }}
-    >
+    <ResourceList sort={{ field: 'title', order: 'ASC' }} perPage={Number.MAX_SAFE_INTEGER} pagination={false}>
       <DataTable bulkActionButtons={false} size="medium">
         <Column source="title" sx={{ fontWeight: 700 }} />
         <Column label="Access" render={({ id }) => (FREE_VIDEO_IDS.includes(id) ? 'Free' : 'Pro')} />
@@ -26,7 +21,7 @@ export function VideoList(): ReactElement {
         <Column source="isFilmed" label="Video" render={({ isFilmed }) => (isFilmed ? 'Filmed' : 'Animation')} />
         <Column label="" render={({ isFilmed }) => isFilmed && <RestoreButton />} />
       </DataTable>
-    </List>
+    </ResourceList>
   );
 }
 

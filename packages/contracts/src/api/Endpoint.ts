@@ -10,6 +10,10 @@ export interface Endpoint {
     params?: ZodType;
     querystring?: ZodType;
     body?: ZodType;
+    /** Set when the body is a file in the field "file". */
+    consumes?: ['multipart/form-data'];
+    /** Set when the response is a file. */
+    responseContentTypes?: string[];
     /** Omitted when the response is empty or is not JSON. */
     response?: { 200: ZodType };
   };

@@ -135,7 +135,11 @@ export const refinePatternEndpoint = {
 export const scanPhotoEndpoint = {
   method: 'POST',
   url: '/ai/scan',
-  schema: { summary: 'Writes a verified pattern from the photo in the multipart field "file"', ...draftOperation },
+  schema: {
+    summary: 'Writes a verified pattern from the photo in the multipart field "file"',
+    consumes: ['multipart/form-data'],
+    ...draftOperation,
+  },
 } satisfies Endpoint;
 
 export const getDraftEndpoint = {
@@ -153,6 +157,7 @@ export const generateImageEndpoint = {
   url: '/ai/drafts/:requestId/image',
   schema: {
     summary: 'Returns a JPEG illustration for a draft that was charged as generate',
+    responseContentTypes: ['image/jpeg'],
     params: requestIdSchema,
     body: imageSubjectSchema,
   },
@@ -202,6 +207,7 @@ export const transcribeEndpoint = {
   url: '/ai/transcribe',
   schema: {
     summary: 'Transcribes the M4A audio in the multipart field "file". Needs a remaining chat use, and charges none',
+    consumes: ['multipart/form-data'],
     response: textResponse,
   },
 } satisfies Endpoint;

@@ -47,7 +47,11 @@ export const getPatternPreviewEndpoint = {
 export const getCatalogImageEndpoint = {
   method: 'GET',
   url: '/catalog/images/:key',
-  schema: { summary: 'Returns the WebP image of a pattern or a banner', params: z.object({ key: contentKeySchema }) },
+  schema: {
+    summary: 'Returns the WebP image of a pattern or a banner',
+    responseContentTypes: ['image/webp'],
+    params: z.object({ key: contentKeySchema }),
+  },
 } satisfies Endpoint;
 
 export function getCatalogImagePath(imageKey: string): string {

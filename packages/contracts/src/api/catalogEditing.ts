@@ -9,6 +9,8 @@ import type { Endpoint } from './Endpoint';
 const revisionSchema = z.int32();
 
 export const MAX_PATTERN_TITLE_LENGTH = 80;
+/** The line of `content_rules_failed` for a pattern whose `imageKey` is `null`. */
+export const MISSING_IMAGE_PROBLEM = 'picture: is missing';
 
 const patternInputSchema = z.object({
   /** The fields of a file in content/patterns, without its date. A draft needs only a title. */
@@ -114,6 +116,7 @@ export const uploadCatalogImageEndpoint = {
   url: '/editor/images',
   schema: {
     summary: 'Stores the JPEG, PNG or WebP image in the multipart field "file" as a public catalog image',
+    consumes: ['multipart/form-data'],
     response: { 200: z.object({ key: contentKeySchema }) },
   },
 } satisfies Endpoint;

@@ -18,6 +18,7 @@ export const extractPdfTextEndpoint = {
   url: '/imports/pdf',
   schema: {
     summary: 'Returns the text of the PDF in the multipart field "file". Neither the file nor its text is stored',
+    consumes: ['multipart/form-data'],
     response: { 200: pdfTextSchema },
   },
 } satisfies Endpoint;

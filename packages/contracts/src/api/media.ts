@@ -12,6 +12,7 @@ export const uploadMediaEndpoint = {
   url: '/media',
   schema: {
     summary: 'Stores the JPEG, PNG or WebP image in the multipart field "file", without its metadata',
+    consumes: ['multipart/form-data'],
     /** A client that chooses the key can retry safely: a second upload to the same key changes nothing. */
     querystring: keySchema.partial(),
     response: { 200: keySchema },
@@ -21,7 +22,11 @@ export const uploadMediaEndpoint = {
 export const getMediaEndpoint = {
   method: 'GET',
   url: '/media/:key',
-  schema: { summary: "Returns one of the user's files, or the requested byte range", params: keySchema },
+  schema: {
+    summary: "Returns one of the user's files, or the requested byte range",
+    responseContentTypes: ['image/jpeg', 'image/png', 'image/webp', 'video/mp4'],
+    params: keySchema,
+  },
 } satisfies Endpoint;
 
 export const deleteMediaEndpoint = {

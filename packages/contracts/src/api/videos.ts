@@ -54,6 +54,7 @@ export const getVideoFileEndpoint = {
   url: '/videos/:id/:version',
   schema: {
     summary: 'Returns the MP4 file, or the requested byte range. All but the free videos need Pro',
+    responseContentTypes: ['video/mp4'],
     params: videoSchema.pick({ id: true, version: true }),
   },
 } satisfies Endpoint;
@@ -63,6 +64,7 @@ export const replaceVideoEndpoint = {
   url: '/videos/:id',
   schema: {
     summary: 'Replaces a video with the H.264 MP4 in the multipart field "file"',
+    consumes: ['multipart/form-data'],
     params: idSchema,
     querystring: z.object({
       stepStartSeconds: z

@@ -1,3 +1,4 @@
+import { MISSING_IMAGE_PROBLEM } from '@crochet/contracts';
 import { buildStitchGraph, formatDimensions, layoutChart, renderChartSvg, renderShapeSvg } from '@crochet/geometry';
 import { reviewPatternSource } from '@crochet/geometry/content';
 import { expandSection, formatPattern, type Pattern } from '@crochet/pattern';
@@ -26,7 +27,7 @@ export function createReview(values: PatternFormValues): Review {
   }
   const { pattern, problems } = reviewPatternSource(toSource(values), values.category);
   return {
-    problems,
+    problems: values.imageKey === null ? [...problems, MISSING_IMAGE_PROBLEM] : problems,
     previews: pattern && { shapes: renderShapes(pattern), charts: renderCharts(pattern), text: formatPattern(pattern) },
   };
 }

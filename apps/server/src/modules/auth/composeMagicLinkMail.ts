@@ -46,6 +46,8 @@ export function composeMagicLinkMail({ email, target, publicUrl, code, lifetimeM
   <p><a href="${url}" style="display: inline-block; padding: 12px 28px; border-radius: 24px; background: #A84A32;
     color: #FFFFFF; font-weight: bold; text-decoration: none">${action}</a></p>
   <p>${footer}</p>
+  <p style="font-size: 13px">If the button does not work, copy this link:<br>
+    <span style="word-break: break-all">${url}</span></p>
 </div>`,
   };
 }

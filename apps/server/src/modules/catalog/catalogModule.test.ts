@@ -56,7 +56,7 @@ describe('publishing', () => {
   it.each([
     ['a wrong total', { source: MISCOUNTED_SOURCE }, 'Mat, row 9'],
     ['a wrong total and a future date', { source: MISCOUNTED_SOURCE, publishedAt: NEXT_WEEK }, 'Mat, row 9'],
-    ['no image', { imageKey: null }, 'has no picture'],
+    ['no image', { imageKey: null }, 'picture: is missing'],
     ['only a title', { source: { title: 'Idea' } }, 'pieces: is missing'],
     ['too many rows', { source: createSource({ rows: createRows(900_000) }) }, '5000'],
   ])('rejects a pattern with %s', async (_description, overrides, expectedText) => {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError, type EditablePattern, type PatternInput, type PatternListItem } from '@crochet/contracts';
+import {
+  ApiError,
+  type EditablePattern,
+  MISSING_IMAGE_PROBLEM,
+  type PatternInput,
+  type PatternListItem,
+} from '@crochet/contracts';
 import { findDuplicates, reviewPatternSource } from '@crochet/geometry/content';
 import type { Category, Pattern } from '@crochet/pattern';
 import type { Insertable, Kysely, NotNull } from 'kysely';
@@ -80,7 +86,7 @@ async function compileRow(
   if (publishedAt !== null) {
     const problems = [
       ...review.problems,
-      ...(imageKey === null ? ['has no picture'] : []),
+      ...(imageKey === null ? [MISSING_IMAGE_PROBLEM] : []),
       ...(pattern ? await checkUniqueness(system, pattern, category) : []),
     ];
     if (problems.length > 0) {
