@@ -14,13 +14,15 @@ interface JsonReport {
 export function createJsonReport(text: string, { termsStyle, rows, issues }: PatternCheck): JsonReport {
   return {
     termsStyle,
-    rows: rows.map(({ sectionIndex, rowIndex, producedCount, consumedCount, statedCount }) => ({
-      sectionIndex,
-      rowIndex,
-      producedCount,
-      consumedCount,
-      statedCount,
-    })),
+    rows: rows
+      .toSorted((first, second) => first.source.start - second.source.start)
+      .map(({ sectionIndex, rowIndex, producedCount, consumedCount, statedCount }) => ({
+        sectionIndex,
+        rowIndex,
+        producedCount,
+        consumedCount,
+        statedCount,
+      })),
     issues: issues.map(({ sectionIndex, rowIndex, kind, expected, found, fixes }) => ({
       sectionIndex,
       rowIndex,

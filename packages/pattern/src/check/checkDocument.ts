@@ -4,6 +4,7 @@ import { createCounters } from '../counting/createCounters';
 import type { DocumentBlock, DocumentRow, DocumentStep, PatternDocument } from '../document/patternDocument';
 import { type BlockLocation, checkBlock, type SizeState } from './checkBlock';
 import type { CheckedRow, CheckResult, ReplacementResult, RowStatus } from './checkResult';
+import { confirmWrongTotals } from './confirmWrongTotals';
 import { checkSequentialNumbers } from './rules/sequentialNumbers';
 
 /** What is needed to check one row again. */
@@ -114,6 +115,7 @@ export function checkDocument(document: PatternDocument, options: CountOptions =
   });
 
   resolveAlternatives(rows, countedRows);
+  confirmWrongTotals(rows, countedRows, options.sizeIndex ?? 0);
   const countStatus = (status: RowStatus): number => rows.filter((row) => row.status === status).length;
   return {
     rows,

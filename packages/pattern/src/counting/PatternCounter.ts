@@ -1,3 +1,4 @@
+import { findVariantLabels } from '../document/findVariantLabels';
 import { MAX_NESTING_DEPTH } from '../document/limits';
 import type {
   DocumentBlock,
@@ -13,6 +14,7 @@ import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
 import { applyProse, findStatedFabric } from './applyProse';
 import { CountCache } from './CountCache';
 import type { CountedRow } from './countStitches';
+import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { type BranchBase, findBranchRows } from './findBranchRows';
 import { findChainRules } from './findChainRules';
@@ -20,6 +22,7 @@ import { deduplicateContexts } from './listNextContexts';
 import { planReference } from './planReference';
 import { planRow, type RowPlan } from './planRow';
 import { INITIAL_CONTEXT, NO_NODES, type RowContext } from './rowContext';
+import { selectRangeTotals } from './selectRangeTotals';
 
 export type Contexts = readonly RowContext[];
 
@@ -56,6 +59,7 @@ export class PatternCounter {
   /** The fabric before each size passage, by the label of the passage's first row. */
   private readonly fabricsBeforeBranch = new Map<DocumentRow['label'], Fabric | null>();
   private readonly branchRows: ReadonlyMap<DocumentRow['label'], BranchBase>;
+  private readonly variantLabels: ReadonlySet<DocumentRow['label']>;
   private readonly plans = new Map<readonly InstructionNode[], RowPlan>();
   private readonly referencePlans = new Map<string, RowPlan>();
 
@@ -67,6 +71,7 @@ export class PatternCounter {
     this.parser = parser;
     this.size = size;
     this.branchRows = findBranchRows(document, parser);
+    this.variantLabels = findVariantLabels(document);
     this.initialContexts = [{ ...INITIAL_CONTEXT, chainRules, recipes: parser.recipes, colorKey }];
   }
 
@@ -92,13 +97,15 @@ export class PatternCounter {
     const result = this.countPlan(
       isLengthUnknown || row.isOpenEnded ? markUncertain(contexts) : contexts,
       target ? this.getReferencePlan(row, target) : this.getPlan(nodes),
-      isLast && !isRepetition ? totals : [],
+      isLast && !isRepetition ? selectRangeTotals(row, totals, this.size.sizeCount) : [],
       row.unit,
       row.rowNumbers[position] === 1 && !isRepetition,
     );
     this.fabricsByRowNumber.set(row.rowNumbers[position], result.nextContexts[0]?.fabric ?? null);
     this.recordPassageEnd(row.text, result.nextContexts);
-    const hasTrailingInstruction = nodes.some((node) => node.kind === 'remark' && node.isInstruction);
+    const hasTrailingInstruction = this.getPlan(nodes).closingNodes.some(
+      (node) => node.kind === 'remark' && node.isInstruction,
+    );
     return hasTrailingInstruction && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
   }
 
@@ -178,7 +185,8 @@ export class PatternCounter {
   }
 
   /** Replaces the fabric of `contexts` when `row` is worked into an earlier row: its free loops, or another size. */
-  private selectBase(contexts: Contexts, { label, text }: DocumentRow): Contexts {
+  private selectBase(contexts: Contexts, row: DocumentRow): Contexts {
+    const { label, text } = row;
     const branch =
       this.branchRows.size === 0 || contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
     if (branch) {
@@ -189,12 +197,29 @@ export class PatternCounter {
     }
     const rowNumber = this.parser.parse(text).baseRowNumber ?? (branch?.kind === 'row' ? branch.rowNumber : null);
     if (rowNumber === null) {
-      return branch && branch.kind !== 'previous' ? replaceFabric(contexts, null) : contexts;
+      return branch && branch.kind !== 'previous'
+        ? replaceFabric(contexts, null)
+        : this.selectNumberedBase(contexts, row);
     }
+    return replaceFabric(contexts, this.getBaseFabric(row, rowNumber));
+  }
+
+  /** A row that goes back in the numbering, as for a second size or side, may be worked into the row before its number. */
+  private selectNumberedBase(contexts: Contexts, row: DocumentRow): Contexts {
+    const previousNumber = (row.rowNumbers[0] ?? 1) - 1;
+    const { namedRowNumber } = this.getPlan(this.parser.parse(row.text).nodes);
+    if (namedRowNumber !== null && namedRowNumber !== previousNumber) {
+      return replaceFabric(contexts, null);
+    }
+    const fabric = this.variantLabels.has(row.label) ? this.getBaseFabric(row, previousNumber) : null;
+    return fabric ? deduplicateContexts([...replaceFabric(contexts, fabric), ...markUncertain(contexts)]) : contexts;
+  }
+
+  private getBaseFabric({ label }: DocumentRow, rowNumber: number): Fabric | null {
     if (!this.baseFabrics.has(label)) {
       this.baseFabrics.set(label, this.fabricsByRowNumber.get(rowNumber) ?? null);
     }
-    return replaceFabric(contexts, this.baseFabrics.get(label) ?? null);
+    return this.baseFabrics.get(label) ?? null;
   }
 
   private countPlan(

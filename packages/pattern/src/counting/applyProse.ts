@@ -1,9 +1,10 @@
 import type { RowParser } from '../parser/createRowParser';
-import { isStitchWork } from '../parser/nodes';
+import { isAnnotation, isStitchWork } from '../parser/nodes';
 import type { InstructionNode } from '../parser/syntaxTree';
 import { createWordSet } from '../parser/TokenStream';
 import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
+import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
 import { createStatedFabric, deduplicateContexts } from './listNextContexts';
@@ -12,8 +13,10 @@ import { NO_NODES, type RowContext } from './rowContext';
 
 /** Prose with one of these may move the work to other stitches or add rows. */
 const DOUBT_WORDS = createWordSet(
-  'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick',
+  'rep continue join size sizes skip unworked rem other opposite fold flatten tog pick both another',
 );
+/** Between a foundation chain and its row, a paragraph that opens with one of these only comments on that chain. */
+const NOTE_OPENERS = createWordSet('note notes tip if you your this to');
 const MIN_RING_LENGTH = 3;
 const CONTINUATION_WORDS = createWordSet('until times continue each edge');
 const UNWRITTEN_ROWS_PHRASES = ['all sizes', 'work same as', 'work as for', 'work as given', 'to correspond'];
@@ -120,6 +123,15 @@ function isShaping({ stitch }: Token): boolean {
   return stitch?.group === 'increase' || stitch?.group === 'decrease';
 }
 
+/** True when the paragraph may add stitches, or move the work to other stitches or to a second piece. */
+function mayMoveWork(tokens: readonly Token[], nodes: readonly InstructionNode[]): boolean {
+  const isPlainRemark = nodes.every((node) => isAnnotation(node) && !(node.kind === 'remark' && node.isInstruction));
+  return tokens.some(({ kind, text }, index) => {
+    const namesOtherWork = DOUBT_WORDS.has(text) || (kind === 'ordinal' && text === '2');
+    return kind === 'stitch' ? !isPlainRemark : namesOtherWork && tokens[index + 1]?.text !== 'lp';
+  });
+}
+
 /** True when the count after the paragraph cannot be derived: "Continue increasing until…", "Work as for Back". */
 function changesCount(tokens: readonly Token[]): boolean {
   const describesShaping = tokens.some(isShaping) && tokens.some(({ text }) => CONTINUATION_WORDS.has(text));
@@ -139,7 +151,7 @@ export function applyProse(
   const foundation = listFoundationNodes(nodes, text);
   const rejoinNodes = listRejoinNodes(nodes);
   const colorKey = nodes.findLast((node) => node.kind === 'color')?.colorKey;
-  const isDoubtful = tokens.some((token) => token.kind === 'stitch' || DOUBT_WORDS.has(token.text));
+  const isDoubtful = mayMoveWork(tokens, nodes);
   const statedFabric = findStatedFabric(text, parser, sizeIndex);
 
   return deduplicateContexts(
@@ -150,6 +162,9 @@ export function applyProse(
         chainRules: findChainRules(text, parser, previous.chainRules),
         isFastenedOff: previous.isFastenedOff || hasDirective(nodes, 'fastenOff'),
       };
+      if (context.isFoundationPending && NOTE_OPENERS.has(tokens[0]?.text ?? '')) {
+        return [context];
+      }
       if (foundation.length > 0) {
         return [applyFoundation(context, nodes, foundation)];
       }

@@ -41,6 +41,9 @@ const CLOSE_CHOICES: ReadonlySet<Choice> = new Set([
   'openingSlipStitchesTravel',
   'totalIncludesSlipStitches',
   'pairIsIncrease',
+  'reusesEndChain',
+  'multiplierCoversRow',
+  'totalIncludesChains',
 ]);
 const MAX_FLIP_COUNT = 2;
 const MAX_INTERPRETATION_COUNT = 24;

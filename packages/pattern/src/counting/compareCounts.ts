@@ -1,10 +1,11 @@
-import { getSizeValue } from '../parser/nodes';
+import { flattenNodes, getSizeValue } from '../parser/nodes';
 import { isStitchGroup } from '../parser/parseTargetNoun';
 import type { TotalNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import { isRound } from './executeRow';
 import type { Execution } from './Execution';
 import { matchesStitch } from './Layout';
-import { findFirstMovement } from './planRow';
+import { findFirstMovement, type RowPlan } from './planRow';
 import { ANY_SPACE, ANY_STITCH } from './takeTarget';
 
 /** Returns the totals that count stitches, as opposed to spaces, shells or petals. */
@@ -52,17 +53,17 @@ export function matchesStitchTotals(execution: Execution, totals: readonly Total
   );
 }
 
+export function getTrailingChainLength({ trailingChainNodes: [chain] }: RowPlan, sizeIndex: number): number {
+  return chain?.kind === 'chain' && chain.quantity ? getSizeValue(chain.quantity, sizeIndex) : 0;
+}
+
 /** True for totals that treat a chain unusually: "25 dc + 3 ch", or one that includes a chain at the row's end. */
 export function matchesByChain(
   { output, setup, turningChainLength }: Execution,
   totals: readonly TotalNode[],
 ): boolean {
   const difference = (sumTotals(listStitchTotals(totals), setup.sizeIndex) ?? 0) - output.producedCount;
-  const [trailingChain] = setup.plan.trailingChainNodes;
-  const trailingLength =
-    trailingChain?.kind === 'chain' && trailingChain.quantity
-      ? getSizeValue(trailingChain.quantity, setup.sizeIndex)
-      : 0;
+  const trailingLength = getTrailingChainLength(setup.plan, setup.sizeIndex);
   if (trailingLength > MAX_TURNING_CHAIN_LENGTH) {
     return difference <= trailingLength && difference > trailingLength - MAX_TURNING_CHAIN_LENGTH;
   }
@@ -90,9 +91,18 @@ function isIntentionallyPartial({ setup, output, isRejoined }: Execution): boole
   );
 }
 
-/** A round that opens with "ch 5, skip next 2 sts" starts from the joined stitch, which no instruction names. */
-function startsWithSpace({ setup }: Execution): boolean {
-  return setup.isRound && setup.plan.hasInnerChain && findFirstMovement(setup.plan.nodes)?.kind === 'skip';
+/**
+ * Returns the stitches that a round of lace may pass over unnamed: those under the chain before its join, or the joined
+ * stitch when it opens with "ch 5, skip next 2 sts".
+ */
+function countImpliedSkips(execution: Execution): number {
+  const { plan, isRound } = execution.setup;
+  const skip =
+    isRound && plan.hasInnerChain ? flattenNodes(plan.nodes).findLast((node) => node.kind === 'skip') : undefined;
+  if (skip && plan.closingNodes[0]?.kind === 'chain' && plan.hasClosingJoin) {
+    return execution.getValue(skip.placements[0]?.count ?? null);
+  }
+  return skip && findFirstMovement(plan.nodes)?.kind === 'skip' ? 1 : 0;
 }
 
 /** Returns the stitches of the previous row that the row consumes, or `null` when that number says nothing. */
@@ -108,7 +118,7 @@ export function getConsumedCount(execution: Execution): number | null {
   const hasUncountedChains = fabric.slotCount > fabric.stitchCount && cursor.position < cursor.end;
   const unworkedCount = hasUncountedChains ? cursor.listFeatures(ANY_STITCH).length : cursor.end - cursor.position;
   const isIntended =
-    unworkedCount > 0 && (isIntentionallyPartial(execution) || (unworkedCount === 1 && startsWithSpace(execution)));
+    unworkedCount > 0 && (isIntentionallyPartial(execution) || unworkedCount <= countImpliedSkips(execution));
   return isIntended ? null : fabric.stitchCount - unworkedCount;
 }
 

@@ -27,6 +27,8 @@ export interface CountedRow extends RowCounts {
   undefinedSpans: Span[];
   /** For an open repeat that does not fit, the stitches that the nearest whole number of passes needs. */
   requiredCount: number | null;
+  /** The stitches that the row seems to make, when they differ from its total but rest on a guess. */
+  unconfirmedCount: number | null;
   hasWrongTotal: boolean;
   hasWrongConsumedCount: boolean;
   isVerified: boolean;
@@ -45,6 +47,7 @@ function createUncountedVerdict(previousCount: number | null, requiredCount: num
     consumedCount: null,
     assessment: null,
     requiredCount,
+    unconfirmedCount: null,
     hasWrongTotal: false,
     hasWrongConsumedCount: false,
     isVerified: false,
@@ -68,6 +71,12 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
   const hasEverySize = stitchTotals.every(({ quantity }) => quantity.values.length === sizeCount);
   const isTotalComparable = hasEverySize || sizeIndex === 0;
   if (matchesTotal === false && !(isReliable(best) && isTotalComparable)) {
+    const unconfirmedCount = isTotalComparable && fitsPrevious ? execution.output.producedCount : null;
+    return { ...createUncountedVerdict(previousCount), unconfirmedCount };
+  }
+  // A guess that runs past the previous row is a misinterpretation, unless a total confirms it.
+  const exceedsPrevious = (best.consumedCount ?? 0) > (previousCount ?? Infinity) && !execution.isRejoined;
+  if (matchesTotal === null && execution.isGuess && exceedsPrevious) {
     return createUncountedVerdict(previousCount);
   }
   const isChainTooShort =
@@ -78,6 +87,7 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
     consumedCount: isChainTooShort ? chainUse.consumedCount : best.consumedCount,
     assessment: best,
     requiredCount: null,
+    unconfirmedCount: null,
     hasWrongTotal: matchesTotal === false,
     hasWrongConsumedCount: isChainTooShort || (!fitsPrevious && isFitCheckable),
     isVerified: matchesTotal ?? fitsPrevious,

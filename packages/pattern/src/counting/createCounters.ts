@@ -1,15 +1,16 @@
+import { MAX_SIZE_COUNT } from '../document/limits';
 import type { PatternDocument } from '../document/patternDocument';
 import { createRowParser, type RowParser } from '../parser/createRowParser';
 import type { CountOptions } from './countOptions';
 import { PatternCounter } from './PatternCounter';
-
-const MAX_SIZE_COUNT = 16;
+import { mayListRowCounts } from './selectRangeTotals';
 
 function inferSizeCount({ sections }: PatternDocument, parser: RowParser): number {
   let sizeCount = 1;
   for (const { blocks } of sections) {
-    for (const { kind, text } of blocks) {
-      sizeCount = kind === 'row' ? Math.max(sizeCount, parser.parse(text).sizeCount) : sizeCount;
+    for (const row of blocks.filter((block) => block.kind === 'row')) {
+      const parsed = parser.parse(row.text);
+      sizeCount = parsed.sizeCount <= sizeCount || mayListRowCounts(row, parsed.totals) ? sizeCount : parsed.sizeCount;
     }
   }
   return Math.min(sizeCount, MAX_SIZE_COUNT);

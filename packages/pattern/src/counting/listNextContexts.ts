@@ -1,8 +1,9 @@
 import { MAX_STITCHES_PER_ROW } from '../document/limits';
 import { isStitchGroup } from '../parser/parseTargetNoun';
 import type { TotalNode } from '../parser/syntaxTree';
+import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { type Assessment, isAcceptable } from './assessRow';
-import { listStitchTotals, sumTotals } from './compareCounts';
+import { getTrailingChainLength, listStitchTotals, sumTotals } from './compareCounts';
 import { createFabric, isRound, listCarriedNodes, type RowRequest } from './executeRow';
 import { createAssumedFabric, type Fabric } from './fabric';
 import type { RowContext } from './rowContext';
@@ -94,7 +95,7 @@ export function createContextFromTotals(
     isWholeRow &&
     statesThisSize &&
     !plan.hasInnerChain &&
-    (plan.isReadable || plan.trailingChainNodes.length === 0);
+    getTrailingChainLength(plan, sizeIndex) <= (plan.isReadable ? MAX_TURNING_CHAIN_LENGTH : 0);
   const fabric = createStatedFabric(totals, sizeIndex) ?? (plan.mayKeepCount ? context.fabric : null);
   const next = advanceContext(request, context, fabric && { ...fabric, isRound: isRound(request, context) }, isCertain);
   const colorNode = [...plan.nodes, ...plan.closingNodes].findLast((node) => node.kind === 'color');

@@ -30,6 +30,8 @@ export interface RowPlan {
   evenShaping: EvenShapingNode | null;
   /** The special stitches that the row defines, as in "(shell made)". */
   recipes: [string, InstructionNode[]][];
+  /** The 3 of "in each st of Rnd 3". */
+  namedRowNumber: number | null;
   /** True when no stitch says where it goes, as in "3 sc, inc". */
   isTerse: boolean;
   hasSpaceTarget: boolean;
@@ -134,6 +136,7 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     chainRule: chainRule && !trailingChainNodes.includes(chainRule) ? chainRule : null,
     evenShaping: descendants.find((node) => node.kind === 'evenShaping') ?? null,
     recipes: descendants.some((node) => node.kind === 'definition') ? listRecipes(allNodes) : [],
+    namedRowNumber: placeables.find(({ placements }) => placements[0]?.rowNumber)?.placements[0]?.rowNumber ?? null,
     isTerse: placeables.every(({ placements }) => placements.length === 0),
     hasSpaceTarget: hasTarget(placeables, LACE_TARGET_KINDS),
     hasInnerChain: innerChains.length > 0,

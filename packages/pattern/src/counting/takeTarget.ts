@@ -2,6 +2,7 @@ import type { StitchTarget } from '../expansion/expandedRow';
 import { createTarget } from '../parser/nodes';
 import type { Placement, TargetNoun } from '../parser/syntaxTree';
 import { createUnknownTarget } from './Cursor';
+import { isRound } from './executeRow';
 import { type Execution, RING_TARGET } from './Execution';
 import type { Fabric } from './fabric';
 import { matchesStitch } from './Layout';
@@ -69,7 +70,8 @@ export function turnToOppositeSide(execution: Execution): void {
     return;
   }
   const skippedCount = cursor.track.fabric.slotCount - cursor.workableCount;
-  const position = execution.choose('reusesEndChain', false) ? 0 : 1;
+  // Several stitches in the end chain already turn the corner. After a single one, the other side starts in that chain.
+  const position = execution.choose('reusesEndChain', cursor.targetStitchCount === 1) ? 0 : 1;
   cursor.enterTrack(cursor.track.reverse(), position, cursor.end - skippedCount);
   execution.isOval = true;
 }
@@ -116,7 +118,10 @@ function takeGap(execution: Execution): StitchTarget {
   const target = cursor.takeSlots(2, 'between');
   const isOnePerGap =
     !setup.plan.hasInnerChain && setup.plan.stitchNodes.every(({ quantity }) => execution.getValue(quantity) === 1);
-  cursor.position -= execution.choose('gapsAreAdjacent', isOnePerGap) ? 1 : 0;
+  const namesEachGap = setup.plan.stitchNodes.some(
+    ({ placements: [first] }) => first?.position === 'each' && first.target.kind === 'between',
+  );
+  cursor.position -= execution.choose('gapsAreAdjacent', isOnePerGap || namesEachGap) ? 1 : 0;
   cursor.hasJumped = true;
   execution.isGuess = true;
   return target;

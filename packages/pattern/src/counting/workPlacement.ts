@@ -73,6 +73,7 @@ export function workEach(execution: Execution, node: PlaceableNode, placement: P
   // "24 sc around" and "6 inc in each st" give the number of positions.
   if (
     (quantity > 1 && isShaping && !isDescribedIncrease(node)) ||
+    (canBeSpread && !placement.hasEach && quantity > MAX_LIKELY_COUNT_PER_STITCH) ||
     (!isShaping && canBeSpread && execution.choose('quantityIsSpread', isLikelySpread))
   ) {
     workRun(execution, node);
@@ -89,7 +90,13 @@ function workSame(execution: Execution, node: PlaceableNode, placement: Placemen
   const isLikelyNext = setup.plan.stitchNodes.some(
     (other) => other.placements.length === 0 && setup.plan.nodes.includes(other),
   );
-  if (canMeanNext && isSeveral && execution.choose('sameMeansNext', isLikelyNext)) {
+  // A repeat that opens the row with "sc in same st" starts each later pass in the next stitch.
+  const startsLaterPass = setup.plan.stitchNodes[0] === node;
+  if (
+    canMeanNext &&
+    (isSeveral || startsLaterPass) &&
+    execution.choose('sameMeansNext', isLikelyNext || startsLaterPass)
+  ) {
     workTargets(execution, node, placement, 1);
   } else if (node.kind === 'stitch' && node.stitch.consumedCount > 1 && !cursor.target) {
     workRun(execution, node);

@@ -1,6 +1,7 @@
 import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_END } from '../parser/nodes';
 import type { InstructionNode, Placement, StitchNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
+import { isRound } from './executeRow';
 import type { Execution } from './Execution';
 import { findFirstPlacement, hasDirective } from './planRow';
 import { NO_TARGET } from './RowOutput';
@@ -21,11 +22,16 @@ function repeatToEnd(nodes: InstructionNode[], { end }: InstructionNode): Instru
   ];
 }
 
+function startsAtJoin(nodes: readonly InstructionNode[]): boolean {
+  const position = findFirstPlacement(nodes)?.position;
+  return position === 'same' || position === 'start';
+}
+
 /** Repeats both steps of "2 dc in next st, dc in next 2 sts around". A first pass "in same st" is worked once. */
 function repeatSteps(leading: InstructionNode[], last: StitchNode, placement: Placement): InstructionNode[] {
-  const position = findFirstPlacement(leading)?.position;
-  const hasOpeningPass = position === 'same' || position === 'start';
-  const startIndex = hasOpeningPass ? leading.findLastIndex((node, index) => index > 0 && changesCount(node)) : 0;
+  const startIndex = startsAtJoin(leading)
+    ? leading.findLastIndex((node, index) => index > 0 && changesCount(node))
+    : 0;
   if (startIndex === -1) {
     return [...leading, last];
   }
@@ -58,8 +64,9 @@ function widenRepeat(execution: Execution, body: InstructionNode[]): Instruction
     return execution.choose('multiplierCoversRow', true) ? repeatSteps(leading, last, placement) : body;
   }
   if (placement?.position === 'each') {
+    const completesChain = execution.phase === 'chainBase' && startsAtJoin(leading);
     // "Sc 2, inc around" and "sc 2, 2 sc around"
-    const isLikely = last.stitch.group !== 'basic' || last.quantity !== null;
+    const isLikely = (last.stitch.group !== 'basic' || last.quantity !== null) && !completesChain;
     const isPair = last.quantity?.values[0] === 2 && !leading.some(changesCount);
     const single = { ...last, placements: isPair ? [createPlacement('next', 'stitch', placement)] : [] };
     return !placement.hasEach && execution.choose('multiplierCoversRow', isLikely)
@@ -99,7 +106,7 @@ function workChainRow(execution: Execution, nodes: readonly InstructionNode[]): 
     }
   }
   execution.cursor.leaveTrack();
-  execution.isCountable = execution.output.producedCount > 0;
+  execution.isCountable = execution.output.producedCount > 0 && !execution.setup.plan.hasInstructiveRemark;
 }
 
 /** Works the whole row, except for `carriedNodes`, the turning chain that it leaves to the next row. */

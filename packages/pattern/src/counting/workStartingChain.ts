@@ -10,6 +10,7 @@ import { addCountingChain, addSpace } from './workInTarget';
 
 /** An unexplained chain of this length at the start of a piece is a foundation, and not a turning chain. */
 const MIN_FOUNDATION_LENGTH = 6;
+const MIN_RING_STITCH_COUNT = 4;
 const DC_HEIGHT = STITCHES.dc.height;
 
 export function startChainRun({ output, setup }: Execution, node: InstructionNode | undefined): void {
@@ -89,7 +90,7 @@ function workTurningChain(execution: Execution, chain: ChainNode, body: readonly
     output.addChains(length, 'turningChain');
   } else {
     addCountingChain(execution, length - spaceLength, target, stitch);
-    output.addSpace(spaceLength, spaceLength > 0 && execution.choose('totalIncludesChains', false));
+    output.addSpace(spaceLength, spaceLength > 0 && execution.choose('totalIncludesChains', setup.plan.isCountedMesh));
   }
   execution.phase = 'chainBase';
 }
@@ -161,6 +162,20 @@ function isFoundation(execution: Execution, chain: ChainNode, placement: Placeme
   return context.isFoundationPending || (isLong && isWorkedInto);
 }
 
+/** True for "ch 4, 11 dc in first ch", where the first chain is the one furthest from the hook. */
+function isRingInFirstChain(
+  execution: Execution,
+  chains: readonly ChainNode[],
+  node: InstructionNode | undefined,
+): boolean {
+  if (node?.kind !== 'stitch' || chains.length !== 1 || execution.getValue(node.quantity) < MIN_RING_STITCH_COUNT) {
+    return false;
+  }
+  const [placement] = node.placements;
+  const isInFirstChain = placement?.position === 'first' && placement.target.kind === 'chain' && !placement.count;
+  return isInFirstChain && sumLengths(execution, chains) < MIN_FOUNDATION_LENGTH;
+}
+
 /** Works the `chains` that precede the row's first stitch: a foundation, a turning chain, and then spaces. */
 export function workStartingChain(
   execution: Execution,
@@ -170,6 +185,10 @@ export function workStartingChain(
   const { cursor, setup } = execution;
   const first = findFirstMovement(body);
   const placement = first?.placements[0];
+  if (isRingInFirstChain(execution, chains, first)) {
+    workFoundation(execution, chains, sumLengths(execution, chains) - 1);
+    return;
+  }
   const isAtChain =
     placement?.position === 'fromHook' || (placement?.position === 'nth' && placement.target.kind === 'chain');
   const skippedCount = isAtChain ? Math.max(0, execution.getValue(placement.count) - 1) : 0;

@@ -36,6 +36,16 @@ function splitShaping(execution: Execution, node: StitchNode): StitchNode[] | nu
   ];
 }
 
+/** True for the dc3tog of "dc3tog, ch 1" and of "sc 4, dc3tog, sc 4". Among stitches of its own height it decreases. */
+function mayBeCluster({ setup: { plan } }: Execution, { stitch }: StitchNode, { nodes: [next] }: Tail): boolean {
+  if (stitch.consumedCount <= 2 || stitch.height <= 1) {
+    return false;
+  }
+  const heights = plan.stitchNodes.filter((node) => node.stitch.group === 'basic').map((node) => node.stitch.height);
+  const isTallest = heights.length > 0 && heights.every((height) => height < stitch.height);
+  return isTallest || (next?.kind === 'chain' && plan.hasInnerChain);
+}
+
 function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail): void {
   const { stitchNodes, nodes } = execution.setup.plan;
   const isAlone =
@@ -49,7 +59,7 @@ function workUnplacedStitch(execution: Execution, node: StitchNode, tail: Tail):
     workEach(execution, node, createPlacement('each', 'stitch', node), tail);
   } else if (isPair && execution.choose('pairIsIncrease', isPlainRepeat(nodes, node))) {
     workInTarget(execution, node, takeTarget(execution, ANY_STITCH), 2);
-  } else if (node.stitch.consumedCount > 2 && node.stitch.height > 1 && execution.choose('togetherIsCluster', false)) {
+  } else if (mayBeCluster(execution, node, tail) && execution.choose('togetherIsCluster', false)) {
     workRun(execution, { ...node, stitch: { ...node.stitch, consumedCount: 1 } });
   } else if (isTripleShaping(node) && execution.choose('quantityIsSize', false)) {
     const stitch = node.stitch.id === 'inc' ? { ...node.stitch, producedCount: 3 } : STITCHES.sc3tog;

@@ -1,5 +1,7 @@
 const HTML_TAG_OR_ESCAPE =
   /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[^<>\n]{0,300}>|\\(?=[*[\]().])/gi;
+// eslint-disable-next-line no-control-regex -- Text that is copied from a terminal holds escape characters.
+const TERMINAL_COLOR_CODE = /\u001b\[[\d;]{0,20}m/g;
 /** Bold text at the start of a line, when it is a label or the whole line. Elsewhere "**" marks a repeat. */
 const LEADING_BOLD_TEXT = /^([-*#>\d. \t]{0,8}?)(?:\*\*|__)([^*_\n,]{1,80})(?:\*\*|__)/gm;
 const ITALIC_LABEL = /^([-> \t]{0,8})[*_](r[a-z]* ?\d[\d -]*:?)[*_]/gim;
@@ -14,7 +16,10 @@ function toSpaces(text: string): string {
 
 /** Replaces HTML tags, Markdown markers around labels, headings and totals, and line breaks inside labels with spaces. */
 export function blankMarkup(source: string): string {
-  const text = source.replace(HTML_TAG_OR_ESCAPE, toSpaces).replace(LINE_BREAK_IN_LABEL, toSpaces);
+  const text = source
+    .replace(HTML_TAG_OR_ESCAPE, toSpaces)
+    .replace(TERMINAL_COLOR_CODE, toSpaces)
+    .replace(LINE_BREAK_IN_LABEL, toSpaces);
   if (!text.includes('*') && !text.includes('_')) {
     return text;
   }

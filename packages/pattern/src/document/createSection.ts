@@ -1,8 +1,9 @@
 import { collapseWhitespace, foldText } from './foldText';
 import type { Paragraph } from './groupParagraphs';
-import { parseHeading, type Heading } from './headings';
+import { type Heading, parseHeading } from './headings';
 import type { DocumentBlock, DocumentSection } from './patternDocument';
 import { createRange } from './readRowNumbers';
+import { sortListedRows } from './sortListedRows';
 import type { SectionParagraphs } from './splitSections';
 
 /** "Make 2" on a line of its own under the heading. */
@@ -54,6 +55,6 @@ export function createSection({ heading, body }: SectionParagraphs, source: stri
   return {
     name,
     copyCount: copyCount ?? readHeading(copyCountStep, source).copyCount ?? 1,
-    blocks: body.map((paragraph) => createBlock(paragraph, source)),
+    blocks: sortListedRows(body.map((paragraph) => createBlock(paragraph, source))),
   };
 }

@@ -9,6 +9,7 @@ import {
 } from './lineContinuation';
 import { listRowContexts } from './listRowContexts';
 import type { RowLabel } from './parseRowLabel';
+import { startsWithRowReference } from './parseRowReference';
 import {
   createRecognitionState,
   isNextInSequence,
@@ -30,6 +31,8 @@ export interface Paragraph {
 interface GroupingState extends RecognitionState {
   paragraphs: Paragraph[];
 }
+
+const PREPARATION_ENDING = /\b(?:hook|(?:ch|chain) ?\d+|magic (?:ring|circle))\W*$/;
 
 function getLastLine(paragraph: Paragraph): Line {
   return paragraph.lines.at(-1) ?? paragraph.lines[0];
@@ -59,6 +62,15 @@ function continuesBulletList({ lines }: Paragraph, line: Line): boolean {
   );
 }
 
+/** True when the row so far only prepares, as "Row 1: Start in 2nd ch from hook." does, and `line` has its stitches. */
+function suppliesFirstStitch({ label, lines }: Paragraph, line: Line): boolean {
+  const text = lines[0].foldedText.slice(label?.end);
+  const isPreparation = lines.length === 1 && PREPARATION_ENDING.test(text) && !worksStitch(text);
+  return (
+    isPreparation && worksStitch(line.foldedText) && isInstruction(line.foldedText) && !startsWithRowReference(text)
+  );
+}
+
 /** "8. Finish off" after row "7." is not a row, but neither is it a part of row 7. */
 function isNextListItem({ label }: Line, previousLabel: RowLabel): boolean {
   const isListNumber = label?.form === 'bare' && label.terminator !== 'none';
@@ -77,7 +89,12 @@ function continuesParagraph(paragraph: Paragraph, line: Line, context: RowContex
   if (isNextListItem(line, paragraph.label) && !isUnfinished(lastLine) && !isTotalOnly(line)) {
     return false;
   }
-  return isLabelOnly(paragraph) || continuesBulletList(paragraph, line) || continuesRow(lastLine, line, context);
+  return (
+    isLabelOnly(paragraph) ||
+    suppliesFirstStitch(paragraph, line) ||
+    continuesBulletList(paragraph, line) ||
+    continuesRow(lastLine, line, context)
+  );
 }
 
 function addHeading(line: Line, state: GroupingState): void {
@@ -128,9 +145,9 @@ function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs:
       addUnlabeledLine(line, state, context);
     }
   });
-  // "Next 2 rows:" directly above "Row 1:" introduces rows and is not one.
+  // "Next 2 rows:" directly above "Row 1:" introduces rows, and "Round 3" alone is a caption.
   const paragraphs = state.paragraphs.map((paragraph): Paragraph =>
-    isLabelOnly(paragraph) && paragraph.label?.form === 'unnumbered'
+    isLabelOnly(paragraph) && (paragraph.label?.form === 'unnumbered' || paragraph.label?.terminator === 'none')
       ? { ...paragraph, kind: 'prose', label: null }
       : paragraph,
   );

@@ -1,7 +1,7 @@
 import { readNumber } from './readRowNumbers';
 import { Scanner } from './scanner';
 import type { Line } from './splitLines';
-import { isFoundation, isInstruction, namesSpecialStitch, startsMidSentence } from './vocabulary';
+import { isFoundation, isInstruction, namesSpecialStitch, startsMidSentence, startsPiece } from './vocabulary';
 
 const MAX_HEADING_WORD_COUNT = 6;
 const MAX_HEADING_LENGTH = 80;
@@ -102,8 +102,8 @@ export function measureInlineHeading(foldedText: string): number {
     return 0;
   }
   const remainingText = foldedText.slice(headingText.length);
-  const startsPiece = headingText.includes('make') ? /[a-z]/.test(remainingText) : isFoundation(remainingText);
-  return startsPiece ? headingText.length : 0;
+  const isPieceStart = headingText.includes('make') ? /[a-z]/.test(remainingText) : startsPiece(remainingText);
+  return isPieceStart ? headingText.length : 0;
 }
 
 /** Matches headings such as "Materials" and "Pattern notes", under which no row is expected. */

@@ -88,6 +88,9 @@ function continuesAfterWord(previousLine: Line, line: Line, context: RowContext)
     const isWrappedDash = context.endsRowsWithFullStop && !line.followsBlankLine && text.includes(' made');
     return (isInstruction(text) || isWrappedDash) && !followsTotal;
   }
+  if (followsTotal && !context.endsRowsWithFullStop) {
+    return OPENING_AFTER_TOTAL.test(text) || endsWithBracketedTotal(text);
+  }
   if (context.nextLabel !== 'laterRow' && isHeading(line)) {
     return isInstruction(text) || isUnfinished(line);
   }
@@ -108,6 +111,10 @@ export function continuesRow(previousLine: Line, line: Line, context: RowContext
   }
   if (isUnfinished(previousLine) || hasOpenBracket(previousLine)) {
     return !isSeparated || (line.marker !== 'heading' && usesInstructionWords(text));
+  }
+  if (line.label?.form === 'worded' && line.label.end === text.length) {
+    // "Round 3" alone is the caption of a photo.
+    return false;
   }
   if (endsWithBracketedTotal(ending)) {
     return !isSeparated && OPENING_AFTER_TOTAL.test(text);

@@ -25,6 +25,8 @@ const MAX_BARE_ROW_NUMBER = 999;
 const COLON = /\.? *:+(?:-(?= ))?/y;
 const PUNCTUATION = /\.\)|\.? ?-+>?|[.)|=,;→]/y;
 const OPEN_END = /(?:-|to\b) *(?:end|n|\?+)(?![a-z])|\+(?= *:)|(?:and )?onwards?\b|and (?:on|beyond|up)\b/y;
+/** The "b" of "Rnd 3b:". */
+const VARIANT_LETTER = /(?<=\d)[a-d](?= *[:(])/y;
 /** Any bracketed text is a remark when a colon follows it. */
 const REMARKS_BEFORE_COLON = /(?:(?:\([^()]{1,60}\)|\[[^[\]]{1,60}\]|\{[^{}]{1,60}\}|[rw]s\b) *)+(?=:)/y;
 const SIDE_OR_ROW_COUNT_REMARK =
@@ -108,6 +110,7 @@ function readTerminator(scanner: Scanner): Terminator {
   }
   // The unit word consumes a full stop, as in "3rd row.".
   const followsFullStop = scanner.text[scanner.offset - 1] === '.';
+  scanner.accept(VARIANT_LETTER);
   if (!scanner.accept(REMARKS_BEFORE_COLON)) {
     scanner.accept(SIDE_OR_ROW_COUNT_REMARK);
   }

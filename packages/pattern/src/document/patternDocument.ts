@@ -73,7 +73,7 @@ export interface DocumentSection {
   name: string;
   /** 2 for "Arms (make 2)". */
   copyCount: number;
-  /** In text order. */
+  /** In text order, except that the rows of a list such as "Rnds 3, 5 and 7" are in working order. */
   blocks: DocumentBlock[];
 }
 

@@ -1,6 +1,7 @@
 import { MAX_ROW_COUNT } from './limits';
 import type { RowUnit } from './patternDocument';
 import { PatternError } from './patternError';
+import { isRowNumber } from './referenceExtent';
 import type { Scanner } from './scanner';
 
 const CARDINAL_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -15,6 +16,8 @@ const LIST_SEPARATOR = /(?:, *)?(?:and\b|&)|[,+/]/y;
 /** The "(12, 14)" of "Rows 10 (12, 14)-20 (22, 24)". */
 const SIZE_LIST_WITHIN_RANGE = /\([\d, ]+\)(?= *(?:-|and|to) *\d+ *\(\d)/y;
 
+const ENCLOSED_SIZE_LIST = /\(\d{1,3}(?:, ?\d+)+\)(?= *[-:])/y;
+
 export interface UnitWord {
   unit: RowUnit | null;
   isPlural: boolean;
@@ -28,6 +31,12 @@ export function readNumber(scanner: Scanner): number | null {
   }
   const word = scanner.read(NUMBER_WORD);
   return word === null ? null : Math.max(CARDINAL_WORDS.indexOf(word), ORDINAL_WORDS.indexOf(word)) + 1;
+}
+
+/** Also reads the 22 of "Row (22, 24, 26):", the number in the first size. */
+function readRowNumber(scanner: Scanner): number | null {
+  const sizeList = scanner.read(ENCLOSED_SIZE_LIST);
+  return sizeList === null ? readNumber(scanner) : parseInt(sizeList.slice(1), 10);
 }
 
 /** Reads "row", "rnds", "R" and their variants. */
@@ -63,7 +72,7 @@ export function readRowNumbers(
   isRowNumber: (scanner: Scanner, value: number) => boolean,
   { allowsDescendingPair = false } = {},
 ): number[] | null {
-  let lastNumber = readNumber(scanner);
+  let lastNumber = readRowNumber(scanner);
   if (lastNumber === null) {
     return null;
   }
@@ -80,7 +89,7 @@ export function readRowNumbers(
       return rowNumbers;
     }
     const repeatsUnit = readUnitWord(scanner) !== null;
-    const nextNumber = readNumber(scanner);
+    const nextNumber = readRowNumber(scanner);
     if (
       nextNumber === null ||
       (nextNumber <= lastNumber && !isPair) ||

@@ -3,12 +3,14 @@ import { isTotalOnly } from './lineContinuation';
 import type { RowLabel } from './parseRowLabel';
 import { startsWithRowReference } from './parseRowReference';
 import type { Line } from './splitLines';
-import { endsWithBracketedTotal, isFoundation, isInstruction, namesStitch } from './vocabulary';
+import { endsWithBracketedTotal, isFoundation, isInstruction, namesStitch, worksStitch } from './vocabulary';
 
 export interface RecognitionState {
   /** In a text with labels such as "Row 3:", a bare "3." usually numbers something else. */
   hasWordedLabels: boolean;
   acceptsUnlabeledRows: boolean;
+  /** The lines numbered "1." whose "2." is an instruction, which makes them rows however much prose they hold. */
+  listOpenings: ReadonlySet<Line>;
   lastLabel: RowLabel | null;
   isInFrontMatter: boolean;
 }
@@ -25,13 +27,23 @@ const COUNT_OPENING = /^ *(?:\d+ ?\S{0,4}$|[([][^)\]]*[)\]] *[x*] ?\d)/;
 const RING_ROW = /^ *\d+ ?\S{1,4} in .{0,20}\b(?:ring|circle)\b/;
 const MEASUREMENT = /^\d+[.,]\d+ *(?:mm|cm|m|in|inch(?:es)?|oz|g|")(?![a-z])/;
 
+function findListOpenings(lines: Line[]): Line[] {
+  const items = lines.filter(({ label }) => label?.form === 'bare' && label.terminator !== 'none');
+  return items.filter(({ label, foldedText }, index) => {
+    const next = items[index + 1];
+    const isFirstOfTwo = label?.rowNumbers[0] === 1 && next?.label?.rowNumbers[0] === 2;
+    return isFirstOfTwo && worksStitch(foldedText) && worksStitch(next.foldedText) && isInstruction(next.foldedText);
+  });
+}
+
 export function createRecognitionState(lines: Line[], acceptsUnlabeledRows: boolean): RecognitionState {
   const hasWordedLabels = lines.some(
     ({ label, foldedText }) =>
       label?.form === 'worded' &&
       (label.terminator === 'colon' || (label.terminator !== 'none' && isInstruction(foldedText))),
   );
-  return { hasWordedLabels, acceptsUnlabeledRows, lastLabel: null, isInFrontMatter: false };
+  const listOpenings = new Set(hasWordedLabels ? [] : findListOpenings(lines));
+  return { hasWordedLabels, acceptsUnlabeledRows, listOpenings, lastLabel: null, isInFrontMatter: false };
 }
 
 export function isNextInSequence(label: RowLabel, lastLabel: RowLabel | null): boolean {
@@ -65,7 +77,11 @@ function isBareRowLabel(line: Line, label: RowLabel, state: RecognitionState, is
     );
   }
   const isNote = state.isInFrontMatter && NOTE_WORDING.test(instruction);
-  return !state.hasWordedLabels && !isNote && (isInstruction(instruction) || RING_ROW.test(instruction));
+  return (
+    !state.hasWordedLabels &&
+    !isNote &&
+    (isInstruction(instruction) || RING_ROW.test(instruction) || state.listOpenings.has(line))
+  );
 }
 
 /** `isWrapped` is true when `line` directly follows an unfinished line. */

@@ -24,7 +24,7 @@ const INLINE_LABEL_START =
   /[-*: .)\]](?:(?:rows?|rounds?|rnds?|r) {0,12}\d|(?:(?<=\. )from )?\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) {1,12}(?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
-  /(?:\b(?:rep|repeat|as|of|in|on|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
+  /(?:\b(?:rep|repeat|as|of|in|into|on|onto|until|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
 const TOTAL_AT_END = /\d(?: sts)?[)\]] +$/;
 const SENTENCE_OR_TOTAL_AT_END = /(?:(?<!rep)\.|\d(?: sts)?[)\]]) +$/;
 const REFERRING_WORD_MAX_LENGTH = 12;

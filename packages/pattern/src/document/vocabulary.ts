@@ -18,7 +18,7 @@ const FOUNDATION_CHAIN =
 const WORKED_STITCH = /(?:^|[^a-z])(?:[fb]p)?(?:sc|hdc|dc|htr|dtr|tr|inc|dec)(?:[fb][pl])?(?![a-z])/;
 const ROW_WORDING =
   /\b(?:skip|miss|rep|repeat|counts?|counted|top of (?:beg|ch)|(?:ch|chain) ?[1-4]\W+(?:and )?turn)\b/;
-const RING_START = /\b(?:in|into) (?:a |the )?(?:magic )?(?:ring|circle|mr|mc)\b/;
+const RING_START = /\b(?:in|into) (?:a |the )?(?:magic )?(?:ring|circle|mr|mc)\b|\bmagic (?:ring|circle)\b/;
 
 const INSTRUCTION_WORDS: ReadonlySet<string> = new Set(
   `across after again all along and any are around as at back before beg beginning below between blo bobble both bpdc

@@ -24,9 +24,11 @@ export function applyFix(text: string, fix: RowFix): string {
 /** Applies the first fix of every issue from `checkPatternText(text)`. */
 export function applyFirstFixes(text: string, issues: readonly PatternIssue[]): string {
   const edits = issues.flatMap((issue) => issue.fixes[0]?.edits ?? []);
+  // The rows of a list share their text, and so can have the same edit.
+  const editsByStart = new Map(edits.map((edit) => [edit.start, edit]));
   return applyEdits(
     text,
-    edits.sort((first, second) => first.start - second.start),
+    [...editsByStart.values()].sort((first, second) => first.start - second.start),
   );
 }
 

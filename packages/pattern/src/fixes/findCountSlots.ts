@@ -12,6 +12,8 @@ export interface CountSlot extends Span {
   role: 'run' | 'perStitch' | 'total';
   /** True for a `perStitch` count in the first, the last or every stitch, where increases are usual. */
   isAtUsualIncrease?: boolean;
+  /** True for the 1 of "1 sc in next st" in a row that otherwise writes "sc in next st". */
+  isOnlyWrittenOne?: boolean;
   /** Writes the phrase with another count. */
   format: (value: number) => string;
 }
@@ -33,6 +35,7 @@ interface PhraseTexts {
 const DIGITS = /\d+/;
 const SINGLE_POSITION = /^(?:tog| ?[a-z]+ (?:all )?in(?:to)? )/;
 const INCREASE_POSITION = /^ ?[a-z]+ +in +(?:first|last|same|each) +(?!of|\d)/;
+const STITCH_WITHOUT_COUNT = /(?:^|[,.;*([]) *(?:sc|hdc|dc|htr|tr) in/;
 const RING_POSITION = /^[^,.;]*\b(?:ring|circle|magic|mr|mc|from (?:the )?hook|(?:beg|first)\W+ch)/;
 
 function createPositionSlot({ written, folded }: PhraseTexts, style: NotationStyle): SlotContent {
@@ -121,7 +124,8 @@ export function findCountSlots(text: string, totalSpan: Span | null, style: Nota
       if (!slots.some((slot) => overlaps(slot, { start, end }))) {
         const texts = { written: text.slice(start, end), folded, following: foldedText.slice(end) };
         const content = createSlot(texts, style);
-        slots.push({ start, end, isWritten: content.value !== 1 || DIGITS.test(folded), ...content });
+        const isOnlyWrittenOne = folded === '1' && STITCH_WITHOUT_COUNT.test(foldedText);
+        slots.push({ start, end, isWritten: content.value !== 1 || DIGITS.test(folded), isOnlyWrittenOne, ...content });
       }
     }
   }

@@ -39,11 +39,12 @@ function isTransposition(first: number, second: number): boolean {
 
 /** Returns the stitches that the row's other increases put into one stitch. */
 function getUsualIncrease(slot: CountSlot, slots: CountSlot[]): number {
-  return slots.find((other) => other !== slot && other.role === 'perStitch' && other.value > 1)?.value ?? 2;
+  const increases = slots.filter((other) => other !== slot && other.role === 'perStitch' && other.value > 1);
+  return (increases.find(({ value }) => value === slot.value) ?? increases[0])?.value ?? 2;
 }
 
 function getCost(
-  { role, value, isAtUsualIncrease }: CountSlot,
+  { role, value, isAtUsualIncrease, isOnlyWrittenOne }: CountSlot,
   newValue: number,
   counts: RowCounts,
   usualIncrease: number,
@@ -53,7 +54,7 @@ function getCost(
     const distanceCost = Math.abs(newValue - value) > MAX_COUNTED_DISTANCE ? EDIT_COSTS.distantTotal : 0;
     return (fitsPreviousRow ? EDIT_COSTS.totalOfFittingRow : EDIT_COSTS.total) + distanceCost;
   }
-  if (role === 'perStitch' && value > 1 && newValue === usualIncrease) {
+  if (role === 'perStitch' && (value > 1 || isOnlyWrittenOne) && newValue === usualIncrease) {
     return EDIT_COSTS.restoredIncrease;
   }
   if (role === 'perStitch' && isAtUsualIncrease && newValue === usualIncrease) {

@@ -1,3 +1,4 @@
+import { isInstruction } from '../document/vocabulary';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
 import type {
@@ -37,6 +38,7 @@ export function createPlacement(position: Placement['position'], kind: TargetNou
     isAlternate: false,
     isNextToEnd: false,
     target: createTarget(kind),
+    rowNumber: null,
     extent,
     start: span.start,
     end: span.end,

@@ -1,6 +1,7 @@
 import { createRemarkNode, createRepeatNode, isAnnotation, isPlaceable, isStitchWork, type Multiplier } from './nodes';
 import { parseMultiplier, parseNumericMultiplier } from './parseMultiplier';
 import { parsePlacements } from './parsePlacements';
+import { generalizePlacement } from './parseStitchClause';
 import type { Sequence } from './Sequence';
 import type { InstructionNode, Placement } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
@@ -87,6 +88,10 @@ function createUnstatedRepeat(children: InstructionNode[], start: number, end: n
   return createRepeatNode('bracket', children, { count: { kind: 'unstated' }, start: end, end }, start);
 }
 
+function mayChangeWork(node: InstructionNode): boolean {
+  return isStitchWork(node) || (node.kind === 'remark' && node.isInstruction);
+}
+
 /** Classifies brackets that neither a multiplier nor a placement follows. */
 function resolvePlainBrackets(
   children: InstructionNode[],
@@ -96,6 +101,10 @@ function resolvePlainBrackets(
 ): InstructionNode[] {
   const instructions = children.filter((node) => !isAnnotation(node));
   const [first] = instructions;
+  if (first?.kind === 'stitch' && first.placements[0]?.target.kind === 'corner' && isAttached) {
+    // "sc around (3 sc in corners)"
+    return [{ ...first, placements: first.placements.map(generalizePlacement) }];
+  }
   const isLabelNote =
     first?.kind === 'stitch' && first.stitch.baseId === null && !first.quantity && first.placements.length === 0;
   // "inc (2 sc in next st)" explains the stitch, and "(Inc)" after a label describes the row.
@@ -104,7 +113,7 @@ function resolvePlainBrackets(
   if (isExplanation || isProse || children.length === 0) {
     const rule = children.find((node) => node.kind === 'chainRule');
     return [
-      rule ? { ...rule, start, end } : createRemarkNode(start, end, !isExplanation && instructions.some(isStitchWork)),
+      rule ? { ...rule, start, end } : createRemarkNode(start, end, !isExplanation && children.some(mayChangeWork)),
     ];
   }
   if (instructions.some(isStitchWork)) {

@@ -28,9 +28,9 @@ export function parseChain(stream: TokenStream): ChainNode | null {
     quantity = stream.acceptNumber();
   }
   const isSum =
-    stream.source.charAt(stream.peek().start) === '+' &&
+    (stream.source.charAt(stream.peek().start) === '+' || stream.isAt('plus')) &&
     stream.peek(1).kind === 'number' &&
-    stream.peek(2).kind !== 'stitch';
+    (stream.peek(2).kind !== 'stitch' || stream.isAt('ch', 2));
   if (quantity && isSum) {
     stream.next();
     const {
@@ -38,6 +38,8 @@ export function parseChain(stream: TokenStream): ChainNode | null {
       end,
     } = stream.nextQuantity();
     quantity = { values: quantity.values.map((value) => value + addend), start: quantity.start, end };
+    stream.accept('turning');
+    stream.accept('ch');
   }
   if (stream.isAtAny(SPACE_NOUNS)) {
     return stream.backtrack(startIndex);

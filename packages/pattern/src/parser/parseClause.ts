@@ -1,4 +1,5 @@
 import { createRemarkNode, findLastInstruction, isPlaceable } from './nodes';
+import { parseAlternation } from './parseAlternation';
 import { parseBrackets } from './parseBrackets';
 import { parseChain, parseChainRule } from './parseChain';
 import { parseColor } from './parseColor';
@@ -63,6 +64,7 @@ function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNo
     parseDirective(stream) ??
     parseSkip(stream, isRowStart) ??
     parseReference(stream) ??
+    parseAlternation(stream) ??
     parseChainRule(stream) ??
     (isStitchLoop ? null : parseRowLoop(stream)) ??
     parseWork(stream, sequence) ??

@@ -1,5 +1,8 @@
+import type { StitchDefinition } from '../stitches/stitchTable';
 import { createRemarkNode, findLastInstruction, isPlaceable } from './nodes';
+import { parseChain } from './parseChain';
 import { appendPlacement, parsePlacements } from './parsePlacements';
+import { parseStitch } from './parseStitch';
 import type { Sequence } from './Sequence';
 import type { InstructionNode, Placement } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
@@ -7,6 +10,8 @@ import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 const START_WORDS = createWordSet('start beg working');
 const PLACEMENT_OPENERS = createWordSet('in from at on with each all around across to until');
 const INSTRUCTION_OPENERS = createWordSet(', : work make a');
+
+const MEMBER_SEPARATORS = createWordSet(', and');
 
 export type ParseClause = (stream: TokenStream, sequence: Sequence) => void;
 
@@ -61,6 +66,23 @@ function continueLastStitch({ nodes }: Sequence, placements: Placement[]): boole
   return true;
 }
 
+/** Parses the ", ch 2, 3 dc" of "in corner work 3 dc, ch 2, 3 dc", or the "and 2 dc" of "in next st work sc and 2 dc". */
+function parseFurtherMembers(stream: TokenStream, firstStitch: StitchDefinition): InstructionNode[] {
+  const members: InstructionNode[] = [];
+  for (;;) {
+    const startIndex = stream.index;
+    const isConjoined = stream.isAt('and');
+    const chain = stream.acceptAny(MEMBER_SEPARATORS) ? parseChain(stream) : null;
+    stream.acceptAny(MEMBER_SEPARATORS);
+    const member = chain || isConjoined ? parseStitch(stream, firstStitch) : null;
+    if (member?.stitch.group !== 'basic' || member.placements.length > 0 || member.stitch.id === 'slst') {
+      stream.backtrack(startIndex);
+      return members;
+    }
+    members.push(...(chain ? [chain, member] : [member]));
+  }
+}
+
 /** Parses the instruction of "in next st work (2 dc, ch 1, 2 dc)" and gives it `placements`. */
 function placeNextInstruction(
   stream: TokenStream,
@@ -79,9 +101,17 @@ function placeNextInstruction(
   const [node] = sequence.nodes.splice(nodeCount);
   const start = placements[0]?.start ?? 0;
   if (node?.kind === 'stitch' && node.placements.length === 0) {
-    sequence.push({ ...node, placements, start });
+    const children = [node, ...parseFurtherMembers(stream, node.stitch)];
+    sequence.push(
+      children.length > 1
+        ? { kind: 'group', children, placements, start, end: stream.getEnd() }
+        : { ...node, placements, start },
+    );
   } else if (node?.kind === 'repeat' && node.count.kind === 'unstated') {
     sequence.push({ kind: 'group', children: node.children, placements, start, end: node.end });
+  } else if (node?.kind === 'repeat' && node.notation === 'bare' && node.count.kind === 'total') {
+    // "in first ch, sc 8 times"
+    sequence.push({ kind: 'group', children: [node], placements, start, end: node.end });
   }
   return sequence.nodes.length > nodeCount;
 }

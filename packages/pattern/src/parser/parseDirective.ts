@@ -4,15 +4,17 @@ import { parseExtent } from './parseExtent';
 import { parseLoop } from './parseLoop';
 import { parsePosition } from './parsePosition';
 import { parseStitchName } from './parseStitch';
-import type { DirectiveNode, InstructionNode, Placement } from './syntaxTree';
+import type { DirectiveNode, InstructionNode, Placement, Quantity } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const CONNECTIVES = createWordSet('and then');
 const TURN_SUFFIXES = createWordSet('your work piece over around');
+const ROTATION_WORDS = createWordSet('your work piece ch 180 degrees °');
+const EVEN_WORDS = createWordSet('even unchanged');
 const RING_PREFIXES = createWordSet('start with in a an your on');
-const RING_SUFFIXES = createWordSet('with of');
+const RING_SUFFIXES = createWordSet('with of in');
 const LOOP_PREFIXES = createWordSet('working work continue this all st row rnd is for complete whole entire but');
-const LOOP_SUFFIXES = createWordSet('for of in this each all st row rnd only previous foundation');
+const LOOP_SUFFIXES = createWordSet('for of in this each all st row rnd only previous foundation start beg base your');
 const LOOP_OWNERS = createWordSet('st row rnd only');
 const DIRECTION_VERBS = createWordSet('working work continue rotate turn pivot on along down across in up going');
 const OPPOSITE_WORDS = createWordSet('opposite other underside bottom');
@@ -68,13 +70,18 @@ function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | n
     const texts = stream.skipClause(CONNECTIVES).map((token) => token.text);
     return texts.slice(1).some((word) => UNWORKED_WORDS.has(word) || word === 'st') ? 'leaveUnworked' : null;
   }
-  if (stream.accept('unchanged') || stream.accept('even') || stream.acceptSequence('work', 'even')) {
+  if (
+    stream.acceptAny(EVEN_WORDS) ||
+    stream.acceptSequence('work', 'even') ||
+    stream.acceptSequence('work', 'straight')
+  ) {
     stream.skipClause(CONNECTIVES);
     return 'workEven';
   }
-  if (stream.isAtClauseEnd(1) && stream.accept('rotate')) {
+  if (stream.accept('rotate') && stream.skipClause(CONNECTIVES).every((token) => ROTATION_WORDS.has(token.text))) {
     return 'oppositeSide';
   }
+  stream.backtrack(startIndex);
   const direction = DIRECTION_VERBS.has(text) && !stream.isAtClauseEnd(1) ? classifyDirection(skipWords(stream)) : null;
   if (direction) {
     return direction;
@@ -87,6 +94,12 @@ function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | n
   return null;
 }
 
+/** Finds the 4 of "leave last 4 sts unworked", or the 1 that "leave last st unworked" implies. */
+function findUnworkedCount(tokens: readonly Token[]): Quantity | undefined {
+  const token = tokens.find(({ kind }) => kind === 'number') ?? tokens.find(({ text }) => text === 'last');
+  return token && { values: token.kind === 'number' ? token.values : [1], start: token.start, end: token.end };
+}
+
 /** Parses "turn", "fasten off", "leave rem sts unworked" or "working along the other side of the chain". */
 export function parseDirective(stream: TokenStream): InstructionNode | null {
   const startIndex = stream.index;
@@ -96,8 +109,8 @@ export function parseDirective(stream: TokenStream): InstructionNode | null {
     return stream.backtrack(startIndex);
   }
   const node: DirectiveNode = { kind: 'directive', directive, start, end: stream.getEnd() };
-  const count = directive === 'leaveUnworked' && stream.listSince(startIndex).find(({ kind }) => kind === 'number');
-  return count ? { ...node, unworkedCount: { values: count.values, start: count.start, end: count.end } } : node;
+  const unworkedCount = directive === 'leaveUnworked' ? findUnworkedCount(stream.listSince(startIndex)) : undefined;
+  return unworkedCount ? { ...node, unworkedCount } : node;
 }
 
 /** Parses "magic ring", "start with a magic ring" or the "mr of" of "mr of 6 sc". */

@@ -37,7 +37,18 @@ function parseLimit(stream: TokenStream): Extent | null {
   if (acceptWholeRow(stream)) {
     return TO_END;
   }
-  const limit = isDuration ? null : parsePosition(stream);
+  if (
+    stream.peek().kind === 'ordinal' &&
+    (stream.isAt('last', 1) || (stream.isAt('to', 1) && stream.isAt('last', 2)))
+  ) {
+    // "to the second to last st"
+    const count = stream.nextQuantity();
+    stream.accept('to');
+    return { kind: 'toLast', count, target: parsePosition(stream)?.target ?? createTarget('stitch') };
+  }
+  // In "continue to sc in each ch" the stitch is a verb.
+  const isInfinitive = stream.isAt('continue', -2) && stream.peek().kind === 'stitch';
+  const limit = isDuration || isInfinitive ? null : parsePosition(stream);
   if (!limit) {
     return stream.backtrack(startIndex);
   }

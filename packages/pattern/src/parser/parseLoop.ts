@@ -3,7 +3,7 @@ import type { Loop } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const LOOP_PREPOSITIONS = createWordSet('in through on under');
-const LOOP_ADJECTIVES = createWordSet('only unworked free rem');
+const LOOP_ADJECTIVES = createWordSet('only unworked free rem bottom');
 const OWNER_PREPOSITIONS = createWordSet('of from on left only');
 
 const ROW_NOUNS = createWordSet('row rnd r');

@@ -1,4 +1,4 @@
-import { type Multiplier } from './nodes';
+import type { Multiplier } from './nodes';
 import { parseExtent } from './parseExtent';
 import type { RepeatCount } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
@@ -28,7 +28,8 @@ function parseCount(stream: TokenStream): RepeatCount | null {
   const quantity = stream.acceptNumber();
   const isMoreTimes = stream.accept('more');
   const hasTimes = stream.accept('times') || (!hasSign && stream.accept('x'));
-  if (!quantity || !(hasSign || hasTimes || (isMoreTimes && stream.isAtClauseEnd()))) {
+  const isRowCount = (stream.isAt('rnd') || stream.isAt('row')) && stream.isAtClauseEnd(1) && !hasTimes;
+  if (!quantity || isRowCount || !(hasSign || hasTimes || (isMoreTimes && stream.isAtClauseEnd()))) {
     return stream.backtrack(startIndex);
   }
   if (isMoreTimes || stream.accept('more') || prefixes.includes('more') || prefixes.includes('another')) {

@@ -92,6 +92,9 @@ function parsePositionPlacement(
 ): Placement | null {
   const startIndex = stream.index;
   const { start } = stream.peek();
+  if (stream.acceptSequence('per', 'st')) {
+    return { ...createPlacement('each', 'stitch', { start, end: stream.getEnd() }), hasEach: true };
+  }
   const hasPreposition = acceptPreposition(stream, stitch) || (list.loop !== null && stream.accept('of'));
   const isPosition = hasPreposition || stream.isAtAny(POSITION_WORDS) || stream.peek().kind === 'ordinal';
   const placement = isPosition ? parsePosition(stream) : null;

@@ -7,11 +7,12 @@ import { createWordSet, type TokenStream } from './TokenStream';
 
 const MODIFIERS = createWordSet(`
   each all both of next first last same that this these those any rem center corner marked beg start turning skipped
-  unworked free empty top base foundation previous very your other joining available open corresponding indicated just`);
+  unworked free empty top base foundation previous your other joining available open corresponding indicated just`);
 const DESCRIBED_NOUNS = createWordSet('st ch sp ring');
 const PART_NOUNS = createWordSet('post back front bottom underside');
 const ARTICLES = createWordSet('a an');
 const ROW_NOUNS = createWordSet('row rnd');
+const NUMBERED_NOUNS = createWordSet('row rnd r');
 const BELOW_WORDS = createWordSet('below down beneath');
 const SIDE_PREPOSITIONS = createWordSet('before after');
 const OWNER_PREPOSITIONS = createWordSet('of from on');
@@ -197,6 +198,15 @@ function applyOwner(placement: Placement, owner: Placement): void {
     placement.count ??= owner.position === 'nth' ? null : owner.count;
     placement.position = owner.position === 'each' ? 'each' : placement.position;
     target.kind = 'elsewhere';
+  } else if (
+    placement.position === 'next' &&
+    !placement.count &&
+    target.kind === 'stitch' &&
+    !target.stitch &&
+    !target.isCenter
+  ) {
+    // "bottom loop of next 5 ch"
+    Object.assign(placement, owner);
   }
 }
 
@@ -208,7 +218,10 @@ function parseOwner(stream: TokenStream, placement: Placement): boolean {
   stream.next();
   const ownerIndex = stream.index;
   stream.skipAll(CURRENT_ROW_MODIFIERS);
-  if (stream.acceptAny(ROW_NOUNS) && stream.peek().kind !== 'number') {
+  const isRow = stream.acceptAny(ROW_NOUNS);
+  const rowNumber = isRow ? stream.acceptNumber()?.values[0] : undefined;
+  if (isRow && (rowNumber === undefined || (placement.position === 'each' && !stream.isAt('of')))) {
+    placement.rowNumber = rowNumber ?? null;
     return true;
   }
   stream.backtrack(ownerIndex);
@@ -226,12 +239,17 @@ function parseOwner(stream: TokenStream, placement: Placement): boolean {
   return true;
 }
 
+/** True at the 2 of "of leg 2,". */
+function isPieceNumber(stream: TokenStream): boolean {
+  return isUnfamiliarWord(stream.peek(-1)) && (stream.isAt('1') || stream.isAt('2')) && stream.isAtClauseEnd(1);
+}
+
 /** Consumes words that describe a position, up to the next instruction. */
 export function skipDescription(stream: TokenStream): void {
   for (;;) {
-    const isRowNumber = stream.peek().kind === 'number' && (stream.isAtAny(ROW_NOUNS, -1) || stream.isAt('r', -1));
+    const isName = stream.peek().kind === 'number' && (stream.isAtAny(NUMBERED_NOUNS, -1) || isPieceNumber(stream));
     const isWord = stream.peek().kind === 'word' && !stream.isAtAny(PHRASE_END_WORDS);
-    if (!isWord && !isRowNumber && stream.peek().kind !== 'ordinal') {
+    if (!isWord && !isName && stream.peek().kind !== 'ordinal') {
       return;
     }
     stream.next();

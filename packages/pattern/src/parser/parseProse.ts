@@ -4,7 +4,7 @@ import { guessUnknownMeaning } from './guessUnknownMeaning';
 import { createRemarkNode, isPlaceable } from './nodes';
 import { isHookMovement } from './parseHookMovements';
 import { Sequence } from './Sequence';
-import type { RemarkNode, UnknownNode } from './syntaxTree';
+import type { InstructionNode, RemarkNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
 /** A clause that opens with one of these is a remark, even when it mentions stitches or numbers. */
@@ -21,7 +21,7 @@ const REMARK_TOPICS = createWordSet(`
 const LAYER_WORDS = createWordSet('thicknesses layers fold flatten tog');
 const REMARK_END_WORDS = createWordSet('facing hook yarn color');
 const INTRODUCTION_END_WORDS = createWordSet('row rnd work make do tail');
-const ASIDE_OPENERS = createWordSet('if or note tip alternate alternatively alternative optional');
+const ASIDE_OPENERS = createWordSet('if or note tip alternatively alternative optional');
 const COMMENTARY_VERBS = createWordSet('should will may might can is are looks');
 const QUANTIFYING_WORDS = createWordSet(
   'each across around along evenly rep times x until skip tog rem all but except chart pat work continue omit ending',
@@ -29,6 +29,8 @@ const QUANTIFYING_WORDS = createWordSet(
 const CHANGE_PARTICIPLES = createWordSet('increased decreased added');
 const MANNER_PREPOSITIONS = createWordSet('around over behind');
 const PLACEMENT_OPENERS = createWordSet('in st over next');
+const ROW_NOUNS = createWordSet('row rnd');
+const EARLY_END_PHRASE = /\b(?:incomplete|unfinished|partial|stop|not (?:finish|complete))\b|^to center of\b/;
 const MIN_DESCRIPTION_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 8;
 const INSTRUCTION_VERBS = createWordSet('join turn fo working skip');
@@ -81,6 +83,11 @@ function isRemark(tokens: readonly Token[], isAttached: boolean): boolean {
   return !isUnknownPosition && (!hasWords || tokens.some(({ text }) => COMMON_WORDS.has(text)));
 }
 
+/** True when `tokens` hold a number other than that of a row. */
+function hasCount(tokens: readonly Token[]): boolean {
+  return tokens.some(({ kind }, index) => kind === 'number' && !ROW_NOUNS.has(tokens[index - 1]?.text ?? ''));
+}
+
 /** True for words that only describe a position or the work, such as "next to the last post st" after a stitch. */
 function isDescription(tokens: readonly Token[], followsPlacement: boolean): boolean {
   if (tokens[0]?.text === 'working' && MANNER_PREPOSITIONS.has(tokens[1]?.text ?? '') && tokens[2]?.text === 'ch') {
@@ -102,16 +109,17 @@ function isDescription(tokens: readonly Token[], followsPlacement: boolean): boo
   const mayNameStitch = tokens.some(
     (token, index) => isUnfamiliarWord(token) && PLACEMENT_OPENERS.has(tokens[index + 1]?.text ?? ''),
   );
-  const isSentence =
-    tokens.length >= MIN_DESCRIPTION_LENGTH && (isAboutJoin || tokens.every(({ kind }) => kind !== 'number'));
+  const isSentence = tokens.length >= MIN_DESCRIPTION_LENGTH && (isAboutJoin || !hasCount(tokens));
   return !mayNameStitch && (isSentence || (followsPlacement && (tokens.length > 1 || !isUnfamiliarWord(first))));
 }
 
 /** True for a remark that could also be a step in words that the grammar lacks: "sc 3, do a twirl, sc 3". */
 function mayBeInstruction(tokens: readonly Token[], stream: TokenStream): boolean {
   const isRecognized = REMARK_OPENERS.has(tokens[0]?.text ?? '') || tokens.some(({ text }) => REMARK_TOPICS.has(text));
-  const isInList = stream.isAt(',') && !isRecognized && tokens.some(isUnfamiliarWord);
-  return isInList || tokens.some(({ text }) => LAYER_WORDS.has(text));
+  const isPhrase = tokens.length > 1 || stream.isAt(',');
+  return (
+    (isPhrase && !isRecognized && tokens.some(isUnfamiliarWord)) || tokens.some(({ text }) => LAYER_WORDS.has(text))
+  );
 }
 
 /** True at the start of an instruction that follows a remark without punctuation: "with RS facing join yarn". */
@@ -131,7 +139,7 @@ function isAtInstruction(stream: TokenStream, hasStitches: boolean): boolean {
 }
 
 /** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
-export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence): RemarkNode | UnknownNode {
+export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence): InstructionNode {
   const isAttached = stream.index > 0 && !stream.isAtClauseEnd(-1);
   const isPieceName = stream.isAt('of', -1) && stream.peek().kind === 'word' && stream.isAtClauseEnd(1);
   const { start } = stream.peek();
@@ -140,11 +148,14 @@ export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence
     tokens.push(stream.next());
   }
   const end = stream.getEnd();
+  if (hasStitches && !hasCount(tokens) && EARLY_END_PHRASE.test(tokens.map(({ text }) => text).join(' '))) {
+    return { kind: 'directive', directive: 'leaveUnworked', start, end };
+  }
   // "Buttonhole: Ch 1, …" titles the row.
   const isTitle =
     !hasStitches && stream.isAt(':') && tokens.every(({ kind, text }) => kind === 'word' && text !== 'rep');
   if (isTitle || isRemark(tokens, isAttached)) {
-    return createRemarkNode(start, end, mayBeInstruction(tokens, stream));
+    return createRemarkNode(start, end, !isTitle && mayBeInstruction(tokens, stream));
   }
   const previous = nodes.at(-1);
   if (isPieceName || isDescription(tokens, isAttached && isPlaceable(previous) && previous.placements.length > 0)) {
@@ -159,7 +170,7 @@ function measureSentence(stream: TokenStream): number {
   let length = 0;
   while (!stream.isAt('', length) && !stream.isAt('.', length) && !isMarker(stream.peek(length))) {
     const isTotal = stream.isAt('(', length) && stream.peek(length + 1).kind === 'number';
-    if (isTotal && stream.isAt('or')) {
+    if (isTotal && (stream.isAt('or') || stream.isAt('', length + 3) || stream.isAt('', length + 4))) {
       break;
     }
     length += 1;
@@ -203,10 +214,12 @@ export function parseCountChange(stream: TokenStream): RemarkNode | null {
   return createRemarkNode(start, stream.getEnd());
 }
 
-/** Consumes the "3 rounds of" of "3 rounds of 18 sc", which the row's label already gives. */
+/** Consumes the "3 rounds of" of "3 rounds of 18 sc", or "x 3 rounds", which the row's label already gives. */
 export function parseRowCount(stream: TokenStream): RemarkNode | null {
-  const { kind, start } = stream.peek();
-  if (kind !== 'number' || !(stream.isAt('rnd', 1) || stream.isAt('row', 1)) || !stream.isAt('of', 2)) {
+  const { start } = stream.peek();
+  const offset = stream.isAt('x') ? 1 : 0;
+  const isRowCount = stream.peek(offset).kind === 'number' && stream.isAtAny(ROW_NOUNS, offset + 1);
+  if (!isRowCount || (offset === 0 && !stream.isAt('of', 2))) {
     return null;
   }
   stream.index += 3;

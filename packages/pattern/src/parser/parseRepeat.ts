@@ -136,6 +136,7 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
     return false;
   }
   stream.skipAll(REPEAT_FILLERS);
+  stream.acceptSequence('between', 'brackets');
   const leadingRange = stream.isAt('*') && stream.peek(1).kind === 'stitch' ? null : parseMarkerRange(stream);
   // Markdown removes the asterisk of "rep from * around".
   stream.index += leadingRange === null && stream.isAt('from') ? 1 : 0;

@@ -8,6 +8,8 @@ const SEPARATORS = createWordSet('. , ; : - = ( and then');
 const TOTAL_SEPARATORS = createWordSet('. ; - =');
 const INSTRUCTION_WORDS = createWordSet('rep skip x in all work');
 
+const RESULT_PARTICIPLE = /^(?:making|giving)$/i;
+
 /** True when another stitch instruction or a total follows. */
 function isWorkAhead(stream: TokenStream): boolean {
   const startIndex = stream.index;
@@ -30,10 +32,14 @@ function isRowComplete(node: InstructionNode): boolean {
   if (isPlaceable(node)) {
     const placement = node.placements.at(-1);
     const isClosingSlipStitch = node.kind === 'stitch' && node.stitch.id === 'slst' && placement?.position === 'first';
-    return isClosingSlipStitch || (placement?.extent?.kind === 'end' && placement.target.kind !== 'chain');
+    return isClosingSlipStitch || (isOpenRun(node) && placement?.target.kind !== 'chain');
   }
   const isRowEnd = node.kind === 'directive' && node.directive !== 'oppositeSide' && node.directive !== 'workElsewhere';
   return isRowEnd || node.kind === 'reference' || (node.kind === 'join' && node.placement?.target.kind !== 'elsewhere');
+}
+
+function isOpenRun(node: InstructionNode): boolean {
+  return isPlaceable(node) && node.placements.at(-1)?.extent?.kind === 'end';
 }
 
 /** True when `separator` also stands between the row's earlier runs, as the dashes of "2 sc - inc - 2 sc" do. */
@@ -56,6 +62,8 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
   const startIndex = stream.index;
   const separator = stream.peek(-1).text;
   const isProse = stream.peek().kind === 'word';
+  const isResult =
+    separator === ',' && RESULT_PARTICIPLE.test(stream.source.slice(stream.peek().start, stream.peek().end));
   const list = parseTotalList(stream) ?? (separator === '=' ? parseBareTotal(stream) : null);
   const previous = findLastInstruction(nodes);
   if (!list || !previous || !hasWork(nodes)) {
@@ -69,7 +77,7 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
   if (first?.unit === 'chain' && separator !== '-') {
     return null;
   }
-  if (!isAmongRuns || isRowComplete(previous)) {
+  if (!isAmongRuns || isResult || isRowComplete(previous) || (isOpenRun(previous) && !isWorkAhead(stream))) {
     return list;
   }
   return (first?.stitch && !(isProse && list.isDefinite)) || isWorkAhead(stream) ? null : list;

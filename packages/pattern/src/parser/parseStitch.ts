@@ -1,4 +1,10 @@
-import { deriveShapingStitch, deriveTogetherStitch, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import {
+  deriveShapingStitch,
+  deriveTogetherStitch,
+  type StitchDefinition,
+  STITCHES,
+  TRIPLE_INCREASE,
+} from '../stitches/stitchTable';
 import { createStitchNode } from './nodes';
 import { parseLoop } from './parseLoop';
 import { parsePlacements } from './parsePlacements';
@@ -9,9 +15,10 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const ARTICLES = createWordSet('a an another');
 const QUANTITY_SUFFIXES = createWordSet('more x');
 const MULTIPLIER_WORDS = createWordSet('times x more rnd row');
+const TOTAL_WORDS = createWordSet('total a');
 const STITCH_SUFFIXES = createWordSet('st work');
 const REPEAT_OPENERS = createWordSet('( *');
-const START_WORDS = createWordSet('beg start');
+const START_WORDS = createWordSet('beg start chainless');
 
 function isShaping(stitch: StitchDefinition | null): stitch is StitchDefinition {
   return stitch?.baseId === null && (stitch.group === 'increase' || stitch.group === 'decrease');
@@ -20,7 +27,7 @@ function isShaping(stitch: StitchDefinition | null): stitch is StitchDefinition 
 /** Parses a stitch's name, which can take several tokens: "hdc inc", "5-dc popcorn", "beg shell", "puff st". */
 export function parseStitchName(stream: TokenStream): StitchDefinition | null {
   const startIndex = stream.index;
-  stream.acceptAny(START_WORDS);
+  stream.skipAll(START_WORDS);
   const size = isAtDescriptor(stream) ? stream.next().values[0] : undefined;
   let { stitch } = stream.next();
   if (!stitch || stitch.id === 'ch' || stitch.id === 'mr') {
@@ -36,8 +43,9 @@ export function parseStitchName(stream: TokenStream): StitchDefinition | null {
     const producedCount = following.producedCount ?? size ?? null;
     stitch = { ...following, baseId: stitch.baseId, height: stitch.height, producedCount };
   } else if (stitch.baseId !== null && stitch.group !== 'decrease' && !isAfterRun && isShaping(following)) {
+    const isTriple = stream.source.slice(stream.peek(-1).start, stream.getEnd()).toLowerCase() === 'triple';
     stream.next();
-    stitch = deriveShapingStitch(stitch, following);
+    stitch = isTriple && following.id === 'inc' ? TRIPLE_INCREASE : deriveShapingStitch(stitch, following);
   } else if (size !== undefined) {
     stream.next();
     stitch = { ...STITCHES.shell, baseId: stitch.baseId, height: stitch.height, producedCount: size };
@@ -48,9 +56,11 @@ export function parseStitchName(stream: TokenStream): StitchDefinition | null {
 
 /** Parses the 4 of "sc 4", unless it belongs to what follows, as in "inc 4 sc" and "dec 4 times". */
 function parseTrailingQuantity(stream: TokenStream, stitch: StitchDefinition): Quantity | null {
-  if (stream.isAt('times', 1) && stream.isAt('in', 2) && !stream.isAt('total', 3) && !stream.isAt('a', 3)) {
+  const offset = stream.isAt('more', 1) ? 2 : 1;
+  if (stream.isAt('times', offset) && stream.isAt('in', offset + 1) && !stream.isAtAny(TOTAL_WORDS, offset + 2)) {
     // "hdc twice in each st"
     const quantity = stream.acceptNumber();
+    stream.accept('more');
     stream.accept('times');
     return quantity;
   }

@@ -12,14 +12,27 @@ import { createWordSet, type TokenStream } from './TokenStream';
 
 const PATTERN_STITCH = defineCustomStitch('pattern stitch', { producedCount: 1 });
 const RUN_END_TEXTS = createWordSet(', )');
+const CONJUNCTION = /^\s*(?:and|&|\+)\s*$/i;
+const MAX_MEMBER_COUNT = 2;
 const PATTERN_PREFIXES = createWordSet('in established');
 const PATTERN_SUFFIXES = createWordSet('as established set');
+
+/** True for the two stitches of "sc and 2 dc in next st", and false for "sc 2 and dc in next st". */
+function isConjoined({ quantity, start, end }: StitchNode, second: StitchNode, source: string): boolean {
+  const isRun = quantity !== null && (quantity.start > start || (quantity.values[0] ?? 1) > MAX_MEMBER_COUNT);
+  return !isRun && second.stitch.baseId !== null && CONJUNCTION.test(source.slice(end, second.start));
+}
 
 /** Turns "3 dc, ch 2, 3 dc all in next sp", whose last stitch is `node`, into a group. */
 function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: string): StitchNode | GroupNode {
   const { placements, end } = node;
   const [placement] = placements;
-  if (!placement || placement.count || (placement.target.kind === 'stitch' && placement.position === 'each')) {
+  if (
+    !placement ||
+    placement.count ||
+    placement.target.kind === 'elsewhere' ||
+    (placement.target.kind === 'stitch' && placement.position === 'each')
+  ) {
     return node;
   }
   const hasAll = source.slice(placement.start, placement.end).toLowerCase().startsWith('all in');
@@ -29,7 +42,7 @@ function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: st
     const member = nodes[index];
     const isBeforeChain = nodes[index + 1]?.kind === 'chain';
     const isBare = member?.kind === 'stitch' && member.placements.length === 0 && member.stitch.group === 'basic';
-    if (isBare && (hasAll || (isBeforeChain && member.stitch === node.stitch))) {
+    if (isBare && (hasAll || (member.stitch === node.stitch ? isBeforeChain : isConjoined(member, node, source)))) {
       firstIndex = index;
     } else if (member?.kind !== 'chain') {
       break;
@@ -105,10 +118,10 @@ function isSlipKnot({ stitch, placements }: StitchNode, stream: TokenStream, seq
 }
 
 /** After "working", as in "sc around, working 3 sc in corners", a corner or a space means each of them. */
-function generalizePlacement(placement: Placement): Placement {
+export function generalizePlacement(placement: Placement): Placement {
   const { position, count, target } = placement;
-  const isGeneral = position === 'next' && !count && (target.kind === 'corner' || target.kind === 'space');
-  return isGeneral ? { ...placement, position: 'each', hasEach: true, extent: TO_END } : placement;
+  const isGeneral = position === 'next' && (target.kind === 'corner' || (target.kind === 'space' && !count));
+  return isGeneral ? { ...placement, position: 'each', count: null, hasEach: true, extent: TO_END } : placement;
 }
 
 /** Wraps `node` in a repeat if a multiplier follows. In "inc in each st x 6" it restates the number of positions. */

@@ -71,7 +71,7 @@ export function parseStitchJoin(stream: TokenStream, node: StitchNode, sequence:
   if ((quantity?.values[0] ?? 1) !== 1 || placement?.extent || (stitch.id !== 'slst' && placement?.count)) {
     return null;
   }
-  if (stitch.id === 'slst' && !placement && stream.accept('join')) {
+  if (stitch.id === 'slst' && !placement && (stream.accept('join') || stream.accept('closed'))) {
     [placement = null] = parsePlacements(stream, stitch).placements;
   } else if (stitch.id === 'slst' && sequence.hasStitches && acceptRoundStart(stream)) {
     parseJoinPurpose(stream);

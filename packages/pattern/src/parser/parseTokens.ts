@@ -34,7 +34,10 @@ function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandid
     const isBeforeProse = following
       .slice(0, workIndex)
       .some((node) => node.kind === 'unknown' || (node.kind === 'directive' && node.directive === 'fastenOff'));
-    return workIndex === -1 || (isBeforeProse && index > 0 && remark === topLevel.at(-1)?.remark);
+    // In "2 sc in each st (2 sc), join (16 sc)" the first brackets only explain the stitch.
+    const joinIndex = following.findIndex((node) => node.kind === 'join');
+    const isRestated = joinIndex === 0 && topLevel.some((other) => other.remark === following[1]);
+    return (workIndex === -1 && !isRestated) || (isBeforeProse && index > 0 && remark === topLevel.at(-1)?.remark);
   });
   return closing ?? topLevel.find(({ remark }) => !nodes.slice(0, nodes.indexOf(remark)).some(isInstruction));
 }

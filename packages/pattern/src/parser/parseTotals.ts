@@ -5,6 +5,9 @@ import { createWordSet, type TokenStream } from './TokenStream';
 const TOTAL_PREFIXES = createWordSet(`
   you you'll we there will should now still have be are is a for total of st count : = making make giving`);
 const TOTAL_KEYWORDS = createWordSet('have be are total count =');
+/** The words of "this gives you" and "at the end of this round you should have". */
+const TOTAL_SENTENCE_WORDS = createWordSet("at by after end of this that which row rnd you you'll we will should now");
+const TOTAL_VERBS = createWordSet('have gives leaves makes up');
 const TOTAL_SUFFIXES = createWordSet(`
   rem total in all each per row rnd around across at end of on side altogether left last after this work`);
 const DEFINITE_SUFFIXES = createWordSet('rem total all altogether end after');
@@ -76,13 +79,27 @@ function skipSuffixes(stream: TokenStream): boolean {
   return isDefinite || stream.accept('made');
 }
 
+/** Consumes the opening of a sentence that states the total: "this gives", "you will end up with". */
+function acceptTotalSentence(stream: TokenStream): boolean {
+  const startIndex = stream.index;
+  stream.skipAll(TOTAL_SENTENCE_WORDS);
+  if (stream.index === startIndex || !stream.acceptAny(TOTAL_VERBS)) {
+    stream.backtrack(startIndex);
+    return false;
+  }
+  stream.accept('you');
+  stream.accept('with');
+  return true;
+}
+
 /** Parses "34", "34 sts", "you will have 18 dc and 6 ch-2 sps" or "3 rnds of 34", up to the end of a clause. */
 export function parseTotalList(stream: TokenStream): TotalList | null {
   const startIndex = stream.index;
   const isRowCount =
     stream.isAt('(', -1) && stream.peek().kind === 'number' && (stream.isAt('rnd', 1) || stream.isAt('row', 1));
   stream.index += isRowCount && (stream.isAt('of', 2) || stream.isAt(',', 2)) ? 3 : 0;
-  let isDefinite = skipAffixes(stream, TOTAL_PREFIXES, TOTAL_KEYWORDS);
+  const isSentence = acceptTotalSentence(stream);
+  let isDefinite = skipAffixes(stream, TOTAL_PREFIXES, TOTAL_KEYWORDS) || isSentence;
   const totals: TotalNode[] = [];
   let endIndex = stream.index;
   for (let total = parseTotal(stream); total && totals.length < MAX_TOTAL_COUNT; total = parseTotal(stream)) {
@@ -124,7 +141,7 @@ export function parseBracketedTotals(stream: TokenStream): TotalList | null {
     stream.next();
     stream.skipClause();
   }
-  if (!list || !(stream.accept(')') || stream.isAtEnd())) {
+  if (!list || !(stream.accept(')') || stream.acceptSequence('.', ')') || stream.isAtEnd())) {
     return stream.backtrack(startIndex);
   }
   const [total] = list.totals;

@@ -1,3 +1,4 @@
+import { isInstruction } from '../document/vocabulary';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
 
@@ -63,6 +64,8 @@ export interface Placement extends Span {
   /** True for "in next 2 sts around", whose "around" may also repeat the instructions before it. */
   isNextToEnd: boolean;
   target: TargetNoun;
+  /** The 3 of "in each st of Rnd 3". */
+  rowNumber: number | null;
   /** Set when `position` is `each`. */
   extent: Extent | null;
 }

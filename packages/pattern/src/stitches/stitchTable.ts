@@ -174,3 +174,6 @@ export const STITCHES: Readonly<Record<StitchId, StitchDefinition>> = {
   mr: defineSharedStitch('mr', ['magic ring', 'MR'], { group: 'ring', consumedCount: 0, producedCount: 0, height: 0 }),
   custom: defineSharedStitch('custom', ['special stitch', 'special st'], { producedCount: null }),
 };
+
+/** Three stitches in one, the W of letter shorthand. */
+export const TRIPLE_INCREASE: StitchDefinition = { ...STITCHES.inc, producedCount: 3 };

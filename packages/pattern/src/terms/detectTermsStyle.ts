@@ -31,7 +31,10 @@ const CONCLUSIVE_EVIDENCE: readonly Evidence[] = [
 
 const STYLE_DEPENDENT_TERM = /(?:\b|\d)(?:[fb]p)?(?:dc|tr|dtr|doubles?|trebles?)(?![a-z])/;
 const BRITISH_WORDING = /\b(?:miss|tension|yrh|yoh)\b|\dch\b|\bdoubles? (?:in|into)\b/;
-const TALL_TURNING_CHAIN = /\bch(?:ain)? ?[23]\b|\b[23] ch/;
+const TALL_TURNING_CHAIN = /\bch(?:ain)? ?[2-4]\b|\b[2-4] ch/;
+/** A ring of so few dc without a chain before them is made of the short UK dc. */
+const SPIRAL_RING =
+  /(?:[:)-]|\bwork) *(?:[4-8] ?dc|dc ?[4-8]) in(?:to)? (?:a |the )?(?:magic|mr|mc|ring)\b|\bmagic (?:ring|circle)(?: with| of|,) [4-8] ?dc\b/;
 const SPIRAL_WORDING = /\b(?:rnd|round)s? ?\d/;
 
 function detectInFoldedText(foldedText: string): TermsStyle | 'ambiguous' {
@@ -58,5 +61,5 @@ export function guessTermsStyle(text: string): TermsStyle {
   }
   // Rounds of dc without a beginning chain are a spiral, which is worked in the short UK dc.
   const isSpiral = SPIRAL_WORDING.test(foldedText) && !TALL_TURNING_CHAIN.test(foldedText);
-  return isSpiral || BRITISH_WORDING.test(foldedText) ? 'UK' : 'US';
+  return isSpiral || SPIRAL_RING.test(foldedText) || BRITISH_WORDING.test(foldedText) ? 'UK' : 'US';
 }

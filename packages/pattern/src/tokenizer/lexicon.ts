@@ -1,5 +1,5 @@
 import type { TermsStyle } from '../schema/pattern';
-import { STITCHES, type StitchDefinition, type StitchId } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES, type StitchId } from '../stitches/stitchTable';
 import type { Token } from './token';
 import { NUMBER_WORDS, ORDINAL_WORDS, STITCH_SPELLINGS, SYNONYMS, UNDEFINED_STITCH_NAMES } from './vocabulary';
 

@@ -1,9 +1,16 @@
-import { createToken, createWordLexeme } from './lexicon';
+import { MAX_SIZE_COUNT } from '../document/limits';
+import { createNumberLexeme, createToken, createWordLexeme } from './lexicon';
 import type { Token } from './token';
 
 const LIST_SEPARATORS = new Set([',', '-', ';', '/', ':']);
 /** A number in brackets before one of these is a second size, and not a total. */
 const COUNTED_WORDS = new Set(['st', 'times', 'more', 'row', 'rnd', 'sp']);
+
+/** A list in brackets after one of these is its count. */
+const COUNTING_WORDS = new Set(['ch', 'next', 'first', 'last', 'skip']);
+const ROW_NOUNS = new Set(['row', 'rnd', 'r']);
+/** Two numbers without brackets are more often two counts, as in "ch 2, 3 dc". */
+const MIN_FLAT_LIST_LENGTH = 3;
 
 interface SizeList {
   values: number[];
@@ -59,15 +66,53 @@ function parseSizeList(first: Token, index: number, tokens: readonly Token[], si
   };
 }
 
+/** Parses "40, 44, 48", "40/44/48" or "40-44-48", in which the first size is written like the others. */
+function parseFlatList(tokens: readonly Token[], startIndex: number): SizeList | null {
+  const separator = tokens[startIndex + 1]?.text ?? '';
+  if (!LIST_SEPARATORS.has(separator) || ROW_NOUNS.has(tokens[startIndex - 1]?.text ?? '')) {
+    return null;
+  }
+  const values: number[] = [];
+  for (let index = startIndex; tokens[index]?.kind === 'number'; index += 2) {
+    values.push(...(tokens[index]?.values ?? []));
+    if (tokens[index + 1]?.text !== separator || values.length === MAX_SIZE_COUNT) {
+      break;
+    }
+  }
+  const isAscending = values.every((value, index) => value >= (values[index - 1] ?? 0));
+  const isList = values.length >= MIN_FLAT_LIST_LENGTH && isAscending && tokens[startIndex - 1]?.text !== separator;
+  return isList ? { values, endIndex: startIndex + 2 * values.length - 1, hasTimes: false } : null;
+}
+
+/** Parses the brackets of "ch (40, 44, 48)" or "in (40, 44, 48) sts", which enclose a count and not a total. */
+function parseEnclosedCount(tokens: readonly Token[], startIndex: number): SizeList | null {
+  const list = tokens[startIndex + 1]?.kind === 'number' ? parseFlatList(tokens, startIndex + 1) : null;
+  if (!list || tokens[list.endIndex]?.text !== ')') {
+    return null;
+  }
+  const next = tokens[list.endIndex + 1];
+  const isBeforeNoun = COUNTED_WORDS.has(next?.text ?? '') || Boolean(next?.stitch?.baseId);
+  const isCount = isBeforeNoun || COUNTING_WORDS.has(tokens[startIndex - 1]?.text ?? '');
+  return isCount ? { ...list, endIndex: list.endIndex + 1 } : null;
+}
+
+function parseAnyList(token: Token, index: number, tokens: readonly Token[], sizeCount: number): SizeList | null {
+  if (token.values.length > 0) {
+    return parseSizeList(token, index, tokens, sizeCount) ?? parseFlatList(tokens, index);
+  }
+  return token.text === '(' ? parseEnclosedCount(tokens, index) : null;
+}
+
 /** Merges "40 (44, 48)" into one number token. `sizeCount` is the number of sizes that the pattern declares. */
 export function mergeSizeLists(tokens: readonly Token[], sizeCount: number): Token[] {
   const merged: Token[] = [];
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
-    const list = token.values.length > 0 ? parseSizeList(token, index, tokens, sizeCount) : null;
+    const list = parseAnyList(token, index, tokens, sizeCount);
     index = list?.endIndex ?? index + 1;
     const { end } = tokens[index - 1] ?? token;
-    merged.push(list ? createToken({ ...token, values: list.values }, token.start, end) : token);
+    const first = list && token.kind === 'punctuation' ? createNumberLexeme(list.values[0] ?? 0) : token;
+    merged.push(list ? createToken({ ...first, values: list.values }, token.start, end) : token);
     if (list?.hasTimes && tokens[index]?.text !== 'times') {
       merged.push(createToken(createWordLexeme('times'), end, end));
     }

@@ -62,6 +62,7 @@ const STITCH_PREFIXES = new Map<string, (base: StitchDefinition) => StitchDefini
     'modified',
     'twisted',
     'waistcoat',
+    'herringbone',
   ].map((word) => [word, (base: StitchDefinition) => base] as const),
 ]);
 

@@ -1,4 +1,4 @@
-import { STITCHES } from '../stitches/stitchTable';
+import { STITCHES, TRIPLE_INCREASE } from '../stitches/stitchTable';
 import { createNumberLexeme, createStitchLexeme, createToken, defineCustomStitch, type Lexicon } from './lexicon';
 import type { Token } from './token';
 
@@ -91,6 +91,10 @@ function repairWord(token: Token, index: number, tokens: readonly Token[], lexic
   const canBeIncrease = token.text === 'in' || (token.text === 'v' && hasSingleCrochet(tokens));
   if (canBeIncrease && standsAlone(index, tokens)) {
     return createToken(createStitchLexeme(STITCHES.inc), token.start, token.end);
+  }
+  const isLetterW = token.text === 'w' && tokens[index + 1]?.text !== ':';
+  if (isLetterW && hasSingleCrochet(tokens) && (isPlaced || standsAlone(index, tokens))) {
+    return createToken(createStitchLexeme(TRIPLE_INCREASE), token.start, token.end);
   }
   const neighbors = token.text === 'a' ? `${tokens[index - 1]?.text ?? ''}${tokens[index + 1]?.text ?? ''}` : '';
   if ((neighbors === '(,' || neighbors === ',)') && hasSingleCrochet(tokens)) {

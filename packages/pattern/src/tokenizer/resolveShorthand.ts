@@ -1,4 +1,4 @@
-import { deriveShapingStitch, STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { deriveShapingStitch, type StitchDefinition, STITCHES, TRIPLE_INCREASE } from '../stitches/stitchTable';
 import { createStitchLexeme, createToken, createWordLexeme } from './lexicon';
 import type { Token } from './token';
 
@@ -7,7 +7,7 @@ const BASE_LETTERS = { x: STITCHES.sc, t: STITCHES.hdc, f: STITCHES.dc, e: STITC
 const SHORTHAND_STITCHES = new Map<string, StitchDefinition>([
   ['v', STITCHES.inc],
   ['a', STITCHES.dec],
-  ['w', { ...STITCHES.inc, producedCount: 3 }],
+  ['w', TRIPLE_INCREASE],
   ['m', STITCHES.sc3tog],
   ...Object.entries(BASE_LETTERS).flatMap(([letter, base]): [string, StitchDefinition][] => [
     [letter, base],

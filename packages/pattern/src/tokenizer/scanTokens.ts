@@ -1,3 +1,4 @@
+import { correctSpelling } from './correctSpelling';
 import { createNumberLexeme, createToken, createWordLexeme, type Lexeme, type Lexicon } from './lexicon';
 import { normalizeCharacters } from './normalizeCharacters';
 import type { Token } from './token';
@@ -9,14 +10,14 @@ const ORDINAL_SUFFIX = /(?:st|nd|rd|th)(?![a-z])/y;
 const MARKER = /\*+|†+/y;
 const IRREGULAR_WORD_PART = /[ﬀﬁﬂ]|\u0307|\(e?s\)|'s$/g;
 const LIGATURES: Readonly<Record<string, string>> = { ﬀ: 'ff', ﬁ: 'fi', ﬂ: 'fl' };
-/** "scbl", "hdctbl", "BLdc" and "scinc": a stitch code and a modifier written as one word. */
+/** "scbl", "hdctbl", "BLdc", "scinc" and "incx6": a stitch code and a modifier written as one word. */
 const COMPOUND_WORD =
-  /^(?:(sc|hdc|dc|htr|tr|slst|st)(t?[bf]lo?|inc|dec|tog)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
+  /^(?:(sc|hdc|dc|htr|tr|slst|st|inc|dec)(t?[bf]lo?|inc|dec|tog|x)|([bf]lo?)(sc|hdc|dc|htr|tr|slst|inc|dec))$/;
 const IGNORED_CHARACTERS = new Set("\t\r\n_'`");
 
 const PUNCTUATION = new Map<string, Lexeme>(
-  Object.entries({ '(': '([{<', ')': ')]}>', '.': '.!?', ',': ',+', ';': ';|' }).flatMap(([text, characters]) =>
-    characters.split('').map((character) => [character, createWordLexeme(text, 'punctuation')]),
+  Object.entries({ '(': '([{<', ')': ')]}>', '.': '.!?', ',': ',+', ';': ';|', '-': '-~' }).flatMap(
+    ([text, characters]) => characters.split('').map((character) => [character, createWordLexeme(text, 'punctuation')]),
   ),
 );
 
@@ -29,7 +30,9 @@ function matchAt(pattern: RegExp, text: string, start: number): number {
 function pushWord(tokens: Token[], spelling: string, start: number, lexicon: Lexicon): void {
   const end = start + spelling.length;
   const knownLexeme = lexicon.words.get(spelling);
-  const word = knownLexeme ? spelling : spelling.replace(IRREGULAR_WORD_PART, (part) => LIGATURES[part] ?? '');
+  const word = knownLexeme
+    ? spelling
+    : correctSpelling(spelling.replace(IRREGULAR_WORD_PART, (part) => LIGATURES[part] ?? ''));
   const lexeme = knownLexeme ?? lexicon.words.get(word);
   if (lexeme) {
     tokens.push(createToken(lexeme, start, end));

@@ -2,7 +2,7 @@ import type { StitchId } from '../stitches/stitchTable';
 
 /** Each canonical word with its other spellings. A spelling of several words is written in canonical words. */
 export const SYNONYMS: Readonly<Record<string, string>> = {
-  st: 'sts, stitch, stitches, stich, stiches, sitich, sitch, stitich, stitche, stitchs, stiched, stch, stchs',
+  st: 'sts, stitch, stitches, sitich, stitche, stitchs, stiched, stch, stchs',
   sp: 'sps, space, spaces, gap, gaps, arch, arches, hole, holes',
   lp: 'lps, loop, loops',
   chsp: 'chsps, chspace, chspaces',
@@ -23,8 +23,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   post: 'posts, stem',
   bar: 'bars, bump, bumps, ridge, ridges, hump, humps, nub, nubs',
   in: 'into, inside, onto, in to, in in, back in',
-  around: 'arnd, aroud, aound, arround, all around, all way around, all way rnd, all rnd',
-  across: 'accross, acros, all across, all way across',
+  around:
+    'arnd, all around, all way around, rem of way around, whole way around, entire way around, all way rnd, all rnd',
+  across: 'accros, all across, all way across, rem of way across, whole way across, entire way across',
   through: 'thru',
   between: 'bet, btw, btwn, in between',
   until: 'till, til, untill',
@@ -39,14 +40,18 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   skip: 'sk, miss, skp, skipping, missing',
   skipped: 'missed',
   unworked: 'unused, un worked, not worked, uncrocheted, unstitched',
-  rep: 'repeat, repear, repete, repeats, reps, rpt, repeating, repeated, do this, continue this',
+  rep: 'repeat, repete, repeats, reps, rpt, repeating, repeated, do this, do that, continue this',
   times: 'time',
+  brackets: 'bracket, parentheses, parenthesis',
+  alternate: 'alternating',
+  alternative: 'alternate way, alternate method, alternate option, alternate version',
+  unchanged: 'without change, without changes',
   more: 'additional, extra, further',
-  tog: 'together',
+  tog: 'together, tg',
   increased: "inc'd",
   decreased: "dec'd",
   work: 'crochet, knit, works, worked',
-  working: 'crocheting, having, placing, work ing',
+  working: 'crocheting, having, placing, putting, work ing, make sure to put, make sure to work, make sure to place',
   make: 'making, create, creating, form, forming',
   made: 'formed, completed, created',
   continue: 'cont, continuing',
@@ -76,7 +81,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 };
 
 /** Words that can stand anywhere in an instruction and never affect it. */
-export const IGNORED_WORDS: ReadonlySet<string> = new Set(['the', 'loosely', 'tightly', 'directly', 'normally']);
+export const IGNORED_WORDS: ReadonlySet<string> = new Set(
+  'the very loosely tightly directly normally thereafter'.split(' '),
+);
 
 export const NUMBER_WORDS = (
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen ' +
@@ -98,7 +105,7 @@ type StitchSpellings = Readonly<Partial<Record<StitchId, string>>>;
 export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpellings>> = {
   shared: {
     ch: 'chn, chaining',
-    slst: 'ss, sl, slip, slp, sls, slipstitch, slipstitches, slp st',
+    slst: 'ss, sl, slip, slp, sls, slipstitch, slipstitches, slp st, yoss, yoslst, yo sl st, yarn over sl st',
     inc: 'incr, increasing',
     dec: 'decr, decreasing',
     invdec: 'idec, invisible dec',
@@ -109,7 +116,7 @@ export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpe
     puff: 'ps, pf',
     cluster: 'clst',
     vst: 'v st',
-    mr: 'ka, ami ring, sl ring, magic lp, adjustable ring, adjustable lp, sliding lp, amigurumi ring, magic adjustable ring, magical ring',
+    mr: 'ka, ami ring, sl ring, magic lp, adjustable ring, adjustable lp, sliding lp, amigurumi ring, magic adjustable ring, magical ring, magic ring method, magic ring technique',
   },
   US: {
     sc: 'single, singles, sb, sbn, cбн',

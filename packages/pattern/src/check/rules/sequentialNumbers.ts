@@ -1,8 +1,10 @@
+import { isVariantOf } from '../../document/findVariantLabels';
 import type { DocumentBlock, DocumentRow } from '../../document/patternDocument';
 import type { Finding } from '../checkResult';
 
 /** Prose with one of these words may stand for rows: "Work 6 rows even". */
-const ROW_WORK_WORD = /\b(?:rep|repeat|continue|cont|work|follow|crochet|sizes?|option|version|or)\b/i;
+const ROW_WORK_WORD =
+  /\b(?:rep|repeat|continue|cont|work|follow|crochet|sizes?|option|version|or|\d+ (?:more )?(?:rows|rounds|rnds))\b/i;
 
 /** True when the number of rows in `block` is not certain, so that any number can follow it. */
 function interruptsNumbering(block: DocumentBlock): boolean {
@@ -29,7 +31,8 @@ export function checkSequentialNumbers(blocks: readonly DocumentBlock[]): Map<Do
     }
     const [found = 0] = block.rowNumbers;
     const [expected = found] = accepted;
-    const isWrong = accepted.length > 0 && !accepted.includes(found);
+    const isWrong =
+      accepted.length > 0 && !accepted.includes(found) && !isVariantOf(block, rows[rows.indexOf(block) - 1]);
     if (isWrong) {
       findings.set(block, { kind: 'rowNumbering', rule: 'sequentialNumbers', expected, found });
     }

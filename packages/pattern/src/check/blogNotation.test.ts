@@ -1,0 +1,125 @@
+import { describe, expect, it } from 'vitest';
+import { checkLines, checkRoundAfter, checkRowAfter } from './testing/checkLines';
+
+const GRANNY_ROUND = 'Rnd 1: In magic ring, ch 3 (counts as dc), 2 dc, ch 2, [3 dc, ch 2] 3 times, join (12 dc)';
+
+it.each([
+  ['(scx3, incx1)x5', 20, 25],
+  ['(3 sc, dec) repeat between parentheses to end', 20, 16],
+  ['*3 sc, dec* do that 4 times', 20, 16],
+  ['Ch 1, hdc around, slip stitch closed', 20, 20],
+  ['Chainless starting dc in first st, dc in each remaining st, join', 20, 20],
+  ['Ch 2, alternate fpdc and bpdc around, join', 20, 20],
+  ['9 sc, W, 10 sc', 20, 22],
+  ['9 sc, triple inc, 10 sc', 20, 22],
+  ['sc 9, sc and hdc in next st, sc 10', 20, 21],
+  ['2 sc in each st of round 1', 7, 14],
+  ['2 hdc per st', 7, 14],
+  ['Ch 3 (counts as dc), dc in same st, 2 dc around, join', 7, 14],
+  ['Ch 1, *sc in same st, 2 sc in next st; rep from * around, join', 14, 21],
+  ['Ch 1, 2 hdc in the space between each sc, join', 7, 14],
+  ['sc 4, inc, sc the rest of the way around', 20, 21],
+  ['20 sc x 4 rounds', 20, 20],
+  ['crochet without changes', 20, 20],
+  ['sc 9, do not finish the round', 20, 9],
+  ['Pinch the top shut and sc 10 across', 20, 10],
+])('counts "%s" after a round of %i stitches', (text, previousCount, producedCount) => {
+  expect(checkRoundAfter(previousCount, text)).toMatchObject({ producedCount, issue: null });
+});
+
+it.each([
+  ['Ch 1, alternate sc and dc across', 15, 15],
+  ['Ch 1, sc to the second to last st, sc2tog', 15, 14],
+  ['Ch 1, sc across, leaving the last st unworked', 15, 14],
+  ['Ch 1, herringbone hdc in each st across', 15, 15],
+  ['Ch 1, yarn over slip stitch in each st across', 15, 15],
+  ['Ch 1, sc across. At the end of row 9, fasten off', 15, 15],
+  ['Ch 1, sc in frist st and in each sttich acorss', 15, 15],
+])('counts "%s" after a row of %i stitches', (text, previousCount, producedCount) => {
+  expect(checkRowAfter(previousCount, text)).toMatchObject({ producedCount, issue: null });
+});
+
+it.each([
+  ['Ch 3, *dc in each st to corner, in corner sp work 2 dc, ch 2, 2 dc; rep from * around, join', 28],
+  ['Ch 1, sc in each st around (3 sc in corners), join', 24],
+  ['Ch 1, sc around, putting 3 sc in each of the 4 corners, join', 24],
+])('counts "%s" on a granny square', (text, producedCount) => {
+  expect(checkLines([GRANNY_ROUND, `Rnd 2: ${text}`]).rows[1]).toMatchObject({ producedCount, issue: null });
+});
+
+it.each([
+  '. That gives you 15 stitches.',
+  '. By the end of this round you will have 15 sc.',
+  ', making 15 sc',
+  ' ~ 15 sts',
+  ' (15 sc in all.)',
+  ' - Note: move the marker up (15)',
+  ' (3 sc). Join. (15 sc)',
+])('finds the total in "(sc, inc) x 5%s"', (ending) => {
+  expect(checkRoundAfter(10, `(sc, inc) x 5${ending}`)).toMatchObject({ statedCount: 15, status: 'verified' });
+});
+
+it.each([[['Ch 16 plus 1 to turn']], [['Ch 17 very loosely']], [['Ch 17', 'Tip: for a longer cuff, add 6 chains.']]])(
+  'finds the foundation chain in %j',
+  (steps) => {
+    const { rows } = checkLines([...steps, 'Row 1: sc in 2nd ch from hook and in each ch across']);
+    expect(rows[0].producedCount).toBe(16);
+  },
+);
+
+it.each([
+  ['Ch 17. Working in the back bumps of the starting chain, sc in 2nd ch from hook and across', 16],
+  ['Ch 17, sc in 2nd ch from hook. Continue to sc in each ch', 16],
+  ['Ch 2, in the first ch sc 7 times', 7],
+])('counts the first row "%s"', (text, producedCount) => {
+  expect(checkLines([`Row 1: ${text}`]).rows[0]).toMatchObject({ producedCount, issue: null });
+});
+
+it.each([
+  ['Turning chains are not included in the totals.', 16],
+  ['The ch 3 that starts a row does not count.', 16],
+  ['Do not count the beginning ch as a stitch.', 16],
+  ['The ch 3 is considered a stitch.', 17],
+])('follows the note "%s"', (note, producedCount) => {
+  const { rows } = checkLines([`Notes: ${note}`, 'Ch 19', 'Row 1: dc in 4th ch from hook and across']);
+  expect(rows[0].producedCount).toBe(producedCount);
+});
+
+it.each([
+  ['Ch (17, 21, 25)', 'and in next (15, 19, 23) sts (16, 20, 24)'],
+  ['Ch 17/21/25', 'and across (16/20/24)'],
+  ['Ch 17-21-25', 'and across = 16-20-24 sc'],
+])('checks every size of "%s"', (foundation, ending) => {
+  const { rows } = checkLines([foundation, `Row 1: sc in 2nd ch from hook ${ending}`], { sizeIndex: 2 });
+  expect(rows[0]).toMatchObject({ producedCount: 24, statedCount: 24, status: 'verified' });
+});
+
+it('reads a list after a range as one total a row', () => {
+  const { issues } = checkLines(['Rnd 1: 6 sc in magic ring (6)', 'Rnds 2-4: inc, sc in each st around (7, 8, 9)']);
+  expect(issues).toEqual([]);
+});
+
+describe('the second side of an oval', () => {
+  const countOval = (firstSide) =>
+    checkLines([`Rnd 1: Ch 9, sc in 2nd ch from hook, ${firstSide}; along the other side, sc in each ch`]).rows[0]
+      .producedCount;
+
+  it('starts in the end chain when that holds one stitch', () => {
+    expect(countOval('sc in each ch')).toBe(16);
+  });
+
+  it('starts after the end chain when that holds several stitches', () => {
+    expect(countOval('sc in next 6 ch, 3 sc in last ch')).toBe(17);
+  });
+});
+
+describe('a dc3tog without a placement', () => {
+  it('is a decrease among plain stitches', () => {
+    const { issue } = checkRowAfter(15, 'Ch 2 (not a st), dc 7, dc3tog, dc 7 (15)');
+    expect(issue).toMatchObject({ expected: 15, found: 17 });
+  });
+
+  it('can be a cluster before a chain space', () => {
+    expect(checkRoundAfter(8, '(dc3tog, ch 2) x 8, join')).toMatchObject({ producedCount: 8, issue: null });
+  });
+});
