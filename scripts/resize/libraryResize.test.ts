@@ -35,6 +35,8 @@ it.each([
   ['a top-down hat', 'harvest-stripe-beanie'],
   ['a hat with a brim', 'rose-garden-sun-hat'],
   ['a hat that is worked sideways', 'fisherman-rib-beanie'],
+  ['a mitten', 'ladybird-mittens'],
+  ['a set', 'top-and-tail-washcloths'],
   ['an oval base', 'sweetheart-tote'],
   ['a square base', 'square-shelf-basket'],
   ['a triangle', 'seafoam-lace-shawl'],
@@ -79,4 +81,10 @@ it('moves a sewn piece with its round', () => {
   expect(content.sections.at(-1).steps.map(({ text }) => text)).toContainEqual(
     expect.stringMatching(`the rose .* Rnd ${bandRound.index}\\b`),
   );
+});
+
+it('keeps a sewn piece at its distance from the end of a scarf', () => {
+  const text = formatPattern(resizeSlug('bamboo-panda-scarf', 1, 0.7).content);
+
+  expect(text).toMatch(/Rows 18-107:[^]*Lay the face on Row 100 /);
 });

@@ -1,4 +1,5 @@
 import { getItem, getLastItem } from '@crochet/geometry/math';
+import { memoizeByIdentity } from '@crochet/geometry/model';
 import {
   checkDocument,
   type CheckResult,
@@ -27,12 +28,15 @@ export function checkRows(content: PatternContent): CheckResult {
   return checkDocument(toPatternDocument(content), content);
 }
 
-export function createRowExpander(content: PatternContent): RowExpander {
-  const entries = expandSections(content).flatMap((expansion, index) =>
+const listRowExpansions = memoizeByIdentity((content: PatternContent) =>
+  expandSections(content).flatMap((expansion, index) =>
     getItem(content.sections, index).rows.map((row) => ({ expansion, row })),
-  );
+  ),
+);
+
+export function createRowExpander(content: PatternContent): RowExpander {
   return (position, repeatIndex = 0) => {
-    const { expansion, row } = getItem(entries, position);
+    const { expansion, row } = getItem(listRowExpansions(content), position);
     return expansion.expandRow(
       expansion.workedRows.findLastIndex((worked) => worked.row === row && worked.repeatIndex <= repeatIndex),
     );

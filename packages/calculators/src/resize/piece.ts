@@ -49,6 +49,7 @@ export interface PieceResizer {
   stitchCount: number;
   /** The length of the piece in rows. */
   rowCount: number;
+  canScaleStitches: boolean;
   /** False when the number of rows is fixed, or follows from the width. */
   canScaleRows: boolean;
   /** `lengthScale` applies to a length that the text states, and differs from `scales.rows` at another gauge. */

@@ -15,8 +15,15 @@ import { removeDerivedSteps } from './output/derivedSteps';
 import { assertNoStitchPositions } from './output/prose';
 import type { Piece, PieceResizer, Scales } from './piece';
 import { type DependentResizer, isNearlySquare } from './pieces/planBorder';
-import { getAspectRatio, isSeamedEndToEnd, planDependentPiece } from './pieces/planDependentPiece';
+import {
+  getAspectRatio,
+  isSeamedEndToEnd,
+  planDependentPiece,
+  planFixedWidthDependent,
+} from './pieces/planDependentPiece';
+import { planFixedWidthPiece } from './pieces/planFixedWidthPiece';
 import { planGrowingPiece } from './pieces/planGrowingPiece';
+import { planMitten } from './pieces/planMitten';
 import { planMotifs } from './pieces/planMotifs';
 import { planStraightPiece } from './pieces/planStraightPiece';
 import { createResizeContext, type ResizeContext } from './ResizeContext';
@@ -27,9 +34,12 @@ export interface ResizePlan {
   original: Measurement;
   /** The pattern's gauge, or an estimate. */
   gauge: Gauge;
+  /** False when the design or the shaping spans the width. */
+  canSetWidth: boolean;
   /** False when the length is fixed, is left to the user, or follows from the width. */
   canSetLength: boolean;
-  isHat: boolean;
+  /** What the item has to fit, so that its length follows its circumference. */
+  bodyPart: 'head' | 'hand' | null;
   /** True when sizes come from the three-dimensional model, and not from the counts alone. */
   isModeled: boolean;
   isSideways: boolean;
@@ -37,6 +47,17 @@ export interface ResizePlan {
   finishingTexts: string[] | null;
   main: PieceResizer;
   dependents: DependentResizer[];
+}
+
+type PiecePlans = Pick<ResizePlan, 'main' | 'dependents' | 'bodyPart'>;
+
+interface PatternAnalysis extends Pick<ResizePlan, 'context' | 'finishingTexts'> {
+  /** The main piece, and its model. */
+  piece: Piece;
+  shaped: ShapedPiece;
+  /** Set for a piece that grows from a point. */
+  growing: PieceResizer | null;
+  isHat: boolean;
 }
 
 /** A pattern is offered for resizing only if its rows can be rewritten both smaller and larger. */
@@ -59,7 +80,7 @@ export function rewritePieces(
   lengthScale: number,
 ): BuiltContent & { scales: Scales } {
   const mainDraft = main.resize(scales, lengthScale);
-  const drafts = [mainDraft, ...dependents.map((resizeDependent) => resizeDependent(mainDraft.scales))];
+  const drafts = [mainDraft, ...dependents.map((resizeDependent) => resizeDependent(mainDraft.scales, lengthScale))];
   const { stitches, rows } = mainDraft.scales;
   const itemScales = isSeamedEndToEnd(getMainPiece(context.content))
     ? { horizontal: rows, vertical: stitches }
@@ -76,10 +97,11 @@ export function rewritePieces(
   };
 }
 
-function createPlan(pattern: PatternContent): ResizePlan {
+/** @throws {ResizeError} When no size of `pattern` can be written. */
+function analyzePattern(pattern: PatternContent): PatternAnalysis {
   const { content, finishingTexts } = removeDerivedSteps(pattern);
   const context = createResizeContext(content);
-  const [piece, ...otherPieces] = context.pieces;
+  const [piece] = context.pieces;
   if (!piece) {
     throw new ResizeError('unverified', 'the pattern has no rows');
   }
@@ -97,33 +119,61 @@ function createPlan(pattern: PatternContent): ResizePlan {
     throw new ResizeError('shaped', `"${piece.name}" is a toy, a shoe or a single motif`);
   }
   assertNoStitchPositions(piece, context);
-
   const isHat = content.category === 'hats' || fitKind === 'head' || HAT_TITLE.test(content.title);
-  const statedMultiple = content.stitchMultiple?.multiple ?? 1;
+  return { context, finishingTexts, piece, shaped, growing, isHat };
+}
+
+function planPieces({ context, piece, shaped, growing, isHat }: PatternAnalysis): PiecePlans {
+  const { motifs } = shaped.definition;
+  const statedMultiple = context.content.stitchMultiple?.multiple ?? 1;
+  const mitten = planMitten(piece, statedMultiple, context);
   const main = motifs
     ? planMotifs(piece, motifs)
-    : (growing ?? planStraightPiece(piece, { isHat, statedMultiple }, context));
+    : (growing ?? mitten?.hand ?? planStraightPiece(piece, { isHat, statedMultiple }, context));
+  const dependents = context.pieces
+    .slice(1)
+    .map((other) => (other === mitten?.thumb ? mitten.resizeThumb : planDependentPiece(other, shaped, isHat, context)));
+  const hatPart = isHat ? 'head' : null;
+  return { main, dependents, bodyPart: mitten ? 'hand' : hatPart };
+}
+
+function planLengthOnly({ context, piece, shaped }: PatternAnalysis): PiecePlans {
+  const main = shaped.shape === 'flat' && !shaped.definition.motifs ? planFixedWidthPiece(piece) : null;
+  if (!main) {
+    throw new ResizeError('fixedDesign', `"${piece.name}" is not a flat piece of repeated rows`);
+  }
+  const dependents = context.pieces.slice(1).map((other) => planFixedWidthDependent(other, shaped, context));
+  return { main, dependents, bodyPart: null };
+}
+
+/** @throws {ResizeError} Unless `piecePlans` can be rewritten at `TRIAL_SCALES`. */
+function createPlan(analysis: PatternAnalysis, piecePlans: PiecePlans): ResizePlan {
+  const { context, finishingTexts, piece, shaped, growing } = analysis;
+  const { content } = context;
+  const { main } = piecePlans;
   const isModeled = content.assembly !== undefined || growing !== null;
   const isSideways = isModeled && isWorkedSideways(shaped);
   const hasSquareBorder =
     isNearlySquare(getAspectRatio(shaped)) &&
     shaped.borders.some((border) => border.piece.definition.attach?.along === 'all');
-  if (!main.canScaleRows && !growing && (isSideways || hasSquareBorder)) {
-    throw new ResizeError('fixedDesign', 'the width depends on a number of rows that cannot change');
+  const canScaleBothWays = main === growing || (main.canScaleStitches && main.canScaleRows);
+  if (!canScaleBothWays && (isSideways || hasSquareBorder)) {
+    throw new ResizeError('fixedDesign', 'the stitches and the rows must change together, and cannot');
   }
   const gauge = getWorkingGauge(content, piece);
-  return {
+  const plan = {
+    ...piecePlans,
     original: isModeled ? measureAssembledItem(content, isSideways) : measureByGauge(piece, main, gauge),
+    canSetWidth: main.canScaleStitches,
     canSetLength: main.canScaleRows && !hasSquareBorder,
-    dependents: otherPieces.map((other) => planDependentPiece(other, shaped, isHat, context)),
     gauge,
-    isHat,
     isModeled,
     isSideways,
     context,
     finishingTexts,
-    main,
   };
+  TRIAL_SCALES.forEach((scale) => rewritePieces(plan, { stitches: scale, rows: scale }, scale));
+  return plan;
 }
 
 /** Returns the result of `operation`, or the reason for which the pattern or the size was rejected. */
@@ -141,16 +191,22 @@ export function catchResizeError<Result>(operation: () => Result): Result | Resi
   }
 }
 
+/** Falls back to changing only the length, and reports why the width cannot change if that fails too. */
+function choosePlan(analysis: PatternAnalysis): ResizePlan | ResizeError {
+  const fullPlan = catchResizeError(() => createPlan(analysis, planPieces(analysis)));
+  if (!(fullPlan instanceof ResizeError)) {
+    return fullPlan;
+  }
+  const lengthPlan = catchResizeError(() => createPlan(analysis, planLengthOnly(analysis)));
+  return lengthPlan instanceof ResizeError ? fullPlan : lengthPlan;
+}
+
 /** Analyzes how `pattern` is constructed, or returns why its rows cannot be rewritten for another size. */
 export function planResize(pattern: PatternContent): ResizePlan | ResizeError {
   if (pattern.category === 'amigurumi') {
     return new ResizeError('shaped', 'the pattern is a toy');
   }
-  const result = catchResizeError(() => {
-    const plan = createPlan(pattern);
-    TRIAL_SCALES.forEach((scale) => rewritePieces(plan, { stitches: scale, rows: scale }, scale));
-    return plan;
-  });
+  const result = catchResizeError(() => choosePlan(analyzePattern(pattern)));
   return result instanceof ResizeError && result.code === 'sizeUnavailable'
     ? new ResizeError('fixedDesign', result.message)
     : result;

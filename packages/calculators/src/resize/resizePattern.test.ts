@@ -6,11 +6,8 @@ import { listYarnSizes } from './listYarnSizes';
 import { planResize } from './planResize';
 import { importLines, listLines, resizeByScale, resizeLines } from './testing/resizeText';
 
-const PLAIN_ROWS = [
-  'Ch 21.',
-  'Row 1: Sc in 2nd ch from hook and in each ch across, turn. (20)',
-  'Rows 2-20: Ch 1, sc in each st across, turn. (20)',
-];
+const FIRST_ROW = ['Ch 21.', 'Row 1: Sc in 2nd ch from hook and in each ch across, turn. (20)'];
+const PLAIN_ROWS = [...FIRST_ROW, 'Rows 2-20: Ch 1, sc in each st across, turn. (20)'];
 const GAUGE = 'Gauge: 10 sts and 10 rows = 10 cm';
 const SHELL_ROWS = [
   'Ch 26.',
@@ -90,6 +87,12 @@ describe('flat pieces', () => {
     expect(content.finishedSize).toEqual({ widthCm: 20, lengthCm: 20 });
   });
 
+  it('resizes a back with its front', () => {
+    const lines = resizeLines(['Cushion', '', 'Front', ...PLAIN_ROWS, '', 'Back', ...PLAIN_ROWS], 1.5);
+
+    expect(lines.filter((line) => line.startsWith('Ch'))).toEqual(['Ch 31.', 'Ch 31.']);
+  });
+
   it('keeps whole repeats and verified rows for any repeat and scale', () => {
     const property = fc.property(
       fc.integer({ min: 2, max: 9 }),
@@ -114,7 +117,35 @@ describe('flat pieces', () => {
   });
 });
 
+describe('pieces of a fixed width', () => {
+  const POINTED_SCARF = [...PLAIN_ROWS, 'Rows 21-26: Ch 1, dec, sc in each st across, turn. (14)'];
+
+  it('offers only the length', () => {
+    expect(planResize(importLines(POINTED_SCARF))).toMatchObject({ canSetWidth: false, canSetLength: true });
+  });
+
+  it('lengthens the straight rows and keeps the shaped end', () => {
+    expect(resizeLines(POINTED_SCARF, 1, 2).slice(2)).toEqual([
+      'Rows 2-46: Ch 1, sc in each st across, turn. (20)',
+      'Rows 47-52: Ch 1, dec, sc in each st across, turn. (14)',
+    ]);
+  });
+});
+
 describe('hats', () => {
+  it.each([
+    [1.2, '(8sc, inc) x4 (40)'],
+    [1.4, '(9sc, inc) x4, 2sc (46)'],
+  ])('spaces the increases of a round with leftover stitches again at scale %d', (scale, expected) => {
+    expect(resizeLines([...HAT, 'Rnd 16: (6sc, inc) x4, 2sc (34)'], scale, scale).at(-1)).toContain(expected);
+  });
+
+  it('warns about small parts when an adult hat shrinks to fit a toddler', () => {
+    const adultHat = { ...importLines(HAT), gauge: { stitches: 6, rows: 6, sizeCm: 10 } };
+
+    expect(resizeByScale(adultHat, 0.8).content.notes).toEqual([expect.stringContaining('leave off pompoms')]);
+  });
+
   it('adds crown rounds, with a partial last one, and deepens the body', () => {
     expect(resizeLines(HAT, 4 / 3, 4 / 3)).toEqual([
       ...CROWN_ROUNDS,
@@ -199,17 +230,17 @@ describe('text outside the rows', () => {
 it.each([
   ['a toy', [...HAT.slice(1), 'Stuff firmly.'], 'shaped'],
   ['a flat circle', CROWN_ROUNDS, 'shaped'],
-  ['a trapezoid', [...PLAIN_ROWS, 'Rows 21-24: Ch 1, 2 sc in first st, sc in each st across, turn. (24)'], 'shaped'],
+  ['a trapezoid', [...FIRST_ROW, 'Rows 2-9: Ch 1, 2 sc in first st, sc in each st across, turn. (28)'], 'shaped'],
   [
     'a row that increases each time it is repeated',
     [...PLAIN_ROWS, 'Row 21: Ch 1, inc, sc in each st across, turn.', 'Repeat Row 21 until it measures 50 cm.'],
     'shaped',
   ],
-  ['a motif', [...PLAIN_ROWS, 'Row 21: Ch 1, sc 8, bobble, sc 2, bobble, sc 8. (20)'], 'fixedDesign'],
+  ['a motif', [...FIRST_ROW, 'Row 2: Ch 1, sc 8, bobble, sc 2, bobble, sc 8. (20)'], 'fixedDesign'],
   ['a motif on the front and the back', [...HAT, 'Rnd 16: [sc 7, bobble, sc 7] twice (30)'], 'fixedDesign'],
   ['a step that counts stitches', [...PLAIN_ROWS, 'Place a marker in stitch 10.'], 'fixedDesign'],
   ['a counted border', [...PLAIN_ROWS, 'Row 21: Ch 1, work 80 sc evenly around the edge. (80)'], 'dependentPiece'],
-  ['a second piece', ['Bag', '', 'Front', ...PLAIN_ROWS, '', 'Back', ...PLAIN_ROWS], 'dependentPiece'],
+  ['a second piece', ['Bag', '', 'Front', ...PLAIN_ROWS, '', 'Flap', ...FIRST_ROW], 'dependentPiece'],
   ['a wrong total', [...PLAIN_ROWS, 'Row 21: Ch 1, sc in each st across. (25)'], 'unverified'],
   [
     'several sizes',

@@ -7,6 +7,7 @@ import { type Dimensions, measureAssembledItem, type Measurement, toFinishedSize
 import { isSizeStatement, removeSizeSentences } from './output/prose';
 import { markYarnAmounts, measureYarnScale, resizeMaterials } from './output/resizeMaterials';
 import type { Scales } from './piece';
+import { THUMB_NAME } from './pieces/planMitten';
 import { catchResizeError, type ResizePlan, rewritePieces } from './planResize';
 import { ResizeError } from './ResizeError';
 
@@ -28,6 +29,9 @@ export const MIN_RESIZE_SCALE = 0.25;
 export const MAX_RESIZE_SCALE = 4;
 /** A finer gauge multiplies the counts again. */
 const MAX_COUNT_SCALE = 6;
+const MAX_TODDLER_CIRCUMFERENCES_CM = { head: 46, hand: 14 };
+const SMALL_PARTS_NOTE =
+  'For a child under three, leave off pompoms, buttons, ties and anything else that can come loose.';
 
 function getCountScales(plan: ResizePlan, target: ResizeTarget, gaugeScales: Scales): Scales {
   const { original, isSideways, canSetLength } = plan;
@@ -65,6 +69,21 @@ function measureResized(
   return original.fields.width === 'circumferenceCm' ? { ...measurement, widthCm: roundToHalf(widthCm) } : measurement;
 }
 
+/** A thumb is exempt: it is resized with its opening, whose chain can get longer than the rule assumes. */
+function assertEdgesFit(content: PatternContent): void {
+  const violations = content.assembly ? checkEdgeCountsFit(content) : [];
+  const violation = violations.find(({ sectionName = '' }) => !THUMB_NAME.test(sectionName));
+  if (violation) {
+    throw new ResizeError('sizeUnavailable', violation.message);
+  }
+}
+
+/** The designer chose the trims for an older wearer. */
+function listSafetyNotes({ bodyPart, original }: ResizePlan, circumferenceCm: number): string[] {
+  const limitCm = bodyPart ? MAX_TODDLER_CIRCUMFERENCES_CM[bodyPart] : 0;
+  return circumferenceCm <= limitCm && original.widthCm > limitCm ? [SMALL_PARTS_NOTE] : [];
+}
+
 function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern {
   const {
     isModeled,
@@ -84,10 +103,7 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
     gauge: target.gauge ? gauge : original.gauge,
     assembly: rewritten.assembly && { ...rewritten.assembly, fit: findNearestFit(rewritten.assembly, target.widthCm) },
   };
-  const [violation] = content.assembly ? checkEdgeCountsFit(content) : [];
-  if (violation) {
-    throw new ResizeError('sizeUnavailable', violation.message);
-  }
+  assertEdgesFit(content);
 
   const measurement = measureResized(content, plan, {
     stitches: scales.stitches / gaugeScales.stitches,
@@ -107,9 +123,12 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
     content: {
       ...content,
       description: removeSizeSentences(original.description ?? '') || undefined,
-      notes: original.notes
-        .filter((note) => !isSizeStatement(note))
-        .map((note) => markYarnAmounts(updateParagraph(note))),
+      notes: [
+        ...original.notes
+          .filter((note) => !isSizeStatement(note))
+          .map((note) => markYarnAmounts(updateParagraph(note))),
+        ...listSafetyNotes(plan, measurement.widthCm),
+      ],
       finishedSize:
         isModeled && measurement.fields.width === 'widthCm'
           ? measureFinishedSize(content)

@@ -1,7 +1,7 @@
 import { listYarnRequirements, listYarnSizes } from '@crochet/calculators';
 import { getYarnWeight } from '@crochet/geometry';
 import type { PatternContent } from '@crochet/pattern';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
@@ -13,7 +13,7 @@ import { listPatternFacts } from '../patterns/listPatternFacts';
 import { formatYarnLength } from '../tools/describeResults';
 
 /** The size that the unchanged rows give in each yarn weight. */
-export function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactElement {
+export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactElement {
   const { units } = useSettings();
   const totalMeters = listYarnRequirements(pattern).reduce((sum, { meters }) => sum + meters, 0);
   return (
@@ -51,4 +51,4 @@ export function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactEl
       </Text>
     </TitledGroup>
   );
-}
+});

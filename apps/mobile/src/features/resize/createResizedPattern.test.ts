@@ -5,7 +5,7 @@ import { createResizedPattern } from './createResizedPattern';
 
 function resizeOriginal(overrides) {
   const original = { ...importPattern('Mat\nRow 1: 20 fsc (20)', { createId: () => 'id' }), ...overrides };
-  return createResizedPattern(original, { content: original, widthCm: 30, yarnScale: 1.5 }, 'new-id', 'cm');
+  return createResizedPattern(original, { content: original, yarnScale: 1.5 }, 'new-id', '30 cm');
 }
 
 it('needs the entitlement of the original', () => {

@@ -3,15 +3,19 @@ import { type Pattern, patternContentSchema } from '@crochet/pattern';
 
 import { preventLineBreaks } from '../../formatting/formatText';
 import { createUserPattern } from '../patterns/createUserPattern';
-import { formatLength, type Units } from '../patterns/formatMeasurements';
 
 const SIZE_SUFFIX = / \([\d.]+\s(?:cm|in)\)$/;
 
 /** The copy needs the same entitlement as `original`, and has no image, since that shows the original size. */
-export function createResizedPattern(original: Pattern, resized: ResizedPattern, id: string, units: Units): Pattern {
+export function createResizedPattern(
+  original: Pattern,
+  resized: ResizedPattern,
+  id: string,
+  sizeLabel: string,
+): Pattern {
   return {
     ...createUserPattern(patternContentSchema.parse(resized.content), id, 'resized'),
-    title: `${original.title.replace(SIZE_SUFFIX, '')} (${preventLineBreaks(formatLength(resized.widthCm, units))})`,
+    title: `${original.title.replace(SIZE_SUFFIX, '')} (${preventLineBreaks(sizeLabel)})`,
     isPro: original.isPro,
     workingMinutes: original.workingMinutes && Math.ceil(original.workingMinutes * resized.yarnScale),
   };

@@ -1,6 +1,6 @@
 import type { Dimensions, ResizedPattern, ResizeErrorCode, ResizePlan, ResizeTarget } from '@crochet/calculators';
 
-import { formatPercentage, joinSentences } from '../../formatting/formatText';
+import { formatPercentage, joinSentences, preventLineBreaks } from '../../formatting/formatText';
 import { formatLength, type Units } from '../patterns/formatMeasurements';
 import type { ResultText } from '../tools/describeResults';
 
@@ -18,16 +18,37 @@ export const RESIZE_ERROR_MESSAGES: Record<ResizeErrorCode, string> = {
 const DIMENSION_WORDS = { widthCm: 'wide', circumferenceCm: 'around', lengthCm: 'long', heightCm: 'tall' };
 /** A smaller difference is within what blocking changes. */
 const NOTABLE_DIFFERENCE = 0.03;
+const HAT_EASE = { cm: '2 to 5 cm', in: '1 to 2 in' };
+
+export function getSizeHint({ bodyPart, canSetWidth }: ResizePlan, units: Units): string | undefined {
+  if (bodyPart === 'head') {
+    return `A hat stays on when it is ${HAT_EASE[units]} smaller around than the head.`;
+  }
+  if (bodyPart === 'hand') {
+    return 'Measure around the knuckles, leaving out the thumb.';
+  }
+  return canSetWidth ? undefined : 'The design sets the width, so only the length changes.';
+}
+
+/** Returns the measurement that names a size: the width, unless only the length can change. */
+export function getMainSizeCm(
+  { widthCm, lengthCm = widthCm }: Dimensions,
+  { canSetWidth }: Pick<ResizePlan, 'canSetWidth'>,
+): number {
+  return canSetWidth ? widthCm : lengthCm;
+}
+
+function formatDimension(sizeCm: number, field: keyof typeof DIMENSION_WORDS, units: Units): string {
+  return `${preventLineBreaks(formatLength(sizeCm, units))} ${DIMENSION_WORDS[field]}`;
+}
 
 export function describeDimensions(
   { widthCm, lengthCm }: Dimensions,
   { original: { fields } }: ResizePlan,
   units: Units,
 ): string {
-  const width = `${formatLength(widthCm, units)} ${DIMENSION_WORDS[fields.width]}`;
-  return lengthCm === undefined
-    ? width
-    : `${width} and ${formatLength(lengthCm, units)} ${DIMENSION_WORDS[fields.length]}`;
+  const width = formatDimension(widthCm, fields.width, units);
+  return lengthCm === undefined ? width : `${width} and ${formatDimension(lengthCm, fields.length, units)}`;
 }
 
 function isNotablyDifferent(actual = 0, expected = actual): boolean {
@@ -41,12 +62,13 @@ export function describeResized(
   units: Units,
 ): ResultText {
   const { widthCm, lengthCm, yarnScale } = resized;
+  const { fields } = plan.original;
   const isRounded = isNotablyDifferent(widthCm, target.widthCm) || isNotablyDifferent(lengthCm, target.lengthCm);
   const yarnChange = `${formatPercentage(yarnScale - 1)} ${yarnScale > 1 ? 'more' : 'less'}`;
   return {
-    headline: describeDimensions({ widthCm, lengthCm: undefined }, plan, units),
+    headline: formatDimension(getMainSizeCm(resized, plan), plan.canSetWidth ? fields.width : fields.length, units),
     sentence: joinSentences(
-      `It will be about ${describeDimensions(resized, plan, units)}${isRounded ? ', the nearest size that keeps its repeats whole' : ''}.`,
+      `It will be about ${describeDimensions(resized, plan, units)}${isRounded ? ', so that its repeats stay whole' : ''}.`,
       `It takes about ${isNotablyDifferent(yarnScale, 1) ? yarnChange : 'the same amount of'} yarn.`,
     ),
   };

@@ -15,7 +15,7 @@ import type { ToolForm, ToolValues } from '../tools/toolForms';
 const MAX_GAUGE_RATIO = 2;
 
 export function createResizeForm(
-  { original, gauge, isHat, canSetLength }: ResizePlan,
+  { original, gauge, bodyPart, canSetWidth, canSetLength }: ResizePlan,
   units: Units,
 ): ToolForm<ToolValues<'width' | 'length' | 'stitches' | 'rows'>, ResizeTarget> {
   const { widthCm, lengthCm = widthCm } = original;
@@ -24,16 +24,17 @@ export function createResizeForm(
   const createGaugeSchema = (count: number): OptionalNumberSchema =>
     makeOptional(createNumberSchema({ min: count / MAX_GAUGE_RATIO, max: count * MAX_GAUGE_RATIO }));
   const fields = z.object({
-    width: createSizeSchema(widthCm),
-    length: makeOptional(createSizeSchema(lengthCm)),
+    width: canSetWidth ? createSizeSchema(widthCm) : z.string().transform(() => widthCm),
+    length: canSetWidth ? makeOptional(createSizeSchema(lengthCm)) : createSizeSchema(lengthCm),
     stitches: createGaugeSchema(gauge.stitches),
     rows: createGaugeSchema(gauge.rows),
   });
   // A wider scarf is rarely meant to be longer, but a larger hat must be deeper.
-  const length = canSetLength && !isHat ? String(convertLength(lengthCm, units)) : '';
+  const areIndependent = canSetWidth && canSetLength && !bodyPart;
+  const formatDefault = (sizeCm: number): string => (areIndependent ? String(convertLength(sizeCm, units)) : '');
   return {
     name: null,
-    defaultValues: { width: '', length, stitches: '', rows: '' },
+    defaultValues: { width: formatDefault(widthCm), length: formatDefault(lengthCm), stitches: '', rows: '' },
     schema: fields.transform((input) => {
       const { stitches = gauge.stitches, rows = roundToTenth((gauge.rows * stitches) / gauge.stitches) } = input;
       const hasOwnGauge = input.stitches !== undefined || input.rows !== undefined;

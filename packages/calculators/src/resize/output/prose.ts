@@ -8,6 +8,7 @@ import { MAX_EDGE_STITCH_COUNT } from '../rows/planStretch';
 const MIN_SIZE_DEPENDENT_COUNT = 7;
 const STITCH_COUNT =
   /(?<!multiples? of |\d)\d+(?=(?:st|nd|rd|th)? ?(?:sts?|stitch(?:es)?|chains?|chs?|sc|hdc|dc|htr|tr)\b)|(?<=\b(?:sts?|stitch(?:es)?|ch|chain) )\d+/gi;
+const SPELLED_COUNT = /\b(?:two|three|four|five|six|seven|eight|nine|ten) (?:skipped )?(?:stitches|chains)\b/i;
 const SENTENCE_END = /(?<=[.!?])\s+(?=[A-Z])/;
 const SIZE_HEADING = /^(?:(?:finished|approx\w*\.?) )?(?:sizes?|measurements?|dimensions) ?(?::|$)/i;
 const LENGTH = /\d ?(?:cm\b|in\b(?! \w)|in(?:s|ch|ches)\b|["”″])/i;
@@ -15,7 +16,7 @@ const SIZE_WORD =
   /\b(?:about|approx\w*|block|pin|measur\w*|finished|size|wide|width|length(?! of)|height|tall|deep|circumference|across|around|fits?|pad|insert|zip\w*|lining|card\w*)\b|\d ?(?:cm|in|")? ?[x×] ?\d/i;
 const GAUGE_WORD = /\b(?:gauge|tension|swatch)\b|\brows (?:=|to|per|in) /i;
 const SIZE_IN_WORDS =
-  /\d|(?<![\w-])(?:\w+teen|twelve|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|dozen|hundred|metres?|sized?|fits?|holds?|enough|lap|bab(?:y|ies)|newborn|preemie|toddler|child\w*|adult|cot|crib|pram|bed|(?:two|three|four|five|six|seven|eight|nine|ten) (?:\w+ )?(?:squares|motifs|hexagons|rows|rounds|stitches))\b/i;
+  /\d|(?<![\w-])(?:\w+teen|eleven|twelve|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|dozen|hundred|metres?|sized?|fits?|holds?|enough|lap|bab(?:y|ies)|newborn|preemie|toddler|child\w*|adult|cot|crib|pram|bed|(?:two|three|four|five|six|seven|eight|nine|ten) (?:\w+ )?(?:squares|motifs|hexagons|medallions|columns|rows|rounds|stitches))\b/i;
 
 function listStitchCounts(text: string): number[] {
   return (text.match(STITCH_COUNT) ?? []).map(Number).filter((count) => count >= MIN_SIZE_DEPENDENT_COUNT);
@@ -46,6 +47,10 @@ export function markOriginalFigures(text: string): string {
 
 export function markOriginalLengths(text: string): string {
   return LENGTH.test(text) && SIZE_WORD.test(text) && !GAUGE_WORD.test(text) ? markAsOriginal(text) : text;
+}
+
+export function markSpelledCounts(text: string): string {
+  return SPELLED_COUNT.test(text) ? markAsOriginal(text) : text;
 }
 
 export function markAsOriginal(text: string): string {

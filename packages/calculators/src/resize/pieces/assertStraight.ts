@@ -16,7 +16,8 @@ const MAX_DECREASED_SHARE = 0.2;
 function hasSlope({ rows }: StretchPlan): boolean {
   const directions = rows.flatMap(({ row, parts, shaping }, index) => {
     const change = getProducedCount(row) - getProducedCount(rows[index - 1]?.row ?? row);
-    const isHandled = shaping !== null || parts.some(({ edgeIndex }) => edgeIndex !== undefined);
+    const isHandled =
+      shaping !== null || parts.some(({ edgeIndex, halfIndex }) => (edgeIndex ?? halfIndex) !== undefined);
     if (change === 0 || isHandled) {
       return [];
     }
@@ -57,12 +58,16 @@ function leavesPreviousRow({ syntax }: SourceRow): boolean {
   );
 }
 
+export function continuesAlongEdges({ rows }: Piece): boolean {
+  return rows.slice(1).some(leavesPreviousRow);
+}
+
 /** Adding the same stitches to every row of a sloping piece would change its shape, not only its size. */
 export function assertStraight(piece: Piece, stretch: StretchPlan, context: ResizeContext): void {
   if (hasSlope(stretch) || isTapered(stretch) || growsWhenRepeated(piece, context)) {
     throw new ResizeError('shaped', `the width of "${piece.name}" changes along its rows`);
   }
-  if (piece.rows.slice(1).some(leavesPreviousRow)) {
+  if (continuesAlongEdges(piece)) {
     throw new ResizeError('dependentPiece', `"${piece.name}" continues along its own edges`);
   }
 }

@@ -1,14 +1,14 @@
 import { getItem, getMean, getSum } from '@crochet/geometry/math';
 import type { Edge, Step } from '@crochet/pattern';
 
-import { getProducedCount, type Piece, type PieceDraft, type Scales } from '../piece';
+import { getProducedCount, type Piece, type PieceResizer } from '../piece';
 import type { ResizeContext } from '../ResizeContext';
 import { ResizeError } from '../ResizeError';
 import { planStretch } from '../rows/planStretch';
 import { stretchRows } from '../rows/stretchRows';
 
 /** Resizes a piece to fit the main piece, which has grown by `scales`. */
-export type DependentResizer = (scales: Scales) => PieceDraft;
+export type DependentResizer = PieceResizer['resize'];
 
 /** The counts along sides that differ by less than this ratio cannot be told apart. */
 const MAX_SQUARE_RATIO = 1.15;

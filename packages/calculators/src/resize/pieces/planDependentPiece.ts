@@ -69,6 +69,27 @@ function isIndependentByText({ name, rows }: Piece): boolean {
   );
 }
 
+/** True for the back of a cushion or a bag, which starts with as many stitches and has as many rows as its front. */
+function isTwin({ rows, isInRounds }: Piece, { pieces }: ResizeContext): boolean {
+  const main = getItem(pieces, 0);
+  const hasSameWidth = getProducedCount(getItem(rows, 0)) === getProducedCount(getItem(main.rows, 0));
+  return !isInRounds && !main.isInRounds && hasSameWidth && rows.length === main.rows.length;
+}
+
+/** Plans a further item of a set or, with `mustMatch`, a panel that is sewn to the main piece edge to edge. */
+function planSibling(piece: Piece, mustMatch: boolean, context: ResizeContext): DependentResizer {
+  assertVerified(piece);
+  assertNoStitchPositions(piece, context);
+  const resizer = planStraightPiece(piece, { isHat: false, statedMultiple: 1 }, context);
+  return (scales, lengthScale) => {
+    const draft = resizer.resize(scales, lengthScale);
+    if (mustMatch && (draft.scales.stitches !== scales.stitches || draft.scales.rows !== scales.rows)) {
+      throw new ResizeError('dependentPiece', `the repeats of "${piece.name}" do not give the size of the main piece`);
+    }
+    return draft;
+  };
+}
+
 /** @throws {ResizeError} When `piece` has to fit `main` and cannot be resized with it. */
 export function planDependentPiece(
   piece: Piece,
@@ -85,6 +106,10 @@ export function planDependentPiece(
   if (main.definition.motifs?.variants?.some((variant) => variant.piece === piece.name)) {
     return () => createUnchangedDraft(piece);
   }
+  const isSetItem = shaped?.parent === null && shaped.definition.separate !== undefined && shaped.shape === main.shape;
+  if (!isHat && (assembly ? isSetItem : isTwin(piece, context))) {
+    return planSibling(piece, !assembly, context);
+  }
   const { to, along, worked, at = 'end' } = assembly?.pieces.find(({ name }) => name === piece.name)?.attach ?? {};
   const continuesTube = worked && piece.isInRounds && main.form.kind === 'tube' && (at === 'start' || at === 'end');
   if (to !== main.definition.name || !isWorkedEvenly(piece) || !(along ?? continuesTube)) {
@@ -100,6 +125,12 @@ export function planDependentPiece(
     isSeamedEndToEnd(main)
       ? resizer.resize({ stitches: rows, rows: stitches }, stitches)
       : resizer.resize({ stitches, rows }, rows);
+}
+
+/** Where only the length of `main` changes, every attached piece other than a border keeps its size. */
+export function planFixedWidthDependent(piece: Piece, main: ShapedPiece, context: ResizeContext): DependentResizer {
+  const attach = context.content.assembly?.pieces.find(({ name }) => name === piece.name)?.attach;
+  return attach && !attach.along ? () => createUnchangedDraft(piece) : planDependentPiece(piece, main, false, context);
 }
 
 /** True for a rectangle whose last row is sewn to its first, so that its rows set the circumference. */

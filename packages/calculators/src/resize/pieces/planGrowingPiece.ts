@@ -45,6 +45,7 @@ export function planGrowingPiece(piece: Piece): PieceResizer | null {
   return {
     stitchCount,
     rowCount: rows.length,
+    canScaleStitches: true,
     canScaleRows: false,
     resize: (scales) => {
       const draft = createUnchangedDraft(piece);

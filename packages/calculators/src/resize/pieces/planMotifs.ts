@@ -25,6 +25,7 @@ export function planMotifs(piece: Piece, layout: MotifLayout): PieceResizer {
   return {
     stitchCount: columns,
     rowCount: rows,
+    canScaleStitches: true,
     canScaleRows: true,
     resize: (scales) => {
       const motifGrid = {

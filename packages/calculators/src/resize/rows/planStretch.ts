@@ -10,6 +10,8 @@ import { parseShapingRound, type ShapingRound } from './shapingRound';
 export interface StretchedPart extends RowPart {
   /** The edge of a border or an oval that it runs along; `undefined` when it spans the row. */
   edgeIndex?: number;
+  /** 0 before a thumb and 1 after it. Each takes half of the added stitches. */
+  halfIndex?: number;
 }
 
 /** Where one row takes up additional stitches. */
@@ -37,6 +39,7 @@ export interface StretchOptions {
   edgeCounts?: readonly number[];
   /** The number of first rounds that have corners; all by default. */
   edgeRowCount?: number;
+  hasThumb?: boolean;
 }
 
 /** Turning chains and edge stitches make the counts of equally wide rows differ by up to this. */
@@ -46,6 +49,8 @@ const MIN_SHAPING_PERIOD = 5;
 const MAX_SIDE_COUNT = 4;
 /** A part runs along a side when it covers this share of the shortest edge. */
 const MIN_SIDE_COVERAGE = 0.7;
+/** The palm and the back of a hand each cover more than this share of a round. */
+const MIN_HALF_COVERAGE = 0.3;
 
 /** True when the row is worked into one stitch or chain for each unit of `width`, so that periods are exact. */
 function isOnPlainFabric({ checked }: SourceRow, width: number): boolean {
@@ -76,6 +81,12 @@ function findEdgeParts(
     const nearestCount = findMaximum(edgeCounts, (count) => -Math.abs(count - getCoveredCount(part)));
     return { ...part, edgeIndex: edgeCounts.indexOf(nearestCount) };
   });
+}
+
+/** Finds the plain stitches on both sides of a thumb gusset or opening, as in "sc 13, inc, sc 2, inc, sc 13". */
+function findHalfParts(parts: readonly RowPart[], width: number): StretchedPart[] {
+  const halves = parts.filter(({ period, passCount }) => period === 1 && passCount > MIN_HALF_COVERAGE * width);
+  return halves.length === 2 ? halves.map((part, halfIndex) => ({ ...part, halfIndex })) : [];
 }
 
 /** Finds the one part that makes up most of the row. A row with several large parts is a fixed design. */
@@ -122,6 +133,10 @@ function planRow(row: SourceRow, options: StretchOptions, isPlain: boolean, cont
   const shaping = isInRounds && isPlain ? parseShapingRound(row, content) : null;
   if (shaping && !shaping.hasFixedPassCount && (shaping.repeat.period ?? 0) >= MIN_SHAPING_PERIOD) {
     return { row, width: shaping.producedCount, parts: [], shaping };
+  }
+  const halfParts = options.hasThumb && isPlain ? findHalfParts(parts, width) : [];
+  if (halfParts.length > 0) {
+    return { row, width: getProducedCount(row), parts: halfParts, shaping: null };
   }
   const measuredParts = isPlain ? parts : parts.map((part) => ({ ...part, period: null }));
   const mainParts = findMainParts(row, measuredParts, width);

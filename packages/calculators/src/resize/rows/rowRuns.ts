@@ -1,8 +1,9 @@
 import { createSequence, getItem, getLastItem, getSum } from '@crochet/geometry/math';
-import { flattenNodes, type RowReference } from '@crochet/pattern';
+import { flattenNodes, isStitchWork, type RowReference } from '@crochet/pattern';
 
 import type { DraftRow, Piece, SourceRow } from '../piece';
 import { getLeastCommonMultiple } from './quantities';
+import { listTextures } from './shapingRound';
 
 /** Consecutive rows with one instruction, of which there can be more or fewer. */
 export interface RowRun {
@@ -10,6 +11,8 @@ export interface RowRun {
   /** The length changes by multiples of this, so that the next row still follows the same row on the same side. */
   period: number;
   minLength: number;
+  /** True when rows are added or removed in its middle, so that a position near either end keeps its distance. */
+  keepsEnds?: boolean;
 }
 
 const MAX_MOTIF_RUN_LENGTH = 6;
@@ -41,6 +44,18 @@ function createRun(rows: SourceRow[], isTurned: boolean): RowRun {
   return { rows, period, minLength: rows.length % period || (isRemovable ? 0 : period) };
 }
 
+/** True for "[sc 12, inc] twice", which changes the count and draws nothing. */
+function isPlainShaping({ syntax, checked }: SourceRow): boolean {
+  const [repeat, secondNode] = syntax.nodes.filter(isStitchWork);
+  const hasOnlyStitches = repeat?.kind === 'repeat' && repeat.children.every(({ kind }) => kind === 'stitch');
+  return (
+    hasOnlyStitches &&
+    !secondNode &&
+    listTextures([repeat]).length === 1 &&
+    checked.producedCount !== checked.previousCount
+  );
+}
+
 /** Returns the row whose stitches `row` works, unless they are all alike or it repeats several rows. */
 function findDesignRow(row: SourceRow | undefined, { rows }: Piece): SourceRow | undefined {
   const targets = row?.checked.source.reference?.targets;
@@ -48,7 +63,7 @@ function findDesignRow(row: SourceRow | undefined, { rows }: Piece): SourceRow |
     ? rows.find(({ checked }) => targets.length === 1 && checked.source === targets[0]?.row)
     : row;
   const stitchNodes = flattenNodes(designRow?.syntax.nodes ?? []).filter(({ kind }) => kind === 'stitch');
-  return stitchNodes.length > 1 ? designRow : undefined;
+  return designRow && stitchNodes.length > 1 && !isPlainShaping(designRow) ? designRow : undefined;
 }
 
 /** True for a few equal rows within a larger design, such as the widest rows of a heart. */
@@ -74,8 +89,12 @@ export function listRowRuns(piece: Piece, rows: readonly SourceRow[]): RowRun[] 
     !piece.isInRounds ||
     rows.some(({ syntax }) => syntax.nodes.some((node) => node.kind === 'directive' && node.directive === 'turn'));
   const isFree = ({ stored }: SourceRow): boolean => stored.label === undefined && !repeatedNumbers.has(stored.index);
-  return groupEqualRows(rows)
-    .filter((group) => group.length > 1 && group.every(isFree) && !isPartOfMotif(group, rows, piece))
+  const getGroupKey = (group: readonly SourceRow[]): string => `${group.length} ${getItem(group, 0).stored.text}`;
+  const groups = groupEqualRows(rows).filter(({ length }) => length > 1);
+  // A stripe that equals a fixed one stays equal to it.
+  const fixedKeys = new Set(groups.filter((group) => !group.every(isFree)).map(getGroupKey));
+  return groups
+    .filter((group) => !fixedKeys.has(getGroupKey(group)) && !isPartOfMotif(group, rows, piece))
     .map((group) => createRun(group, isTurned));
 }
 
@@ -96,14 +115,24 @@ function chooseRunLengths(runs: readonly RowRun[], addedCount: number): Map<RowR
   return lengths;
 }
 
+/** Returns the index of the original row that row `index` derives from, in a run that now has `length` rows. */
+function getSourceIndex({ rows, keepsEnds }: RowRun, index: number, length: number): number {
+  if (!keepsEnds) {
+    return Math.round((index * (rows.length - 1)) / Math.max(1, length - 1));
+  }
+  const middleIndex = Math.floor(rows.length / 2);
+  return index < length / 2 ? Math.min(index, middleIndex) : Math.max(index + rows.length - length, middleIndex);
+}
+
 /** Adds about `addedCount` rows to `runs`, or removes rows when it is negative. */
 export function resizeRowRuns(drafts: readonly DraftRow[], runs: readonly RowRun[], addedCount: number): DraftRow[] {
   let resized = [...drafts];
-  for (const [{ rows }, length] of chooseRunLengths(runs, addedCount)) {
+  for (const [run, length] of chooseRunLengths(runs, addedCount)) {
+    const { rows } = run;
     const start = resized.findIndex(({ source }) => source === rows[0]);
     const runDrafts = resized.slice(start, start + rows.length);
     const replacement = createSequence(length, (index) => ({
-      ...getItem(runDrafts, Math.round((index * (rows.length - 1)) / Math.max(1, length - 1))),
+      ...getItem(runDrafts, getSourceIndex(run, index, length)),
       continuesRange: index > 0,
     }));
     resized = [...resized.slice(0, start), ...replacement, ...resized.slice(start + rows.length)];

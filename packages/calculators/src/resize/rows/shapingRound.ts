@@ -2,6 +2,7 @@ import { getItem } from '@crochet/geometry/math';
 import {
   flattenNodes,
   type InstructionNode,
+  isStitchWork,
   type PatternContent,
   type RepeatNode,
   type TextEdit,
@@ -26,6 +27,8 @@ export interface ShapingRound extends RoundCounts {
   innerRuns: RowPart[];
   /** The plain stitches of a first pass that is written out before the repeat. */
   outerRuns: RowPart[];
+  /** The stitches that do not fill a pass: the "sc 2" of "[sc 7, inc] x 4, sc 2". */
+  remainderRun: RowPart | undefined;
   /** True for corners, spokes or colored wedges, whose number must not change. */
   hasFixedPassCount: boolean;
 }
@@ -54,6 +57,15 @@ function isRepeatPart(part: RowPart): part is RowPart & { node: RepeatNode } {
   return part.node.kind === 'repeat';
 }
 
+/** A longer run than one pass makes the shaping one-sided, as in a peak. */
+function findRemainderRun({ syntax }: SourceRow, repeat: RowPart, [run]: readonly RowPart[]): RowPart | undefined {
+  if (!run || !repeat.quantity || run.passCount > (repeat.period ?? 0)) {
+    return undefined;
+  }
+  const isAdjacent = Math.abs(syntax.nodes.indexOf(run.node) - syntax.nodes.indexOf(repeat.node)) === 1;
+  return isAdjacent && syntax.nodes.filter(isStitchWork).length === 2 ? run : undefined;
+}
+
 export function parseShapingRound(row: SourceRow, content: PatternContent): ShapingRound | null {
   const { previousCount, producedCount } = row.checked;
   if (
@@ -69,7 +81,9 @@ export function parseShapingRound(row: SourceRow, content: PatternContent): Shap
   if (!repeat?.period || secondRepeat || repeat.node.children.some(({ kind }) => kind === 'chain' || kind === 'skip')) {
     return null;
   }
-  const passCount = previousCount / repeat.period;
+  const runs = listRuns(parts);
+  const remainderRun = findRemainderRun(row, repeat, runs);
+  const passCount = remainderRun ? repeat.passCount : previousCount / repeat.period;
   const growthPerPass = Math.abs(producedCount - previousCount) / passCount;
   const innerRuns = listRuns(listRowParts(repeat.node.children, row.stored.text, content));
   if (!Number.isInteger(passCount) || !Number.isInteger(growthPerPass) || innerRuns.length === 0) {
@@ -83,7 +97,8 @@ export function parseShapingRound(row: SourceRow, content: PatternContent): Shap
     repeat,
     passCount,
     innerRuns,
-    outerRuns: listRuns(parts),
+    outerRuns: remainderRun ? [] : runs,
+    remainderRun,
     hasFixedPassCount,
   };
 }
@@ -92,9 +107,6 @@ export function parseShapingRound(row: SourceRow, content: PatternContent): Shap
 function lengthenRuns(text: string, runs: readonly RowPart[], addedCount: number): TextEdit[] {
   return runs.flatMap(({ quantity, passCount }, index) => {
     const length = passCount + Math.floor((addedCount + index) / runs.length);
-    if (length < 1) {
-      throw new ResizeError('sizeUnavailable', `a run in "${text}" would have ${length} stitches`);
-    }
     return quantity ? createQuantityEdit(text, quantity, length) : [];
   });
 }
@@ -114,7 +126,25 @@ function listTotalEdits({ row, producedCount }: ShapingRound, newCount: number):
   );
 }
 
-/** Rewrites `round` for other counts. Stitches that do not fill a pass are worked plain before the repeat. */
+/** Inserts, changes or removes the run of `remainder` stitches next to the repeat. */
+function listRemainderEdits(round: ShapingRound, remainder: number): TextEdit[] {
+  const { row, repeat, remainderRun } = round;
+  const { start, end } = repeat.node;
+  if (!remainderRun) {
+    return remainder > 0 ? [{ start, end: start, replacement: `${formatRun(round, remainder)}, ` }] : [];
+  }
+  if (remainder > 0) {
+    return lengthenRuns(row.stored.text, [remainderRun], remainder - remainderRun.passCount);
+  }
+  const { node } = remainderRun;
+  return [
+    node.start < start
+      ? { start: node.start, end: start, replacement: '' }
+      : { start: end, end: node.end, replacement: '' },
+  ];
+}
+
+/** Rewrites `round` for other counts. Stitches that do not fill a pass are worked plain. */
 export function rewriteShapingRound(round: ShapingRound, { previousCount, producedCount }: RoundCounts): string {
   const { row, repeat, innerRuns, outerRuns } = round;
   const { text } = row.stored;
@@ -129,10 +159,9 @@ export function rewriteShapingRound(round: ShapingRound, { previousCount, produc
   ) {
     throw new ResizeError('sizeUnavailable', `"${text}" cannot turn ${previousCount} stitches into ${producedCount}`);
   }
-  const addedPerPass = Math.floor(previousCount / passCount) - round.previousCount / round.passCount;
-  const { start } = repeat.node;
+  const addedPerPass = Math.floor(previousCount / passCount) - (repeat.period ?? 0);
   return rewriteText(text, [
-    ...(remainder > 0 ? [{ start, end: start, replacement: `${formatRun(round, remainder)}, ` }] : []),
+    ...listRemainderEdits(round, remainder),
     ...lengthenRuns(text, innerRuns, addedPerPass),
     ...lengthenRuns(text, outerRuns, addedPerPass),
     ...(repeat.quantity ? [createQuantityEdit(text, repeat.quantity, writtenPassCount)] : []),
@@ -144,5 +173,9 @@ export function rewriteShapingRound(round: ShapingRound, { previousCount, produc
 export function rewriteAsPlainRound(round: ShapingRound, stitchCount: number): string {
   const { start, end } = round.repeat.node;
   const runEdit = { start, end, replacement: formatRun(round, stitchCount) };
-  return rewriteText(round.row.stored.text, [runEdit, ...listTotalEdits(round, stitchCount)]);
+  return rewriteText(round.row.stored.text, [
+    runEdit,
+    ...listRemainderEdits(round, 0),
+    ...listTotalEdits(round, stitchCount),
+  ]);
 }

@@ -34,34 +34,48 @@ function countLacePassesPerMultiple(
   return passesPerMultiple;
 }
 
-function listPartEdits(stretch: RowStretch, { addedCount, addedEdgeCounts, multiple }: Widening): TextEdit[] {
+function countAddedStitches(
+  { edgeIndex, halfIndex }: StretchedPart,
+  { addedCount, addedEdgeCounts }: Widening,
+): number {
+  if (edgeIndex !== undefined) {
+    return getItem(addedEdgeCounts, edgeIndex);
+  }
+  return halfIndex === undefined ? addedCount : Math.floor((addedCount + halfIndex) / 2);
+}
+
+function listPartEdits(stretch: RowStretch, widening: Widening): TextEdit[] {
+  const { multiple } = widening;
   const { text } = stretch.row.stored;
   return stretch.parts.flatMap((part) => {
-    const { quantity, period, edgeIndex } = part;
+    const { quantity, period } = part;
     if (!quantity) {
       return [];
     }
-    const stitchCount = edgeIndex === undefined ? addedCount : getItem(addedEdgeCounts, edgeIndex);
+    const stitchCount = countAddedStitches(part, widening);
     const addedPassCount = period
       ? stitchCount / period
       : (stitchCount / multiple) * countLacePassesPerMultiple(part, stretch, multiple);
-    const value = getValue(quantity) + addedPassCount;
-    if (value < 1) {
-      throw new ResizeError('sizeUnavailable', `a count in "${text}" would be ${value}`);
-    }
-    return createQuantityEdit(text, quantity, value);
+    return createQuantityEdit(text, quantity, getValue(quantity) + addedPassCount);
   });
 }
 
 /** `verifyResized` corrects an estimate that the checker disagrees with. */
-function estimateTotal({ quantity }: TotalNode, width: number, { addedCount, multiple }: Widening): number {
+function estimateTotal(
+  { quantity, unit }: TotalNode,
+  { width, parts }: RowStretch,
+  { addedCount, multiple }: Widening,
+): number {
   const total = getValue(quantity);
+  if (parts.some(({ halfIndex }) => halfIndex !== undefined)) {
+    return unit === 'chain' ? total : total + addedCount;
+  }
   const isEveryStitchCounted = Math.abs(total - width) <= MAX_EDGE_STITCH_COUNT;
   return total + (isEveryStitchCounted ? addedCount : (addedCount / multiple) * Math.round((total * multiple) / width));
 }
 
 function stretchRow(stretch: RowStretch, widening: Widening): string {
-  const { row, width, shaping } = stretch;
+  const { row, shaping } = stretch;
   const { text } = row.stored;
   if (shaping) {
     const { addedCount } = widening;
@@ -71,7 +85,7 @@ function stretchRow(stretch: RowStretch, widening: Widening): string {
     });
   }
   const totalEdits = row.syntax.totals.map((total) =>
-    createQuantityEdit(text, total.quantity, estimateTotal(total, width, widening)),
+    createQuantityEdit(text, total.quantity, estimateTotal(total, stretch, widening)),
   );
   return rewriteText(text, [...listPartEdits(stretch, widening), ...totalEdits]);
 }
