@@ -53,7 +53,8 @@ export function planMitten(piece: Piece, statedMultiple: number, context: Resize
   const openingIndex = openings.findIndex((candidate) => candidate !== null);
   const opening = openings[openingIndex];
   const [openingRow, palmRow] = piece.rows.slice(openingIndex);
-  if (!opening || !openingRow || !palmRow) {
+  // A round that works into the chain with an instruction of its own depends on the length of that chain.
+  if (!opening || !openingRow || palmRow?.syntax.nodes.filter(isStitchWork).length !== 1) {
     return null;
   }
   assertVerified(thumb);
