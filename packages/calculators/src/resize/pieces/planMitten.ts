@@ -1,3 +1,5 @@
+import { isStitchWork } from '@crochet/pattern';
+
 import { assertNoStitchPositions } from '../output/prose';
 import {
   type DraftRow,
