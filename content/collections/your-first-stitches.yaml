@@ -2,7 +2,7 @@ title: Your first stitches
 description: Never held a hook? These ten are all free. Make them in order, and each adds one new skill to the last.
 order: 1
 tint: sage
-banner: very-first-scarf
+banner: no-sew-garden-carrot
 sequence: true
 patterns:
   - very-first-scarf # chain and single crochet

@@ -72,6 +72,10 @@ export const catalogIndexSchema = z.object({
   key: contentKeySchema,
   collections: z.array(collectionSchema),
   newestPatterns: z.array(patternSummarySchema),
+  /** The newest patterns that satisfy `isStarterPattern`. */
+  starterPatterns: z.array(patternSummarySchema).default([]),
+  /** The first patterns of the first collection that is a sequence. */
+  sequencePatterns: z.array(patternSummarySchema).default([]),
   /** Concatenating the chunks in this order lists the newest pattern first. */
   chunkKeys: z.array(contentKeySchema),
 });

@@ -12,6 +12,10 @@ it.each([
   ['no sew', 'No-Sew Whale'],
   ['tromso', 'Tromsø Mittens'],
   ['(bear', 'Honey Bear'],
+  ['bears', 'Honey Bear'],
+  ['scarves', 'Moss Scarf'],
+  ['bunnies', 'Jumbo Bunny'],
+  ['foxes', 'Rowan the Fox'],
   ['', 'Honey Bear'],
 ])('matches the query "%s" to the title "%s"', (query, title) => {
   expect(createSearchMatcher(query)(foldSearchText(title))).toBe(true);

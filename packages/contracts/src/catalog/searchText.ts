@@ -1,5 +1,7 @@
 const ACCENT_OR_APOSTROPHE = /[\p{M}'‘’`]/gu;
 const SEPARATORS = /[\s\p{P}]+/gu;
+/** Without this ending, a word is a prefix of both "bunny" and "bunnies", or of "scarf" and "scarves". */
+const PLURAL_ENDING = /(?<=[a-z]{3})(?:(?<=[a-z]{4})ies|(?<=[alr])ves|(?<=x|[cs]h)es|s)$/;
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = { ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss', ł: 'l', đ: 'd', ı: 'i' };
@@ -16,8 +18,10 @@ export function foldSearchText(text: string): string {
     .trim();
 }
 
-/** Returns a test of whether a folded text contains every word of `query`, in any order. */
+/** Returns a test of whether a folded text contains every word of `query` or its singular, in any order. */
 export function createSearchMatcher(query: string): (searchText: string) => boolean {
-  const words = foldSearchText(query).split(' ');
+  const words = foldSearchText(query)
+    .split(' ')
+    .map((word) => word.replace(PLURAL_ENDING, ''));
   return (searchText) => words.every((word) => searchText.includes(word));
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useServices } from '../../hooks/useServices';
 import { type Ads, BANNER_SIZE } from '../../services/Ads';
 import { Text } from '../../ui/Text';
@@ -21,8 +22,10 @@ export function AdSlot(): ReactElement | null {
 function BannerFrame({ ads }: { ads: Ads }): ReactElement {
   const colors = useColors();
   const consent = useAdConsent(ads);
+  // Above the keyboard, the banner would take the room of the search results.
+  const display = useIsKeyboardVisible() ? 'none' : 'flex';
   return (
-    <View testID="ad-slot" style={[styles.frame, { borderColor: colors.border }]}>
+    <View testID="ad-slot" style={[styles.frame, { display, borderColor: colors.border }]}>
       <Text aria-hidden variant="caption" color="textSecondary" numberOfLines={1} style={styles.placeholder}>
         Advertisement
       </Text>

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, padding: SPACING.lg, paddingRight: SPACING.sm },
   rowText: { flexBasis: 0 },
   rowImage: { width: '48%' },
-  stackedImage: { width: '100%', aspectRatio: 1.2 },
+  stackedImage: { width: '100%', aspectRatio: 1 },
 });

@@ -1,17 +1,13 @@
+import type { TypedRecord } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
 import { RoundButton } from '../library/RoundButton';
 import { ProjectCard } from '../projects/ProjectCard';
-import { useLastUsedProject } from '../projects/useLastUsedProject';
 
-export function ContinueProjectCard(): ReactElement | null {
+export function ContinueProjectCard({ project }: { project: TypedRecord<'project'> }): ReactElement {
   const navigation = useNavigation();
-  const project = useLastUsedProject();
-  if (!project) {
-    return null;
-  }
   const openTracker = (): void => navigation.navigate('Tracker', { projectId: project.id });
   return (
     <ProjectCard

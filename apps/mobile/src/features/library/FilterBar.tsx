@@ -1,10 +1,10 @@
 import { CATEGORY_LABELS, DIFFICULTY_LABELS, type PatternSummary, YARN_WEIGHT_LABELS } from '@crochet/contracts';
 import { categorySchema, formatCount } from '@crochet/pattern';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
 import { joinLabelParts } from '../../formatting/formatText';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
@@ -12,7 +12,7 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { PatternFilter } from './filterPatterns';
-import { type FilterProps, FilterSheet } from './FilterSheet';
+import type { FilterProps } from './FilterSheet';
 import { SearchField } from './SearchField';
 
 /** Names the filters that are hidden while the sheet is closed. */
@@ -25,24 +25,23 @@ function describeMatches({ difficulty, yarnWeight, isFreeOnly }: PatternFilter, 
   ]);
 }
 
-export function FilterBar({ patterns, ...props }: FilterProps & { patterns: readonly PatternSummary[] }): ReactElement {
-  const { filter, matchCount, onChange } = props;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+interface FilterBarProps extends FilterProps {
+  patterns: readonly PatternSummary[];
+  onOpenSheet: () => void;
+}
+
+export function FilterBar({ patterns, filter, matchCount, onChange, onOpenSheet }: FilterBarProps): ReactElement {
+  const matchDescription = describeMatches(filter, matchCount);
+  useVoiceOverAnnouncement(matchDescription);
   const categories = useMemo(
     () => categorySchema.options.filter((category) => patterns.some((pattern) => pattern.category === category)),
     [patterns],
   );
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <VStack>
       <HStack gap="sm">
         <SearchField query={filter.query} onChange={(query) => onChange({ query })} />
-        <IconButton icon={SlidersHorizontal} label="Filters" tone="primary" size={48} onPress={openSheet} />
+        <IconButton icon={SlidersHorizontal} label="Filters" tone="primary" size={48} onPress={onOpenSheet} />
       </HStack>
       {categories.length > 1 && (
         <Carousel role="radiogroup" aria-label="Category" gap={SPACING.sm}>
@@ -58,9 +57,8 @@ export function FilterBar({ patterns, ...props }: FilterProps & { patterns: read
         </Carousel>
       )}
       <Text variant="captionBold" color="textSecondary" aria-live="polite">
-        {describeMatches(filter, matchCount)}
+        {matchDescription}
       </Text>
-      {isSheetOpen && <FilterSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </VStack>
   );
 }

@@ -24,6 +24,11 @@ export function FilterSheet({
 }: FilterProps & { onClose: () => void }): ReactElement {
   return (
     <Sheet title="Filters" onClose={onClose}>
+      <SwitchField
+        label="Free patterns only"
+        value={filter.isFreeOnly}
+        onChange={(isFreeOnly) => onChange({ isFreeOnly })}
+      />
       <ChoiceGroup
         label="Difficulty"
         choices={[ANY_CHOICE, ...DIFFICULTY_CHOICES]}
@@ -36,12 +41,13 @@ export function FilterSheet({
         value={filter.yarnWeight}
         onChange={(yarnWeight) => onChange({ yarnWeight })}
       />
-      <SwitchField
-        label="Free patterns only"
-        value={filter.isFreeOnly}
-        onChange={(isFreeOnly) => onChange({ isFreeOnly })}
-      />
       <Button label={`Show ${formatCount(matchCount, 'pattern')}`} onPress={onClose} />
+      <Button
+        label="Clear these filters"
+        variant="text"
+        disabled={!filter.isFreeOnly && filter.difficulty === null && filter.yarnWeight === null}
+        onPress={() => onChange({ isFreeOnly: false, difficulty: null, yarnWeight: null })}
+      />
     </Sheet>
   );
 }

@@ -15,7 +15,12 @@ export function ImageSourceLabel({ imageSource = 'photo' }: Pick<Pattern, 'image
     return null;
   }
   return (
-    <Text variant="caption" color="textSecondary" style={[styles.label, { backgroundColor: colors.background }]}>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={1.5}
+      style={[styles.label, { backgroundColor: colors.background }]}
+    >
       {LABELS[imageSource]}
     </Text>
   );

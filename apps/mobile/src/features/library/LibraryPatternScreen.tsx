@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { CatalogImage } from '../../ui/CatalogImage';
+import { RADIUS, SPACING } from '../../ui/theme';
 import { PatternView } from '../patterns/PatternView';
 import { FloatingHeader } from './FloatingHeader';
 import { ImageSourceLabel } from './ImageSourceLabel';
@@ -14,10 +16,13 @@ import { WithdrawnState } from './WithdrawnState';
 
 /** On the smallest phone, the title is about to pass under the header at this scroll offset. */
 const OPAQUE_HEADER_OFFSET = 240;
+/** On a wider screen, the image is centered between the header's buttons. */
+const MAX_FULL_IMAGE_WIDTH = 580;
 
 export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: string }>): ReactElement {
   const state = useLibraryPattern(route.params.patternId);
   useInitialPaywall(state.status === 'locked');
+  const isWide = useSafeAreaFrame().width > MAX_FULL_IMAGE_WIDTH;
   const isReady = state.status === 'ready';
   // The preview and the whole pattern are separate scroll views, and each starts at the top.
   const [scrolledView, setScrolledView] = useState<'pattern' | 'preview' | null>(null);
@@ -35,8 +40,8 @@ export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: s
   }
   const { title, imageKey, imageSource } = isReady ? state.pattern : state.preview;
   const image = imageKey !== undefined && (
-    <View>
-      <CatalogImage imageKey={imageKey} style={styles.image} />
+    <View style={isWide && styles.insetImage}>
+      <CatalogImage imageKey={imageKey} style={[styles.image, isWide && styles.roundedImage]} />
       <ImageSourceLabel imageSource={imageSource} />
     </View>
   );
@@ -65,4 +70,8 @@ function useInitialPaywall(isLocked: boolean): void {
   useEffect(() => handleOpen(), []);
 }
 
-const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 1 } });
+const styles = StyleSheet.create({
+  image: { width: '100%', aspectRatio: 1 },
+  insetImage: { width: 440, alignSelf: 'center', marginVertical: SPACING.sm },
+  roundedImage: { borderRadius: RADIUS.card },
+});

@@ -2,7 +2,7 @@ import type { PatternSummary } from '@crochet/contracts';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../../ui/Button';
@@ -15,6 +15,7 @@ import { SPACING } from '../../ui/theme';
 import { AdSlot } from '../ads/AdSlot';
 import { FilterBar } from './FilterBar';
 import { EMPTY_FILTER, filterPatterns, type PatternFilter } from './filterPatterns';
+import { FilterSheet } from './FilterSheet';
 import { PatternCard } from './PatternCard';
 import { useCatalogRefresh } from './useCatalog';
 import { GRID_GAP, useGridLayout } from './useGridLayout';
@@ -27,27 +28,44 @@ interface PatternBrowserProps {
   patterns: readonly PatternSummary[];
   /** Numbers the patterns. */
   isSequence?: boolean;
+  /** By default, matches keep the order of `patterns`. */
+  orderMatches?: (matches: PatternSummary[]) => PatternSummary[];
 }
 
 /** The body of Library and Collection: search, filters and a paged grid. */
-export function PatternBrowser({ title, patterns, isSequence = false }: PatternBrowserProps): ReactElement {
+export function PatternBrowser({
+  title,
+  patterns,
+  isSequence = false,
+  orderMatches,
+}: PatternBrowserProps): ReactElement {
   useCatalogRefresh();
   const isOnline = useIsOnline();
   const { columnCount, cardWidth } = useGridLayout();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const matches = useMemo(() => filterPatterns(patterns, filter), [patterns, filter]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const matches = useMemo(() => {
+    const filtered = filterPatterns(patterns, filter);
+    return orderMatches?.(filtered) ?? filtered;
+  }, [patterns, filter, orderMatches]);
 
   function updateFilter(changes: Partial<PatternFilter>): void {
     setFilter({ ...filter, ...changes });
     setVisibleCount(PAGE_SIZE);
   }
 
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  const filterProps = { filter, matchCount: matches.length, onChange: updateFilter };
   const header = (
     <VStack>
       {title}
       {!isOnline && <Notice icon={WifiOff} message="You are offline. Free and saved patterns still open." />}
-      <FilterBar patterns={patterns} filter={filter} matchCount={matches.length} onChange={updateFilter} />
+      <FilterBar patterns={patterns} {...filterProps} onOpenSheet={openSheet} />
     </VStack>
   );
   const emptyState = (
@@ -87,6 +105,7 @@ export function PatternBrowser({ title, patterns, isSequence = false }: PatternB
         contentContainerStyle={styles.content}
       />
       <AdSlot />
+      {isSheetOpen && <FilterSheet {...filterProps} onClose={() => setIsSheetOpen(false)} />}
     </ScreenFrame>
   );
 }

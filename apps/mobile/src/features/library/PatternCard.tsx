@@ -1,17 +1,16 @@
-import { DIFFICULTY_LABELS, type PatternSummary } from '@crochet/contracts';
+import type { PatternSummary } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { preventLineBreaks } from '../../formatting/formatText';
 import { CatalogImage } from '../../ui/CatalogImage';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { formatWorkingTime } from '../patterns/formatMeasurements';
+import { formatPatternEffort } from './formatPatternEffort';
 import { usePatternLock } from './usePatternLock';
 
 interface PatternCardProps {
@@ -26,12 +25,11 @@ export const PatternCard = memo(function PatternCard({ pattern, width, stepNumbe
   const colors = useColors();
   const isLocked = usePatternLock().isLocked(pattern);
   const title = stepNumber === undefined ? pattern.title : `${stepNumber}. ${pattern.title}`;
-  const workingTime = preventLineBreaks(formatWorkingTime(pattern.workingMinutes));
-  const details = `${DIFFICULTY_LABELS[pattern.difficulty]} · ${workingTime}`;
+  const effort = formatPatternEffort(pattern);
   return (
     <Touchable
       label={isLocked ? `${title}, locked` : title}
-      accessibilityHint={details}
+      accessibilityHint={effort}
       onPress={() => navigation.navigate('LibraryPattern', { patternId: pattern.id })}
       style={[styles.card, { width }]}
     >
@@ -45,7 +43,7 @@ export const PatternCard = memo(function PatternCard({ pattern, width, stepNumbe
         {title}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {details}
+        {effort}
       </Text>
     </Touchable>
   );

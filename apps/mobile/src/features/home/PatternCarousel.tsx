@@ -1,4 +1,3 @@
-import type { PatternSummary } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +9,9 @@ import { Heading } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { PatternCard } from '../library/PatternCard';
 import { GRID_GAP, useGridLayout } from '../library/useGridLayout';
+import type { PatternList } from './homeContent';
 
-export function NewPatterns({ title, patterns }: { title: string; patterns: PatternSummary[] }): ReactElement {
+export function PatternCarousel({ title, patterns }: PatternList): ReactElement {
   const navigation = useNavigation();
   const { cardWidth } = useGridLayout();
   return (

@@ -1,0 +1,9 @@
+import { DIFFICULTY_LABELS, type PatternSummary } from '@crochet/contracts';
+
+import { joinLabelParts, preventLineBreaks } from '../../formatting/formatText';
+import { formatWorkingTime } from '../patterns/formatMeasurements';
+
+/** Returns "Easy · 4 hours". */
+export function formatPatternEffort({ difficulty, workingMinutes }: PatternSummary): string {
+  return joinLabelParts([DIFFICULTY_LABELS[difficulty], preventLineBreaks(formatWorkingTime(workingMinutes))]);
+}
