@@ -11,7 +11,9 @@ import { HAS_AI_CONSENT } from '../features/ai/aiConsent';
 import { DRAFT_HISTORY_KEYS } from '../features/ai/drafts/draftHistory';
 import { TOKEN_DEFINITIONS } from '../features/ai/tokens/tokenDefinitions';
 import { CHAT_DRAFT } from '../features/chat/chatThread';
+import { CHECK_DRAFT } from '../features/check/patternTextDraft';
 import { editorValuesSchema } from '../features/editor/editorForm';
+import { EXPLAIN_DRAFT } from '../features/explain/explainDraft';
 import { GENERATE_INPUT, REFINE_INSTRUCTION } from '../features/generate/generateValues';
 import { IMPORT_DRAFT_KEY } from '../features/import/importDraft';
 import { IS_ANALYTICS_ENABLED, IS_CRASH_REPORTING_ENABLED } from '../features/monitoring/monitoringPreferences';
@@ -82,7 +84,9 @@ it('opens the released sync queue', () => {
 
 it.each([
   CHAT_DRAFT,
+  CHECK_DRAFT,
   DRAFT_HISTORY_KEYS.generate,
+  EXPLAIN_DRAFT,
   GENERATE_INPUT,
   HAS_AI_CONSENT,
   HAS_SKIPPED_SIGN_IN,
