@@ -35,6 +35,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   server.decorate('context', context);
 
   const jobRunner = startJobRunner(context);
+  // A slow request can outlast the shutdown timeout, and a job that the exit interrupts stays locked for hours.
+  server.addHook('preClose', (done) => {
+    void jobRunner.stop();
+    done();
+  });
   server.addHook('onClose', async () => {
     await jobRunner.stop();
     await database.close();

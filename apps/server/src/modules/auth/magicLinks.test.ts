@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { createTestServer } from '../../testing/createTestServer';
 import { createBearerHeaders, createTestUser } from '../../testing/createTestUser';
 import { addMinutes } from '../../time';
+import { sendMagicLink } from './magicLinks';
 import { createEmail, requestCode, requestMagicLink, verifyCode } from './testing/signIn';
 
 it('mails a link with a 256-bit code in the fragment', async () => {
@@ -114,4 +115,13 @@ it('reports a failure of the mail server', async () => {
   const server = await createTestServer({ mailer: { sendMail: () => Promise.reject(new Error('421')) } });
 
   expect((await requestMagicLink(server, createEmail())).json().code).toBe('service_unavailable');
+});
+
+it('removes the recipient from the logged failure of the mail server', async () => {
+  const mailer = { sendMail: ({ to }) => Promise.reject(new Error(`550 <${to}> rejected`)) };
+  const { context } = await createTestServer({ mailer });
+
+  const error = await sendMagicLink(context, 'ada@example.com', 'app').catch((reason) => reason);
+
+  expect(error.cause.message).toBe('Error: 550 <RECIPIENT> rejected');
 });

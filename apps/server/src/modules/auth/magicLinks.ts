@@ -22,7 +22,9 @@ export async function sendMagicLink(context: ModuleContext, email: string, targe
     await mailer.sendMail(
       composeMagicLinkMail({ email, target, publicUrl: settings.publicUrl, code, lifetimeMinutes }),
     );
-  } catch (cause) {
+  } catch (error) {
+    // The cause is logged, and a mail server's reply can quote the recipient.
+    const cause = new Error(String(error).replaceAll(email, 'RECIPIENT'));
     throw new ApiError('service_unavailable', 'The mail server did not accept the message', { cause });
   }
 }

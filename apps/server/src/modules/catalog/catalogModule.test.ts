@@ -88,6 +88,12 @@ describe('publishing', () => {
     expect((await catalog.sendAsEditor('GET', `patterns/${id}`)).source).toEqual(source);
   });
 
+  it('rejects a source that is nested too deeply', async () => {
+    const source = { title: 'Mug Mat', notes: JSON.parse('['.repeat(100) + ']'.repeat(100)) };
+
+    expect((await catalog.createPattern({ source, publishedAt: null })).code).toBe('invalid_request');
+  });
+
   it('rejects an edit of an outdated revision', async () => {
     const pattern = await catalog.createPattern();
     await catalog.updatePattern(pattern, { publishedAt: null });
