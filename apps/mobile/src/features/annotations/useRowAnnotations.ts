@@ -26,7 +26,8 @@ export function useRowAnnotations(
     return annotations.flatMap((annotation) => {
       const cursor = locateAnnotation([createCursor(sequence)], annotation);
       const kind: ChartMark['kind'] = annotation.kind === 'rowNote' ? 'note' : 'flag';
-      return cursor ? { workedRowIndex: cursor.workedRowIndex, kind, annotation } : [];
+      // A row after a repeat that has not ended resolves to another sequence.
+      return cursor?.sequence === sequence ? { workedRowIndex: cursor.workedRowIndex, kind, annotation } : [];
     });
   }, [notes, flags, sequence]);
   return {

@@ -33,7 +33,6 @@ export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: s
 
   const adding = useMutation({
     mutationFn: addPhotos,
-    networkMode: 'always',
     onSuccess: (addedPhotos) =>
       addedPhotos.forEach((photo) => recordStore.createRecord('progressPhoto', { projectId, ...photo })),
   });

@@ -24,12 +24,13 @@ const MISSING_PHOTO_MESSAGE = 'A photo has not arrived from your other device ye
 export function ExportPanel({ storageKeys }: { storageKeys: readonly string[] }): ReactElement {
   const isOnline = useIsOnline();
   const { features } = useRemoteConfig();
-  const { startExport, progress, error } = useTimelapseExport(storageKeys);
+  const { startExport, cancelExport, progress, error } = useTimelapseExport(storageKeys);
   if (progress) {
     return (
       <Card>
         <Text aria-live="polite">{STAGE_LABELS[progress.stage]}…</Text>
         <ProgressBar label={STAGE_LABELS[progress.stage]} fraction={progress.fraction} />
+        <Button label="Cancel" variant="text" onPress={cancelExport} />
       </Card>
     );
   }

@@ -1,5 +1,6 @@
 import { getPhotosPerSecond } from '@crochet/contracts';
 import Slider from '@react-native-community/slider';
+import { useIsFocused } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -25,7 +26,7 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
   const lastIndex = photos.length - 1;
   const photoIndex = Math.min(requestedIndex, lastIndex);
   const photo = photos[photoIndex];
-  const isPlaying = !isPaused && photoIndex < lastIndex;
+  const isPlaying = useIsFocused() && !isPaused && photoIndex < lastIndex;
 
   useEffect(() => {
     if (!isPlaying) {
@@ -74,6 +75,7 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
         />
         <Slider
           accessibilityLabel="Photo"
+          accessibilityValue={{ text: `${photoIndex + 1} of ${photos.length}` }}
           step={1}
           maximumValue={lastIndex}
           value={photoIndex}

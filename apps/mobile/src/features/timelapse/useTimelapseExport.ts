@@ -11,6 +11,7 @@ const VIDEO_PATH = `${TEMPORARY_DIRECTORY}/Crochet time-lapse.mp4`;
 
 interface TimelapseExport {
   startExport: () => void;
+  cancelExport: () => void;
   /** `null` while no export runs. */
   progress: ExportProgress | null;
   error: Error | null;
@@ -37,6 +38,12 @@ export function useTimelapseExport(storageKeys: readonly string[]): TimelapseExp
     await shareSheet.shareFile(VIDEO_PATH, 'video/mp4');
   }
 
-  const { mutate, error } = useMutation({ mutationFn: exportAndShare, onSettled: () => setProgress(null) });
-  return { startExport: () => mutate(), progress, error };
+  const { mutate, reset, error } = useMutation({ mutationFn: exportAndShare, onSettled: () => setProgress(null) });
+
+  function cancelExport(): void {
+    controllerRef.current?.abort();
+    reset();
+  }
+
+  return { startExport: () => mutate(), cancelExport, progress, error };
 }

@@ -17,7 +17,7 @@ import { groupStepsByRow } from './groupStepsByRow';
 import { formatSectionCopyName, type SectionCopyKey } from './sectionCopies';
 
 /** An open-ended row repeat is unrolled to this many rows until the user ends it. */
-const OPEN_REPEAT_ROW_COUNT = 2_000;
+export const OPEN_REPEAT_ROW_COUNT = 2_000;
 
 export type RepeatRowCounts = Position['repeatRowCounts'];
 
@@ -34,6 +34,7 @@ export class RowSequence {
   /** Parses the section on first use, so that a list of projects parses nothing. */
   readonly expansion: SectionExpansion;
   private readonly stepsByRow: ReadonlyMap<number, Step[]>;
+  private readonly openRepeatEndIndex: number;
 
   constructor(
     readonly pattern: PatternContent,
@@ -58,6 +59,10 @@ export class RowSequence {
     );
     this.rowNumbers = getRowNumbers(this.workedRows);
     this.stepsByRow = groupStepsByRow(section, this.workedRows);
+    const openRepeatStartIndex = this.workedRows.findIndex(
+      ({ repeatStepId }) => repeatStepId === this.openRepeat?.stepId,
+    );
+    this.openRepeatEndIndex = openRepeatStartIndex < 0 ? Infinity : openRepeatStartIndex + OPEN_REPEAT_ROW_COUNT;
   }
 
   /** Returns the steps that precede the row or, for `workedRows.length`, those that follow the last row. */
@@ -69,13 +74,34 @@ export class RowSequence {
     return this.expansion.expandRow(workedRowIndex);
   }
 
+  /** Returns the open-ended row repeat that a row belongs to, whether or not the user has ended it. */
+  findOpenEndedRepeat(workedRowIndex: number): RowRepeat | undefined {
+    const repeatStepId = this.workedRows[workedRowIndex]?.repeatStepId;
+    return this.section.rowRepeats.find(({ stepId, rowCount }) => stepId === repeatStepId && rowCount === null);
+  }
+
+  /** True for a row whose number is not known, because it follows `openRepeat`. */
+  isAfterOpenRepeat(workedRowIndex: number): boolean {
+    return workedRowIndex >= this.openRepeatEndIndex;
+  }
+
   /** Locates `anchor` by its row id. If that row was removed, returns the next row by number, or else the last row. */
-  findWorkedRowIndex({ rowId, repeatIndex, rowNumber }: RowAnchor): number {
+  findWorkedRowIndex(anchor: RowAnchor): number {
+    const { rowId, repeatIndex, rowNumber } = anchor;
     const indexById = this.workedRows.findIndex((entry) => entry.row.id === rowId && entry.repeatIndex === repeatIndex);
     if (indexById >= 0) {
-      return indexById;
+      // When an open-ended repeat is given other rows, its passes are renumbered, but the fabric keeps its length.
+      const isRenumbered = this.rowNumbers[indexById] !== rowNumber && this.findOpenEndedRepeat(indexById);
+      return isRenumbered ? this.findNearestPass(anchor) : indexById;
     }
     const indexByNumber = this.rowNumbers.findIndex((number) => number >= rowNumber);
     return indexByNumber >= 0 ? indexByNumber : Math.max(0, this.workedRows.length - 1);
+  }
+
+  private findNearestPass({ rowId, rowNumber }: RowAnchor): number {
+    const distances = this.rowNumbers.map((number, index) =>
+      this.workedRows[index]?.row.id === rowId ? Math.abs(number - rowNumber) : Infinity,
+    );
+    return distances.indexOf(Math.min(...distances));
   }
 }

@@ -43,6 +43,31 @@ describe('resolvePosition', () => {
     expect(getRowAnchor(cursor).rowNumber).toBe(6);
   });
 
+  it('starts the next row from its first stitch when its row is removed', () => {
+    const position = getPosition(advanceTimes(createCursorAtRow(BALL, 5), 3));
+
+    const cursor = resolvePosition(
+      editBallRows((rows) => rows.toSpliced(4, 1)),
+      position,
+    );
+
+    expect(cursor.stitchIndex).toBe(0);
+  });
+
+  it('keeps its row number when an open-ended repeat is given other rows', () => {
+    const position = getPosition(createCursorAtRow(BLANKET, 135));
+
+    const cursor = resolvePosition(createPattern(BLANKET.replace('rows 2-5', 'rows 2-3')), position);
+
+    expect(getRowAnchor(cursor).rowNumber).toBe(135);
+  });
+
+  it('keeps its row number when an earlier repeat becomes open-ended', () => {
+    const position = getPosition(createCursorAtRow(BLANKET.replace(/until.*/, '10 more times.'), 46));
+
+    expect(getRowAnchor(resolvePosition(createPattern(BLANKET), position)).rowNumber).toBe(46);
+  });
+
   it('stops at the last row when the pattern became shorter', () => {
     const position = getPosition(createCursorAtRow(BALL, 12));
 

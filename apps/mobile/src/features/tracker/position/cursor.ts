@@ -2,7 +2,7 @@ import type { Position, RowAnchor } from '@crochet/contracts';
 import type { PatternContent, Step } from '@crochet/pattern';
 
 import { getRowSequence } from './getRowSequence';
-import type { RowSequence } from './RowSequence';
+import { OPEN_REPEAT_ROW_COUNT, type RowSequence } from './RowSequence';
 import type { SectionCopyKey } from './sectionCopies';
 
 /** A stored `Position`, resolved against the current text of the pattern. */
@@ -90,6 +90,20 @@ export function resolvePosition(pattern: PatternContent | null, position: Positi
   if (!sequence) {
     return { sequence, workedRowIndex: Math.max(0, position.rowNumber - 1), stepIndex, stitchIndex };
   }
-  const nextIndex = sequence.findWorkedRowIndex(position) + (position.isRowComplete ? 1 : 0);
-  return { sequence, workedRowIndex: Math.min(nextIndex, sequence.workedRows.length), stepIndex, stitchIndex };
+  const anchorIndex = sequence.findWorkedRowIndex(position);
+  const { rowId, rowNumber } = getRowAnchor(createCursor(sequence, anchorIndex));
+  if (sequence.openRepeat && sequence.isAfterOpenRepeat(anchorIndex)) {
+    // An edit has opened a repeat that the user is past. Its length follows from the stored row number.
+    const rowCount = Math.max(0, OPEN_REPEAT_ROW_COUNT - (rowNumber - position.rowNumber));
+    const repeatRowCounts = { ...position.repeatRowCounts, [sequence.openRepeat.stepId]: rowCount };
+    return resolvePosition(pattern, { ...position, repeatRowCounts });
+  }
+  if (position.isRowComplete) {
+    return { sequence, workedRowIndex: Math.min(anchorIndex + 1, sequence.workedRows.length), stepIndex, stitchIndex };
+  }
+  // What was done of a removed row does not count towards the next one.
+  const isSameRow = rowId === position.rowId || rowNumber === position.rowNumber;
+  return isSameRow
+    ? { sequence, workedRowIndex: anchorIndex, stepIndex, stitchIndex }
+    : createCursor(sequence, anchorIndex);
 }

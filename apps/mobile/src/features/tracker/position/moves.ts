@@ -23,9 +23,7 @@ export function moveToWrittenRow(cursor: Cursor, row: Row): Cursor | null {
   const repeatIndex = workedRows[cursor.workedRowIndex]?.repeatIndex;
   const indexInPass = workedRows.findIndex((entry) => entry.row === row && entry.repeatIndex === repeatIndex);
   const index = indexInPass >= 0 ? indexInPass : workedRows.findIndex((entry) => entry.row === row);
-  const openRepeatStepId = cursor.sequence?.openRepeat?.stepId;
-  const lastOpenIndex = workedRows.findLastIndex(({ repeatStepId }) => repeatStepId === openRepeatStepId);
-  return lastOpenIndex >= 0 && index > lastOpenIndex ? null : moveToRow(cursor, index);
+  return cursor.sequence?.isAfterOpenRepeat(index) ? null : moveToRow(cursor, index);
 }
 
 /** Completes the current step, stitch or run, and rolls over to the next row after the last stitch. */

@@ -13,8 +13,7 @@ export interface RepeatEnding {
 
 /** Returns the open-ended row repeat that the cursor's row belongs to, whether or not the user has ended it. */
 export function findOpenEndedRepeat({ sequence, workedRowIndex }: Cursor): RowRepeat | undefined {
-  const repeatStepId = sequence?.workedRows[workedRowIndex]?.repeatStepId;
-  return sequence?.section.rowRepeats.find(({ stepId, rowCount }) => stepId === repeatStepId && rowCount === null);
+  return sequence?.findOpenEndedRepeat(workedRowIndex);
 }
 
 /** Returns the ways to end `repeat`, which the cursor is in. */
