@@ -31,10 +31,12 @@ export function useAddPhotos(maxCount: number): (source: PhotoSource) => Promise
   const { photoPicker, clock, createId, toasts } = useServices();
   const { photoStore } = useStores();
 
-  function storePhoto({ path, captureTime = Infinity }: PickedPhoto): AddedPhoto {
+  function storePhoto({ path, captureTime = Infinity }: PickedPhoto, index: number): AddedPhoto {
     const storageKey = createId();
     photoStore.addPhoto(storageKey, path, 'draft');
-    return { storageKey, takenAt: new Date(Math.min(captureTime, clock.getTime())).toISOString() };
+    // `index` keeps photos without a capture time in the order in which they were picked.
+    const takenTime = Math.min(captureTime, clock.getTime() + index);
+    return { storageKey, takenAt: new Date(takenTime).toISOString() };
   }
 
   return async (source) => {

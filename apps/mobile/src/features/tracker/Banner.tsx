@@ -14,17 +14,19 @@ interface BannerProps {
   tone: Tone;
   text: string;
   actionLabel?: string;
+  accessibilityHint?: string;
   onPress: () => void;
 }
 
 /** A short message about the current row, which opens its details. */
-export function Banner({ icon, tone, text, actionLabel, onPress }: BannerProps): ReactElement {
+export function Banner({ icon, tone, text, actionLabel, accessibilityHint, onPress }: BannerProps): ReactElement {
   const colors = useColors();
   const { isCompact } = useTrackerLayout();
   const { foreground, background } = TONES[tone];
   return (
     <Touchable
       label={actionLabel === undefined ? text : `${text}. ${actionLabel}`}
+      accessibilityHint={accessibilityHint}
       onPress={onPress}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >

@@ -37,6 +37,7 @@ export function RowPanel({ projectId, annotations }: RowPanelProps): ReactElemen
               icon={icon}
               tone={tone}
               text={text}
+              accessibilityHint={`Opens this ${name.toLowerCase()}`}
               onPress={() => setEditedAnnotation(annotation)}
             />
           );

@@ -7,11 +7,13 @@ import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { getAnnotationText } from '../annotations/annotations';
+import { ANNOTATION_STYLES } from '../annotations/annotationStyles';
 import { useRowAnnotations } from '../annotations/useRowAnnotations';
 import { formatAnnouncement } from '../handsFree/formatAnnouncement';
 import { HandsFreeButton } from '../handsFree/HandsFreeButton';
 import { useHandsFree } from '../handsFree/useHandsFree';
 import { useProjectActivation } from '../projects/useProjectActivation';
+import { OverwrittenRowBanner } from '../workSessions/OverwrittenRowBanner';
 import { CounterColumn } from './CounterColumn';
 import { CountingTarget } from './CountingTarget';
 import { FinishProjectSheet } from './FinishProjectSheet';
@@ -56,7 +58,11 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const voiceHint = focus.kind === 'manual' ? 'Say next, next row, back' : 'Say next, back, repeat';
   const handsFree = useHandsFree({
     isAllowed: isWorking,
-    announcement: formatAnnouncement(cursor, prompt, annotations.map(getAnnotationText)),
+    announcement: formatAnnouncement(
+      cursor,
+      prompt,
+      annotations.flatMap((annotation) => [ANNOTATION_STYLES[annotation.kind].name, getAnnotationText(annotation)]),
+    ),
     moveKey: countedAt,
     onNext: followPrompt,
     onNextRow: () => (isAfterLastRow(cursor) ? followPrompt() : counting.changeRow(1)),
@@ -85,6 +91,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
         {getRowCount(cursor) > 0 && (
           <RowCounter cursor={cursor} disabled={!isActive} onChangeRow={counting.changeRow} />
         )}
+        {isActive && <OverwrittenRowBanner projectId={project.id} cursor={cursor} onJump={counting.jumpTo} />}
         <WorkArea
           projectId={project.id}
           cursor={cursor}

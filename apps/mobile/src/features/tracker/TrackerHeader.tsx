@@ -58,6 +58,8 @@ export function TrackerHeader({
       headerTitle: () => <HeaderTitle title={title} subtitle={subtitle} onPress={onPress} />,
       headerRight: () => <IconButton icon={Ellipsis} label="Project menu" onPress={() => setSheet('menu')} />,
     } satisfies NativeStackNavigationOptions);
+    // The screen outlives the tracker when another device deletes the project.
+    return () => navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
   }, [navigation, title, subtitle, hasSeveralCopies]);
 
   if (sheet === 'sectionCopies') {
