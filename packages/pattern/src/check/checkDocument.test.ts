@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { parsePattern } from '../document/parsePattern';
+import { checkDocument } from './checkDocument';
 
 import { checkLines, checkRoundAfter, checkRowAfter } from './testing/checkLines';
 
@@ -186,4 +188,12 @@ describe('limits', () => {
 
     expect(checkLines(lines).rows[1].producedCount).toBe(10_000);
   });
+});
+
+it('counts a special stitch by its stored counts and not by its definition', () => {
+  const specialStitches = [
+    { name: 'zorp', definition: '5 dc in next st', counts: { consumedCount: 2, producedCount: 3 } },
+  ];
+  const document = { ...parsePattern('Rnd 1: 6 sc in MR\nRnd 2: (sc, zorp) x 2'), specialStitches };
+  expect(checkDocument(document).rows[1]).toMatchObject({ consumedCount: 6, producedCount: 8 });
 });

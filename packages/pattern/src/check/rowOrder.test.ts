@@ -82,3 +82,11 @@ it('reads rows that were copied from a terminal with their colour codes', () => 
   const { rows } = checkLines(['\u001b[1;32mRnd 1:\u001b[0m 5 sc in magic ring \u001b[2m(5)\u001b[0m']);
   expect(rows).toMatchObject([{ producedCount: 5, statedCount: 5 }]);
 });
+
+it.each([
+  ['Rnd l:', 1],
+  ['Row I:', 1],
+  ['Rnd 1O:', 10],
+])('reads the label "%s" from text recognition as number %i', (label, rowIndex) => {
+  expect(checkLines([`${label} 5 sc`]).rows).toMatchObject([{ rowIndex }]);
+});

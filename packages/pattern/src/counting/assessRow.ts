@@ -43,7 +43,6 @@ const CLOSE_CHOICES: ReadonlySet<Choice> = new Set([
   'pairIsIncrease',
   'reusesEndChain',
   'multiplierCoversRow',
-  'totalIncludesChains',
 ]);
 const MAX_FLIP_COUNT = 2;
 const MAX_INTERPRETATION_COUNT = 24;

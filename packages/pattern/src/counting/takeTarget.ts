@@ -46,6 +46,8 @@ export function resolveSearch(execution: Execution, noun: TargetNoun): TargetNou
     return isStitchCalledSpace(execution, noun, fabric) ? null : noun;
   }
   if (noun.kind === 'chain' || noun.kind === 'stitchOrSpace' || noun.kind === 'stitchOrChain') {
+    // A row of which only the total is known may have chains that the total omits.
+    execution.isGuess ||= !fabric.hasChains && fabric.stitches.length === 0;
     return fabric.hasChains ? noun : null;
   }
   const { stitch: named } = noun;

@@ -123,6 +123,8 @@ export function workOpenRun(execution: Execution, run: OpenRun, tail: Tail): voi
     cursor.leaveTrack();
   }
   leaveFinishedChain(execution, target);
+  // "In each ch and sc" continues from the chain into a row that is unknown.
+  execution.isCountable &&= !(target.kind === 'stitchOrChain' && cursor.isOnChain() && !cursor.suspended);
   const companion = findCompanion(run.node, tail.nodes);
   const runs = [run];
   if (companion?.placements[0]) {

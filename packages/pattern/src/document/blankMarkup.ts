@@ -1,5 +1,7 @@
-const HTML_TAG_OR_ESCAPE =
-  /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)\b[^<>\n]{0,300}>|\\(?=[*[\]().])/gi;
+const HTML_TAG = /<\/?(?:a|b|br|div|em|h[1-6]|i|img|li|ol|p|span|strong|u|ul)(?: [\w-]+=[^<>\n]{0,300}| ?\/)?>/gi;
+/** In text without one of these tags, "<B>" is the designer's notation. */
+const CLOSING_OR_VOID_TAG = /<(?:\/[a-z]|br\b|img\b)/i;
+const MARKDOWN_ESCAPE = /\\(?=[*[\]().])/g;
 // eslint-disable-next-line no-control-regex -- Text that is copied from a terminal holds escape characters.
 const TERMINAL_COLOR_CODE = /\u001b\[[\d;]{0,20}m/g;
 /** Bold text at the start of a line, when it is a label or the whole line. Elsewhere "**" marks a repeat. */
@@ -16,8 +18,9 @@ function toSpaces(text: string): string {
 
 /** Replaces HTML tags, Markdown markers around labels, headings and totals, and line breaks inside labels with spaces. */
 export function blankMarkup(source: string): string {
-  const text = source
-    .replace(HTML_TAG_OR_ESCAPE, toSpaces)
+  const untagged = CLOSING_OR_VOID_TAG.test(source) ? source.replace(HTML_TAG, toSpaces) : source;
+  const text = untagged
+    .replace(MARKDOWN_ESCAPE, toSpaces)
     .replace(TERMINAL_COLOR_CODE, toSpaces)
     .replace(LINE_BREAK_IN_LABEL, toSpaces);
   if (!text.includes('*') && !text.includes('_')) {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { formatPattern, formatSection } from './formatPattern';
+import { formatPattern, formatSection, formatSectionHeading } from './formatPattern';
 import { importPattern } from './importPattern';
 import { BLOG_PATTERN } from './testing/blogPattern';
 import { createIdSequence } from './testing/createIdSequence';
@@ -27,4 +27,11 @@ it('splits a range at a row that was edited', () => {
 it('writes text that imports as the same content', () => {
   const content = importText(BLOG_PATTERN);
   expect(importText(formatPattern(content))).toEqual(content);
+});
+
+it.each([
+  ['Ears', 'Ears (make 2)'],
+  ['Ears (make 2, in pink)', 'Ears (make 2, in pink)'],
+])('states the copy count of %j once', (name, expected) => {
+  expect(formatSectionHeading(name, 2)).toBe(expected);
 });

@@ -1,9 +1,11 @@
 import type { Gauge, MaterialItem, PatternContent, SpecialStitch } from '../schema/pattern';
 import type { Section } from '../schema/section';
+import { foldText } from './foldText';
 import { findColors } from './frontMatter/findColors';
 import { findMetadata } from './frontMatter/findMetadata';
 import { findSizeNames } from './frontMatter/findSizeNames';
 import { groupRows } from './groupRows';
+import { parseHeading } from './headings';
 
 function formatMaterial({ name, qty, unit }: MaterialItem): string {
   if (unit !== '') {
@@ -41,9 +43,15 @@ function formatMetadata(content: PatternContent): string {
   return lines.filter(Boolean).join('\n');
 }
 
+/** Appends `copyCount` unless `name` states it, as "Ears (make 2 in pink)" does. */
+export function formatSectionHeading(name: string, copyCount: number): string {
+  const isImplied = copyCount === 1 || parseHeading(name, foldText(name)).copyCount === copyCount;
+  return isImplied ? name : `${name} (make ${copyCount})`.trim();
+}
+
 /** Writes the heading, rows and steps of `section`, one a line. */
 export function formatSection(section: Section): string {
-  const heading = section.copyCount > 1 ? `${section.name} (make ${section.copyCount})`.trim() : section.name;
+  const heading = formatSectionHeading(section.name, section.copyCount);
   const lines = groupRows(section).map((entry) =>
     entry.kind === 'step' ? entry.step.text : `${entry.label}: ${entry.rows[0].text}`,
   );

@@ -170,7 +170,7 @@ function classifyEachLine(lines: Line[], acceptsUnlabeledRows: boolean): Paragra
 }
 
 /** Like `groupParagraphs`, for text in which each line is a row or a step. */
-export function classifyLines(lines: Line[]): Paragraph[] {
+export function classifyLines(lines: Line[], acceptsUnlabeledRows: boolean): Paragraph[] {
   const paragraphs = classifyEachLine(lines, false);
-  return paragraphs.some(({ label }) => label !== null) ? paragraphs : classifyEachLine(lines, true);
+  return paragraphs.some(({ label }) => label !== null) ? paragraphs : classifyEachLine(lines, acceptsUnlabeledRows);
 }

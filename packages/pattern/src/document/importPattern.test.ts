@@ -88,6 +88,24 @@ describe('front matter', () => {
     });
   });
 
+  it.each(['Page footer: Ada Example Designs', '© Ada Example', 'Finished size: 11 cm tall'])(
+    'does not list %j as a material',
+    (line) => {
+      expect(importText(`Materials\n- Cotton\n${line}\nRow 1: 9 sc`).notes).toEqual([line]);
+    },
+  );
+
+  it("reads the title that follows a blog's navigation", () => {
+    expect(importText('Skip to content\nHome » Patterns\n\nClover\n\nRow 1: 9 sc').title).toBe('Clover');
+  });
+
+  it.each([
+    'By Ada Example | March 3, 2024 | 14 Comments',
+    'Designed by Ada Example\nA rabbit with long ears, in one piece.',
+  ])('reads the designer in %j', (lines) => {
+    expect(importText(`Clover\n${lines}\nRow 1: 9 sc`).designerName).toBe('Ada Example');
+  });
+
   it('names a pattern that has no title', () => {
     expect(importText('Row 1: 9 sc').title).toBe('Untitled pattern');
   });
@@ -99,6 +117,16 @@ describe('sections', () => {
       { id: 'id-2', index: 4, text: '18 sc (18)', expectedStitches: 18 },
       { id: 'id-3', index: 5, text: '18 sc (18)', expectedStitches: 18, repeatOf: 4 },
     ]);
+  });
+
+  it.each(['<A 3, B 2> x 4', '<B> 9 sc'])('does not take %j for HTML', (text) => {
+    expect(importText(`Row 1: ${text}`).sections[0].rows[0].text).toBe(text);
+  });
+
+  it('does not take a wrapped count for a row number', () => {
+    expect(importText('Rnd 1: hdc 3, 2 hdc in next st, hdc\n17, 2 hdc in next st (24)').sections[0].rows).toHaveLength(
+      1,
+    );
   });
 
   it('anchors each step to the row before it', () => {

@@ -39,17 +39,25 @@ const BRACKET_PAIRS = [
 ] as const;
 const PAGE_FOOTER =
   /\bpage \d+ of \d+|^page \d+$|^\d+ (?:of|\/) \d+$|^\d+ \| p ?a ?g ?e|©|\ball rights reserved|^copyright\b|^https?:\/\/\S+$|(?:^| )www\.|^advertisements?$|^continued\W*(?:on next page\W*)?$/;
+/** As `arrangeDocumentText` writes it. */
+const LABELLED_RUNNING_TEXT = /^page (?:header|footer): /;
+const WEB_NAVIGATION =
+  /^(?:(?:skip|jump) to (?:\w+ )?(?:content|navigation|pattern|sidebar|footer)|share this|pin (?:it|this)(?: for later)?)\W*$|^home [»›>/] /;
 /** "Note:", "All sizes:", "Work from ** to **" and "First 4 rows are complete". */
 const STEP_OPENING = /^(?!end|work)[a-z ]{1,24}:|^work from \*\*|^(?:first|these) \d+ r/;
 const STITCH_OPENING = /^[([*]*(?:\d+ ?(?:sts|sc|hdc|dc|tr)|[a-z]+\dtog|yoh?\b|pm\b)/;
 const DEFINITION = /^[^.,]{1,40}(?:[:=]| - )/;
+const BYLINE = /^(?:designed|design|pattern|written|created) by:?(?: \S+){1,4}$/;
 const MAX_FOOTER_LENGTH = 120;
 /** Only the end of a line decides whether it is unfinished. */
 const ENDING_LENGTH = 40;
 /** A shorter line of prose was ended by its author, not by wrapping. */
 const MIN_WRAPPED_LINE_LENGTH = 22;
 
-export function isPageFooter({ foldedText }: Line): boolean {
+export function isPageFooter({ foldedText }: Pick<Line, 'foldedText'>): boolean {
+  if (LABELLED_RUNNING_TEXT.test(foldedText) || WEB_NAVIGATION.test(foldedText)) {
+    return true;
+  }
   return foldedText.length <= MAX_FOOTER_LENGTH && PAGE_FOOTER.test(foldedText) && !isInstruction(foldedText);
 }
 
@@ -139,6 +147,9 @@ export function continuesProse(previousLine: Line, line: Line): boolean {
   }
   if (isUnfinished(previousLine) || hasOpenBracket(previousLine)) {
     return true;
+  }
+  if (BYLINE.test(previousLine.foldedText)) {
+    return false;
   }
   const text = line.foldedText;
   if (startsMidSentence(text) && !endsWithFullStop(previousLine) && !DEFINITION.test(text)) {

@@ -35,7 +35,7 @@ const ARTICLE = /the\b/y;
 const LAST = /(?:last|previous|prev|preceding|these|this|above)\b/y;
 const SECTION_PREPOSITION = /(?:of|from|(?:(?:the )?same +)?as(?: +(?:given +)?for)?)(?: +the)?\b/y;
 const SECTION_NAME =
-  /(?!est|before|above|follows|set\b|usual|pat|r(?:ow|ound|nd))(?:\d(?:st|nd|rd|th) +(?!r(?:ow|ound|nd)))?[a-z]+(?: +(?!until|once|twice|for\b|over\b)[a-z]+){0,2}(?: +#?\d\b)?(?= *(?:[-.,;:([]|over\b|$))/y;
+  /(?!est|before|above|desired|follows|needed|set\b|usual|pat|r(?:ow|ound|nd))(?:\d(?:st|nd|rd|th) +(?!r(?:ow|ound|nd)))?[a-z]+(?: +(?!until|once|twice|for\b|over\b)[a-z]+){0,2}(?: +#?\d\b)?(?= *(?:[-.,;:([]|over\b|$))/y;
 /** "Work 1st row of Chart" names a row of a picture. */
 const OF_CHART = /(?:of|from|in)(?: +\w+)?? +(?:chart|graph|diagram)\b/y;
 const ORDINAL_SUFFIX = /st|nd|rd|th/;

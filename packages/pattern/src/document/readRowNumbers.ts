@@ -16,7 +16,7 @@ const LIST_SEPARATOR = /(?:, *)?(?:and\b|&)|[,+/]/y;
 /** The "(12, 14)" of "Rows 10 (12, 14)-20 (22, 24)". */
 const SIZE_LIST_WITHIN_RANGE = /\([\d, ]+\)(?= *(?:-|and|to) *\d+ *\(\d)/y;
 
-const ENCLOSED_SIZE_LIST = /\(\d{1,3}(?:, ?\d+)+\)(?= *[-:])/y;
+const IRREGULAR_ROW_NUMBER = /\(\d{1,3}(?:, ?\d+)+\)(?= *[-:])|(?<=[a-z] +)(?:i\d?|l[lo\d]?|\d[lo])(?= *:)/y;
 
 export interface UnitWord {
   unit: RowUnit | null;
@@ -33,10 +33,12 @@ export function readNumber(scanner: Scanner): number | null {
   return word === null ? null : Math.max(CARDINAL_WORDS.indexOf(word), ORDINAL_WORDS.indexOf(word)) + 1;
 }
 
-/** Also reads the 22 of "Row (22, 24, 26):", the number in the first size. */
+/** Also reads the first size of "Row (22, 24, 26):", and the "l0" that text recognition makes of 10. */
 function readRowNumber(scanner: Scanner): number | null {
-  const sizeList = scanner.read(ENCLOSED_SIZE_LIST);
-  return sizeList === null ? readNumber(scanner) : parseInt(sizeList.slice(1), 10);
+  const irregular = scanner.read(IRREGULAR_ROW_NUMBER);
+  return irregular === null
+    ? readNumber(scanner)
+    : parseInt(irregular.replace('(', '').replace(/[li]/g, '1').replace('o', '0'), 10);
 }
 
 /** Reads "row", "rnds", "R" and their variants. */

@@ -62,7 +62,8 @@ function isBareRowLabel(line: Line, label: RowLabel, state: RecognitionState, is
     return false;
   }
   const continuesBareRows = isInSequence && state.lastLabel?.form === 'bare';
-  if (!continuesBareRows && state.lastLabel !== null && state.hasWordedLabels && isWrapped) {
+  const isWrappedCount = isWrapped || line.foldedText[label.end - 1] === ',';
+  if (!continuesBareRows && state.lastLabel !== null && state.hasWordedLabels && isWrappedCount) {
     return false;
   }
   if (endsWithBracketedTotal(instruction)) {

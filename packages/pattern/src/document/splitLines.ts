@@ -17,14 +17,16 @@ export interface Line {
 
 const LINE_BREAK = /\r\n?|\n/g;
 /** "#", bullets and emoji. A dash before a wrapped total is not a marker. */
-const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{)\]}"'*#.,;:=&_©-]) *)*/u;
+const LINE_MARKER = /^ *(?:(?:#{1,6} |- (?!\d+ [a-z]+\.?$)|[^\p{L}\d\s([{<)\]}"'*#.,;:=&_©¼-¾-]) *)*/u;
 const ASTERISK_BULLET = /^\*+ *(?=[a-z\d -]+(?:row|rnd)s?:|r[a-z]* ?\d)|^\* +(?=\d+[.)]|[a-z\d ()]+[:=]|[^*]+$)/;
+/** Like an asterisk, these can open a repeat. */
+const REPEAT_SYMBOL = /^ *(?=[★†])/;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const INLINE_LABEL_START =
   /[-*: .)\]](?:(?:rows?|rounds?|rnds?|r) {0,12}\d|(?:(?<=\. )from )?\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) {1,12}(?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
-  /(?:\b(?:rep|repeat|as|of|in|into|on|onto|until|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
+  /(?:\b(?:rep|repeat|as|of|in|into|on|onto|over|until|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
 const TOTAL_AT_END = /\d(?: sts)?[)\]] +$/;
 const SENTENCE_OR_TOTAL_AT_END = /(?:(?<!rep)\.|\d(?: sts)?[)\]]) +$/;
 const REFERRING_WORD_MAX_LENGTH = 12;
@@ -64,6 +66,14 @@ function getMarker(markerText: string): Line['marker'] {
 /** An asterisk before an instruction opens a repeat; before anything else it is a bullet. */
 function readMarkerText(foldedLine: string): string {
   const markerText = LINE_MARKER.exec(foldedLine)?.[0] ?? '';
+  const indent = REPEAT_SYMBOL.exec(markerText)?.[0];
+  if (
+    indent !== undefined &&
+    isInstruction(foldedLine) &&
+    parseRowLabel(foldedLine.slice(markerText.length)) === null
+  ) {
+    return indent;
+  }
   const bullet = ASTERISK_BULLET.exec(foldedLine.slice(markerText.length))?.[0];
   if (bullet === undefined) {
     return markerText;

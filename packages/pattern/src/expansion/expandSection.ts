@@ -1,6 +1,5 @@
 import { checkDocument } from '../check/checkDocument';
 import type { CheckResult } from '../check/checkResult';
-import type { ExtraStitch } from '../counting/countOptions';
 import type { CountedRow } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
 import { memoize } from '../counting/fabric';
@@ -8,14 +7,13 @@ import type { Contexts, PatternCounter } from '../counting/PatternCounter';
 import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
 import type { PatternContent } from '../schema/pattern';
-import type { Section } from '../schema/section';
+import type { Row, Section } from '../schema/section';
 import type { ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from './expandedRow';
 import { listWorkedRows, type OpenRepeatRowCounts } from './listWorkedRows';
 import { type Recording, recordRow, resolveTargets } from './recordRow';
 
 export interface ExpandOptions {
   openRepeatRowCounts?: OpenRepeatRowCounts;
-  extraStitches?: readonly ExtraStitch[];
 }
 
 /** Where a stored row is written in the document. */
@@ -157,7 +155,7 @@ function expandLeadingSections(
 ): SectionExpansion[] {
   const document = toPatternDocument(content);
   const { termsStyle, colors, sizes } = content;
-  const countOptions = { termsStyle, colors, sizeIndex: sizes?.selectedIndex, extraStitches: options.extraStitches };
+  const countOptions = { termsStyle, colors, sizeIndex: sizes?.selectedIndex };
   const [counter] = createCounters(document, countOptions);
   const getCheckedRows = memoize(() => indexCheckedRows(checkDocument(document, countOptions)));
   let contexts = counter.initialContexts;

@@ -110,3 +110,21 @@ it('returns every fragment exactly once, wherever the fragments are', () => {
     { seed: 1 },
   );
 });
+
+it('separates columns whose gap is one em', () => {
+  const fragments = [...createColumn(LEFT_COLUMN, 50), ...createColumn(RIGHT_COLUMN, 175)];
+
+  expect(arrangePageText(fragments).split('\n')).toEqual([...LEFT_COLUMN, ...RIGHT_COLUMN]);
+});
+
+it('joins the wrapped prose of a narrow column', () => {
+  const fragments = createColumn(['Block the squares to the', 'same size and lay them', 'flat.', 'Border'], 50);
+
+  expect(arrangePageText(fragments)).toBe('Block the squares to the same size and lay them flat.\nBorder');
+});
+
+it('does not join short lines in lower case', () => {
+  const texts = ['You will need all of these things before you start.', 'two balls of cotton', 'yarn needle'];
+
+  expect(arrangePageText(createColumn(texts, 50)).split('\n')).toEqual(texts);
+});

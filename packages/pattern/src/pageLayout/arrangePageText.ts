@@ -1,19 +1,8 @@
-/** A piece of text on a page, in points or pixels. `baseline` grows down the page. */
-export interface TextFragment {
-  text: string;
-  left: number;
-  right: number;
-  baseline: number;
-  fontSize: number;
-}
+import { foldText } from '../document/foldText';
+import { isInstruction } from '../document/vocabulary';
+import { getLineText, groupLines, type Line, type TextFragment } from './groupLines';
 
-/** The fragments on one baseline, from left to right. Consecutive fragments are separated by a wide gap. */
-type Line = [TextFragment, ...TextFragment[]];
-
-// Distances as multiples of the font size.
-const BASELINE_TOLERANCE_EM = 0.5;
-const WORD_GAP_EM = 0.15;
-const CELL_GAP_EM = 1;
+/** As a multiple of the font size. */
 const PARAGRAPH_GAP_EM = 1.9;
 
 /** The lines of a photographed column do not start at exactly the same position. */
@@ -22,36 +11,10 @@ const MIN_COLUMN_LINE_COUNT = 3;
 /** A column of row labels or of totals has shorter lines than this. It belongs to a table, which is read across. */
 const MIN_COLUMN_LINE_LENGTH = 14;
 const TOTAL_CELL = /^[([]?\d+(?: ?st(?:s|itches))?[)\]]?$/i;
-
-function mergeAdjacentFragments(fragments: Line): Line {
-  const [first, ...others] = fragments.sort((a, b) => a.left - b.left);
-  let cell = { ...first };
-  const line: Line = [cell];
-  for (const fragment of others) {
-    const gapEm = (fragment.left - cell.right) / fragment.fontSize;
-    if (gapEm > CELL_GAP_EM) {
-      cell = { ...fragment };
-      line.push(cell);
-    } else {
-      cell.text += gapEm > WORD_GAP_EM ? ` ${fragment.text}` : fragment.text;
-      cell.right = Math.max(cell.right, fragment.right);
-    }
-  }
-  return line;
-}
-
-function groupLines(fragments: TextFragment[]): Line[] {
-  const lines: Line[] = [];
-  for (const fragment of [...fragments].sort((a, b) => a.baseline - b.baseline)) {
-    const line = lines.at(-1);
-    if (line && fragment.baseline - line[0].baseline < fragment.fontSize * BASELINE_TOLERANCE_EM) {
-      line.push(fragment);
-    } else {
-      lines.push([fragment]);
-    }
-  }
-  return lines.map(mergeAdjacentFragments);
-}
+/** Three words or more, and no punctuation that could end a sentence or a row. */
+const UNFINISHED_LINE = /\S \S+ \S*[\p{L}\d,]$/u;
+/** Starts in lower case, and is not a definition such as "sc = single crochet". */
+const CONTINUATION_LINE = /^\p{Ll}(?!.{0,24}(?:[:=]| [-–] ))/u;
 
 /** A table row also crosses `edge` when only its total lies beyond it. */
 function crossesEdge(line: Line, edge: number): boolean {
@@ -118,15 +81,16 @@ function listAlignedEdges(lines: Line[]): number[] {
     .map(([edge]) => edge);
 }
 
-function listLinesInReadingOrder(fragments: TextFragment[]): Line[] {
+/** A block is one column, or consecutive lines that are not in columns. */
+function listBlocksInReadingOrder(fragments: TextFragment[]): Line[][] {
   const lines = groupLines(fragments);
   for (const edge of listAlignedEdges(lines)) {
     const bands = splitBands(lines, edge).map((band) => ({ band, columns: splitColumns(band, edge) }));
     if (bands.some(({ columns }) => columns)) {
-      return bands.flatMap(({ band, columns }) => columns?.flatMap(listLinesInReadingOrder) ?? band);
+      return bands.flatMap(({ band, columns }) => columns?.flatMap(listBlocksInReadingOrder) ?? [band]);
     }
   }
-  return lines;
+  return [lines];
 }
 
 /** In a table, the total stands beside the first line of a wrapped instruction. This moves it after the last line. */
@@ -143,14 +107,45 @@ function moveWrappedTotals(lines: Line[]): void {
   });
 }
 
-/** Returns the text of one page in reading order: down each column, and across each row of a table. */
+/** Whether `line` continues a sentence of `previous`, where its first word did not fit before `blockRight`. */
+function isWrapped(previous: Line, line: Line, blockRight: number): boolean {
+  const { text, left, right, fontSize } = line[0];
+  const firstWordWidth = ((right - left) * `${text} `.indexOf(' ')) / text.length;
+  return (
+    Math.abs(left - previous[0].left) < ALIGNMENT_TOLERANCE &&
+    getRightEdge(previous) + fontSize + firstWordWidth > blockRight &&
+    UNFINISHED_LINE.test(getLineText(previous)) &&
+    CONTINUATION_LINE.test(getLineText(line)) &&
+    !isInstruction(foldText(getLineText(line)))
+  );
+}
+
+function getRightEdge(fragments: TextFragment[]): number {
+  return fragments.reduce((edge, { right }) => Math.max(edge, right), -Infinity);
+}
+
+function getSeparator(previous: Line | undefined, line: Line, blockRight: number): string {
+  if (!previous) {
+    return '';
+  }
+  if (line[0].baseline - previous[0].baseline > line[0].fontSize * PARAGRAPH_GAP_EM) {
+    return '\n\n';
+  }
+  return isWrapped(previous, line, blockRight) ? ' ' : '\n';
+}
+
+/**
+ * Returns the text of one page in reading order: down each column, and across each row of a table. Wrapped prose is
+ * joined, since a line of a narrow column is as short as a heading.
+ */
 export function arrangePageText(fragments: TextFragment[]): string {
-  const lines = listLinesInReadingOrder(fragments.filter(({ text }) => text.trim() !== ''));
-  moveWrappedTotals(lines);
-  const lineTexts = lines.map((line, index) => {
-    const { baseline, fontSize } = line[0];
-    const gapEm = (baseline - (lines[index - 1]?.[0].baseline ?? baseline)) / fontSize;
-    return (gapEm > PARAGRAPH_GAP_EM ? '\n' : '') + line.map(({ text }) => text.trim()).join(' ');
+  const blocks = listBlocksInReadingOrder(fragments);
+  moveWrappedTotals(blocks.flat());
+  const entries = blocks.flatMap((block) => {
+    const blockRight = getRightEdge(block.flat());
+    return block.map((line) => ({ line, blockRight }));
   });
-  return lineTexts.join('\n');
+  return entries
+    .map(({ line, blockRight }, index) => getSeparator(entries[index - 1]?.line, line, blockRight) + getLineText(line))
+    .join('');
 }

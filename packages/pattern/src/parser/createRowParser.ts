@@ -87,7 +87,7 @@ export function createRowParser(
       createStitchLexeme(stitch),
     );
 
-  for (const { name, abbreviation = name, definition } of specialStitches) {
+  for (const { name, abbreviation = name, definition } of specialStitches.filter(({ counts }) => !counts)) {
     const spellings = [name, abbreviation].map((spelling) => tokenizeRow(spelling, { termsStyle }));
     // A glossary also lists standard terms, whose meaning the stitch table and the grammar already give.
     const isStandard = spellings.some(
@@ -108,7 +108,8 @@ export function createRowParser(
       }
     }
   }
-  for (const { token, consumedCount, producedCount } of extraStitches) {
+  const countedStitches = specialStitches.flatMap(({ name, counts }) => (counts ? { token: name, ...counts } : []));
+  for (const { token, consumedCount, producedCount } of [...countedStitches, ...extraStitches]) {
     addName(tokenizeRow(token, { termsStyle }), defineCustomStitch(token, { consumedCount, producedCount }));
   }
 

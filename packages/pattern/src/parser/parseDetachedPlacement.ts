@@ -120,6 +120,15 @@ function placeNextInstruction(
 export function parseDetachedPlacement(stream: TokenStream, sequence: Sequence, parseClause: ParseClause): boolean {
   const startIndex = stream.index;
   const { start } = stream.peek();
+  if (
+    stream.isAt(')', -1) &&
+    sequence.nodes.at(-1)?.kind === 'remark' &&
+    sequence.nodes.at(-2)?.kind === 'remark' &&
+    sequence.hasStitches
+  ) {
+    // The position in "Place marker (PM) on last st" belongs to the remark.
+    return false;
+  }
   const isStart = stream.acceptAny(START_WORDS);
   const isPlacement = stream.isAtAny(PLACEMENT_OPENERS) && (isStart || !stream.isAt('with'));
   stream.accept('with');

@@ -46,6 +46,8 @@ export const specialStitchSchema = z.object({
   name: z.string().min(1),
   abbreviation: z.string().optional(),
   definition: z.string(),
+  /** Set for a stitch that a model defined. `definition` is then prose, which is not counted. */
+  counts: z.object({ consumedCount: z.int().nonnegative(), producedCount: z.int().nonnegative() }).optional(),
 });
 export type SpecialStitch = z.infer<typeof specialStitchSchema>;
 

@@ -122,7 +122,8 @@ export function convertPatternTerms<T extends PatternContent>(pattern: T, to: Te
     description: description && convert(description),
     gauge: gauge && { ...gauge, stitchName: gauge.stitchName && convert(gauge.stitchName) },
     notes: pattern.notes.map(convert),
-    specialStitches: pattern.specialStitches.map(({ name, abbreviation, definition }) => ({
+    specialStitches: pattern.specialStitches.map(({ name, abbreviation, definition, ...otherFields }) => ({
+      ...otherFields,
       name: convert(name),
       abbreviation: abbreviation && convert(abbreviation),
       definition: convert(definition),

@@ -110,6 +110,8 @@ export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpe
     dec: 'decr, decreasing',
     invdec: 'idec, invisible dec',
     sc2tog: 'setog',
+    fpdc: 'rtrf',
+    bpdc: 'rtrb',
     revsc: 'rsc, crab st',
     bobble: 'bob, bbl, mb, bs, bst',
     popcorn: 'pop',
@@ -131,8 +133,6 @@ export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpe
     hdc: 'htc',
     dc: 'long, trc, tc, trb',
     dtr: 'ttr',
-    fpdc: 'rtrf',
-    bpdc: 'rtrb',
   },
 };
 

@@ -1,11 +1,12 @@
 import type { MaterialItem } from '../../schema/pattern';
 import { foldText } from '../foldText';
+import { isPageFooter } from '../lineContinuation';
 import { METERS_PER_YARD } from '../units';
 
 const MATERIALS_HEADING =
   /^(?:(?:materials?|supplies|tools|notions)(?: (?:and|&) [a-z]+| needed| required| used| list)?|(?:what )?you(?: will|'ll)? need) *(?::|$) */;
 const OTHER_HEADING =
-  /^(?:[a-z]+ )?(?:abbreviations?|notes?|gauge|tension|measurements?|sizes?:?$|stitches|terms|terminology|key|level|difficulty|instructions|pattern)\b/;
+  /^(?:[a-z]+ )?(?:abbreviations?|notes?|gauge|tension|measurements?|dimensions|sizes?:?$|finished size|stitches|terms|terminology|key|level|difficulty|instructions|pattern)\b/;
 const LEADING_COUNT = /^([1-9]\d?) +(?!mm|cm|g\b|oz|ply|yd|yards|m\b|met|inch|x\b|to\b|or\b)(?=[a-z])/i;
 const TRAILING_LENGTH = /[,:] +([1-9]\d{0,4}) ?(m|met(?:er|re)s|yds?|yards)\.?$/i;
 const LIST_SEPARATOR = /[,;] +(?![^()]*\)|\d+ ?(?:m|yds?)\b)/;
@@ -34,7 +35,8 @@ export function extractMaterials(notes: string[]): { materials: MaterialItem[]; 
       isInList ||= inlineList === '';
       items.push(...inlineList.split(LIST_SEPARATOR).filter(Boolean));
     } else {
-      isInList &&= note.length <= MAX_ITEM_LENGTH && !OTHER_HEADING.test(foldedNote);
+      isInList &&=
+        note.length <= MAX_ITEM_LENGTH && !OTHER_HEADING.test(foldedNote) && !isPageFooter({ foldedText: foldedNote });
       (isInList ? items : remainingNotes).push(note);
     }
   }

@@ -19,10 +19,12 @@ const GAUGE_ROWS = /(\d{1,3}(?:[.,]\d+)?) ?(?:rows|rounds|rnds)\b/;
 const STITCH_MULTIPLE =
   /multiples? of ([1-9]\d{0,2})(?: ?(?:sts|stitches|chs?|chains))?(?:,? ?(?:\+|plus) ?(\d{1,3}))?/;
 const DESIGNER_PREFIX = /^(?:(?:designed|design|pattern|written|created) )?by:? +|^designer: */;
+/** A full stop, or the date and the comment count of a blog's byline. */
+const AFTER_DESIGNER_NAME = /\.$| [|·•] .*/;
 const DIFFICULTY =
   /\b(?:level|difficulty)\W+(?:[a-z]+ )??(beginner|easy|intermediate|advanced(?! beginner)|experienced)/;
 const YARN_WEIGHT_NUMBER = /(?:#|\bweight:? |\bcategory |\bcyc )\(?([0-7])\b(?![.,]\d)/;
-const SOURCE_URL = /^(?:source: *)?(https?:\/\/\S+)$/i;
+const SOURCE_URL = /^(?:(?:source|page header|page footer): *)?(https?:\/\/\S+)$/i;
 const MAX_DESIGNER_WORD_COUNT = 5;
 
 /** "Super bulky" precedes "bulky", and "light worsted" precedes "worsted". */
@@ -83,7 +85,9 @@ function findStitchMultiple(foldedText: string): StitchMultiple | undefined {
 
 function findDesignerName(notes: string[]): string | undefined {
   return notes
-    .map((note) => note.slice(DESIGNER_PREFIX.exec(foldText(note))?.[0].length ?? note.length).replace(/\.$/, ''))
+    .map((note) =>
+      note.slice(DESIGNER_PREFIX.exec(foldText(note))?.[0].length ?? note.length).replace(AFTER_DESIGNER_NAME, ''),
+    )
     .find((name) => name !== '' && name.split(' ').length <= MAX_DESIGNER_WORD_COUNT);
 }
 

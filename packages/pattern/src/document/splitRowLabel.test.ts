@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { stripRowLabel } from './stripRowLabel';
+import { splitRowLabel } from './splitRowLabel';
 
 it.each(['Rnd 1: 6 sc (6)', '1) 6 sc (6)', '6 sc (6)', ' R1\n6 sc\n(6)'])('returns the instruction of %j', (text) => {
-  expect(stripRowLabel(text)).toBe('6 sc (6)');
+  expect(splitRowLabel(text).instruction).toBe('6 sc (6)');
 });
