@@ -12,10 +12,17 @@ interface ToolbarButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  maxFontScale?: number;
 }
 
 /** An icon above its label. Several of them share the width of an `HStack`. */
-export function ToolbarButton({ icon, label, onPress, color = 'primary' }: ToolbarButtonProps): ReactElement {
+export function ToolbarButton({
+  icon,
+  label,
+  onPress,
+  color = 'primary',
+  maxFontScale = 1.5,
+}: ToolbarButtonProps): ReactElement {
   // Large text shrinks rather than breaking inside a word.
   const wordCount = label.split(' ').length;
   return (
@@ -27,7 +34,7 @@ export function ToolbarButton({ icon, label, onPress, color = 'primary' }: Toolb
         align="center"
         numberOfLines={wordCount}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>

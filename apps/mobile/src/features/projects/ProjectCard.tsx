@@ -1,7 +1,7 @@
 import type { TypedRecord } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -15,6 +15,9 @@ import { getCompletedFraction } from '../tracker/position/projectProgress';
 import { useProjectProgress } from '../tracker/useProjectProgress';
 import { ProjectThumbnail } from './ProjectThumbnail';
 
+/** In a window that is narrower than this times the font scale, the name needs the thumbnail's room. */
+const MIN_THUMBNAIL_WINDOW_WIDTH = 230;
+
 interface ProjectCardProps {
   project: TypedRecord<'project'>;
   /** Shown above the name, such as "Continue project". */
@@ -26,6 +29,7 @@ interface ProjectCardProps {
 /** A project with its position and progress. It opens the tracker. */
 export function ProjectCard({ project, caption, action }: ProjectCardProps): ReactElement {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { name, status } = project.data;
   const { cursors, latestCursor } = useProjectProgress(project.id);
   const completedFraction = status === 'finished' ? null : getCompletedFraction(cursors);
@@ -38,7 +42,7 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
         onPress={() => navigation.navigate('Tracker', { projectId: project.id })}
         style={styles.link}
       >
-        <ProjectThumbnail projectId={project.id} />
+        {width >= MIN_THUMBNAIL_WINDOW_WIDTH * fontScale && <ProjectThumbnail projectId={project.id} />}
         <VStack flex={1} gap="xs">
           <View>
             {caption !== undefined && (

@@ -8,6 +8,9 @@ import type { AnnotationKind } from '../annotations/annotations';
 import { ANNOTATION_KINDS, ANNOTATION_STYLES } from '../annotations/annotationStyles';
 import { NewAnnotationSheet } from '../annotations/NewAnnotationSheet';
 import type { Cursor } from './position/cursor';
+import { MAX_FONT_SCALE } from './trackerLayout';
+
+const BUTTON_PROPS = { color: 'textSecondary', maxFontScale: MAX_FONT_SCALE } as const;
 
 export function TrackerToolbar({ projectId, cursor }: { projectId: string; cursor: Cursor }): ReactElement {
   const navigation = useNavigation();
@@ -22,7 +25,7 @@ export function TrackerToolbar({ projectId, cursor }: { projectId: string; curso
             key={kind}
             icon={icon}
             label={name}
-            color="textSecondary"
+            {...BUTTON_PROPS}
             onPress={() => setDraft({ kind, cursor })}
           />
         );
@@ -30,7 +33,7 @@ export function TrackerToolbar({ projectId, cursor }: { projectId: string; curso
       <ToolbarButton
         icon={Camera}
         label="Photo"
-        color="textSecondary"
+        {...BUTTON_PROPS}
         onPress={() => navigation.navigate('ProgressPhotos', { projectId })}
       />
       {draft && <NewAnnotationSheet projectId={projectId} {...draft} onClose={() => setDraft(null)} />}

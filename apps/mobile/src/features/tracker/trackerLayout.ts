@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The limit for text in the tracker's controls, which never scroll. Text in its scrolling area has no limit. */
+/** The limit for text in the tracker's controls, which never scroll. */
 export const MAX_FONT_SCALE = 1.3;
 
 const COMPACT_WINDOW_HEIGHT = 700;
