@@ -8,19 +8,19 @@ const HEAD = 'Head\nRnd 1: 6 sc in magic ring (6)\nRnd 2: inc in each st around 
 const BODY = 'Body\nRnd 1: 8 sc in magic ring (8)\nRnd 2: inc in each st around (16)';
 
 it('reads two columns in order', async () => {
-  expect((await readPdfText(await createPdf([[HEAD, BODY]]))).text).toBe(`${HEAD}\n${BODY}`);
+  expect((await readPdfText(await createPdf([[HEAD, BODY]]), 100)).text).toBe(`${HEAD}\n${BODY}`);
 });
 
 it('reports the pages without text', async () => {
-  expect((await readPdfText(await createPdf([[HEAD], [], [BODY]]))).pageNumbersWithoutText).toEqual([2]);
+  expect((await readPdfText(await createPdf([[HEAD], [], [BODY]]), 100)).pageNumbersWithoutText).toEqual([2]);
 });
 
 it('rejects a scan whose only text is a watermark', async () => {
-  await expect(readPdfText(await createPdf([['Scanned, page 1']]))).rejects.toMatchObject({ code: 'pdf_scanned' });
+  expect((await readPdfText(await createPdf([['Scanned, page 1']]), 100)).code).toBe('pdf_scanned');
 });
 
 it('rejects 101 pages', async () => {
-  await expect(readPdfText(await createPdf(Array(101).fill([])))).rejects.toMatchObject({ code: 'pdf_too_long' });
+  await expect(extractPdfText(await createPdf(Array(101).fill([])))).rejects.toMatchObject({ code: 'pdf_too_long' });
 });
 
 it('rejects a PDF that requires a password', async () => {

@@ -1,11 +1,16 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { ApiError, type ErrorResponse, PDF_TIMEOUT_MS, type PdfText } from '@crochet/contracts';
+import { ApiError, type ErrorResponse, MAX_PDF_PAGE_COUNT, PDF_TIMEOUT_MS, type PdfText } from '@crochet/contracts';
 
 const MAX_HEAP_MB = 512;
 const MAX_OUTPUT_BYTES = 2 * 1024 * 1024;
-const NODE_ARGUMENTS = [`--max-old-space-size=${MAX_HEAP_MB}`, '--import=tsx', 'pdfChildProcess.ts'];
+const NODE_ARGUMENTS = [
+  `--max-old-space-size=${MAX_HEAP_MB}`,
+  '--import=tsx',
+  'pdfChildProcess.ts',
+  String(MAX_PDF_PAGE_COUNT),
+];
 
 async function runChildProcess(bytes: Uint8Array, timeoutMs: number): Promise<string> {
   const execution = promisify(execFile)(process.execPath, NODE_ARGUMENTS, {

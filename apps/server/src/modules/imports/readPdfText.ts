@@ -1,5 +1,5 @@
-import { ApiError, MAX_PDF_PAGE_COUNT, type PdfText } from '@crochet/contracts';
-import { arrangePageText } from '@crochet/pattern';
+import type { ErrorResponse, PdfText } from '@crochet/contracts';
+import { arrangeDocumentText, type PageFragments } from '@crochet/pattern/arrangeDocumentText';
 import { getDocumentProxy } from 'unpdf';
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
@@ -7,7 +7,7 @@ type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 /** A scanned page can still have a page number or the scanner's watermark as text. */
 const MIN_PAGE_TEXT_LENGTH = 30;
 
-async function readPageText(document: PdfDocument, pageNumber: number): Promise<string> {
+async function readPage(document: PdfDocument, pageNumber: number): Promise<PageFragments> {
   const page = await document.getPage(pageNumber);
   const viewport = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
@@ -18,24 +18,25 @@ async function readPageText(document: PdfDocument, pageNumber: number): Promise<
       const [left, baseline] = viewport.convertToViewportPoint(x, y) as [number, number];
       return { text: str, left, right: left + width, baseline, fontSize: height };
     });
-  return arrangePageText(fragments);
+  return { height: viewport.height, fragments };
 }
 
 /** Parses untrusted bytes, so only the child process of `extractPdfText` calls it. */
-export async function readPdfText(bytes: Uint8Array): Promise<PdfText> {
+export async function readPdfText(bytes: Uint8Array, maxPageCount: number): Promise<PdfText | ErrorResponse> {
   const document = await getDocumentProxy(bytes, { verbosity: 0 });
-  if (document.numPages > MAX_PDF_PAGE_COUNT) {
-    throw new ApiError('pdf_too_long', `page count must be <= ${MAX_PDF_PAGE_COUNT}, received ${document.numPages}`);
+  if (document.numPages > maxPageCount) {
+    return { code: 'pdf_too_long', message: `page count must be <= ${maxPageCount}, received ${document.numPages}` };
   }
-  const pageTexts: string[] = [];
+  const pages: PageFragments[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-    pageTexts.push(await readPageText(document, pageNumber));
+    pages.push(await readPage(document, pageNumber));
   }
+  const { pageTexts, runningTexts } = arrangeDocumentText(pages);
   const pageNumbersWithoutText = pageTexts.flatMap(({ length }, index) =>
     length < MIN_PAGE_TEXT_LENGTH ? index + 1 : [],
   );
   if (pageNumbersWithoutText.length === pageTexts.length) {
-    throw new ApiError('pdf_scanned', 'No page of the PDF has text');
+    return { code: 'pdf_scanned', message: 'No page of the PDF has text' };
   }
-  return { text: pageTexts.join('\n'), pageNumbersWithoutText };
+  return { text: [...pageTexts, ...runningTexts].join('\n'), pageNumbersWithoutText };
 }
