@@ -2,32 +2,30 @@ import { getGuideEntry, type GuideId, type StitchDefinition, termsStyleSchema } 
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { type ScrollView, useWindowDimensions } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { ExplanationSummary, TipsCard } from '../explain/ExplanationDetails';
 import { EntryVideo } from './EntryVideo';
 
-const MIN_NAME_WIDTH = 110;
-
 function StitchNames({ terms }: Pick<StitchDefinition, 'terms'>): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
     <Card>
       <HStack align="flex-start" wrap>
         {termsStyleSchema.options.map((style) => (
-          <VStack key={style} accessible gap="none" style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
+          <WrappingColumn key={style} accessible minWidth={110}>
             <Text variant="caption" color="textSecondary">
               {style} name
             </Text>
             <Text variant="bodyBold">
               {terms[style].name} ({terms[style].abbreviation})
             </Text>
-          </VStack>
+          </WrappingColumn>
         ))}
       </HStack>
     </Card>

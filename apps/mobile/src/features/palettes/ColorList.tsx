@@ -6,7 +6,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -15,10 +15,8 @@ import { Swatch } from '../../ui/Swatch';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { ColorPickerSheet } from './ColorPickerSheet';
-
-/** The buttons move under a color where enlarged text leaves it less than this. */
-const MIN_COLOR_WIDTH = 110;
 
 export function ColorList({
   colors,
@@ -39,7 +37,9 @@ export function ColorList({
         const name = `colour ${index + 1}`;
         return (
           <HStack key={index} gap="none" justify="flex-end" wrap>
-            <ColorButton name={name} hex={color.hex} onPress={() => setEditedColor(color)} />
+            <WrappingColumn minWidth={110}>
+              <ColorButton name={name} hex={color.hex} onPress={() => setEditedColor(color)} />
+            </WrappingColumn>
             <HStack gap="none">
               <IconButton
                 icon={ChevronUp}
@@ -80,14 +80,9 @@ export function ColorList({
 }
 
 function ColorButton({ name, hex, onPress }: { name: string; hex: string; onPress: () => void }): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const shadeName = useMemo(() => getShadeName(hex), [hex]);
   return (
-    <Touchable
-      label={`Change ${name}, ${shadeName}`}
-      onPress={onPress}
-      style={{ flexGrow: 1, flexBasis: MIN_COLOR_WIDTH * fontScale }}
-    >
+    <Touchable label={`Change ${name}, ${shadeName}`} onPress={onPress}>
       <HStack>
         <Swatch hex={hex} size={40} />
         <VStack flex={1} gap="none">

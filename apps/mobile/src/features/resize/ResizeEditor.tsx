@@ -19,7 +19,7 @@ import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';
 import { useToolForm } from '../tools/useToolForm';
 import { createResizedPattern } from './createResizedPattern';
-import { describeDimensions, getMainSizeCm, getSizeHint } from './describeResize';
+import { describeDimensions, getMainChange, getSizeHint } from './describeResize';
 import { createResizeForm } from './resizeForm';
 import { ResizeResult } from './ResizeResult';
 import { YarnSizeTable } from './YarnSizeTable';
@@ -58,7 +58,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
 
   function savePattern(): void {
     if (resized) {
-      const sizeLabel = formatLength(getMainSizeCm(resized, plan), units);
+      const sizeLabel = formatLength(getMainChange(resized, plan).resizedCm, units);
       recordStore.saveRecord('pattern', patternId, createResizedPattern(pattern, resized, patternId, sizeLabel));
       toasts.showSuccess('Saved to My patterns');
       navigation.dispatch(StackActions.replace('UserPattern', { patternId }));
@@ -72,7 +72,10 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   const footer = resized ? (
     <Button label="Save as a new pattern" onPress={savePattern} />
   ) : (
-    <Button label="Rewrite the rows" isBusy={target !== submittedTarget} onPress={submitSize} />
+    <VStack gap="sm">
+      {result instanceof ResizeError && <Notice tone="warning" message={RESIZE_ERROR_MESSAGES.sizeUnavailable} />}
+      <Button label="Rewrite the rows" isBusy={target !== submittedTarget} onPress={submitSize} />
+    </VStack>
   );
   return (
     <Screen scrollRef={scrollRef} footer={footer}>
@@ -98,12 +101,13 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
         <NumberField control={control} name="stitches" label="Stitches" placeholder="Optional" />
         <NumberField control={control} name="rows" label="Rows" placeholder="Optional" />
       </FieldGroup>
-      {target && result && (
+      {target && resized ? (
         <VStack gap="lg" onLayout={scrollToResult}>
-          <ResizeResult result={result} target={target} plan={plan} units={units} />
+          <ResizeResult resized={resized} target={target} plan={plan} units={units} />
         </VStack>
+      ) : (
+        <YarnSizeTable pattern={pattern} />
       )}
-      {!resized && <YarnSizeTable pattern={pattern} />}
     </Screen>
   );
 }

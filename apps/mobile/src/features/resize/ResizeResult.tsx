@@ -1,31 +1,27 @@
-import { type ResizedPattern, ResizeError, type ResizePlan, type ResizeTarget } from '@crochet/calculators';
+import type { ResizedPattern, ResizePlan, ResizeTarget } from '@crochet/calculators';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../ui/Badge';
-import { Notice } from '../../ui/Notice';
 import { HStack } from '../../ui/Stack';
 import { formatLength, type Units } from '../patterns/formatMeasurements';
 import { MaterialList } from '../patterns/MaterialList';
 import { ComparisonBars } from '../tools/ComparisonBars';
 import { ResultCard } from '../tools/ResultCard';
-import { describeResized, getMainSizeCm, RESIZE_ERROR_MESSAGES } from './describeResize';
+import { describeResized, getMainChange } from './describeResize';
 
 interface ResizeResultProps {
-  result: ResizedPattern | ResizeError;
+  resized: ResizedPattern;
   target: ResizeTarget;
   plan: ResizePlan;
   units: Units;
 }
 
-export function ResizeResult({ result, target, plan, units }: ResizeResultProps): ReactElement {
-  if (result instanceof ResizeError) {
-    return <Notice tone="warning" message={RESIZE_ERROR_MESSAGES.sizeUnavailable} />;
-  }
-  const [originalCm, resizedCm] = [getMainSizeCm(plan.original, plan), getMainSizeCm(result, plan)];
+export function ResizeResult({ resized, target, plan, units }: ResizeResultProps): ReactElement {
+  const { originalCm, resizedCm } = getMainChange(resized, plan);
   return (
     <>
-      <ResultCard {...describeResized(result, target, plan, units)}>
+      <ResultCard {...describeResized(resized, target, plan, units)}>
         <ComparisonBars
           reference={{ label: 'As written', value: originalCm, valueText: formatLength(originalCm, units) }}
           result={{ label: 'Resized', value: resizedCm, valueText: formatLength(resizedCm, units) }}
@@ -34,7 +30,7 @@ export function ResizeResult({ result, target, plan, units }: ResizeResultProps)
           <Badge label="Every new row adds up" tone="success" icon={CircleCheck} />
         </HStack>
       </ResultCard>
-      <MaterialList pattern={result.content} />
+      <MaterialList pattern={resized.content} />
     </>
   );
 }

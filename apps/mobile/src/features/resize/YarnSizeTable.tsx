@@ -6,9 +6,10 @@ import { memo, type ReactElement } from 'react';
 import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
-import { HStack, VStack } from '../../ui/Stack';
+import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { formatYarnLength } from '../tools/describeResults';
 
@@ -23,8 +24,8 @@ export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern:
           const color = isOriginal ? 'primary' : 'text';
           const sizeLines = listPatternFacts({ finishedSize }, units).map(({ label, value }) => `${label} ${value}`);
           return (
-            <HStack key={yarnWeight} accessible align="flex-start">
-              <VStack flex={4} gap="none">
+            <HStack key={yarnWeight} accessible align="flex-start" gap="none" wrap>
+              <WrappingColumn minWidth={120}>
                 <Text variant="bodyBold" color={color}>
                   {getYarnWeight(yarnWeight).commonName}
                 </Text>
@@ -32,15 +33,15 @@ export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern:
                   {`${hookMm} mm hook`}
                   {totalMeters > 0 && `\n${formatYarnLength(totalMeters * scale, units)} of yarn`}
                 </Text>
-              </VStack>
-              <VStack flex={3} gap="none">
+              </WrappingColumn>
+              <WrappingColumn minWidth={100}>
                 <Text variant="bodyBold" color={color} align="right">
                   {isOriginal ? 'As written' : formatPercentage(scale)}
                 </Text>
                 <Text variant="caption" color="textSecondary" align="right">
                   {sizeLines.join('\n')}
                 </Text>
-              </VStack>
+              </WrappingColumn>
             </HStack>
           );
         })}

@@ -11,8 +11,7 @@ export const RESIZE_ERROR_MESSAGES: Record<ResizeErrorCode, string> = {
   unverified:
     'Some rows do not add up or could not be checked, so new counts could be wrong. Check errors shows which.',
   hasSizes: 'It already comes in several sizes. Choose yours in Edit pattern.',
-  sizeUnavailable:
-    'The rows do not work out at this size. Try one closer to the original, or change the yarn and hook.',
+  sizeUnavailable: 'The rows do not work out at this size. Try one nearer the original.',
 };
 
 const DIMENSION_WORDS = { widthCm: 'wide', circumferenceCm: 'around', lengthCm: 'long', heightCm: 'tall' };
@@ -28,14 +27,6 @@ export function getSizeHint({ bodyPart, canSetWidth }: ResizePlan, units: Units)
     return 'Measure around the knuckles, leaving out the thumb.';
   }
   return canSetWidth ? undefined : 'The design sets the width, so only the length changes.';
-}
-
-/** Returns the measurement that names a size: the width, unless only the length can change. */
-export function getMainSizeCm(
-  { widthCm, lengthCm = widthCm }: Dimensions,
-  { canSetWidth }: Pick<ResizePlan, 'canSetWidth'>,
-): number {
-  return canSetWidth ? widthCm : lengthCm;
 }
 
 function formatDimension(sizeCm: number, field: keyof typeof DIMENSION_WORDS, units: Units): string {
@@ -55,6 +46,25 @@ function isNotablyDifferent(actual = 0, expected = actual): boolean {
   return Math.abs(actual - expected) > NOTABLE_DIFFERENCE * expected;
 }
 
+interface SizeChange {
+  field: keyof typeof DIMENSION_WORDS;
+  originalCm: number;
+  resizedCm: number;
+}
+
+/** Returns the measurement that names the new size: the width, unless only the length has changed. */
+export function getMainChange(
+  { widthCm, lengthCm }: Dimensions,
+  { original }: Pick<ResizePlan, 'original'>,
+): SizeChange {
+  const { fields } = original;
+  const isLengthOnly =
+    !isNotablyDifferent(widthCm, original.widthCm) && isNotablyDifferent(lengthCm, original.lengthCm);
+  return isLengthOnly && lengthCm && original.lengthCm
+    ? { field: fields.length, originalCm: original.lengthCm, resizedCm: lengthCm }
+    : { field: fields.width, originalCm: original.widthCm, resizedCm: widthCm };
+}
+
 export function describeResized(
   resized: ResizedPattern,
   target: ResizeTarget,
@@ -62,11 +72,11 @@ export function describeResized(
   units: Units,
 ): ResultText {
   const { widthCm, lengthCm, yarnScale } = resized;
-  const { fields } = plan.original;
+  const { resizedCm, field } = getMainChange(resized, plan);
   const isRounded = isNotablyDifferent(widthCm, target.widthCm) || isNotablyDifferent(lengthCm, target.lengthCm);
   const yarnChange = `${formatPercentage(yarnScale - 1)} ${yarnScale > 1 ? 'more' : 'less'}`;
   return {
-    headline: formatDimension(getMainSizeCm(resized, plan), plan.canSetWidth ? fields.width : fields.length, units),
+    headline: formatDimension(resizedCm, field, units),
     sentence: joinSentences(
       `It will be about ${describeDimensions(resized, plan, units)}${isRounded ? ', so that its repeats stay whole' : ''}.`,
       `It takes about ${isNotablyDifferent(yarnScale, 1) ? yarnChange : 'the same amount of'} yarn.`,

@@ -2,7 +2,6 @@ import { FIBER_FAMILIES, type FiberFamily, getYarnName, listYarnRequirements, ra
 import type { PatternContent } from '@crochet/pattern';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
@@ -14,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';
@@ -31,8 +31,6 @@ interface SuggestionListProps {
 }
 
 const PAGE_SIZE = 5;
-/** The button moves under the name where enlarged text leaves it less than this. */
-const MIN_NAME_WIDTH = 120;
 const FIBER_LABELS: Record<FiberFamily, string> = {
   cotton: 'Cotton or linen',
   wool: 'Wool',
@@ -44,7 +42,6 @@ const FIBER_LABELS: Record<FiberFamily, string> = {
 
 export function SuggestionList({ original, pattern }: SuggestionListProps): ReactElement {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const [fiberFamily, setFiberFamily] = useState<FiberFamily>();
   const [filters, setFilters] = useStoredValue(YARN_FILTERS);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -68,10 +65,10 @@ export function SuggestionList({ original, pattern }: SuggestionListProps): Reac
     <Screen>
       <Card tone="primary">
         <HStack gap="xs" wrap>
-          <VStack accessible gap="none" style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}>
+          <WrappingColumn accessible minWidth={120}>
             <Text variant="bodyBold">{original.name}</Text>
             <Text variant="caption">{summarizeYarn(original.profile, units)}</Text>
-          </VStack>
+          </WrappingColumn>
           <Button
             label="Change"
             accessibilityLabel="Change the yarn to replace"

@@ -3,6 +3,7 @@ import { MAX_YARN_NAME_LENGTH } from '@crochet/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -22,6 +23,8 @@ const MAX_MATCH_COUNT = 12;
 export function YarnSearchScreen(): ReactElement {
   const navigation = useNavigation();
   const { units } = useSettings();
+  // On a small phone, the title would leave no room for the matches above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const selectYarn = useSelectYarn();
   const [query, setQuery] = useState('');
   const searchYarns = useMemo(() => createYarnSearch(loadYarnCatalog()), []);
@@ -30,7 +33,7 @@ export function YarnSearchScreen(): ReactElement {
   const openLabelForm = (): void => navigation.navigate('YarnLabel', { searchedName });
   return (
     <Screen footer={<Button label="My yarn is not listed" variant="secondary" onPress={openLabelForm} />}>
-      <ScreenTitle title="Which yarn are you replacing?" />
+      {!isKeyboardVisible && <ScreenTitle title="Which yarn are you replacing?" />}
       <TextField
         role="searchbox"
         label="Brand or yarn name"

@@ -39,7 +39,13 @@ export function createLabelForm(units: Units): ToolForm<LabelValues, OriginalYar
     },
     schema: fields.transform(({ name, fibers, skeinLength, ...figures }) => ({
       name: name || 'Your yarn',
-      profile: { ...figures, fibers: parseFibers(fibers), texture: fibers, skeinMeters: skeinLength },
+      profile: {
+        ...figures,
+        fibers: parseFibers(fibers),
+        hasAssumedShares: !fibers.includes('%'),
+        texture: fibers,
+        skeinMeters: skeinLength,
+      },
     })),
   };
 }

@@ -1,9 +1,10 @@
 import type { Unit } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue } from 'react-hook-form';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { FormTextField } from '../../ui/FormTextField';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import type { ToolValues } from './toolForms';
 
 interface NumberFieldProps<Values extends ToolValues, Input> {
@@ -24,9 +25,8 @@ export function NumberField<Values extends ToolValues, Input>({
   unit,
   ...props
 }: NumberFieldProps<Values, Input>): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+    <WrappingColumn minWidth={MIN_FIELD_WIDTH}>
       <FormTextField
         suffix={unit}
         keyboardType={unit === 'in' ? FRACTION_KEYBOARD : 'decimal-pad'}
@@ -36,8 +36,6 @@ export function NumberField<Values extends ToolValues, Input>({
         maxLength={MAX_TEXT_LENGTH}
         {...props}
       />
-    </View>
+    </WrappingColumn>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1 } });

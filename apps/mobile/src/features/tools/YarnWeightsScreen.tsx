@@ -1,7 +1,6 @@
 import { type NumberRange, YARN_WEIGHTS, type YarnWeight } from '@crochet/geometry';
 import { capitalize, STITCHES } from '@crochet/pattern';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useSettings } from '../../hooks/useSettings';
@@ -10,10 +9,9 @@ import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { SWATCH_SIZES } from '../patterns/formatMeasurements';
 
-/** A value moves under its label where enlarged text leaves it less than this. */
-const LABEL_WIDTH = 104;
 const STRAND = { length: 84, height: 30 };
 /** In points, by yarn weight. */
 const STRAND_THICKNESSES = [2.5, 4, 5.5, 7, 9, 12, 16, 24];
@@ -44,7 +42,6 @@ export function YarnWeightsScreen(): ReactElement {
 
 function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElement {
   const { termsStyle, units } = useSettings();
-  const { fontScale } = useWindowDimensions();
   const { weight, name, regionalNames, crochetGauge, hookMm, wrapsPerInch } = yarnWeight;
   const { abbreviation } = STITCHES[weight === 0 ? 'dc' : 'sc'].terms[termsStyle];
   const facts = {
@@ -64,10 +61,14 @@ function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElemen
       </HStack>
       {Object.entries(facts).map(([label, value]) => (
         <HStack key={label} accessible align="baseline" gap="none" wrap>
-          <Text variant="caption" color="textSecondary" style={{ width: LABEL_WIDTH * fontScale }}>
-            {label}
-          </Text>
-          <Text style={{ flexGrow: 1, flexBasis: LABEL_WIDTH * fontScale }}>{capitalize(value)}</Text>
+          <WrappingColumn minWidth={80}>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+          </WrappingColumn>
+          <WrappingColumn minWidth={120}>
+            <Text>{capitalize(value)}</Text>
+          </WrappingColumn>
         </HStack>
       ))}
     </Card>
