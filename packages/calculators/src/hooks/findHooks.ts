@@ -17,8 +17,8 @@ type HookSystem = 'mm' | 'us' | 'uk';
 
 export interface HookMatch {
   type: HookType;
-  /** `variant` is a diameter that only some manufacturers give to `hooks`. */
-  kind: 'exact' | 'variant' | 'nearest';
+  /** False when `hooks` are only the nearest sizes. */
+  isExact: boolean;
   hooks: HookSize[];
 }
 
@@ -52,14 +52,16 @@ export function findHooksByDiameter(mm: number, preferredType: HookType): HookMa
   const isEqual = (otherMm: number): boolean => Math.abs(otherMm - mm) <= DIAMETER_TOLERANCE_MM;
   const exactHook = sizes.find((hook) => isEqual(hook.mm));
   if (exactHook) {
-    return { type, kind: 'exact', hooks: [exactHook] };
+    return { type, isExact: true, hooks: [exactHook] };
   }
-  const variants = sizes.filter((hook) => hook.otherMm?.some(isEqual));
+  const variants = sizes
+    .filter((hook) => hook.otherMm?.some(isEqual))
+    .map((hook) => ({ mm, us: hook.us, otherMm: [hook.mm] }));
   if (variants.length > 0) {
-    return { type, kind: 'variant', hooks: variants };
+    return { type, isExact: true, hooks: variants };
   }
   const neighbors = [sizes.findLast((hook) => hook.mm < mm), sizes.find((hook) => hook.mm > mm)];
-  return { type, kind: 'nearest', hooks: neighbors.filter((hook) => hook !== undefined) };
+  return { type, isExact: false, hooks: neighbors.filter((hook) => hook !== undefined) };
 }
 
 /** Splits "Size K/10½" into "k" and "10.5". */

@@ -8,7 +8,7 @@ extend([harmoniesPlugin, labPlugin]);
 
 export type { HslColor };
 
-export const HARMONIES = ['analogous', 'complementary', 'split-complementary', 'triadic', 'monochrome'] as const;
+export const HARMONIES = ['analogous', 'complementary', 'monochrome', 'triadic', 'split-complementary'] as const;
 export type Harmony = (typeof HARMONIES)[number];
 
 const HEX_CODE = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/i;

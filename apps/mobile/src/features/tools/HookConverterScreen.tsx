@@ -23,15 +23,11 @@ const SYSTEM_CHOICES = [
   { value: 'us', label: 'US' },
   { value: 'uk', label: 'Old UK' },
 ];
-const MATCH_MESSAGES = {
-  variant: 'Makers differ, and only some of them sell this size. It goes by the US name below.',
-  nearest: 'This is not a standard size, so it has no equivalent. Here is what comes nearest.',
-};
 const MAX_NAME_LENGTH = 20;
 
 export function HookConverterScreen(): ReactElement {
   const { control, setValue, values, input } = useToolForm(createHookForm);
-  const [hook, secondHook] = input?.kind === 'exact' ? input.hooks : [];
+  const [hook, secondHook] = input?.isExact ? input.hooks : [];
   const headline = input && hook && !secondHook ? describeHook(hook, input.type).headline : undefined;
   return (
     <CalculatorScreen headline={headline}>
@@ -76,7 +72,7 @@ export function HookConverterScreen(): ReactElement {
   );
 }
 
-function HookResults({ type, kind, hooks }: HookMatch): ReactElement {
+function HookResults({ type, isExact, hooks }: HookMatch): ReactElement {
   if (hooks.length === 0) {
     return (
       <Notice
@@ -87,9 +83,9 @@ function HookResults({ type, kind, hooks }: HookMatch): ReactElement {
   }
   return (
     <>
-      {kind !== 'exact' && <Notice message={MATCH_MESSAGES[kind]} />}
+      {!isExact && <Notice message="This size has no US or old UK name. Here is what comes nearest." />}
       {hooks.map((hook) => (
-        <ResultCard key={hook.mm} {...describeHook(hook, type)} />
+        <ResultCard key={`${hook.mm} ${hook.us}`} {...describeHook(hook, type)} />
       ))}
     </>
   );

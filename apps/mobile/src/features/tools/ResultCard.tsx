@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { type Tone, TONES } from '../../ui/theme';
 import type { ResultText } from './describeResults';
 
-const FIGURE_WITH_UNIT = /\b(?:US|UK) \S|\d (?:mm|cm|m|in|yd|balls?|rows?)\b/g;
+const FIGURE_WITH_UNIT = /\b(?:US|UK) \S|\d (?:mm|cm|m|in|yd|balls?|rows?|stitches)\b/g;
 
 function keepUnitsWithFigures(text: string): string {
   return text.replace(FIGURE_WITH_UNIT, preventLineBreaks);

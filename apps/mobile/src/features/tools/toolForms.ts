@@ -183,7 +183,7 @@ export function createHookForm(): ToolForm<ToolValues<HookField>, HookMatch> {
       const field = values.system === 'mm' ? 'diameter' : 'name';
       const { system, size } = detectHookSystem(values[field]) ?? { system: values.system, size: values[field] };
       if (system !== 'mm' && size.trim() !== '') {
-        return { type, kind: 'exact', hooks: findHooksByName(size, system, type) };
+        return { type, isExact: true, hooks: findHooksByName(size, system, type) };
       }
       const diameter = hookMmSchema.safeParse(size);
       if (diameter.success) {
