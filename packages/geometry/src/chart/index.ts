@@ -1,4 +1,4 @@
-export type { Bounds } from '../math/bounds';
+export { getCenter, type Bounds } from '../math/bounds';
 export type { Task } from '../tasks/task';
 export {
   continueRounds,

@@ -1,4 +1,4 @@
-import { getFollowingCamera, getPreviewCamera, READING_SCALE, type ViewportSize } from '@crochet/geometry';
+import { getCenter, getFollowingCamera, getPreviewCamera, READING_SCALE, type ViewportSize } from '@crochet/geometry';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -9,7 +9,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '../../ui/IconButton';
 import { HStack } from '../../ui/Stack';
-import { SPACING } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { ChartCanvas, type ChartScene } from './ChartCanvas';
 import { describeChart } from './describeChart';
@@ -20,6 +20,7 @@ const ESTIMATED_HEIGHT = 400;
 const ZOOM_STEP = 1.6;
 
 function ChartViewport({ scene, size }: { scene: ChartScene; size: ViewportSize }): ReactElement {
+  const colors = useColors();
   const { position, styledChart } = scene;
   const { chart, isMirrored } = styledChart;
   const signX = isMirrored ? -1 : 1;
@@ -30,7 +31,11 @@ function ChartViewport({ scene, size }: { scene: ChartScene; size: ViewportSize 
     size,
     signX,
   );
-  const zoomBy = (factor: number): void => moveCamera({ ...drawnCamera, scale: drawnCamera.scale * factor });
+
+  function zoomBy(factor: number): void {
+    const scale = drawnCamera.scale * factor;
+    moveCamera({ ...(scale > minScale ? drawnCamera : getCenter(chart.bounds)), scale });
+  }
 
   // The inner view undoes the drawn camera and the outer view applies the live one. The inner transform changes in
   // the same commit as the drawing, so the chart does not jump when it is redrawn during a gesture.
@@ -63,7 +68,7 @@ function ChartViewport({ scene, size }: { scene: ChartScene; size: ViewportSize 
           </Animated.View>
         </View>
       </GestureDetector>
-      <HStack gap="sm" style={styles.controls}>
+      <HStack gap="xs" style={[styles.controls, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         <IconButton
           icon={ZoomOut}
           label="Zoom out"
@@ -107,5 +112,12 @@ export function ZoomableChart({ scene }: { scene: ChartScene }): ReactElement {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderBottomWidth: 1 },
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  controls: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+  controls: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
 });

@@ -59,8 +59,10 @@ export const CounterCard = memo(function CounterCard({ counter }: { counter: Typ
           onPress={() => setIsEditing(true)}
           style={styles.value}
         >
-          <Text variant="title">{value}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
             {label}
           </Text>
         </Touchable>

@@ -24,6 +24,15 @@ describe('getFollowingCamera', () => {
       expect(hiddenSymbols).toEqual([]);
     },
   );
+
+  it('centers the current stitch of a round that is far larger than the viewport', () => {
+    const position = { workedRowIndex: 4, stitchIndex: 0, stitchEndIndex: 1 };
+    const chart = createChart(ROUND_SAMPLES.disc);
+    const [{ foot, top }] = getRowSymbols(findCurrentRow(chart, position).shape);
+    expect(getFollowingCamera(chart, position, { width: 60, height: 60 })).toMatchObject(
+      interpolatePoints(foot, top, 0.5),
+    );
+  });
 });
 
 describe('continueRounds', () => {

@@ -115,6 +115,8 @@ export function getFollowingCamera(chart: Chart, position: ChartPosition, size: 
   const { kind, bounds } = findPanel(chart, row.workedRowIndex);
   if (kind !== 'rounds')
     return constrainCamera({ ...focus, scale }, { ...chart.bounds, left: bounds.left, right: bounds.right }, size);
+  // Leaning towards a center that is far out of view would only hide the stitches that come next.
+  if ((row.bounds.right - row.bounds.left) * scale > 2 * size.width) return { ...focus, scale };
   const center = getCenter(bounds);
   const maxOffsetX = (MAX_ROUND_OFFSET * size.width) / scale;
   const maxOffsetY = (MAX_ROUND_OFFSET * size.height) / scale;
