@@ -1,9 +1,11 @@
+import { foldText } from '../document/foldText';
+import { parseRowReference } from '../document/parseRowReference';
 import type {
   ChainRule,
   DirectiveNode,
+  EvenShapingNode,
   InstructionNode,
   JoinNode,
-  ParseResult,
   ReferenceNode,
   RepeatNode,
   TotalNode,
@@ -18,7 +20,7 @@ import {
   type RowContext,
 } from './describePlacement';
 import { describePlacements, describeStitchNode, formatStitchCount } from './describeStitchNode';
-import { formatCount, formatSentence, formatTimes } from './wording';
+import { formatCount, formatTimes } from './wording';
 
 const DIRECTIVE_PHRASES: Record<DirectiveNode['directive'], string> = {
   turn: 'turn your work',
@@ -30,6 +32,12 @@ const DIRECTIVE_PHRASES: Record<DirectiveNode['directive'], string> = {
 };
 
 const YARN_LETTER = /^[A-Z]{1,2}\d?$/;
+const ENCLOSED_TEXT = /^[([]([^()[\]]*)[)\]]$/;
+const CLOSING_PUNCTUATION = /[\s.,;:!–—-]+$/;
+const SIDE_PHRASES = new Map([
+  ['RS', 'have the right side, which shows when it is finished, facing you'],
+  ['WS', 'have the wrong side, the back of the work, facing you'],
+]);
 
 export function quoteSpan({ start, end }: Span, { text }: RowContext): string {
   return `“${text.slice(start, end)}”`;
@@ -37,10 +45,10 @@ export function quoteSpan({ start, end }: Span, { text }: RowContext): string {
 
 function describeChainRule({ isCounted, stitch, spaceLength }: ChainRule, { termsStyle }: RowContext): string {
   if (!isCounted) {
-    return 'do not count that chain as a stitch';
+    return 'do not count the chain at the start as a stitch';
   }
   const space = spaceLength > 0 ? ` and a ${spaceLength}-chain space` : '';
-  return `count that chain as 1 ${stitch?.terms[termsStyle].name ?? 'stitch'}${space}`;
+  return `count the chain at the start as 1 ${stitch?.terms[termsStyle].name ?? 'stitch'}${space}`;
 }
 
 function describeJoin({ purpose, stitch, placement }: JoinNode, context: RowContext): string {
@@ -56,18 +64,36 @@ function describeJoin({ purpose, stitch, placement }: JoinNode, context: RowCont
   }
 }
 
-function describeReferencedRows({ rows }: ReferenceNode): string {
+function describeReferencedRows({ rows }: ReferenceNode, { unit }: RowContext): string {
   if (rows.kind === 'last') {
-    return rows.rowCount === 1 ? 'the last row' : `the last ${rows.rowCount} rows`;
+    return rows.rowCount === 1 ? `the last ${unit}` : `the last ${rows.rowCount} ${unit}s`;
   }
   const { firstIndex, lastIndex } = rows;
-  return firstIndex === lastIndex ? `row ${firstIndex}` : `rows ${firstIndex} to ${lastIndex}`;
+  return firstIndex === lastIndex ? `${unit} ${firstIndex}` : `${unit}s ${firstIndex} to ${lastIndex}`;
+}
+
+function describeReferenceExtent({ start }: ReferenceNode, { text, unit }: RowContext): string {
+  const extent = parseRowReference(foldText(text), start)?.extent;
+  switch (extent?.kind) {
+    case 'passes': {
+      const [passCount = 1] = extent.passCounts;
+      return passCount === 1 ? 'again' : `again, ${formatTimes(passCount)} over`;
+    }
+    case 'rows':
+      return `again and again, for ${formatCount(extent.rowCounts[0] ?? 1, unit)}`;
+    case 'untilRow':
+      return `again and again, up to ${unit} ${extent.rowNumber}`;
+    case 'open':
+      return 'again and again, for as long as the pattern says';
+    default:
+      return 'again';
+  }
 }
 
 /** Returns "6 times" or "again and again to the end". */
 export function describeRepeatCount(node: RepeatNode, context: RowContext): string {
   const { count } = node;
-  const passCount = context.passCounts.get(node);
+  const passCount = context.passCounts.get(node.countSpan);
   if (passCount && count.kind !== 'total') {
     return `${formatTimes(passCount)} in all`;
   }
@@ -75,7 +101,7 @@ export function describeRepeatCount(node: RepeatNode, context: RowContext): stri
     return `again and again ${describeExtent(count.extent, context)}`;
   }
   if (count.kind === 'unstated') {
-    return 'as many times as fit your stitches';
+    return 'once, or to the end if the total needs it';
   }
   const value = getQuantityValue(count.quantity, context);
   switch (count.kind) {
@@ -88,15 +114,10 @@ export function describeRepeatCount(node: RepeatNode, context: RowContext): stri
   }
 }
 
-function describeRepeat(node: RepeatNode, context: RowContext): string {
-  const phrase = `do this ${describeRepeatCount(node, context)}: ${describeSequence(node.children, context)}`;
-  if (node.lastPassLength === null) {
-    return phrase;
-  }
-  return `${phrase}; the last time, only ${describeSequence(node.children.slice(0, node.lastPassLength), context)}`;
-}
-
 function describeGroupMember(node: InstructionNode, context: RowContext): string {
+  if (node.kind === 'repeat') {
+    return `(${describeGroupMembers(node.children, context)}) ${describeRepeatCount(node, context)}`;
+  }
   if (node.kind !== 'stitch' && node.kind !== 'chain') {
     return quoteSpan(node, context);
   }
@@ -104,6 +125,23 @@ function describeGroupMember(node: InstructionNode, context: RowContext): string
   return node.kind === 'chain'
     ? formatCount(count, 'chain')
     : formatStitchCount(count, node.stitch, context.termsStyle);
+}
+
+function describeGroupMembers(nodes: InstructionNode[], context: RowContext): string {
+  return nodes.map((node) => describeGroupMember(node, context)).join(', ');
+}
+
+function describeEvenShaping({ direction, quantity, isAtBothEnds }: EvenShapingNode, context: RowContext): string {
+  const count = getQuantityValue(quantity, context);
+  return isAtBothEnds
+    ? `${direction} by ${formatCount(count / 2, 'stitch')} at each end of the ${context.unit}`
+    : `${direction} by ${formatCount(count, 'stitch')}, spaced evenly`;
+}
+
+/** Returns the designer's own words without their brackets. */
+function describeRemark({ start, end }: Span, { text }: RowContext): string {
+  const remark = text.slice(start, end).replace(ENCLOSED_TEXT, '$1').replace(CLOSING_PUNCTUATION, '');
+  return SIDE_PHRASES.get(remark.toUpperCase()) ?? remark;
 }
 
 /** Returns an imperative phrase in lower case, without a full stop. */
@@ -117,12 +155,10 @@ export function describeInstruction(node: InstructionNode, context: RowContext):
       return describeChainRule(node.rule, context);
     case 'skip':
       return `skip ${node.placements.map((placement) => describePositions(placement, context)).join(' and ') || 'the next stitch'}`;
-    case 'group': {
-      const members = node.children.map((child) => describeGroupMember(child, context));
-      return `work ${members.join(', ')}, all ${describePlacements(node.placements, context) || 'in the same place'}`;
-    }
+    case 'group':
+      return `work ${describeGroupMembers(node.children, context)}, all ${describePlacements(node.placements, context) || 'in the same place'}`;
     case 'repeat':
-      return describeRepeat(node, context);
+      return `do this ${describeRepeatCount(node, context)}: ${describeSequence(node.children, context)}`;
     case 'join':
       return describeJoin(node, context);
     case 'ring':
@@ -134,14 +170,15 @@ export function describeInstruction(node: InstructionNode, context: RowContext):
     case 'directive':
       return DIRECTIVE_PHRASES[node.directive];
     case 'reference':
-      return `work ${describeReferencedRows(node)}${node.sectionName === null ? '' : ` of ${node.sectionName}`} again`;
+      return `work ${describeReferencedRows(node, context)}${node.sectionName === null ? '' : ` of ${node.sectionName}`} ${describeReferenceExtent(node, context)}`;
     case 'evenShaping':
-      return `${node.direction} by ${formatCount(getQuantityValue(node.quantity, context), 'stitch')}, spaced evenly`;
+      return describeEvenShaping(node, context);
     case 'definition':
       return `remember this as a “${node.stitch.terms[context.termsStyle].name}”`;
     case 'remark':
+      return describeRemark(node, context);
     case 'unknown':
-      return quoteSpan(node, context);
+      return `work ${quoteSpan(node, context)} as your pattern describes it`;
   }
 }
 
@@ -163,30 +200,10 @@ export function describeSequence(nodes: InstructionNode[], context: RowContext):
 export function describeTotal(total: TotalNode, context: RowContext): string {
   const count = getQuantityValue(total.quantity, context);
   if (total.unit === 'other') {
-    return quoteSpan(total, context);
+    return describeRemark(total, context);
   }
   if (total.unit === 'stitch' && total.stitch) {
     return formatStitchCount(count, total.stitch, context.termsStyle);
   }
   return formatCount(count, total.unit === 'space' ? 'chain space' : total.unit);
-}
-
-/** Returns the row in plain English. Each outer repeat is a sentence of its own. */
-export function describeRow({ nodes, totals }: ParseResult, context: RowContext): string {
-  const sequences: InstructionNode[][] = [[]];
-  for (const node of nodes) {
-    if (node.kind === 'repeat') {
-      sequences.push([node], []);
-    } else {
-      sequences.at(-1)?.push(node);
-    }
-  }
-  const phrases = sequences
-    .map((sequence) => describeSequence(sequence, context))
-    .filter((phrase) => phrase !== '')
-    .map((phrase, index) => (index === 0 ? phrase : `after that, ${phrase}`));
-  if (totals.length > 0) {
-    phrases.push(`you should end with ${totals.map((total) => describeTotal(total, context)).join(' and ')}`);
-  }
-  return phrases.map(formatSentence).join(' ');
 }

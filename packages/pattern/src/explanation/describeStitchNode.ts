@@ -40,7 +40,7 @@ function describeDecrease({ stitch, placements }: StitchNode, quantity: number, 
   const baseName = STITCHES[stitch.baseId ?? context.baseId].terms[context.termsStyle].name;
   const placement = placements.at(0);
   const result = stitch.id === 'invdec' ? 'an invisible decrease' : `one ${baseName}`;
-  const phrase = `work ${stitch.consumedCount} stitches together as ${result}`;
+  const phrase = `work the next ${stitch.consumedCount} stitches together as ${result}`;
   if ((placement?.position ?? context.defaultPosition) === 'each') {
     return `${phrase}, again and again ${describeExtent(placement?.extent ?? { kind: 'end' }, context)}`;
   }
@@ -58,15 +58,15 @@ function describeOtherStitch({ stitch, placements }: StitchNode, quantity: numbe
   if (!firstPlacement && context.defaultPosition === 'ring') {
     return `work ${formatStitchCount(quantity, stitch, termsStyle)} in the ring`;
   }
+  if (!firstPlacement && context.defaultPosition === 'group') {
+    return `work ${formatStitchCount(quantity, stitch, termsStyle)} in the one place that the whole bracket goes into`;
+  }
   if (!firstPlacement) {
     return stitch.consumedCount === 0
       ? `make ${formatStitchCount(quantity, stitch, termsStyle)}`
       : `work ${formatStitchCount(1, stitch, termsStyle)} ${describeDefaultPosition(quantity, context)}`;
   }
-  // "3 sc in next 3 sts" is one in each, whereas "2 sc in next 2 sts" is two increases.
-  const isOneInEach = !firstPlacement.hasEach && quantity > 2 && quantity === countPositions(firstPlacement, context);
-  const stitches = formatStitchCount(isOneInEach ? 1 : quantity, stitch, termsStyle);
-  return `work ${stitches} ${describePlacements(placements, context)}`;
+  return `work ${formatStitchCount(quantity, stitch, termsStyle)} ${describePlacements(placements, context)}`;
 }
 
 function describeWithoutLoop(node: StitchNode, context: RowContext): string {

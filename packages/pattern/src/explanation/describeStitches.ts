@@ -120,14 +120,7 @@ function describeOpeningJoin(range: StitchRange): StitchDescription | null {
   }
   const { termsStyle } = range;
   const { name } = STITCHES.slst.terms[termsStyle];
-  const position = describePlacement(placement, {
-    text,
-    termsStyle,
-    sizeIndex: 0,
-    baseId: 'sc',
-    defaultPosition: 'next',
-    passCounts: new Map(),
-  });
+  const position = describePlacement(placement, { text, termsStyle, sizeIndex: 0 });
   const isTravel = node?.kind === 'stitch' && TRAVEL_PREPOSITION.test(text.slice(placement.start));
   return {
     title: node?.kind === 'join' ? 'Join the yarn' : capitalize(name),

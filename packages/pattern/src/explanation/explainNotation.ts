@@ -8,6 +8,7 @@ import type {
   TotalNode,
 } from '../parser/syntaxTree';
 import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
+import type { Span } from '../tokenizer/token';
 import {
   describeInstruction,
   describeRepeatCount,
@@ -18,6 +19,7 @@ import {
 import { describePlacement, type RowContext } from './describePlacement';
 import { explainStitch, LOOP_TOPICS } from './explainStitch';
 import type { Explanation, Topic } from './explanation';
+import { listAbbreviationTips } from './listAbbreviationTips';
 import { formatSentence } from './wording';
 
 const DIRECTIVE_TOPICS: Record<DirectiveNode['directive'], Topic> = {
@@ -49,17 +51,18 @@ const INSTRUCTION_TOPICS = {
   },
   evenShaping: {
     title: 'Even shaping',
-    tip: 'Divide your stitch count by that number, and place a marker at each interval.',
+    tip: 'To space them evenly, divide your stitch count by their number, and place a marker at each interval.',
   },
   definition: { title: 'A named stitch', tip: 'From here on, the pattern uses the name instead of spelling it out.' },
+  unknown: { title: 'Not recognised', tip: 'Check the spelling, or look under “Special stitches” in your pattern.' },
 } satisfies Partial<Record<InstructionNode['kind'], Topic>>;
 
 const POSITION_TIPS: Partial<Record<Placement['position'], string>> = {
   next: '“Next” is the first one that you have not yet worked into or skipped.',
   first: 'The first stitch is at the base of the turning chain.',
   last: 'The last stitch often slopes down at the edge and is easy to miss.',
-  same: 'Go back into the place that you have just used.',
-  start: 'That is the place at the base of the starting chain, where the last round was joined.',
+  same: 'Go back into the stitch or space that you have just used.',
+  start: 'In rounds, that is where the last round was joined.',
   each: 'In rounds, mark the first stitch so that you know where to stop.',
   fromHook: 'Count from the chain next to the hook. The loop on the hook does not count.',
   evenly: 'Mark the edge into quarters, and work a quarter of the stitches in each.',
@@ -94,6 +97,11 @@ function explainStitchInRow(
   return { ...explanation, summary: `${instruction} ${explanation.summary}` };
 }
 
+/** Explains text that is shown as the designer wrote it, with the meaning of its abbreviations. */
+function explainQuotedText({ start, end }: Span, explanation: Explanation, { text }: RowContext): Explanation {
+  return { ...explanation, tips: [...explanation.tips, ...listAbbreviationTips(text.slice(start, end))] };
+}
+
 export function explainInstruction(node: InstructionNode, context: RowContext): Explanation {
   const summary = formatSentence(describeInstruction(node, context));
   switch (node.kind) {
@@ -118,15 +126,11 @@ export function explainInstruction(node: InstructionNode, context: RowContext): 
         `Work the repeated part ${describeRepeatCount(node, context)}.`,
       );
     case 'remark':
-      return explainTopic(
-        { title: 'Designer’s note', tip: '“RS” is the right side of the fabric, and “WS” the wrong side.' },
-        `${quoteSpan(node, context)} is not part of this row’s stitch count.`,
-      );
-    case 'unknown':
-      return explainTopic(
-        { title: 'Not recognised', tip: 'Check the spelling, or look under “Special stitches” in your pattern.' },
-        `The app does not know ${quoteSpan(node.tokenSpan, context)}, so it cannot count this row.`,
-      );
+      return explainQuotedText(node, { title: 'Designer’s note', summary, steps: [], tips: [] }, context);
+    case 'unknown': {
+      const cause = `The app does not know ${quoteSpan(node.tokenSpan, context)} here, so it cannot count this ${context.unit}.`;
+      return explainQuotedText(node, explainTopic(INSTRUCTION_TOPICS.unknown, cause), context);
+    }
     default:
       return explainTopic(INSTRUCTION_TOPICS[node.kind], summary);
   }
@@ -151,7 +155,7 @@ export function explainRepeatDelimiter(node: RepeatNode, context: RowContext): E
 
 export function explainTotal(total: TotalNode, context: RowContext): Explanation {
   return explainTopic(
-    { title: 'Stitch total', tip: 'Count before you go on. A slip is easiest to fix in the row where it happened.' },
-    `You should have ${describeTotal(total, context)} when the row is finished. There is nothing more to work.`,
+    { title: 'Stitch total', tip: 'Count before you go on. A mistake is easiest to fix in the row where it happened.' },
+    `You should have ${describeTotal(total, context)} when the ${context.unit} is finished. This number is only for checking.`,
   );
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { deriveTogetherStitch, STITCHES } from '../stitches/stitchTable';
-import { explainStitch } from './explainStitch';
+import { explainPatternStitch, explainStitch } from './explainStitch';
 
 const KNOWN_STITCHES = Object.values(STITCHES).filter(({ id }) => id !== 'custom');
 
@@ -59,4 +59,10 @@ it('inserts the hook under the given loop', () => {
   expect(explainStitch(STITCHES.sc, 'US', 'back').steps[0]).toBe(
     'Insert the hook under only the back loop of the next stitch.',
   );
+});
+
+it("gives a pattern's own definition of a stitch", () => {
+  const pattern = { termsStyle: 'US', specialStitches: [{ name: 'Shell', definition: '7 dc in one stitch.' }] };
+
+  expect(explainPatternStitch(STITCHES.shell, pattern).summary).toBe('In this pattern: 7 dc in one stitch.');
 });

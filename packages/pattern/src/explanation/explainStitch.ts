@@ -1,5 +1,5 @@
 import type { Loop } from '../parser/syntaxTree';
-import type { TermsStyle } from '../schema/pattern';
+import type { PatternContent, TermsStyle } from '../schema/pattern';
 import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Explanation, Topic } from './explanation';
 import { NAMED_STITCH_GUIDES } from './namedStitchGuides';
@@ -33,4 +33,20 @@ export function explainStitch(stitch: StitchDefinition, termsStyle: TermsStyle, 
     stitch,
     loop,
   };
+}
+
+/** Like `explainStitch`, and gives the definition that `pattern` has for `stitch`. */
+export function explainPatternStitch(
+  stitch: StitchDefinition,
+  { termsStyle, specialStitches }: Pick<PatternContent, 'termsStyle' | 'specialStitches'>,
+  loop?: Loop,
+): Explanation {
+  const explanation = explainStitch(stitch, termsStyle, loop);
+  const title = explanation.title.toLowerCase();
+  const definition = specialStitches.find(({ name }) => name.toLowerCase() === title)?.definition;
+  if (!definition) {
+    return explanation;
+  }
+  const summary = `In this pattern: ${definition}`;
+  return stitch.id === 'custom' ? { ...explanation, summary, tips: [] } : { ...explanation, summary };
 }

@@ -44,7 +44,10 @@ function listInnerSpans(node: InstructionNode, context: RowContext): ChipSpan[] 
     case 'stitch':
       return listPlacementSpans(node.placements, context);
     case 'group':
-      return [...listNodeSpans(node.children, context), ...listPlacementSpans(node.placements, context)];
+      return [
+        ...listNodeSpans(node.children, { ...context, defaultPosition: 'group' }),
+        ...listPlacementSpans(node.placements, context),
+      ];
     case 'repeat':
       return [
         ...listNodeSpans(node.children, context),

@@ -37,8 +37,12 @@ export function CheckReport({
   const [showsAllRows, setShowsAllRows] = useState(false);
   const entries = useMemo(() => listCheckEntries(check), [check]);
   const unit = entries.every((entry) => entry.unit === 'round') ? 'round' : 'row';
-  const canFilter = check.summary.issueCount > 0 && entries.length > MAX_UNFILTERED_ENTRY_COUNT;
+  const hasIssues = check.summary.issueCount > 0;
+  const canFilter = hasIssues && entries.length > MAX_UNFILTERED_ENTRY_COUNT;
   const visibleEntries = canFilter && !showsAllRows ? entries.filter(isIssueOrContext) : entries;
+  const assistance = (
+    <TokenAssistance tool="check" rows={unknownRows} termsStyle={check.termsStyle} definitions={definitions} />
+  );
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<CheckEntry>): ReactElement {
     const { row, sectionName } = entry;
@@ -58,6 +62,7 @@ export function CheckReport({
       initialNumToRender={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      ListFooterComponent={hasIssues ? <VStack>{assistance}</VStack> : null}
       ListHeaderComponent={
         <VStack style={styles.entry}>
           <ScreenTitle
@@ -65,7 +70,7 @@ export function CheckReport({
             subtitle={`${formatSummaryCounts(check.summary)}\nRead as ${check.termsStyle} terms`}
           />
           {children}
-          <TokenAssistance tool="check" rows={unknownRows} termsStyle={check.termsStyle} definitions={definitions} />
+          {!hasIssues && assistance}
           {canFilter && <SwitchField label={`Show every ${unit}`} value={showsAllRows} onChange={setShowsAllRows} />}
         </VStack>
       }

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
+import { addTokenDefinitions, TOKEN_DEFINITIONS } from '../ai/tokens/tokenDefinitions';
 import { PhotoTextButtons } from '../import/PhotoTextButtons';
 import { createUserPattern } from '../patterns/createUserPattern';
 import { useProjectActivation } from '../projects/useProjectActivation';
@@ -18,13 +19,17 @@ import { useDraftCheck } from './useDraftCheck';
 
 export function CheckScreen(): ReactElement {
   const { createId, toasts } = useServices();
-  const { recordStore } = useStores();
+  const { accountValueStore, recordStore } = useStores();
   const { startProject } = useProjectActivation();
   const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(CHECK_DRAFT);
 
   function saveAndStartProject(termsStyle: TermsStyle): void {
     const content = importPattern(draft.text, { createId, termsStyle, sizeIndex: draft.sizeIndex });
-    const pattern = createUserPattern(content, createId(), 'imported');
+    const pattern = createUserPattern(
+      addTokenDefinitions(content, accountValueStore.getValue(TOKEN_DEFINITIONS)),
+      createId(),
+      'imported',
+    );
     recordStore.saveRecord('pattern', pattern.id, pattern);
     toasts.showSuccess('Saved to My patterns');
     editDraft(CHECK_DRAFT.defaultValue);

@@ -11,6 +11,7 @@ import { Heading, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { describeIssue, ISSUE_TITLES } from './describeIssue';
+import { getUnnumberedLabel } from './listCheckEntries';
 import { RowDiff } from './RowDiff';
 
 export type FixHandler = (fix: RowFix, issue: PatternIssue) => void;
@@ -40,7 +41,7 @@ export function IssueCard({ issue, unit, sizeName, onApplyFix }: IssueCardProps)
         <HStack gap="sm">
           <Icon icon={TriangleAlert} color="warning" size={20} />
           <Heading variant="bodyBold" color="warning" style={styles.title}>
-            {capitalize(unit)} {rowIndex}: {ISSUE_TITLES[kind]}
+            {getUnnumberedLabel(issue.source) ?? `${capitalize(unit)} ${rowIndex}`}: {ISSUE_TITLES[kind]}
           </Heading>
         </HStack>
         <RowDiff side="original" originalText={originalText} correctedText={fixes[0]?.text ?? originalText} />

@@ -14,43 +14,52 @@ export const ISSUE_TITLES: Record<IssueKind, string> = {
   unknownToken: 'not checked',
 };
 
-function describeConsumption(consumedCount: number, previousCount: number, unit: RowUnit): string {
+function describeConsumption(consumedCount: number, previousCount: number, baseName: string): string {
   return consumedCount < previousCount
-    ? `uses only ${consumedCount} of the ${formatCount(previousCount, 'stitch')} in the ${unit} before`
-    : `needs ${formatCount(consumedCount, 'stitch')}, and the ${unit} before has ${previousCount}`;
+    ? `uses only ${consumedCount} of the ${formatCount(previousCount, 'stitch')} in ${baseName}`
+    : `needs ${formatCount(consumedCount, 'stitch')}, and ${baseName} has ${previousCount}`;
 }
 
-function describeTotalMismatch(issue: Finding & RowCounts, unit: RowUnit): string {
+function describeTotalMismatch(issue: Finding & RowCounts, baseName: string): string {
   const { expected, found, consumedCount, previousCount } = issue;
   const total = `This makes ${formatCount(expected ?? 0, 'stitch')}, not ${found ?? 0}.`;
   if (consumedCount === null || previousCount === null || consumedCount === previousCount) {
     return total;
   }
-  return `${total} It also ${describeConsumption(consumedCount, previousCount, unit)}.`;
+  return `${total} It also ${describeConsumption(consumedCount, previousCount, baseName)}.`;
 }
 
-/** Says in the user's words what is wrong with a row, or why it could not be checked. */
-export function describeFinding(issue: Finding & RowCounts, unit: RowUnit): string {
+function describeNumbering(expected: number, found: number, unit: RowUnit): string {
+  if (found < expected) {
+    return `This is numbered ${found}, but ${unit} ${expected} comes next.`;
+  }
+  const missingRows = found === expected + 1 ? `${unit} ${expected} is` : `${unit}s ${expected} to ${found - 1} are`;
+  return `The numbers jump to ${found}. Either ${missingRows} missing, or this one is misnumbered.`;
+}
+
+/** Says in the user's words what is wrong with a row. `baseName` names the fabric that the row is worked into. */
+export function describeFinding(issue: Finding & RowCounts, unit: RowUnit, baseName = `the ${unit} before`): string {
   const expected = issue.expected ?? 0;
   const found = issue.found ?? 0;
   switch (issue.rule) {
     case 'knownTokens':
       return `The app could not count part of this ${unit}.`;
     case 'totalMatches':
-      return describeTotalMismatch(issue, unit);
+      return describeTotalMismatch(issue, baseName);
     case 'previousRowFits':
-      return `This ${describeConsumption(found, expected, unit)}.`;
+      return `This ${describeConsumption(found, expected, baseName)}.`;
     case 'repeatFits':
-      return `The repeat would come out even on ${formatCount(expected, 'stitch')}, but the ${unit} before has ${found}.`;
+      return `To finish on a whole repeat, this needs ${formatCount(expected, 'stitch')}, and ${baseName} has ${found}.`;
     case 'sequentialNumbers':
-      return found > expected
-        ? `The numbers jump to ${found}. Either ${unit} ${expected} is missing, or this one is misnumbered.`
-        : `This is numbered ${found}, but ${unit} ${expected} comes next.`;
+      return describeNumbering(expected, found, unit);
   }
 }
 
 /** Like `describeFinding`, and quotes the text that could not be counted. */
 export function describeIssue(issue: CheckIssue, unit: RowUnit): string {
   const tokens = new Set(issue.unknownSpans.map(({ start, end }) => `“${issue.source.text.slice(start, end)}”`));
-  return tokens.size > 0 ? `The app could not count ${[...tokens].join(' or ')}.` : describeFinding(issue, unit);
+  if (tokens.size > 0) {
+    return `The app cannot tell what ${[...tokens].join(' or ')} means here.`;
+  }
+  return describeFinding(issue, unit, issue.rowIndex === 1 ? 'the foundation' : undefined);
 }

@@ -20,3 +20,9 @@ it('labels bare numbers as rounds when the section starts with a ring', () => {
 
   expect(entries.map(({ label }) => label)).toEqual(['Rnd 1', 'Rnd 2']);
 });
+
+it('keeps the written label of a row without a number', () => {
+  const entries = listCheckEntries(checkPatternText('Row 1: sc 8 (8)\nNext row: sc 8 (8)'));
+
+  expect(entries[1].label).toBe('Next row');
+});

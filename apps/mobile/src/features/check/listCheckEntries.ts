@@ -16,7 +16,7 @@ export interface CheckEntry {
   row: CheckedRow;
   issue: PatternIssue | undefined;
   unit: RowUnit;
-  /** "Rnd 4" or "Rows 6–8". */
+  /** "Rnd 4", "Rows 6–8" or the designer's "Next row". */
   label: string;
   text: string;
   sectionName: string;
@@ -25,6 +25,14 @@ export interface CheckEntry {
 }
 
 const STATUS_PRIORITIES: Record<RowStatus, number> = { verified: 0, unchecked: 1, issue: 2 };
+
+const LABEL_TERMINATOR = /[\s:.,–—-]+$/;
+
+/** Returns "Next row" for a row whose label has no number, since the user cannot find an assigned number in the text. */
+export function getUnnumberedLabel({ isNumbered, label }: DocumentRow): string | undefined {
+  const text = collapseWhitespace(label.text).replace(LABEL_TERMINATOR, '');
+  return isNumbered || text === '' ? undefined : text;
+}
 
 function formatLabel({ rowNumbers }: DocumentRow, unit: RowUnit): string {
   const unitName = unit === 'round' ? 'Rnd' : 'Row';
@@ -57,7 +65,7 @@ export function listCheckEntries(check: PatternCheck): CheckEntry[] {
       row,
       issue,
       unit,
-      label: formatLabel(row.source, unit),
+      label: getUnnumberedLabel(row.source) ?? formatLabel(row.source, unit),
       text: collapseWhitespace(row.source.text),
       sectionName: sectionNames[row.sectionIndex] ?? '',
       sizeName: issue && check.document.sizeNames[issue.sizeIndex],

@@ -1,4 +1,11 @@
-import { checkPatternText, type ExtraStitch, type PatternCheck, termsStyleSchema } from '@crochet/pattern';
+import {
+  checkPatternText,
+  detectTermsStyle,
+  type ExtraStitch,
+  type PatternCheck,
+  type TermsStyle,
+  termsStyleSchema,
+} from '@crochet/pattern';
 import { z } from 'zod';
 
 import type { ValueKey } from '../../storage/ValueStore';
@@ -17,6 +24,13 @@ export const CHECK_DRAFT: ValueKey<PatternTextDraft> = {
   schema: patternTextDraftSchema,
   defaultValue: { text: '' },
 };
+
+/** The engine guesses US for text that fits both styles, whereas a user of UK terms has mostly UK patterns. */
+export function addAssumedTerms<Draft extends PatternTextDraft>(draft: Draft, userTermsStyle: TermsStyle): Draft {
+  const isAssumed =
+    draft.termsStyle === undefined && userTermsStyle === 'UK' && detectTermsStyle(draft.text) === 'ambiguous';
+  return isAssumed ? { ...draft, termsStyle: 'UK' } : draft;
+}
 
 /** @throws {PatternError} If the text is not a pattern or exceeds a limit. */
 export function checkDraft(

@@ -2,10 +2,11 @@ import type { PatternCheck } from '@crochet/pattern';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
+import { useSettings } from '../../hooks/useSettings';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
 import type { ValueKey } from '../../storage/ValueStore';
-import { checkDraft, type PatternTextDraft } from './patternTextDraft';
+import { addAssumedTerms, checkDraft, type PatternTextDraft } from './patternTextDraft';
 
 interface DraftCheck<Draft> {
   draft: Draft;
@@ -24,6 +25,7 @@ interface DraftCheck<Draft> {
 /** Alternates between editing pattern text and showing its check. The draft survives a restart. */
 export function useDraftCheck<Draft extends PatternTextDraft>(key: ValueKey<Draft>): DraftCheck<Draft> {
   const { accountValueStore } = useStores();
+  const { termsStyle } = useSettings();
   const [draft, setDraft] = useStoredValue(key);
   const [outcome, setOutcome] = useState<{ check?: PatternCheck; errorMessage?: string }>({});
 
@@ -33,7 +35,7 @@ export function useDraftCheck<Draft extends PatternTextDraft>(key: ValueKey<Draf
   }
 
   function submitDraft(changes?: Partial<Draft>): void {
-    const nextDraft = { ...accountValueStore.getValue(key), ...changes };
+    const nextDraft = addAssumedTerms({ ...accountValueStore.getValue(key), ...changes }, termsStyle);
     setDraft(nextDraft);
     try {
       setOutcome({ check: checkDraft(nextDraft) });

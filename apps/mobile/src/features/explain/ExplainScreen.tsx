@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
-import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
@@ -12,17 +12,26 @@ import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { TokenAssistance } from '../ai/tokens/TokenAssistance';
 import { PatternTextField } from '../check/PatternTextField';
 import { TermsChoice } from '../check/TermsChoice';
+import { describeRowCounts } from './describeRowCounts';
 import { EXPLAIN_DRAFT } from './explainDraft';
 import { ExplanationSheet } from './ExplanationSheet';
 import { RowChips } from './RowChips';
-import { RowCountNotice } from './RowCountNotice';
+import { RowStepsCard } from './RowStepsCard';
 import { getChipExplanation, useAssistedExplanation } from './useAssistedExplanation';
 
 export function ExplainScreen(): ReactElement {
   const [draft, setDraft] = useStoredValue(EXPLAIN_DRAFT);
   const [selectedChip, setSelectedChip] = useState<RowChip>();
-  const { explanation, assumedTermsStyle, textError, previousCountError, termsStyle, definitions, unknownRows } =
-    useAssistedExplanation(draft);
+  const {
+    explanation,
+    assumedTermsStyle,
+    hasFurtherRows,
+    textError,
+    previousCountError,
+    termsStyle,
+    definitions,
+    unknownRows,
+  } = useAssistedExplanation(draft);
   return (
     <Screen>
       <AlternateDraftNotice draftKey={EXPLAIN_DRAFT} />
@@ -32,6 +41,7 @@ export function ExplainScreen(): ReactElement {
           placeholder="[sc, inc] × 6 (18)"
           value={draft.text}
           onChangeText={(text) => setDraft({ ...draft, text })}
+          hint={hasFurtherRows ? 'This explains the first row. For a whole pattern, use Check.' : undefined}
           error={textError}
           style={styles.input}
         />
@@ -59,15 +69,8 @@ export function ExplainScreen(): ReactElement {
               }}
             />
           </VStack>
-          {explanation.description !== '' && (
-            <Card gap="xs">
-              <Heading variant="captionBold" color="textSecondary">
-                In plain English
-              </Heading>
-              <Text>{explanation.description}</Text>
-            </Card>
-          )}
-          <RowCountNotice explanation={explanation} />
+          <Notice {...describeRowCounts(explanation)} />
+          {explanation.steps.length > 0 && <RowStepsCard explanation={explanation} rowTermsStyle={termsStyle} />}
         </>
       ) : (
         <Text color="textSecondary">

@@ -22,3 +22,24 @@ it.each(['0', '1.5', 'twelve', '10001'])('rejects the previous count %s', (previ
 it('rejects text that is too long for one row', () => {
   expect(explainDraft({ text: 'sc, '.repeat(600), previousCountText: '' }, 'US').textError).toMatch(/use Check/);
 });
+
+it("explains a US row in the user's UK terms", () => {
+  const { explanation } = explainDraft({ text: '2 sc in next dc', previousCountText: '' }, 'UK');
+
+  expect(explanation.steps[0].text).toBe('Work 2 double crochet in the next treble.');
+});
+
+it('explains the first of several rows', () => {
+  const text = 'Head\nRnd 2: inc x 6\n(12)\nRnd 3: [sc, inc] x 6 (18)';
+
+  expect(explainDraft({ text, previousCountText: '' }, 'US')).toMatchObject({
+    instruction: 'inc x 6 (12)',
+    hasFurtherRows: true,
+  });
+});
+
+it('does not compare one row of a range with the total of its last row', () => {
+  const draft = { text: 'Rnds 2-3: 2 sc in each st (24)', previousCountText: '6' };
+
+  expect(explainDraft(draft, 'US').explanation.finding).toBeNull();
+});

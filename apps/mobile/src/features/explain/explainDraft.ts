@@ -1,11 +1,11 @@
 import {
-  type CountRowOptions,
   detectTermsStyle,
   explainRow,
+  type ExplainRowOptions,
   type ExtraStitch,
   MAX_STITCHES_PER_ROW,
   type RowExplanation,
-  stripRowLabel,
+  splitRowLabel,
   type TermsStyle,
   termsStyleSchema,
 } from '@crochet/pattern';
@@ -17,7 +17,7 @@ import type { ValueKey } from '../../storage/ValueStore';
 
 const MAX_ROW_TEXT_LENGTH = 2000;
 
-export const rowDraftSchema = z.object({
+const rowDraftSchema = z.object({
   text: z.string(),
   previousCountText: z.string(),
   /** The user's answer for text that fits both styles. */
@@ -39,17 +39,36 @@ export interface DraftExplanation {
   termsStyle?: TermsStyle;
   /** Equals `termsStyle` when the text does not settle the terms. */
   assumedTermsStyle?: TermsStyle;
+  /** The row without its label. */
+  instruction?: string;
+  /** True when further rows follow the explained one. */
+  hasFurtherRows?: boolean;
   textError?: string;
   previousCountError?: string;
 }
 
-function explainText(text: string, options: CountRowOptions, assumedTermsStyle: TermsStyle): DraftExplanation {
+/** Returns the lines before the second row label. */
+function getFirstRow(text: string): string {
+  const lines = text.trim().split('\n');
+  const labelIndexes = lines.flatMap((line, index) => (splitRowLabel(line).label ? index : []));
+  return labelIndexes.length > 1 ? lines.slice(labelIndexes[0], labelIndexes[1]).join('\n') : text;
+}
+
+/** The total after "Rows 3-5" is that of the last row, so it says nothing about one pass of a row that changes the count. */
+function omitRangeTotal(explanation: RowExplanation): RowExplanation {
+  const { finding, producedCount, consumedCount } = explanation;
+  const isTotalOfLastRow = finding?.rule === 'totalMatches' && producedCount !== consumedCount;
+  return isTotalOfLastRow ? { ...explanation, finding: null, statedCount: null } : explanation;
+}
+
+function explainText(text: string, options: ExplainRowOptions, assumedTermsStyle: TermsStyle): DraftExplanation {
   if (text.length > MAX_ROW_TEXT_LENGTH) {
     return {
       textError: `A row can have up to ${formatInteger(MAX_ROW_TEXT_LENGTH)} characters. For a whole pattern, use Check.`,
     };
   }
-  const instruction = stripRowLabel(text);
+  const rowText = getFirstRow(text);
+  const { label, instruction } = splitRowLabel(rowText);
   if (instruction === '') {
     return {};
   }
@@ -57,8 +76,16 @@ function explainText(text: string, options: CountRowOptions, assumedTermsStyle: 
   const isAmbiguous = detectedStyle === 'ambiguous';
   try {
     const termsStyle = isAmbiguous ? assumedTermsStyle : detectedStyle;
-    const explanation = explainRow(instruction, { ...options, termsStyle });
-    return isAmbiguous ? { explanation, termsStyle, assumedTermsStyle } : { explanation, termsStyle };
+    // Many patterns call their rounds "Row", so only the other label is evidence.
+    const unit = label?.unit === 'round' ? 'round' : null;
+    const explanation = explainRow(instruction, { ...options, termsStyle, unit });
+    return {
+      explanation: (label?.rowCount ?? 1) > 1 ? omitRangeTotal(explanation) : explanation,
+      termsStyle,
+      assumedTermsStyle: isAmbiguous ? assumedTermsStyle : undefined,
+      instruction,
+      hasFurtherRows: rowText !== text,
+    };
   } catch (error) {
     return { textError: getErrorMessage(error) };
   }
@@ -72,7 +99,7 @@ export function explainDraft(
   const previousCount = previousCountSchema.safeParse(draft.previousCountText).data;
   const isCountInvalid = previousCount === undefined && draft.previousCountText.trim() !== '';
   return {
-    ...explainText(draft.text, { previousCount, extraStitches }, draft.termsStyle ?? userTermsStyle),
+    ...explainText(draft.text, { previousCount, extraStitches, userTermsStyle }, draft.termsStyle ?? userTermsStyle),
     previousCountError: isCountInvalid
       ? `Enter a whole number from 1 to ${formatInteger(MAX_STITCHES_PER_ROW)}.`
       : undefined,

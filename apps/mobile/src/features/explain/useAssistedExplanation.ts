@@ -1,9 +1,10 @@
 import type { TokenDefinition } from '@crochet/contracts';
-import { capitalize, collapseWhitespace, type Explanation, type RowChip } from '@crochet/pattern';
+import { capitalize, type Explanation, type RowChip } from '@crochet/pattern';
 import { useMemo } from 'react';
 
 import { useSettings } from '../../hooks/useSettings';
-import { containsToken, useTokenDefinitions } from '../ai/tokens/tokenDefinitions';
+import { containsToken } from '../ai/tokens/tokenDefinitions';
+import { useTokenDefinitions } from '../ai/tokens/useTokenDefinitions';
 import { type DraftExplanation, explainDraft, type RowDraft } from './explainDraft';
 
 interface AssistedExplanation extends DraftExplanation {
@@ -12,17 +13,17 @@ interface AssistedExplanation extends DraftExplanation {
   unknownRows: string[];
 }
 
-function listUnknownRows({ text }: RowDraft, { explanation }: DraftExplanation): string[] {
-  return explanation?.finding?.kind === 'unknownToken' ? [collapseWhitespace(text)] : [];
+function listUnknownRows({ explanation, instruction = '' }: DraftExplanation): string[] {
+  return explanation?.finding?.kind === 'unknownToken' ? [instruction] : [];
 }
 
 /** Explains `draft`, with the model's definitions of the tokens that the engine cannot count. */
 export function useAssistedExplanation(draft: RowDraft): AssistedExplanation {
   const { termsStyle } = useSettings();
   const plainResult = useMemo(() => explainDraft(draft, termsStyle), [draft, termsStyle]);
-  const definitions = useTokenDefinitions(listUnknownRows(draft, plainResult).join());
+  const definitions = useTokenDefinitions(listUnknownRows(plainResult).join());
   const result = definitions.length > 0 ? explainDraft(draft, termsStyle, definitions) : plainResult;
-  return { ...result, definitions, unknownRows: listUnknownRows(draft, result) };
+  return { ...result, definitions, unknownRows: listUnknownRows(result) };
 }
 
 export function getChipExplanation(chip: RowChip, definitions: TokenDefinition[]): Explanation {

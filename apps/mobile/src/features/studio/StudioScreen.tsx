@@ -15,6 +15,7 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { HStack, VStack } from '../../ui/Stack';
 import { SwitchField } from '../../ui/SwitchField';
 import { HAS_AI_CONSENT } from '../ai/aiConsent';
+import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { ToolCard } from './ToolCard';
 import { useToolStatus } from './useToolStatus';
 
@@ -56,13 +57,21 @@ export function StudioScreen(): ReactElement {
   const navigation = useNavigation();
   const chatStatus = useToolStatus('chat');
   const [hasConsent, setHasConsent] = useStoredValue(HAS_AI_CONSENT);
+  const [{ drafts }] = useStoredValue(DRAFT_HISTORY_KEYS.generate);
   return (
     <Screen>
       <ScreenTitle title="AI Studio" subtitle="The AI suggests. The app counts every stitch." />
       <VStack>
         <HStack align="stretch" wrap>
           {TOOLS.map((tool) => (
-            <ToolCard key={tool.title} {...tool} onPress={() => navigation.navigate(tool.title)} />
+            <ToolCard
+              key={tool.title}
+              {...tool}
+              description={
+                tool.tool === 'generate' && drafts.length > 0 ? 'Your draft is waiting here.' : tool.description
+              }
+              onPress={() => navigation.navigate(tool.title)}
+            />
           ))}
         </HStack>
         <Card>
@@ -78,7 +87,7 @@ export function StudioScreen(): ReactElement {
             icon={FolderOpen}
             tone="warning"
             title="My patterns"
-            description="Import a PDF or photos, or write your own."
+            description="Import one, or write your own."
             onPress={() => navigation.navigate('MyPatterns')}
           />
         </Card>

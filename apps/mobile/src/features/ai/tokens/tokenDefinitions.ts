@@ -1,9 +1,17 @@
 import { type TokenDefinition, tokenDefinitionSchema } from '@crochet/contracts';
-import { useMemo } from 'react';
+import {
+  capitalize,
+  checkPattern,
+  collapseWhitespace,
+  type PatternCheck,
+  type PatternContent,
+  PatternError,
+} from '@crochet/pattern';
 import { z } from 'zod';
 
-import { useStoredValue } from '../../../hooks/useStoredValue';
 import type { ValueKey } from '../../../storage/ValueStore';
+
+const WORD_SEPARATOR = /[\s\d.,;:*()[\]{}×-]+/g;
 
 /** A stored definition costs no second use, and applies offline. */
 export const TOKEN_DEFINITIONS: ValueKey<TokenDefinition[]> = {
@@ -12,8 +20,13 @@ export const TOKEN_DEFINITIONS: ValueKey<TokenDefinition[]> = {
   defaultValue: [],
 };
 
+/** Returns the words of `text`, with a space before and after each. */
+function toWordList(text: string): string {
+  return ` ${text.toLowerCase()} `.replace(WORD_SEPARATOR, ' ');
+}
+
 export function containsToken(text: string, { token }: TokenDefinition): boolean {
-  return text.toLowerCase().includes(token.toLowerCase());
+  return toWordList(text).includes(toWordList(token));
 }
 
 export function omitDefinitions(definitions: TokenDefinition[], omitted: TokenDefinition[]): TokenDefinition[] {
@@ -21,11 +34,42 @@ export function omitDefinitions(definitions: TokenDefinition[], omitted: TokenDe
   return definitions.filter(({ token }) => !omittedTokens.has(token.toLowerCase()));
 }
 
-/** Returns the stored definitions for text that the engine cannot count, so they never replace a pattern's own. */
-export function useTokenDefinitions(unknownText: string): TokenDefinition[] {
-  const [definitions] = useStoredValue(TOKEN_DEFINITIONS);
-  return useMemo(
-    () => definitions.filter((definition) => containsToken(unknownText, definition)),
-    [definitions, unknownText],
+/** Returns the text of each row that has an unknown token. */
+export function listUnknownRows({ issues }: PatternCheck): string[] {
+  const texts = issues.flatMap(({ unknownSpans, source }) =>
+    unknownSpans.length > 0 ? collapseWhitespace(source.text) : [],
   );
+  return [...new Set(texts)];
+}
+
+/** Adds the `definitions` that the rows of `content` need to its special stitches, so that any device can count them. */
+export function addTokenDefinitions<Content extends PatternContent>(
+  content: Content,
+  definitions: TokenDefinition[],
+): Content {
+  if (definitions.length === 0) {
+    return content;
+  }
+  const unknownText = listUnknownRows(checkPattern(content)).join('\n');
+  const definedStitches = definitions
+    .filter((definition) => containsToken(unknownText, definition))
+    .map(({ token, meaning, consumedCount, producedCount }) => ({
+      name: capitalize(token),
+      definition: `${meaning} (From an AI, so it can be wrong.)`,
+      counts: { consumedCount, producedCount },
+    }));
+  const definedContent = { ...content, specialStitches: [...content.specialStitches, ...definedStitches] };
+  return definedStitches.length > 0 && checkWithinLimits(() => checkPattern(definedContent)) ? definedContent : content;
+}
+
+/** Returns `undefined` when a definition takes a row past the stitch limit. */
+export function checkWithinLimits(runCheck: () => PatternCheck): PatternCheck | undefined {
+  try {
+    return runCheck();
+  } catch (error) {
+    if (error instanceof PatternError) {
+      return undefined;
+    }
+    throw error;
+  }
 }

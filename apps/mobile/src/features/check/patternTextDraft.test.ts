@@ -1,0 +1,11 @@
+import { expect, it } from 'vitest';
+
+import { addAssumedTerms, checkDraft } from './patternTextDraft';
+
+it.each([
+  ['ambiguous text', { text: 'Row 1: 10 dc (10)' }, 'UK'],
+  ['text with a US stitch', { text: 'Row 1: 10 sc (10)' }, 'US'],
+  ['text whose terms the user has chosen', { text: 'Row 1: 10 dc (10)', termsStyle: 'US' }, 'US'],
+])('resolves the terms of %s for a user of UK terms', (_name, draft, expectedStyle) => {
+  expect(checkDraft(addAssumedTerms(draft, 'UK')).termsStyle).toBe(expectedStyle);
+});
