@@ -1,6 +1,7 @@
 import { listStitchTotals } from '../counting/compareCounts';
 import type { CountedRow } from '../counting/countStitches';
-import type { Contexts, PatternCounter } from '../counting/PatternCounter';
+import type { PatternCounter } from '../counting/PatternCounter';
+import type { Contexts } from '../counting/rowContext';
 import type { DocumentRow } from '../document/patternDocument';
 import type { CheckedRow, CheckIssue, Finding, RowStatus } from './checkResult';
 import { findCountIssue } from './findCountIssue';

@@ -1,6 +1,7 @@
 import type { CountOptions } from '../counting/countOptions';
 import { type CountedRow, selectAlternative } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
+import { PatternCounter } from '../counting/PatternCounter';
 import type { DocumentBlock, DocumentRow, DocumentStep, PatternDocument } from '../document/patternDocument';
 import { type BlockLocation, checkBlock, type SizeState } from './checkBlock';
 import type { CheckedRow, CheckResult, ReplacementResult, RowStatus } from './checkResult';
@@ -52,35 +53,40 @@ function redirectReference(block: DocumentBlock, row: DocumentRow, replacement: 
   return { ...block, reference: { ...block.reference, targets } };
 }
 
-function checkReplacementAt({ states, location, blocks, blockIndex }: Checkpoint, text: string): ReplacementResult {
+/** Checks the blocks after a replaced row, up to the first row that says anything about it. */
+function checkNextRow(
+  states: readonly SizeState[],
+  { location, blocks, blockIndex }: Checkpoint,
+  replacement: DocumentRow,
+): CheckedRow | null {
   const { source, sectionIndex } = location;
+  const rows: CheckedRow[] = [];
+  let current = states;
+  for (const original of blocks.slice(blockIndex + 1, blockIndex + 1 + MAX_LOOKAHEAD_BLOCK_COUNT)) {
+    const block = redirectReference(original, source, replacement);
+    if (block.kind === 'step') {
+      current = applyStep(current, block);
+      continue;
+    }
+    const next = checkBlock(current, { source: block, sectionIndex, numberingFinding: undefined });
+    rows.push(...next.rows);
+    current = next.nextStates;
+    if (next.rows.some(isDecisive)) {
+      break;
+    }
+  }
+  return rows.find(({ issue }) => issue) ?? rows.find(isDecisive) ?? rows[0] ?? null;
+}
+
+function checkReplacementAt(checkpoint: Checkpoint, text: string): ReplacementResult {
+  const { source, sectionIndex } = checkpoint.location;
   const replacement = { ...source, text };
-  const followingBlocks = blocks
-    .slice(blockIndex + 1, blockIndex + 1 + MAX_LOOKAHEAD_BLOCK_COUNT)
-    .map((block) => redirectReference(block, source, replacement));
-  const { rows, nextStates } = checkBlock(states, {
+  const { rows, nextStates } = checkBlock(checkpoint.states, {
     source: replacement,
     sectionIndex,
     numberingFinding: undefined,
   });
-  let current = nextStates;
-  const followingRows: CheckedRow[] = [];
-  for (const block of followingBlocks) {
-    if (block.kind === 'row') {
-      const next = checkBlock(current, { source: block, sectionIndex, numberingFinding: undefined });
-      followingRows.push(...next.rows);
-      current = next.nextStates;
-      if (next.rows.some(isDecisive)) {
-        break;
-      }
-    } else {
-      current = applyStep(current, block);
-    }
-  }
-  return {
-    rows,
-    nextRow: followingRows.find(({ issue }) => issue) ?? followingRows.find(isDecisive) ?? followingRows[0] ?? null,
-  };
+  return { rows, checkNextRow: () => checkNextRow(nextStates, checkpoint, replacement) };
 }
 
 /**
@@ -89,10 +95,18 @@ function checkReplacementAt({ states, location, blocks, blockIndex }: Checkpoint
  * @throws {PatternError} `tooManyStitches` or `nestingTooDeep`.
  */
 export function checkDocument(document: PatternDocument, options: CountOptions = {}): CheckResult {
+  return checkWithCounters(document, createCounters(document, options));
+}
+
+/** Like `checkDocument`, in the sizes of `counters`, which keep the rows that they have counted before. */
+export function checkWithCounters(
+  document: PatternDocument,
+  counters: readonly [PatternCounter, ...PatternCounter[]],
+): CheckResult {
   const rows: CheckedRow[] = [];
   const countedRows: CountedRow[] = [];
   const checkpoints = new Map<DocumentRow, Checkpoint>();
-  let states: SizeState[] = createCounters(document, options).map((counter) => ({
+  let states: SizeState[] = counters.map((counter) => ({
     counter,
     contexts: counter.initialContexts,
   }));
@@ -115,7 +129,7 @@ export function checkDocument(document: PatternDocument, options: CountOptions =
   });
 
   resolveAlternatives(rows, countedRows);
-  confirmWrongTotals(rows, countedRows, options.sizeIndex ?? 0);
+  confirmWrongTotals(rows, countedRows, counters[0].size.sizeIndex);
   const countStatus = (status: RowStatus): number => rows.filter((row) => row.status === status).length;
   return {
     rows,

@@ -53,8 +53,8 @@ export interface CheckSummary {
 export interface ReplacementResult {
   /** The replaced row, or every row of its range. */
   rows: CheckedRow[];
-  /** The first following row that has an issue or a total, or else the next row. */
-  nextRow: CheckedRow | null;
+  /** Returns the first following row that has an issue or a total, or else the next row. */
+  checkNextRow: () => CheckedRow | null;
 }
 
 export interface CheckResult {

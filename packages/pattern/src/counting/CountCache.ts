@@ -26,7 +26,7 @@ function hasReadLayout({ assessment }: CountedRow): boolean {
 
 /** True when `a` and `b` differ in nothing that `result` depends on. */
 function isSameContext(a: RowContext | undefined, b: RowContext, result: CountedRow): boolean {
-  if (!a || !CONTEXT_KEYS.every((key) => a[key] === b[key])) {
+  if (a !== b && (!a || !CONTEXT_KEYS.every((key) => a[key] === b[key]))) {
     return false;
   }
   if (a.fabric === b.fabric || !a.fabric || !b.fabric) {

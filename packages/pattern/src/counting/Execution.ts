@@ -4,6 +4,7 @@ import { getSizeValue } from '../parser/nodes';
 import type { InstructionNode, Quantity } from '../parser/syntaxTree';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import { Cursor } from './Cursor';
+import { isRound } from './executeRow';
 import type { Choice, Interpretation } from './Interpretation';
 import type { RowPlan } from './planRow';
 import type { RowContext } from './rowContext';
@@ -57,6 +58,8 @@ export class Execution {
   hasUnmeasuredRun = false;
   /** For an open repeat that does not fit: the slots that the nearest whole number of passes lacks, or leaves (< 0). */
   repeatShortfall = 0;
+  /** The stitches of this execution, once `recordStitches` has listed them. */
+  recording: RowOutput | null = null;
   private readonly budget: { passCount: number };
 
   constructor(setup: RowSetup, output: RowOutput, cursor = new Cursor(), budget = { passCount: 0 }) {

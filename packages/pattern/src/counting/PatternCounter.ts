@@ -1,4 +1,3 @@
-import { findVariantLabels } from '../document/findVariantLabels';
 import { MAX_NESTING_DEPTH } from '../document/limits';
 import type {
   DocumentBlock,
@@ -8,23 +7,21 @@ import type {
   ReferenceTarget,
   RowReference,
 } from '../document/patternDocument';
+import { findLabelSize } from '../document/selectSize';
 import type { RowParser } from '../parser/createRowParser';
 import { isStitchWork } from '../parser/nodes';
 import type { InstructionNode, TotalNode } from '../parser/syntaxTree';
 import { applyProse, findStatedFabric } from './applyProse';
 import { CountCache } from './CountCache';
 import type { CountedRow } from './countStitches';
-import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
-import { type BranchBase, findBranchRows } from './findBranchRows';
+import { FabricHistory } from './FabricHistory';
 import { findChainRules } from './findChainRules';
 import { deduplicateContexts } from './listNextContexts';
 import { planReference } from './planReference';
 import { planRow, type RowPlan } from './planRow';
-import { INITIAL_CONTEXT, NO_NODES, type RowContext } from './rowContext';
+import { type Contexts, INITIAL_CONTEXT, markUncertain, NO_NODES, replaceFabric } from './rowContext';
 import { selectRangeTotals } from './selectRangeTotals';
-
-export type Contexts = readonly RowContext[];
 
 export interface SizeSelection {
   sizeIndex: number;
@@ -32,17 +29,7 @@ export interface SizeSelection {
 }
 
 const SHAPING_HEADING = /\bshap(?:e|ing)\b/i;
-const CLOSING_MARKER = /\*{2,}$/;
-const PASSAGE_REFERENCE = /\bfrom (\*{2,}) to \1 (?:as|of)\b/i;
 const SIZE_LIST_START = /\d\s*[([]\d+\s*[,)\]-]/;
-
-function markUncertain(contexts: Contexts): RowContext[] {
-  return contexts.map((context) => (context.isCertain ? { ...context, isCertain: false } : context));
-}
-
-function replaceFabric(contexts: Contexts, fabric: Fabric | null): RowContext[] {
-  return contexts.slice(0, 1).map((context) => ({ ...context, fabric, isCertain: false, isFastenedOff: false }));
-}
 
 /** Counts the blocks of one document in one size. Each method maps the contexts before a block to those after it. */
 export class PatternCounter {
@@ -50,16 +37,8 @@ export class PatternCounter {
   readonly initialContexts: Contexts;
   readonly size: SizeSelection;
   private readonly cache = new CountCache();
-  /** The latest fabric with each row number. */
-  private readonly fabricsByRowNumber = new Map<number | undefined, Fabric | null>();
-  /** The fabric at the end of each passage that asterisks delimit, for "Work from ** to ** as for Back". */
-  private readonly fabricsByMarker = new Map<string, Fabric | null>();
-  /** By the label of the row that is worked into it, so that a replacement of that row's text finds the same fabric. */
-  private readonly baseFabrics = new Map<DocumentRow['label'], Fabric | null>();
-  /** The fabric before each size passage, by the label of the passage's first row. */
-  private readonly fabricsBeforeBranch = new Map<DocumentRow['label'], Fabric | null>();
-  private readonly branchRows: ReadonlyMap<DocumentRow['label'], BranchBase>;
-  private readonly variantLabels: ReadonlySet<DocumentRow['label']>;
+  private readonly history: FabricHistory;
+  private readonly sizeName: string | undefined;
   private readonly plans = new Map<readonly InstructionNode[], RowPlan>();
   private readonly referencePlans = new Map<string, RowPlan>();
 
@@ -70,8 +49,8 @@ export class PatternCounter {
     );
     this.parser = parser;
     this.size = size;
-    this.branchRows = findBranchRows(document, parser);
-    this.variantLabels = findVariantLabels(document);
+    this.sizeName = document.sizeNames[size.sizeIndex];
+    this.history = new FabricHistory(document, parser, size.sizeIndex);
     this.initialContexts = [{ ...INITIAL_CONTEXT, chainRules, recipes: parser.recipes, colorKey }];
   }
 
@@ -88,24 +67,28 @@ export class PatternCounter {
 
   /** Counts `row.rowNumbers[position]`. The total of a range describes its last row, and no repetition of it. */
   countRow(previousContexts: Contexts, row: DocumentRow, position: number, isRepetition = false): CountedRow {
-    const { nodes, totals } = this.parser.parse(row.text);
-    const contexts = position > 0 || isRepetition ? previousContexts : this.selectBase(previousContexts, row);
+    const { nodes, totals, baseRowNumber } = this.parser.parse(row.text);
+    const plan = this.getPlan(nodes);
+    const rowNumber = row.rowNumbers[position] ?? 0;
+    let contexts = previousContexts;
+    if (position === 0 && !isRepetition) {
+      const namesEarlierRow =
+        plan.namedRowNumber !== null && plan.namedRowNumber !== rowNumber - 1 && baseRowNumber === null;
+      contexts = namesEarlierRow
+        ? replaceFabric(contexts, null)
+        : this.history.selectBase(contexts, row, baseRowNumber);
+    }
     const target = this.findReferenceTarget(row, position);
     const isLast = position === row.rowNumbers.length - 1;
-    // The length of "Rows 5-12 (14, 16)" is known for the first size only.
-    const isLengthUnknown = this.size.sizeIndex > 0 && SIZE_LIST_START.test(row.label.text);
     const result = this.countPlan(
-      isLengthUnknown || row.isOpenEnded ? markUncertain(contexts) : contexts,
-      target ? this.getReferencePlan(row, target) : this.getPlan(nodes),
+      this.isLengthUnknown(row) ? markUncertain(contexts) : contexts,
+      target ? this.getReferencePlan(row, target) : plan,
       isLast && !isRepetition ? selectRangeTotals(row, totals, this.size.sizeCount) : [],
       row.unit,
-      row.rowNumbers[position] === 1 && !isRepetition,
+      rowNumber === 1 && !isRepetition,
     );
-    this.fabricsByRowNumber.set(row.rowNumbers[position], result.nextContexts[0]?.fabric ?? null);
-    this.recordPassageEnd(row.text, result.nextContexts);
-    const hasTrailingInstruction = this.getPlan(nodes).closingNodes.some(
-      (node) => node.kind === 'remark' && node.isInstruction,
-    );
+    this.history.record(row.text, rowNumber, result.nextContexts);
+    const hasTrailingInstruction = plan.closingNodes.some((node) => node.kind === 'remark' && node.isInstruction);
     return hasTrailingInstruction && isLast ? { ...result, nextContexts: markUncertain(result.nextContexts) } : result;
   }
 
@@ -116,20 +99,9 @@ export class PatternCounter {
   }
 
   countStep(contexts: Contexts, step: DocumentStep): Contexts {
-    const marker = PASSAGE_REFERENCE.exec(step.text)?.[1];
-    if (marker !== undefined) {
-      return replaceFabric(contexts, this.fabricsByMarker.get(marker) ?? null);
-    }
-    const nextContexts = this.countParagraph(contexts, step);
-    this.recordPassageEnd(step.text, nextContexts);
+    const nextContexts = this.history.followPassage(contexts, step) ?? this.countParagraph(contexts, step);
+    this.history.record(step.text, undefined, nextContexts);
     return nextContexts;
-  }
-
-  private recordPassageEnd(text: string, contexts: Contexts): void {
-    const marker = text.endsWith('*') ? CLOSING_MARKER.exec(text)?.[0] : undefined;
-    if (marker !== undefined) {
-      this.fabricsByMarker.set(marker, contexts[0]?.fabric ?? null);
-    }
   }
 
   private countParagraph(contexts: Contexts, step: DocumentStep): Contexts {
@@ -184,42 +156,15 @@ export class PatternCounter {
     }));
   }
 
-  /** Replaces the fabric of `contexts` when `row` is worked into an earlier row: its free loops, or another size. */
-  private selectBase(contexts: Contexts, row: DocumentRow): Contexts {
-    const { label, text } = row;
-    const branch =
-      this.branchRows.size === 0 || contexts[0]?.isFoundationPending ? undefined : this.branchRows.get(label);
-    if (branch) {
-      this.fabricsBeforeBranch.set(label, contexts[0]?.fabric ?? null);
+  /** The length of "Rows 5-12 (14, 16)" is known for one size: the first, or the one that it was imported in. */
+  private isLengthUnknown(row: DocumentRow): boolean {
+    if (row.isOpenEnded || this.size.sizeCount === 1) {
+      return row.isOpenEnded;
     }
-    if (branch?.kind === 'beforeBranch' && this.size.sizeIndex === 0) {
-      return replaceFabric(contexts, this.fabricsBeforeBranch.get(branch.label) ?? null);
-    }
-    const rowNumber = this.parser.parse(text).baseRowNumber ?? (branch?.kind === 'row' ? branch.rowNumber : null);
-    if (rowNumber === null) {
-      return branch && branch.kind !== 'previous'
-        ? replaceFabric(contexts, null)
-        : this.selectNumberedBase(contexts, row);
-    }
-    return replaceFabric(contexts, this.getBaseFabric(row, rowNumber));
-  }
-
-  /** A row that goes back in the numbering, as for a second size or side, may be worked into the row before its number. */
-  private selectNumberedBase(contexts: Contexts, row: DocumentRow): Contexts {
-    const previousNumber = (row.rowNumbers[0] ?? 1) - 1;
-    const { namedRowNumber } = this.getPlan(this.parser.parse(row.text).nodes);
-    if (namedRowNumber !== null && namedRowNumber !== previousNumber) {
-      return replaceFabric(contexts, null);
-    }
-    const fabric = this.variantLabels.has(row.label) ? this.getBaseFabric(row, previousNumber) : null;
-    return fabric ? deduplicateContexts([...replaceFabric(contexts, fabric), ...markUncertain(contexts)]) : contexts;
-  }
-
-  private getBaseFabric({ label }: DocumentRow, rowNumber: number): Fabric | null {
-    if (!this.baseFabrics.has(label)) {
-      this.baseFabrics.set(label, this.fabricsByRowNumber.get(rowNumber) ?? null);
-    }
-    return this.baseFabrics.get(label) ?? null;
+    const labelSize = findLabelSize(row);
+    return labelSize === undefined
+      ? this.size.sizeIndex > 0 && SIZE_LIST_START.test(row.label.text)
+      : labelSize !== this.sizeName;
   }
 
   private countPlan(

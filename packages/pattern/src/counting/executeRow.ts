@@ -1,4 +1,5 @@
 import type { RowUnit } from '../document/patternDocument';
+import { isFoundation } from '../document/vocabulary';
 import type { InstructionNode, StitchNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { Execution, type RowSetup } from './Execution';
@@ -119,9 +120,9 @@ export function executeRow(request: RowRequest, context: RowContext, flips: read
   return runExecution(createSetup(request, context, flips), new RowOutput(false));
 }
 
-/** Works the row of `setup` again, listing each stitch. */
-export function recordStitches(setup: RowSetup): RowOutput {
-  return runExecution(setup, new RowOutput(true)).output;
+/** Works the row of `execution` again, listing each stitch. The next row's layout and the expansion share the result. */
+export function recordStitches(execution: Execution): RowOutput {
+  return (execution.recording ??= runExecution(execution.setup, new RowOutput(true)).output);
 }
 
 export function createFabric(execution: Execution): Fabric {
@@ -134,6 +135,6 @@ export function createFabric(execution: Execution): Fabric {
     stitches: [...output.stitchCounts.keys()].filter(({ id }) => id !== 'ch'),
     isRound: setup.isRound,
     isFoundation: setup.plan.stitchNodes.length === 0 && !execution.dependsOnPrevious,
-    getSlots: memoize(() => listSlots(recordStitches(setup).stitches, chainStitch)),
+    getSlots: memoize(() => listSlots(recordStitches(execution).stitches, chainStitch)),
   };
 }

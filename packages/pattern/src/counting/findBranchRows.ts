@@ -1,4 +1,5 @@
 import type { DocumentRow, PatternDocument } from '../document/patternDocument';
+import { isAllSizesTitle } from '../document/selectSize';
 import type { RowParser } from '../parser/createRowParser';
 
 /** What the first row of a passage such as "Size M only" or "All sizes" is worked into. */
@@ -14,7 +15,6 @@ interface Branch {
   firstRow: DocumentRow;
 }
 
-const ALL_SIZES_TITLE = /^(?:for )?(?:all|both) sizes\b/i;
 const NUMBER = /\d+/g;
 const NUMBERED_SIZE_LIST = /\bsizes?:? (\d+)[\w/ ]{0,10}[([]\d/i;
 const LARGER_SIZE = /\b(?:m|x?l|medium|large)\b/i;
@@ -54,7 +54,7 @@ function findMergeBase([first, ...laterBranches]: readonly Branch[], document: P
 }
 
 function isTitle(text: string): boolean {
-  return BRANCH_TITLE.test(text) || ALL_SIZES_TITLE.test(text);
+  return BRANCH_TITLE.test(text) || isAllSizesTitle(text);
 }
 
 /** Maps the first row of each passage to its title. A passage that starts with a row repeat has no entry. */
@@ -62,7 +62,7 @@ function findTitles({ sections }: PatternDocument, parser: RowParser): Map<Docum
   const titles = new Map<DocumentRow, string>();
   let title: string | null = null;
   for (const { name, blocks } of sections) {
-    title = title !== null && ALL_SIZES_TITLE.test(title) ? null : title;
+    title = title !== null && isAllSizesTitle(title) ? null : title;
     title = isTitle(name) ? name : title;
     for (const block of blocks) {
       if (block.kind === 'step') {
@@ -89,7 +89,7 @@ export function findBranchRows(document: PatternDocument, parser: RowParser): Ma
   for (const row of blocks.filter((block) => block.kind === 'row')) {
     const title = titles.get(row);
     const [rowNumber = 1] = row.rowNumbers;
-    if (title !== undefined && ALL_SIZES_TITLE.test(title)) {
+    if (title !== undefined && isAllSizesTitle(title)) {
       bases.set(row.label, findMergeBase(branches, document));
       branches = [];
     } else if (title !== undefined) {

@@ -48,3 +48,14 @@ export const INITIAL_CONTEXT: RowContext = {
   recipes: new Map(),
   preferences: {},
 };
+
+/** The possible states after a block, the most likely first. */
+export type Contexts = readonly RowContext[];
+
+export function markUncertain(contexts: Contexts): RowContext[] {
+  return contexts.map((context) => (context.isCertain ? { ...context, isCertain: false } : context));
+}
+
+export function replaceFabric(contexts: Contexts, fabric: Fabric | null): RowContext[] {
+  return contexts.slice(0, 1).map((context) => ({ ...context, fabric, isCertain: false, isFastenedOff: false }));
+}

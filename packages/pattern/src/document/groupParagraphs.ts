@@ -38,14 +38,12 @@ function getLastLine(paragraph: Paragraph): Line {
   return paragraph.lines.at(-1) ?? paragraph.lines[0];
 }
 
-function followsUnfinishedLine(line: Line, state: GroupingState): boolean {
+/** Returns the line from which `line` may have wrapped. */
+function findLineAbove(line: Line, state: GroupingState): Line | null {
   const paragraph = state.paragraphs.at(-1);
-  return (
-    paragraph !== undefined &&
-    paragraph.kind !== 'heading' &&
-    !line.followsBlankLine &&
-    isUnfinished(getLastLine(paragraph))
-  );
+  return paragraph === undefined || paragraph.kind === 'heading' || line.followsBlankLine
+    ? null
+    : getLastLine(paragraph);
 }
 
 function isLabelOnly({ label, lines }: Paragraph): boolean {
@@ -127,13 +125,13 @@ function addUnlabeledLine(line: Line, state: GroupingState, context: RowContext 
 }
 
 function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs: Paragraph[]; footers: Line[] } {
-  const state: GroupingState = { ...createRecognitionState(lines, acceptsUnlabeledRows), paragraphs: [] };
+  const state: GroupingState = { paragraphs: [], ...createRecognitionState(lines, acceptsUnlabeledRows) };
   const footers: Line[] = [];
   const contexts = listRowContexts(lines, state.hasWordedLabels);
   lines.forEach((line, index) => {
     const paragraph = state.paragraphs.at(-1);
     const context = contexts[index];
-    if (line.label !== null && isRowLabel(line, line.label, state, followsUnfinishedLine(line, state))) {
+    if (line.label !== null && isRowLabel(line, line.label, state, findLineAbove(line, state))) {
       state.paragraphs.push({ kind: 'row', label: line.label, lines: [line] });
       state.lastLabel = line.label;
       state.isInFrontMatter = false;
@@ -163,7 +161,7 @@ export function groupParagraphs(lines: Line[]): { paragraphs: Paragraph[]; foote
 function classifyEachLine(lines: Line[], acceptsUnlabeledRows: boolean): Paragraph[] {
   const state = createRecognitionState(lines, acceptsUnlabeledRows);
   return lines.map((line) => {
-    const label = line.label !== null && isRowLabel(line, line.label, state, false) ? line.label : null;
+    const label = line.label !== null && isRowLabel(line, line.label, state, null) ? line.label : null;
     state.lastLabel = label ?? state.lastLabel;
     return { kind: label !== null || isUnlabeledRow(line, state) ? 'row' : 'prose', label, lines: [line] };
   });

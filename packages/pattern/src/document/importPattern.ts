@@ -6,6 +6,7 @@ import { findMetadata } from './frontMatter/findMetadata';
 import { isSpecialStitchText } from './frontMatter/findSpecialStitches';
 import { importSection, type SectionImportOptions } from './importSection';
 import { parsePattern } from './parsePattern';
+import { selectSize } from './selectSize';
 
 /** Pass `termsStyle` when the user has chosen it; by default it is guessed from the text. */
 export interface ImportOptions extends SectionImportOptions {
@@ -33,6 +34,8 @@ export function importPattern(text: string, options: ImportOptions): PatternCont
     colors: findColors(notes),
     materials,
     specialStitches,
-    sections: sections.map((section) => importSection(section, { createId, termsStyle, sizeIndex })),
+    sections: selectSize(sections, sizeNames, sizeIndex).map((section) =>
+      importSection(section, { createId, termsStyle, sizeIndex }),
+    ),
   };
 }

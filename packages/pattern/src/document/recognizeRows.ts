@@ -1,5 +1,5 @@
 import { isHeading } from './headings';
-import { isTotalOnly } from './lineContinuation';
+import { isTotalOnly, isUnfinished } from './lineContinuation';
 import type { RowLabel } from './parseRowLabel';
 import { startsWithRowReference } from './parseRowReference';
 import type { Line } from './splitLines';
@@ -85,13 +85,14 @@ function isBareRowLabel(line: Line, label: RowLabel, state: RecognitionState, is
   );
 }
 
-/** `isWrapped` is true when `line` directly follows an unfinished line. */
-export function isRowLabel(line: Line, label: RowLabel, state: RecognitionState, isWrapped: boolean): boolean {
+/** `lineAbove` is the line from which `line` may have wrapped. */
+export function isRowLabel(line: Line, label: RowLabel, state: RecognitionState, lineAbove: Line | null): boolean {
+  if (label.form !== 'bare' && label.terminator === 'colon') {
+    return true;
+  }
+  const isWrapped = lineAbove !== null && isUnfinished(lineAbove);
   if (label.form === 'bare') {
     return isBareRowLabel(line, label, state, isWrapped);
-  }
-  if (label.terminator === 'colon') {
-    return true;
   }
   const instruction = line.foldedText.slice(label.end);
   const isInSequence = isNextInSequence(label, state.lastLabel) || label.rowNumbers[0] === 1;

@@ -1,6 +1,7 @@
 import type { Paragraph } from './groupParagraphs';
 import { isFrontMatterHeading, parseHeading } from './headings';
 import { parseRowReference } from './parseRowReference';
+import { isAllSizesTitle } from './selectSize';
 import { isFoundation, isInstruction, startsPiece } from './vocabulary';
 
 export interface SectionParagraphs {
@@ -141,6 +142,24 @@ function groupIntoSections(opening: Paragraph[], paragraphs: Paragraph[]): Secti
   return sections;
 }
 
+/** An "All sizes" heading with only prose under it ends the piece before it, and is not a piece. */
+function mergeSizePassages(sections: SectionParagraphs[]): SectionParagraphs[] {
+  const merged: SectionParagraphs[] = [];
+  for (const { heading, body } of sections) {
+    if (
+      heading &&
+      merged.length > 0 &&
+      isAllSizesTitle(getFoldedText(heading)) &&
+      body.every(({ kind }) => kind !== 'row')
+    ) {
+      appendToLastSection(merged, [heading, ...body]);
+    } else {
+      merged.push({ heading, body });
+    }
+  }
+  return merged;
+}
+
 /** Returns the index in `preamble` at which the first section starts: its heading, or else its foundation. */
 function findFirstSectionStart(preamble: Paragraph[]): number {
   const headingIndex = preamble.findLastIndex(isHeadingParagraph);
@@ -194,7 +213,7 @@ export function splitSections(paragraphs: Paragraph[]): DocumentOutline {
   const title = preamble[0] !== undefined && isTitle(preamble[0], preamble, body) ? preamble[0] : null;
   const untitledPreamble = preamble.slice(title === null ? 0 : 1);
   const sectionStart = findFirstSectionStart(untitledPreamble);
-  const sections = groupIntoSections(untitledPreamble.slice(sectionStart), body);
+  const sections = mergeSizePassages(groupIntoSections(untitledPreamble.slice(sectionStart), body));
   const otherParagraphs = sections
     .filter((section) => !describesWork(section))
     .flatMap(({ heading, body }) => (heading ? [heading, ...body] : body));

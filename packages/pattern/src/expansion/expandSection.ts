@@ -1,9 +1,10 @@
-import { checkDocument } from '../check/checkDocument';
+import { checkWithCounters } from '../check/checkDocument';
 import type { CheckResult } from '../check/checkResult';
 import type { CountedRow } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
 import { memoize } from '../counting/fabric';
-import type { Contexts, PatternCounter } from '../counting/PatternCounter';
+import type { PatternCounter } from '../counting/PatternCounter';
+import type { Contexts } from '../counting/rowContext';
 import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
 import type { PatternContent } from '../schema/pattern';
@@ -157,7 +158,7 @@ function expandLeadingSections(
   const { termsStyle, colors, sizes } = content;
   const countOptions = { termsStyle, colors, sizeIndex: sizes?.selectedIndex };
   const [counter] = createCounters(document, countOptions);
-  const getCheckedRows = memoize(() => indexCheckedRows(checkDocument(document, countOptions)));
+  const getCheckedRows = memoize(() => indexCheckedRows(checkWithCounters(document, [counter])));
   let contexts = counter.initialContexts;
   return content.sections.slice(0, sectionCount).flatMap((section, sectionIndex) => {
     const previousBlocks = document.sections[sectionIndex - 1]?.blocks ?? [];

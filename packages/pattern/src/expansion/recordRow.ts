@@ -28,7 +28,7 @@ function recordPlaceholders({ nextContexts: [context = INITIAL_CONTEXT] }: Count
 }
 
 export function recordRow(row: CountedRow): Recording {
-  const { stitches, runs } = row.assessment ? recordStitches(row.assessment.execution.setup) : recordPlaceholders(row);
+  const { stitches, runs } = row.assessment ? recordStitches(row.assessment.execution) : recordPlaceholders(row);
   return { stitches, runs: runs.filter(({ stitchCount }) => stitchCount > 0) };
 }
 

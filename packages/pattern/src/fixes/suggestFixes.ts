@@ -2,7 +2,7 @@ import type { CheckedRow, CheckIssue, CheckResult, ReplacementResult } from '../
 import { PatternError } from '../document/patternError';
 import { applyEdits } from './applyFix';
 import { createRowFix } from './createRowFix';
-import { EDIT_COSTS, type CandidateEdit } from './editCosts';
+import { type CandidateEdit, EDIT_COSTS } from './editCosts';
 import { findCountSlots } from './findCountSlots';
 import { listCountEdits } from './listCountEdits';
 import { listSpellingEdits, listStitchEdits } from './listStitchEdits';
@@ -31,6 +31,10 @@ interface CheckedCandidate extends Candidate {
 const MAX_FIX_COUNT = 3;
 /** A fix that costs this much more than the best one is not worth showing. */
 const MAX_COST_SPREAD = 0.35;
+/** Excludes two edits that also break the next row. */
+const MAX_FIX_COST = 4.4;
+/** After a changed stitch, a count that changes by more than 3 makes a different row, not a fix. */
+const MAX_SECOND_COUNT_COST = EDIT_COSTS.runCount + 3.5 * EDIT_COSTS.countDistance;
 const MAX_CANDIDATES_PER_PASS = 250;
 /** A changed instruction whose total is further than this from the stated one is a different row, not a fix. */
 const MAX_SECOND_EDIT_TOTAL_CHANGE = 12;
@@ -50,7 +54,8 @@ function applyEdit(base: Candidate | { text: string; cost: 0 }, edit: CandidateE
   };
 }
 
-function getFitPenalty({ rows, nextRow }: ReplacementResult): number {
+function getFitPenalty({ rows, checkNextRow }: ReplacementResult): number {
+  const nextRow = checkNextRow();
   const isPartial = rows.some((row) => row.previousCount !== null && row.consumedCount !== row.previousCount);
   const interpretationCost =
     (rows[0]?.interpretationCost ?? 0) + (nextRow?.status === 'verified' ? nextRow.interpretationCost : 0);
@@ -85,7 +90,7 @@ function sortByCost<T extends Candidate>(candidates: T[]): T[] {
 
 function selectFixes(candidates: CheckedCandidate[]): CheckedCandidate[] {
   const fixes = sortByCost(candidates.filter(({ failedRow }) => failedRow === null));
-  const maxCost = (fixes[0]?.cost ?? 0) + MAX_COST_SPREAD;
+  const maxCost = Math.min((fixes[0]?.cost ?? 0) + MAX_COST_SPREAD, MAX_FIX_COST);
   return fixes
     .filter((fix, index) => fix.cost <= maxCost && fixes.findIndex(({ text }) => text === fix.text) === index)
     .slice(0, MAX_FIX_COUNT);
@@ -113,7 +118,7 @@ function listCountEditsOfRow(text: string, row: CheckedRow, style: NotationStyle
   return listCountEdits(findCountSlots(text, row.totalSpan, style), row.issue ?? row);
 }
 
-/** After a changed stitch any count can be corrected; after a changed count, only the total. */
+/** After a changed stitch a count can be adjusted; after a changed count, only the total. */
 function listSecondEdits(candidate: CheckedCandidate, changedStitch: boolean, style: NotationStyle): Candidate[] {
   const { text, failedRow } = candidate;
   const fitsPreviousRow = failedRow?.consumedCount === failedRow?.previousCount;
@@ -121,8 +126,13 @@ function listSecondEdits(candidate: CheckedCandidate, changedStitch: boolean, st
     return [];
   }
   const totalChange = Math.abs((failedRow.producedCount ?? 0) - (failedRow.statedCount ?? 0));
+  // An inserted multiplier has no value yet, and a run must replace the stitches of a removed clause.
+  const needsAnyCount = candidate.cost === EDIT_COSTS.missingMultiplier || candidate.cost === EDIT_COSTS.extraClause;
+  const maxCountCost = needsAnyCount ? Infinity : MAX_SECOND_COUNT_COST;
   return listCountEditsOfRow(text, failedRow, style)
-    .filter((edit) => (edit.kind === 'total' ? totalChange <= MAX_SECOND_EDIT_TOTAL_CHANGE : changedStitch))
+    .filter((edit) =>
+      edit.kind === 'total' ? totalChange <= MAX_SECOND_EDIT_TOTAL_CHANGE : changedStitch && edit.cost <= maxCountCost,
+    )
     .map((edit) => applyEdit(candidate, edit));
 }
 

@@ -13,6 +13,7 @@ import { parseCountChange, parseProse, parseProseSentence, parseRowCount } from 
 import { parseReference } from './parseReference';
 import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
 import { parseShaping } from './parseShaping';
+import { parseStitch } from './parseStitch';
 import { parsePatternStitch, parseStitchClause } from './parseStitchClause';
 import { Sequence } from './Sequence';
 import type { InstructionNode } from './syntaxTree';
@@ -115,7 +116,21 @@ function parseBareMultiplier(stream: TokenStream, sequence: Sequence): boolean {
   return false;
 }
 
+/** True for "4 sc" or "inc" before a comma or a closing bracket, the most frequent clause, which only one rule matches. */
+function isAtPlainRun(stream: TokenStream): boolean {
+  const offset = stream.peek().kind === 'number' ? 1 : 0;
+  const following = stream.peek(offset + 1).text;
+  return (
+    (following === ',' || following === ')') && (stream.peek(offset).stitch?.height ?? 0) > 0 && !stream.isAt('=', -1)
+  );
+}
+
 function parseInstruction(stream: TokenStream, sequence: Sequence): boolean {
+  const run = isAtPlainRun(stream) ? parseStitch(stream, sequence.impliedStitch) : null;
+  if (run) {
+    sequence.push(run);
+    return true;
+  }
   if (isMarker(stream.peek())) {
     parseMarker(stream, sequence);
     return true;

@@ -2,6 +2,7 @@
 const CORRECTABLE_WORDS =
   `across around chain crochet decrease double each first increase next previous remaining repeat
   second single stitch stitches together`.split(/\s+/);
+const MIN_LENGTH = 4;
 /** One letter turns a shorter word into another English word, so only two swapped letters are corrected in it. */
 const MIN_EDITABLE_LENGTH = 6;
 
@@ -22,5 +23,5 @@ function isMistyped(word: string, intended: string): boolean {
 
 /** Returns the word of the grammar from which `word` differs by one typing error, or else `word`. */
 export function correctSpelling(word: string): string {
-  return CORRECTABLE_WORDS.find((intended) => isMistyped(word, intended)) ?? word;
+  return word.length < MIN_LENGTH ? word : (CORRECTABLE_WORDS.find((intended) => isMistyped(word, intended)) ?? word);
 }

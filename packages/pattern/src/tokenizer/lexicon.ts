@@ -52,7 +52,10 @@ export function defineCustomStitch(name: string, fields: Partial<StitchDefinitio
 export function addPhrase(table: PhraseTable, texts: readonly string[], lexeme: Lexeme): void {
   const [firstText] = texts;
   if (firstText !== undefined) {
-    const phrases = [{ texts, lexeme }, ...(table.get(firstText) ?? [])];
+    const phrases = [
+      { texts, lexeme },
+      ...(table.get(firstText) ?? []).filter((phrase) => phrase.texts.join() !== texts.join()),
+    ];
     table.set(
       firstText,
       phrases.sort((a, b) => b.texts.length - a.texts.length),

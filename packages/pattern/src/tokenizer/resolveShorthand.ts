@@ -74,7 +74,11 @@ function isBareRun({ kind }: Token, index: number, tokens: readonly Token[]): bo
 
 /** Adds the sc that a row such as "3, inc, 6, inc, 3" omits. The added tokens have no width. */
 export function resolveBareRuns(tokens: Token[]): Token[] {
-  if (tokens.some(({ stitch }) => stitch?.baseId) || !tokens.some(({ stitch }) => stitch?.consumedCount)) {
+  if (
+    tokens.some(({ stitch }) => stitch?.baseId) ||
+    !tokens.some(({ stitch }) => stitch?.consumedCount) ||
+    !tokens.some(isBareRun)
+  ) {
     return tokens;
   }
   return tokens.flatMap((token, index) =>

@@ -30,9 +30,10 @@ function matchAt(pattern: RegExp, text: string, start: number): number {
 function pushWord(tokens: Token[], spelling: string, start: number, lexicon: Lexicon): void {
   const end = start + spelling.length;
   const knownLexeme = lexicon.words.get(spelling);
-  const word = knownLexeme
-    ? spelling
-    : correctSpelling(spelling.replace(IRREGULAR_WORD_PART, (part) => LIGATURES[part] ?? ''));
+  const word =
+    knownLexeme || spelling.length === 1
+      ? spelling
+      : correctSpelling(spelling.replace(IRREGULAR_WORD_PART, (part) => LIGATURES[part] ?? ''));
   const lexeme = knownLexeme ?? lexicon.words.get(word);
   if (lexeme) {
     tokens.push(createToken(lexeme, start, end));
