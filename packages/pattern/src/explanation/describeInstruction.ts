@@ -34,7 +34,8 @@ const DIRECTIVE_PHRASES: Record<DirectiveNode['directive'], string> = {
 const YARN_LETTER = /^[A-Z]{1,2}\d?$/;
 const ENCLOSED_TEXT = /^[([]([^()[\]]*)[)\]]$/;
 const CLOSING_PUNCTUATION = /[\s.,;:!–—-]+$/;
-const SIDE_PHRASES = new Map([
+const REMARK_PHRASES = new Map([
+  ['PM', 'place a stitch marker'],
   ['RS', 'have the right side, which shows when it is finished, facing you'],
   ['WS', 'have the wrong side, the back of the work, facing you'],
 ]);
@@ -141,7 +142,7 @@ function describeEvenShaping({ direction, quantity, isAtBothEnds }: EvenShapingN
 /** Returns the designer's own words without their brackets. */
 function describeRemark({ start, end }: Span, { text }: RowContext): string {
   const remark = text.slice(start, end).replace(ENCLOSED_TEXT, '$1').replace(CLOSING_PUNCTUATION, '');
-  return SIDE_PHRASES.get(remark.toUpperCase()) ?? remark;
+  return REMARK_PHRASES.get(remark.toUpperCase()) ?? remark;
 }
 
 /** Returns an imperative phrase in lower case, without a full stop. */

@@ -59,7 +59,7 @@ function describeOtherStitch({ stitch, placements }: StitchNode, quantity: numbe
     return `work ${formatStitchCount(quantity, stitch, termsStyle)} in the ring`;
   }
   if (!firstPlacement && context.defaultPosition === 'group') {
-    return `work ${formatStitchCount(quantity, stitch, termsStyle)} in the one place that the whole bracket goes into`;
+    return `work ${formatStitchCount(quantity, stitch, termsStyle)} in the same place as everything else in these brackets`;
   }
   if (!firstPlacement) {
     return stitch.consumedCount === 0

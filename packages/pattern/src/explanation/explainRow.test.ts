@@ -48,7 +48,7 @@ it('explains a UK dc as the short stitch', () => {
 
 it('says that a stitch of a group shares its position', () => {
   expect(getChip('(2 dc, ch 1, 3 dc) in next st', '2 dc').explanation.summary).toMatch(
-    /^Work 2 double crochet in the one place/,
+    /^Work 2 double crochet in the same place/,
   );
 });
 

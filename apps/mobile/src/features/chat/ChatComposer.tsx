@@ -40,7 +40,6 @@ function describeVoiceState(isRecording: boolean, isTranscribing: boolean): stri
 export function ChatComposer({ request, transcription }: ChatComposerProps): ReactElement {
   const { features } = useRemoteConfig();
   const remainingUses = useRemainingUses('chat');
-  const addPhoto = useAddPhoto();
   const recording = useVoiceRecording(transcription.submit);
   const [storedDraft, setDraft] = useStoredValue(CHAT_DRAFT);
   const { requestId, ...draft } = request.isPending ? CHAT_DRAFT.defaultValue : storedDraft;
@@ -54,13 +53,6 @@ export function ChatComposer({ request, transcription }: ChatComposerProps): Rea
     transcription.reset();
   }
 
-  async function attachPhoto(source: PhotoSource): Promise<void> {
-    const photo = await addPhoto(source);
-    if (photo) {
-      editDraft({ imageKey: photo.storageKey });
-    }
-  }
-
   function sendDraft(): void {
     transcription.reset();
     Keyboard.dismiss();
@@ -69,7 +61,14 @@ export function ChatComposer({ request, transcription }: ChatComposerProps): Rea
 
   return (
     <>
-      <Attachments draft={draft} onChange={editDraft} />
+      {draft.rowContext && (
+        <HStack gap="none">
+          <VStack style={styles.rowLabel}>
+            <Badge tone="primary" label={draft.rowContext.label} />
+          </VStack>
+          <IconButton icon={X} label="Remove the row" onPress={() => editDraft({ rowContext: undefined })} />
+        </HStack>
+      )}
       <TextField
         label="Your question"
         multiline
@@ -86,13 +85,7 @@ export function ChatComposer({ request, transcription }: ChatComposerProps): Rea
         style={styles.input}
       />
       <HStack gap="sm">
-        <IconButton icon={Camera} label="Take a photo" disabled={isBusy} onPress={() => void attachPhoto('camera')} />
-        <IconButton
-          icon={ImagePlus}
-          label="Attach a photo"
-          disabled={isBusy}
-          onPress={() => void attachPhoto('library')}
-        />
+        <PhotoControls imageKey={draft.imageKey} disabled={isBusy} onChange={(imageKey) => editDraft({ imageKey })} />
         <VStack flex={1}>
           {features.aiTranscription && recording.isAllowed && <VoiceButton recording={recording} disabled={isBusy} />}
         </VStack>
@@ -108,34 +101,38 @@ export function ChatComposer({ request, transcription }: ChatComposerProps): Rea
   );
 }
 
-function Attachments({
-  draft,
-  onChange,
-}: {
-  draft: ChatDraft;
-  onChange: (changes: Partial<ChatDraft>) => void;
-}): ReactElement | null {
-  const { imageKey, rowContext } = draft;
-  if (imageKey === undefined && !rowContext) {
-    return null;
+interface PhotoControlsProps {
+  imageKey: string | undefined;
+  disabled: boolean;
+  onChange: (imageKey: string | undefined) => void;
+}
+
+/** An attached photo replaces the two buttons, so that the composer still fits above a small phone's keyboard. */
+function PhotoControls({ imageKey, disabled, onChange }: PhotoControlsProps): ReactElement {
+  const addPhoto = useAddPhoto();
+
+  async function attachPhoto(source: PhotoSource): Promise<void> {
+    const photo = await addPhoto(source);
+    if (photo) {
+      onChange(photo.storageKey);
+    }
   }
-  return (
-    <HStack gap="none">
-      {imageKey !== undefined && (
-        <>
-          <StoredPhoto storageKey={imageKey} label="Attached photo" style={styles.thumbnail} />
-          <IconButton icon={X} label="Remove the photo" onPress={() => onChange({ imageKey: undefined })} />
-        </>
-      )}
-      {rowContext && (
-        <>
-          <VStack style={styles.rowLabel}>
-            <Badge tone="primary" label={rowContext.label} />
-          </VStack>
-          <IconButton icon={X} label="Remove the row" onPress={() => onChange({ rowContext: undefined })} />
-        </>
-      )}
-    </HStack>
+
+  return imageKey === undefined ? (
+    <>
+      <IconButton icon={Camera} label="Take a photo" disabled={disabled} onPress={() => void attachPhoto('camera')} />
+      <IconButton
+        icon={ImagePlus}
+        label="Attach a photo"
+        disabled={disabled}
+        onPress={() => void attachPhoto('library')}
+      />
+    </>
+  ) : (
+    <>
+      <StoredPhoto storageKey={imageKey} label="Attached photo" style={styles.thumbnail} />
+      <IconButton icon={X} label="Remove the photo" onPress={() => onChange(undefined)} />
+    </>
   );
 }
 

@@ -24,6 +24,12 @@ export function MessageList({ messages, introduction, status }: MessageListProps
     listRef.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
   }
 
+  function scrollToStatus({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > 0) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }
+
   // An inverted list has offset 0 at the bottom, where it also draws its header.
   return (
     <FlatList
@@ -36,9 +42,7 @@ export function MessageList({ messages, introduction, status }: MessageListProps
           <MessageBubble {...item} />
         </View>
       )}
-      ListHeaderComponent={
-        <View onLayout={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}>{status}</View>
-      }
+      ListHeaderComponent={<View onLayout={scrollToStatus}>{status}</View>}
       ListFooterComponent={introduction}
       ListFooterComponentStyle={styles.introduction}
       onLayout={({ nativeEvent }) => {

@@ -3,13 +3,12 @@ import {
   collapseWhitespace,
   detectConstructionType,
   type DocumentRow,
+  formatSectionHeading,
   type PatternCheck,
   type PatternIssue,
   type RowStatus,
   type RowUnit,
 } from '@crochet/pattern';
-
-import { formatSectionHeading } from '../patterns/patternLabels';
 
 /** The result for one written instruction. For a range, it is that of the row that most needs attention. */
 export interface CheckEntry {
