@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { getTimestamp } from '../../services/Clock';
+import { addTokenDefinitions, TOKEN_DEFINITIONS } from '../ai/tokens/tokenDefinitions';
 import { useProjectLimit } from '../subscription/useProjectLimit';
 import { createProjectRecords, type NewProject } from './createProjectRecords';
 
@@ -21,12 +22,14 @@ interface ProjectActivation {
 export function useProjectActivation(): ProjectActivation {
   const navigation = useNavigation();
   const { clock, createId } = useServices();
-  const { recordStore } = useStores();
+  const { recordStore, accountValueStore } = useStores();
   const runWithinLimit = useProjectLimit();
 
   function createAndOpenProject(project: NewProject): void {
     const projectId = createId();
-    createProjectRecords(recordStore, { ...project, projectId, createdAt: getTimestamp(clock) });
+    const pattern =
+      project.pattern && addTokenDefinitions(project.pattern, accountValueStore.getValue(TOKEN_DEFINITIONS));
+    createProjectRecords(recordStore, { ...project, pattern, projectId, createdAt: getTimestamp(clock) });
     // Going back from the tracker leads to the project list, not to the form that started the project.
     navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
     navigation.navigate('Tracker', { projectId });

@@ -31,6 +31,9 @@ const TEXT_PROPS = {
 /** A longer instruction is set in smaller type. */
 const MAX_SHORT_INSTRUCTION_LENGTH = 60;
 
+const SPACE_AFTER_NUMBER = /(?<=\d) /g;
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The one large target, which shows what to do next. */
 export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: CountingTargetProps): ReactElement {
   const colors = useColors();
@@ -70,7 +73,7 @@ export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: Cou
             numberOfLines={title === undefined ? 4 : 3}
             style={styles.shrinking}
           >
-            {instruction}
+            {instruction.replace(SPACE_AFTER_NUMBER, NO_BREAK_SPACE)}
           </Text>
         </VStack>
         <View style={styles.action}>

@@ -1,8 +1,7 @@
-import { type ExpandedRow, explainStitch, type Explanation, type StitchRun } from '@crochet/pattern';
+import { type ExpandedRow, explainPatternStitch, type Explanation, type StitchRun } from '@crochet/pattern';
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -34,12 +33,12 @@ export function WorkArea({
   sidebar,
   footer,
 }: WorkAreaProps): ReactElement {
-  const { termsStyle } = useSettings();
+  const pattern = cursor.sequence?.pattern;
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
     (row: ExpandedRow, run: StitchRun) =>
-      setExplanation(explainStitch(run.stitch, termsStyle, row.stitches[run.firstStitchIndex]?.loop)),
-    [termsStyle],
+      pattern && setExplanation(explainPatternStitch(run.stitch, pattern, row.stitches[run.firstStitchIndex]?.loop)),
+    [pattern],
   );
   const scrollRef = useRef<ScrollView>(null);
   const scrollToOffset = useCallback((y: number) => scrollRef.current?.scrollTo({ y, animated: false }), []);
@@ -63,7 +62,7 @@ export function WorkArea({
         <ScrollView ref={scrollRef} persistentScrollbar style={styles.row}>
           <RowInstruction
             row={row}
-            sizes={cursor.sequence?.pattern.sizes}
+            sizes={pattern?.sizes}
             activeOffset={focus.kind === 'stitches' ? focus.run.span?.start : undefined}
             onPressRun={explainRun}
             onActiveChipLayout={scrollToOffset}

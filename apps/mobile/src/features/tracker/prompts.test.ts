@@ -75,6 +75,10 @@ it('gives the directions that end a row before the row disappears', () => {
   ]);
 });
 
+it('passes over a remark that asks for nothing', () => {
+  expect(listRunInstructions('sc 3 for the chin, sc 3 (6)', 1)).toEqual([THREE_STITCHES]);
+});
+
 it('gives a direction within a repeat in every pass', () => {
   expect(listRunInstructions('[sc 3, place marker] x 2 (6)', 2)).toEqual([
     `${THREE_STITCHES}. Then: place marker`,

@@ -23,14 +23,15 @@ interface FocusDirections {
   after: Direction[];
 }
 
-const OPENING_BRACKET = /^[([{]/;
+/** A remark without one of these, such as "for the corner", only describes the work. */
+const ACTION_VERB =
+  /\b(?:add|attach|close|cut|do not|fill|fold|insert|leave|leaving|mark|move|place|pm|pull|put|sew|stuff|stuffing|tighten|weave)\b/i;
 
 const directionsByRow = new WeakMap<ExpandedRow, Direction[]>();
 
 function isDirection(node: InstructionNode, { sourceText, stitches }: ExpandedRow): boolean {
   if (node.kind !== 'directive') {
-    // A remark in brackets, such as "(corner made)", is a comment.
-    return node.kind === 'remark' && !OPENING_BRACKET.test(sourceText.slice(node.start));
+    return node.kind === 'remark' && ACTION_VERB.test(sourceText.slice(node.start, node.end));
   }
   // A turn at either end of a row is announced at the start of the turned row.
   const starts = stitches.flatMap(({ role, run }) => (role === 'fabric' && run.span ? run.span.start : []));
