@@ -9,7 +9,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { formatShortDate } from '../../formatting/formatDates';
 import { useAddPhotos } from '../../hooks/usePhotos';
 import { useStores } from '../../hooks/useStores';
-import type { PhotoSource } from '../../services/PhotoPicker';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormSheet } from '../../ui/FormSheet';
