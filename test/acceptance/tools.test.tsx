@@ -3,7 +3,8 @@ import { createUserPattern } from '@crochet/mobile/src/features/patterns/createU
 import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { importPattern } from '@crochet/pattern';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { openMyPatterns } from '../../apps/mobile/src/features/patterns/testing/openMyPatterns';
 import { createSignedInServices } from '../support/createDeviceServices';
@@ -47,6 +48,16 @@ it('Hook converter', async () => {
   await enterText('Hook size', '5.0 mm');
 
   expect(await screen.findByText('5 mm · US H-8 · UK 6')).toBeVisible();
+});
+
+it('repeats the result above an open keyboard', async () => {
+  await launchTool('Gauge calculator');
+  await enterText('Stitches', '14');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 300 } }));
+
+  expect(screen.getAllByText('1.4 stitches per cm', { includeHiddenElements: true })).toHaveLength(2);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
 });
 
 it('shows the error of a number at its field', async () => {

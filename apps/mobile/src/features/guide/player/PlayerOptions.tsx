@@ -60,7 +60,7 @@ export function PlayerOptions({ controller, isMirrored, onToggleMirror }: Player
   const endSeconds = useStore(controller.store, (state) => state.loopEndSeconds);
   const playbackRate = useStore(controller.store, (state) => state.playbackRate);
   return (
-    <VStack gap="none">
+    <VStack gap="xs">
       <HStack gap="sm" align="stretch">
         <OptionButton
           icon={ArrowRightFromLine}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { HStack, VStack } from '../../../ui/Stack';
@@ -18,9 +19,11 @@ interface StepCaptionProps {
 }
 
 export function StepCaption({ steps, chapterIndex, chapterCount, onSelectChapter }: StepCaptionProps): ReactElement {
-  const step = steps[chapterIndex];
+  const captions = [...steps, 'This is how it looks at working speed.'];
+  const title = chapterIndex === steps.length ? 'Once more' : `Step ${chapterIndex + 1} of ${steps.length}`;
+  useVoiceOverAnnouncement(captions[chapterIndex] ?? '');
   return (
-    <Card justify="center" style={styles.card}>
+    <Card style={styles.card}>
       <HStack gap="none">
         <IconButton
           icon={ChevronLeft}
@@ -28,11 +31,23 @@ export function StepCaption({ steps, chapterIndex, chapterCount, onSelectChapter
           disabled={chapterIndex === 0}
           onPress={() => onSelectChapter(chapterIndex - 1)}
         />
-        <VStack accessible aria-live="polite" flex={1} gap="none">
+        <VStack accessible aria-label={`${title}. ${captions[chapterIndex]}`} aria-live="polite" flex={1} gap="none">
           <Text variant="captionBold" color="primary" align="center">
-            {step === undefined ? 'Once more' : `Step ${chapterIndex + 1} of ${steps.length}`}
+            {title}
           </Text>
-          <Text align="center">{step ?? 'This is how it looks at working speed.'}</Text>
+          {/* The captions overlap, so the longest sets the height and the controls below stay still. */}
+          <HStack gap="none">
+            {captions.map((caption, index) => (
+              <Text
+                key={index}
+                align="center"
+                aria-hidden={index !== chapterIndex}
+                style={[styles.caption, index !== chapterIndex && styles.hidden]}
+              >
+                {caption}
+              </Text>
+            ))}
+          </HStack>
         </VStack>
         <IconButton
           icon={ChevronRight}
@@ -45,5 +60,8 @@ export function StepCaption({ steps, chapterIndex, chapterCount, onSelectChapter
   );
 }
 
-// The height fits three lines, so that the content below stays still when the step changes.
-const styles = StyleSheet.create({ card: { minHeight: 104, paddingHorizontal: 0, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingVertical: SPACING.md },
+  caption: { width: '100%', marginRight: '-100%' },
+  hidden: { opacity: 0 },
+});
