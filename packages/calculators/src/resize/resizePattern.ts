@@ -79,9 +79,10 @@ function assertEdgesFit(content: PatternContent): void {
 }
 
 /** The designer chose the trims for an older wearer. */
-function listSafetyNotes({ bodyPart, original }: ResizePlan, circumferenceCm: number): string[] {
-  const limitCm = bodyPart ? MAX_TODDLER_CIRCUMFERENCES_CM[bodyPart] : 0;
-  return circumferenceCm <= limitCm && original.widthCm > limitCm ? [SMALL_PARTS_NOTE] : [];
+function listSafetyNotes({ bodyPart, original, context }: ResizePlan, circumferenceCm: number): string[] {
+  const fitsToddler = bodyPart !== null && circumferenceCm <= MAX_TODDLER_CIRCUMFERENCES_CM[bodyPart];
+  const hasNote = context.content.notes.includes(SMALL_PARTS_NOTE);
+  return fitsToddler && circumferenceCm < original.widthCm && !hasNote ? [SMALL_PARTS_NOTE] : [];
 }
 
 function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern {

@@ -84,8 +84,8 @@ function HookResults({ type, isExact, hooks }: HookMatch): ReactElement {
   return (
     <>
       {!isExact && <Notice message="This size has no US or old UK name. Here is what comes nearest." />}
-      {hooks.map((hook) => (
-        <ResultCard key={`${hook.mm} ${hook.us}`} {...describeHook(hook, type)} />
+      {hooks.map((hook, index) => (
+        <ResultCard key={index} {...describeHook(hook, type)} />
       ))}
     </>
   );

@@ -47,8 +47,8 @@ export function describeGauge(stitches: GaugeResult, rows: GaugeResult | undefin
   const formatRate = ({ countPerCm }: GaugeResult, noun: string): string =>
     formatCount(Number((countPerCm * convertUnit(1, units, 'cm')).toFixed(2)), noun);
   const rates = [formatRate(stitches, 'stitch'), rows && formatRate(rows, 'row')].filter(Boolean);
-  const stitchCount = stitches.target && formatCount(stitches.target.count, 'stitch');
-  const rowCount = rows?.target && formatCount(rows.target.count, 'row');
+  const stitchCount = stitches.target ? formatCount(stitches.target.count, 'stitch') : '';
+  const rowCount = rows?.target ? formatCount(rows.target.count, 'row') : '';
   return {
     headline: joinLabelParts([stitchCount, rowCount]) || `${formatRate(stitches, 'stitch')} per ${unitName}`,
     sentence: joinSentences(

@@ -191,7 +191,7 @@ export function createHookForm(): ToolForm<ToolValues<HookField>, HookMatch> {
       }
       const message = system === 'mm' ? diameter.error.issues[0]?.message : 'Enter the size printed on the hook.';
       context.addIssue({ code: 'custom', path: [field], message });
-      return z.NEVER;
+      return { type, isExact: false, hooks: [] };
     }),
   };
 }

@@ -21,7 +21,8 @@ interface StepCaptionProps {
 export function StepCaption({ steps, chapterIndex, chapterCount, onSelectChapter }: StepCaptionProps): ReactElement {
   const captions = [...steps, 'This is how it looks at working speed.'];
   const title = chapterIndex === steps.length ? 'Once more' : `Step ${chapterIndex + 1} of ${steps.length}`;
-  useVoiceOverAnnouncement(captions[chapterIndex] ?? '');
+  const spokenText = `${title}. ${captions[chapterIndex] ?? ''}`;
+  useVoiceOverAnnouncement(spokenText);
   return (
     <Card style={styles.card}>
       <HStack gap="none">
@@ -31,7 +32,7 @@ export function StepCaption({ steps, chapterIndex, chapterCount, onSelectChapter
           disabled={chapterIndex === 0}
           onPress={() => onSelectChapter(chapterIndex - 1)}
         />
-        <VStack accessible aria-label={`${title}. ${captions[chapterIndex]}`} aria-live="polite" flex={1} gap="none">
+        <VStack accessible aria-label={spokenText} aria-live="polite" flex={1} gap="none">
           <Text variant="captionBold" color="primary" align="center">
             {title}
           </Text>
