@@ -54,6 +54,22 @@ function advanceUntilText(services, text) {
   });
 }
 
+/** Lets the next `lostRequest` reach the server and withholds its response. Resolves when the server has answered. */
+function loseResponse({ network }, lostRequest) {
+  let isLost = false;
+  return new Promise((resolve) => {
+    network.interceptRequest = async (request, sendRequest) => {
+      const response = await sendRequest();
+      if (request !== lostRequest || isLost) {
+        return response;
+      }
+      isLost = true;
+      resolve();
+      return new Promise(() => {});
+    };
+  });
+}
+
 function listModelRequests({ network }) {
   return network.sentRequests.filter((request) => request.startsWith('POST /ai/'));
 }
@@ -144,14 +160,9 @@ describe('drafts', () => {
 
   it('recovers a charged draft whose response a restart has lost', async () => {
     const services = await launchTool('Generate');
-    let isCharged = false;
-    services.network.interceptRequest = async (request, sendRequest) => {
-      const response = await sendRequest();
-      isCharged ||= request === 'POST /ai/generate';
-      return request === 'POST /ai/generate' ? new Promise(() => {}) : response;
-    };
+    const responseLoss = loseResponse(services, 'POST /ai/generate');
     await submitPrompt();
-    await waitFor(() => expect(isCharged).toBe(true));
+    await act(() => responseLoss);
     await restartApp(services);
     await openStudioTool('Generate');
     expect(await findDraft()).toBeVisible();
@@ -227,6 +238,20 @@ describe('chat', () => {
     await openStudioTool('Chat');
     expect(await screen.findByText(SAMPLE_ANSWER)).toBeVisible();
     expect(screen.getByLabelText('Your photo')).toBeVisible();
+  });
+
+  it('charges once for a message that is sent again after a restart', async () => {
+    const services = await launchTool('Chat');
+    const responseLoss = loseResponse(services, 'POST /ai/chat');
+    await enterText('Your question', 'How do I count?');
+    await pressButton('Send');
+    await act(() => responseLoss);
+    await restartApp(services);
+    await openStudioTool('Chat');
+    await pressButton('Send');
+    await screen.findByText(SAMPLE_ANSWER);
+    const { id } = openTestAccountManager(services).authSession.getState().user;
+    expect(await server.call('runSql', 'SELECT tool FROM ai_uses WHERE owner_id = $1', [id])).toHaveLength(1);
   });
 
   it('transcribes speech into the field without sending it', async () => {

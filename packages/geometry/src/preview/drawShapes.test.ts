@@ -20,6 +20,11 @@ it('draws each piece of a pattern without assembly data', () => {
   ]);
 });
 
+it('does not draw a border apart from its piece', () => {
+  const border = 'Border\nRnd 1: Ch 1, work 80 sc evenly around the edge, join. (80)';
+  expect(drawShapes(importText(`Toy\n\nBody\n${BALL}\n\n${border}`))).toMatchObject([{ name: 'Body' }]);
+});
+
 it('draws an assembled toy as one item', () => {
   expect(drawShapes(createToy(ARM))).toHaveLength(1);
 });

@@ -21,6 +21,7 @@ export interface ShapeDrawing {
 
 /** Laying out more stitches than this would block a phone for over a second. */
 const MAX_STITCH_COUNT = 40_000;
+const EDGE_PLACEMENT = /\bevenly (?:spaced )?(?:along|around)\b/i;
 
 /** The shape of a piece is unknown when one of its rows can be neither read nor counted from its total. */
 function isReadable({ root: { fabric, section } }: Item): boolean {
@@ -31,9 +32,15 @@ function isReadable({ root: { fabric, section } }: Item): boolean {
   );
 }
 
+/** A border takes its shape from an earlier piece, which only assembly data names. */
+function isLooseBorder({ root: { section } }: Item, index: number): boolean {
+  return index > 0 && EDGE_PLACEMENT.test(section.rows[0]?.text ?? '');
+}
+
 function drawModel(content: PatternContent): ShapeDrawing[] {
   const { items, getHex } = buildModel(content);
-  return items.filter(isReadable).map((item) => {
+  const drawableItems = items.filter((item, index) => isReadable(item) && !isLooseBorder(item, index));
+  return drawableItems.map((item) => {
     const { name, rowRepeats } = item.root.section;
     const { paths, box } = drawItem(item, getHex, content.assembly?.view?.azimuth ?? 0);
     const margin = Math.max(...paths.map(({ strokeWidth }) => strokeWidth)) / 2 / DRAWING_SCALE;

@@ -70,15 +70,15 @@ export function ExplainScreen(): ReactElement {
             />
           </VStack>
           <Notice {...describeRowCounts(explanation)} />
+          {termsStyle && (
+            <TokenAssistance tool="explain" rows={unknownRows} termsStyle={termsStyle} definitions={definitions} />
+          )}
           {explanation.steps.length > 0 && <RowStepsCard explanation={explanation} rowTermsStyle={termsStyle} />}
         </>
       ) : (
         <Text color="textSecondary">
           Paste or type one row. It is split into parts that you can tap for steps, tips and the chart symbol.
         </Text>
-      )}
-      {termsStyle && (
-        <TokenAssistance tool="explain" rows={unknownRows} termsStyle={termsStyle} definitions={definitions} />
       )}
       {selectedChip && (
         <ExplanationSheet

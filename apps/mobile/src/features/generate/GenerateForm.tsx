@@ -37,7 +37,7 @@ export function GenerateForm({ request }: { request: AiRequestState<GenerateInpu
           setInput({ ...input, prompt });
           request.reset();
         }}
-        hint={`Say what it is, how big and in which colours. ${input.prompt.length} of ${MAX_PROMPT_LENGTH} characters.`}
+        hint={`Say what it is, how big and in which colours.\n${input.prompt.length} of ${MAX_PROMPT_LENGTH} characters`}
         error={getPromptError(input.prompt, isSubmitted)}
       />
       <ChoiceGroup

@@ -1,13 +1,16 @@
 import type { PhotoAnalysis } from '@crochet/contracts';
 import { capitalize, type ConstructionType, convertTerms } from '@crochet/pattern';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { HStack, VStack } from '../../ui/Stack';
+import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Heading, Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme';
 
 const CONSTRUCTION_TITLES: Record<ConstructionType, string> = {
   flatRows: 'Worked in flat rows',
@@ -15,16 +18,19 @@ const CONSTRUCTION_TITLES: Record<ConstructionType, string> = {
   spiral: 'Worked in a spiral',
 };
 
-export function PhotoAnalysisCard({
-  analysis,
-  children,
-}: {
+interface PhotoAnalysisCardProps {
   analysis: PhotoAnalysis;
-  children: ReactNode;
-}): ReactElement {
+  /** Absent in a draft that was recovered after a restart. */
+  imageKey: string | undefined;
+}
+
+export function PhotoAnalysisCard({ analysis, imageKey }: PhotoAnalysisCardProps): ReactElement {
   const { termsStyle } = useSettings();
   return (
-    <Card>
+    <Card style={styles.card}>
+      {imageKey !== undefined && (
+        <StoredPhoto storageKey={imageKey} label="Your photo" contentFit="contain" style={styles.photo} />
+      )}
       <Heading>{CONSTRUCTION_TITLES[analysis.constructionType]}</Heading>
       {analysis.stitches.map(({ name, confidence }, index) => {
         const label = capitalize(convertTerms(name, 'US', termsStyle));
@@ -41,7 +47,11 @@ export function PhotoAnalysisCard({
       <Text variant="caption" color="textSecondary">
         This is the AI’s reading of one photo. The draft adds up, but may not match the original.
       </Text>
-      {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACING.screen, marginVertical: SPACING.sm },
+  photo: { height: 160, borderRadius: RADIUS.control },
+});

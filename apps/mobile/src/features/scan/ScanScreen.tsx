@@ -11,7 +11,6 @@ import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { DraftProgress } from '../ai/drafts/DraftProgress';
 import { DraftView } from '../ai/drafts/DraftView';
 import { useDraftRequest } from '../ai/drafts/useDraftRequest';
-import { UserPatternImage } from '../patterns/UserPatternImage';
 import { PhotoAnalysisCard } from './PhotoAnalysisCard';
 import { ScanForm } from './ScanForm';
 
@@ -38,15 +37,17 @@ export function ScanScreen(): ReactElement {
     return <ScanForm photoPath={photoPath} onChangePhoto={setPhotoPath} request={request} />;
   }
   return (
-    <DraftView tool="scan" draft={draft} image={<UserPatternImage pattern={draft.pattern} />}>
-      <PhotoAnalysisCard analysis={draft.analysis}>
-        <Button
-          label="Edit the draft"
-          icon={Pencil}
-          variant="secondary"
-          onPress={() => navigation.navigate('PatternEditor', { pattern: draft.pattern })}
-        />
-      </PhotoAnalysisCard>
+    <DraftView
+      tool="scan"
+      draft={draft}
+      image={<PhotoAnalysisCard analysis={draft.analysis} imageKey={draft.pattern.imageKey} />}
+    >
+      <Button
+        label="Edit the draft"
+        icon={Pencil}
+        variant="secondary"
+        onPress={() => navigation.navigate('PatternEditor', { pattern: draft.pattern })}
+      />
     </DraftView>
   );
 }

@@ -35,7 +35,10 @@ export function DefinitionRequest({ tool, ...unknownRows }: DefinitionRequestPro
   const request = useAiRequest({
     tool,
     execute: async (ai, input: UnknownRows) => {
-      const definitions = await ai.defineTokens(tool, input);
+      const definitions = (await ai.defineTokens(tool, input)).map((definition) => ({
+        ...definition,
+        termsStyle: input.termsStyle,
+      }));
       setStoredDefinitions((stored) => [...omitDefinitions(stored, definitions), ...definitions]);
     },
   });

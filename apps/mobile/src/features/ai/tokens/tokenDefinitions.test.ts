@@ -15,6 +15,14 @@ it('lets the tracker count a defined stitch', () => {
   expect(expandSection(content, 0).expandRow(1).stitches).toHaveLength(12);
 });
 
+it('words a definition in the terms of the pattern', () => {
+  const definition = { ...TWIG, meaning: 'Work 3 dc in the next stitch.', termsStyle: 'UK' };
+
+  const { specialStitches } = addTokenDefinitions(createContent('[sc, twig st] x 3'), [definition]);
+
+  expect(specialStitches[0].definition).toMatch(/^Work 3 sc in the next stitch/);
+});
+
 it('adds no definition that the rows do not need', () => {
   expect(addTokenDefinitions(createContent('[sc, fern st] x 3'), [TWIG]).specialStitches).toEqual([]);
 });

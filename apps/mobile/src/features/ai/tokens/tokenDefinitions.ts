@@ -3,9 +3,12 @@ import {
   capitalize,
   checkPattern,
   collapseWhitespace,
+  convertTerms,
   type PatternCheck,
   type PatternContent,
   PatternError,
+  type TermsStyle,
+  termsStyleSchema,
 } from '@crochet/pattern';
 import { z } from 'zod';
 
@@ -13,10 +16,16 @@ import type { ValueKey } from '../../../storage/ValueStore';
 
 const WORD_SEPARATOR = /[\s\d.,;:*()[\]{}×-]+/g;
 
+const storedDefinitionSchema = tokenDefinitionSchema.extend({
+  /** The terms of `meaning`. Absent in a definition that an earlier version stored. */
+  termsStyle: termsStyleSchema.optional(),
+});
+type StoredDefinition = z.infer<typeof storedDefinitionSchema>;
+
 /** A stored definition costs no second use, and applies offline. */
-export const TOKEN_DEFINITIONS: ValueKey<TokenDefinition[]> = {
+export const TOKEN_DEFINITIONS: ValueKey<StoredDefinition[]> = {
   name: 'tokenDefinitions',
-  schema: z.array(tokenDefinitionSchema),
+  schema: z.array(storedDefinitionSchema),
   defaultValue: [],
 };
 
@@ -29,7 +38,21 @@ export function containsToken(text: string, { token }: TokenDefinition): boolean
   return toWordList(text).includes(toWordList(token));
 }
 
-export function omitDefinitions(definitions: TokenDefinition[], omitted: TokenDefinition[]): TokenDefinition[] {
+/** Returns the definitions of the tokens in `unknownText`, worded in `termsStyle`. */
+export function selectDefinitions(
+  definitions: StoredDefinition[],
+  unknownText: string,
+  termsStyle: TermsStyle,
+): TokenDefinition[] {
+  return definitions
+    .filter((definition) => containsToken(unknownText, definition))
+    .map(({ termsStyle: storedStyle = termsStyle, ...definition }) => ({
+      ...definition,
+      meaning: convertTerms(definition.meaning, storedStyle, termsStyle),
+    }));
+}
+
+export function omitDefinitions(definitions: StoredDefinition[], omitted: TokenDefinition[]): StoredDefinition[] {
   const omittedTokens = new Set(omitted.map(({ token }) => token.toLowerCase()));
   return definitions.filter(({ token }) => !omittedTokens.has(token.toLowerCase()));
 }
@@ -45,19 +68,19 @@ export function listUnknownRows({ issues }: PatternCheck): string[] {
 /** Adds the `definitions` that the rows of `content` need to its special stitches, so that any device can count them. */
 export function addTokenDefinitions<Content extends PatternContent>(
   content: Content,
-  definitions: TokenDefinition[],
+  definitions: StoredDefinition[],
 ): Content {
   if (definitions.length === 0) {
     return content;
   }
   const unknownText = listUnknownRows(checkPattern(content)).join('\n');
-  const definedStitches = definitions
-    .filter((definition) => containsToken(unknownText, definition))
-    .map(({ token, meaning, consumedCount, producedCount }) => ({
+  const definedStitches = selectDefinitions(definitions, unknownText, content.termsStyle).map(
+    ({ token, meaning, consumedCount, producedCount }) => ({
       name: capitalize(token),
       definition: `${meaning} (From an AI, so it can be wrong.)`,
       counts: { consumedCount, producedCount },
-    }));
+    }),
+  );
   const definedContent = { ...content, specialStitches: [...content.specialStitches, ...definedStitches] };
   return definedStitches.length > 0 && checkWithinLimits(() => checkPattern(definedContent)) ? definedContent : content;
 }

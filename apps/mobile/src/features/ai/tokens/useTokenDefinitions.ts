@@ -1,14 +1,13 @@
 import type { TokenDefinition } from '@crochet/contracts';
 import { useMemo } from 'react';
 
+import { useSettings } from '../../../hooks/useSettings';
 import { useStoredValue } from '../../../hooks/useStoredValue';
-import { containsToken, TOKEN_DEFINITIONS } from './tokenDefinitions';
+import { selectDefinitions, TOKEN_DEFINITIONS } from './tokenDefinitions';
 
 /** Returns the stored definitions for text that the engine cannot count, so they never replace a pattern's own. */
 export function useTokenDefinitions(unknownText: string): TokenDefinition[] {
   const [definitions] = useStoredValue(TOKEN_DEFINITIONS);
-  return useMemo(
-    () => definitions.filter((definition) => containsToken(unknownText, definition)),
-    [definitions, unknownText],
-  );
+  const { termsStyle } = useSettings();
+  return useMemo(() => selectDefinitions(definitions, unknownText, termsStyle), [definitions, unknownText, termsStyle]);
 }
