@@ -13,6 +13,15 @@ export function interpolatePoint(from: Point, to: Point, fraction: number, depth
   ];
 }
 
+/** Returns the point at `fraction` of a quadratic Bezier curve. */
+export function interpolateCurve(start: Point, control: Point, end: Point, fraction: number): Point {
+  return interpolatePoint(
+    interpolatePoint(start, control, fraction),
+    interpolatePoint(control, end, fraction),
+    fraction,
+  );
+}
+
 export function interpolateShape(from: Point[], to: Point[], fraction: number, depthFraction = fraction): Point[] {
   return from.map((point, index) => interpolatePoint(point, getItem(to, index), fraction, depthFraction));
 }

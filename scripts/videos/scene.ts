@@ -53,7 +53,7 @@ export type SceneValues = typeof INITIAL_SCENE_VALUES;
 /** A yarn over rises behind the hook, drapes in front of it, and is caught in the throat. */
 export const WRAP_PHASES = { straight: 0, raised: 1, draped: 2, caught: 3 };
 /** The age of a loop sets its color. */
-export const LOOP_AGES = { workingYarn: 0, onHook: 1, finished: 2, previousRow: 3 };
+export const LOOP_AGES = { workingYarn: 0, onHook: 1, released: 1.52, finished: 2, previousRow: 3 };
 
 export const INITIAL_LOOP_VALUES = {
   /** The distance from the hook's throat toward its handle. */
@@ -61,7 +61,13 @@ export const INITIAL_LOOP_VALUES = {
   wrapPhase: WRAP_PHASES.straight,
   /** From caught in the throat to sitting around the shaft. */
   openProgress: 0,
+  /** From running straight to its gate to hanging down from the shaft first. */
+  sagProgress: 0,
   releaseProgress: 0,
+  /** How far the legs of a released loop curve to the right. */
+  bulge: 0,
+  /** See `YarnSection.layer`. */
+  layer: 0,
   age: LOOP_AGES.workingYarn,
 };
 export type LoopValues = typeof INITIAL_LOOP_VALUES;
@@ -79,13 +85,25 @@ export interface Gate {
   releasedLoops: YarnLoop[];
 }
 
+/** Where a loop lies after it has left the hook. */
+export interface LoopRest {
+  startSeconds: number;
+  node: FabricNode;
+  depthOffset: number;
+  /** Whether the yarn that leads to this loop must keep out of the gap beside its post. */
+  isInFan?: boolean;
+  /** Set for a yarn over that hangs down to this node instead of winding around a post. */
+  baseNode?: FabricNode;
+}
+
 export interface YarnLoop {
   tracks: Tracks<LoopValues>;
   startSeconds: number;
   /** Empty for a yarn over that stays on the hook. A slip stitch has two. */
   gates: Gate[];
   isSecondColor: boolean;
-  rest?: { node: FabricNode; depthOffset: number; bulge: number };
+  /** One for each time that it leaves the hook. The dropped loop of a popcorn leaves it twice. */
+  rests: LoopRest[];
   /** For a yarn over that precedes an insertion: where the yarn after it crosses the top edge of the fabric. */
   edgeNode?: FabricNode;
   /** Set if this loop is the V on top of a stitch. */
@@ -112,6 +130,10 @@ export interface Scene {
   rowPosts: TargetLoop[];
   /** Nothing changes outside these periods. */
   motionIntervals: [startSeconds: number, endSeconds: number][];
+}
+
+export function findRest({ rests }: YarnLoop, seconds: number): LoopRest | undefined {
+  return rests.findLast(({ startSeconds }) => startSeconds <= seconds);
 }
 
 export function startsWithRing(foundation: Foundation): boolean {

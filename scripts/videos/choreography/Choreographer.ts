@@ -1,8 +1,6 @@
-import { clamp, clampFraction, getSmoothStep } from '@crochet/geometry/math';
 import type { Foundation, InsertHook, ScheduledMotion } from '@crochet/pattern';
 
-import { Frame, getDistance, type Point } from '../point';
-import { Projection } from '../Projection';
+import { Frame } from '../point';
 import {
   type FabricNode,
   INITIAL_LOOP_VALUES,
@@ -19,10 +17,6 @@ import { createRows } from './fabric';
 
 /** The shaft offset of the loop nearest to the throat. */
 export const FIRST_SLOT = 82;
-/** The range of distances from the oldest loop on the hook to the stitch that it comes out of. */
-const MIN_LOOP_LENGTH = 76;
-const MAX_LOOP_LENGTH = 112;
-const PULL_REACH = 480;
 
 /** Start and end, as fractions of the current motion. */
 export type Interval = [start: number, end: number];
@@ -41,6 +35,19 @@ export interface Insertion {
   node: FabricNode;
   /** Undefined for a ring. */
   target?: TargetLoop;
+  /** The node of each pull-through that belongs to this post alone, from the bottom up. */
+  postNodes: FabricNode[];
+  /** The loops of the post, in order along the yarn. */
+  loops: YarnLoop[];
+}
+
+/** The insertions into one hole: one for a plain stitch, and five for a shell or a bobble. */
+export interface StitchGroup {
+  /** Each post of a fan is a finished stitch. One pull-through closes all the posts of a cluster. */
+  kind: 'single' | 'fan' | 'cluster';
+  insertions: Insertion[];
+  /** The length of `insertions` once the group is complete. */
+  size: number;
 }
 
 /** The state of the work after the motions so far, and the operations that motions share. */
@@ -58,12 +65,18 @@ export class Choreographer {
   insertions: Insertion[] = [];
   /** The insertions that the hook is still inside. */
   openInsertions: Insertion[] = [];
-  lastInsertion?: Insertion;
+  /** Every insertion so far, grouped by hole. */
+  readonly groups: StitchGroup[] = [];
   /** The number of pull-throughs since the last insertion. */
   levelCount = 0;
   timing: Pick<ScheduledMotion, 'startSeconds' | 'durationSeconds'> = { startSeconds: -Infinity, durationSeconds: 0 };
 
-  constructor(foundation: Foundation, slotSpacing: number) {
+  /** `topLayer` is the layer of the stitch tops and of the loops on the hook. */
+  constructor(
+    foundation: Foundation,
+    slotSpacing: number,
+    private readonly topLayer: number,
+  ) {
     const rows = createRows(foundation);
     this.stitchTops = [...(rows[0]?.tops ?? [])];
     this.targetIndex = this.stitchTops.length;
@@ -76,6 +89,10 @@ export class Choreographer {
       rowTops: rows.flatMap((row) => row.tops),
       rowPosts: rows.flatMap((row) => row.posts),
     };
+  }
+
+  get lastInsertion(): Insertion | undefined {
+    return this.groups.at(-1)?.insertions.at(-1);
   }
 
   animate<Name extends string>(
@@ -95,15 +112,21 @@ export class Choreographer {
     this.animate(this.scene.tracks, values, interval);
   }
 
+  animateLoops(loops: YarnLoop[], values: Partial<LoopValues>, interval: Interval): void {
+    loops.forEach(({ tracks }) => this.animate(tracks, values, interval));
+  }
+
   addLoop(values: Partial<LoopValues> = {}): YarnLoop {
     const loop: YarnLoop = {
-      tracks: createTracks({ ...INITIAL_LOOP_VALUES, ...values }),
+      tracks: createTracks({ ...INITIAL_LOOP_VALUES, layer: this.topLayer, ...values }),
       startSeconds: this.timing.startSeconds,
       gates: [],
+      rests: [],
       isSecondColor: this.scene.tracks.yarnChangeProgress.finalValue > 0,
     };
     this.scene.loops.push(loop);
     this.hookLoops.unshift(loop);
+    this.insertions.at(-1)?.loops.push(loop);
     return loop;
   }
 
@@ -135,61 +158,4 @@ export class Choreographer {
       this.animate(loop.tracks, { age: Math.max(LOOP_AGES.finished, loop.tracks.age.finalValue) }, interval);
     }
   }
-
-  /**
-   * Bends the finished stitches after the hook, so that the oldest loop on it keeps a natural length.
-   * With `clearance`, every stitch also leans at least that far away from the hook's anchor.
-   */
-  pullFabric(interval: Interval, clearance?: number): void {
-    const oldestLoop = this.hookLoops.at(-1);
-    const topNode = oldestLoop?.gates.at(-1)?.node;
-    if (!oldestLoop || !topNode) {
-      return;
-    }
-    const projection = new Projection(this.scene, Infinity);
-    const getRestPosition = (node: FabricNode): Point =>
-      projection.projectPosition(node.x.finalValue, node.y.finalValue);
-    const top = getRestPosition(topNode);
-    // Beside a hole there is no room below the shaft.
-    const maxAboveY = clearance === undefined ? -30 : 12;
-    const [goalX, goalY] = findReachablePosition(
-      projection.hook,
-      oldestLoop.tracks.shaftOffset.finalValue,
-      top,
-      maxAboveY,
-    );
-    const [anchorX] = projection.anchor;
-    const baseY = this.lastInsertion?.node.y.finalValue ?? 0;
-    const topHeight = Math.max(MIN_LOOP_LENGTH, baseY - topNode.y.finalValue);
-    const topIndex = this.workedNodes.indexOf(topNode);
-    const raisedNodes = this.workedNodes.filter((node) => baseY - node.y.finalValue > MIN_LOOP_LENGTH);
-    const leftmostX = Math.min(...raisedNodes.map((node) => getRestPosition(node)[0]));
-    const pushX = clearance === undefined ? 0 : Math.max(0, anchorX + clearance - leftmostX);
-    for (const node of raisedNodes) {
-      const position = getRestPosition(node);
-      const falloff = getSmoothStep(PULL_REACH, 0, getDistance(position, top));
-      const isFinished = this.workedNodes.indexOf(node) <= topIndex;
-      const weight = isFinished ? falloff * clampFraction((baseY - node.y.finalValue) / topHeight) ** 1.5 : 0;
-      const pullX = Math.max((goalX - top[0]) * weight, pushX * falloff);
-      this.animate(node, { pullX, pullY: (goalY - top[1]) * weight }, interval);
-    }
-  }
-
-  relaxFabric(interval: Interval): void {
-    for (const node of this.workedNodes) {
-      this.animate(node, { pullX: 0, pullY: 0 }, interval);
-    }
-  }
-}
-
-/**
- * Returns the position nearest to `position` that the loop at `shaftOffset` reaches without lying along the shaft.
- * It is above the shaft if the y of `position` in the hook's frame is less than `maxAboveY`.
- */
-function findReachablePosition(hook: Frame, shaftOffset: number, position: Point, maxAboveY: number): Point {
-  const [along, across] = hook.toLocal(position);
-  const clearAcross = across < maxAboveY ? Math.min(across, -58) : Math.max(across, 62);
-  const length = Math.hypot(along - shaftOffset, clearAcross);
-  const scale = clamp(length, MIN_LOOP_LENGTH, Math.max(MAX_LOOP_LENGTH, length * 0.6)) / length;
-  return hook.toScene([shaftOffset + (along - shaftOffset) * scale, clearAcross * scale, 0]);
 }

@@ -1,29 +1,31 @@
-import { clampFraction, getItem, getLastItem } from '@crochet/geometry/math';
+import { getItem, getLastItem } from '@crochet/geometry/math';
 import type { PullThroughLoops } from '@crochet/pattern';
 
-import { Frame } from '../point';
 import { type FabricNode, HOLE_OFFSET, LEVEL_HEIGHT, LOOP_AGES, STITCH_PITCH, type YarnLoop } from '../scene';
 import { Track } from '../Track';
-import { type Choreographer, FIRST_SLOT, type HookPose } from './Choreographer';
-import { createCenterNode, createOffsetNode, createTargetLoop } from './fabric';
+import { type Choreographer, FIRST_SLOT, type HookPose, type Interval } from './Choreographer';
+import { roundCluster } from './clusters';
+import { createCenterNode, createNode, createOffsetNode, createTargetLoop } from './fabric';
+import { PULL_OPTIONS, pullFabric, relaxFabric } from './pullFabric';
+import { getPassingFraction, releaseLoops, RETRACTION_END } from './releaseLoops';
+import { getLevelHeight, getPostPosition, getWorkingLeanDegrees, openFan, shadePosts } from './stitchGroups';
 
 const CHAIN_OFFSETS = { up: [0, -78], forward: [-104, -8], backward: [STITCH_PITCH, 0] } as const;
 const SLIP_STITCH_HEIGHT = 92;
-const SLIP_STITCH_DEPTH_OFFSET = 17;
-/** What a yarn over adds when it is closed together with the pulled-up loop, as in hdc. */
-const HALF_LEVEL_HEIGHT = 34;
-/** The shaft offset at which a loop has left the tip, and the spacing of the loops beyond it. */
-const TIP_OFFSET = -50;
-const RELEASED_SPACING = 30;
-const RELEASED_DEPTH_RANGE = 46;
-const RELEASED_AGE = 1.52;
-const BULGE_PER_DEGREE = 1.15;
-/** The fraction of the motion in which the hook draws back. */
-const RETRACTION_END = 0.6;
+/** The slip stitch that joins a round lies flat on its edge. */
+const JOIN_HEIGHT = 66;
+/** What yarn overs add when they are closed together with the pulled-up loops. */
+const HDC_EXTRA_HEIGHT = 34;
+const PUFF_EXTRA_HEIGHT = 76;
+/** The scene scrolls to keep a new stitch top within this distance left of its origin. */
+const MAX_TOP_DISTANCE = 172;
+const RISING: Interval = [RETRACTION_END, 0.98];
+const SETTLING: Interval = [RETRACTION_END, 0.95];
 
 const UNFINISHED_POSE: HookPose = { shaftOffset: FIRST_SLOT, x: -10, y: -98, degrees: -12 };
+const CROWDED_POSE: HookPose = { ...UNFINISHED_POSE, degrees: -5 };
 const FINISHED_POSE: HookPose = { shaftOffset: FIRST_SLOT, x: -24, y: -92, degrees: 4 };
-const BESIDE_PICOT_POSE: HookPose = { shaftOffset: FIRST_SLOT, x: -104, y: -92, degrees: -32 };
+const BESIDE_PICOT_POSE: HookPose = { shaftOffset: FIRST_SLOT, x: -112, y: -104, degrees: -38 };
 
 function createChainNode(work: Choreographer, { chainDirection = 'up' }: PullThroughLoops, loop: YarnLoop): FabricNode {
   const { node, kind } = getLastItem(loop.gates);
@@ -32,103 +34,117 @@ function createChainNode(work: Choreographer, { chainDirection = 'up' }: PullThr
   return createOffsetNode(node, x, locksMagicRing ? y - 14 : y);
 }
 
-function createStitchNode(work: Choreographer, releasedLoops: YarnLoop[]): FabricNode {
+function createSlipStitchNode(work: Choreographer): FabricNode {
   const { node, motion } = getLastItem(work.insertions);
+  if (motion.part === 'side') {
+    return createOffsetNode(node, 22, 16);
+  }
+  return createOffsetNode(node, 0, work.scene.foundation === 'magicRing' ? -JOIN_HEIGHT : -SLIP_STITCH_HEIGHT);
+}
+
+/** Returns the height above their hole at which `releasedLoops` come to rest. */
+function getRestHeight(work: Choreographer, releasedLoops: YarnLoop[]): number {
+  const group = getLastItem(work.groups);
+  const baseHeight = getLastItem(work.insertions).motion.part === 'back' ? HOLE_OFFSET / 2 : HOLE_OFFSET;
+  const height = baseHeight + work.levelCount * getLevelHeight(group);
+  const closesYarnOver = work.hookLoops.length === 1 && releasedLoops.some((loop) => loop.gates.length === 0);
+  if (!closesYarnOver) {
+    return height;
+  }
+  return height + (group.size > 1 ? PUFF_EXTRA_HEIGHT : HDC_EXTRA_HEIGHT);
+}
+
+function createRestNode(work: Choreographer, motion: PullThroughLoops, releasedLoops: YarnLoop[]): FabricNode {
   if (releasedLoops.length === 1) {
-    return motion.part === 'side' ? createOffsetNode(node, 22, 16) : createOffsetNode(node, 0, -SLIP_STITCH_HEIGHT);
+    const isChain = getItem(work.hookLoops, 0).gates.length === 0;
+    return isChain ? createChainNode(work, motion, getItem(releasedLoops, 0)) : createSlipStitchNode(work);
   }
-  const isFinished = work.hookLoops.length === 1;
-  const closesYarnOver = isFinished && releasedLoops.some((loop) => loop.gates.length === 0);
-  const baseHeight = motion.part === 'back' ? HOLE_OFFSET / 2 : HOLE_OFFSET;
-  const joinsStitches = isFinished && work.insertions.length > 1;
-  const puffHeight = work.insertions.length > 2 ? HALF_LEVEL_HEIGHT : 0;
-  const height = baseHeight + work.levelCount * LEVEL_HEIGHT + (closesYarnOver ? HALF_LEVEL_HEIGHT + puffHeight : 0);
-  if (joinsStitches) {
-    return createOffsetNode(createCenterNode(work.insertions.map((insertion) => insertion.node)), 0, -height);
+  const height = getRestHeight(work, releasedLoops);
+  const closesCluster = work.hookLoops.length === 1 && work.insertions.length > 1;
+  if (closesCluster) {
+    return createOffsetNode(createCenterNode(work.insertions.map(({ node }) => node)), 0, -height);
   }
-  const [x, y] = Frame.fromDegrees([motion.leanDegrees / 3, 0, 0], motion.leanDegrees).toScene([0, -height, 0]);
-  return createOffsetNode(node, x, y);
+  const insertion = getLastItem(work.insertions);
+  const { x, y } = getPostPosition(insertion, getWorkingLeanDegrees(getLastItem(work.groups)), height);
+  const node = createNode(x, y);
+  insertion.postNodes.push(node);
+  return node;
 }
 
-/** Slides `loops` off the tip. Returns a function from a shaft offset to the time at which the first loop passes it. */
-function releaseLoops(work: Choreographer, loops: YarnLoop[], node: FabricNode): (shaftOffset: number) => number {
-  const firstTrack = getItem(loops, 0).tracks.shaftOffset;
-  const isSlipStitch = loops.length === 1 && work.insertions.length > 0;
-  const startOffset = firstTrack.finalValue;
-  const pulledUpLoops = loops.filter(({ gates }) => gates.length === 1 && gates[0]?.kind !== 'loops');
-  const sharesHole =
-    work.insertions.length > 1 && work.lastInsertion?.motion.target === 'same' && pulledUpLoops.length > 1;
-  work.slideHook(startOffset - TIP_OFFSET + (RELEASED_SPACING / 2 + 8) * (loops.length - 1), [0, RETRACTION_END]);
-  loops.forEach((loop, index) => {
-    const laterCount = loops.length - 1 - index;
-    const insertion =
-      sharesHole && pulledUpLoops.includes(loop) ? work.insertions.at(-1 - pulledUpLoops.indexOf(loop)) : undefined;
-    loop.rest = {
-      node,
-      depthOffset: isSlipStitch
-        ? SLIP_STITCH_DEPTH_OFFSET
-        : (-RELEASED_DEPTH_RANGE * laterCount) / Math.max(2, loops.length - 1),
-      bulge: (insertion?.motion.leanDegrees ?? 0) * BULGE_PER_DEGREE,
-    };
-    work.animate(loop.tracks, { shaftOffset: TIP_OFFSET - RELEASED_SPACING * laterCount }, [0, RETRACTION_END]);
-    work.animate(loop.tracks, { releaseProgress: 1 }, [RETRACTION_END - 0.06, 0.92]);
-    work.animate(loop.tracks, { age: RELEASED_AGE }, [0.8, 1]);
-  });
-  const travel = startOffset - firstTrack.finalValue;
-  return (shaftOffset) => RETRACTION_END * invertSmoothstep(clampFraction((startOffset - shaftOffset) / travel));
-}
-
-function invertSmoothstep(value: number): number {
-  return 0.5 - Math.sin(Math.asin(1 - 2 * value) / 3);
-}
-
-function getPoseAboveStitch({ hookLoops, insertions }: Choreographer): HookPose {
+function getFinishedPose({ insertions }: Choreographer): HookPose {
   const motion = insertions[0]?.motion;
   if (motion?.part === 'side') {
     return BESIDE_PICOT_POSE;
   }
-  if (hookLoops.length > 3) {
-    return { ...UNFINISHED_POSE, degrees: -5 };
-  }
   // On the far side of a fan, the handle rises to clear the middle stitches.
-  const pose = hookLoops.length === 1 ? FINISHED_POSE : UNFINISHED_POSE;
-  return { ...pose, degrees: Math.min(pose.degrees, 4 + (motion?.leanDegrees ?? 0) * 0.6) };
+  const forwardLeanDegrees = Math.min(0, motion?.leanDegrees ?? 0);
+  return { ...FINISHED_POSE, degrees: FINISHED_POSE.degrees + forwardLeanDegrees * 0.6 };
+}
+
+function scrollToStitchTop(work: Choreographer, node: FabricNode, interval: Interval): void {
+  const { foundation, tracks } = work.scene;
+  if (foundation === 'slipKnot') {
+    work.animateScene({ scrollY: Math.min(0, node.y.finalValue + 2 * LEVEL_HEIGHT) }, interval);
+  } else if (foundation === 'chain' && work.targetIndex === 0) {
+    work.animateScene({ scrollX: node.x.finalValue - STITCH_PITCH / 2 }, interval);
+  } else {
+    work.animateScene({ scrollX: Math.min(tracks.scrollX.finalValue, node.x.finalValue + MAX_TOP_DISTANCE) }, interval);
+  }
+}
+
+/** Gives the stitches that share the current hole their final shape and, after the last one, their shades. */
+function settleGroup(work: Choreographer): void {
+  const { kind, insertions, size } = getLastItem(work.groups);
+  if (kind === 'single') {
+    return;
+  }
+  if (kind === 'cluster') {
+    roundCluster(work, SETTLING);
+  } else {
+    openFan(work, SETTLING);
+  }
+  if (insertions.length === size) {
+    shadePosts(work, insertions, [0.8, 1]);
+  }
 }
 
 function finishStitch(work: Choreographer, topLoop: YarnLoop, node: FabricNode): void {
   topLoop.stitchTop = createTargetLoop(getLastItem(topLoop.gates).node, node);
   work.stitchTops.push(topLoop.stitchTop);
-  work.insertions = [];
-  work.relaxFabric([RETRACTION_END, 0.95]);
-  if (work.scene.foundation === 'slipKnot') {
-    work.animateScene({ scrollY: Math.min(0, node.y.finalValue + 2 * LEVEL_HEIGHT) }, [RETRACTION_END, 1]);
-  } else if (work.scene.foundation === 'chain' && work.targetIndex === 0) {
-    work.animateScene({ scrollX: node.x.finalValue - STITCH_PITCH / 2 }, [RETRACTION_END, 1]);
+  if (work.insertions.length > 0) {
+    settleGroup(work);
   }
+  work.moveHook(node, getFinishedPose(work), RISING);
+  work.insertions = [];
+  relaxFabric(work, SETTLING);
+  scrollToStitchTop(work, node, [RETRACTION_END, 1]);
 }
 
 export function pullThroughLoops(work: Choreographer, motion: PullThroughLoops): void {
   const loop = getItem(work.hookLoops, 0);
   const releasedLoops = work.hookLoops.splice(1, motion.loopCount);
-  const topLoop = getLastItem(releasedLoops);
-  const isChain = motion.loopCount === 1 && loop.gates.length === 0;
-  const isFinished = work.hookLoops.length === 1;
   work.levelCount += 1;
-  const node = isChain ? createChainNode(work, motion, topLoop) : createStitchNode(work, releasedLoops);
+  const node = createRestNode(work, motion, releasedLoops);
   work.workedNodes.push(node);
 
-  const getPassingTime = releaseLoops(work, releasedLoops, node);
+  const { shaftOffset } = getItem(releasedLoops, 0).tracks;
+  const startOffset = shaftOffset.finalValue;
+  releaseLoops(work, releasedLoops, node);
+  // The new loop enters its gate while the first released loop passes the hook's head.
   const progress = new Track();
   loop.gates.push({ node, kind: 'loops', progress, releasedLoops });
-  work.animate({ progress }, { progress: 1 }, [getPassingTime(70), getPassingTime(-5)]);
+  work.animate({ progress }, { progress: 1 }, [
+    getPassingFraction(70, startOffset, shaftOffset.finalValue),
+    getPassingFraction(-5, startOffset, shaftOffset.finalValue),
+  ]);
   work.arrangeLoops(work.hookLoops.slice(1), FIRST_SLOT - 8, [0, RETRACTION_END]);
 
-  work.moveHook(node, getPoseAboveStitch(work), [RETRACTION_END, 0.98]);
   work.arrangeLoops(work.hookLoops, FIRST_SLOT, [0.74, 1]);
   work.animate(loop.tracks, { age: LOOP_AGES.onHook }, [0.84, 1]);
-  if (isFinished) {
-    finishStitch(work, topLoop, node);
+  if (work.hookLoops.length === 1) {
+    finishStitch(work, getLastItem(releasedLoops), node);
   } else {
-    work.pullFabric([RETRACTION_END, 0.98]);
+    work.moveHook(node, work.hookLoops.length > 3 ? CROWDED_POSE : UNFINISHED_POSE, RISING);
+    pullFabric(work, RISING, PULL_OPTIONS.nearestSide);
   }
 }

@@ -1,23 +1,17 @@
-import { FULL_TURN, getCyclicItem, getItem, getLastItem, interpolate } from '@crochet/geometry/math';
+import { FULL_TURN, getCyclicItem, getItem, getLastItem } from '@crochet/geometry/math';
 import type { Motion } from '@crochet/pattern';
 
-import { type FabricNode, LEVEL_HEIGHT, LOOP_AGES, STITCH_PITCH, type TargetLoop } from '../scene';
-import { type Choreographer, FIRST_SLOT, type Interval } from './Choreographer';
+import { LOOP_AGES, STITCH_PITCH } from '../scene';
+import { type Choreographer, FIRST_SLOT } from './Choreographer';
 import { createOffsetNode } from './fabric';
+import { catchLoop, dropLoop } from './popcornMotions';
+import { RELEASE_DISTANCE, releaseLastLoop } from './releaseLoops';
+import { shadePosts } from './stitchGroups';
 
 const KNOT_RADIUS = 29;
 const CLOSED_RING_RADIUS = 50;
 /** The angle that the locking chain and the gap before it take in a closed ring, in stitches. */
 const RING_JOIN_WIDTH = 0.55;
-/** The positions of a picot's three chains, relative to the top of the stitch below. */
-const PICOT_OFFSETS = [
-  [-24, -78],
-  [30, -136],
-  [84, -88],
-] as const;
-const POPCORN_STITCH_COUNT = 5;
-/** The distance that the hook draws back to leave its last loop. */
-const RELEASE_DISTANCE = 260;
 
 /** Before an insertion into a counted stitch, lights up the stitches one by one, back from the hook. */
 function highlightCountedStitches(work: Choreographer, nextMotion: Motion | undefined): void {
@@ -54,12 +48,18 @@ function closeRing(work: Choreographer): void {
   );
   work.animateScene({ ringHighlight: 0 }, [0.92, 1]);
   work.markFinishedLoops([0, 0.12]);
+  // The first group is the locking chain, which does not count as a stitch.
+  shadePosts(
+    work,
+    work.groups.slice(1).flatMap(({ insertions }) => insertions),
+    [0.85, 1],
+  );
 }
 
 function turnWork(work: Choreographer): void {
   work.animateScene({ turnProgress: 1 }, [0, 1]);
   // The last two loops are the turning chain and the loop on the hook.
-  work.scene.loops.slice(0, -2).forEach(({ tracks }) => work.animate(tracks, { age: LOOP_AGES.previousRow }, [0.7, 1]));
+  work.animateLoops(work.scene.loops.slice(0, -2), { age: LOOP_AGES.previousRow }, [0.7, 1]);
 }
 
 function cutYarn(work: Choreographer): void {
@@ -78,69 +78,8 @@ function pullTail(work: Choreographer): void {
 function tightenLoop(work: Choreographer): void {
   const { gateNode, restNode } = getLastItem(work.stitchTops);
   releaseLastLoop(work, createOffsetNode(restNode, -110, -150), [0, 0.6]);
-  work.slideHook(RELEASE_DISTANCE, [0, 0.5]);
   work.slideHook(RELEASE_DISTANCE, [0.4, 0.9]);
   work.animate(restNode, { x: gateNode.x.finalValue - 10, y: gateNode.y.finalValue - 30 }, [0.4, 1]);
-}
-
-function releaseLastLoop(work: Choreographer, node: FabricNode, interval: Interval): void {
-  const loop = getItem(work.hookLoops.splice(0), 0);
-  loop.rest = { node, depthOffset: 0, bulge: 0 };
-  work.animate(loop.tracks, { shaftOffset: FIRST_SLOT - RELEASE_DISTANCE }, [0, 0.5]);
-  work.animate(loop.tracks, { releaseProgress: 1 }, interval);
-}
-
-function dropLoop(work: Choreographer): void {
-  const firstTop = getCyclicItem(work.stitchTops, -POPCORN_STITCH_COUNT);
-  work.slideHook(RELEASE_DISTANCE, [0, 0.5]);
-  const droppedNode = createOffsetNode(getLastItem(work.stitchTops).restNode, -24, -112);
-  releaseLastLoop(work, droppedNode, [0.3, 0.7]);
-  work.moveHook(firstTop.restNode, { shaftOffset: 0, x: 60, y: -100, degrees: -10 }, [0.5, 1]);
-}
-
-/** Draws the tops of a popcorn's stitches toward the first one, and the dropped loop onto the hook. */
-function catchLoop(work: Choreographer): void {
-  const loop = getLastItem(work.scene.loops);
-  const tops = work.stitchTops.slice(-POPCORN_STITCH_COUNT).map((top) => top.restNode);
-  const { x, y } = getItem(tops, 0);
-  for (const node of tops) {
-    work.animate(
-      node,
-      { x: interpolate(node.x.finalValue, x.finalValue, 0.5), y: interpolate(node.y.finalValue, y.finalValue, 0.6) },
-      [0, 0.6],
-    );
-  }
-  work.hookLoops.push(loop);
-  work.animate(loop.tracks, { shaftOffset: -70 }, [-0.1, 0]);
-  work.animate(loop.tracks, { releaseProgress: 0, age: LOOP_AGES.workingYarn }, [0, 0.5]);
-  work.animate(loop.tracks, { shaftOffset: 24 }, [0.4, 0.8]);
-  work.animate(loop.tracks, { shaftOffset: 0, openProgress: 0 }, [0.8, 1]);
-}
-
-export function closePopcorn(work: Choreographer, gateNode: FabricNode): void {
-  const tops = work.stitchTops.slice(-POPCORN_STITCH_COUNT).map((top) => top.restNode);
-  const middleIndex = (POPCORN_STITCH_COUNT - 1) / 2;
-  const { x, y } = getItem(tops, 0);
-  const [centerX, centerY] = [x.finalValue - 24, y.finalValue];
-  tops.forEach((node, index) => {
-    const postNode = getItem(work.workedNodes, work.workedNodes.indexOf(node) - 1);
-    work.animate(node, { x: centerX + (middleIndex - index) * 13, y: centerY }, [0.5, 1]);
-    work.animate(postNode, { x: centerX + (middleIndex - index) * 38, y: centerY + LEVEL_HEIGHT }, [0.5, 1]);
-  });
-  work.animate(gateNode, { x: centerX + 6, y: centerY + 26 }, [0.5, 1]);
-  work.moveHook(gateNode, { shaftOffset: FIRST_SLOT, x: -20, y: -124, degrees: 2 }, [0.5, 1]);
-  work.insertions = [];
-}
-
-/** Bends the three chains above `firstChain` into a loop, which brings the hook beside that chain. */
-export function foldPicot(work: Choreographer, firstChain: TargetLoop): void {
-  const { x, y } = firstChain.gateNode;
-  PICOT_OFFSETS.forEach(([offsetX, offsetY], index) => {
-    const { restNode } = getCyclicItem(work.stitchTops, index - PICOT_OFFSETS.length);
-    work.animate(restNode, { x: x.finalValue + offsetX }, [0, 0.3]);
-    work.animate(restNode, { y: y.finalValue + offsetY }, [0.08, 0.4]);
-    work.workedNodes.splice(work.workedNodes.indexOf(restNode), 1);
-  });
 }
 
 /** The motions that only a few entries use, by `Motion.kind`. */

@@ -11,6 +11,7 @@ import {
 import {
   type Frame,
   getDistance,
+  interpolateCurve,
   interpolatePoint,
   interpolateShape,
   type Point,
@@ -18,7 +19,15 @@ import {
   translatePoint,
 } from '../point';
 import { WRAP_PHASES } from '../scene';
-import { ARC_POINT_COUNT, buildLine, LEG_POINT_COUNT, LOOP_POINT_COUNT } from './legShapes';
+import {
+  ARC_POINT_COUNT,
+  buildLine,
+  interpolateLeg,
+  LEG_POINT_COUNT,
+  LOOP_POINT_COUNT,
+  type Sag,
+  SAG_LENGTH,
+} from './legShapes';
 
 /** The depth of the working yarn, unless it comes from further back. */
 export const FEED_DEPTH = -30;
@@ -61,6 +70,7 @@ export interface WrapOptions {
   wrapPhase: number;
   /** From caught in the throat to coiled around the shaft. */
   coilProgress: number;
+  sagProgress: number;
   /** Narrows a loop on a crowded hook. */
   widthScale: number;
 }
@@ -77,7 +87,7 @@ function getWrapKeyShape({ wrapPhase, coilProgress, widthScale }: WrapOptions): 
 }
 
 /** Returns a curve that stays at the depth of `source` until it nears the hook, and arrives in line with `arc`. */
-function buildEntry(source: Point, arc: Point[]): Point[] {
+function buildEntry({ source, slot, sagProgress }: WrapOptions, arc: Point[]): Point[] {
   const end = getItem(arc, 0);
   const inLine = interpolatePoint(getItem(arc, 1), end, 2.1);
   const control = interpolatePoint(
@@ -85,25 +95,23 @@ function buildEntry(source: Point, arc: Point[]): Point[] {
     inLine,
     getSmoothStep(30, 90, getDistance(source, end)),
   );
+  const below = slot.toScene(translatePoint(slot.toLocal(end), 0, SAG_LENGTH));
+  const saggingControl = interpolatePoint(control, below, sagProgress);
   return createSequence(LEG_POINT_COUNT, (index) => {
     const fraction = (index + 1) / (LEG_POINT_COUNT + 1);
-    const point = interpolatePoint(
-      interpolatePoint(source, control, fraction),
-      interpolatePoint(control, end, fraction),
-      fraction,
-    );
+    const point = interpolateCurve(source, saggingControl, end, fraction);
     return setDepth(point, source[2]);
   });
 }
 
 /** Returns a yarn over, from straight yarn to a coil around the shaft. */
 export function buildWrap(options: WrapOptions): Point[] {
-  const { slot, source, feed, wrapPhase } = options;
+  const { slot, source, feed, wrapPhase, sagProgress } = options;
   const keyShape = getWrapKeyShape(options);
   // Yarn that comes from above the hook goes straight to the top of the shaft.
   const localSource = slot.toLocal(source);
   const top = getItem(keyShape, TOP_INDEX);
-  const aboveWeight = getSmoothStep(20, -45, localSource[1]);
+  const aboveWeight = getSmoothStep(20, -45, localSource[1]) * (1 - sagProgress);
   const directEntry = buildLine(interpolatePoint(localSource, top, 0.5), top, TOP_INDEX);
   const points = keyShape.map((point, index) =>
     slot.toScene(interpolatePoint(point, directEntry[index] ?? point, aboveWeight, 0)),
@@ -112,7 +120,7 @@ export function buildWrap(options: WrapOptions): Point[] {
   const exit = points
     .slice(ARC_POINT_COUNT)
     .flatMap((point, index) => [interpolatePoint(getItem(points, ARC_POINT_COUNT - 1 + index), point, 0.5), point]);
-  const wrap = [...buildEntry(source, arc), ...arc, ...exit];
+  const wrap = [...buildEntry(options, arc), ...arc, ...exit];
   if (wrapPhase >= WRAP_PHASES.raised) {
     return wrap;
   }
@@ -122,12 +130,15 @@ export function buildWrap(options: WrapOptions): Point[] {
 }
 
 /** Leads the exit of `coil` to `edge`: behind the shaft if `edge` is above it, and straight down otherwise. */
-export function routeCoilExit(coil: Point[], slot: Frame, edge: Point, weight: number): Point[] {
+export function routeCoilExit(coil: Point[], sag: Sag, edge: Point, weight: number): Point[] {
+  const { slot } = sag;
   const start = coil.slice(0, -LEG_POINT_COUNT);
   const underShaft = COILED.slice(ARC_POINT_COUNT).map(slot.toScene);
   const around = [...underShaft, ...buildLine(getLastItem(underShaft), edge, 2)];
-  const direct = buildLine(getLastItem(start), edge, around.length);
-  const exit = interpolateShape(around, direct, getSmoothStep(15, 60, slot.toLocal(edge)[1]));
+  const direct = around.map((_, index) =>
+    interpolateLeg(edge, getLastItem(start), 1 - (index + 1) / (around.length + 1), sag),
+  );
+  const exit = interpolateShape(around, direct, Math.max(sag.progress, getSmoothStep(15, 60, slot.toLocal(edge)[1])));
   return interpolateShape(coil, [...start, ...exit, edge, translatePoint(edge, -20, -2)], weight);
 }
 

@@ -1,6 +1,6 @@
 import { createSequence, getItem, getLastItem, interpolate } from '@crochet/geometry/math';
 
-import { Frame, interpolatePoint, type Point, setDepth, translatePoint } from '../point';
+import { Frame, interpolateCurve, interpolatePoint, type Point, setDepth, translatePoint } from '../point';
 import { BACK_DEPTH, type Gate, isPostPart } from '../scene';
 
 /**
@@ -15,8 +15,7 @@ export const LOOP_POINT_COUNT = 2 * LEG_POINT_COUNT + ARC_POINT_COUNT;
 /** In front of the stitch that a slip stitch is worked into, and behind the loop that it goes on through. */
 const SLIP_STITCH_DEPTH = -111;
 const LEG_SPACING = 8;
-/** A row of posts lies wholly behind front post stitches, and wholly in front of back post stitches. */
-export const POST_ROW_DEPTH_OFFSETS = { frontPost: -130, backPost: 300 };
+export const SAG_LENGTH = 76;
 
 export interface GatePosition {
   position: Point;
@@ -32,6 +31,23 @@ export interface LegOptions {
   /** How far the strands rise behind the stitch that the loop was pulled under. */
   backLength?: number;
   bulge?: number;
+  sag?: Sag;
+}
+
+export interface Sag {
+  /** The origin is the loop's position on the shaft. */
+  slot: Frame;
+  progress: number;
+}
+
+/** Returns the point at `fraction` of the yarn from `start` to `arcEnd`, which `sag` makes hang down from the shaft. */
+export function interpolateLeg(start: Point, arcEnd: Point, fraction: number, sag?: Sag): Point {
+  const straight = interpolatePoint(start, arcEnd, fraction);
+  if (!sag) {
+    return straight;
+  }
+  const control = sag.slot.toScene(translatePoint(sag.slot.toLocal(arcEnd), 0, SAG_LENGTH));
+  return interpolatePoint(straight, interpolateCurve(start, control, arcEnd, fraction), sag.progress, 0);
 }
 
 function buildPostApproach({ position, kind }: GatePosition, side: number): Point[] {
@@ -69,7 +85,7 @@ function buildApproach({ gates, center, backLength = 0 }: LegOptions, side: numb
 }
 
 function buildLeg(options: LegOptions, side: number, arcEnd: Point): Point[] {
-  const { gates, center, bulge = 0 } = options;
+  const { gates, center, bulge = 0, sag } = options;
   // Two legs at one depth would flicker where they overlap.
   const frontDepth = options.frontDepth - side * 4;
   const { position, kind } = getLastItem(gates);
@@ -78,7 +94,7 @@ function buildLeg(options: LegOptions, side: number, arcEnd: Point): Point[] {
     ? translatePoint(position, 40 + side * 10, side * 8 - 4)
     : frame.toScene([side * LEG_SPACING, 0, 0]);
   const buildPoint = (fraction: number, spread: number, z: number): Point =>
-    new Frame(interpolatePoint(start, arcEnd, fraction), frame.radians).toScene([(side * 4 + bulge) * spread, 0, z]);
+    new Frame(interpolateLeg(start, arcEnd, fraction, sag), frame.radians).toScene([(side * 4 + bulge) * spread, 0, z]);
   // A loop that comes out of a hole stays in front until it has cleared the stitch above that hole.
   const [middleBlend, endBlend] = kind === 'loops' ? [arcEnd[2] < frontDepth ? 1 : 0.5, 1] : [0, 0.85];
   return [

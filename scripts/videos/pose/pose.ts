@@ -13,6 +13,8 @@ export interface YarnSection {
   points: YarnPoint[];
   /** Whether it goes behind the fabric together with the tip of the hook. */
   followsTip?: boolean;
+  /** On the front of the fabric, a higher layer covers a lower one whatever their depths. Defaults to 0. */
+  layer?: number;
 }
 
 /** One unbroken piece of yarn. */

@@ -1,7 +1,7 @@
 import { createSequence, getItem, getLastItem } from '@crochet/geometry/math';
 
 import { Frame, type Point, setDepth } from '../point';
-import { BACK_DEPTH, FABRIC_DEPTH } from '../scene';
+import { BACK_DEPTH, FABRIC_DEPTH, type LoopRest } from '../scene';
 import { ARC_POINT_COUNT, attachLegs, buildLine, type GatePosition, LEG_POINT_COUNT } from './legShapes';
 
 const ARC_DEGREES = 210;
@@ -46,9 +46,16 @@ export function buildRestLoop({ gates, center, depthOffset = 0, bulge }: RestLoo
 }
 
 /** Returns a yarn over that has left the hook and winds around the post at the origin of `frame`. */
-export function buildRestCoil(source: Point, frame: Frame, depthOffset: number): Point[] {
+export function buildRestCoil(source: Point, frame: Frame, { depthOffset, isInFan }: LoopRest): Point[] {
   const coil = COIL_SHAPE.map(([x, y, z]) =>
     frame.toScene([x, y, Math.max(BACK_DEPTH, FABRIC_DEPTH + depthOffset + z)]),
   );
-  return [...buildLine(source, setDepth(getItem(coil, 0), BACK_DEPTH), LEG_POINT_COUNT), ...coil];
+  const start = setDepth(getItem(coil, 0), BACK_DEPTH);
+  if (!isInFan) {
+    return [...buildLine(source, start, LEG_POINT_COUNT), ...coil];
+  }
+  // The yarn runs behind the stitch top, and then down behind the post.
+  const [, sourceY] = frame.toLocal(source);
+  const corner = frame.toScene([10, sourceY - 16, BACK_DEPTH]);
+  return [...buildLine(source, corner, LEG_POINT_COUNT / 2), ...buildLine(corner, start, LEG_POINT_COUNT / 2), ...coil];
 }

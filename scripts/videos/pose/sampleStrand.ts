@@ -1,6 +1,6 @@
 import { getItem } from '@crochet/geometry/math';
 
-import { getDistance, interpolatePoint, type Point } from '../point';
+import { getDistance, interpolateCurve, interpolatePoint, type Point } from '../point';
 import { mixColors } from './colors';
 import type { Strand, YarnPoint } from './pose';
 
@@ -16,6 +16,7 @@ export interface YarnSample extends YarnPoint {
   /** The length of yarn from the start of the section, so that one loop's texture ignores the others' lengths. */
   sectionDistance: number;
   followsTip: boolean;
+  layer: number;
 }
 
 function countSegments(start: Point, control: Point, end: Point): number {
@@ -29,10 +30,16 @@ function countSegments(start: Point, control: Point, end: Point): number {
 /** Returns a polyline along the quadratic B-spline of the strand's control points. */
 export function sampleStrand(strand: Strand): YarnSample[] {
   const points = strand.flatMap((section) => section.points);
-  let previous: YarnSample = { ...getItem(points, 0), strandDistance: 0, sectionDistance: 0, followsTip: false };
+  let previous: YarnSample = {
+    ...getItem(points, 0),
+    strandDistance: 0,
+    sectionDistance: 0,
+    followsTip: false,
+    layer: 0,
+  };
   const samples = [previous];
   let index = 0;
-  for (const { points: sectionPoints, followsTip = false } of strand) {
+  for (const { points: sectionPoints, followsTip = false, layer = 0 } of strand) {
     const sectionStart = previous.strandDistance;
     for (const { position: control, color, followsGate = false } of sectionPoints) {
       previous.followsGate ||= followsGate;
@@ -43,11 +50,7 @@ export function sampleStrand(strand: Strand): YarnSample[] {
       const segmentCount = countSegments(start, control, end);
       for (let step = 1; step <= segmentCount; step++) {
         const fraction = step / segmentCount;
-        const position = interpolatePoint(
-          interpolatePoint(start, control, fraction),
-          interpolatePoint(control, end, fraction),
-          fraction,
-        );
+        const position = interpolateCurve(start, control, end, fraction);
         const length = getDistance(previous.position, position);
         if (length >= MIN_SEGMENT_LENGTH) {
           const strandDistance = previous.strandDistance + length;
@@ -58,6 +61,7 @@ export function sampleStrand(strand: Strand): YarnSample[] {
             strandDistance,
             sectionDistance: strandDistance - sectionStart,
             followsTip,
+            layer,
           };
           samples.push(previous);
         }

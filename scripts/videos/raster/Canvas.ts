@@ -7,6 +7,8 @@ import { type Sprite, SPRITE_SCALE } from './sprites';
 
 const YARN_RADIUS = 9.6;
 const OUTLINE_WIDTH = 1.8;
+/** Shades are the share of the outline color, from 0 to 256. */
+const EDGE_SHADE = 62;
 const PLY_PERIOD = 15;
 const PLY_CONTRAST = 54;
 /** The depth of the groove between two plies, over one period. Its length is a power of two. */
@@ -89,11 +91,12 @@ export class Canvas {
     const plyStart = (end.sectionDistance * scale - length) * plyFrequency;
     // Pale yarn is background, and a texture on it would take most of the video's bits.
     const plyContrast = PLY_CONTRAST * getSmoothStep(185, 125, Math.min(green, blue));
-    const roundness = 62 / (fillRadius * fillRadius);
+    const roundness = EDGE_SHADE / (fillRadius * fillRadius);
 
     const reachY = radius * Math.abs(directionX) + capLength * Math.abs(directionY);
     const lastRow = Math.min(width - 1, Math.max(startY, endY) + reachY);
     for (let row = Math.max(0, Math.ceil(Math.min(startY, endY) - reachY)); row <= lastRow; row++) {
+      // Clip the row to the segment's rectangle: between its two ends, and between its two sides.
       const offsetY = row - startY;
       const alongStart = (-capLength - offsetY * directionY) / directionX;
       const alongEnd = (length + capLength - offsetY * directionY) / directionX;

@@ -39,6 +39,11 @@ it('paints the nearer strand over the further one', () => {
   expect(getCenterChannel({ strands: [createRedStrand(-60), createGreenStrand(-120)] })).toBe('red');
 });
 
+it('paints a higher layer of the fabric over a nearer strand', () => {
+  const layeredStrand = [{ ...createGreenStrand(-120)[0], layer: 1 }];
+  expect(getCenterChannel({ strands: [createRedStrand(-60), layeredStrand] })).toBe('green');
+});
+
 it('paints the hook over the fabric', () => {
   expect(getCenterChannel({ strands: [createGreenStrand(-120)], hook: HOOK_THROUGH_CENTER })).toBe('blue');
 });

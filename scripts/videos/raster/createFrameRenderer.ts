@@ -13,13 +13,27 @@ const BARB_DEPTH = 26;
 const PIERCING_DEPTH_OFFSET = -170;
 /** Strands within one step of depth overlap in their order along the yarn, which prevents flicker. */
 const DEPTH_STEP = 7;
+/** The depths of the yarn on the front of the fabric. */
+const FABRIC_FRONT = { minDepth: BACK_DEPTH + 10, maxDepth: -52.5 };
+const LAYER_THICKNESS = 0.1;
 const STRAND_ID_SPACING = 200;
 const CULLING_MARGIN = 30;
 const BACK_SHADOW = 60;
 
-interface Layer {
+interface DrawCall {
   depth: number;
   draw: () => void;
+}
+
+/** Returns the sort key of a yarn segment. Each layer above 0 is flattened onto the front of the fabric. */
+function getPaintDepth(depth: number, layer: number): number {
+  const { minDepth, maxDepth } = FABRIC_FRONT;
+  const steppedDepth = Math.round(depth / DEPTH_STEP) * DEPTH_STEP;
+  if (layer === 0 || steppedDepth < minDepth || steppedDepth > maxDepth) {
+    return steppedDepth;
+  }
+  const depthFraction = (steppedDepth - minDepth) / (maxDepth - minDepth);
+  return maxDepth + (layer + depthFraction) * LAYER_THICKNESS;
 }
 
 /** Returns the sine of the turn at `corner`, or 1 at a round end or a turn of more than 90 degrees. */
@@ -45,8 +59,8 @@ export function createFrameRenderer(width: number, viewport: Viewport, sprites: 
     return Math.max(left - x, x - left - size, top - y, y - fadeY) < CULLING_MARGIN;
   }
 
-  function listYarnLayers({ strands, hook, piercingOffset }: Pose): Layer[] {
-    const layers: Layer[] = [];
+  function listYarnDrawCalls({ strands, hook, piercingOffset }: Pose): DrawCall[] {
+    const drawCalls: DrawCall[] = [];
     let strandId = 0;
     const isStrandVisible = (strand: Strand): boolean => strand.some(({ points }) => points.some(isVisible));
     for (const samples of strands.filter(isStrandVisible).map(sampleStrand)) {
@@ -61,18 +75,18 @@ export function createFrameRenderer(width: number, viewport: Viewport, sprites: 
         const depth = (start.position[2] + end.position[2]) / 2;
         const shadow = end.followsTip ? 0 : BACK_SHADOW * getSmoothStep(FABRIC_DEPTH + 30, BACK_DEPTH, depth);
         const isBehindFabric = end.followsTip && hook.toLocal(end.position)[0] < piercingOffset;
-        layers.push({
-          depth: Math.round(depth / DEPTH_STEP) * DEPTH_STEP + (isBehindFabric ? PIERCING_DEPTH_OFFSET : 0),
+        drawCalls.push({
+          depth: isBehindFabric ? getPaintDepth(depth, 0) + PIERCING_DEPTH_OFFSET : getPaintDepth(depth, end.layer),
           draw: () => canvas.drawSegment(start, end, surfaceId, capFraction, shadow),
         });
       });
       strandId += getLastItem(samples).strandDistance + STRAND_ID_SPACING;
     }
-    return layers;
+    return drawCalls;
   }
 
-  function listSpriteLayers({ hook, piercingOffset, props }: Pose): Layer[] {
-    const hookLayers = [
+  function listSpriteDrawCalls({ hook, piercingOffset, props }: Pose): DrawCall[] {
+    const hookDrawCalls = [
       { sprite: sprites.hook, depth: 0 },
       { sprite: sprites.barb, depth: BARB_DEPTH },
     ].flatMap(({ sprite, depth }) => [
@@ -80,15 +94,15 @@ export function createFrameRenderer(width: number, viewport: Viewport, sprites: 
       { depth: depth + PIERCING_DEPTH_OFFSET, draw: () => canvas.drawSprite(sprite, hook, -Infinity, piercingOffset) },
     ]);
     return [
-      ...hookLayers,
+      ...hookDrawCalls,
       ...props.map(({ name, frame, depth }) => ({ depth, draw: () => canvas.drawSprite(sprites[name], frame) })),
     ];
   }
 
   return (pose) => {
     canvas.clear();
-    const layers = [...listYarnLayers(pose), ...listSpriteLayers(pose)];
-    layers.sort((first, second) => first.depth - second.depth).forEach(({ draw }) => draw());
+    const drawCalls = [...listYarnDrawCalls(pose), ...listSpriteDrawCalls(pose)];
+    drawCalls.sort((first, second) => first.depth - second.depth).forEach(({ draw }) => draw());
     canvas.fadeBottom();
     return Buffer.from(canvas.pixels.buffer);
   };

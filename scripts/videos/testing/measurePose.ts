@@ -14,18 +14,21 @@ function listHookCrossings({ strands, hook }) {
       const isDownward = y > HOOK_AXIS_Y;
       const [red, green] = samples[index].color;
       const isCrossing = x > HOOK_TIP_X && isDownward !== points[index][1] > HOOK_AXIS_Y;
+      const degrees = (Math.atan2(Math.abs(y - points[index][1]), Math.abs(x - points[index][0])) * 180) / Math.PI;
       return isCrossing
-        ? [{ x, isInFront: z > 0, isDownward, isTarget: green > red, isWorked: strand.length > 1 }]
+        ? [{ x, degrees, isInFront: z > 0, isDownward, isTarget: green > red, isWorked: strand.length > 1 }]
         : [];
     });
   });
 }
 
-/** Counts the points where the worked yarn passes in front of the hook, by direction. */
+/** Returns the shaft offset `x` and the angle `degrees` at which each loop passes in front of the hook. */
+export function listFrontCrossings(pose) {
+  return listHookCrossings(pose).filter(({ isInFront, isWorked, isTarget }) => isInFront && isWorked && !isTarget);
+}
+
 export function countFrontCrossings(pose) {
-  const crossings = listHookCrossings(pose).filter(
-    ({ isInFront, isWorked, isTarget }) => isInFront && isWorked && !isTarget,
-  );
+  const crossings = listFrontCrossings(pose);
   const downward = crossings.filter(({ isDownward }) => isDownward).length;
   return { downward, upward: crossings.length - downward };
 }

@@ -17,12 +17,14 @@ import {
   workStitches,
   WRAP_YARN,
 } from './motionSequences';
-import { WORKING_SPEED } from './scheduleMotions';
 
 /** The speed of a plain stitch that is only one part of the technique on show. */
 const FAMILIAR_SPEED = 1.7;
+/** The speed of the same stitch again within one step. Its loops can still be counted. */
+const REPEATED_SPEED = 3;
 const NEIGHBOR_COUNT = 4;
 const RING_STITCH_COUNT = 6;
+const RESULT_HOLD: Motion = { kind: 'hold', speed: 2 };
 const IN_RING: Insertion = { target: 'ring' };
 
 /** Shows `steps` beside stitches of `neighborId`, then once more at working speed. */
@@ -49,9 +51,14 @@ function createDecreaseScript(baseId: BaseStitchId): VideoScript {
   ]);
 }
 
-/** Returns two steps: the first of `parts`, then all the others at working speed. */
+/** Returns two steps: the first of `parts`, then all the others faster. */
 function listGroupSteps([first = [], ...others]: Motion[][]): Motion[][] {
-  return [setSpeed(first, FAMILIAR_SPEED), setSpeed(others.flat(), WORKING_SPEED)];
+  return [setSpeed(first, FAMILIAR_SPEED), setSpeed(others.flat(), REPEATED_SPEED)];
+}
+
+/** Ends the last of `steps` with a pause on the finished work. */
+function holdResult(steps: Motion[][]): Motion[][] {
+  return steps.map((motions, index) => (index === steps.length - 1 ? [...motions, RESULT_HOLD] : motions));
 }
 
 function listUnfinishedFan(baseId: BaseStitchId, insertions: Insertion[]): Motion[][] {
@@ -74,40 +81,50 @@ function listMagicRingSteps(): Motion[][] {
   return [
     ...listRingOpeningSteps(),
     workChains(1),
-    [...workStitches('sc', 1, IN_RING), ...setSpeed(workStitches('sc', RING_STITCH_COUNT - 1, IN_RING), WORKING_SPEED)],
+    [
+      ...workStitches('sc', 1, IN_RING),
+      ...setSpeed(workStitches('sc', RING_STITCH_COUNT - 1, IN_RING), REPEATED_SPEED),
+    ],
     [{ kind: 'closeRing' }],
   ];
 }
 
 function createPuffScript(): VideoScript {
   const [first = [], ...others] = listUnfinishedFan('hdc', listFanInsertions(3, 30));
-  return createRowScript('hdc', [first, setSpeed(others.flat(), FAMILIAR_SPEED), closeLoops(7)]);
+  return createRowScript(
+    'dc',
+    holdResult([first, setSpeed(others.flat(), FAMILIAR_SPEED), closeLoops(7)]),
+    workStitches('dc', 1),
+  );
 }
 
 function createBobbleScript(): VideoScript {
-  const steps = [...listGroupSteps(listUnfinishedFan('dc', listFanInsertions(5, 17))), closeLoops(6)];
-  return createRowScript('dc', steps, workStitches('dc', 1));
+  const steps = [...listGroupSteps(listUnfinishedFan('dc', listFanInsertions(5, 21))), closeLoops(6)];
+  return createRowScript('dc', holdResult(steps), workStitches('dc', 2));
 }
 
 function createPopcornScript(): VideoScript {
-  const insertions = listFanInsertions(5, 0).map((insertion, index) => ({ ...insertion, leanDegrees: -15 * index }));
+  const insertions = listFanInsertions(5, 0).map((insertion, index) => ({
+    ...insertion,
+    leanDegrees: 24 - 21 * index,
+  }));
   const steps: Motion[][] = [
     listGroupSteps(workFan('dc', insertions)).flat(),
     [{ kind: 'dropLoop' }],
     [insertHook({ target: 5 })],
     [{ kind: 'catchLoop' }, PULL_UP_LOOP],
   ];
-  return createRowScript('dc', steps, workStitches('dc', 1));
+  return createRowScript('dc', holdResult(steps), workStitches('dc', 2));
 }
 
 function createShellScript(): VideoScript {
-  const steps = listGroupSteps(workFan('dc', listFanInsertions(5, 22, 1)));
-  return createRowScript('sc', steps, workStitches('sc', 1, { skipCount: 1 }));
+  const steps = listGroupSteps(workFan('dc', listFanInsertions(5, 27, 2)));
+  return createRowScript('sc', holdResult(steps), workStitches('sc', 1, { skipCount: 2 }));
 }
 
 function createVStitchScript(): VideoScript {
   const [first = [], second = []] = workFan('dc', listFanInsertions(2, 56, 2));
-  const steps = setFamiliarSpeed([first, workChains(1, 'forward'), second]);
+  const steps = holdResult(setFamiliarSpeed([first, workChains(1, 'forward'), second]));
   return { foundation: 'row', setup: repeatItem(steps, 2).flat(2), steps, repeats: [steps.flat()] };
 }
 
@@ -119,7 +136,7 @@ function createPicotScript(): VideoScript {
 
 function createGrannyScript(): VideoScript {
   const cluster = workFan('dc', listFanInsertions(3, 27, 3));
-  const steps = [...listGroupSteps(cluster), workChains(1, 'forward')];
+  const steps = [...holdResult(listGroupSteps(cluster)), workChains(1, 'forward')];
   return { foundation: 'spaces', setup: repeatItem(steps, 2).flat(2), steps, repeats: [steps.flat()] };
 }
 
@@ -131,7 +148,7 @@ const SCRIPT_FACTORIES: Record<GuideId, () => VideoScript> = {
     steps: [[{ kind: 'hold' }], ...workChains(1).map((motion) => [motion])],
     repeats: repeatItem(workChains(1), 5),
   }),
-  'magic-ring': () => ({ foundation: 'magicRing', setup: [], steps: listMagicRingSteps(), repeats: [] }),
+  'magic-ring': () => ({ foundation: 'magicRing', setup: [], steps: holdResult(listMagicRingSteps()), repeats: [] }),
   'working-into-chain': () => ({
     foundation: 'chain',
     setup: [...listSlipKnotSteps().flat(), ...workChains(5, 'backward'), ...workChains(1)],
@@ -174,7 +191,7 @@ const SCRIPT_FACTORIES: Record<GuideId, () => VideoScript> = {
   increase: () =>
     createRowScript('sc', workFan('sc', listFanInsertions(2, 38)), workStitches('sc', 1, { leanDegrees: -6 })),
   'dc-increase': () =>
-    createRowScript('dc', setFamiliarSpeed(workFan('dc', listFanInsertions(2, 24))), workStitches('dc', 1)),
+    createRowScript('dc', holdResult(setFamiliarSpeed(workFan('dc', listFanInsertions(2, 24)))), workStitches('dc', 1)),
   decrease: () => createDecreaseScript('sc'),
   'invisible-decrease': () =>
     createRowScript('sc', [
