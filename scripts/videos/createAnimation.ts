@@ -5,7 +5,7 @@ import { fitViewport } from './fitViewport';
 import type { Viewport } from './raster/Canvas';
 import type { Scene } from './scene';
 
-export interface Animation {
+interface Animation {
   scene: Scene;
   schedule: MotionSchedule;
   viewport: Viewport;

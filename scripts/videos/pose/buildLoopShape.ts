@@ -14,7 +14,7 @@ const COIL_EXIT: Point = [-48, -42, FEED_DEPTH];
 const BELOW_SHAFT: Point = [-16, 110, 0];
 const FRONT_HALF_INDEX = LEG_POINT_COUNT + 5;
 
-export interface LoopContext {
+interface LoopContext {
   projection: Projection;
   /** The end of the previous loop. */
   source: Point;

@@ -53,7 +53,7 @@ const CLOSED_SLIP_KNOT: ClosedRing = {
   radiusInset: 0,
 };
 
-export interface Ring {
+interface Ring {
   /** From the end of the tail, clockwise around the ring, and across the tail. */
   shape: Point[];
   /** Where the working yarn runs to, which circles the fingers during the winding. */

@@ -60,7 +60,7 @@ const COILED: Point[] = [
   [-23, 29, 10], [-30, 30, -14], [-35, 28, -26], [-38, 25, -30],
 ];
 
-export interface WrapOptions {
+interface WrapOptions {
   /** The origin is the loop's position on the shaft. */
   slot: Frame;
   /** The end of the previous loop. */

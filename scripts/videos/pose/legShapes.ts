@@ -22,7 +22,7 @@ export interface GatePosition {
   kind: Gate['kind'];
 }
 
-export interface LegOptions {
+interface LegOptions {
   /** In the order in which the loop passed them. */
   gates: GatePosition[];
   /** The middle of the arc. */
