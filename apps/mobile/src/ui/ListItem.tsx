@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon, IconCircle } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ interface ListItemProps {
   title: string;
   onPress: () => void;
   description?: string;
+  /** Omitted under large text, which needs its width. */
   icon?: LucideIcon;
   tone?: Tone;
   /** Shown instead of `icon`. */
@@ -29,10 +31,11 @@ export function ListItem({
   leading,
   trailing = <Icon icon={ChevronRight} color="textSecondary" size={20} />,
 }: ListItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable label={title} accessibilityHint={description} onPress={() => onPress()}>
       <HStack>
-        {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
+        {leading ?? (icon && !isLargeText && <IconCircle icon={icon} tone={tone} />)}
         <VStack flex={1} gap="none">
           <Text variant="bodyBold" color={tone === 'error' ? 'error' : 'text'}>
             {title}

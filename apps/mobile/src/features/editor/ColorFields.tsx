@@ -12,7 +12,7 @@ import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ColorPickerSheet } from '../palettes/ColorPickerSheet';
 import type { EditorValues } from './editorForm';
-import { FieldColumn } from './FieldColumn';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 
 const COLOR_KEYS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H'];
 const NEW_COLOR_HEX = '#b8b0a4';
@@ -50,10 +50,10 @@ function ColorRow({ index, onDelete }: { index: number; onDelete: () => void }):
       >
         <Swatch hex={field.value} size={MIN_TARGET_SIZE} />
       </Touchable>
-      <FieldColumn minWidth={100}>
+      <WrappingColumn minWidth={100}>
         <FormTextField control={control} name={`colors.${index}.name`} label={`Colour ${index + 1}`} />
-      </FieldColumn>
-      <FieldColumn minWidth={56}>
+      </WrappingColumn>
+      <WrappingColumn minWidth={56}>
         <FormTextField
           control={control}
           name={`colors.${index}.key`}
@@ -61,7 +61,7 @@ function ColorRow({ index, onDelete }: { index: number; onDelete: () => void }):
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </FieldColumn>
+      </WrappingColumn>
       {isPickerOpen && (
         <ColorPickerSheet
           initialHex={field.value}

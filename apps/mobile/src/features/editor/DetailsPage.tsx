@@ -14,7 +14,7 @@ import { CATEGORY_CHOICES, DIFFICULTY_CHOICES } from '../patterns/patternChoices
 import { DIMENSION_LABELS, DIMENSIONS } from '../patterns/patternLabels';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-import { FieldColumn } from './FieldColumn';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 
 export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();
@@ -37,7 +37,7 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
       <Heading>Finished size</Heading>
       <HStack align="flex-start" wrap>
         {DIMENSIONS.map((name) => (
-          <FieldColumn key={name} minWidth={120}>
+          <WrappingColumn key={name} minWidth={120}>
             <FormTextField
               control={control}
               name={`finishedSize.${name}`}
@@ -45,7 +45,7 @@ export function DetailsPage({ sizeNames }: { sizeNames?: string[] }): ReactEleme
               suffix={getValues('units')}
               inputMode="decimal"
             />
-          </FieldColumn>
+          </WrappingColumn>
         ))}
       </HStack>
       <Heading>Special stitches</Heading>

@@ -13,7 +13,7 @@ import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { ColorFields } from './ColorFields';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-import { FieldColumn } from './FieldColumn';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 
 export function MaterialsPage(): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();
@@ -30,9 +30,9 @@ export function MaterialsPage(): ReactElement {
       <Heading>Gauge</Heading>
       <HStack align="flex-start" wrap>
         {gaugeFields.map(({ name, label }) => (
-          <FieldColumn key={name} minWidth={72}>
+          <WrappingColumn key={name} minWidth={72}>
             <FormTextField control={control} name={name} label={label} inputMode="decimal" />
-          </FieldColumn>
+          </WrappingColumn>
         ))}
       </HStack>
       <ColorFields />
@@ -41,10 +41,10 @@ export function MaterialsPage(): ReactElement {
         <Card key={id}>
           <FormTextField control={control} name={`materials.${index}.name`} label={`Item ${index + 1}`} />
           <HStack align="flex-end" wrap>
-            <FieldColumn minWidth={64}>
+            <WrappingColumn minWidth={64}>
               <FormTextField control={control} name={`materials.${index}.qty`} label="Amount" inputMode="decimal" />
-            </FieldColumn>
-            <FieldColumn minWidth={64}>
+            </WrappingColumn>
+            <WrappingColumn minWidth={64}>
               <FormTextField
                 control={control}
                 name={`materials.${index}.unit`}
@@ -52,7 +52,7 @@ export function MaterialsPage(): ReactElement {
                 placeholder="m, g"
                 autoCapitalize="none"
               />
-            </FieldColumn>
+            </WrappingColumn>
             <IconButton icon={Trash} label={`Remove item ${index + 1}`} onPress={() => remove(index)} />
           </HStack>
         </Card>

@@ -9,7 +9,7 @@ import { HStack } from '../../ui/Stack';
 import { NOTATION_INPUT_PROPS, PATTERN_PLACEHOLDER } from '../check/PatternTextField';
 import { EditorChoice } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-import { FieldColumn } from './FieldColumn';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { SectionCheck } from './SectionCheck';
 
 const CONSTRUCTION_CHOICES: Choice<ConstructionType | null>[] = [
@@ -24,17 +24,17 @@ export function SectionFields({ original, sectionIndex }: { original: Pattern; s
   return (
     <>
       <HStack align="flex-start" wrap>
-        <FieldColumn minWidth={170}>
+        <WrappingColumn minWidth={170}>
           <FormTextField control={control} name={`sections.${sectionIndex}.name`} label="Section name" />
-        </FieldColumn>
-        <FieldColumn minWidth={70}>
+        </WrappingColumn>
+        <WrappingColumn minWidth={70}>
           <FormTextField
             control={control}
             name={`sections.${sectionIndex}.copyCount`}
             label="How many"
             inputMode="numeric"
           />
-        </FieldColumn>
+        </WrappingColumn>
       </HStack>
       <FormTextField
         control={control}

@@ -66,6 +66,21 @@ it('keeps the ids in a row repeat', () => {
   expect(rowRepeats).toEqual([{ ...PATTERN.sections[0].rowRepeats[0], untilLengthCm: 80 }]);
 });
 
+it('does not turn an edited sewing step into a row', () => {
+  const steps = [{ id: 'tail', text: 'Crochet a 3 cm chain for the tail.', afterRowId: null }];
+  const pattern = { ...PATTERN, sections: [{ ...PATTERN.sections[0], rows: [], steps, rowRepeats: [] }] };
+
+  expect(editSection(['With A, crochet a 4 cm chain for the tail.'], pattern).rows).toEqual([]);
+});
+
+it('keeps the counts of a special stitch', () => {
+  const specialStitches = [{ name: 'Fan', definition: 'A fan.', counts: { consumedCount: 1, producedCount: 5 } }];
+  const pattern = { ...PATTERN, specialStitches };
+  const values = editorFormSchema.parse(toEditorValues(pattern, randomUUID));
+
+  expect(applyEditorValues(pattern, values, randomUUID).specialStitches).toEqual(specialStitches);
+});
+
 it('reads a decimal comma', () => {
   expect(applyEditorValues(PATTERN, { ...VALUES, hookMm: ' 3,5 ' }, randomUUID).hookMm).toBe(3.5);
 });

@@ -1,5 +1,12 @@
 import { convertUnit } from '@crochet/calculators';
-import { type FinishedSize, type Gauge, importSectionText, type Pattern, type Section } from '@crochet/pattern';
+import {
+  type FinishedSize,
+  type Gauge,
+  importSectionText,
+  type Pattern,
+  type Section,
+  type SpecialStitch,
+} from '@crochet/pattern';
 
 import { convertLength, convertSwatchSize, type Units } from '../patterns/formatMeasurements';
 import { toPatternCredit } from '../patterns/patternCredit';
@@ -12,7 +19,11 @@ type SectionOptions = Parameters<typeof importSectionText>[1];
 
 function toSection(values: SectionValues, original: Section | undefined, options: SectionOptions): Section {
   const isTextUnchanged = original !== undefined && values.text === formatSectionBody(original);
-  const body = isTextUnchanged ? original : importSectionText(values.text, options);
+  // A sewing step that names a stitch must not become a row.
+  const hasOnlySteps = original?.rows.length === 0 && original.steps.length > 0;
+  const body = isTextUnchanged
+    ? original
+    : importSectionText(values.text, { ...options, acceptsUnlabeledRows: !hasOnlySteps });
   const section = {
     ...original,
     ...body,
@@ -56,6 +67,12 @@ function toGauge(values: EditorValues, original: Gauge | undefined): Gauge | und
   return stitches && rows && sizeCm ? { ...original, stitches, rows, sizeCm } : undefined;
 }
 
+/** `counts` describe one definition, so they are dropped when it changes. */
+function toSpecialStitch(values: EditorValues['specialStitches'][number], originals: SpecialStitch[]): SpecialStitch {
+  const counts = originals.find(({ definition }) => definition === values.definition)?.counts;
+  return { ...values, abbreviation: values.abbreviation.trim() || undefined, counts };
+}
+
 /**
  * Returns `original` with the form's changes. Ids, and every field that the form does not show, are kept.
  *
@@ -85,7 +102,7 @@ export function applyEditorValues(original: Pattern, values: EditorValues, creat
     })),
     specialStitches: values.specialStitches
       .filter(({ name }) => name.trim() !== '')
-      .map((stitch) => ({ ...stitch, abbreviation: stitch.abbreviation.trim() || undefined })),
+      .map((stitch) => toSpecialStitch(stitch, original.specialStitches)),
     sections: values.sections.map((section) =>
       toSection(section, originalSections.get(section.sectionId), { createId, termsStyle, sizeIndex }),
     ),

@@ -5,6 +5,7 @@ import type { FileSystem } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
 import { getPatternPdfPath, type Stores } from '../../storage/openStores';
 import { getAlternatesKey, type ValueKey } from '../../storage/ValueStore';
+import { addTokenDefinitions, TOKEN_DEFINITIONS } from '../ai/tokens/tokenDefinitions';
 import { patternTextDraftSchema } from '../check/patternTextDraft';
 import { createUserPattern } from '../patterns/createUserPattern';
 import { type CreditValues, creditValuesSchema, toPatternCredit } from '../patterns/patternCredit';
@@ -66,7 +67,8 @@ export function saveImportDraft(
   credit: CreditValues,
 ): string {
   const content = { ...toPatternContent(draft, createId), ...toPatternCredit(credit) };
-  const pattern = createUserPattern(content, createId(), 'imported');
+  const definitions = stores.accountValueStore.getValue(TOKEN_DEFINITIONS);
+  const pattern = createUserPattern(addTokenDefinitions(content, definitions), createId(), 'imported');
   stores.recordStore.saveRecord('pattern', pattern.id, pattern);
   const draftPdfPath = draft.pdf && getPatternPdfPath(stores, draft.pdf.documentId);
   if (draftPdfPath && files.hasFile(draftPdfPath)) {

@@ -30,7 +30,7 @@ export function FloatingHeader({ title, isOpaque, children }: FloatingHeaderProp
     >
       <RoundButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
       {isOpaque && (
-        <Text variant="bodyBold" align="center" numberOfLines={1} style={styles.title}>
+        <Text variant="bodyBold" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
       )}

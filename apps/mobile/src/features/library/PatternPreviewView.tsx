@@ -1,15 +1,16 @@
+import { convertTerms } from '@crochet/pattern';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressCard } from '../../ui/ProgressCard';
-import { RetryNotice } from '../../ui/RetryNotice';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -27,9 +28,10 @@ interface PatternPreviewViewProps {
   onScroll: ScrollViewProps['onScroll'];
 }
 
-/** A library pattern whose steps are locked, on their way or unavailable. */
+/** A library pattern whose steps are locked, loading or unavailable. The library is written in US terms. */
 export function PatternPreviewView({ state, image, onScroll }: PatternPreviewViewProps): ReactElement {
   const { status, preview } = state;
+  const { termsStyle } = useSettings();
   return (
     <ScreenFrame footer={<NextAction state={state} />}>
       <ScrollView onScroll={onScroll} scrollEventThrottle={16}>
@@ -38,7 +40,8 @@ export function PatternPreviewView({ state, image, onScroll }: PatternPreviewVie
           <PatternOverview pattern={preview}>
             {status === 'locked' && <Badge label="Pro" icon={Lock} tone="primary" />}
           </PatternOverview>
-          {preview.description !== undefined && <Text>{preview.description}</Text>}
+          {status !== 'locked' && <MissingStepsNotice state={state} />}
+          {preview.description !== undefined && <Text>{convertTerms(preview.description, 'US', termsStyle)}</Text>}
           <MaterialList pattern={preview} />
           {status === 'locked' && (
             <Notice
@@ -54,19 +57,26 @@ export function PatternPreviewView({ state, image, onScroll }: PatternPreviewVie
   );
 }
 
+function MissingStepsNotice({ state }: { state: PreviewState }): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return <OfflineNotice message="Go online to see the steps. Save the pattern then, and it opens offline too." />;
+  }
+  return state.status === 'failed' ? (
+    <Notice tone="error" title="The steps did not load" message={getErrorMessage(state.error)} />
+  ) : null;
+}
+
 function NextAction({ state }: { state: PreviewState }): ReactElement {
   const { requestUnlock } = usePatternLock();
-  const isOnline = useIsOnline();
-  if (state.status === 'locked') {
-    return <Button label="Unlock with Pro" icon={Lock} onPress={requestUnlock} />;
+  switch (state.status) {
+    case 'locked':
+      return <Button label="Unlock with Pro" icon={Lock} onPress={requestUnlock} />;
+    case 'failed':
+      return <Button label="Load the steps again" variant="secondary" onPress={state.retry} />;
+    case 'loading':
+      return <ProgressCard message="Loading the steps…" />;
   }
-  if (!isOnline) {
-    return <OfflineNotice message="Go online and save this pattern to keep it offline." />;
-  }
-  if (state.status === 'failed') {
-    return <RetryNotice title="The steps did not load" message={getErrorMessage(state.error)} onRetry={state.retry} />;
-  }
-  return <ProgressCard message="Loading the steps…" />;
 }
 
 const styles = StyleSheet.create({ content: { padding: SPACING.screen, paddingTop: SPACING.sm } });

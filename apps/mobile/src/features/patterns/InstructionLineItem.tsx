@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Badge } from '../../ui/Badge';
 import { HStack, VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
@@ -16,17 +17,18 @@ export function InstructionLineItem({
   isChanged?: boolean;
 }): ReactElement {
   const colors = useColors();
+  const isStacked = useIsLargeText();
   if (line.kind === 'heading') {
     return <Heading style={styles.heading}>{line.text}</Heading>;
   }
   return (
-    <HStack accessible gap="sm" align="flex-start" style={[styles.line, { borderColor: colors.border }]}>
+    <View accessible style={[styles.line, !isStacked && styles.columns, { borderColor: colors.border }]}>
       {line.kind === 'row' && (
-        <Text variant="captionBold" color="textSecondary" style={styles.label}>
+        <Text variant="captionBold" color="textSecondary" style={!isStacked && styles.label}>
           {line.label}
         </Text>
       )}
-      <VStack flex={1} gap="xs">
+      <VStack gap="xs" style={styles.text}>
         <Text>{line.text}</Text>
         {isChanged && (
           <HStack>
@@ -34,12 +36,14 @@ export function InstructionLineItem({
           </HStack>
         )}
       </VStack>
-    </HStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.sm },
   line: { marginHorizontal: SPACING.screen, paddingVertical: SPACING.sm, borderTopWidth: 1 },
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flexShrink: 1 },
   label: { minWidth: 84, maxWidth: '35%', lineHeight: TEXT_VARIANTS.body.lineHeight },
 });

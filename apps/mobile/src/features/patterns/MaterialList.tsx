@@ -1,4 +1,4 @@
-import { capitalize, type PatternContent } from '@crochet/pattern';
+import type { PatternContent } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { useColors } from '../../ui/useColors';
-import { formatQuantity } from './formatMeasurements';
+import { formatMaterialName, formatQuantity } from './formatMeasurements';
 
 export function MaterialList({
   pattern,
@@ -32,8 +32,8 @@ export function MaterialList({
             ) : (
               <View style={[styles.bullet, { backgroundColor: colors.outline }]} />
             )}
-            <Text style={styles.name}>{capitalize(material.name)}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text style={styles.name}>{formatMaterialName(material, units)}</Text>
+            <Text variant="captionBold" color="textSecondary">
               {formatQuantity(material, units)}
             </Text>
           </HStack>

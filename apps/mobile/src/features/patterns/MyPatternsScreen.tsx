@@ -1,4 +1,4 @@
-import type { TypedRecord } from '@crochet/contracts';
+import { createSearchMatcher, foldSearchText, type TypedRecord } from '@crochet/contracts';
 import type { Pattern } from '@crochet/pattern';
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
@@ -8,7 +8,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Scaling from 'lucide-react-native/icons/scaling';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { joinLabelParts } from '../../formatting/formatText';
@@ -20,9 +20,16 @@ import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
 import { ScreenFrame } from '../../ui/Screen';
+import { HStack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { SearchField } from '../library/SearchField';
+import { usePatternLock } from '../library/usePatternLock';
 import { SOURCE_LABELS } from './patternLabels';
 import { RecentlyDeleted } from './RecentlyDeleted';
+
+/** A shorter list fits about one screen. */
+const MIN_SEARCHABLE_COUNT = 8;
 
 const SOURCE_ICONS: Record<Pattern['source'], LucideIcon> = {
   curated: Bookmark,
@@ -52,18 +59,35 @@ export function MyPatternsScreen(): ReactElement {
 
 function PatternList(): ReactElement {
   const records = useRecentRecords('pattern');
+  const [query, setQuery] = useState('');
+  const matchesQuery = createSearchMatcher(query);
+  const matches = query === '' ? records : records.filter(({ data }) => matchesQuery(foldSearchText(data.title)));
+  const hasSearchField = records.length >= MIN_SEARCHABLE_COUNT || query !== '';
+  const searchField = (
+    <HStack>
+      <SearchField query={query} onChange={setQuery} />
+    </HStack>
+  );
+  const emptyState = hasSearchField ? (
+    <Text color="textSecondary" align="center">
+      No title matches. Try fewer words.
+    </Text>
+  ) : (
+    <EmptyState
+      icon={FileText}
+      title="No patterns yet"
+      message="Save one from the library, bring one in from a PDF, photos or pasted text, or write your own. They all work offline."
+    />
+  );
   return (
     <FlatList
-      data={records}
+      data={matches}
       renderItem={({ item }) => <SavedPatternCard record={item} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        <EmptyState
-          icon={FileText}
-          title="No patterns yet"
-          message="Bring one in from a PDF, photos or pasted text, or write your own. They all work offline."
-        />
-      }
+      ListHeaderComponent={hasSearchField ? searchField : null}
+      ListEmptyComponent={emptyState}
       ListFooterComponent={<RecentlyDeleted kind="pattern" getName={({ title }) => title} />}
     />
   );
@@ -72,6 +96,7 @@ function PatternList(): ReactElement {
 function SavedPatternCard({ record }: { record: TypedRecord<'pattern'> }): ReactElement {
   const navigation = useNavigation();
   const { title, source, designerName, imageKey } = record.data;
+  const isLocked = usePatternLock().isLocked(record.data);
   return (
     <Card>
       <ListItem
@@ -80,7 +105,7 @@ function SavedPatternCard({ record }: { record: TypedRecord<'pattern'> }): React
           source === 'curated' && imageKey ? <CatalogImage imageKey={imageKey} style={styles.image} /> : undefined
         }
         title={title}
-        description={joinLabelParts([SOURCE_LABELS[source], designerName])}
+        description={joinLabelParts([SOURCE_LABELS[source], designerName, isLocked && 'Needs Pro'])}
         onPress={() =>
           navigation.navigate(source === 'curated' ? 'LibraryPattern' : 'UserPattern', { patternId: record.id })
         }

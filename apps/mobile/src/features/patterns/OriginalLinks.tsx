@@ -39,7 +39,7 @@ export function OriginalLinks({ pattern }: { pattern: Pattern }): ReactElement |
         <ListItem
           icon={Globe}
           title="Open the designer’s page"
-          description={sourceUrl}
+          description={new URL(sourceUrl).hostname}
           onPress={() => openUrl(sourceUrl)}
         />
       )}

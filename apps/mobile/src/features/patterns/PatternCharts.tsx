@@ -17,10 +17,10 @@ export function PatternCharts({ pattern }: { pattern: PatternContent }): ReactEl
   }
   return (
     <TitledGroup title="Chart">
-      <ChartPreview content={pattern} sectionIndex={choice.value} />
       {choices.length > 1 && (
         <ChoiceGroup label="Piece" choices={choices} value={choice.value} onChange={setSelectedIndex} />
       )}
+      <ChartPreview content={pattern} sectionIndex={choice.value} />
     </TitledGroup>
   );
 }

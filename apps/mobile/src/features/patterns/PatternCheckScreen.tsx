@@ -19,14 +19,14 @@ import { useUndoableFix } from '../check/useUndoableFix';
 export function PatternCheckScreen({ route }: StaticScreenProps<{ pattern: Pattern }>): ReactElement {
   const { recordStore } = useStores();
   const record = useRecord('pattern', route.params.pattern.id);
-  const pattern = record?.data ?? route.params.pattern;
+  const isEditable = record !== undefined && record.data.source !== 'curated';
+  const pattern = isEditable ? record.data : route.params.pattern;
   const check = useMemo(() => checkPattern(pattern), [pattern]);
   const checkWithStitches = useCallback(
     (extraStitches: ExtraStitch[]) => checkPattern(pattern, { extraStitches }),
     [pattern],
   );
   const { saveFixed, undoButton } = useUndoableFix(pattern, (next) => recordStore.saveRecord('pattern', next.id, next));
-  const isEditable = record !== undefined && pattern.source !== 'curated';
 
   function handleFix(fix: RowFix, issue: PatternIssue): void {
     saveFixed(applyFixToPattern(pattern, issue, fix));

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { joinLabelParts } from '../../formatting/formatText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -12,7 +13,7 @@ import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, type Tone } from '../../ui/theme';
 import { formatWorkingTime } from './formatMeasurements';
-import { listPatternFacts, type PatternFactSource } from './listPatternFacts';
+import { listPatternFacts, type PatternFact, type PatternFactSource } from './listPatternFacts';
 
 const DIFFICULTY_TONES: Record<Difficulty, Tone> = {
   beginner: 'success',
@@ -34,7 +35,7 @@ export function PatternOverview({ pattern, children }: PatternOverviewProps): Re
   const { title, designerName, difficulty, workingMinutes } = pattern;
   const subtitle = joinLabelParts([
     designerName && `By ${designerName}`,
-    workingMinutes !== undefined && `About ${formatWorkingTime(workingMinutes)} to make`,
+    workingMinutes !== undefined && `About ${formatWorkingTime(workingMinutes)} at a practised pace`,
   ]);
   const facts = listPatternFacts(pattern, useSettings().units);
   return (
@@ -46,29 +47,40 @@ export function PatternOverview({ pattern, children }: PatternOverviewProps): Re
           {children}
         </HStack>
       </VStack>
-      {facts.length > 0 && (
-        <Card style={styles.facts}>
-          <HStack gap="sm" justify="space-around" wrap>
-            {facts.map(({ label, value }) => (
-              <VStack
-                key={label}
-                accessible
-                aria-label={`${label}: ${value}`}
-                gap="none"
-                align="center"
-                style={facts.length > MAX_FACTS_IN_ONE_ROW && styles.thirdOfRow}
-              >
-                <Text variant="bodyBold">{value}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {label}
-                </Text>
-              </VStack>
-            ))}
-          </HStack>
-        </Card>
-      )}
+      {facts.length > 0 && <FactCard facts={facts} />}
     </VStack>
   );
 }
 
-const styles = StyleSheet.create({ facts: { padding: SPACING.md }, thirdOfRow: { minWidth: '28%' } });
+function FactCard({ facts }: { facts: PatternFact[] }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isGrid = isLargeText || facts.length > MAX_FACTS_IN_ONE_ROW;
+  return (
+    <Card style={styles.card}>
+      <HStack gap="none" align="flex-start" justify={isGrid ? 'flex-start' : 'space-around'} wrap style={styles.facts}>
+        {facts.map(({ label, value }) => (
+          <VStack
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            gap="none"
+            style={[styles.fact, isGrid && { width: isLargeText ? '50%' : '33%' }]}
+          >
+            <Text variant="bodyBold" align="center">
+              {value}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {label}
+            </Text>
+          </VStack>
+        ))}
+      </HStack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
+  facts: { rowGap: SPACING.sm },
+  fact: { paddingHorizontal: SPACING.xs },
+});

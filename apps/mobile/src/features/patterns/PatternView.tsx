@@ -6,7 +6,6 @@ import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Deferred } from '../../ui/Deferred';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
@@ -15,7 +14,6 @@ import { SPACING } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { getSummaryTitle } from '../check/describeSummary';
 import { useTrackEvent } from '../monitoring/useTrackEvent';
-import { useProjectActivation } from '../projects/useProjectActivation';
 import { findChangedLines } from './findChangedLines';
 import { annotateLengths, formatGauge } from './formatMeasurements';
 import { InstructionLineItem } from './InstructionLineItem';
@@ -25,6 +23,7 @@ import { PatternActions } from './PatternActions';
 import { PatternCharts } from './PatternCharts';
 import { PatternOverview } from './PatternOverview';
 import { ShapePreview } from './ShapePreview';
+import { StartProjectButton } from './StartProjectButton';
 import { UsedStitches } from './UsedStitches';
 
 interface PatternViewProps {
@@ -50,7 +49,6 @@ export function PatternView({
   onScroll,
 }: PatternViewProps): ReactElement {
   const { termsStyle, units } = useSettings();
-  const { startProject } = useProjectActivation();
   const trackEvent = useTrackEvent();
   const { source, isPro } = pattern;
   useEffect(() => trackEvent({ name: 'pattern_opened', source, isPro }), [trackEvent, source, isPro]);
@@ -76,8 +74,8 @@ export function PatternView({
         </PatternOverview>
         <PatternActions pattern={pattern} />
         {children}
-        {description ? <Text>{description}</Text> : null}
-        {(pattern.imageKey === undefined || pattern.imageSource === 'ai') && <ShapePreview pattern={pattern} />}
+        {description ? <Text>{annotateLengths(description, units)}</Text> : null}
+        {source !== 'curated' && <ShapePreview pattern={pattern} />}
         <MaterialList pattern={converted} />
         {gauge && (
           <TitledGroup title="Gauge">
@@ -101,7 +99,7 @@ export function PatternView({
     </>
   );
   return (
-    <ScreenFrame footer={footer ?? <Button label="Start project" onPress={() => startProject({ pattern })} />}>
+    <ScreenFrame footer={footer ?? <StartProjectButton pattern={pattern} />}>
       <FlatList
         data={lines}
         renderItem={({ item }) => <InstructionLineItem line={item} isChanged={changedLines?.has(item)} />}

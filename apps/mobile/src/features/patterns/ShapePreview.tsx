@@ -1,5 +1,5 @@
 import { drawShapes, type ShapeDrawing } from '@crochet/geometry';
-import type { PatternContent } from '@crochet/pattern';
+import { formatSectionHeading, type PatternContent } from '@crochet/pattern';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -48,7 +48,7 @@ export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactEle
 function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number }): ReactElement {
   const { units } = useSettings();
   const { name, copyCount, size, viewBox, paths } = drawing;
-  const title = [name, copyCount > 1 && `× ${copyCount}`].filter(Boolean).join(' ');
+  const title = formatSectionHeading(name, copyCount);
   const sizeLines = size
     ? listPatternFacts({ finishedSize: size }, units).map(({ label, value }) => `${label} ${value}`)
     : ['The first rows only'];

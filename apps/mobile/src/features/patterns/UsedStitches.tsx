@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { listUsedStitches } from './listUsedStitches';
-import { formatSpecialStitchName } from './patternLabels';
+import { formatStitchName } from './patternLabels';
 
 export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactElement | null {
   const { termsStyle, specialStitches } = pattern;
@@ -18,15 +18,20 @@ export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactEle
   }
   return (
     <TitledGroup title="Stitches used">
+      {stitches.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          Tap a stitch to see how it is made.
+        </Text>
+      )}
       <HStack gap="sm" wrap>
         {stitches.map((stitch) => {
-          const { name } = stitch.terms[termsStyle];
-          return <Chip key={name} label={capitalize(name)} onPress={() => setSelectedStitch(stitch)} />;
+          const label = capitalize(formatStitchName(stitch.terms[termsStyle]));
+          return <Chip key={label} label={label} onPress={() => setSelectedStitch(stitch)} />;
         })}
       </HStack>
       {specialStitches.map((specialStitch, index) => (
         <Text key={index}>
-          <Text variant="bodyBold">{formatSpecialStitchName(specialStitch)}:</Text> {specialStitch.definition}
+          <Text variant="bodyBold">{formatStitchName(specialStitch)}:</Text> {specialStitch.definition}
         </Text>
       ))}
       {selectedStitch && (

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 
 export function UserPatternImage({ pattern }: { pattern: Pattern }): ReactElement | null {
   if (pattern.imageKey === undefined) {
@@ -14,7 +15,7 @@ export function UserPatternImage({ pattern }: { pattern: Pattern }): ReactElemen
     <VStack gap="xs">
       <StoredPhoto storageKey={pattern.imageKey} label={pattern.title} style={styles.image} />
       {pattern.imageSource === 'ai' && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>
           An AI illustration. Yours may look different.
         </Text>
       )}
@@ -22,4 +23,7 @@ export function UserPatternImage({ pattern }: { pattern: Pattern }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ image: { width: '100%', aspectRatio: 1.15 } });
+const styles = StyleSheet.create({
+  image: { width: '100%', aspectRatio: 1.15 },
+  caption: { marginHorizontal: SPACING.screen },
+});

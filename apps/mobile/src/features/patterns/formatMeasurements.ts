@@ -1,5 +1,7 @@
 import type { Settings } from '@crochet/contracts';
-import { CM_PER_INCH, formatCount, type Gauge, type MaterialItem, METERS_PER_YARD } from '@crochet/pattern';
+import { capitalize, CM_PER_INCH, formatCount, type Gauge, type MaterialItem, METERS_PER_YARD } from '@crochet/pattern';
+
+import { preventLineBreaks } from '../../formatting/formatText';
 
 export type Units = Settings['units'];
 
@@ -7,9 +9,19 @@ export const YARN_UNITS = { cm: 'm', in: 'yd' } as const;
 /** By convention, a 10 cm swatch and a 4 in swatch are the same. */
 export const SWATCH_SIZES = { cm: 10, in: 4 } as const;
 
-/** A whole or decimal number that is not the end of a fraction, a range or a pair such as "10 x 12". */
-const NUMBER = String.raw`(?<![\w/.,–-]|[x×] |to )\d{1,4}(?:[.,]\d{1,2})?`;
-const UNIT_NAMES: Record<Units, string> = { cm: String.raw`cm\b`, in: String.raw`(?:inch(?:es)?\b|ins\b|["”″])` };
+const COLOR_KEY_SUFFIX = / \(\w{1,3}\)$/;
+const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
+const MAX_QUARTER_PRECISION_INCHES = 10;
+
+const NUMBER = /\d{1,4}(?:[.,]\d{1,2})?/g;
+/** One number, a range such as "10-12" or a pair such as "10 x 12". It is not the end of a fraction. */
+const NUMBERS = String.raw`(?<![\w/.,–-])${NUMBER.source}(?: ?(?:[-–x×]|to|by) ?${NUMBER.source}){0,2}`;
+/** A quotation mark means inches unless it closes a quotation, as in `"ch 3"`. */
+const INCH_MARK = String.raw`(?<!(?:^|[\s(])["“][^"”]{0,200})["”]`;
+const UNIT_NAMES: Record<Units, string> = {
+  cm: String.raw`cm\b`,
+  in: String.raw`(?:inch(?:es)?\b|ins\b|″|(?=["”])${INCH_MARK})`,
+};
 
 export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
@@ -27,16 +39,41 @@ export function formatLength(lengthCm: number, units: Units): string {
   return `${convertLength(lengthCm, units)} ${units}`;
 }
 
+/** Returns the number as a tape measure shows it: inches in quarters, or in halves for a long length. */
+export function formatTapeReading(lengthCm: number, units: Units): string {
+  const inches = lengthCm / CM_PER_INCH;
+  const quarterCount = inches > MAX_QUARTER_PRECISION_INCHES ? 2 * Math.round(inches * 2) : Math.round(inches * 4);
+  if (units === 'cm' || quarterCount === 0) {
+    return String(convertLength(lengthCm, units));
+  }
+  return [Math.floor(quarterCount / 4) || '', QUARTER_SYMBOLS[quarterCount % 4]].join('');
+}
+
+function createLengthPatterns(units: Units, otherUnits: Units): { statedLength: RegExp; otherLength: RegExp } {
+  return {
+    statedLength: new RegExp(String.raw`[\d¼-¾] ?(?:${UNIT_NAMES[units]}|${units}\.?[)\]/])`),
+    otherLength: new RegExp(`(${NUMBERS}) ?${UNIT_NAMES[otherUnits]}`, 'g'),
+  };
+}
+
+const LENGTH_PATTERNS = { cm: createLengthPatterns('cm', 'in'), in: createLengthPatterns('in', 'cm') };
+
 /** Appends the length in `units` to each length that `text` gives only in the other unit. */
 export function annotateLengths(text: string, units: Units): string {
-  if (new RegExp(String.raw`\d ?(?:${UNIT_NAMES[units]}|${units}\.?[)\]/])`).test(text)) {
+  const { statedLength, otherLength } = LENGTH_PATTERNS[units];
+  if (statedLength.test(text)) {
     return text;
   }
-  const otherLength = new RegExp(`(${NUMBER}) ?${UNIT_NAMES[units === 'cm' ? 'in' : 'cm']}`, 'g');
-  return text.replace(otherLength, (match, digits: string) => {
-    const value = Number(digits.replace(',', '.'));
-    return `${match} (${formatLength(units === 'cm' ? value * CM_PER_INCH : value, units)})`;
-  });
+  const convertNumber = (digits: string): string =>
+    formatTapeReading(Number(digits.replace(',', '.')) * (units === 'cm' ? CM_PER_INCH : 1), units);
+  return text.replace(
+    otherLength,
+    (match, numbers: string) => `${match} (${numbers.replace(NUMBER, convertNumber)} ${units})`,
+  );
+}
+
+export function formatMaterialName({ name }: MaterialItem, units: Units): string {
+  return capitalize(annotateLengths(name, units)).replace(COLOR_KEY_SUFFIX, preventLineBreaks);
 }
 
 /** A converted length of yarn is rounded up, so that it is never too short. */

@@ -1,8 +1,8 @@
 import type { Settings } from '@crochet/contracts';
-import { groupRows, type PatternContent } from '@crochet/pattern';
+import { formatSectionHeading, groupRows, type PatternContent } from '@crochet/pattern';
 
 import { annotateLengths } from './formatMeasurements';
-import { formatSectionHeading, getSectionName } from './patternLabels';
+import { getSectionName } from './patternLabels';
 
 export type InstructionLine =
   { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string; rowCount: number };

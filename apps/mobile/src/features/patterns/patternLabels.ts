@@ -9,17 +9,13 @@ export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   resized: 'Resized',
 };
 
-export function formatSpecialStitchName({ name, abbreviation }: SpecialStitch): string {
+export function formatStitchName({ name, abbreviation }: Pick<SpecialStitch, 'name' | 'abbreviation'>): string {
   return abbreviation ? `${name} (${abbreviation})` : name;
 }
 
 /** Returns the designer's heading, or "Part 2" where there is none. */
 export function getSectionName({ name }: Pick<Section, 'name'>, sectionIndex: number): string {
   return name.trim() || (sectionIndex === 0 ? 'Main piece' : `Part ${sectionIndex + 1}`);
-}
-
-export function formatSectionHeading(name: string, copyCount: number): string {
-  return copyCount > 1 ? `${name} (make ${copyCount})`.trimStart() : name;
 }
 
 export const DIMENSIONS = ['heightCm', 'widthCm', 'lengthCm', 'circumferenceCm'] as const;

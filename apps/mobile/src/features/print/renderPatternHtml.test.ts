@@ -26,6 +26,20 @@ it("writes the rows in the user's terms", () => {
   expect(renderPatternHtml(PATTERN, { ...DEFAULT_SETTINGS, termsStyle: 'UK' })).toContain('6 dc in magic ring (6)');
 });
 
+it("adds the user's units to a length in a note", () => {
+  const pattern = { ...PATTERN, notes: ['Leave 10 cm.'] };
+
+  expect(renderPatternHtml(pattern, { ...DEFAULT_SETTINGS, units: 'in' })).toContain('Leave 10 cm (4 in).');
+});
+
+it('prints a pattern whose open repeat exceeds the stitch limit', () => {
+  const pattern = createPattern(
+    'Rnd 1: 6 sc in magic ring\nRnd 2: 50 sc in each st around\nRepeat Rnd 2 until it is ruffled.',
+  );
+
+  expect(renderPatternHtml(pattern, DEFAULT_SETTINGS)).toContain('until it is ruffled');
+});
+
 it("escapes markup in the user's text", () => {
   const markup = '</title><img src=x>';
   const pattern = {

@@ -1,18 +1,20 @@
 import { DIFFICULTY_LABELS, type Settings } from '@crochet/contracts';
 import { buildStitchGraph, layoutChart, renderChartSvg } from '@crochet/geometry';
-import { convertPatternTerms, expandSection, type PatternContent } from '@crochet/pattern';
+import { capitalize, convertPatternTerms, expandSection, listWorkedRows, type PatternContent } from '@crochet/pattern';
 
-import { formatGauge, formatQuantity } from '../patterns/formatMeasurements';
+import { joinLabelParts } from '../../formatting/formatText';
+import { createTolerantExpansion } from '../chart/createTolerantExpansion';
+import { annotateLengths, formatGauge, formatMaterialName, formatQuantity } from '../patterns/formatMeasurements';
 import { type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { listUsedStitches } from '../patterns/listUsedStitches';
-import { formatSpecialStitchName, getSectionName } from '../patterns/patternLabels';
+import { formatStitchName, getSectionName } from '../patterns/patternLabels';
 
 /** More rows than this are illegible on one page. */
 const MAX_CHART_ROW_COUNT = 60;
 
 const STYLE_SHEET = `
-@page { margin: 15mm; }
+@page { margin: 15mm; @bottom-center { content: counter(page) ' of ' counter(pages); font: 9pt sans-serif; } }
 body { margin: 0; font: 11pt/1.45 sans-serif; overflow-wrap: anywhere; }
 h1, h2 { font-family: Georgia, serif; break-after: avoid; }
 h1 { margin: 0; font-size: 24pt; }
@@ -20,6 +22,8 @@ h2 { margin: 16pt 0 4pt; font-size: 14pt; border-bottom: 0.5pt solid; }
 p { margin: 3pt 0; }
 .row { display: flex; gap: 8pt; break-inside: avoid; }
 .row b { flex: none; min-width: 64pt; }
+.list { columns: 2; }
+.list p { margin: 0; padding: 1.5pt 0 1.5pt 10pt; text-indent: -10pt; break-inside: avoid; }
 figure { margin: 0; break-inside: avoid; }
 figure > svg { max-width: 100%; height: auto; }`;
 
@@ -32,32 +36,38 @@ function renderParagraphs(texts: (string | undefined)[]): string {
   return texts.map((text) => (text ? renderText('p', text) : '')).join('');
 }
 
-function renderTopic(title: string, texts: string[]): string {
-  return texts.length === 0 ? '' : renderText('h2', title) + renderParagraphs(texts);
+function renderList(texts: string[]): string {
+  return texts.length === 0 ? '' : `<div class="list">${renderParagraphs(texts)}</div>`;
+}
+
+function renderTopic(title: string, bodyHtml: string): string {
+  return bodyHtml === '' ? '' : renderText('h2', title) + bodyHtml;
 }
 
 function renderFrontMatter(pattern: PatternContent, { units }: Settings): string {
   const { title, designerName, sourceUrl, description, difficulty, termsStyle, gauge } = pattern;
   const facts = [
-    ...(difficulty ? [DIFFICULTY_LABELS[difficulty]] : []),
+    difficulty && DIFFICULTY_LABELS[difficulty],
     ...listPatternFacts(pattern, units).map(({ label, value }) => `${label}: ${value}`),
     `${termsStyle} terms`,
   ];
-  const materials = pattern.materials.map((item) => {
-    const quantity = formatQuantity(item, units);
-    return quantity === '' ? item.name : `${item.name} (${quantity})`;
-  });
-  const stitches = [
-    ...listUsedStitches(pattern).map(({ terms }) => `${terms[termsStyle].abbreviation}: ${terms[termsStyle].name}`),
-    ...pattern.specialStitches.map((stitch) => `${formatSpecialStitchName(stitch)}: ${stitch.definition}`),
-  ];
+  const materials = pattern.materials.map((item) =>
+    joinLabelParts([formatMaterialName(item, units), formatQuantity(item, units)]),
+  );
+  const stitches = listUsedStitches(pattern).map(({ terms }) => capitalize(formatStitchName(terms[termsStyle])));
+  const specialStitches = pattern.specialStitches.map((stitch) => `${formatStitchName(stitch)}: ${stitch.definition}`);
   return [
     renderText('h1', title),
-    renderParagraphs([designerName && `By ${designerName}`, sourceUrl, facts.join(' · '), description]),
-    renderTopic('You will need', materials),
-    renderTopic('Gauge', gauge ? [formatGauge(gauge, units)] : []),
-    renderTopic('Stitches used', stitches),
-    renderTopic('Notes', pattern.notes),
+    renderParagraphs([
+      designerName && `By ${designerName}`,
+      sourceUrl,
+      joinLabelParts(facts),
+      description && annotateLengths(description, units),
+    ]),
+    renderTopic('You will need', renderList(materials)),
+    renderTopic('Gauge', renderParagraphs([gauge && formatGauge(gauge, units)])),
+    renderTopic('Stitches used', renderList(stitches) + renderParagraphs(specialStitches)),
+    renderTopic('Notes', renderParagraphs(pattern.notes.map((note) => annotateLengths(note, units)))),
   ].join('');
 }
 
@@ -72,8 +82,8 @@ function renderCharts(pattern: PatternContent, { termsStyle, handedness }: Setti
     if (section.rows.length === 0) {
       return [];
     }
-    const expansion = expandSection(pattern, sectionIndex);
-    const extent = expansion.workedRows.length > MAX_CHART_ROW_COUNT ? `, first ${MAX_CHART_ROW_COUNT} rows` : '';
+    const expansion = createTolerantExpansion(listWorkedRows(section), () => expandSection(pattern, sectionIndex));
+    const extent = expansion.workedRows.length > MAX_CHART_ROW_COUNT ? ', first rows' : '';
     const graph = buildStitchGraph(expansion, section.constructionType, MAX_CHART_ROW_COUNT);
     const svg = renderChartSvg(layoutChart(graph), {
       termsStyle,
