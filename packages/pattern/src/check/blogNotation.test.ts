@@ -20,6 +20,15 @@ it.each([
   ['Ch 1, 2 hdc in the space between each sc, join', 7, 14],
   ['sc 4, inc, sc the rest of the way around', 20, 21],
   ['20 sc x 4 rounds', 20, 20],
+  ['sc, 2 sc in next st. Continue in this pattern around.', 10, 15],
+  ['(sc, inc) around the hat', 10, 15],
+  ['2 sc in each sc in a circle', 10, 20],
+  ['1 s c in each st, F.O.', 10, 10],
+  ['1 hdc, [2 hdc]. 5 times', 10, 15],
+  ['*Sc next 4 sts, (sc, ch 2, sc) next st; rep from * around', 10, 12],
+  ['hdc in each st, increasing in every 3rd st', 12, 16],
+  ['*sc, inc; rep from * around. Repeat for the other foot.', 10, 15],
+  ['*sc, inc; rep from * around. For a doll, stop increasing and skip to Round 9.', 10, 15],
   ['crochet without changes', 20, 20],
   ['sc 9, do not finish the round', 20, 9],
   ['Pinch the top shut and sc 10 across', 20, 10],
@@ -29,6 +38,12 @@ it.each([
 
 it.each([
   ['Ch 1, alternate sc and dc across', 15, 15],
+  ['Skip the turning chain, sc in each st across', 15, 15],
+  ['Ch 1, sc until 2 sts are left, sc2tog', 15, 14],
+  ['Ch 1, sc to 2 sts from the end, sc2tog', 15, 14],
+  ['Ch 1, sc across, do not work the last st', 15, 14],
+  ['Ch 1, dec at the beginning and end of the row', 15, 13],
+  ['Ch 1, sc in first st, ch 13, sc in last st', 15, 2],
   ['Ch 1, sc to the second to last st, sc2tog', 15, 14],
   ['Ch 1, sc across, leaving the last st unworked', 15, 14],
   ['Ch 1, herringbone hdc in each st across', 15, 15],
@@ -42,6 +57,7 @@ it.each([
 it.each([
   ['Ch 3, *dc in each st to corner, in corner sp work 2 dc, ch 2, 2 dc; rep from * around, join', 28],
   ['Ch 1, sc in each st around (3 sc in corners), join', 24],
+  ['Ch 1, sc, 3 dc, sc in each ch-2 sp around, join', 20],
   ['Ch 1, sc around, putting 3 sc in each of the 4 corners, join', 24],
 ])('counts "%s" on a granny square', (text, producedCount) => {
   expect(checkLines([GRANNY_ROUND, `Rnd 2: ${text}`]).rows[1]).toMatchObject({ producedCount, issue: null });
@@ -121,5 +137,12 @@ describe('a dc3tog without a placement', () => {
 
   it('can be a cluster before a chain space', () => {
     expect(checkRoundAfter(8, '(dc3tog, ch 2) x 8, join')).toMatchObject({ producedCount: 8, issue: null });
+  });
+});
+
+it('does not count a run whose length is an unknown word', () => {
+  expect(checkRoundAfter(12, 'sc in the next few sts, inc')).toMatchObject({
+    producedCount: null,
+    status: 'unchecked',
   });
 });

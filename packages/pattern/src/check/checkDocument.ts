@@ -7,6 +7,7 @@ import { type BlockLocation, checkBlock, type SizeState } from './checkBlock';
 import type { CheckedRow, CheckResult, ReplacementResult, RowStatus } from './checkResult';
 import { confirmWrongTotals } from './confirmWrongTotals';
 import { checkSequentialNumbers } from './rules/sequentialNumbers';
+import { withdrawRepeatedIssues } from './withdrawRepeatedIssues';
 
 /** What is needed to check one row again. */
 interface Checkpoint {
@@ -130,6 +131,7 @@ export function checkWithCounters(
 
   resolveAlternatives(rows, countedRows);
   confirmWrongTotals(rows, countedRows, counters[0].size.sizeIndex);
+  withdrawRepeatedIssues(rows);
   const countStatus = (status: RowStatus): number => rows.filter((row) => row.status === status).length;
   return {
     rows,

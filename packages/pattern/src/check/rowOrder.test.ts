@@ -90,3 +90,16 @@ it.each([
 ])('reads the label "%s" from text recognition as number %i', (label, rowIndex) => {
   expect(checkLines([`${label} 5 sc`]).rows).toMatchObject([{ rowIndex }]);
 });
+
+describe('rounds that fall far short one after another', () => {
+  const lines = [...OPENING, 'Rnd 3: (sc, inc) x 2 (15)', 'Rnd 4: (2 sc, inc) x 2 (20)'];
+
+  it('are each reported while there are two', () => {
+    expect(checkLines(lines).issues).toHaveLength(2);
+  });
+
+  it('are reported once from the third on', () => {
+    const { rows } = checkLines([...lines, 'Rnd 5: (3 sc, inc) x 2 (25)']);
+    expect(rows.slice(2).map((row) => row.status)).toEqual(['issue', 'unchecked', 'unchecked']);
+  });
+});

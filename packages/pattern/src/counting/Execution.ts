@@ -4,7 +4,6 @@ import { getSizeValue } from '../parser/nodes';
 import type { InstructionNode, Quantity } from '../parser/syntaxTree';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import { Cursor } from './Cursor';
-import { isRound } from './executeRow';
 import type { Choice, Interpretation } from './Interpretation';
 import type { RowPlan } from './planRow';
 import type { RowContext } from './rowContext';

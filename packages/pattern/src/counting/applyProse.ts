@@ -4,7 +4,6 @@ import type { InstructionNode } from '../parser/syntaxTree';
 import { createWordSet } from '../parser/TokenStream';
 import { MAX_TURNING_CHAIN_LENGTH, STITCHES } from '../stitches/stitchTable';
 import type { Token } from '../tokenizer/token';
-import { isRound } from './executeRow';
 import type { Fabric } from './fabric';
 import { findChainRules } from './findChainRules';
 import { createStatedFabric, deduplicateContexts } from './listNextContexts';

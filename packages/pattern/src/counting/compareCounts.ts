@@ -2,7 +2,6 @@ import { flattenNodes, getSizeValue } from '../parser/nodes';
 import { isStitchGroup } from '../parser/parseTargetNoun';
 import type { TotalNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH, type StitchDefinition, STITCHES } from '../stitches/stitchTable';
-import { isRound } from './executeRow';
 import type { Execution } from './Execution';
 import { matchesStitch } from './Layout';
 import { findFirstMovement, type RowPlan } from './planRow';

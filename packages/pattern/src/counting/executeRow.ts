@@ -1,5 +1,4 @@
 import type { RowUnit } from '../document/patternDocument';
-import { isFoundation } from '../document/vocabulary';
 import type { InstructionNode, StitchNode } from '../parser/syntaxTree';
 import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { Execution, type RowSetup } from './Execution';

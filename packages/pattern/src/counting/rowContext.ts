@@ -1,6 +1,6 @@
 import type { StitchRecipes } from '../parser/createRowParser';
 import type { InstructionNode } from '../parser/syntaxTree';
-import { STITCHES, type StitchDefinition } from '../stitches/stitchTable';
+import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import type { Fabric } from './fabric';
 import type { Preferences } from './Interpretation';
 

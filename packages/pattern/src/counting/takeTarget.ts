@@ -2,7 +2,6 @@ import type { StitchTarget } from '../expansion/expandedRow';
 import { createTarget } from '../parser/nodes';
 import type { Placement, TargetNoun } from '../parser/syntaxTree';
 import { createUnknownTarget } from './Cursor';
-import { isRound } from './executeRow';
 import { type Execution, RING_TARGET } from './Execution';
 import type { Fabric } from './fabric';
 import { matchesStitch } from './Layout';

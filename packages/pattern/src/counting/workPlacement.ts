@@ -1,5 +1,6 @@
 import { createPlacement } from '../parser/nodes';
 import type { Placement } from '../parser/syntaxTree';
+import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { createUnknownTarget } from './Cursor';
 import { type Execution, RING_TARGET } from './Execution';
 import type { Tail } from './findLimit';
@@ -145,6 +146,11 @@ function workLast(execution: Execution, node: PlaceableNode, placement: Placemen
     workInTarget(execution, node, cursor.takeFeature(lastSpace), getQuantity(execution, node));
     return;
   }
+  // A long chain, as for a handle, spans the stitches before "last st" without a skip.
+  cursor.hasJumped ||=
+    execution.output.spaceChainCount > MAX_TURNING_CHAIN_LENGTH &&
+    execution.output.spaceCount === 1 &&
+    !cursor.skippedTarget;
   if (cursor.track && !cursor.isOnChain() && (cursor.hasJumped || isLandmark(placement.target))) {
     cursor.position = Math.max(cursor.position, findLastPosition(execution, placement.target, count));
     cursor.layoutReadCount += 1;

@@ -1,7 +1,6 @@
 import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_END } from '../parser/nodes';
 import type { InstructionNode, Placement, StitchNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
-import { isRound } from './executeRow';
 import type { Execution } from './Execution';
 import { findFirstPlacement, hasDirective } from './planRow';
 import { NO_TARGET } from './RowOutput';
@@ -53,7 +52,9 @@ function widenRepeat(execution: Execution, body: InstructionNode[]): Instruction
   ) {
     return body;
   }
-  if (last.kind === 'repeat' && last.notation === 'bare' && execution.choose('multiplierCoversRow', false)) {
+  const canWiden =
+    last.kind === 'repeat' && (last.notation === 'bare' || (last.children.length === 1 && last.count.kind === 'total'));
+  if (canWiden && execution.choose('multiplierCoversRow', false)) {
     return [{ ...last, children: [...leading, ...last.children] }];
   }
   if (last.kind !== 'stitch' || !setup.isRound || !body.some(changesCount)) {

@@ -4,10 +4,18 @@ import type { Execution } from './Execution';
 import { findLimit, type Tail } from './findLimit';
 import { isLandmark, takeTarget } from './takeTarget';
 
-/** True for "skip sl st" when the previous row's total includes no slip stitch, so that it has no slot. */
-function isUncountedSlipStitch({ cursor }: Execution, { target }: Placement): boolean {
-  const stitches = cursor.track?.fabric.stitches ?? [];
-  return target.stitch?.id === 'slst' && stitches.length > 0 && !stitches.includes(STITCHES.slst);
+/** True for "skip sl st" or "skip the turning ch" when the previous row's total does not include it. */
+function namesNoSlot({ cursor }: Execution, { target }: Placement): boolean {
+  const fabric = cursor.track?.fabric;
+  if (target.kind === 'turningChain') {
+    return cursor.position === 0 && !cursor.isOnChain();
+  }
+  return (
+    target.stitch?.id === 'slst' &&
+    fabric !== undefined &&
+    fabric.stitches.length > 0 &&
+    !fabric.stitches.includes(STITCHES.slst)
+  );
 }
 
 function skipPlacement(execution: Execution, placement: Placement, tail: Tail): void {
@@ -32,7 +40,7 @@ function skipPlacement(execution: Execution, placement: Placement, tail: Tail): 
 
 export function workSkip(execution: Execution, node: SkipNode, tail: Tail): void {
   for (const placement of node.placements) {
-    if (!isUncountedSlipStitch(execution, placement)) {
+    if (!namesNoSlot(execution, placement)) {
       skipPlacement(execution, placement, tail);
     }
   }

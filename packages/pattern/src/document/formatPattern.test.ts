@@ -35,3 +35,8 @@ it.each([
 ])('states the copy count of %j once', (name, expected) => {
   expect(formatSectionHeading(name, 2)).toBe(expected);
 });
+
+it('writes the hook when a note names only another hook', () => {
+  const content = { ...importText('Rnd 1: 6 sc in ring'), hookMm: 4, notes: ['For a larger hat, use a 4.5 mm hook.'] };
+  expect(formatPattern(content)).toContain('Hook: 4 mm');
+});

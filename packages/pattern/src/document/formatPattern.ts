@@ -36,8 +36,8 @@ function formatMetadata(content: PatternContent): string {
     sourceUrl && !stated.sourceUrl && `Source: ${sourceUrl}`,
     difficulty && !stated.difficulty && `Level: ${difficulty}`,
     sizes && findSizeNames(notes).length === 0 && `Sizes: ${sizes.names.join(', ')}`,
-    hookMm && !stated.hookMm && `Hook: ${hookMm} mm`,
-    gauge && !stated.gauge && formatGauge(gauge),
+    hookMm && stated.hookMm !== hookMm && `Hook: ${hookMm} mm`,
+    gauge && !(stated.gauge && formatGauge(stated.gauge) === formatGauge(gauge)) && formatGauge(gauge),
     ...(findColors(notes).length === 0 ? colors.map(({ key, name }) => `Colour ${key}: ${name}`) : []),
   ];
   return lines.filter(Boolean).join('\n');

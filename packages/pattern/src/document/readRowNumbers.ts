@@ -1,7 +1,6 @@
 import { MAX_ROW_COUNT } from './limits';
 import type { RowUnit } from './patternDocument';
 import { PatternError } from './patternError';
-import { isRowNumber } from './referenceExtent';
 import type { Scanner } from './scanner';
 
 const CARDINAL_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');

@@ -10,7 +10,3 @@ export function splitRowLabel(rowText: string): { label: RowLabel | null; instru
     ? { label: null, instruction: text }
     : { label, instruction: text.slice(label.end).trimStart() };
 }
-
-export function stripRowLabel(rowText: string): string {
-  return splitRowLabel(rowText).instruction;
-}

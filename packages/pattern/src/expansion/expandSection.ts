@@ -8,7 +8,7 @@ import type { Contexts } from '../counting/rowContext';
 import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
 import type { PatternContent } from '../schema/pattern';
-import type { Row, Section } from '../schema/section';
+import type { Section } from '../schema/section';
 import type { ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from './expandedRow';
 import { listWorkedRows, type OpenRepeatRowCounts } from './listWorkedRows';
 import { type Recording, recordRow, resolveTargets } from './recordRow';

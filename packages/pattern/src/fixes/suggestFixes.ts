@@ -12,7 +12,7 @@ import type { RowFix } from './rowFix';
 export interface FixSearch {
   checkReplacement: CheckResult['checkReplacement'];
   style: NotationStyle;
-  /** The characters of candidate rows that may still be checked. All issues of a pattern share it. */
+  /** The characters and stitches of candidate rows that may still be checked. All issues of a pattern share it. */
   remainingBudget: number;
 }
 
@@ -70,7 +70,8 @@ function getFitPenalty({ rows, checkNextRow }: ReplacementResult): number {
 
 /** Returns `null` for a candidate that exceeds an input limit. */
 function checkCandidate(candidate: Candidate, issue: CheckIssue, search: FixSearch): CheckedCandidate | null {
-  search.remainingBudget -= (candidate.text.length + ROW_OVERHEAD_CHARACTERS) * issue.source.rowNumbers.length;
+  search.remainingBudget -=
+    (candidate.text.length + ROW_OVERHEAD_CHARACTERS) * issue.source.rowNumbers.length + (issue.previousCount ?? 0);
   try {
     const result = search.checkReplacement(issue.source, candidate.text);
     const failedRow =

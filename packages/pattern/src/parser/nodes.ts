@@ -1,4 +1,3 @@
-import { isInstruction } from '../document/vocabulary';
 import type { StitchDefinition } from '../stitches/stitchTable';
 import type { Span } from '../tokenizer/token';
 import type {

@@ -7,7 +7,7 @@ import type { InstructionNode, Placement } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const ROW_NOUNS = createWordSet('row rnd last');
-const GROUP_PREPOSITIONS = createWordSet('in all over between under on');
+const GROUP_PREPOSITIONS = createWordSet('in all over between under on next each same');
 
 type ParseChildren = (stream: TokenStream, parent: Sequence) => InstructionNode[];
 

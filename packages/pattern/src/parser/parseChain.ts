@@ -85,7 +85,7 @@ export function parseChainRule(stream: TokenStream): ChainRuleNode | null {
   let rule: ChainRule | null = null;
   if (isNegated && (hasVerb || stream.acceptSequence('a', 'st'))) {
     rule = { isCounted: false, stitch: null, spaceLength: 0 };
-  } else if (isEquation || ((hasVerb || isElliptical) && stream.accept('as'))) {
+  } else if (isEquation || ((hasVerb || isElliptical) && (stream.accept('as') || stream.isAt('a')))) {
     rule = parseCountedStitch(stream);
   }
   if (!rule) {

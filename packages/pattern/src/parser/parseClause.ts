@@ -12,7 +12,7 @@ import { parseMultiplier } from './parseMultiplier';
 import { parseCountChange, parseProse, parseProseSentence, parseRowCount } from './parseProse';
 import { parseReference } from './parseReference';
 import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
-import { parseShaping } from './parseShaping';
+import { absorbOpenRun, parseShaping } from './parseShaping';
 import { parseStitch } from './parseStitch';
 import { parsePatternStitch, parseStitchClause } from './parseStitchClause';
 import { Sequence } from './Sequence';
@@ -45,7 +45,7 @@ function parseWork(stream: TokenStream, sequence: Sequence): InstructionNode | n
   return (
     chain ??
     parseCountChange(stream) ??
-    parseShaping(stream) ??
+    absorbOpenRun(parseShaping(stream), sequence) ??
     parseDefinition(stream) ??
     parseStitchClause(stream, sequence) ??
     parseRing(stream) ??

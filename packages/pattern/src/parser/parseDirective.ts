@@ -66,7 +66,9 @@ function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | n
     stream.skipClause(CONNECTIVES);
     return 'fastenOff';
   }
-  if (text === 'leave' || text === 'rem') {
+  // The tokens of "do not work last st".
+  const omitsLast = text === 'do' && stream.isAt('unworked', 1) && stream.isAt('last', 2);
+  if (text === 'leave' || text === 'rem' || omitsLast) {
     const texts = stream.skipClause(CONNECTIVES).map((token) => token.text);
     return texts.slice(1).some((word) => UNWORKED_WORDS.has(word) || word === 'st') ? 'leaveUnworked' : null;
   }
@@ -187,6 +189,10 @@ export function parseSkip(stream: TokenStream, isRowStart: boolean): Instruction
     return null;
   }
   const { start } = firstToken;
+  if (stream.acceptSequence('to', 'rnd') || stream.acceptSequence('to', 'row')) {
+    stream.skipClause();
+    return createRemarkNode(start, stream.getEnd());
+  }
   stream.accept('over');
   const placements = parseSkippedPositions(stream);
   const extent = parseExtent(stream);

@@ -9,6 +9,7 @@ const EXCEPTION_WORDS = createWordSet('but except');
 const LIMIT_FILLERS = createWordSet("you you've there are is have reach reached get come back to only within just");
 const WHOLE_ROW_MODIFIERS = createWordSet('end of this that your entire whole rem foundation');
 const WHOLE_ROW_NOUNS = createWordSet('row rnd ch work piece');
+const ROUND_PIECE_NOUNS = createWordSet('ring hat square');
 const SIDE_MODIFIERS = createWordSet('this that last first next side edge top leg arm foot body head');
 const REMAINING_WORDS = createWordSet('rem left');
 
@@ -56,10 +57,11 @@ function parseLimit(stream: TokenStream): Extent | null {
   // "to last ch-1 sp and sc"
   stream.index +=
     target.kind === 'space' && stream.isAt('and') && stream.peek(1).stitch?.baseId && stream.isAtClauseEnd(2) ? 2 : 0;
+  stream.index += stream.isAtAny(LIMIT_FILLERS) && stream.isAtAny(REMAINING_WORDS, 1) ? 1 : 0;
   if (stream.acceptAny(REMAINING_WORDS) || position === 'last' || target.kind === 'turningChain') {
     return { kind: 'toLast', count, target };
   }
-  if (stream.accept('before')) {
+  if (stream.accept('before') || (stream.isAt('end', 1) && stream.accept('from'))) {
     const isBeforeEnd = acceptWholeRow(stream);
     parsePosition(stream);
     return isBeforeEnd ? { kind: 'toLast', count, target } : { kind: 'toNext', target: createTarget('marker') };
@@ -80,7 +82,8 @@ export function parseExtent(stream: TokenStream): Extent | null {
   if (isRoundLabel || !stream.acceptAny(DIRECTIONS)) {
     return parseLimit(stream);
   }
-  if (!stream.acceptSequence('all', 'st') && !acceptWholeRow(stream) && stream.isAtAny(SIDE_MODIFIERS)) {
+  const isWhole = stream.acceptSequence('all', 'st') || acceptWholeRow(stream) || stream.acceptAny(ROUND_PIECE_NOUNS);
+  if (!isWhole && stream.isAtAny(SIDE_MODIFIERS)) {
     const descriptionIndex = stream.index;
     skipDescription(stream);
     if (stream.listSince(descriptionIndex).some(({ text }) => text === 'side')) {

@@ -13,6 +13,7 @@ const POSITION_WORDS = createWordSet('each next first last same post all rem any
 const EDGE_PREPOSITIONS = createWordSet('along down up across around on');
 const PIECE_MODIFIERS = createWordSet('next other right left');
 const PIECE_NOUNS = createWordSet('leg arm foot body head ear piece finger thumb sleeve');
+const CIRCLE_NOUNS = createWordSet('ring rnd');
 const EVENLY_WORDS = createWordSet('evenly spaced');
 const EDGE_END_WORDS = createWordSet('then turn working join');
 const NON_EDGE_WORDS = createWordSet(`
@@ -151,9 +152,20 @@ export function appendPlacement(placements: Placement[], placement: Placement): 
   previous.end = placement.end;
 }
 
+/** Parses the "in a circle" or "in the round" that translated patterns write for "around". */
+function parseCircularExtent(stream: TokenStream): Placement | null {
+  const { start } = stream.peek();
+  const nounOffset = stream.isAt('a', 1) ? 2 : 1;
+  if (!stream.isAt('in') || !stream.isAtAny(CIRCLE_NOUNS, nounOffset) || !stream.isAtClauseEnd(nounOffset + 1)) {
+    return null;
+  }
+  stream.index += nounOffset + 1;
+  return createPlacement('each', 'stitch', { start, end: stream.getEnd() });
+}
+
 /** Parses the extent after a position. "In next st around" then means every stitch. */
 function parseTrailingExtent(stream: TokenStream, placement: Placement, placements: Placement[]): void {
-  const following = parseExtentPlacement(stream);
+  const following = parseExtentPlacement(stream) ?? parseCircularExtent(stream);
   if (!following) {
     return;
   }

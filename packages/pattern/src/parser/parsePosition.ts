@@ -49,9 +49,12 @@ function parseModifiers(stream: TokenStream): Modifiers {
 }
 
 /** Parses a noun after an adjective that the grammar does not know: "connecting ch", "lower st". */
-function parseDescribedNoun(stream: TokenStream): TargetNoun | null {
+function parseDescribedNoun(stream: TokenStream, { words, count }: Modifiers): TargetNoun | null {
+  // In "next few sts" the unknown word is the count.
+  const isCounted = count !== null || !words.includes('next');
   const startIndex = stream.index;
-  const isAdjective = isUnfamiliarWord(stream.next()) && DESCRIBED_NOUNS.has(stream.peek().text);
+  const isAdjective =
+    isUnfamiliarWord(stream.next()) && DESCRIBED_NOUNS.has(stream.peek().text) && (isCounted || !isPlural(stream, 0));
   return (isAdjective ? parseTargetNoun(stream) : null) ?? stream.backtrack(startIndex);
 }
 
@@ -212,7 +215,8 @@ function applyOwner(placement: Placement, owner: Placement): void {
 
 /** Parses what the noun belongs to: "of previous row", "of next shell", "of the first leg". */
 function parseOwner(stream: TokenStream, placement: Placement): boolean {
-  if (!stream.isAtAny(OWNER_PREPOSITIONS) || stream.isAtClauseEnd(1)) {
+  const isDistance = stream.isAt('from') && stream.isAt('end', 1) && placement.position === 'next';
+  if (!stream.isAtAny(OWNER_PREPOSITIONS) || stream.isAtClauseEnd(1) || isDistance) {
     return false;
   }
   stream.next();
@@ -263,7 +267,7 @@ export function parsePosition(stream: TokenStream): Placement | null {
   const startIndex = stream.index;
   const firstToken = stream.peek();
   const modifiers = parseModifiers(stream);
-  const target = parseTargetNoun(stream) ?? parseDescribedNoun(stream) ?? inferTarget(modifiers);
+  const target = parseTargetNoun(stream) ?? parseDescribedNoun(stream, modifiers) ?? inferTarget(modifiers);
   if (!target) {
     return stream.backtrack(startIndex);
   }

@@ -1,8 +1,9 @@
 import type { Token } from '../tokenizer/token';
 import { COMMON_WORDS, COUNT_WORDS, isUnfamiliarWord } from './familiarWords';
 import { guessUnknownMeaning } from './guessUnknownMeaning';
-import { createRemarkNode, isPlaceable } from './nodes';
+import { createRemarkNode, findLastInstruction, isPlaceable, isStitchWork } from './nodes';
 import { isHookMovement } from './parseHookMovements';
+import { isRowComplete } from './parseRowTotals';
 import { Sequence } from './Sequence';
 import type { InstructionNode, RemarkNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
@@ -12,7 +13,7 @@ const REMARK_OPENERS = createWordSet(`
   place pm sm mark marking move moving remove replace stuff stuffing fill weave sew embroider glue cut break drop pull
   tighten thread secure fasten see note notes tip not no hold holding keep keeping carry carrying being be taking
   ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws dnt right
-  wrong with change instead so as tog without draw align fold flatten push insert inserting`);
+  wrong with change instead so as tog without draw align fold flatten push insert inserting set stop`);
 /** A clause with one of these is a remark unless it names a stitch to make. */
 const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
@@ -29,8 +30,10 @@ const QUANTIFYING_WORDS = createWordSet(
 const CHANGE_PARTICIPLES = createWordSet('increased decreased added');
 const MANNER_PREPOSITIONS = createWordSet('around over behind');
 const PLACEMENT_OPENERS = createWordSet('in st over next');
+const POSITION_WORDS = createWordSet('next last each corner sp');
 const ROW_NOUNS = createWordSet('row rnd');
-const EARLY_END_PHRASE = /\b(?:incomplete|unfinished|partial|stop|not (?:finish|complete))\b|^to center of\b/;
+const EARLY_END_PHRASE =
+  /\b(?:incomplete|unfinished|partial|stop(?! inc| dec)|not (?:finish|complete))\b|^to center of\b/;
 const MIN_DESCRIPTION_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 8;
 const INSTRUCTION_VERBS = createWordSet('join turn fo working skip');
@@ -138,9 +141,23 @@ function isAtInstruction(stream: TokenStream, hasStitches: boolean): boolean {
   return isChain || (isAfterRemark && (isStitch || INSTRUCTION_VERBS.has(text)));
 }
 
+/** True for a sentence such as "Repeat for the second ear", which names no stitch and follows a complete row. */
+function isAfterword(tokens: readonly Token[], nodes: readonly InstructionNode[]): boolean {
+  const previous = findLastInstruction(nodes);
+  const namesWork = tokens.some(({ kind, text }) => kind === 'stitch' || POSITION_WORDS.has(text));
+  return (
+    previous !== undefined &&
+    isStitchWork(previous) &&
+    isRowComplete(previous) &&
+    tokens.length >= MIN_DESCRIPTION_LENGTH &&
+    !namesWork
+  );
+}
+
 /** Consumes a clause that no rule of the grammar matches. It is a remark unless it may affect the count. */
 export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence): InstructionNode {
   const isAttached = stream.index > 0 && !stream.isAtClauseEnd(-1);
+  const isSetApart = stream.isAt('.', -1) || nodes.at(-1)?.kind === 'remark' || nodes.at(-1)?.kind === 'color';
   const isPieceName = stream.isAt('of', -1) && stream.peek().kind === 'word' && stream.isAtClauseEnd(1);
   const { start } = stream.peek();
   const tokens = [stream.next()];
@@ -158,7 +175,11 @@ export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence
     return createRemarkNode(start, end, !isTitle && mayBeInstruction(tokens, stream));
   }
   const previous = nodes.at(-1);
-  if (isPieceName || isDescription(tokens, isAttached && isPlaceable(previous) && previous.placements.length > 0)) {
+  if (
+    isPieceName ||
+    (isSetApart && isAfterword(tokens, nodes)) ||
+    isDescription(tokens, isAttached && isPlaceable(previous) && previous.placements.length > 0)
+  ) {
     return createRemarkNode(start, end, true);
   }
   const unknownToken = tokens.find(isUnfamiliarWord) ?? { start, end };
@@ -218,7 +239,8 @@ export function parseCountChange(stream: TokenStream): RemarkNode | null {
 export function parseRowCount(stream: TokenStream): RemarkNode | null {
   const { start } = stream.peek();
   const offset = stream.isAt('x') ? 1 : 0;
-  const isRowCount = stream.peek(offset).kind === 'number' && stream.isAtAny(ROW_NOUNS, offset + 1);
+  const isRowCount =
+    (stream.peek(offset).kind === 'number' || stream.isAt('a')) && stream.isAtAny(ROW_NOUNS, offset + 1);
   if (!isRowCount || (offset === 0 && !stream.isAt('of', 2))) {
     return null;
   }

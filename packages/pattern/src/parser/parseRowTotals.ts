@@ -25,7 +25,7 @@ function isWorkAhead(stream: TokenStream): boolean {
 }
 
 /** True when no stitch can follow `node`, because it reaches the end of the row. */
-function isRowComplete(node: InstructionNode): boolean {
+export function isRowComplete(node: InstructionNode): boolean {
   if (node.kind === 'repeat') {
     return node.count.kind === 'open' && node.count.extent.kind === 'end' && !node.hasEnding;
   }

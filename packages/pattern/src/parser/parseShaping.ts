@@ -1,20 +1,22 @@
 import { type StitchDefinition, STITCHES } from '../stitches/stitchTable';
 import { createRemarkNode, createRepeatNode, createStitchNode, TO_END } from './nodes';
+import { Sequence } from './Sequence';
 import type { InstructionNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const SHAPING_END_WORDS = createWordSet('then turn');
+const BOTH_ENDS_WORDS = createWordSet('each both beg start');
 const TITLE_SUFFIXES = createWordSet('row rnd : -');
 const INTERVAL_SEPARATORS = createWordSet('. and');
 
 /** Parses the rest of "dec 8 sts evenly across" or "inc 1 st at each end". */
 function parseEvenShaping(stream: TokenStream, { group }: StitchDefinition, start: number): InstructionNode | null {
-  const written = stream.acceptNumber();
+  const written = stream.acceptNumber() ?? (stream.isAt('at') ? { values: [1], start, end: start } : null);
   if (!written) {
     return null;
   }
   const texts = stream.skipClause(SHAPING_END_WORDS).map(({ text }) => text);
-  const isAtBothEnds = texts.includes('end') && (texts.includes('each') || texts.includes('both'));
+  const isAtBothEnds = texts.includes('end') && texts.some((text) => BOTH_ENDS_WORDS.has(text));
   if (!isAtBothEnds && !texts.includes('evenly')) {
     return null;
   }
@@ -46,6 +48,17 @@ function parseIntervalShaping(stream: TokenStream, stitch: StitchDefinition, sta
   const run = { ...createStitchNode(STITCHES.sc, interval), quantity: { ...interval, values } };
   const multiplier = { count: { kind: 'open', extent: TO_END }, start: shaping.end, end: stream.getEnd() } as const;
   return createRepeatNode('bare', [run, shaping], multiplier, start);
+}
+
+/** Merges "hdc around, increasing in every 5th st" into one repeat, by removing the run from `sequence`. */
+export function absorbOpenRun(node: InstructionNode | null, { nodes }: Sequence): InstructionNode | null {
+  const run = nodes.at(-1);
+  const [first] = node?.kind === 'repeat' ? node.children : [];
+  if (first?.kind === 'stitch' && run?.kind === 'stitch' && run.placements[0]?.extent?.kind === 'end') {
+    first.stitch = run.stitch;
+    nodes.pop();
+  }
+  return node;
 }
 
 /** Parses shaping that is spread over the row without naming each position. */

@@ -23,6 +23,15 @@ function isConjoined({ quantity, start, end }: StitchNode, second: StitchNode, s
   return !isRun && second.stitch.baseId !== null && CONJUNCTION.test(source.slice(end, second.start));
 }
 
+/** True for the last stitch of "sc, 3 dc, sc in next sp", whose stitches rise and fall within one space. */
+function endsPetal({ stitch, placements: [placement] }: StitchNode, nodes: readonly InstructionNode[]): boolean {
+  const [first, second] = nodes
+    .slice(-2)
+    .filter((node): node is StitchNode => node.kind === 'stitch' && node.placements.length === 0);
+  const isFalling = first !== undefined && second !== undefined && second.stitch.height > stitch.height;
+  return isFalling && (placement?.target.kind === 'space' || placement?.position === 'same');
+}
+
 /** Turns "3 dc, ch 2, 3 dc all in next sp", whose last stitch is `node`, into a group. */
 function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: string): StitchNode | GroupNode {
   const { placements, end } = node;
@@ -35,14 +44,18 @@ function collectGroup(node: StitchNode, { nodes, markers }: Sequence, source: st
   ) {
     return node;
   }
-  const hasAll = source.slice(placement.start, placement.end).toLowerCase().startsWith('all in');
+  const isWholeGroup =
+    source.slice(placement.start, placement.end).toLowerCase().startsWith('all in') || endsPetal(node, nodes);
   const minimumIndex = markers.at(-1)?.nodeIndex ?? 0;
   let firstIndex = nodes.length;
   for (let index = nodes.length - 1; index >= minimumIndex; index--) {
     const member = nodes[index];
     const isBeforeChain = nodes[index + 1]?.kind === 'chain';
     const isBare = member?.kind === 'stitch' && member.placements.length === 0 && member.stitch.group === 'basic';
-    if (isBare && (hasAll || (member.stitch === node.stitch ? isBeforeChain : isConjoined(member, node, source)))) {
+    if (
+      isBare &&
+      (isWholeGroup || (member.stitch === node.stitch ? isBeforeChain : isConjoined(member, node, source)))
+    ) {
       firstIndex = index;
     } else if (member?.kind !== 'chain') {
       break;

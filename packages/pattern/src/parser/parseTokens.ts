@@ -21,6 +21,10 @@ function isInstruction(node: InstructionNode): boolean {
   return isStitchWork(node) || node.kind === 'unknown' || node.kind === 'reference' || node.kind === 'skip';
 }
 
+function isClosing(node: InstructionNode | undefined): boolean {
+  return node?.kind === 'join' || (node?.kind === 'directive' && node.directive === 'turn');
+}
+
 /** Returns the candidate that ends the row's instructions, or that precedes all of them. */
 function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandidate[]): TotalCandidate | undefined {
   if (candidates.length === 1 && candidates[0]?.remark === nodes.at(-1)) {
@@ -35,8 +39,7 @@ function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandid
       .slice(0, workIndex)
       .some((node) => node.kind === 'unknown' || (node.kind === 'directive' && node.directive === 'fastenOff'));
     // In "2 sc in each st (2 sc), join (16 sc)" the first brackets only explain the stitch.
-    const joinIndex = following.findIndex((node) => node.kind === 'join');
-    const isRestated = joinIndex === 0 && topLevel.some((other) => other.remark === following[1]);
+    const isRestated = isClosing(following[0]) && topLevel.some((other) => other.remark === following[1]);
     return (workIndex === -1 && !isRestated) || (isBeforeProse && index > 0 && remark === topLevel.at(-1)?.remark);
   });
   return closing ?? topLevel.find(({ remark }) => !nodes.slice(0, nodes.indexOf(remark)).some(isInstruction));
@@ -45,10 +48,7 @@ function selectTotals(nodes: readonly InstructionNode[], candidates: TotalCandid
 /** Returns the index of a turn or a join that separates the last stitch from unknown text, or else `nodes.length`. */
 function findClosingIndex(nodes: readonly InstructionNode[]): number {
   const lastWorkIndex = nodes.findLastIndex((node) => isStitchWork(node) || node.kind === 'skip');
-  const closingIndex = nodes.findIndex(
-    (node, index) =>
-      index > lastWorkIndex && (node.kind === 'join' || (node.kind === 'directive' && node.directive === 'turn')),
-  );
+  const closingIndex = nodes.findIndex((node, index) => index > lastWorkIndex && isClosing(node));
   const isProseNext = nodes.slice(closingIndex).find(isInstruction)?.kind === 'unknown';
   return lastWorkIndex !== -1 && closingIndex !== -1 && isProseNext ? closingIndex : nodes.length;
 }

@@ -24,7 +24,11 @@ const VARIANTS = {
   e: 'еЕ',
   i: 'ıİіІι',
   o: 'оОο',
+  p: 'рР',
   s: 'ѕЅ',
+  u: 'υ',
+  v: 'ν',
+  y: 'у',
 };
 
 const REPLACEMENTS = new Map(

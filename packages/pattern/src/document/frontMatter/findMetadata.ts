@@ -1,8 +1,8 @@
 import {
-  patternContentSchema,
   type Difficulty,
   type Gauge,
   type PatternContent,
+  patternContentSchema,
   type StitchMultiple,
 } from '../../schema/pattern';
 import { foldText } from '../foldText';
