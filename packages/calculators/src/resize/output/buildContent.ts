@@ -65,9 +65,13 @@ function buildSection(
         : mapMainRowNumber(rowNumber);
     });
   }
-  const rows = draft.rows
-    .filter(({ source }) => source.section === section)
-    .map((row) => ({ ...row, text: renumberText(row.text, row.source.position - 1) }));
+  const draftRows = draft.rows.filter(({ source }) => source.section === section);
+  const rows: NumberedRow[] = [];
+  draftRows.forEach((row, index) => {
+    // The rows of a range share one text, which is renumbered once.
+    const rangeText = row.continuesRange && row.text === draftRows[index - 1]?.text ? rows.at(-1)?.text : undefined;
+    rows.push({ ...row, text: rangeText ?? renumberText(row.text, row.source.position - 1) });
+  });
   const ids = new Map(rows.map((row, index) => [row, `${section.id}-row-${index}`]));
   const getId = (row: NumberedRow): string => ids.get(row) ?? '';
   const sourcesById = new Map(piece.rows.map((source) => [source.stored.id, source]));
