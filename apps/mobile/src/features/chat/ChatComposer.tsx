@@ -12,7 +12,6 @@ import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import type { PhotoSource } from '../../services/PhotoPicker';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';

@@ -6,7 +6,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import { type AiRequestState, useAiRequest } from '../ai/useAiRequest';
 import { CHAT_DRAFT, editChatDraft } from './chatThread';
 
-export interface Transcription extends AiRequestState<string> {
+interface Transcription extends AiRequestState<string> {
   /** Sends the last recording again. Set after a failure that a retry can overcome. */
   retry?: () => void;
 }
