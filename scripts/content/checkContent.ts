@@ -11,10 +11,11 @@ function formatSlugs(files: readonly CompiledFile[]): string {
 
 function checkUniqueness(files: readonly CompiledFile[]): void {
   for (const [index, file] of files.entries()) {
-    const namesakes = files
+    const conflictingFiles = files
       .slice(0, index)
       .filter((other) => other.slug === file.slug || other.pattern.title === file.pattern.title);
-    if (namesakes.length > 0) reportProblem(file, `has the same slug or title as ${formatSlugs(namesakes)}`);
+    if (conflictingFiles.length > 0)
+      reportProblem(file, `has the same slug or title as ${formatSlugs(conflictingFiles)}`);
   }
   const { duplicateGroups, similarGroups, distinctCount, minDistinctCount } = findDuplicates(files);
   for (const [first, ...others] of duplicateGroups) {

@@ -69,7 +69,7 @@ pieces:
         at: { round: [5, 10], apart: 21 },
         by: edge,
         sink: 1.8,
-        note: Sew along about six stitches of the edge.,
+        note: 'Sew each on along about six stitches of its edge, so that it cups towards the face.',
       }
     shape: flat
     cup: 0.4

@@ -32,7 +32,7 @@ pieces:
           kind: embroidery,
           shape: vee,
           name: feathers,
-          size: 1.1,
+          size: 1.2,
           color: B,
           at: [{ round: [7, 15], side: left, scatter: 6 }, { round: [7, 15], side: right, scatter: 6 }],
         }
@@ -46,7 +46,7 @@ pieces:
       Rnd 9: [sc 2, dec] x 6 (18)
     attach: { to: Body }
     details:
-      - { kind: safetyEyes, sizeMm: 8, at: { round: 4, side: top, apart: 10 } }
+      - { kind: safetyEyes, sizeMm: 10, at: { round: 3, side: top, apart: 7 } }
   - name: Bill
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
@@ -55,8 +55,8 @@ pieces:
       Rnds 8-10: sc in each st around (5)
       Rnd 11: sc 2, inc, sc 2 (6)
       Rnd 12: sc in each st around (6)
-    attach: { to: Head, at: start }
-    direction: [0, -0.6, 1]
+    attach: { to: Head, at: { round: 2, side: bottom } }
+    direction: [0, -0.4, 1]
     shape: firm
   - name: Leg
     rows: |
@@ -81,4 +81,4 @@ pieces:
     shape: flattened
     direction: [0.2, 0, 1]
     plural: Feet
-view: { background: sage, azimuth: 60, elevation: 8 }
+view: { background: sage, azimuth: 48, elevation: 8 }

@@ -38,15 +38,13 @@ pieces:
       Rnd 5: With B, [sc 3, inc] x 6 (30)
       Rnd 6: sc in each st around (30)
       Rnd 7: sc 14 in C, sc 2 in B, sc 14 in C (30)
-      Rnds 8-9: With B, sc in each st around (30)
-      Rnd 10: sc 14 in B, sc 2 in C, sc 14 in B (30)
-      Rnd 11: sc 13 in B, sc 4 in C, sc 13 in B (30)
+      Rnds 8-11: With B, sc in each st around (30)
       Rnd 12: With C, [sc 3, dec] x 6 (24)
     attach: { to: Body, at: { round: [3, 9], side: top }, sink: 0.3 }
     direction: [0, 1, 0.25]
     facing: [0.5, 0, 1]
     details:
-      - { kind: safetyEyes, sizeMm: 4, at: { round: 7, apart: 8 } }
+      - { kind: safetyEyes, sizeMm: 3, at: { round: 7, apart: 7 } }
   - name: Beak
     rows: |
       Rnd 1: With C, 3 sc in a magic ring (3)
@@ -81,4 +79,4 @@ pieces:
     shape: flattened
     direction: [0, 0.25, -1]
     facing: [0.6, 1, 0]
-view: { background: blush, azimuth: 62, elevation: 10 }
+view: { background: blush, azimuth: 52, elevation: 10 }

@@ -53,7 +53,7 @@ pieces:
       Rnd 17: [sc, dec] x 7 (14)
       Rnd 18: dec x 7 (7)
     attach: { to: Body, at: { round: [2, 5], side: top }, by: side, sink: 0.8 }
-    facing: [0.2, 0, 1]
+    facing: [0.15, 0, 1]
     details:
       - { kind: safetyEyes, sizeMm: 9, at: { round: 8, apart: 9 } }
       - { kind: blush, at: { round: 11, apart: 13 } }
@@ -62,16 +62,16 @@ pieces:
       Rnd 1: With B, 8 sc in a magic ring (8)
       Work the next round into only the loop that is further from you. It makes a sharp edge.
       Rnd 2: With A, sc in back loop only of each st around (8)
-      Rnds 3-5: sc in each st around (8)
-      Rnd 6: [sc 3, inc] x 2 (10)
-      Rnds 7-9: sc in each st around (10)
-      Rnd 10: [sc 2, inc, sc 2] x 2 (12)
-      Rnds 11-12: sc in each st around (12)
-      Rnd 13: [sc 5, inc] x 2 (14)
-      Rnd 14: [sc 3, inc, sc 3] x 2 (16)
+      Rnds 3-7: sc in each st around (8)
+      Rnd 8: [sc 3, inc] x 2 (10)
+      Rnds 9-12: sc in each st around (10)
+      Rnd 13: [sc 2, inc, sc 2] x 2 (12)
+      Rnds 14-15: sc in each st around (12)
+      Rnd 16: [sc 5, inc] x 2 (14)
+      Rnd 17: [sc 3, inc, sc 3] x 2 (16)
     attach: { to: Head, at: { round: [9, 13], side: front } }
-    direction: [0, -0.5, 1]
-    bend: { degrees: 125, toward: up }
+    direction: [-0.2, -0.8, 1]
+    bend: { degrees: 150, toward: [-0.75, 1, 0.4] }
   - name: Ear
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
@@ -87,7 +87,7 @@ pieces:
         at: { round: [6, 12], side: sides },
         by: edge,
         sink: 2.2,
-        note: 'Sew along about eight stitches of the edge, with the right side facing forwards.',
+        note: 'Sew each on along about eight stitches of its edge, with the right side facing forwards.',
       }
     shape: flat
     cup: 0.3
@@ -112,4 +112,4 @@ pieces:
           color: C,
           at: [{ round: 5, side: front }, { round: 5, side: front, apart: 4 }],
         }
-view: { background: butter, azimuth: 36, elevation: 8 }
+view: { background: butter, azimuth: 26, elevation: 8 }

@@ -100,8 +100,8 @@ pieces:
       Rnd 33: [sc 5, inc] x 2 (14)
       Rnds 34-35: With A, sc in each st around (14)
     attach: { to: Body }
-    direction: [0, -0.1, -1]
-    bend: { degrees: 320, toward: down }
+    direction: [0, 0.7, -1]
+    bend: { degrees: 290, toward: down }
   - name: Leg
     rows: |
       Rnd 1: With B, 8 sc in a magic ring (8)
@@ -125,10 +125,10 @@ pieces:
         to: Body,
         at: { round: [11, 13], side: bottom },
         by: side,
-        ownRound: 13,
+        ownRound: 15,
         sink: -5.2,
         worked: true,
         note: 'Hold the twig lengthways under the body, between the legs, and stitch all four feet to it.',
       }
     direction: front
-view: { background: blush, azimuth: 72, elevation: 8 }
+view: { background: blush, azimuth: 78, elevation: 8 }

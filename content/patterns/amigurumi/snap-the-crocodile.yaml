@@ -84,7 +84,7 @@ pieces:
       Rnd 4: [sc 2, dec, sc 2] x 2 (10)
       Rnds 5-8: sc in each st around (10)
     attach: { to: Body, at: [{ round: [18, 20], side: sides }, { round: [28, 30], side: sides }] }
-    direction: [1, -0.55, 0.1]
+    direction: [1, -0.85, 0.1]
     bend: { degrees: 44, toward: front }
     details:
       - { kind: embroidery, shape: toes, color: B, size: 1.4, at: start }

@@ -8,7 +8,7 @@ hookMm: 2.5
 colors: { A: white, B: coral, C: forest, D: lime, E: sand }
 stitchMultiple: { multiple: 1, offset: 1 }
 notes:
-  - For play food, leave the rolls and the rice loose instead of sewing them to the board, and sew the ends of the seaweed under the rice.
+  - For play food, leave the rolls and the rice loose instead of sewing them to the board.
 notions:
   - Stiff card, cut to fit inside the board
 pieces:
@@ -79,6 +79,15 @@ pieces:
     rows: |
       With C, ch 4.
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (3)
-      Rows 2-25: Ch 1, sc in each st across, turn. (3)
-    attach: { to: Board, at: { row: [2, 10] }, by: ends, note: It passes over the middle of the salmon. }
+      Rows 2-21: Ch 1, sc in each st across, turn. (3)
+      Fasten off, leaving a long tail for sewing.
+    attach:
+      {
+        to: Rice,
+        at: start,
+        by: face,
+        sink: -1.8,
+        worked: true,
+        note: 'Wrap the seaweed strip over the middle of the salmon, and sew its ends to the bottom of the rice.',
+      }
 view: { elevation: 28, azimuth: 18, background: lilac }

@@ -58,12 +58,12 @@ pieces:
     attach:
       {
         to: Shell,
-        at: { round: [17, 19], side: front },
+        at: { round: [16, 18], side: front },
         note: 'Weave the yarn along the top of the neck and pull until it curves up, with the face looking forwards.',
       }
-    direction: [0, 0.1, 1]
-    facing: [0, -1, 0.1]
-    bend: { degrees: 85, toward: up }
+    direction: [0, 0.35, 1]
+    facing: [0.3, -1, 0.35]
+    bend: { degrees: 70, toward: up }
     details:
       - { kind: safetyEyes, sizeMm: 8, at: { round: 6, apart: 7 } }
       - { kind: embroidery, shape: smile, size: 3, at: { round: 8 } }
@@ -72,9 +72,11 @@ pieces:
       Rnd 1: With B, 7 sc in a magic ring (7)
       Rnd 2: inc x 7 (14)
       Rnd 3: sc in back loop only of each st around (14)
-      Rnds 4-8: sc in each st around (14)
-    attach: { to: Shell, at: [{ round: [17, 19], side: front, apart: 13 }, { round: [17, 19], side: back, apart: 13 }] }
-    direction: [0.45, -1, 0]
+      Rnds 4-10: sc in each st around (14)
+    attach: { to: Shell, at: [{ round: [17, 19], side: front, apart: 16 }, { round: [17, 19], side: back, apart: 13 }] }
+    direction: [0.25, -1, 0]
+    details:
+      - { kind: embroidery, shape: toes, color: A, size: 1.5, at: { round: 4, side: front } }
   - name: Tail
     rows: |
       Rnd 1: With B, 4 sc in a magic ring (4)
@@ -83,4 +85,4 @@ pieces:
       Rnd 4: sc in each st around (8)
     attach: { to: Shell, at: { round: 17, side: back } }
     direction: back
-view: { background: peach, azimuth: 42, elevation: 14 }
+view: { background: peach, azimuth: 52, elevation: 12 }

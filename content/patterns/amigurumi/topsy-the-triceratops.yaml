@@ -59,19 +59,17 @@ pieces:
       Rnd 15: [sc 2, dec] x 6 (18)
       Rnd 16: [sc, dec] x 6 (12)
       Rnd 17: dec x 6 (6)
-    attach: { to: Body, at: { round: [1, 3], side: top }, by: side, sink: 0.2, note: Keep the frill clear of the seam. }
+    attach: { to: Body, at: { round: [3, 5], side: top }, by: side, sink: 0.2, note: Keep the frill clear of the seam. }
     direction: [0.3, -0.1, 1]
     details:
       - { kind: safetyEyes, sizeMm: 9, at: { round: 7, side: top, apart: 12 } }
       - { kind: embroidery, shape: smile, size: 3.5, at: { landmark: start, rise: -0.8 } }
   - name: Frill
     rows: |
-      With the face towards you, join B to a free loop of Rnd 11 under the chin.
-      Rnd 1: With B, working in the front loops of Rnd 11, [sc 5, inc] x 6 (42)
-      Rnd 2: [sc 3, inc, sc 3] x 6 (48)
-      Rnd 3: [sc 7, inc] x 6 (54)
-      Rnd 4: [sc 4, inc, sc 4] x 6 (60)
-      Rnd 5: With C, [sc, skip 1 st, 4 hdc in next st, skip 1 st] x 15 (75)
+      With the face towards you, join B to a free loop of Rnd 11 under the chin. Keep the slip stitches loose, so that you can work into them.
+      Rnd 1: With B, working in the front loops of Rnd 11, sl st 6, sc 3, [hdc 2, 2 hdc in next st] x 6, sc 3, sl st 6 (42)
+      Rnd 2: sl st 6, sc 3, [dc, 2 dc in next st] x 12, sc 3, sl st 6 (54)
+      Rnd 3: With C, sl st 9, [sc, skip 1 st, 5 hdc in next st, skip 1 st] x 9, sl st 9 (72)
     attach: { to: Head, at: { round: 12 }, worked: true }
     shape: firm
   - name: Brow horn
@@ -88,7 +86,8 @@ pieces:
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)
       Rnd 2: [sc, inc] x 2 (6)
-      Rnd 3: [sc 2, inc] x 2 (8)
+      Rnd 3: sc in each st around (6)
+      Rnd 4: [sc 2, inc] x 2 (8)
     attach: { to: Head, at: { round: [3, 4], side: top } }
     direction: [0, 1, 0.6]
   - name: Leg
@@ -97,8 +96,9 @@ pieces:
       Rnd 2: inc x 8 (16)
       Rnd 3: sc in back loop only of each st around (16)
       Rnds 4-8: sc in each st around (16)
-    attach: { to: Body, at: [{ round: [6, 9], side: bottom, apart: 10 }, { round: [14, 17], side: bottom, apart: 10 }] }
+    attach:
+      { to: Body, at: [{ round: [7, 10], side: bottom, apart: 10 }, { round: [15, 18], side: bottom, apart: 10 }] }
     direction: [0.1, -1, 0]
     details:
       - { kind: embroidery, shape: toes, color: C, size: 1.5, at: { round: 4, side: front } }
-view: { background: sky, azimuth: 58, elevation: 10 }
+view: { background: sky, azimuth: 52, elevation: 10 }

@@ -54,7 +54,7 @@ pieces:
       Rnd 2: inc, sc 5, inc x 3, sc 5, inc x 2 (22)
       Rnds 3-5: sc in each st around (22)
       Rnd 6: [sc 3, dec] x 4, sc 2 (18)
-    attach: { to: Thorax, at: start }
+    attach: { to: Thorax, at: start, sink: -1.3 }
     depth: 0.6
     direction: front
     details:

@@ -33,7 +33,7 @@ pieces:
       Rnd 1: With B, 6 sc in a magic ring (6)
       Rnds 2-5: sc in each st around (6)
     shape: firm
-    attach: { to: Hat, at: start, note: Sew around the base twice. }
+    attach: { to: Hat, at: start, note: Sew around its open end twice. }
     bend: { degrees: 35, toward: right }
   - name: Leaf
     rows: |
@@ -45,7 +45,12 @@ pieces:
     plural: Leaves
     shape: flattened
     attach:
-      { to: Hat, at: { round: 2, around: 5 }, sink: -0.5, note: Stitch each leaf to the hat all the way to its tip. }
+      {
+        to: Hat,
+        at: { round: 2, around: 5 },
+        sink: -0.5,
+        note: Curve each leaf over the hat and stitch it down all the way to its tip.,
+      }
     direction: [0, 0.3, 1]
     bend: { degrees: 50, toward: down }
 finishing:

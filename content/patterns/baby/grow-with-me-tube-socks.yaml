@@ -25,5 +25,6 @@ pieces:
       The top of each stitch is a V. Working only into its back loop, the half that is further from you, leaves a ridge.
       Rnds 20-24: With A, ch 1, sc in back loop only of each st around, join. (24)
     depth: 0.45
-    bend: { degrees: 50, toward: right }
+    direction: [0.45, -1, 0]
+    bend: { degrees: 75, toward: right }
 view: { pose: lying, background: sky }

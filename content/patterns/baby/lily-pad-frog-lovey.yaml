@@ -53,7 +53,7 @@ pieces:
         by: side,
         note: 'Stitch around a circle about 3 cm across on its underside, twice, so that it cannot wobble or pull away.',
       }
-    direction: [0, 1, 0.6]
+    direction: [0, 1, 0.45]
     details:
       - { kind: embroidery, shape: smile, size: 8, at: { round: 13, side: front } }
       - { kind: embroidery, name: cheeks, shape: oval, size: 2.5, color: C, at: { round: 12, side: front, apart: 13 } }
@@ -67,7 +67,7 @@ pieces:
       Rnd 8: dec x 6 (6)
     shape: stuffed
     attach: { to: Head, at: { round: [5, 7], side: sides, offset: 3 }, by: side }
-    direction: [0, -0.5, 1]
+    direction: [0, -0.45, 1]
     details:
       - { kind: embroidery, name: pupil, shape: eye, at: start }
   - name: Foot

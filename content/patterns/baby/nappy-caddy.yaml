@@ -43,7 +43,7 @@ pieces:
         by: face,
         at: { round: [12, 19], side: front },
         sink: -0.3,
-        note: 'Leave the top edge open, and sew a line up the middle to make two pockets.',
+        note: 'Sew it on along its sides and bottom, and then up the middle to make two pockets.',
       }
   - name: Handle
     rows: |

@@ -32,7 +32,7 @@ pieces:
       Rnds 2-8: sc in each st around (7)
       Rnd 9: sc, [sc, inc] x 3 (10)
     shape: firm
-    attach: { to: Hat, at: start, note: Sew around the base twice. }
+    attach: { to: Hat, at: start, note: Sew around its open end twice. }
     bend: { degrees: 80, toward: left }
 finishing:
   - Take it off before the baby sleeps, and as soon as you come indoors or get into a warm car.

@@ -78,7 +78,7 @@ pieces:
       {
         to: Head,
         at: { round: 10 },
-        note: Sew through every stitch so that the cap cannot come off. Bend the tip to one side and stitch the fold down.,
+        note: Catch every stitch of its edge so that the cap cannot come off. Bend the tip to one side and stitch the fold down.,
       }
     bend: { degrees: 55, toward: right }
 view: { pose: lying, background: butter }

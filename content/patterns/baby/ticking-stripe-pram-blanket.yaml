@@ -28,4 +28,5 @@ pieces:
       Row 90: With C, ch 1, sc in each st across, turn. (97)
       Each group of five stitches in the next row fans out into a scallop.
       Row 91: Ch 1, sc in first st, [skip 1 st, 5 dc in next st, skip 1 st, sc in next st] 24 times. (145)
-view: { pose: lying, azimuth: 155, elevation: 42, zoom: 1.35, background: butter }
+    direction: down
+view: { pose: draped, background: butter }

@@ -46,4 +46,4 @@ pieces:
     separate: 1
 finishing:
   - Wash the cloths before their first use, which makes the cotton softer and more absorbent.
-view: { background: stone }
+view: { azimuth: 24, elevation: 58, zoom: 1.12, background: sky }

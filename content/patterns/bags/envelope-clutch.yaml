@@ -30,6 +30,6 @@ pieces:
           kind: button,
           sizeMm: 25,
           at: { landmark: start, side: front, rise: 10 },
-          note: Check that it lies under the buttonhole first.,
+          note: First check where the buttonhole falls when the bag is closed.,
         }
 view: { azimuth: -18, elevation: 18 }

@@ -36,8 +36,8 @@ pieces:
       - {
           kind: button,
           sizeMm: 22,
-          at: { round: 34, side: front, apart: 15 },
-          note: Check that they lie under the buttonholes first.,
+          at: { round: 34, side: front, apart: 14 },
+          note: First check where the buttonholes fall when the pack is closed.,
         }
   - name: Flap
     rows: |

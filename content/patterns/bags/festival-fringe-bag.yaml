@@ -39,4 +39,4 @@ pieces:
     attach: { to: Bag, by: ends, at: { round: 33, side: sides } }
 finishing:
   - To close the top, bring the loop over to the front and slip it around the button.
-view: { azimuth: -12, background: peach }
+view: { pose: lying, azimuth: -24, elevation: 36, zoom: 1.05, background: peach }

@@ -31,7 +31,7 @@ pieces:
           kind: button,
           sizeMm: 22,
           at: { round: 23, side: front },
-          note: Check that it lies under the buttonhole first.,
+          note: First check where the buttonhole falls when the bag is closed.,
         }
   - name: Flap
     rows: |

@@ -27,7 +27,12 @@ pieces:
       Rows 2-14: Ch 1, sc in each st across, turn. (14)
       Rows 15-17: With A, ch 1, sc in each st across, turn. (14)
     attach:
-      { to: Panel, by: face, at: { landmark: start, side: front, rise: 24 }, note: Sew through the front panel only. }
+      {
+        to: Panel,
+        by: face,
+        at: { landmark: start, side: front, rise: 24 },
+        note: Stitch through the front panel only.,
+      }
   - name: Handle
     rows: |
       With A, ch 65.

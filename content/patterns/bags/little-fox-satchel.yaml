@@ -40,7 +40,7 @@ pieces:
           color: D,
           sizeMm: 18,
           at: { landmark: end, side: front, rise: -15 },
-          note: Check that it lies under the buttonhole first.,
+          note: First check where the buttonhole falls when the bag is closed.,
         }
   - name: Ear
     rows: |
@@ -57,7 +57,7 @@ pieces:
       {
         to: Satchel,
         at: { landmark: end, side: front, apart: 17 },
-        note: 'Sew them to the fold of the flap only, so that the satchel still opens.',
+        note: 'Sew their open ends to the fold of the flap only, so that the satchel still opens.',
       }
   - name: Strap
     rows: |

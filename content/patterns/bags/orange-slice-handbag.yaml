@@ -37,7 +37,8 @@ pieces:
       Rnd 10: [sc, dec] x 3 (6)
     shape: flattened
     direction: [0.7, 1, 0.2]
-    attach: { to: Slice, at: { landmark: center, offset: 2, rise: 14 }, note: Sew through the front slice only. }
+    attach:
+      { to: Slice, at: { landmark: center, offset: 2, rise: 14 }, note: Sew its open end to the front slice only. }
   - name: Handle
     rows: |
       With C, ch 61.

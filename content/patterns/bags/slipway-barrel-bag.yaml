@@ -22,7 +22,7 @@ pieces:
     depth: 1
     direction: right
     facing: down
-    note: Sew only the 2 stitches at each end of this seam, and backstitch the zip into the gap between them. Then lay the barrel on its side, with the zip on top.
+    note: First backstitch the zip between the last row and the starting edge, leaving 2 stitches free at each end. That seam takes only the free stitches. Then lay the barrel on its side, with the zip on top.
   - name: End panel
     rows: |
       Rnd 1: With C, ch 1, 9 hdc in a magic ring, join. (9)

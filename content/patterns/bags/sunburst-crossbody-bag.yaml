@@ -26,7 +26,7 @@ pieces:
           kind: button,
           sizeMm: 18,
           at: { landmark: end, side: front, rise: -5 },
-          note: Check that it lies under the buttonhole first.,
+          note: First check where the buttonhole falls when the bag is closed.,
         }
   - name: Top band
     rows: |

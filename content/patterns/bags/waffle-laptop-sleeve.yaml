@@ -26,7 +26,7 @@ pieces:
           kind: button,
           sizeMm: 25,
           at: { landmark: end, side: front, rise: -10 },
-          note: Check that it lies under the buttonhole first.,
+          note: First check where the buttonhole falls when the bag is closed.,
         }
   - name: Tab
     rows: |

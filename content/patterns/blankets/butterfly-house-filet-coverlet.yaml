@@ -5,7 +5,7 @@ access: pro
 published: 2026-06-01
 yarn: { weight: 0, fiber: mercerised cotton }
 hookMm: 2
-colors: { A: white }
+colors: { A: aqua }
 stitchMultiple: { multiple: 78, offset: 19 }
 notes:
   - The ch 4 at the start of a row counts as a tr throughout. The last tr of each row goes into the top of it, and the totals count only tr.
@@ -39,4 +39,4 @@ pieces:
       Row 182: Ch 4, tr in each st across. (406)
 finishing:
   - Wash the coverlet by hand, pin it out square with rustproof pins, and leave it to dry.
-view: { pose: lying, zoom: 1.3, elevation: 80, azimuth: -12, background: sky }
+view: { pose: lying, zoom: 2, elevation: 52, azimuth: -22, background: blush }

@@ -1,5 +1,5 @@
 title: First Colour Block Blanket
-description: A short row and a tall row take turns through four broad blocks of desert colour. Thick yarn makes every stitch easy to see, so it suits a first large project.
+description: A short row and a tall row take turns through four broad blocks of desert colour, with a tassel at each corner. Thick yarn makes every stitch easy to see, so it suits a first large project.
 difficulty: beginner
 access: free
 published: 2026-01-12
@@ -25,4 +25,6 @@ pieces:
       Rows 16-31: With B, repeat Rows 2-3. (64)
       Rows 32-47: With C, repeat Rows 2-3. (64)
       Rows 48-61: With D, repeat Rows 2-3. (64)
-view: { pose: lying, azimuth: 20, background: sky }
+    details:
+      - { kind: tassel, color: C, lengthCm: 14, at: corners }
+view: { pose: draped, zoom: 0.8, background: sky }

@@ -5,7 +5,7 @@ access: free
 published: 2026-02-09
 yarn: { weight: 3, fiber: cotton }
 hookMm: 4
-colors: { A: blush }
+colors: { A: pink }
 stitchMultiple: { multiple: 36, offset: 12 }
 notes:
   - The ch 3 at the start of a row counts as a dc throughout. The last dc of each row goes into the top of it.
@@ -32,4 +32,4 @@ pieces:
       Row 111: Ch 3, dc in each st and ch across. (190)
 finishing:
   - Dampen the blanket, pin it out with straight sides to open the mesh, and leave it to dry.
-view: { pose: lying, zoom: 1.1, elevation: 80, azimuth: 18, background: sky }
+view: { pose: lying, zoom: 1.6, elevation: 58, azimuth: 22, background: sky }

@@ -22,4 +22,4 @@ pieces:
       rows: 10
       variants: [{}, { colors: [C, B] }, { colors: [D, B] }, { colors: [E, B] }, { colors: [F, B] }]
       tile: [[1, 2, 3, 4, 5], [3, 4, 5, 1, 2], [5, 1, 2, 3, 4], [2, 3, 4, 5, 1], [4, 5, 1, 2, 3]]
-view: { pose: stacked, background: sky }
+view: { pose: draped, background: sky }

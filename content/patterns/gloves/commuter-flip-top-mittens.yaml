@@ -56,7 +56,7 @@ pieces:
       {
         to: Mitt,
         at: { round: 21 },
-        note: 'Sew only the 18 stitches across the back of the hand, and leave the palm side open. Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. Sew only the 18 stitches across the back of the hand, and leave the palm side open.',
       }
     details:
       - { kind: loop, name: button loop, color: B, lengthCm: 5, at: start }

@@ -23,7 +23,7 @@ pieces:
     details:
       - kind: button
         sizeMm: 15
-        note: They make an upright line on the back of the wrist. Lay the pair with their thumb gaps facing each other first, so that you get a left and a right.
+        note: First lay the pair with their thumb gaps facing each other, so that you get a left and a right. They make an upright line on the back of the wrist.
         at:
           [
             { landmark: start, rise: 4, offset: 3 },

@@ -44,7 +44,7 @@ pieces:
         to: Mitt,
         by: face,
         at: { round: 25, side: front },
-        note: 'The pads go on the palm. Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. The pads go on the palm.',
       }
   - name: Toe pad
     rows: |

@@ -56,6 +56,6 @@ pieces:
         to: Mitten,
         by: face,
         at: [{ round: 11, apart: 6 }, { round: 17, apart: 8 }, { round: 23, apart: 6 }],
-        note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right.',
       }
 view: { background: butter }

@@ -60,7 +60,7 @@ pieces:
       {
         to: Mitten,
         at: { round: 17, apart: 8 },
-        note: 'The tips point towards the cuff. Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. The tips point towards the cuff.',
       }
     direction: [0.3, 1, 0.55]
 view: { elevation: 62, background: sage }

@@ -59,6 +59,6 @@ pieces:
       {
         to: Mitt,
         at: { round: 13, side: front },
-        note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right.',
       }
 view: { background: blush }

@@ -37,7 +37,7 @@ pieces:
           shape: [[[0, -2], [0, 0], [0, 2.4]], [[-1.3, -2], [-1.6, 0], [-1.9, 2]], [[1.3, -2], [1.6, 0], [1.9, 2]]],
           color: A,
           at: { round: 21 },
-          note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+          note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right.',
         }
   - name: Thumb
     rows: |

@@ -42,7 +42,7 @@ pieces:
         size: 7
         color: A
         at: { round: 24 }
-        note: Lay the mittens with their thumbs facing each other first, so that you get a left and a right.
+        note: First lay the mittens with their thumbs facing each other, so that you get a left and a right.
   - name: Thumb
     rows: |
       Join B to the first skipped stitch of the opening.

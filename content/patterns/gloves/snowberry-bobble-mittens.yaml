@@ -43,7 +43,7 @@ pieces:
           color: B,
           sizeCm: 2.5,
           at: { round: 4, apart: 4 },
-          note: 'Lay the pair with their thumbs facing each other first, so that you get a left and a right.',
+          note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right.',
         }
   - name: Thumb
     rows: |

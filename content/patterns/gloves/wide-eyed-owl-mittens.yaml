@@ -53,7 +53,13 @@ pieces:
       Rnd 2: inc x 6 (12)
       Rnd 3: With C, [sc, inc] x 6 (18)
       Rnd 4: [sc 2, inc] x 6 (24)
-    attach: { to: Mitten, by: face, at: { round: 31, apart: 7.5 }, note: Sew through one layer only. }
+    attach:
+      {
+        to: Mitten,
+        by: face,
+        at: { round: 31, apart: 7.5 },
+        note: 'Sew each in place around the edge, through one layer only.',
+      }
     details:
       - { kind: embroidery, name: pupil, shape: eye, size: 2, at: center }
   - name: Ear tuft

@@ -37,7 +37,7 @@ pieces:
       Rnd 29: Ch 1, [sc 2, dec] 8 times, join. (24)
       Rnd 30: Ch 1, [sc, dec] 8 times, join. (16)
       Rnd 31: Ch 1, dec 8 times, join. (8)
-    depth: 0.85
+    depth: 0.6
     details:
       - { kind: pompom, color: B, sizeCm: 6, at: end }
   - name: Ear flap
@@ -54,5 +54,5 @@ pieces:
       Row 12: Ch 1, dec twice. (2)
     attach: { to: Hat, at: { landmark: start, side: sides }, worked: true }
     details:
-      - { kind: cord, name: tie, color: B, lengthCm: 15, tip: tassel, at: end }
-view: { azimuth: 20, background: sky }
+      - { kind: cord, name: tie, color: B, lengthCm: 8, tip: tassel, at: end, direction: [-0.15, -1, 0] }
+view: { pose: lying, elevation: 85, zoom: 1.08, background: sky }

@@ -1,5 +1,5 @@
 title: Harbourmaster Peaked Cap
-description: A white-topped skipper's cap with a deep navy band, two brass-coloured buttons and an embroidered anchor. A short black peak is crocheted onto the front.
+description: A white-topped skipper's cap with a deep navy band, two brass-coloured buttons and an embroidered anchor. A black peak is crocheted onto the front.
 difficulty: easy
 access: pro
 published: 2026-08-10
@@ -58,9 +58,9 @@ pieces:
       Row 1: With D, ch 1, sc in next 28 sts, turn. (28)
       Row 2: Ch 1, dec, sc 2, [sc 2, inc, sc 2] 4 times, sc 2, dec, turn. (30)
       Row 3: Ch 1, dec, sc 4, hdc 18, sc 4, dec, turn. (28)
-      Rows 4-5: Repeat Rows 2-3. (28)
-      Row 6: Ch 1, dec, sc 4, hdc 16, sc 4, dec, turn. (26)
-      Row 7: Ch 1, dec twice, sc 18, dec twice. (22)
-    attach: { to: Cap, at: { landmark: end, side: front }, worked: true, sink: 2 }
-    direction: [0, -0.25, 1]
-view: { background: peach, azimuth: 22, elevation: 14 }
+      Rows 4-7: Repeat Rows 2-3. (28)
+      Row 8: Ch 1, dec, sc 4, hdc 16, sc 4, dec, turn. (26)
+      Row 9: Ch 1, dec twice, sc 18, dec twice. (22)
+    attach: { to: Cap, at: { landmark: end, side: front }, worked: true, sink: 3 }
+    direction: [0, -0.15, 1]
+view: { background: peach, azimuth: 32, elevation: 20 }

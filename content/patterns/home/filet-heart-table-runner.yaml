@@ -5,7 +5,7 @@ access: pro
 published: 2026-12-28
 yarn: { weight: 2, fiber: linen and cotton }
 hookMm: 3.5
-colors: { A: burgundy }
+colors: { A: sky }
 stitchMultiple: { multiple: 6, offset: 1 }
 notes:
   - The ch 4 at the start of a row counts as a tr throughout. Skip the stitch at its base, and work the last tr of each row in the top of the turning chain.
@@ -33,4 +33,4 @@ pieces:
       - { kind: tassel, color: A, lengthCm: 6, at: corners }
 finishing:
   - Wet the runner and pin it out so that the mesh is square.
-view: { pose: lying, zoom: 1.35, azimuth: 30, background: cream }
+view: { pose: lying, azimuth: 36, elevation: 48, zoom: 1.12, background: peach }

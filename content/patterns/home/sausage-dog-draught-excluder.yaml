@@ -1,11 +1,11 @@
 title: Sausage Dog Draught Excluder
-description: A very long dachshund in a striped jumper, who lies along the foot of a door. The body is one plain tube, so you can add stripes to suit a wider doorway.
-difficulty: easy
+description: A very long dachshund who lies along the foot of a door, dressed as a hot dog. A zigzag of mustard is worked into his back, and half a bun is sewn to each side.
+difficulty: intermediate
 access: pro
 week: 9
 yarn: { weight: 6, fiber: acrylic }
 hookMm: 7
-colors: { A: toffee, B: chocolate, C: teal, D: cream }
+colors: { A: rust, B: chocolate, C: sunflower, D: sand }
 notes:
   - For extra weight, fill a leg cut from old tights with clean gravel, knot it and bury it in the stuffing of the body. This is a furnishing, not a toy.
 pieces:
@@ -18,11 +18,21 @@ pieces:
       Rnd 5: [sc 3, inc] x 6 (30)
       Rnd 6: [sc 2, inc, sc 2] x 6 (36)
       Rnds 7-14: sc in each st around (36)
-      Rnds 15-18: With C, sc in each st around (36)
-      Rnds 19-21: With D, sc in each st around (36)
-      Rnds 22-56: Repeat Rnds 15-21. (36)
-      Rnds 57-60: With C, sc in each st around (36)
-      Rnds 61-72: With A, sc in each st around (36)
+      The zigzag runs along the top of the back. Carry C loosely inside, and change colour in the last yarn over of the stitch before.
+      Rnd 15: sc 17 in A, sc 2 in C, sc 17 in A (36)
+      Rnd 16: sc 18 in A, sc 2 in C, sc 16 in A (36)
+      Rnd 17: sc 19 in A, sc 2 in C, sc 15 in A (36)
+      Rnd 18: sc 20 in A, sc 2 in C, sc 14 in A (36)
+      Rnd 19: sc 19 in A, sc 2 in C, sc 15 in A (36)
+      Rnd 20: sc 18 in A, sc 2 in C, sc 16 in A (36)
+      Rnd 21: sc 17 in A, sc 2 in C, sc 17 in A (36)
+      Rnd 22: sc 16 in A, sc 2 in C, sc 18 in A (36)
+      Rnd 23: sc 15 in A, sc 2 in C, sc 19 in A (36)
+      Rnd 24: sc 14 in A, sc 2 in C, sc 20 in A (36)
+      Rnd 25: sc 15 in A, sc 2 in C, sc 19 in A (36)
+      Rnd 26: sc 16 in A, sc 2 in C, sc 18 in A (36)
+      Rnds 27-62: Repeat Rnds 15-26. (36)
+      Rnds 63-72: With A, sc in each st around (36)
       Rnd 73: [sc 4, dec] x 6 (30)
       Rnd 74: [sc 3, dec] x 6 (24)
       Rnd 75: [sc 2, dec] x 6 (18)
@@ -64,6 +74,21 @@ pieces:
     attach: { to: Head, at: { round: 15, side: top, apart: 13 } }
     direction: [0.42, -1, 0]
     facing: right
+  - name: Bun half
+    rows: |
+      Rnd 1: With D, 6 sc in a magic ring (6)
+      Rnd 2: inc x 6 (12)
+      Rnd 3: [sc, inc] x 6 (18)
+      Rnd 4: [sc, inc, sc] x 6 (24)
+      Rnds 5-47: sc in each st around (24)
+      Rnd 48: [sc 2, dec] x 6 (18)
+      Rnd 49: [sc, dec] x 6 (12)
+      Rnd 50: dec x 6 (6)
+    shape: stuffed
+    depth: 0.55
+    attach: { to: Body, by: side, at: { round: [16, 62], side: sides }, note: Sew each on along its whole length. }
+    direction: front
+    facing: right
   - name: Leg
     rows: |
       Rnd 1: With A, 6 sc in a magic ring (6)
@@ -87,4 +112,4 @@ pieces:
     shape: stuffed
     attach: { to: Body, at: { round: 74, side: top } }
     bend: { degrees: 50, toward: up }
-view: { azimuth: 48, elevation: 20, background: butter }
+view: { azimuth: 36, elevation: 26, zoom: 1.05, background: sky }

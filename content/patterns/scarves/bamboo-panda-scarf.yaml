@@ -35,7 +35,7 @@ pieces:
         to: Scarf,
         by: face,
         at: { row: 140 },
-        note: 'Leave 8 cm open on the side nearest the middle of the scarf. Hold the last row uppermost for the next steps: the panda is upside down now, and upright when worn.',
+        note: 'Sew it on around the edge, leaving 8 cm open on the side nearest the middle of the scarf. Hold the last row uppermost for the next steps: the panda is upside down now, and upright when worn.',
       }
     details:
       - { kind: embroidery, name: nose, shape: oval, size: 2.5, color: D, at: { landmark: center, rise: 3 } }
@@ -45,7 +45,7 @@ pieces:
     rows: |
       Rnd 1: With D, ch 1, 8 hdc in a magic ring, join. (8)
       Rnd 2: Ch 1, 2 sc in each st around, join. (16)
-    attach: { to: Face, by: face, at: { landmark: center, apart: 9, rise: -1 }, note: Sew through the face only. }
+    attach: { to: Face, by: face, at: { landmark: center, apart: 9, rise: -1 }, note: Stitch through the face only. }
     details:
       - { kind: embroidery, name: eye, shape: oval, size: 1.2, color: C, at: center }
   - name: Ear

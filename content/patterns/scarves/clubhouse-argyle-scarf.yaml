@@ -11,8 +11,6 @@ notes:
   - The ch 1 at the start of a row does not count as a stitch. Make it in the colour of the first stitch. Even rows are the right side.
   - Change colour on the last yarn over of the stitch before. Lay the resting yarn along the top of the stitches below and crochet over it, loosely enough that the fabric does not pucker.
   - Wind two bobbins of B and one of C, one for each column of diamonds, and drop them to the wrong side. Only A and D travel across the row. Carry D through the odd rows too, so that it is ready at the edge.
-notions:
-  - About 35 m more of D, to carry through the odd rows
 pieces:
   - name: Scarf
     rows: |

@@ -37,4 +37,4 @@ pieces:
       Rows 116-123: With A, repeat Rows 2-3. (64)
     details:
       - { kind: fringe, color: B, lengthCm: 10, along: top }
-view: { pose: looped, background: sky }
+view: { pose: lying, azimuth: -145, elevation: 38, zoom: 1.1, background: sky }

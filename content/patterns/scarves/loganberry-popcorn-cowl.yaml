@@ -16,7 +16,7 @@ pieces:
     rows: |
       With A, ch 84, join with sl st to form a ring.
       Rnd 1: Ch 2, dc in each ch around, join. (84)
-      Rnds 2-3: Ch 2, BPdc around next 84 sts, join. (84)
+      Rnds 2-3: Ch 2, BPdc around each st around, join. (84)
       Rnd 4: Ch 2, dc in each st around, join. (84)
       Rnd 5: Ch 2, [dc in next 6 sts, popcorn in next st, dc in next 5 sts] 7 times, join. (84)
       Rnd 6: Ch 2, [dc in next 5 sts, popcorn in next st, dc in next st, popcorn in next st, dc in next 4 sts] 7 times, join. (84)

@@ -30,4 +30,4 @@ pieces:
       Row 123: Ch 1, sc in first st, [2 sc in next ch-2 sp, sc in next tr] 11 times. (34)
 finishing:
   - Soak the scarf and pin it out so that the mesh is square. Leave it until it is quite dry.
-view: { pose: wrapped, background: cream }
+view: { pose: rolled, elevation: 50, background: cream }

@@ -60,4 +60,4 @@ pieces:
     direction: [-0.1, 1, 0]
 finishing:
   - Soak the shawl, pin the top edge straight and draw out each picot to a point. Leave it to dry.
-view: { pose: worn, background: cream }
+view: { pose: lying, azimuth: 150, elevation: 70, zoom: 1.1, background: cream }

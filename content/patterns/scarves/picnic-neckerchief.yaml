@@ -1,5 +1,5 @@
 title: Picnic Neckerchief
-description: A small cotton triangle that grows from its point, with sailor stripes across the middle. Knot it at the throat or tie it over your hair.
+description: A small cotton triangle that grows from its point, with sailor stripes across the middle. Two chain ties fasten it at the throat or over your hair, and a tassel weights the point.
 difficulty: beginner
 access: free
 published: 2026-05-25
@@ -22,4 +22,15 @@ pieces:
       Rows 12-26: Repeat Rows 9-11. (105)
       Rows 27-33: With A, repeat Row 2. (133)
       Row 34: With B, ch 1, sc in each st across. (133)
-view: { pose: worn, background: sky }
+    details:
+      - {
+          kind: cord,
+          name: ties,
+          color: B,
+          lengthCm: 20,
+          tip: knot,
+          at: { row: 34, side: sides },
+          direction: [-0.5, 1, 0],
+        }
+      - { kind: tassel, color: B, lengthCm: 7, at: start }
+view: { pose: lying, azimuth: 12, zoom: 1.08, background: sky }

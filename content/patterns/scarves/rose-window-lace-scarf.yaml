@@ -1,11 +1,11 @@
 title: Rose Window Lace Scarf
-description: Each square of this fine scarf holds a wheel of trebles, a ring of cluster petals and a tracery of chain arches. Joined in pairs, they make an evening scarf that shows best over a pale coat.
+description: Each square of this fine scarf holds a wheel of trebles, a ring of cluster petals and a tracery of chain arches. Joined in pairs, they make an evening scarf that shows best over a dark coat.
 difficulty: advanced
 access: pro
 published: 2026-10-05
 yarn: { weight: 1, fiber: merino-silk }
 hookMm: 3.5
-colors: { A: plum }
+colors: { A: rose }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch. The totals leave out chains.
   - Keep the right side facing you. Where a round begins with a sl st into a space, draw it snug and do not count it.
@@ -23,4 +23,4 @@ pieces:
     motifs:
       columns: 2
       rows: 15
-view: { pose: rippled, zoom: 1.4, background: cream }
+view: { pose: rippled, zoom: 1.5, background: sage }

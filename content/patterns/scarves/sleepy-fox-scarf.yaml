@@ -64,7 +64,7 @@ pieces:
       {
         to: Scarf,
         at: { row: 128, apart: 16 },
-        note: Hold the nose uppermost for this step. The ear tips point back towards the tail.,
+        note: First turn the scarf so that the nose is at the top. The ear tips point back towards the tail.,
       }
     direction: [0.3, -1, 0.25]
 view: { pose: looped, azimuth: 15, background: sage }

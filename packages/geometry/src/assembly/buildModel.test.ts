@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getSeparation } from '../math/vector';
-import { BALL, createPattern, createToy, CUP, DISC, LIMB, writeRectangle } from '../source/testing/builders';
+import { BALL, createPattern, createToy, CUP, DISC, LIMB, OVAL_CUP, writeRectangle } from '../source/testing/builders';
 import { buildModel } from './buildModel';
 
 /** Returns where Rnd 1 of each copy of a piece is, in whole stitch widths. */
@@ -74,6 +74,37 @@ describe('placement', () => {
     const details = [{ kind: 'pompom', color: 'A', sizeCm: 3, at: 'corners' }];
     const pattern = createPattern({ pieces: [{ name: 'Scarf', rows: writeRectangle(12, 300), details }] });
     expect(buildModel(pattern).items[0].listOrnaments()).toHaveLength(4);
+  });
+});
+
+describe('a pair on the start of an oval', () => {
+  /** Returns the centers of two blushes on a piece that points forwards, in whole stitch widths. */
+  function listCenters(location, fields = {}) {
+    const details = [{ kind: 'blush', at: { landmark: 'start', ...location } }];
+    const piece = { name: 'Muzzle', rows: OVAL_CUP, shape: 'firm', direction: 'front', details, ...fields };
+    const ornaments = buildModel(createPattern({ pieces: [piece] })).items[0].listOrnaments();
+    return ornaments.map(({ center }) => center.map((value) => Math.round(value) + 0).join(' '));
+  }
+
+  it('lies along the chain', () => {
+    expect(listCenters({ apart: 6 })).toEqual(['3 0 4', '-3 0 4']);
+  });
+
+  it('points straight out of the chain', () => {
+    const pieces = [{ name: 'Body', rows: OVAL_CUP, direction: 'up' }, createArm({ landmark: 'start', apart: 6 })];
+    expect(listTips(createPattern({ pieces }), 'Arm').map(([x, , z]) => `${x} ${z}`)).toEqual(['3 0', '-3 0']);
+  });
+
+  it('follows the fabric beyond the ends of the chain', () => {
+    expect(listCenters({ apart: 22 })).toEqual(['7 0 -1', '-7 0 -1']);
+  });
+
+  it('lies below the chain with a negative rise', () => {
+    expect(listCenters({ apart: 6, rise: -2 })).toEqual(['3 -2 3', '-3 -2 3']);
+  });
+
+  it('straddles the middle of an upright chain', () => {
+    expect(listCenters({ apart: 4, rise: 1 }, { front: { round: 1, stitch: 9 } })).toEqual(['2 1 3', '-2 1 3']);
   });
 });
 

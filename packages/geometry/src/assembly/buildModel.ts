@@ -9,11 +9,11 @@ import { buildPieces, listChildren } from './buildPieces';
 import { countInstances } from './countCopies';
 import { createOrnaments, type DetailContext } from './details/createOrnaments';
 import type { Ornament } from './details/ornament';
-import type { Instance } from './instance';
+import { type Instance, isStrap } from './instance';
 import { listColorKeys } from './listWorkedPieces';
 import type { ShapedPiece } from './piece';
 import { placePiece, placeRoot } from './placePiece';
-import { sampleForm } from './sampleForm';
+import { sampleInstances } from './sampleForm';
 
 /** One finished object: a piece without a parent, and everything that is attached to it. */
 export interface Item {
@@ -70,9 +70,7 @@ export const buildModel = memoizeByIdentity((content: PatternContent): Model => 
           surface: (point) => warp(surface(point)),
         })),
       ),
-      bodySamples: instances.flatMap(({ piece, warp }) =>
-        piece.join === 'ends' ? [] : sampleForm(piece.form).map(warp),
-      ),
+      bodySamples: sampleInstances(instances.filter((instance) => !isStrap(instance))),
       listOrnaments: () =>
         instances.flatMap((instance) =>
           createOrnaments(instance, listColorKeys(instance.piece.fabric)[0] ?? null, context),

@@ -1,8 +1,6 @@
-import { clamp } from '../math/numbers';
 import { addScaled, type Point } from '../math/point';
 import {
   addVectors,
-  FULL_TURN,
   getCrossProduct,
   getDotProduct,
   getUnitVector,
@@ -12,8 +10,8 @@ import {
   type Vector,
   type Warp,
 } from '../math/vector';
-import type { TubeForm } from '../surfaces/form';
 import { type Anchor, getOutwardDirection, type Instance, resolveDirection } from './instance';
+import { unrollTube } from './unrollTube';
 
 /** Flat coordinates that lie on a surface: x is to the right, y is up, and z is the height above the fabric. */
 export interface Decal {
@@ -21,34 +19,8 @@ export interface Decal {
   warp: Warp;
 }
 
-const MIN_CONE_SLOPE = 0.08;
-/** Keeps a point off the pole of a closed end, where the normal is undefined. */
-export const POLE_MARGIN = 0.03;
-const MIN_PERIMETER = 0.01;
-const MAX_POLE_PERIMETER = 2;
 /** A surface is horizontal when its normal is this near to the vertical. */
 const MIN_HORIZONTAL_COSINE = 0.95;
-
-/** Returns a function that moves from `origin` over the cone that touches `form` there, as if it were unrolled. */
-function unrollTube(
-  { getPerimeterAt, length }: TubeForm,
-  origin: Point,
-  followsRound: boolean,
-): (offset: Point) => Point {
-  const perimeter = Math.max(MIN_PERIMETER, getPerimeterAt(origin.y));
-  const [below, above] = [clamp(origin.y - 1, 0, length), clamp(origin.y + 1, 0, length)];
-  const slope = clamp((getPerimeterAt(above) - getPerimeterAt(below)) / FULL_TURN / (above - below), -1, 1);
-  if (followsRound || !(Math.abs(slope) > MIN_CONE_SLOPE)) {
-    return ({ x, y }) => ({ x: origin.x + x / perimeter, y: origin.y + y });
-  }
-  // At a pole the fabric surrounds the origin, whatever its slope.
-  const coneSlope = perimeter < MAX_POLE_PERIMETER ? Math.sign(slope) : slope;
-  const apexDistance = perimeter / FULL_TURN / coneSlope;
-  return ({ x, y }) => ({
-    x: origin.x + Math.atan2(x, Math.sign(slope) * (apexDistance + y)) / Math.abs(coneSlope) / FULL_TURN,
-    y: origin.y + Math.sign(slope) * Math.max(POLE_MARGIN, Math.hypot(x, apexDistance + y)) - apexDistance,
-  });
-}
 
 interface DecalOptions {
   /** By default the item's up, or its back where the surface is horizontal. */

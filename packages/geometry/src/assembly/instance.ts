@@ -62,3 +62,7 @@ export function mirrorSymmetry({ mapDirection, handedness }: Symmetry, planeNorm
 export function getOutwardDirection({ surface, symmetry }: Instance, point: Point): Vector {
   return scaleVector(getSurfaceNormal(surface, point), symmetry.handedness);
 }
+
+export function isStrap({ piece }: Instance): boolean {
+  return piece.join === 'ends';
+}

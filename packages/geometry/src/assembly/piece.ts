@@ -39,3 +39,8 @@ export interface PieceSet {
   /** Each parent precedes its children. */
   shapedPieces: ShapedPiece[];
 }
+
+/** Returns false for a border and for a piece that is crocheted onto its parent. */
+export function isSewnOn(attach: PieceAttachment | undefined): boolean {
+  return attach !== undefined && !attach.worked && !attach.along;
+}

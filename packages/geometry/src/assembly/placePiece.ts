@@ -13,6 +13,7 @@ import {
   normalizeVector,
   orthogonalizeVector,
   scaleVector,
+  toRadians,
   type Vector,
   type Warp,
 } from '../math/vector';
@@ -23,8 +24,10 @@ import { type AlignedPiece, alignPiece } from './alignPiece';
 import { AssemblyError } from './AssemblyError';
 import { createArch } from './createArch';
 import { createDecal } from './createDecal';
+import { encirclesRound, getJoinedPerimeter } from './encirclesRound';
 import { type Anchor, IDENTITY_SYMMETRY, type Instance, resolveDirection, type Symmetry } from './instance';
-import { getWholeRound, listLocations } from './locations';
+import { isHat } from './isHat';
+import { listLocations } from './locations';
 import type { ShapedPiece } from './piece';
 import { createAxialAnchor, resolveLocation } from './resolveLocation';
 
@@ -32,8 +35,6 @@ import { createAxialAnchor, resolveLocation } from './resolveLocation';
 const SEAM_OVERLAP = 0.25;
 /** The fraction of its radius by which a piece that is sewn on by its side presses into its parent. */
 const SIDE_COMPRESSION = 0.25;
-/** An open end encircles a round of its parent when it has at least this fraction of that round's stitches. */
-export const MIN_ENCIRCLING_FRACTION = 0.75;
 /** A facing that is nearer to the axis than this cannot orient a piece about that axis. */
 const MAX_FACING_COSINES = { stated: 0.99, default: 0.75 };
 /** Samples within this many stitch widths of the joined end belong to its edge. */
@@ -43,6 +44,8 @@ const MAX_SAGITTA_FRACTION = 0.4;
 const SLANT_INSET_FACTOR = 1.2;
 /** The height of fabric that is sewn flat onto its parent. */
 const OVERLAY_HEIGHT = 0.8 * LAYER_SPACING;
+/** An appliqué that is wider than this many times its height follows the round, as a collar does. */
+const MIN_BAND_ASPECT_RATIO = 3;
 const STRAP_END_FRACTIONS = [0.05, 0.95];
 /** The insets are in radii of the piece that is worked into the opening. */
 const OPENING_ENTRY = { radialInset: 0.95, axialInset: 0.35, slope: 0.7 };
@@ -75,14 +78,7 @@ function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, a
   const localToward: Vector = [getDotProduct(toward, xAxis), 0, getDotProduct(toward, zAxis)];
   if (getLength(localToward) < 0.01)
     throw new AssemblyError(definition.name, 'bend.toward must not be along its direction');
-  return chainWarps(
-    createBend(normalizeVector(localToward), (bend.degrees / 360) * (FULL_TURN / box.size[1])),
-    rotation,
-  );
-}
-
-function getJoinedPerimeter({ form, join }: ShapedPiece): number {
-  return form.kind === 'tube' ? form.getPerimeterAt(join === 'start' ? 0 : form.length) : 0;
+  return chainWarps(createBend(normalizeVector(localToward), toRadians(bend.degrees) / box.size[1]), rotation);
 }
 
 /** Returns how far the joined end sinks into a curved or slanted parent until its whole edge touches. */
@@ -130,7 +126,10 @@ function placeOnSurface(
   const statedUp = definition.direction && resolveDirection(definition.direction, anchor.symmetry);
   if (join === 'face') {
     const lift = OVERLAY_HEIGHT - box.minimum[2] - (definition.attach?.sink ?? 0);
-    const decal = createDecal(parent, anchor, { up: statedUp, followsRound: box.size[0] > 3 * box.size[1] });
+    const decal = createDecal(parent, anchor, {
+      up: statedUp,
+      followsRound: box.size[0] > MIN_BAND_ASPECT_RATIO * box.size[1],
+    });
     return chainWarps(createTranslation([0, 0, lift]), decal.warp);
   }
   const { x, y } = anchor.point;
@@ -174,9 +173,7 @@ function placeStraps(piece: ShapedPiece, aligned: AlignedPiece, parent: Instance
 /** Centers an open end on a whole round of its parent, as for a hat or a frill, where `location` allows it. */
 function encircleParent(piece: ShapedPiece, parent: Instance, location: PieceLocation, anchor: Anchor): Anchor {
   const { form } = parent.piece;
-  const isWholeRound = form.kind === 'tube' && getWholeRound(location) !== undefined;
-  if (!isWholeRound || getJoinedPerimeter(piece) < MIN_ENCIRCLING_FRACTION * form.getPerimeterAt(anchor.point.y))
-    return anchor;
+  if (form.kind !== 'tube' || !encirclesRound(piece, parent.piece, location)) return anchor;
   const pointsToEnd = piece.definition.attach?.worked ?? anchor.point.y > form.length / 2;
   return createAxialAnchor(parent, anchor.point, pointsToEnd ? -1 : 1);
 }
@@ -229,12 +226,11 @@ export function placePiece(piece: ShapedPiece, parent: Instance): Instance[] {
 }
 
 /** Places a piece without a parent. Balls and top-down hats have Rnd 1 at the top; other tubes grow upwards. */
-export function placeRoot(piece: ShapedPiece, { assembly, category }: PatternContent): Instance {
-  const isHat = category === 'hats' || assembly?.fit?.startsWith('head');
+export function placeRoot(piece: ShapedPiece, content: PatternContent): Instance {
   const startsAtTop =
     piece.form.kind === 'flat' ||
     (!piece.sheet &&
-      (isHat ? piece.fabric.start !== 'line' : piece.fabric.start === 'ring' && piece.closeEnd === 'gather'));
+      (isHat(content) ? piece.fabric.start !== 'line' : piece.fabric.start === 'ring' && piece.closeEnd === 'gather'));
   const axis = resolveDirection(piece.definition.direction ?? (startsAtTop ? 'up' : 'down'), IDENTITY_SYMMETRY);
   const aligned = alignPiece(piece);
   const warp = chainWarps(aligned.warp, createOrientation(piece, aligned, axis, IDENTITY_SYMMETRY));

@@ -25,12 +25,15 @@ import { getExtent, listCorners } from '../surfaces/outline';
 import { createDecal } from './createDecal';
 import { type Anchor, getOutwardDirection, type Instance, mirrorSymmetry, resolveDirection } from './instance';
 import { createTrack, type Track } from './tracks';
+import { getLongSideTurn } from './unrollTube';
 
 const SIDE_SAMPLE_COUNT = 48;
 /** A positive offset is to the right, or to the front where the row runs from front to back. */
 const OFFSET_DIRECTION: [number, number, number] = [1, 0.2, 0.5];
 /** An end with a shorter perimeter is closed. */
 const MIN_OPEN_PERIMETER = 3;
+/** In stitch widths. */
+const OVAL_CHAIN_HALF_WIDTH = 0.25;
 /** The fraction of a round over which copies are scattered on one side. */
 const SIDE_SCATTER_SPAN = 0.42;
 const ROW_SCATTER_SPAN = 0.9;
@@ -64,6 +67,16 @@ function pairAnchors(first: Anchor, second: Anchor): Anchor[] {
   ];
 }
 
+/** Returns the anchor at `offset`, or with `apart` the mirrored pair around it. */
+function placeAtOffsets(
+  { offset = 0, apart }: PieceLocation,
+  createOffsetAnchor: (offset: number) => Anchor,
+): Anchor[] {
+  return apart === undefined
+    ? [createOffsetAnchor(offset)]
+    : pairAnchors(createOffsetAnchor(offset + apart / 2), createOffsetAnchor(offset - apart / 2));
+}
+
 function findSideFraction(
   { surface, symmetry }: Instance,
   track: Track,
@@ -81,7 +94,6 @@ function findSideFraction(
 
 /** Returns the one or two anchors of `location` on `side`. */
 function placeOnSide(instance: Instance, track: Track, location: PieceLocation, sideFraction: number): Anchor[] {
-  const { offset = 0, apart } = location;
   const getPosition = (step: number): Vector => instance.surface(track.getPoint(sideFraction + step));
   const alignment = getDotProduct(
     getUnitVector(getPosition(-TANGENT_STEP), getPosition(TANGENT_STEP)),
@@ -94,9 +106,7 @@ function placeOnSide(instance: Instance, track: Track, location: PieceLocation, 
       sideFraction + ((alignment < 0 ? -1 : 1) * stitches) / track.stitchCount,
       location,
     );
-  return apart === undefined
-    ? [createOffsetAnchor(offset)]
-    : pairAnchors(createOffsetAnchor(offset + apart / 2), createOffsetAnchor(offset - apart / 2));
+  return placeAtOffsets(location, createOffsetAnchor);
 }
 
 function placeAround(
@@ -143,17 +153,18 @@ export function createAxialAnchor({ piece, warp, symmetry }: Instance, point: Po
 
 /** Places `location` on an end of a tube: over the surface of a closed end, or across an open one. */
 function placeOnEnd(instance: Instance, point: Point, location: PieceLocation, isOpen: boolean): Anchor[] {
-  const { landmark, offset = 0, rise = 0, apart } = location;
+  const { landmark, rise = 0 } = location;
   const center = createAxialAnchor(instance, point, landmark === 'start' ? 1 : -1);
   const right = orthogonalizeVector(resolveDirection([1, 0, 0.01], instance.symmetry), center.outward);
   const createOffsetAnchor = (x: number): Anchor => {
     if (isOpen) return { ...center, position: addVectors(center.position, right, x) };
     if (x === 0 && rise === 0) return { ...center, isInOpening: false };
-    return createAnchor(instance, createDecal(instance, center).getPoint(x, rise));
+    const target = createDecal(instance, center).getPoint(x, rise);
+    // The normal is undefined on the chain of an oval, as it is on a pole.
+    const isOnChain = Math.abs(target.y - point.y) < OVAL_CHAIN_HALF_WIDTH;
+    return createAnchor(instance, target, isOnChain ? center.outward : undefined);
   };
-  return apart === undefined
-    ? [createOffsetAnchor(offset)]
-    : pairAnchors(createOffsetAnchor(offset + apart / 2), createOffsetAnchor(offset - apart / 2));
+  return placeAtOffsets(location, createOffsetAnchor);
 }
 
 /**
@@ -171,8 +182,9 @@ export function resolveLocation(instance: Instance, location: PieceLocation, ran
   }
   const track = createTrack(instance.piece, location, rangeFraction);
   if (form.kind === 'tube' && (landmark === 'start' || landmark === 'end') && !(side ?? around ?? stitch)) {
-    const point = track.getPoint(0);
-    const isOpen = form.getPerimeterAt(point.y) > MIN_OPEN_PERIMETER;
+    const point = track.getPoint(getLongSideTurn(form));
+    const isOvalStart = landmark === 'start' && form.startSpine !== 0;
+    const isOpen = !isOvalStart && form.getPerimeterAt(point.y) > MIN_OPEN_PERIMETER;
     if (!isOpen || !location.rise) return placeOnEnd(instance, point, location, isOpen);
   }
 

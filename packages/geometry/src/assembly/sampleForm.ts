@@ -4,6 +4,7 @@ import { createSequence } from '../math/lists';
 import type { Vector } from '../math/vector';
 import type { Form } from '../surfaces/form';
 import { getCornerPolygon, getExtent } from '../surfaces/outline';
+import type { Instance } from './instance';
 
 const LEVEL_INTERVAL_COUNT = 14;
 const TURN_SAMPLE_COUNT = 12;
@@ -24,3 +25,8 @@ export const sampleForm = memoizeByIdentity((form: Form): Vector[] => {
   ];
   return form.layers.flatMap(({ surface }) => points.map(surface));
 });
+
+/** Returns the samples of each of `instances`, in the space of their item. */
+export function sampleInstances(instances: readonly Instance[]): Vector[] {
+  return instances.flatMap(({ piece, warp }) => sampleForm(piece.form).map(warp));
+}

@@ -8,9 +8,9 @@ import type { FlatForm, TubeForm } from '../surfaces/form';
 import { createPath, getExtent } from '../surfaces/outline';
 import type { SheetRow } from '../surfaces/sheet';
 import { AssemblyError } from './AssemblyError';
-import { POLE_MARGIN } from './createDecal';
 import { getRowRange } from './locations';
 import type { ShapedPiece } from './piece';
+import { POLE_MARGIN } from './unrollTube';
 
 /** The line on a piece along which a location is measured, usually a row. */
 export interface Track {

@@ -103,6 +103,10 @@ describe('the pattern as a whole', () => {
     expect(formatSection(createPattern({ pieces }).sections[0])).toContain('leaving a long tail for sewing');
   });
 
+  it('leaves no sewing tail at the tip of a flap', () => {
+    expect(listLines({ rows: writeRectangle(10, 30), shape: 'folded', flapRows: 6 }).at(-1)).toBe('Fasten off.');
+  });
+
   it('pinches a seamed band opposite its seam', () => {
     const pieces = [{ name: 'Band', rows: writeRectangle(6, 40), shape: 'tube', pinch: true }];
     expect(listAssemblySteps(createPattern({ pieces }))[1]).toContain('the front of the band, opposite the seam,');

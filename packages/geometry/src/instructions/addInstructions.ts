@@ -2,7 +2,7 @@ import type { PatternContent, Section, Step } from '@crochet/pattern';
 
 import { buildPieces, listChildren } from '../assembly/buildPieces';
 import { countSectionCopies } from '../assembly/countCopies';
-import type { ShapedPiece } from '../assembly/piece';
+import { isSewnOn, type ShapedPiece } from '../assembly/piece';
 import { getStitchSize } from '../measurement/stitchSize';
 import { CLOSING_SECTION_ID, createDerivedStepId, createMotifSectionId, type DerivedStep } from './derivedStep';
 import { describeAttachment } from './describeAttachment';
@@ -12,6 +12,7 @@ import { referToPiece } from './describeLocation';
 import { describeMotifJoining, describeMotifVariants, findLastSection, getMotifNoun } from './describeMotifs';
 import { describeShaping } from './describeShaping';
 import { describeFasteningOff, listPieceSteps } from './listPieceSteps';
+import { addNote } from './notes';
 import { joinWords } from './wording';
 
 const WEAVING_WORDS = /\bweave in\b/i;
@@ -88,11 +89,8 @@ function listAssemblyTexts(content: PatternContent): string[] {
   const pieces = content.sections.flatMap((section) => shapedPieces.filter((piece) => piece.section === section));
   const attachments = pieces.map((piece) => {
     const { parent, definition } = piece;
-    return joinWords(
-      parent !== null && !definition.attach?.worked && describeAttachment(piece, parent, content),
-      definition.attach?.note,
-      describeBend(piece, content),
-    );
+    const sewingText = parent && isSewnOn(definition.attach) ? describeAttachment(piece, parent, content) : undefined;
+    return joinWords(addNote(sewingText, definition.attach?.note), describeBend(piece, content));
   });
   const details = pieces.flatMap((piece) =>
     (piece.definition.details ?? [])
@@ -108,7 +106,7 @@ function listAssemblyTexts(content: PatternContent): string[] {
  * among the rows, and a last section that puts the item together and ends with `finishingTexts`.
  */
 export function addInstructions(content: PatternContent, finishingTexts: readonly string[]): Section[] {
-  const hasSewnPiece = content.assembly?.pieces.some(({ attach }) => attach && !attach.worked && !attach.along);
+  const hasSewnPiece = content.assembly?.pieces.some(({ attach }) => isSewnOn(attach));
   const weavesInEnds = finishingTexts.some((text) => WEAVING_WORDS.test(text));
   const texts = [...listAssemblyTexts(content), ...(weavesInEnds ? [] : ['Weave in all the ends.']), ...finishingTexts];
   const closingSection = createStepSection(CLOSING_SECTION_ID, hasSewnPiece ? 'Assembly' : 'Finishing', texts);

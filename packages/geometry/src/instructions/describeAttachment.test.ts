@@ -85,6 +85,20 @@ describe('seams', () => {
   });
 });
 
+describe('notes', () => {
+  it('prepends a sentence that starts with "First"', () => {
+    expect(getStep('Tail', BACK, { attach: { note: 'First stand the toy up. Check its balance.' } })).toBe(
+      'First stand the toy up. Pin the tail on the back of the body, on Rnd 8. Sew it on by the open end. Check its balance.',
+    );
+  });
+
+  it('replaces the derived seam with a note that starts with "Sew"', () => {
+    expect(getStep('Hood', BACK, { attach: { note: 'Sew on only its upper half.' } })).toBe(
+      'Pin the hood on the back of the body, on Rnd 8. Sew on only its upper half.',
+    );
+  });
+});
+
 describe('bends', () => {
   const bend = { degrees: 90, toward: 'up' };
 

@@ -1,14 +1,13 @@
 import type { PatternContent } from '@crochet/pattern';
 
 import { countCopiesPerParent, countInstances } from '../assembly/countCopies';
-import { getWholeRound, listLocations } from '../assembly/locations';
+import { encirclesRound } from '../assembly/encirclesRound';
+import { listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
-import { MIN_ENCIRCLING_FRACTION } from '../assembly/placePiece';
-import { findRow } from '../assembly/tracks';
-import { getLastItem } from '../math/lists';
 import { describeBend } from './describeBend';
 import { describeDirection, describeFacing } from './describeDirection';
 import { describeLocations, referToPiece } from './describeLocation';
+import { statesSeam } from './notes';
 import { formatCount, getPieceNoun, joinClauses, joinWords } from './wording';
 
 /** A smaller `cup` needs no shaping by hand. */
@@ -56,16 +55,9 @@ function describeSewing(piece: ShapedPiece, pronoun: string): string {
   );
 }
 
-/** Returns true when the last round of `piece` spans a whole round of `parent`, as a lid or a hat does. */
-function encirclesParent({ form, join, definition }: ShapedPiece, parent: ShapedPiece): boolean {
-  if (join !== 'end' || form.kind !== 'tube' || form.rounds.length === 0 || parent.form.kind !== 'tube') return false;
-  const parentRounds = parent.form.rounds;
-  return listLocations(definition.attach?.at).every((location) => {
-    const round = getWholeRound(location);
-    if (round === undefined) return false;
-    const { perimeter } = findRow(parentRounds, round, parent.definition.name);
-    return getLastItem(form.rounds).perimeter >= MIN_ENCIRCLING_FRACTION * perimeter;
-  });
+function encirclesParent(piece: ShapedPiece, parent: ShapedPiece): boolean {
+  const locations = listLocations(piece.definition.attach?.at);
+  return piece.join === 'end' && locations.every((location) => encirclesRound(piece, parent, location));
 }
 
 /** Returns true when the piece covers the open end of `parent`, as a head covers a neck. */
@@ -93,6 +85,8 @@ export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, cont
   if (join === 'flap') {
     return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
   }
+  if (statesSeam(definition.attach?.note))
+    return `Pin ${pieces} ${describePosition({ pose, isStrap: join === 'ends' })}.`;
   if (join === 'face') {
     return `Lay ${pieces} ${describePosition({ pose })}. Sew ${pronoun} in place ${describeAppliqueSeam(piece)}.`;
   }

@@ -3,17 +3,13 @@ import type { Detail } from '@crochet/pattern';
 import { countPositionsOn } from '../assembly/countCopies';
 import { CORD_TIP_SIZES_CM, FRINGE_SPACING } from '../assembly/details/createOrnaments';
 import type { ShapedPiece } from '../assembly/piece';
-import { getDrawstringCm, KNOT_ALLOWANCE_CM, STRAND_COUNTS } from '../measurement/measureYarn';
+import { countTasselWraps, getDrawstringCm, getStrandCm, STRAND_COUNTS } from '../measurement/measureDetailYarn';
 import { describeEmbroidery } from './describeEmbroidery';
 import { describeLocations } from './describeLocation';
+import { addNote } from './notes';
 import { formatQuantity, joinWords } from './wording';
 
 type PlacedDetail = Extract<Detail, { at: unknown }>;
-
-/** A shorter strand is too hard to pull through with a hook. */
-const MIN_STRAND_CM = 10;
-/** With more wraps, a short tassel is wider than it is long. */
-const MAX_TASSEL_WRAPS_PER_CM = 5;
 
 const EDGE_WORDING = {
   all: 'every edge',
@@ -24,14 +20,6 @@ const EDGE_WORDING = {
   left: 'the left edge',
   right: 'the right edge',
 };
-
-function getStrandCm(trimmedCm: number): number {
-  return Math.max(MIN_STRAND_CM, Math.ceil(2 * trimmedCm + KNOT_ALLOWANCE_CM));
-}
-
-function countTasselWraps(lengthCm: number): number {
-  return Math.min(STRAND_COUNTS.tasselWraps, Math.round(MAX_TASSEL_WRAPS_PER_CM * lengthCm));
-}
 
 function describeCordTip(tip: 'knot' | 'tassel' | 'pompom' | undefined, count: number): string | undefined {
   const end = `${count > 1 ? 'each' : 'the'} free end`;
@@ -63,7 +51,7 @@ function describePlacedDetail(detail: PlacedDetail, count: number, position: str
         describeCordTip(detail.tip, count),
       );
     case 'loop':
-      return `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose}. Fold ${pronoun} in half and sew both ends ${position}.`;
+      return `With ${detail.color}, crochet ${formatQuantity(count, `${detail.lengthCm} cm chain`)}${purpose}. Fold ${count > 1 ? 'each' : 'it'} in half and sew both ends ${position}.`;
   }
 }
 
@@ -76,7 +64,7 @@ export function describeDetail(
 ): string {
   const ofOwner = owner ? ` of ${owner}` : '';
   if (detail.kind === 'drawstring') {
-    return joinWords(
+    return addNote(
       `With ${detail.color}, crochet a chain ${getDrawstringCm(piece, stitchWidthMm)} cm long for the drawstring. Weave it in and out of Rnd ${detail.round}${ofOwner}, starting and ending at the centre front, and knot each end.`,
       detail.note,
     );
@@ -86,11 +74,11 @@ export function describeDetail(
       piece.form.kind === 'tube'
         ? `the ${detail.along === 'top' ? 'upper' : 'lower'} edge`
         : EDGE_WORDING[detail.along];
-    return joinWords(
+    return addNote(
       `Add a fringe in ${detail.color} along ${edge}${ofOwner}, with one knot about every ${FRINGE_SPACING} stitches. For each knot, fold ${STRAND_COUNTS.fringe} strands of ${getStrandCm(detail.lengthCm)} cm in half, pull the fold through the edge and the ends through the fold. Trim to ${detail.lengthCm} cm.`,
       detail.note,
     );
   }
   const position = describeLocations(piece, detail.at, { owner, isBetweenRows: detail.kind === 'safetyEyes' });
-  return joinWords(describePlacedDetail(detail, countPositionsOn(piece, detail.at), position), detail.note);
+  return addNote(describePlacedDetail(detail, countPositionsOn(piece, detail.at), position), detail.note);
 }

@@ -14,10 +14,11 @@ type AxisWording = readonly [axis: Axis, positive: string, negative: string];
 const MIN_MENTIONED_COMPONENT = 0.5;
 const VERTICAL: AxisWording = ['up', 'up', 'down'];
 const LENGTHWISE: AxisWording = ['front', 'forwards', 'backwards'];
+/** The earlier entry wins a tie, so the ears of a head that is turned by 45 degrees face forwards. */
 const FACING_WORDING = [
+  ['front', 'forwards'],
   ['right', 'sideways'],
   ['up', 'up'],
-  ['front', 'forwards'],
 ] as const;
 
 function getComponent(direction: Direction, axis: Axis): number {

@@ -47,7 +47,8 @@ function describeTubeEnd({ sheet, fabric, closeEnd, definition }: ShapedPiece, l
   if (sheet && landmark === 'start') return 'the bottom';
   if (sheet) return closeEnd === 'gather' ? 'the top' : 'the top edge';
   if (landmark === 'end') return closeEnd ? 'the closed end' : 'the last round';
-  if (fabric.start !== 'line') return 'the centre of Rnd 1';
+  if (fabric.start === 'oval') return 'the middle of the starting chain';
+  if (fabric.start === 'ring') return 'the centre of Rnd 1';
   return definition.closeStart ? 'the closed starting edge' : 'the starting edge';
 }
 
@@ -146,7 +147,7 @@ function describeLocationList(
   const items = locations.map((location, index) => {
     const distinct = getItem(phraseLists, index).filter((phrase) => !shared.includes(phrase));
     const text = joinClauses(...distinct) || 'in the centre';
-    return joinWords(describeCopyCount(piece, location, wording), LEADING_DIGIT.test(text) && 'set', text);
+    return joinWords(describeCopyCount(piece, location, wording), LEADING_DIGIT.test(text) && 'placed', text);
   });
   const opening = shared.includes(getItem(firstPhrases, 0))
     ? formatPhrases(shared, wording)

@@ -4,7 +4,8 @@ import { countInstances } from '../assembly/countCopies';
 import { listColorKeys } from '../assembly/listWorkedPieces';
 import type { ShapedPiece } from '../assembly/piece';
 import { referToPiece } from './describeLocation';
-import { getPieceNoun, joinWords } from './wording';
+import { addNote } from './notes';
+import { getPieceNoun } from './wording';
 
 function describeSeams(piece: ShapedPiece, content: PatternContent): string | undefined {
   const { definition, shape, form } = piece;
@@ -61,5 +62,5 @@ export function describeShaping(piece: ShapedPiece, content: PatternContent): st
       `Pinch ${pinchedPart} into pleats, wind ${yarn} firmly around them about ten times, and secure the ends at the back.`,
     cuffCm && `Fold ${cuffCm} cm at the open edge of ${referToPiece(piece, content)} to the outside.`,
   ].filter((step) => typeof step === 'string');
-  return [joinWords(firstStep, definition.note), ...otherSteps].filter(Boolean);
+  return [addNote(firstStep, definition.note), ...otherSteps].filter(Boolean);
 }

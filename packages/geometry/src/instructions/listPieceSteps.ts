@@ -28,7 +28,8 @@ export function describeFasteningOff(section: Section, tailPurpose?: string): st
 
 function needsSewingTail(piece: ShapedPiece, content: PatternContent): boolean {
   const { definition, shape, sheet } = piece;
-  if (definition.motifs) return false;
+  // The last row of a flap is far from the side seams.
+  if (definition.motifs ?? definition.flapRows) return false;
   // A closed piece that rests on this one's open end has no tail of its own at the seam.
   if (listChildren(piece, content).some((child) => child.join === 'side' && closesParent(child, piece))) return true;
   return definition.attach ? !definition.attach.worked : shape === 'ring' || (sheet !== null && shape !== 'flat');

@@ -1,7 +1,7 @@
 import type { Item } from '../assembly/buildModel';
 import type { Instance } from '../assembly/instance';
 import type { ShapedPiece } from '../assembly/piece';
-import { sampleForm } from '../assembly/sampleForm';
+import { sampleInstances } from '../assembly/sampleForm';
 import { getSum } from '../math/numbers';
 import { MM_PER_CM } from '../math/units';
 import { getBox } from '../math/vector';
@@ -29,7 +29,7 @@ function hasClosedEnd({ closeEnd, definition, sheet, fabric }: ShapedPiece): boo
 }
 
 function getHeight(instances: readonly Instance[]): number {
-  return getBox(instances.flatMap(({ piece, warp }) => sampleForm(piece.form).map(warp))).size[1];
+  return getBox(sampleInstances(instances)).size[1];
 }
 
 /** Returns the height that flat pieces, such as points, add to the band that they are crocheted onto. */

@@ -1,18 +1,20 @@
 import type { FinishedSize, PatternContent } from '@crochet/pattern';
 
 import { buildModel, type Item } from '../assembly/buildModel';
-import { sampleForm } from '../assembly/sampleForm';
+import { type Instance, isStrap } from '../assembly/instance';
+import { isHat } from '../assembly/isHat';
 import { findMaximum } from '../math/lists';
 import { MM_PER_CM, roundSizeCm } from '../math/units';
-import { getBox, type Vector } from '../math/vector';
+import { getBox } from '../math/vector';
 import type { TubeForm } from '../surfaces/form';
 import { findStandardSize } from '../tables/standardSizes';
 import { measureHat } from './measureHat';
+import { sampleUnposedItem } from './sampleUnposedItem';
 
 /** Sizes below this are rounded to half a centimeter. */
 const MAX_FINE_SIZE_CM = 15;
 const MIN_STRAIGHT_ROUND_COUNT = 3;
-/** The length of a solid item is stated when it exceeds the width by this factor. */
+/** The length of a solid item is stated when it exceeds the width, or an assembled toy's height, by this factor. */
 const MIN_STATED_DEPTH_RATIO = 1.15;
 
 /**
@@ -27,24 +29,20 @@ function getMainPerimeter(
   const perimeters = rounds.slice(1).map(({ perimeter }) => Math.round(perimeter));
   if (perimeters.length === 0) return Math.max(...[0, length / 2, length].map(getPerimeterAt));
   const countRounds = (perimeter: number): number => perimeters.filter((other) => other === perimeter).length;
-  const commonestPerimeter = findMaximum([...new Set(perimeters)].reverse(), countRounds);
+  const modalPerimeter = findMaximum([...new Set(perimeters)].reverse(), countRounds);
   const straightPerimeters = (
     startsAtEdge
-      ? perimeters.slice(0, perimeters.lastIndexOf(commonestPerimeter) + 1)
-      : perimeters.slice(perimeters.indexOf(commonestPerimeter))
+      ? perimeters.slice(0, perimeters.lastIndexOf(modalPerimeter) + 1)
+      : perimeters.slice(perimeters.indexOf(modalPerimeter))
   ).filter((perimeter) => countRounds(perimeter) >= MIN_STRAIGHT_ROUND_COUNT);
   return bodyPerimeter && straightPerimeters.length > 0
     ? findMaximum(straightPerimeters, (perimeter) => -Math.abs(perimeter - bodyPerimeter))
-    : commonestPerimeter;
+    : modalPerimeter;
 }
 
 /** Returns the perimeter of the round that makes the thumb opening, which lies around the palm. */
 function getPalmPerimeter({ rounds, opening }: TubeForm): number | undefined {
   return opening ? rounds.find(({ level }) => level > opening.level)?.perimeter : undefined;
-}
-
-function isHat({ category, assembly }: PatternContent): boolean {
-  return category === 'hats' || findStandardSize(assembly?.fit)?.kind === 'head';
 }
 
 function isWornAround(content: PatternContent): boolean {
@@ -57,20 +55,13 @@ function isWornAround(content: PatternContent): boolean {
   );
 }
 
-/**
- * No seam holds the bend or the tilt of a single tube, so it is measured straight and upright. The `direction` of flat
- * fabric is kept, because it aligns the long axis.
- */
-function listUnposedSamples({ root, instances, bodySamples }: Item): Vector[] {
-  const isPosed = root.definition.bend !== undefined || Array.isArray(root.definition.direction);
-  return isPosed && root.form.kind === 'tube' && instances.length === 1 ? sampleForm(root.form) : bodySamples;
+function isToy({ root }: Item, { category }: PatternContent): boolean {
+  return category === 'amigurumi' || root.shape === 'stuffed' || root.shape === 'ring';
 }
 
 /** An arch is part of a toy, whereas the size of a bag or a basket excludes its straps and handles. */
-function listMeasuredSamples(item: Item, { category }: PatternContent): Vector[] {
-  const isToy = category === 'amigurumi' || item.root.shape === 'stuffed' || item.root.shape === 'ring';
-  const arches = isToy ? item.instances.filter(({ piece }) => piece.join === 'ends') : [];
-  return [...listUnposedSamples(item), ...arches.flatMap(({ piece, warp }) => sampleForm(piece.form).map(warp))];
+function listMeasuredInstances(item: Item, content: PatternContent): Instance[] {
+  return isToy(item, content) ? item.instances : item.instances.filter((instance) => !isStrap(instance));
 }
 
 /** Measures one item of `content`, without its straps, fringe and pompoms. */
@@ -81,7 +72,7 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
     const sizeCm = (stitchWidths * stitchWidthMm) / MM_PER_CM;
     return sizeCm < MAX_FINE_SIZE_CM ? roundSizeCm(sizeCm) : Math.round(sizeCm);
   };
-  const [width, height, depth] = getBox(listMeasuredSamples(item, content)).size;
+  const [width, height, depth] = getBox(sampleUnposedItem(item, listMeasuredInstances(item, content))).size;
   if (root.shape === 'flat' && depth < Math.min(width, height) / 2) {
     return { widthCm: toCm(Math.min(width, height)), lengthCm: toCm(Math.max(width, height)) };
   }
@@ -97,11 +88,12 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
       heightCm: toCm(isHat(content) ? measureHat(item, perimeter, stitchWidthMm).depth : height),
     };
   }
+  const referenceSize = isToy(item, content) && item.instances.length > 1 ? Math.min(width, height) : width;
   // Samples lie in the middle of the fabric, which is about one stitch thick.
   return {
     widthCm: toCm(width + 1),
     heightCm: toCm(height + 1),
-    ...(depth > MIN_STATED_DEPTH_RATIO * width && { lengthCm: toCm(depth + 1) }),
+    ...(depth > MIN_STATED_DEPTH_RATIO * referenceSize && { lengthCm: toCm(depth + 1) }),
   };
 }
 

@@ -1,16 +1,16 @@
-import type { Detail, PatternContent, StitchId } from '@crochet/pattern';
+import type { PatternContent, StitchId } from '@crochet/pattern';
 
-import { buildModel } from '../assembly/buildModel';
-import { countPositionsOn, listPieceUses } from '../assembly/countCopies';
-import { CORD_TIP_SIZES_CM, listFringeRays } from '../assembly/details/createOrnaments';
-import type { Instance } from '../assembly/instance';
+import { buildPieces } from '../assembly/buildPieces';
+import { countPanels, listPieceUses } from '../assembly/countCopies';
 import { listColorKeys } from '../assembly/listWorkedPieces';
-import type { ShapedPiece } from '../assembly/piece';
+import { isSewnOn, type ShapedPiece, type WorkedPiece } from '../assembly/piece';
 import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import type { Fabric, GraphNode, RowStructure } from '../graph/stitchGraph';
-import { getItem } from '../math/lists';
-import { CM_PER_METER, MM_PER_CM, MM_PER_METER } from '../math/units';
+import { getItem, getLastItem } from '../math/lists';
+import { CM_PER_METER, MM_PER_METER } from '../math/units';
 import { getExtent } from '../surfaces/outline';
+import { listDetailUses } from './listDetailUses';
+import { measureDetailYarn } from './measureDetailYarn';
 import { getStitchSize } from './stitchSize';
 
 export interface YarnLength {
@@ -39,17 +39,7 @@ const JOIN_YARN = 0.5;
 /** Each leg of a decrease lacks the closing loop of a whole stitch. */
 const DECREASE_LEG_FRACTION = 0.75;
 const TAIL_METERS = 0.15;
-/** A chain of one length takes this many lengths of yarn. */
-const YARN_PER_CORD_LENGTH = 5;
-export const STRAND_COUNTS = { tasselWraps: 22, tuft: 4, fringe: 3 };
-const POMPOM_METERS_PER_SQUARE_CM = 0.4;
-const EMBROIDERY_METERS = 0.3;
-const TASSEL_BINDING_METERS = 0.6;
-/** The yarn that the knot of a fringe or a tuft and its trimming take from each strand. */
-export const KNOT_ALLOWANCE_CM = 4;
-/** A drawstring is the perimeter, rounded to the step, plus the length of its bow. */
-const DRAWSTRING_STEP_CM = 10;
-const DRAWSTRING_BOW_CM = 30;
+const SEWING_TAIL_METERS = 0.5;
 
 function addAmount(amounts: AmountByColor, colorKey: string | null, amount: number): void {
   amounts.set(colorKey, (amounts.get(colorKey) ?? 0) + amount);
@@ -81,43 +71,17 @@ export function measureFabricYarn({ foundation, rows }: Fabric): AmountByColor {
   return amounts;
 }
 
-export function getDrawstringCm({ form }: ShapedPiece, stitchWidthMm: number): number {
-  const perimeter = form.kind === 'tube' ? form.getPerimeterAt(form.length / 2) : 0;
-  const stepCount = Math.round((perimeter * stitchWidthMm) / (DRAWSTRING_STEP_CM * MM_PER_CM));
-  return stepCount * DRAWSTRING_STEP_CM + DRAWSTRING_BOW_CM;
-}
-
-function getTasselMeters(lengthCm: number): number {
-  return (2 * STRAND_COUNTS.tasselWraps * lengthCm) / CM_PER_METER + TASSEL_BINDING_METERS;
-}
-
-function getDetailMeters(detail: Detail, instance: Instance, stitchWidthMm: number): number {
-  const count = 'at' in detail ? countPositionsOn(instance.piece, detail.at) : 1;
-  switch (detail.kind) {
-    case 'fringe':
-      return (
-        (listFringeRays(instance, detail).length * STRAND_COUNTS.fringe * (2 * detail.lengthCm + KNOT_ALLOWANCE_CM)) /
-        CM_PER_METER
-      );
-    case 'drawstring':
-      return (YARN_PER_CORD_LENGTH * getDrawstringCm(instance.piece, stitchWidthMm)) / CM_PER_METER;
-    case 'pompom':
-      return count * POMPOM_METERS_PER_SQUARE_CM * detail.sizeCm ** 2;
-    case 'tassel':
-      return count * getTasselMeters(detail.lengthCm);
-    case 'tuft':
-      return (count * STRAND_COUNTS.tuft * (2 * detail.lengthCm + KNOT_ALLOWANCE_CM)) / CM_PER_METER;
-    case 'cord':
-    case 'loop': {
-      const hasLargeTip = 'tip' in detail && detail.tip !== 'knot';
-      const tipMeters = hasLargeTip ? 2 * getTasselMeters(CORD_TIP_SIZES_CM.tassel) : 0;
-      return count * ((YARN_PER_CORD_LENGTH * detail.lengthCm) / CM_PER_METER + tipMeters);
-    }
-    case 'embroidery':
-      return count * EMBROIDERY_METERS;
-    default:
-      return 0;
-  }
+/** Returns the meters of tails in each color. A color that skips a row is cut and joined again. */
+function measureTails({ fabric: { rows }, definition: { attach } }: WorkedPiece): AmountByColor {
+  const meters: AmountByColor = new Map();
+  const amountsByRow = rows.map(({ structure }) => measureRowYarn(structure));
+  amountsByRow.forEach((amounts, index) => {
+    const joinedKeys = [...amounts.keys()].filter((colorKey) => !amountsByRow[index - 1]?.has(colorKey));
+    joinedKeys.forEach((colorKey) => addAmount(meters, colorKey, 2 * TAIL_METERS));
+  });
+  const lastNode = getLastItem(rows).structure.nodes.at(-1);
+  if (lastNode && isSewnOn(attach)) addAmount(meters, lastNode.colorKey, SEWING_TAIL_METERS - TAIL_METERS);
+  return meters;
 }
 
 export function getJoinColorKey({ definition, fabric }: ShapedPiece): string | null {
@@ -139,19 +103,18 @@ export function measureYarn(content: PatternContent): YarnLength[] {
   const meters: AmountByColor = new Map();
   for (const { piece, count, replaceColor } of listPieceUses(content)) {
     measureFabricYarn(piece.fabric).forEach((amount, colorKey) =>
-      addAmount(meters, replaceColor(colorKey), count * (amount * metersPerSc + 2 * TAIL_METERS)),
+      addAmount(meters, replaceColor(colorKey), count * amount * metersPerSc),
+    );
+    measureTails(piece).forEach((tailMeters, colorKey) =>
+      addAmount(meters, replaceColor(colorKey), count * tailMeters),
     );
   }
-  for (const { instances, copyCount } of buildModel(content).items) {
-    for (const instance of instances) {
-      const { piece } = instance;
-      if (piece.definition.motifs)
-        addAmount(meters, getJoinColorKey(piece), copyCount * measureMotifSeams(piece) * metersPerSc);
-      for (const detail of piece.definition.details ?? []) {
-        const detailMeters = copyCount * getDetailMeters(detail, instance, widthMm);
-        if ('color' in detail && detail.color && detailMeters > 0) addAmount(meters, detail.color, detailMeters);
-      }
-    }
+  for (const piece of buildPieces(content).shapedPieces.filter(({ definition }) => definition.motifs)) {
+    addAmount(meters, getJoinColorKey(piece), countPanels(piece, content) * measureMotifSeams(piece) * metersPerSc);
+  }
+  for (const { detail, piece, count } of listDetailUses(content)) {
+    const detailMeters = (count * measureDetailYarn(detail, piece, widthMm)) / CM_PER_METER;
+    if ('color' in detail && detail.color && detailMeters > 0) addAmount(meters, detail.color, detailMeters);
   }
   return [...meters].map(([colorKey, length]) => ({ colorKey, meters: length }));
 }

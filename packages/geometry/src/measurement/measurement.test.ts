@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { BALL, createPattern, CUP, LIMB, writeRectangle, writeTube } from '../source/testing/builders';
+import { BALL, createPattern, createToy, CUP, LIMB, writeRectangle, writeTube } from '../source/testing/builders';
 import { estimateStuffingGrams } from './estimateStuffingGrams';
 import { estimateWorkingMinutes } from './estimateWorkingMinutes';
 import { measureFinishedSize } from './measureSize';
@@ -117,6 +117,39 @@ Rnds 15-22: sc in each st around (54)`;
     );
   });
 
+  it.each([{ direction: [0.7, 1, 0] }, { direction: [0, 1, 0.7] }, { facing: [0.7, 0, 1] }])(
+    'ignores the pose %j of a toy of several pieces',
+    (pose) => {
+      const pieces = [
+        { name: 'Body', rows: BALL, depth: 0.6, ...pose },
+        { name: 'Stalk', rows: LIMB, attach: { to: 'Body', at: 'start' } },
+      ];
+      expect(measureFinishedSize(createPattern({ pieces }))).toEqual({ widthCm: 6, heightCm: 9 });
+    },
+  );
+
+  it('ignores the tilt of a bag with a pocket', () => {
+    const pocket = { name: 'Pocket', rows: writeRectangle(4, 3), attach: { to: 'Bag', by: 'face', at: { round: 8 } } };
+    const pieces = [{ name: 'Bag', rows: CUP, direction: [0.7, -1, 0] }, pocket];
+    expect(measureFinishedSize(createPattern({ category: 'bags', pieces }))).toEqual({ widthCm: 5.5, heightCm: 4 });
+  });
+
+  it('keeps the tilt of a body that stands on legs', () => {
+    const body = { name: 'Body', rows: LIMB.replace('2-8', '2-40'), closeEnd: 'gather', direction: [0, 0.7, 1] };
+    const leg = {
+      name: 'Leg',
+      rows: LIMB,
+      direction: 'down',
+      attach: { to: 'Body', at: { round: 38, side: 'sides' } },
+    };
+    expect(measureFinishedSize(createPattern({ pieces: [body, leg] })).heightCm).toBe(16);
+  });
+
+  it('states the length of a low toy that is as wide as it is long', () => {
+    const arm = { name: 'Arm', rows: LIMB, attach: { to: 'Body', at: { round: 8, around: 4 } } };
+    expect(measureFinishedSize(createToy(arm))).toEqual({ widthCm: 13, heightCm: 5, lengthCm: 13 });
+  });
+
   it('measures a mitt around the palm, not the cuff', () => {
     const rows = `${writeTube(30, 20)}
 Rnd 21: [sc 2, inc] x 10 (40)
@@ -166,6 +199,20 @@ describe('measureYarn', () => {
     );
   });
 
+  it('counts the tails of each stripe', () => {
+    const stripes = `${writeRectangle(2, 3)}
+Rows 4-5: With B, ch 1, sc in each st across, turn. (2)
+Rows 6-7: With A, ch 1, sc in each st across, turn. (2)
+Rows 8-43: Repeat Rows 4-7. (2)`;
+    const pattern = createPanel({ rows: stripes }, { colors: { A: 'red', B: 'sky' } });
+    expect(measureYarn(pattern)[1].meters).toBeCloseTo(4.6, 1);
+  });
+
+  it('counts a short tuft at the length that its step cuts', () => {
+    const details = [{ kind: 'tuft', color: 'B', lengthCm: 1, at: { row: [5, 70], scatter: 50 } }];
+    expect(measureYarn(createPanel({ details }, { colors: { A: 'red', B: 'sky' } }))[1].meters).toBe(20);
+  });
+
   it('assigns a colorway to its own color', () => {
     const motifs = { columns: 2, rows: 1, variants: [{}, { colors: ['B'] }] };
     const pattern = createPanel({ rows: writeRectangle(10, 10), motifs }, { colors: { A: 'red', B: 'sky' } });
@@ -185,6 +232,18 @@ it('estimates the label gauge of worsted yarn', () => {
   });
 });
 
-it('estimates about three hours for 3,200 single crochets', () => {
-  expect(estimateWorkingMinutes(createPanel()) / 60).toBeCloseTo(3, 0);
+describe('estimateWorkingMinutes', () => {
+  it('estimates about three hours for 3,200 single crochets', () => {
+    expect(estimateWorkingMinutes(createPanel()) / 60).toBeCloseTo(3, 0);
+  });
+
+  it('estimates about seven hours when their color changes every second stitch', () => {
+    const rows = `${writeRectangle(40, 3)}\nRows 4-80: Ch 1, [sc 2 in A, sc 2 in B] 10 times, turn. (40)`;
+    expect(estimateWorkingMinutes(createPanel({ rows }, { colors: { A: 'red', B: 'sky' } })) / 60).toBeCloseTo(7, 0);
+  });
+
+  it('adds an hour for four pompoms', () => {
+    const details = [{ kind: 'pompom', color: 'A', sizeCm: 5, at: 'corners' }];
+    expect(estimateWorkingMinutes(createPanel({ details })) - estimateWorkingMinutes(createPanel())).toBe(60);
+  });
 });

@@ -88,6 +88,16 @@ it.each([
     'Body: is worked in a spiral, but a note says to join each round',
     () => createPattern({ notes: ['Join each round with a sl st.'] }),
   ],
+  [
+    'notesFitDerivedSteps',
+    'Body: a note says what to do first, but follows its step; start it with "First"',
+    () => createBody({ details: [{ ...EYES, note: 'Find the middle of the face first.' }] }),
+  ],
+  [
+    'notesFitDerivedSteps',
+    'Tail: a note leaves open a seam that the derived step closes; start it with "Sew"',
+    () => createToy({ name: 'Tail', rows: LIMB, attach: { to: 'Body', note: 'Leave the top open.' } }),
+  ],
   ['piecesAreAttached', 'Tail: is never attached', () => createToy({ name: 'Tail', rows: LIMB })],
   ['piecesAreAttached', 'Tail: is never attached', () => importText(`Toy\n\nBody\n${BALL}\n\nTail\n${LIMB}`)],
   [
@@ -133,6 +143,11 @@ it.each([
 it('accepts a piece that a written step sews on', () => {
   const pattern = importText(`Toy\n\nBody\n${BALL}\n\nTail\n${LIMB}\nSew the tail to the body.`);
   expect(listMessages(pattern, 'piecesAreAttached')).toEqual([]);
+});
+
+it('accepts a color that only a button uses', () => {
+  const details = [{ kind: 'button', sizeMm: 18, color: 'B', at: { round: 8 } }];
+  expect(checkContent(createBody({ details }, { colors: { A: 'red', B: 'sky' } }))).toEqual([]);
 });
 
 it('accepts a warning against buttons in a baby pattern', () => {

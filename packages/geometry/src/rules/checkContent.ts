@@ -13,6 +13,7 @@ import { checkGlovesHaveThumbs } from './glovesHaveThumbs';
 import { checkCompleteness } from './isComplete';
 import { checkBabySafety } from './isSafeForBabies';
 import { checkMaterialsCoverYarn } from './materialsCoverYarn';
+import { checkNotesFitDerivedSteps } from './notesFitDerivedSteps';
 import { checkNotesMatchRounds } from './notesMatchRounds';
 import { checkPiecesAreAttached } from './piecesAreAttached';
 import { checkRepeatsFitStitchMultiple } from './repeatsFitStitchMultiple';
@@ -46,6 +47,7 @@ const RULES = {
   piecesAreAttached: checkPiecesAreAttached,
   difficultyFits: checkDifficultyFits,
   isSafeForBabies: checkBabySafety,
+  notesFitDerivedSteps: checkNotesFitDerivedSteps,
   notesMatchRounds: checkNotesMatchRounds,
   isComplete: checkCompleteness,
   statesStitchMultiple: checkStitchMultipleIsStated,

@@ -3,9 +3,10 @@ import { difficultySchema, type Difficulty, type PatternContent, STITCHES } from
 import { listDistinctValues, listWorkedPieces } from '../assembly/listWorkedPieces';
 import type { WorkedPiece } from '../assembly/piece';
 import type { GraphRow } from '../graph/stitchGraph';
+import { countColorChanges } from '../measurement/countColorChanges';
 import type { ContentRule } from './contentRule';
 
-interface Demand {
+interface Requirement {
   difficulty: Difficulty;
   reason: string;
 }
@@ -25,17 +26,15 @@ function listSpecialStitchNames(pieces: readonly WorkedPiece[]): string[] {
   return [...new Set(names)];
 }
 
-/** A change after the first node does not count, since a turning chain can have the color of the row below. */
-function isColorworkRow({ structure: { nodes } }: GraphRow): boolean {
-  const changes = nodes.filter(({ colorKey }, index) => index > 1 && colorKey !== nodes[index - 1]?.colorKey);
-  return changes.length >= MIN_COLORWORK_CHANGE_COUNT;
+function isColorworkRow({ structure }: GraphRow): boolean {
+  return countColorChanges(structure) >= MIN_COLORWORK_CHANGE_COUNT;
 }
 
-function listDemands(content: PatternContent): Demand[] {
+function listRequirements(content: PatternContent): Requirement[] {
   const pieces = listWorkedPieces(content);
   const specialNames = listSpecialStitchNames(pieces);
   const colorworkRowCount = pieces.flatMap(({ fabric }) => fabric.rows).filter(isColorworkRow).length;
-  const demands: (Demand | false)[] = [
+  const requirements: (Requirement | false)[] = [
     specialNames.length > 0 && {
       difficulty: specialNames.length > MAX_EASY_SPECIAL_STITCH_COUNT ? 'intermediate' : 'easy',
       reason: `uses ${specialNames.join(', ')}`,
@@ -50,22 +49,22 @@ function listDemands(content: PatternContent): Demand[] {
     },
     content.yarnWeight === 0 && { difficulty: 'easy', reason: 'uses lace-weight yarn' },
   ];
-  return demands.filter((demand) => demand !== false);
+  return requirements.filter((requirement) => requirement !== false);
 }
 
-/** The stated difficulty is at least what the techniques demand, and `advanced` is earned. */
+/** The stated difficulty is at least what the techniques require, and `advanced` requires more than `beginner` allows. */
 export const checkDifficultyFits: ContentRule = (content) => {
   const { difficulty, sections } = content;
   if (!difficulty) return [];
   const getRank = (level: Difficulty): number => difficultySchema.options.indexOf(level);
-  const demands = listDemands(content);
+  const requirements = listRequirements(content);
   const distinctRowCount = new Set(sections.flatMap(({ rows }) => rows.map(({ text }) => text))).size;
-  if (difficulty === 'advanced' && demands.length === 0 && distinctRowCount < MIN_INTRICATE_ROW_COUNT) {
+  if (difficulty === 'advanced' && requirements.length === 0 && distinctRowCount < MIN_INTRICATE_ROW_COUNT) {
     return [{ message: 'is marked advanced, but has only basic stitches and few different rows' }];
   }
-  return demands
-    .filter((demand) => getRank(demand.difficulty) > getRank(difficulty))
-    .map((demand) => ({
-      message: `is marked ${difficulty}, but ${demand.reason}, which is at least ${demand.difficulty}`,
+  return requirements
+    .filter((requirement) => getRank(requirement.difficulty) > getRank(difficulty))
+    .map((requirement) => ({
+      message: `is marked ${difficulty}, but ${requirement.reason}, which is at least ${requirement.difficulty}`,
     }));
 };

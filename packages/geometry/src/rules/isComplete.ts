@@ -48,17 +48,23 @@ function listNameConflicts(sections: readonly Section[]): string[] {
   });
 }
 
+/** The color of a button takes no yarn, so no material has its key. */
+function listUnusedColorKeys({ colors, materials, assembly }: PatternContent): string[] {
+  const details = assembly?.pieces.flatMap((piece) => piece.details ?? []) ?? [];
+  const buttons = details.filter((detail) => detail.kind === 'button');
+  const usedKeys = new Set([...materials.map(({ colorKey }) => colorKey), ...buttons.map(({ color }) => color)]);
+  return colors.length > 1 ? colors.map(({ key }) => key).filter((key) => !usedKeys.has(key)) : [];
+}
+
 /** A library pattern can be made from its text alone. */
 export const checkCompleteness: ContentRule = (content) => {
-  const { description, colors, materials, sections } = content;
+  const { description, sections } = content;
   const messages = [
     ...REQUIRED_FIELDS.filter((field) => content[field] === undefined).map((field) => `has no ${field}`),
     ...(description && (description.match(SENTENCE_END)?.length ?? 0) < 2
       ? ['the description needs two sentences']
       : []),
-    ...colors
-      .filter(({ key }) => colors.length > 1 && materials.every(({ colorKey }) => colorKey !== key))
-      .map(({ key }) => `colour ${key} is never used, or is missing from the materials`),
+    ...listUnusedColorKeys(content).map((key) => `colour ${key} is never used, or is missing from the materials`),
     ...listNameConflicts(sections),
   ];
   return [

@@ -7,8 +7,10 @@ export const checkMaterialsCoverYarn: ContentRule = (content) => {
   const yarns = content.materials.filter(({ unit }) => unit === 'm');
   const lengths = measureYarn(content);
   const isByColor = yarns.some(({ colorKey }) => colorKey !== undefined);
-  const needs = isByColor ? lengths : [{ colorKey: null, meters: getSum(lengths.map(({ meters }) => meters)) }];
-  return needs.flatMap(({ colorKey, meters }) => {
+  const requiredLengths = isByColor
+    ? lengths
+    : [{ colorKey: null, meters: getSum(lengths.map(({ meters }) => meters)) }];
+  return requiredLengths.flatMap(({ colorKey, meters }) => {
     const listedMeters = getSum(
       yarns.filter((yarn) => colorKey === null || yarn.colorKey === colorKey).map(({ qty }) => qty),
     );

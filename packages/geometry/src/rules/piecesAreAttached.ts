@@ -26,11 +26,11 @@ function checkWrittenJoins(content: PatternContent): RuleViolation[] {
 /** Every piece belongs to the finished item, and is made as often as the assembly uses it. */
 export const checkPiecesAreAttached: ContentRule = (content) => {
   if (!content.assembly) return checkWrittenJoins(content);
-  const looseRoots = buildPieces(content).shapedPieces.filter(
+  const unattachedRoots = buildPieces(content).shapedPieces.filter(
     ({ parent, definition }, index) => index > 0 && !parent && !definition.separate,
   );
   return [
-    ...looseRoots.map(({ section }) => ({ sectionName: section.name, message: 'is never attached' })),
+    ...unattachedRoots.map(({ section }) => ({ sectionName: section.name, message: 'is never attached' })),
     ...content.sections.flatMap((section) => {
       const usedCount = countSectionCopies(section, content);
       if (section.rows.length === 0 || usedCount === section.copyCount) return [];

@@ -32,6 +32,14 @@ describe('compilePatternSource', () => {
     expect(createPattern({ pieces, stitchMultiple }).notes).toEqual(notes);
   });
 
+  it('names the item of a set that the finished size measures', () => {
+    const pieces = [
+      { name: 'Large ball', rows: BALL, separate: 1 },
+      { name: 'Stick', rows: LIMB, separate: 1 },
+    ];
+    expect(createPattern({ pieces }).notes).toContain('The finished size is that of the large ball.');
+  });
+
   it('leaves a scheduled pattern unpublished', () => {
     const source = parseFields({ published: undefined, week: 3 });
     expect(compilePatternSource(source, { slug: 'ball', category: 'home' })).toMatchObject({

@@ -11,8 +11,10 @@ import {
 } from '@crochet/pattern';
 import { v5 as createUuidV5 } from 'uuid';
 
+import { buildModel } from '../assembly/buildModel';
 import { reuseWorkedPieces } from '../assembly/listWorkedPieces';
 import { addInstructions } from '../instructions/addInstructions';
+import { getPieceNoun } from '../instructions/wording';
 import { findMaximum } from '../math/lists';
 import { estimateWorkingMinutes } from '../measurement/estimateWorkingMinutes';
 import { measureFinishedSize } from '../measurement/measureSize';
@@ -38,8 +40,7 @@ const PATTERN_ID_NAMESPACE = '3d5b7c0e-8f41-4a26-b9d3-6e2a1c74f580';
 const SPIRAL_NOTE =
   'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
 const SAFETY_EYES_NOTE = 'Safety eyes are small parts. For a child under three, embroider the eyes instead.';
-const HAT_HEIGHT_NOTE =
-  'Measure the height over the fabric from top to bottom, leaving out any brim, flaps or trimmings.';
+const HAT_HEIGHT_NOTE = 'The finished height is measured over the fabric, without any brim, flaps or trimmings.';
 const WORD_SEPARATOR = /[^a-z0-9]+/g;
 
 function derivePatternId(slug: string): string {
@@ -85,6 +86,12 @@ function listNotes({ stitchMultiple, fit, notes, pieces }: PatternSource, sectio
   ];
 }
 
+/** `measureFinishedSize` measures only the first of several different items. */
+function listSetNotes(content: PatternContent): string[] {
+  const [first, second] = buildModel(content).items;
+  return first && second ? [`The finished size is that of the ${getPieceNoun(first.root.definition)}.`] : [];
+}
+
 function createDraft(source: PatternSource, category: Category): PatternContent {
   const { title, description, difficulty, hookMm, gauge, stitchMultiple, pair, fit, view } = source;
   const sections = source.pieces.map(createSection);
@@ -126,6 +133,7 @@ export function compilePatternSource(source: PatternSource, { slug, category }: 
   const pattern: Pattern = {
     id: derivePatternId(slug),
     ...draft,
+    notes: [...draft.notes, ...listSetNotes(draft)],
     finishedSize: measureFinishedSize(draft),
     materials: listMaterials(draft, source),
     workingMinutes: estimateWorkingMinutes(draft),

@@ -1,9 +1,9 @@
 import type { Detail, MaterialItem, PatternContent } from '@crochet/pattern';
 
-import { buildPieces } from '../assembly/buildPieces';
-import { countInstances, countPositionsOn } from '../assembly/countCopies';
+import { joinClauses, pluralize } from '../instructions/wording';
 import { getSum } from '../math/numbers';
 import { estimateStuffingGrams } from '../measurement/estimateStuffingGrams';
+import { listDetailUses } from '../measurement/listDetailUses';
 import { measureYarn } from '../measurement/measureYarn';
 import { getYarnWeight } from '../tables/yarnWeights';
 import type { PatternSource } from './patternSource';
@@ -12,6 +12,7 @@ import type { PatternSource } from './patternSource';
 const YARN_MARGIN = 1.15;
 /** A fiber that ends with one of these needs no "yarn" after it. */
 const YARN_NOUN = /\b(?:cord|raffia|string|thread|twine|yarn)$/i;
+const MARKER_WORD = /\bmark(?:ers?)?\b/i;
 const COUNTED_NOTION_NOUNS = { safetyEyes: 'Safety eye', button: 'Button' };
 
 function roundUpAmount(amount: number): number {
@@ -40,34 +41,39 @@ function listStuffing(content: PatternContent): MaterialItem[] {
 
 function getSupplyName(detail: Detail): string | undefined {
   if (detail.kind === 'blush') return 'Pink blusher';
+  if (detail.kind === 'button') return 'Sewing needle and thread';
+  if (detail.kind === 'tassel') return 'Card for winding tassels';
   if (detail.kind === 'pompom') return `${detail.sizeCm} cm pompom maker`;
   return detail.kind === 'embroidery' && !detail.color ? 'Dark brown embroidery thread' : undefined;
 }
 
 function listCountedNotions(content: PatternContent): MaterialItem[] {
   const notions = new Map<string, MaterialItem>();
-  for (const piece of buildPieces(content).shapedPieces) {
-    for (const detail of piece.definition.details ?? []) {
-      if (detail.kind !== 'safetyEyes' && detail.kind !== 'button') continue;
-      const key = `${detail.kind}-${detail.sizeMm}`;
-      const qty = (notions.get(key)?.qty ?? 0) + countPositionsOn(piece, detail.at) * countInstances(piece, content);
-      notions.set(key, {
-        name: `${COUNTED_NOTION_NOUNS[detail.kind]}${qty > 1 ? 's' : ''}, ${detail.sizeMm} mm`,
-        qty,
-        unit: '',
-      });
-    }
+  for (const { detail, count } of listDetailUses(content)) {
+    if (detail.kind !== 'safetyEyes' && detail.kind !== 'button') continue;
+    const color = content.colors.find(({ key }) => detail.kind === 'button' && key === detail.color);
+    const specification = joinClauses(`${detail.sizeMm} mm`, color && `in ${color.name.toLowerCase()}`);
+    const key = `${detail.kind} ${specification}`;
+    const qty = (notions.get(key)?.qty ?? 0) + count;
+    const noun = COUNTED_NOTION_NOUNS[detail.kind];
+    notions.set(key, { name: `${qty > 1 ? pluralize(noun) : noun}, ${specification}`, qty, unit: '' });
   }
   return [...notions.values()];
 }
 
+/** A spiral needs one marker. Text that marks stitches in rows or joined rounds can need several. */
+function listMarkerNames({ notes, sections }: PatternContent): string[] {
+  if (sections.some(({ constructionType }) => constructionType === 'spiral')) return ['Stitch marker'];
+  const texts = [...notes, ...sections.flatMap(({ steps }) => steps.map(({ text }) => text))];
+  return texts.some((text) => MARKER_WORD.test(text)) ? ['Stitch markers'] : [];
+}
+
 function listNotions(content: PatternContent, statedNotions: readonly string[]): MaterialItem[] {
-  const details = buildPieces(content).shapedPieces.flatMap(({ definition }) => definition.details ?? []);
-  const hasSpiral = content.sections.some(({ constructionType }) => constructionType === 'spiral');
+  const statesMarker = statedNotions.some((name) => MARKER_WORD.test(name));
   const names = new Set([
-    ...details.flatMap((detail) => getSupplyName(detail) ?? []),
+    ...listDetailUses(content).flatMap(({ detail }) => getSupplyName(detail) ?? []),
     ...statedNotions,
-    ...(hasSpiral ? ['Stitch marker'] : []),
+    ...(statesMarker ? [] : listMarkerNames(content)),
     'Yarn needle',
   ]);
   return [...listCountedNotions(content), ...[...names].map((name) => ({ name, qty: 1, unit: '' }))];

@@ -1,5 +1,5 @@
 import { addVectors, getSeparation, getUnitVector, mixVectors } from '../math/vector';
-import { LAYER_SPACING, type Tube } from './createTube';
+import { FOLD_SPACING, LAYER_SPACING, type Tube } from './createTube';
 import type { Surface } from './sheet';
 
 /**
@@ -15,11 +15,7 @@ export function createFlap({ surface, length }: Pick<Tube, 'surface' | 'length'>
   const archLength = Math.PI * archRadius;
 
   return ({ x: turn, y }) => {
-    const front = addVectors(
-      surface({ x: turn, y: length - Math.max(0, y - archLength) }),
-      forward,
-      1.3 * LAYER_SPACING,
-    );
+    const front = addVectors(surface({ x: turn, y: length - Math.max(0, y - archLength) }), forward, FOLD_SPACING);
     if (y >= archLength) return front;
     const angle = y / archRadius;
     const chord = mixVectors(surface({ x: 0.5 - turn, y: length }), front, (1 - Math.cos(angle)) / 2);

@@ -9,6 +9,11 @@ import type { Sheet, SheetRow, Surface } from './sheet';
 
 const OUTLINE_SAMPLE_COUNT = 96;
 const COIL_CORE_RADIUS = 0.35;
+/** The length of a coil as a fraction of its foundation chain. */
+const COIL_LENGTH_SCALE = 0.75;
+const ROLL_LAYER_SPACING = 0.8 * LAYER_SPACING;
+/** `edgeMargin` is in spacings of the outline's samples, and `seamHalfDepth` in stitch widths. */
+const PILLOW = { edgeMargin: 0.21, sideContraction: 0.35, maxBulge: 1.2, bulgeExponent: 0.8, seamHalfDepth: 0.25 };
 
 function toForm({ rows, outline, listDrawnRows }: Sheet, surface: Surface, backSurface?: Surface): FlatForm {
   const surfaces = backSurface ? [surface, backSurface] : [surface];
@@ -26,11 +31,11 @@ export function createPillow(sheet: Sheet, depthRatio: number): FlatForm {
   const { width, height, center } = getExtent(sheet.outline);
   const path = createPath([...sheet.outline, getItem(sheet.outline, 0)]);
   const edgePoints = createSequence(OUTLINE_SAMPLE_COUNT, (index) => path.getPoint(index / OUTLINE_SAMPLE_COUNT));
-  const edgeMargin = (0.35 * path.length) / OUTLINE_SAMPLE_COUNT;
+  const edgeMargin = (PILLOW.edgeMargin * path.length) / OUTLINE_SAMPLE_COUNT;
   // A soft minimum of the distances to the edge, which has no ridges along the diagonals.
   const getClearance = (point: Point): number => {
     const sum = edgePoints.reduce((total, { x, y }) => total + 1 / ((point.x - x) ** 2 + (point.y - y) ** 2), 0);
-    return Math.max(0, 1 / Math.sqrt(sum) - edgeMargin * 0.6);
+    return Math.max(0, 1 / Math.sqrt(sum) - edgeMargin);
   };
   const maxClearance = Math.max(0.01, getClearance(center));
   const halfDepth = (depthRatio * Math.min(width, height)) / 2;
@@ -40,9 +45,9 @@ export function createPillow(sheet: Sheet, depthRatio: number): FlatForm {
     (side: number): Surface =>
     (point) => {
       // Filling draws the middle of each side inwards, and leaves the corners.
-      const scale = 1 - 0.35 * depthRatio * (1 - (getDistance(point, center) / cornerDistance) ** 2);
-      const bulge = halfDepth * Math.min(1.2, getClearance(point) / maxClearance) ** 0.8;
-      return [(point.x - center.x) * scale, (point.y - center.y) * scale, side * (0.25 + bulge)];
+      const scale = 1 - PILLOW.sideContraction * depthRatio * (1 - (getDistance(point, center) / cornerDistance) ** 2);
+      const bulge = halfDepth * Math.min(PILLOW.maxBulge, getClearance(point) / maxClearance) ** PILLOW.bulgeExponent;
+      return [(point.x - center.x) * scale, (point.y - center.y) * scale, side * (PILLOW.seamHalfDepth + bulge)];
     };
   return toForm(sheet, createPanel(1), createPanel(-1));
 }
@@ -76,7 +81,7 @@ export function createCoil(rounds: readonly TubeRound[]): FlatForm {
   return toForm(strip, ({ x, y }) => {
     const angle = (FULL_TURN * turnCount * y) / height;
     const radius = COIL_CORE_RADIUS + x;
-    return [radius * Math.cos(angle), 0.75 * (y - height / 2), radius * Math.sin(angle)];
+    return [radius * Math.cos(angle), COIL_LENGTH_SCALE * (y - height / 2), radius * Math.sin(angle)];
   });
 }
 
@@ -84,7 +89,7 @@ export function createCoil(rounds: readonly TubeRound[]): FlatForm {
 export function createRoll(rounds: readonly TubeRound[]): FlatForm {
   const strip = createStrip(rounds);
   const { height } = getExtent(strip.outline);
-  const radiusPerRadian = (0.8 * LAYER_SPACING) / FULL_TURN;
+  const radiusPerRadian = ROLL_LAYER_SPACING / FULL_TURN;
   return toForm(strip, ({ x, y }) => {
     const angle = Math.sqrt((2 * Math.max(0, y + 1)) / radiusPerRadian);
     const lean = 0.1 + (y / height) ** 2;

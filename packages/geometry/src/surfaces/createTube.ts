@@ -30,6 +30,8 @@ export interface TubeOptions extends Pick<AssemblyPiece, 'depth' | 'closeStart' 
 export interface Tube {
   surface: Surface;
   length: number;
+  /** `Ring.spine` at level 0: the foundation chain of an oval, and otherwise 0. */
+  startSpine: number;
   getPerimeterAt: (level: number) => number;
 }
 
@@ -42,6 +44,8 @@ const PROFILE_OPTIONS: Record<TubeShape, Omit<ProfileOptions, 'gathers'>> = {
 };
 /** The distance between the centers of two layers of fabric that touch. */
 export const LAYER_SPACING = 0.9;
+/** The distance between a cuff or a flap and the fabric that it is folded over. */
+export const FOLD_SPACING = 1.3 * LAYER_SPACING;
 /** Flattened fabric is narrower than half its perimeter, because the folds take some of it. */
 const FLATTENED_WIDTH_SCALE = 0.88;
 const SEAM_THICKNESS = 0.4;
@@ -80,7 +84,7 @@ function getRadialScale(angle: number, levelFraction: number, { shape, lobes }: 
 /** Maps a level to the level at which it lies once the cuff is folded, and its distance outside the fabric there. */
 function foldCuff(level: number, length: number, cuffLength: number, isAtEnd: boolean): [level: number, lift: number] {
   const distancePastFold = isAtEnd ? level - (length - cuffLength) : cuffLength - level;
-  const lift = 1.3 * LAYER_SPACING * getSmoothStep(-0.8, 0.8, distancePastFold);
+  const lift = FOLD_SPACING * getSmoothStep(-0.8, 0.8, distancePastFold);
   return [level + (isAtEnd ? -2 : 2) * Math.max(0, distancePastFold), lift];
 }
 
@@ -148,5 +152,6 @@ export function createTube(rings: readonly Ring[], options: TubeOptions): Tube {
     const position = clamp(level, 0, length) / profile.step;
     return FULL_TURN * interpolateAt(profile.radii, position) + 2 * Math.abs(interpolateAt(profile.spines, position));
   };
-  return { surface: createSurface(profile, squareness, options), length, getPerimeterAt };
+  const startSpine = getItem(rings, 0).spine;
+  return { surface: createSurface(profile, squareness, options), length, startSpine, getPerimeterAt };
 }

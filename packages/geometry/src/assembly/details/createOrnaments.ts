@@ -2,16 +2,17 @@ import type { Detail } from '@crochet/pattern';
 
 import { sampleFractions } from '../../math/interpolation';
 import { createSequence, findMaximum, getItem } from '../../math/lists';
-import { addScaled, getDistance, type Point } from '../../math/point';
+import { addScaled, getDistance } from '../../math/point';
 import { MM_PER_CM } from '../../math/units';
 import { addVectors, getBox, getUnitVector, normalizeVector, type Vector, X_AXIS } from '../../math/vector';
 import type { FlatForm, TubeForm } from '../../surfaces/form';
 import { createPath, getOutwardNormal, listEdges } from '../../surfaces/outline';
 import { createDecal } from '../createDecal';
-import { type Anchor, getOutwardDirection, type Instance, resolveDirection } from '../instance';
+import { type Anchor, type Instance, resolveDirection } from '../instance';
 import { listLocations } from '../locations';
 import { resolveLocation } from '../resolveLocation';
 import { sampleForm } from '../sampleForm';
+import { createDrawstring } from './createDrawstring';
 import { createEmbroidery, THREAD_HEX } from './embroidery';
 import { type Ball, createStrand, type Ornament } from './ornament';
 import * as trims from './trims';
@@ -34,6 +35,14 @@ const EYE = { hex: '#000000', minHeight: 0.35, maxHeight: 0.9 };
 const BUTTON_HEIGHTS = { plain: 1, overFlap: 2.3 };
 /** From the point where a pompom is sewn on to its center, in its radii. */
 const POMPOM_OFFSETS = { onFabric: 0.75, onCord: 0.7 };
+/** The yarn around a pinch grows with the height of the fabric that it gathers. */
+const PINCH_WRAPS = {
+  halfHeight: { base: 0.5, perHeight: 0.21 },
+  halfDepth: { base: 1, perHeight: 0.07 },
+  turnsPerHeight: 0.6,
+};
+/** A deeper piece is a band, of which only the front is pinched. */
+const MAX_FLAT_DEPTH = 3;
 const WOOD_HEX = '#b98a58';
 const TRIM_BUILDERS = {
   tassel: trims.createTassel,
@@ -159,39 +168,14 @@ export function listFringeRays(instance: Instance, fringe: DetailOf<'fringe'>): 
   return form.kind === 'flat' ? listFlatFringeRays(instance, form, fringe) : listTubeFringeRays(instance, form, fringe);
 }
 
-/** A cord that weaves in and out of a round and is tied in a bow at the front. */
-function createDrawstring(instance: Instance, round: number, hex: string): Ornament[] {
-  const anchor = getItem(resolveLocation(instance, { round }), 0);
-  const getCordPosition = (point: Point, height: number): Vector =>
-    addVectors(instance.surface(point), getOutwardDirection(instance, point), height);
-  const woven = sampleFractions(64, (x) =>
-    getCordPosition({ x, y: anchor.point.y }, 0.5 + 0.6 * Math.cos(16 * Math.PI * x)),
-  );
-  const knot = getCordPosition(anchor.point, 1.8);
-  const bow = [-1, 1].flatMap((side) => {
-    const descent = instance.surface({ x: 0, y: anchor.point.y - 2 })[1] < anchor.position[1] ? -1 : 1;
-    const tail = sampleFractions(5, (fraction) =>
-      getCordPosition(
-        { x: side * 0.04 * Math.sqrt(fraction), y: anchor.point.y + descent * (12 + side) * fraction },
-        1.4,
-      ),
-    );
-    const tip = trims.createFrame(getItem(tail, 5), getUnitVector(getItem(tail, 4), getItem(tail, 5)));
-    const loopFrame = trims.createFrame(knot, normalizeVector([side, -0.15, 0.35]));
-    return [
-      createStrand([knot, ...tail.slice(1)], hex, trims.CORD_RADIUS),
-      trims.createWraps(tip, [0.5, 0.5], 3, hex),
-      ...trims.createLoop({ frame: loopFrame, length: 14, hex, seed: side }),
-    ];
-  });
-  return [createStrand(woven, hex, trims.CORD_RADIUS), ...bow];
-}
-
 function createPinchWraps({ piece, warp }: Instance, hex: string): Ornament {
   const { center, size, maximum } = getBox(sampleForm(piece.form));
-  const frontZ = size[2] > 3 ? maximum[2] : center[2];
+  const [, height, depth] = size;
+  const frontZ = depth > MAX_FLAT_DEPTH ? maximum[2] : center[2];
   const frame = ([x, y, z]: Vector): Vector => warp([center[0] + y, center[1] + x, frontZ + z]);
-  return trims.createWraps(frame, [0.21 * size[1] + 0.5, 0.07 * size[1] + 1], Math.ceil(0.6 * size[1]) + 1, hex);
+  const halfHeight = PINCH_WRAPS.halfHeight.perHeight * height + PINCH_WRAPS.halfHeight.base;
+  const halfDepth = PINCH_WRAPS.halfDepth.perHeight * height + PINCH_WRAPS.halfDepth.base;
+  return trims.createWraps(frame, [halfHeight, halfDepth], Math.ceil(PINCH_WRAPS.turnsPerHeight * height) + 1, hex);
 }
 
 /** Builds the details of one copy of a piece, whose first color is `mainColorKey`. */

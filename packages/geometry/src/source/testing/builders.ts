@@ -18,6 +18,14 @@ Rnd 12: [sc 2, dec] x 6 (18)
 Rnd 13: [sc, dec] x 6 (12)
 Rnd 14: dec x 6 (6)`;
 
+/** A cup on an oval base whose chain is 8 stitches long. */
+export const OVAL_CUP = `With A, ch 9.
+Rnd 1: Sc in 2nd ch from hook, sc in next 6 ch, 3 sc in last ch, working along the other side of the chain, sc in next 6 ch, 2 sc in last ch (18)
+Rnd 2: inc, sc 6, inc x 3, sc 6, inc x 2 (24)
+Rnd 3: sc, inc, sc 6, [sc, inc] x 3, sc 6, [sc, inc] x 2 (30)
+Rnd 4: sc 2, inc, sc 6, [sc 2, inc] x 3, sc 6, [sc 2, inc] x 2 (36)
+Rnds 5-10: sc in each st around (36)`;
+
 export const LIMB = `Rnd 1: With A, 6 sc in a magic ring (6)
 Rnds 2-8: sc in each st around (6)`;
 
