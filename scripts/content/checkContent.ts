@@ -14,8 +14,9 @@ function checkUniqueness(files: readonly CompiledFile[]): void {
     const conflictingFiles = files
       .slice(0, index)
       .filter((other) => other.slug === file.slug || other.pattern.title === file.pattern.title);
-    if (conflictingFiles.length > 0)
+    if (conflictingFiles.length > 0) {
       reportProblem(file, `has the same slug or title as ${formatSlugs(conflictingFiles)}`);
+    }
   }
   const { duplicateGroups, similarGroups, distinctCount, minDistinctCount } = findDuplicates(files);
   for (const [first, ...others] of duplicateGroups) {

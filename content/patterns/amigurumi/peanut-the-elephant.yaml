@@ -53,7 +53,7 @@ pieces:
       Rnd 17: [sc, dec] x 7 (14)
       Rnd 18: dec x 7 (7)
     attach: { to: Body, at: { round: [2, 5], side: top }, by: side, sink: 0.8 }
-    facing: [0.15, 0, 1]
+    facing: [0.2, 0, 1]
     details:
       - { kind: safetyEyes, sizeMm: 9, at: { round: 8, apart: 9 } }
       - { kind: blush, at: { round: 11, apart: 13 } }
@@ -70,8 +70,8 @@ pieces:
       Rnd 16: [sc 5, inc] x 2 (14)
       Rnd 17: [sc 3, inc, sc 3] x 2 (16)
     attach: { to: Head, at: { round: [9, 13], side: front } }
-    direction: [-0.2, -0.8, 1]
-    bend: { degrees: 150, toward: [-0.75, 1, 0.4] }
+    direction: [-0.15, -0.7, 1]
+    bend: { degrees: 105, toward: [-0.3, 1, 0.5] }
   - name: Ear
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
@@ -91,7 +91,7 @@ pieces:
       }
     shape: flat
     cup: 0.3
-    direction: [1, 0.15, -0.1]
+    direction: [1, 0.2, -0.35]
   - name: Leg
     rows: |
       Rnd 1: With A, 6 sc in a magic ring (6)
@@ -112,4 +112,4 @@ pieces:
           color: C,
           at: [{ round: 5, side: front }, { round: 5, side: front, apart: 4 }],
         }
-view: { background: butter, azimuth: 26, elevation: 8 }
+view: { background: butter, azimuth: 42, elevation: 8 }

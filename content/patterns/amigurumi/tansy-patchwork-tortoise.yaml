@@ -72,8 +72,13 @@ pieces:
       Rnd 1: With B, 7 sc in a magic ring (7)
       Rnd 2: inc x 7 (14)
       Rnd 3: sc in back loop only of each st around (14)
-      Rnds 4-10: sc in each st around (14)
-    attach: { to: Shell, at: [{ round: [17, 19], side: front, apart: 16 }, { round: [17, 19], side: back, apart: 13 }] }
+      Rnds 4-9: sc in each st around (14)
+    attach:
+      {
+        to: Shell,
+        at: [{ round: [17, 19], side: front, apart: 16 }, { round: [17, 19], side: back, apart: 13 }],
+        sink: -1.2,
+      }
     direction: [0.25, -1, 0]
     details:
       - { kind: embroidery, shape: toes, color: A, size: 1.5, at: { round: 4, side: front } }

@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: silver, B: teal, C: white, D: pink }
 fit: blanket lovey
 notes:
-  - On the blanket, the chains at the start of a round do not count as a stitch, and each round is joined with a sl st in its first stitch. Work the head tightly, so that no stuffing shows.
+  - On the blanket, the chains at the start of a round do not count as a stitch, and each round is joined with a slip stitch in its first stitch. Work the head tightly, so that no stuffing shows.
   - For safe sleep, keep this out of the cot for the first year, and take it away if the baby dozes off. Check every seam before each use.
 pieces:
   - name: Blanket

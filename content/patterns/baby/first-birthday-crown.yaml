@@ -8,7 +8,7 @@ hookMm: 4
 colors: { A: sunflower, B: cream, C: turquoise, D: raspberry }
 fit: head toddler
 notes:
-  - The ch 1 at the start of a round or row does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round or row does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the jewel round, work over the unused yarns and push each bobble to the outside.
 pieces:
   - name: Band

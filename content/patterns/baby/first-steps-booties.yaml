@@ -9,7 +9,7 @@ colors: { A: cream, B: sky }
 fit: foot 0-2 months
 pair: true
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Bootie
     rows: |

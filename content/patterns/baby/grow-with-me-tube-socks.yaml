@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: mustard, B: cream, C: teal }
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The socks suit a baby of about three to nine months. Keep your stitches loose, so that the tube bends around the heel.
   - Change colour in the last stitch of a round. Catch the resting yarn into every join, so that there are no loops inside for toes to find.
 pieces:

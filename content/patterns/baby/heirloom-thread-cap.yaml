@@ -8,7 +8,7 @@ hookMm: 1.9
 colors: { A: white, B: sky }
 fit: head baby
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Cotton thread hardly stretches, so measure the head first. A 2 mm hook makes a cap about 1.5 cm larger around.
 pieces:
   - name: Cap

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3.5
 colors: { A: teal, B: lime, C: pink, D: white }
 notes:
-  - On the lily pad, the chains at the start of a round do not count as a stitch, and each round is joined with a sl st in its first stitch. Work the frog tightly, so that no stuffing shows.
+  - On the lily pad, the chains at the start of a round do not count as a stitch, and each round is joined with a slip stitch in its first stitch. Work the frog tightly, so that no stuffing shows.
   - For safe sleep, keep this out of the cot for the first year, and take it away if the baby dozes off. Check every seam before each use.
 pieces:
   - name: Lily pad

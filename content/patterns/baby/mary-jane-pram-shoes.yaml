@@ -9,7 +9,7 @@ colors: { A: cream, B: raspberry, C: sunflower }
 fit: foot 0-2 months
 pair: true
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Shoe
     rows: |

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton-bamboo }
 hookMm: 3
 colors: { A: lavender, B: cream, C: caramel, D: rose, E: violet }
 notes:
-  - On the star, the chains at the start of a round do not count as a stitch, and each round is joined with a sl st in its first stitch. Choose any skin tone for C.
+  - On the star, the chains at the start of a round do not count as a stitch, and each round is joined with a slip stitch in its first stitch. Choose any skin tone for C.
   - For safe sleep, keep this out of the cot for the first year, and take it away if the baby dozes off. Check every seam before each use.
 pieces:
   - name: Star

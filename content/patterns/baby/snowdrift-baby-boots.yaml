@@ -9,7 +9,7 @@ colors: { A: toffee, B: petrol, C: cream, D: coral }
 fit: foot 3-6 months
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the colourwork rounds, work over the unused yarns so that no strand inside can catch a toe. Stretch the leg after each round to keep them slack.
 pieces:
   - name: Boot

@@ -7,7 +7,7 @@ yarn: { weight: 6, fiber: cotton }
 hookMm: 9
 colors: { A: sunflower, B: orange, C: chocolate, D: coral }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The increases move from round to round, which keeps the circle from growing corners.
   - The mat is for play on the floor while the baby is awake and you are watching. For safe sleep, move them to a clear cot, on their back.
 pieces:

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: acrylic }
 hookMm: 5
 colors: { A: sunflower, B: cream, C: sky, D: denim }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The group of 5 or 7 dc always goes in the middle stitch of the group below. Two skipped stitches side by side make each valley; work snugly there.
   - For safe sleep, lay a baby on their back in a clear cot, with no loose bedding for the first year. Use this blanket while you are watching, and keep it away from the face.
 pieces:

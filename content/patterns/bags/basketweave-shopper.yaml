@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: recycled cotton }
 hookMm: 6
 colors: { A: caramel, B: cream, C: chocolate }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Post stitches go around the stem of the stitch below, from the front for FPdc and from the back for BPdc. The blocks swap over every third round.
 pieces:
   - name: Shopper

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4
 colors: { A: cream, B: raspberry, C: apricot, D: turquoise }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the bobble rounds, work over the unused yarn and close each bobble with A. Push the bobbles to the outside.
 pieces:
   - name: Bag

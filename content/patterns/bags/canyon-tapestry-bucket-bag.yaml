@@ -7,7 +7,7 @@ yarn: { weight: 2, fiber: mercerised cotton }
 hookMm: 3
 colors: { A: navy, B: cream, C: rust, D: mustard, E: turquoise }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Work over the unused yarn, and change colour in the last yarn over of the stitch before. Give the carried strands a gentle tug after each repeat so that they do not show.
 pieces:
   - name: Bag

@@ -8,7 +8,7 @@ hookMm: 4
 colors: { A: green, B: cream, C: terracotta, D: cobalt, E: sky }
 notions: [2 sew-on press studs, Sewing needle and thread]
 notes:
-  - The chains at the start of a round or row do not count as a stitch, except where the instruction says that they do. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch, except where the instruction says that they do. Join each round with a slip stitch in its first stitch.
   - The bag is for children over three.
 pieces:
   - name: House

@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: cherry, B: lilac }
 notions: [Sew-on magnetic clasp, Sewing needle and thread]
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Work over the unused yarn, and change colour in the last yarn over of the stitch before.
 pieces:
   - name: Bag

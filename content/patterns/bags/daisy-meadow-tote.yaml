@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4.5
 colors: { A: sunflower, B: white, C: forest, D: sage }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Push every popcorn to the right side as you close it. Line the bag with cotton fabric if you will carry pens or keys.
 pieces:
   - name: Square

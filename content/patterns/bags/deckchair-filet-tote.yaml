@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 5
 colors: { A: cobalt, B: white, C: sunflower }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Rnd 1 goes along one side of the chain and back along the other. Mark the first stitch of every round.
   - In the mesh rounds each dc stands on the dc below, with one chain between them. Their totals count only the dc.
 pieces:

@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: cotton cord }
 hookMm: 5
 colors: { A: chestnut, B: moss, C: mustard }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The hook is small for the yarn so that the pack keeps its shape. Sew each strap end with a square of stitches and a cross inside it, since these seams take the whole load.
   - On the flap, work over the unused yarn, and change colour in the last yarn over of the stitch before.
 pieces:

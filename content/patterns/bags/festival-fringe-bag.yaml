@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4
 colors: { A: toffee, B: cream, C: turquoise }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Draw each spike up loosely, or the fabric will pucker. Take care not to twist the chain when you join it.
 pieces:
   - name: Bag

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4
 colors: { A: forest, B: { name: Fern, hex: '#8db58a' }, C: white, D: toffee }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Work over the unused yarn, and change colour in the last yarn over of the stitch before. B is in every checked round, while A and C take turns to wait on the inside.
 pieces:
   - name: Bag

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: acrylic }
 hookMm: 4.5
 colors: { A: navy, B: coral, C: cream, D: mustard, E: aqua }
 notes:
-  - The chains at the start of a round or row do not count as a stitch, except where the instruction says that they do. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch, except where the instruction says that they do. Join each round with a slip stitch in its first stitch.
   - A granny cluster is 3 dc worked into one gap. From Rnd 10, put the hook under the chain between two clusters, not into a stitch.
   - Cut the yarn at each colour change and crochet over the tail for a few stitches.
 pieces:

@@ -8,7 +8,7 @@ hookMm: 1.75
 colors: { A: white, B: mauve }
 specialStitches: { Fan: '(2 dc, ch 2, 2 dc) in the same stitch or space.' }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - From Rnd 14, each fan sits in the chain space of the fan below, and each FPdc goes around the single stitch between two fans.
 pieces:
   - name: Reticule

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3.5
 colors: { A: black, B: cream, C: cherry }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the check, every sc goes into a dc and every dc into an sc. Leave the unused colour hanging inside at the join.
 pieces:
   - name: Bag

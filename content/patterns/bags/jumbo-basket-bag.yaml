@@ -7,7 +7,7 @@ yarn: { weight: 7, fiber: cotton tube }
 hookMm: 12
 colors: { A: mustard, B: cream }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The first round goes along one side of the chain and back along the other. An inc is 2 sc in the same stitch.
   - This yarn is too thick for most needles, so sew on the handles and hide the ends by pulling the tails through with a hook.
 pieces:

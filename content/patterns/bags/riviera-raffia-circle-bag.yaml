@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: raffia }
 hookMm: 4.5
 colors: { A: sand, B: chestnut, C: cream }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Raffia has no stretch, so keep your loops loose. Steam each disc flat under a cloth before you sew.
 pieces:
   - name: Disc

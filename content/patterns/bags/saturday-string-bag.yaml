@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 4.5
 colors: { A: cream, B: terracotta }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Work into the space under each chain loop, not into the chains. The net grows longer when it is full.
 pieces:
   - name: Bag

@@ -9,7 +9,7 @@ colors: { A: navy, B: cream, C: red, D: toffee }
 stitchMultiple: { multiple: 8, offset: 5 }
 notions: ['Zip, 28 cm', Sewing needle and thread]
 notes:
-  - The ch 1 at the start of a row or round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a row or round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The rows run along the length of the barrel. Work over the unused yarn, which stiffens the bag, and change colour in the last yarn over of the stitch before.
 pieces:
   - name: Barrel

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3.5
 colors: { A: chestnut, B: sunflower, C: teal, D: coral }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Square
     rows: |

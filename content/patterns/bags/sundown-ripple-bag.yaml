@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4.5
 colors: { A: plum, B: raspberry, C: coral, D: apricot, E: cream }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The increases stack up to make the peaks, and the decreases to make the valleys. If they drift, count back to the last peak.
 pieces:
   - name: Bag

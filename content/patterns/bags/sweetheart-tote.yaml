@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 4.5
 colors: { A: sage, B: cream, C: rust, D: mustard }
 notes:
-  - The ch 1 at the start of a round or row does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round or row does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the heart rounds, work over the unused yarn, and change colour in the last yarn over of the stitch before.
 pieces:
   - name: Bag

@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: teal, B: aqua, C: coral }
 specialStitches: { V-st: '(dc, ch 1, dc) in the same stitch or space.' }
 notes:
-  - The chains at the start of a round or row do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - After Rnd 5, stand your bottle on the base. The base should be the same size or a little smaller, as the sleeve stretches.
 pieces:
   - name: Carrier

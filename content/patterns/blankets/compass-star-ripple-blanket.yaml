@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: acrylic }
 hookMm: 8
 colors: { A: mustard, B: cream, C: cornflower, D: navy }
 notes:
-  - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first dc. From Rnd 3, that dc is the first stitch that you skip.
+  - The ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first dc. From Rnd 3, that dc is the first stitch that you skip.
   - The 5 dc of each point go into the middle stitch of the point below. The two skipped stitches side by side make a valley.
 pieces:
   - name: Blanket

@@ -8,7 +8,7 @@ hookMm: 4.5
 colors: { A: mustard, B: rose, C: sage, D: cream, E: teal, F: rust }
 fit: blanket toddler or lapghan
 notes:
-  - The ch 3 at the start of a round counts as a dc throughout. The ch 1 on the border does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 3 at the start of a round counts as a dc throughout. The ch 1 on the border does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Keep the right side facing you, and fasten off after every round of a square. The ch-2 spaces are the corners and the ch-1 spaces lie along the sides.
 pieces:
   - name: Square

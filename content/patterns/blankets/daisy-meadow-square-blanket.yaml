@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton-acrylic }
 hookMm: 5.5
 colors: { A: sunflower, B: white, C: sage, D: moss }
 notes:
-  - The ch 1 or ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 or ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Square
     rows: |

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton-wool }
 hookMm: 5.5
 colors: { A: sunflower, B: rose, C: cream, D: moss, E: cornflower }
 notes:
-  - The ch 3 at the start of a round counts as a dc throughout. Join each round with a sl st in the top of it.
+  - The ch 3 at the start of a round counts as a dc throughout. Join each round with a slip stitch in the top of it.
   - Lay out the whole blanket before you sew. It is easiest to join each rosette first, and then add the leaves and the part flowers at the sides.
 pieces:
   - name: Hexagon

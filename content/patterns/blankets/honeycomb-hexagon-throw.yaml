@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: wool-blend }
 hookMm: 5
 colors: { A: chestnut, B: sunflower, C: cream, D: ochre, E: butter }
 notes:
-  - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Keep the right side facing you. From Rnd 3, each group of three goes into the middle stitch of the corner below.
 pieces:
   - name: Hexagon

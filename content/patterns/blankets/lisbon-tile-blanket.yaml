@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: cotton }
 hookMm: 6
 colors: { A: white, B: cobalt, C: sunflower }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch, which lies in the middle of a side.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch, which lies in the middle of a side.
   - Change colour on the last yarn over of the stitch before, and work over the resting yarn. Cut C after Rnd 2 and join it again for Rnd 11.
 pieces:
   - name: Tile

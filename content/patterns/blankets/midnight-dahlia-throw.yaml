@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: merino }
 hookMm: 5.5
 colors: { A: mustard, B: raspberry, C: pink, D: navy, E: orange, F: peach, G: violet, H: lilac }
 notes:
-  - The ch 1 or ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 or ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Keep the right side facing you throughout, and push each popcorn towards you as you close it.
 pieces:
   - name: Square

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: acrylic }
 hookMm: 5.5
 colors: { A: coral, B: white, C: sunflower, D: turquoise, E: cobalt, F: pink }
 notes:
-  - The ch 1 or ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 or ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Rnd 4 turns the circle into a square, with short stitches along the sides and tall ones at the corners.
 pieces:
   - name: Square

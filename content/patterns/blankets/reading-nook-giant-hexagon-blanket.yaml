@@ -7,7 +7,7 @@ yarn: { weight: 6, fiber: wool-blend }
 hookMm: 9
 colors: { A: terracotta, B: cream, C: sage, D: forest }
 notes:
-  - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch, and do not turn.
+  - The ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch, and do not turn.
   - Mark the middle dc of each of the six corners, and move the markers up as you go. The next 3 dc always go into a marked stitch.
 pieces:
   - name: Blanket

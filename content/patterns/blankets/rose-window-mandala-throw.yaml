@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: cotton-wool }
 hookMm: 8
 colors: { A: sunflower, B: raspberry, C: navy, D: turquoise, E: cream }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch, and keep the right side facing.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch, and keep the right side facing.
   - Lay the work flat every few rounds. If it cups, go up a hook size; if it waves, go down one.
   - In the two-colour rounds, change on the last yarn over of the stitch before and work over the resting yarn.
 pieces:

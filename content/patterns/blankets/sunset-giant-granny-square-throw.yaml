@@ -7,10 +7,10 @@ yarn: { weight: 6, fiber: acrylic }
 hookMm: 9
 colors: { A: sunflower, B: apricot, C: coral, D: raspberry, E: plum, F: cream }
 notes:
-  - The ch 3 at the start of a round counts as a dc throughout. Join each round with a sl st in the top of it.
+  - The ch 3 at the start of a round counts as a dc throughout. Join each round with a slip stitch in the top of it.
   - The ch-2 spaces are the corners and the ch-1 spaces lie along the sides. Check that you have four corners before you join each round.
   - To change colour, fasten off and join the new yarn in the next corner, in place of the slip stitches that lead there.
-  - To "sl st to next ch-2 sp", work a sl st in each of the next 2 dc and one in the corner space.
+  - To "sl st to next ch-2 sp", work a slip stitch in each of the next 2 dc and one in the corner space.
 pieces:
   - name: Throw
     rows: |

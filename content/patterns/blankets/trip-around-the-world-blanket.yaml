@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: acrylic }
 hookMm: 6.5
 colors: { A: mustard, B: cream, C: aqua, D: teal, E: navy }
 notes:
-  - The ch 3 at the start of a round counts as a dc throughout. Join each round with a sl st in the top of it, and do not turn.
+  - The ch 3 at the start of a round counts as a dc throughout. Join each round with a slip stitch in the top of it, and do not turn.
   - The first dc after a corner hides under the corner stitches; slide them aside to find it. Keep each colour of square in its own pile.
 pieces:
   - name: Square

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: wool-blend }
 hookMm: 6
 colors: { A: cream, B: apricot, C: plum }
 notes:
-  - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Change colour on the last yarn over of the stitch before, and work over the two resting yarns.
   - Lay out every hexagon with its A diamond in the same position, or the cubes will not appear.
 pieces:

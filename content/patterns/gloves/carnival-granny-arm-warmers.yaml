@@ -9,7 +9,7 @@ colors: { A: navy, B: coral, C: sunflower, D: turquoise, E: pink }
 fit: hand woman L
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Fasten off after each striped round, and join the next colour in the first ch-1 sp. Work over the tails as you go.
 pieces:
   - name: Arm warmer

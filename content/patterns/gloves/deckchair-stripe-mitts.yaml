@@ -9,7 +9,7 @@ colors: { A: cobalt, B: white, C: coral }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Check that the starting chain is not twisted before you join it, and that the ring slips over your hand.
   - To change colour, make the joining sl st with the new yarn. Let the other colour hang inside until you need it again.
 pieces:

@@ -9,7 +9,7 @@ colors: { A: mustard, B: charcoal }
 fit: hand woman L
 pair: true
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. To join, work a sl st in the first stitch of the round.
+  - The ch 1 at the start of a round does not count as a stitch. To join, work a slip stitch in the first stitch of the round.
   - An inc is 2 sc in the same stitch, and a dec works two stitches together. Try the mitten on after Rnd 13, when it should reach the fork of your thumb.
 pieces:
   - name: Mitten

@@ -9,7 +9,7 @@ colors: { A: black, B: burgundy, C: red }
 fit: hand man M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - B is used in every check round. Work over the second colour of the round, and leave the third hanging inside.
 pieces:
   - name: Mitten

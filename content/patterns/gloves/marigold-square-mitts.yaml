@@ -9,7 +9,7 @@ colors: { A: chocolate, B: orange, C: teal, D: sunflower }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - On each square, join C in a ch-2 sp, and work the first three hdc of Rnd 3 in that space.
 pieces:
   - name: Square

@@ -9,7 +9,7 @@ colors: { A: navy, B: cream }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Before a round that is worked only into chain spaces, slip stitch along to the first space. Rounds that also use the stitches start at the join.
   - Try the glove on before you close each finger, and add or leave out a round to suit.
 pieces:

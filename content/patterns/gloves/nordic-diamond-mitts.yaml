@@ -9,7 +9,7 @@ colors: { A: denim, B: cream, C: mustard }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch. In two-colour rounds, work over the unused yarn.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch. In two-colour rounds, work over the unused yarn.
 pieces:
   - name: Mitt
     rows: |

@@ -9,7 +9,7 @@ colors: { A: sage, B: cream, C: raspberry }
 fit: hand woman S
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the textured rounds, each sc sits on a dc and each dc on a sc.
 pieces:
   - name: Mitt

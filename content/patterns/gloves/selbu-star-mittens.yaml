@@ -9,7 +9,7 @@ colors: { A: charcoal, B: cream, C: red }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Work over the unused colour, and change colour on the last pull-through of the stitch before. Back and palm match, so either mitten fits either hand.
 pieces:
   - name: Mitten

@@ -9,7 +9,7 @@ colors: { A: forest, B: white }
 fit: hand woman M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - On bobble rounds, work over the unused colour and close each bobble with A. Push the bobbles to the outside as you go.
 pieces:
   - name: Mitten

@@ -9,7 +9,7 @@ colors: { A: forest, B: lime, C: white, D: coral, E: black }
 fit: hand child 6-8 years
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - To change colour, make the joining sl st with the new yarn, and cut the old one leaving a 10 cm tail.
 pieces:
   - name: Mitt

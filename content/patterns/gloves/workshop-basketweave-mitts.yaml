@@ -9,7 +9,7 @@ colors: { A: caramel, B: chocolate }
 fit: hand man M
 pair: true
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Mitt
     rows: |

@@ -8,7 +8,7 @@ hookMm: 5
 colors: { A: cherry, B: cream, C: navy }
 fit: head woman
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch. In two-colour rounds, work over the unused yarn.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch. In two-colour rounds, work over the unused yarn.
 pieces:
   - name: Hat
     rows: |

@@ -8,7 +8,7 @@ hookMm: 4
 fit: head man
 colors: { A: white, B: cobalt }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - An inc is 2 sc in one stitch. The back loop is the half of a stitch's top V further from you, and the front loop is the nearer half. Using only one makes the fabric turn a corner.
   - Do not cut the yarn between stripes. Leave it hanging inside at the join and pick it up when you need it.
 pieces:

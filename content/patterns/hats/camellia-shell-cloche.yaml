@@ -8,7 +8,7 @@ hookMm: 3.5
 fit: head woman
 colors: { A: sage, B: cream, C: butter, D: forest }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the shell rounds, each group of 5 dc goes into a single stitch of the round below, and each single stitch goes into the middle of a group.
 pieces:
   - name: Hat

@@ -8,7 +8,7 @@ hookMm: 5
 fit: head woman
 colors: { A: white, B: red, C: forest }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Carry the resting colour up the inside at the join.
 pieces:
   - name: Cap

@@ -8,7 +8,7 @@ hookMm: 4
 fit: head woman
 colors: { A: navy, B: cream, C: mustard, D: rust }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
   - Work both stitches of an inc in the colour that is named. A marker after each of the eight repeats helps you keep your place.
 pieces:

@@ -8,7 +8,7 @@ hookMm: 3
 fit: head woman
 colors: { A: sunflower, B: white, C: denim }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Before you close the ring, hold the strip of squares around your head. It should meet with a gentle stretch.
 pieces:
   - name: Square

@@ -8,7 +8,7 @@ hookMm: 9
 fit: head woman
 colors: { A: plum, B: raspberry, C: coral, D: sunflower }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Draw each spike up loosely, or it will pucker the fabric. Leave the stitch behind it unworked.
 pieces:
   - name: Hat

@@ -8,7 +8,7 @@ hookMm: 6
 fit: head child
 colors: { A: red, B: cream }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Chenille hides its stitches, so feel for them with your fingertips and count every round.
 pieces:
   - name: Cap

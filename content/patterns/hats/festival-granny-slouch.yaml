@@ -8,7 +8,7 @@ hookMm: 4
 fit: head woman
 colors: { A: teal, B: cream, C: mustard, D: coral }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - From Rnd 8, work into the gaps between the groups, not into the stitches. Slip stitch along to the first gap before you change colour.
   - Try the ring of chains on before you go further.
 pieces:

@@ -9,7 +9,7 @@ fit: head woman
 colors: { A: white, B: cornflower }
 notions: [Fabric stiffener, Rustproof pins, A bowl the size of the head]
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - On the brim, every fan goes into the space at the centre of the fan below, and the single stitch between fans goes into the single stitch below. Skip the ch-1 spaces.
 pieces:
   - name: Hat

@@ -8,7 +8,7 @@ hookMm: 4
 fit: head child
 colors: { A: cream, B: raspberry, C: apricot, D: sunflower, E: turquoise, F: violet }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In a bobble round, work over the unused yarn. Close each bobble with A, so that the next stitch starts in the right colour.
 pieces:
   - name: Hat

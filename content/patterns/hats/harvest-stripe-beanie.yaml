@@ -8,7 +8,7 @@ hookMm: 5
 colors: { A: rust, B: cream, C: mustard, D: teal }
 fit: head woman
 notes:
-  - The ch 2 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 2 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Hat
     rows: |

@@ -8,7 +8,7 @@ hookMm: 4.5
 fit: head child
 colors: { A: pistachio, B: white, C: black, D: pink }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Hat
     rows: |

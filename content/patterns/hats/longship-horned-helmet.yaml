@@ -8,7 +8,7 @@ hookMm: 5
 fit: head tween
 colors: { A: grey, B: chestnut, C: cream }
 notes:
-  - Join each round of the helmet with a sl st in its first stitch. The ch 1 does not count as a stitch.
+  - Join each round of the helmet with a slip stitch in its first stitch. The ch 1 does not count as a stitch.
   - In Rnd 19, work over the unused colour and close each bobble with B.
 pieces:
   - name: Helmet

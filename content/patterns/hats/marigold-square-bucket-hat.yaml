@@ -8,7 +8,7 @@ hookMm: 3.75
 fit: head woman
 colors: { A: chocolate, B: orange, C: cream, D: sunflower, E: olive }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Rnd 3 of a square starts in the space that you slip stitch into. Pin the squares out to the same size and steam them before you join them.
 pieces:
   - name: Square

@@ -9,7 +9,7 @@ fit: head man
 colors: { A: charcoal, B: cream, C: orange }
 stitchMultiple: { multiple: 8, offset: 0 }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
 pieces:
   - name: Band

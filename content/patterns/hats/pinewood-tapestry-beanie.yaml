@@ -8,7 +8,7 @@ hookMm: 4
 fit: head man
 colors: { A: oatmeal, B: forest }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
 pieces:
   - name: Hat

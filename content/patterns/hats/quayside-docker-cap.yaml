@@ -8,7 +8,7 @@ hookMm: 4
 fit: head man
 colors: { A: navy, B: cream }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The back loop is the half of a stitch's top V that is further from you. Working only into it leaves the other half standing as a ridge.
   - The cap is meant to be shallow. To cover the ears, repeat Rnd 25 four more times before you start the turn-up, and allow extra yarn.
 pieces:

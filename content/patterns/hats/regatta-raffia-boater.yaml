@@ -8,7 +8,7 @@ hookMm: 4
 fit: head woman
 colors: { A: sand, B: navy, C: red }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Raffia does not stretch, so try the hat on after Rnd 24. For a head of 56 cm or more, use a 4.5 mm hook. Keep your stitches tight, as that is what holds the brim out.
 pieces:
   - name: Hat

@@ -8,7 +8,7 @@ hookMm: 4
 colors: { A: sand, B: petrol, C: coral, D: sage }
 fit: head woman
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
 pieces:
   - name: Hat
     rows: |

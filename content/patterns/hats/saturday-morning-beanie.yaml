@@ -8,7 +8,7 @@ hookMm: 6.5
 fit: head woman
 colors: { A: blush, B: terracotta }
 notes:
-  - The ch 1 at the start of a round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The number in brackets is how many stitches you should have at the end of the round. Do not work into the joining sl st, or you will gain one.
   - Try the hat on after Rnd 14. The band adds about 4 cm, so work a round more or fewer there to suit you.
   - For a magic ring, loop the yarn around two fingers, pull the working yarn through the loop, and work Rnd 1 over both the loop and its tail. Pull the tail to close the hole.

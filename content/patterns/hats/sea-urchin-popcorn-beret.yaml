@@ -8,7 +8,7 @@ hookMm: 4
 fit: head woman
 colors: { A: aqua, B: teal }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Each FPdc goes around the one below it, so use the ribs to check your place. Leave the top of the stitch behind a post stitch unworked.
 pieces:
   - name: Beret

@@ -8,7 +8,7 @@ hookMm: 5
 fit: head woman
 colors: { A: mauve, B: linen }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Pull every loop of a puff to the height of a dc. The ch 1 after it makes the space for the next round, which starts in the space that you slip stitch into.
 pieces:
   - name: Hat

@@ -8,7 +8,7 @@ hookMm: 4
 fit: head woman
 colors: { A: navy, B: cream, C: turquoise, D: aqua }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The crown feels loose at Rnd 10. The zigzags draw it in again.
 pieces:
   - name: Hat

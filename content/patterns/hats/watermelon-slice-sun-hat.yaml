@@ -8,7 +8,7 @@ hookMm: 4.5
 fit: head child
 colors: { A: coral, B: white, C: pistachio, D: green, E: black }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Count your stitches after every round. The number in brackets is how many you should have.
   - Try the hat on after Rnd 13. It should reach the top of the ears before you start the brim.
 pieces:

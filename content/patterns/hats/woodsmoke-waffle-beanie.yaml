@@ -8,7 +8,7 @@ hookMm: 5
 fit: head man
 colors: { A: ochre, B: charcoal }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - After a post stitch, leave the top of the stitch behind it unworked.
 pieces:
   - name: Hat

@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: sunflower, B: white }
 notes:
   - The chains at the start of a round only lift the hook, and do not count as a stitch.
-  - To join, work a sl st in the first stitch of the round.
+  - To join, work a slip stitch in the first stitch of the round.
   - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
   - To make a dc, yarn over, insert the hook and pull up a loop. Yarn over and pull through two loops, then yarn over and pull through the last two.
 pieces:

@@ -8,7 +8,7 @@ hookMm: 1.75
 colors: { A: cornflower }
 notions: [Rustproof pins, Spray starch]
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - When a round begins in a chain space, slip stitch to the middle of that space first.
 pieces:
   - name: Doily

@@ -7,7 +7,7 @@ yarn: { weight: 6, fiber: chenille }
 hookMm: 6.5
 colors: { A: sunflower, B: cream }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Stitches are hard to see in chenille. Mark the middle stitch of each group of five, which is where the next group goes.
 pieces:
   - name: Star

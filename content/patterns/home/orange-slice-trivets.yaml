@@ -7,7 +7,7 @@ yarn: { weight: 5, fiber: cotton }
 hookMm: 5
 colors: { A: cream, B: apricot, C: orange }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Work over the unused colour, which also thickens the mat. Change colour on the last pull-through of the stitch before.
   - Use pure cotton. Acrylic can melt under a hot dish.
 pieces:

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: organic cotton }
 hookMm: 3.5
 colors: { A: butter, B: lilac, C: violet }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Before Rnds 3 and 4, slip stitch into the first chain space.
 pieces:
   - name: Pad

@@ -8,7 +8,7 @@ hookMm: 8
 colors: { A: terracotta }
 notions: [Fabric liner to hold the filling]
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - An old duvet, folded and rolled, can take the place of the stuffing.
 specialStitches:
   Dc2tog: Work a dc in each of the next 2 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 3 loops.

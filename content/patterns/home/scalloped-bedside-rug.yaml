@@ -8,7 +8,7 @@ hookMm: 12
 colors: { A: oatmeal, B: sage, C: forest }
 notions: [Non-slip rug underlay]
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the rug on the floor after each round. If it cups, loosen your stitches; if it ripples, tighten them.
   - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
 pieces:

@@ -8,7 +8,7 @@ hookMm: 4.5
 colors: { A: sunflower, B: raspberry, C: cream, D: turquoise, E: violet, F: coral }
 notions: [Plain fabric cushion liner to hold the stuffing]
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Fasten off after each round. Join the next colour in a ch-2 corner space, and work the first corner of the round there.
   - To make a magic ring, wrap the yarn around two fingers, pull a loop up through the circle and work the first stitches over both the circle and the tail. Pull the tail to close the hole.
 pieces:

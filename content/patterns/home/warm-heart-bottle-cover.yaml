@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: wool }
 hookMm: 5
 colors: { A: cherry, B: cream }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - It is sized for a standard two-litre bottle. Work over the unused colour. Change colour on the last pull-through of the stitch before.
 pieces:
   - name: Cover

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: wool-cotton }
 hookMm: 4.5
 colors: { A: charcoal, B: raspberry, C: cream, D: violet, E: coral }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Keep the right side facing you throughout. The totals leave out chains. Weave in the ends of each hexagon as you finish it.
 pieces:
   - name: Hexagon

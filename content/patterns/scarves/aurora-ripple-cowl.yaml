@@ -8,7 +8,7 @@ hookMm: 4.5
 colors: { A: navy, B: violet, C: turquoise, D: mint }
 stitchMultiple: { multiple: 13, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Each repeat gains two stitches at its crest and loses two in its trough.
 specialStitches:

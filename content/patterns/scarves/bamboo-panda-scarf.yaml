@@ -8,7 +8,7 @@ hookMm: 5
 colors: { A: green, B: pistachio, C: white, D: black }
 stitchMultiple: { multiple: 1, offset: 1 }
 notes:
-  - The ch 1 at the start of a row or round does not count as a stitch. Join each round with a sl st in its first stitch.
+  - The ch 1 at the start of a row or round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The loops that you leave free in Rows 8 and 9 make the joints of the bamboo on the right side. Carry A up the edge past each stripe, and cut B.
   - This is for a child of school age. Take it off for sleep and for climbing.
 pieces:

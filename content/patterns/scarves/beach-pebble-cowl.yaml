@@ -8,7 +8,7 @@ hookMm: 5.5
 colors: { A: white, B: denim, C: sand, D: aqua }
 stitchMultiple: { multiple: 3, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - 'Two rounds make the pattern: a round of small chain loops in A, then a round of three dc in each loop. Work into the gap under the chains, not into the chains themselves.'
   - Leave A hanging inside the cowl until you need it again, and cut the other colours after each round. The totals leave out chains.

@@ -8,7 +8,7 @@ hookMm: 7
 colors: { A: olive, B: oatmeal, C: rust }
 stitchMultiple: { multiple: 1, offset: 2 }
 notes:
-  - The chains at the start of a row or round do not count as a stitch. Join each round of a pocket with a sl st in its first stitch.
+  - The chains at the start of a row or round do not count as a stitch. Join each round of a pocket with a slip stitch in its first stitch.
   - The front loop is the strand nearer to you at the top of a stitch, and the back loop is the further one. The loops that you leave form ridges on the right side.
 pieces:
   - name: Scarf

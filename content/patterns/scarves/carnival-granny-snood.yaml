@@ -8,7 +8,7 @@ hookMm: 4.5
 colors: { A: plum, B: raspberry, C: orange, D: sunflower, E: teal, F: blush }
 stitchMultiple: { multiple: 4, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - From Rnd 3, work into the gaps under the chains, not into the tops of the stitches. The totals count only the dc.
   - Cut the yarn whenever the colour changes. To join the next colour, pull a loop of it through any gap and make the starting chains.

@@ -8,7 +8,7 @@ hookMm: 6
 colors: { A: apricot, B: cream }
 stitchMultiple: { multiple: 6, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Each group of 5 dc is a shell. In Rnd 6, it goes into the middle dc of the shell below.
 pieces:

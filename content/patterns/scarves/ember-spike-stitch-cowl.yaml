@@ -8,7 +8,7 @@ hookMm: 7
 colors: { A: burgundy, B: red, C: orange, D: sunflower, E: cream }
 stitchMultiple: { multiple: 4, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Draw each spike up to the height of the round you are working, or it will pucker the fabric. Leave the stitch that it covers unworked.
 pieces:

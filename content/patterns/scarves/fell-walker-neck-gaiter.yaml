@@ -8,7 +8,7 @@ hookMm: 5
 colors: { A: slate, B: orange }
 stitchMultiple: { multiple: 4, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The gaiter is worked from the top down. Make the starting chain loosely, and check that the joined ring slips over your head.
   - Work an FPdc around the upright post of the stitch below from the front, and a BPdc from the back.
 pieces:

@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: merino wool }
 hookMm: 4.5
 colors: { A: cream, B: rust, C: mustard, D: teal }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Change colour on the last yarn over of the stitch before. Lay the resting yarn along the top of the stitches below and crochet over it, loosely enough that the fabric does not pucker.
   - The colours meet at two opposite corners. There, make the second chain of the corner with the new colour. The totals count only the dc.
   - Before it is turned, a square lies right side up with its coloured triangle at the bottom right. Each pair then makes one large triangle that points up the scarf.

@@ -8,7 +8,7 @@ hookMm: 6.5
 colors: { A: cherry, B: cream }
 stitchMultiple: { multiple: 6, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Change colour on the last yarn over of the stitch before, and strand the resting yarn loosely across the inside.
   - Always begin around the post of the first stitch, not the starting chain. If a rib runs straight up, you have worked the same round twice.

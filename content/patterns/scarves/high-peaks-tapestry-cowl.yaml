@@ -8,7 +8,7 @@ hookMm: 4.5
 colors: { A: forest, B: slate, C: white, D: apricot, E: sky }
 stitchMultiple: { multiple: 20, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Change colour on the last yarn over of the stitch before. Lay the resting yarn along the top of the stitches below and crochet over it, loosely enough that the fabric does not pucker.
   - Carry only the colours that a round names, and cut each one when its part of the picture is done.
 pieces:

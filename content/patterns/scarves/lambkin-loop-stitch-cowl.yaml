@@ -8,7 +8,7 @@ hookMm: 6.5
 colors: { A: toffee, B: cream }
 stitchMultiple: { multiple: 1, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Wrap the yarn over one finger for each loop, so that they are all about 2.5 cm long. The loops form on the side facing away from you, so turn the finished cowl loop side out.
 pieces:
   - name: Cowl

@@ -8,7 +8,7 @@ hookMm: 3.5
 colors: { A: navy, B: cream, C: cherry, D: mustard }
 stitchMultiple: { multiple: 60, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Change colour on the last yarn over of the stitch before. Lay the resting yarn along the top of the stitches below and crochet over it, loosely enough that the fabric does not pucker.
   - Keep the yarns in the same order on your lap so that they do not tangle. After each repeat, stretch the stitches a little to keep the carried strands from tightening the cowl.
 pieces:

@@ -8,7 +8,7 @@ hookMm: 5.5
 colors: { A: raspberry }
 stitchMultiple: { multiple: 12, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Push each popcorn to the outside as you close it. In the next round, work just one stitch into its top.
 pieces:

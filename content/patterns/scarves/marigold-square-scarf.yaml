@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: wool-blend }
 hookMm: 5
 colors: { A: chocolate, B: sunflower, C: petrol, D: orange, E: cream }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Keep the right side facing you throughout. Pin all the squares out to the same size and dampen them before joining.
 pieces:
   - name: Square

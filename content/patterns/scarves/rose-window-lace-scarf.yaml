@@ -7,8 +7,8 @@ yarn: { weight: 1, fiber: merino-silk }
 hookMm: 3.5
 colors: { A: rose }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch. The totals leave out chains.
-  - Keep the right side facing you. Where a round begins with a sl st into a space, draw it snug and do not count it.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch. The totals leave out chains.
+  - Keep the right side facing you. Where a round begins with a slip stitch into a space, draw it snug and do not count it.
   - Soak the squares and pin each one to the same size before joining, so that the arches open and the edges match.
 pieces:
   - name: Square

@@ -8,11 +8,11 @@ hookMm: 15
 colors: { A: cream, B: cornflower }
 stitchMultiple: { multiple: 1, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - The top of each stitch looks like a V, and its back loop is the strand further from you. Work under that strand alone. Mark the first stitch of each round, and do not work into the joining sl st.
   - To change colour, work the last stitch until one yarn over remains, and finish it with the new yarn. Cut the old yarn, leaving a 15 cm tail.
-  - To make a sl st, insert the hook, catch the yarn and pull it through both the work and the loop on the hook. To form the ring, make it in the very first chain.
+  - To make a slip stitch (sl st), insert the hook, catch the yarn and pull it through both the work and the loop on the hook. To form the ring, make it in the very first chain.
 pieces:
   - name: Cowl
     rows: |

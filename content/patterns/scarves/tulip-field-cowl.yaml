@@ -8,7 +8,7 @@ hookMm: 5
 colors: { A: cream, B: green, C: raspberry, D: sunflower, E: lavender }
 stitchMultiple: { multiple: 4, offset: 0 }
 notes:
-  - The chains at the start of a round do not count as a stitch. Join each round with a sl st in its first stitch.
+  - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
   - Work each popcorn into the chain space in the middle of a pair of leaves. Carry A up the inside of the join, and cut the other colours after each round. The totals leave out chains.
 pieces:

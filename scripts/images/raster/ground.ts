@@ -71,8 +71,9 @@ function blurAndTranspose(source: Float32Array, size: number, radius: number): F
 
 function blurImage(image: Float32Array, size: number, relativeRadius: number): Float32Array {
   let blurred = image;
-  for (let pass = 0; pass < BLUR_PASS_COUNT; pass++)
+  for (let pass = 0; pass < BLUR_PASS_COUNT; pass++) {
     blurred = blurAndTranspose(blurred, size, Math.ceil(relativeRadius * size));
+  }
   return blurred;
 }
 

@@ -215,8 +215,9 @@ function createLyingPose({ root }: Item, [width, length]: Vector): Pose {
 export function choosePose({ root }: Item, [width, length]: Vector, category: Category | undefined): PoseName {
   if (category === 'gloves') return 'lying';
   if (root.shape !== 'flat') return category === 'scarves' ? 'draped' : 'standing';
-  if (category === 'scarves')
+  if (category === 'scarves') {
     return Math.max(width / length, length / width) > MIN_STRIP_ASPECT_RATIO ? 'looped' : 'worn';
+  }
   const isRectangle = root.definition.motifs !== undefined || root.fabric.start === 'line';
   return isRectangle && (category === 'blankets' || Math.min(width, length) > CLOSE_UP_WIDTH) ? 'draped' : 'lying';
 }

@@ -64,15 +64,15 @@ function addButton({ segments, color }: Brush, { center, normal, radius }: Ball)
 /** Adds the geometry of `ornament`. Blush has none: it tints the yarn. */
 export function addOrnament(brush: Brush, ornament: Ornament): void {
   const { segments, color } = brush;
-  if (ornament.kind === 'strand')
+  if (ornament.kind === 'strand') {
     segments.addStrand(
       ornament.points,
       ornament.radius,
       color,
       ornament.radius < 0.8 * YARN_RADIUS ? 'thread' : 'yarn',
     );
-  else if (ornament.kind === 'eye')
+  } else if (ornament.kind === 'eye') {
     segments.addCapsule(ornament.center, ornament.center, ornament.radius, color, 'glossy');
-  else if (ornament.kind === 'pompom') addPompom(brush, ornament);
+  } else if (ornament.kind === 'pompom') addPompom(brush, ornament);
   else if (ornament.kind === 'button') addButton(brush, ornament);
 }

@@ -51,8 +51,9 @@ function addCurves(
   stitchCurves: readonly curves.Curve[],
   mapPoint: CurveMap,
 ): void {
-  for (const curve of stitchCurves)
+  for (const curve of stitchCurves) {
     segments.addStrand(curve.map(mapPoint), YARN_RADIUS * (1 + JITTER.radius * random()), color);
+  }
 }
 
 function addChain(brush: Brush, center: Vector, span: Vector, normal: Vector): void {
@@ -150,8 +151,9 @@ function addBody(brush: Brush, frame: StitchFrame, mapPoint: CurveMap): void {
   const bulge = stitch && BULGES[stitch.id];
   if (kind === 'turningChain') {
     const span = scaleVector(subtractVectors(top, base), 1 / stitchCount);
-    for (let index = 0; index < stitchCount; index++)
+    for (let index = 0; index < stitchCount; index++) {
       addChain(brush, addVectors(base, span, index + 0.4), span, normal);
+    }
   } else if (bulge) {
     const center = mapPoint([0, 0.5, bulge.coreRadius]);
     addCurves(brush, bulge.strands, mapPoint);

@@ -76,8 +76,9 @@ function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, a
 
   const toward = resolveDirection(bend.toward, symmetry);
   const localToward: Vector = [getDotProduct(toward, xAxis), 0, getDotProduct(toward, zAxis)];
-  if (getLength(localToward) < 0.01)
+  if (getLength(localToward) < 0.01) {
     throw new AssemblyError(definition.name, 'bend.toward must not be along its direction');
+  }
   return chainWarps(createBend(normalizeVector(localToward), toRadians(bend.degrees) / box.size[1]), rotation);
 }
 

@@ -116,8 +116,9 @@ function placeAround(
   startFraction: number,
   count: number,
 ): Anchor[] {
-  if (!track.isClosed)
+  if (!track.isClosed) {
     return createSequence(count, (index) => createTrackAnchor(instance, track, (index + 0.5) / count, location));
+  }
   const getDiameter = (fraction: number): Vector =>
     subtractVectors(instance.surface(track.getPoint(fraction)), instance.surface(track.getPoint(fraction + 0.5)));
   const axis = normalizeVector(getCrossProduct(getDiameter(0), getDiameter(0.25)));

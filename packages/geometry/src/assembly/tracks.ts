@@ -107,8 +107,9 @@ function createFlatLandmarkTrack(piece: ShapedPiece, { outline }: FlatForm, loca
 /** `rangeFraction` selects a line within the rows of `location`: 0 is the base of the first, 1 the top of the last. */
 export function createTrack(piece: ShapedPiece, location: PieceLocation, rangeFraction: number): Track {
   const { form, definition } = piece;
-  if (form.kind === 'tube')
+  if (form.kind === 'tube') {
     return createTubeTrack(form, location, getTubeLevel(form, location, rangeFraction, definition.name));
+  }
   const range = getRowRange(location);
   return range
     ? createFlatRowTrack(piece, form, Math.round(interpolate(range[0], range[1], rangeFraction)), location.stitch)

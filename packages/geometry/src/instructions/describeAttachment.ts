@@ -85,8 +85,9 @@ export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, cont
   if (join === 'flap') {
     return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
   }
-  if (statesSeam(definition.attach?.note))
+  if (statesSeam(definition.attach?.note)) {
     return `Pin ${pieces} ${describePosition({ pose, isStrap: join === 'ends' })}.`;
+  }
   if (join === 'face') {
     return `Lay ${pieces} ${describePosition({ pose })}. Sew ${pronoun} in place ${describeAppliqueSeam(piece)}.`;
   }

@@ -52,8 +52,9 @@ export function describeEmbroidery(embroidery: Embroidery, count: number, positi
   const { shape, size, color } = embroidery;
   const subject = describeSubject(embroidery, count);
   const opening = `With ${color ?? 'dark brown embroidery thread'}, embroider ${subject} ${position}.`;
-  if (typeof shape !== 'string')
+  if (typeof shape !== 'string') {
     return `${opening} Follow the picture, in backstitch, about ${describeOutlineSize(shape)}.`;
+  }
   const singlePronoun = PLURAL_ENDING.test(subject) ? 'them' : 'it';
   const repeatedPronoun = shape === 'whiskers' || shape === 'toes' ? 'each set' : 'each';
   return joinWords(

@@ -79,8 +79,9 @@ function describeLevel(
 ): string {
   const { rise } = location;
   const range = getRowRange(location);
-  if (range && isStrap && countPositionsOn(piece, location) === 1)
+  if (range && isStrap && countPositionsOn(piece, location) === 1) {
     return `on ${getRowUnit(piece)}s ${range.join(' and ')}`;
+  }
   const level = range ? describeRows(piece, range, isBetweenRows) : `at ${describeLandmark(piece, location)}`;
   return rise ? level.replace(FIRST_WORD, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : level;
 }

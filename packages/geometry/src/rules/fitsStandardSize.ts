@@ -90,8 +90,9 @@ export const checkFitsStandardSize: ContentRule = (content) => {
   const size = measureFinishedSize(content) ?? {};
   if (fit === undefined) return checkCategoryFit(size, content);
   const standard = findStandardSize(fit);
-  if (!standard)
+  if (!standard) {
     return [{ message: `fit "${fit}" is not one of: ${[...BODY_SIZES, ...ITEM_SIZES].map(getSizeKey).join(', ')}` }];
+  }
   if ('rangeCm' in standard) return checkBodyFit(standard, size, content);
   const { widthCm = 0, lengthCm = 0 } = size;
   if (isCloseInSize(widthCm, standard.widthCm) && isCloseInSize(lengthCm, standard.lengthCm)) return [];

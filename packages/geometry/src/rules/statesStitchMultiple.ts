@@ -16,10 +16,11 @@ export const checkStitchMultipleIsStated: ContentRule = (content) => {
     ({ structure }) => structure.nodes.length,
   );
   if (Math.max(...widths) > MAX_STRAIGHT_RATIO * Math.min(...widths)) return [];
-  if (!content.stitchMultiple)
+  if (!content.stitchMultiple) {
     return [
       { sectionName: section.name, message: 'is a flat rectangle, so the pattern must state its stitchMultiple' },
     ];
+  }
 
   const { multiple, offset } = content.stitchMultiple;
   const openingText = section.steps

@@ -24,12 +24,19 @@ describe('compilePatternSource', () => {
   });
 
   it.each([
-    [{ multiple: 6, offset: 2 }, ['The stitch pattern needs a starting chain that is a multiple of 6, plus 2.']],
-    [{ multiple: 4, offset: 0 }, ['The stitch pattern needs a starting chain that is a multiple of 4.']],
+    [{ multiple: 6, offset: 2 }, ['For another size, use a starting chain that is a multiple of 6, plus 2.']],
+    [{ multiple: 4, offset: 0 }, ['For another size, use a starting chain that is a multiple of 4.']],
     [{ multiple: 1, offset: 1 }, []],
   ])('derives the notes of the stitch multiple %j', (stitchMultiple, notes) => {
     const pieces = [{ name: 'Panel', rows: writeRectangle(19, 10) }];
     expect(createPattern({ pieces, stitchMultiple }).notes).toEqual(notes);
+  });
+
+  it.each([
+    ['hand woman M', "Size: women's M, to fit a hand 19 cm around."],
+    ['head man', "Size: men's, to fit a head 56–61 cm around."],
+  ])('derives the size note of the fit "%s"', (fit, note) => {
+    expect(createPattern({ fit }).notes[0]).toBe(note);
   });
 
   it('names the item of a set that the finished size measures', () => {

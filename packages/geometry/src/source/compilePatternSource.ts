@@ -41,6 +41,7 @@ const SPIRAL_NOTE =
   'Work rounds in a continuous spiral unless a round says to join. Mark the first stitch of each round and move the marker up as you go.';
 const SAFETY_EYES_NOTE = 'Safety eyes are small parts. For a child under three, embroider the eyes instead.';
 const HAT_HEIGHT_NOTE = 'The finished height is measured over the fabric, without any brim, flaps or trimmings.';
+const ADULT_SIZE = /^(wo)?man\b/;
 const WORD_SEPARATOR = /[^a-z0-9]+/g;
 
 function derivePatternId(slug: string): string {
@@ -68,7 +69,12 @@ export function findMainStitch([section]: readonly Section[]): BaseStitchId {
 
 function describeStitchMultiple({ multiple, offset }: StitchMultiple): string {
   const offsetText = offset === 0 ? '' : `, plus ${offset}`;
-  return `The stitch pattern needs a starting chain that is a multiple of ${multiple}${offsetText}.`;
+  return `For another size, use a starting chain that is a multiple of ${multiple}${offsetText}.`;
+}
+
+/** Returns "women's M" for "woman M". */
+function formatSizeName(name: string): string {
+  return name.replace(ADULT_SIZE, "$1men's");
 }
 
 function listNotes({ stitchMultiple, fit, notes, pieces }: PatternSource, sections: readonly Section[]): string[] {
@@ -77,7 +83,7 @@ function listNotes({ stitchMultiple, fit, notes, pieces }: PatternSource, sectio
   const range = size && 'rangeCm' in size && [...new Set(size.rangeCm)].join('–');
   const hasSafetyEyes = pieces.some(({ details }) => details?.some(({ kind }) => kind === 'safetyEyes'));
   return [
-    ...(size && range ? [`Size: ${size.name}, to fit a ${size.kind} ${range} cm ${measure}.`] : []),
+    ...(size && range ? [`Size: ${formatSizeName(size.name)}, to fit a ${size.kind} ${range} cm ${measure}.`] : []),
     ...(size?.kind === 'head' ? [HAT_HEIGHT_NOTE] : []),
     ...(sections.some(({ constructionType }) => constructionType === 'spiral') ? [SPIRAL_NOTE] : []),
     ...notes,
