@@ -86,7 +86,7 @@ export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, cont
     return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;
   }
   if (statesSeam(definition.attach?.note)) {
-    return `Pin ${pieces} ${describePosition({ pose, isStrap: join === 'ends' })}.`;
+    return `${join === 'face' ? 'Lay' : 'Pin'} ${pieces} ${describePosition({ pose, isStrap: join === 'ends' })}.`;
   }
   if (join === 'face') {
     return `Lay ${pieces} ${describePosition({ pose })}. Sew ${pronoun} in place ${describeAppliqueSeam(piece)}.`;

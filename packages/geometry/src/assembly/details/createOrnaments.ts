@@ -14,7 +14,7 @@ import { resolveLocation } from '../resolveLocation';
 import { sampleForm } from '../sampleForm';
 import { createDrawstring } from './createDrawstring';
 import { createEmbroidery, THREAD_HEX } from './embroidery';
-import { type Ball, createStrand, type Ornament } from './ornament';
+import { type Ball, type Ornament } from './ornament';
 import * as trims from './trims';
 
 export interface DetailContext {
