@@ -32,6 +32,10 @@ describe('a list of rounds', () => {
 it.each([
   [['Rnd 3 (left): sc 2, inc, sc 7 (11)', 'Rnd 3 (right): sc 7, inc, sc 2 (11)']],
   [['Rnd 3a: sc 2, inc, sc 7 (11)', 'Rnd 3b: sc 7, inc, sc 2 (11)']],
+  [['Rnd 3: sc around for 4 rounds', 'Rnd 7: dec x 5 (5)']],
+  [['Keep increasing like this for 2 more rounds.', 'Next rnd: sc around (20)']],
+  [['Rnds 3-6: sc around (40 sts)']],
+  [['3 Comments', 'Ann', 'Round 2: I get inc x 4 (10), what am I doing wrong?']],
   [['Do 4 more rounds without increasing.', 'Rnd 7: dec x 5 (5)']],
   [['Rnd 3: (sc, inc) around', 'Round 3', 'Rnd 4: sc around (15)']],
   [['Fasten off, and make a second leg.', 'Rnd 3: sc 20 (20)']],
@@ -102,4 +106,12 @@ describe('rounds that fall far short one after another', () => {
     const { rows } = checkLines([...lines, 'Rnd 5: (3 sc, inc) x 2 (25)']);
     expect(rows.slice(2).map((row) => row.status)).toEqual(['issue', 'unchecked', 'unchecked']);
   });
+});
+
+it.each([
+  [['Embroider a smile over 4 sts.', 'Rnd 3: sc around']],
+  [['Rnd 3: sc around', 'You should have 10 stitches.']],
+  [['Rnd 3: sc around', 'Rnd 4: Same as above']],
+])('keeps the count of round 2 through %j', (lines) => {
+  expect(listCounts(lines).at(-1)[1]).toBe(10);
 });

@@ -18,6 +18,7 @@ import type { Fabric } from './fabric';
 import { FabricHistory } from './FabricHistory';
 import { findChainRules } from './findChainRules';
 import { deduplicateContexts } from './listNextContexts';
+import { mayKeepCount } from './mayKeepCount';
 import { planReference } from './planReference';
 import { planRow, type RowPlan } from './planRow';
 import { type Contexts, INITIAL_CONTEXT, markUncertain, NO_NODES, replaceFabric } from './rowContext';
@@ -79,11 +80,13 @@ export class PatternCounter {
         : this.history.selectBase(contexts, row, baseRowNumber);
     }
     const target = this.findReferenceTarget(row, position);
+    const plainCount =
+      row.rowNumbers.length > 1 && mayKeepCount(plan.nodes) ? contexts[0]?.fabric?.stitchCount : undefined;
     const isLast = position === row.rowNumbers.length - 1;
     const result = this.countPlan(
       this.isLengthUnknown(row) ? markUncertain(contexts) : contexts,
       target ? this.getReferencePlan(row, target) : plan,
-      isLast && !isRepetition ? selectRangeTotals(row, totals, this.size.sizeCount) : [],
+      isLast && !isRepetition ? selectRangeTotals(row, totals, plainCount, this.size.sizeCount) : [],
       row.unit,
       rowNumber === 1 && !isRepetition,
     );

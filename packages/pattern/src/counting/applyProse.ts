@@ -17,9 +17,12 @@ const DOUBT_WORDS = createWordSet(
 /** Between a foundation chain and its row, a paragraph that opens with one of these only comments on that chain. */
 const NOTE_OPENERS = createWordSet('note notes tip if you your this to');
 const MIN_RING_LENGTH = 3;
-const CONTINUATION_WORDS = createWordSet('until times continue each edge');
+const CONTINUATION_WORDS = createWordSet('until times continue each edge keep more');
 const UNWRITTEN_ROWS_PHRASES = ['all sizes', 'work same as', 'work as for', 'work as given', 'to correspond'];
-const RESULT_WORDS = createWordSet('to have are until total rem on over');
+const RESULT_WORDS = createWordSet('have are until total rem');
+/** These state a row's count only in a sentence about working: "Work even on 40 sts", but not "Sew it over 4 sts". */
+const RESULT_PREPOSITIONS = createWordSet('to on over');
+const WORK_VERBS = createWordSet('work working continue rep inc dec');
 
 /** True for a chain that is made, and false for one that a sentence is about: "Ch 3 at beg of rnd counts as dc". */
 function isChainInstruction(node: InstructionNode, following: InstructionNode | undefined, text: string): boolean {
@@ -56,13 +59,15 @@ function listRejoinNodes(nodes: readonly InstructionNode[]): InstructionNode[] {
 
 /** Finds the 60 of "continue increasing until you have 60 sts". */
 function findResultingCount(tokens: readonly Token[]): Token | undefined {
+  const isAboutWork = tokens.some(({ text }) => WORK_VERBS.has(text));
   return tokens.findLast(({ kind }, index) => {
+    const word = tokens[index - 1]?.text ?? '';
     const unit = tokens[index + 1];
     const isStitchUnit = unit?.text === 'st' || Boolean(unit?.stitch?.baseId);
     return (
       kind === 'number' &&
       isStitchUnit &&
-      RESULT_WORDS.has(tokens[index - 1]?.text ?? '') &&
+      (RESULT_WORDS.has(word) || (isAboutWork && RESULT_PREPOSITIONS.has(word))) &&
       tokens[index + 2]?.text !== 'apart' &&
       tokens[index + 2]?.text !== 'between'
     );
@@ -124,7 +129,9 @@ function isShaping({ stitch }: Token): boolean {
 
 /** True when the paragraph may add stitches, or move the work to other stitches or to a second piece. */
 function mayMoveWork(tokens: readonly Token[], nodes: readonly InstructionNode[]): boolean {
-  const isPlainRemark = nodes.every((node) => isAnnotation(node) && !(node.kind === 'remark' && node.isInstruction));
+  const isPlainRemark =
+    !tokens.some(isShaping) &&
+    nodes.every((node) => isAnnotation(node) && !(node.kind === 'remark' && node.isInstruction));
   return tokens.some(({ kind, text }, index) => {
     const namesOtherWork = DOUBT_WORDS.has(text) || (kind === 'ordinal' && text === '2');
     return kind === 'stitch' ? !isPlainRemark : namesOtherWork && tokens[index + 1]?.text !== 'lp';

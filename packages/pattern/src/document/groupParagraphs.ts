@@ -32,6 +32,7 @@ interface GroupingState extends RecognitionState {
   paragraphs: Paragraph[];
 }
 
+const COMMENTS_HEADING = /^\d+ (?:comments?:?$|(?:comments|responses?|thoughts?) (?:on|to) )/;
 const PREPARATION_ENDING = /\b(?:hook|(?:ch|chain) ?\d+|magic (?:ring|circle))\W*$/;
 
 function getLastLine(paragraph: Paragraph): Line {
@@ -128,10 +129,21 @@ function groupLines(lines: Line[], acceptsUnlabeledRows: boolean): { paragraphs:
   const state: GroupingState = { paragraphs: [], ...createRecognitionState(lines, acceptsUnlabeledRows) };
   const footers: Line[] = [];
   const contexts = listRowContexts(lines, state.hasWordedLabels);
+  let isInComments = false;
   lines.forEach((line, index) => {
     const paragraph = state.paragraphs.at(-1);
     const context = contexts[index];
-    if (line.label !== null && isRowLabel(line, line.label, state, findLineAbove(line, state))) {
+    // Readers quote rows in their comments. A first row starts another pattern.
+    isInComments = isInComments
+      ? line.label?.rowNumbers[0] !== 1 || line.label.form === 'bare'
+      : state.lastLabel !== null && COMMENTS_HEADING.test(line.foldedText);
+    if (isInComments) {
+      state.paragraphs.push({
+        kind: COMMENTS_HEADING.test(line.foldedText) ? 'heading' : 'prose',
+        label: null,
+        lines: [line],
+      });
+    } else if (line.label !== null && isRowLabel(line, line.label, state, findLineAbove(line, state))) {
       state.paragraphs.push({ kind: 'row', label: line.label, lines: [line] });
       state.lastLabel = line.label;
       state.isInFrontMatter = false;

@@ -48,7 +48,7 @@ const LIST_NUMBER = /(?:step *)?\d{1,3}[.):]/y;
 
 /** What can follow the last number of a range but not a stitch count: punctuation, a unit or an instruction. */
 const RANGE_FOLLOWER =
-  /[-:.)|=,;&+/]|$|\d|(?:and|to|rows?|rounds?|rnds?|rep|repeat|work|with|using|in|for)\b|(?!x)[a-z]+ ?\d+(?!\d*tog)/y;
+  /[-:.)|=,;&+/]|$|\d|(?:and|to|rows?|rounds?|rnds?|rep|repeat|work|with|using|in|for|of|should)\b|(?!x)[a-z]+ ?\d+(?!\d*tog)/y;
 /** "R6-9 sc around" is a range, and "Row 1 - 2 sc in each st" is not. */
 const PLAIN_ROW_AFTER_RANGE =
   /(?<=(?:\d-|to |s \d+ - )\d+ +)(?:blo |flo )?[a-z]+ (?:in (?:each|every|all)|a?round|across|all|even)\b/y;

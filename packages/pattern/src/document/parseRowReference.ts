@@ -19,7 +19,7 @@ type ReferencedRows = { kind: 'numbered'; rowNumbers: number[] } | { kind: 'last
 const PREAMBLE =
   /\([^()]{1,30}\)[.,:]?|(?:with|using|in|change to|switch to|join|continuing (?:with|in)|working in) (?:(?!rep|work|as\b)[\w-]+ ?){1,4}[.,;:]?|(?:ch ?\d|turn|then|now|and|continue(?: to)?|keep)\b[.,;]?/y;
 const VERB =
-  /(?:(?:work|rep|repeat|crochet|do) +)?(?:(?:the )?same +)?(?:as|like)(?: +(?:given )?(?:for|in))?\b|(?:rep|rpt|repeat|repeating|work|follow)\b\.?(?: +(?:instructions|pattern|steps))?(?: +(?:for|from))?/y;
+  /(?:(?:work|rep|repeat|crochet|do) +)?(?:(?:the )?same +)?(?:as|like)(?: +(?:given )?(?:for|in))?\b|(?:rep|rpt|repeat|repeating|work|follow)\b\.?(?: +(?:the )?(?:instructions|pattern|steps))?(?: +(?:for|from))?/y;
 const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
 const UNNUMBERED_ROWS =
   /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|(?:to )?(?:inc|dec)|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
@@ -40,6 +40,7 @@ const SECTION_NAME =
 const OF_CHART = /(?:of|from|in)(?: +\w+)?? +(?:chart|graph|diagram)\b/y;
 const ORDINAL_SUFFIX = /st|nd|rd|th/;
 const TURNING_CHAIN_OPENING = /^(?:turn|ch)/;
+const SAME_AS_LAST_ROW = /^same as (?:above|before)[^a-z]*(?:sts\W*)?$/;
 const ONE_PASS: ReferenceExtent = { kind: 'passes', passCounts: [1] };
 
 function readReferencedRows(scanner: Scanner): ReferencedRows | null {
@@ -78,8 +79,17 @@ function readSectionName(scanner: Scanner): string | null {
   return sectionName;
 }
 
-/** Parses the instruction of "Rnds 1-4: Same as Head", which refers to the rows of that piece with the same numbers. */
+/** Parses "Same as above", or the "Same as Head" which refers to the rows of that piece with the same numbers. */
 export function parseSameRowsReference(foldedText: string, rowNumbers: number[]): ParsedRowReference | null {
+  if (SAME_AS_LAST_ROW.test(foldedText) && rowNumbers[0] !== 1) {
+    return {
+      rows: { kind: 'last', rowCount: 1 },
+      sectionName: null,
+      extent: ONE_PASS,
+      continuation: null,
+      endOffset: foldedText.length,
+    };
+  }
   const scanner = new Scanner(foldedText);
   scanner.accept(/work\b/y);
   const sectionName = scanner.isAt(/(?:the )?same|as/y) ? readSectionName(scanner) : null;

@@ -16,6 +16,18 @@ describe('the first fix', () => {
     ['a run inside a repeat', 24, '(2 sc, inc) x 6 (30)', '(3 sc, inc) x 6 (30)'],
     ['a multiplier', 24, '(3 sc, inc) x 5 (30)', '(3 sc, inc) x 6 (30)'],
     ['a total', 24, '(3 sc, inc) x 6 (32)', '(3 sc, inc) x 6 (30)'],
+    [
+      'the only written 1',
+      8,
+      '[sc in next st, 1 sc in next st] 4 times (12)',
+      '[sc in next st, 2 sc in next st] 4 times (12)',
+    ],
+    [
+      'the total of a symmetric row',
+      3,
+      '2 sc in first st, 3 sc in next st, 2 sc in last st (8)',
+      '2 sc in first st, 3 sc in next st, 2 sc in last st (7)',
+    ],
     ['transposed digits', 45, '54 sc (45)', '45 sc (45)'],
     ['inc written for dec', 32, '(6sc, inc) x 4 [28]', '(6sc, dec) x 4 [28]'],
     ['dc written for dec', 12, 'dc 6 (6)', 'dec 6 (6)'],
@@ -105,4 +117,8 @@ describe('a stored pattern', () => {
     const [issue] = checkPattern(pattern).issues;
     expect(formatSection(applyFixToPattern(pattern, issue, issue.fixes[0]).sections[0])).toBe(expected);
   });
+});
+
+it('prefers an even count for a ring that no later round confirms', () => {
+  expect(getFirstFix('Rnd 1: 6 sc in ring (7)').text).toBe('6 sc in ring (6)');
 });

@@ -34,6 +34,8 @@ export const EDIT_COSTS = {
   secondEditOfTotal: 0.6,
   /** Added when the corrected row is accepted without using every stitch of the previous row. */
   partialRow: 1,
+  /** Added when the first row of a piece gets an odd count, which a ring seldom has. */
+  oddFirstRow: 0.32,
   /** Multiplies the `interpretationCost` of the corrected row and of the next one. */
   unusualInterpretation: 0.5,
   nextRowUnverified: 0.8,

@@ -59,10 +59,12 @@ function getFitPenalty({ rows, checkNextRow }: ReplacementResult): number {
   const isPartial = rows.some((row) => row.previousCount !== null && row.consumedCount !== row.previousCount);
   const interpretationCost =
     (rows[0]?.interpretationCost ?? 0) + (nextRow?.status === 'verified' ? nextRow.interpretationCost : 0);
+  const startsOdd = rows[0]?.previousCount === null && (rows[0].producedCount ?? 0) % 2 === 1;
   const breaksNextRow = nextRow?.status === 'issue' && nextRow.issue?.kind !== 'rowNumbering';
   return (
     interpretationCost * EDIT_COSTS.unusualInterpretation +
     (isPartial ? EDIT_COSTS.partialRow : 0) +
+    (startsOdd ? EDIT_COSTS.oddFirstRow : 0) +
     (nextRow?.status === 'unchecked' ? EDIT_COSTS.nextRowUnverified : 0) +
     (breaksNextRow ? EDIT_COSTS.nextRowMismatch : 0)
   );

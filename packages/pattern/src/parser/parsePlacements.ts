@@ -17,7 +17,7 @@ const CIRCLE_NOUNS = createWordSet('ring rnd');
 const EVENLY_WORDS = createWordSet('evenly spaced');
 const EDGE_END_WORDS = createWordSet('then turn working join');
 const NON_EDGE_WORDS = createWordSet(`
-  to until row rnd ch and then turn join in with entire whole ending end working rep change for blo flo fo x foundation st sp ring a at do not leave make place stuff but while`);
+  to until row rnd ch and then turn join in with entire whole ending end working rep change for blo flo fo x foundation st sp ring a at do not leave make place stuff but while you you'll there now total`);
 
 export interface PlacementList {
   placements: Placement[];

@@ -3,14 +3,15 @@ import type { DocumentBlock, DocumentRow } from '../../document/patternDocument'
 import type { Finding } from '../checkResult';
 
 /** Prose with one of these words may stand for rows: "Work 6 rows even". */
-const ROW_WORK_WORD =
-  /\b(?:rep|repeat|continue|cont|work|follow|crochet|sizes?|option|version|or|\d+ (?:more )?(?:rows|rounds|rnds))\b/i;
+const ROW_WORK_WORD = /\b(?:rep|repeat|continue|cont|work|follow|crochet|sizes?|option|version|or)\b/i;
+const ROW_COUNT = /\d (?:more )?(?:rows|rounds|rnds)\b/i;
 
 /** True when the number of rows in `block` is not certain, so that any number can follow it. */
 function interruptsNumbering(block: DocumentBlock): boolean {
-  return block.kind === 'step'
-    ? block.reference !== null || ROW_WORK_WORD.test(block.text)
-    : !block.isNumbered || block.isOpenEnded;
+  if (block.kind === 'step') {
+    return block.reference !== null || ROW_WORK_WORD.test(block.text) || ROW_COUNT.test(block.text);
+  }
+  return !block.isNumbered || block.isOpenEnded || (block.rowNumbers.length === 1 && ROW_COUNT.test(block.text));
 }
 
 /** Reports the rows of one section whose number is duplicated or leaves a gap. One wrong number gives one finding. */
