@@ -8,6 +8,7 @@ import { NOTATION_INPUT_PROPS } from '../check/PatternTextField';
 import type { EditorValues } from './editorForm';
 import { SectionCheck } from './SectionCheck';
 import { extractLineText, type SectionLine } from './sectionLine';
+import { useTermsHint } from './useTermsHint';
 
 interface LineCorrectionProps {
   original: Pattern;
@@ -19,6 +20,7 @@ interface LineCorrectionProps {
 /** Edits one row or step. */
 export function LineCorrection({ original, line, children }: LineCorrectionProps): ReactElement {
   const { control, setValue } = useFormContext<EditorValues>();
+  const termsHint = useTermsHint();
   const [isExpanded, setIsExpanded] = useState(false);
   const name = `sections.${line.sectionIndex}.text` as const;
   const sections = useWatch({ control, name: 'sections' });
@@ -33,6 +35,7 @@ export function LineCorrection({ original, line, children }: LineCorrectionProps
     <>
       <TextField
         label="Your correction"
+        hint={termsHint}
         value={lineText}
         onChangeText={(text) => setValue(name, line.prefix + text + line.suffix)}
         multiline

@@ -11,6 +11,7 @@ import { EditorChoice } from './EditorChoice';
 import type { EditorValues } from './editorForm';
 import { WrappingColumn } from '../../ui/WrappingColumn';
 import { SectionCheck } from './SectionCheck';
+import { useTermsHint } from './useTermsHint';
 
 const CONSTRUCTION_CHOICES: Choice<ConstructionType | null>[] = [
   { value: null, label: 'As written' },
@@ -21,6 +22,7 @@ const CONSTRUCTION_CHOICES: Choice<ConstructionType | null>[] = [
 
 export function SectionFields({ original, sectionIndex }: { original: Pattern; sectionIndex: number }): ReactElement {
   const { control } = useFormContext<EditorValues>();
+  const termsHint = useTermsHint();
   return (
     <>
       <HStack align="flex-start" wrap>
@@ -40,6 +42,7 @@ export function SectionFields({ original, sectionIndex }: { original: Pattern; s
         control={control}
         name={`sections.${sectionIndex}.text`}
         label="Rows and steps, one on each line"
+        hint={termsHint}
         placeholder={PATTERN_PLACEHOLDER}
         multiline
         style={styles.text}

@@ -81,6 +81,13 @@ it('keeps the counts of a special stitch', () => {
   expect(applyEditorValues(pattern, values, randomUUID).specialStitches).toEqual(specialStitches);
 });
 
+it('repeats the number of rows of a newly chosen size', () => {
+  const pattern = createPattern('Vest\nSizes: S (M, L)\nRow 1: sc 10 (10)\nRep last row 4 (6, 8) times.');
+  const values = { ...toEditorValues(pattern, randomUUID), sizeIndex: 2 };
+
+  expect(applyEditorValues(pattern, values, randomUUID).sections[0].rowRepeats).toMatchObject([{ rowCount: 8 }]);
+});
+
 it('reads a decimal comma', () => {
   expect(applyEditorValues(PATTERN, { ...VALUES, hookMm: ' 3,5 ' }, randomUUID).hookMm).toBe(3.5);
 });

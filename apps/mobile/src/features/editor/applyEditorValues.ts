@@ -15,13 +15,16 @@ import { type EditorValues, parsePositiveNumber, type SectionValues } from './ed
 import { preserveIds } from './preserveIds';
 import { formatSectionBody } from './toEditorValues';
 
-type SectionOptions = Parameters<typeof importSectionText>[1];
+type SectionOptions = Parameters<typeof importSectionText>[1] & {
+  /** Totals and row repeats are stored for one size, so another size needs the text parsed again. */
+  hasSizeChanged: boolean;
+};
 
 function toSection(values: SectionValues, original: Section | undefined, options: SectionOptions): Section {
-  const isTextUnchanged = original !== undefined && values.text === formatSectionBody(original);
+  const isUnchanged = original !== undefined && !options.hasSizeChanged && values.text === formatSectionBody(original);
   // A sewing step that names a stitch must not become a row.
   const hasOnlySteps = original?.rows.length === 0 && original.steps.length > 0;
-  const body = isTextUnchanged
+  const body = isUnchanged
     ? original
     : importSectionText(values.text, { ...options, acceptsUnlabeledRows: !hasOnlySteps });
   const section = {
@@ -32,7 +35,7 @@ function toSection(values: SectionValues, original: Section | undefined, options
     copyCount: Math.ceil(parsePositiveNumber(values.copyCount) ?? 1),
     constructionType: values.constructionType ?? body.constructionType,
   };
-  return original && !isTextUnchanged ? preserveIds(original, section) : section;
+  return original && !isUnchanged ? preserveIds(original, section) : section;
 }
 
 /** Returns `originalCm` while `text` is the rounded value that the form showed for it, so that saving never drifts. */
@@ -80,6 +83,7 @@ function toSpecialStitch(values: EditorValues['specialStitches'][number], origin
  */
 export function applyEditorValues(original: Pattern, values: EditorValues, createId: () => string): Pattern {
   const { termsStyle, sizeIndex } = values;
+  const hasSizeChanged = sizeIndex !== (original.sizes?.selectedIndex ?? 0);
   const originalSections = new Map(original.sections.map((section) => [section.id, section]));
   return {
     ...original,
@@ -104,7 +108,7 @@ export function applyEditorValues(original: Pattern, values: EditorValues, creat
       .filter(({ name }) => name.trim() !== '')
       .map((stitch) => toSpecialStitch(stitch, original.specialStitches)),
     sections: values.sections.map((section) =>
-      toSection(section, originalSections.get(section.sectionId), { createId, termsStyle, sizeIndex }),
+      toSection(section, originalSections.get(section.sectionId), { createId, termsStyle, sizeIndex, hasSizeChanged }),
     ),
   };
 }

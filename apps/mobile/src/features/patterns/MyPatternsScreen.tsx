@@ -12,6 +12,7 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { joinLabelParts } from '../../formatting/formatText';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useRecentRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -42,7 +43,8 @@ const SOURCE_ICONS: Record<Pattern['source'], LucideIcon> = {
 
 export function MyPatternsScreen(): ReactElement {
   const navigation = useNavigation();
-  const footer = (
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const footer = !isKeyboardVisible && (
     <>
       <Button label="Import a pattern" onPress={() => navigation.navigate('Import')} />
       <Button label="Write your own" variant="text" onPress={() => navigation.navigate('PatternEditor', {})} />
