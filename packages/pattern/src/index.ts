@@ -20,6 +20,7 @@ export type * from './fixes/rowFix';
 export * from './terms/convertTerms';
 export * from './terms/detectTermsStyle';
 export type { RowLabel } from './document/parseRowLabel';
+export { getGreatestCommonDivisor } from './counting/getGreatestCommonDivisor';
 export type { Choice } from './counting/Interpretation';
 export { splitRowLabel } from './document/splitRowLabel';
 export * from './explanation';

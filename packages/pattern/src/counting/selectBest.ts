@@ -1,8 +1,5 @@
 import { type Assessment, isAcceptable } from './assessRow';
-
-function getGreatestCommonDivisor(a: number, b: number): number {
-  return b === 0 ? a : getGreatestCommonDivisor(b, a % b);
-}
+import { getGreatestCommonDivisor } from './getGreatestCommonDivisor';
 
 /** Returns the number of equal sectors that a round and the one before it share. A first round is usually even. */
 function getSymmetry({ execution, context }: Assessment): number {

@@ -1,16 +1,12 @@
 import type { CheckIssue } from '../check/checkResult';
 import { collapseWhitespace, foldText } from '../document/foldText';
 import type { DocumentBlock, DocumentRow, PatternDocument } from '../document/patternDocument';
+import { formatOrdinal } from '../explanation/wording';
 import { applyEdits } from './applyFix';
 import type { RowFix, TextEdit } from './rowFix';
 
 /** A number outside the brackets of a remark, with its ordinal suffix. */
 const LABEL_NUMBER = /(?<![([]\d{0,5})(\d+)(st|nd|rd|th)?/g;
-
-function formatOrdinal(value: number): string {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  return `${value}${(isTeen ? undefined : ['th', 'st', 'nd', 'rd'][value % 10]) ?? 'th'}`;
-}
 
 /** Returns edits, relative to the label, that add `offset` to each of its row numbers. */
 function listLabelEdits({ label, rowNumbers }: DocumentRow, offset: number): TextEdit[] {
