@@ -171,3 +171,17 @@ describe('row repeats', () => {
 it('rejects an index past the last row', () => {
   expect(() => expandLines(FLAT_START).expandRow(1)).toThrow(RangeError);
 });
+
+it('gives a lace row that recurs the color of each stripe', () => {
+  const mesh = 'ch 1, sc in first st, [ch 1, sc in next ch-1 sp] 2 times, sc in last st, turn (4 sc)';
+
+  const { expandRow } = expandLines([
+    'With red, ch 7.',
+    'Row 1: sc in 2nd ch from hook, [ch 1, skip 1 ch, sc in next ch] 2 times, sc in last ch, turn (4 sc)',
+    `Rows 2-4: ${mesh}`,
+    'Change to blue.',
+    `Row 5: ${mesh}`,
+  ]);
+
+  expect([3, 4].map((index) => expandRow(index).stitches.at(-1).colorKey)).toEqual(['red', 'blue']);
+});

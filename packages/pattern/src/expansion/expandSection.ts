@@ -3,18 +3,27 @@ import type { CheckResult } from '../check/checkResult';
 import type { CountedRow } from '../counting/countStitches';
 import { createCounters } from '../counting/createCounters';
 import { memoize } from '../counting/fabric';
-import type { PatternCounter } from '../counting/PatternCounter';
+import { PatternCounter } from '../counting/PatternCounter';
 import type { Contexts } from '../counting/rowContext';
-import type { DocumentRow, DocumentSection, DocumentStep } from '../document/patternDocument';
+import type { DocumentRow, DocumentSection, DocumentStep, PatternDocument } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
 import type { PatternContent } from '../schema/pattern';
 import type { Section } from '../schema/section';
 import type { ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from './expandedRow';
 import { listWorkedRows, type OpenRepeatRowCounts } from './listWorkedRows';
-import { type Recording, recordRow, resolveTargets } from './recordRow';
+import { type Recording, recordRow, resolveStitches } from './recordRow';
 
 export interface ExpandOptions {
   openRepeatRowCounts?: OpenRepeatRowCounts;
+}
+
+export type SectionExpander = (sectionIndex: number, options?: ExpandOptions) => SectionExpansion;
+
+interface ParsedContent {
+  content: PatternContent;
+  document: PatternDocument;
+  /** The counters share the parsed rows. Each keeps its own history of the rows that it has counted. */
+  createCounter: () => PatternCounter;
 }
 
 /** Where a stored row is written in the document. */
@@ -78,6 +87,10 @@ function selectCountedRow(counted: CountedRow, checked: CountedRow | undefined):
   return checked?.assessment && checked.producedCount !== counted.producedCount ? checked : counted;
 }
 
+function hasAmbiguousCount({ alternatives, producedCount }: CountedRow): boolean {
+  return alternatives.some((alternative) => alternative.producedCount !== producedCount);
+}
+
 /** Returns a function that counts `workedRows` up to a given index, and caches the results. */
 function createRowCounter(
   { counter, getCheckedRows }: CountSources,
@@ -100,7 +113,7 @@ function createRowCounter(
         results.at(-1)?.counted.nextContexts ?? initialContexts,
       );
       const counted = counter.countRow(contexts, source.block, source.position, isRepetition);
-      needsCheck ||= counted.alternatives.length > 0 || source.followsRowRepeat;
+      needsCheck ||= hasAmbiguousCount(counted) || source.followsRowRepeat;
       const checked = needsCheck && !isRepetition ? getCheckedRows().get(workedRow.row.id) : undefined;
       results.push({
         workedRow,
@@ -138,7 +151,7 @@ function createExpansion(
     return {
       ...workedRow,
       isReadable: counted.assessment !== null,
-      stitches: getOrCreate(recording.stitchesByPrevious, previous, () => resolveTargets(recording, previous)),
+      stitches: getOrCreate(recording.stitchesByPrevious, previous, () => resolveStitches(recording, previous)),
       runs: recording.runs,
       producedCount: counted.producedCount,
       isTurned:
@@ -149,15 +162,24 @@ function createExpansion(
   return { workedRows, expandRow: (index) => getOrCreate(expandedRows, index, () => createExpandedRow(index)) };
 }
 
+function parseContent(content: PatternContent): ParsedContent {
+  const document = toPatternDocument(content);
+  const { termsStyle, colors, sizes } = content;
+  const [{ parser, size, initialContexts }] = createCounters(document, {
+    termsStyle,
+    colors,
+    sizeIndex: sizes?.selectedIndex,
+  });
+  const colorKey = initialContexts[0]?.colorKey ?? null;
+  return { content, document, createCounter: () => new PatternCounter(document, parser, size, colorKey) };
+}
+
 function expandLeadingSections(
-  content: PatternContent,
+  { content, document, createCounter }: ParsedContent,
   sectionCount: number,
   options: ExpandOptions,
 ): SectionExpansion[] {
-  const document = toPatternDocument(content);
-  const { termsStyle, colors, sizes } = content;
-  const countOptions = { termsStyle, colors, sizeIndex: sizes?.selectedIndex };
-  const [counter] = createCounters(document, countOptions);
+  const counter = createCounter();
   const getCheckedRows = memoize(() => indexCheckedRows(checkWithCounters(document, [counter])));
   let contexts = counter.initialContexts;
   return content.sections.slice(0, sectionCount).flatMap((section, sectionIndex) => {
@@ -184,14 +206,22 @@ export function expandSection(
   sectionIndex: number,
   options: ExpandOptions = {},
 ): SectionExpansion {
-  const expansion = expandLeadingSections(content, sectionIndex + 1, options)[sectionIndex];
-  if (!expansion) {
-    throw new RangeError(`sectionIndex must be below ${content.sections.length}, received ${sectionIndex}`);
-  }
-  return expansion;
+  return createSectionExpander(content)(sectionIndex, options);
+}
+
+/** Parses `content` once, for several calls of `expandSection`. */
+export function createSectionExpander(content: PatternContent): SectionExpander {
+  const parsedContent = parseContent(content);
+  return (sectionIndex, options = {}) => {
+    const expansion = expandLeadingSections(parsedContent, sectionIndex + 1, options)[sectionIndex];
+    if (!expansion) {
+      throw new RangeError(`sectionIndex must be below ${content.sections.length}, received ${sectionIndex}`);
+    }
+    return expansion;
+  };
 }
 
 /** Returns `expandSection` of every section, parsing the pattern once. */
 export function expandSections(content: PatternContent, options: ExpandOptions = {}): SectionExpansion[] {
-  return expandLeadingSections(content, content.sections.length, options);
+  return expandLeadingSections(parseContent(content), content.sections.length, options);
 }

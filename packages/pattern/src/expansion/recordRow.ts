@@ -10,6 +10,8 @@ import type { ExpandedStitch, StitchRun, StitchTarget } from './expandedRow';
 export interface Recording {
   stitches: ExpandedStitch[];
   runs: StitchRun[];
+  /** The color of the stitches before the row names one. */
+  startColorKey: string | null;
 }
 
 /** Records the fabric that the stated totals of an unreadable row describe. */
@@ -29,11 +31,15 @@ function recordPlaceholders({ nextContexts: [context = INITIAL_CONTEXT] }: Count
 
 export function recordRow(row: CountedRow): Recording {
   const { stitches, runs } = row.assessment ? recordStitches(row.assessment.execution) : recordPlaceholders(row);
-  return { stitches, runs: runs.filter(({ stitchCount }) => stitchCount > 0) };
+  return {
+    stitches,
+    runs: runs.filter(({ stitchCount }) => stitchCount > 0),
+    startColorKey: row.assessment?.context.colorKey ?? null,
+  };
 }
 
-/** Returns the stitches of `recording` with targets that are indexes into the stitches of `previous`. */
-export function resolveTargets(recording: Recording, previous: Recording | undefined): ExpandedStitch[] {
+/** Returns the stitches of `recording` with their colors, and with targets that index the stitches of `previous`. */
+export function resolveStitches(recording: Recording, previous: Recording | undefined): ExpandedStitch[] {
   const stitchIndexes: number[] = [];
   previous?.stitches.forEach((stitch, index) => {
     if (isSlot(stitch)) {
@@ -46,7 +52,14 @@ export function resolveTargets(recording: Recording, previous: Recording | undef
       ? { kind: target.kind, rowOffset: 1, indexes }
       : createUnknownTarget();
   };
-  return recording.stitches.map((stitch) =>
-    stitch.target.rowOffset === 1 ? { ...stitch, target: resolveTarget(stitch.target) } : stitch,
-  );
+  return recording.stitches.map(({ stitch, role, isCounted, run, repeats, colorKey, loop, target }) => ({
+    stitch,
+    role,
+    isCounted,
+    run,
+    repeats,
+    colorKey: colorKey ?? recording.startColorKey,
+    loop,
+    target: target.rowOffset === 1 ? resolveTarget(target) : target,
+  }));
 }
