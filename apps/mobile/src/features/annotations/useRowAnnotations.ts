@@ -22,16 +22,17 @@ export function useRowAnnotations(
   const notes = useRecords('rowNote', projectId);
   const flags = useRecords('mistakeFlag', projectId);
   const marks = useMemo(() => {
-    const annotations = [...notes, ...flags.filter(({ data }) => !data.resolved)];
-    return annotations.flatMap((annotation) => {
+    const unresolvedFlags = flags.filter(({ data }) => !data.resolved);
+    return [...notes, ...unresolvedFlags].flatMap((annotation) => {
       const cursor = locateAnnotation([createCursor(sequence)], annotation);
       const kind: ChartMark['kind'] = annotation.kind === 'rowNote' ? 'note' : 'flag';
       // A row after a repeat that has not ended resolves to another sequence.
       return cursor?.sequence === sequence ? { workedRowIndex: cursor.workedRowIndex, kind, annotation } : [];
     });
   }, [notes, flags, sequence]);
-  return {
-    marks,
-    annotations: marks.filter((mark) => mark.workedRowIndex === workedRowIndex).map((mark) => mark.annotation),
-  };
+  const annotations = useMemo(
+    () => marks.filter((mark) => mark.workedRowIndex === workedRowIndex).map((mark) => mark.annotation),
+    [marks, workedRowIndex],
+  );
+  return { marks, annotations };
 }

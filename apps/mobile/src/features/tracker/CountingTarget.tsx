@@ -10,11 +10,13 @@ import { useColors } from '../../ui/useColors';
 import type { Prompt } from './Prompt';
 import { TargetButton } from './TargetButton';
 import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
+import { useLastTapLabel } from './useLastTapLabel';
 
 interface CountingTargetProps {
   prompt: Prompt;
-  /** Shown under the action label. */
-  hint: string | null;
+  countedAt: string | null;
+  /** Replaces the time since `countedAt`, under the action label. */
+  voiceHint?: string;
   onPress: () => void;
   onUndo?: () => void;
   /** A `TargetButton` for the lower right corner. */
@@ -35,9 +37,18 @@ const SPACE_AFTER_NUMBER = /(?<=\d) /g;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** The one large target, which shows what to do next. */
-export function CountingTarget({ prompt, hint, onPress, onUndo, accessory }: CountingTargetProps): ReactElement {
+export function CountingTarget({
+  prompt,
+  countedAt,
+  voiceHint,
+  onPress,
+  onUndo,
+  accessory,
+}: CountingTargetProps): ReactElement {
   const colors = useColors();
   const { isCompact, targetHeight } = useTrackerLayout();
+  const lastTapLabel = useLastTapLabel(countedAt);
+  const hint = voiceHint ?? lastTapLabel;
   const { status, title, instruction, actionLabel, colorHex } = prompt;
   return (
     <View style={{ height: targetHeight }}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../ui/theme';
@@ -16,7 +16,7 @@ interface RowPanelProps {
 }
 
 /** The current row's notes and flags, and the project's extra counters where the height allows. */
-export function RowPanel({ projectId, annotations }: RowPanelProps): ReactElement {
+export const RowPanel = memo(function RowPanel({ projectId, annotations }: RowPanelProps): ReactElement {
   const counters = useCounters(projectId);
   const { isCompact } = useTrackerLayout();
   const [editedAnnotation, setEditedAnnotation] = useState<Annotation | null>(null);
@@ -49,6 +49,6 @@ export function RowPanel({ projectId, annotations }: RowPanelProps): ReactElemen
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ scroll: { flexGrow: 0, flexShrink: 1 }, content: { gap: SPACING.xs } });

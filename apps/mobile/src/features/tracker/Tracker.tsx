@@ -29,7 +29,6 @@ import { RowPanel } from './RowPanel';
 import { TrackerHeader } from './TrackerHeader';
 import { useTrackerLayout } from './trackerLayout';
 import { TrackerToolbar } from './TrackerToolbar';
-import { useLastTapLabel } from './useLastTapLabel';
 import { useTapUnit } from './useTapUnit';
 import { useTracker } from './useTracker';
 import { WorkArea } from './WorkArea';
@@ -47,7 +46,6 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const [isFinishOffered, setIsFinishOffered] = useState(false);
   const { cursors, cursor, countedAt, isWorking, counting, selectSectionCopy } = useTracker(project, sectionCopyKey);
   const { marks, annotations } = useRowAnnotations(project.id, cursor.sequence, getAnchorRowIndex(cursor));
-  const lastTapLabel = useLastTapLabel(countedAt);
 
   const { status } = project.data;
   const isActive = status === 'active';
@@ -111,14 +109,15 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
         />
         <CountingTarget
           prompt={prompt}
-          hint={handsFree.isOn ? voiceHint : lastTapLabel}
+          countedAt={countedAt}
+          voiceHint={handsFree.isOn ? voiceHint : undefined}
           onPress={followPrompt}
           onUndo={isActive ? counting.undo : undefined}
           accessory={
             isActive && handsFree.isAvailable && <HandsFreeButton isOn={handsFree.isOn} onPress={handsFree.toggle} />
           }
         />
-        <TrackerToolbar projectId={project.id} cursor={cursor} />
+        <TrackerToolbar projectId={project.id} sequence={cursor.sequence} />
       </VStack>
       {isFinishOffered && <FinishProjectSheet projectId={project.id} onClose={() => setIsFinishOffered(false)} />}
     </ScreenFrame>

@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { HStack } from '../../ui/Stack';
 import { ToolbarButton } from '../../ui/ToolbarButton';
 import type { AnnotationKind } from '../annotations/annotations';
 import { ANNOTATION_KINDS, ANNOTATION_STYLES } from '../annotations/annotationStyles';
 import { NewAnnotationSheet } from '../annotations/NewAnnotationSheet';
-import type { Cursor } from './position/cursor';
+import { createCursor, type Cursor } from './position/cursor';
+import type { RowSequence } from './position/RowSequence';
 import { MAX_FONT_SCALE } from './trackerLayout';
+import { usePositionStore } from './usePositionStore';
 
 const BUTTON_PROPS = { color: 'textSecondary', maxFontScale: MAX_FONT_SCALE } as const;
 
-export function TrackerToolbar({ projectId, cursor }: { projectId: string; cursor: Cursor }): ReactElement {
+interface TrackerToolbarProps {
+  projectId: string;
+  sequence: RowSequence | null;
+}
+
+export const TrackerToolbar = memo(function TrackerToolbar({ projectId, sequence }: TrackerToolbarProps): ReactElement {
+  const positionStore = usePositionStore(projectId);
   const navigation = useNavigation();
   // The draft keeps its cursor, since another device can move the position while the user types.
   const [draft, setDraft] = useState<{ kind: AnnotationKind; cursor: Cursor } | null>(null);
@@ -26,7 +34,7 @@ export function TrackerToolbar({ projectId, cursor }: { projectId: string; curso
             icon={icon}
             label={name}
             {...BUTTON_PROPS}
-            onPress={() => setDraft({ kind, cursor })}
+            onPress={() => setDraft({ kind, cursor: positionStore.reloadCursor(createCursor(sequence)) })}
           />
         );
       })}
@@ -39,4 +47,4 @@ export function TrackerToolbar({ projectId, cursor }: { projectId: string; curso
       {draft && <NewAnnotationSheet projectId={projectId} {...draft} onClose={() => setDraft(null)} />}
     </HStack>
   );
-}
+});

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useSettings } from '../../hooks/useSettings';
 import { getProjectProgress, type ProjectProgress } from './position/projectProgress';
+import { useFocusedSnapshot } from './useFocusedSnapshot';
 
 /** Returns the project's own copy of its pattern, or `null` for a blank project. */
 export function useProjectPattern(projectId: string): Pattern | null {
@@ -24,7 +25,7 @@ export function useConvertedProjectProgress(projectId: string): ProjectProgress 
 }
 
 function useProgressInPattern(projectId: string, pattern: Pattern | null): ProjectProgress {
-  const records = useRecords('projectPosition', projectId);
+  const records = useFocusedSnapshot((recordStore) => recordStore.listRecords('projectPosition', projectId));
   return useMemo(
     () =>
       getProjectProgress(
