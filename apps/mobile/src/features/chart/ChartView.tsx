@@ -12,6 +12,8 @@ interface ChartViewProps extends ChartPosition {
   sectionIndex: number;
   /** The layout is kept for as long as this is the same object. */
   expansion: SectionExpansion;
+  /** True while the number of rows is unknown, when full screen shows no more rows than the card. */
+  isOpenEnded?: boolean;
   marks?: readonly ChartMark[];
 }
 
@@ -20,6 +22,7 @@ export function ChartView({
   content,
   sectionIndex,
   expansion,
+  isOpenEnded = false,
   marks,
   ...position
 }: ChartViewProps): ReactElement | null {
@@ -27,7 +30,6 @@ export function ChartView({
   const workedRowCount = expansion.workedRows.length;
   if (!section || workedRowCount === 0) return null;
   const rowCount = Math.min(workedRowCount, getTrackedRowCount(position.workedRowIndex));
-  const isOpenEnded = section.rowRepeats.some((repeat) => repeat.rowCount === null);
   return (
     <ChartCard
       title={section.name || content.title}

@@ -29,7 +29,7 @@ export function createTolerantExpansion(
   return { workedRows, expandRow: (index) => unreadableRows.get(index) ?? expandRow(index) };
 }
 
-function createUnreadableRow(workedRow: WorkedRow): ExpandedRow {
+export function createUnreadableRow(workedRow: WorkedRow): ExpandedRow {
   return {
     ...workedRow,
     sourceText: workedRow.row.text,

@@ -12,9 +12,11 @@ import { formatInstructionText } from './formatInstructionText';
 import type { Cursor } from './position/cursor';
 import { getRowNoun } from './position/positionLabels';
 import { listRepeatEndings, reopenRepeat, type RepeatEnding } from './position/rowRepeats';
+import { isStepRepeat } from './position/rowSteps';
 import { SideTile } from './SideTile';
 
 const ENDING_LABELS: Record<RepeatEnding['kind'], (rowName: string) => string> = {
+  noRows: () => 'Go on without counting',
   previousRow: (rowName) => `${capitalize(rowName)} was my last`,
   currentRow: (rowName) => `End after ${rowName}`,
   currentPass: (rowName) => `Complete this repeat, to ${rowName}`,
@@ -35,27 +37,37 @@ export function RepeatBanner({ cursor, repeat, onJump, isTile = false }: RepeatB
   const step = cursor.sequence?.section.steps.find(({ id }) => id === repeat.stepId);
   const text = formatInstructionText(step?.text ?? '', cursor.sequence?.pattern, units);
   const isEnded = cursor.sequence?.repeatRowCounts[repeat.stepId] !== undefined;
-  const actionLabel = isEnded ? 'Repeat more' : 'End repeat';
+  const noun = getRowNoun(cursor);
+  // The text of a row step is on the screen already, as the instruction of each of its rows.
+  const labels = isStepRepeat(repeat)
+    ? {
+        message: `Count each ${noun} of this step with +.`,
+        end: 'End step',
+        reopen: `Add ${noun}s`,
+        title: 'End the step',
+      }
+    : { message: text, end: 'End repeat', reopen: 'Repeat more', title: 'End the repeat' };
+  const actionLabel = isEnded ? labels.reopen : labels.end;
   const handlePress = (): void => (isEnded ? onJump(reopenRepeat(cursor, repeat)) : setIsSheetOpen(true));
   return (
     <>
       {isTile ? (
-        <SideTile label={`${text} ${actionLabel}`} onPress={handlePress}>
+        <SideTile label={`${labels.message} ${actionLabel}`} onPress={handlePress}>
           <Icon icon={Repeat} color="primary" size={18} />
           <Text variant="captionBold" color="primary" align="center" allowFontScaling={false}>
             {actionLabel}
           </Text>
         </SideTile>
       ) : (
-        <Banner icon={Repeat} tone="primary" text={text} actionLabel={actionLabel} onPress={handlePress} />
+        <Banner icon={Repeat} tone="primary" text={labels.message} actionLabel={actionLabel} onPress={handlePress} />
       )}
       {isSheetOpen && (
-        <Sheet title="End the repeat" onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={labels.title} onClose={() => setIsSheetOpen(false)}>
           <Text>{text}</Text>
           {listRepeatEndings(cursor, repeat).map(({ kind, lastRowNumber, destination }) => (
             <Button
               key={kind}
-              label={ENDING_LABELS[kind](`${getRowNoun(cursor)} ${lastRowNumber}`)}
+              label={ENDING_LABELS[kind](`${noun} ${lastRowNumber}`)}
               variant="secondary"
               onPress={() => {
                 setIsSheetOpen(false);

@@ -16,7 +16,7 @@ import { Touchable } from '../../ui/Touchable';
 import { formatInstructionText } from './formatInstructionText';
 import { type Cursor, getRowAnchor, getRowCount, isAfterLastRow } from './position/cursor';
 import { moveToRowNumber, moveToWrittenRow } from './position/moves';
-import { getRowNoun, getSectionCopyName } from './position/positionLabels';
+import { formatRowName, getRowNoun, getSectionCopyName } from './position/positionLabels';
 import { findCursor } from './position/projectProgress';
 import { findOpenEndedRepeat } from './position/rowRepeats';
 import type { SectionCopyKey } from './position/sectionCopies';
@@ -106,19 +106,18 @@ function EntryItem({ entry, cursor, onJump }: EntryItemProps): ReactElement {
     cursor.sequence?.pattern,
     units,
   );
+  const { rowId } = getRowAnchor(cursor);
   if (entry.kind === 'step') {
-    return <Text color="textSecondary">{text}</Text>;
+    return entry.step.id === rowId ? (
+      <EntryCard label={formatRowName(cursor)} text={text} isCurrent />
+    ) : (
+      <Text color="textSecondary">{text}</Text>
+    );
   }
-  const isCurrent = entry.rows.some(({ id }) => id === getRowAnchor(cursor).rowId);
+  const isCurrent = entry.rows.some(({ id }) => id === rowId);
   const destination = isCurrent && !isAfterLastRow(cursor) ? cursor : moveToWrittenRow(cursor, entry.rows[0]);
-  const card = (
-    <Card gap="none" tone={isCurrent ? 'primary' : undefined} style={styles.row}>
-      <Text variant="captionBold" color={isCurrent ? 'primary' : 'textSecondary'}>
-        {joinLabelParts([entry.label, isCurrent ? 'you are here' : null, destination ? null : 'after the repeat'])}
-      </Text>
-      <Text>{text}</Text>
-    </Card>
-  );
+  const label = joinLabelParts([entry.label, destination ? null : 'after the repeat']);
+  const card = <EntryCard label={label} text={text} isCurrent={isCurrent} />;
   if (!onJump || !destination) {
     return card;
   }
@@ -126,6 +125,17 @@ function EntryItem({ entry, cursor, onJump }: EntryItemProps): ReactElement {
     <Touchable label={`${entry.label}: ${text}`} aria-selected={isCurrent} onPress={() => onJump(destination)}>
       {card}
     </Touchable>
+  );
+}
+
+function EntryCard({ label, text, isCurrent }: { label: string; text: string; isCurrent: boolean }): ReactElement {
+  return (
+    <Card gap="none" tone={isCurrent ? 'primary' : undefined} style={styles.row}>
+      <Text variant="captionBold" color={isCurrent ? 'primary' : 'textSecondary'}>
+        {joinLabelParts([label, isCurrent ? 'you are here' : null])}
+      </Text>
+      <Text>{text}</Text>
+    </Card>
   );
 }
 

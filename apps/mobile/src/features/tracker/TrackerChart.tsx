@@ -29,6 +29,7 @@ export function TrackerChart({ projectId, cursor, focus, marks }: TrackerChartPr
         content={sequence.pattern}
         sectionIndex={sequence.sectionIndex}
         expansion={sequence.expansion}
+        isOpenEnded={sequence.openRepeat !== undefined}
         marks={marks}
         workedRowIndex={workedRowIndex}
         stitchIndex={focus.kind === 'stitches' ? focus.startIndex : stitchIndex}

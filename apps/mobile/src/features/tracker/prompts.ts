@@ -1,6 +1,6 @@
 import type { ProjectStatus } from '@crochet/contracts';
 import { isColorwaySection } from '@crochet/geometry';
-import { capitalize, formatCount } from '@crochet/pattern';
+import { capitalize, formatCount, type Step } from '@crochet/pattern';
 
 import { joinLabelParts } from '../../formatting/formatText';
 import type { Units } from '../patterns/formatMeasurements';
@@ -23,7 +23,7 @@ export const INACTIVE_PROMPTS: Record<Exclude<ProjectStatus, 'active'>, Prompt> 
 export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor, units: Units = 'cm'): Prompt {
   switch (focus.kind) {
     case 'step':
-      return getStepPrompt(cursor, formatInstructionText(focus.step.text, cursor.sequence?.pattern, units));
+      return getStepPrompt(cursor, focus.step, units);
     case 'stitches':
       return getStitchPrompt(focus, cursor.workedRowIndex);
     case 'manual':
@@ -33,7 +33,8 @@ export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor, uni
   }
 }
 
-function getStepPrompt(cursor: Cursor, text: string): Prompt {
+function getStepPrompt(cursor: Cursor, step: Step, units: Units): Prompt {
+  const text = formatInstructionText(step.text, cursor.sequence?.pattern, units);
   const stepCount = getSteps(cursor).length;
   const timing = isAfterLastRow(cursor) ? 'to finish' : `before ${formatRowName(cursor)}`;
   const status = joinLabelParts([
@@ -49,7 +50,8 @@ function getStepPrompt(cursor: Cursor, text: string): Prompt {
     text.length > MAX_INLINE_STEP_LENGTH || getRowCount(cursor) === 0
       ? { instruction: 'Follow the step above.', longText: text, spokenText: text }
       : { instruction: capitalize(text) };
-  return { status, ...content, actionLabel: 'Tap when done' };
+  const startsRepeat = cursor.sequence?.workedRows[cursor.workedRowIndex]?.repeatStepId === step.id;
+  return { status, ...content, actionLabel: startsRepeat ? 'Tap to start' : 'Tap when done' };
 }
 
 function getManualPrompt(cursor: Cursor, stitchCount: number | null, units: Units): Prompt {

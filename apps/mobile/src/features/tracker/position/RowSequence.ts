@@ -2,7 +2,6 @@ import type { Position, RowAnchor } from '@crochet/contracts';
 import { getRowNumbers } from '@crochet/geometry';
 import {
   type ExpandedRow,
-  expandSection,
   listWorkedRows,
   type PatternContent,
   type RowRepeat,
@@ -13,13 +12,23 @@ import {
 } from '@crochet/pattern';
 
 import { createTolerantExpansion } from '../../chart/createTolerantExpansion';
+import { getSectionExpander } from './getSectionExpander';
 import { groupStepsByRow } from './groupStepsByRow';
+import { createStepRepeat, expandWithStepRows, insertStepRows, listRowSteps } from './rowSteps';
 import { formatSectionCopyName, type SectionCopyKey } from './sectionCopies';
 
 /** An open-ended row repeat is unrolled to this many rows until the user ends it. */
 export const OPEN_REPEAT_ROW_COUNT = 2_000;
 
 export type RepeatRowCounts = Position['repeatRowCounts'];
+
+/** Lists the repeats that the user ends, in working order. */
+function listOpenEndedRepeats(section: Section): RowRepeat[] {
+  const repeats = [...section.rowRepeats, ...listRowSteps(section).map(createStepRepeat)];
+  return section.steps.flatMap(({ id }) =>
+    repeats.filter(({ stepId, rowCount }) => stepId === id && rowCount === null),
+  );
+}
 
 /** The rows and steps of one copy of a section, in working order. */
 export class RowSequence {
@@ -34,6 +43,7 @@ export class RowSequence {
   /** Parses the section on first use, so that a list of projects parses nothing. */
   readonly expansion: SectionExpansion;
   private readonly stepsByRow: ReadonlyMap<number, Step[]>;
+  private readonly openEndedRepeats: readonly RowRepeat[];
   private readonly openRepeatEndIndex: number;
 
   constructor(
@@ -45,18 +55,17 @@ export class RowSequence {
     this.key = { sectionId: section.id, copyIndex };
     this.sectionIndex = pattern.sections.findIndex(({ id }) => id === section.id);
     this.name = formatSectionCopyName(section, this.sectionIndex, copyIndex);
-    this.openRepeat = section.rowRepeats.find(
-      ({ stepId, rowCount }) => rowCount === null && repeatRowCounts[stepId] === undefined,
-    );
+    this.openEndedRepeats = listOpenEndedRepeats(section);
+    this.openRepeat = this.openEndedRepeats.find(({ stepId }) => repeatRowCounts[stepId] === undefined);
     const openRepeatRowCounts = this.openRepeat
       ? { ...repeatRowCounts, [this.openRepeat.stepId]: OPEN_REPEAT_ROW_COUNT }
       : repeatRowCounts;
-    this.workedRows = listWorkedRows(section, openRepeatRowCounts);
-    // `section` can be a colorway of the pattern's own section.
-    const sections = pattern.sections.map((other) => (other.id === section.id ? section : other));
-    this.expansion = createTolerantExpansion([...this.workedRows], () =>
-      expandSection({ ...pattern, sections }, this.sectionIndex, { openRepeatRowCounts }),
+    const writtenRows = listWorkedRows(section, openRepeatRowCounts);
+    const writtenExpansion = createTolerantExpansion(writtenRows, () =>
+      getSectionExpander(pattern, section)(this.sectionIndex, { openRepeatRowCounts }),
     );
+    this.expansion = expandWithStepRows(writtenExpansion, insertStepRows(section, writtenRows, openRepeatRowCounts));
+    this.workedRows = this.expansion.workedRows;
     this.rowNumbers = getRowNumbers(this.workedRows);
     this.stepsByRow = groupStepsByRow(section, this.workedRows);
     const openRepeatStartIndex = this.workedRows.findIndex(
@@ -70,14 +79,18 @@ export class RowSequence {
     return this.stepsByRow.get(workedRowIndex) ?? [];
   }
 
+  /** Returns `getSteps` of every index from 0 to `workedRowIndex`. */
+  listStepsUpTo(workedRowIndex: number): Step[] {
+    return [...this.stepsByRow].flatMap(([index, steps]) => (index <= workedRowIndex ? steps : []));
+  }
+
   expandRow(workedRowIndex: number): ExpandedRow {
     return this.expansion.expandRow(workedRowIndex);
   }
 
-  /** Returns the open-ended row repeat that a row belongs to, whether or not the user has ended it. */
-  findOpenEndedRepeat(workedRowIndex: number): RowRepeat | undefined {
-    const repeatStepId = this.workedRows[workedRowIndex]?.repeatStepId;
-    return this.section.rowRepeats.find(({ stepId, rowCount }) => stepId === repeatStepId && rowCount === null);
+  /** Returns the open-ended row repeat with `stepId`, whether or not the user has ended it. */
+  findOpenEndedRepeat(stepId: string | null | undefined): RowRepeat | undefined {
+    return this.openEndedRepeats.find((repeat) => repeat.stepId === stepId);
   }
 
   /** True for a row whose number is not known, because it follows `openRepeat`. */
@@ -91,7 +104,8 @@ export class RowSequence {
     const indexById = this.workedRows.findIndex((entry) => entry.row.id === rowId && entry.repeatIndex === repeatIndex);
     if (indexById >= 0) {
       // When an open-ended repeat is given other rows, its passes are renumbered, but the fabric keeps its length.
-      const isRenumbered = this.rowNumbers[indexById] !== rowNumber && this.findOpenEndedRepeat(indexById);
+      const isRenumbered =
+        this.rowNumbers[indexById] !== rowNumber && this.findOpenEndedRepeat(this.workedRows[indexById]?.repeatStepId);
       return isRenumbered ? this.findNearestPass(anchor) : indexById;
     }
     const indexByNumber = this.rowNumbers.findIndex((number) => number >= rowNumber);

@@ -1,6 +1,7 @@
 import type { Position, RowAnchor } from '@crochet/contracts';
 import type { PatternContent, Step } from '@crochet/pattern';
 
+import { endPassedRowSteps } from './endPassedRowSteps';
 import { getRowSequence } from './getRowSequence';
 import { OPEN_REPEAT_ROW_COUNT, type RowSequence } from './RowSequence';
 import type { SectionCopyKey } from './sectionCopies';
@@ -31,6 +32,10 @@ export function getRowCount({ sequence }: Cursor): number {
 
 export function getSteps({ sequence, workedRowIndex }: Cursor): readonly Step[] {
   return sequence?.getSteps(workedRowIndex) ?? [];
+}
+
+export function getCurrentStep(cursor: Cursor): Step | undefined {
+  return cursor.stitchIndex === 0 ? getSteps(cursor)[cursor.stepIndex] : undefined;
 }
 
 export function isLastRow(cursor: Cursor): boolean {
@@ -86,7 +91,7 @@ export function isSamePosition(first: Position, second: Position): boolean {
 /** The inverse of `getPosition`. `pattern` may have been edited since `position` was stored. */
 export function resolvePosition(pattern: PatternContent | null, position: Position): Cursor {
   const { stepIndex, stitchIndex } = position;
-  const sequence = pattern && getRowSequence(pattern, position, position.repeatRowCounts);
+  const sequence = pattern && getRowSequence(pattern, position, endPassedRowSteps(pattern, position));
   if (!sequence) {
     return { sequence, workedRowIndex: Math.max(0, position.rowNumber - 1), stepIndex, stitchIndex };
   }

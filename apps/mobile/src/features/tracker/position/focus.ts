@@ -1,6 +1,6 @@
 import type { ExpandedRow, Step, StitchRun } from '@crochet/pattern';
 
-import { type Cursor, getSteps, isAfterLastRow } from './cursor';
+import { type Cursor, getCurrentStep, isAfterLastRow } from './cursor';
 import type { RowSequence } from './RowSequence';
 
 /** What one tap completes: one written stitch (an increase is one), or a whole run such as "sc 8". */
@@ -25,8 +25,8 @@ export type Focus =
   | { kind: 'complete' };
 
 export function getFocus(cursor: Cursor, tapUnit: TapUnit): Focus {
-  const step = getSteps(cursor)[cursor.stepIndex];
-  if (step && cursor.stitchIndex === 0) {
+  const step = getCurrentStep(cursor);
+  if (step) {
     return { kind: 'step', step };
   }
   if (isAfterLastRow(cursor)) {

@@ -1,5 +1,6 @@
 import { joinLabelParts } from '../../../formatting/formatText';
 import { type Cursor, getRowAnchor, getRowCount, getSteps, isAfterLastRow, isComplete } from './cursor';
+import { isStepRow } from './rowSteps';
 
 export function getRowNoun({ sequence }: Cursor): 'row' | 'round' {
   return !sequence || sequence.section.constructionType === 'flatRows' ? 'row' : 'round';
@@ -42,6 +43,9 @@ function listRowLabelParts(cursor: Cursor): string[] {
   const workedRow = sequence?.workedRows[workedRowIndex];
   if (!workedRow?.repeatStepId) {
     return [rowPart];
+  }
+  if (isStepRow(workedRow)) {
+    return [rowPart, `${noun} ${workedRow.repeatIndex + 1} of this step`];
   }
   return [rowPart, `pattern ${noun} ${workedRow.row.index}`, `repeat ${workedRow.repeatIndex + 1}`];
 }
