@@ -4,6 +4,7 @@ import { getSum } from '../math/numbers';
 import { listCorners } from '../surfaces/outline';
 import { buildPieces } from './buildPieces';
 import { listMotifUses, type MotifUse } from './buildSheet';
+import { listWorkedPieces } from './listWorkedPieces';
 import { countPositions, listLocations } from './locations';
 import type { ShapedPiece } from './piece';
 
@@ -35,8 +36,12 @@ export function countPanels(piece: ShapedPiece, content: PatternContent): number
 
 /** Lists everything that is crocheted for `content`. */
 export function listPieceUses(content: PatternContent): PieceUse[] {
-  const { shapedPieces, workedPieces } = buildPieces(content);
   const replaceColor: PieceUse['replaceColor'] = (colorKey) => colorKey;
+  // Shaping is slow, and only assembly data can add motifs, borders or panels.
+  if (!content.assembly) {
+    return listWorkedPieces(content).map((piece) => ({ piece, count: piece.section.copyCount, replaceColor }));
+  }
+  const { shapedPieces, workedPieces } = buildPieces(content);
   return shapedPieces.flatMap((piece) => {
     const { motifs } = piece.definition;
     const uses = [

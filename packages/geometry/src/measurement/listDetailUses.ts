@@ -20,6 +20,7 @@ function countDetailCopies(detail: Detail, instance: Instance): number {
 
 /** Lists the details of every instance of every piece of `content`. */
 export function listDetailUses(content: PatternContent): DetailUse[] {
+  if (!content.assembly) return [];
   return buildModel(content).items.flatMap(({ instances, copyCount }) =>
     instances.flatMap((instance) =>
       (instance.piece.definition.details ?? []).map((detail) => ({

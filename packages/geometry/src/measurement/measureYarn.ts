@@ -109,7 +109,8 @@ export function measureYarn(content: PatternContent): YarnLength[] {
       addAmount(meters, replaceColor(colorKey), count * tailMeters),
     );
   }
-  for (const piece of buildPieces(content).shapedPieces.filter(({ definition }) => definition.motifs)) {
+  const assembledPieces = content.assembly ? buildPieces(content).shapedPieces : [];
+  for (const piece of assembledPieces.filter(({ definition }) => definition.motifs)) {
     addAmount(meters, getJoinColorKey(piece), countPanels(piece, content) * measureMotifSeams(piece) * metersPerSc);
   }
   for (const { detail, piece, count } of listDetailUses(content)) {
