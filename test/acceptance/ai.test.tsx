@@ -1,4 +1,5 @@
 import { HAS_AI_CONSENT } from '@crochet/mobile/src/features/ai/aiConsent';
+import { DRAFT_HISTORY_KEYS } from '@crochet/mobile/src/features/ai/drafts/draftHistory';
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
 import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
@@ -131,6 +132,16 @@ describe('before a request', () => {
     await chargeGenerateUses(await launchTool('Generate'), 3);
     await submitPrompt();
     expect(await screen.findByText('No free Generate uses left')).toBeVisible();
+  });
+
+  it('shows no error after the paywall is closed', async () => {
+    const services = await launchTool('Generate');
+    await chargeGenerateUses(services, 3);
+    await submitPrompt();
+    await pressButton('Close');
+    const readHistory = () => openTestStores(services).accountValueStore.getValue(DRAFT_HISTORY_KEYS.generate);
+    await waitFor(() => expect(readHistory().pendingRequestId).toBeUndefined());
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 });
 

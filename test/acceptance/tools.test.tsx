@@ -1,5 +1,7 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
+import { PALETTE_DRAFT } from '@crochet/mobile/src/features/palettes/paletteDraft';
 import { createUserPattern } from '@crochet/mobile/src/features/patterns/createUserPattern';
+import { getAlternatesKey } from '@crochet/mobile/src/storage/ValueStore';
 import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { importPattern } from '@crochet/pattern';
@@ -105,6 +107,18 @@ it('saves a palette as a record', async () => {
 
   const [{ data }] = openTestStores(services).recordStore.listRecords('palette');
   expect([data.name, data.colors[0]]).toEqual(['Harbour', '#123456']);
+});
+
+it('cannot undo the edit of one palette draft in the other', async () => {
+  const services = createFakeServices();
+  const alternate = { paletteId: null, colors: [{ hex: '#123456', isLocked: false }] };
+  openTestStores(services).accountValueStore.setValue(getAlternatesKey(PALETTE_DRAFT), [alternate]);
+  await launchTool('Palette designer', services);
+  await pressButton('Move colour 2 up');
+
+  await pressButton('Switch drafts');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
 it('saves a resized pattern and opens it', async () => {

@@ -32,6 +32,11 @@ export function addAssumedTerms<Draft extends PatternTextDraft>(draft: Draft, us
   return isAssumed ? { ...draft, termsStyle: 'UK' } : draft;
 }
 
+/** The added lines can settle the terms, so they are detected again. */
+export function appendDraftText<Draft extends PatternTextDraft>(draft: Draft, text: string): Draft {
+  return { ...draft, text: `${draft.text}\n${text}`.trimStart(), termsStyle: undefined };
+}
+
 /** @throws {PatternError} If the text is not a pattern or exceeds a limit. */
 export function checkDraft(
   { text, termsStyle, sizeIndex }: PatternTextDraft,

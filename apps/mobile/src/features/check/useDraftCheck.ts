@@ -6,7 +6,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { useStores } from '../../hooks/useStores';
 import type { ValueKey } from '../../storage/ValueStore';
-import { addAssumedTerms, checkDraft, type PatternTextDraft } from './patternTextDraft';
+import { addAssumedTerms, appendDraftText, checkDraft, type PatternTextDraft } from './patternTextDraft';
 
 interface DraftCheck<Draft> {
   draft: Draft;
@@ -45,8 +45,7 @@ export function useDraftCheck<Draft extends PatternTextDraft>(key: ValueKey<Draf
   }
 
   function appendText(text: string): void {
-    const currentDraft = accountValueStore.getValue(key);
-    editDraft({ ...currentDraft, text: `${currentDraft.text}\n${text}`.trimStart() });
+    editDraft(appendDraftText(accountValueStore.getValue(key), text));
   }
 
   return { draft, ...outcome, editDraft, submitDraft, appendText };

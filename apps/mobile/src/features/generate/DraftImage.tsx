@@ -12,9 +12,9 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ProgressCard } from '../../ui/ProgressCard';
 import { SPACING } from '../../ui/theme';
-import { HAS_AI_CONSENT } from '../ai/aiConsent';
 import { DRAFT_HISTORY_KEYS, setDraftImage } from '../ai/drafts/draftHistory';
 import { useAiRequest } from '../ai/useAiRequest';
+import { useCanRequestAutomatically } from '../ai/useCanRequestAutomatically';
 import { UserPatternImage } from '../patterns/UserPatternImage';
 
 /** The image is a request of its own, so its failure leaves the pattern usable. */
@@ -39,7 +39,8 @@ function describeMissingImage(isOnline: boolean, error: unknown): string {
 function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
   const { createId } = useServices();
   const isOnline = useIsOnline();
-  const { accountValueStore, photoStore, recordStore } = useStores();
+  const isAutomatic = useCanRequestAutomatically();
+  const { photoStore, recordStore } = useStores();
   const [, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS.generate);
   const request = useAiRequest({
     tool: 'generate',
@@ -53,7 +54,7 @@ function ImageRequest({ pattern }: { pattern: Pattern }): ReactElement {
     },
   });
   const requestFirstImage = useEffectEvent(() => {
-    if (accountValueStore.getValue(HAS_AI_CONSENT)) {
+    if (isAutomatic) {
       request.submit(pattern.id);
     }
   });

@@ -66,7 +66,7 @@ export function PaletteScreen(): ReactElement {
       <HeaderAction>
         <IconButton icon={Undo2} label="Undo" disabled={history.length === 0} onPress={undoChange} />
       </HeaderAction>
-      <AlternateDraftNotice draftKey={PALETTE_DRAFT} />
+      <AlternateDraftNotice draftKey={PALETTE_DRAFT} onSwitch={() => setHistory([])} />
       <PalettePreview hexes={listHexes(draft)} />
       <VStack gap="xs">
         <Carousel gap={SPACING.sm}>

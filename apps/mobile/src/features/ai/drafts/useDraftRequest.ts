@@ -17,7 +17,8 @@ export function useDraftRequest<Input>(
 ): AiRequestState<Input> {
   const api = useApi();
   const [{ pendingRequestId }, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS[tool]);
-  // The error of a request that failed while the screen was closed.
+  // A request from before this visit has no `request.error` to explain its failure.
+  const [earlierRequestId] = useState(pendingRequestId);
   const [recoveryError, setRecoveryError] = useState<ApiError>();
   const request = useAiRequest({
     tool,
@@ -34,7 +35,9 @@ export function useDraftRequest<Input>(
       setHistory((history) => addDraft(history, state.draft));
       request.reset();
     } else if (state.status === 'missing') {
-      setRecoveryError(new ApiError('ai_unavailable', `Request ${requestId} ended without a draft`));
+      if (requestId === earlierRequestId) {
+        setRecoveryError(new ApiError('ai_unavailable', `Request ${requestId} ended without a draft`));
+      }
       setHistory((history) =>
         history.pendingRequestId === requestId ? { ...history, pendingRequestId: undefined } : history,
       );

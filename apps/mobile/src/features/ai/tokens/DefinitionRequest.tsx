@@ -3,18 +3,16 @@ import { formatCount } from '@crochet/pattern';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { useAuthState } from '../../../hooks/useAccount';
 import { useEntitlement } from '../../../hooks/useEntitlement';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { HAS_AI_CONSENT } from '../aiConsent';
 import { AiErrorNotice } from '../AiErrorNotice';
 import { RemainingUsesCaption } from '../RemainingUsesCaption';
 import { useAiRequest } from '../useAiRequest';
+import { useCanRequestAutomatically } from '../useCanRequestAutomatically';
 import { omitDefinitions, TOKEN_DEFINITIONS } from './tokenDefinitions';
 
 /** Explain reads a row while it is typed, so it waits for a pause. */
@@ -29,9 +27,7 @@ export function DefinitionRequest({ tool, ...unknownRows }: DefinitionRequestPro
   const { clock } = useServices();
   const [, setStoredDefinitions] = useStoredValue(TOKEN_DEFINITIONS);
   const { tier } = useEntitlement();
-  const { status } = useAuthState();
-  const [hasConsent] = useStoredValue(HAS_AI_CONSENT);
-  const isAutomatic = useIsOnline() && hasProAccess(tier) && hasConsent && status !== 'expired';
+  const isAutomatic = useCanRequestAutomatically() && hasProAccess(tier);
   const request = useAiRequest({
     tool,
     execute: async (ai, input: UnknownRows) => {
