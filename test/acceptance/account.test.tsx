@@ -110,7 +110,7 @@ describe('Sign-in', () => {
     await enterText('E-mail address', 'ada@example.com');
     await pressButton('Send me a sign-in link');
 
-    expect(await screen.findByText(/needs a connection/)).toBeVisible();
+    expect(await screen.findByText('Needs a connection')).toBeVisible();
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('ada@example.com');
   });
 

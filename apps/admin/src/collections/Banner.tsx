@@ -1,4 +1,5 @@
 import type { BannerTint, CollectionInput } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
 import { Box, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 
@@ -29,7 +30,7 @@ export function Banner({ collection }: { collection: Partial<CollectionInput> })
           {title}
         </Typography>
         <Typography variant="caption" color="textSecondary">
-          {publishedCount !== undefined && formatCount(publishedCount)}
+          {publishedCount !== undefined && describeCount(publishedCount)}
         </Typography>
       </Box>
       <CatalogImage imageKey={bannerImageKey} size={150} variant="square" />
@@ -37,9 +38,6 @@ export function Banner({ collection }: { collection: Partial<CollectionInput> })
   );
 }
 
-function formatCount(publishedCount: number): string {
-  if (publishedCount === 0) {
-    return 'Hidden until it has a published pattern';
-  }
-  return `${publishedCount} ${publishedCount === 1 ? 'pattern' : 'patterns'}`;
+function describeCount(publishedCount: number): string {
+  return publishedCount === 0 ? 'Hidden until it has a published pattern' : formatCount(publishedCount, 'pattern');
 }

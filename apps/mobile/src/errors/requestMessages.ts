@@ -5,7 +5,7 @@ import type { ConnectionErrorCode } from '../api/ConnectionError';
 const SERVER_PROBLEM = 'Our server has a problem. Please try again in a moment.';
 
 export const CONNECTION_MESSAGES: Record<ConnectionErrorCode, string> = {
-  offline: 'Needs a connection',
+  offline: 'Try again when you are back online.',
   unreachable: 'We could not reach the server. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',
   aborted: 'Cancelled',

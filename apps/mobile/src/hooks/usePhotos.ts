@@ -49,11 +49,6 @@ export function useAddPhotos(maxCount: number): (source: PhotoSource) => Promise
   };
 }
 
-export function useAddPhoto(): (source: PhotoSource) => Promise<AddedPhoto | null> {
-  const addPhotos = useAddPhotos(1);
-  return async (source) => (await addPhotos(source))[0] ?? null;
-}
-
 /** Downloads the photo if another device took it. */
 export function useStoredPhoto(storageKey: string): StoredPhotoState {
   const { files } = useServices();

@@ -3,8 +3,8 @@ import { getMediaEndpoint, uploadMediaEndpoint } from '@crochet/contracts';
 import type { ApiClient } from '../api/ApiClient';
 import { hasErrorCode, isRetryableError } from '../api/ConnectionError';
 import { Emitter } from '../services/Emitter';
+import { waitForEvent } from '../services/waiting';
 import type { PhotoStore } from '../storage/PhotoStore';
-import { waitForEvent } from './waiting';
 
 export type UploadState = 'pending' | 'uploaded' | 'failed';
 

@@ -3,13 +3,13 @@ import { deleteMediaEndpoint, MAX_PULL_WAIT_SECONDS } from '@crochet/contracts';
 import type { ApiClient } from '../api/ApiClient';
 import { Emitter } from '../services/Emitter';
 import type { Services } from '../services/Services';
+import { waitForDelay, waitForEvent } from '../services/waiting';
 import type { Stores } from '../storage/openStores';
 import type { StoredEnvelope } from '../storage/storedRecord';
 import { deleteExpiredFiles } from './deleteExpiredFiles';
 import { PhotoSync } from './PhotoSync';
 import { RecordSync } from './RecordSync';
 import { RetryingTask } from './RetryingTask';
-import { waitForDelay, waitForEvent } from './waiting';
 
 /** The first change is sent at once. The changes that follow it within this time share one request. */
 export const PUSH_INTERVAL_MS = 5000;

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Carousel } from './Carousel';
 import { Chip } from './Chip';
 import { HStack, VStack } from './Stack';
-import { Text } from './Text';
+import { Caption } from './Text';
+import { SPACING } from './theme';
 
 export interface Choice<Value> {
   value: Value;
@@ -17,23 +19,34 @@ interface ChoiceGroupProps<Value> {
 }
 
 /** A labelled set of radio chips. */
-export function ChoiceGroup<Value>({ label, choices, value, onChange }: ChoiceGroupProps<Value>): ReactElement {
+export function ChoiceGroup<Value>({ label, ...props }: ChoiceGroupProps<Value>): ReactElement {
   return (
     <VStack gap="xs">
-      <Text variant="captionBold" color="textSecondary">
-        {label}
-      </Text>
+      <Caption variant="captionBold">{label}</Caption>
       <HStack role="radiogroup" aria-label={label} gap="sm" wrap>
-        {choices.map((choice) => (
-          <Chip
-            key={choice.label}
-            role="radio"
-            label={choice.label}
-            isSelected={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
+        <RadioChips {...props} />
       </HStack>
     </VStack>
   );
+}
+
+/** Radio chips on one scrolling line, whose `label` is for screen readers only. */
+export function ChoiceCarousel<Value>({ label, ...props }: ChoiceGroupProps<Value>): ReactElement {
+  return (
+    <Carousel role="radiogroup" aria-label={label} gap={SPACING.sm}>
+      <RadioChips {...props} />
+    </Carousel>
+  );
+}
+
+function RadioChips<Value>({ choices, value, onChange }: Omit<ChoiceGroupProps<Value>, 'label'>): ReactElement[] {
+  return choices.map((choice) => (
+    <Chip
+      key={choice.label}
+      role="radio"
+      label={choice.label}
+      isSelected={choice.value === value}
+      onPress={() => onChange(choice.value)}
+    />
+  ));
 }

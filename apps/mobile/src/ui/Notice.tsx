@@ -20,7 +20,7 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
   error: CircleAlert,
 };
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Card } from './Card';
+import { LiveText } from './LiveText';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
 
 export function ProgressCard({ message }: { message: string }): ReactElement {
   return (
-    <Card accessible aria-busy aria-live="polite" align="center">
+    <Card accessible aria-busy align="center">
       <Spinner />
-      <Text align="center">{message}</Text>
+      <LiveText announcesOnMount align="center">
+        {message}
+      </LiveText>
     </Card>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Switch } from 'react-native';
 
-import { HStack, VStack } from './Stack';
-import { Text } from './Text';
-import { LIGHT_COLORS, MIN_TARGET_SIZE } from './theme';
+import { ListRow } from './ListRow';
+import { LIGHT_COLORS } from './theme';
 import { useColors } from './useColors';
 
 interface SwitchFieldProps {
@@ -15,25 +14,14 @@ interface SwitchFieldProps {
 
 export function SwitchField({ label, value, onChange, description }: SwitchFieldProps): ReactElement {
   const colors = useColors();
-  return (
-    <HStack style={styles.field}>
-      <VStack flex={1} gap="none">
-        <Text variant="bodyBold">{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </VStack>
-      <Switch
-        accessibilityLabel={label}
-        value={value}
-        onValueChange={onChange}
-        thumbColor={LIGHT_COLORS.surface}
-        trackColor={{ false: colors.outline, true: colors.primary }}
-      />
-    </HStack>
+  const control = (
+    <Switch
+      accessibilityLabel={label}
+      value={value}
+      onValueChange={onChange}
+      thumbColor={LIGHT_COLORS.surface}
+      trackColor={{ false: colors.outline, true: colors.primary }}
+    />
   );
+  return <ListRow title={label} description={description} trailing={control} />;
 }
-
-const styles = StyleSheet.create({ field: { minHeight: MIN_TARGET_SIZE } });

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, TEXT_VARIANTS } from './theme';
 import { useColors } from './useColors';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
@@ -30,4 +30,9 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
 /** Text that screen readers offer as a navigation point. */
 export function Heading({ variant = 'heading', ...props }: TextProps): ReactElement {
   return <Text role="heading" variant={variant} {...props} />;
+}
+
+/** Small secondary text. */
+export function Caption(props: TextProps): ReactElement {
+  return <Text variant="caption" color="textSecondary" {...props} />;
 }

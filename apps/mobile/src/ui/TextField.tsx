@@ -1,8 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { HStack, VStack } from './Stack';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { FONTS, RADIUS, SPACING, TEXT_VARIANTS } from './theme';
 import { useColors } from './useColors';
 
@@ -21,9 +22,7 @@ export function TextField({ label, hint, error, suffix, multiline, style, ...pro
   const hasError = error !== undefined;
   return (
     <VStack gap="xs">
-      <Text variant="captionBold" color="textSecondary">
-        {label}
-      </Text>
+      <Caption variant="captionBold">{label}</Caption>
       <HStack
         gap="none"
         style={[
@@ -45,16 +44,8 @@ export function TextField({ label, hint, error, suffix, multiline, style, ...pro
           </Text>
         )}
       </HStack>
-      {hasError && (
-        <Text role="alert" aria-live="polite" variant="captionBold" color="error">
-          {error}
-        </Text>
-      )}
-      {!hasError && hint !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      )}
+      {hasError && <FieldError message={error} />}
+      {!hasError && hint !== undefined && <Caption>{hint}</Caption>}
     </VStack>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { joinSentences } from '../../formatting/formatText';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { ACCOUNT_DELETION } from '../../sync/accountDeletion';
 import { Notice } from '../../ui/Notice';
@@ -13,7 +14,7 @@ export function AccountDeletedNotice(): ReactElement | null {
     deletion && (
       <Notice
         title="Your account has been deleted"
-        message={deletion.needsManualAppleRevocation ? `${MESSAGE} ${APPLE_MESSAGE}` : MESSAGE}
+        message={joinSentences(MESSAGE, deletion.needsManualAppleRevocation && APPLE_MESSAGE)}
       />
     )
   );

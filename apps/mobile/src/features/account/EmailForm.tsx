@@ -14,11 +14,11 @@ interface EmailFormProps {
 
 export function EmailForm({ defaultEmail, isSending, onSubmit }: EmailFormProps): ReactElement {
   const [text, setText] = useState(defaultEmail);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const email = emailSchema.safeParse(text).data;
 
   function submitEmail(): void {
-    setWasSubmitted(true);
+    setIsSubmitted(true);
     if (email !== undefined && !isSending) {
       onSubmit(email);
     }
@@ -32,7 +32,7 @@ export function EmailForm({ defaultEmail, isSending, onSubmit }: EmailFormProps)
         value={text}
         onChangeText={setText}
         hint="No password needed. New here? This creates your account."
-        error={wasSubmitted && email === undefined ? 'Enter an address like you@example.com.' : undefined}
+        error={isSubmitted && email === undefined ? 'Enter an address like you@example.com.' : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

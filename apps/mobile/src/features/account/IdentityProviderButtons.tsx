@@ -6,10 +6,10 @@ import { useApi } from '../../hooks/useAccount';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import type { IdentityProvider } from '../../services/IdentityProvider';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Spinner } from '../../ui/Spinner';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { SignInError } from './SignInError';
+import { Caption } from '../../ui/Text';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 /** Offers each provider that both the device and the server support. */
@@ -38,10 +38,8 @@ export function IdentityProviderButtons(): ReactElement | null {
   }
   return (
     <VStack>
-      <Text variant="caption" color="textSecondary" align="center">
-        or
-      </Text>
-      {signIn.isError && <SignInError title="You are not signed in" error={signIn.error} />}
+      <Caption align="center">or</Caption>
+      <ErrorNotice title="You are not signed in" error={signIn.error} />
       {providers.map((provider) => (
         <provider.SignInButton key={provider.name} onPress={() => startSignIn(provider)} />
       ))}

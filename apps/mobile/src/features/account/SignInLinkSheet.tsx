@@ -6,11 +6,11 @@ import { isRetryableError } from '../../api/ConnectionError';
 import { useApi, useAuthState } from '../../hooks/useAccount';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Sheet } from '../../ui/Sheet';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { UnsentWorkNotice } from '../settings/UnsentWorkNotice';
-import { SignInError } from './SignInError';
 import { LINK_REQUEST } from './signInValues';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
@@ -51,7 +51,7 @@ export function SignInLinkSheet({ code, sheetKey, onClose }: SignInLinkSheetProp
     const canRetry = isRetryableError(failedStep.error);
     return (
       <Sheet key={sheetKey} title={canRetry ? 'You are not signed in yet' : 'That link did not work'} onClose={onClose}>
-        <SignInError error={failedStep.error} />
+        <ErrorNotice error={failedStep.error} />
         {canRetry ? (
           <Button label="Try again" onPress={() => failedStep.mutate()} />
         ) : (

@@ -5,11 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { useApi, useAuthState } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { VStack } from '../../ui/Stack';
 import { EmailForm } from './EmailForm';
 import { IdentityProviderButtons } from './IdentityProviderButtons';
 import { LinkSentCard } from './LinkSentCard';
-import { SignInError } from './SignInError';
 import { LINK_REQUEST } from './signInValues';
 
 export function SignInMethods(): ReactElement {
@@ -33,7 +33,7 @@ export function SignInMethods(): ReactElement {
 
   return (
     <VStack>
-      {sendLink.isError && <SignInError title="The link was not sent" error={sendLink.error} />}
+      <ErrorNotice title="The link was not sent" error={sendLink.error} />
       {isLinkSent && linkRequest ? (
         <LinkSentCard
           email={linkRequest.email}

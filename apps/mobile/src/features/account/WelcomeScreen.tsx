@@ -6,7 +6,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { AccountDeletedNotice } from './AccountDeletedNotice';
 import { SignInMethods } from './SignInMethods';
@@ -20,9 +20,7 @@ export function WelcomeScreen(): ReactElement {
   const footer = (
     <VStack gap="none">
       <Button label="Continue without account" variant="text" onPress={() => setHasSkippedSignIn(true)} />
-      <Text variant="caption" color="textSecondary" align="center">
-        Everything then stays on this device.
-      </Text>
+      <Caption align="center">Everything then stays on this device.</Caption>
     </VStack>
   );
   return (

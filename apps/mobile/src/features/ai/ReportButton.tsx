@@ -11,16 +11,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useAccountManager } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Icon } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
 const REASON_CHOICES = reportReasonSchema.options.map((value) => ({ value, label: REPORT_REASON_LABELS[value] }));
@@ -35,9 +34,7 @@ export function ReportButton(reportedAnswer: ReportedAnswer): ReactElement {
       <Touchable label="Report this answer" onPress={() => setIsOpen(true)} style={styles.button}>
         <HStack gap="xs">
           <Icon icon={Flag} color="textSecondary" size={15} />
-          <Text variant="captionBold" color="textSecondary">
-            Report
-          </Text>
+          <Caption variant="captionBold">Report</Caption>
         </HStack>
       </Touchable>
       {isOpen && <ReportSheet {...reportedAnswer} onClose={() => setIsOpen(false)} />}
@@ -66,7 +63,7 @@ function ReportSheet({ tool, answer, onClose }: ReportedAnswer & { onClose: () =
       <Text color="textSecondary">
         Our editors will read the answer. They will not see who you are or what you asked.
       </Text>
-      {report.error && <Notice tone="error" message={getErrorMessage(report.error)} />}
+      <ErrorNotice error={report.error} />
       <Button label="Send report" isBusy={report.isPending} onPress={report.mutate} />
     </Sheet>
   );

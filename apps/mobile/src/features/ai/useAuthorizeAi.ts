@@ -5,9 +5,9 @@ import { ConnectionError } from '../../api/ConnectionError';
 import { useAuthState } from '../../hooks/useAccount';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
+import { useRequirement } from '../../hooks/useRequirement';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { useWaitForFocus } from '../../hooks/useWaitForFocus';
 import { useRequireAccount } from '../account/useRequireAccount';
 import { HAS_AI_CONSENT } from './aiConsent';
 
@@ -17,19 +17,14 @@ import { HAS_AI_CONSENT } from './aiConsent';
  */
 export function useAuthorizeAi(): () => Promise<boolean> {
   const navigation = useNavigation();
-  const waitForFocus = useWaitForFocus();
+  const checkRequirement = useRequirement();
   const { network } = useServices();
   const { accountValueStore } = useStores();
   const { features } = useRemoteConfig();
   const { tier } = useEntitlement();
   const isProWithoutAccount = useAuthState().status === 'local' && hasProAccess(tier);
   const requireAccount = useRequireAccount();
-
-  async function requestConsent(): Promise<boolean> {
-    navigation.navigate('AiConsent');
-    await waitForFocus();
-    return accountValueStore.getValue(HAS_AI_CONSENT);
-  }
+  const hasConsent = (): boolean => accountValueStore.getValue(HAS_AI_CONSENT);
 
   return async () => {
     if (!network.isOnline()) {
@@ -38,9 +33,8 @@ export function useAuthorizeAi(): () => Promise<boolean> {
     if (!features.aiText) {
       throw new ApiError('feature_unavailable', 'features.aiText is false');
     }
-    const hasConsent = accountValueStore.getValue(HAS_AI_CONSENT) || (await requestConsent());
     return (
-      hasConsent &&
+      (await checkRequirement(hasConsent, () => navigation.navigate('AiConsent'))) &&
       (isProWithoutAccount || requireAccount('Sign in to use the AI tools. You will come straight back here.'))
     );
   };

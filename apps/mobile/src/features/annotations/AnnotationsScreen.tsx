@@ -4,14 +4,14 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
-import { sortNewestFirst } from '../../storage/sortNewestFirst';
+import { sortNewestFirst } from '../../storage/sortByTime';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { JumpButton } from '../tracker/JumpButton';
 import type { Cursor } from '../tracker/position/cursor';
 import { formatPositionLabel } from '../tracker/position/positionLabels';
@@ -75,9 +75,7 @@ function AnnotationCard({ annotation, cursor, onEdit }: AnnotationCardProps): Re
         ) : (
           <Badge label={name} icon={icon} tone={tone} />
         )}
-        <Text variant="caption" color="textSecondary">
-          {cursor ? formatPositionLabel(cursor) : 'In a piece that was removed'}
-        </Text>
+        <Caption>{cursor ? formatPositionLabel(cursor) : 'In a piece that was removed'}</Caption>
       </HStack>
       {text !== '' && <Text>{text}</Text>}
       <HStack gap="xs" justify="flex-end" wrap>

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { formatInteger } from '../../formatting/formatText';
-import { useAddPhoto } from '../../hooks/usePhotos';
+import { useAddPhotos } from '../../hooks/usePhotos';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import type { PhotoSource } from '../../services/PhotoPicker';
@@ -108,10 +108,10 @@ interface PhotoControlsProps {
 
 /** An attached photo replaces the two buttons, so that the composer still fits above a small phone's keyboard. */
 function PhotoControls({ imageKey, disabled, onChange }: PhotoControlsProps): ReactElement {
-  const addPhoto = useAddPhoto();
+  const addPhotos = useAddPhotos(1);
 
   async function attachPhoto(source: PhotoSource): Promise<void> {
-    const photo = await addPhoto(source);
+    const [photo] = await addPhotos(source);
     if (photo) {
       onChange(photo.storageKey);
     }

@@ -7,7 +7,7 @@ import {
 } from '@crochet/contracts';
 import { z } from 'zod';
 
-import { sortNewestFirst } from '../../storage/sortNewestFirst';
+import { sortOldestFirst } from '../../storage/sortByTime';
 import type { ValueKey } from '../../storage/ValueStore';
 
 /** An account has one thread, on all of its devices. */
@@ -45,7 +45,7 @@ export function getQuestion({ text, imageKey, rowContext }: ChatDraft): string {
 
 /** Returns `messages` oldest first. */
 export function sortMessages(messages: readonly ChatMessage[]): ChatMessage[] {
-  return sortNewestFirst(messages, ({ createdAt }) => Date.parse(createdAt)).reverse();
+  return sortOldestFirst(messages, ({ createdAt }) => Date.parse(createdAt));
 }
 
 /** Returns the end of the thread and `draft`, with only the latest of their photos. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
 import { AiAssistedBadge } from '../ai/tokens/AiAssistedBadge';
 import { describeIssue } from './describeIssue';
@@ -45,17 +45,11 @@ function CheckEntryLine({ entry, isAiAssisted }: { entry: CheckEntry; isAiAssist
       style={styles.line}
     >
       <Icon icon={isVerified ? Check : CircleDashed} color={isVerified ? 'success' : 'textSecondary'} size={20} />
-      <Text variant="caption" color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
+      <Caption style={styles.label}>{label}</Caption>
       <VStack flex={1} gap="none">
         <Text>{text}</Text>
         {isAiAssisted && <AiAssistedBadge />}
-        {!isVerified && (
-          <Text variant="caption" color="textSecondary">
-            {status}
-          </Text>
-        )}
+        {!isVerified && <Caption>{status}</Caption>}
       </VStack>
     </HStack>
   );

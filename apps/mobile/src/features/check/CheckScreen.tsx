@@ -2,6 +2,7 @@ import { importPattern, type TermsStyle } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSavePattern } from '../../hooks/useSavePattern';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
@@ -18,8 +19,9 @@ import { PatternTextField } from './PatternTextField';
 import { useDraftCheck } from './useDraftCheck';
 
 export function CheckScreen(): ReactElement {
-  const { createId, toasts } = useServices();
-  const { accountValueStore, recordStore } = useStores();
+  const { createId } = useServices();
+  const { accountValueStore } = useStores();
+  const savePattern = useSavePattern();
   const { startProject } = useProjectActivation();
   const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(CHECK_DRAFT);
 
@@ -30,8 +32,7 @@ export function CheckScreen(): ReactElement {
       createId(),
       'imported',
     );
-    recordStore.saveRecord('pattern', pattern.id, pattern);
-    toasts.showSuccess('Saved to My patterns');
+    savePattern(pattern);
     editDraft(CHECK_DRAFT.defaultValue);
     startProject({ pattern });
   }
@@ -42,7 +43,7 @@ export function CheckScreen(): ReactElement {
         <AlternateDraftNotice draftKey={CHECK_DRAFT} onSwitch={editDraft} />
         <PatternTextField
           label="Pattern text"
-          hint="Paste a whole pattern, notes and all. Every row is counted on your phone, even offline."
+          hint="Paste a whole pattern, notes and all. Every row is counted on this device, even offline."
           value={draft.text}
           onChangeText={(text) => editDraft({ text })}
           error={errorMessage}

@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { describeIssue, ISSUE_TITLES } from './describeIssue';
@@ -46,10 +46,10 @@ export function IssueCard({ issue, unit, sizeName, onApplyFix }: IssueCardProps)
         </HStack>
         <RowDiff side="original" originalText={originalText} correctedText={fixes[0]?.text ?? originalText} />
         <Text>{describeIssue(issue, unit)}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Caption>
           Expected {expected} · found {found}
           {sizeName !== undefined && ` · in size ${sizeName}`}
-        </Text>
+        </Caption>
       </VStack>
       {visibleFixes.map((fix, index) => (
         <VStack key={fix.text}>

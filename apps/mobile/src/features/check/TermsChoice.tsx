@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { TERMS_CHOICES } from '../patterns/patternChoices';
 
 interface TermsChoiceProps {
@@ -15,9 +15,7 @@ export function TermsChoice({ value, onChange }: TermsChoiceProps): ReactElement
   return (
     <VStack gap="xs">
       <ChoiceGroup label="Which terms is it written in?" choices={TERMS_CHOICES} value={value} onChange={onChange} />
-      <Text variant="caption" color="textSecondary">
-        “dc” is a tall stitch in US patterns, and a short one in British and Australian patterns.
-      </Text>
+      <Caption>“dc” is a tall stitch in US patterns, and a short one in British and Australian patterns.</Caption>
     </VStack>
   );
 }

@@ -2,30 +2,27 @@ import type { Explanation } from '@crochet/pattern';
 import type { LucideIcon } from 'lucide-react-native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { StitchSymbol } from '../chart/StitchSymbol';
-
-/** With less width than this at the standard text size, the summary takes a line of its own. */
-const MIN_SUMMARY_WIDTH = 150;
 
 export function ExplanationSummary({ explanation }: { explanation: Explanation }): ReactElement {
   const { title, summary, stitch, loop } = explanation;
-  const { fontScale } = useWindowDimensions();
   return (
     <HStack gap="lg" align="flex-start" wrap>
-      <Text style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>{summary}</Text>
+      <WrappingColumn minWidth={150}>
+        <Text>{summary}</Text>
+      </WrappingColumn>
       {stitch && (
         <Card gap="xs" align="center" style={styles.symbol}>
           <StitchSymbol stitch={stitch} loop={loop} size={52} label={`Chart symbol for ${title}`} />
-          <Text variant="caption" color="textSecondary">
-            In charts
-          </Text>
+          <Caption>In charts</Caption>
         </Card>
       )}
     </HStack>
@@ -105,7 +102,6 @@ export function ExplanationDetails({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  summary: { flexGrow: 1, flexShrink: 1 },
   symbol: { padding: SPACING.md },
   stepNumber: { minWidth: SPACING.lg },
 });

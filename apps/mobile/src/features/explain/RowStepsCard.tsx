@@ -6,7 +6,7 @@ import { joinLabelParts } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { NumberedStep } from './ExplanationDetails';
@@ -26,9 +26,7 @@ export function RowStepsCard({ explanation: { steps, sizeCount }, rowTermsStyle 
     <Card gap="sm">
       <VStack gap="none">
         <Heading>In plain English</Heading>
-        <Text variant="caption" color="textSecondary">
-          {joinLabelParts([`${termsStyle} terms${conversionNote}`, sizeNote])}
-        </Text>
+        <Caption>{joinLabelParts([`${termsStyle} terms${conversionNote}`, sizeNote])}</Caption>
       </VStack>
       {steps.map(({ text, substeps }, index) => (
         <View key={index} accessible>

@@ -15,8 +15,13 @@ it("reads an ambiguous row in the user's terms", () => {
   expect(explanation.chips[0].explanation.stitch.id).toBe('sc');
 });
 
-it.each(['0', '1.5', 'twelve', '10001'])('rejects the previous count %s', (previousCountText) => {
-  expect(explainDraft({ text: 'sc 6', previousCountText }, 'US').previousCountError).toMatch(/whole number/);
+it.each([
+  ['0', 'Enter a number above 0.'],
+  ['1.5', 'Enter a whole number.'],
+  ['twelve', 'Enter a number, such as 12.'],
+  ['10001', 'Enter 1 to 10,000.'],
+])('rejects the previous count %s', (previousCountText, expectedMessage) => {
+  expect(explainDraft({ text: 'sc 6', previousCountText }, 'US').previousCountError).toBe(expectedMessage);
 });
 
 it('rejects text that is too long for one row', () => {

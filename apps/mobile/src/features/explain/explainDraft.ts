@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { formatInteger } from '../../formatting/formatText';
 import type { ValueKey } from '../../storage/ValueStore';
+import { createNumberSchema, makeOptional } from '../tools/numberFields';
 
 const MAX_ROW_TEXT_LENGTH = 2000;
 
@@ -31,7 +32,7 @@ export const EXPLAIN_DRAFT: ValueKey<RowDraft> = {
   defaultValue: { text: '', previousCountText: '' },
 };
 
-const previousCountSchema = z.coerce.number().int().min(1).max(MAX_STITCHES_PER_ROW);
+const previousCountSchema = makeOptional(createNumberSchema({ min: 1, max: MAX_STITCHES_PER_ROW, isWhole: true }));
 
 export interface DraftExplanation {
   explanation?: RowExplanation;
@@ -96,12 +97,9 @@ export function explainDraft(
   userTermsStyle: TermsStyle,
   extraStitches?: ExtraStitch[],
 ): DraftExplanation {
-  const previousCount = previousCountSchema.safeParse(draft.previousCountText).data;
-  const isCountInvalid = previousCount === undefined && draft.previousCountText.trim() !== '';
+  const { data: previousCount, error } = previousCountSchema.safeParse(draft.previousCountText);
   return {
     ...explainText(draft.text, { previousCount, extraStitches, userTermsStyle }, draft.termsStyle ?? userTermsStyle),
-    previousCountError: isCountInvalid
-      ? `Enter a whole number from 1 to ${formatInteger(MAX_STITCHES_PER_ROW)}.`
-      : undefined,
+    previousCountError: error?.issues[0]?.message,
   };
 }

@@ -5,14 +5,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { joinSentences } from '../../formatting/formatText';
 import { useServices } from '../../hooks/useServices';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
+import { LiveText } from '../../ui/LiveText';
 import { Sheet } from '../../ui/Sheet';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { AiErrorNotice } from '../ai/AiErrorNotice';
@@ -64,11 +65,12 @@ function VersionControls(): ReactElement | null {
   if (drafts.length < 2) {
     return null;
   }
+  const version = `Version ${currentIndex + 1} of ${drafts.length}.`;
   return (
     <VStack gap="sm">
-      <Text aria-live="polite" color="textSecondary">
-        Version {currentIndex + 1} of {drafts.length}.{currentIndex > 0 && ' The rows that changed are marked below.'}
-      </Text>
+      <LiveText color="textSecondary">
+        {joinSentences(version, currentIndex > 0 && 'The rows that changed are marked below.')}
+      </LiveText>
       <HStack gap="sm" wrap>
         {currentIndex > 0 && (
           <Button label="Undo" icon={Undo2} variant="secondary" onPress={() => selectVersion(currentIndex - 1)} />

@@ -4,13 +4,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { hasErrorCode } from '../../api/ConnectionError';
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Notice } from '../../ui/Notice';
 import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressCard } from '../../ui/ProgressCard';
-import { RetryNotice } from '../../ui/RetryNotice';
 import { VStack } from '../../ui/Stack';
 import { WrittenSteps } from '../explain/ExplanationDetails';
 import { useRequirePro } from '../subscription/useRequirePro';
@@ -44,7 +43,7 @@ function DownloadStatus({ error, onRetry }: { error: Error | null; onRetry: () =
   if (hasErrorCode(error, 'offline')) {
     return <OfflineNotice message="This video downloads when you are back online. After that, it plays offline." />;
   }
-  return <RetryNotice title="The video did not download" message={getErrorMessage(error)} onRetry={onRetry} />;
+  return <ErrorNotice title="The video did not download" error={error} onRetry={onRetry} />;
 }
 
 function UnlockedVideo({ entry, onStepPress }: EntryVideoProps): ReactElement {
@@ -68,7 +67,9 @@ function UnlockedVideo({ entry, onStepPress }: EntryVideoProps): ReactElement {
   return (
     <StepsWithoutVideo entry={entry}>
       {hasPlaybackFailed ? (
-        <RetryNotice title="The video could not be played" message="Try again to load a fresh copy." onRetry={retry} />
+        <Notice tone="error" title="The video could not be played" message="Try again to load a fresh copy.">
+          <Button label="Try again" onPress={retry} />
+        </Notice>
       ) : (
         <DownloadStatus error={error} onRetry={retry} />
       )}

@@ -8,7 +8,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { WrappingColumn } from '../../ui/WrappingColumn';
 import { ExplanationSummary, TipsCard } from '../explain/ExplanationDetails';
 import { EntryVideo } from './EntryVideo';
@@ -19,9 +19,7 @@ function StitchNames({ terms }: Pick<StitchDefinition, 'terms'>): ReactElement {
       <HStack align="flex-start" wrap>
         {termsStyleSchema.options.map((style) => (
           <WrappingColumn key={style} accessible minWidth={110}>
-            <Text variant="caption" color="textSecondary">
-              {style} name
-            </Text>
+            <Caption>{style} name</Caption>
             <Text variant="bodyBold">
               {terms[style].name} ({terms[style].abbreviation})
             </Text>

@@ -99,7 +99,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
         'Charts',
         'Each symbol is one stitch. Read rows from the bottom up, the first from right to left and the next back again. Read rounds from the centre outwards, anticlockwise. Left-handers go the opposite way in both.',
       ],
-      ['When a row puzzles you', 'Paste it into Explain, in the AI Studio, and tap any part of it.'],
+      ['When a row puzzles you', 'Paste it into Explain, in AI Studio, and tap any part of it.'],
     ],
     nextEntryIds: ['single-crochet', 'increase'],
   },

@@ -4,7 +4,7 @@ import { useAuthState } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { useDeviceValue } from '../../hooks/useStoredValue';
 import { SwitchField } from '../../ui/SwitchField';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { IS_ANALYTICS_ENABLED, IS_CRASH_REPORTING_ENABLED } from './monitoringPreferences';
 
 export function MonitoringSwitches(): ReactElement {
@@ -13,11 +13,7 @@ export function MonitoringSwitches(): ReactElement {
   const [isAnalyticsEnabled, setIsAnalyticsEnabled] = useDeviceValue(IS_ANALYTICS_ENABLED);
   const [isCrashReportingEnabled, setIsCrashReportingEnabled] = useDeviceValue(IS_CRASH_REPORTING_ENABLED);
   if (status === 'local') {
-    return (
-      <Text variant="caption" color="textSecondary">
-        Without an account, the app sends us no usage statistics or crash reports.
-      </Text>
-    );
+    return <Caption>Without an account, the app sends us no usage statistics or crash reports.</Caption>;
   }
   return (
     <>

@@ -1,10 +1,10 @@
 import { convertHslToHex, type HslColor } from '@crochet/calculators';
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { Text } from '../../ui/Text';
+import { Slider } from '../../ui/Slider';
+import { Caption } from '../../ui/Text';
 import { MIN_TARGET_SIZE } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 
@@ -25,9 +25,7 @@ export function ChannelSlider({ label, channel, hsl, onChange }: ChannelSliderPr
   const maximum = CHANNEL_MAXIMUMS[channel];
   return (
     <View>
-      <Text variant="captionBold" color="textSecondary">
-        {label}
-      </Text>
+      <Caption variant="captionBold">{label}</Caption>
       <View>
         <Svg width="100%" height={TRACK_HEIGHT} style={styles.track}>
           <Defs>
@@ -44,16 +42,14 @@ export function ChannelSlider({ label, channel, hsl, onChange }: ChannelSliderPr
           <Rect width="100%" height={TRACK_HEIGHT} rx={TRACK_HEIGHT / 2} fill={`url(#channel-${channel})`} />
         </Svg>
         <Slider
-          accessibilityLabel={label}
+          label={label}
           step={1}
-          tapToSeek
           maximumValue={maximum}
           value={hsl[channel]}
           onValueChange={(value) => onChange({ ...hsl, [channel]: value })}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor={colors.text}
-          style={styles.slider}
         />
       </View>
     </View>
@@ -62,5 +58,4 @@ export function ChannelSlider({ label, channel, hsl, onChange }: ChannelSliderPr
 
 const styles = StyleSheet.create({
   track: { position: 'absolute', top: (MIN_TARGET_SIZE - TRACK_HEIGHT) / 2 },
-  slider: { height: MIN_TARGET_SIZE },
 });

@@ -10,9 +10,9 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
-import { HStack, VStack } from '../../ui/Stack';
+import { ListRow } from '../../ui/ListRow';
+import { HStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { WrappingColumn } from '../../ui/WrappingColumn';
@@ -83,17 +83,7 @@ function ColorButton({ name, hex, onPress }: { name: string; hex: string; onPres
   const shadeName = useMemo(() => getShadeName(hex), [hex]);
   return (
     <Touchable label={`Change ${name}, ${shadeName}`} onPress={onPress}>
-      <HStack>
-        <Swatch hex={hex} size={40} />
-        <VStack flex={1} gap="none">
-          <Text variant="bodyBold" numberOfLines={1}>
-            {capitalize(shadeName)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {hex.toUpperCase()}
-          </Text>
-        </VStack>
-      </HStack>
+      <ListRow title={capitalize(shadeName)} description={hex.toUpperCase()} leading={<Swatch hex={hex} size={40} />} />
     </Touchable>
   );
 }

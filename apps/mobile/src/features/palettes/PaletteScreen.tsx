@@ -14,7 +14,7 @@ import { HeaderAction } from '../../ui/HeaderAction';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
@@ -78,9 +78,7 @@ export function PaletteScreen(): ReactElement {
             />
           ))}
         </Carousel>
-        <Text variant="caption" color="textSecondary">
-          Tap a harmony to build on your first colour, or lock the ones to keep.
-        </Text>
+        <Caption>Tap a harmony to build on your first colour, or lock the ones to keep.</Caption>
       </VStack>
       <TitledGroup title={savedPalette?.data.name ?? 'Your colours'}>
         <ColorList colors={colors} onChange={changeColors} />

@@ -1,3 +1,5 @@
+import { createSequence } from '@crochet/geometry/math';
+
 /** The stitches of one row or round, as SVG path data in a square of `PREVIEW_SIZE`. */
 export interface PreviewBand {
   posts: string;
@@ -12,10 +14,6 @@ const MIN_GRANNY_ROUND_COUNT = 5;
 /** As a fraction of the height of a row. */
 const POST = { start: 0.16, end: 0.7, head: 0.86 };
 
-function createRange(length: number): number[] {
-  return Array.from({ length }, (_, index) => index);
-}
-
 function formatLine(...coordinates: number[]): string {
   return `M${coordinates.map((value) => value.toFixed(1)).join(' ')}`;
 }
@@ -24,8 +22,8 @@ function formatLine(...coordinates: number[]): string {
 export function drawStripes(): { bands: PreviewBand[]; yarnWidth: number } {
   const rowHeight = PREVIEW_SIZE / STRIPE.rowCount;
   const pitch = PREVIEW_SIZE / STRIPE.stitchCount;
-  const centers = createRange(STRIPE.stitchCount + 1).map((index) => index * pitch);
-  const bands = createRange(STRIPE.rowCount).map((rowIndex) => {
+  const centers = createSequence(STRIPE.stitchCount + 1, (index) => index * pitch);
+  const bands = createSequence(STRIPE.rowCount, (rowIndex) => {
     const getY = (fraction: number): number => (rowIndex + 1 - fraction) * rowHeight;
     const lean = (rowIndex % 2 === 0 ? 0.14 : -0.14) * pitch;
     return {
@@ -42,9 +40,9 @@ export function drawGrannySide(colorCount: number): { bands: PreviewBand[]; yarn
   const centerRadius = 0.35;
   const roundHeight = PREVIEW_SIZE / 2 / (roundCount + centerRadius);
   const pitch = 0.46 * roundHeight;
-  const bands = createRange(roundCount).map((roundIndex) => {
+  const bands = createSequence(roundCount, (roundIndex) => {
     const getY = (fraction: number): number => -(centerRadius + roundIndex + fraction) * roundHeight;
-    const clusterCenters = createRange(roundIndex + 1).map((index) => (index - roundIndex / 2) * 1.9 * roundHeight);
+    const clusterCenters = createSequence(roundIndex + 1, (index) => (index - roundIndex / 2) * 1.9 * roundHeight);
     const posts = clusterCenters.flatMap((x) =>
       [-1, 0, 1].map((side) =>
         formatLine(x + 0.6 * side * pitch, getY(POST.start), x + 1.2 * side * pitch, getY(POST.end)),

@@ -14,7 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { FormSheet } from '../../ui/FormSheet';
 import { ScreenFrame } from '../../ui/Screen';
 import { StoredPhoto } from '../../ui/StoredPhoto';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { type ProgressPhoto, useProgressPhotos } from './useProgressPhotos';
@@ -98,9 +98,7 @@ function PhotoTile({ photo, onPress }: { photo: ProgressPhoto; onPress: () => vo
   return (
     <Touchable label={`Photo from ${date}`} onPress={onPress} style={styles.tile}>
       <StoredPhoto storageKey={photo.data.storageKey} label="Progress photo" style={styles.photo} />
-      <Text variant="caption" color="textSecondary">
-        {date}
-      </Text>
+      <Caption>{date}</Caption>
     </Touchable>
   );
 }

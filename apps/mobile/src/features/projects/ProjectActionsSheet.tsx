@@ -24,11 +24,21 @@ interface ProjectActionsSheetProps {
   children?: ReactNode;
 }
 
+const STATUS_ACTIONS = {
+  active: { title: 'Resume', icon: Play },
+  paused: { title: 'Pause', icon: Pause },
+  finished: { title: 'Mark as finished', icon: CircleCheck },
+};
+const NEXT_STATUSES: Record<ProjectStatus, ProjectStatus[]> = {
+  active: ['paused', 'finished'],
+  paused: ['active', 'finished'],
+  finished: ['active'],
+};
+
 export function ProjectActionsSheet({ project, onClose, onDeleted, children }: ProjectActionsSheetProps): ReactElement {
   const { toasts } = useServices();
   const { recordStore } = useStores();
-  const { resumeProject } = useProjectActivation();
-  const { name, status } = project.data;
+  const { name } = project.data;
   const [page, setPage] = useState<'menu' | 'rename' | 'delete'>('menu');
   const [draftName, setDraftName] = useState(name);
   const isNameEmpty = draftName.trim() === '';
@@ -37,15 +47,6 @@ export function ProjectActionsSheet({ project, onClose, onDeleted, children }: P
     onClose();
     if (!isNameEmpty && draftName !== name) {
       recordStore.updateRecord('project', project.id, { name: draftName.trim() });
-    }
-  }
-
-  function changeStatus(nextStatus: ProjectStatus): void {
-    onClose();
-    if (nextStatus === 'active') {
-      resumeProject(project.id);
-    } else {
-      recordStore.updateRecord('project', project.id, { status: nextStatus });
     }
   }
 
@@ -89,21 +90,27 @@ export function ProjectActionsSheet({ project, onClose, onDeleted, children }: P
       {children}
       <VStack gap="sm">
         <ListItem title="Rename" icon={Pencil} trailing={null} onPress={() => setPage('rename')} />
-        {status === 'active' ? (
-          <ListItem title="Pause" icon={Pause} trailing={null} onPress={() => changeStatus('paused')} />
-        ) : (
-          <ListItem title="Resume" icon={Play} trailing={null} onPress={() => changeStatus('active')} />
-        )}
-        {status !== 'finished' && (
-          <ListItem
-            title="Mark as finished"
-            icon={CircleCheck}
-            trailing={null}
-            onPress={() => changeStatus('finished')}
-          />
-        )}
+        <StatusItems project={project} onClose={onClose} />
         <ListItem title="Delete" icon={Trash} tone="error" trailing={null} onPress={() => setPage('delete')} />
       </VStack>
     </Sheet>
   );
+}
+
+function StatusItems({ project, onClose }: Pick<ProjectActionsSheetProps, 'project' | 'onClose'>): ReactElement[] {
+  const { recordStore } = useStores();
+  const { resumeProject } = useProjectActivation();
+
+  function changeStatus(status: ProjectStatus): void {
+    onClose();
+    if (status === 'active') {
+      resumeProject(project.id);
+    } else {
+      recordStore.updateRecord('project', project.id, { status });
+    }
+  }
+
+  return NEXT_STATUSES[project.data.status].map((status) => (
+    <ListItem key={status} {...STATUS_ACTIONS[status]} trailing={null} onPress={() => changeStatus(status)} />
+  ));
 }

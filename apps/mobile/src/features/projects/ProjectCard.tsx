@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { isComplete } from '../tracker/position/cursor';
@@ -45,17 +45,11 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
         {width >= MIN_THUMBNAIL_WINDOW_WIDTH * fontScale && <ProjectThumbnail projectId={project.id} />}
         <VStack flex={1} gap="xs">
           <View>
-            {caption !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {caption}
-              </Text>
-            )}
+            {caption !== undefined && <Caption>{caption}</Caption>}
             <Text variant="heading" numberOfLines={3} style={styles.name}>
               {name}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {positionLabel}
-            </Text>
+            <Caption>{positionLabel}</Caption>
           </View>
           {completedFraction !== null && <ProgressBar label="Progress" fraction={completedFraction} />}
         </VStack>

@@ -1,11 +1,11 @@
-import type { ProjectStatus } from '@crochet/contracts';
+import type { ProjectStatus, TypedRecord } from '@crochet/contracts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
-import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { PagedList } from '../../ui/PagedList';
 import { VStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
 import { ProjectCard } from './ProjectCard';
@@ -25,29 +25,19 @@ export function ProjectSection({ title, status, onOpenMenu }: ProjectSectionProp
     recordStore,
     useRecords('project').filter(({ data }) => data.status === status),
   );
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  function renderProject(project: TypedRecord<'project'>): ReactElement {
+    const { id, data } = project;
+    const menuButton = <IconButton icon={Ellipsis} label={`Options for ${data.name}`} onPress={() => onOpenMenu(id)} />;
+    return <ProjectCard key={id} project={project} action={menuButton} />;
+  }
+
   if (projects.length === 0) {
     return null;
   }
   return (
     <VStack>
       <Heading>{title}</Heading>
-      {projects.slice(0, visibleCount).map((project) => (
-        <ProjectCard
-          key={project.id}
-          project={project}
-          action={
-            <IconButton
-              icon={Ellipsis}
-              label={`Options for ${project.data.name}`}
-              onPress={() => onOpenMenu(project.id)}
-            />
-          }
-        />
-      ))}
-      {projects.length > visibleCount && (
-        <Button label="Show more" variant="text" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      <PagedList items={projects} pageSize={PAGE_SIZE} renderItem={renderProject} />
     </VStack>
   );
 }

@@ -1,12 +1,11 @@
 import { ResizeError, resizePattern, type ResizePlan, type ResizeTarget } from '@crochet/calculators';
-import { convertPatternTerms, type Pattern } from '@crochet/pattern';
+import type { Pattern } from '@crochet/pattern';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
+import { useSavePattern } from '../../hooks/useSavePattern';
 import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useSettings';
-import { useStores } from '../../hooks/useStores';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -14,22 +13,19 @@ import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
-import { formatGauge, formatLength, type Units } from '../patterns/formatMeasurements';
-import { DIMENSION_LABELS } from '../patterns/patternLabels';
-import { FieldGroup } from '../tools/FieldGroup';
-import { NumberField } from '../tools/NumberField';
+import { formatLength, type Units } from '../patterns/formatMeasurements';
 import { useToolForm } from '../tools/useToolForm';
 import { createResizedPattern } from './createResizedPattern';
-import { describeDimensions, getMainChange, getSizeHint, RESIZE_ERROR_MESSAGES } from './describeResize';
+import { describeDimensions, getMainChange, RESIZE_ERROR_MESSAGES } from './describeResize';
+import { ResizeFields } from './ResizeFields';
 import { createResizeForm } from './resizeForm';
 import { ResizeResult } from './ResizeResult';
 import { YarnSizeTable } from './YarnSizeTable';
 
 export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: ResizePlan }): ReactElement {
   const navigation = useNavigation();
-  const { createId, toasts } = useServices();
-  const { recordStore } = useStores();
-  const { termsStyle } = useSettings();
+  const { createId } = useServices();
+  const savePattern = useSavePattern();
   const scrollRef = useRef<ScrollView>(null);
   // One id for the screen, so that a double tap saves one pattern.
   const [patternId] = useState(createId);
@@ -43,11 +39,6 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   const lastResult = useMemo(() => target && resizePattern(plan, target), [plan, target]);
   const result = target === input ? lastResult : undefined;
   const resized = result instanceof ResizeError ? undefined : result;
-  const gauge = useMemo(
-    () => convertPatternTerms({ ...pattern, sections: [], gauge: plan.gauge }, termsStyle).gauge,
-    [pattern, plan, termsStyle],
-  );
-  const { original } = plan;
   useVoiceOverAnnouncement(resized ? describeDimensions(resized, plan, units) : '');
 
   function submitSize(): void {
@@ -57,11 +48,10 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
     })();
   }
 
-  function savePattern(): void {
+  function saveAndOpen(): void {
     if (resized) {
       const sizeLabel = formatLength(getMainChange(resized, plan).resizedCm, units);
-      recordStore.saveRecord('pattern', patternId, createResizedPattern(pattern, resized, patternId, sizeLabel));
-      toasts.showSuccess('Saved to My patterns');
+      savePattern(createResizedPattern(pattern, resized, patternId, sizeLabel));
       navigation.dispatch(StackActions.replace('UserPattern', { patternId }));
     }
   }
@@ -71,7 +61,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   }
 
   const footer = resized ? (
-    <Button label="Save as a new pattern" onPress={savePattern} />
+    <Button label="Save as a new pattern" onPress={saveAndOpen} />
   ) : (
     <VStack gap="sm">
       {result instanceof ResizeError && <Notice tone="warning" message={RESIZE_ERROR_MESSAGES.sizeUnavailable} />}
@@ -80,28 +70,11 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   );
   return (
     <Screen scrollRef={scrollRef} footer={footer}>
-      <ScreenTitle title={pattern.title} subtitle={`As written, about ${describeDimensions(original, plan, units)}.`} />
-      <FieldGroup title="The size you want" hint={getSizeHint(plan, units)}>
-        {plan.canSetWidth && (
-          <NumberField control={control} name="width" label={DIMENSION_LABELS[original.fields.width]} unit={units} />
-        )}
-        {plan.canSetLength && (
-          <NumberField
-            control={control}
-            name="length"
-            label={DIMENSION_LABELS[original.fields.length]}
-            unit={units}
-            placeholder={plan.canSetWidth ? 'To scale' : undefined}
-          />
-        )}
-      </FieldGroup>
-      <FieldGroup
-        title={termsStyle === 'UK' ? 'Your tension' : 'Your gauge'}
-        hint={`${pattern.gauge ? 'In the pattern' : 'The pattern gives none, so sizes are a guess until you enter yours. Assumed'}: ${formatGauge(gauge, units)}`}
-      >
-        <NumberField control={control} name="stitches" label="Stitches" placeholder="Optional" />
-        <NumberField control={control} name="rows" label="Rows" placeholder="Optional" />
-      </FieldGroup>
+      <ScreenTitle
+        title={pattern.title}
+        subtitle={`As written, about ${describeDimensions(plan.original, plan, units)}.`}
+      />
+      <ResizeFields control={control} pattern={pattern} plan={plan} units={units} />
       {target && resized ? (
         <VStack gap="lg" onLayout={scrollToResult}>
           <ResizeResult resized={resized} target={target} plan={plan} units={units} />

@@ -1,35 +1,41 @@
 import { planResize, ResizeError } from '@crochet/calculators';
 import type { Pattern } from '@crochet/pattern';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { Deferred } from '../../ui/Deferred';
 import { Notice } from '../../ui/Notice';
+import { ProgressCard } from '../../ui/ProgressCard';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { Spinner } from '../../ui/Spinner';
 import { RESIZE_ERROR_MESSAGES } from './describeResize';
 import { ResizeEditor } from './ResizeEditor';
 import { YarnSizeTable } from './YarnSizeTable';
 
 export function ResizePatternScreen({ route }: StaticScreenProps<{ pattern: Pattern }>): ReactElement {
   const { pattern } = route.params;
-  // Planning takes longer than a frame, so the screen opens first.
-  const deferredPattern = useDeferredValue<Pattern | null>(pattern, null);
-  const plan = useMemo(() => deferredPattern && planResize(deferredPattern), [deferredPattern]);
-  if (plan && !(plan instanceof ResizeError)) {
-    return <ResizeEditor pattern={pattern} plan={plan} />;
-  }
-  return (
+  const fallback = (
     <Screen>
       <ScreenTitle title={pattern.title} />
-      {plan ? (
-        <>
-          <Notice title="Resize this one with your yarn and hook" message={RESIZE_ERROR_MESSAGES[plan.code]} />
-          <YarnSizeTable pattern={pattern} />
-        </>
-      ) : (
-        <Spinner label="Reading the pattern" />
-      )}
+      <ProgressCard message="Reading the pattern…" />
     </Screen>
+  );
+  return (
+    <Deferred fallback={fallback}>
+      <ResizeOptions pattern={pattern} />
+    </Deferred>
+  );
+}
+
+function ResizeOptions({ pattern }: { pattern: Pattern }): ReactElement {
+  const plan = useMemo(() => planResize(pattern), [pattern]);
+  return plan instanceof ResizeError ? (
+    <Screen>
+      <ScreenTitle title={pattern.title} />
+      <Notice title="Resize this one with your yarn and hook" message={RESIZE_ERROR_MESSAGES[plan.code]} />
+      <YarnSizeTable pattern={pattern} />
+    </Screen>
+  ) : (
+    <ResizeEditor pattern={pattern} plan={plan} />
   );
 }

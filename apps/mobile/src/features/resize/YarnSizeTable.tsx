@@ -7,7 +7,7 @@ import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { WrappingColumn } from '../../ui/WrappingColumn';
 import { listPatternFacts } from '../patterns/listPatternFacts';
@@ -29,27 +29,25 @@ export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern:
                 <Text variant="bodyBold" color={color}>
                   {getYarnWeight(yarnWeight).commonName}
                 </Text>
-                <Text variant="caption" color="textSecondary">
+                <Caption>
                   {`${hookMm} mm hook`}
                   {totalMeters > 0 && `\n${formatYarnLength(totalMeters * scale, units)} of yarn`}
-                </Text>
+                </Caption>
               </WrappingColumn>
               <WrappingColumn minWidth={100}>
                 <Text variant="bodyBold" color={color} align="right">
                   {isOriginal ? 'As written' : formatPercentage(scale)}
                 </Text>
-                <Text variant="caption" color="textSecondary" align="right">
-                  {sizeLines.join('\n')}
-                </Text>
+                <Caption align="right">{sizeLines.join('\n')}</Caption>
               </WrappingColumn>
             </HStack>
           );
         })}
       </Card>
-      <Text variant="caption" color="textSecondary">
+      <Caption>
         {pattern.yarnWeight === undefined && 'The pattern names no yarn weight, so worsted is assumed. '}
         These are estimates. Choose eyes, buttons and other trims to match the new size.
-      </Text>
+      </Caption>
     </TitledGroup>
   );
 });

@@ -14,10 +14,12 @@ import type { ToolForm, ToolValues } from '../tools/toolForms';
 /** A gauge that differs by more than this factor belongs to another yarn weight. */
 const MAX_GAUGE_RATIO = 2;
 
+export type ResizeValues = ToolValues<'width' | 'length' | 'stitches' | 'rows'>;
+
 export function createResizeForm(
   { original, gauge, bodyPart, canSetWidth, canSetLength }: ResizePlan,
   units: Units,
-): ToolForm<ToolValues<'width' | 'length' | 'stitches' | 'rows'>, ResizeTarget> {
+): ToolForm<ResizeValues, ResizeTarget> {
   const { widthCm, lengthCm = widthCm } = original;
   const createSizeSchema = (sizeCm: number): NumberSchema =>
     createLengthSchema(units, MIN_RESIZE_SCALE * sizeCm, MAX_RESIZE_SCALE * sizeCm);

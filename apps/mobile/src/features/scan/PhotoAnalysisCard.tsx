@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { HStack, VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 
 const CONSTRUCTION_TITLES: Record<ConstructionType, string> = {
@@ -44,9 +44,7 @@ export function PhotoAnalysisCard({ analysis, imageKey }: PhotoAnalysisCardProps
           </VStack>
         );
       })}
-      <Text variant="caption" color="textSecondary">
-        This is the AI’s reading of one photo. The draft adds up, but may not match the original.
-      </Text>
+      <Caption>This is the AI’s reading of one photo. The draft adds up, but may not match the original.</Caption>
     </Card>
   );
 }

@@ -7,9 +7,9 @@ import { type ReactElement, useState } from 'react';
 import { useAuthState } from '../../hooks/useAccount';
 import { Button } from '../../ui/Button';
 import { ListItem } from '../../ui/ListItem';
+import { ListRow } from '../../ui/ListRow';
 import { TitledCard } from '../../ui/TitledCard';
 import { SignOutSheet } from './SignOutSheet';
-import { StatusRow } from './StatusRow';
 import { SyncStatusRow } from './SyncStatusRow';
 
 export function AccountSection(): ReactElement {
@@ -19,7 +19,8 @@ export function AccountSection(): ReactElement {
   if (status === 'local') {
     return (
       <TitledCard title="Account">
-        <StatusRow
+        <ListRow
+          accessible
           icon={Smartphone}
           tone="neutral"
           title="Saved on this device only"
@@ -31,7 +32,8 @@ export function AccountSection(): ReactElement {
   }
   return (
     <TitledCard title="Account">
-      <StatusRow
+      <ListRow
+        accessible
         icon={UserRound}
         tone="neutral"
         title={status === 'signedIn' ? 'Signed in' : 'Sign-in has expired'}

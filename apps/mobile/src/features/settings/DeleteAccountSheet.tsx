@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useAccountManager } from '../../hooks/useAccount';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -29,7 +29,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           <ManageSubscriptionButton />
         </Notice>
       )}
-      {error && <Notice tone="error" title="The deletion did not go through" message={getErrorMessage(error)} />}
+      <ErrorNotice title="The deletion did not go through" error={error} />
       <Button label="Delete everything" variant="destructive" isBusy={isPending} onPress={mutate} />
       <Button label="Keep my account" variant="text" disabled={isPending} onPress={onClose} />
     </Sheet>

@@ -9,7 +9,6 @@ import { BACKUP_MIME_TYPE } from '../../sync/backup/backupFormat';
 import { exportBackup } from '../../sync/backup/exportBackup';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
-import { Spinner } from '../../ui/Spinner';
 
 export function ExportItem(): ReactElement {
   const services = useServices();
@@ -32,8 +31,8 @@ export function ExportItem(): ReactElement {
         title="Export my data"
         description="Projects, patterns, photos and PDFs in one file"
         icon={Share}
-        trailing={isPending ? <Spinner /> : undefined}
-        onPress={isPending ? () => undefined : mutate}
+        isBusy={isPending}
+        onPress={mutate}
       />
       {isError && (
         <Notice

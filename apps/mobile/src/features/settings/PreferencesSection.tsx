@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { TitledCard } from '../../ui/TitledCard';
 import { TERMS_CHOICES } from '../patterns/patternChoices';
 
@@ -39,11 +39,7 @@ export function PreferencesSection(): ReactElement {
         value={settings.handedness}
         onChange={(handedness) => updateSettings({ handedness })}
       />
-      {settings.handedness === 'left' && (
-        <Text variant="caption" color="textSecondary">
-          Charts and videos are mirrored for you.
-        </Text>
-      )}
+      {settings.handedness === 'left' && <Caption>Charts and videos are mirrored for you.</Caption>}
     </TitledCard>
   );
 }

@@ -2,14 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import { type Backup, readBackup } from '../../sync/backup/readBackup';
 import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { ListItem } from '../../ui/ListItem';
-import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { Spinner } from '../../ui/Spinner';
 import { RestoreSheet } from './RestoreSheet';
 
 /** Storage providers disagree on the type of an archive. */
@@ -44,12 +42,12 @@ export function RestoreItem(): ReactElement {
         title="Restore from a file"
         description="Brings back what you exported"
         icon={ArchiveRestore}
-        trailing={isPending ? <Spinner /> : undefined}
-        onPress={isPending ? () => undefined : mutate}
+        isBusy={isPending}
+        onPress={mutate}
       />
       {error && (
         <Sheet title="Nothing was restored" onClose={reset}>
-          <Notice tone="error" message={getErrorMessage(error)} />
+          <ErrorNotice error={error} />
           <Button label="OK" variant="secondary" onPress={reset} />
         </Sheet>
       )}

@@ -11,10 +11,10 @@ import type { Backup } from '../../sync/backup/readBackup';
 import { listRevertedProjects, restoreBackup } from '../../sync/backup/restoreBackup';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { StatusRow } from './StatusRow';
 
 function describeContent({ records, photosByKey }: Backup): string {
   const countRecords = (kind: RecordKind): number =>
@@ -49,7 +49,8 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
   return (
     <Sheet title="Restore this file?" onClose={isPending ? () => undefined : onClose}>
       <Card>
-        <StatusRow
+        <ListRow
+          accessible
           icon={Archive}
           tone="neutral"
           title={`Exported ${formatDate(backup.createdAt)}`}

@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 
 import { useSyncClient } from '../../hooks/useAccount';
 import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
 import type { Tone } from '../../ui/theme';
 import { describeSyncStatus, type SyncDescription } from './describeSyncStatus';
-import { StatusRow } from './StatusRow';
 import { useSyncStatus } from './useSyncStatus';
 
 const APPEARANCE_BY_STATE: Record<SyncDescription['state'], { icon: LucideIcon; tone: Tone }> = {
@@ -25,7 +25,7 @@ export function SyncStatusRow(): ReactElement {
   const { state, title, description } = describeSyncStatus(useSyncStatus());
   return (
     <>
-      <StatusRow {...APPEARANCE_BY_STATE[state]} title={title} description={description} />
+      <ListRow accessible {...APPEARANCE_BY_STATE[state]} title={title} description={description} />
       {state === 'failed' && <Button label="Try now" variant="secondary" onPress={() => syncClient.restart()} />}
     </>
   );

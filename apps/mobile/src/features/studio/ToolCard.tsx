@@ -1,18 +1,16 @@
 import type { AiTool } from '@crochet/contracts';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Card } from '../../ui/Card';
 import { IconCircle } from '../../ui/Icon';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useToolStatus } from './useToolStatus';
-
-/** From this font scale, a card takes a whole row. */
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 interface ToolCardProps {
   tool: AiTool;
@@ -34,7 +32,7 @@ export function ToolCard({
   worksOffline = false,
   onPress,
 }: ToolCardProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { label, isReachable } = useToolStatus(tool);
   const offlineToolStatus = isReachable ? `AI help: ${label}` : 'Works offline';
   const status = worksOffline ? offlineToolStatus : label;
@@ -43,15 +41,13 @@ export function ToolCard({
       label={title}
       accessibilityHint={`${description} ${status}`}
       onPress={() => onPress()}
-      style={[styles.fill, { flexBasis: fontScale < SINGLE_COLUMN_FONT_SCALE ? '40%' : '100%' }]}
+      style={[styles.fill, { flexBasis: isLargeText ? '100%' : '40%' }]}
     >
       <Card gap="sm" style={styles.fill}>
         <IconCircle icon={icon} tone={tone} />
         <VStack gap="none" style={styles.fill}>
           <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
+          <Caption>{description}</Caption>
         </VStack>
         <Text variant="captionBold" color={isReachable ? 'text' : 'textSecondary'}>
           {status}

@@ -6,7 +6,7 @@ import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { isActiveProject } from '../projects/isActiveProject';
 import { sortByLastUse } from '../projects/sortByLastUse';
 
@@ -21,9 +21,7 @@ export function PauseProjectCard({ onPaused }: { onPaused: () => void }): ReactE
 
   return (
     <Card gap="xs">
-      <Text variant="caption" color="textSecondary">
-        Pausing is free, and keeps your place.
-      </Text>
+      <Caption>Pausing is free, and keeps your place.</Caption>
       {sortByLastUse(recordStore, activeProjects).map(({ id, data }) => (
         <HStack key={id}>
           <VStack flex={1}>

@@ -5,13 +5,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import type { Plan } from '../../services/Billing';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Icon } from '../../ui/Icon';
-import { RetryNotice } from '../../ui/RetryNotice';
 import { Spinner } from '../../ui/Spinner';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
@@ -29,11 +28,7 @@ export function PlanPicker({ query, selectedPeriod, onSelect }: PlanPickerProps)
   }
   if (query.isLoadingError) {
     return (
-      <RetryNotice
-        title="We could not load the prices"
-        message={getErrorMessage(query.error)}
-        onRetry={() => void query.refetch()}
-      />
+      <ErrorNotice title="We could not load the prices" error={query.error} onRetry={() => void query.refetch()} />
     );
   }
   return (
@@ -73,11 +68,7 @@ function PlanOption({ plan, isSelected, onPress }: PlanOptionProps): ReactElemen
         <HStack flex={1} gap="xs" justify="space-between" wrap>
           <VStack gap="none">
             <Text variant="bodyBold">{name}</Text>
-            {trial !== null && (
-              <Text variant="caption" color="textSecondary">
-                {trial}
-              </Text>
-            )}
+            {trial !== null && <Caption>{trial}</Caption>}
           </VStack>
           <Text variant="heading">{price}</Text>
         </HStack>

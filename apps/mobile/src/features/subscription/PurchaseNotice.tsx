@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Notice } from '../../ui/Notice';
 import type { PurchaseOutcome } from './PurchaseManager';
 
@@ -17,10 +17,7 @@ interface PurchaseNoticeProps {
 }
 
 /** Explains why a purchase or a restore did not start Pro. A cancellation needs no explanation. */
-export function PurchaseNotice({ outcome, error }: PurchaseNoticeProps): ReactElement | null {
-  if (error) {
-    return <Notice tone="error" message={getErrorMessage(error)} />;
-  }
+export function PurchaseNotice({ outcome, error }: PurchaseNoticeProps): ReactElement {
   const message = outcome && OUTCOME_MESSAGES[outcome];
-  return message ? <Notice message={message} /> : null;
+  return message ? <Notice message={message} /> : <ErrorNotice error={error} />;
 }

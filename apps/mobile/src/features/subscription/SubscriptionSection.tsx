@@ -6,9 +6,9 @@ import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
 import { VStack } from '../../ui/Stack';
 import { TitledCard } from '../../ui/TitledCard';
-import { StatusRow } from '../settings/StatusRow';
 import { describeEntitlement } from './describeEntitlement';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { RestorePurchasesButton } from './RestorePurchasesButton';
@@ -22,7 +22,7 @@ export function SubscriptionSection(): ReactElement {
   const isPro = hasProAccess(entitlement.tier);
   return (
     <TitledCard title="Subscription">
-      <StatusRow icon={Crown} {...describeEntitlement(entitlement, freeLimits, clock.getTime())} />
+      <ListRow accessible icon={Crown} {...describeEntitlement(entitlement, freeLimits, clock.getTime())} />
       <VStack gap="sm">
         {!isPro && (
           <Button label="See what Pro adds" variant="secondary" onPress={() => void requirePro({ kind: 'request' })} />

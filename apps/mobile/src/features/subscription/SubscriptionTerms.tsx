@@ -4,7 +4,7 @@ import { useOpenLegalPage } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/Button';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { STORE_DETAILS } from './storeDetails';
 
 export function SubscriptionTerms(): ReactElement {
@@ -12,10 +12,10 @@ export function SubscriptionTerms(): ReactElement {
   const openLegalPage = useOpenLegalPage();
   return (
     <VStack gap="xs">
-      <Text variant="caption" color="textSecondary" align="center">
+      <Caption align="center">
         Pro renews automatically, and is billed by {STORE_DETAILS[billing.store].label}. To avoid a charge, cancel there
         at least 24 hours before it is due. Nothing you have made is deleted when Pro ends.
-      </Text>
+      </Caption>
       <HStack justify="center" wrap>
         <Button label="Terms of use" variant="text" onPress={() => openLegalPage('terms')} />
         <Button label="Privacy policy" variant="text" onPress={() => openLegalPage('privacy')} />

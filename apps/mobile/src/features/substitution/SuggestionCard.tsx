@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import type { Units } from '../patterns/formatMeasurements';
 import { describeSuggestion, formatYarnDetails, summarizeYarn } from './describeYarn';
 
@@ -22,14 +22,10 @@ export function SuggestionCard({ suggestion, requirements, units }: SuggestionCa
   return (
     <Card>
       <VStack gap="none">
-        <Text variant="captionBold" color="textSecondary">
-          {yarn.brand}
-        </Text>
+        <Caption variant="captionBold">{yarn.brand}</Caption>
         <Heading>{yarn.line}</Heading>
         <Text variant="captionBold">{summarizeYarn(yarn, units)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatYarnDetails(suggestion, units)}
-        </Text>
+        <Caption>{formatYarnDetails(suggestion, units)}</Caption>
       </VStack>
       <VStack accessible gap="none">
         <Text variant="captionBold" color="success">

@@ -6,13 +6,13 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
+import { ChoiceCarousel } from '../../ui/ChoiceGroup';
 import { Notice } from '../../ui/Notice';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
 import { WrappingColumn } from '../../ui/WrappingColumn';
 import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 import { FieldGroup } from '../tools/FieldGroup';
@@ -39,12 +39,18 @@ const FIBER_LABELS: Record<FiberFamily, string> = {
   hair: 'Alpaca or mohair',
   silky: 'Bamboo or silk',
 };
+const FIBER_CHOICES = [
+  { value: undefined, label: 'Any fibre' },
+  ...FIBER_FAMILIES.map((value) => ({ value, label: FIBER_LABELS[value] })),
+];
+const FILTERS = [
+  { name: 'isWoolFree', label: 'No wool' },
+  { name: 'isMachineWashable', label: 'Machine washable' },
+] as const;
 
 export function SuggestionList({ original, pattern }: SuggestionListProps): ReactElement {
-  const navigation = useNavigation();
   const [fiberFamily, setFiberFamily] = useState<FiberFamily>();
   const [filters, setFilters] = useStoredValue(YARN_FILTERS);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { control, input, units } = useToolForm(
     useCallback((formUnits: Units) => createAmountForm(formUnits, !pattern), [pattern]),
   );
@@ -54,7 +60,6 @@ export function SuggestionList({ original, pattern }: SuggestionListProps): Reac
   );
   const patternRequirements = pattern ? listYarnRequirements(pattern) : [];
   const requirements = input?.amount ? [{ name: 'In all', meters: input.amount }] : patternRequirements;
-  const { isWoolFree, isMachineWashable } = filters;
 
   function clearFilters(): void {
     setFilters({});
@@ -63,20 +68,7 @@ export function SuggestionList({ original, pattern }: SuggestionListProps): Reac
 
   return (
     <Screen>
-      <Card tone="primary">
-        <HStack gap="xs" wrap>
-          <WrappingColumn accessible minWidth={120}>
-            <Text variant="bodyBold">{original.name}</Text>
-            <Text variant="caption">{summarizeYarn(original.profile, units)}</Text>
-          </WrappingColumn>
-          <Button
-            label="Change"
-            accessibilityLabel="Change the yarn to replace"
-            variant="text"
-            onPress={() => navigation.navigate('YarnSearch')}
-          />
-        </HStack>
-      </Card>
+      <OriginalYarnCard original={original} units={units} />
       {patternRequirements.length === 0 && (
         <FieldGroup>
           <NumberField
@@ -89,49 +81,59 @@ export function SuggestionList({ original, pattern }: SuggestionListProps): Reac
         </FieldGroup>
       )}
       <VStack gap="sm">
-        <Carousel role="radiogroup" aria-label="Fibre" gap={SPACING.sm}>
-          {[undefined, ...FIBER_FAMILIES].map((family) => (
-            <Chip
-              key={family ?? 'any'}
-              role="radio"
-              label={family ? FIBER_LABELS[family] : 'Any fibre'}
-              isSelected={family === fiberFamily}
-              onPress={() => setFiberFamily(family)}
-            />
-          ))}
-        </Carousel>
-        <HStack gap="sm" wrap>
-          <Chip
-            role="checkbox"
-            label="No wool"
-            isSelected={isWoolFree}
-            onPress={() => setFilters({ ...filters, isWoolFree: !isWoolFree })}
-          />
-          <Chip
-            role="checkbox"
-            label="Machine washable"
-            isSelected={isMachineWashable}
-            onPress={() => setFilters({ ...filters, isMachineWashable: !isMachineWashable })}
-          />
-        </HStack>
+        <ChoiceCarousel label="Fibre" choices={FIBER_CHOICES} value={fiberFamily} onChange={setFiberFamily} />
+        <FilterChips />
       </VStack>
       {suggestions.length === 0 && (
         <Notice message="No yarn of a similar weight passes these filters.">
           <Button label="Clear the filters" variant="text" onPress={clearFilters} />
         </Notice>
       )}
-      {suggestions.slice(0, visibleCount).map((suggestion) => (
-        <SuggestionCard
-          key={getYarnName(suggestion.yarn)}
-          suggestion={suggestion}
-          requirements={requirements}
-          units={units}
-        />
-      ))}
-      {suggestions.length > visibleCount && (
-        <Button label="Show more" variant="secondary" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      <PagedList
+        items={suggestions}
+        pageSize={PAGE_SIZE}
+        renderItem={(item) => (
+          <SuggestionCard key={getYarnName(item.yarn)} suggestion={item} requirements={requirements} units={units} />
+        )}
+      />
       <YarnDataCredit />
     </Screen>
+  );
+}
+
+function OriginalYarnCard({ original, units }: { original: OriginalYarn; units: Units }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Card tone="primary">
+      <HStack gap="xs" wrap>
+        <WrappingColumn accessible minWidth={120}>
+          <Text variant="bodyBold">{original.name}</Text>
+          <Text variant="caption">{summarizeYarn(original.profile, units)}</Text>
+        </WrappingColumn>
+        <Button
+          label="Change"
+          accessibilityLabel="Change the yarn to replace"
+          variant="text"
+          onPress={() => navigation.navigate('YarnSearch')}
+        />
+      </HStack>
+    </Card>
+  );
+}
+
+function FilterChips(): ReactElement {
+  const [filters, setFilters] = useStoredValue(YARN_FILTERS);
+  return (
+    <HStack gap="sm" wrap>
+      {FILTERS.map(({ name, label }) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          label={label}
+          isSelected={filters[name]}
+          onPress={() => setFilters({ ...filters, [name]: !filters[name] })}
+        />
+      ))}
+    </HStack>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
 const LINKS = {
@@ -15,14 +15,14 @@ export function YarnDataCredit(): ReactElement {
   const openUrl = useOpenUrl();
   return (
     <VStack gap="sm">
-      <Text variant="caption" color="textSecondary">
+      <Caption>
         * Model-labelled: supplied by an AI model and not checked against a label. Drape is an estimate. With an
         allergy, always read the label.
-      </Text>
-      <Text variant="caption" color="textSecondary">
+      </Caption>
+      <Caption>
         Yarn data adapted from temperature-blanket.com under CC BY 4.0: a subset, with names and weights standardised,
         merged with figures from Ravelry, makers and shops. Brand names belong to their owners.
-      </Text>
+      </Caption>
       <HStack gap="lg" wrap>
         {Object.entries(LINKS).map(([label, url]) => (
           <Touchable key={url} role="link" label={label} onPress={() => openUrl(url)} style={styles.link}>

@@ -7,11 +7,11 @@ import type { ScrollView } from 'react-native';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
+import { FieldError } from '../../ui/FieldError';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { SWATCH_SIZES, YARN_UNITS } from '../patterns/formatMeasurements';
 import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { FieldGroup } from '../tools/FieldGroup';
@@ -33,6 +33,7 @@ export function YarnLabelScreen({ route }: StaticScreenProps<{ searchedName: str
   const { features } = useRemoteConfig();
   const { control, reset, handleSubmit, values, units } = useToolForm(createLabelForm);
   const weight = useController({ control, name: 'weight' });
+  const weightError = weight.fieldState.error?.message;
   const startLabel = useEffectEvent(() => {
     if (searchedName !== '' && searchedName !== values.name) {
       reset({ ...createLabelForm(units).defaultValues, name: searchedName });
@@ -71,11 +72,7 @@ export function YarnLabelScreen({ route }: StaticScreenProps<{ searchedName: str
           value={weight.field.value}
           onChange={weight.field.onChange}
         />
-        {weight.fieldState.error && (
-          <Text role="alert" variant="captionBold" color="error">
-            {weight.fieldState.error.message}
-          </Text>
-        )}
+        {weightError !== undefined && <FieldError message={weightError} />}
       </VStack>
       <FormTextField
         control={control}

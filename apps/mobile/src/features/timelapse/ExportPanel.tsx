@@ -2,15 +2,15 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/ConnectionError';
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ErrorNotice } from '../../ui/ErrorNotice';
+import { LiveText } from '../../ui/LiveText';
 import { Notice } from '../../ui/Notice';
 import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Text } from '../../ui/Text';
 import type { ExportProgress } from './exportTimelapse';
 import { useTimelapseExport } from './useTimelapseExport';
 
@@ -28,7 +28,7 @@ export function ExportPanel({ storageKeys }: { storageKeys: readonly string[] })
   if (progress) {
     return (
       <Card>
-        <Text aria-live="polite">{STAGE_LABELS[progress.stage]}…</Text>
+        <LiveText announcesOnMount>{`${STAGE_LABELS[progress.stage]}…`}</LiveText>
         <ProgressBar label={STAGE_LABELS[progress.stage]} fraction={progress.fraction} />
         <Button label="Cancel" variant="text" onPress={cancelExport} />
       </Card>
@@ -42,12 +42,7 @@ export function ExportPanel({ storageKeys }: { storageKeys: readonly string[] })
   }
   return (
     <>
-      {error && (
-        <Notice
-          tone="error"
-          message={hasErrorCode(error, 'not_found') ? MISSING_PHOTO_MESSAGE : getErrorMessage(error)}
-        />
-      )}
+      <ErrorNotice error={error} message={hasErrorCode(error, 'not_found') ? MISSING_PHOTO_MESSAGE : undefined} />
       <Button label="Export video" icon={Share} onPress={startExport} />
     </>
   );

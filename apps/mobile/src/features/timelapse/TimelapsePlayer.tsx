@@ -1,5 +1,4 @@
 import { getPhotosPerSecond } from '@crochet/contracts';
-import Slider from '@react-native-community/slider';
 import { useIsFocused } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -10,10 +9,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { formatShortDate } from '../../formatting/formatDates';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../../ui/IconButton';
+import { Slider } from '../../ui/Slider';
 import { HStack, VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
+import { RADIUS } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import type { ProgressPhoto } from '../progressPhotos/useProgressPhotos';
 
@@ -74,16 +74,13 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
           onPress={togglePlayback}
         />
         <Slider
-          accessibilityLabel="Photo"
+          label="Photo"
           accessibilityValue={{ text: `${photoIndex + 1} of ${photos.length}` }}
           step={1}
           maximumValue={lastIndex}
           value={photoIndex}
           onSlidingStart={() => setIsPaused(true)}
           onValueChange={setRequestedIndex}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.primary}
           style={styles.slider}
         />
       </HStack>
@@ -96,5 +93,5 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
 
 const styles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
-  slider: { flex: 1, height: MIN_TARGET_SIZE },
+  slider: { flex: 1 },
 });

@@ -8,8 +8,8 @@ import {
 
 import type { ApiClient } from '../../api/ApiClient';
 import type { Clock } from '../../services/Clock';
+import { waitForDelay } from '../../services/waiting';
 import type { PhotoSync } from '../../sync/PhotoSync';
-import { waitForDelay } from '../../sync/waiting';
 import { sampleEvenly } from './sampleEvenly';
 
 const POLL_INTERVAL_MS = 1_000;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading } from '../../ui/Text';
 
 export function FieldGroup({
   title,
@@ -18,11 +18,7 @@ export function FieldGroup({
       <HStack align="flex-start" wrap>
         {children}
       </HStack>
-      {hint !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && <Caption>{hint}</Caption>}
     </VStack>
   );
 }

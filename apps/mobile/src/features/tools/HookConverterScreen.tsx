@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { FormTextField } from '../../ui/FormTextField';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { CalculatorScreen } from './CalculatorScreen';
 import { describeHook } from './describeResults';
 import { FieldGroup } from './FieldGroup';
@@ -64,10 +64,10 @@ export function HookConverterScreen(): ReactElement {
       ) : (
         <PendingResult control={control} message="Enter a hook size to see its other names." />
       )}
-      <Text variant="caption" color="textSecondary">
+      <Caption>
         When in doubt, go by the millimetres. US sizes are the Craft Yarn Council’s. Old UK sizes are from
         crochetcalc.com, matifs.com and Tanulj horgolni.
-      </Text>
+      </Caption>
     </CalculatorScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { resizeStitchCount } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { formatLength, SWATCH_SIZES } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
@@ -50,9 +50,7 @@ export function ResizerScreen(): ReactElement {
       ) : (
         <PendingResult control={control} message="Enter the stitches and both widths to see your new count." />
       )}
-      <Text variant="caption" color="textSecondary">
-        To have every row rewritten for you, open a pattern and tap Resize.
-      </Text>
+      <Caption>To have every row rewritten for you, open a pattern and tap Resize.</Caption>
     </CalculatorScreen>
   );
 }

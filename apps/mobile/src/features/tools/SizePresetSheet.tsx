@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
 import type { Units } from '../patterns/formatMeasurements';
 
@@ -45,9 +45,7 @@ export function SizePresetSheet({ units, onSelect, onClose }: SizePresetSheetPro
           </Card>
         </TitledGroup>
       ))}
-      <Text variant="caption" color="textSecondary">
-        These are customary sizes from published guides, and designers vary.
-      </Text>
+      <Caption>These are customary sizes from published guides, and designers vary.</Caption>
     </Sheet>
   );
 }

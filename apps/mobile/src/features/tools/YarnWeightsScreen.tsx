@@ -1,4 +1,5 @@
 import { type NumberRange, YARN_WEIGHTS, type YarnWeight } from '@crochet/geometry';
+import { createSequence } from '@crochet/geometry/math';
 import { capitalize, STITCHES } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
@@ -7,7 +8,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
 import { WrappingColumn } from '../../ui/WrappingColumn';
 import { SWATCH_SIZES } from '../patterns/formatMeasurements';
@@ -32,10 +33,10 @@ export function YarnWeightsScreen(): ReactElement {
       {YARN_WEIGHTS.map((yarnWeight) => (
         <YarnWeightCard key={yarnWeight.weight} yarnWeight={yarnWeight} />
       ))}
-      <Text variant="caption" color="textSecondary">
+      <Caption>
         From the Craft Yarn Council’s Standard Yarn Weight System. UK and Australian names are customary, and labels
         often suggest a slightly smaller hook.
-      </Text>
+      </Caption>
     </Screen>
   );
 }
@@ -62,9 +63,7 @@ function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElemen
       {Object.entries(facts).map(([label, value]) => (
         <HStack key={label} accessible align="baseline" gap="none" wrap>
           <WrappingColumn minWidth={80}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
+            <Caption>{label}</Caption>
           </WrappingColumn>
           <WrappingColumn minWidth={120}>
             <Text>{capitalize(value)}</Text>
@@ -79,9 +78,9 @@ function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElemen
 function Strand({ thickness }: { thickness: number }): ReactElement {
   const colors = useColors();
   const pitch = 1.05 * thickness;
-  const twists = Array.from(
-    { length: Math.floor((STRAND.length - thickness / 2) / pitch) },
-    (_, index) =>
+  const twists = createSequence(
+    Math.floor((STRAND.length - thickness / 2) / pitch),
+    (index) =>
       `M${index * pitch + 0.3 * thickness} ${STRAND.height / 2 + thickness / 4}l${0.8 * thickness} ${-thickness / 2}`,
   );
   return (

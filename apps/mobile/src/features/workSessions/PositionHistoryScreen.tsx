@@ -1,19 +1,19 @@
 import type { TypedRecord } from '@crochet/contracts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { formatDateTime } from '../../formatting/formatDates';
 import { joinLabelParts } from '../../formatting/formatText';
 import { useRecords } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { JumpButton } from '../tracker/JumpButton';
 import { type Cursor, getPosition, isSamePosition, resolvePosition } from '../tracker/position/cursor';
 import { formatPositionLabel, getRowNoun } from '../tracker/position/positionLabels';
@@ -28,7 +28,11 @@ export function PositionHistoryScreen({ route }: StaticScreenProps<{ projectId: 
   const { projectId } = route.params;
   const { cursors } = useProjectProgress(projectId);
   const sessions = listHistorySessions(useRecords('workSession', projectId));
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  function renderSession(session: TypedRecord<'workSession'>): ReactNode {
+    const currentCursor = findCursor(cursors, session.data.lastPosition);
+    return currentCursor && <SessionCard key={session.id} session={session} currentCursor={currentCursor} />;
+  }
+
   return (
     <Screen>
       {sessions.length === 0 ? (
@@ -40,13 +44,7 @@ export function PositionHistoryScreen({ route }: StaticScreenProps<{ projectId: 
       ) : (
         <Text color="textSecondary">Where you stopped each time, on all your devices.</Text>
       )}
-      {sessions.slice(0, visibleCount).map((session) => {
-        const currentCursor = findCursor(cursors, session.data.lastPosition);
-        return currentCursor && <SessionCard key={session.id} session={session} currentCursor={currentCursor} />;
-      })}
-      {sessions.length > visibleCount && (
-        <Button label="Show earlier" variant="text" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      <PagedList items={sessions} pageSize={PAGE_SIZE} renderItem={renderSession} />
     </Screen>
   );
 }
@@ -64,17 +62,17 @@ function SessionCard({ session, currentCursor }: SessionCardProps): ReactElement
   const hasChangedRow = firstPosition.rowNumber !== lastPosition.rowNumber;
   return (
     <Card gap="xs">
-      <Text variant="caption" color="textSecondary">
+      <Caption>
         {joinLabelParts([formatDateTime(startedAt), session.deviceId === deviceId ? 'this device' : 'another device'])}
-      </Text>
+      </Caption>
       <Text variant="bodyBold">{formatPositionLabel(cursor)}</Text>
       <HStack justify="space-between" wrap>
-        <Text variant="caption" color="textSecondary">
+        <Caption>
           {joinLabelParts([
             hasChangedRow ? `from ${getRowNoun(cursor)} ${firstPosition.rowNumber}` : null,
             formatDuration(durationSec) ?? 'under a minute',
           ])}
-        </Text>
+        </Caption>
         {isSamePosition(getPosition(cursor), getPosition(currentCursor)) ? (
           <Badge label="You are here" tone="success" />
         ) : (

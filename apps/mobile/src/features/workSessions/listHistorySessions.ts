@@ -1,11 +1,11 @@
 import type { TypedRecord } from '@crochet/contracts';
 
+import { sortOldestFirst } from '../../storage/sortByTime';
 import { isSamePosition } from '../tracker/position/cursor';
 
 /** Returns the latest session first, without those in which the user only looked at a position that is listed. */
 export function listHistorySessions(sessions: readonly TypedRecord<'workSession'>[]): TypedRecord<'workSession'>[] {
-  return [...sessions]
-    .sort((first, second) => Date.parse(first.data.startedAt) - Date.parse(second.data.startedAt))
+  return sortOldestFirst(sessions, ({ data }) => Date.parse(data.startedAt))
     .filter(({ data }, index, sortedSessions) => {
       const previousPosition = sortedSessions[index - 1]?.data.lastPosition;
       return !previousPosition || !isSamePosition(previousPosition, data.lastPosition);

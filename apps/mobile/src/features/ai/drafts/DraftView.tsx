@@ -5,9 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../../hooks/useServices';
+import { useSavePattern } from '../../../hooks/useSavePattern';
 import { useStoredValue } from '../../../hooks/useStoredValue';
-import { useStores } from '../../../hooks/useStores';
 import { Button } from '../../../ui/Button';
 import { ConfirmationSheet } from '../../../ui/ConfirmationSheet';
 import { HeaderAction } from '../../../ui/HeaderAction';
@@ -36,26 +35,21 @@ function formatWarning(warning: string): string {
 export function DraftView({ tool, draft, progress, children, ...viewProps }: DraftViewProps): ReactElement {
   const { pattern, warnings } = draft;
   const navigation = useNavigation();
-  const { toasts } = useServices();
-  const { recordStore } = useStores();
+  const savePattern = useSavePattern();
   const { startProject } = useProjectActivation();
   const [, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS[tool]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const discardDraft = (): void => setHistory(EMPTY_HISTORY);
 
-  function savePattern(): void {
-    recordStore.saveRecord('pattern', pattern.id, pattern);
-    discardDraft();
-    toasts.showSuccess('Saved to My patterns');
-  }
-
   function saveAndOpen(): void {
-    savePattern();
+    savePattern(pattern);
+    discardDraft();
     navigation.dispatch(StackActions.replace('UserPattern', { patternId: pattern.id }));
   }
 
   function saveAndStart(): void {
-    savePattern();
+    savePattern(pattern);
+    discardDraft();
     startProject({ pattern });
   }
 

@@ -7,7 +7,7 @@ import { useStoredValue } from '../../../hooks/useStoredValue';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { HStack, VStack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { Caption, Text } from '../../../ui/Text';
 import { ReportButton } from '../ReportButton';
 import { AiAssistedBadge } from './AiAssistedBadge';
 import { DefinitionRequest, type DefinitionRequestProps } from './DefinitionRequest';
@@ -50,9 +50,7 @@ function DefinitionsCard({ tool, definitions }: Pick<TokenAssistanceProps, 'tool
         <VStack key={index} accessible gap="none">
           <Text variant="bodyBold">{capitalize(definition.token)}</Text>
           <Text>{definition.meaning}</Text>
-          <Text variant="caption" color="textSecondary">
-            {describeCounts(definition)} Your pattern may define it differently.
-          </Text>
+          <Caption>{describeCounts(definition)} Your pattern may define it differently.</Caption>
         </VStack>
       ))}
       <HStack justify="space-between" wrap>

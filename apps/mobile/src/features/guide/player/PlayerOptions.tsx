@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
+import { LiveText } from '../../../ui/LiveText';
 import { HStack, VStack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/theme';
@@ -94,9 +95,9 @@ export function PlayerOptions({ controller, isMirrored, onToggleMirror }: Player
       </HStack>
       {startSeconds !== null && (
         <HStack gap="none" justify="space-between" wrap>
-          <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.loopStatus}>
+          <LiveText announcesOnMount variant="caption" color="textSecondary" style={styles.loopStatus}>
             {endSeconds === null ? 'Now set B where the loop should end.' : 'Looping from A to B.'}
-          </Text>
+          </LiveText>
           <Button label="Clear loop" variant="text" onPress={controller.clearLoop} />
         </HStack>
       )}

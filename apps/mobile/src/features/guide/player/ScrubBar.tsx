@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -6,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../../ui/IconButton';
+import { Slider } from '../../../ui/Slider';
 import { HStack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
-import { MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
+import { Caption } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme';
 import { useColors } from '../../../ui/useColors';
 import type { VideoController } from './VideoController';
 import { formatVideoTime } from './videoTimes';
@@ -44,29 +44,23 @@ export function ScrubBar({ controller }: { controller: VideoController }): React
           </View>
         )}
         <Slider
-          accessibilityLabel="Position in the video"
-          tapToSeek
+          label="Position in the video"
           value={currentSeconds}
           maximumValue={durationSeconds}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.primary}
           onSlidingStart={controller.startScrubbing}
           onValueChange={controller.seekTo}
           onSlidingComplete={controller.finishScrubbing}
-          style={styles.slider}
         />
       </View>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.time}>
+      <Caption maxFontSizeMultiplier={1.3} style={styles.time}>
         {formatVideoTime(currentSeconds)} / {formatVideoTime(durationSeconds)}
-      </Text>
+      </Caption>
     </HStack>
   );
 }
 
 const styles = StyleSheet.create({
   track: { flex: 1 },
-  slider: { height: MIN_TARGET_SIZE },
   thumbRange: { position: 'absolute', inset: SPACING.md },
   loop: { position: 'absolute', top: -SPACING.xs, bottom: -SPACING.xs, borderLeftWidth: 2, borderRightWidth: 2 },
   time: { fontVariant: ['tabular-nums'] },

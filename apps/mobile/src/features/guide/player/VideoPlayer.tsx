@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { VStack } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { Caption } from '../../../ui/Text';
 import type { PlayableVideo } from '../useGuideVideo';
 import { VideoFrame } from '../VideoFrame';
 import { PlayerOptions } from './PlayerOptions';
@@ -73,10 +73,10 @@ export function VideoPlayer({ entry, video, onStepPress, onError }: VideoPlayerP
         onToggleMirror={() => setIsMirrored(!isMirrored)}
       />
       {!video.isFilmed && (
-        <Text variant="caption" color="textSecondary">
+        <Caption>
           A rendered animation, with the stitches drawn loose. Gold is the yarn from the ball, coral is on the hook, and
           teal is where the hook goes.
-        </Text>
+        </Caption>
       )}
       <StepList steps={entry.steps} currentIndex={chapterIndex} onStepPress={playStep} />
     </VStack>

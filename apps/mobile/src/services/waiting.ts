@@ -1,19 +1,19 @@
-import type { Clock } from '../services/Clock';
-import type { Subscribe } from '../services/Emitter';
+import type { Clock } from './Clock';
+import type { Subscribe } from './Emitter';
 
 /** Resolves at the next event of `subscribe`, or when `signal` aborts. */
-export function waitForEvent(subscribe: Subscribe<unknown>, signal: AbortSignal): Promise<void> {
-  if (signal.aborted) {
+export function waitForEvent(subscribe: Subscribe<unknown>, signal?: AbortSignal): Promise<void> {
+  if (signal?.aborted) {
     return Promise.resolve();
   }
   return new Promise((resolve) => {
     const finishWaiting = (): void => {
       unsubscribe();
-      signal.removeEventListener('abort', finishWaiting);
+      signal?.removeEventListener('abort', finishWaiting);
       resolve();
     };
     const unsubscribe = subscribe(finishWaiting);
-    signal.addEventListener('abort', finishWaiting);
+    signal?.addEventListener('abort', finishWaiting);
   });
 }
 

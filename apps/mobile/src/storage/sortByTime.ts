@@ -8,6 +8,10 @@ export function sortNewestFirst<Item>(items: readonly Item[], getTime: (item: It
     .map(({ item }) => item);
 }
 
+export function sortOldestFirst<Item>(items: readonly Item[], getTime: (item: Item) => number): Item[] {
+  return sortNewestFirst(items, (item) => -getTime(item));
+}
+
 export function sortByLastUpdate<Envelope extends RecordEnvelope>(records: readonly Envelope[]): Envelope[] {
   return sortNewestFirst(records, ({ updatedAt }) => Date.parse(updatedAt));
 }
