@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, MIN_TARGET_SIZE, RADIUS, type Tone, TONES } from './theme';
@@ -11,14 +11,14 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 interface IconCircleProps {
   icon: LucideIcon;

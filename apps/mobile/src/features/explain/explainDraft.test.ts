@@ -19,7 +19,7 @@ it.each([
   ['0', 'Enter a number above 0.'],
   ['1.5', 'Enter a whole number.'],
   ['twelve', 'Enter a number, such as 12.'],
-  ['10001', 'Enter 1 to 10,000.'],
+  ['10001', 'Enter 1 to 10000.'],
 ])('rejects the previous count %s', (previousCountText, expectedMessage) => {
   expect(explainDraft({ text: 'sc 6', previousCountText }, 'US').previousCountError).toBe(expectedMessage);
 });

@@ -1,7 +1,6 @@
 import { convertUnit, parseNumber, type Unit } from '@crochet/calculators';
 import { z } from 'zod';
 
-import { formatInteger } from '../../formatting/formatText';
 import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 interface NumberRule {
@@ -30,7 +29,7 @@ function getNumberError(
   }
   const roundLimit = (limit: number): number => Number(convertUnit(limit, baseUnit, unit).toPrecision(2));
   if (value < roundLimit(min) || value > roundLimit(max)) {
-    return `Enter ${roundLimit(min)} to ${formatInteger(roundLimit(max))}${unit === 'count' ? '' : ` ${unit}`}.`;
+    return `Enter ${roundLimit(min)} to ${roundLimit(max)}${unit === 'count' ? '' : ` ${unit}`}.`;
   }
   return isWhole && !Number.isInteger(value) ? 'Enter a whole number.' : undefined;
 }

@@ -1,4 +1,4 @@
-import { applyEdits, getSizeValue, type Quantity, type TextEdit } from '@crochet/pattern';
+import { applyEdits, getGreatestCommonDivisor, getSizeValue, type Quantity, type TextEdit } from '@crochet/pattern';
 
 import { ResizeError } from '../ResizeError';
 
@@ -39,10 +39,6 @@ export function addToQuantities(text: string, changes: readonly QuantityChange[]
     createQuantityEdit(text, quantity, getValue(quantity) + addedCount),
   );
   return rewriteText(text, edits);
-}
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
 }
 
 export function getLeastCommonMultiple(values: readonly number[]): number {
