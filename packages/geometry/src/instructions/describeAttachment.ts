@@ -8,7 +8,7 @@ import { describeBend } from './describeBend';
 import { describeDirection, describeFacing } from './describeDirection';
 import { describeLocations, referToPiece } from './describeLocation';
 import { statesSeam } from './notes';
-import { formatCount, getPieceNoun, joinClauses, joinWords } from './wording';
+import { spellNumber, getPieceNoun, joinClauses, joinWords } from './wording';
 
 /** A smaller `cup` needs no shaping by hand. */
 const MIN_MENTIONED_CUP = 0.4;
@@ -74,7 +74,7 @@ export function closesParent({ definition, form }: ShapedPiece, parent: ShapedPi
 export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, content: PatternContent): string {
   const { definition, join } = piece;
   const [count, parentCount] = [countCopiesPerParent(piece), countInstances(parent, content)];
-  const pieces = `${parentCount > 1 ? formatCount(count) : 'the'} ${getPieceNoun(definition, count)}`;
+  const pieces = `${parentCount > 1 ? spellNumber(count) : 'the'} ${getPieceNoun(definition, count)}`;
   const pronoun = count * parentCount > 1 ? 'each' : 'it';
   const owner = referToPiece(parent, content);
   const curve = describeCurve(piece, content);

@@ -2,7 +2,7 @@ import type { Detail, EmbroideryShape } from '@crochet/pattern';
 
 import { getEmbroideryWidth } from '../assembly/details/embroidery';
 import { listLocations } from '../assembly/locations';
-import { formatCount, formatQuantity, formatStitches, joinWords } from './wording';
+import { spellNumber, formatQuantity, formatStitches, joinWords } from './wording';
 
 type Embroidery = Extract<Detail, { kind: 'embroidery' }>;
 
@@ -44,7 +44,7 @@ function describeSubject({ shape, name, at }: Embroidery, count: number): string
   const noun = name ?? (typeof shape === 'string' ? EMBROIDERY_WORDING[shape][0] : 'markings');
   if (!name && !PLURAL_ENDING.test(noun)) return formatQuantity(count, noun);
   const isSpread = listLocations(at).some(({ around, scatter }) => around ?? scatter);
-  return `${isSpread ? formatCount(count) : 'the'} ${noun}`;
+  return `${isSpread ? spellNumber(count) : 'the'} ${noun}`;
 }
 
 /** Returns the instruction for `count` copies of `embroidery` at the phrase `position`. */

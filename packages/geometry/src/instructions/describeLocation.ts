@@ -5,7 +5,7 @@ import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
 import { getItem } from '../math/lists';
 import { isMirrored } from './describeDirection';
-import { formatCount, formatStitches, getPieceNoun, joinClauses, joinPhrases, joinWords } from './wording';
+import { spellNumber, formatStitches, getPieceNoun, joinClauses, joinPhrases, joinWords } from './wording';
 
 interface LocationWording {
   /** The phrase that names the piece, where the context does not. */
@@ -132,8 +132,8 @@ function describeRowSeries(piece: ShapedPiece, locations: readonly PieceLocation
 
 function describeCopyCount(piece: ShapedPiece, location: PieceLocation, { isStrap }: LocationWording): string {
   const positionCount = countPositionsOn(piece, location);
-  if (isStrap) return formatCount(Math.ceil(positionCount / 2));
-  return positionCount === 2 ? 'a pair' : formatCount(positionCount);
+  if (isStrap) return spellNumber(Math.ceil(positionCount / 2));
+  return positionCount === 2 ? 'a pair' : spellNumber(positionCount);
 }
 
 /** States what all of `locations` share, then after a colon the number of copies at each. */

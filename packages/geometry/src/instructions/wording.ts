@@ -1,4 +1,4 @@
-import type { AssemblyPiece } from '@crochet/pattern';
+import { type AssemblyPiece, formatCount } from '@crochet/pattern';
 
 const IRREGULAR_PLURALS: readonly (readonly [ending: RegExp, plural: string])[] = [
   [/foot$/, 'feet'],
@@ -21,19 +21,18 @@ export function getPieceNoun({ name, plural }: AssemblyPiece, count = 1): string
   return (count > 1 ? (plural ?? pluralize(name.toLowerCase())) : name).toLowerCase();
 }
 
-export function formatCount(count: number): string {
+export function spellNumber(count: number): string {
   return NUMBER_WORDS[count] ?? String(count);
 }
 
 /** Returns "a pompom" or "two pompoms". */
 export function formatQuantity(count: number, noun: string): string {
-  if (count > 1) return `${formatCount(count)} ${pluralize(noun)}`;
+  if (count > 1) return `${spellNumber(count)} ${pluralize(noun)}`;
   return `${LEADING_VOWEL_SOUND.test(noun) ? 'an' : 'a'} ${noun}`;
 }
 
 export function formatStitches(count: number): string {
-  const rounded = Math.max(1, Math.round(count));
-  return `${rounded} ${rounded === 1 ? 'stitch' : 'stitches'}`;
+  return formatCount(Math.max(1, Math.round(count)), 'stitch');
 }
 
 export function joinPhrases(phrases: readonly string[]): string {
