@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -37,12 +38,13 @@ export function Notice({
   icon = TONE_ICONS[tone],
   children,
 }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { foreground } = TONES[tone];
   useVoiceOverAnnouncement(tone === 'error' ? message : '', { announcesOnMount: true });
   return (
     <Card tone={tone}>
       <HStack accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite" align="flex-start">
-        <Icon icon={icon} color={foreground} />
+        {!isLargeText && <Icon icon={icon} color={foreground} />}
         <VStack flex={1} gap="xs">
           {title !== undefined && (
             <Text variant="bodyBold" color={foreground}>

@@ -12,6 +12,8 @@ import { HStack } from '../../ui/Stack';
 
 interface AlternateDraftNoticeProps<Draft> {
   draftKey: ValueKey<Draft>;
+  /** Distinguishes two notices on one screen. */
+  noun?: string;
   /** For a form that keeps its own copy of the draft. */
   onSwitch?: (draft: Draft) => void;
 }
@@ -19,6 +21,7 @@ interface AlternateDraftNoticeProps<Draft> {
 /** Renders nothing unless the form had a draft both in the account and on the signed-out device at sign-in. */
 export function AlternateDraftNotice<Draft>({
   draftKey,
+  noun = 'draft',
   onSwitch,
 }: AlternateDraftNoticeProps<Draft>): ReactElement | null {
   const { accountValueStore } = useStores();
@@ -34,16 +37,16 @@ export function AlternateDraftNotice<Draft>({
     return null;
   }
   return (
-    <Notice tone="primary" icon={Files} message="You have another draft here, from before you signed in.">
+    <Notice tone="primary" icon={Files} message={`You have another ${noun} here, from before you signed in.`}>
       <HStack justify="space-between" gap="none" wrap>
-        <Button label="Switch drafts" variant="text" onPress={switchDraft} />
+        <Button label={`Switch ${noun}s`} variant="text" onPress={switchDraft} />
         <Button label="Keep this one" variant="text" onPress={() => setIsDiscarding(true)} />
       </HStack>
       {isDiscarding && (
         <ConfirmationSheet
-          title="Keep only this draft?"
-          message="What you see now stays, and any other draft here is deleted. To look at it first, switch drafts."
-          confirmLabel="Delete the other draft"
+          title={`Keep only this ${noun}?`}
+          message={`What you see now stays, and any other ${noun} here is deleted. To look at it first, switch ${noun}s.`}
+          confirmLabel={`Delete the other ${noun}`}
           cancelLabel="Keep both"
           onConfirm={() => setAlternates([])}
           onClose={() => setIsDiscarding(false)}

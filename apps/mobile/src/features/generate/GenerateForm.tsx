@@ -27,7 +27,7 @@ export function GenerateForm({ request }: { request: AiRequestState<GenerateInpu
   const action = { label: 'Write my pattern', icon: Sparkles, onPress: submitForm };
   return (
     <DraftRequestScreen tool="generate" error={request.error} action={action}>
-      <AlternateDraftNotice draftKey={GENERATE_INPUT} />
+      <AlternateDraftNotice draftKey={GENERATE_INPUT} noun="request" />
       <TextField
         label="What would you like to make?"
         placeholder="A palm-sized sleepy fox in rust and cream"

@@ -30,6 +30,7 @@ export function RefineCard({
   request: AiRequestState<RefineInput>;
 }): ReactElement {
   const { toasts } = useServices();
+  const [unsentInstruction] = useStoredValue(REFINE_INSTRUCTION);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The card with the cause can be scrolled out of view.
   useEffect(() => {
@@ -49,10 +50,12 @@ export function RefineCard({
       <ListItem
         icon={WandSparkles}
         title="Refine"
-        description="Ask for another size, colour or stitch"
+        description={
+          unsentInstruction ? `Not sent yet: “${unsentInstruction}”` : 'Ask for another size, colour or stitch'
+        }
         onPress={() => setIsSheetOpen(true)}
       />
-      <AlternateDraftNotice draftKey={REFINE_INSTRUCTION} />
+      <AlternateDraftNotice draftKey={REFINE_INSTRUCTION} noun="request" />
       <VersionControls />
       {isSheetOpen && <RefineSheet onSubmit={submitInstruction} onClose={() => setIsSheetOpen(false)} />}
     </Card>
