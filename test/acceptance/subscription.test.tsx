@@ -149,7 +149,7 @@ describe('expiry', () => {
 
     await openSettings();
 
-    expect(screen.getByText(/^Due to renew on/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Was due to renew on/)).toBeOnTheScreen();
     expect(listActiveNames(services)).toHaveLength(3);
   });
 

@@ -26,7 +26,7 @@ export function AlternateDraftNotice<Draft>({
 }: AlternateDraftNoticeProps<Draft>): ReactElement | null {
   const { accountValueStore } = useStores();
   const [alternates, setAlternates] = useStoredValue(useMemo(() => getAlternatesKey(draftKey), [draftKey]));
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
 
   function switchDraft(): void {
     switchToAlternate(accountValueStore, draftKey);
@@ -40,16 +40,16 @@ export function AlternateDraftNotice<Draft>({
     <Notice tone="primary" icon={Files} message={`You have another ${noun} here, from before you signed in.`}>
       <HStack justify="space-between" gap="none" wrap>
         <Button label={`Switch ${noun}s`} variant="text" onPress={switchDraft} />
-        <Button label="Keep this one" variant="text" onPress={() => setIsDiscarding(true)} />
+        <Button label="Delete it" variant="text" onPress={() => setIsDeleting(true)} />
       </HStack>
-      {isDiscarding && (
+      {isDeleting && (
         <ConfirmationSheet
-          title={`Keep only this ${noun}?`}
+          title={`Delete the other ${noun}?`}
           message={`What you see now stays, and any other ${noun} here is deleted. To look at it first, switch ${noun}s.`}
-          confirmLabel={`Delete the other ${noun}`}
-          cancelLabel="Keep both"
+          confirmLabel={`Delete ${noun}`}
+          cancelLabel={`Keep ${noun}`}
           onConfirm={() => setAlternates([])}
-          onClose={() => setIsDiscarding(false)}
+          onClose={() => setIsDeleting(false)}
         />
       )}
     </Notice>

@@ -6,7 +6,7 @@ import { useEntitlement } from '../../hooks/useEntitlement';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useServices } from '../../hooks/useServices';
 import { type Ads, BANNER_SIZE } from '../../services/Ads';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { useAdConsent } from './useAdConsent';
@@ -26,9 +26,9 @@ function BannerFrame({ ads }: { ads: Ads }): ReactElement {
   const display = useIsKeyboardVisible() ? 'none' : 'flex';
   return (
     <View testID="ad-slot" style={[styles.frame, { display, borderColor: colors.border }]}>
-      <Text aria-hidden variant="caption" color="textSecondary" numberOfLines={1} style={styles.placeholder}>
+      <Caption aria-hidden numberOfLines={1} style={styles.placeholder}>
         Advertisement
-      </Text>
+      </Caption>
       <View style={BANNER_SIZE}>
         {consent?.canRequestAds && <ads.Banner isTrackingAllowed={consent.isTrackingAllowed} />}
       </View>

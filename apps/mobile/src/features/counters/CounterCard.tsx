@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { COUNTING_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CounterSheet } from './CounterSheet';
@@ -62,9 +62,9 @@ export const CounterCard = memo(function CounterCard({ counter }: { counter: Typ
           <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+          <Caption align="center" numberOfLines={2}>
             {label}
-          </Text>
+          </Caption>
         </Touchable>
         <IconButton
           icon={Plus}

@@ -54,8 +54,8 @@ export function CounterSheet({ counter, projectId, onReset, onClose }: CounterSh
         placeholder="Squares made"
         maxLength={MAX_COUNTER_LABEL_LENGTH}
       />
-      <FormTextField control={control} name="value" label="Count" keyboardType="number-pad" selectTextOnFocus />
-      <FormTextField control={control} name="step" label="Each tap adds" keyboardType="number-pad" selectTextOnFocus />
+      <FormTextField control={control} name="value" label="Count" inputMode="numeric" selectTextOnFocus />
+      <FormTextField control={control} name="step" label="Each tap adds" inputMode="numeric" selectTextOnFocus />
       <Button label="Save counter" onPress={() => void saveCounter()} />
       {onReset && value > 0 && !formState.isDirty && <Button label="Reset to 0" variant="text" onPress={onReset} />}
     </FormSheet>

@@ -19,7 +19,7 @@ interface GuideVideo {
   video: PlayableVideo | undefined;
   /** Why the last update failed, unless another one is running. */
   error: Error | null;
-  /** Discards any download and fetches the video again. */
+  /** Fetches the video again. Offline it keeps the download, which nothing could replace. */
   reloadVideo: () => void;
 }
 
@@ -31,7 +31,7 @@ function findBundledVideo(id: GuideId): PlayableVideo | undefined {
 /** Returns the device's copy of a video at once, and updates it from the server in the background. */
 export function useGuideVideo(id: GuideId): GuideVideo {
   const api = useApi();
-  const { files } = useServices();
+  const { files, network } = useServices();
   const { deviceValueStore } = useStores();
   const storage = { files, deviceValueStore };
   const download = useSyncExternalStore(deviceValueStore.subscribe, () => findDownloadedVideo(storage, id));
@@ -43,7 +43,9 @@ export function useGuideVideo(id: GuideId): GuideVideo {
     video: download ? { ...download, file: files.getUri(getVideoPath(download)) } : findBundledVideo(id),
     error: isFetching ? null : error,
     reloadVideo: () => {
-      setDownloadedVideo(storage, id, null);
+      if (network.isOnline()) {
+        setDownloadedVideo(storage, id, null);
+      }
       void refetch();
     },
   };

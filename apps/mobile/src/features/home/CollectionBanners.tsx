@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Carousel } from '../../ui/Carousel';
 import { CatalogImage } from '../../ui/CatalogImage';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { type ColorName, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
@@ -42,9 +42,7 @@ export function CollectionBanners({ collections }: { collections: readonly Colle
         >
           <VStack gap="xs" style={[styles.text, !isStacked && styles.rowText]}>
             <Text variant="heading">{title}</Text>
-            <Text variant="caption" color="textSecondary">
-              {formatCount(patternIds.length, 'pattern')}
-            </Text>
+            <Caption>{formatCount(patternIds.length, 'pattern')}</Caption>
           </VStack>
           <CatalogImage imageKey={bannerImageKey} style={isStacked ? styles.stackedImage : styles.rowImage} />
         </Touchable>

@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { CatalogImage } from '../../ui/CatalogImage';
 import { Icon } from '../../ui/Icon';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatPatternEffort } from '../library/formatPatternEffort';
@@ -46,9 +46,7 @@ export function SuggestedPatternCard(): ReactElement | null {
           <Text variant="heading" style={styles.title}>
             {pattern.title}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {effort}
-          </Text>
+          <Caption>{effort}</Caption>
         </VStack>
         <Icon icon={ChevronRight} color="textSecondary" size={20} />
       </Card>

@@ -2,7 +2,7 @@ import type { Pattern } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 
@@ -15,14 +15,9 @@ export function ImageSourceLabel({ imageSource = 'photo' }: Pick<Pattern, 'image
     return null;
   }
   return (
-    <Text
-      variant="caption"
-      color="textSecondary"
-      maxFontSizeMultiplier={1.5}
-      style={[styles.label, { backgroundColor: colors.background }]}
-    >
+    <Caption maxFontSizeMultiplier={1.5} style={[styles.label, { backgroundColor: colors.background }]}>
       {LABELS[imageSource]}
-    </Text>
+    </Caption>
   );
 }
 

@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { AdSlot } from '../ads/AdSlot';
 import { FilterBar } from './FilterBar';
@@ -75,9 +75,9 @@ export function PatternBrowser({
   );
   const pagination = (
     <VStack gap="sm">
-      <Text variant="caption" color="textSecondary" align="center">
+      <Caption align="center">
         Showing {visibleCount} of {matches.length}
-      </Text>
+      </Caption>
       <Button label="Load more" variant="secondary" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
     </VStack>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CatalogImage } from '../../ui/CatalogImage';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
@@ -42,9 +42,7 @@ export const PatternCard = memo(function PatternCard({ pattern, width, stepNumbe
       <Text variant="bodyBold" numberOfLines={3}>
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {effort}
-      </Text>
+      <Caption>{effort}</Caption>
     </Touchable>
   );
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Badge } from '../../ui/Badge';
 import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { SPACING, TEXT_VARIANTS } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import type { InstructionLine } from './listInstructionLines';
@@ -24,9 +24,9 @@ export function InstructionLineItem({
   return (
     <View accessible style={[styles.line, !isStacked && styles.columns, { borderColor: colors.border }]}>
       {line.kind === 'row' && (
-        <Text variant="captionBold" color="textSecondary" style={!isStacked && styles.label}>
+        <Caption variant="captionBold" style={!isStacked && styles.label}>
           {line.label}
-        </Text>
+        </Caption>
       )}
       <VStack gap="xs" style={styles.text}>
         <Text>{line.text}</Text>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../hooks/useSettings';
 import { HStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { useColors } from '../../ui/useColors';
@@ -33,9 +33,7 @@ export function MaterialList({
               <View style={[styles.bullet, { backgroundColor: colors.outline }]} />
             )}
             <Text style={styles.name}>{formatMaterialName(material, units)}</Text>
-            <Text variant="captionBold" color="textSecondary">
-              {formatQuantity(material, units)}
-            </Text>
+            <Caption variant="captionBold">{formatQuantity(material, units)}</Caption>
           </HStack>
         );
       })}

@@ -10,7 +10,7 @@ import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { SPACING, type Tone } from '../../ui/theme';
 import { formatWorkingTime } from './formatMeasurements';
 import { listPatternFacts, type PatternFact, type PatternFactSource } from './listPatternFacts';
@@ -69,9 +69,7 @@ function FactCard({ facts }: { facts: PatternFact[] }): ReactElement {
             <Text variant="bodyBold" align="center">
               {value}
             </Text>
-            <Text variant="caption" color="textSecondary" align="center">
-              {label}
-            </Text>
+            <Caption align="center">{label}</Caption>
           </VStack>
         ))}
       </HStack>

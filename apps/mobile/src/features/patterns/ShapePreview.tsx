@@ -6,7 +6,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { listPatternFacts } from './listPatternFacts';
@@ -38,9 +38,7 @@ export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactEle
           <ShapeCard key={index} drawing={drawing} height={height} />
         ))}
       </View>
-      <Text variant="caption" color="textSecondary">
-        Drawn from the stitch counts. {describeSizeBasis(pattern)}
-      </Text>
+      <Caption>Drawn from the stitch counts. {describeSizeBasis(pattern)}</Caption>
     </TitledGroup>
   );
 }
@@ -72,9 +70,7 @@ function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number 
           {title}
         </Text>
       )}
-      <Text variant="caption" color="textSecondary" align="center">
-        {sizeLines.join('\n')}
-      </Text>
+      <Caption align="center">{sizeLines.join('\n')}</Caption>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Chip } from '../../ui/Chip';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
 import { listUsedStitches } from './listUsedStitches';
@@ -18,11 +18,7 @@ export function UsedStitches({ pattern }: { pattern: PatternContent }): ReactEle
   }
   return (
     <TitledGroup title="Stitches used">
-      {stitches.length > 0 && (
-        <Text variant="caption" color="textSecondary">
-          Tap a stitch to see how it is made.
-        </Text>
-      )}
+      {stitches.length > 0 && <Caption>Tap a stitch to see how it is made.</Caption>}
       <HStack gap="sm" wrap>
         {stitches.map((stitch) => {
           const label = capitalize(formatStitchName(stitch.terms[termsStyle]));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { VStack } from '../../ui/Stack';
 import { StoredPhoto } from '../../ui/StoredPhoto';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
 export function UserPatternImage({ pattern }: { pattern: Pattern }): ReactElement | null {
@@ -15,9 +15,9 @@ export function UserPatternImage({ pattern }: { pattern: Pattern }): ReactElemen
     <VStack gap="xs">
       <StoredPhoto storageKey={pattern.imageKey} label={pattern.title} style={styles.image} />
       {pattern.imageSource === 'ai' && (
-        <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>
+        <Caption align="center" style={styles.caption}>
           An AI illustration. Yours may look different.
-        </Text>
+        </Caption>
       )}
     </VStack>
   );

@@ -63,10 +63,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
   const footer = resized ? (
     <Button label="Save as a new pattern" onPress={saveAndOpen} />
   ) : (
-    <VStack gap="sm">
-      {result instanceof ResizeError && <Notice tone="warning" message={RESIZE_ERROR_MESSAGES.sizeUnavailable} />}
-      <Button label="Rewrite the rows" isBusy={target !== submittedTarget} onPress={submitSize} />
-    </VStack>
+    <Button label="Rewrite the rows" isBusy={target !== submittedTarget} onPress={submitSize} />
   );
   return (
     <Screen scrollRef={scrollRef} footer={footer}>
@@ -75,6 +72,11 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
         subtitle={`As written, about ${describeDimensions(plan.original, plan, units)}.`}
       />
       <ResizeFields control={control} pattern={pattern} plan={plan} units={units} />
+      {result instanceof ResizeError && (
+        <VStack onLayout={scrollToResult}>
+          <Notice tone="error" message={RESIZE_ERROR_MESSAGES.sizeUnavailable} />
+        </VStack>
+      )}
       {target && resized ? (
         <VStack gap="lg" onLayout={scrollToResult}>
           <ResizeResult resized={resized} target={target} plan={plan} units={units} />

@@ -5,12 +5,12 @@ import { formatLength, type Units } from '../patterns/formatMeasurements';
 import type { ResultText } from '../tools/describeResults';
 
 export const RESIZE_ERROR_MESSAGES: Record<ResizeErrorCode, string> = {
-  shaped: 'This piece is shaped stitch by stitch, so new counts would change its shape.',
+  shaped: 'It is shaped stitch by stitch, so new counts would change its shape.',
   fixedDesign: 'Some of its stitches have a fixed place in the design, so its rows cannot be rewritten safely.',
-  dependentPiece: 'Its parts are made to fit each other, so its rows cannot be rewritten safely.',
+  dependentPiece: 'Its pieces are made to fit each other, so its rows cannot be rewritten safely.',
   unverified:
-    'Some rows do not add up or could not be checked, so new counts could be wrong. Check errors shows which.',
-  hasSizes: 'It already comes in several sizes. Choose yours in Edit pattern.',
+    'Some rows do not add up or could not be checked, so new counts could be wrong. “Check errors” shows which.',
+  hasSizes: 'Or choose one of its own sizes, under “Edit pattern”.',
   sizeUnavailable: 'The rows do not work out at this size. Try one nearer the original.',
 };
 

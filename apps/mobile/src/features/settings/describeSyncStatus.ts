@@ -48,7 +48,7 @@ export function describeSyncStatus(status: SyncStatus): SyncDescription {
     return {
       state: 'rejected',
       title,
-      description: `Too large to sync, or not accepted: ${names}. Everything else syncs as usual.`,
+      description: `Too large to sync, or not accepted: ${names}. Export your data to keep a copy. Everything else syncs.`,
     };
   }
   if (connection === 'connecting' || unsentItems) {

@@ -31,7 +31,7 @@ export function describeEntitlement(
   }
   const title = tier === 'trial' ? 'Pro trial' : 'Pro';
   if (hasExpired) {
-    return { title, description: `Due to renew on ${date}. Go online so that we can confirm it.`, tone: 'warning' };
+    return { title, description: `Was due to renew on ${date}. Go online soon to keep Pro.`, tone: 'warning' };
   }
   switch (subscription?.renewal) {
     case 'automatic':

@@ -2,7 +2,7 @@ import { ApiError, type DraftState, getDraftEndpoint, type PatternDraft } from '
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useApi } from '../../../hooks/useAccount';
+import { useApi, useAuthState } from '../../../hooks/useAccount';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import type { AiService } from '../AiService';
 import { type AiRequestState, useAiRequest } from '../useAiRequest';
@@ -16,6 +16,7 @@ export function useDraftRequest<Input>(
   requestDraft: (ai: AiService, input: Input) => Promise<PatternDraft>,
 ): AiRequestState<Input> {
   const api = useApi();
+  const isSessionExpired = useAuthState().status === 'expired';
   const [{ pendingRequestId }, setHistory] = useStoredValue(DRAFT_HISTORY_KEYS[tool]);
   // A request from before this visit has no `request.error` to explain its failure.
   const [earlierRequestId] = useState(pendingRequestId);
@@ -48,7 +49,7 @@ export function useDraftRequest<Input>(
   const recovery = useQuery({
     queryKey: ['aiDraft', pendingRequestId],
     queryFn:
-      pendingRequestId === undefined || request.isPending
+      pendingRequestId === undefined || request.isPending || isSessionExpired
         ? skipToken
         : ({ signal }) => recoverDraft(pendingRequestId, signal),
     refetchInterval: RECOVERY_POLL_INTERVAL_MS,
