@@ -1,21 +1,23 @@
 import { expandSections, type PatternContent, type Section } from '@crochet/pattern';
 
 import { memoizeByIdentity } from '../caching/memoizeByIdentity';
-import { buildStitchGraph } from '../graph/buildStitchGraph';
+import { buildStitchGraphInSteps } from '../graph/buildStitchGraph';
 import type { Fabric, GraphNode } from '../graph/stitchGraph';
 import { getItem } from '../math/lists';
+import { completeTask, type Task } from '../tasks/task';
 import type { WorkedPiece } from './piece';
 
 const piecesByContent = new WeakMap<PatternContent, WorkedPiece[]>();
 
-function expandPieces(content: PatternContent): WorkedPiece[] {
-  return expandSections(content).flatMap((expansion, sectionIndex) => {
+function* expandPieces(content: PatternContent): Task<WorkedPiece[]> {
+  const pieces: WorkedPiece[] = [];
+  for (const [sectionIndex, expansion] of expandSections(content).entries()) {
     const section = getItem(content.sections, sectionIndex);
-    if (section.rows.length === 0) return [];
+    if (section.rows.length === 0) continue;
     const { name, constructionType } = section;
-    const { fabrics, isInRounds } = buildStitchGraph(expansion, constructionType);
+    const { fabrics, isInRounds } = yield* buildStitchGraphInSteps(expansion, constructionType);
     const definition = content.assembly?.pieces.find((piece) => piece.name === name);
-    return fabrics
+    const sectionPieces = fabrics
       .filter(({ rows }) => rows.some(({ structure }) => structure.nodes.some(({ kind }) => kind === 'stitch')))
       .map((fabric, index) => ({
         definition: index === 0 && definition ? definition : { name },
@@ -23,14 +25,20 @@ function expandPieces(content: PatternContent): WorkedPiece[] {
         fabric,
         isInRounds,
       }));
-  });
+    pieces.push(...sectionPieces);
+  }
+  return pieces;
 }
 
 /** Expands every section that has stitches, once for each `content` object. */
-export function listWorkedPieces(content: PatternContent): WorkedPiece[] {
-  const pieces = piecesByContent.get(content) ?? expandPieces(content);
+export function* listWorkedPiecesInSteps(content: PatternContent): Task<WorkedPiece[]> {
+  const pieces = piecesByContent.get(content) ?? (yield* expandPieces(content));
   piecesByContent.set(content, pieces);
   return pieces;
+}
+
+export function listWorkedPieces(content: PatternContent): WorkedPiece[] {
+  return completeTask(listWorkedPiecesInSteps(content));
 }
 
 function listWorkedSections({ sections }: PatternContent): Section[] {
