@@ -12,11 +12,13 @@ import { useStores } from '../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormSheet } from '../../ui/FormSheet';
+import { Notice } from '../../ui/Notice';
 import { ScreenFrame } from '../../ui/Screen';
 import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Caption } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { usePhotoProblem } from './usePhotoProblem';
 import { type ProgressPhoto, useProgressPhotos } from './useProgressPhotos';
 
 const MAX_PICKED_PHOTO_COUNT = 20;
@@ -81,24 +83,30 @@ export function ProgressPhotosScreen({ route }: StaticScreenProps<{ projectId: s
           onDelete={() => recordStore.deleteRecord('progressPhoto', openPhoto.id)}
           onClose={() => setOpenPhoto(null)}
         >
-          <StoredPhoto
-            storageKey={openPhoto.data.storageKey}
-            label="Progress photo"
-            contentFit="contain"
-            style={styles.photo}
-          />
+          <OpenPhoto storageKey={openPhoto.data.storageKey} />
         </FormSheet>
       )}
     </ScreenFrame>
   );
 }
 
+function OpenPhoto({ storageKey }: { storageKey: string }): ReactElement {
+  const problem = usePhotoProblem(storageKey);
+  return (
+    <>
+      {problem && <Notice message={problem.message} />}
+      <StoredPhoto storageKey={storageKey} label="Progress photo" contentFit="contain" style={styles.photo} />
+    </>
+  );
+}
+
 function PhotoTile({ photo, onPress }: { photo: ProgressPhoto; onPress: () => void }): ReactElement {
   const date = formatShortDate(photo.data.takenAt);
+  const problem = usePhotoProblem(photo.data.storageKey);
   return (
-    <Touchable label={`Photo from ${date}`} onPress={onPress} style={styles.tile}>
+    <Touchable label={`Photo from ${date}`} accessibilityHint={problem?.label} onPress={onPress} style={styles.tile}>
       <StoredPhoto storageKey={photo.data.storageKey} label="Progress photo" style={styles.photo} />
-      <Caption>{date}</Caption>
+      <Caption>{problem ? `${date}\n${problem.label}` : date}</Caption>
     </Touchable>
   );
 }

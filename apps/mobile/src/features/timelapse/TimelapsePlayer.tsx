@@ -15,6 +15,7 @@ import { StoredPhoto } from '../../ui/StoredPhoto';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
+import { usePhotoProblem } from '../progressPhotos/usePhotoProblem';
 import type { ProgressPhoto } from '../progressPhotos/useProgressPhotos';
 
 /** Plays `photos` once, at the rate of the exported video. */
@@ -84,10 +85,17 @@ export function TimelapsePlayer({ photos }: { photos: readonly ProgressPhoto[] }
           style={styles.slider}
         />
       </HStack>
-      <Text color="textSecondary" align="center">
-        Photo {photoIndex + 1} of {photos.length} · {photo && formatShortDate(photo.data.takenAt)}
-      </Text>
+      {photo && <PhotoCaption photo={photo} label={`Photo ${photoIndex + 1} of ${photos.length}`} />}
     </VStack>
+  );
+}
+
+function PhotoCaption({ photo, label }: { photo: ProgressPhoto; label: string }): ReactElement {
+  const problem = usePhotoProblem(photo.data.storageKey);
+  return (
+    <Text color="textSecondary" align="center">
+      {label} · {problem?.label ?? formatShortDate(photo.data.takenAt)}
+    </Text>
   );
 }
 

@@ -31,8 +31,9 @@ export function TimelapseScreen({ route }: StaticScreenProps<{ projectId: string
     );
   }
   return (
-    <Screen footer={<ExportPanel storageKeys={photos.map(({ data }) => data.storageKey)} />}>
+    <Screen>
       <TimelapsePlayer photos={photos} />
+      <ExportPanel storageKeys={photos.map(({ data }) => data.storageKey)} />
     </Screen>
   );
 }
