@@ -1,7 +1,7 @@
 import type { PatternSummary } from '@crochet/contracts';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -45,10 +45,12 @@ export function PatternBrowser({
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The search field shows a keystroke before the cards that match it are mounted.
+  const deferredFilter = useDeferredValue(filter);
   const matches = useMemo(() => {
-    const filtered = filterPatterns(patterns, filter);
+    const filtered = filterPatterns(patterns, deferredFilter);
     return orderMatches?.(filtered) ?? filtered;
-  }, [patterns, filter, orderMatches]);
+  }, [patterns, deferredFilter, orderMatches]);
 
   function updateFilter(changes: Partial<PatternFilter>): void {
     setFilter({ ...filter, ...changes });
