@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useRecord } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import type { SectionCopyKey } from './position/sectionCopies';
@@ -31,7 +32,12 @@ export function TrackerScreen({ route }: TrackerScreenProps): ReactElement {
   const project = useRecord('project', projectId);
   const pattern = useProjectPattern(projectId);
   if (project && (pattern || project.data.patternId === null)) {
-    return <Tracker key={projectId} project={project} sectionCopyKey={sectionCopyKey} />;
+    // The screen's transition starts before the rows that precede the user's are counted.
+    return (
+      <Deferred>
+        <Tracker key={projectId} project={project} sectionCopyKey={sectionCopyKey} />
+      </Deferred>
+    );
   }
   return (
     <Screen>
