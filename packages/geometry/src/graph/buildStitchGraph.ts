@@ -14,13 +14,12 @@ const MAX_STITCH_COUNT = 250_000;
 /** The width of an unreadable row when neither it nor the row below has a count. */
 const DEFAULT_PLACEHOLDER_COUNT = 8;
 
-const PLACEHOLDER_NODE: GraphNode = {
+const PLACEHOLDER_NODE: Omit<GraphNode, 'stitchIndex'> = {
   kind: 'stitch',
   stitch: null,
   loop: 'both',
   colorKey: null,
   isCounted: true,
-  stitchIndex: 0,
   stitchCount: 0,
   targetKind: 'unknown',
   baseIndexes: [],
@@ -39,7 +38,10 @@ export function getRowNumbers(workedRows: readonly WorkedRow[]): number[] {
 
 function buildPlaceholderStructure(base: RowStructure): RowStructure {
   const length = base.nodes.length || DEFAULT_PLACEHOLDER_COUNT;
-  return { ...EMPTY_STRUCTURE, nodes: Array.from({ length }, () => PLACEHOLDER_NODE) };
+  return {
+    ...EMPTY_STRUCTURE,
+    nodes: Array.from({ length }, (_, stitchIndex) => ({ ...PLACEHOLDER_NODE, stitchIndex })),
+  };
 }
 
 function buildStructure({ stitches, isReadable }: ExpandedRow, base: RowStructure, foundationLength = 0): RowStructure {

@@ -41,7 +41,7 @@ export function RepeatBanner({ cursor, repeat, onJump, isTile = false }: RepeatB
   // The text of a row step is on the screen already, as the instruction of each of its rows.
   const labels = isStepRepeat(repeat)
     ? {
-        message: `Count each ${noun} of this step with +.`,
+        message: isEnded ? `Need more ${noun}s in this step?` : 'This step goes on until you end it.',
         end: 'End step',
         reopen: `Add ${noun}s`,
         title: 'End the step',

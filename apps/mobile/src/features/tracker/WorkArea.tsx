@@ -1,15 +1,25 @@
-import { type ExpandedRow, explainPatternStitch, type Explanation, type StitchRun } from '@crochet/pattern';
+import {
+  type ExpandedRow,
+  explainPatternStitch,
+  type Explanation,
+  type PatternContent,
+  type StitchRun,
+} from '@crochet/pattern';
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
+import { formatInstructionText } from './formatInstructionText';
 import { isAfterLastRow } from './position/cursor';
+import { isStepRow } from './position/rowSteps';
 import { RowInstruction } from './RowInstruction';
 import { TrackerChart, type TrackerChartProps } from './TrackerChart';
+import { MAX_FONT_SCALE } from './trackerLayout';
 
 interface WorkAreaProps extends TrackerChartProps {
   /** Shown above the chart. */
@@ -60,18 +70,31 @@ export function WorkArea({
       </HStack>
       {row && (
         <ScrollView ref={scrollRef} persistentScrollbar style={styles.row}>
-          <RowInstruction
-            row={row}
-            sizes={pattern?.sizes}
-            activeOffset={focus.kind === 'stitches' ? focus.run.span?.start : undefined}
-            onPressRun={explainRun}
-            onActiveChipLayout={scrollToOffset}
-          />
+          {isStepRow(row) ? (
+            focus.kind !== 'step' && <StepRowText text={row.sourceText} pattern={pattern} />
+          ) : (
+            <RowInstruction
+              row={row}
+              sizes={pattern?.sizes}
+              activeOffset={focus.kind === 'stitches' ? focus.run.span?.start : undefined}
+              onPressRun={explainRun}
+              onActiveChipLayout={scrollToOffset}
+            />
+          )}
         </ScrollView>
       )}
       {footer}
       {explanation && <ExplanationSheet explanation={explanation} onClose={() => setExplanation(null)} />}
     </VStack>
+  );
+}
+
+function StepRowText({ text, pattern }: { text: string; pattern: PatternContent | undefined }): ReactElement {
+  const { units } = useSettings();
+  return (
+    <Text align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {formatInstructionText(text, pattern, units)}
+    </Text>
   );
 }
 

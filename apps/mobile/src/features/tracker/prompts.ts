@@ -36,7 +36,9 @@ export function getPrompt(cursor: Cursor, focus: Focus, nextCursor?: Cursor, uni
 function getStepPrompt(cursor: Cursor, step: Step, units: Units): Prompt {
   const text = formatInstructionText(step.text, cursor.sequence?.pattern, units);
   const stepCount = getSteps(cursor).length;
-  const timing = isAfterLastRow(cursor) ? 'to finish' : `before ${formatRowName(cursor)}`;
+  const startsRepeat = cursor.sequence?.workedRows[cursor.workedRowIndex]?.repeatStepId === step.id;
+  const preposition = startsRepeat ? 'from' : 'before';
+  const timing = isAfterLastRow(cursor) ? 'to finish' : `${preposition} ${formatRowName(cursor)}`;
   const status = joinLabelParts([
     getRowCount(cursor) > 0 ? timing : getSectionCopyName(cursor),
     stepCount > 1 ? `step ${cursor.stepIndex + 1} of ${stepCount}` : null,
@@ -50,7 +52,6 @@ function getStepPrompt(cursor: Cursor, step: Step, units: Units): Prompt {
     text.length > MAX_INLINE_STEP_LENGTH || getRowCount(cursor) === 0
       ? { instruction: 'Follow the step above.', longText: text, spokenText: text }
       : { instruction: capitalize(text) };
-  const startsRepeat = cursor.sequence?.workedRows[cursor.workedRowIndex]?.repeatStepId === step.id;
   return { status, ...content, actionLabel: startsRepeat ? 'Tap to start' : 'Tap when done' };
 }
 

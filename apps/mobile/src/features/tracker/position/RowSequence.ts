@@ -64,7 +64,11 @@ export class RowSequence {
     const writtenExpansion = createTolerantExpansion(writtenRows, () =>
       getSectionExpander(pattern, section)(this.sectionIndex, { openRepeatRowCounts }),
     );
-    this.expansion = expandWithStepRows(writtenExpansion, insertStepRows(section, writtenRows, openRepeatRowCounts));
+    this.expansion = expandWithStepRows(
+      section,
+      writtenExpansion,
+      insertStepRows(section, writtenRows, openRepeatRowCounts),
+    );
     this.workedRows = this.expansion.workedRows;
     this.rowNumbers = getRowNumbers(this.workedRows);
     this.stepsByRow = groupStepsByRow(section, this.workedRows);

@@ -1,3 +1,5 @@
+import type { WorkedRow } from '@crochet/pattern';
+
 import { joinLabelParts } from '../../../formatting/formatText';
 import { type Cursor, getRowAnchor, getRowCount, getSteps, isAfterLastRow, isComplete } from './cursor';
 import { isStepRow } from './rowSteps';
@@ -41,11 +43,20 @@ function listRowLabelParts(cursor: Cursor): string[] {
   const lastRowNumber = sequence?.openRepeat ? undefined : sequence?.rowNumbers.at(-1);
   const rowPart = lastRowNumber === undefined ? formatRowName(cursor) : `${formatRowName(cursor)} of ${lastRowNumber}`;
   const workedRow = sequence?.workedRows[workedRowIndex];
-  if (!workedRow?.repeatStepId) {
-    return [rowPart];
-  }
+  return [rowPart, ...(workedRow ? listPatternRowParts(cursor, workedRow) : [])];
+}
+
+/** Locates `workedRow` in the written pattern, unless the number on the counter does. */
+function listPatternRowParts(cursor: Cursor, workedRow: WorkedRow): string[] {
+  const { row, repeatIndex, repeatStepId } = workedRow;
+  const { rowNumber } = getRowAnchor(cursor);
+  const noun = getRowNoun(cursor);
   if (isStepRow(workedRow)) {
-    return [rowPart, `${noun} ${workedRow.repeatIndex + 1} of this step`];
+    return rowNumber === repeatIndex + 1 ? [] : [`${noun} ${repeatIndex + 1} of this step`];
   }
-  return [rowPart, `pattern ${noun} ${workedRow.row.index}`, `repeat ${workedRow.repeatIndex + 1}`];
+  const patternPart = `pattern ${noun} ${row.index}`;
+  if (repeatStepId) {
+    return [patternPart, `repeat ${repeatIndex + 1}`];
+  }
+  return rowNumber === row.index || row.label !== undefined ? [] : [patternPart];
 }

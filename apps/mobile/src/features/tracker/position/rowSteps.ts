@@ -59,7 +59,11 @@ function createStepRows({ id, text }: Step, length: number): WorkedRow[] {
 }
 
 /** Extends the expansion of the written rows to `workedRows`, whose step rows are counted by hand. */
-export function expandWithStepRows(written: SectionExpansion, workedRows: WorkedRow[]): SectionExpansion {
+export function expandWithStepRows(
+  { constructionType }: Section,
+  written: SectionExpansion,
+  workedRows: WorkedRow[],
+): SectionExpansion {
   return {
     workedRows,
     expandRow: (workedRowIndex) => {
@@ -68,7 +72,7 @@ export function expandWithStepRows(written: SectionExpansion, workedRows: Worked
         throw new RangeError(`workedRowIndex must be below ${workedRows.length}, received ${workedRowIndex}`);
       }
       return isStepRow(workedRow)
-        ? createUnreadableRow(workedRow)
+        ? { ...createUnreadableRow(workedRow), isTurned: constructionType === 'flatRows' }
         : written.expandRow(written.workedRows.lastIndexOf(workedRow, workedRowIndex));
     },
   };
