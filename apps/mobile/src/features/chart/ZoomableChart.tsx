@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     right: SPACING.md,
-    bottom: SPACING.md,
+    top: SPACING.md,
     padding: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -23,7 +23,7 @@ export function MaterialsScreen({ route }: StaticScreenProps<{ projectId: string
       </Text>
       <TextField
         label="Hook"
-        placeholder="4 mm, the green one"
+        placeholder="Size and brand"
         hint={hookMm === undefined ? undefined : `The pattern asks for ${hookMm} mm.`}
         value={project?.data.hookUsed ?? ''}
         onChangeText={(hookUsed) => recordStore.updateRecord('project', projectId, { hookUsed })}

@@ -19,7 +19,7 @@ import { isAfterLastRow } from './position/cursor';
 import { isStepRow } from './position/rowSteps';
 import { RowInstruction } from './RowInstruction';
 import { TrackerChart, type TrackerChartProps } from './TrackerChart';
-import { MAX_FONT_SCALE } from './trackerLayout';
+import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
 
 interface WorkAreaProps extends TrackerChartProps {
   /** Shown above the chart. */
@@ -52,7 +52,8 @@ export function WorkArea({
   );
   const scrollRef = useRef<ScrollView>(null);
   const scrollToOffset = useCallback((y: number) => scrollRef.current?.scrollTo({ y, animated: false }), []);
-  const row = isAfterLastRow(cursor) ? undefined : cursor.sequence?.expandRow(cursor.workedRowIndex);
+  const row =
+    isAfterLastRow(cursor) || longText !== undefined ? undefined : cursor.sequence?.expandRow(cursor.workedRowIndex);
   return (
     <VStack flex={1} gap="sm">
       <HStack gap="xs" align="stretch" style={styles.upperArea}>
@@ -99,10 +100,13 @@ function StepRowText({ text, pattern }: { text: string; pattern: PatternContent 
 }
 
 function StepCard({ text }: { text: string }): ReactElement {
+  const { isCompact } = useTrackerLayout();
   return (
     <Card flex={1} style={styles.card}>
       <ScrollView persistentScrollbar contentContainerStyle={styles.stepText}>
-        <Text variant="bodyLarge">{text}</Text>
+        <Text variant={isCompact ? 'body' : 'bodyLarge'} maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE : undefined}>
+          {text}
+        </Text>
       </ScrollView>
     </Card>
   );

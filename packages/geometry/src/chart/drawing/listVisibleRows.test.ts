@@ -28,6 +28,13 @@ describe('listVisibleRows', () => {
     expect(sides).toEqual([1, -1, 1]);
   });
 
+  it('pins a number that the edge of the viewport would cut', () => {
+    const { x, y } = listRows(WIDE_ROWS, 0, 0)[0].label;
+    const scale = 20;
+    const camera = { x: x + 0.1 - VIEWPORT.width / scale / 2, y, scale };
+    expect(listVisibleRows(createChart(WIDE_ROWS), camera, VIEWPORT)[0].label.isPinned).toBe(true);
+  });
+
   it('omits the rounds that pass around the viewport', () => {
     const rounds = Array.from({ length: 18 }, (_, index) => `Rnd ${index + 3}: (${index + 1} sc, inc) x 6`);
     const rows = listRows(['Rnd 1: 6 sc in magic ring', 'Rnd 2: inc x 6', ...rounds].join('\n'), 0, 0);

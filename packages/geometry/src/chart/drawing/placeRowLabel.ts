@@ -125,13 +125,16 @@ function findBandY({ points }: RowShape['band'], x: number): number | null {
   return getItem(points, low).y;
 }
 
-/** Places the number of a row at its start or, when that is beside `region`, at that edge of `region`. */
+/** Places the number of a row at its start or, when `region` would cut it off there, at that edge of `region`. */
 export function placeRowLabel(shape: RowShape, region: Bounds): RowLabel {
   const label = placeLabelAtStart(shape);
-  if (shape.band.isClosed || (label.x > region.left && label.x < region.right)) return label;
-  const side = label.x > region.left ? 1 : -1;
+  const edgeDistance = Math.min(label.x - region.left, region.right - label.x);
+  if (shape.band.isClosed || edgeDistance > PINNED_LABEL_RADIUS) return label;
+  const centerX = getCenter(region).x;
+  const side = Math.sign(label.x - centerX);
   const x = roundCoordinate(side * ((region.right - region.left) / 2 - PINNED_INSET));
-  const y = findBandY(shape.band, getCenter(region).x + x);
+  const isBeforeFirstStitch = Math.abs(label.x - centerX - x) < NUMBER_DISTANCE;
+  const y = isBeforeFirstStitch ? label.y : findBandY(shape.band, centerX + x);
   return y === null
     ? label
     : { x, y, markX: x - side * MARK_DISTANCE, markY: y, fontSize: ROUND_FONT_SIZE, isPinned: true };
