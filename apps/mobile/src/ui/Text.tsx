@@ -11,7 +11,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** As in the system's own text styles, large type grows less, so that a long word still fits a line. */
-const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = { title: 1.5, heading: 1.75 };
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = {
+  title: 1.5,
+  heading: 1.75,
+  cardTitle: 1.75,
+};
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
   const colors = useColors();

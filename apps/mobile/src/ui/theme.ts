@@ -67,6 +67,7 @@ export const TEXT_VARIANTS = {
   counter: { fontFamily: FONTS.heading, fontSize: 56, lineHeight: 64 },
   title: { fontFamily: FONTS.heading, fontSize: 28, lineHeight: 35 },
   heading: { fontFamily: FONTS.heading, fontSize: 21, lineHeight: 27 },
+  cardTitle: { fontFamily: FONTS.heading, fontSize: 19, lineHeight: 24 },
   bodyLarge: { fontFamily: FONTS.regular, fontSize: 19, lineHeight: 26 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   bodyBold: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },

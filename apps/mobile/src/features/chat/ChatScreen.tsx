@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
 import { Button } from '../../ui/Button';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { EmptyState } from '../../ui/EmptyState';
@@ -11,7 +12,6 @@ import { IconButton } from '../../ui/IconButton';
 import { ProgressCard } from '../../ui/ProgressCard';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
-import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { AiErrorNotice } from '../ai/AiErrorNotice';
 import { ChatComposer } from './ChatComposer';
 import { CHAT_DRAFT, getQuestion } from './chatThread';

@@ -3,21 +3,24 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
+import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { IconButton } from '../../ui/IconButton';
 import { HStack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
+import { GAUGE_LABELS } from '../patterns/patternLabels';
 import { ColorFields } from './ColorFields';
 import { EditorChoice, NO_CHOICE } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-import { WrappingColumn } from '../../ui/WrappingColumn';
 
 export function MaterialsPage(): ReactElement {
   const { control, getValues } = useFormContext<EditorValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
+  const { termsStyle } = useSettings();
   const gaugeFields = [
     { name: 'gaugeStitches', label: 'Stitches' },
     { name: 'gaugeRows', label: 'Rows' },
@@ -27,7 +30,7 @@ export function MaterialsPage(): ReactElement {
     <>
       <FormTextField control={control} name="hookMm" label="Hook size" suffix="mm" inputMode="decimal" />
       <EditorChoice name="yarnWeight" label="Yarn weight" choices={[NO_CHOICE, ...YARN_WEIGHT_CHOICES]} />
-      <Heading>Gauge</Heading>
+      <Heading>{GAUGE_LABELS[termsStyle]}</Heading>
       <HStack align="flex-start" wrap>
         {gaugeFields.map(({ name, label }) => (
           <WrappingColumn key={name} minWidth={72}>

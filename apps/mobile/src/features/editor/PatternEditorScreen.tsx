@@ -6,11 +6,11 @@ import type { ScrollView } from 'react-native';
 
 import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
+import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { MissingPattern } from '../patterns/MissingPattern';
 import { applyEditorValues } from './applyEditorValues';
 import { DetailsPage } from './DetailsPage';

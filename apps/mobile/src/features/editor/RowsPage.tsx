@@ -45,24 +45,24 @@ export function RowsPage({ original, sectionId, onSelectSection }: RowsPageProps
   return (
     <>
       {choices.length > 1 && (
-        <ChoiceGroup label="Section" choices={choices} value={selectedField?.sectionId} onChange={onSelectSection} />
+        <ChoiceGroup label="Piece" choices={choices} value={selectedField?.sectionId} onChange={onSelectSection} />
       )}
       <SectionFields key={selectedField?.id} original={original} sectionIndex={sectionIndex} />
-      <Button label="Add a section" icon={Plus} variant="secondary" onPress={addSection} />
+      <Button label="Add a piece" icon={Plus} variant="secondary" onPress={addSection} />
       <HStack justify="center" wrap>
         {sectionIndex > 0 && (
           <Button label="Move earlier" variant="text" onPress={() => swap(sectionIndex, sectionIndex - 1)} />
         )}
         {fields.length > 1 && (
-          <Button label="Remove this section" variant="text" onPress={() => setIsConfirmingRemoval(true)} />
+          <Button label="Remove this piece" variant="text" onPress={() => setIsConfirmingRemoval(true)} />
         )}
       </HStack>
       {isConfirmingRemoval && (
         <ConfirmationSheet
-          title="Remove this section?"
+          title="Remove this piece?"
           message={`“${choices[sectionIndex]?.label ?? ''}” and all its rows will be removed.`}
-          confirmLabel="Remove section"
-          cancelLabel="Keep section"
+          confirmLabel="Remove piece"
+          cancelLabel="Keep piece"
           onConfirm={() => remove(sectionIndex)}
           onClose={() => setIsConfirmingRemoval(false)}
         />

@@ -2,9 +2,9 @@ import { applyFixToPattern, type Pattern, type PatternIssue, type RowFix } from 
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
+import { LiveText } from '../../ui/LiveText';
 import { Notice } from '../../ui/Notice';
 import { VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { CheckEntryItem } from '../check/CheckEntryItem';
 import { formatSummaryCounts } from '../check/describeSummary';
 import { checkEditorValues } from './checkEditorValues';
@@ -50,9 +50,9 @@ export function SectionCheck({
 
   return (
     <VStack gap="sm">
-      <Text aria-live="polite" variant="captionBold" color={summary.issueCount > 0 ? 'warning' : 'textSecondary'}>
-        Whole pattern: {formatSummaryCounts(summary)}
-      </Text>
+      <LiveText variant="captionBold" color={summary.issueCount > 0 ? 'warning' : 'textSecondary'}>
+        {`Whole pattern: ${formatSummaryCounts(summary)}`}
+      </LiveText>
       {visibleEntries.map((entry, index) => (
         <CheckEntryItem key={index} entry={entry} onApplyFix={handleFix} />
       ))}

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import type { Choice } from '../../ui/ChoiceGroup';
 import { FormTextField } from '../../ui/FormTextField';
 import { HStack } from '../../ui/Stack';
+import { WrappingColumn } from '../../ui/WrappingColumn';
 import { NOTATION_INPUT_PROPS, PATTERN_PLACEHOLDER } from '../check/PatternTextField';
 import { EditorChoice } from './EditorChoice';
 import type { EditorValues } from './editorForm';
-import { WrappingColumn } from '../../ui/WrappingColumn';
 import { SectionCheck } from './SectionCheck';
 import { useTermsHint } from './useTermsHint';
 
@@ -27,7 +27,7 @@ export function SectionFields({ original, sectionIndex }: { original: Pattern; s
     <>
       <HStack align="flex-start" wrap>
         <WrappingColumn minWidth={170}>
-          <FormTextField control={control} name={`sections.${sectionIndex}.name`} label="Section name" />
+          <FormTextField control={control} name={`sections.${sectionIndex}.name`} label="Piece name" />
         </WrappingColumn>
         <WrappingColumn minWidth={70}>
           <FormTextField

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { TokenAssistance } from '../ai/tokens/TokenAssistance';
 import { PatternTextField } from '../check/PatternTextField';
 import { TermsChoice } from '../check/TermsChoice';

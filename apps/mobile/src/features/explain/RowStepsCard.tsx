@@ -9,6 +9,7 @@ import { VStack } from '../../ui/Stack';
 import { Caption, Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
+import { formatTermsLabel } from '../patterns/patternLabels';
 import { NumberedStep } from './ExplanationDetails';
 
 interface RowStepsCardProps {
@@ -20,13 +21,12 @@ interface RowStepsCardProps {
 /** A row as numbered steps. The steps of a repeat are indented beside a line. */
 export function RowStepsCard({ explanation: { steps, sizeCount }, rowTermsStyle }: RowStepsCardProps): ReactElement {
   const { termsStyle } = useSettings();
-  const conversionNote = rowTermsStyle && rowTermsStyle !== termsStyle ? `, converted from ${rowTermsStyle}` : '';
   const sizeNote = sizeCount > 1 ? `for the first of ${sizeCount} sizes` : '';
   return (
     <Card gap="sm">
       <VStack gap="none">
         <Heading>In plain English</Heading>
-        <Caption>{joinLabelParts([`${termsStyle} terms${conversionNote}`, sizeNote])}</Caption>
+        <Caption>{joinLabelParts([formatTermsLabel(termsStyle, rowTermsStyle), sizeNote])}</Caption>
       </VStack>
       {steps.map(({ text, substeps }, index) => (
         <View key={index} accessible>

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { TextField } from '../../ui/TextField';
-import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { DraftRequestScreen } from '../ai/drafts/DraftRequestScreen';
 import type { AiRequestState } from '../ai/useAiRequest';
 import { DIFFICULTY_CHOICES, YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
-import { RoundButton } from '../library/RoundButton';
+import { RoundButton } from '../../ui/RoundButton';
 import { ProjectCard } from '../projects/ProjectCard';
 
 export function ContinueProjectCard({ project }: { project: TypedRecord<'project'> }): ReactElement {

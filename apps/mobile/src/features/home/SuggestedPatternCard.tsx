@@ -43,9 +43,7 @@ export function SuggestedPatternCard(): ReactElement | null {
           <Text variant="captionBold" color="primary">
             {caption}
           </Text>
-          <Text variant="heading" style={styles.title}>
-            {pattern.title}
-          </Text>
+          <Text variant="cardTitle">{pattern.title}</Text>
           <Caption>{effort}</Caption>
         </VStack>
         <Icon icon={ChevronRight} color="textSecondary" size={20} />
@@ -57,5 +55,4 @@ export function SuggestedPatternCard(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACING.md },
   image: { width: 72, height: 72, borderRadius: RADIUS.control },
-  title: { fontSize: 19, lineHeight: 24 },
 });

@@ -4,13 +4,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { PickedDocument } from '../../services/DocumentPicker';
+import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
 import { Button } from '../../ui/Button';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
-import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { PatternTextField } from '../check/PatternTextField';
 import { useDraftCheck } from '../check/useDraftCheck';
-import { deleteUnusedDraftPdfs, IMPORT_DRAFT_KEY, type ImportDraft, storeDraftPdf } from './importDraft';
+import { deleteUnusedDraftPdfs, IMPORT_DRAFT, type ImportDraft, storeDraftPdf } from './importDraft';
 import { ImportReview } from './ImportReview';
 import { PdfSource } from './PdfSource';
 import { PhotoTextButtons } from './PhotoTextButtons';
@@ -18,7 +18,7 @@ import { PhotoTextButtons } from './PhotoTextButtons';
 export function ImportScreen(): ReactElement {
   const services = useServices();
   const stores = useStores();
-  const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(IMPORT_DRAFT_KEY);
+  const { draft, check, errorMessage, editDraft, appendText, submitDraft } = useDraftCheck(IMPORT_DRAFT);
   const [clearedDraft, setClearedDraft] = useState<ImportDraft>();
   // Clearing the text can be undone until the screen closes.
   useEffect(() => () => deleteUnusedDraftPdfs(services.files, stores), [services, stores]);
@@ -54,7 +54,7 @@ export function ImportScreen(): ReactElement {
     : 'Photos add to this text. Clear it to choose a PDF instead.';
   return (
     <Screen footer={hasText && <Button label="Review pattern" onPress={submitDraft} />}>
-      <AlternateDraftNotice draftKey={IMPORT_DRAFT_KEY} onSwitch={editDraft} />
+      <AlternateDraftNotice draftKey={IMPORT_DRAFT} onSwitch={editDraft} />
       {!hasText && <PdfSource onRead={handlePdf} />}
       <PhotoTextButtons onText={appendText} />
       <PatternTextField

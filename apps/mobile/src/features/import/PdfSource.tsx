@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useAccountManager, useAuthState } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
@@ -11,10 +10,13 @@ import type { PickedDocument } from '../../services/DocumentPicker';
 import { PDF_MIME_TYPE } from '../../services/PdfViewer';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
 import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressCard } from '../../ui/ProgressCard';
+
+const ERROR_TITLE = 'The PDF was not read';
 
 function describeInvalidSize(byteCount: number): string | undefined {
   if (byteCount > MAX_PDF_BYTES) {
@@ -51,8 +53,6 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
   });
 
   const document = selection.data;
-  const error = selection.error ?? extraction.error;
-  const errorMessage = error ? getErrorMessage(error) : document?.sizeErrorMessage;
   if (extraction.isPending) {
     return <ProgressCard message={`Reading “${extraction.variables.name}”…`} />;
   }
@@ -73,7 +73,10 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
   }
   return (
     <>
-      {errorMessage ? <Notice tone="error" title="The PDF was not read" message={errorMessage} /> : null}
+      <ErrorNotice title={ERROR_TITLE} error={selection.error ?? extraction.error} />
+      {document?.sizeErrorMessage !== undefined && (
+        <Notice tone="error" title={ERROR_TITLE} message={document.sizeErrorMessage} />
+      )}
       <Card>
         <ListItem
           icon={FileText}

@@ -32,7 +32,7 @@ export function PhotoTextButtons({ onText }: { onText: (text: string) => void })
         <ListItem
           icon={Camera}
           title="Photograph a page"
-          description="Read on your phone, never uploaded"
+          description="Read on this device, never uploaded"
           onPress={() => recognition.mutate('camera')}
         />
         <ListItem

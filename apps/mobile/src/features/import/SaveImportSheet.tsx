@@ -11,7 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { CreditFields } from '../patterns/CreditFields';
 import { creditFormSchema, type CreditValues, toCreditValues } from '../patterns/patternCredit';
-import { IMPORT_DRAFT_KEY, type ImportDraft, saveImportDraft, toPatternContent } from './importDraft';
+import { IMPORT_DRAFT, type ImportDraft, saveImportDraft, toPatternContent } from './importDraft';
 
 interface SaveImportSheetProps {
   draft: ImportDraft;
@@ -31,7 +31,7 @@ export function SaveImportSheet({ draft, onClose, onSaved }: SaveImportSheetProp
 
   function savePattern(credit: CreditValues): void {
     const patternId = saveImportDraft(services, stores, draft, credit);
-    stores.accountValueStore.setValue(IMPORT_DRAFT_KEY, IMPORT_DRAFT_KEY.defaultValue);
+    stores.accountValueStore.setValue(IMPORT_DRAFT, IMPORT_DRAFT.defaultValue);
     onSaved();
     navigation.dispatch(StackActions.replace('UserPattern', { patternId }));
     services.toasts.showSuccess('Saved to My patterns');

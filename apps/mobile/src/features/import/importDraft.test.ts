@@ -4,7 +4,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { getPatternPdfPath } from '../../storage/openStores';
 import { getAlternatesKey } from '../../storage/ValueStore';
 import { openTestStores } from '../../testing/openTestStores';
-import { deleteUnusedDraftPdfs, IMPORT_DRAFT_KEY, saveImportDraft } from './importDraft';
+import { deleteUnusedDraftPdfs, IMPORT_DRAFT, saveImportDraft } from './importDraft';
 
 const CREDIT = { title: 'Scarf', designerName: '', sourceUrl: '' };
 
@@ -18,7 +18,7 @@ beforeEach(() => {
 
 function createDraft(documentId) {
   const pdf = { name: 'scarf.pdf', documentId, pageNumbersWithoutText: [] };
-  return IMPORT_DRAFT_KEY.schema.parse({ text: 'Row 1: sc 10 (10)', pdf });
+  return IMPORT_DRAFT.schema.parse({ text: 'Row 1: sc 10 (10)', pdf });
 }
 
 function storeDocuments(...documentIds) {
@@ -35,8 +35,8 @@ it('attaches the PDF of a draft that was stored without a document id', () => {
 
 it('deletes only the draft PDFs that no draft refers to', () => {
   storeDocuments('draft-current', 'draft-alternate', 'draft-unused', 'pattern');
-  stores.accountValueStore.setValue(IMPORT_DRAFT_KEY, createDraft('draft-current'));
-  stores.accountValueStore.setValue(getAlternatesKey(IMPORT_DRAFT_KEY), [createDraft('draft-alternate')]);
+  stores.accountValueStore.setValue(IMPORT_DRAFT, createDraft('draft-current'));
+  stores.accountValueStore.setValue(getAlternatesKey(IMPORT_DRAFT), [createDraft('draft-alternate')]);
 
   deleteUnusedDraftPdfs(services.files, stores);
 

@@ -27,7 +27,7 @@ const importDraftSchema = patternTextDraftSchema.extend({
 });
 export type ImportDraft = z.infer<typeof importDraftSchema>;
 
-export const IMPORT_DRAFT_KEY: ValueKey<ImportDraft> = {
+export const IMPORT_DRAFT: ValueKey<ImportDraft> = {
   name: 'importDraft',
   schema: importDraftSchema,
   defaultValue: { text: '' },
@@ -43,8 +43,8 @@ export function storeDraftPdf({ createId, files }: Services, stores: Stores, pat
 export function deleteUnusedDraftPdfs(files: FileSystem, stores: Stores): void {
   const { accountValueStore, documentDirectory } = stores;
   const drafts = [
-    accountValueStore.getValue(IMPORT_DRAFT_KEY),
-    ...accountValueStore.getValue(getAlternatesKey(IMPORT_DRAFT_KEY)),
+    accountValueStore.getValue(IMPORT_DRAFT),
+    ...accountValueStore.getValue(getAlternatesKey(IMPORT_DRAFT)),
   ];
   const usedPaths = drafts.map(({ pdf }) => pdf && getPatternPdfPath(stores, pdf.documentId));
   files

@@ -1,19 +1,17 @@
-import { CATEGORY_LABELS, DIFFICULTY_LABELS, type PatternSummary, YARN_WEIGHT_LABELS } from '@crochet/contracts';
-import { categorySchema, formatCount } from '@crochet/pattern';
+import { DIFFICULTY_LABELS, type PatternSummary, YARN_WEIGHT_LABELS } from '@crochet/contracts';
+import { formatCount } from '@crochet/pattern';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useMemo } from 'react';
 
 import { joinLabelParts } from '../../formatting/formatText';
-import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
-import { Carousel } from '../../ui/Carousel';
-import { Chip } from '../../ui/Chip';
+import { ChoiceCarousel } from '../../ui/ChoiceGroup';
 import { IconButton } from '../../ui/IconButton';
+import { LiveText } from '../../ui/LiveText';
+import { SearchField } from '../../ui/SearchField';
 import { HStack, VStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { CATEGORY_CHOICES } from '../patterns/patternChoices';
 import type { PatternFilter } from './filterPatterns';
 import type { FilterProps } from './FilterSheet';
-import { SearchField } from './SearchField';
 
 /** Names the filters that are hidden while the sheet is closed. */
 function describeMatches({ difficulty, yarnWeight, isFreeOnly }: PatternFilter, matchCount: number): string {
@@ -31,10 +29,8 @@ interface FilterBarProps extends FilterProps {
 }
 
 export function FilterBar({ patterns, filter, matchCount, onChange, onOpenSheet }: FilterBarProps): ReactElement {
-  const matchDescription = describeMatches(filter, matchCount);
-  useVoiceOverAnnouncement(matchDescription);
   const categories = useMemo(
-    () => categorySchema.options.filter((category) => patterns.some((pattern) => pattern.category === category)),
+    () => CATEGORY_CHOICES.filter(({ value }) => patterns.some(({ category }) => category === value)),
     [patterns],
   );
   return (
@@ -44,21 +40,16 @@ export function FilterBar({ patterns, filter, matchCount, onChange, onOpenSheet 
         <IconButton icon={SlidersHorizontal} label="Filters" tone="primary" size={48} onPress={onOpenSheet} />
       </HStack>
       {categories.length > 1 && (
-        <Carousel role="radiogroup" aria-label="Category" gap={SPACING.sm}>
-          {[null, ...categories].map((category) => (
-            <Chip
-              key={category ?? 'all'}
-              role="radio"
-              label={category === null ? 'All' : CATEGORY_LABELS[category]}
-              isSelected={category === filter.category}
-              onPress={() => onChange({ category })}
-            />
-          ))}
-        </Carousel>
+        <ChoiceCarousel
+          label="Category"
+          choices={[{ value: null, label: 'All' }, ...categories]}
+          value={filter.category}
+          onChange={(category) => onChange({ category })}
+        />
       )}
-      <Text variant="captionBold" color="textSecondary" aria-live="polite">
-        {matchDescription}
-      </Text>
+      <LiveText variant="captionBold" color="textSecondary">
+        {describeMatches(filter, matchCount)}
+      </LiveText>
     </VStack>
   );
 }

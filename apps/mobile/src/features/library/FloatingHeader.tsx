@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RoundButton } from '../../ui/RoundButton';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
-import { RoundButton } from './RoundButton';
 
 interface FloatingHeaderProps {
   title: string;

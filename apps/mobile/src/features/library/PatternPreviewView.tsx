@@ -3,11 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Notice } from '../../ui/Notice';
 import { OfflineNotice } from '../../ui/OfflineNotice';
 import { ProgressCard } from '../../ui/ProgressCard';
@@ -62,9 +62,7 @@ function MissingStepsNotice({ state }: { state: PreviewState }): ReactElement | 
   if (!isOnline) {
     return <OfflineNotice message="Go online to see the steps. Save the pattern then, and it opens offline too." />;
   }
-  return state.status === 'failed' ? (
-    <Notice tone="error" title="The steps did not load" message={getErrorMessage(state.error)} />
-  ) : null;
+  return state.status === 'failed' ? <ErrorNotice title="The steps did not load" error={state.error} /> : null;
 }
 
 function NextAction({ state }: { state: PreviewState }): ReactElement {

@@ -4,9 +4,10 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactElement } from 'react';
 
 import { useRecord } from '../../hooks/useRecords';
+import { useSavePattern } from '../../hooks/useSavePattern';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { RoundButton } from './RoundButton';
+import { RoundButton } from '../../ui/RoundButton';
 
 interface SavePatternButtonProps {
   patternId: string;
@@ -18,12 +19,8 @@ interface SavePatternButtonProps {
 export function SavePatternButton({ patternId, pattern }: SavePatternButtonProps): ReactElement | undefined {
   const { toasts } = useServices();
   const { recordStore } = useStores();
+  const savePattern = useSavePattern();
   const isSaved = useRecord('pattern', patternId) !== undefined;
-
-  function savePattern(copy: Pattern): void {
-    recordStore.saveRecord('pattern', patternId, copy);
-    toasts.showSuccess('Saved to My patterns');
-  }
 
   function removePattern(): void {
     recordStore.deleteRecord('pattern', patternId);

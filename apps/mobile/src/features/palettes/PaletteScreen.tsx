@@ -7,6 +7,7 @@ import type { ScrollView } from 'react-native';
 
 import { useRecentRecords } from '../../hooks/useRecords';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
 import { Button } from '../../ui/Button';
 import { Carousel } from '../../ui/Carousel';
 import { Chip } from '../../ui/Chip';
@@ -17,7 +18,6 @@ import { VStack } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
-import { AlternateDraftNotice } from '../account/AlternateDraftNotice';
 import { ColorList } from './ColorList';
 import { createPaletteDraft, listHexes, PALETTE_DRAFT, type PaletteDraft } from './paletteDraft';
 import { PalettePreview } from './PalettePreview';

@@ -20,14 +20,14 @@ import { CatalogImage } from '../../ui/CatalogImage';
 import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListItem } from '../../ui/ListItem';
+import { RecentlyDeleted } from '../../ui/RecentlyDeleted';
 import { ScreenFrame } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/theme';
-import { SearchField } from '../library/SearchField';
 import { usePatternLock } from '../library/usePatternLock';
 import { SOURCE_LABELS } from './patternLabels';
-import { RecentlyDeleted } from './RecentlyDeleted';
 
 /** A shorter list fits about one screen. */
 const MIN_SEARCHABLE_COUNT = 8;

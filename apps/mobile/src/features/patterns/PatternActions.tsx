@@ -12,6 +12,12 @@ import { SPACING } from '../../ui/theme';
 import { ToolbarButton } from '../../ui/ToolbarButton';
 import { PrintButton } from '../print/PrintButton';
 
+const ACTIONS = [
+  { routeName: 'PatternCheck', icon: ListChecks, label: 'Check errors' },
+  { routeName: 'Substitution', icon: Repeat, label: 'Substitute yarn' },
+  { routeName: 'ResizePattern', icon: Scaling, label: 'Resize' },
+] as const;
+
 /** The actions that every pattern has, whatever its source. */
 export function PatternActions({ pattern }: { pattern: Pattern }): ReactElement {
   const navigation = useNavigation();
@@ -19,27 +25,11 @@ export function PatternActions({ pattern }: { pattern: Pattern }): ReactElement 
   const cellStyle = [styles.cell, isGrid && styles.gridCell];
   return (
     <HStack gap="none" align="flex-start" wrap={isGrid} style={styles.row}>
-      <View style={cellStyle}>
-        <ToolbarButton
-          icon={ListChecks}
-          label="Check errors"
-          onPress={() => navigation.navigate('PatternCheck', { pattern })}
-        />
-      </View>
-      <View style={cellStyle}>
-        <ToolbarButton
-          icon={Repeat}
-          label="Substitute yarn"
-          onPress={() => navigation.navigate('Substitution', { pattern })}
-        />
-      </View>
-      <View style={cellStyle}>
-        <ToolbarButton
-          icon={Scaling}
-          label="Resize"
-          onPress={() => navigation.navigate('ResizePattern', { pattern })}
-        />
-      </View>
+      {ACTIONS.map(({ routeName, ...action }) => (
+        <View key={routeName} style={cellStyle}>
+          <ToolbarButton {...action} onPress={() => navigation.navigate(routeName, { pattern })} />
+        </View>
+      ))}
       <View style={cellStyle}>
         <PrintButton pattern={pattern} />
       </View>

@@ -21,6 +21,7 @@ import { listInstructionLines } from './listInstructionLines';
 import { MaterialList } from './MaterialList';
 import { PatternActions } from './PatternActions';
 import { PatternCharts } from './PatternCharts';
+import { formatTermsLabel, GAUGE_LABELS } from './patternLabels';
 import { PatternOverview } from './PatternOverview';
 import { ShapePreview } from './ShapePreview';
 import { StartProjectButton } from './StartProjectButton';
@@ -60,8 +61,6 @@ export function PatternView({
       findChangedLines(lines, listInstructionLines(convertPatternTerms(previousPattern, termsStyle), units)),
     [lines, previousPattern, termsStyle, units],
   );
-  const { description, gauge, notes } = converted;
-  const conversionNote = pattern.termsStyle === termsStyle ? '' : `, converted from ${pattern.termsStyle}`;
   const header = (
     <>
       {image}
@@ -70,31 +69,11 @@ export function PatternView({
           <Deferred>
             <CheckBadge pattern={pattern} />
           </Deferred>
-          <Badge label={`${termsStyle} terms${conversionNote}`} />
+          <Badge label={formatTermsLabel(termsStyle, pattern.termsStyle)} />
         </PatternOverview>
         <PatternActions pattern={pattern} />
         {children}
-        {description ? <Text>{annotateLengths(description, units)}</Text> : null}
-        {source !== 'curated' && <ShapePreview pattern={pattern} />}
-        <MaterialList pattern={converted} />
-        {gauge && (
-          <TitledGroup title="Gauge">
-            <Text>{formatGauge(gauge, units)}</Text>
-          </TitledGroup>
-        )}
-        <Deferred>
-          <UsedStitches pattern={converted} />
-        </Deferred>
-        {notes.length > 0 && (
-          <TitledGroup title="Notes">
-            {notes.map((note, index) => (
-              <Text key={index}>{annotateLengths(note, units)}</Text>
-            ))}
-          </TitledGroup>
-        )}
-        <Deferred>
-          <PatternCharts pattern={pattern} />
-        </Deferred>
+        <FrontMatter pattern={pattern} converted={converted} />
       </VStack>
     </>
   );
@@ -109,6 +88,41 @@ export function PatternView({
         contentContainerStyle={styles.content}
       />
     </ScreenFrame>
+  );
+}
+
+/** What the user reads before the first row. `converted` is `pattern` in the user's terms. */
+function FrontMatter({ pattern, converted }: { pattern: Pattern; converted: Pattern }): ReactElement {
+  const { units } = useSettings();
+  const { source, description, gauge, notes, termsStyle } = converted;
+  return (
+    <>
+      {description ? <Text>{annotateLengths(description, units)}</Text> : null}
+      {source !== 'curated' && (
+        <Deferred>
+          <ShapePreview pattern={pattern} />
+        </Deferred>
+      )}
+      <MaterialList pattern={converted} />
+      {gauge && (
+        <TitledGroup title={GAUGE_LABELS[termsStyle]}>
+          <Text>{formatGauge(gauge, units)}</Text>
+        </TitledGroup>
+      )}
+      <Deferred>
+        <UsedStitches pattern={converted} />
+      </Deferred>
+      {notes.length > 0 && (
+        <TitledGroup title="Notes">
+          {notes.map((note, index) => (
+            <Text key={index}>{annotateLengths(note, units)}</Text>
+          ))}
+        </TitledGroup>
+      )}
+      <Deferred>
+        <PatternCharts pattern={pattern} />
+      </Deferred>
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { drawShapes, type ShapeDrawing } from '@crochet/geometry';
 import { formatSectionHeading, type PatternContent } from '@crochet/pattern';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
-import { listPatternFacts } from './listPatternFacts';
+import { listSizeLines } from './listPatternFacts';
 
 const DRAWING_HEIGHTS = { only: 220, oneOfSeveral: 110 };
 
@@ -24,9 +24,7 @@ function describeSizeBasis({ gauge, hookMm, yarnWeight }: PatternContent): strin
 
 /** Shows what the rows of a pattern make. The drawing is kept for as long as `pattern` is the same object. */
 export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactElement | null {
-  // Drawing takes longer than a frame, so the rest of the screen appears first.
-  const deferredPattern = useDeferredValue<PatternContent | null>(pattern, null);
-  const drawings = useMemo(() => (deferredPattern ? drawShapes(deferredPattern) : []), [deferredPattern]);
+  const drawings = useMemo(() => drawShapes(pattern), [pattern]);
   if (drawings.length === 0) {
     return null;
   }
@@ -47,9 +45,7 @@ function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number 
   const { units } = useSettings();
   const { name, copyCount, size, viewBox, paths } = drawing;
   const title = formatSectionHeading(name, copyCount);
-  const sizeLines = size
-    ? listPatternFacts({ finishedSize: size }, units).map(({ label, value }) => `${label} ${value}`)
-    : ['The first rows only'];
+  const sizeLines = size ? listSizeLines(size, units) : ['The first rows only'];
   return (
     <Card
       accessible

@@ -1,7 +1,8 @@
+import { convertUnit } from '@crochet/calculators';
 import type { Settings } from '@crochet/contracts';
-import { capitalize, CM_PER_INCH, formatCount, type Gauge, type MaterialItem, METERS_PER_YARD } from '@crochet/pattern';
+import { capitalize, CM_PER_INCH, formatCount, type Gauge, type MaterialItem } from '@crochet/pattern';
 
-import { preventLineBreaks } from '../../formatting/formatText';
+import { formatInteger, preventLineBreaks } from '../../formatting/formatText';
 
 export type Units = Settings['units'];
 
@@ -33,6 +34,16 @@ export function convertLength(lengthCm: number, units: Units): number {
 
 export function convertSwatchSize(sizeCm: number, units: Units): number {
   return sizeCm === SWATCH_SIZES.cm ? SWATCH_SIZES[units] : convertLength(sizeCm, units);
+}
+
+export function formatSwatchSize(units: Units, sizeCm: number = SWATCH_SIZES.cm): string {
+  return `${convertSwatchSize(sizeCm, units)} ${units}`;
+}
+
+/** Rounds up, so that the yarn is never too short. */
+export function formatYarnLength(meters: number, units: Units): string {
+  const length = Math.ceil(Number(convertUnit(meters, 'm', YARN_UNITS[units]).toFixed(3)));
+  return `${formatInteger(Math.max(1, length))} ${YARN_UNITS[units]}`;
 }
 
 export function formatLength(lengthCm: number, units: Units): string {
@@ -76,16 +87,15 @@ export function formatMaterialName({ name }: MaterialItem, units: Units): string
   return capitalize(annotateLengths(name, units)).replace(COLOR_KEY_SUFFIX, preventLineBreaks);
 }
 
-/** A converted length of yarn is rounded up, so that it is never too short. */
 export function formatQuantity({ qty, unit }: MaterialItem, units: Units): string {
   if (unit === '') {
     return qty === 1 ? '' : `× ${qty}`;
   }
-  return unit === 'm' && units === 'in' ? `${Math.ceil(qty / METERS_PER_YARD)} yd` : `${qty} ${unit}`;
+  return unit === 'm' && units === 'in' ? formatYarnLength(qty, units) : `${qty} ${unit}`;
 }
 
 export function formatGauge({ stitches, rows, sizeCm, stitchName }: Gauge, units: Units): string {
-  const size = `${convertSwatchSize(sizeCm, units)} ${units}`;
+  const size = formatSwatchSize(units, sizeCm);
   return `${stitches} stitches and ${rows} rows measure ${size}${stitchName ? `, worked in ${stitchName}` : ''}.`;
 }
 

@@ -1,14 +1,13 @@
-import type { Settings } from '@crochet/contracts';
 import { formatSectionHeading, groupRows, type PatternContent } from '@crochet/pattern';
 
-import { annotateLengths } from './formatMeasurements';
+import { annotateLengths, type Units } from './formatMeasurements';
 import { getSectionName } from './patternLabels';
 
 export type InstructionLine =
   { kind: 'heading' | 'step'; text: string } | { kind: 'row'; label: string; text: string; rowCount: number };
 
 /** Lists the headings, rows and steps of a pattern as the screen and the printout show them. */
-export function listInstructionLines({ sections }: PatternContent, units: Settings['units']): InstructionLine[] {
+export function listInstructionLines({ sections }: PatternContent, units: Units): InstructionLine[] {
   return sections.flatMap((section, sectionIndex): InstructionLine[] => {
     const name = sections.length === 1 ? section.name || 'Steps' : getSectionName(section, sectionIndex);
     const lines = groupRows(section).map((entry): InstructionLine =>

@@ -1,8 +1,8 @@
 import { findHooksByDiameter } from '@crochet/calculators';
-import { type Settings, YARN_WEIGHT_LABELS } from '@crochet/contracts';
-import type { Pattern } from '@crochet/pattern';
+import { YARN_WEIGHT_LABELS } from '@crochet/contracts';
+import type { FinishedSize, Pattern } from '@crochet/pattern';
 
-import { formatTapeReading } from './formatMeasurements';
+import { formatTapeReading, type Units } from './formatMeasurements';
 import { DIMENSION_LABELS, DIMENSIONS } from './patternLabels';
 
 export type PatternFactSource = Pick<Pattern, 'finishedSize' | 'hookMm' | 'yarnWeight' | 'sizes'>;
@@ -15,13 +15,13 @@ export interface PatternFact {
 const LEADING_DIGIT = /^\d/;
 
 /** Where people measure in inches, hooks are also sold by their US size. */
-function getHookLabel(hookMm: number | undefined, units: Settings['units']): string {
+function getHookLabel(hookMm: number | undefined, units: Units): string {
   const { type, isExact, hooks } = findHooksByDiameter(hookMm ?? 0, 'regular');
   const usSize = units === 'in' && type === 'regular' && isExact && hooks[0]?.us;
   return usSize ? `Hook ${usSize.replace(LEADING_DIGIT, '#$&')}` : 'Hook';
 }
 
-export function listPatternFacts(pattern: PatternFactSource, units: Settings['units']): PatternFact[] {
+export function listPatternFacts(pattern: PatternFactSource, units: Units): PatternFact[] {
   const { finishedSize, hookMm, yarnWeight, sizes } = pattern;
   const dimensions = DIMENSIONS.map((field) => {
     const lengthCm = finishedSize?.[field];
@@ -33,4 +33,9 @@ export function listPatternFacts(pattern: PatternFactSource, units: Settings['un
     { label: getHookLabel(hookMm, units), value: hookMm && `${hookMm} mm` },
     { label: 'Yarn', value: yarnWeight !== undefined && YARN_WEIGHT_LABELS[yarnWeight] },
   ].flatMap(({ label, value }) => (value ? { label, value } : []));
+}
+
+/** Returns lines such as "Height 18 cm". */
+export function listSizeLines(finishedSize: FinishedSize | undefined, units: Units): string[] {
+  return listPatternFacts({ finishedSize }, units).map(({ label, value }) => `${label} ${value}`);
 }

@@ -1,4 +1,4 @@
-import type { FinishedSize, Pattern, Section, SpecialStitch } from '@crochet/pattern';
+import type { FinishedSize, Pattern, Section, SpecialStitch, TermsStyle } from '@crochet/pattern';
 
 export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   curated: 'Saved from the library',
@@ -9,13 +9,20 @@ export const SOURCE_LABELS: Record<Pattern['source'], string> = {
   resized: 'Resized',
 };
 
+export const GAUGE_LABELS: Record<TermsStyle, string> = { US: 'Gauge', UK: 'Tension' };
+
+/** Returns "UK terms" or "UK terms, converted from US". */
+export function formatTermsLabel(shownStyle: TermsStyle, writtenStyle = shownStyle): string {
+  return `${shownStyle} terms${writtenStyle === shownStyle ? '' : `, converted from ${writtenStyle}`}`;
+}
+
 export function formatStitchName({ name, abbreviation }: Pick<SpecialStitch, 'name' | 'abbreviation'>): string {
   return abbreviation ? `${name} (${abbreviation})` : name;
 }
 
-/** Returns the designer's heading, or "Part 2" where there is none. */
+/** Returns the designer's heading, or "Piece 2" where there is none. */
 export function getSectionName({ name }: Pick<Section, 'name'>, sectionIndex: number): string {
-  return name.trim() || (sectionIndex === 0 ? 'Main piece' : `Part ${sectionIndex + 1}`);
+  return name.trim() || (sectionIndex === 0 ? 'Main piece' : `Piece ${sectionIndex + 1}`);
 }
 
 export const DIMENSIONS = ['heightCm', 'widthCm', 'lengthCm', 'circumferenceCm'] as const;

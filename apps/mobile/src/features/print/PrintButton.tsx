@@ -4,11 +4,10 @@ import PrinterIcon from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage } from '../../errors/getErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { ToolbarButton } from '../../ui/ToolbarButton';
@@ -39,7 +38,7 @@ function PrintSheet({ pattern, onClose }: { pattern: PatternContent; onClose: ()
   return (
     <Sheet title="Print or share" onClose={onClose}>
       <Text>The whole pattern with its charts, in {settings.termsStyle} terms.</Text>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button
         label="Print"
         icon={PrinterIcon}

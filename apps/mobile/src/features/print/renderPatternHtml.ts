@@ -8,7 +8,7 @@ import { annotateLengths, formatGauge, formatMaterialName, formatQuantity } from
 import { type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { listUsedStitches } from '../patterns/listUsedStitches';
-import { formatStitchName, getSectionName } from '../patterns/patternLabels';
+import { formatStitchName, GAUGE_LABELS, getSectionName } from '../patterns/patternLabels';
 
 /** More rows than this are illegible on one page. */
 const MAX_CHART_ROW_COUNT = 60;
@@ -65,7 +65,7 @@ function renderFrontMatter(pattern: PatternContent, { units }: Settings): string
       description && annotateLengths(description, units),
     ]),
     renderTopic('You will need', renderList(materials)),
-    renderTopic('Gauge', renderParagraphs([gauge && formatGauge(gauge, units)])),
+    renderTopic(GAUGE_LABELS[termsStyle], renderParagraphs([gauge && formatGauge(gauge, units)])),
     renderTopic('Stitches used', renderList(stitches) + renderParagraphs(specialStitches)),
     renderTopic('Notes', renderParagraphs(pattern.notes.map((note) => annotateLengths(note, units)))),
   ].join('');

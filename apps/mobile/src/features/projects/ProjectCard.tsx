@@ -46,7 +46,7 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
         <VStack flex={1} gap="xs">
           <View>
             {caption !== undefined && <Caption>{caption}</Caption>}
-            <Text variant="heading" numberOfLines={3} style={styles.name}>
+            <Text variant="cardTitle" numberOfLines={3}>
               {name}
             </Text>
             <Caption>{positionLabel}</Caption>
@@ -62,5 +62,4 @@ export function ProjectCard({ project, caption, action }: ProjectCardProps): Rea
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  name: { fontSize: 19, lineHeight: 24 },
 });

@@ -6,10 +6,10 @@ import { useRecords } from '../../hooks/useRecords';
 import { Button } from '../../ui/Button';
 import { Deferred } from '../../ui/Deferred';
 import { EmptyState } from '../../ui/EmptyState';
+import { RecentlyDeleted } from '../../ui/RecentlyDeleted';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
-import { RecentlyDeleted } from '../patterns/RecentlyDeleted';
 import { PausedProjectsNotice } from '../subscription/PausedProjectsNotice';
 import { ProjectActionsSheet } from './ProjectActionsSheet';
 import { ProjectSection } from './ProjectSection';
@@ -17,7 +17,7 @@ import { useLastUsedProject } from './useLastUsedProject';
 import { useProjectActivation } from './useProjectActivation';
 
 export function ProjectsScreen(): ReactElement {
-  const { openNewProject, restoreProject } = useProjectActivation();
+  const { openNewProject } = useProjectActivation();
   const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
   // Counting changes the order without changing a project record.
   useLastUsedProject();
@@ -40,7 +40,7 @@ export function ProjectsScreen(): ReactElement {
         <ProjectSection title="Paused" status="paused" onOpenMenu={setMenuProjectId} />
         <ProjectSection title="Finished" status="finished" onOpenMenu={setMenuProjectId} />
       </Deferred>
-      <RecentlyDeleted kind="project" getName={({ name }) => name} onRestore={restoreProject} />
+      <RecentlyDeleted kind="project" getName={({ name }) => name} />
       {menuProject && <ProjectActionsSheet project={menuProject} onClose={() => setMenuProjectId(null)} />}
     </Screen>
   );

@@ -14,11 +14,9 @@ interface ProjectActivation {
   startProject: (project: NewProject) => void;
   /** Makes a paused or finished project active. */
   resumeProject: (projectId: string) => void;
-  /** Restores a deleted project with the status that it had. Past the limit, the least recently used is paused. */
-  restoreProject: (projectId: string) => void;
 }
 
-/** Every path to an active project goes through this hook. At the free limit, it opens the paywall first. */
+/** Starts and resumes projects. At the free limit, it opens the paywall first. */
 export function useProjectActivation(): ProjectActivation {
   const navigation = useNavigation();
   const { clock, createId } = useServices();
@@ -40,6 +38,5 @@ export function useProjectActivation(): ProjectActivation {
     startProject: (project) => runWithinLimit(() => createAndOpenProject(project)),
     resumeProject: (projectId) =>
       runWithinLimit(() => recordStore.updateRecord('project', projectId, { status: 'active' })),
-    restoreProject: (projectId) => recordStore.restoreRecord('project', projectId),
   };
 }

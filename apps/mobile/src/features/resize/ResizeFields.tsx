@@ -5,7 +5,7 @@ import type { Control } from 'react-hook-form';
 
 import { useSettings } from '../../hooks/useSettings';
 import { formatGauge, type Units } from '../patterns/formatMeasurements';
-import { DIMENSION_LABELS } from '../patterns/patternLabels';
+import { DIMENSION_LABELS, GAUGE_LABELS } from '../patterns/patternLabels';
 import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';
 import { getSizeHint } from './describeResize';
@@ -44,7 +44,7 @@ export function ResizeFields({ control, pattern, plan, units }: ResizeFieldsProp
         )}
       </FieldGroup>
       <FieldGroup
-        title={termsStyle === 'UK' ? 'Your tension' : 'Your gauge'}
+        title={`Your ${GAUGE_LABELS[termsStyle].toLowerCase()}`}
         hint={`${pattern.gauge ? 'In the pattern' : ASSUMED_GAUGE_LABEL}: ${formatGauge(gauge, units)}`}
       >
         <NumberField control={control} name="stitches" label="Stitches" placeholder="Optional" />

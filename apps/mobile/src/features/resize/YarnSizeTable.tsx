@@ -10,8 +10,8 @@ import { HStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { WrappingColumn } from '../../ui/WrappingColumn';
-import { listPatternFacts } from '../patterns/listPatternFacts';
-import { formatYarnLength } from '../tools/describeResults';
+import { formatYarnLength } from '../patterns/formatMeasurements';
+import { listSizeLines } from '../patterns/listPatternFacts';
 
 /** The size that the unchanged rows give in each yarn weight. */
 export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern: PatternContent }): ReactElement {
@@ -22,7 +22,6 @@ export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern:
       <Card gap="lg">
         {listYarnSizes(pattern).map(({ yarnWeight, hookMm, scale, finishedSize, isOriginal }) => {
           const color = isOriginal ? 'primary' : 'text';
-          const sizeLines = listPatternFacts({ finishedSize }, units).map(({ label, value }) => `${label} ${value}`);
           return (
             <HStack key={yarnWeight} accessible align="flex-start" gap="none" wrap>
               <WrappingColumn minWidth={120}>
@@ -38,7 +37,7 @@ export const YarnSizeTable = memo(function YarnSizeTable({ pattern }: { pattern:
                 <Text variant="bodyBold" color={color} align="right">
                   {isOriginal ? 'As written' : formatPercentage(scale)}
                 </Text>
-                <Caption align="right">{sizeLines.join('\n')}</Caption>
+                <Caption align="right">{listSizeLines(finishedSize, units).join('\n')}</Caption>
               </WrappingColumn>
             </HStack>
           );

@@ -5,9 +5,10 @@ import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Caption } from '../../ui/Text';
 import { TitledCard } from '../../ui/TitledCard';
+import type { Units } from '../patterns/formatMeasurements';
 import { TERMS_CHOICES } from '../patterns/patternChoices';
 
-const UNIT_CHOICES: Choice<Settings['units']>[] = [
+const UNIT_CHOICES: Choice<Units>[] = [
   { value: 'cm', label: 'Centimetres' },
   { value: 'in', label: 'Inches' },
 ];

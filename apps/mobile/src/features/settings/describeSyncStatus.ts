@@ -14,9 +14,11 @@ export interface SyncDescription {
 /** Returns a phrase such as "2 changes and 1 photo", or an empty string if everything has been sent. */
 export function describeUnsentItems({ unsentRecordCount, unsentPhotoCount }: SyncStatus): string {
   return [
-    ...(unsentRecordCount > 0 ? [formatCount(unsentRecordCount, 'change')] : []),
-    ...(unsentPhotoCount > 0 ? [formatCount(unsentPhotoCount, 'photo')] : []),
-  ].join(' and ');
+    unsentRecordCount > 0 && formatCount(unsentRecordCount, 'change'),
+    unsentPhotoCount > 0 && formatCount(unsentPhotoCount, 'photo'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
 }
 
 export function describeSyncStatus(status: SyncStatus): SyncDescription {

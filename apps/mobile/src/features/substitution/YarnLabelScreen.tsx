@@ -12,7 +12,7 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { VStack } from '../../ui/Stack';
-import { SWATCH_SIZES, YARN_UNITS } from '../patterns/formatMeasurements';
+import { formatSwatchSize, YARN_UNITS } from '../patterns/formatMeasurements';
 import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';
@@ -86,7 +86,7 @@ export function YarnLabelScreen({ route }: StaticScreenProps<{ searchedName: str
         <NumberField control={control} name="skeinGrams" label="Weight of one ball" unit="g" />
         <NumberField control={control} name="skeinLength" label="Length of one ball" unit={YARN_UNITS[units]} />
       </FieldGroup>
-      <FieldGroup hint={`Stitches in ${SWATCH_SIZES[units]} ${units}, beside the needles or the hook on the label.`}>
+      <FieldGroup hint={`Stitches in ${formatSwatchSize(units)}, beside the needles or the hook on the label.`}>
         <NumberField control={control} name="knitGauge" label="Knit gauge" />
         <NumberField control={control} name="crochetGauge" label="Crochet gauge" />
       </FieldGroup>

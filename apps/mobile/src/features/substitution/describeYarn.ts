@@ -8,7 +8,7 @@ import {
 import { getYarnWeight } from '@crochet/geometry';
 
 import { formatPercentage, joinLabelParts, preventLineBreaks } from '../../formatting/formatText';
-import { SWATCH_SIZES, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
+import { formatSwatchSize, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 /** A finding about one property: how the yarns agree, or how they differ. */
 type Finding = { match: string } | { difference: string } | undefined;
@@ -48,8 +48,7 @@ export function formatYarnDetails({ yarn }: YarnSuggestion, units: Units): strin
   const gauge = yarn.crochetGauge ?? yarn.knitGauge;
   return joinLabelParts([
     drape && `${drape} drape`,
-    gauge !== undefined &&
-      `${gauge} ${yarn.crochetGauge ? 'crochet' : 'knit'} stitches to ${SWATCH_SIZES[units]} ${units}`,
+    gauge !== undefined && `${gauge} ${yarn.crochetGauge ? 'crochet' : 'knit'} stitches to ${formatSwatchSize(units)}`,
     yarn.isMachineWashable && 'Machine washable',
     yarn.lastSeenYear !== undefined && `Seen on sale in ${yarn.lastSeenYear}`,
   ]);

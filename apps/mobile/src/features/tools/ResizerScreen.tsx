@@ -2,7 +2,7 @@ import { resizeStitchCount } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
 import { Caption } from '../../ui/Text';
-import { formatLength, SWATCH_SIZES } from '../patterns/formatMeasurements';
+import { formatLength, formatSwatchSize } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeResizedCount } from './describeResults';
@@ -32,7 +32,7 @@ export function ResizerScreen(): ReactElement {
         <NumberField
           control={control}
           name="ownGauge"
-          label={`Stitches in ${SWATCH_SIZES[units]} ${units}`}
+          label={`Stitches in ${formatSwatchSize(units)}`}
           placeholder="Optional"
         />
       </FieldGroup>

@@ -2,7 +2,7 @@ import { compareTension, type TensionResult } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
 import { formatPercentage } from '../../formatting/formatText';
-import { SWATCH_SIZES } from '../patterns/formatMeasurements';
+import { formatSwatchSize } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeTension } from './describeResults';
@@ -19,7 +19,7 @@ export function TensionScreen(): ReactElement {
   return (
     <CalculatorScreen headline={result && describeTension(result).headline}>
       <FieldGroup
-        title={`Stitches in ${SWATCH_SIZES[units]} ${units}`}
+        title={`Stitches in ${formatSwatchSize(units)}`}
         hint="Count half stitches too: over a whole piece they add up."
       >
         <NumberField control={control} name="targetCount" label="The pattern asks for" />

@@ -11,7 +11,8 @@ import { HStack } from '../../ui/Stack';
 import { Caption, Heading, Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
 import { WrappingColumn } from '../../ui/WrappingColumn';
-import { SWATCH_SIZES } from '../patterns/formatMeasurements';
+import { formatSwatchSize } from '../patterns/formatMeasurements';
+import { GAUGE_LABELS } from '../patterns/patternLabels';
 
 const STRAND = { length: 84, height: 30 };
 /** In points, by yarn weight. */
@@ -50,8 +51,7 @@ function YarnWeightCard({ yarnWeight }: { yarnWeight: YarnWeight }): ReactElemen
     UK: regionalNames.UK.join(', '),
     Australia: regionalNames.AU.join(', ') || 'No usual name',
     Hook: formatRange(hookMm, ' mm'),
-    [termsStyle === 'UK' ? 'Tension' : 'Gauge']:
-      `${formatRange(crochetGauge)} ${abbreviation} to ${SWATCH_SIZES[units]} ${units}`,
+    [GAUGE_LABELS[termsStyle]]: `${formatRange(crochetGauge)} ${abbreviation} to ${formatSwatchSize(units)}`,
     'Wraps per inch': formatRange(wrapsPerInch),
   };
   return (

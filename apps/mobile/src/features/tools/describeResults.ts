@@ -14,8 +14,8 @@ import {
 } from '@crochet/calculators';
 import { formatCount } from '@crochet/pattern';
 
-import { formatInteger, formatPercentage, joinLabelParts, joinSentences } from '../../formatting/formatText';
-import { formatLength, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
+import { formatPercentage, joinLabelParts, joinSentences } from '../../formatting/formatText';
+import { formatLength, formatYarnLength, type Units } from '../patterns/formatMeasurements';
 
 export interface ResultText {
   headline: string;
@@ -25,12 +25,6 @@ export interface ResultText {
 /** One hook size changes the gauge by about this much. */
 const DIFFERENCE_PER_HOOK_SIZE = 0.08;
 const HOOK_LETTER = /[A-Z]/g;
-
-/** Rounds up, so that the yarn is never too short. */
-export function formatYarnLength(meters: number, units: Units): string {
-  const length = Math.ceil(Number(convertUnit(meters, 'm', YARN_UNITS[units]).toFixed(3)));
-  return `${formatInteger(Math.max(1, length))} ${YARN_UNITS[units]}`;
-}
 
 export function describeYardage({ totalMeters }: Yardage, skeinMeters: number | undefined, units: Units): ResultText {
   const length = formatYarnLength(totalMeters, units);

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { AlternateDraftNotice } from '../../../ui/AlternateDraftNotice';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
-import { AlternateDraftNotice } from '../../account/AlternateDraftNotice';
 import { AiErrorNotice } from '../AiErrorNotice';
 import { RemainingUsesCaption } from '../RemainingUsesCaption';
 import { DRAFT_HISTORY_KEYS, type DraftTool } from './draftHistory';

@@ -7,13 +7,13 @@ import { StyleSheet } from 'react-native';
 
 import { useSavePattern } from '../../../hooks/useSavePattern';
 import { useStoredValue } from '../../../hooks/useStoredValue';
+import { AlternateDraftNotice } from '../../../ui/AlternateDraftNotice';
 import { Button } from '../../../ui/Button';
 import { ConfirmationSheet } from '../../../ui/ConfirmationSheet';
 import { HeaderAction } from '../../../ui/HeaderAction';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { HStack, VStack } from '../../../ui/Stack';
-import { AlternateDraftNotice } from '../../account/AlternateDraftNotice';
 import { PatternView } from '../../patterns/PatternView';
 import { useProjectActivation } from '../../projects/useProjectActivation';
 import { ReportButton } from '../ReportButton';

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
-import { RADIUS } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-import { useColors } from '../../ui/useColors';
+import { Icon } from './Icon';
+import { RADIUS } from './theme';
+import { Touchable } from './Touchable';
+import { useColors } from './useColors';
 
 interface RoundButtonProps {
   icon: LucideIcon;

@@ -1,14 +1,14 @@
 import Files from 'lucide-react-native/icons/files';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { useStoredValue } from '../../hooks/useStoredValue';
-import { useStores } from '../../hooks/useStores';
-import { switchToAlternate } from '../../storage/switchToAlternate';
-import { getAlternatesKey, type ValueKey } from '../../storage/ValueStore';
-import { Button } from '../../ui/Button';
-import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
-import { Notice } from '../../ui/Notice';
-import { HStack } from '../../ui/Stack';
+import { useStoredValue } from '../hooks/useStoredValue';
+import { useStores } from '../hooks/useStores';
+import { switchToAlternate } from '../storage/switchToAlternate';
+import { getAlternatesKey, type ValueKey } from '../storage/ValueStore';
+import { Button } from './Button';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { Notice } from './Notice';
+import { HStack } from './Stack';
 
 interface AlternateDraftNoticeProps<Draft> {
   draftKey: ValueKey<Draft>;

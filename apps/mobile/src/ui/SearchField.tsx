@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { HStack } from '../../ui/Stack';
-import { FONTS, RADIUS, SPACING, TEXT_VARIANTS } from '../../ui/theme';
-import { useColors } from '../../ui/useColors';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { HStack } from './Stack';
+import { FONTS, RADIUS, SPACING, TEXT_VARIANTS } from './theme';
+import { useColors } from './useColors';
 
 const LABEL = 'Search by title';
 const MAX_QUERY_LENGTH = 100;

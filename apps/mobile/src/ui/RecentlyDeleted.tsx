@@ -2,29 +2,29 @@ import { type RecordData, type RecordKind, RESTORE_PERIOD_DAYS } from '@crochet/
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useStores } from '../../hooks/useStores';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
-import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { useStores } from '../hooks/useStores';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { HStack } from './Stack';
+import { Text } from './Text';
 
 interface RecentlyDeletedProps<Kind extends RecordKind> {
   kind: Kind;
   getName: (data: RecordData<Kind>) => string;
-  /** Replaces `recordStore.restoreRecord`. */
-  onRestore?: (id: string) => void;
 }
 
 /** A button that lists the deleted records of `kind` that can be restored. It is hidden when there are none. */
-export function RecentlyDeleted<Kind extends RecordKind>(props: RecentlyDeletedProps<Kind>): ReactElement | null {
+export function RecentlyDeleted<Kind extends RecordKind>({
+  kind,
+  getName,
+}: RecentlyDeletedProps<Kind>): ReactElement | null {
   const { recordStore } = useStores();
-  const { kind, getName, onRestore = (id: string) => recordStore.restoreRecord(kind, id) } = props;
   const records = useSyncExternalStore(recordStore.subscribe, () => recordStore.listDeletedRecords(kind));
   const [isOpen, setIsOpen] = useState(false);
 
   function handleRestore(id: string): void {
     setIsOpen(false);
-    onRestore(id);
+    recordStore.restoreRecord(kind, id);
   }
 
   if (records.length === 0) {
