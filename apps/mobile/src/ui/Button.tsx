@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { type ColorName, RADIUS, SPACING, TONES } from './theme';
@@ -21,6 +22,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted under large text, which needs its width. */
   icon?: LucideIcon;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -41,6 +43,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -53,7 +56,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={20} />
+        icon && !isLargeText && <Icon icon={icon} color={foreground} size={20} />
       )}
       <Text variant="bodyBold" color={foreground} align="center" style={styles.label}>
         {label}
