@@ -46,7 +46,7 @@ pieces:
       With E, ch 6.
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (5)
       Rows 2-7: Ch 1, sc in each st across, turn. (5)
-    attach: { to: House, by: face, at: { round: [13, 19], apart: 17 } }
+    attach: { to: House, by: face, at: { round: [13, 19], apart: 17 }, note: One goes on each side of the door. }
     details:
       - {
           kind: embroidery,

@@ -9,6 +9,7 @@ colors: { A: navy, B: cream, C: coral }
 stitchMultiple: { multiple: 2, offset: 1 }
 notes:
   - The ch 1 at the start of a row does not count as a stitch. Carry the unused colour up the side, where the seam will hide it.
+  - If you change the width, repeat Row 60 until 6 stitches remain, and keep all the rows in C free for the flap.
 pieces:
   - name: Clutch
     rows: |

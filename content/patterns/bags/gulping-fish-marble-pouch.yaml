@@ -1,7 +1,7 @@
 title: Gulping Fish Marble Pouch
 description: A striped fish with scalloped scales swallows marbles, shells or hair bobbles. Pull the drawstring and its mouth puckers shut.
 difficulty: easy
-access: pro
+access: free
 week: 5
 yarn: { weight: 3, fiber: cotton }
 hookMm: 3.5
@@ -45,7 +45,13 @@ pieces:
       Row 3: Ch 2, [dc, 2 dc in next st] 3 times, turn. (9)
       Row 4: Ch 2, [dc, 2 dc in next st, dc] 3 times, turn. (12)
       Row 5: Ch 3, 2 tr in first st, tr, dc, hdc, sc 4, hdc, dc, tr, 2 tr in last st. (14)
-    attach: { to: Body, by: start, at: start }
+    attach:
+      {
+        to: Body,
+        by: start,
+        at: start,
+        note: 'First lay the body flat, with its mouth to the right and its joins underneath.',
+      }
     direction: left
   - name: Fin
     rows: |
@@ -53,5 +59,11 @@ pieces:
       Row 1: Hdc in 2nd ch from hook and in each ch across, turn. (10)
       Rows 2-4: Ch 1, sc2tog, sc in each st to last 2 sts, sc2tog, turn. (4)
       Row 5: Ch 1, sc2tog twice. (2)
-    attach: { to: Body, by: start, at: [{ round: [10, 15], side: top }, { round: [10, 15], side: bottom }] }
+    attach:
+      {
+        to: Body,
+        by: start,
+        at: [{ round: [10, 15], side: top }, { round: [10, 15], side: bottom }],
+        note: They run along the two folds of the flattened body.,
+      }
 view: { azimuth: 5, background: butter }

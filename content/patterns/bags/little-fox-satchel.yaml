@@ -6,7 +6,6 @@ published: 2026-10-05
 yarn: { weight: 4, fiber: cotton }
 hookMm: 4
 colors: { A: forest, B: orange, C: cream, D: black }
-stitchMultiple: { multiple: 2, offset: 1 }
 notes:
   - The chains at the start of a row do not count as a stitch.
   - Use a separate small ball of C for each cheek and a short length of D for each eye, and change colour in the last yarn over of the stitch before.

@@ -22,7 +22,7 @@ pieces:
     depth: 1
     direction: right
     facing: down
-    note: First backstitch the zip between the last row and the starting edge, leaving 2 stitches free at each end. That seam takes only the free stitches. Then lay the barrel on its side, with the zip on top.
+    note: First backstitch the zip between the last row and the starting edge, leaving 2 stitches free at each end. Join only the free stitches, so that the zip still opens, and stand the barrel on one end.
   - name: End panel
     rows: |
       Rnd 1: With C, ch 1, 9 hdc in a magic ring, join. (9)
@@ -36,7 +36,12 @@ pieces:
       Rnd 9: With D, ch 1, sc in back loop only of each st around, join. (72)
       Rnd 10: Ch 1, sc in each st around, join. (72)
     shape: firm
-    attach: { to: Barrel, at: [{ landmark: start }, { landmark: end }], note: Each closes one end of the barrel. }
+    attach:
+      {
+        to: Barrel,
+        at: [{ landmark: start }, { landmark: end }],
+        note: 'Sew the last round of each to the row ends all the way round, so that it closes the barrel.',
+      }
   - name: Handle stay
     rows: |
       With D, ch 29.
@@ -47,7 +52,7 @@ pieces:
         to: Barrel,
         by: face,
         at: [{ landmark: center, side: front, rise: 8 }, { landmark: center, side: back, rise: 8 }],
-        note: 'They lie parallel to the zip, and spread the pull of the handles.',
+        note: 'First lay the barrel on its side, with the zip on top. They lie parallel to the zip, and spread the pull of the handles.',
       }
   - name: Handle
     rows: |

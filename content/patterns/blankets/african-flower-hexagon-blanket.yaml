@@ -7,7 +7,7 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 4.5
 colors: { A: sunflower, B: coral, C: plum, D: cream, E: turquoise, F: lavender }
 specialStitches:
-  Spike st: Insert the hook between the two groups of Rnd 2 below the chain space, pull up a loop to the height of the current round and finish as a sc, enclosing the chain.
+  Spike st: Insert the hook between the two groups of Rnd 2 below the chain space, pull up a loop to the height of the current round and finish as an sc, enclosing the chain.
 notes:
   - The ch 3 at the start of a round counts as a dc throughout; the ch 1 does not count. Join each round with a slip stitch in its first stitch.
   - Keep the right side facing you. In Rnd 5, each corner of 3 hdc sits above the middle of a petal.

@@ -9,7 +9,7 @@ colors: { A: plum, B: { name: Heather, hex: '#9c7bab' }, C: { name: Pale heather
 stitchMultiple: { multiple: 3, offset: 2 }
 notes:
   - The ch 1 at the start of a row does not count as a stitch.
-  - From Row 3, each group goes into a sc, and the two stitches that you skip are a dc and a hdc.
+  - From Row 3, each group goes into an sc, and the two stitches that you skip are a dc and an hdc.
   - Change colour on the last yarn over of a row. In the narrow stripes, let the resting yarn wait at the edge and pick it up again.
 pieces:
   - name: Throw

@@ -10,7 +10,7 @@ fit: blanket toddler or lapghan
 stitchMultiple: { multiple: 2, offset: 1 }
 notes:
   - The ch 1 at the start of a row or round does not count as a stitch.
-  - Always work a sc into a dc and a dc into a sc. Every row starts with a sc and ends with a dc; if yours does not, look back for a missed stitch.
+  - Always work an sc into a dc and a dc into an sc. Every row starts with an sc and ends with a dc; if yours does not, look back for a missed stitch.
   - Change colour on the last yarn over of a row, and cut the old yarn.
 pieces:
   - name: Blanket

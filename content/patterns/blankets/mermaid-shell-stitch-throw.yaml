@@ -1,5 +1,5 @@
 title: Mermaid Shell Stitch Throw
-description: Solid shells overlap like scales, shading from deep petrol to pale mint and back again. The last row leaves a scalloped edge, so it needs no border.
+description: Solid shells overlap like scales, shading from deep petrol through mint to lavender and back again. The last row leaves a scalloped edge, so it needs no border.
 difficulty: easy
 access: pro
 published: 2026-06-08
@@ -9,7 +9,7 @@ colors: { A: petrol, B: turquoise, C: mint, D: lavender }
 stitchMultiple: { multiple: 6, offset: 2 }
 notes:
   - The ch 3 at the start of a row counts as a dc throughout; the ch 1 does not count.
-  - Each group of 5 dc is a shell and goes into a sc. Each sc goes into the middle dc of a shell. Change colour on the last yarn over of every row, and cut the old yarn.
+  - Each group of 5 dc is a shell and goes into an sc. Each sc goes into the middle dc of a shell. Change colour on the last yarn over of every row, and cut the old yarn.
 pieces:
   - name: Throw
     rows: |

@@ -1,7 +1,7 @@
 title: Rail Fence Patchwork Blanket
 description: One small square of three stripes is all you make, over and over. Laid upright and sideways by turns, the squares form staircases across the blanket.
 difficulty: beginner
-access: pro
+access: free
 week: 7
 yarn: { weight: 6, fiber: acrylic }
 hookMm: 9

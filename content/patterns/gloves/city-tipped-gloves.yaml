@@ -27,7 +27,7 @@ pieces:
       Rnd 23: sc 22, ch 2, skip 12 sts, sc 22 (44 sc, 2 ch)
       Rnd 24: sc in each st and ch around (46)
       Rnds 25-35: sc in each st around (46)
-      Fasten off. Lay the hand flat with the thumb opening at one edge. Clip the front to the back with three markers, so that from the thumb edge the four openings have 12, 12, 12 and 10 stitches. The first round of each finger adds one stitch in the gap at each side.
+      Fasten off. Lay the hand flat with the thumb opening at one edge. Clip the front to the back with three markers, so that from the thumb edge the four openings have 12, 12, 12 and 10 stitches. The first round of each finger uses those stitches, and puts its two extra ones in the gaps between the fingers.
     depth: 0.24
   - name: Index finger
     rows: |

@@ -44,10 +44,16 @@ pieces:
         to: Mitt,
         by: face,
         at: { round: 25, side: front },
-        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. The pads go on the palm.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. Sew each in place around the edge, through one layer only. That side is the palm.',
       }
   - name: Toe pad
     rows: |
       Rnd 1: With D, 6 sc in a magic ring, join. (6)
-    attach: { to: Mitt, by: face, at: [{ round: 30, apart: 10.5 }, { round: 33, apart: 4.2 }] }
+    attach:
+      {
+        to: Mitt,
+        by: face,
+        at: [{ round: 30, apart: 10.5 }, { round: 33, apart: 4.2 }],
+        note: 'Sew each to the palm around its edge, through one layer only.',
+      }
 view: { background: lilac }

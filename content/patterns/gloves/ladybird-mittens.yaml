@@ -37,7 +37,7 @@ pieces:
           shape: [[[0, -7.5], [0, -3], [0, 0], [0, 3], [0, 8]]],
           color: A,
           at: { round: 17 },
-          note: Use small backstitches from the cuff to the head.,
+          note: It runs between the spots from the cuff to the head.,
         }
   - name: Thumb
     rows: |
@@ -56,6 +56,6 @@ pieces:
         to: Mitten,
         by: face,
         at: [{ round: 11, apart: 6 }, { round: 17, apart: 8 }, { round: 23, apart: 6 }],
-        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. Sew each to the back of the hand around its edge, through one layer only.',
       }
 view: { background: butter }

@@ -1,7 +1,7 @@
 title: Rosebud Ruffle Mitts
 description: Fingerless mitts in a fine crumpled texture, with a flounce at the wrist and a rolled rose on each hand. The flounce is added last, worked down from the starting chain.
 difficulty: easy
-access: pro
+access: free
 week: 4
 yarn: { weight: 2, fiber: alpaca }
 hookMm: 3.5
@@ -10,7 +10,7 @@ fit: hand woman S
 pair: true
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
-  - In the textured rounds, each sc sits on a dc and each dc on a sc.
+  - In the textured rounds, each sc sits on a dc and each dc on an sc.
 pieces:
   - name: Mitt
     rows: |
@@ -59,6 +59,6 @@ pieces:
       {
         to: Mitt,
         at: { round: 13, side: front },
-        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right.',
+        note: 'First lay the pair with their thumbs facing each other, so that you get a left and a right. Sew each in place around its base, through one layer only. That side is the back of the hand.',
       }
 view: { background: blush }

@@ -1,7 +1,7 @@
 title: Wide-Eyed Owl Mittens
 description: Children’s mittens with an owl on the back of each hand, from its speckled breast to its pointed ear tufts. The thumbs are the wings, so they flap.
 difficulty: easy
-access: pro
+access: free
 week: 3
 yarn: { weight: 3, fiber: acrylic }
 hookMm: 3.5
@@ -11,7 +11,7 @@ pair: true
 notes:
   - The ch 1 at the start of a cuff round does not count as a stitch. After the cuff, work in a spiral.
   - In the speckled rounds, work over the unused yarn, and change colour in the last yarn over of the stitch before.
-  - Before you add the faces, lay the pair with their thumbs facing each other, so that you get a left and a right.
+  - Before you add the faces, lay the pair with their thumbs facing each other, so that you get a left and a right. The side that is now uppermost is the front of the owl, and is worn on the back of the hand.
 pieces:
   - name: Mitten
     rows: |

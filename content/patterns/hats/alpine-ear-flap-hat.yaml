@@ -1,5 +1,5 @@
 title: Alpine Ear-Flap Hat
-description: A mountain hat worked from the brim up, with a band of snowy peaks in colourwork. Shaped ear flaps end in tasselled ties.
+description: A mountain hat worked from the brim up, with a band of snowy peaks in colourwork. Shaped ear flaps end in short tasselled cords.
 difficulty: intermediate
 access: pro
 published: 2026-12-21
@@ -54,5 +54,5 @@ pieces:
       Row 12: Ch 1, dec twice. (2)
     attach: { to: Hat, at: { landmark: start, side: sides }, worked: true }
     details:
-      - { kind: cord, name: tie, color: B, lengthCm: 8, tip: tassel, at: end, direction: [-0.15, -1, 0] }
+      - { kind: cord, name: cord, color: B, lengthCm: 8, tip: tassel, at: end, direction: [-0.15, -1, 0] }
 view: { pose: lying, elevation: 85, zoom: 1.08, background: sky }

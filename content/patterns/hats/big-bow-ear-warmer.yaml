@@ -10,7 +10,7 @@ colors: { A: petrol, B: blush }
 stitchMultiple: { multiple: 2, offset: 0 }
 notes:
   - The chains at the start of a round or row do not count as a stitch. Where a round says join, sl st in its first stitch.
-  - Lemon peel stitch alternates a short stitch and a tall one. From Rnd 3, put each sc into a dc and each dc into a sc.
+  - Lemon peel stitch alternates a short stitch and a tall one. From Rnd 3, put each sc into a dc and each dc into an sc.
 pieces:
   - name: Band
     rows: |
@@ -26,5 +26,11 @@ pieces:
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (10)
       Rows 2-6: Ch 1, sc in each st across, turn. (10)
     pinch: true
-    attach: { to: Band, at: { round: [3, 4], side: front }, by: face }
+    attach:
+      {
+        to: Band,
+        at: { round: [3, 4], side: front },
+        by: face,
+        note: 'Sew it on through its bound middle, and catch each corner with a stitch.',
+      }
 view: { background: cream, elevation: 22, azimuth: -15 }

@@ -46,5 +46,12 @@ pieces:
       Row 1: Hdc in 2nd ch from hook and in each ch across, turn. (18)
       Rows 2-7: Ch 1, hdc in each st across, turn. (18)
     pinch: true
-    attach: { to: Hat, at: { round: [29, 33], side: front, offset: 14 }, by: face, sink: -0.6 }
+    attach:
+      {
+        to: Hat,
+        at: { round: [29, 33], side: front, offset: 14 },
+        by: face,
+        sink: -0.6,
+        note: 'Sew it on through its bound middle, and catch each corner with a stitch.',
+      }
 view: { background: cream, azimuth: 35 }

@@ -10,7 +10,7 @@ colors: { A: violet, B: sunflower, C: teal, D: raspberry }
 notes:
   - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
-  - When you stuff a point, fill only its wider half and leave the tip empty, so that it rises and then droops.
+  - The tip of a point is narrow, so push its stuffing in with the blunt end of your hook.
 pieces:
   - name: Cap
     rows: |

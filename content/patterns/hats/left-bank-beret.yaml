@@ -51,5 +51,5 @@ pieces:
     shape: firm
     attach: { to: Beret, at: start }
 finishing:
-  - Damp the beret, ease a dinner plate inside and leave it to dry. This sets the fold at the edge.
+  - Dampen the beret, ease a dinner plate inside and leave it to dry. This sets the fold at the edge.
 view: { background: cream, elevation: 14 }

@@ -64,7 +64,7 @@ pieces:
   - name: Buckle
     rows: |
       Rnd 1: With B, 8 sc in a magic ring. (8)
-      Rnd 2: [Sc, 3 sc in next st] 4 times. (16)
+      Rnd 2: [sc, 3 sc in next st] 4 times. (16)
       Rnd 3: With C, [sc 2, 3 sc in next st, sc] 4 times. (24)
     attach: { to: Hat, at: { round: [33, 38], side: front } }
 view: { background: butter, azimuth: 5, elevation: 16 }

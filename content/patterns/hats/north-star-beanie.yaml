@@ -10,7 +10,7 @@ colors: { A: petrol, B: cream, C: cherry }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In rounds with two colours, work over the unused yarn and keep it slack enough to stretch. Change colour in the last yarn over of the stitch before.
-  - Put a marker after every 16 stitches in Rnd 10, and check each star as you finish its repeat. Damp the finished hat and dry it over a bowl to even out the stitches.
+  - Put a marker after every 16 stitches in Rnd 10, and check each star as you finish its repeat. Dampen the finished hat and dry it over a bowl to even out the stitches.
 pieces:
   - name: Hat
     rows: |

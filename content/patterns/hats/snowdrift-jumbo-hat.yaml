@@ -11,6 +11,7 @@ notes:
   - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
   - The hat grows from the edge upwards. Make the starting chain loosely, and check that the ring is not twisted and goes round your head.
   - Roving pulls apart if you tug it. Close the top gently, and tie the pompom with a strong, thin yarn.
+notions: [Strong thin yarn for tying the pompom]
 pieces:
   - name: Hat
     rows: |

@@ -1,7 +1,7 @@
 title: Stardust Unicorn Hat
 description: A white unicorn hat with a ridged golden horn and a forelock and mane of pastel corkscrew curls. The curls twist by themselves as you work several stitches into each chain.
 difficulty: easy
-access: pro
+access: free
 week: 11
 yarn: { weight: 4, fiber: acrylic }
 hookMm: 5

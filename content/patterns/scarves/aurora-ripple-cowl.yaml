@@ -10,7 +10,7 @@ stitchMultiple: { multiple: 13, offset: 0 }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
-  - Each repeat gains two stitches at its crest and loses two in its trough.
+  - Each repeat gains two stitches at its crest and loses two in its trough. The ripples draw the cowl in, so it ends up narrower than the starting ring.
 specialStitches:
   Dc2tog: Work a dc in each of the next 2 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 3 loops.
 pieces:

@@ -1,7 +1,7 @@
 title: Bamboo Panda Scarf
 description: A child’s scarf ridged like a bamboo cane, with a round panda face at one end. The face is sewn on as a pocket, just big enough for a conker or a tissue.
 difficulty: easy
-access: pro
+access: free
 week: 8
 yarn: { weight: 4, fiber: acrylic }
 hookMm: 5
@@ -35,7 +35,7 @@ pieces:
         to: Scarf,
         by: face,
         at: { row: 140 },
-        note: 'Sew it on around the edge, leaving 8 cm open on the side nearest the middle of the scarf. Hold the last row uppermost for the next steps: the panda is upside down now, and upright when worn.',
+        note: 'First turn the scarf ridged side up. Sew it on around the edge, leaving 8 cm open on the side nearest the middle of the scarf. Hold the last row uppermost for the next steps: the panda is upside down now, and upright when worn.',
       }
     details:
       - { kind: embroidery, name: nose, shape: oval, size: 2.5, color: D, at: { landmark: center, rise: 3 } }
@@ -52,5 +52,11 @@ pieces:
     rows: |
       Rnd 1: With D, ch 1, 9 hdc in a magic ring, join. (9)
       Rnd 2: Ch 1, 2 hdc in each st around, join. (18)
-    attach: { to: Face, by: side, at: { landmark: center, apart: 14, rise: -8 } }
+    attach:
+      {
+        to: Face,
+        by: side,
+        at: { landmark: center, apart: 14, rise: -8 },
+        note: 'Sew each to the edge of the face, clear of the pocket opening.',
+      }
 view: { pose: looped, azimuth: 18, background: blush }

@@ -27,5 +27,5 @@ pieces:
       Rnd 5: With C, ch 1, [sc in next 5 sts, 3 sc in next ch-2 sp, sc in next 9 sts] 4 times, join. (68)
     attach: { to: Scarf, by: face, worked: true, at: [{ row: 9 }, { row: 141 }] }
 finishing:
-  - Pin a pocket to the ridged side of the scarf, centred about 3 cm from each end. With C, sew along three sides, and leave open the side that faces the middle of the scarf. Take a few extra stitches at the two corners of each opening.
+  - Pin a pocket to the ridged side of the scarf at each end, midway between the sides, with its lower edge about 3 cm from the end. With C, sew along three sides, and leave open the side that faces the middle of the scarf. Take a few extra stitches at the two corners of each opening, and hide the tails inside.
 view: { pose: looped, background: peach }

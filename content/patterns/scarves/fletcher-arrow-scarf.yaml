@@ -10,7 +10,7 @@ stitchMultiple: { multiple: 4, offset: 1 }
 notes:
   - The chains at the start of a row do not count as a stitch.
   - After Row 1, each dc row loses two stitches at either edge and gains four in the centre. Keep a marker in the third of the 5 centre dc, which is where the next five go.
-  - For every 4 chains that you add, work 2 more stitches on each side of the centre.
+  - If you widen the scarf, then for every 4 chains that you add, work 2 more stitches on each side of the centre.
 specialStitches:
   Dc3tog: Work a dc in each of the next 3 stitches, leaving the last loop of each on the hook, then yarn over and pull through all 4 loops.
 pieces:

@@ -24,7 +24,7 @@ pieces:
       Rows 10-249: Repeat Rows 2-9. (25 sc)
       Rows 250-255: Repeat Rows 2-3. (25 sc)
     details:
-      - { kind: fringe, color: B, lengthCm: 8, along: ends }
+      - { kind: fringe, color: B, lengthCm: 8, along: ends, note: That makes two knots in each chain space. }
 finishing:
   - Soak the stole and pin it out firmly on all four sides. The trellis opens into diamonds as it dries.
 view: { pose: folded, zoom: 1.3, background: butter }

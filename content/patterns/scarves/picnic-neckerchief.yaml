@@ -32,5 +32,5 @@ pieces:
           at: { row: 34, side: sides },
           direction: [-0.5, 1, 0],
         }
-      - { kind: tassel, color: B, lengthCm: 7, at: start }
+      - { kind: tassel, color: B, lengthCm: 7, at: start, note: It hangs from the point. }
 view: { pose: lying, azimuth: 12, zoom: 1.08, background: sky }

@@ -10,7 +10,7 @@ stitchMultiple: { multiple: 4, offset: 0 }
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Lay the starting chain flat before you join it, so that it is not twisted.
-  - Work each popcorn into the chain space in the middle of a pair of leaves. Carry A up the inside of the join, and cut the other colours after each round. The totals leave out chains.
+  - Work each popcorn into the chain space in the middle of a pair of leaves. Start each round of flowers in the space nearest the join, so that you can carry A up the inside there. Cut the other colours after each round. The totals leave out chains.
 pieces:
   - name: Cowl
     rows: |

@@ -1,8 +1,10 @@
-import type { Detail } from '@crochet/pattern';
+import type { Detail, PatternContent } from '@crochet/pattern';
 
 import { CORD_TIP_SIZES_CM } from '../assembly/details/createOrnaments';
 import type { ShapedPiece } from '../assembly/piece';
 import { MM_PER_CM } from '../math/units';
+import { getYarnWeight } from '../tables/yarnWeights';
+import { DEFAULT_YARN_WEIGHT, getStitchSize } from './stitchSize';
 
 export const STRAND_COUNTS = { tuft: 4, fringe: 3 };
 /** The yarn that the knot of a fringe or a tuft and its trimming take from each strand. */
@@ -13,7 +15,8 @@ const MIN_STRAND_CM = 10;
 const TASSEL = { maxWrapCount: 22, maxWrapsPerCm: 5, bindingCm: 60 };
 /** A chain of one length takes this many lengths of yarn. */
 const YARN_PER_CORD_LENGTH = 5;
-const POMPOM_CM_PER_SQUARE_CM = 40;
+/** By the square of the diameter: a pompom of 8.5 cm takes 18 g, which is 31 m of worsted yarn. */
+const POMPOM_GRAMS_PER_SQUARE_CM = 0.25;
 const EMBROIDERY_CM = 30;
 /** A drawstring is the perimeter, rounded to the step, plus the length of its bow. */
 const DRAWSTRING_STEP_CM = 10;
@@ -38,30 +41,30 @@ function getTasselYarnCm(lengthCm: number): number {
   return 2 * countTasselWraps(lengthCm) * lengthCm + TASSEL.bindingCm;
 }
 
-function getPompomYarnCm(sizeCm: number): number {
-  return POMPOM_CM_PER_SQUARE_CM * sizeCm ** 2;
+function getPompomYarnCm(sizeCm: number, { yarnWeight = DEFAULT_YARN_WEIGHT }: PatternContent): number {
+  const cmPerGram = getYarnWeight(yarnWeight).metersPer100g;
+  return POMPOM_GRAMS_PER_SQUARE_CM * sizeCm ** 2 * cmPerGram;
 }
 
-const CORD_TIP_YARN_CM = {
-  knot: 0,
-  tassel: getTasselYarnCm(CORD_TIP_SIZES_CM.tassel),
-  pompom: getPompomYarnCm(CORD_TIP_SIZES_CM.pompom),
-};
+function getCordTipYarnCm({ tip }: Extract<Detail, { kind: 'cord' }>, content: PatternContent): number {
+  if (tip === 'tassel') return getTasselYarnCm(CORD_TIP_SIZES_CM.tassel);
+  return tip === 'pompom' ? getPompomYarnCm(CORD_TIP_SIZES_CM.pompom, content) : 0;
+}
 
 /** Returns the centimeters of yarn in one copy of `detail` on `piece`, or in one knot of a fringe. */
-export function measureDetailYarn(detail: Detail, piece: ShapedPiece, stitchWidthMm: number): number {
+export function measureDetailYarn(detail: Detail, piece: ShapedPiece, content: PatternContent): number {
   switch (detail.kind) {
     case 'fringe':
     case 'tuft':
       return STRAND_COUNTS[detail.kind] * getStrandCm(detail.lengthCm);
     case 'drawstring':
-      return YARN_PER_CORD_LENGTH * getDrawstringCm(piece, stitchWidthMm);
+      return YARN_PER_CORD_LENGTH * getDrawstringCm(piece, getStitchSize(content).widthMm);
     case 'pompom':
-      return getPompomYarnCm(detail.sizeCm);
+      return getPompomYarnCm(detail.sizeCm, content);
     case 'tassel':
       return getTasselYarnCm(detail.lengthCm);
     case 'cord':
-      return YARN_PER_CORD_LENGTH * detail.lengthCm + CORD_TIP_YARN_CM[detail.tip ?? 'knot'];
+      return YARN_PER_CORD_LENGTH * detail.lengthCm + getCordTipYarnCm(detail, content);
     case 'loop':
       return YARN_PER_CORD_LENGTH * detail.lengthCm;
     case 'embroidery':

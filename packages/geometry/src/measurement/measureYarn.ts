@@ -21,8 +21,8 @@ export interface YarnLength {
 
 type AmountByColor = Map<string | null, number>;
 
-/** A single crochet takes this many times its width in yarn, within 15% (Stacey Trock's and Interweave's swatches). */
-const YARN_PER_SC_WIDTH = 6.5;
+/** A single crochet takes this many times its width in yarn. Most published swatches and patterns give 6.5 to 9.5. */
+const YARN_PER_SC_WIDTH = 7.5;
 /** Yarn relative to a single crochet, by `StitchDefinition.height`: slip stitch, sc, hdc, dc, tr, dtr, trtr. */
 const RELATIVE_YARN_BY_HEIGHT = [0.5, 1, 1.45, 2, 2.7, 3.4, 4.1];
 const RELATIVE_YARN_BY_ID: Partial<Record<StitchId, number>> = {
@@ -114,7 +114,7 @@ export function measureYarn(content: PatternContent): YarnLength[] {
     addAmount(meters, getJoinColorKey(piece), countPanels(piece, content) * measureMotifSeams(piece) * metersPerSc);
   }
   for (const { detail, piece, count } of listDetailUses(content)) {
-    const detailMeters = (count * measureDetailYarn(detail, piece, widthMm)) / CM_PER_METER;
+    const detailMeters = (count * measureDetailYarn(detail, piece, content)) / CM_PER_METER;
     if ('color' in detail && detail.color && detailMeters > 0) addAmount(meters, detail.color, detailMeters);
   }
   return [...meters].map(([colorKey, length]) => ({ colorKey, meters: length }));

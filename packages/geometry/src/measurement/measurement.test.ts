@@ -188,9 +188,20 @@ Rows 4-80: Ch 1, dec, sc in each st across, turn. (3)`;
 });
 
 describe('measureYarn', () => {
-  it('agrees with the published 1.8 in for a worsted single crochet on a 5 mm hook', () => {
+  it('is within 5% of the published 1,237 m for a square meter of worsted single crochet on a 5 mm hook', () => {
     const pattern = createPanel({}, { yarn: { weight: 4, fiber: 'wool' }, hookMm: 5, gauge: undefined });
-    expect(measureYarn(pattern)[0].meters / 3200 / 0.0254).toSatisfy((inches) => Math.abs(inches - 1.8) < 0.1);
+    const squareMeters = (40 / 140) * (80 / 160);
+    expect(measureYarn(pattern)[0].meters / squareMeters / 1237).toBeCloseTo(1, 1);
+  });
+
+  it.each([
+    [2, 48],
+    [4, 27.2],
+    [6, 12.8],
+  ])('measures an 8 cm pompom in yarn of weight %i as %f m', (weight, expectedMeters) => {
+    const details = [{ kind: 'pompom', color: 'B', sizeCm: 8, at: 'center' }];
+    const pattern = createPanel({ details }, { yarn: { weight, fiber: 'wool' }, colors: { A: 'red', B: 'sky' } });
+    expect(measureYarn(pattern)[1].meters).toBeCloseTo(expectedMeters);
   });
 
   it('doubles for a pair', () => {
@@ -205,7 +216,7 @@ Rows 4-5: With B, ch 1, sc in each st across, turn. (2)
 Rows 6-7: With A, ch 1, sc in each st across, turn. (2)
 Rows 8-43: Repeat Rows 4-7. (2)`;
     const pattern = createPanel({ rows: stripes }, { colors: { A: 'red', B: 'sky' } });
-    expect(measureYarn(pattern)[1].meters).toBeCloseTo(4.6, 1);
+    expect(measureYarn(pattern)[1].meters).toBeCloseTo(4.8, 1);
   });
 
   it('counts a short tuft at the length that its step cuts', () => {
@@ -217,7 +228,7 @@ Rows 8-43: Repeat Rows 4-7. (2)`;
     const motifs = { columns: 2, rows: 1, variants: [{}, { colors: ['B'] }] };
     const pattern = createPanel({ rows: writeRectangle(10, 10), motifs }, { colors: { A: 'red', B: 'sky' } });
     expect(measureYarn(pattern).map(({ colorKey, meters }) => [colorKey, Math.round(meters)])).toEqual([
-      ['A', 4],
+      ['A', 5],
       ['B', 4],
     ]);
   });

@@ -80,7 +80,7 @@ it.each([
   ],
   [
     'materialsCoverYarn',
-    'needs 11 m of colour A, but the materials list 5 m',
+    'needs 12 m of colour A, but the materials list 5 m',
     () => ({ ...createPattern(), materials: [{ name: 'Yarn', qty: 5, unit: 'm', colorKey: 'A' }] }),
   ],
   [

@@ -38,6 +38,12 @@ describe('listMaterials', () => {
     expect(listNames({ pieces, notions, notes: ['Mark the first stitch.'] }).slice(1)).toEqual([name, 'Yarn needle']);
   });
 
+  it('lists card for the tassel of a cord', () => {
+    const details = [{ kind: 'cord', color: 'A', lengthCm: 8, tip: 'tassel', at: 'end' }];
+    const pieces = [{ name: 'Flap', rows: writeRectangle(8, 8), details }];
+    expect(listNames({ pieces })).toContain('Card for winding tassels');
+  });
+
   it('omits "yarn" after a fiber that is a thread', () => {
     expect(createPattern({ yarn: { weight: 3, fiber: 'cotton thread' } }).materials[0].name).toBe(
       'DK cotton thread in red',

@@ -8,8 +8,8 @@ import { measureYarn } from '../measurement/measureYarn';
 import { getYarnWeight } from '../tables/yarnWeights';
 import type { PatternSource } from './patternSource';
 
-/** Covers the error of the estimate and a gauge swatch. */
-const YARN_MARGIN = 1.15;
+/** Covers the spread between published patterns of one gauge, and a gauge swatch. */
+const YARN_MARGIN = 1.25;
 /** A fiber that ends with one of these needs no "yarn" after it. */
 const YARN_NOUN = /\b(?:cord|raffia|string|thread|twine|yarn)$/i;
 const MARKER_WORD = /\bmark(?:ers?)?\b/i;
@@ -42,7 +42,8 @@ function listStuffing(content: PatternContent): MaterialItem[] {
 function getSupplyName(detail: Detail): string | undefined {
   if (detail.kind === 'blush') return 'Pink blusher';
   if (detail.kind === 'button') return 'Sewing needle and thread';
-  if (detail.kind === 'tassel') return 'Card for winding tassels';
+  if (detail.kind === 'tassel' || (detail.kind === 'cord' && detail.tip === 'tassel'))
+    return 'Card for winding tassels';
   if (detail.kind === 'pompom') return `${detail.sizeCm} cm pompom maker`;
   return detail.kind === 'embroidery' && !detail.color ? 'Dark brown embroidery thread' : undefined;
 }

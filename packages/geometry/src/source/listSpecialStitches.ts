@@ -12,7 +12,7 @@ const STANDARD_DEFINITIONS = {
     'Work 3 dc in the same place, leaving the last loop of each on the hook, then yarn over and pull through all 4 loops.',
   Picot: 'Ch 3, then sl st in the first of those chains. It does not count as a stitch.',
   'Spike st':
-    'Insert the hook one row below the next stitch, pull up a loop to the height of the current row and finish as a sc.',
+    'Insert the hook one row below the next stitch, pull up a loop to the height of the current row and finish as an sc.',
   'Loop st':
     'Wrap the yarn around your finger, pull both strands through the stitch, then yarn over and pull through all the loops on the hook.',
 };

@@ -116,7 +116,7 @@ it('states the gauge in the main stitch', () => {
 
 it('computes the amount of each yarn that the rows use', () => {
   const yarns = verifyProposal(createProposal(SQUARE)).content.materials.filter(({ colorKey }) => colorKey);
-  expect(yarns).toEqual([{ name: 'Worsted (aran) cotton yarn in orange (A)', qty: 20, unit: 'm', colorKey: 'A' }]);
+  expect(yarns).toEqual([{ name: 'Worsted (aran) cotton yarn in orange (A)', qty: 25, unit: 'm', colorKey: 'A' }]);
 });
 
 it('reports a hat that fits no head', () => {
