@@ -98,7 +98,7 @@ describe('as an editor', () => {
     await expectText(page.getByRole('status')).toContain('Mat, row 9');
   });
 
-  it('names a missing picture before the editor saves', async () => {
+  it('names a missing image before the editor saves', async () => {
     await openPattern({ imageKey: null, publishedAt: null });
 
     await expectText(page.getByRole('status')).toContain('picture: is missing');

@@ -19,11 +19,8 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
   const colors = useColors();
-  // Unlike View, React Native's Text does not translate `aria-live`.
-  const liveRegion = props['aria-live'] === 'off' ? 'none' : props['aria-live'];
   return (
     <NativeText
-      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
       {...props}

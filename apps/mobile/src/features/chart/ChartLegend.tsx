@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../hooks/useSettings';
 import { HStack, VStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { StitchSymbol } from './StitchSymbol';
 import type { StyledChart } from './useStyledChart';
@@ -45,9 +45,7 @@ export function ChartLegend({ styledChart }: { styledChart: StyledChart }): Reac
           </LegendItem>
         ))}
       </HStack>
-      <Text variant="caption" color="textSecondary">
-        {describeReadingOrder(chart, isMirrored).join(' ')}
-      </Text>
+      <Caption>{describeReadingOrder(chart, isMirrored).join(' ')}</Caption>
     </VStack>
   );
 }

@@ -8,7 +8,7 @@ interface PhotoProblem {
 
 const FAILED_UPLOAD: PhotoProblem = {
   label: 'Not synced',
-  message: 'This photo is safe on this phone, but could not be uploaded yet. The sync status in Settings says why.',
+  message: 'This photo is safe on this device, but could not be uploaded yet. The sync status in Settings says why.',
 };
 const MISSING_FILE: PhotoProblem = {
   label: 'Not here yet',

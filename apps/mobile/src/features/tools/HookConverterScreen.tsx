@@ -52,7 +52,7 @@ export function HookConverterScreen(): ReactElement {
           control={control}
           name="name"
           label={values.system === 'us' ? 'US letter or number' : 'Old UK number'}
-          keyboardType={values.system === 'us' ? 'default' : 'decimal-pad'}
+          inputMode={values.system === 'us' ? 'text' : 'decimal'}
           returnKeyType="done"
           autoCapitalize="characters"
           autoCorrect={false}

@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, type Tone, TONES } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
-import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
+import { MAX_FONT_SCALE, useTrackerLayout } from './useTrackerLayout';
 
 interface BannerProps {
   icon: LucideIcon;

@@ -2,12 +2,13 @@ import type { TypedRecord } from '@crochet/contracts';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Text } from '../../ui/Text';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
+import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAddToCounter } from '../counters/useAddToCounter';
 import { useCounters } from '../counters/useCounters';
 import { SideTile } from './SideTile';
-import { MAX_FONT_SCALE } from './trackerLayout';
+import { MAX_FONT_SCALE } from './useTrackerLayout';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE, align: 'center' } as const;
 
@@ -29,11 +30,10 @@ export function CounterColumn({ projectId }: { projectId: string }): ReactElemen
 function CounterTile({ counter }: { counter: TypedRecord<'counter'> }): ReactElement {
   const addToCounter = useAddToCounter(counter);
   const { label, value, step } = counter.data;
+  useVoiceOverAnnouncement(`${label}: ${value}`);
   return (
     <SideTile label={`${label}: ${value}. Add ${step}`} aria-live="polite" onPress={() => addToCounter(step)}>
-      <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
-        {label}
-      </Text>
+      <Caption {...TEXT_PROPS}>{label}</Caption>
       <Text {...TEXT_PROPS} variant="heading" adjustsFontSizeToFit>
         {value}
       </Text>

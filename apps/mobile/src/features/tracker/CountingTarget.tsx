@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventLineBreaks } from '../../formatting/formatText';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, type TEXT_VARIANTS } from '../../ui/theme';
@@ -9,8 +10,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import type { Prompt } from './Prompt';
 import { TargetButton } from './TargetButton';
-import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
 import { useLastTapLabel } from './useLastTapLabel';
+import { MAX_FONT_SCALE, useTrackerLayout } from './useTrackerLayout';
 
 interface CountingTargetProps {
   prompt: Prompt;
@@ -34,7 +35,6 @@ const TEXT_PROPS = {
 const MAX_SHORT_INSTRUCTION_LENGTH = 60;
 
 const SPACE_AFTER_NUMBER = /(?<=\d) /g;
-const NO_BREAK_SPACE = '\u00a0';
 
 /** The one large target, which shows what to do next. */
 export function CountingTarget({
@@ -84,7 +84,7 @@ export function CountingTarget({
             numberOfLines={title === undefined ? 4 : 3}
             style={styles.shrinking}
           >
-            {instruction.replace(SPACE_AFTER_NUMBER, NO_BREAK_SPACE)}
+            {instruction.replace(SPACE_AFTER_NUMBER, preventLineBreaks)}
           </Text>
         </VStack>
         <View style={styles.action}>

@@ -3,14 +3,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { IconButton } from '../../ui/IconButton';
+import { LiveText } from '../../ui/LiveText';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { COUNTING_TARGET_SIZE } from '../../ui/theme';
 import { type Cursor, getRowAnchor, isAfterLastRow, isLastRow } from './position/cursor';
 import { formatRowLabel, getRowNoun } from './position/positionLabels';
-import { MAX_FONT_SCALE } from './trackerLayout';
+import { MAX_FONT_SCALE } from './useTrackerLayout';
 
 interface RowCounterProps {
   cursor: Cursor;
@@ -21,8 +21,6 @@ interface RowCounterProps {
 export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): ReactElement {
   const noun = getRowNoun(cursor);
   const hasNextRow = !isLastRow(cursor) && !isAfterLastRow(cursor);
-  const rowLabel = formatRowLabel(cursor);
-  useVoiceOverAnnouncement(rowLabel);
   return (
     <VStack gap="none">
       <HStack gap="xs" justify="space-between">
@@ -46,8 +44,7 @@ export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): 
           onPress={() => onChangeRow(1)}
         />
       </HStack>
-      <Text
-        aria-live="polite"
+      <LiveText
         variant="caption"
         color="textSecondary"
         align="center"
@@ -55,8 +52,8 @@ export function RowCounter({ cursor, disabled, onChangeRow }: RowCounterProps): 
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {rowLabel}
-      </Text>
+        {formatRowLabel(cursor)}
+      </LiveText>
     </VStack>
   );
 }

@@ -8,7 +8,7 @@ import { RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useColors';
 import { splitRowText } from './splitRowText';
-import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
+import { MAX_FONT_SCALE, useTrackerLayout } from './useTrackerLayout';
 
 /** A longer row is set in smaller type. */
 const MAX_SHORT_ROW_LENGTH = 32;

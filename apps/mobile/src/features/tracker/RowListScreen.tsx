@@ -85,7 +85,7 @@ function RowNumberForm({ cursor, onJump }: { cursor: Cursor; onJump: (destinatio
           setText(nextText);
           setError(undefined);
         }}
-        keyboardType="number-pad"
+        inputMode="numeric"
         maxLength={6}
       />
       <Button label={`Go to ${noun}`} disabled={text.trim() === ''} onPress={submitNumber} />

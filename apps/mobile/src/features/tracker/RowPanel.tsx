@@ -8,7 +8,7 @@ import { EditAnnotationSheet } from '../annotations/EditAnnotationSheet';
 import { CounterCard } from '../counters/CounterCard';
 import { useCounters } from '../counters/useCounters';
 import { Banner } from './Banner';
-import { useTrackerLayout } from './trackerLayout';
+import { useTrackerLayout } from './useTrackerLayout';
 
 interface RowPanelProps {
   projectId: string;

@@ -6,7 +6,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { ScreenFrame } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
-import { getAnnotationText } from '../annotations/annotations';
+import { type Annotation, getAnnotationText } from '../annotations/annotations';
 import { ANNOTATION_STYLES } from '../annotations/annotationStyles';
 import { useRowAnnotations } from '../annotations/useRowAnnotations';
 import { formatAnnouncement } from '../handsFree/formatAnnouncement';
@@ -14,7 +14,6 @@ import { HandsFreeButton } from '../handsFree/HandsFreeButton';
 import { useHandsFree } from '../handsFree/useHandsFree';
 import { useProjectActivation } from '../projects/useProjectActivation';
 import { OverwrittenRowBanner } from '../workSessions/OverwrittenRowBanner';
-import { CounterColumn } from './CounterColumn';
 import { CountingTarget } from './CountingTarget';
 import { FinishProjectSheet } from './FinishProjectSheet';
 import { getAnchorRowIndex, getRowCount, isAfterLastRow } from './position/cursor';
@@ -25,9 +24,7 @@ import type { SectionCopyKey } from './position/sectionCopies';
 import { getPrompt, INACTIVE_PROMPTS } from './prompts';
 import { RepeatBanner } from './RepeatBanner';
 import { RowCounter } from './RowCounter';
-import { RowPanel } from './RowPanel';
 import { TrackerHeader } from './TrackerHeader';
-import { useTrackerLayout } from './trackerLayout';
 import { TrackerToolbar } from './TrackerToolbar';
 import { useTapUnit } from './useTapUnit';
 import { useTracker } from './useTracker';
@@ -42,7 +39,6 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const { resumeProject } = useProjectActivation();
   const { units } = useSettings();
   const [tapUnit] = useTapUnit();
-  const { isCompact } = useTrackerLayout();
   const [isFinishOffered, setIsFinishOffered] = useState(false);
   const { cursors, cursor, countedAt, isWorking, counting, selectSectionCopy } = useTracker(project, sectionCopyKey);
   const { marks, annotations } = useRowAnnotations(project.id, cursor.sequence, getAnchorRowIndex(cursor));
@@ -56,11 +52,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const voiceHint = focus.kind === 'manual' ? 'Say next, next row, back' : 'Say next, back, repeat';
   const handsFree = useHandsFree({
     isAllowed: isWorking,
-    announcement: formatAnnouncement(
-      cursor,
-      prompt,
-      annotations.flatMap((annotation) => [ANNOTATION_STYLES[annotation.kind].name, getAnnotationText(annotation)]),
-    ),
+    announcement: formatAnnouncement(cursor, prompt, annotations.flatMap(listSpokenParts)),
     moveKey: countedAt,
     onNext: followPrompt,
     onNextRow: () => (isAfterLastRow(cursor) ? followPrompt() : counting.changeRow(1)),
@@ -79,9 +71,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
     }
   }
 
-  const repeatControl = isActive && repeat && (
-    <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} isTile={isCompact} />
-  );
+  const repeatControl = isActive && repeat && <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} />;
   return (
     <ScreenFrame>
       <TrackerHeader project={project} cursors={cursors} cursor={cursor} onSelectSectionCopy={selectSectionCopy} />
@@ -96,16 +86,8 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
           focus={focus}
           marks={marks}
           longText={prompt.longText}
-          header={<RowPanel projectId={project.id} annotations={annotations} />}
-          sidebar={
-            isCompact && (
-              <>
-                {repeatControl}
-                <CounterColumn projectId={project.id} />
-              </>
-            )
-          }
-          footer={!isCompact && repeatControl}
+          annotations={annotations}
+          repeatControl={repeatControl}
         />
         <CountingTarget
           prompt={prompt}
@@ -122,6 +104,10 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
       {isFinishOffered && <FinishProjectSheet projectId={project.id} onClose={() => setIsFinishOffered(false)} />}
     </ScreenFrame>
   );
+}
+
+function listSpokenParts(annotation: Annotation): string[] {
+  return [ANNOTATION_STYLES[annotation.kind].name, getAnnotationText(annotation)];
 }
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs } });

@@ -10,7 +10,7 @@ import { joinLabelParts } from '../../formatting/formatText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { HStack, VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Caption, Heading } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useTimeSpentLabel } from '../workSessions/useTimeSpentLabel';
 import type { Cursor } from './position/cursor';
@@ -90,15 +90,9 @@ function HeaderTitle({ title, subtitle, onPress }: HeaderTitleProps): ReactEleme
       </Heading>
       {subtitle !== '' && (
         <HStack gap="xs" justify="center">
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.subtitle}
-          >
+          <Caption numberOfLines={1} allowFontScaling={false} style={styles.subtitle}>
             {subtitle}
-          </Text>
+          </Caption>
           {onPress && <Icon icon={ChevronDown} color="textSecondary" size={14} />}
         </HStack>
       )}

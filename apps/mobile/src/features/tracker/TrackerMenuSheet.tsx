@@ -15,6 +15,7 @@ import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
 import { ListItem } from '../../ui/ListItem';
 import { Text } from '../../ui/Text';
 import { AskAboutRowItem } from '../chat/AskAboutRowItem';
+import { formatTermsLabel } from '../patterns/patternLabels';
 import { ProjectActionsSheet } from '../projects/ProjectActionsSheet';
 import { type Cursor, getRowAnchor, getSectionCopyKey } from './position/cursor';
 import { getFocus, type TapUnit } from './position/focus';
@@ -75,9 +76,7 @@ export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetP
     <ProjectActionsSheet project={project} onClose={onClose} onDeleted={() => navigation.goBack()}>
       {pattern && (
         <>
-          <Text color="textSecondary">
-            Written in {pattern.termsStyle} terms{pattern.termsStyle !== termsStyle && `, shown in ${termsStyle} terms`}
-          </Text>
+          <Text color="textSecondary">{formatTermsLabel(termsStyle, pattern.termsStyle)}</Text>
           <ChoiceGroup label="Each tap counts" choices={TAP_UNIT_CHOICES} value={tapUnit} onChange={setTapUnit} />
         </>
       )}

@@ -9,8 +9,8 @@ import { ANNOTATION_KINDS, ANNOTATION_STYLES } from '../annotations/annotationSt
 import { NewAnnotationSheet } from '../annotations/NewAnnotationSheet';
 import { createCursor, type Cursor } from './position/cursor';
 import type { RowSequence } from './position/RowSequence';
-import { MAX_FONT_SCALE } from './trackerLayout';
 import { usePositionStore } from './usePositionStore';
+import { MAX_FONT_SCALE } from './useTrackerLayout';
 
 const BUTTON_PROPS = { color: 'textSecondary', maxFontScale: MAX_FONT_SCALE } as const;
 

@@ -13,21 +13,20 @@ import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
+import type { Annotation } from '../annotations/annotations';
 import { ExplanationSheet } from '../explain/ExplanationSheet';
+import { CounterColumn } from './CounterColumn';
 import { formatInstructionText } from './formatInstructionText';
 import { isAfterLastRow } from './position/cursor';
 import { isStepRow } from './position/rowSteps';
 import { RowInstruction } from './RowInstruction';
+import { RowPanel } from './RowPanel';
 import { TrackerChart, type TrackerChartProps } from './TrackerChart';
-import { MAX_FONT_SCALE, useTrackerLayout } from './trackerLayout';
+import { MAX_FONT_SCALE, useTrackerLayout } from './useTrackerLayout';
 
 interface WorkAreaProps extends TrackerChartProps {
-  /** Shown above the chart. */
-  header: ReactNode;
-  /** Shown beside the chart. */
-  sidebar: ReactNode;
-  /** Shown under the written row. */
-  footer: ReactNode;
+  annotations: readonly Annotation[];
+  repeatControl: ReactNode;
   /** Replaces the chart. */
   longText?: string;
 }
@@ -39,10 +38,10 @@ export function WorkArea({
   focus,
   marks,
   longText,
-  header,
-  sidebar,
-  footer,
+  annotations,
+  repeatControl,
 }: WorkAreaProps): ReactElement {
+  const { isCompact } = useTrackerLayout();
   const pattern = cursor.sequence?.pattern;
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const explainRun = useCallback(
@@ -58,7 +57,7 @@ export function WorkArea({
     <VStack flex={1} gap="sm">
       <HStack gap="xs" align="stretch" style={styles.upperArea}>
         <VStack flex={1} gap="xs">
-          {header}
+          <RowPanel projectId={projectId} annotations={annotations} />
           <VStack flex={1} style={styles.chart}>
             {longText === undefined ? (
               <TrackerChart projectId={projectId} cursor={cursor} focus={focus} marks={marks} />
@@ -67,7 +66,8 @@ export function WorkArea({
             )}
           </VStack>
         </VStack>
-        {sidebar}
+        {isCompact && repeatControl}
+        {isCompact && <CounterColumn projectId={projectId} />}
       </HStack>
       {row && (
         <ScrollView ref={scrollRef} persistentScrollbar style={styles.row}>
@@ -84,7 +84,7 @@ export function WorkArea({
           )}
         </ScrollView>
       )}
-      {footer}
+      {!isCompact && repeatControl}
       {explanation && <ExplanationSheet explanation={explanation} onClose={() => setExplanation(null)} />}
     </VStack>
   );

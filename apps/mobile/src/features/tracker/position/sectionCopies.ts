@@ -35,7 +35,7 @@ export function isSameSectionCopy(first: SectionCopyKey, second: SectionCopyKey)
   return first.sectionId === second.sectionId && first.copyIndex === second.copyIndex;
 }
 
-/** Returns "Head", "Arm 1 of 2", or "Part 3" for a section without a heading. */
+/** Returns "Head", "Arm 1 of 2", or "Piece 3" for a section without a heading. */
 export function formatSectionCopyName(section: Section, sectionIndex: number, copyIndex: number): string {
   if (section.copyCount === 1) {
     return getSectionName(section, sectionIndex);
