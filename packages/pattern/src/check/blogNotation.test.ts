@@ -30,6 +30,10 @@ it.each([
   ['*sc, inc; rep from * around. Repeat for the other foot.', 10, 15],
   ['*sc, inc; rep from * around. For a doll, stop increasing and skip to Round 9.', 10, 15],
   ['crochet without changes', 20, 20],
+  ['1 round with 20 hdc', 20, 20],
+  ['sc 8 in white, 3 in red, 9 in white', 20, 20],
+  ['*hdc in next 4 sts, hdc between last st and next st; rep from * around', 20, 25],
+  ['*sc2tog over 3 sts, sc in next 2 sts; rep from * around', 20, 12],
   ['sc 9, do not finish the round', 20, 9],
   ['Pinch the top shut and sc 10 across', 20, 10],
 ])('counts "%s" after a round of %i stitches', (text, previousCount, producedCount) => {
@@ -41,6 +45,12 @@ it.each([
   ['Skip the turning chain, sc in each st across', 15, 15],
   ['Ch 1, sc until 2 sts are left, sc2tog', 15, 14],
   ['Ch 1, sc to 2 sts from the end, sc2tog', 15, 14],
+  ['Ch 1, sc to within 2 sts of the end, sc2tog', 15, 14],
+  ['Ch 1, hdc in first st, and in all remaining sts', 15, 15],
+  ['Ch 1. Sc2tog. 1 sc in each of next 12 sts. 1 sc.', 15, 14],
+  ['Ch 1, *skip 3 sts, 2 dc in sp between last skipped st and next st; rep from * to last 3 sts, sc 3', 15, 11],
+  ['Ch 1, *sc, skip 1, 4 dc in next st; rep from * across, turn—5 sc, 5 4-dc waves', 15, 25],
+  ['Ch 1, (puff, ch 1, puff) in first st (fan made), sc 13, fan in last st', 15, 17],
   ['Ch 1, sc across, do not work the last st', 15, 14],
   ['Ch 1, dec at the beginning and end of the row', 15, 13],
   ['Ch 1, sc in first st, ch 13, sc in last st', 15, 2],
@@ -145,4 +155,16 @@ it('does not count a run whose length is an unknown word', () => {
     producedCount: null,
     status: 'unchecked',
   });
+});
+
+it.each([
+  ['a gauge', '5 sc and ch-1 = 2 inches'],
+  ['the labels within a remark', 'R = round (R1: the first, R2: the second)'],
+])('does not take %s for a row', (_, line) => {
+  expect(checkLines([line, 'R1: 7 sc in magic ring (7)']).rows).toHaveLength(1);
+});
+
+it('reads a range whose label refers to a footnote', () => {
+  const { rows } = checkLines(['R1: 7 sc in magic ring', 'R2-4*: 7 sc']);
+  expect(rows.map(({ rowIndex }) => rowIndex)).toEqual([1, 2, 3, 4]);
 });

@@ -57,7 +57,7 @@ function createUncountedVerdict(previousCount: number | null, requiredCount: num
 /** Decides which misfits of `best` are evidence of an error. One that rests on a guess only leaves the row unchecked. */
 function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): Verdict {
   const { context, execution, matchesTotal, fitsPrevious } = best;
-  const { sizeIndex, sizeCount } = execution.setup;
+  const { sizeIndex, sizeCount, interpretation } = execution.setup;
   const chainUse = getChainUse(execution);
   const previousCount = execution.isInRing ? null : (context.fabric?.stitchCount ?? null);
   const isFitCheckable = context.isCertain && !execution.isGuess && !execution.hasUsedChain;
@@ -76,7 +76,9 @@ function judgeAssessment(best: Assessment, stitchTotals: readonly TotalNode[]): 
   }
   // A guess that runs past the previous row is a misinterpretation, unless a total confirms it.
   const exceedsPrevious = (best.consumedCount ?? 0) > (previousCount ?? Infinity) && !execution.isRejoined;
-  if (matchesTotal === null && execution.isGuess && exceedsPrevious) {
+  // So is an unlikely interpretation that only an uncertain row supports.
+  const isUnsupported = interpretation.flips.length > 0 && execution.dependsOnPrevious && !context.isCertain;
+  if (matchesTotal === null && (isUnsupported || (execution.isGuess && exceedsPrevious))) {
     return createUncountedVerdict(previousCount);
   }
   const isChainTooShort =

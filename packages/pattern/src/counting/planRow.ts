@@ -1,4 +1,5 @@
 import { findLastInstruction, flattenNodes, isPlaceable, isStitchWork } from '../parser/nodes';
+import { isStitchGroup } from '../parser/parseTargetNoun';
 import type {
   ChainNode,
   ChainRuleNode,
@@ -97,7 +98,12 @@ function listRecipes(nodes: readonly InstructionNode[]): RowPlan['recipes'] {
       (other) => isPlaceable(other) && other.placements[0]?.position !== 'same',
     );
     const recipe = last.kind === 'stitch' && firstIndex !== -1 ? preceding.slice(firstIndex) : [last];
-    const isPlain = flattenNodes(recipe).every((part) => part.kind !== 'stitch' || part.stitch.group !== 'special');
+    const isPlain = flattenNodes(recipe).every(
+      (part) =>
+        part.kind !== 'stitch' ||
+        part.stitch.group !== 'special' ||
+        (last.kind === 'group' && !isStitchGroup(part.stitch)),
+    );
     return isPlain && firstIndex !== -1 ? [[node.stitch.terms.US.name, recipe]] : [];
   });
 }

@@ -128,6 +128,12 @@ function takeGap(execution: Execution): StitchTarget {
   return target;
 }
 
+/** Returns the gap between the stitch before the cursor and the one after it, and consumes neither. */
+function takeGapAtHook({ cursor }: Execution): StitchTarget {
+  const start = Math.max(0, Math.min(cursor.position - 1, cursor.end - 2));
+  return cursor.setTarget(cursor.track?.createTarget('between', start, 2) ?? createUnknownTarget());
+}
+
 /** Moves to the next position that `noun` names and returns it. A decrease takes a `slotCount` above 1. */
 export function takeTarget(execution: Execution, noun: TargetNoun, slotCount = 1): StitchTarget {
   const { cursor } = execution;
@@ -141,6 +147,9 @@ export function takeTarget(execution: Execution, noun: TargetNoun, slotCount = 1
     cursor.leaveTrack();
   }
   leaveFinishedChain(execution, noun);
+  if (noun.isAtHook) {
+    return takeGapAtHook(execution);
+  }
   if (noun.kind === 'between' && noun.stitch) {
     return takeGap(execution);
   }

@@ -33,6 +33,11 @@ function getSlotsPerTarget(
   if (node.kind === 'group' || node.stitch.consumedCount <= 1) {
     return 1;
   }
+  // "Sc2tog over 3 sts" passes over the middle stitch.
+  const spannedCount = hasEach ? 0 : execution.getValue(count);
+  if (spannedCount === node.stitch.consumedCount + 1 && getQuantity(execution, node) === 1) {
+    return spannedCount;
+  }
   const isOnePosition = !count && (position !== 'each' || hasEach) && node.placements.length === 1;
   const canBeCluster = node.stitch.baseId !== null && node.stitch.id !== 'dec' && (isOnePosition || hasEach);
   const isLikely = node.stitch.height > 1 && (isLandmark(target) || (position !== 'each' && !count));

@@ -22,7 +22,8 @@ type LabelHead = Pick<RowLabel, 'form' | 'rowNumbers' | 'rowCount' | 'unit'>;
 
 const MAX_BARE_ROW_NUMBER = 999;
 
-const COLON = /\.? *:+(?:-(?= ))?/y;
+/** An asterisk before it refers to a footnote. */
+const COLON = /(?:\.|\*+)? *:+(?:-(?= ))?/y;
 const PUNCTUATION = /\.\)|\.? ?-+>?|[.)|=,;→]/y;
 const OPEN_END = /(?:-|to\b) *(?:end|n|\?+)(?![a-z])|\+(?= *:)|(?:and )?onwards?\b|and (?:on|beyond|up)\b/y;
 /** The "b" of "Rnd 3b:". */
@@ -52,7 +53,7 @@ const RANGE_FOLLOWER =
 /** "R6-9 sc around" is a range, and "Row 1 - 2 sc in each st" is not. */
 const PLAIN_ROW_AFTER_RANGE =
   /(?<=(?:\d-|to |s \d+ - )\d+ +)(?:blo |flo )?[a-z]+ (?:in (?:each|every|all)|a?round|across|all|even)\b/y;
-const RANGE_FOLLOWERS = [RANGE_FOLLOWER, PLAIN_ROW_AFTER_RANGE, REMARKS_BEFORE_COLON, SIDE_OR_ROW_COUNT_REMARK];
+const RANGE_FOLLOWERS = [RANGE_FOLLOWER, COLON, PLAIN_ROW_AFTER_RANGE, REMARKS_BEFORE_COLON, SIDE_OR_ROW_COUNT_REMARK];
 
 function isRangeEnd(scanner: Scanner): boolean {
   return RANGE_FOLLOWERS.some((token) => scanner.isAt(token));

@@ -25,6 +25,7 @@ const ABBREVIATION = /^[a-z ]+(?:[:=]| - ) *[a-z ]+$/;
 const COUNT_BEFORE_TOTAL = /^[^,\d]*[,\d].*\(/;
 const COUNT_OPENING = /^ *(?:\d+ ?\S{0,4}$|[([][^)\]]*[)\]] *[x*] ?\d)/;
 const RING_ROW = /^ *\d+ ?\S{1,4} in .{0,20}\b(?:ring|circle)\b/;
+const GAUGE_ENDING = /= *[\d.]+ *(?:cm|ins?|inch(?:es)?)\W*$/;
 const MEASUREMENT = /^\d+[.,]\d+ *(?:mm|cm|m|in|inch(?:es)?|oz|g|")(?![a-z])/;
 
 function findListOpenings(lines: Line[]): Line[] {
@@ -106,7 +107,12 @@ export function isRowLabel(line: Line, label: RowLabel, state: RecognitionState,
 
 export function isUnlabeledRow(line: Line, state: RecognitionState): boolean {
   const text = line.foldedText;
-  if (startsWithRowReference(text) || isFoundation(text) || (/^[([{]/.test(text) && isTotalOnly(line))) {
+  if (
+    startsWithRowReference(text) ||
+    isFoundation(text) ||
+    GAUGE_ENDING.test(text) ||
+    (/^[([{]/.test(text) && isTotalOnly(line))
+  ) {
     return false;
   }
   if (state.acceptsUnlabeledRows) {

@@ -27,6 +27,8 @@ const INLINE_LABEL_START =
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
   /(?:\b(?:rep|repeat|as|of|in|into|on|onto|over|until|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;
+/** The start of "(R1: first round, R2: second round)". */
+const OPEN_LABELLED_REMARK = /\(r[a-z]* ?\d[^()]*$/;
 const TOTAL_AT_END = /\d(?: sts)?[)\]] +$/;
 const SENTENCE_OR_TOTAL_AT_END = /(?:(?<!rep)\.|\d(?: sts)?[)\]]) +$/;
 const REFERRING_WORD_MAX_LENGTH = 12;
@@ -36,7 +38,8 @@ const MAX_ROW_OPENING_LENGTH = 140;
 function isInlineLabel(foldedText: string, offset: number): boolean {
   const precedingText = foldedText.slice(Math.max(0, offset - REFERRING_WORD_MAX_LENGTH), offset);
   const followingText = foldedText.slice(offset, offset + MAX_ROW_OPENING_LENGTH);
-  const label = REFERRING_WORD_AT_END.test(precedingText) ? null : parseRowLabel(followingText);
+  const isInRemark = OPEN_LABELLED_REMARK.test(foldedText.slice(Math.max(0, offset - MAX_ROW_OPENING_LENGTH), offset));
+  const label = isInRemark || REFERRING_WORD_AT_END.test(precedingText) ? null : parseRowLabel(followingText);
   if (label === null || label.terminator === 'colon') {
     return label !== null;
   }

@@ -14,6 +14,7 @@ const importText = (text) => importPattern(text, { createId: createIdSequence() 
 describe('the first fix', () => {
   it.each([
     ['a run inside a repeat', 24, '(2 sc, inc) x 6 (30)', '(3 sc, inc) x 6 (30)'],
+    ['a doubled increase', 12, '(1 sc, 2 inc) around (18)', '(1 sc, 1 inc) around (18)'],
     ['a multiplier', 24, '(3 sc, inc) x 5 (30)', '(3 sc, inc) x 6 (30)'],
     ['a total', 24, '(3 sc, inc) x 6 (32)', '(3 sc, inc) x 6 (30)'],
     [

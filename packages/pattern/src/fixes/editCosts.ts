@@ -30,6 +30,8 @@ export const EDIT_COSTS = {
   unwrittenCount: 0.06,
   /** Added for each unit by which a run moves away from the most similar other run. */
   asymmetry: 0.004,
+  /** Added when a run becomes 1, so that "1 sc, 1 inc" ranks before "2 sc, 2 inc". */
+  countOfOne: -0.001,
   /** Added when a fix changes both the instruction and the total. */
   secondEditOfTotal: 0.6,
   /** Added when the corrected row is accepted without using every stitch of the previous row. */

@@ -76,7 +76,8 @@ function getRegularityCost(slot: CountSlot, newValue: number, runSlots: CountSlo
     return 0;
   }
   const getAsymmetry = (value: number): number => Math.min(Math.abs(value - mirror.value), MAX_COUNTED_DISTANCE);
-  return (getAsymmetry(newValue) - getAsymmetry(slot.value)) * EDIT_COSTS.asymmetry;
+  const asymmetryCost = (getAsymmetry(newValue) - getAsymmetry(slot.value)) * EDIT_COSTS.asymmetry;
+  return asymmetryCost + (newValue === 1 ? EDIT_COSTS.countOfOne : 0);
 }
 
 /** Lists the changes of one count that could make a row with these `counts` add up. */

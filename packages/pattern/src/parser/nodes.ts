@@ -25,7 +25,7 @@ export function getSizeValue({ values }: Quantity, sizeIndex: number): number {
 }
 
 export function createTarget(kind: TargetNoun['kind']): TargetNoun {
-  return { kind, stitch: null, chainLength: null, isCorner: false, isCenter: false };
+  return { kind, stitch: null, chainLength: null, isCorner: false, isCenter: false, isAtHook: false };
 }
 
 export function createPlacement(position: Placement['position'], kind: TargetNoun['kind'], span: Span): Placement {

@@ -47,13 +47,13 @@ function groupStitchWithChain(nodes: InstructionNode[], placements: Placement[])
 }
 
 /** Adds `placements` to the last stitch, from which a remark or a comma separates them. */
-function continueLastStitch({ nodes }: Sequence, placements: Placement[]): boolean {
+function continueLastStitch({ nodes }: Sequence, placements: Placement[], hasPreposition: boolean): boolean {
   const previous = findLastInstruction(nodes);
   const [first] = placements;
   if (!isPlaceable(previous) || !first) {
     return groupStitchWithChain(nodes, placements);
   }
-  const isBareExtent = first.position === 'each' && !first.hasEach;
+  const isBareExtent = first.position === 'each' && !first.hasEach && !hasPreposition;
   const lastPosition = previous.placements.at(-1)?.position;
   const isOnlyStitch = nodes.filter(isPlaceable).length === 1 && lastPosition !== 'next';
   if (isBareExtent && lastPosition !== 'each' && !isOnlyStitch) {
@@ -132,6 +132,8 @@ export function parseDetachedPlacement(stream: TokenStream, sequence: Sequence, 
   const isStart = stream.acceptAny(START_WORDS);
   const isPlacement = stream.isAtAny(PLACEMENT_OPENERS) && (isStart || !stream.isAt('with'));
   stream.accept('with');
+  const hasPreposition = stream.isAt('in');
+
   const { placements } = isPlacement ? parsePlacements(stream, null) : { placements: [] };
   const [first] = placements;
   if (first?.position === 'fromHook' || (first?.position === 'nth' && first.target.kind === 'chain')) {
@@ -151,13 +153,13 @@ export function parseDetachedPlacement(stream: TokenStream, sequence: Sequence, 
       stream.isAtClauseEnd() && (!stream.isAt('(') || isBeforeTotal) && !stream.isAt(':') && !isMarker(stream.peek());
     const endIndex = stream.index;
     if (
-      (isContinuation && continueLastStitch(sequence, placements)) ||
+      (isContinuation && continueLastStitch(sequence, placements, hasPreposition)) ||
       placeNextInstruction(stream, sequence, placements, parseClause)
     ) {
       return true;
     }
     stream.backtrack(endIndex);
-    if (continueLastStitch(sequence, placements)) {
+    if (continueLastStitch(sequence, placements, hasPreposition)) {
       return true;
     }
   }

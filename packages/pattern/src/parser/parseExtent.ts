@@ -11,6 +11,7 @@ const WHOLE_ROW_MODIFIERS = createWordSet('end of this that your entire whole re
 const WHOLE_ROW_NOUNS = createWordSet('row rnd ch work piece');
 const ROUND_PIECE_NOUNS = createWordSet('ring hat square');
 const SIDE_MODIFIERS = createWordSet('this that last first next side edge top leg arm foot body head');
+const DISTANCE_PREPOSITIONS = createWordSet('from of');
 const REMAINING_WORDS = createWordSet('rem left');
 
 /** Consumes "end of row", "the entire round" or "rest of the chain". */
@@ -61,7 +62,7 @@ function parseLimit(stream: TokenStream): Extent | null {
   if (stream.acceptAny(REMAINING_WORDS) || position === 'last' || target.kind === 'turningChain') {
     return { kind: 'toLast', count, target };
   }
-  if (stream.accept('before') || (stream.isAt('end', 1) && stream.accept('from'))) {
+  if (stream.accept('before') || (stream.isAt('end', 1) && stream.acceptAny(DISTANCE_PREPOSITIONS))) {
     const isBeforeEnd = acceptWholeRow(stream);
     parsePosition(stream);
     return isBeforeEnd ? { kind: 'toLast', count, target } : { kind: 'toNext', target: createTarget('marker') };

@@ -2,7 +2,7 @@ import type { StitchDefinition } from '../stitches/stitchTable';
 import { createPlacement } from './nodes';
 import { parseExtent } from './parseExtent';
 import { parseLoop } from './parseLoop';
-import { parsePosition, skipDescription } from './parsePosition';
+import { parsePosition, parseSecondSide, skipDescription } from './parsePosition';
 import type { Loop, Placement } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
@@ -63,12 +63,12 @@ function parseBetweenPlacement(stream: TokenStream): Placement | null {
   if (!sides) {
     return stream.backtrack(startIndex);
   }
-  if (stream.isAt('and') && stream.peek(1).kind === 'word' && !stream.isAt('turn', 1)) {
-    stream.next();
-    parsePosition(stream);
-  }
-  const placement = createPlacement(sides.position, 'between', { start, end: stream.getEnd() });
+  const isAtHook = parseSecondSide(stream, sides);
+
+  const placement = createPlacement(isAtHook ? 'next' : sides.position, 'between', { start, end: stream.getEnd() });
   placement.target.stitch = sides.target.kind === 'stitch' ? sides.target.stitch : null;
+  placement.target.isAtHook = isAtHook;
+
   return placement;
 }
 

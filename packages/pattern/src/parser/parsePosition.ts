@@ -9,7 +9,7 @@ import {
   resolveTargetKind,
 } from './parseModifiers';
 import { isPlural, parseTargetNoun } from './parseTargetNoun';
-import type { Placement, Quantity, TargetNoun } from './syntaxTree';
+import type { Placement } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const ROW_NOUNS = createWordSet('row rnd');
@@ -65,6 +65,14 @@ function parseComparison(stream: TokenStream, placement: Placement): boolean {
   return true;
 }
 
+/** Parses the "and next dc" after `firstSide`, and returns whether the gap between the two is at the hook. */
+export function parseSecondSide(stream: TokenStream, { position, count, target }: Placement): boolean {
+  const isPosition = stream.isAtAny(MODIFIERS, 1) || stream.peek(1).kind === 'ordinal';
+  const secondSide = isPosition && stream.accept('and') ? parsePosition(stream) : null;
+  const isBehindHook = target.kind === 'skipped' || (position === 'last' && !count && target.kind === 'stitch');
+  return isBehindHook && secondSide?.position === 'next' && secondSide.target.kind !== 'turningChain';
+}
+
 /** Parses "between next 2 dc" or "before next group" after "sp". */
 function parseBetween(stream: TokenStream, placement: Placement): boolean {
   const { target } = placement;
@@ -79,6 +87,7 @@ function parseBetween(stream: TokenStream, placement: Placement): boolean {
   if (target.chainLength === null) {
     target.kind = 'between';
     target.stitch = sides?.target.kind === 'stitch' ? sides.target.stitch : null;
+    target.isAtHook = sides !== null && parseSecondSide(stream, sides);
   }
   return true;
 }
@@ -123,7 +132,7 @@ function applyOwner(placement: Placement, owner: Placement): void {
 
 /** Parses what the noun belongs to: "of previous row", "of next shell", "of the first leg". */
 function parseOwner(stream: TokenStream, placement: Placement): boolean {
-  const isDistance = stream.isAt('from') && stream.isAt('end', 1) && placement.position === 'next';
+  const isDistance = !stream.isAt('on') && stream.isAt('end', 1) && placement.position === 'next';
   if (!stream.isAtAny(OWNER_PREPOSITIONS) || stream.isAtClauseEnd(1) || isDistance) {
     return false;
   }

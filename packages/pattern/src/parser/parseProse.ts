@@ -241,7 +241,9 @@ export function parseRowCount(stream: TokenStream): RemarkNode | null {
   const offset = stream.isAt('x') ? 1 : 0;
   const isRowCount =
     (stream.peek(offset).kind === 'number' || stream.isAt('a')) && stream.isAtAny(ROW_NOUNS, offset + 1);
-  if (!isRowCount || (offset === 0 && !stream.isAt('of', 2))) {
+  // "1 round with 6 bobbles" names only a part of the round.
+  const isBeforeStitches = stream.isAt('of', 2) || (stream.isAt('with', 2) && stream.peek(4).stitch?.group === 'basic');
+  if (!isRowCount || (offset === 0 && !isBeforeStitches)) {
     return null;
   }
   stream.index += 3;

@@ -1,4 +1,4 @@
-import { findLastInstruction, isPlaceable } from './nodes';
+import { findLastInstruction, isPlaceable, isStitchWork } from './nodes';
 import { parseMultiplier } from './parseMultiplier';
 import { parseBareTotal, parseBracketedTotals, parseTotalList, type TotalList } from './parseTotals';
 import type { InstructionNode, TotalNode } from './syntaxTree';
@@ -74,7 +74,13 @@ function parseUnbracketedTotals(stream: TokenStream, nodes: readonly Instruction
   const isAmongRuns = !TOTAL_SEPARATORS.has(separator) || isRunSeparator(stream, separator);
   stream.index = endIndex;
   const [first] = list.totals;
-  if (first?.unit === 'chain' && separator !== '-') {
+  // Several instructions make more than one stitch, so a final "1 sc." is another instruction.
+  const isSingleStitch =
+    separator === '.' && first?.stitch && first.quantity.values[0] === 1 && list.totals.length === 1;
+  if (
+    (first?.unit === 'chain' && separator !== '-') ||
+    (isSingleStitch && !isRowComplete(previous) && nodes.filter(isStitchWork).length > 1)
+  ) {
     return null;
   }
   if (!isAmongRuns || isResult || isRowComplete(previous) || (isOpenRun(previous) && !isWorkAhead(stream))) {

@@ -87,12 +87,18 @@ function collectPicot({ stitch, placements, end }: StitchNode, sequence: Sequenc
   return createStitchNode(STITCHES.picot, { start: chain.start, end });
 }
 
-/** Parses "5 white sc", and adds its color to `sequence`. */
+/** Parses "5 white sc", or "5 in white" after another run, and adds its color to `sequence`. */
 function parseColoredStitch(stream: TokenStream, sequence: Sequence): StitchNode | null {
   const startIndex = stream.index;
   const quantity = stream.acceptNumber();
   const color = quantity && parseColor(stream);
-  const node = color && parseStitch(stream, sequence.impliedStitch);
+  const previous = findLastInstruction(sequence.nodes);
+  const continuesRun = previous?.kind === 'stitch' && previous.stitch.group === 'basic' && stream.isAtClauseEnd();
+  const node =
+    color &&
+    (continuesRun
+      ? createStitchNode(previous.stitch, { start: quantity.start, end: quantity.end })
+      : parseStitch(stream, sequence.impliedStitch));
   if (!node || node.quantity) {
     return stream.backtrack(startIndex);
   }

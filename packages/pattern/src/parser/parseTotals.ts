@@ -1,3 +1,4 @@
+import { isUnfamiliarWord } from './familiarWords';
 import { isAtDescriptor, parseTargetNoun } from './parseTargetNoun';
 import type { TotalNode } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
@@ -36,6 +37,8 @@ function parseTotal(stream: TokenStream): TotalNode | null {
   }
   const isSubset = !stream.isAt('total') && stream.isAtAny(UNIT_ADJECTIVES);
   stream.index += stream.isAtAny(UNIT_ADJECTIVES) && !stream.isAtClauseEnd(1) ? 1 : 0;
+  // "6 5-dc scallops"
+  stream.index += stream.peek().kind === 'number' && stream.peek(1).stitch && isUnfamiliarWord(stream.peek(2)) ? 2 : 0;
   const isLoop = stream.isAt('lp');
   stream.index += stream.isAt('x', -1) && stream.isAt('ch', 1) ? 1 : 0;
   const noun = stream.peek().kind === 'number' && !isAtDescriptor(stream) ? null : parseTargetNoun(stream);

@@ -40,6 +40,8 @@ export interface TargetNoun {
   isCorner: boolean;
   /** True for "centre dc of next shell". */
   isCenter: boolean;
+  /** True for "between last dc and next dc", the gap that the row has just reached. */
+  isAtHook: boolean;
 }
 
 /** How far an open-ended instruction goes. */
