@@ -31,6 +31,9 @@ it.each([
   ['*sc, inc; rep from * around. For a doll, stop increasing and skip to Round 9.', 10, 15],
   ['crochet without changes', 20, 20],
   ['1 round with 20 hdc', 20, 20],
+  ['(1 hdc each in next 4 sts, 2 hdc in next st) x 4', 20, 24],
+  ['Ch 3, dc in each st, sl st in 3rd ch from the beginning', 20, 20],
+  ['*sc, tr; rep from * around, pushing tr to the front', 20, 20],
   ['sc 8 in white, 3 in red, 9 in white', 20, 20],
   ['*hdc in next 4 sts, hdc between last st and next st; rep from * around', 20, 25],
   ['*sc2tog over 3 sts, sc in next 2 sts; rep from * around', 20, 12],
@@ -68,6 +71,7 @@ it.each([
   ['Ch 3, *dc in each st to corner, in corner sp work 2 dc, ch 2, 2 dc; rep from * around, join', 28],
   ['Ch 1, sc in each st around (3 sc in corners), join', 24],
   ['Ch 1, sc, 3 dc, sc in each ch-2 sp around, join', 20],
+  ['Ch 1, 4 sc in 2nd ch of each ch-2 sp, join', 16],
   ['Ch 1, sc around, putting 3 sc in each of the 4 corners, join', 24],
 ])('counts "%s" on a granny square', (text, producedCount) => {
   expect(checkLines([GRANNY_ROUND, `Rnd 2: ${text}`]).rows[1]).toMatchObject({ producedCount, issue: null });
@@ -167,4 +171,13 @@ it.each([
 it('reads a range whose label refers to a footnote', () => {
   const { rows } = checkLines(['R1: 7 sc in magic ring', 'R2-4*: 7 sc']);
   expect(rows.map(({ rowIndex }) => rowIndex)).toEqual([1, 2, 3, 4]);
+});
+
+it('does not take the end of a range of rows for a total', () => {
+  expect(checkRowAfter(15, 'Work Wave pattern Rows 2-5, then turn').statedCount).toBeNull();
+});
+
+it('splits a line at labels with an abbreviation point', () => {
+  const { rows } = checkLines(['Rnd. 1: 7 sc in magic ring; 7 sts Rnd. 2: inc around; 14 sts']);
+  expect(rows.map(({ producedCount }) => producedCount)).toEqual([7, 14]);
 });

@@ -23,7 +23,7 @@ const ASTERISK_BULLET = /^\*+ *(?=[a-z\d -]+(?:row|rnd)s?:|r[a-z]* ?\d)|^\* +(?=
 const REPEAT_SYMBOL = /^ *(?=[★†])/;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 const INLINE_LABEL_START =
-  /[-*: .)\]](?:(?:rows?|rounds?|rnds?|r) {0,12}\d|(?:(?<=\. )from )?\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) {1,12}(?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
+  /[-*: .)\]](?:(?:rows?|rounds?|rnds?\.?|r) {0,12}\d|(?:(?<=\. )from )?\d+(?:st|nd|rd|th) |(?<=\. )\d+ r(?:ow|nd|ound):|(?:next|last|foundation) {1,12}(?:\d[\d, ()-]* )?(?:row|round|rnd))/g;
 /** A label after one of these words is a reference to a row. */
 const REFERRING_WORD_AT_END =
   /(?:\b(?:rep|repeat|as|of|in|into|on|onto|over|until|from|for|to|and|after|before|through|with|at|the|work|like|between)|&|(?:\d|\d[a-z]{2}) *-) *$/;

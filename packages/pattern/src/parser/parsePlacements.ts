@@ -96,6 +96,7 @@ function parsePositionPlacement(
   if (stream.acceptSequence('per', 'st')) {
     return { ...createPlacement('each', 'stitch', { start, end: stream.getEnd() }), hasEach: true };
   }
+  const hasLeadingEach = stream.isAt('in', 1) && stream.isAtAny(POSITION_WORDS, 2) && stream.accept('each');
   const hasPreposition = acceptPreposition(stream, stitch) || (list.loop !== null && stream.accept('of'));
   const isPosition = hasPreposition || stream.isAtAny(POSITION_WORDS) || stream.peek().kind === 'ordinal';
   const placement = isPosition ? parsePosition(stream) : null;
@@ -106,6 +107,7 @@ function parsePositionPlacement(
     skipDescription(stream);
   }
   placement.start = start;
+  placement.hasEach ||= hasLeadingEach;
   return placement;
 }
 

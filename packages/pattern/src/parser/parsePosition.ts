@@ -17,6 +17,7 @@ const NUMBERED_NOUNS = createWordSet('row rnd r');
 const BELOW_WORDS = createWordSet('below down beneath');
 const SIDE_PREPOSITIONS = createWordSet('before after');
 const OWNER_PREPOSITIONS = createWordSet('of from on');
+const START_WORDS = createWordSet('beg start');
 const CURRENT_ROW_MODIFIERS = createWordSet('previous last this your beg start of');
 /** Words that end a descriptive phrase because they begin the next instruction or an extent. */
 const PHRASE_END_WORDS = createWordSet('and then around across to turn rep until with work join');
@@ -107,6 +108,9 @@ function applyOwner(placement: Placement, owner: Placement): void {
       placement.count = owner.count;
       placement.hasEach = owner.hasEach;
     }
+  } else if (placement.position === 'nth' && ownerKind === 'space' && owner.position === 'each') {
+    // "3rd ch of each ch-5 sp"
+    Object.assign(placement, owner);
   } else if (placement.position === 'nth' && (ownerKind === 'turningChain' || ownerKind === 'space')) {
     // "3rd ch of beginning ch-4"
     placement.target = createTarget('turningChain');
@@ -145,7 +149,13 @@ function parseOwner(stream: TokenStream, placement: Placement): boolean {
     placement.rowNumber = rowNumber ?? null;
     return true;
   }
+  if (placement.target.kind === 'chain' && stream.isAtAny(START_WORDS, -1) && stream.isAtClauseEnd()) {
+    // "3rd ch from the beginning"
+    applyOwner(placement, createPlacement('next', 'turningChain', placement));
+    return true;
+  }
   stream.backtrack(ownerIndex);
+
   const owner = parsePosition(stream);
   const isNamedPiece = !owner || (stream.peek().kind === 'word' && stream.isAtAny(MODIFIERS, -1));
   if (owner) {

@@ -13,7 +13,7 @@ const REMARK_OPENERS = createWordSet(`
   place pm sm mark marking move moving remove replace stuff stuffing fill weave sew embroider glue cut break drop pull
   tighten thread secure fasten see note notes tip not no hold holding keep keeping carry carrying being be taking
   ensure check you you'll you're your this these it there i we if when leave for here now photo fig approx rs ws dnt right
-  wrong with change instead so as tog without draw align fold flatten push insert inserting set stop`);
+  wrong with change instead so as tog without draw align fold flatten push pushing insert inserting set stop`);
 /** A clause with one of these is a remark unless it names a stitch to make. */
 const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm

@@ -6,6 +6,7 @@ import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
 const SEPARATORS = createWordSet('. , ; : - = ( and then');
 const TOTAL_SEPARATORS = createWordSet('. ; - =');
+const ROW_NOUNS = createWordSet('row rnd');
 const INSTRUCTION_WORDS = createWordSet('rep skip x in all work');
 
 const RESULT_PARTICIPLE = /^(?:making|giving)$/i;
@@ -47,6 +48,12 @@ function isRunSeparator(stream: TokenStream, separator: string): boolean {
   const tokens = stream.listSince(0).slice(0, -1);
   const isTerse = tokens.every(({ text }) => text !== 'in');
   return isTerse && tokens.some((token, index) => token.text === separator && tokens[index - 1]?.stitch?.id === 'sc');
+}
+
+/** True at the 6 of "Rows 2-6,". */
+function isAtRangeEnd(stream: TokenStream): boolean {
+  const isJoined = stream.peek(-2).end + 1 === stream.peek().start;
+  return stream.isAt('-', -1) && isJoined && stream.isAtAny(ROW_NOUNS, -3) && stream.isAtClauseEnd(1);
 }
 
 function hasWork(nodes: readonly InstructionNode[]): boolean {
@@ -106,7 +113,7 @@ export function parseRowTotals(stream: TokenStream, nodes: readonly InstructionN
   // "Ch 3 (= 1 dc)" is about the chain.
   const isChainRule = nodes.at(-1)?.kind === 'chain' && stream.isAt('=', 1) && stream.isAt('1', 2);
   const isBracketedStitch = stream.isAt('(') && stream.peek(1).kind === 'stitch';
-  if (stream.peek().kind === 'stitch' || isBracketedStitch || isChainRule) {
+  if (stream.peek().kind === 'stitch' || isBracketedStitch || isChainRule || isAtRangeEnd(stream)) {
     return isBracketedStitch && nodes.at(-1)?.kind === 'join' && hasWork(nodes) ? parseStitchFirstTotal(stream) : null;
   }
   const list = stream.isAt('(') ? parseBracketedTotals(stream) : parseUnbracketedTotals(stream, nodes);
