@@ -9,6 +9,8 @@ import type { Join, WorkedPiece } from './piece';
 
 /** A round with less than this fraction of the stitches of a flat circle pulls the fabric into a cup. */
 export const MIN_FLAT_FILL = 0.76;
+/** The last round of a flat piece with more rounds than this can be an edging without increases. */
+const MAX_UNEDGED_ROUND_COUNT = 4;
 
 /** Returns, for each round, its length divided by the perimeter that it would have in a flat circle or oval. */
 export function measureFlatFills({ start, foundation, rows }: Fabric, aspectRatio: number): number[] {
@@ -23,8 +25,8 @@ export function measureFlatFills({ start, foundation, rows }: Fabric, aspectRati
 
 function liesFlat(fabric: Fabric, aspectRatio: number): boolean {
   const nodeCounts = fabric.rows.map(({ structure }) => structure.nodes.length);
-  // The last round of a larger piece can be an edging without increases.
-  const growsToEnd = getLastItem(nodeCounts) > (nodeCounts.at(nodeCounts.length > 4 ? -3 : -2) ?? 0);
+  const earlierNodeCount = nodeCounts.at(nodeCounts.length > MAX_UNEDGED_ROUND_COUNT ? -3 : -2) ?? 0;
+  const growsToEnd = getLastItem(nodeCounts) > earlierNodeCount;
   return fabric.start !== 'line' && growsToEnd && getLastItem(measureFlatFills(fabric, aspectRatio)) >= MIN_FLAT_FILL;
 }
 

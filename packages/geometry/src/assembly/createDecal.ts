@@ -21,6 +21,8 @@ export interface Decal {
 
 /** A surface is horizontal when its normal is this near to the vertical. */
 const MIN_HORIZONTAL_COSINE = 0.95;
+/** Half the distance over which a tangent is measured, in stitch widths. */
+const TANGENT_STEP = 0.5;
 
 interface DecalOptions {
   /** By default the item's up, or its back where the surface is horizontal. */
@@ -42,7 +44,7 @@ export function createDecal(
       : (offset: Point) => addScaled(point, offset, 1);
   const getTangent = (x: number, y: number): Vector =>
     getUnitVector(surface(movePoint({ x: -x, y: -y })), surface(movePoint({ x, y })));
-  const [xTangent, yTangent] = [getTangent(0.5, 0), getTangent(0, 0.5)];
+  const [xTangent, yTangent] = [getTangent(TANGENT_STEP, 0), getTangent(0, TANGENT_STEP)];
   const normal = scaleVector(normalizeVector(getCrossProduct(xTangent, yTangent)), instance.symmetry.handedness);
   const itemUp = resolveDirection('up', symmetry);
   const defaultUp =

@@ -46,6 +46,11 @@ const SLANT_INSET_FACTOR = 1.2;
 const OVERLAY_HEIGHT = 0.8 * LAYER_SPACING;
 /** An appliqué that is wider than this many times its height follows the round, as a collar does. */
 const MIN_BAND_ASPECT_RATIO = 3;
+/** The least component of `bend.toward` across the axis that still gives the bend a plane. */
+const MIN_BEND_COMPONENT = 0.01;
+/** The least distance from a parent to the center of a piece that rests against it, in stitch widths. */
+const MIN_SIDE_DISTANCE = 0.5;
+/** The positions of the ends of a strap within its range of rows. */
 const STRAP_END_FRACTIONS = [0.05, 0.95];
 /** The insets are in radii of the piece that is worked into the opening. */
 const OPENING_ENTRY = { radialInset: 0.95, axialInset: 0.35, slope: 0.7 };
@@ -76,7 +81,7 @@ function createOrientation({ definition }: ShapedPiece, { box }: AlignedPiece, a
 
   const toward = resolveDirection(bend.toward, symmetry);
   const localToward: Vector = [getDotProduct(toward, xAxis), 0, getDotProduct(toward, zAxis)];
-  if (getLength(localToward) < 0.01) {
+  if (getLength(localToward) < MIN_BEND_COMPONENT) {
     throw new AssemblyError(definition.name, 'bend.toward must not be along its direction');
   }
   return chainWarps(createBend(normalizeVector(localToward), toRadians(bend.degrees) / box.size[1]), rotation);
@@ -109,7 +114,7 @@ function placeRigidly(piece: ShapedPiece, aligned: AlignedPiece, parent: Instanc
       aligned.samples.map(orientation),
       (sample) => -getDotProduct(normalizeVector(sample), outward),
     );
-    const distance = Math.max(0.5, -getDotProduct(contact, outward) * (1 - SIDE_COMPRESSION)) - sink;
+    const distance = Math.max(MIN_SIDE_DISTANCE, -getDotProduct(contact, outward) * (1 - SIDE_COMPRESSION)) - sink;
     return chainWarps(orientation, createTranslation(addVectors(position, outward, distance)));
   }
   const axis = direction ? resolveDirection(direction, symmetry) : outward;

@@ -39,12 +39,22 @@ const SIDE_SCATTER_SPAN = 0.42;
 const ROW_SCATTER_SPAN = 0.9;
 /** As a fraction of a track. */
 const TANGENT_STEP = 0.02;
+/** The distances over which the direction of an edge and of an axis are measured, in stitch widths. */
+const EDGE_STEP = 0.5;
+const AXIS_STEP = 0.1;
+/** To the right, with a small forward component for an end that itself points to the right. */
+const END_OFFSET_DIRECTION: [number, number, number] = [1, 0, 0.01];
+/** The side of a flat round that a location without `side` names: the top, or the back when it lies level. */
+const DEFAULT_FLAT_SIDE: [number, number, number] = [0, 1, -0.3];
 
 /** Returns the direction in which flat fabric would continue beyond `point` on its edge. */
 function getEdgeDirection({ piece, surface }: Instance, point: Point, isRowEdge: boolean): Vector {
   const { center } = getExtent(piece.sheet?.outline ?? []);
   const direction = getDirection(isRowEdge ? { x: point.x, y: center.y } : center, point);
-  return getUnitVector(surface(addScaled(point, direction, -0.5)), surface(addScaled(point, direction, 0.5)));
+  return getUnitVector(
+    surface(addScaled(point, direction, -EDGE_STEP)),
+    surface(addScaled(point, direction, EDGE_STEP)),
+  );
 }
 
 function createAnchor(instance: Instance, point: Point, outward = getOutwardDirection(instance, point)): Anchor {
@@ -148,7 +158,7 @@ function placeScattered(instance: Instance, location: PieceLocation, centerFract
 export function createAxialAnchor({ piece, warp, symmetry }: Instance, point: Point, axialSign: number): Anchor {
   const center = mixVectors(piece.form.surface({ x: 0, y: point.y }), piece.form.surface({ x: 0.5, y: point.y }), 0.5);
   const position = warp(center);
-  const outward = getUnitVector(position, warp(addVectors(center, Y_AXIS, 0.1 * axialSign)));
+  const outward = getUnitVector(position, warp(addVectors(center, Y_AXIS, AXIS_STEP * axialSign)));
   return { point, position, outward, symmetry, isInOpening: true };
 }
 
@@ -156,7 +166,7 @@ export function createAxialAnchor({ piece, warp, symmetry }: Instance, point: Po
 function placeOnEnd(instance: Instance, point: Point, location: PieceLocation, isOpen: boolean): Anchor[] {
   const { landmark, rise = 0 } = location;
   const center = createAxialAnchor(instance, point, landmark === 'start' ? 1 : -1);
-  const right = orthogonalizeVector(resolveDirection([1, 0, 0.01], instance.symmetry), center.outward);
+  const right = orthogonalizeVector(resolveDirection(END_OFFSET_DIRECTION, instance.symmetry), center.outward);
   const createOffsetAnchor = (x: number): Anchor => {
     if (isOpen) return { ...center, position: addVectors(center.position, right, x) };
     if (x === 0 && rise === 0) return { ...center, isInOpening: false };
@@ -193,7 +203,7 @@ export function resolveLocation(instance: Instance, location: PieceLocation, ran
   const hasSide = statedSide !== undefined && !(form.kind === 'flat' && statedSide === 'front');
   const fraction = hasSide
     ? findSideFraction(instance, track, statedSide)
-    : (track.referenceFraction ?? findSideFraction(instance, track, [0, 1, -0.3]));
+    : (track.referenceFraction ?? findSideFraction(instance, track, DEFAULT_FLAT_SIDE));
   if (scatter) return placeScattered(instance, location, fraction, scatter);
   if (around) return placeAround(instance, track, location, fraction, around);
   const anchors = placeOnSide(instance, track, location, fraction);

@@ -11,6 +11,8 @@ import { CORD_RADIUS, createFrame, createLoop, createWraps } from './trims';
 const WEAVE = { waveCount: 8, intervalCount: 64, meanHeight: 0.5, amplitude: 0.6 };
 const BOW = { knotHeight: 1.8, loopLength: 14, loopRise: -0.15, loopAdvance: 0.35 };
 const TAIL = { length: 12, height: 1.4, spreadTurns: 0.04, intervalCount: 5, knotRadius: 0.5, knotTurnCount: 3 };
+/** The difference in level over which the downward direction of the rounds is measured. */
+const LEVEL_STEP = 2;
 
 function getCordPosition(instance: Instance, point: Point, height: number): Vector {
   return addVectors(instance.surface(point), getOutwardDirection(instance, point), height);
@@ -19,7 +21,7 @@ function getCordPosition(instance: Instance, point: Point, height: number): Vect
 /** Returns one loop of the bow at `anchor`, and its knotted tail. `side` is -1 or 1. */
 function createBowHalf(instance: Instance, { point, position }: Anchor, side: number, hex: string): Strand[] {
   const knot = getCordPosition(instance, point, BOW.knotHeight);
-  const downwardSign = instance.surface({ x: 0, y: point.y - 2 })[1] < position[1] ? -1 : 1;
+  const downwardSign = instance.surface({ x: 0, y: point.y - LEVEL_STEP })[1] < position[1] ? -1 : 1;
   const tail = sampleFractions(TAIL.intervalCount, (fraction) => {
     const x = side * TAIL.spreadTurns * Math.sqrt(fraction);
     return getCordPosition(instance, { x, y: point.y + downwardSign * (TAIL.length + side) * fraction }, TAIL.height);

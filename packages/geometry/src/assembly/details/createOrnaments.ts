@@ -43,6 +43,14 @@ const PINCH_WRAPS = {
 };
 /** A deeper piece is a band, of which only the front is pinched. */
 const MAX_FLAT_DEPTH = 3;
+const CORD_KNOT = { radii: [0.45, 0.45], turnCount: 2 } as const;
+/** A tassel on upright fabric starts `height` above it, and leans away from it by `slope`. */
+const HANGING_TASSEL = { height: 1, slope: 0.3 };
+/** Give neighboring trims different seeds. */
+const SEED_STRIDES = { perHeight: 3, perFringeBundle: 7 };
+/** Half the distance over which the direction of fabric is measured, in stitch widths. */
+const TANGENT_STEP = 0.5;
+const OUTLINE_SAMPLES_PER_STITCH = 2;
 const WOOD_HEX = '#b98a58';
 const TRIM_BUILDERS = {
   tassel: trims.createTassel,
@@ -64,7 +72,7 @@ function createBall(
 function createCordTip({ tip }: DetailOf<'cord'>, cord: trims.Trim, stitchesPerCm: number): Ornament[] {
   const frame = trims.advanceFrame(cord.frame, cord.length);
   if (tip === 'tassel') return trims.createTassel({ ...cord, frame, length: CORD_TIP_SIZES_CM.tassel * stitchesPerCm });
-  if (tip === 'knot') return [trims.createWraps(frame, [0.45, 0.45], 2, cord.hex)];
+  if (tip === 'knot') return [trims.createWraps(frame, CORD_KNOT.radii, CORD_KNOT.turnCount, cord.hex)];
   const radius = (CORD_TIP_SIZES_CM.pompom * stitchesPerCm) / 2;
   return tip
     ? [{ kind: 'pompom', center: frame([0, POMPOM_OFFSETS.onCord * radius, 0]), normal: X_AXIS, radius, hex: cord.hex }]
@@ -80,13 +88,13 @@ function createHangingTrim(
   const { position, outward, symmetry } = anchor;
   const stitchesPerCm = MM_PER_CM / context.stitchWidthMm;
   const hangsDown = detail.kind === 'tassel' && instance.piece.shape !== 'flat';
-  const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, 0.3)) : outward;
+  const defaultDirection = hangsDown ? normalizeVector(addVectors([0, -1, 0], outward, HANGING_TASSEL.slope)) : outward;
   const direction = detail.direction ? resolveDirection(detail.direction, symmetry) : defaultDirection;
   const trim = {
-    frame: trims.createFrame(addVectors(position, outward, hangsDown ? 1 : 0), direction),
+    frame: trims.createFrame(addVectors(position, outward, hangsDown ? HANGING_TASSEL.height : 0), direction),
     length: detail.lengthCm * stitchesPerCm,
     hex: context.getHex(detail.color),
-    seed: Math.round(position[0] + 3 * position[1]),
+    seed: Math.round(position[0] + SEED_STRIDES.perHeight * position[1]),
   };
   return [
     ...TRIM_BUILDERS[detail.kind](trim),
@@ -139,7 +147,10 @@ function createAnchoredOrnaments(
 
 function listFlatFringeRays({ surface }: Instance, { outline }: FlatForm, { along }: DetailOf<'fringe'>): Ray[] {
   const outlinePath = createPath([...outline, getItem(outline, 0)]);
-  const outlinePoints = sampleFractions(Math.ceil(2 * outlinePath.length), outlinePath.getPoint);
+  const outlinePoints = sampleFractions(
+    Math.ceil(OUTLINE_SAMPLES_PER_STITCH * outlinePath.length),
+    outlinePath.getPoint,
+  );
   return listEdges(outline, along).flatMap((edge) => {
     const { length, getPoint } = createPath(edge);
     const count = Math.max(1, Math.round(length / FRINGE_SPACING));
@@ -149,7 +160,10 @@ function listFlatFringeRays({ surface }: Instance, { outline }: FlatForm, { alon
       const normal = getOutwardNormal(getPoint(index / count), getPoint((index + 1) / count));
       return [
         surface(point),
-        getUnitVector(surface(addScaled(point, normal, -0.5)), surface(addScaled(point, normal, 0.5))),
+        getUnitVector(
+          surface(addScaled(point, normal, -TANGENT_STEP)),
+          surface(addScaled(point, normal, TANGENT_STEP)),
+        ),
       ];
     });
   });
@@ -189,7 +203,11 @@ export function createOrnaments(instance: Instance, mainColorKey: string | null,
         hex: context.getHex(detail.color),
       };
       return listFringeRays(instance, detail).flatMap((ray, index) =>
-        trims.createFringeBundle({ ...bundle, frame: trims.createFrame(...ray), seed: 7 * index }),
+        trims.createFringeBundle({
+          ...bundle,
+          frame: trims.createFrame(...ray),
+          seed: SEED_STRIDES.perFringeBundle * index,
+        }),
       );
     }
     // Safety eyes go between their round and the next.

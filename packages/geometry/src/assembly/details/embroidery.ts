@@ -18,6 +18,13 @@ const SATIN_SPACING = 0.22;
 const SURFACE_HEIGHT = 0.72;
 const ENTRY_HEIGHT = 0.4;
 const SAMPLE_SPACING = 0.3;
+const MIN_INTERVAL_COUNT = 3;
+/** Coordinates of a shape are in units of its width. A `taper` of 1 would shrink the outer lines of an oval to points. */
+const OVAL = { halfWidth: 0.42, taper: 0.8 };
+/** The fractions are of a half circle, and `endSine` is about the sine of its angle at the ends of the arc. */
+const ARC = { intervalCount: 8, startFraction: 0.1, spanFraction: 0.8, endSine: 0.3 };
+const NOSE = { topHalfWidth: 0.45, topY: 0.38, topCurvature: 0.08, tipHalfWidth: 0.04, tipY: -0.3 };
+const KNOT_SPIRAL = { intervalCount: 12, radius: 0.4, radians: 12 };
 
 /** Returns lines side by side across a shape that is `size` stitches wide. `position` runs from -1 to 1. */
 function createSatin(size: number, createLine: (position: number) => Line): Line[] {
@@ -26,26 +33,26 @@ function createSatin(size: number, createLine: (position: number) => Line): Line
 
 function createOval(size: number, height: number): Line[] {
   return createSatin(size, (position) => {
-    const halfHeight = (height / 2) * Math.sqrt(1 - 0.8 * position ** 2);
+    const halfHeight = (height / 2) * Math.sqrt(1 - OVAL.taper * position ** 2);
     return [
-      [0.42 * position, halfHeight],
-      [0.42 * position, -halfHeight],
+      [OVAL.halfWidth * position, halfHeight],
+      [OVAL.halfWidth * position, -halfHeight],
     ];
   });
 }
 
 /** Returns an arc from `startX` to `endX` whose middle is `sag` below its ends, which are at `y`. */
 function createArc(startX: number, endX: number, y: number, sag: number): Line {
-  return sampleFractions(8, (fraction) => {
-    const angle = Math.PI * (0.1 + 0.8 * fraction);
-    return [startX + ((endX - startX) * (1 - Math.cos(angle))) / 2, y - sag * (Math.sin(angle) - 0.3)];
+  return sampleFractions(ARC.intervalCount, (fraction) => {
+    const angle = Math.PI * (ARC.startFraction + ARC.spanFraction * fraction);
+    return [startX + ((endX - startX) * (1 - Math.cos(angle))) / 2, y - sag * (Math.sin(angle) - ARC.endSine)];
   });
 }
 
 function createNose(size: number): Line[] {
   return createSatin(size, (position) => [
-    [0.45 * position, 0.38 - 0.08 * position ** 2],
-    [0.04 * position, -0.3],
+    [NOSE.topHalfWidth * position, NOSE.topY - NOSE.topCurvature * position ** 2],
+    [NOSE.tipHalfWidth * position, NOSE.tipY],
   ]);
 }
 
@@ -56,6 +63,13 @@ function createRays(count: number, startAngle: number): Line[] {
       [0, 0],
       [0.5 * Math.sin(angle), 0.5 * Math.cos(angle)],
     ];
+  });
+}
+
+function createKnot(): Line {
+  return sampleFractions(KNOT_SPIRAL.intervalCount, (fraction) => {
+    const [radius, angle] = [KNOT_SPIRAL.radius * fraction, KNOT_SPIRAL.radians * fraction];
+    return [radius * Math.cos(angle), radius * Math.sin(angle)];
   });
 }
 
@@ -132,15 +146,7 @@ const SHAPES: Record<EmbroideryShape, { size: number; createLines: (size: number
         [x, 0.45],
       ]),
   },
-  knot: {
-    size: 0.7,
-    createLines: () => [
-      sampleFractions(12, (fraction) => [
-        0.4 * fraction * Math.cos(12 * fraction),
-        0.4 * fraction * Math.sin(12 * fraction),
-      ]),
-    ],
-  },
+  knot: { size: 0.7, createLines: () => [createKnot()] },
 };
 
 export function getEmbroideryWidth(shape: EmbroideryShape, size: number | undefined): number {
@@ -157,10 +163,13 @@ function listLines({ shape, size }: Embroidery): Point[][] {
 export function createEmbroidery(embroidery: Embroidery, hex: string, decal: Warp): Strand[] {
   return listLines(embroidery).map((line) => {
     const path = createPath(line);
-    const points = sampleFractions(Math.max(3, Math.ceil(path.length / SAMPLE_SPACING)), (fraction) => {
-      const { x, y } = path.getPoint(fraction);
-      return decal([x, y, fraction === 0 || fraction === 1 ? ENTRY_HEIGHT : SURFACE_HEIGHT]);
-    });
+    const points = sampleFractions(
+      Math.max(MIN_INTERVAL_COUNT, Math.ceil(path.length / SAMPLE_SPACING)),
+      (fraction) => {
+        const { x, y } = path.getPoint(fraction);
+        return decal([x, y, fraction === 0 || fraction === 1 ? ENTRY_HEIGHT : SURFACE_HEIGHT]);
+      },
+    );
     return createStrand(points, hex, embroidery.color ? EMBROIDERY_YARN_RADIUS : THREAD_RADIUS);
   });
 }
