@@ -66,7 +66,7 @@ pieces:
       Rnd 2: With C, [sc, inc] x 3 (9)
       Rnd 3: [sc 2, inc] x 3 (12)
       Rnd 4: [sc 3, inc] x 3 (15)
-    attach: { to: Head, at: { round: [14, 18] }, note: Centre it between the eyes. }
+    attach: { to: Head, at: { round: [14, 18] }, note: 'Sew it on by the open end, centred between the eyes.' }
   - name: Ear
     rows: |
       Rnd 1: With C, 4 sc in a magic ring (4)

@@ -32,7 +32,12 @@ pieces:
     direction: up
     facing: right
     details:
-      - { kind: safetyEyes, sizeMm: 16, at: { round: 12, side: front, apart: 12 } }
+      - {
+          kind: safetyEyes,
+          sizeMm: 16,
+          at: { round: 12, side: front, apart: 12 },
+          note: First choose one rounded end of the oval as the front.,
+        }
       - { kind: blush, at: { round: 14, side: front, apart: 15 } }
       - { kind: embroidery, shape: smile, size: 5, color: D, at: { round: 14, side: front } }
       - { kind: tuft, name: spout, color: C, lengthCm: 6, at: { round: 2, side: front }, direction: up }

@@ -51,7 +51,14 @@ pieces:
       Rnd 21: [sc 2, dec] x 6 (18)
       Rnd 22: [sc, dec] x 6 (12)
       Rnd 23: dec x 6 (6)
-    attach: { to: Body, at: { round: [3, 6], side: top }, by: side, sink: 0.2, note: Turn the blaze to the front. }
+    attach:
+      {
+        to: Body,
+        at: { round: [3, 6], side: top },
+        by: side,
+        sink: 0.2,
+        note: 'Sew it on firmly where the two pieces touch, with the blaze turned to the front.',
+      }
     direction: [0.12, 1, 0]
     facing: [0.45, 0, 1]
     details:
@@ -63,7 +70,7 @@ pieces:
       Rnd 3: [sc, inc] x 6 (18)
       Rnd 4: [sc 5, inc] x 3 (21)
       Rnds 5-6: sc in each st around (21)
-    attach: { to: Head, at: { round: [12, 18] }, note: Centre it on the blaze. }
+    attach: { to: Head, at: { round: [12, 18] }, note: 'Sew it on by the open end, centred on the blaze.' }
     details:
       - { kind: embroidery, shape: noseAndMouth, size: 2.8, at: { landmark: start, rise: 1 } }
   - name: Ear

@@ -42,7 +42,7 @@ pieces:
       {
         to: Chassis,
         at: { round: 11 },
-        note: Put an oval of card against each flat face and stuff between them before you close the seam.,
+        note: 'First line the footplate with an oval of card, add a layer of stuffing and cover it with a second oval.',
       }
     facing: right
     shape: firm
@@ -57,12 +57,7 @@ pieces:
       Rnds 7-19: sc in each st around (40)
       Line the four walls with card and stuff.
     attach:
-      {
-        to: Chassis,
-        at: { round: 1, side: right, offset: -6 },
-        sink: -2.2,
-        note: It stands across the back end of the footplate.,
-      }
+      { to: Chassis, at: { round: 1, stitch: 16 }, sink: -2.2, note: It stands across the back end of the footplate. }
     direction: up
     shape: firm
   - name: Boiler

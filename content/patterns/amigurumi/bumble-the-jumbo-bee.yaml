@@ -11,6 +11,8 @@ notes:
   - If a magic ring is new to you, ch 2 instead and work all of Rnd 1 into the first chain.
   - To change colour, work the last stitch of the round until two loops are on the hook, then pull the new colour through both.
   - Big stitches can show the stuffing. Put it inside the leg of an old pair of tights first.
+notions:
+  - A leg cut from old tights, to hold the stuffing
 pieces:
   - name: Body
     rows: |

@@ -7,7 +7,7 @@ yarn: { weight: 2, fiber: cotton }
 hookMm: 2.5
 colors: { A: petrol, B: moss, C: chestnut, D: pink, E: blush }
 notes:
-  - Twist three lengths of wire together for the trunk. Bend the lower ends into a foot that lies in the dish, lead one upper end into each branch and one to the crown, and stuff around them. This is an ornament and not a toy.
+  - Make the frame first. Cut the wire into three, twist the lower halves together and bend their ends into a flat foot. This is an ornament and not a toy.
 notions:
   - Aluminium wire, 2 mm thick, 50 cm
   - Flat bag of weighting pellets for the dish
@@ -25,7 +25,7 @@ pieces:
       Rnd 8: sc in back loop only of each st around (60)
       Rnds 9-11: sc in each st around (60)
       Rnd 12: BPsc in each st around (60)
-      Lay the pellets in the dish, and stuff lightly as the moss closes.
+      Stand the frame in the dish, a little left of centre, and lay the pellets on its foot. Stuff lightly as the moss closes around the wire.
       Rnd 13: With B, working in back loops only, sc 5, dec, sc 9, [sc 5, dec] x 3, sc 9, [sc 5, dec] x 2 (54)
       Rnd 14: sc 4, dec, sc 9, [sc 4, dec] x 3, sc 9, [sc 4, dec] x 2 (48)
       Rnd 15: sc 3, dec, sc 9, [sc 3, dec] x 3, sc 9, [sc 3, dec] x 2 (42)
@@ -43,7 +43,13 @@ pieces:
       Rnds 12-21: [sc 2, FPsc] x 5 (15)
       Rnd 22: [sc, inc, FPsc] x 5 (20)
       Rnds 23-24: [sc 3, FPsc] x 5 (20)
-    attach: { to: Dish, at: { landmark: end, offset: -3 }, sink: 2 }
+    attach:
+      {
+        to: Dish,
+        at: { landmark: end, offset: -3 },
+        sink: 2,
+        note: 'First slide the trunk over the frame, leading one wire out at Rnd 11 and another on the opposite side at Rnd 15, and trimming the third to fit.',
+      }
     direction: [0.55, 1, 0]
     bend: { degrees: 60, toward: left }
   - name: Low branch
@@ -52,7 +58,12 @@ pieces:
       Rnds 2-6: sc in each st around (6)
       Rnd 7: [sc 2, inc] x 2 (8)
       Rnds 8-12: sc in each st around (8)
-    attach: { to: Trunk, at: { round: 11, side: right } }
+    attach:
+      {
+        to: Trunk,
+        at: { round: 11, side: right },
+        note: 'First trim the Rnd 11 wire to fit, fold over the end and slide the branch on.',
+      }
     direction: [1, -0.1, 0.2]
     bend: { degrees: 40, toward: up }
   - name: High branch
@@ -61,7 +72,12 @@ pieces:
       Rnds 2-9: sc in each st around (6)
       Rnd 10: [sc 2, inc] x 2 (8)
       Rnds 11-15: sc in each st around (8)
-    attach: { to: Trunk, at: { round: 15, side: left } }
+    attach:
+      {
+        to: Trunk,
+        at: { round: 15, side: left },
+        note: 'First trim the Rnd 15 wire to fit, fold over the end and slide the branch on.',
+      }
     direction: [-1, 0.1, 0.1]
     bend: { degrees: 35, toward: up }
   - name: Crown

@@ -8,6 +8,7 @@ hookMm: 2.5
 colors: { A: oatmeal, B: denim, C: white, D: blush }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Leg
     rows: |
@@ -90,7 +91,7 @@ pieces:
       Rnds 14-15: sc 6 in A, sc 3 in D, sc 6 in A (15)
       Rnd 16: With A, sc, dec, sc 3; with D, dec, sc; with A, sc 2, dec, sc 2 (12)
       Rnd 17: With A, sc in each st around (12)
-    attach: { to: Head, at: { round: [3, 5], side: sides }, note: Turn the pink side to the front. }
+    attach: { to: Head, at: { round: [3, 5], side: sides }, note: The pink side faces forwards. }
     shape: flattened
     cup: 0.5
     direction: [0.18, 1, 0]

@@ -48,7 +48,7 @@ pieces:
       Rnd 6: [sc 3, dec] x 4 (16)
       Rnd 7: [sc 2, dec] x 4 (12)
       Rnd 8: sc in each st around (12)
-    attach: { to: Body }
+    attach: { to: Body, note: 'First turn the tail upright, in line with the top of the head.' }
     shape: flattened
     facing: right
   - name: Top fin

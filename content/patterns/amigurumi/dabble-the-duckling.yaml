@@ -1,5 +1,5 @@
 title: Dabble the Duckling
-description: A bath-toy duck with a flat orange bill and a tail that tips up behind. It has no legs to fit, so it sits steadily on a shelf.
+description: A plump yellow duckling with a flat orange bill and a tail that tips up behind. It has no legs to fit, so it sits steadily on a shelf.
 difficulty: beginner
 access: free
 published: 2026-04-13
@@ -42,7 +42,13 @@ pieces:
       Rnd 14: [sc 3, dec] x 6 (24)
       Rnd 15: [sc 2, dec] x 6 (18)
       Rnd 16: sc in each st around (18)
-    attach: { to: Body, at: { round: [4, 9], side: top }, sink: -0.3, note: Turn the face a little to the right. }
+    attach:
+      {
+        to: Body,
+        at: { round: [4, 9], side: top },
+        sink: -0.3,
+        note: 'Sew it on by the open end, with the face turned a little to the right.',
+      }
     direction: [0, 1, 0.1]
     facing: [0.7, 0, 1]
     details:
@@ -52,7 +58,12 @@ pieces:
       Rnd 1: With B, 7 sc in a magic ring (7)
       Rnd 2: inc x 7 (14)
       Rnds 3-5: sc in each st around (14)
-    attach: { to: Head, at: { round: [10, 11] }, note: Keep it level and centre it between the eyes. }
+    attach:
+      {
+        to: Head,
+        at: { round: [10, 11] },
+        note: 'Sew it on through both layers of the last round, level and centred between the eyes.',
+      }
     shape: flattened
     facing: up
   - name: Wing

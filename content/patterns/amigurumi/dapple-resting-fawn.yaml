@@ -82,7 +82,7 @@ pieces:
       Rnds 6-8: sc 5 in A, sc 5 in B, sc 5 in A (15)
       Rnd 9: With A, sc, dec, sc 3; with B, dec, sc; with A, sc 2, dec, sc 2 (12)
       Rnd 10: With A, [sc, dec] x 4 (8)
-    attach: { to: Head, at: { round: [11, 13], side: top, apart: 12 }, note: Turn the cream side towards the nose. }
+    attach: { to: Head, at: { round: [11, 13], side: top, apart: 12 }, note: The cream side faces the nose. }
     shape: flattened
     cup: 0.6
     facing: [0.7, 0, 0.7]

@@ -35,7 +35,7 @@ pieces:
         color: C
         at:
           [
-            { round: [10, 19], side: top, apart: 13 },
+            { round: [14, 15], side: top, apart: 13 },
             { round: 11, side: top, apart: 18 },
             { round: 18, side: top, apart: 18 },
           ]

@@ -43,7 +43,13 @@ pieces:
       Rnd 21: With D, sc in each st around (21)
       Rnds 22-25: With A, sc in each st around (21)
       Rnd 26: [sc 3, inc, sc 3] x 3 (24)
-    attach: { to: Body, at: { round: [4, 11], side: top }, sink: 1.5, note: Turn the face a little to the right. }
+    attach:
+      {
+        to: Body,
+        at: { round: [4, 11], side: top },
+        sink: 1.5,
+        note: 'The face, which comes later, looks a little to the right.',
+      }
     direction: [0, 1, 0.15]
     facing: [0.8, 0, 1]
     details:

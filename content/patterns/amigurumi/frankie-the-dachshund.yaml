@@ -92,7 +92,7 @@ pieces:
       {
         to: Body,
         at: [{ round: [6, 9], side: bottom, apart: 7 }, { round: [27, 30], side: bottom, apart: 7 }],
-        note: Turn the toes to the front.,
+        note: 'Sew each on by the open end, with the toes turned to the front.',
       }
     direction: down
   - name: Tail

@@ -53,6 +53,7 @@ pieces:
           shape: [[[0, 0], [-2, 1], [-2, -1], [2, 1], [2, -1], [0, 0]]],
           color: C,
           at: { round: 9, side: front },
+          note: It is two triangles that meet at their points.,
         }
       - {
           kind: embroidery,
@@ -62,7 +63,7 @@ pieces:
           color: D,
           at: [{ round: 6, side: front }, { round: 3, side: front }],
         }
-      - { kind: loop, name: hanger, color: C, lengthCm: 5, at: end }
+      - { kind: loop, name: hanger, color: C, lengthCm: 5, at: end, note: That is the top of the head. }
   - name: Arm
     rows: |
       Rnd 1: With A, 6 sc in a magic ring (6)

@@ -39,7 +39,11 @@ pieces:
       Rnd 18: [sc 2, dec, sc 2] x 6 (30)
       Rnd 19: [sc 3, dec] x 6 (24)
       Rnd 20: [sc 2, dec] x 6 (18)
-    attach: { to: Body, note: Turn the face to look over one shoulder. }
+    attach:
+      {
+        to: Body,
+        note: 'First turn the head to look over one shoulder, with the cheek increases of Rnd 11 above the chest and the back.',
+      }
     facing: [1, 0, 0.35]
     direction: [0, 1, -0.15]
     details:

@@ -8,6 +8,7 @@ hookMm: 3.5
 colors: { A: slate, B: white }
 notes:
   - Change colour in the last yarn over of the stitch before, and carry the unused yarn inside. The white stitches are the underside.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Body
     rows: |
@@ -37,6 +38,7 @@ pieces:
           shape: [[[-1, -1], [-1, 1]], [[0, -1], [0, 1]], [[1, -1], [1, 1]]],
           color: B,
           at: { round: 10, side: sides },
+          note: Each side has three upright lines.,
         }
   - name: Hammer
     rows: |
@@ -49,7 +51,14 @@ pieces:
       Rnds 6-22: sc in each st around (14)
       Rnd 23: [sc 5, dec] x 2 (12)
       Rnd 24: dec x 6 (6)
-    attach: { to: Body, at: start, by: side, sink: 0.4 }
+    attach:
+      {
+        to: Body,
+        at: start,
+        by: side,
+        sink: 0.4,
+        note: 'Sew it on firmly by its middle, with both eyes facing forwards.',
+      }
     direction: right
     details:
       - { kind: embroidery, shape: smile, size: 5, color: B, at: { round: [12, 13], side: front } }

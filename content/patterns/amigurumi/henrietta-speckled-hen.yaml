@@ -57,7 +57,7 @@ pieces:
       Rnd 1: With D, 4 sc in a magic ring (4)
       Rnd 2: [sc, inc] x 2 (6)
       Rnd 3: [sc 2, inc] x 2 (8)
-    attach: { to: Head, at: { round: [6, 8] }, note: Centre it between the eyes. }
+    attach: { to: Head, at: { round: [6, 8] }, note: 'Sew it on by the open end, centred between the eyes.' }
   - name: Comb lobe
     rows: |
       Rnd 1: With C, 6 sc in a magic ring (6)

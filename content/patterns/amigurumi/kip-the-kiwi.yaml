@@ -55,7 +55,7 @@ pieces:
       Rnds 8-10: sc in each st around (5)
       Rnd 11: sc 2, inc, sc 2 (6)
       Rnd 12: sc in each st around (6)
-    attach: { to: Head, at: { round: 2, side: bottom } }
+    attach: { to: Head, at: { round: 2, side: bottom }, note: 'Sew it on by the open end, centred below the eyes.' }
     direction: [0, -0.4, 1]
     shape: firm
   - name: Leg
@@ -77,7 +77,8 @@ pieces:
       Rnds 3-4: sc in each st around (12)
       Rnd 5: [sc, dec] x 4 (8)
       Rnd 6: dec x 4 (4)
-    attach: { to: Leg, at: start, by: side, ownRound: 4 }
+    attach:
+      { to: Leg, at: start, by: side, ownRound: 4, note: 'Sew each on flat under its leg, with the wide end in front.' }
     shape: flattened
     direction: [0.2, 0, 1]
     plural: Feet

@@ -9,6 +9,7 @@ colors: { A: cornflower, B: white, C: navy, D: lemon, E: moss }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
   - Work in good light and count every round, because the stitches are tiny. This is an ornament and not a toy.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Body
     rows: |
@@ -50,7 +51,7 @@ pieces:
       Rnd 1: With C, 3 sc in a magic ring (3)
       Rnd 2: sc 2, inc (4)
       Rnd 3: sc 3, inc (5)
-    attach: { to: Head, at: { round: [8, 9] }, note: Centre it between the eyes. }
+    attach: { to: Head, at: { round: [8, 9] }, note: 'Sew it on by the open end, centred between the eyes.' }
     shape: firm
   - name: Wing
     rows: |

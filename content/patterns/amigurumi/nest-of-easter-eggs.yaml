@@ -45,7 +45,7 @@ pieces:
         at: { round: 6, side: left, offset: 2 },
         by: side,
         sink: 10.5,
-        note: All three eggs stand on their wide ends inside the nest.,
+        note: First stand all three eggs inside the nest on their wide ends.,
       }
     direction: [-0.2, 1, 0]
   - name: Spotted egg

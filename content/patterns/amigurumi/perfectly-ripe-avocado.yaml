@@ -8,6 +8,7 @@ hookMm: 3
 colors: { A: forest, B: lime, C: butter, D: chestnut }
 notes:
   - Change colour in the last yarn over of the stitch before. Carry the unused yarns loosely inside, and catch them under a stitch every 4 stitches.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Avocado
     rows: |

@@ -8,6 +8,7 @@ hookMm: 4.5
 colors: { A: denim, B: white, C: sunflower }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Penguin
     rows: |

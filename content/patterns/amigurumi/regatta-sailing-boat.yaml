@@ -46,7 +46,11 @@ pieces:
       Rnd 4: sc 2, inc, sc 16, [sc 2, inc] x 3, sc 16, [sc 2, inc] x 2 (56)
       Rnd 5: sc 3, inc, sc 16, [sc 3, inc] x 3, sc 16, [sc 3, inc] x 2 (62)
     attach:
-      { to: Hull, at: { round: 12 }, note: Lay the card in the base and stuff the hull before you close the seam. }
+      {
+        to: Hull,
+        at: { round: 12 },
+        note: First lay the card in the base of the hull and stuff the hull. The deck sits inside the rim; add more stuffing before you close the seam.,
+      }
     shape: firm
   - name: Mast
     rows: |
@@ -84,7 +88,7 @@ pieces:
         at: { round: [3, 22], side: left },
         by: side,
         sink: -1.4,
-        note: Its long straight edge runs along the mast.,
+        note: 'Sew its long straight edge to the mast, with Row 1 at the bottom.',
       }
     facing: back
   - name: Jib
@@ -110,7 +114,7 @@ pieces:
         at: { round: [9, 22], side: right },
         by: side,
         sink: -1,
-        note: Its long straight edge runs along the mast.,
+        note: 'Sew its long straight edge to the mast, with Row 1 at the bottom.',
       }
     facing: back
 view: { azimuth: 10, elevation: 8, background: sky }

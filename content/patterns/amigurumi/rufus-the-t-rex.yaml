@@ -8,6 +8,7 @@ hookMm: 3.5
 colors: { A: teal, B: butter, C: white, D: orange }
 notes:
   - Change colour in the last yarn over of the stitch before the new colour, and carry the unused yarn loosely inside.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Body
     rows: |
@@ -96,7 +97,7 @@ pieces:
       {
         to: Body,
         at: { round: [3, 7], side: sides },
-        note: Turn the toes forwards and check that he rests on both feet and his tail.,
+        note: 'Sew each on by the open end, with the toes turned forwards. Check that he rests on both feet and his tail before you fasten the yarn.',
       }
     direction: [0.12, -1, 0.1]
     shape: stuffed

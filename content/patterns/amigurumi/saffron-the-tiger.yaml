@@ -81,7 +81,7 @@ pieces:
       Rnd 2: inc x 6 (12)
       Rnd 3: [sc, inc] x 6 (18)
       Rnd 4: sc in each st around (18)
-    attach: { to: Head, at: { round: [14, 19] }, note: Centre it between the eyes. }
+    attach: { to: Head, at: { round: [14, 19] }, note: 'Sew it on by the open end, centred between the eyes.' }
     shape: stuffed
     details:
       - { kind: embroidery, shape: noseAndMouth, size: 2.2, color: B, at: { landmark: start, rise: 0.9 } }
@@ -112,7 +112,7 @@ pieces:
         to: Body,
         at: [{ round: [6, 9], side: bottom, offset: -3 }, { round: [19, 22], side: bottom, offset: 3 }],
         sink: 0.3,
-        note: Turn the toes to the front and slant these legs forwards.,
+        note: 'Sew each on by the open end, slanting forwards and with the toes turned to the front.',
       }
     direction: [0, -1, 0.35]
   - name: Trailing leg
@@ -133,7 +133,7 @@ pieces:
         to: Body,
         at: [{ round: [6, 9], side: bottom, offset: 3 }, { round: [19, 22], side: bottom, offset: -3 }],
         sink: 0.3,
-        note: Turn the toes to the front and slant these legs backwards. Check that all four paws touch the table.,
+        note: 'Sew each on by the open end, slanting backwards and with the toes turned to the front. Check that all four paws touch the table.',
       }
     direction: [0, -1, -0.3]
   - name: Tail

@@ -49,7 +49,7 @@ pieces:
         to: Body,
         at: { round: 7, side: top, around: 5 },
         sink: 0.5,
-        note: Squash the opening into an oval so that each arm touches the next.,
+        note: 'Sew each on by the open end, squashed into an oval so that it touches the next. One arm points straight up from the face.',
       }
     depth: 0.6
     details:

@@ -35,7 +35,7 @@ pieces:
       {
         to: Planter,
         at: { round: 16 },
-        note: Put the card in the base and stuff the planter before you close the seam.,
+        note: 'First put the card in the base of the planter and stuff the planter. The soil sits inside the rim, corner to corner; add more stuffing before you close the seam.',
       }
     shape: firm
   - name: Tall leaf

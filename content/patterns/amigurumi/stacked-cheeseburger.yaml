@@ -75,7 +75,14 @@ pieces:
       Rnd 11: [sc, dec] x 7 (14)
       Rnd 12: dec x 7 (7)
       Do not stuff.
-    attach: { to: Burger, at: start, by: side, sink: -1, note: Stitch through the cheese. }
+    attach:
+      {
+        to: Burger,
+        at: start,
+        by: side,
+        sink: -1,
+        note: 'Sew it on top of the cheese, stitching through the cheese into the burger.',
+      }
     shape: firm
   - name: Lettuce
     rows: |
@@ -104,7 +111,14 @@ pieces:
       Rnd 13: [sc 2, dec] x 9 (27)
       Rnd 14: [sc, dec] x 9 (18)
       Rnd 15: dec x 9 (9)
-    attach: { to: Tomato, at: start, by: side, sink: -1.6, note: Stitch through the lettuce. }
+    attach:
+      {
+        to: Tomato,
+        at: start,
+        by: side,
+        sink: -1.6,
+        note: 'Sew it on top of the lettuce, stitching through the lettuce into the tomato.',
+      }
     details:
       - { kind: embroidery, name: sesame seeds, shape: bar, size: 0.7, color: F, at: { round: [2, 8], scatter: 26 } }
 view: { elevation: 14, background: stone }

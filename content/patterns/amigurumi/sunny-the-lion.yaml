@@ -61,7 +61,12 @@ pieces:
       Rnd 1: Sc in 2nd ch from hook, sc in next ch, 3 sc in last ch, working along the other side of the chain, sc in next ch, 2 sc in last ch (8)
       Rnd 2: inc, sc, inc x 3, sc, inc x 2 (14)
       Rnd 3: sc in each st around (14)
-    attach: { to: Head, at: { landmark: start, rise: -1.3 } }
+    attach:
+      {
+        to: Head,
+        at: { landmark: start, rise: -1.3 },
+        note: 'Sew it on by the open end, with its long side across the face.',
+      }
     shape: stuffed
     details:
       - { kind: embroidery, shape: noseAndMouth, at: { landmark: start, rise: 0.8 } }

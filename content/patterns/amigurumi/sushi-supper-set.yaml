@@ -20,7 +20,7 @@ pieces:
     shape: pillow
     depth: 0.08
     direction: back
-    note: Slide the card in before you close the last side, and use only a wisp of stuffing.
+    note: Sew the two boards together along three sides, right sides out. Slide the card in with only a wisp of stuffing, and close the last side.
   - name: Maki roll
     rows: |
       Rnd 1: With B, 6 sc in a magic ring (6)
@@ -70,7 +70,13 @@ pieces:
       Rnd 17: [sc 3, dec] x 3 (12)
       Rnd 18: dec x 6 (6)
     attach:
-      { to: Rice, at: start, by: side, sink: -0.2, note: Lay it lengthways so that its ends curve down over the rice. }
+      {
+        to: Rice,
+        at: start,
+        by: side,
+        sink: -0.2,
+        note: 'Sew it on flat and lengthways, so that its ends curve down over the rice.',
+      }
     shape: flattened
     direction: right
     facing: up

@@ -39,7 +39,7 @@ pieces:
         at: [{ landmark: start }, { landmark: start, apart: 14 }],
         by: side,
         sink: 7,
-        note: They sit in a row inside the pod.,
+        note: 'Sew them in a row inside the pod, with all three faces to the same side.',
       }
     details:
       - { kind: safetyEyes, sizeMm: 6, at: { round: 4, side: front, apart: 3.5 } }

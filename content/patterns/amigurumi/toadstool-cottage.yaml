@@ -69,5 +69,12 @@ pieces:
     attach: { to: Stalk, by: face, at: { round: 15, side: front, apart: 11 } }
     shape: flat
     details:
-      - { kind: embroidery, name: window bars, shape: [[[-1, 0], [1, 0]], [[0, -1], [0, 1]]], color: C, at: start }
+      - {
+          kind: embroidery,
+          name: window bars,
+          shape: [[[-1, 0], [1, 0]], [[0, -1], [0, 1]]],
+          color: C,
+          at: start,
+          note: One upright bar and one across divide the window into four panes.,
+        }
 view: { elevation: 8, azimuth: 14, background: sage }

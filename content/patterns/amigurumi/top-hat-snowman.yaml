@@ -81,7 +81,7 @@ pieces:
         by: face,
         at: { round: 15, side: front },
         sink: -0.4,
-        note: It wraps right around the neck and meets at the back.,
+        note: 'Sew it on all the way round the neck, with its ends meeting at the back.',
       }
   - name: Scarf end
     rows: |

@@ -104,6 +104,11 @@ pieces:
       Rnd 3: With B, sc 3, inc (5)
       Rnds 4-9: sc in each st around (5)
       Do not stuff. The wire runs on from the thigh into the shin.
-    attach: { to: Thigh, at: start }
+    attach:
+      {
+        to: Thigh,
+        at: start,
+        note: 'First push a wire through each thigh and on into its shin, and bend it at the knee.',
+      }
     direction: [0.6, -0.5, -1]
 view: { azimuth: 155, elevation: 58, background: butter }

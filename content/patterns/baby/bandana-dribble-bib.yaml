@@ -1,7 +1,7 @@
 title: Bandana Dribble Bib
 description: A spotted cotton triangle that catches dribbles and looks like a neckerchief. It grows from the point upwards, and hangs from a soft band that closes with a patch of hook-and-loop tape.
 difficulty: beginner
-access: pro
+access: free
 week: 2
 yarn: { weight: 2, fiber: cotton }
 hookMm: 3.5

@@ -43,7 +43,12 @@ pieces:
       Rnd 10: [sc 2, dec] x 4 (12)
     shape: stuffed
     depth: 0.45
-    attach: { to: Ring, at: { round: 7, around: 4, offset: 7 }, note: Each goes halfway between two smooth petals. }
+    attach:
+      {
+        to: Ring,
+        at: { round: 7, around: 4, offset: 7 },
+        note: 'Sew each on by its open end, halfway between two smooth petals.',
+      }
 finishing:
   - Go over every seam a second time and bury the ends deep inside. Check the toy before each use, and keep it out of the cot.
 view: { azimuth: 14, background: sky }

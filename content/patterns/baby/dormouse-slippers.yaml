@@ -41,7 +41,7 @@ pieces:
         to: Slipper,
         by: edge,
         at: { round: 10, side: front, apart: 7 },
-        note: 'Take in four stitches of its edge, sew through them twice, and check the ears before every wear.',
+        note: 'Sew each on twice, along about four stitches of its edge, curving the seam so that the ear cups. Check the ears before every wear.',
       }
     direction: [0.5, 1, 0.1]
 view: { azimuth: 18, elevation: 22, background: lilac }

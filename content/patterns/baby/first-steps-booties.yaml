@@ -10,6 +10,7 @@ fit: foot 0-2 months
 pair: true
 notes:
   - The ch 1 at the start of a round does not count as a stitch. Join each round with a slip stitch in its first stitch.
+  - These are for babies who are not yet walking, as the soles have no grip.
 pieces:
   - name: Bootie
     rows: |

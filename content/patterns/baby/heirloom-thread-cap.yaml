@@ -38,5 +38,5 @@ pieces:
     depth: 0.9
 finishing:
   - Dampen the cap and dry it over a rolled towel, pulling each picot to a point. Do not starch it.
-  - Take it off before the baby sleeps.
+  - Take the cap off before the baby sleeps.
 view: { background: blush, elevation: 14 }

@@ -48,7 +48,7 @@ pieces:
               { round: 21, side: front },
               { round: 23, side: front },
             ],
-          note: Catch each lace down at its middle and leave no loops inside.,
+          note: Leave no loops inside.,
         }
   - name: Patch
     rows: |

@@ -44,5 +44,5 @@ pieces:
     direction: [1, -0.1, 0.15]
     bend: { degrees: 45, toward: down }
 finishing:
-  - Take it off before the baby sleeps, and as soon as you come indoors or get into a warm car.
+  - Take the hat off before the baby sleeps, and as soon as you come indoors or get into a warm car.
 view: { background: sage, elevation: 10 }

@@ -10,6 +10,7 @@ fit: foot 0-2 months
 pair: true
 notes:
   - The chains at the start of a round or row do not count as a stitch. Join each round with a slip stitch in its first stitch.
+  - These are for babies who are not yet walking, as the soles have no grip.
 pieces:
   - name: Shoe
     rows: |

@@ -56,6 +56,6 @@ pieces:
         to: Caddy,
         by: ends,
         at: { round: 22, side: sides },
-        note: The handle runs from one rounded end of the caddy to the other.,
+        note: 'Sew one end firmly to each rounded end of the caddy, checking that the handle is not twisted.',
       }
 view: { azimuth: 20, elevation: 24, background: blush }

@@ -35,5 +35,5 @@ pieces:
     attach: { to: Hat, at: start, note: Sew around its open end twice. }
     bend: { degrees: 80, toward: left }
 finishing:
-  - Take it off before the baby sleeps, and as soon as you come indoors or get into a warm car.
+  - Take the hat off before the baby sleeps, and as soon as you come indoors or get into a warm car.
 view: { background: sky, elevation: 18 }

@@ -41,6 +41,7 @@ pieces:
           shape: smile,
           size: 2,
           at: [{ round: [10, 11], side: front, rise: -2 }, { round: [28, 29], side: front, rise: -2 }],
+          note: Centre one under each pair of eyes.,
         }
   - name: Inner arch
     rows: |

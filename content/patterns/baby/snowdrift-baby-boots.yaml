@@ -11,6 +11,7 @@ pair: true
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - In the colourwork rounds, work over the unused yarns so that no strand inside can catch a toe. Stretch the leg after each round to keep them slack.
+  - These are for babies who are not yet walking, as the soles have no grip.
 pieces:
   - name: Boot
     rows: |

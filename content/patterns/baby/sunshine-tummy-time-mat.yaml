@@ -42,7 +42,7 @@ pieces:
           size: 5,
           color: D,
           at: { landmark: center, apart: 30, rise: -4 },
-          note: Catch every long stitch of the face down at short intervals so that no finger can slip under it.,
+          note: Catch every long stitch down at short intervals so that no finger can slip under it.,
         }
   - name: Ray
     rows: |

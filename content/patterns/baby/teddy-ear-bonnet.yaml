@@ -43,5 +43,5 @@ pieces:
     attach: { to: Hood, at: { row: 7, apart: 16 }, sink: -1.6 }
     direction: [0.8, 1, 0]
 finishing:
-  - Take it off before the baby sleeps, and as soon as you come indoors or get into a warm car.
+  - Take the bonnet off before the baby sleeps, and as soon as you come indoors or get into a warm car.
 view: { azimuth: 32, elevation: 16, background: sky }

@@ -9,6 +9,8 @@ colors: { A: sunflower, B: coral, C: cream, D: turquoise, E: denim }
 notes:
   - Push each bobble and puff to the outside as you finish it. The stuffing goes inside a piece of fine tights, so that none can work out between the taller stitches.
 notions: [A piece of clean fine tights for a lining]
+specialStitches:
+  FPhdc: Yarn over, insert the hook from front to back to front around the post of the stitch below, and finish as an hdc.
 pieces:
   - name: Ball
     rows: |

@@ -33,5 +33,11 @@ pieces:
     rows: |
       With A, ch 15.
       Row 1: Hdc in 2nd ch from hook and in each ch across. (14)
-    attach: { to: Basket, by: ends, at: { round: 15, side: sides, apart: 8 } }
+    attach:
+      {
+        to: Basket,
+        by: ends,
+        at: { round: 15, side: sides, apart: 8 },
+        note: 'Sew one firmly to each rounded end of the basket, checking that it is not twisted.',
+      }
 view: { azimuth: 25, elevation: 32, background: sky }

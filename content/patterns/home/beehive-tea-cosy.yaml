@@ -9,8 +9,6 @@ colors: { A: ochre, B: chocolate, C: lemon, D: white }
 notes:
   - The chains at the start of a round do not count as a stitch. Where a round says join, sl st in its first stitch. Only the bees are worked in a spiral.
   - Measure around your pot, over the spout and the handle, before you start. The cosy fits a pot of up to about 58 cm.
-specialStitches:
-  BPsc: Insert the hook from back to front to back around the post of the stitch below, and finish as a sc.
 pieces:
   - name: Hive
     rows: |
@@ -33,7 +31,7 @@ pieces:
     shape: soft
     direction: up
     details:
-      - { kind: loop, color: A, lengthCm: 10, at: start }
+      - { kind: loop, color: A, lengthCm: 10, at: start, name: handle }
   - name: Doorway
     rows: |
       With B, ch 7.

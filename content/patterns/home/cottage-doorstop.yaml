@@ -73,7 +73,13 @@ pieces:
       With D, ch 5.
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (4)
       Rows 2-4: Ch 1, sc in each st across, turn. (4)
-    attach: { to: House, by: face, at: [{ round: [21, 24], apart: 9 }, { round: [18, 21], side: sides }] }
+    attach:
+      {
+        to: House,
+        by: face,
+        at: [{ round: [21, 24], apart: 9 }, { round: [18, 21], side: sides }],
+        note: 'The first pair goes above the door, and the second on the side walls.',
+      }
     details:
       - {
           kind: embroidery,

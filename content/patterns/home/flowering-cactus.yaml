@@ -7,8 +7,6 @@ yarn: { weight: 3, fiber: cotton }
 hookMm: 3
 colors: { A: terracotta, B: chocolate, C: green, D: pink, E: cream }
 notions: [Circle of stiff card for the base, 'Extra stuffing for the pot, about 10 g']
-specialStitches:
-  FPsc: Insert the hook from front to back to front around the post of the stitch below, and finish as a sc.
 pieces:
   - name: Pot
     rows: |
@@ -38,7 +36,12 @@ pieces:
       Rnd 6: [sc 4, inc] x 6 (36)
       Rnd 7: [sc 3, inc] x 9 (45)
     shape: firm
-    attach: { to: Pot, at: { round: 17 }, note: Put the card in the base and stuff the pot before you close the seam. }
+    attach:
+      {
+        to: Pot,
+        at: { round: 17 },
+        note: First put the card in the base of the pot and stuff the pot. The soil sits inside the rim; add more stuffing before you close the seam.,
+      }
   - name: Stem
     rows: |
       Rnd 1: With C, 6 sc in a magic ring (6)

@@ -31,7 +31,13 @@ pieces:
       Row 1: 2 sc in 2nd ch from hook, turn. (2)
       Row 2: Ch 1, sc in each st to last st, inc, turn. (3)
       Rows 3-17: Repeat Row 2. (18)
-    attach: { to: Tape, by: end, at: { row: 1, apart: 80 } }
+    attach:
+      {
+        to: Tape,
+        by: end,
+        at: { row: 1, apart: 80 },
+        note: 'First mark the middle of the tape, and space every pair of pennants equally from it.',
+      }
     direction: down
     details:
       - { kind: pompom, color: A, sizeCm: 3, at: start }
@@ -55,7 +61,7 @@ pieces:
       Row 1: 2 sc in 2nd ch from hook, turn. (2)
       Row 2: Ch 1, sc in each st to last st, inc, turn. (3)
       Rows 3-17: Repeat Row 2. (18)
-    attach: { to: Tape, by: end, at: { row: 1 } }
+    attach: { to: Tape, by: end, at: { row: 1 }, note: 'Sew it on by its last row, centred on the marker.' }
     direction: down
     details:
       - { kind: pompom, color: A, sizeCm: 3, at: start }

@@ -7,7 +7,7 @@ yarn: { weight: 4, fiber: wool }
 hookMm: 4.5
 colors: { A: forest, B: moss, C: slate, D: peach, E: white, F: rust }
 stitchMultiple: { multiple: 1, offset: 1 }
-notions: ['Wooden dowel, 26 cm long and 8 mm thick']
+notions: ['Wooden dowel, 28 cm long and 8 mm thick']
 notes:
   - Wind a small bobbin for each area of colour, and keep all the yarns on the wrong side. Change colour on the last pull-through of the stitch before.
   - The rows are written for right-handers. Worked left-handed, the scene is mirrored.
@@ -62,7 +62,13 @@ pieces:
     shape: firm
     closeEnd: gather
     direction: left
-    attach: { to: Banner, by: side, at: { row: 40 } }
+    attach:
+      {
+        to: Banner,
+        by: side,
+        at: { row: 40 },
+        note: 'Sew the whole row to the sleeve, leaving the same overhang at each end.',
+      }
     details:
       - { kind: loop, name: hanging loop, color: F, lengthCm: 14, at: { round: 25, side: top }, direction: up }
 view: { pose: lying, background: sky }

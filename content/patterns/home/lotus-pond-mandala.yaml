@@ -9,8 +9,6 @@ colors: { A: sunflower, B: raspberry, C: pink, D: cream, E: turquoise, F: petrol
 notes:
   - The chains at the start of a round do not count as a stitch. Join each round with a slip stitch in its first stitch.
   - Fasten off each colour when it ends. Where a round is worked into chain spaces, join the new colour in a space and begin there.
-specialStitches:
-  BPsc: Insert the hook from back to front to back around the post of the stitch below, and finish as a sc.
 pieces:
   - name: Mandala
     rows: |

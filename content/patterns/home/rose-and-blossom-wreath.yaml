@@ -51,7 +51,13 @@ pieces:
       Rnd 1: With D, ch 1, 10 hdc in a magic ring, join. (10)
       Rnd 2: With C, [sl st in next st, 5 dc in next st] 5 times, join. (30)
     shape: flat
-    attach: { to: Ring, by: face, at: { round: 6, side: back, around: 5 }, note: Put one between each pair of roses. }
+    attach:
+      {
+        to: Ring,
+        by: face,
+        at: { round: 6, side: back, around: 5 },
+        note: 'Sew each in place around its edge, halfway between two roses.',
+      }
 finishing:
   - Tie a short loop of A through the back of the ring to hang it by.
 view: { elevation: 70, background: sky }

@@ -8,6 +8,7 @@ hookMm: 7
 colors: { A: rust, B: chocolate, C: sunflower, D: sand }
 notes:
   - For extra weight, fill a leg cut from old tights with clean gravel, knot it and bury it in the stuffing of the body. This is a furnishing, not a toy.
+  - Spiral rounds drift a little to one side. If the markings stop lining up, work one extra sc and count the round from there.
 pieces:
   - name: Body
     rows: |

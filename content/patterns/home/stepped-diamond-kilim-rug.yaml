@@ -12,6 +12,7 @@ notes:
   - Work over the colours that a row needs, and tug them gently at each change so that they stay hidden. Change colour on the last pull-through of the stitch before.
   - Work over two spare strands in the plain rows too, to keep the thickness even.
   - The ch 1 at the start of a row does not count as a stitch. Make it in the colour of the first stitch.
+  - For a rug twice as wide, add 44 chains, and work the first 44 stitches of each row twice before its last stitch.
 pieces:
   - name: Rug
     rows: |

@@ -18,7 +18,7 @@ pieces:
       Rnd 2: With B, ch 2, [(3 dc, ch 2, 3 dc) in next ch-2 sp, ch 1] 4 times, join. (24)
       Rnd 3: With C, ch 2, [(3 dc, ch 2, 3 dc) in next ch-2 sp, ch 1, 3 dc in next ch-1 sp, ch 1] 4 times, join. (36)
     shape: pillow
-    note: Keep the stuffing inside the liner, so that it cannot work out through the holes.
+    note: First fill the liner with the stuffing and close it, so that nothing can work out through the holes. Sew the two panels together along three sides, right sides out. Put the liner in and close the last side.
     motifs:
       columns: 4
       rows: 4

@@ -1,5 +1,5 @@
 title: Three Nesting Bowls
-description: Three firm little bowls with contrasting rims, for keys, rings and stitch markers. Each has a different side, and they stack inside one another when empty.
+description: Three firm little bowls with contrasting rims, for keys, rings and stitch markers. Each has its own texture or stripe, and they stack inside one another when empty.
 difficulty: beginner
 access: pro
 published: 2026-08-03

@@ -14,7 +14,7 @@ describe('steps within a piece', () => {
   it('inserts eyes and stuffing while the head is still open', () => {
     expect(listLines({ details: [EYES] }).slice(-6)).toEqual([
       'Rnd 12: [sc 2, dec] x 6 (18)',
-      'Insert two 8 mm safety eyes between Rnds 7 and 8, 5 stitches apart. Check that they sit evenly on the face, then press on the washers.',
+      'Hold the piece with the start of the round at the back. Insert two 8 mm safety eyes between Rnds 7 and 8, 5 stitches apart. Check that they sit evenly on the face, then press on the washers.',
       'Start stuffing now, and add more as the opening gets smaller.',
       'Rnd 13: [sc, dec] x 6 (12)',
       'Rnd 14: dec x 6 (6)',
@@ -25,6 +25,17 @@ describe('steps within a piece', () => {
   it("inserts eyes before the designer's own stuffing step", () => {
     const lines = listLines({ rows: BALL.replace('Rnd 12', 'Stuff the head.\nRnd 12'), details: [EYES] });
     expect(lines[lines.indexOf('Stuff the head.') - 1]).toContain('safety eyes');
+  });
+
+  it('inserts the eyes of a long piece while they are within reach', () => {
+    const rows = `${DISC}\nRnds 6-17: sc in each st around (30)\nRnds 18-40: sc in back loop only of each st around (30)`;
+    const lines = listLines({ rows, details: [EYES] });
+    expect(lines[lines.indexOf('Rnds 6-17: sc in each st around (30)') + 1]).toContain('safety eyes');
+  });
+
+  it('turns the start of the round underneath for eyes on the top', () => {
+    const lines = listLines({ direction: 'front', details: [{ ...EYES, at: { ...EYES.at, side: 'top' } }] });
+    expect(lines.at(-5)).toContain('with the start of the round underneath.');
   });
 
   it('does not fasten off twice', () => {
@@ -101,6 +112,20 @@ describe('the pattern as a whole', () => {
       { name: 'Head', rows: BALL, attach: { to: 'Neck', by: 'side' } },
     ];
     expect(formatSection(createPattern({ pieces }).sections[0])).toContain('leaving a long tail for sewing');
+  });
+
+  it('leaves the sewing tail at the start of a piece that is sewn on by that edge', () => {
+    const wing = { name: 'Wing', rows: writeRectangle(4, 8), attach: { ...foot.attach, by: 'start' } };
+    expect(createToy(wing).sections[1].steps.map(({ text }) => text)).toEqual([
+      'Leave a long tail at the start, for sewing this piece on.',
+      'With A, ch 5.',
+      'Fasten off.',
+    ]);
+  });
+
+  it('replaces the seam of a pillow with a note that starts with "Sew"', () => {
+    const pieces = [{ name: 'Panel', rows: writeRectangle(10, 10), shape: 'pillow', note: 'Sew three sides.' }];
+    expect(listAssemblySteps(createPattern({ pieces }))[0]).toBe('Sew three sides.');
   });
 
   it('leaves no sewing tail at the tip of a flap', () => {

@@ -3,7 +3,6 @@ import type { PatternContent, Section, Step } from '@crochet/pattern';
 import { buildPieces, listChildren } from '../assembly/buildPieces';
 import { countSectionCopies } from '../assembly/countCopies';
 import { isSewnOn, type ShapedPiece } from '../assembly/piece';
-import { getStitchSize } from '../measurement/stitchSize';
 import { CLOSING_SECTION_ID, createDerivedStepId, createMotifSectionId, type DerivedStep } from './derivedStep';
 import { describeAttachment } from './describeAttachment';
 import { describeBend } from './describeBend';
@@ -95,7 +94,7 @@ function listAssemblyTexts(content: PatternContent): string[] {
   const details = pieces.flatMap((piece) =>
     (piece.definition.details ?? [])
       .filter(({ kind }) => kind !== 'safetyEyes')
-      .map((detail) => describeDetail(detail, piece, referToPiece(piece, content), getStitchSize(content).widthMm)),
+      .map((detail) => describeDetail(detail, piece, referToPiece(piece, content), content)),
   );
   const shaping = pieces.flatMap((piece) => (isShapedEarly(piece, content) ? [] : describeShaping(piece, content)));
   return [...shaping, ...attachments.filter(Boolean), ...details];

@@ -16,8 +16,20 @@ function getStep(...pieceArguments) {
 describe('positions', () => {
   it('describes the position and the pose of a pair', () => {
     expect(getStep('Foot', { round: [10, 11], side: 'front', apart: 6 }, { direction: [1, 0, 1] })).toBe(
-      'Pin the feet on the front of the body, over Rnds 10–11, 6 stitches apart, pointing forwards and outwards. Sew each on by the open end.',
+      'Pin the feet on the front of the body, over Rnds 10–11, with centres 6 stitches apart, pointing forwards and outwards. Sew each on by the open end.',
     );
+  });
+
+  it('names the right-hand side, which is not the right side of the fabric', () => {
+    expect(getStep('Tail', { round: 8, side: 'right' })).toContain('on the right-hand side of the body');
+  });
+
+  it('puts a pair on each side', () => {
+    expect(getStep('Leg', { round: 8, side: 'sides', apart: 4 })).toContain('in pairs on opposite sides of the body');
+  });
+
+  it('states a long rise in centimeters', () => {
+    expect(getStep('Tail', { ...BACK, rise: 6 })).toContain('centred 3 cm above Rnd 8.');
   });
 
   it('counts the copies at each of several locations', () => {

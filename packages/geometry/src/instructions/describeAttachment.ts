@@ -4,6 +4,7 @@ import { countCopiesPerParent, countInstances } from '../assembly/countCopies';
 import { encirclesRound } from '../assembly/encirclesRound';
 import { listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
+import { getStitchSize } from '../measurement/stitchSize';
 import { describeBend } from './describeBend';
 import { describeDirection, describeFacing } from './describeDirection';
 import { describeLocations, referToPiece } from './describeLocation';
@@ -79,8 +80,14 @@ export function describeAttachment(piece: ShapedPiece, parent: ShapedPiece, cont
   const owner = referToPiece(parent, content);
   const curve = describeCurve(piece, content);
   const pose = joinClauses(describeHeading(piece), curve);
+  const stitchWidthMm = getStitchSize(content).widthMm;
   const describePosition = (wording: { pose?: string; isStrap?: boolean }): string =>
-    describeLocations(parent, definition.attach?.at, { owner, ...wording });
+    describeLocations(parent, definition.attach?.at, {
+      owner,
+      stitchWidthMm,
+      namesCenter: !wording.isStrap,
+      ...wording,
+    });
 
   if (join === 'flap') {
     return `Sew the starting edge of ${pieces} along the top of the back of ${owner}, and fold it over to the front.`;

@@ -4,9 +4,10 @@ import { BALL, createPattern, writeRectangle } from '../source/testing/builders'
 import { listAssemblySteps } from './testing/listAssemblySteps';
 
 const POMPOM = { kind: 'pompom', color: 'A', sizeCm: 5 };
+const SMILE = { kind: 'embroidery', shape: 'smile', size: 3, at: { round: 8 } };
 
-function getStep(detail) {
-  return listAssemblySteps(createPattern({ pieces: [{ name: 'Body', rows: BALL, details: [detail] }] }))[0];
+function getStep(detail, fields = {}) {
+  return listAssemblySteps(createPattern({ ...fields, pieces: [{ name: 'Body', rows: BALL, details: [detail] }] }))[0];
 }
 
 describe('describeDetail', () => {
@@ -49,6 +50,30 @@ describe('describeDetail', () => {
         at: { round: 8 },
       }),
     ).toContain('about 6 stitches long.');
+  });
+
+  it('embroiders a small smile with one strand', () => {
+    expect(getStep(SMILE)).toContain('with a loose straight stitch');
+  });
+
+  it('backstitches a wide smile', () => {
+    expect(getStep({ ...SMILE, size: 9 })).toContain('with short backstitches');
+  });
+
+  it('backstitches a small smile for a baby', () => {
+    expect(getStep(SMILE, { category: 'baby' })).toContain('with short backstitches');
+  });
+
+  it('makes the trims of a pair once for each copy', () => {
+    expect(getStep({ ...POMPOM, at: { round: 8, apart: 4 } }, { pair: true })).toBe(
+      'For each body, with A, make two 5 cm pompoms, trim them round and sew them securely on Rnd 8, 4 stitches apart.',
+    );
+  });
+
+  it('explains the tassel at the tip of a cord', () => {
+    expect(getStep({ kind: 'cord', color: 'A', lengthCm: 8, tip: 'tassel', at: 'start' })).toContain(
+      'with a tassel: wind the yarn',
+    );
   });
 
   it('states the strand length of a tuft', () => {

@@ -1,9 +1,10 @@
-import type { Detail } from '@crochet/pattern';
+import type { Detail, PatternContent } from '@crochet/pattern';
 
-import { countPositionsOn } from '../assembly/countCopies';
+import { countInstances, countPositionsOn } from '../assembly/countCopies';
 import { CORD_TIP_SIZES_CM, FRINGE_SPACING } from '../assembly/details/createOrnaments';
 import type { ShapedPiece } from '../assembly/piece';
 import { countTasselWraps, getDrawstringCm, getStrandCm, STRAND_COUNTS } from '../measurement/measureDetailYarn';
+import { getStitchSize } from '../measurement/stitchSize';
 import { describeEmbroidery } from './describeEmbroidery';
 import { describeLocations } from './describeLocation';
 import { addNote } from './notes';
@@ -20,14 +21,22 @@ const EDGE_WORDING = {
   left: 'the left edge',
   right: 'the right edge',
 };
+/** These are made first and sewn on afterwards, so their number must be stated for each copy of a piece. */
+const SEWN_TRIM_KINDS: readonly Detail['kind'][] = ['pompom', 'tassel', 'cord', 'loop'];
+const LEADING_WITH = /^With/;
+
+function describeTasselMethod(lengthCm: number): string {
+  return `wind the yarn ${countTasselWraps(lengthCm)} times around ${formatQuantity(1, `${lengthCm} cm card`)}, tie the top, cut the bottom and bind the neck`;
+}
 
 function describeCordTip(tip: 'knot' | 'tassel' | 'pompom' | undefined, count: number): string | undefined {
   const end = `${count > 1 ? 'each' : 'the'} free end`;
   if (tip === 'knot') return `Tie a firm knot in ${end}.`;
-  return tip && `Finish ${end} with a ${CORD_TIP_SIZES_CM[tip]} cm ${tip}.`;
+  if (tip === 'tassel') return `Finish ${end} with a tassel: ${describeTasselMethod(CORD_TIP_SIZES_CM.tassel)}.`;
+  return tip && `Finish ${end} with a ${CORD_TIP_SIZES_CM.pompom} cm pompom.`;
 }
 
-function describePlacedDetail(detail: PlacedDetail, count: number, position: string): string {
+function describePlacedDetail(detail: PlacedDetail, count: number, position: string, content: PatternContent): string {
   const purpose = detail.name ? ` for the ${detail.name}` : '';
   const pronoun = count > 1 ? 'them' : 'it';
   switch (detail.kind) {
@@ -36,13 +45,13 @@ function describePlacedDetail(detail: PlacedDetail, count: number, position: str
     case 'blush':
       return `For the ${detail.name ?? (count > 1 ? 'cheeks' : 'colouring')}, brush a little blusher ${position}.`;
     case 'embroidery':
-      return describeEmbroidery(detail, count, position);
+      return describeEmbroidery(detail, count, position, content);
     case 'button':
       return `Sew ${formatQuantity(count, `${detail.sizeMm} mm button`)}${purpose} ${position}.`;
     case 'pompom':
       return `With ${detail.color}, make ${formatQuantity(count, `${detail.sizeCm} cm pompom`)}${purpose}, trim ${pronoun} round and sew ${pronoun} securely ${position}.`;
     case 'tassel':
-      return `With ${detail.color}, make ${formatQuantity(count, 'tassel')}${purpose}: wind the yarn ${countTasselWraps(detail.lengthCm)} times around ${formatQuantity(1, `${detail.lengthCm} cm card`)}, tie the top, cut the bottom and bind the neck. Sew ${pronoun} securely ${position}.`;
+      return `With ${detail.color}, make ${formatQuantity(count, 'tassel')}${purpose}: ${describeTasselMethod(detail.lengthCm)}. Sew ${pronoun} securely ${position}.`;
     case 'tuft':
       return `With ${detail.color}, add ${formatQuantity(count, 'tuft')}${purpose} ${position}. ${count > 1 ? 'For each, fold' : 'Fold'} ${STRAND_COUNTS.tuft} strands of ${getStrandCm(detail.lengthCm)} cm in half, pull the fold under a stitch and the ends through the fold, and trim to ${detail.lengthCm} cm.`;
     case 'cord':
@@ -60,8 +69,9 @@ export function describeDetail(
   detail: Detail,
   piece: ShapedPiece,
   owner: string | undefined,
-  stitchWidthMm: number,
+  content: PatternContent,
 ): string {
+  const stitchWidthMm = getStitchSize(content).widthMm;
   const ofOwner = owner ? ` of ${owner}` : '';
   if (detail.kind === 'drawstring') {
     return addNote(
@@ -79,6 +89,12 @@ export function describeDetail(
       detail.note,
     );
   }
-  const position = describeLocations(piece, detail.at, { owner, isBetweenRows: detail.kind === 'safetyEyes' });
-  return addNote(describePlacedDetail(detail, countPositionsOn(piece, detail.at), position), detail.note);
+  const isForEachCopy = SEWN_TRIM_KINDS.includes(detail.kind) && countInstances(piece, content) > 1;
+  const position = describeLocations(piece, detail.at, {
+    stitchWidthMm,
+    owner: isForEachCopy ? undefined : owner,
+    isBetweenRows: detail.kind === 'safetyEyes',
+  });
+  const text = describePlacedDetail(detail, countPositionsOn(piece, detail.at), position, content);
+  return addNote(isForEachCopy ? text.replace(LEADING_WITH, `For ${owner}, with`) : text, detail.note);
 }

@@ -1,7 +1,8 @@
-import type { Detail, EmbroideryShape } from '@crochet/pattern';
+import type { Detail, EmbroideryShape, PatternContent } from '@crochet/pattern';
 
 import { getEmbroideryWidth } from '../assembly/details/embroidery';
 import { listLocations } from '../assembly/locations';
+import { getStitchSize } from '../measurement/stitchSize';
 import { spellNumber, formatQuantity, formatStitches, joinWords } from './wording';
 
 type Embroidery = Extract<Detail, { kind: 'embroidery' }>;
@@ -29,6 +30,22 @@ const EMBROIDERY_WORDING: Record<EmbroideryShape, [noun: string, method: string]
   vee: ['V shape', 'two straight stitches that meet at the bottom'],
   knot: ['dot', 'a French knot, wrapped twice'],
 };
+/** A longer strand on the surface sags and snags. */
+const MAX_FLOAT_MM = 25;
+const BACKSTITCH_METHODS: Partial<Record<EmbroideryShape, string>> = {
+  sleepingEye: 'short backstitches in a shallow U',
+  happyEye: 'short backstitches in an arch',
+  smile: 'short backstitches in a shallow U',
+  dash: 'a horizontal line of short backstitches',
+  bar: 'an upright line of short backstitches',
+};
+
+/** Backstitch replaces a long float, and on anything for a baby every float that could catch a finger. */
+function describeMethod(shape: EmbroideryShape, width: number, content: PatternContent): string {
+  const avoidsFloat = content.category === 'baby' || width * getStitchSize(content).widthMm > MAX_FLOAT_MM;
+  const [, usualMethod] = EMBROIDERY_WORDING[shape];
+  return avoidsFloat ? (BACKSTITCH_METHODS[shape] ?? usualMethod) : usualMethod;
+}
 
 function describeOutlineSize(lines: Exclude<Embroidery['shape'], string>): string {
   const [width = 1, height = 1] = [0, 1].map((axis) => {
@@ -48,19 +65,24 @@ function describeSubject({ shape, name, at }: Embroidery, count: number): string
 }
 
 /** Returns the instruction for `count` copies of `embroidery` at the phrase `position`. */
-export function describeEmbroidery(embroidery: Embroidery, count: number, position: string): string {
+export function describeEmbroidery(
+  embroidery: Embroidery,
+  count: number,
+  position: string,
+  content: PatternContent,
+): string {
   const { shape, size, color } = embroidery;
   const subject = describeSubject(embroidery, count);
   const opening = `With ${color ?? 'dark brown embroidery thread'}, embroider ${subject} ${position}.`;
   if (typeof shape !== 'string') {
     return `${opening} Follow the picture, in backstitch, about ${describeOutlineSize(shape)}.`;
   }
+  const width = getEmbroideryWidth(shape, size);
   const singlePronoun = PLURAL_ENDING.test(subject) ? 'them' : 'it';
   const repeatedPronoun = shape === 'whiskers' || shape === 'toes' ? 'each set' : 'each';
   return joinWords(
     `${opening} Make ${count > 1 ? repeatedPronoun : singlePronoun}`,
-    shape !== 'knot' &&
-      `about ${formatStitches(getEmbroideryWidth(shape, size))} ${shape === 'bar' ? 'long' : 'wide'},`,
-    `with ${EMBROIDERY_WORDING[shape][1]}.`,
+    shape !== 'knot' && `about ${formatStitches(width)} ${shape === 'bar' ? 'long' : 'wide'},`,
+    `with ${describeMethod(shape, width, content)}.`,
   );
 }

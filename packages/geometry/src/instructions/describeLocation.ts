@@ -4,16 +4,20 @@ import { countInstances, countPositionsOn } from '../assembly/countCopies';
 import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
 import { getItem } from '../math/lists';
+import { MM_PER_CM, roundSizeCm } from '../math/units';
 import { isMirrored } from './describeDirection';
 import { spellNumber, formatStitches, getPieceNoun, joinClauses, joinPhrases, joinWords } from './wording';
 
 interface LocationWording {
+  stitchWidthMm: number;
   /** The phrase that names the piece, where the context does not. */
   owner?: string;
   /** Clauses that apply at every location, such as "pointing down". */
   pose?: string;
   isBetweenRows?: boolean;
   isStrap?: boolean;
+  /** True for a piece, which is wide enough that a distance could be taken from its edge. */
+  namesCenter?: boolean;
 }
 
 const TUBE_SIDES = {
@@ -21,12 +25,14 @@ const TUBE_SIDES = {
   back: 'back',
   top: 'top',
   bottom: 'underside',
-  left: 'left side',
-  right: 'right side',
+  left: 'left-hand side',
+  right: 'right-hand side',
 };
 const MIRRORED_TUBE_SIDES = { ...TUBE_SIDES, left: 'inner side', right: 'outer side' };
 /** What the main piece is called once its flat fabric is seamed and closed at one end. */
 const SEAMED_ITEM_NOUNS: Partial<Record<Category, string>> = { hats: 'hat', bags: 'bag' };
+/** A greater `rise` is stated in centimeters, since stitches cannot be counted across rows. */
+const MAX_RISE_IN_STITCHES = 3.5;
 const FIRST_WORD = /^\w+/;
 const LEADING_DIGIT = /^\d/;
 
@@ -72,23 +78,26 @@ function describeRows(piece: ShapedPiece, [first, last]: readonly [number, numbe
   return first === last ? `on ${unit} ${first}` : `over ${unit}s ${first}–${last}`;
 }
 
-function describeLevel(
-  piece: ShapedPiece,
-  location: PieceLocation,
-  { isBetweenRows = false, isStrap }: LocationWording,
-): string {
+function describeRise(rise: number, { stitchWidthMm, namesCenter }: LocationWording): string {
+  const [distance, direction] = [Math.abs(rise), rise > 0 ? 'above' : 'below'];
+  if (distance <= MAX_RISE_IN_STITCHES) return `${formatStitches(distance)} ${direction}`;
+  return joinWords(namesCenter && 'centred', `${roundSizeCm((distance * stitchWidthMm) / MM_PER_CM)} cm`, direction);
+}
+
+function describeLevel(piece: ShapedPiece, location: PieceLocation, wording: LocationWording): string {
+  const { isBetweenRows = false, isStrap } = wording;
   const { rise } = location;
   const range = getRowRange(location);
   if (range && isStrap && countPositionsOn(piece, location) === 1) {
     return `on ${getRowUnit(piece)}s ${range.join(' and ')}`;
   }
   const level = range ? describeRows(piece, range, isBetweenRows) : `at ${describeLandmark(piece, location)}`;
-  return rise ? level.replace(FIRST_WORD, `${formatStitches(Math.abs(rise))} ${rise > 0 ? 'above' : 'below'}`) : level;
+  return rise ? level.replace(FIRST_WORD, describeRise(rise, wording)) : level;
 }
 
-function describeSide(piece: ShapedPiece, { side, stitch }: PieceLocation): string | undefined {
+function describeSide(piece: ShapedPiece, { side, stitch, apart }: PieceLocation, isStrap = false): string | undefined {
   if (stitch) return `at stitch ${Math.round(stitch)}`;
-  if (side === 'sides') return 'on opposite sides';
+  if (side === 'sides') return apart && !isStrap ? 'in pairs on opposite sides' : 'on opposite sides';
   const tubeSides = isMirrored(piece) ? MIRRORED_TUBE_SIDES : TUBE_SIDES;
   return side && (piece.form.kind === 'flat' ? `at the ${side}` : `on the ${tubeSides[side]}`);
 }
@@ -99,18 +108,21 @@ function describeOffset(offset: number, side: PieceLocation['side']): string {
   return joinWords(formatStitches(Math.abs(offset)), directions[offset > 0 ? 0 : 1]);
 }
 
+function describeSpacing(apart: number, { isStrap, namesCenter }: LocationWording): string {
+  return joinWords(isStrap ? 'with the ends' : namesCenter && 'with centres', formatStitches(apart), 'apart');
+}
+
 /** Returns the phrases of one location. The first is the one that can be followed by "of the head". */
 function listPhrases(piece: ShapedPiece, location: PieceLocation, wording: LocationWording): string[] {
   const { offset, apart, around, scatter, side } = location;
   // Such a pair is only measured over the top: eyes and cheeks end up on the flanks.
   const straddlesTop = piece.form.kind === 'tube' && side === 'top' && apart !== undefined;
   const levelPhrase = describeLevel(piece, location, wording);
-  const sidePhrase = around || straddlesTop ? undefined : describeSide(piece, location);
+  const sidePhrase = around || straddlesTop ? undefined : describeSide(piece, location, wording.isStrap);
   return [
     ...(side ? [sidePhrase, levelPhrase] : [levelPhrase, sidePhrase]),
     offset && !around && describeOffset(offset, side),
-    apart &&
-      joinWords(wording.isStrap && 'with the ends', formatStitches(apart), 'apart', straddlesTop && 'across the top'),
+    apart && joinWords(describeSpacing(apart, wording), straddlesTop && 'across the top'),
     around && 'evenly spaced',
     scatter && 'scattered evenly',
   ].filter((phrase) => typeof phrase === 'string');

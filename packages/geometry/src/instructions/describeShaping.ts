@@ -4,7 +4,7 @@ import { countInstances } from '../assembly/countCopies';
 import { listColorKeys } from '../assembly/listWorkedPieces';
 import type { ShapedPiece } from '../assembly/piece';
 import { referToPiece } from './describeLocation';
-import { addNote } from './notes';
+import { addNote, statesSeam } from './notes';
 import { getPieceNoun } from './wording';
 
 function describeSeams(piece: ShapedPiece, content: PatternContent): string | undefined {
@@ -47,7 +47,7 @@ function describeClosure(closure: 'gather' | 'seam' | undefined, edge: string): 
 /** Returns the steps that give `piece` its shape once it is crocheted. */
 export function describeShaping(piece: ShapedPiece, content: PatternContent): string[] {
   const { definition, sheet, fabric } = piece;
-  const { closeStart, closeEnd, lobes, pinch, cuffCm } = definition;
+  const { closeStart, closeEnd, lobes, pinch, cuffCm, note } = definition;
   const noun = getPieceNoun(definition);
   const yarn = listColorKeys(fabric)[0] ?? 'matching yarn';
   const pinchedPart =
@@ -62,5 +62,5 @@ export function describeShaping(piece: ShapedPiece, content: PatternContent): st
       `Pinch ${pinchedPart} into pleats, wind ${yarn} firmly around them about ten times, and secure the ends at the back.`,
     cuffCm && `Fold ${cuffCm} cm at the open edge of ${referToPiece(piece, content)} to the outside.`,
   ].filter((step) => typeof step === 'string');
-  return [addNote(firstStep, definition.note), ...otherSteps].filter(Boolean);
+  return [addNote(statesSeam(note) ? undefined : firstStep, note), ...otherSteps].filter(Boolean);
 }

@@ -1,17 +1,19 @@
-import type { PatternContent, Row } from '@crochet/pattern';
+import type { PatternContent, PieceLocations, Row } from '@crochet/pattern';
 
 import { listChildren } from '../assembly/buildPieces';
 import { getRowRange, listLocations } from '../assembly/locations';
 import type { ShapedPiece } from '../assembly/piece';
-import { getLastItem } from '../math/lists';
-import { getStitchSize } from '../measurement/stitchSize';
+import { getItem, getLastItem } from '../math/lists';
 import type { TubeRound } from '../surfaces/layoutTube';
 import type { DerivedStep } from './derivedStep';
 import { describeDetail } from './describeDetail';
 import { describeDirection } from './describeDirection';
+import { joinWords } from './wording';
 
 /** Fingers, washers and stuffing no longer pass through a round with fewer stitches. */
 const MIN_REACHABLE_STITCH_COUNT = 18;
+/** Fingers cannot press on a washer that is more rounds than this below the opening. */
+const MAX_ROUNDS_ABOVE_EYES = 10;
 /** A piece that starts with more narrow rounds than this cannot be stuffed from its end. */
 const MAX_SHORT_ROUND_COUNT = 10;
 /** An open piece can be stuffed at the end, through this many narrow rounds. */
@@ -40,6 +42,13 @@ function findLastReachableRow(piece: ShapedPiece, firstRowNumber: number): Row {
   return rows.find(({ index }) => index === round?.rowNumber) ?? getLastItem(rows);
 }
 
+/** The face of a piece that starts with a ring is in the middle of its rounds, unless `front` moves it. */
+function describeFaceSide({ definition, fabric, form }: ShapedPiece, eyeLocations: PieceLocations): string | undefined {
+  const { round, apart, side } = getItem(listLocations(eyeLocations), 0);
+  if (form.kind !== 'tube' || fabric.start !== 'ring' || definition.front || !round || !apart) return undefined;
+  return `Hold the piece with the start of the round ${side === 'top' ? 'underneath' : 'at the back'}.`;
+}
+
 function listEyeSteps(piece: ShapedPiece, content: PatternContent): DerivedStep[] {
   const { section, definition, shape } = piece;
   const stuffedRowIds = new Set(
@@ -49,16 +58,14 @@ function listEyeSteps(piece: ShapedPiece, content: PatternContent): DerivedStep[
   return eyes.map((detail) => {
     const eyeRowNumber = Math.max(...listLocations(detail.at).map((location) => getRowRange(location)?.[1] ?? 1));
     const lastRow = findLastReachableRow(piece, eyeRowNumber + 1);
-    const stuffedRow = section.rows.find(
-      ({ id, index }) => stuffedRowIds.has(id) && index > eyeRowNumber && index < lastRow.index,
+    const earlierRow = section.rows
+      .filter(({ index }) => index > eyeRowNumber && index < lastRow.index)
+      .find(({ id, index }) => stuffedRowIds.has(id) || index >= eyeRowNumber + MAX_ROUNDS_ABOVE_EYES);
+    const text = joinWords(
+      describeFaceSide(piece, detail.at),
+      describeDetail(detail, piece, shape === 'pillow' ? 'one piece only' : undefined, content),
     );
-    const text = describeDetail(
-      detail,
-      piece,
-      shape === 'pillow' ? 'the front piece' : undefined,
-      getStitchSize(content).widthMm,
-    );
-    return { text, afterRow: stuffedRow ?? lastRow, isEarly: true };
+    return { text, afterRow: earlierRow ?? lastRow, isEarly: true };
   });
 }
 

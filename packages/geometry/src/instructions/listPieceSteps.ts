@@ -1,7 +1,7 @@
 import type { PatternContent, Section } from '@crochet/pattern';
 
 import { listChildren } from '../assembly/buildPieces';
-import type { ShapedPiece } from '../assembly/piece';
+import { isSewnOn, type ShapedPiece } from '../assembly/piece';
 import { getLastItem } from '../math/lists';
 import type { DerivedStep } from './derivedStep';
 import { closesParent } from './describeAttachment';
@@ -13,6 +13,11 @@ const CLOSING_WORDS = /\bpull\b.*\btight|\bthrough both layers\b/i;
 const CLOSURE_WORDING = {
   gather: 'Weave the tail through the front loops of the last round and pull it tight.',
   seam: 'Press the opening flat and sew it closed.',
+};
+const STARTING_TAIL_STEP: DerivedStep = {
+  text: 'Leave a long tail at the start, for sewing this piece on.',
+  afterRow: null,
+  isEarly: true,
 };
 
 /** Returns the last row of `section` and the steps after it. */
@@ -26,13 +31,18 @@ export function describeFasteningOff(section: Section, tailPurpose?: string): st
   return tailPurpose === undefined ? 'Fasten off.' : `${joinWords('Fasten off, leaving a long tail', tailPurpose)}.`;
 }
 
+function isSewnByStart({ definition, join }: ShapedPiece): boolean {
+  return isSewnOn(definition.attach) && !definition.motifs && (join === 'start' || join === 'flap');
+}
+
 function needsSewingTail(piece: ShapedPiece, content: PatternContent): boolean {
   const { definition, shape, sheet } = piece;
   // The last row of a flap is far from the side seams.
   if (definition.motifs ?? definition.flapRows) return false;
   // A closed piece that rests on this one's open end has no tail of its own at the seam.
   if (listChildren(piece, content).some((child) => child.join === 'side' && closesParent(child, piece))) return true;
-  return definition.attach ? !definition.attach.worked : shape === 'ring' || (sheet !== null && shape !== 'flat');
+  if (definition.attach && !isSewnByStart(piece)) return !definition.attach.worked;
+  return shape === 'ring' || (sheet !== null && shape !== 'flat');
 }
 
 function describeEnding(piece: ShapedPiece, content: PatternContent): string {
@@ -51,9 +61,10 @@ function describeEnding(piece: ShapedPiece, content: PatternContent): string {
   );
 }
 
-/** Returns the steps that belong among the rows of `piece`: closing, safety eyes and stuffing. */
+/** Returns the steps that belong among the rows of `piece`: closing, safety eyes, stuffing and sewing tails. */
 export function listPieceSteps(piece: ShapedPiece, content: PatternContent): DerivedStep[] {
   const text = describeEnding(piece, content);
   const endingSteps = text ? [{ text, afterRow: getLastItem(piece.section.rows), isEarly: false }] : [];
-  return [...endingSteps, ...listFillingSteps(piece, content)];
+  const openingSteps = isSewnByStart(piece) ? [STARTING_TAIL_STEP] : [];
+  return [...endingSteps, ...listFillingSteps(piece, content), ...openingSteps];
 }

@@ -14,7 +14,7 @@ export function addNote(derivedText: string | undefined, note = ''): string {
   return joinWords(preparation, derivedText, remainder);
 }
 
-/** Returns true when the `note` of an attachment replaces the derived sentence on its seam. */
+/** Returns true when `note` replaces the derived text on a seam. */
 export function statesSeam(note = ''): boolean {
   return SEAM_SENTENCE.test(splitNote(note).remainder);
 }

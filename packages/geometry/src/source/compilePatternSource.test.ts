@@ -32,6 +32,11 @@ describe('compilePatternSource', () => {
     expect(createPattern({ pieces, stitchMultiple }).notes).toEqual(notes);
   });
 
+  it('offers no other starting chain for joined motifs', () => {
+    const pieces = [{ name: 'Square', rows: writeRectangle(4, 4), motifs: { columns: 2, rows: 2 } }];
+    expect(createPattern({ pieces, stitchMultiple: { multiple: 4, offset: 1 } }).notes).toEqual([]);
+  });
+
   it.each([
     ['hand woman M', "Size: women's M, to fit a hand 19 cm around."],
     ['head man', "Size: men's, to fit a head 56–61 cm around."],

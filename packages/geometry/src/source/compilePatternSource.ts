@@ -82,13 +82,15 @@ function listNotes({ stitchMultiple, fit, notes, pieces }: PatternSource, sectio
   const measure = size?.kind === 'foot' ? 'long' : 'around';
   const range = size && 'rangeCm' in size && [...new Set(size.rangeCm)].join('–');
   const hasSafetyEyes = pieces.some(({ details }) => details?.some(({ kind }) => kind === 'safetyEyes'));
+  // Patchwork changes size by its number of motifs, and not by their starting chain.
+  const hasMotifs = pieces.some(({ motifs }) => motifs);
   return [
     ...(size && range ? [`Size: ${formatSizeName(size.name)}, to fit a ${size.kind} ${range} cm ${measure}.`] : []),
     ...(size?.kind === 'head' ? [HAT_HEIGHT_NOTE] : []),
     ...(sections.some(({ constructionType }) => constructionType === 'spiral') ? [SPIRAL_NOTE] : []),
     ...notes,
     ...(hasSafetyEyes ? [SAFETY_EYES_NOTE] : []),
-    ...(stitchMultiple && stitchMultiple.multiple > 1 ? [describeStitchMultiple(stitchMultiple)] : []),
+    ...(stitchMultiple && stitchMultiple.multiple > 1 && !hasMotifs ? [describeStitchMultiple(stitchMultiple)] : []),
   ];
 }
 

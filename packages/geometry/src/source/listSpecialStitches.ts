@@ -15,6 +15,8 @@ const STANDARD_DEFINITIONS = {
     'Insert the hook one row below the next stitch, pull up a loop to the height of the current row and finish as an sc.',
   'Loop st':
     'Wrap the yarn around your finger, pull both strands through the stitch, then yarn over and pull through all the loops on the hook.',
+  FPsc: 'Insert the hook from front to back to front around the post of the stitch below, and finish as an sc.',
+  BPsc: 'Insert the hook from back to front to back around the post of the stitch below, and finish as an sc.',
 };
 
 /** Returns the designer's definitions, and the standard one of each other special stitch that the rows name. */
