@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { backgroundColor: colors.background }]} onAccessibilityEscape={onClose}>
           <HStack style={styles.header}>
-            <Heading numberOfLines={2} style={styles.title}>
+            <Heading numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
               {title}
             </Heading>
             <IconButton icon={X} label="Close" onPress={onClose} />

@@ -14,7 +14,6 @@ import { getRowNoun } from './position/positionLabels';
 import { listRepeatEndings, reopenRepeat, type RepeatEnding } from './position/rowRepeats';
 import { isStepRepeat } from './position/rowSteps';
 import { SideTile } from './SideTile';
-import { useTrackerLayout } from './useTrackerLayout';
 
 const ENDING_LABELS: Record<RepeatEnding['kind'], (rowName: string) => string> = {
   noRows: () => 'Go on without counting',
@@ -27,12 +26,13 @@ interface RepeatBannerProps {
   cursor: Cursor;
   repeat: RowRepeat;
   onJump: (destination: Cursor) => void;
+  /** Shows only the action, as a `SideTile`. */
+  isTile?: boolean;
 }
 
 /** Shows the condition of an open-ended row repeat, and lets the user end it. */
-export function RepeatBanner({ cursor, repeat, onJump }: RepeatBannerProps): ReactElement {
+export function RepeatBanner({ cursor, repeat, onJump, isTile = false }: RepeatBannerProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { isCompact } = useTrackerLayout();
   const { units } = useSettings();
   const step = cursor.sequence?.section.steps.find(({ id }) => id === repeat.stepId);
   const text = formatInstructionText(step?.text ?? '', cursor.sequence?.pattern, units);
@@ -51,7 +51,7 @@ export function RepeatBanner({ cursor, repeat, onJump }: RepeatBannerProps): Rea
   const handlePress = (): void => (isEnded ? onJump(reopenRepeat(cursor, repeat)) : setIsSheetOpen(true));
   return (
     <>
-      {isCompact ? (
+      {isTile ? (
         <SideTile label={`${labels.message} ${actionLabel}`} onPress={handlePress}>
           <Icon icon={Repeat} color="primary" size={18} />
           <Text variant="captionBold" color="primary" align="center" allowFontScaling={false}>

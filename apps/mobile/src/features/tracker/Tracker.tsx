@@ -28,6 +28,7 @@ import { TrackerHeader } from './TrackerHeader';
 import { TrackerToolbar } from './TrackerToolbar';
 import { useTapUnit } from './useTapUnit';
 import { useTracker } from './useTracker';
+import { useTrackerLayout } from './useTrackerLayout';
 import { WorkArea } from './WorkArea';
 
 interface TrackerProps {
@@ -39,6 +40,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
   const { resumeProject } = useProjectActivation();
   const { units } = useSettings();
   const [tapUnit] = useTapUnit();
+  const { isCompact } = useTrackerLayout();
   const [isFinishOffered, setIsFinishOffered] = useState(false);
   const { cursors, cursor, countedAt, isWorking, counting, selectSectionCopy } = useTracker(project, sectionCopyKey);
   const { marks, annotations } = useRowAnnotations(project.id, cursor.sequence, getAnchorRowIndex(cursor));
@@ -71,7 +73,9 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
     }
   }
 
-  const repeatControl = isActive && repeat && <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} />;
+  const repeatControl = isActive && repeat && (
+    <RepeatBanner cursor={cursor} repeat={repeat} onJump={counting.jumpTo} isTile={isCompact} />
+  );
   return (
     <ScreenFrame>
       <TrackerHeader project={project} cursors={cursors} cursor={cursor} onSelectSectionCopy={selectSectionCopy} />
