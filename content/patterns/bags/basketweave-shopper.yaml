@@ -22,14 +22,14 @@ pieces:
       Rnd 7: Ch 2, dc in back loop only of each st around, join. (80)
       Rnds 8-10: Ch 2, [FPdc around next 4 sts, BPdc around next 4 sts] 10 times, join. (80)
       Rnds 11-13: Ch 2, [BPdc around next 4 sts, FPdc around next 4 sts] 10 times, join. (80)
-      Rnds 14-19: Repeat Rnds 8-13. (80)
-      Rnds 20-22: Repeat Rnd 8. (80)
-      Rnds 23-27: With B, ch 1, sc in each st around, join. (80)
-      Rnd 28: Sl st in each st around. (80)
+      Rnds 14-25: Repeat Rnds 8-13. (80)
+      Rnds 26-28: Repeat Rnd 8. (80)
+      Rnds 29-33: With B, ch 1, sc in each st around, join. (80)
+      Rnd 34: Sl st in each st around. (80)
   - name: Handle
     rows: |
       With C, ch 51.
       Row 1: Sc in 2nd ch from hook and in each ch across, turn. (50)
       Row 2: Ch 1, sc in each st across. (50)
-    attach: { to: Shopper, by: ends, at: [{ round: 25, side: front, apart: 16 }, { round: 25, side: back, apart: 16 }] }
+    attach: { to: Shopper, by: ends, at: [{ round: 31, side: front, apart: 16 }, { round: 31, side: back, apart: 16 }] }
 view: { azimuth: 24, background: sky }

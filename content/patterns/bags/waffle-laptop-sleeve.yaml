@@ -17,8 +17,8 @@ pieces:
       Row 1: Dc in 3rd ch from hook and in each ch across, turn. (51)
       Row 2: Ch 2, [dc in next st, FPdc around next st, dc in next st] 17 times, turn. (51)
       Row 3: Ch 2, dc in first 2 sts, [FPdc around next 2 sts, dc in next st] 16 times, dc in last st, turn. (51)
-      Rows 4-17: Repeat Rows 2-3. (51)
-      Rows 18-20: With B, ch 1, sc in each st across, turn. (51)
+      Rows 4-21: Repeat Rows 2-3. (51)
+      Rows 22-24: With B, ch 1, sc in each st across, turn. (51)
     shape: pouch
     depth: 0.1
     details:

@@ -22,6 +22,6 @@ pieces:
       Rows 6-9: Repeat Rows 2-5. (98)
       Rows 10-17: With B, repeat Rows 2-5. (98)
       Rows 18-25: With A, repeat Rows 2-5. (98)
-      Rows 26-57: Repeat Rows 10-25. (98)
-      Row 58: Ch 1, sc in each st across. (98)
+      Rows 26-89: Repeat Rows 10-25. (98)
+      Row 90: Ch 1, sc in each st across. (98)
 view: { pose: draped, background: sage }

@@ -18,6 +18,6 @@ pieces:
       Row 1 (RS): Dc in 3rd ch from hook and in each ch across, turn. (114)
       Row 2: Ch 2, dc in first 2 sts, [FPdc around next 2 sts, dc in next st] 37 times, dc in last st, turn. (114)
       Row 3: Ch 2, dc in first st, [FPdc around next st, dc in next 2 sts] 37 times, FPdc around next st, dc in last st, turn. (114)
-      Rows 4-79: Repeat Rows 2-3. (114)
-      Row 80: Ch 1, sc in each st across. (114)
+      Rows 4-89: Repeat Rows 2-3. (114)
+      Row 90: Ch 1, sc in each st across. (114)
 view: { pose: draped, zoom: 1.4, background: stone }

@@ -19,12 +19,12 @@ pieces:
       Rnd 3: With A, ch 2, dc in each st around, join. (42)
       Rnds 4-5: Ch 2, [FPdc around next 3 sts, BPdc around next 3 sts] 7 times, join. (42)
       Rnds 6-7: Ch 2, [BPdc around next 3 sts, FPdc around next 3 sts] 7 times, join. (42)
-      Rnds 8-11: Repeat Rnds 4-7. (42)
-      Rnds 12-13: Repeat Rnd 4. (42)
-      Rnd 14: Ch 2, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, ch 3, skip 6 sts, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, join. (36 sts, 3 ch)
-      Rnd 15: Ch 2, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, dc in next 3 ch, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, join. (39)
-      Rnds 16-17: Ch 2, [FPdc around next 3 sts, BPdc around next 3 sts] 3 times, dc 3, [FPdc around next 3 sts, BPdc around next 3 sts] 3 times, join. (39)
-      Rnds 18-19: With B, ch 1, sc in each st around, join. (39)
+      Rnds 8-15: Repeat Rnds 4-7. (42)
+      Rnds 16-17: Repeat Rnd 4. (42)
+      Rnd 18: Ch 2, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, ch 3, skip 6 sts, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, join. (36 sts, 3 ch)
+      Rnd 19: Ch 2, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, dc in next 3 ch, [BPdc around next 3 sts, FPdc around next 3 sts] 3 times, join. (39)
+      Rnds 20-21: Ch 2, [FPdc around next 3 sts, BPdc around next 3 sts] 3 times, dc 3, [FPdc around next 3 sts, BPdc around next 3 sts] 3 times, join. (39)
+      Rnds 22-23: With B, ch 1, sc in each st around, join. (39)
     depth: 0.4
   - name: Thumb
     rows: |

@@ -26,14 +26,15 @@ pieces:
       Rnd 2: Ch 2, dc in each st around, join. (80)
       Rnds 3-4: Ch 2, [FPdc around next 4 sts, BPdc around next 4 sts] 10 times, join. (80)
       Rnds 5-6: Ch 2, [BPdc around next 4 sts, FPdc around next 4 sts] 10 times, join. (80)
-      Rnds 7-8: Repeat Rnd 3. (80)
-      Rnd 9: Ch 2, [dc, dc2tog, dc, FPdc around next 4 sts] 10 times, join. (70)
-      Rnd 10: Ch 2, [dc, dc2tog, FPdc around next 4 sts] 10 times, join. (60)
-      Rnd 11: Ch 2, [dc2tog, FPdc around next 4 sts] 10 times, join. (50)
-      Rnd 12: Ch 2, [dc2tog, FPdc around next 3 sts] 10 times, join. (40)
-      Rnd 13: Ch 2, [dc2tog, FPdc around next 2 sts] 10 times, join. (30)
-      Rnd 14: Ch 2, [dc2tog, FPdc around next st] 10 times, join. (20)
-      Rnd 15: Ch 2, dc2tog 10 times, join. (10)
+      Rnds 7-10: Repeat Rnds 3-6. (80)
+      Rnds 11-12: Repeat Rnd 3. (80)
+      Rnd 13: Ch 2, [dc, dc2tog, dc, FPdc around next 4 sts] 10 times, join. (70)
+      Rnd 14: Ch 2, [dc, dc2tog, FPdc around next 4 sts] 10 times, join. (60)
+      Rnd 15: Ch 2, [dc2tog, FPdc around next 4 sts] 10 times, join. (50)
+      Rnd 16: Ch 2, [dc2tog, FPdc around next 3 sts] 10 times, join. (40)
+      Rnd 17: Ch 2, [dc2tog, FPdc around next 2 sts] 10 times, join. (30)
+      Rnd 18: Ch 2, [dc2tog, FPdc around next st] 10 times, join. (20)
+      Rnd 19: Ch 2, dc2tog 10 times, join. (10)
     closeEnd: gather
     depth: 0.85
     attach: { to: Band, worked: true }

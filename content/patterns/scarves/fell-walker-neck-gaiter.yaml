@@ -19,10 +19,10 @@ pieces:
       Rnd 2: Ch 2, [FPdc around next 2 sts, BPdc around next 2 sts] 20 times, join. (80)
       Rnd 3: With A, repeat Rnd 2. (80)
       Rnd 4: With B, repeat Rnd 2. (80)
-      Rnds 5-15: With A, repeat Rnd 2. (80)
-      Rnd 16: Ch 2, [FPdc around next 2 sts, 2 dc in next st, dc in next st] 20 times, join. (100)
-      Rnds 17-18: Ch 2, [FPdc around next 2 sts, BPdc around next 3 sts] 20 times, join. (100)
-      Rnd 19: Ch 2, [FPdc around next 2 sts, dc in next st, 2 dc in next st, dc in next st] 20 times, join. (120)
-      Rnds 20-21: Ch 2, [FPdc around next 2 sts, BPdc around next 4 sts] 20 times, join. (120)
+      Rnds 5-22: With A, repeat Rnd 2. (80)
+      Rnd 23: Ch 2, [FPdc around next 2 sts, 2 dc in next st, dc in next st] 20 times, join. (100)
+      Rnds 24-25: Ch 2, [FPdc around next 2 sts, BPdc around next 3 sts] 20 times, join. (100)
+      Rnd 26: Ch 2, [FPdc around next 2 sts, dc in next st, 2 dc in next st, dc in next st] 20 times, join. (120)
+      Rnds 27-28: Ch 2, [FPdc around next 2 sts, BPdc around next 4 sts] 20 times, join. (120)
     direction: up
 view: { pose: standing, elevation: 24, background: sage }

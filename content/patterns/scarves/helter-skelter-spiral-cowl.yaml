@@ -23,7 +23,7 @@ pieces:
       Rnd 5: Ch 2, [BPdc around next 3 sts in B, FPdc around next 3 sts in A] 12 times, join. (72)
       Rnd 6: Ch 2, [FPdc around next st in A, BPdc around next 3 sts in B, FPdc around next 2 sts in A] 12 times, join. (72)
       Rnd 7: Ch 2, [FPdc around next 2 sts in A, BPdc around next 3 sts in B, FPdc around next st in A] 12 times, join. (72)
-      Rnds 8-13: Repeat Rnds 2-7. (72)
-      Rnds 14-15: Repeat Rnds 2-3. (72)
-      Rnd 16: With A, ch 1, hdc in each st around, join. (72)
+      Rnds 8-19: Repeat Rnds 2-7. (72)
+      Rnds 20-21: Repeat Rnds 2-3. (72)
+      Rnd 22: With A, ch 1, hdc in each st around, join. (72)
 view: { background: sky }

@@ -48,6 +48,7 @@ const CHART_METRICS: StitchMetrics = {
   chainLength: 0.76,
   turningChainWidth: 0.7,
   maxSag: 1.2,
+  postRise: 1,
 };
 
 const SYMBOL_MARGIN = 1;

@@ -37,6 +37,8 @@ export const RELATIVE_HEIGHTS = [0.4, 1, 1.55, 2.1, 3, 3.9, 4.8];
 export const CHAIN_LENGTH = 0.8;
 /** Lace is blocked until its rows are level. Solid fabric keeps the wedge that stacked short stitches make. */
 const MAX_LACE_SAG = 1;
+/** Published gauges and yarn amounts of post stitch ribbing and basketweave give 0.66 to 0.69. */
+const POST_RISE = 0.7;
 
 export function createPhysicalMetrics(stitchAspectRatio: number): StitchMetrics {
   return {
@@ -44,6 +46,7 @@ export function createPhysicalMetrics(stitchAspectRatio: number): StitchMetrics 
     chainLength: CHAIN_LENGTH,
     turningChainWidth: 0,
     maxSag: Infinity,
+    postRise: POST_RISE,
   };
 }
 

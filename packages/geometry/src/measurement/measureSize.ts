@@ -16,6 +16,8 @@ const MAX_FINE_SIZE_CM = 15;
 const MIN_STRAIGHT_ROUND_COUNT = 3;
 /** The length of a solid item is stated when it exceeds the width, or an assembled toy's height, by this factor. */
 const MIN_STATED_DEPTH_RATIO = 1.15;
+/** Flat rounds whose sides differ by less than this factor, as scallops make them, have one diameter. */
+const MAX_RADIAL_ASPECT_RATIO = 1.06;
 
 /**
  * Returns the perimeter of the longest straight part. With `bodyPerimeter`, returns that of the part that grips the body:
@@ -74,7 +76,9 @@ export function measureItem(item: Item, content: PatternContent): FinishedSize {
   };
   const [width, height, depth] = getBox(sampleUnposedItem(item, listMeasuredInstances(item, content))).size;
   if (root.shape === 'flat' && depth < Math.min(width, height) / 2) {
-    return { widthCm: toCm(Math.min(width, height)), lengthCm: toCm(Math.max(width, height)) };
+    const [shortSide, longSide] = [Math.min(width, height), Math.max(width, height)];
+    const isRadial = root.isInRounds && !root.definition.motifs && longSide < MAX_RADIAL_ASPECT_RATIO * shortSide;
+    return { widthCm: toCm(isRadial ? longSide : shortSide), lengthCm: toCm(longSide) };
   }
   if (root.form.kind === 'tube' && isWornAround(content)) {
     const fit = findStandardSize(content.assembly?.fit);

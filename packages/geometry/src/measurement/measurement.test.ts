@@ -111,6 +111,32 @@ Rnds 15-22: sc in each st around (54)`;
     expect(measureFinishedSize(pattern)).toEqual(measureFinishedSize(createPanel({ rows: CUP }, { category: 'bags' })));
   });
 
+  it('states the length of a curled tube that lies down', () => {
+    const snake = { rows: LIMB.replace('2-8', '2-40'), direction: 'front', bend: { degrees: 200, toward: 'right' } };
+    expect(measureFinishedSize(createPanel(snake))).toEqual({ widthCm: 1.5, heightCm: 1.5, lengthCm: 20 });
+  });
+
+  it('states one diameter for a scalloped circle', () => {
+    const rows = `Rnd 1: With A, ch 2, 14 dc in a magic ring, join. (14)
+Rnd 2: Ch 2, 2 dc in each st around, join. (28)
+Rnd 3: Ch 2, [dc, 2 dc in next st] 14 times, join. (42)
+Rnd 4: Ch 1, [sc, skip 2 sts, 7 dc in next st, skip 2 sts] 7 times, join. (56)`;
+    const gauge = { stitch: 'sc', stitches: 1, rows: 1 };
+    const { widthCm, lengthCm } = measureFinishedSize(createPanel({ rows, shape: 'flat' }, { gauge }));
+    expect(widthCm).toBe(lengthCm);
+  });
+
+  it.each([
+    ['dc 2', 42],
+    ['FPdc, dc', 36],
+    ['FPdc, BPdc', 30],
+  ])('measures 40 rows of [%s] as %i cm, since post stitches overlap the row below', (stitches, lengthCm) => {
+    const rows = `With A, ch 22.
+Row 1: Dc in 3rd ch from hook and in each ch across, turn. (20)
+Rows 2-40: Ch 2, [${stitches}] 10 times, turn. (20)`;
+    expect(measureFinishedSize(createPanel({ rows }))).toEqual({ widthCm: 10, lengthCm });
+  });
+
   it('ignores the tilt of a single tube', () => {
     expect(measureFinishedSize(createPanel({ rows: LIMB, direction: [1, 1, 0] }))).toEqual(
       measureFinishedSize(createPanel({ rows: LIMB })),

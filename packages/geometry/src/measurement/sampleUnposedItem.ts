@@ -43,6 +43,13 @@ function createPoseRemoval(item: Item): Warp {
   return chainWarps(removeTilt, createAxisAlignment(front));
 }
 
+/** A form is sampled upright, so a tube that points forwards or backwards is laid along the z axis. */
+function sampleStraightTube({ root: { definition, form } }: Item): Vector[] {
+  const [, up, front] = resolveDirection(definition.direction ?? 'up', IDENTITY_SYMMETRY);
+  const samples = sampleForm(form);
+  return Math.abs(front) > Math.abs(up) ? samples.map(([x, y, z]) => [x, z, y]) : samples;
+}
+
 /** Returns points that span `instances` of `item`, without the pose that only its image has. */
 export function sampleUnposedItem(item: Item, instances: readonly Instance[]): Vector[] {
   const { definition, form, shape } = item.root;
@@ -50,6 +57,6 @@ export function sampleUnposedItem(item: Item, instances: readonly Instance[]): V
   // The `direction` of flat fabric is no pose: it aligns the long axis.
   if (!isPosed || shape === 'flat') return sampleInstances(instances);
   // No seam holds the bend of a single tube, so it is measured straight.
-  if (form.kind === 'tube' && instances.length === 1) return sampleForm(form);
+  if (form.kind === 'tube' && instances.length === 1) return sampleStraightTube(item);
   return sampleInstances(instances).map(createPoseRemoval(item));
 }

@@ -12,6 +12,8 @@ export interface StitchMetrics {
   turningChainWidth: number;
   /** The furthest that the top of a stitch can be below the mean of its row, where short stitches are stacked. */
   maxSag: number;
+  /** The fraction of its height that a tall post stitch adds. The rest overlaps the post below. */
+  postRise: number;
 }
 
 /** The size of each node of a row. A node is narrowed as far as its minimum width where the row is crowded. */
@@ -42,6 +44,17 @@ function isRaised({ stitch }: GraphNode): boolean {
   return stitch !== null && stitch.height > 1 && (stitch.group === 'special' || stitch.group === 'post');
 }
 
+/** Returns the factor by which the post stitches among `nodes` draw their whole row down. */
+function getPostScale(nodes: readonly GraphNode[], heights: readonly number[], metrics: StitchMetrics): number {
+  const rises = nodes.map((node, index) => {
+    const height = getItem(heights, index);
+    return isRaised(node) && node.stitch?.post
+      ? Math.min(height, getOwnHeight(node, metrics) * metrics.postRise)
+      : height;
+  });
+  return getSum(rises) / getSum(heights);
+}
+
 function measureHeights(nodes: readonly GraphNode[], metrics: StitchMetrics): number[] {
   const heights = nodes.map((node) => getOwnHeight(node, metrics));
   // In solid fabric a bobble or a post stitch stands out from the surface, and does not make the row taller.
@@ -50,6 +63,10 @@ function measureHeights(nodes: readonly GraphNode[], metrics: StitchMetrics): nu
     const maxHeight = plainHeights.length > 0 ? Math.max(...new Set(plainHeights)) : Infinity;
     heights.forEach((height, index) => {
       if (isRaised(getItem(nodes, index))) heights[index] = Math.min(height, maxHeight);
+    });
+    const postScale = getPostScale(nodes, heights, metrics);
+    heights.forEach((height, index) => {
+      heights[index] = height * postScale;
     });
   }
   if (nodes[0]?.kind === 'turningChain' && nodes[1]?.kind === 'stitch') heights[0] = getItem(heights, 1);
