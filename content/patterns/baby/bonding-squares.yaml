@@ -10,6 +10,7 @@ stitchMultiple: { multiple: 2, offset: 0 }
 notes:
   - The chains at the start of a row or round do not count as a stitch. Where a round says join, sl st in its first stitch. Work over the unused colour, so that there are no strands on the back.
   - Ask the nurses before you bring the squares in, and let them place the baby's one. At home, safe sleep means a clear cot, so keep them out of it.
+  - For a wider square, share the extra stitches equally between the two sides of the heart, and keep Rnd 1 of the edging a multiple of 4.
 pieces:
   - name: Square
     rows: |

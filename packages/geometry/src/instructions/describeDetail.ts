@@ -89,7 +89,8 @@ export function describeDetail(
       detail.note,
     );
   }
-  const isForEachCopy = SEWN_TRIM_KINDS.includes(detail.kind) && countInstances(piece, content) > 1;
+  const isForEachCopy =
+    owner !== undefined && SEWN_TRIM_KINDS.includes(detail.kind) && countInstances(piece, content) > 1;
   const position = describeLocations(piece, detail.at, {
     stitchWidthMm,
     owner: isForEachCopy ? undefined : owner,
