@@ -50,7 +50,7 @@ pieces:
         to: Body,
         by: start,
         at: start,
-        note: 'First lay the body flat, with its mouth to the right and its joins underneath.',
+        note: 'First lay the body flat, with its mouth to the right and its joins along the lower fold.',
       }
     direction: left
   - name: Fin

@@ -22,7 +22,7 @@ pieces:
     depth: 1
     direction: right
     facing: down
-    note: First backstitch the zip between the last row and the starting edge, leaving 2 stitches free at each end. Join only the free stitches, so that the zip still opens, and stand the barrel on one end.
+    note: First backstitch the zip between the last row and the starting edge, leaving 2 stitches free at each end. Sew those free stitches together to complete the tube, and stand it on one end.
   - name: End panel
     rows: |
       Rnd 1: With C, ch 1, 9 hdc in a magic ring, join. (9)

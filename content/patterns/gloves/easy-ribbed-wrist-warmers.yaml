@@ -23,7 +23,7 @@ pieces:
     details:
       - kind: button
         sizeMm: 15
-        note: First lay the pair with their thumb gaps facing each other, so that you get a left and a right. They make an upright line on the back of each wrist, on the side away from the thumb.
+        note: First lay the pair with their thumb gaps facing each other, so that you get a left and a right. On the left warmer, count to the left instead, so that each line of buttons lies on the back of the wrist, away from the thumb.
         at:
           [
             { landmark: start, rise: 4, offset: 3 },

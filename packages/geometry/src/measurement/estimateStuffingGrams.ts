@@ -11,7 +11,8 @@ import { getExtent, getPolygonArea } from '../surfaces/outline';
 import { getStitchSize } from './stitchSize';
 
 const STUFFED_SHAPES: readonly PieceShape[] = ['stuffed', 'ring', 'pillow'];
-const GRAMS_PER_CUBIC_CM = { toy: 0.05, cushion: 0.035 };
+/** Estimates. A toy is packed more firmly than a large item for the home. */
+const GRAMS_PER_CUBIC_CM = { toy: 0.08, home: 0.05, cushion: 0.035 };
 /** The fraction of its bounding box that a ball or a rectangular pillow fills. */
 const BOX_FILL = 0.55;
 
@@ -24,14 +25,18 @@ function estimateVolume(form: Form): number {
   return volume * outlineFill;
 }
 
+function getGramsPerCubicCm(shape: PieceShape, { category }: PatternContent): number {
+  if (category !== 'home') return GRAMS_PER_CUBIC_CM.toy;
+  return shape === 'pillow' ? GRAMS_PER_CUBIC_CM.cushion : GRAMS_PER_CUBIC_CM.home;
+}
+
 export function estimateStuffingGrams(content: PatternContent): number {
   const stitchWidthCm = getStitchSize(content).widthMm / MM_PER_CM;
   const stuffedPieces = buildPieces(content).shapedPieces.filter(({ shape }) => STUFFED_SHAPES.includes(shape));
   return getSum(
     stuffedPieces.map((piece) => {
-      const isCushion = piece.shape === 'pillow' && content.category === 'home';
       const volumeCubicCm = countInstances(piece, content) * estimateVolume(piece.form) * stitchWidthCm ** 3;
-      return volumeCubicCm * GRAMS_PER_CUBIC_CM[isCushion ? 'cushion' : 'toy'];
+      return volumeCubicCm * getGramsPerCubicCm(piece.shape, content);
     }),
   );
 }

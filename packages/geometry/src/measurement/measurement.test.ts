@@ -201,6 +201,12 @@ Rnd 23: sc in each st and ch around (40)`;
 });
 
 describe('estimateStuffingGrams', () => {
+  it('packs a toy 1.6 times as firmly as an item for the home', () => {
+    const ball = { rows: BALL, shape: 'stuffed' };
+    const toyGrams = estimateStuffingGrams(createPanel(ball, { category: 'amigurumi' }));
+    expect(toyGrams / estimateStuffingGrams(createPanel(ball))).toBeCloseTo(1.6);
+  });
+
   it('fills a 40 cm square cushion with about 450 g', () => {
     const pattern = createPanel({ rows: writeRectangle(80, 80), shape: 'pillow' });
     expect(estimateStuffingGrams(pattern)).toBeCloseTo(450, -2);
