@@ -1,9 +1,9 @@
 import type { TotalNode } from '../parser/syntaxTree';
 import { type CountedRow, countStitches } from './countStitches';
 import type { RowRequest } from './executeRow';
-import { hasSameCounts, hasSameSlots } from './fabric';
+import { isSameContext } from './isSameContext';
 import type { RowPlan } from './planRow';
-import { INITIAL_CONTEXT, type RowContext } from './rowContext';
+import type { RowContext } from './rowContext';
 
 interface Entry {
   request: RowRequest;
@@ -18,21 +18,8 @@ const MAX_ENTRIES_PER_PLAN = 12;
 /** Lace is counted one slot at a time. Past this many, five times a large granny blanket, rows are checked alone. */
 const MAX_SIMULATED_SLOT_COUNT = 250_000;
 
-const CONTEXT_KEYS = (Object.keys(INITIAL_CONTEXT) as (keyof RowContext)[]).filter((key) => key !== 'fabric');
-
 function hasReadLayout({ assessment }: CountedRow): boolean {
   return assessment?.execution.cursor.layoutReadCount !== 0;
-}
-
-/** True when `a` and `b` differ in nothing that `result` depends on. */
-function isSameContext(a: RowContext | undefined, b: RowContext, result: CountedRow): boolean {
-  if (a !== b && (!a || !CONTEXT_KEYS.every((key) => a[key] === b[key]))) {
-    return false;
-  }
-  if (a.fabric === b.fabric || !a.fabric || !b.fabric) {
-    return a.fabric === b.fabric;
-  }
-  return hasSameCounts(a.fabric, b.fabric) && (!hasReadLayout(result) || hasSameSlots(a.fabric, b.fabric));
 }
 
 /** Counts rows, and reuses the result when the same instructions recur on the same fabric, as in a blanket. */
@@ -48,7 +35,11 @@ export class CountCache {
         entry.request.unit === request.unit &&
         entry.request.isFirstRow === request.isFirstRow &&
         entry.contexts.length === contexts.length &&
-        contexts.every((context, index) => isSameContext(entry.contexts[index], context, entry.result)),
+        contexts.every(
+          (context, index) =>
+            entry.contexts[index]?.colorKey === context.colorKey &&
+            isSameContext(entry.contexts[index], context, hasReadLayout(entry.result)),
+        ),
     );
     if (cached) {
       return cached.result;

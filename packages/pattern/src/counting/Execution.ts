@@ -57,13 +57,14 @@ export class Execution {
   hasUnmeasuredRun = false;
   /** For an open repeat that does not fit: the slots that the nearest whole number of passes lacks, or leaves (< 0). */
   repeatShortfall = 0;
-  /** The stitches of this execution, once `recordStitches` has listed them. */
-  recording: RowOutput | null = null;
+  /** The stitches of this execution, once they are listed. */
+  recording: RowOutput | null;
   private readonly budget: { passCount: number };
 
   constructor(setup: RowSetup, output: RowOutput, cursor = new Cursor(), budget = { passCount: 0 }) {
     this.setup = setup;
     this.output = output;
+    this.recording = output.isRecording ? output : null;
     this.cursor = cursor;
     this.budget = budget;
   }

@@ -49,6 +49,16 @@ export function matchesStitch(stitch: StitchDefinition, named: StitchDefinition)
   return stitch.id === named.id || (named.id === 'cluster' && stitch.group === 'decrease');
 }
 
+function isSameNoun(a: TargetNoun, b: TargetNoun): boolean {
+  return (
+    a.kind === b.kind &&
+    a.stitch === b.stitch &&
+    a.chainLength === b.chainLength &&
+    a.isCorner === b.isCorner &&
+    a.isCenter === b.isCenter
+  );
+}
+
 /** The features of a row, in the direction in which the next row meets them. */
 export class Layout {
   private readonly slots: readonly Slot[];
@@ -62,7 +72,13 @@ export class Layout {
 
   /** Lists the features that `noun` names, in order. */
   listFeatures(noun: TargetNoun): Feature[] {
-    const features = this.featuresByNoun.get(noun) ?? this.findFeatures(noun);
+    return this.featuresByNoun.get(noun) ?? this.addNoun(noun);
+  }
+
+  /** A row can name the same features in many instructions. */
+  private addNoun(noun: TargetNoun): Feature[] {
+    const equalNoun = [...this.featuresByNoun.keys()].find((other) => isSameNoun(other, noun));
+    const features = equalNoun ? this.listFeatures(equalNoun) : this.findFeatures(noun);
     this.featuresByNoun.set(noun, features);
     return features;
   }

@@ -27,6 +27,7 @@ export class RowOutput {
   spaceChainCount = 0;
   /** The number of identical passes that the current pass stands for; 0 in a trial. Always 1 when recording. */
   weight: number;
+  /** `null` until the row names a color. */
   colorKey: string | null = null;
   loop: Loop = 'both';
   repeats: readonly RepeatPass[] = [];

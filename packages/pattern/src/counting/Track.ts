@@ -44,11 +44,12 @@ export class Track {
   findFeature(noun: TargetNoun, position: number, end: number): Feature | null {
     const features = this.getLayout().listFeatures(noun);
     const { slotCount } = this.fabric;
+    const slotIndex = position % slotCount;
     let low = 0;
     let high = features.length;
     while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if ((features[middle]?.start ?? 0) < position % slotCount) {
+      const middle = (low + high) >>> 1;
+      if ((features[middle]?.start ?? 0) < slotIndex) {
         low = middle + 1;
       } else {
         high = middle;

@@ -7,8 +7,9 @@ import {
   matchesStitchTotals,
   sumTotals,
 } from './compareCounts';
-import { executeRow, type RowRequest } from './executeRow';
+import type { RowRequest } from './executeRow';
 import type { Execution } from './Execution';
+import { getExecution } from './getExecution';
 import type { Choice } from './Interpretation';
 import type { RowContext } from './rowContext';
 
@@ -58,7 +59,7 @@ function assessInterpretation(
   context: RowContext,
   flips: readonly Choice[],
 ): Assessment {
-  const execution = executeRow(request, context, flips);
+  const execution = getExecution(request, context, flips);
   const { cursor, output } = execution;
   const stitchTotals = listStitchTotals(totals);
   const spaceCount = sumTotals(

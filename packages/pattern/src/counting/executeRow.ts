@@ -102,9 +102,8 @@ function isCountedEdging({ stitchNodes, hasInnerChain }: RowPlan): boolean {
 }
 
 function runExecution(setup: RowSetup, output: RowOutput): Execution {
-  const { plan, context, track } = setup;
+  const { plan, track } = setup;
   const execution = new Execution(setup, output);
-  output.colorKey = context.colorKey;
   execution.cursor.enterTrack(track);
   execution.isInRing = setup.isInRing;
   execution.hasUsedChain = track?.fabric.isFoundation ?? false;
@@ -114,9 +113,13 @@ function runExecution(setup: RowSetup, output: RowOutput): Execution {
   return execution;
 }
 
-/** Works a row under the interpretation that `flips` describes, keeping only its counts. */
+/**
+ * Works a row under the interpretation that `flips` describes, keeping only its counts. The likely interpretation of a
+ * lace row also lists its stitches, since it is worked one stitch at a time and the next row needs them.
+ */
 export function executeRow(request: RowRequest, context: RowContext, flips: readonly Choice[]): Execution {
-  return runExecution(createSetup(request, context, flips), new RowOutput(false));
+  const isRecording = flips.length === 0 && request.plan.hasSpaceTarget && context.fabric?.hasChains === true;
+  return runExecution(createSetup(request, context, flips), new RowOutput(isRecording));
 }
 
 /** Works the row of `execution` again, listing each stitch. The next row's layout and the expansion share the result. */

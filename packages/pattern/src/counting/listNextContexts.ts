@@ -120,7 +120,7 @@ function createContextFromStitches(request: RowRequest, assessment: Assessment, 
     // Later short rows shape the same side, so the largest remainder is the other side.
     next.unworkedCount = assessment.isPartial ? Math.max(context.unworkedCount, cursor.end - cursor.position) : 0;
   }
-  next.colorKey = execution.output.colorKey;
+  next.colorKey = execution.output.colorKey ?? context.colorKey;
   next.preferences = execution.setup.interpretation.getNextPreferences(assessment.matchesTotal === true);
   addChainRule(next, execution.turningChainLength, findStatedRule(execution)?.isCounted);
   return next;
