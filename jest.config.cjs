@@ -3,22 +3,28 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const ESM_PACKAGES = ['ofetch', 'react-error-boundary', 'uuid', 'lucide-react-native'];
 
+const BABEL_OPTIONS = {
+  configFile: require.resolve('./test/support/babel.config.cjs'),
+  // Otherwise Babel searches for these files again for each module of each test file.
+  babelrc: false,
+  browserslistConfigFile: false,
+};
+
 function createProject(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
-  const babelTransform = [
-    babelJest,
-    { ...babelOptions, configFile: require.resolve('./test/support/babel.config.cjs') },
-  ];
+  const babelTransform = [babelJest, { ...babelOptions, ...BABEL_OPTIONS }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['apps/mobile/src', 'test'],
     testMatch: ['**/*.test.tsx'],
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`),
-    ),
+    transformIgnorePatterns: [
+      ...transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`)),
+      // These builds are already compiled.
+      '/node_modules/[^/]+/lib/commonjs/',
+    ],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./test/support/jestSetup.ts'],

@@ -8,6 +8,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestSignInLink } from '../../apps/mobile/src/features/account/testing/requestSignInLink';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
+import { waitWithClocksRunning } from '../support/waitWithClocksRunning';
 
 const PROMPT_LABEL = 'What would you like to make?';
 const SAMPLE_ANSWER = /Count the Vs/;
@@ -47,27 +48,18 @@ function findDraft() {
   return screen.findByRole('heading', { name: 'Sample Clementine' });
 }
 
-/** Advances the device's clock past any delay until `text` is shown. */
 function advanceUntilText(services, text) {
-  return waitFor(() => {
-    services.clock.advanceTime(500);
-    return screen.getByText(text);
-  });
+  return waitWithClocksRunning([services], () => expect(screen.queryByText(text)).toBeVisible());
 }
 
 /** Lets the next `lostRequest` reach the server and withholds its response. Resolves when the server has answered. */
 function loseResponse({ network }, lostRequest) {
-  let isLost = false;
   return new Promise((resolve) => {
-    network.interceptRequest = async (request, sendRequest) => {
-      const response = await sendRequest();
-      if (request !== lostRequest || isLost) {
-        return response;
-      }
-      isLost = true;
+    network.interceptOnce(lostRequest, async (sendRequest) => {
+      await sendRequest();
       resolve();
       return new Promise(() => {});
-    };
+    });
   });
 }
 
@@ -82,7 +74,7 @@ it('AI credit on failure', async () => {
 
   await submitPrompt();
 
-  expect(await advanceUntilText(services, /The AI service is not answering/)).toBeVisible();
+  await advanceUntilText(services, /The AI service is not answering/);
   expect(await screen.findByText('1 free use left')).toBeVisible();
   expect(screen.getByLabelText(PROMPT_LABEL)).toHaveDisplayValue('A small clementine');
   expect(listModelRequests(services)).toEqual(['POST /ai/generate', 'POST /ai/generate']);
@@ -154,8 +146,7 @@ describe('drafts', () => {
     await screen.findByRole('button', { name: 'Edit pattern' });
     const statement = `SELECT data::json ->> 'imageSource' AS source FROM records
       JOIN media_files ON key::text = data::json ->> 'imageKey' WHERE kind = 'pattern'`;
-    await waitFor(async () => {
-      services.clock.advanceTime(500);
+    await waitWithClocksRunning([services], async () => {
       expect(await server.call('runSql', statement)).toEqual([{ source: 'ai' }]);
     });
   });
@@ -222,7 +213,8 @@ describe('unknown stitches', () => {
 
   it('asks automatically for Pro', async () => {
     const services = await checkTwigPattern({ tier: 'pro' });
-    expect(await advanceUntilText(services, 'Every round adds up')).toBeVisible();
+    await advanceUntilText(services, 'Every round adds up');
+    expect(listModelRequests(services)).toHaveLength(1);
   });
 
   it('lets the engine find a wrong total in Explain', async () => {

@@ -1,12 +1,16 @@
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
+import { addNote, chooseMenuItem, openTracker } from '@crochet/mobile/src/features/tracker/testing/openTracker';
+import { BLANKET } from '@crochet/mobile/src/features/tracker/testing/patternTexts';
 import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { openTracker } from '../../apps/mobile/src/features/tracker/testing/openTracker';
 import { createSignedInServices } from '../support/createDeviceServices';
 import { renderTwoApps } from '../support/renderTwoApps';
 import { setUpServer } from '../support/setUpServer';
+import { waitWithClocksRunning } from '../support/waitWithClocksRunning';
+
+const MAX_SYNC_DELAY_MS = 30_000;
 
 const server = setUpServer();
 
@@ -22,6 +26,18 @@ async function createSyncedDevices(email) {
   return devices;
 }
 
+async function openBlanketOnTwoDevices(email, rowNumber) {
+  const phone = await createSignedInServices(server, { email });
+  const tablet = await createSignedInServices(server, { email });
+  storeProject(phone, { text: BLANKET, rowNumber });
+  const [phoneView, tabletView] = renderTwoApps(phone, tablet);
+  await openTracker('Ridge Blanket', phoneView);
+  await openTracker('Ridge Blanket', tabletView);
+  const waitForText = (view, text) =>
+    waitWithClocksRunning([phone, tablet], () => expect(view.queryByText(text)).toBeVisible());
+  return { tablet, phoneView, tabletView, waitForText };
+}
+
 function waitUntilSent(services) {
   return waitFor(() => expect(openTestStores(services).envelopeStore.countUnsent()).toBe(0));
 }
@@ -33,14 +49,49 @@ it('Offline sync', async () => {
   await openTracker('Scarf', tabletView);
 
   act(() => phone.network.setAirplaneMode(true));
-  await pressButton('Note', phoneView);
-  await enterText('Your note', 'Switch to the blue yarn', phoneView);
-  await pressButton('Save note', phoneView);
+  await addNote('Switch to the blue yarn', phoneView);
   await phoneView.findByText('Switch to the blue yarn');
   expect(tabletView.queryByText('Switch to the blue yarn')).toBeNull();
   act(() => phone.network.setAirplaneMode(false));
 
-  expect(await tabletView.findByText('Switch to the blue yarn', {}, { timeout: 30_000 })).toBeVisible();
+  expect(await tabletView.findByText('Switch to the blue yarn', {}, { timeout: MAX_SYNC_DELAY_MS })).toBeVisible();
+});
+
+it('Open-ended row repeat', async () => {
+  const { phoneView, tabletView, waitForText } = await openBlanketOnTwoDevices('repeat@example.com', 136);
+
+  await pressButton('Next row', phoneView);
+  await waitForText(tabletView, 'Row 137 · pattern row 5 · repeat 34');
+
+  await chooseMenuItem('All rows', tabletView);
+  await enterText('Row number', '199', tabletView);
+  await pressButton('Go to row', tabletView);
+  await pressButton(/End repeat/, tabletView);
+  await pressButton('End after row 199', tabletView);
+  await waitForText(phoneView, 'Row 199 of 200 · pattern row 3 · repeat 50');
+
+  await pressButton('Next row', phoneView);
+  await waitForText(tabletView, 'Row 200 of 200');
+  expect(tabletView.getByRole('button', { name: 'sl st in each st across' })).toBeVisible();
+});
+
+it('restores a row that a stale device has overwritten', async () => {
+  const { tablet, phoneView, tabletView, waitForText } = await openBlanketOnTwoDevices('stale@example.com', 80);
+  act(() => tablet.network.setAirplaneMode(true));
+  await chooseMenuItem('All rows', phoneView);
+  await enterText('Row number', '119', phoneView);
+  await pressButton('Go to row', phoneView);
+  await pressButton('Next row', phoneView);
+  act(() => tablet.clock.advanceTime(20_000));
+  await pressButton('Next row', tabletView);
+  act(() => tablet.network.setAirplaneMode(false));
+  await waitForText(phoneView, /^Row 81 /);
+
+  await chooseMenuItem('History', tabletView);
+  await waitForText(tabletView, /^Row 120 /);
+  await pressButton(/^Return here: Row 120 /, tabletView);
+
+  await waitForText(phoneView, /^Row 120 /);
 });
 
 it('keeps the latest row when a stale device only opens the tracker', async () => {

@@ -3,7 +3,7 @@ import { openTestAccountManager } from '@crochet/mobile/src/testing/openTestStor
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
-import { setUpSyncServer } from '../sync/TestDevice';
+import { dropRequest, setUpSyncServer } from '../sync/TestDevice';
 
 const PLAN = { period: 'month', displayPrice: '£3.99', trial: null };
 
@@ -75,11 +75,8 @@ describe('when the connection fails after the payment', () => {
   let outcome;
 
   beforeEach(async () => {
-    const { interceptRequest } = services.network;
-    services.network.interceptRequest = (request, sendRequest) =>
-      request === 'POST /billing/purchases' ? Promise.reject(new TypeError('Network request failed')) : sendRequest();
+    services.network.interceptOnce('POST /billing/purchases', dropRequest);
     outcome = await manager.purchasePlan(PLAN);
-    services.network.interceptRequest = interceptRequest;
   });
 
   it('leaves the transaction unfinished', () => {

@@ -63,18 +63,6 @@ export class TestDevice {
   countRequests(request) {
     return this.services.network.sentRequests.filter((sent) => sent === request).length;
   }
-
-  /** Passes the next request named `request` through `handleRequest(sendRequest)`. */
-  interceptOnce(request, handleRequest) {
-    let isPending = true;
-    this.services.network.interceptRequest = (candidate, sendRequest) => {
-      if (!isPending || candidate !== request) {
-        return sendRequest();
-      }
-      isPending = false;
-      return handleRequest(sendRequest);
-    };
-  }
 }
 
 export function dropRequest() {

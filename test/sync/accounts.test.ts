@@ -248,7 +248,7 @@ describe('photos', () => {
 
   it('marks a failed upload, and retries it on reconnect', async () => {
     const [phone] = await createDevices(server, 1);
-    phone.interceptOnce(UPLOAD, dropRequest);
+    phone.services.network.interceptOnce(UPLOAD, dropRequest);
     phone.start();
     const { storageKey } = addPhoto(phone);
     await waitForUploadState(phone, storageKey, 'failed');

@@ -88,11 +88,11 @@ class Simulation {
           });
         },
       };
-      device.interceptOnce(REQUESTS[action], handlers[fault]);
+      device.services.network.interceptOnce(REQUESTS[action], handlers[fault]);
       const completion = (action === 'pull' ? device.pullChanges() : device.pushChanges()).catch(ignoreConnectionError);
       completion.then(resolve, reject);
     });
-    device.interceptOnce(REQUESTS[action], (sendRequest) => sendRequest());
+    device.services.network.interceptOnce(REQUESTS[action], (sendRequest) => sendRequest());
   }
 
   async deliverMessages(isSelected) {

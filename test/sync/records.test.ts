@@ -122,7 +122,9 @@ describe('interruptions', () => {
   it('sends an edit that was made during an upload', async () => {
     const { phone, tablet, noteId } = await createDevicesWithNote();
     phone.editNote(noteId, 'Being sent');
-    phone.interceptOnce(PUSH, (sendRequest) => sendRequest().finally(() => phone.editNote(noteId, 'Typed meanwhile')));
+    phone.services.network.interceptOnce(PUSH, (sendRequest) =>
+      sendRequest().finally(() => phone.editNote(noteId, 'Typed meanwhile')),
+    );
 
     await syncDevices(phone, phone, tablet);
 
@@ -132,7 +134,7 @@ describe('interruptions', () => {
   it('makes no conflict copy of its own write after a lost reply', async () => {
     const { phone, noteId } = await createDevicesWithNote();
     phone.editNote(noteId, 'First edit');
-    phone.interceptOnce(PUSH, dropReply);
+    phone.services.network.interceptOnce(PUSH, dropReply);
     await expect(phone.pushChanges()).rejects.toMatchObject({ code: 'unreachable' });
     phone.restart();
     phone.editNote(noteId, 'Second edit');
@@ -270,7 +272,7 @@ describe('scheduling', () => {
   it('retries after the server was unreachable', async () => {
     const [phone] = await createDevices(server, 1);
     phone.addNote('Note');
-    phone.interceptOnce(PUSH, dropRequest);
+    phone.services.network.interceptOnce(PUSH, dropRequest);
     phone.start();
     await expect.poll(() => phone.syncClient.getStatus().connection).toBe('failed');
 

@@ -1,6 +1,5 @@
-import { DEFAULT_SETTINGS, deriveRecordId } from '@crochet/contracts';
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
-import { expandSection, importPattern } from '@crochet/pattern';
+import { expandSection } from '@crochet/pattern';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -9,25 +8,22 @@ import Svg from 'react-native-svg';
 import { ServicesContext } from '../../hooks/useServices';
 import { StoresContext } from '../../hooks/useStores';
 import { openTestStores } from '../../testing/openTestStores';
+import { storeSettings } from '../../testing/storeSettings';
+import { createPattern } from '../tracker/testing/builders';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartPreview } from './ChartPreview';
 import { ChartView } from './ChartView';
 import { PathLayers } from './PathLayers';
 
-function createContent(text) {
-  let idCount = 0;
-  return importPattern(text, { createId: () => `id-${idCount++}` });
-}
-
-const BLANKET = createContent(`Ch 201.
+const BLANKET = createPattern(`Ch 201.
 Row 1: Sc in 2nd ch from hook and in each ch across, turn. (200)
 Rows 2-200: Ch 1, sc in each st across, turn. (200)`);
-const DISC = createContent('Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc x 6 (12)');
+const DISC = createPattern('Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc x 6 (12)');
 
 function renderWithSettings(element, settings) {
   const services = createFakeServices();
+  storeSettings(services, settings);
   const stores = openTestStores(services);
-  stores.recordStore.saveRecord('settings', deriveRecordId('settings'), { ...DEFAULT_SETTINGS, ...settings });
   const wrapper = ({ children }) => (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <ServicesContext value={services}>

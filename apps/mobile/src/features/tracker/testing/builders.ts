@@ -27,6 +27,12 @@ export function advanceTimes(cursor, tapCount, tapUnit = 'stitch') {
   return tapCount === 0 ? cursor : advanceTimes(advanceCursor(cursor, tapUnit), tapCount - 1, tapUnit);
 }
 
+/** Stores one of the user's own patterns on the device before a launch. */
+export function storePattern(services, text) {
+  const pattern = createPattern(text);
+  openTestStores(services).recordStore.saveRecord('pattern', pattern.id, pattern);
+}
+
 /** Stores a project on the device before a launch, and returns its id. Without `text` the project is blank. */
 export function storeProject(services, { name, text = null, rowNumber = 1 }) {
   const stores = openTestStores(services);
