@@ -46,7 +46,9 @@ try {
 
   reportResult('Permissions', findPermissionErrors(readDeclaredPermissions(outputDirectory), sourcePaths));
 
-  runTool(['node', CODEGEN_SCRIPT, '-p', APP_DIRECTORY, '-t', 'all', '-o', join(outputDirectory, 'codegen')]);
+  runTool(['node', CODEGEN_SCRIPT, '-p', APP_DIRECTORY, '-t', 'all', '-o', join(outputDirectory, 'codegen')], {
+    temporaryDirectory: outputDirectory,
+  });
   reportResult('Codegen');
 } finally {
   rmSync(outputDirectory, { recursive: true });

@@ -28,7 +28,7 @@ export function readDeclaredPermissions(copyDirectory: string): string[] {
     recursive: true,
     filter: (path) => !GENERATED_DIRECTORIES.includes(relative(APP_DIRECTORY, path)),
   });
-  runTool(['expo', 'prebuild', '--no-install'], copyDirectory);
+  runTool(['expo', 'prebuild', '--no-install'], { workingDirectory: copyDirectory, temporaryDirectory: copyDirectory });
 
   const iosDirectory = join(copyDirectory, 'ios');
   const infoPlists = readdirSync(iosDirectory, { recursive: true, encoding: 'utf8' })

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
@@ -12,15 +13,21 @@ const TOOL_ENVIRONMENT = {
   EXPO_PUBLIC_API_URL: 'https://crochet.invalid',
 };
 
+interface ToolOptions {
+  workingDirectory?: string;
+  /** For a program that does not remove its temporary files. */
+  temporaryDirectory?: string;
+}
+
 /** Runs a program from node_modules/.bin or PATH and returns its stdout. Throws if it exits with a non-zero code. */
 export function runTool(
   [program, ...programArguments]: [string, ...string[]],
-  workingDirectory = APP_DIRECTORY,
+  { workingDirectory = APP_DIRECTORY, temporaryDirectory = tmpdir() }: ToolOptions = {},
 ): string {
   const searchPath = [join(ROOT_DIRECTORY, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   return execFileSync(program, programArguments, {
     cwd: workingDirectory,
-    env: { ...process.env, ...TOOL_ENVIRONMENT, PATH: searchPath },
+    env: { ...process.env, ...TOOL_ENVIRONMENT, PATH: searchPath, TMPDIR: temporaryDirectory },
     stdio: ['ignore', 'pipe', 'inherit'],
     encoding: 'utf8',
     maxBuffer: Infinity,

@@ -13,7 +13,9 @@ import { ROOT_DIRECTORY, runTool } from '../../scripts/native/runTool';
 const PREVIEW_DIRECTORY = join(ROOT_DIRECTORY, 'dev/preview');
 const [A_SECONDS, B_SECONDS] = [4, 6.5];
 
-runTool(['expo', 'export', '--platform', 'web', '--no-minify', '--max-workers', '2'], PREVIEW_DIRECTORY);
+runTool(['expo', 'export', '--platform', 'web', '--no-minify', '--max-workers', '2'], {
+  workingDirectory: PREVIEW_DIRECTORY,
+});
 const site = await serveDirectory(join(PREVIEW_DIRECTORY, 'dist'));
 const browser = await launchChromium();
 after(() => Promise.all([browser.close(), site.close()]));
