@@ -82,10 +82,10 @@ async function requestTranscript(model: TranscriptionModel, audio: Buffer, abort
 }
 
 async function requestImage(model: ImageModel, prompt: string, abortSignal: AbortSignal): Promise<Uint8Array> {
-  // Google ignores `size`, and makes square images by default.
-  const { image } = await generateImage({ model, prompt, size: '1024x1024', maxRetries, abortSignal }).catch(
-    rejectWithApiError,
-  );
+  // Google makes square images by default, and the SDK logs a warning for each request to it that has a `size`.
+  const isGoogle = typeof model === 'object' && model.provider.startsWith('google');
+  const size = isGoogle ? undefined : '1024x1024';
+  const { image } = await generateImage({ model, prompt, size, maxRetries, abortSignal }).catch(rejectWithApiError);
   return image.uint8Array;
 }
 
