@@ -1,7 +1,10 @@
 // Keeps Node's global fetch; expo/fetch is a stub under jest-expo.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// For the workers. Babel and React allocate heavily, so a larger young generation saves garbage collections.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const ESM_PACKAGES = ['ofetch', 'react-error-boundary', 'uuid', 'lucide-react-native'];
+const COMPILED_FILES = ['/lib/commonjs/.+\\.js$', '/react-native/Libraries/Renderer/implementations/'];
 
 const BABEL_OPTIONS = {
   configFile: require.resolve('./test/support/babel.config.cjs'),
@@ -22,8 +25,7 @@ function createProject(platform) {
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       ...transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`)),
-      // These builds are already compiled.
-      '/node_modules/[^/]+/lib/commonjs/',
+      ...COMPILED_FILES,
     ],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

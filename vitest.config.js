@@ -5,6 +5,8 @@ export default defineConfig({
     // Importing takes longer than most test files, so the files of a worker share their modules.
     isolate: false,
     maxWorkers: 2,
+    // A larger young generation saves garbage collections.
+    execArgv: ['--max-semi-space-size=64'],
     projects: [
       {
         extends: true,
@@ -32,6 +34,7 @@ export default defineConfig({
           include: ['{apps,dev}/server/**/*.test.ts', 'test/admin/*.test.ts'],
           globalSetup: 'apps/server/src/testing/globalSetup.ts',
           setupFiles: 'apps/server/src/testing/fileSetup.ts',
+          env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 30_000 } },

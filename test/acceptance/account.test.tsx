@@ -1,6 +1,8 @@
 import { sendMagicLinkEndpoint } from '@crochet/contracts';
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { FakeIdentityProvider } from '@crochet/fakes/FakeIdentityProvider';
+import { requestSignInLink } from '@crochet/mobile/src/features/account/testing/requestSignInLink';
+import { openSettings } from '@crochet/mobile/src/features/settings/testing/openSettings';
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
 import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import {
@@ -13,8 +15,6 @@ import {
 } from '@crochet/mobile/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { requestSignInLink } from '../../apps/mobile/src/features/account/testing/requestSignInLink';
-import { openSettings } from '../../apps/mobile/src/features/settings/testing/openSettings';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 

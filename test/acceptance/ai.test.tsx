@@ -1,3 +1,4 @@
+import { requestSignInLink } from '@crochet/mobile/src/features/account/testing/requestSignInLink';
 import { HAS_AI_CONSENT } from '@crochet/mobile/src/features/ai/aiConsent';
 import { DRAFT_HISTORY_KEYS } from '@crochet/mobile/src/features/ai/drafts/draftHistory';
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
@@ -5,7 +6,6 @@ import { openTestAccountManager, openTestStores } from '@crochet/mobile/src/test
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { requestSignInLink } from '../../apps/mobile/src/features/account/testing/requestSignInLink';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 import { waitWithClocksRunning } from '../support/waitWithClocksRunning';

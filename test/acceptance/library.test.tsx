@@ -5,12 +5,12 @@ import { createPatternEndpoint, sendMagicLinkEndpoint, updatePatternEndpoint } f
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { emptyCatalog } from '@crochet/fakes/emptyCatalog';
 import { bundledCatalog } from '@crochet/mobile/catalog';
+import { searchLibrary } from '@crochet/mobile/src/features/library/testing/searchLibrary';
 import { openTestAccountManager } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { createRows, createSource } from '@crochet/server/modules/catalog/testing/createSource';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { searchLibrary } from '../../apps/mobile/src/features/library/testing/searchLibrary';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 

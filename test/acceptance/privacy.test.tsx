@@ -2,12 +2,12 @@ import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { FakeAdBanner } from '@crochet/fakes/FakeAdBanner';
 import { FakeAds } from '@crochet/fakes/FakeAds';
 import { bundledCatalog } from '@crochet/mobile/catalog';
+import { searchLibrary } from '@crochet/mobile/src/features/library/testing/searchLibrary';
+import { openSettings } from '@crochet/mobile/src/features/settings/testing/openSettings';
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
 import { openTab, pressButton, renderApp } from '@crochet/mobile/src/testing/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { searchLibrary } from '../../apps/mobile/src/features/library/testing/searchLibrary';
-import { openSettings } from '../../apps/mobile/src/features/settings/testing/openSettings';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 

@@ -1,13 +1,13 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { bundledCatalog } from '@crochet/mobile/catalog';
+import { searchLibrary } from '@crochet/mobile/src/features/library/testing/searchLibrary';
+import { openSettings } from '@crochet/mobile/src/features/settings/testing/openSettings';
 import { listActiveProjects } from '@crochet/mobile/src/features/subscription/projectLimit';
 import { storeProject } from '@crochet/mobile/src/features/tracker/testing/builders';
 import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { searchLibrary } from '../../apps/mobile/src/features/library/testing/searchLibrary';
-import { openSettings } from '../../apps/mobile/src/features/settings/testing/openSettings';
 import { createOnlineServices, createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 

@@ -1,6 +1,7 @@
 import { createFakeServices } from '@crochet/fakes/createFakeServices';
 import { PALETTE_DRAFT } from '@crochet/mobile/src/features/palettes/paletteDraft';
 import { createUserPattern } from '@crochet/mobile/src/features/patterns/createUserPattern';
+import { openMyPatterns } from '@crochet/mobile/src/features/patterns/testing/openMyPatterns';
 import { getAlternatesKey } from '@crochet/mobile/src/storage/ValueStore';
 import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
@@ -8,7 +9,6 @@ import { importPattern } from '@crochet/pattern';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { openMyPatterns } from '../../apps/mobile/src/features/patterns/testing/openMyPatterns';
 import { createSignedInServices } from '../support/createDeviceServices';
 import { setUpServer } from '../support/setUpServer';
 

@@ -2,7 +2,7 @@ import { createNote, listNoteTexts } from '@crochet/mobile/src/storage/testing/b
 import { AccountManager } from '@crochet/mobile/src/sync/AccountManager';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 
-import { createSignedInServices } from '../support/createDeviceServices';
+import { createAccountServices } from '../support/createDeviceServices';
 import { HostedServer } from '../support/HostedServer';
 
 /** The app without its screens. It syncs only when told to, until `start` is called. */
@@ -83,15 +83,8 @@ export async function syncDevices(...devices) {
   }
 }
 
-/** Returns devices that are signed in to one new account and whose clocks agree. */
 export async function createDevices(server, deviceCount = 2) {
-  const email = `${crypto.randomUUID()}@example.com`;
-  const allServices = await Promise.all(
-    Array.from({ length: deviceCount }, () => createSignedInServices(server, { email })),
-  );
-  const time = Date.now();
-  allServices.forEach(({ clock }) => clock.advanceTime(time - clock.getTime()));
-  return allServices.map((services) => new TestDevice(services));
+  return (await createAccountServices(server, deviceCount)).map((services) => new TestDevice(services));
 }
 
 /** The Vitest counterpart of `setUpServer`. */

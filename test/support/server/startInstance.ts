@@ -1,6 +1,5 @@
 import { createUserSession, type UserOptions } from '@crochet/dev-server/createUserSession';
 import { createDevDependencies } from '@crochet/dev-server/createDevDependencies';
-import { AdjustableClock } from '@crochet/dev-server/fakes/AdjustableClock';
 import { FakeAiModels, type ModelKind } from '@crochet/dev-server/fakes/FakeAiModels';
 import { FakeIdentityProvider } from '@crochet/dev-server/fakes/FakeIdentityProvider';
 import { FakeMailer } from '@crochet/dev-server/fakes/FakeMailer';
@@ -12,12 +11,10 @@ import type { Environment } from '@crochet/server/settings/environment';
  * `controls` through `server.call`, so their arguments and results must be JSON.
  */
 export async function startInstance(environment: Environment) {
-  const clock = new AdjustableClock();
   const mailer = new FakeMailer();
   const aiModels = new FakeAiModels();
   const server = await createServer({
     ...createDevDependencies(environment),
-    clock,
     mailer,
     aiModels,
     identityProviders: { apple: new FakeIdentityProvider(), google: new FakeIdentityProvider() },
@@ -30,7 +27,6 @@ export async function startInstance(environment: Environment) {
     setUnavailableAiModels: (kinds: ModelKind[]) => {
       aiModels.unavailableKinds = kinds;
     },
-    setTime: (time: number | string) => clock.setTime(new Date(time)),
     runSql: async (statement: string, values?: unknown[]) =>
       (await context.database.systemPool.query(statement, values)).rows,
   };

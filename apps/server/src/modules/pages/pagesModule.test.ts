@@ -1,18 +1,16 @@
-import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createTestServer } from '../../testing/createTestServer';
 import { createTestUser } from '../../testing/createTestUser';
-import { launchChromium } from '../../testing/launchChromium';
+import { setUpBrowser } from '../../testing/setUpBrowser';
 import { requestCode, verifyCode } from '../auth/testing/signIn';
 
-const browser = await launchChromium();
-
-afterAll(() => browser.close());
+const browser = setUpBrowser();
 
 async function openPage(server, path) {
-  const page = await browser.newPage({ baseURL: await server.listen({ host: '127.0.0.1', port: 0 }) });
-  onTestFinished(() => page.close());
-  await page.goto(path);
+  const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+  const page = await browser.openPage();
+  await page.goto(serverUrl + path);
   return page;
 }
 
@@ -45,7 +43,7 @@ describe('the account deletion page', () => {
     await page.getByRole('button', { name: 'E-mail me the link' }).click();
     await page.getByRole('heading', { name: 'Check your e-mail' }).waitFor();
     const { pathname, hash } = new URL(server.context.mailer.getMagicLink(user.email).url);
-    await page.goto(pathname + hash);
+    await page.goto(server.listeningOrigin + pathname + hash);
     await page.getByRole('button', { name: 'Delete my account' }).click();
     await page.getByRole('heading', { name: 'Your account is deleted' }).waitFor();
 

@@ -4,6 +4,7 @@ import { FakeAiModels } from '@crochet/dev-server/fakes/FakeAiModels';
 import { SAMPLE_PROPOSAL } from '@crochet/dev-server/fakes/sampleAiOutputs';
 import { vi } from 'vitest';
 
+import { createFileForm } from '../../../testing/createFileForm';
 import { createTestServer } from '../../../testing/createTestServer';
 import { createTestUser } from '../../../testing/createTestUser';
 
@@ -31,9 +32,7 @@ export function sendAiRequest(user, operation, payload, query = {}) {
 }
 
 export function sendAiUpload(user, operation, bytes) {
-  const payload = new FormData();
-  payload.set('file', new Blob([bytes]), 'upload');
-  return sendAiRequest(user, operation, payload);
+  return sendAiRequest(user, operation, createFileForm(bytes));
 }
 
 export async function getUsedCounts(user) {
