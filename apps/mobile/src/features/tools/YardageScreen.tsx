@@ -1,10 +1,10 @@
-import { calculateYardage, YARDAGE_MARGIN } from '@crochet/calculators';
+import { calculateYardage, type Yardage, YARDAGE_MARGIN } from '@crochet/calculators';
 import { type ReactElement, useState } from 'react';
 
 import { formatPercentage } from '../../formatting/formatText';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
-import { formatYarnLength, YARN_UNITS } from '../patterns/formatMeasurements';
+import { formatYarnLength, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeYardage } from './describeResults';
@@ -73,18 +73,7 @@ export function YardageScreen(): ReactElement {
       <Button label="Choose a standard size" variant="text" onPress={() => setIsChoosingSize(true)} />
       {yardage && text ? (
         <ResultCard {...text}>
-          <ComparisonBars
-            reference={{
-              label: 'The fabric alone',
-              value: yardage.fabricMeters,
-              valueText: formatYarnLength(yardage.fabricMeters, units),
-            }}
-            result={{
-              label: `With a ${formatPercentage(YARDAGE_MARGIN)} margin`,
-              value: yardage.totalMeters,
-              valueText: formatYarnLength(yardage.totalMeters, units),
-            }}
-          />
+          <MarginBars yardage={yardage} units={units} />
         </ResultCard>
       ) : (
         <PendingResult
@@ -96,5 +85,16 @@ export function YardageScreen(): ReactElement {
         <SizePresetSheet units={units} onSelect={applyPreset} onClose={() => setIsChoosingSize(false)} />
       )}
     </CalculatorScreen>
+  );
+}
+
+function MarginBars({ yardage, units }: { yardage: Yardage; units: Units }): ReactElement {
+  const { fabricMeters, totalMeters } = yardage;
+  const marginLabel = `With a ${formatPercentage(YARDAGE_MARGIN)} margin`;
+  return (
+    <ComparisonBars
+      reference={{ label: 'The fabric alone', value: fabricMeters, valueText: formatYarnLength(fabricMeters, units) }}
+      result={{ label: marginLabel, value: totalMeters, valueText: formatYarnLength(totalMeters, units) }}
+    />
   );
 }
