@@ -1,12 +1,12 @@
 import { type RecordData, type RecordKind, RESTORE_PERIOD_DAYS } from '@crochet/contracts';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useStores } from '../hooks/useStores';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { HStack } from './Stack';
 import { Text } from './Text';
+import { WrappingColumn } from './WrappingColumn';
 
 interface RecentlyDeletedProps<Kind extends RecordKind> {
   kind: Kind;
@@ -37,10 +37,10 @@ export function RecentlyDeleted<Kind extends RecordKind>({
         <Sheet title="Recently deleted" onClose={() => setIsOpen(false)}>
           <Text color="textSecondary">These are kept for {RESTORE_PERIOD_DAYS} days after you delete them.</Text>
           {records.map(({ id, data }) => (
-            <HStack key={id}>
-              <Text variant="bodyBold" style={styles.name}>
-                {getName(data)}
-              </Text>
+            <HStack key={id} gap="none" justify="flex-end" wrap>
+              <WrappingColumn minWidth={120}>
+                <Text variant="bodyBold">{getName(data)}</Text>
+              </WrappingColumn>
               <Button
                 label="Restore"
                 accessibilityLabel={`Restore ${getName(data)}`}
@@ -54,5 +54,3 @@ export function RecentlyDeleted<Kind extends RecordKind>({
     </>
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });
