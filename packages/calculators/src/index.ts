@@ -10,7 +10,7 @@ export * from './palette/colors';
 export * from './palette/palette';
 export type { Dimensions } from './resize/dimensions';
 export * from './resize/listYarnSizes';
-export { planResize, type ResizePlan } from './resize/planResize';
+export { planResize, planResizeInSteps, type ResizePlan } from './resize/planResize';
 export * from './resize/ResizeError';
 export * from './resize/resizePattern';
 export { classifySurface, estimateDrape } from './yarn/drape';

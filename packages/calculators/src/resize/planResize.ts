@@ -1,5 +1,5 @@
-import { AssemblyError, findStandardSize } from '@crochet/geometry';
-import type { ShapedPiece } from '@crochet/geometry/model';
+import { AssemblyError, findStandardSize, type Task } from '@crochet/geometry';
+import { completeTask, listWorkedPiecesInSteps, type ShapedPiece } from '@crochet/geometry/model';
 import { type Gauge, type PatternContent, PatternError } from '@crochet/pattern';
 
 import {
@@ -74,21 +74,23 @@ function isToy({ assembly, sections }: PatternContent, piece: Piece, main: Shape
 }
 
 /** Rewrites and verifies the rows of every piece, for a main piece that grows by `scales`. */
-export function rewritePieces(
+export function* rewritePieces(
   { main, dependents, context }: ResizePlan,
   scales: Scales,
   lengthScale: number,
-): BuiltContent & { scales: Scales } {
+): Task<BuiltContent & { scales: Scales }> {
   const mainDraft = main.resize(scales, lengthScale);
   const drafts = [mainDraft, ...dependents.map((resizeDependent) => resizeDependent(mainDraft.scales, lengthScale))];
   const { stitches, rows } = mainDraft.scales;
   const itemScales = isSeamedEndToEnd(getMainPiece(context.content))
     ? { horizontal: rows, vertical: stitches }
     : { horizontal: stitches, vertical: rows };
+  yield;
   const built = buildContent(drafts, itemScales, context);
+  yield;
   return {
     ...built,
-    content: verifyResized(
+    content: yield* verifyResized(
       built.content,
       drafts.flatMap((draft) => draft.rows),
       context,
@@ -98,9 +100,11 @@ export function rewritePieces(
 }
 
 /** @throws {ResizeError} When no size of `pattern` can be written. */
-function analyzePattern(pattern: PatternContent): PatternAnalysis {
-  const { content, finishingTexts } = removeDerivedSteps(pattern);
+function* analyzePattern(pattern: PatternContent): Task<PatternAnalysis> {
+  const { content, finishingTexts } = yield* removeDerivedSteps(pattern);
+  yield;
   const context = createResizeContext(content);
+  yield;
   const [piece] = context.pieces;
   if (!piece) {
     throw new ResizeError('unverified', 'the pattern has no rows');
@@ -109,6 +113,7 @@ function analyzePattern(pattern: PatternContent): PatternAnalysis {
     throw new ResizeError('hasSizes', 'the pattern lists several sizes');
   }
   assertVerified(piece);
+  yield* listWorkedPiecesInSteps(content);
   const shaped = getMainPiece(content);
   const { motifs } = shaped.definition;
   const fitKind = findStandardSize(content.assembly?.fit)?.kind;
@@ -147,7 +152,7 @@ function planLengthOnly({ context, piece, shaped }: PatternAnalysis): PiecePlans
 }
 
 /** @throws {ResizeError} Unless `piecePlans` can be rewritten at `TRIAL_SCALES`. */
-function createPlan(analysis: PatternAnalysis, piecePlans: PiecePlans): ResizePlan {
+function* createPlan(analysis: PatternAnalysis, piecePlans: PiecePlans): Task<ResizePlan> {
   const { context, finishingTexts, piece, shaped, growing } = analysis;
   const { content } = context;
   const { main } = piecePlans;
@@ -161,6 +166,7 @@ function createPlan(analysis: PatternAnalysis, piecePlans: PiecePlans): ResizePl
     throw new ResizeError('fixedDesign', 'the stitches and the rows must change together, and cannot');
   }
   const gauge = getWorkingGauge(content, piece);
+  yield;
   const plan = {
     ...piecePlans,
     original: isModeled ? measureAssembledItem(content, isSideways) : measureByGauge(piece, main, gauge),
@@ -172,14 +178,17 @@ function createPlan(analysis: PatternAnalysis, piecePlans: PiecePlans): ResizePl
     context,
     finishingTexts,
   };
-  TRIAL_SCALES.forEach((scale) => rewritePieces(plan, { stitches: scale, rows: scale }, scale));
+  for (const scale of TRIAL_SCALES) {
+    yield;
+    yield* rewritePieces(plan, { stitches: scale, rows: scale }, scale);
+  }
   return plan;
 }
 
-/** Returns the result of `operation`, or the reason for which the pattern or the size was rejected. */
-export function catchResizeError<Result>(operation: () => Result): Result | ResizeError {
+/** Returns the result of the task, or the reason for which the pattern or the size was rejected. */
+export function* catchResizeError<Result>(createTask: () => Task<Result>): Task<Result | ResizeError> {
   try {
-    return operation();
+    return yield* createTask();
   } catch (error) {
     if (error instanceof AssemblyError || error instanceof PatternError) {
       return new ResizeError('sizeUnavailable', error.message);
@@ -192,22 +201,28 @@ export function catchResizeError<Result>(operation: () => Result): Result | Resi
 }
 
 /** Falls back to changing only the length, and reports why the width cannot change if that fails too. */
-function choosePlan(analysis: PatternAnalysis): ResizePlan | ResizeError {
-  const fullPlan = catchResizeError(() => createPlan(analysis, planPieces(analysis)));
+function* choosePlan(pattern: PatternContent): Task<ResizePlan | ResizeError> {
+  const analysis = yield* analyzePattern(pattern);
+  yield;
+  const fullPlan = yield* catchResizeError(() => createPlan(analysis, planPieces(analysis)));
   if (!(fullPlan instanceof ResizeError)) {
     return fullPlan;
   }
-  const lengthPlan = catchResizeError(() => createPlan(analysis, planLengthOnly(analysis)));
+  const lengthPlan = yield* catchResizeError(() => createPlan(analysis, planLengthOnly(analysis)));
   return lengthPlan instanceof ResizeError ? fullPlan : lengthPlan;
 }
 
 /** Analyzes how `pattern` is constructed, or returns why its rows cannot be rewritten for another size. */
-export function planResize(pattern: PatternContent): ResizePlan | ResizeError {
+export function* planResizeInSteps(pattern: PatternContent): Task<ResizePlan | ResizeError> {
   if (pattern.category === 'amigurumi') {
     return new ResizeError('shaped', 'the pattern is a toy');
   }
-  const result = catchResizeError(() => choosePlan(analyzePattern(pattern)));
+  const result = yield* catchResizeError(() => choosePlan(pattern));
   return result instanceof ResizeError && result.code === 'sizeUnavailable'
     ? new ResizeError('fixedDesign', result.message)
     : result;
+}
+
+export function planResize(pattern: PatternContent): ResizePlan | ResizeError {
+  return completeTask(planResizeInSteps(pattern));
 }

@@ -1,6 +1,6 @@
-import { BODY_SIZES, findStandardSize, getSizeKey, measureFinishedSize } from '@crochet/geometry';
+import { BODY_SIZES, findStandardSize, getSizeKey, measureFinishedSize, type Task } from '@crochet/geometry';
 import { findMaximum, roundToHalf } from '@crochet/geometry/math';
-import { addInstructions, checkEdgeCountsFit } from '@crochet/geometry/model';
+import { addInstructions, checkEdgeCountsFit, completeTask } from '@crochet/geometry/model';
 import type { Assembly, Gauge, PatternContent } from '@crochet/pattern';
 
 import { type Dimensions, measureAssembledItem, type Measurement, toFinishedSize } from './dimensions';
@@ -85,7 +85,7 @@ function listSafetyNotes({ bodyPart, original, context }: ResizePlan, circumfere
   return fitsToddler && circumferenceCm < original.widthCm && !hasNote ? [SMALL_PARTS_NOTE] : [];
 }
 
-function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern {
+function* createResizedPattern(plan: ResizePlan, target: ResizeTarget): Task<ResizedPattern> {
   const {
     isModeled,
     finishingTexts,
@@ -98,7 +98,7 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
     content: rewritten,
     scales,
     updateParagraph,
-  } = rewritePieces(plan, countScales, countScales.rows / gaugeScales.rows);
+  } = yield* rewritePieces(plan, countScales, countScales.rows / gaugeScales.rows);
   const content = {
     ...rewritten,
     gauge: target.gauge ? gauge : original.gauge,
@@ -142,5 +142,5 @@ function createResizedPattern(plan: ResizePlan, target: ResizeTarget): ResizedPa
 
 /** Rewrites the pattern for the size nearest to `target` that its repeats allow. Every row of the result is verified. */
 export function resizePattern(plan: ResizePlan, target: ResizeTarget): ResizedPattern | ResizeError {
-  return catchResizeError(() => createResizedPattern(plan, target));
+  return completeTask(catchResizeError(() => createResizedPattern(plan, target)));
 }

@@ -1,3 +1,4 @@
+import type { Task } from '@crochet/geometry';
 import { getItem } from '@crochet/geometry/math';
 import {
   applyEdits,
@@ -68,16 +69,17 @@ function getLongestGap({ stitches }: ExpandedRow, previousRow: ExpandedRow | nul
 }
 
 /** The checker does not compare a first row with its chain, or a lace row with the spaces below it. */
-function assertNoNewGaps(content: PatternContent, drafts: readonly DraftRow[], context: ResizeContext): void {
+function* assertNoNewGaps(content: PatternContent, drafts: readonly DraftRow[], context: ResizeContext): Task<void> {
   const expandRow = createRowExpander(content);
   const measureGap = (expand: typeof expandRow, position: number): number =>
     getLongestGap(expand(position), position > 0 ? expand(position - 1) : null);
-  drafts.forEach(({ source, text, continuesRange }, position) => {
+  for (const [position, { source, text, continuesRange }] of drafts.entries()) {
     const isFitUnchecked = source.checked.consumedCount === null && !source.checked.source.reference && !continuesRange;
     if (isFitUnchecked && measureGap(expandRow, position) > measureGap(context.expandRow, source.position)) {
       throw new ResizeError('sizeUnavailable', `"${text}" leaves part of the previous row unworked`);
     }
-  });
+    yield;
+  }
 }
 
 /** Returns the highest interpretation cost among the rows of each original instruction. */
@@ -94,14 +96,15 @@ function getMaxCosts({ pieces }: ResizeContext): Map<DocumentRow, number> {
  *
  * @throws {ResizeError} Unless the checker reads and accepts every row as it does the original.
  */
-export function verifyResized(
+export function* verifyResized(
   draftContent: PatternContent,
   drafts: readonly DraftRow[],
   context: ResizeContext,
-): PatternContent {
+): Task<PatternContent> {
   let content = draftContent;
   let { rows } = checkRows(content);
   for (let passIndex = 0; passIndex < MAX_CORRECTION_PASS_COUNT; passIndex += 1) {
+    yield;
     const corrections = listTotalCorrections(rows, drafts);
     if (corrections.length === 0) {
       break;
@@ -120,6 +123,6 @@ export function verifyResized(
       `the checker does not verify row ${invalidRow.rowIndex}: "${invalidRow.source.text}"`,
     );
   }
-  assertNoNewGaps(content, drafts, context);
+  yield* assertNoNewGaps(content, drafts, context);
   return content;
 }

@@ -1,34 +1,28 @@
-import { planResize, ResizeError } from '@crochet/calculators';
+import { ResizeError } from '@crochet/calculators';
 import type { Pattern } from '@crochet/pattern';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
-import { Deferred } from '../../ui/Deferred';
 import { Notice } from '../../ui/Notice';
 import { ProgressCard } from '../../ui/ProgressCard';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { RESIZE_ERROR_MESSAGES } from './describeResize';
 import { ResizeEditor } from './ResizeEditor';
+import { useResizePlan } from './useResizePlan';
 import { YarnSizeTable } from './YarnSizeTable';
 
 export function ResizePatternScreen({ route }: StaticScreenProps<{ pattern: Pattern }>): ReactElement {
   const { pattern } = route.params;
-  const fallback = (
+  const plan = useResizePlan(pattern);
+  if (!plan) {
+    return (
     <Screen>
       <ScreenTitle title={pattern.title} />
       <ProgressCard message="Reading the pattern…" />
     </Screen>
   );
-  return (
-    <Deferred fallback={fallback}>
-      <ResizeOptions pattern={pattern} />
-    </Deferred>
-  );
-}
-
-function ResizeOptions({ pattern }: { pattern: Pattern }): ReactElement {
-  const plan = useMemo(() => planResize(pattern), [pattern]);
+  }
   return plan instanceof ResizeError ? (
     <Screen>
       <ScreenTitle title={pattern.title} />

@@ -1,4 +1,11 @@
-import { addInstructions, isDerivedSection, isDerivedStep, reuseWorkedPieces } from '@crochet/geometry/model';
+import type { Task } from '@crochet/geometry';
+import {
+  addInstructions,
+  isDerivedSection,
+  isDerivedStep,
+  listWorkedPiecesInSteps,
+  reuseWorkedPieces,
+} from '@crochet/geometry/model';
 import type { PatternContent, Section } from '@crochet/pattern';
 
 import { ResizeError } from '../ResizeError';
@@ -21,7 +28,7 @@ function listStepTexts(sections: readonly Section[]): string[] {
  *
  * @throws {ResizeError} When the user has reworded one of them, since deriving it again would lose the edit.
  */
-export function removeDerivedSteps(original: PatternContent): BareContent {
+export function* removeDerivedSteps(original: PatternContent): Task<BareContent> {
   const derivedSections = original.sections.filter(isDerivedSection);
   if (!original.assembly || derivedSections.length === 0) {
     return { content: original, finishingTexts: null };
@@ -30,6 +37,7 @@ export function removeDerivedSteps(original: PatternContent): BareContent {
     .filter((section) => !isDerivedSection(section))
     .map((section) => ({ ...section, steps: section.steps.filter((step) => !isDerivedStep(step)) }));
   const content = { ...original, sections };
+  yield* listWorkedPiecesInSteps(original);
   reuseWorkedPieces(content, original);
   const derivedTexts = listStepTexts(addInstructions(content, []));
   const originalTexts = listStepTexts(original.sections);
