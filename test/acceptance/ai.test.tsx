@@ -20,7 +20,7 @@ afterEach(() => server.call('setUnavailableAiModels', []));
 
 async function openStudioTool(name) {
   await openTab('AI Studio');
-  await screen.findAllByText(/free use|Included with Pro/);
+  await screen.findAllByText(/free use|Unlimited/);
   await pressButton(name);
 }
 
@@ -116,14 +116,15 @@ describe('before a request', () => {
   it('needs a connection', async () => {
     const services = await launchTool('Generate');
     act(() => services.network.setAirplaneMode(true));
+    expect(screen.getByText('Needs a connection')).toBeVisible();
     await submitPrompt();
-    expect(await screen.findByText('Needs a connection')).toBeVisible();
+    expect(await screen.findByText('Try again when you are back online.')).toBeVisible();
   });
 
   it('opens the paywall when no use is left', async () => {
     await chargeGenerateUses(await launchTool('Generate'), 3);
     await submitPrompt();
-    expect(await screen.findByText('No free Generate uses left')).toBeVisible();
+    expect(await screen.findByText('No free AI drafts left')).toBeVisible();
   });
 
   it('shows no error after the paywall is closed', async () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { listYarnSizes } from './listYarnSizes';
-import { planResize } from './planResize';
+import { planResize, planResizeInSteps } from './planResize';
 import { importLines, listLines, resizeByScale, resizeLines } from './testing/resizeText';
 
 const FIRST_ROW = ['Ch 21.', 'Row 1: Sc in 2nd ch from hook and in each ch across, turn. (20)'];
@@ -22,6 +22,12 @@ const CROWN_ROUNDS = [
   'Rnd 5: (3sc, inc) x6 (30)',
 ];
 const HAT = ['Tiny hat', ...CROWN_ROUNDS, 'Rnds 6-15: sc around (30)'];
+
+it('can be interrupted between the rows that it plans', () => {
+  const steps = [...planResizeInSteps(importLines(PLAIN_ROWS))];
+
+  expect(steps.length).toBeGreaterThan(20);
+});
 
 describe('flat pieces', () => {
   it("rewrites the chain, runs and totals in the designer's notation", () => {

@@ -29,11 +29,7 @@ export function SignInScreen({ route }: StaticScreenProps<{ reason: string } | u
         subtitle={route.params?.reason ?? (isExpired ? EXPIRED_REASON : DEFAULT_REASON)}
       />
       <SignInMethods />
-      <Button
-        label={isExpired ? 'Not now' : 'Continue without account'}
-        variant="text"
-        onPress={() => navigation.goBack()}
-      />
+      <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
     </Screen>
   );
 }

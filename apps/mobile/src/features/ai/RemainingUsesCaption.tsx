@@ -2,9 +2,9 @@ import type { AiTool } from '@crochet/contracts';
 import type { ReactElement } from 'react';
 
 import { Caption } from '../../ui/Text';
-import { useRemainingUses } from './useRemainingUses';
+import { useToolStatus } from './useToolStatus';
 
-/** Stands beside a button that costs a use of `tool`. */
+/** Stands beside a button that costs a use of `tool`. While no model can be reached, it says why instead. */
 export function RemainingUsesCaption({ tool }: { tool: AiTool }): ReactElement {
-  return <Caption align="center">{useRemainingUses(tool)}</Caption>;
+  return <Caption align="center">{useToolStatus(tool).label}</Caption>;
 }

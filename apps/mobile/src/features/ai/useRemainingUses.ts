@@ -20,7 +20,7 @@ export function useRemainingUses(tool: AiTool): string {
   });
   const remainingCount = getRemainingAiUses(usage?.usedCounts[tool] ?? 0, tier, freeLimits);
   if (remainingCount === null) {
-    return 'Included with Pro';
+    return 'Unlimited';
   }
   const uses = remainingCount === 0 ? 'No free uses' : formatCount(remainingCount, 'free use');
   return `${uses} ${usage ? 'left' : 'a month'}`;

@@ -18,7 +18,7 @@ import { StoredPhoto } from '../../ui/StoredPhoto';
 import { TextField } from '../../ui/TextField';
 import { MIN_TARGET_SIZE, RADIUS } from '../../ui/theme';
 import type { AiRequestState } from '../ai/useAiRequest';
-import { useRemainingUses } from '../ai/useRemainingUses';
+import { useToolStatus } from '../ai/useToolStatus';
 import { CHAT_DRAFT, type ChatDraft, editChatDraft, getQuestion } from './chatThread';
 import { useVoiceRecording } from './useVoiceRecording';
 import { VoiceButton } from './VoiceButton';
@@ -38,7 +38,7 @@ function describeVoiceState(isRecording: boolean, isTranscribing: boolean): stri
 
 export function ChatComposer({ request, transcription }: ChatComposerProps): ReactElement {
   const { features } = useRemoteConfig();
-  const remainingUses = useRemainingUses('chat');
+  const status = useToolStatus('chat');
   const recording = useVoiceRecording(transcription.submit);
   const [storedDraft, setDraft] = useStoredValue(CHAT_DRAFT);
   const { requestId, ...draft } = request.isPending ? CHAT_DRAFT.defaultValue : storedDraft;
@@ -75,7 +75,7 @@ export function ChatComposer({ request, transcription }: ChatComposerProps): Rea
         value={draft.text}
         onChangeText={(text) => editDraft({ text })}
         placeholder={question}
-        hint={describeVoiceState(recording.isRecording, transcription.isPending) ?? remainingUses}
+        hint={describeVoiceState(recording.isRecording, transcription.isPending) ?? status.label}
         error={
           isTooLong
             ? `Use up to ${formatInteger(MAX_CHAT_TEXT_LENGTH)} characters. For a whole pattern, use Check.`

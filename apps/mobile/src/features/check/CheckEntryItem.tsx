@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../../ui/Icon';
 import { HStack, VStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
@@ -33,29 +34,33 @@ export function CheckEntryItem({ entry, isAiAssisted = false, onApplyFix }: Chec
 /** A row that is verified or could not be checked. */
 function CheckEntryLine({ entry, isAiAssisted }: { entry: CheckEntry; isAiAssisted: boolean }): ReactElement {
   const { row, issue, unit, label, text } = entry;
+  const isStacked = useIsLargeText();
   const isVerified = row.status === 'verified';
   const reason = issue ? describeIssue(issue, unit) : 'The text does not give enough to count it.';
   const status = isVerified ? 'Adds up.' : `Not checked. ${reason}`;
   return (
-    <HStack
+    <View
       accessible
       aria-label={`${label}: ${text}. ${status}${isAiAssisted ? ' AI-assisted.' : ''}`}
-      gap="sm"
-      align="flex-start"
-      style={styles.line}
+      style={[styles.line, !isStacked && styles.columns]}
     >
-      <Icon icon={isVerified ? Check : CircleDashed} color={isVerified ? 'success' : 'textSecondary'} size={20} />
-      <Caption style={styles.label}>{label}</Caption>
-      <VStack flex={1} gap="none">
+      <HStack gap="sm" style={!isStacked && styles.labelColumn}>
+        <Icon icon={isVerified ? Check : CircleDashed} color={isVerified ? 'success' : 'textSecondary'} size={20} />
+        <Caption style={styles.label}>{label}</Caption>
+      </HStack>
+      <VStack gap="none" style={styles.text}>
         <Text>{text}</Text>
         {isAiAssisted && <AiAssistedBadge />}
         {!isVerified && <Caption>{status}</Caption>}
       </VStack>
-    </HStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { paddingVertical: SPACING.xs },
-  label: { minWidth: 64, maxWidth: '30%', lineHeight: TEXT_VARIANTS.body.lineHeight },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  labelColumn: { minWidth: 92, maxWidth: '40%' },
+  text: { flexShrink: 1 },
+  label: { flexShrink: 1, lineHeight: TEXT_VARIANTS.body.lineHeight },
 });

@@ -84,7 +84,7 @@ function isIssueOrContext({ row }: CheckEntry, index: number, entries: CheckEntr
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
   heading: { paddingTop: SPACING.sm },
   entry: { paddingBottom: SPACING.sm },
 });

@@ -41,14 +41,14 @@ export function IssueCard({ issue, unit, sizeName, onApplyFix }: IssueCardProps)
         <HStack gap="sm">
           <Icon icon={TriangleAlert} color="warning" size={20} />
           <Heading variant="bodyBold" color="warning" style={styles.title}>
-            {getUnnumberedLabel(issue.source) ?? `${capitalize(unit)} ${rowIndex}`}: {ISSUE_TITLES[kind]}
+            {getUnnumberedLabel(issue.source) ?? `${capitalize(unit)} ${rowIndex}`}
+            {sizeName !== undefined && `, size ${sizeName}`}: {ISSUE_TITLES[kind]}
           </Heading>
         </HStack>
         <RowDiff side="original" originalText={originalText} correctedText={fixes[0]?.text ?? originalText} />
         <Text>{describeIssue(issue, unit)}</Text>
         <Caption>
           Expected {expected} · found {found}
-          {sizeName !== undefined && ` · in size ${sizeName}`}
         </Caption>
       </VStack>
       {visibleFixes.map((fix, index) => (

@@ -1,5 +1,7 @@
 import { type CheckSummary, formatCount, type RowUnit } from '@crochet/pattern';
 
+import { joinLabelParts, preventLineBreaks } from '../../formatting/formatText';
+
 /** Returns the headline of a check. It never says that all is well while a row is unchecked. */
 export function getSummaryTitle({ verifiedCount, issueCount, uncheckedCount }: CheckSummary, unit: RowUnit): string {
   if (issueCount > 0) {
@@ -15,5 +17,6 @@ export function getSummaryTitle({ verifiedCount, issueCount, uncheckedCount }: C
 }
 
 export function formatSummaryCounts({ verifiedCount, issueCount, uncheckedCount }: CheckSummary): string {
-  return `${verifiedCount} correct · ${issueCount} to fix · ${uncheckedCount} not checked`;
+  const counts = [`${verifiedCount} correct`, `${issueCount} to fix`, `${uncheckedCount} not checked`];
+  return joinLabelParts(counts.map(preventLineBreaks));
 }

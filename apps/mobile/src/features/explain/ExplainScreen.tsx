@@ -1,13 +1,15 @@
 import type { RowChip } from '@crochet/pattern';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { AlternateDraftNotice } from '../../ui/AlternateDraftNotice';
+import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { VStack } from '../../ui/Stack';
-import { Heading, Text } from '../../ui/Text';
+import { Heading } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { TokenAssistance } from '../ai/tokens/TokenAssistance';
 import { PatternTextField } from '../check/PatternTextField';
@@ -25,7 +27,7 @@ export function ExplainScreen(): ReactElement {
   const {
     explanation,
     assumedTermsStyle,
-    hasFurtherRows,
+    hasOmittedLines,
     textError,
     previousCountError,
     termsStyle,
@@ -41,7 +43,7 @@ export function ExplainScreen(): ReactElement {
           placeholder="[sc, inc] × 6 (18)"
           value={draft.text}
           onChangeText={(text) => setDraft({ ...draft, text })}
-          hint={hasFurtherRows ? 'This explains the first row. For a whole pattern, use Check.' : undefined}
+          hint={hasOmittedLines ? 'This explains the first numbered row. For a whole pattern, use Check.' : undefined}
           error={textError}
           style={styles.input}
         />
@@ -76,9 +78,11 @@ export function ExplainScreen(): ReactElement {
           {explanation.steps.length > 0 && <RowStepsCard explanation={explanation} rowTermsStyle={termsStyle} />}
         </>
       ) : (
-        <Text color="textSecondary">
-          Paste or type one row. It is split into parts that you can tap for steps, tips and the chart symbol.
-        </Text>
+        <EmptyState
+          icon={TextSearch}
+          title="Stuck on a row?"
+          message="Paste or type it above. Then tap any part of it for steps, tips and the chart symbol."
+        />
       )}
       {selectedChip && (
         <ExplanationSheet

@@ -39,8 +39,19 @@ it('explains the first of several rows', () => {
 
   expect(explainDraft({ text, previousCountText: '' }, 'US')).toMatchObject({
     instruction: 'inc x 6 (12)',
-    hasFurtherRows: true,
+    hasOmittedLines: true,
   });
+});
+
+it.each(['Head', 'sc 6 (6)'])('omits the line "%s" above the only numbered row', (line) => {
+  expect(explainDraft({ text: `${line}\nRnd 2: inc x 6 (12)`, previousCountText: '' }, 'US')).toMatchObject({
+    instruction: 'inc x 6 (12)',
+    hasOmittedLines: true,
+  });
+});
+
+it('does not count a final line break as an omitted line', () => {
+  expect(explainDraft({ text: 'Rnd 2: inc x 6 (12)\n', previousCountText: '' }, 'US').hasOmittedLines).toBe(false);
 });
 
 it('does not compare one row of a range with the total of its last row', () => {

@@ -42,17 +42,17 @@ export interface DraftExplanation {
   assumedTermsStyle?: TermsStyle;
   /** The row without its label. */
   instruction?: string;
-  /** True when further rows follow the explained one. */
-  hasFurtherRows?: boolean;
+  /** True when the text has lines before or after the explained row. */
+  hasOmittedLines?: boolean;
   textError?: string;
   previousCountError?: string;
 }
 
-/** Returns the lines before the second row label. */
+/** Returns the lines of the first row that has a label, or all of `text` if none has. */
 function getFirstRow(text: string): string {
   const lines = text.trim().split('\n');
   const labelIndexes = lines.flatMap((line, index) => (splitRowLabel(line).label ? index : []));
-  return labelIndexes.length > 1 ? lines.slice(labelIndexes[0], labelIndexes[1]).join('\n') : text;
+  return labelIndexes.length > 0 ? lines.slice(labelIndexes[0], labelIndexes[1]).join('\n') : text;
 }
 
 /** The total after "Rows 3-5" is that of the last row, so it says nothing about one pass of a row that changes the count. */
@@ -85,7 +85,7 @@ function explainText(text: string, options: ExplainRowOptions, assumedTermsStyle
       termsStyle,
       assumedTermsStyle: isAmbiguous ? assumedTermsStyle : undefined,
       instruction,
-      hasFurtherRows: rowText !== text,
+      hasOmittedLines: rowText.trim() !== text.trim(),
     };
   } catch (error) {
     return { textError: getErrorMessage(error) };

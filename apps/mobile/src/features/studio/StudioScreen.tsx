@@ -17,7 +17,7 @@ import { SwitchField } from '../../ui/SwitchField';
 import { HAS_AI_CONSENT } from '../ai/aiConsent';
 import { DRAFT_HISTORY_KEYS } from '../ai/drafts/draftHistory';
 import { ToolCard } from './ToolCard';
-import { useToolStatus } from './useToolStatus';
+import { useToolStatus } from '../ai/useToolStatus';
 
 /** Each title is also the name of the tool's route. */
 const TOOLS = [

@@ -10,7 +10,7 @@ import { VStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useToolStatus } from './useToolStatus';
+import { useToolStatus } from '../ai/useToolStatus';
 
 interface ToolCardProps {
   tool: AiTool;
@@ -34,7 +34,7 @@ export function ToolCard({
 }: ToolCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const { label, isReachable } = useToolStatus(tool);
-  const offlineToolStatus = isReachable ? `AI help: ${label}` : 'Works offline';
+  const offlineToolStatus = isReachable ? `AI help: ${label.toLowerCase()}` : 'Works offline';
   const status = worksOffline ? offlineToolStatus : label;
   return (
     <Touchable

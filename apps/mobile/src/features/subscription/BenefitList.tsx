@@ -18,7 +18,7 @@ export function BenefitList(): ReactElement {
   return (
     <VStack gap="sm">
       {benefits.map((benefit) => (
-        <HStack key={benefit} gap="sm" align="flex-start">
+        <HStack key={benefit} gap="sm">
           <Icon icon={Check} color="success" />
           <VStack flex={1}>
             <Text>{benefit}</Text>

@@ -5,11 +5,11 @@ import { formatCount } from '@crochet/pattern';
 export type PaywallReason = { kind: 'projects' | 'pattern' | 'video' | 'request' } | { kind: 'aiTool'; tool: AiTool };
 
 const AI_USE_NOUNS: Record<AiTool, string> = {
-  generate: 'Generate use',
+  generate: 'AI draft',
   scan: 'scan',
   explain: 'AI explanation',
   check: 'AI check',
-  substitute: 'AI yarn suggestion',
+  substitute: 'AI yarn look-up',
   chat: 'chat message',
 };
 

@@ -56,7 +56,9 @@ export function YarnSearchScreen(): ReactElement {
             />
           ))}
           {matches.length === 0 && (
-            <Text color="textSecondary">No yarn has that name. Check the spelling, or tap My yarn is not listed.</Text>
+            <Text color="textSecondary">
+              No yarn has that name. Check the spelling, or tap “My yarn is not listed”.
+            </Text>
           )}
           {matches.length > MAX_MATCH_COUNT && (
             <Text color="textSecondary">{`${matches.length - MAX_MATCH_COUNT} more. Keep typing to narrow them down.`}</Text>

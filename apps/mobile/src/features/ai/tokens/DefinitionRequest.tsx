@@ -1,5 +1,4 @@
 import { hasProAccess, type UnknownRows } from '@crochet/contracts';
-import { formatCount } from '@crochet/pattern';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
@@ -50,10 +49,7 @@ export function DefinitionRequest({ tool, ...unknownRows }: DefinitionRequestPro
 
   return (
     <Card gap="sm">
-      <Text>
-        The AI may know the stitches in {formatCount(unknownRows.rows.length, 'row')} that the app could not count.
-        Nothing else is sent.
-      </Text>
+      <Text>The AI may know stitches that the app does not. Only rows that could not be counted are sent.</Text>
       <AiErrorNotice error={request.error} />
       <Button
         label="Ask the AI"

@@ -2,7 +2,7 @@ import type { AiTool } from '@crochet/contracts';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
-import { useRemainingUses } from '../ai/useRemainingUses';
+import { useRemainingUses } from './useRemainingUses';
 
 /** Returns the remaining uses of `tool`, or why no model can be reached. */
 export function useToolStatus(tool: AiTool): { label: string; isReachable: boolean } {
