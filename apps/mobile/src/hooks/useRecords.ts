@@ -1,7 +1,7 @@
 import type { RecordKind, TypedRecord } from '@crochet/contracts';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { sortByLastUpdate } from '../storage/sortNewestFirst';
+import { sortByLastUpdate } from '../storage/sortByTime';
 import { useStores } from './useStores';
 
 /** Returns one record, and re-renders only when it changes. */

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import type { Services } from '../services/Services';
+import { collectInTimeSlices } from '../services/timeSlices';
 import { classifyPhotoKeys, PHOTO_KINDS } from '../storage/expiredRecords';
 import { getPatternPdfPath, type Stores } from '../storage/openStores';
 import { isPastRestorePeriod } from '../storage/storedRecord';
 import { hasValueContaining, type ValueKey } from '../storage/ValueStore';
-import { collectInTimeSlices } from './yielding';
 
 const DELETED_PHOTO_KEYS: ValueKey<string[]> = {
   name: 'deletedPhotoKeys',

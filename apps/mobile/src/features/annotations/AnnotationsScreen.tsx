@@ -4,7 +4,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
-import { sortNewestFirst } from '../../storage/sortNewestFirst';
+import { sortNewestFirst } from '../../storage/sortByTime';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

@@ -10,14 +10,14 @@ interface ChartPreviewProps {
   content: PatternContent;
   /** By default, the first section that has rows. */
   sectionIndex?: number;
-  height?: number;
 }
+
+const PREVIEW_HEIGHT = 240;
 
 /** The chart of a section without a project. It renders nothing for a section without rows. */
 export function ChartPreview({
   content,
   sectionIndex = content.sections.findIndex(({ rows }) => rows.length > 0),
-  height = 240,
 }: ChartPreviewProps): ReactElement | null {
   const section = content.sections[sectionIndex];
   const expansion = useMemo(
@@ -31,7 +31,7 @@ export function ChartPreview({
       source={{ expansion, constructionType: section.constructionType, patternColors: content.colors }}
       rowCount={PREVIEW_ROW_COUNT}
       fullRowCount={expansion.workedRows.length}
-      style={{ height }}
+      style={{ height: PREVIEW_HEIGHT }}
     />
   );
 }

@@ -4,10 +4,10 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
+import { runInTimeSlices } from '../../services/timeSlices';
 import type { Colors } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { layoutSection } from './chartLayout';
-import { runInTimeSlices } from './runInTimeSlices';
 
 /** A section that has at least one row. */
 export interface ChartSource {

@@ -7,7 +7,7 @@ import {
 } from '@crochet/contracts';
 import { z } from 'zod';
 
-import { sortOldestFirst } from '../../storage/sortNewestFirst';
+import { sortOldestFirst } from '../../storage/sortByTime';
 import type { ValueKey } from '../../storage/ValueStore';
 
 /** An account has one thread, on all of its devices. */

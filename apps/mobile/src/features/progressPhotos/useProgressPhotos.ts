@@ -2,7 +2,7 @@ import type { TypedRecord } from '@crochet/contracts';
 import { useMemo } from 'react';
 
 import { useRecords } from '../../hooks/useRecords';
-import { sortOldestFirst } from '../../storage/sortNewestFirst';
+import { sortOldestFirst } from '../../storage/sortByTime';
 
 export type ProgressPhoto = TypedRecord<'progressPhoto'>;
 

@@ -1,7 +1,7 @@
 import type { TypedRecord } from '@crochet/contracts';
 
 import type { RecordStore } from '../../storage/RecordStore';
-import { sortNewestFirst } from '../../storage/sortNewestFirst';
+import { sortNewestFirst } from '../../storage/sortByTime';
 
 /** Returns `projects` with the one that was counted or created last at the front. */
 export function sortByLastUse(

@@ -1,5 +1,5 @@
 import type { Stores } from '../../storage/openStores';
-import { sortNewestFirst } from '../../storage/sortNewestFirst';
+import { sortNewestFirst } from '../../storage/sortByTime';
 import { type Cursor, getSectionCopyKey, resolvePosition } from '../tracker/position/cursor';
 import { isSameSectionCopy } from '../tracker/position/sectionCopies';
 

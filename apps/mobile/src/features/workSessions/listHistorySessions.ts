@@ -1,6 +1,6 @@
 import type { TypedRecord } from '@crochet/contracts';
 
-import { sortOldestFirst } from '../../storage/sortNewestFirst';
+import { sortOldestFirst } from '../../storage/sortByTime';
 import { isSamePosition } from '../tracker/position/cursor';
 
 /** Returns the latest session first, without those in which the user only looked at a position that is listed. */

@@ -4,12 +4,12 @@ import { ConnectionError } from '../../api/ConnectionError';
 import { getTimestamp } from '../../services/Clock';
 import { TEMPORARY_DIRECTORY } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
+import { collectInTimeSlices, yieldToEventLoop } from '../../services/timeSlices';
 import { classifyPhotoKeys, isExpired } from '../../storage/expiredRecords';
 import type { Stores } from '../../storage/openStores';
 import { toEnvelope } from '../../storage/storedRecord';
 import type { PhotoSync } from '../PhotoSync';
 import type { SyncClient } from '../SyncClient';
-import { collectInTimeSlices, yieldToEventLoop } from '../yielding';
 import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_ENTRY_NAME } from './backupFormat';
 import { TarWriter } from './tarArchive';
 

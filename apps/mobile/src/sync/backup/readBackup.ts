@@ -2,7 +2,7 @@ import { type RecordEnvelope, recordEnvelopeSchema } from '@crochet/contracts';
 import { z } from 'zod';
 
 import type { FileSystem } from '../../services/FileSystem';
-import { yieldToEventLoop } from '../yielding';
+import { yieldToEventLoop } from '../../services/timeSlices';
 import { BackupError } from './BackupError';
 import { BACKUP_VERSION, MANIFEST_ENTRY_NAME, manifestSchema } from './backupFormat';
 import { type FileRange, readTarEntries } from './tarArchive';

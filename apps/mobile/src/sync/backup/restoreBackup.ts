@@ -2,12 +2,12 @@ import { getParentId, type RecordEnvelope, type RecordKind, type TypedRecord } f
 
 import { TEMPORARY_DIRECTORY } from '../../services/FileSystem';
 import type { Services } from '../../services/Services';
+import { yieldToEventLoop } from '../../services/timeSlices';
 import { createConflictCopy, isLaterVersion } from '../../storage/conflictCopies';
 import { addDocument, type Stores } from '../../storage/openStores';
 import type { RecordContent } from '../../storage/RecordStore';
 import { StorageError } from '../../storage/StorageError';
 import { hasSameData, type StoredEnvelope } from '../../storage/storedRecord';
-import { yieldToEventLoop } from '../yielding';
 import type { Backup } from './readBackup';
 import { appendRange, type FileRange } from './tarArchive';
 

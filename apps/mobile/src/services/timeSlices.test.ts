@@ -1,7 +1,7 @@
 import { FakeClock } from '@crochet/fakes/FakeClock';
 import { expect, it, vi } from 'vitest';
 
-import { runInTimeSlices } from './runInTimeSlices';
+import { collectInTimeSlices, runInTimeSlices } from './timeSlices';
 
 /** Starts a task of `stepCount` steps of 5 ms, which returns the result of `finish`. */
 function startTask(stepCount, finish = () => 'chart') {
@@ -50,4 +50,19 @@ it('reports an error in a later slice', () => {
   clock.advanceTime(0);
 
   expect(onError).toHaveBeenCalledWith(error);
+});
+
+it('collects the items of every slice', async () => {
+  const clock = new FakeClock();
+  function* iterateSlowly() {
+    for (const item of ['a', 'b', 'c']) {
+      clock.advanceTime(5);
+      yield item;
+    }
+  }
+  const collection = collectInTimeSlices(iterateSlowly(), clock);
+
+  clock.advanceTime(0);
+
+  expect(await collection).toEqual(['a', 'b', 'c']);
 });

@@ -1,6 +1,6 @@
 import type { Task } from '@crochet/geometry';
 
-import type { Clock } from '../../services/Clock';
+import type { Clock } from './Clock';
 
 /** A slice ends with the step that exceeds this, and the longest steps take about as long again. */
 const TIME_SLICE_MS = 8;
@@ -34,4 +34,22 @@ export function runInTimeSlices<Result>(
   return () => {
     if (timerId !== undefined) clock.clearTimeout(timerId);
   };
+}
+
+/** Like `Array.from`, in time slices. */
+export function collectInTimeSlices<Item>(items: Iterable<Item>, clock: Clock): Promise<Item[]> {
+  function* collectItems(): Task<Item[]> {
+    const collectedItems: Item[] = [];
+    for (const item of items) {
+      collectedItems.push(item);
+      yield;
+    }
+    return collectedItems;
+  }
+  return new Promise((onResult, onError) => runInTimeSlices(collectItems(), clock, { onResult, onError }));
+}
+
+/** File operations are synchronous, so a long series of them lets the screen respond in between. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
