@@ -10,6 +10,7 @@ export interface TextEntryForm {
   noun: string;
   label: string;
   placeholder: string;
+  hint?: string;
   maxLength: number;
   isRequired: boolean;
 }
@@ -35,7 +36,7 @@ export function TextEntrySheet({
   onClose,
   children,
 }: TextEntrySheetProps): ReactElement {
-  const { noun, label, placeholder, maxLength, isRequired } = form;
+  const { noun, label, placeholder, hint, maxLength, isRequired } = form;
 
   const [text, setText] = useState(initialText);
   const trimmedText = text.trim();
@@ -52,10 +53,13 @@ export function TextEntrySheet({
       <TextField
         label={label}
         placeholder={placeholder}
+        hint={hint}
         value={text}
         onChangeText={setText}
         error={
-          excessLength > 0 ? `The limit is ${formatInteger(maxLength)} characters. Remove ${excessLength}.` : undefined
+          excessLength > 0
+            ? `The limit is ${formatInteger(maxLength)} characters. Remove ${formatInteger(excessLength)}.`
+            : undefined
         }
         multiline
         autoFocus={isRequired && initialText === ''}

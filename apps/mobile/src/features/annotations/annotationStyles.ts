@@ -51,6 +51,7 @@ export const ANNOTATION_STYLES: Record<AnnotationKind, AnnotationStyle> = {
       noun: 'checkpoint',
       label: 'Name (optional)',
       placeholder: 'Counted and correct',
+      hint: 'A checkpoint saves this stitch, so that you can return to it.',
       maxLength: MAX_CHECKPOINT_LABEL_LENGTH,
       isRequired: false,
     },

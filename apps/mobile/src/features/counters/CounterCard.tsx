@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { HStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
-import { COUNTING_TARGET_SIZE } from '../../ui/theme';
+import { COUNTING_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CounterSheet } from './CounterSheet';
 import { useAddToCounter } from './useAddToCounter';
@@ -88,5 +88,5 @@ export const CounterCard = memo(function CounterCard({ counter }: { counter: Typ
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  value: { flex: 1, alignItems: 'center' },
+  value: { flex: 1, alignItems: 'center', paddingVertical: SPACING.xs },
 });

@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useEntitlement } from '../../hooks/useEntitlement';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Screen } from '../../ui/Screen';
+import { SwitchField } from '../../ui/SwitchField';
 import { Text } from '../../ui/Text';
 import { TitledCard } from '../../ui/TitledCard';
 import { GuideListItem } from './GuideListItem';
@@ -23,7 +24,8 @@ function LessonListItem({ id }: { id: LessonId }): ReactElement {
 }
 
 export function GuideScreen(): ReactElement {
-  const { termsStyle } = useSettings();
+  const { termsStyle, handedness } = useSettings();
+  const updateSettings = useUpdateSettings();
   const { tier } = useEntitlement();
   return (
     <Screen>
@@ -32,6 +34,14 @@ export function GuideScreen(): ReactElement {
       </Text>
       <Card>
         <LessonListItem id={FIRST_LESSON_ID} />
+      </Card>
+      <Card>
+        <SwitchField
+          label="I am left-handed"
+          description="Mirrors every video and chart"
+          value={handedness === 'left'}
+          onChange={(isLeftHanded) => updateSettings({ handedness: isLeftHanded ? 'left' : 'right' })}
+        />
       </Card>
       {GUIDE_GROUPS.map(({ title, ids }) => (
         <TitledCard key={title} title={title}>

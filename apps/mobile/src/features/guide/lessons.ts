@@ -44,7 +44,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
       ],
       [
         'Left-handed?',
-        'You work from left to right. Choose left-handed in Settings, and every video and chart is mirrored for you.',
+        'You work from left to right. Turn on “I am left-handed” in the stitch guide, and every video and chart is mirrored for you.',
       ],
     ],
     nextEntryIds: ['slip-knot', 'chain'],

@@ -13,12 +13,14 @@ import { VStack } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { AdSlot } from '../ads/AdSlot';
+import { deferNewPatterns, type PatternOrder } from './deferNewPatterns';
 import { FilterBar } from './FilterBar';
 import { EMPTY_FILTER, filterPatterns, type PatternFilter } from './filterPatterns';
 import { FilterSheet } from './FilterSheet';
 import { PatternCard } from './PatternCard';
 import { useCatalogRefresh } from './useCatalog';
 import { GRID_GAP, useGridLayout } from './useGridLayout';
+import { useKnownPatternIds } from './useKnownPatternIds';
 
 const PAGE_SIZE = 24;
 const INITIAL_ROW_COUNT = 4;
@@ -29,7 +31,7 @@ interface PatternBrowserProps {
   /** Numbers the patterns. */
   isSequence?: boolean;
   /** By default, matches keep the order of `patterns`. */
-  orderMatches?: (matches: PatternSummary[]) => PatternSummary[];
+  orderMatches?: PatternOrder;
 }
 
 /** The body of Library and Collection: search, filters and a paged grid. */
@@ -45,12 +47,14 @@ export function PatternBrowser({
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const knownIds = useKnownPatternIds(patterns, isScrolled);
   // The search field shows a keystroke before the cards that match it are mounted.
   const deferredFilter = useDeferredValue(filter);
-  const matches = useMemo(() => {
-    const filtered = filterPatterns(patterns, deferredFilter);
-    return orderMatches?.(filtered) ?? filtered;
-  }, [patterns, deferredFilter, orderMatches]);
+  const matches = useMemo(
+    () => deferNewPatterns(filterPatterns(patterns, deferredFilter), knownIds, orderMatches),
+    [patterns, deferredFilter, knownIds, orderMatches],
+  );
 
   function updateFilter(changes: Partial<PatternFilter>): void {
     setFilter({ ...filter, ...changes });
@@ -97,6 +101,7 @@ export function PatternBrowser({
             stepNumber={isSequence ? patterns.indexOf(item) + 1 : undefined}
           />
         )}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > cardWidth)}
         initialNumToRender={INITIAL_ROW_COUNT}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}

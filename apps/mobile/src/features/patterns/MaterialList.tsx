@@ -10,11 +10,12 @@ import { RADIUS } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { useColors } from '../../ui/useColors';
 import { formatMaterialName, formatQuantity } from './formatMeasurements';
+import { listMaterials, type MaterialSource } from './listMaterials';
 
 export function MaterialList({
   pattern,
 }: {
-  pattern: Pick<PatternContent, 'materials' | 'colors'>;
+  pattern: MaterialSource & Pick<PatternContent, 'colors'>;
 }): ReactElement | null {
   const colors = useColors();
   const { units } = useSettings();
@@ -23,7 +24,7 @@ export function MaterialList({
   }
   return (
     <TitledGroup title="You will need">
-      {pattern.materials.map((material, index) => {
+      {listMaterials(pattern).map((material, index) => {
         const hex = pattern.colors.find(({ key }) => key === material.colorKey)?.hex;
         return (
           <HStack key={index} accessible>

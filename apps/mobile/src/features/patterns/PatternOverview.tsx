@@ -64,7 +64,7 @@ function FactCard({ facts }: { facts: PatternFact[] }): ReactElement {
             accessible
             aria-label={`${label}: ${value}`}
             gap="none"
-            style={[styles.fact, isGrid && { width: isLargeText ? '50%' : '33%' }]}
+            style={[styles.fact, isGrid && (isLargeText ? styles.largeFact : styles.gridFact)]}
           >
             <Text variant="bodyBold" align="center">
               {value}
@@ -81,4 +81,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
   facts: { rowGap: SPACING.sm },
   fact: { paddingHorizontal: SPACING.xs },
+  gridFact: { width: '33%' },
+  largeFact: { flexGrow: 1, minWidth: '50%', maxWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Caption, Text } from '../../ui/Text';
@@ -43,6 +44,7 @@ export function ShapePreview({ pattern }: { pattern: PatternContent }): ReactEle
 
 function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number }): ReactElement {
   const { units } = useSettings();
+  const isLargeText = useIsLargeText();
   const { name, copyCount, size, viewBox, paths } = drawing;
   const title = formatSectionHeading(name, copyCount);
   const sizeLines = size ? listSizeLines(size, units) : ['The first rows only'];
@@ -52,7 +54,7 @@ function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number 
       role="img"
       aria-label={[`Shape of ${title || 'the piece'}`, ...sizeLines].join(', ')}
       gap="xs"
-      style={styles.card}
+      style={[styles.card, isLargeText && styles.wideCard]}
     >
       <Svg width="100%" height={height} viewBox={viewBox}>
         <G strokeLinecap="round" strokeLinejoin="round">
@@ -74,4 +76,5 @@ function ShapeCard({ drawing, height }: { drawing: ShapeDrawing; height: number 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: { flexGrow: 1, flexBasis: '40%', padding: SPACING.md },
+  wideCard: { flexBasis: '100%' },
 });

@@ -7,12 +7,17 @@ import { type ReactElement, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/Button';
-import { ErrorNotice } from '../../ui/ErrorNotice';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { ToolbarButton } from '../../ui/ToolbarButton';
 import { renderPatternHtml } from './renderPatternHtml';
 import { sharePdf } from './sharePdf';
+
+const FAILURE_MESSAGES = {
+  print: 'Printing did not start. Try again, or share the PDF and print that.',
+  share: 'The PDF could not be shared. Check that your device has free storage, and try again.',
+};
 
 export function PrintButton({ pattern }: { pattern: PatternContent }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -28,7 +33,7 @@ export function PrintButton({ pattern }: { pattern: PatternContent }): ReactElem
 function PrintSheet({ pattern, onClose }: { pattern: PatternContent; onClose: () => void }): ReactElement {
   const services = useServices();
   const settings = useSettings();
-  const { mutate, variables, isPending, error } = useMutation({
+  const { mutate, variables, isPending, isError } = useMutation({
     mutationFn: (action: 'print' | 'share') => {
       const html = renderPatternHtml(pattern, settings);
       return action === 'print' ? services.printer.printHtml(html) : sharePdf(services, html, pattern.title);
@@ -38,7 +43,7 @@ function PrintSheet({ pattern, onClose }: { pattern: PatternContent; onClose: ()
   return (
     <Sheet title="Print or share" onClose={onClose}>
       <Text>The whole pattern with its charts, in {settings.termsStyle} terms.</Text>
-      <ErrorNotice error={error} />
+      {isError && <Notice tone="error" message={FAILURE_MESSAGES[variables]} />}
       <Button
         label="Print"
         icon={PrinterIcon}

@@ -6,6 +6,7 @@ import { joinLabelParts } from '../../formatting/formatText';
 import { createTolerantExpansion } from '../chart/createTolerantExpansion';
 import { annotateLengths, formatGauge, formatMaterialName, formatQuantity } from '../patterns/formatMeasurements';
 import { type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
+import { listMaterials } from '../patterns/listMaterials';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { listUsedStitches } from '../patterns/listUsedStitches';
 import { formatStitchName, GAUGE_LABELS, getSectionName } from '../patterns/patternLabels';
@@ -51,7 +52,7 @@ function renderFrontMatter(pattern: PatternContent, { units }: Settings): string
     ...listPatternFacts(pattern, units).map(({ label, value }) => `${label}: ${value}`),
     `${termsStyle} terms`,
   ];
-  const materials = pattern.materials.map((item) =>
+  const materials = listMaterials(pattern).map((item) =>
     joinLabelParts([formatMaterialName(item, units), formatQuantity(item, units)]),
   );
   const stitches = listUsedStitches(pattern).map(({ terms }) => capitalize(formatStitchName(terms[termsStyle])));

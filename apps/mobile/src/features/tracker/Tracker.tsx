@@ -95,7 +95,7 @@ export function Tracker({ project, sectionCopyKey }: TrackerProps): ReactElement
         />
         <CountingTarget
           prompt={prompt}
-          countedAt={countedAt}
+          countedAt={isActive ? countedAt : null}
           voiceHint={handsFree.isOn ? voiceHint : undefined}
           onPress={followPrompt}
           onUndo={isActive ? counting.undo : undefined}
