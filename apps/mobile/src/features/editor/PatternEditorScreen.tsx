@@ -24,7 +24,7 @@ import { findSectionLine } from './sectionLine';
 import { useEditorForm } from './useEditorForm';
 import { type EditorParams, type EditorTarget, useEditorTarget } from './useEditorTarget';
 
-const NO_ROWS_MESSAGE = 'Write at least one row, such as “Rnd 1: 6 sc in magic ring (6)”.';
+const NO_ROWS_MESSAGE = 'Write at least one row, starting with “Row 1:” or “Rnd 1:”.';
 
 function findPageWithError(errors: FieldErrors<EditorValues>): Page {
   if (errors.title ?? errors.sourceUrl ?? errors.finishedSize ?? errors.specialStitches) {

@@ -1,6 +1,6 @@
-import type { ConstructionType, Pattern } from '@crochet/pattern';
+import { type ConstructionType, convertTerms, type Pattern } from '@crochet/pattern';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { Choice } from '../../ui/ChoiceGroup';
@@ -22,6 +22,7 @@ const CONSTRUCTION_CHOICES: Choice<ConstructionType | null>[] = [
 
 export function SectionFields({ original, sectionIndex }: { original: Pattern; sectionIndex: number }): ReactElement {
   const { control } = useFormContext<EditorValues>();
+  const termsStyle = useWatch({ control, name: 'termsStyle' });
   const termsHint = useTermsHint();
   return (
     <>
@@ -43,7 +44,7 @@ export function SectionFields({ original, sectionIndex }: { original: Pattern; s
         name={`sections.${sectionIndex}.text`}
         label="Rows and steps, one on each line"
         hint={termsHint}
-        placeholder={PATTERN_PLACEHOLDER}
+        placeholder={convertTerms(PATTERN_PLACEHOLDER, 'US', termsStyle)}
         multiline
         style={styles.text}
         {...NOTATION_INPUT_PROPS}

@@ -38,7 +38,16 @@ export function useEditorForm({ original, updatedAt, draftId }: EditorTarget): E
     mode: 'onTouched',
   });
 
-  const { subscribe } = form;
+  const { subscribe, clearErrors } = form;
+  useEffect(
+    () =>
+      subscribe({
+        name: 'sections',
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && clearErrors('root'),
+      }),
+    [subscribe, clearErrors],
+  );
   useEffect(() => {
     const originalJson = JSON.stringify(originalValues);
     return subscribe({

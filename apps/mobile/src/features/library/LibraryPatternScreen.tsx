@@ -33,7 +33,7 @@ export function LibraryPatternScreen({ route }: StaticScreenProps<{ patternId: s
   if (state.status === 'withdrawn') {
     return (
       <>
-        <FloatingHeader title="" isOpaque />
+        <FloatingHeader title="" isOpaque={false} />
         <WithdrawnState title="This pattern is no longer in the library" />
       </>
     );

@@ -34,7 +34,7 @@ export function Banner({ icon, tone, text, actionLabel, accessibilityHint, onPre
       <Text
         variant={actionLabel === undefined && !isCompact ? 'body' : 'caption'}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isCompact ? 1 : MAX_FONT_SCALE}
         style={styles.text}
       >
         {text}

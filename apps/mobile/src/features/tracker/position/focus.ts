@@ -1,4 +1,4 @@
-import type { ExpandedRow, Step, StitchRun } from '@crochet/pattern';
+import { type ExpandedRow, parseRow, type Step, type StitchRun } from '@crochet/pattern';
 
 import { type Cursor, getCurrentStep, isAfterLastRow } from './cursor';
 import type { RowSequence } from './RowSequence';
@@ -35,7 +35,13 @@ export function getFocus(cursor: Cursor, tapUnit: TapUnit): Focus {
   const { sequence } = cursor;
   const row = sequence?.expandRow(cursor.workedRowIndex);
   const stitchFocus = sequence && row?.isReadable ? getStitchFocus(sequence, row, cursor.stitchIndex, tapUnit) : null;
-  return stitchFocus ?? { kind: 'manual', stitchCount: row?.stitches.length ? row.stitches.length : null };
+  return stitchFocus ?? { kind: 'manual', stitchCount: sequence && row ? getManualStitchCount(sequence, row) : null };
+}
+
+/** Without a stated total, `stitches` only assumes the count of the previous row. */
+function getManualStitchCount({ pattern }: RowSequence, { sourceText, stitches }: ExpandedRow): number | null {
+  const { totals } = parseRow(sourceText, { termsStyle: pattern.termsStyle });
+  return totals.length > 0 && stitches.length > 0 ? stitches.length : null;
 }
 
 /** Skips a foundation chain that is written in the step before the row, since the user has worked it in that step. */

@@ -54,6 +54,12 @@ describe('advanceCursor', () => {
     expect(advanceTimes(createCursorAtRow(text, 2), 9)).toMatchObject({ workedRowIndex: 2, stitchIndex: 0 });
   });
 
+  it('stays in an unreadable row that states no total', () => {
+    const text = 'Rnd 1: 6 sc in magic ring (6)\nRnd 2: work the lace motif from chart B\nRnd 3: sc 9 (9)';
+
+    expect(advanceTimes(createCursorAtRow(text, 2), 7)).toMatchObject({ workedRowIndex: 1, stitchIndex: 7 });
+  });
+
   it('counts a row past the stitch limit by hand', () => {
     const text =
       'Rnd 1: 6 sc in magic ring\nRnd 2: inc in each st around\n\nRepeat Rnd 2 until the coral measures 20 cm.';
