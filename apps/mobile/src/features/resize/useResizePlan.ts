@@ -4,7 +4,7 @@ import { useDeferredValue, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useServices } from '../../hooks/useServices';
-import { runInTimeSlices } from '../chart/runInTimeSlices';
+import { runInTimeSlices } from '../../services/timeSlices';
 
 /** Plans in time slices after the first frame, so that the screen opens at once. Returns `undefined` meanwhile. */
 export function useResizePlan(pattern: Pattern): ResizePlan | ResizeError | undefined {
