@@ -2,23 +2,24 @@ import { planResize, ResizeError, resizePattern } from '@crochet/calculators';
 import { checkPattern, formatPattern, patternContentSchema } from '@crochet/pattern';
 import { expect, it } from 'vitest';
 
-import { compilePatternFiles } from '../build/compilePatternFiles';
-import { listPatternFiles } from '../content/patternFiles';
+import { listPatternFiles, loadPattern } from '../content/patternFiles';
 
-/** Read from the build's cache. Toys are rejected by their category. */
-const FILES = await compilePatternFiles(
-  listPatternFiles().filter(({ sourcePath }) => !sourcePath.includes('amigurumi')),
-);
+/** Toys are rejected by their category, so they need not be compiled. */
+const FILES = listPatternFiles().filter(({ sourcePath }) => !sourcePath.includes('amigurumi'));
+
+function planFile(file) {
+  return planResize(loadPattern(file).pattern);
+}
 
 function resizeSlug(slug, widthScale, lengthScale = widthScale) {
-  const plan = planResize(FILES.find((file) => file.slug === slug).pattern);
+  const plan = planFile(FILES.find((file) => file.slug === slug));
   const { widthCm, lengthCm } = plan.original;
   const resized = resizePattern(plan, { widthCm: widthScale * widthCm, lengthCm: lengthScale * lengthCm });
   return { ...resized, widthScale: resized.widthCm / widthCm, lengthScale: resized.lengthCm / lengthCm };
 }
 
-it.each(FILES)('$slug, if it is resizable, passes the checker at 70% and at 150%', ({ pattern }) => {
-  const plan = planResize(pattern);
+it.each(FILES)('$slug, if it is resizable, passes the checker at 70% and at 150%', (file) => {
+  const plan = planFile(file);
   const scales = plan instanceof ResizeError ? [] : [0.7, 1.5];
 
   const results = scales.map((scale) => resizePattern(plan, { widthCm: scale * plan.original.widthCm }));

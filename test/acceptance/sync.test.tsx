@@ -32,9 +32,9 @@ async function openBlanketOnTwoDevices(rowNumber) {
   const [phoneView, tabletView] = renderTwoApps(phone, tablet);
   await openTracker('Ridge Blanket', phoneView);
   await openTracker('Ridge Blanket', tabletView);
-  const waitForText = (view, text) =>
+  const expectText = (view, text) =>
     waitWithClocksRunning([phone, tablet], () => expect(view.queryByText(text)).toBeVisible());
-  return { tablet, phoneView, tabletView, waitForText };
+  return { tablet, phoneView, tabletView, expectText };
 }
 
 function waitUntilSent(services) {
@@ -57,25 +57,25 @@ it('Offline sync', async () => {
 });
 
 it('Open-ended row repeat', async () => {
-  const { phoneView, tabletView, waitForText } = await openBlanketOnTwoDevices(136);
+  const { phoneView, tabletView, expectText } = await openBlanketOnTwoDevices(136);
 
   await pressButton('Next row', phoneView);
-  await waitForText(tabletView, 'Row 137 · pattern row 5 · repeat 34');
+  await expectText(tabletView, 'Row 137 · pattern row 5 · repeat 34');
 
   await chooseMenuItem('All rows', tabletView);
   await enterText('Row number', '199', tabletView);
   await pressButton('Go to row', tabletView);
   await pressButton(/End repeat/, tabletView);
   await pressButton('End after row 199', tabletView);
-  await waitForText(phoneView, 'Row 199 of 200 · pattern row 3 · repeat 50');
+  await expectText(phoneView, 'Row 199 of 200 · pattern row 3 · repeat 50');
 
   await pressButton('Next row', phoneView);
-  await waitForText(tabletView, 'Row 200 of 200');
+  await expectText(tabletView, 'Row 200 of 200');
   expect(tabletView.getByRole('button', { name: 'sl st in each st across' })).toBeVisible();
 });
 
 it('restores a row that a stale device has overwritten', async () => {
-  const { tablet, phoneView, tabletView, waitForText } = await openBlanketOnTwoDevices(80);
+  const { tablet, phoneView, tabletView, expectText } = await openBlanketOnTwoDevices(80);
   act(() => tablet.network.setAirplaneMode(true));
   await chooseMenuItem('All rows', phoneView);
   await enterText('Row number', '119', phoneView);
@@ -84,13 +84,13 @@ it('restores a row that a stale device has overwritten', async () => {
   act(() => tablet.clock.advanceTime(20_000));
   await pressButton('Next row', tabletView);
   act(() => tablet.network.setAirplaneMode(false));
-  await waitForText(phoneView, /^Row 81 /);
+  await expectText(phoneView, /^Row 81 /);
 
   await chooseMenuItem('History', tabletView);
-  await waitForText(tabletView, /^Row 120 /);
+  await expectText(tabletView, /^Row 120 /);
   await pressButton(/^Return here: Row 120 /, tabletView);
 
-  await waitForText(phoneView, /^Row 120 /);
+  await expectText(phoneView, /^Row 120 /);
 });
 
 it('keeps the latest row when a stale device only opens the tracker', async () => {

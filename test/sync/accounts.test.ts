@@ -27,7 +27,7 @@ function listStoredKinds(userId) {
   return server.call('runSql', 'SELECT kind FROM records WHERE owner_id = $1', [userId]);
 }
 
-function waitForUploadState(device, storageKey, uploadState) {
+function expectUploadState(device, storageKey, uploadState) {
   return expect.poll(() => device.syncClient.photoSync.getUploadState(storageKey)).toBe(uploadState);
 }
 
@@ -64,7 +64,7 @@ describe('sessions', () => {
     phone.manager.signIn(await server.call('createSession', { email: getAuthState(tablet).user.email }));
 
     await expect.poll(() => tablet.listNoteTexts()).toEqual(['From before']);
-    await waitForUploadState(phone, storageKey, 'uploaded');
+    await expectUploadState(phone, storageKey, 'uploaded');
   });
 
   it('keeps unsent data through an expired session, and sends it after the next sign-in', async () => {
@@ -237,7 +237,7 @@ describe('photos', () => {
     const [phone, tablet] = await createDevices(server);
     phone.start();
     const { storageKey } = addPhoto(phone);
-    await waitForUploadState(phone, storageKey, 'uploaded');
+    await expectUploadState(phone, storageKey, 'uploaded');
 
     await tablet.syncClient.photoSync.downloadPhoto(storageKey);
 
@@ -251,12 +251,12 @@ describe('photos', () => {
     phone.services.network.interceptOnce(UPLOAD, dropRequest);
     phone.start();
     const { storageKey } = addPhoto(phone);
-    await waitForUploadState(phone, storageKey, 'failed');
+    await expectUploadState(phone, storageKey, 'failed');
 
     phone.services.network.setAirplaneMode(true);
     phone.services.network.setAirplaneMode(false);
 
-    await waitForUploadState(phone, storageKey, 'uploaded');
+    await expectUploadState(phone, storageKey, 'uploaded');
   });
 
   it('keeps a photo that the server rejects, and uploads the others', async () => {
@@ -267,7 +267,7 @@ describe('photos', () => {
 
     phone.start();
 
-    await waitForUploadState(phone, storageKey, 'uploaded');
+    await expectUploadState(phone, storageKey, 'uploaded');
     expect(phone.syncClient.photoSync.getUploadState(invalidKey)).toBe('failed');
   });
 

@@ -1,12 +1,12 @@
-import { expandSection, importPattern } from '@crochet/pattern';
+import { expandSection } from '@crochet/pattern';
 
 import { buildStitchGraph } from '../../graph/buildStitchGraph';
+import { importText } from '../../source/testing/builders';
 import { getChunks, getSymbols } from '../drawing/symbolChunks';
 import { layoutChart } from '../layoutChart';
 
 export function createGraph(text) {
-  let idCount = 0;
-  const content = importPattern(text, { createId: () => `id-${idCount++}`, termsStyle: 'US' });
+  const content = importText(text);
   const sectionIndex = content.sections.findIndex(({ rows }) => rows.length > 0);
   return buildStitchGraph(expandSection(content, sectionIndex), content.sections[sectionIndex].constructionType);
 }
