@@ -15,7 +15,7 @@ import { CHECK_DRAFT } from '../features/check/patternTextDraft';
 import { editorValuesSchema } from '../features/editor/editorForm';
 import { EXPLAIN_DRAFT } from '../features/explain/explainDraft';
 import { GENERATE_INPUT, REFINE_INSTRUCTION } from '../features/generate/generateValues';
-import { IMPORT_DRAFT_KEY } from '../features/import/importDraft';
+import { IMPORT_DRAFT } from '../features/import/importDraft';
 import { IS_ANALYTICS_ENABLED, IS_CRASH_REPORTING_ENABLED } from '../features/monitoring/monitoringPreferences';
 import { PALETTE_DRAFT } from '../features/palettes/paletteDraft';
 import { IS_PAUSE_NOTICE_VISIBLE, PAUSED_PROJECT_IDS } from '../features/subscription/projectLimit';
@@ -90,7 +90,7 @@ it.each([
   GENERATE_INPUT,
   HAS_AI_CONSENT,
   HAS_SKIPPED_SIGN_IN,
-  IMPORT_DRAFT_KEY,
+  IMPORT_DRAFT,
   IS_PAUSE_NOTICE_VISIBLE,
   LAST_ORIGINAL_YARN,
   PALETTE_DRAFT,
