@@ -108,6 +108,12 @@ it('restores a purchase made without an account after a reinstall', async () => 
   expect(await createManager(createOnlineServices(server)).restorePurchases()).toBe('entitled');
 });
 
+it('does not report a missing subscription while offline', async () => {
+  services.network.setAirplaneMode(true);
+
+  await expect(manager.restorePurchases()).rejects.toMatchObject({ code: 'offline' });
+});
+
 it('creates no session when there is nothing to restore', async () => {
   expect(await manager.restorePurchases()).toBe('notFound');
   expect(services.network.sentRequests).toEqual([]);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -17,14 +18,16 @@ import { WelcomeArtwork } from './WelcomeArtwork';
 export function WelcomeScreen(): ReactElement {
   const [, setHasSkippedSignIn] = useStoredValue(HAS_SKIPPED_SIGN_IN);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const footer = (
+  // Under large text, a fixed footer would take a third of a small screen.
+  const isLargeText = useIsLargeText();
+  const skipAction = (
     <VStack gap="none">
       <Button label="Continue without account" variant="text" onPress={() => setHasSkippedSignIn(true)} />
       <Caption align="center">Everything then stays on this device.</Caption>
     </VStack>
   );
   return (
-    <Screen footer={!isKeyboardVisible && footer}>
+    <Screen footer={!isKeyboardVisible && !isLargeText && skipAction}>
       <AccountDeletedNotice />
       <VStack align="center" justify="center" style={isKeyboardVisible ? styles.hidden : styles.introduction}>
         <WelcomeArtwork />
@@ -36,6 +39,7 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </VStack>
       <SignInMethods />
+      {isLargeText && skipAction}
     </Screen>
   );
 }

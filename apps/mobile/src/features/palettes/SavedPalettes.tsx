@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStores } from '../../hooks/useStores';
 import { Card } from '../../ui/Card';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
@@ -31,22 +32,12 @@ export function SavedPalettes({
       <Card>
         {palettes.length === 0 && <Text color="textSecondary">Tap Save palette to keep your colours here.</Text>}
         {palettes.map((palette) => (
-          <HStack key={palette.id} gap="none">
-            <VStack flex={1}>
-              <ListItem
-                title={palette.data.name}
-                description={formatCount(palette.data.colors.length, 'colour')}
-                leading={<Thumbnail hexes={palette.data.colors} />}
-                trailing={null}
-                onPress={() => onOpen(palette)}
-              />
-            </VStack>
-            <IconButton
-              icon={Trash}
-              label={`Delete ${palette.data.name}`}
-              onPress={() => setPaletteToDelete(palette)}
-            />
-          </HStack>
+          <PaletteItem
+            key={palette.id}
+            palette={palette}
+            onOpen={() => onOpen(palette)}
+            onDelete={() => setPaletteToDelete(palette)}
+          />
         ))}
       </Card>
       {paletteToDelete && (
@@ -60,6 +51,33 @@ export function SavedPalettes({
         />
       )}
     </TitledGroup>
+  );
+}
+
+interface PaletteItemProps {
+  palette: Palette;
+  onOpen: () => void;
+  onDelete: () => void;
+}
+
+/** Under large text the name needs the whole width, so the thumbnail and the delete button take a line above it. */
+function PaletteItem({ palette: { data }, onOpen, onDelete }: PaletteItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const itemProps = {
+    title: data.name,
+    description: formatCount(data.colors.length, 'colour'),
+    trailing: null,
+    onPress: onOpen,
+  };
+  const thumbnail = <Thumbnail hexes={data.colors} />;
+  return (
+    <VStack gap="xs">
+      <HStack gap="none">
+        <VStack flex={1}>{isLargeText ? thumbnail : <ListItem {...itemProps} leading={thumbnail} />}</VStack>
+        <IconButton icon={Trash} label={`Delete ${data.name}`} onPress={onDelete} />
+      </HStack>
+      {isLargeText && <ListItem {...itemProps} />}
+    </VStack>
   );
 }
 

@@ -1,6 +1,6 @@
 import { getCachedTier, hasProAccess, submitPurchaseEndpoint, type Tier, type User } from '@crochet/contracts';
 
-import { hasErrorCode, isRetryableError } from '../../api/ConnectionError';
+import { ConnectionError, hasErrorCode, isRetryableError } from '../../api/ConnectionError';
 import type { Plan, StorePurchase } from '../../services/Billing';
 import type { Services } from '../../services/Services';
 import type { AccountManager } from '../../sync/AccountManager';
@@ -61,6 +61,10 @@ export class PurchaseManager {
   }
 
   async restorePurchases(): Promise<PurchaseOutcome> {
+    // Offline, an empty list of purchases does not show that there is no subscription.
+    if (!this.services.network.isOnline()) {
+      throw new ConnectionError('offline');
+    }
     if (!(await this.services.billing.reloadPurchases())) {
       return 'cancelled';
     }

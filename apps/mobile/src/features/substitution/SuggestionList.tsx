@@ -70,13 +70,13 @@ export function SuggestionList({ original, pattern }: SuggestionListProps): Reac
     <Screen>
       <OriginalYarnCard original={original} units={units} />
       {patternRequirements.length === 0 && (
-        <FieldGroup>
+        <FieldGroup hint="Enter it to see how many balls to buy.">
           <NumberField
             control={control}
             name="amount"
             label="Yarn your project needs"
             unit={YARN_UNITS[units]}
-            placeholder="Optional, to count the balls"
+            placeholder="Optional"
           />
         </FieldGroup>
       )}

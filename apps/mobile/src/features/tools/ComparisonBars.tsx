@@ -28,7 +28,7 @@ export function ComparisonBars({
     <VStack gap="sm">
       {[reference, result].map((bar) => (
         <VStack key={bar.label} accessible gap="xs">
-          <HStack justify="space-between" wrap>
+          <HStack gap="xs" justify="space-between" wrap>
             <Text variant="caption">{bar.label}</Text>
             <Text variant="captionBold">{bar.valueText}</Text>
           </HStack>

@@ -67,7 +67,7 @@ export function describeResizedCount(
     headline: stitches,
     sentence: joinSentences(
       `Start with ${stitches}. It will be about ${formatLength(result.widthCm, units)} wide.`,
-      multiple > 1 && `That is ${formatCount(result.repeatCount, 'repeat')} of ${multiple}${plus}.`,
+      multiple > 1 && `That is ${formatCount(result.repeatCount, 'repeat')} of ${multiple}${plus && `,${plus} more`}.`,
       (originalCount - offset) % multiple !== 0 &&
         `Check the repeat: the pattern’s ${originalCount} is not a multiple of ${multiple}${plus}.`,
     ),
