@@ -1,10 +1,9 @@
 import { type Chart, type ChartPalette, getYarnTints, listYarnColors } from '@crochet/geometry';
 import type { ConstructionType, SectionExpansion, YarnColor } from '@crochet/pattern';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { runInTimeSlices } from '../../services/timeSlices';
+import { useTaskResult } from '../../hooks/useTaskResult';
 import type { Colors } from '../../ui/theme';
 import { useColors } from '../../ui/useColors';
 import { layoutSection } from './chartLayout';
@@ -36,20 +35,13 @@ function createPalette(colors: Colors, yarnColors: readonly YarnColor[]): ChartP
 }
 
 function useChart({ expansion, constructionType }: ChartSource, rowCount: number): Chart | null {
-  const { clock } = useServices();
-  const [layout, setLayout] = useState<{ expansion: SectionExpansion; chart: Chart }>();
-  useEffect(
-    () =>
-      runInTimeSlices(layoutSection(expansion, constructionType, rowCount), clock, {
-        onResult: (chart) => setLayout({ expansion, chart }),
-        // An error that an updater throws reaches the error boundary.
-        onError: (error) =>
-          setLayout(() => {
-            throw error;
-          }),
-      }),
-    [clock, expansion, constructionType, rowCount],
+  const createTask = useCallback(
+    function* () {
+      return { expansion, chart: yield* layoutSection(expansion, constructionType, rowCount) };
+    },
+    [expansion, constructionType, rowCount],
   );
+  const layout = useTaskResult(createTask);
   return layout?.expansion === expansion ? layout.chart : null;
 }
 

@@ -8,7 +8,7 @@ import {
   type SpecialStitch,
 } from '@crochet/pattern';
 
-import { convertLength, convertSwatchSize, type Units } from '../patterns/formatMeasurements';
+import { convertLength, convertSwatchSize, type Units } from '../../formatting/formatMeasurements';
 import { toPatternCredit } from '../patterns/patternCredit';
 import { DIMENSIONS } from '../patterns/patternLabels';
 import { type EditorValues, parsePositiveNumber, type SectionValues } from './editorForm';

@@ -1,6 +1,6 @@
 import { type FinishedSize, formatSection, type PatternContent, type Section } from '@crochet/pattern';
 
-import { convertLength, convertSwatchSize, SWATCH_SIZES, type Units } from '../patterns/formatMeasurements';
+import { convertLength, convertSwatchSize, SWATCH_SIZES, type Units } from '../../formatting/formatMeasurements';
 import { toCreditValues } from '../patterns/patternCredit';
 import type { EditorValues, SectionValues } from './editorForm';
 

@@ -1,7 +1,7 @@
 import { DIFFICULTY_LABELS, type PatternSummary } from '@crochet/contracts';
 
+import { formatWorkingTime } from '../../formatting/formatMeasurements';
 import { joinLabelParts, preventLineBreaks } from '../../formatting/formatText';
-import { formatWorkingTime } from '../patterns/formatMeasurements';
 
 /** Returns "Easy · 4 hours". */
 export function formatPatternEffort({ difficulty, workingMinutes }: PatternSummary): string {

@@ -3,6 +3,7 @@ import type { Difficulty, Pattern } from '@crochet/pattern';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatWorkingTime } from '../../formatting/formatMeasurements';
 import { joinLabelParts } from '../../formatting/formatText';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../hooks/useSettings';
@@ -12,7 +13,6 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { HStack, VStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING, type Tone } from '../../ui/theme';
-import { formatWorkingTime } from './formatMeasurements';
 import { listPatternFacts, type PatternFact, type PatternFactSource } from './listPatternFacts';
 
 const DIFFICULTY_TONES: Record<Difficulty, Tone> = {

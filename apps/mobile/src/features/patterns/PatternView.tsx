@@ -4,6 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 
+import { annotateLengths } from '../../formatting/annotateLengths';
+import { formatGauge } from '../../formatting/formatMeasurements';
 import { useSettings } from '../../hooks/useSettings';
 import { Badge } from '../../ui/Badge';
 import { Deferred } from '../../ui/Deferred';
@@ -15,7 +17,6 @@ import { TitledGroup } from '../../ui/TitledGroup';
 import { getSummaryTitle } from '../check/describeSummary';
 import { useTrackEvent } from '../monitoring/useTrackEvent';
 import { findChangedLines } from './findChangedLines';
-import { annotateLengths, formatGauge } from './formatMeasurements';
 import { InstructionLineItem } from './InstructionLineItem';
 import { listInstructionLines } from './listInstructionLines';
 import { MaterialList } from './MaterialList';

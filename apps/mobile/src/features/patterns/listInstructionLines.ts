@@ -1,6 +1,7 @@
 import { formatSectionHeading, groupRows, type PatternContent } from '@crochet/pattern';
 
-import { annotateLengths, type Units } from './formatMeasurements';
+import { annotateLengths } from '../../formatting/annotateLengths';
+import type { Units } from '../../formatting/formatMeasurements';
 import { getSectionName } from './patternLabels';
 
 export type InstructionLine =

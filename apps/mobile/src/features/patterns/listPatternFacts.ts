@@ -2,7 +2,7 @@ import { findHooksByDiameter } from '@crochet/calculators';
 import { YARN_WEIGHT_LABELS } from '@crochet/contracts';
 import type { FinishedSize, Pattern } from '@crochet/pattern';
 
-import { formatTapeReading, type Units } from './formatMeasurements';
+import { formatTapeReading, type Units } from '../../formatting/formatMeasurements';
 import { DIMENSION_LABELS, DIMENSIONS } from './patternLabels';
 
 export type PatternFactSource = Pick<Pattern, 'finishedSize' | 'hookMm' | 'yarnWeight' | 'sizes'>;

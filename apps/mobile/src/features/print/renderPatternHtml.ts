@@ -2,9 +2,10 @@ import { DIFFICULTY_LABELS, type Settings } from '@crochet/contracts';
 import { buildStitchGraph, layoutChart, renderChartSvg } from '@crochet/geometry';
 import { capitalize, convertPatternTerms, expandSection, listWorkedRows, type PatternContent } from '@crochet/pattern';
 
+import { annotateLengths } from '../../formatting/annotateLengths';
+import { formatGauge, formatMaterialName, formatQuantity } from '../../formatting/formatMeasurements';
 import { joinLabelParts } from '../../formatting/formatText';
 import { createTolerantExpansion } from '../chart/createTolerantExpansion';
-import { annotateLengths, formatGauge, formatMaterialName, formatQuantity } from '../patterns/formatMeasurements';
 import { type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
 import { listMaterials } from '../patterns/listMaterials';
 import { listPatternFacts } from '../patterns/listPatternFacts';

@@ -4,6 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
+import { formatLength, type Units } from '../../formatting/formatMeasurements';
 import { useSavePattern } from '../../hooks/useSavePattern';
 import { useServices } from '../../hooks/useServices';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
@@ -13,7 +14,6 @@ import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
-import { formatLength, type Units } from '../patterns/formatMeasurements';
 import { useToolForm } from '../tools/useToolForm';
 import { createResizedPattern } from './createResizedPattern';
 import { describeDimensions, getMainChange, RESIZE_ERROR_MESSAGES } from './describeResize';

@@ -3,8 +3,8 @@ import { convertPatternTerms, type Pattern } from '@crochet/pattern';
 import { type ReactElement, useMemo } from 'react';
 import type { Control } from 'react-hook-form';
 
+import { formatGauge, type Units } from '../../formatting/formatMeasurements';
 import { useSettings } from '../../hooks/useSettings';
-import { formatGauge, type Units } from '../patterns/formatMeasurements';
 import { DIMENSION_LABELS, GAUGE_LABELS } from '../patterns/patternLabels';
 import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';

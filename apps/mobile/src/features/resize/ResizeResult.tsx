@@ -2,9 +2,9 @@ import type { ResizedPattern, ResizePlan, ResizeTarget } from '@crochet/calculat
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
+import { formatLength, type Units } from '../../formatting/formatMeasurements';
 import { Badge } from '../../ui/Badge';
 import { HStack } from '../../ui/Stack';
-import { formatLength, type Units } from '../patterns/formatMeasurements';
 import { MaterialList } from '../patterns/MaterialList';
 import { ComparisonBars } from '../tools/ComparisonBars';
 import { ResultCard } from '../tools/ResultCard';

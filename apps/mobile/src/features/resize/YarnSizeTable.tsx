@@ -3,6 +3,7 @@ import { getYarnWeight } from '@crochet/geometry';
 import type { PatternContent } from '@crochet/pattern';
 import { memo, type ReactElement } from 'react';
 
+import { formatYarnLength } from '../../formatting/formatMeasurements';
 import { formatPercentage } from '../../formatting/formatText';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
@@ -10,7 +11,6 @@ import { HStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { WrappingColumn } from '../../ui/WrappingColumn';
-import { formatYarnLength } from '../patterns/formatMeasurements';
 import { listSizeLines } from '../patterns/listPatternFacts';
 
 /** The size that the unchanged rows give in each yarn weight. */

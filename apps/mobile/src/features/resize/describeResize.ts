@@ -1,7 +1,7 @@
 import type { Dimensions, ResizedPattern, ResizeErrorCode, ResizePlan, ResizeTarget } from '@crochet/calculators';
 
+import { formatLength, type Units } from '../../formatting/formatMeasurements';
 import { formatPercentage, joinSentences, preventLineBreaks } from '../../formatting/formatText';
-import { formatLength, type Units } from '../patterns/formatMeasurements';
 import type { ResultText } from '../tools/describeResults';
 
 export const RESIZE_ERROR_MESSAGES: Record<ResizeErrorCode, string> = {

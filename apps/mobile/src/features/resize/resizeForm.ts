@@ -1,7 +1,7 @@
 import { MAX_RESIZE_SCALE, MIN_RESIZE_SCALE, type ResizePlan, type ResizeTarget } from '@crochet/calculators';
 import { z } from 'zod';
 
-import { convertLength, roundToTenth, type Units } from '../patterns/formatMeasurements';
+import { convertLength, roundToTenth, type Units } from '../../formatting/formatMeasurements';
 import {
   createLengthSchema,
   createNumberSchema,

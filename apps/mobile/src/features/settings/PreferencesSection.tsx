@@ -1,11 +1,11 @@
 import type { Settings } from '@crochet/contracts';
 import type { ReactElement } from 'react';
 
+import type { Units } from '../../formatting/formatMeasurements';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { type Choice, ChoiceGroup } from '../../ui/ChoiceGroup';
 import { Caption } from '../../ui/Text';
 import { TitledCard } from '../../ui/TitledCard';
-import type { Units } from '../patterns/formatMeasurements';
 import { TERMS_CHOICES } from '../patterns/patternChoices';
 
 const UNIT_CHOICES: Choice<Units>[] = [

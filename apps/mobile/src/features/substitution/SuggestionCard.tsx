@@ -3,11 +3,11 @@ import { formatCount } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Units } from '../../formatting/formatMeasurements';
 import { Card } from '../../ui/Card';
 import { HStack, VStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
 import { Caption, Heading, Text } from '../../ui/Text';
-import type { Units } from '../patterns/formatMeasurements';
 import { describeSuggestion, formatYarnDetails, summarizeYarn } from './describeYarn';
 
 interface SuggestionCardProps {

@@ -3,6 +3,7 @@ import type { PatternContent } from '@crochet/pattern';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
+import { type Units, YARN_UNITS } from '../../formatting/formatMeasurements';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,7 +15,6 @@ import { Screen } from '../../ui/Screen';
 import { HStack, VStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { WrappingColumn } from '../../ui/WrappingColumn';
-import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';
 import { useToolForm } from '../tools/useToolForm';

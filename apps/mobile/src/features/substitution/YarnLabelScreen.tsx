@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { useController } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
+import { formatSwatchSize, YARN_UNITS } from '../../formatting/formatMeasurements';
 import { useRemoteConfig } from '../../hooks/useRemoteConfig';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
@@ -12,7 +13,6 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { VStack } from '../../ui/Stack';
-import { formatSwatchSize, YARN_UNITS } from '../patterns/formatMeasurements';
 import { YARN_WEIGHT_CHOICES } from '../patterns/patternChoices';
 import { FieldGroup } from '../tools/FieldGroup';
 import { NumberField } from '../tools/NumberField';

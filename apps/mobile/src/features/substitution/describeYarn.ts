@@ -7,8 +7,8 @@ import {
 } from '@crochet/calculators';
 import { getYarnWeight } from '@crochet/geometry';
 
+import { formatSwatchSize, type Units, YARN_UNITS } from '../../formatting/formatMeasurements';
 import { formatPercentage, joinLabelParts, preventLineBreaks } from '../../formatting/formatText';
-import { formatSwatchSize, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 
 /** A finding about one property: how the yarns agree, or how they differ. */
 type Finding = { match: string } | { difference: string } | undefined;

@@ -2,7 +2,7 @@ import { convertUnit, parseFibers } from '@crochet/calculators';
 import type { YarnDescription } from '@crochet/contracts';
 import { z } from 'zod';
 
-import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
+import { type Units, YARN_UNITS } from '../../formatting/formatMeasurements';
 import { createYarnLengthSchema, gramsSchema, makeOptional, swatchCountSchema } from '../tools/numberFields';
 import type { ToolForm, ToolValues } from '../tools/toolForms';
 import type { OriginalYarn } from './originalYarn';

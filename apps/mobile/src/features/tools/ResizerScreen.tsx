@@ -1,8 +1,8 @@
 import { resizeStitchCount } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
+import { formatLength, formatSwatchSize } from '../../formatting/formatMeasurements';
 import { Caption } from '../../ui/Text';
-import { formatLength, formatSwatchSize } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeResizedCount } from './describeResults';

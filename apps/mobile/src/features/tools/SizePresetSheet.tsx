@@ -3,12 +3,12 @@ import { ITEM_SIZES } from '@crochet/geometry';
 import { capitalize } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 
+import type { Units } from '../../formatting/formatMeasurements';
 import { Card } from '../../ui/Card';
 import { ListItem } from '../../ui/ListItem';
 import { Sheet } from '../../ui/Sheet';
 import { Caption } from '../../ui/Text';
 import { TitledGroup } from '../../ui/TitledGroup';
-import type { Units } from '../patterns/formatMeasurements';
 
 interface SizePresetSheetProps {
   units: Units;

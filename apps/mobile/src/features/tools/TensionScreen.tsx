@@ -1,8 +1,8 @@
 import { compareTension, type TensionResult } from '@crochet/calculators';
 import type { ReactElement } from 'react';
 
+import { formatSwatchSize } from '../../formatting/formatMeasurements';
 import { formatPercentage } from '../../formatting/formatText';
-import { formatSwatchSize } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeTension } from './describeResults';

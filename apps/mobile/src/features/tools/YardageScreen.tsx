@@ -1,10 +1,10 @@
 import { calculateYardage, type Yardage, YARDAGE_MARGIN } from '@crochet/calculators';
 import { type ReactElement, useState } from 'react';
 
+import { formatYarnLength, type Units, YARN_UNITS } from '../../formatting/formatMeasurements';
 import { formatPercentage } from '../../formatting/formatText';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup } from '../../ui/ChoiceGroup';
-import { formatYarnLength, type Units, YARN_UNITS } from '../patterns/formatMeasurements';
 import { CalculatorScreen } from './CalculatorScreen';
 import { ComparisonBars } from './ComparisonBars';
 import { describeYardage } from './describeResults';

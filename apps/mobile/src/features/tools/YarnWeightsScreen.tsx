@@ -4,6 +4,7 @@ import { capitalize, STITCHES } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { formatSwatchSize } from '../../formatting/formatMeasurements';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
@@ -11,7 +12,6 @@ import { HStack } from '../../ui/Stack';
 import { Caption, Heading, Text } from '../../ui/Text';
 import { useColors } from '../../ui/useColors';
 import { WrappingColumn } from '../../ui/WrappingColumn';
-import { formatSwatchSize } from '../patterns/formatMeasurements';
 import { GAUGE_LABELS } from '../patterns/patternLabels';
 
 const STRAND = { length: 84, height: 30 };

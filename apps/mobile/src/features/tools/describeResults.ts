@@ -14,8 +14,8 @@ import {
 } from '@crochet/calculators';
 import { formatCount } from '@crochet/pattern';
 
+import { formatLength, formatYarnLength, type Units } from '../../formatting/formatMeasurements';
 import { formatPercentage, joinLabelParts, joinSentences } from '../../formatting/formatText';
-import { formatLength, formatYarnLength, type Units } from '../patterns/formatMeasurements';
 
 export interface ResultText {
   headline: string;

@@ -1,7 +1,7 @@
 import { convertUnit, parseNumber, type Unit } from '@crochet/calculators';
 import { z } from 'zod';
 
-import { type Units, YARN_UNITS } from '../patterns/formatMeasurements';
+import { type Units, YARN_UNITS } from '../../formatting/formatMeasurements';
 
 interface NumberRule {
   /** The unit in which the user types. */

@@ -12,7 +12,7 @@ import {
 import { MAX_STITCHES_PER_ROW } from '@crochet/pattern';
 import { z } from 'zod';
 
-import { SWATCH_SIZES, type Units } from '../patterns/formatMeasurements';
+import { SWATCH_SIZES, type Units } from '../../formatting/formatMeasurements';
 import {
   createLengthSchema,
   createNumberSchema,

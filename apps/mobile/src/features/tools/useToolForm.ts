@@ -3,10 +3,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { type DefaultValues, type Path, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import type { Units } from '../../formatting/formatMeasurements';
 import { useSettings } from '../../hooks/useSettings';
 import { useStores } from '../../hooks/useStores';
 import type { ValueKey } from '../../storage/ValueStore';
-import type { Units } from '../patterns/formatMeasurements';
 import type { ToolForm, ToolValues } from './toolForms';
 
 interface ToolFormState<Values extends ToolValues, Input> extends Pick<

@@ -76,7 +76,7 @@ export function TrackerMenuSheet({ project, cursor, onClose }: TrackerMenuSheetP
     <ProjectActionsSheet project={project} onClose={onClose} onDeleted={() => navigation.goBack()}>
       {pattern && (
         <>
-          <Text color="textSecondary">{formatTermsLabel(termsStyle, pattern.termsStyle)}</Text>
+          <Text color="textSecondary">Shown in {formatTermsLabel(termsStyle, pattern.termsStyle)}</Text>
           <ChoiceGroup label="Each tap counts" choices={TAP_UNIT_CHOICES} value={tapUnit} onChange={setTapUnit} />
         </>
       )}

@@ -1,6 +1,7 @@
 import type { PatternContent, YarnColor } from '@crochet/pattern';
 
-import { annotateLengths, type Units } from '../patterns/formatMeasurements';
+import { annotateLengths } from '../../formatting/annotateLengths';
+import type { Units } from '../../formatting/formatMeasurements';
 import { selectSize } from './selectSize';
 
 /** The color code in "With A" or "Join colour MC". */

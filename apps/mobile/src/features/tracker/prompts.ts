@@ -2,8 +2,8 @@ import type { ProjectStatus } from '@crochet/contracts';
 import { isColorwaySection } from '@crochet/geometry';
 import { capitalize, formatCount, type Step } from '@crochet/pattern';
 
+import type { Units } from '../../formatting/formatMeasurements';
 import { joinLabelParts } from '../../formatting/formatText';
-import type { Units } from '../patterns/formatMeasurements';
 import { formatInstructionText } from './formatInstructionText';
 import { getStitchPrompt } from './getStitchPrompt';
 import { type Cursor, getRowCount, getSteps, isAfterLastRow, isLastRow } from './position/cursor';

@@ -2,7 +2,8 @@ import { convertUnit } from '@crochet/calculators';
 import type { Settings } from '@crochet/contracts';
 import { capitalize, CM_PER_INCH, formatCount, type Gauge, type MaterialItem } from '@crochet/pattern';
 
-import { formatInteger, preventLineBreaks } from '../../formatting/formatText';
+import { annotateLengths } from './annotateLengths';
+import { formatInteger, preventLineBreaks } from './formatText';
 
 export type Units = Settings['units'];
 
@@ -13,16 +14,6 @@ export const SWATCH_SIZES = { cm: 10, in: 4 } as const;
 const COLOR_KEY_SUFFIX = / \(\w{1,3}\)$/;
 const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 const MAX_QUARTER_PRECISION_INCHES = 10;
-
-const NUMBER = /\d{1,4}(?:[.,]\d{1,2})?/g;
-/** One number, a range such as "10-12" or a pair such as "10 x 12". It is not the end of a fraction. */
-const NUMBERS = String.raw`(?<![\w/.,–-])${NUMBER.source}(?: ?(?:[-–x×]|to|by) ?${NUMBER.source}){0,2}`;
-/** A quotation mark means inches unless it closes a quotation, as in `"ch 3"`. */
-const INCH_MARK = String.raw`(?<!(?:^|[\s(])["“][^"”]{0,200})["”]`;
-const UNIT_NAMES: Record<Units, string> = {
-  cm: String.raw`cm\b`,
-  in: String.raw`(?:inch(?:es)?\b|ins\b|″|(?=["”])${INCH_MARK})`,
-};
 
 export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
@@ -58,29 +49,6 @@ export function formatTapeReading(lengthCm: number, units: Units): string {
     return String(convertLength(lengthCm, units));
   }
   return [Math.floor(quarterCount / 4) || '', QUARTER_SYMBOLS[quarterCount % 4]].join('');
-}
-
-function createLengthPatterns(units: Units, otherUnits: Units): { statedLength: RegExp; otherLength: RegExp } {
-  return {
-    statedLength: new RegExp(String.raw`[\d¼-¾] ?(?:${UNIT_NAMES[units]}|${units}\.?[)\]/])`),
-    otherLength: new RegExp(`(${NUMBERS}) ?${UNIT_NAMES[otherUnits]}`, 'g'),
-  };
-}
-
-const LENGTH_PATTERNS = { cm: createLengthPatterns('cm', 'in'), in: createLengthPatterns('in', 'cm') };
-
-/** Appends the length in `units` to each length that `text` gives only in the other unit. */
-export function annotateLengths(text: string, units: Units): string {
-  const { statedLength, otherLength } = LENGTH_PATTERNS[units];
-  if (statedLength.test(text)) {
-    return text;
-  }
-  const convertNumber = (digits: string): string =>
-    formatTapeReading(Number(digits.replace(',', '.')) * (units === 'cm' ? CM_PER_INCH : 1), units);
-  return text.replace(
-    otherLength,
-    (match, numbers: string) => `${match} (${numbers.replace(NUMBER, convertNumber)} ${units})`,
-  );
 }
 
 export function formatMaterialName({ name }: MaterialItem, units: Units): string {
