@@ -105,14 +105,13 @@ export function CountingTarget({
 }
 
 function getInstructionVariant({ title, instruction }: Prompt, isCompact: boolean): keyof typeof TEXT_VARIANTS {
-  const isLong = instruction.length > MAX_SHORT_INSTRUCTION_LENGTH;
-  if (isCompact) {
-    return isLong ? 'caption' : 'body';
-  }
   if (title === undefined) {
-    return 'heading';
+    return isCompact ? 'body' : 'heading';
   }
-  return isLong ? 'body' : 'bodyLarge';
+  if (instruction.length > MAX_SHORT_INSTRUCTION_LENGTH) {
+    return isCompact ? 'caption' : 'body';
+  }
+  return isCompact ? 'body' : 'bodyLarge';
 }
 
 /** "Increase" is as large as a counter, and "Half double crochet" still fits one line. */
