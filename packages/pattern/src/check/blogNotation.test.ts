@@ -5,6 +5,20 @@ const GRANNY_ROUND = 'Rnd 1: In magic ring, ch 3 (counts as dc), 2 dc, ch 2, [3 
 
 it.each([
   ['(scx3, incx1)x5', 20, 25],
+  ['sc in first 2 sts, sc2tog, 6 times', 14, 8],
+  ['sc in next 5 sts, sc2tog, 2 times', 14, 12],
+  ['“sc, 2 sc in next st” repeat from “ to ” 4 more times', 10, 15],
+  ['# 2 sc, inc #, rep from # to # around', 12, 16],
+  ['2 sc in one st around', 6, 12],
+  ['sc in 1 st, 2 sc in 1 st around', 12, 18],
+  ['sc x3, inc (x5)', 20, 25],
+  ['sc 3, inc 1 x 5', 20, 25],
+  ['*sc in next 3 sts, 2 sc in the same st; rep from * around', 20, 25],
+  ['Ch 1, sc around, invisible join', 20, 20],
+  ['5x (3 sc, 1 inc)', 20, 25],
+  ['Now decrease: (3 sc, dec) x 4', 20, 16],
+  ['st2tog, 6 sc, st2tog', 10, 8],
+  ['hdc clockwise in each st around', 10, 10],
   ['(3 sc, dec) repeat between parentheses to end', 20, 16],
   ['*3 sc, dec* do that 4 times', 20, 16],
   ['Ch 1, hdc around, slip stitch closed', 20, 20],
@@ -180,4 +194,36 @@ it('does not take the end of a range of rows for a total', () => {
 it('splits a line at labels with an abbreviation point', () => {
   const { rows } = checkLines(['Rnd. 1: 7 sc in magic ring; 7 sts Rnd. 2: inc around; 14 sts']);
   expect(rows.map(({ producedCount }) => producedCount)).toEqual([7, 14]);
+});
+
+it.each(['Fold in half and sc through both layers (6)', 'Flatten the opening, sc across (6)'])(
+  'does not give %s the count of the round that it closes',
+  (text) => {
+    expect(checkRoundAfter(12, text)).toMatchObject({ producedCount: null, status: 'unchecked' });
+  },
+);
+
+it('counts a round that is folded after it has been worked', () => {
+  expect(checkRoundAfter(12, 'sc in each st around. Fold the ear in half.').producedCount).toBe(12);
+});
+
+it.each([
+  'sc, inc, 6 times (18)',
+  'sc, inc, 6x (18 sts)',
+  'sc, inc - 6 times [18 sc]',
+  'Repeat 6 times: sc, inc - 18 sts',
+  '(sc, inc) around, sl st to beginning. 18 sts',
+])('reads the total of %s', (text) => {
+  expect(checkRoundAfter(12, text)).toMatchObject({ producedCount: 18, statedCount: 18, status: 'verified' });
+});
+
+it.each([
+  'Ch 1, sl st in first 4 sts, hdc in next 12 sts, sl st in last 4 sts',
+  'Ch 1, sl st BLO in first 4 sts, hdc BLO across',
+])('counts the slip stitches of the ribbing %s', (text) => {
+  expect(checkRowAfter(20, `${text}, turn`).producedCount).toBe(20);
+});
+
+it('reads the total after the bare count of a ring', () => {
+  expect(checkLines(['Rnd 1: MR 7 (7)']).rows[0]).toMatchObject({ producedCount: 7, statedCount: 7 });
 });

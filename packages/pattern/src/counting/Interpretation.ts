@@ -49,6 +49,8 @@ export type Choice =
   | 'closingSlipStitchJoins'
   /** The "x 5" of "3 sc, inc x 5" applies to the whole row. */
   | 'multiplierCoversRow'
+  /** The "5 times" of "sc, dec, 5 times" applies only to the last stitch. */
+  | 'multiplierCoversLastStitch'
   /** Brackets without a count repeat to the end of the row. */
   | 'bracketsRepeat'
   /** A row such as "2 sc, inc" repeats to its end without saying so. */

@@ -109,7 +109,9 @@ function runExecution(setup: RowSetup, output: RowOutput): Execution {
   execution.hasUsedChain = track?.fabric.isFoundation ?? false;
   workRow(execution, listCarriedNodes(plan, setup.isRound));
   execution.isGuess ||= (execution.cursor.hasLeftTrack && !isCountedEdging(plan)) || plan.hasInstructiveRemark;
-  execution.isCountable &&= !execution.hasUnmeasuredRun;
+  // An open run across a flattened round has fewer stitches than that round.
+  const closesRound = plan.joinsLayers && execution.dependsOnPrevious && setup.context.isRound === true;
+  execution.isCountable &&= !execution.hasUnmeasuredRun && !closesRound;
   return execution;
 }
 

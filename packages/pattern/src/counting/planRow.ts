@@ -48,6 +48,8 @@ export interface RowPlan {
   leavesStitchesUnworked: boolean;
   /** True when a remark among the stitches may change what they are worked into. */
   hasInstructiveRemark: boolean;
+  /** True when a remark says that the row is worked through two layers. */
+  joinsLayers: boolean;
   isReadable: boolean;
   /** True for an unreadable row that names no shaping. */
   mayKeepCount: boolean;
@@ -155,6 +157,9 @@ export function planRow(allNodes: readonly InstructionNode[]): RowPlan {
     leavesStitchesUnworked: hasDirective(descendants, 'leaveUnworked'),
     hasInstructiveRemark: descendants.some(
       (node) => node.kind === 'remark' && node.isInstruction && !closingNodes.includes(node),
+    ),
+    joinsLayers: descendants.some(
+      (node) => node.kind === 'remark' && node.joinsLayers === true && closingNodes.indexOf(node) <= 0,
     ),
     mayKeepCount: !isReadable && innerChains.length === 0 && mayKeepCount(descendants),
     isReadable,

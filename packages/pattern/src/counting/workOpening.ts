@@ -13,10 +13,18 @@ export function isSlipStitch(node: InstructionNode | undefined): node is StitchN
   return node?.kind === 'stitch' && node.stitch.id === 'slst';
 }
 
-/** True for the "sl st in first 4 sts" of an armhole, and false when the stitches after it grow taller one by one. */
+/** True for the "sl st in first 4 sts" of an armhole, and false in ribbing or before stitches that grow taller. */
 function isInset({ setup }: Execution, slipPlacement: Placement | undefined): boolean {
-  const heights = new Set(setup.plan.stitchNodes.map(({ stitch }) => stitch.height));
-  return !setup.isRound && slipPlacement?.position === 'first' && slipPlacement.count !== null && heights.size <= 2;
+  const { stitchNodes } = setup.plan;
+  const heights = new Set(stitchNodes.map(({ stitch }) => stitch.height));
+  const isRibbing = Boolean(stitchNodes[0]?.loop) || isSlipStitch(stitchNodes.at(-1));
+  return (
+    !setup.isRound &&
+    !isRibbing &&
+    slipPlacement?.position === 'first' &&
+    slipPlacement.count !== null &&
+    heights.size <= 2
+  );
 }
 
 /** Returns the number of leading `nodes` that only prepare the row: chains, joins, and slip stitches that travel. */

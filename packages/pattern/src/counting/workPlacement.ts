@@ -4,7 +4,7 @@ import { MAX_TURNING_CHAIN_LENGTH } from '../stitches/stitchTable';
 import { createUnknownTarget } from './Cursor';
 import { type Execution, RING_TARGET } from './Execution';
 import type { Tail } from './findLimit';
-import { findFirstMovement } from './planRow';
+import { findFirstMovement, type RowPlan } from './planRow';
 import { NO_TARGET } from './RowOutput';
 import { ANY_SPACE, ANY_STITCH, findLastPosition, isLandmark, takeSameTarget, takeTarget } from './takeTarget';
 import { type PlaceableNode, workInTarget } from './workInTarget';
@@ -88,14 +88,22 @@ export function workEach(execution: Execution, node: PlaceableNode, placement: P
   }
 }
 
+/** True for the increase of "sc in next 3 sts, 2 sc in same st", in a row that has no other kind of stitch. */
+function followsPlainRun({ stitchNodes, hasInnerChain }: RowPlan, node: PlaceableNode): boolean {
+  if (node.kind !== 'stitch' || node.quantity?.values[0] !== 2 || hasInnerChain) {
+    return false;
+  }
+  return stitchNodes.indexOf(node) > 0 && stitchNodes.every(({ stitch }) => stitch === node.stitch);
+}
+
 function workSame(execution: Execution, node: PlaceableNode, placement: Placement): void {
   const { cursor, setup } = execution;
   const quantity = getQuantity(execution, node);
   const isSeveral = quantity > 1 || node.kind === 'group';
   const canMeanNext = execution.phase === 'body' && placement.position === 'same' && placement.target.kind !== 'space';
-  const isLikelyNext = setup.plan.stitchNodes.some(
-    (other) => other.placements.length === 0 && setup.plan.nodes.includes(other),
-  );
+  const isLikelyNext =
+    followsPlainRun(setup.plan, node) ||
+    setup.plan.stitchNodes.some((other) => other.placements.length === 0 && setup.plan.nodes.includes(other));
   // A repeat that opens the row with "sc in same st" starts each later pass in the next stitch.
   const startsLaterPass = setup.plan.stitchNodes[0] === node;
   if (

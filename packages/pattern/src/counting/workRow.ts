@@ -1,5 +1,5 @@
 import { createPlacement, createRepeatNode, createStitchNode, isStitchWork, TO_END } from '../parser/nodes';
-import type { InstructionNode, Placement, StitchNode } from '../parser/syntaxTree';
+import type { InstructionNode, Placement, RepeatNode, StitchNode } from '../parser/syntaxTree';
 import { STITCHES } from '../stitches/stitchTable';
 import type { Execution } from './Execution';
 import { findFirstPlacement, hasDirective } from './planRow';
@@ -13,6 +13,11 @@ function changesCount(node: InstructionNode): boolean {
   }
   const isSeveralInOne = node.placements.length > 0 && (node.quantity?.values[0] ?? 1) > 1;
   return isSeveralInOne || node.stitch.consumedCount !== node.stitch.producedCount;
+}
+
+/** True for "sc x 3", which is another way to write "3 sc". */
+function isPlainRun({ notation, count, children }: RepeatNode): boolean {
+  return notation === 'bare' && count.kind === 'total' && children.length === 1 && !children.some(changesCount);
 }
 
 function repeatToEnd(nodes: InstructionNode[], { end }: InstructionNode): InstructionNode[] {
@@ -48,7 +53,7 @@ function widenRepeat(execution: Execution, body: InstructionNode[]): Instruction
     leading.length === 0 ||
     execution.isInRing ||
     execution.hasUsedChain ||
-    leading.some((node) => node.kind === 'repeat')
+    leading.some((node) => node.kind === 'repeat' && !isPlainRun(node))
   ) {
     return body;
   }
@@ -76,6 +81,26 @@ function widenRepeat(execution: Execution, body: InstructionNode[]): Instruction
   }
   const endsAtLastStitch = placement?.position === 'last';
   return cursor.track && !endsAtLastStitch && execution.choose('rowRepeats', false) ? repeatToEnd(body, last) : body;
+}
+
+/** Applies the interpretation in which the count of "sc, dec, 5 times" repeats only the stitch before it. */
+function narrowRepeat(execution: Execution, body: InstructionNode[]): InstructionNode[] {
+  const [first] = body;
+  if (first?.kind !== 'repeat' || first.notation !== 'bare' || first.count.kind !== 'total') {
+    return body;
+  }
+  const { children } = first;
+  const last = children.at(-1);
+  const isWritten = execution.setup.plan.nodes.includes(first);
+  if (
+    !isWritten ||
+    children.length < 2 ||
+    last?.kind !== 'stitch' ||
+    !execution.choose('multiplierCoversLastStitch', false)
+  ) {
+    return body;
+  }
+  return [...children.slice(0, -1), { ...first, children: [last], start: last.start }, ...body.slice(1)];
 }
 
 /** True for a single slip stitch after the last stitch of a round, which joins it without saying so. */
@@ -133,7 +158,7 @@ export function workRow(execution: Execution, carriedNodes: readonly Instruction
   }
   const join = isImplicitJoin(execution, body) ? body.pop() : undefined;
   const closingNodes = join ? [] : plan.closingNodes.filter((node) => !carriedNodes.includes(node));
-  workNodes(execution, widenRepeat(execution, body).concat(closingNodes));
+  workNodes(execution, narrowRepeat(execution, widenRepeat(execution, body)).concat(closingNodes));
   if (isSlipStitch(join)) {
     workJoin(execution, join);
     workNodes(

@@ -4,6 +4,7 @@ import { collapseWhitespace } from './foldText';
 import { findSizeNames } from './frontMatter/findSizeNames';
 import { findSpecialStitches } from './frontMatter/findSpecialStitches';
 import { groupParagraphs } from './groupParagraphs';
+import { joinTableCells } from './joinTableCells';
 import { MAX_TEXT_LENGTH } from './limits';
 import type { PatternDocument } from './patternDocument';
 import { PatternError } from './patternError';
@@ -28,7 +29,7 @@ export function parsePattern(text: string): PatternDocument {
   if (text.trim() === '') {
     throw new PatternError('emptyText', 'text is empty');
   }
-  const source = blankMarkup(text);
+  const source = joinTableCells(blankMarkup(text));
   const { paragraphs, footers } = groupParagraphs(splitRunOnLines(splitLines(source)));
   if (!paragraphs.some(({ kind }) => kind === 'row')) {
     throw new PatternError('noRows', 'text contains no rows');

@@ -90,7 +90,7 @@ function resolveNodes(nodes: InstructionNode[], text: string, row: CountRowResul
   return nodes.flatMap((node) => resolveNode(node, text, row));
 }
 
-/** Counting makes a repeat of its own where more is repeated than the notation shows, as in "3 sc, inc x 6". */
+/** Counting makes a repeat of its own where more or less is repeated than was parsed, as in "3 sc, inc x 6". */
 function insertImpliedRepeat({ parseResult: { nodes }, passCounts }: CountRowResult): InstructionNode[] {
   const writtenNodes = flattenNodes(nodes);
   const repeat = [...passCounts.keys()].find(
@@ -100,8 +100,11 @@ function insertImpliedRepeat({ parseResult: { nodes }, passCounts }: CountRowRes
     return nodes;
   }
   const start = repeat.children[0]?.start ?? repeat.start;
+  const unwrappedNodes = nodes.flatMap((node) =>
+    node.kind === 'repeat' && node.end === repeat.end ? node.children : node,
+  );
   return [
-    ...nodes.filter((node) => node.start < start),
+    ...unwrappedNodes.filter((node) => node.start < start),
     { ...repeat, start },
     ...nodes.filter((node) => node.start >= repeat.end),
   ];

@@ -94,6 +94,12 @@ it.each(['sc, inc (18)', 'sc, inc x 6 (18)', 'sc, inc around (18)', '(sc, 2 sc) 
   },
 );
 
+it('repeats only the last stitch when the row was counted that way', () => {
+  expect(listStepTexts(explainRow('2 sc, inc, 3 times (8)', { previousCount: 5 }).steps)).toContain(
+    'Work 2 single crochet in the next stitch. Do this 3 times.',
+  );
+});
+
 it.each([
   ['sc, inc3 (4)', 'Work 3 single crochet in the next stitch.'],
   ['sc, 3 sc in same st (4)', 'Work 3 single crochet in the next stitch.'],

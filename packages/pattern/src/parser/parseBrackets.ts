@@ -1,9 +1,18 @@
-import { createRemarkNode, createRepeatNode, isAnnotation, isPlaceable, isStitchWork, type Multiplier } from './nodes';
+import {
+  createRemarkNode,
+  createRepeatNode,
+  getSizeValue,
+  isAnnotation,
+  isPlaceable,
+  isStitchWork,
+  type Multiplier,
+} from './nodes';
 import { parseMultiplier, parseNumericMultiplier } from './parseMultiplier';
 import { parsePlacements } from './parsePlacements';
 import { generalizePlacement } from './parseStitchClause';
+import { parseBracketedTotals } from './parseTotals';
 import type { Sequence } from './Sequence';
-import type { InstructionNode, Placement } from './syntaxTree';
+import type { InstructionNode, Placement, Quantity } from './syntaxTree';
 import { createWordSet, type TokenStream } from './TokenStream';
 
 const ROW_NOUNS = createWordSet('row rnd last');
@@ -11,12 +20,20 @@ const GROUP_PREPOSITIONS = createWordSet('in all over between under on next each
 
 type ParseChildren = (stream: TokenStream, parent: Sequence) => InstructionNode[];
 
+/** True at the brackets of "sc, inc, 6 times (18 sc)" and "MR 6 (6)", which hold no less than the `quantity` before them. */
+function isAtTotal(stream: TokenStream, quantity: Quantity): boolean {
+  const startIndex = stream.index;
+  const [total, otherTotal] = parseBracketedTotals(stream)?.totals ?? [];
+  stream.backtrack(startIndex);
+  return total !== undefined && !otherTotal && getSizeValue(total.quantity, 0) >= getSizeValue(quantity, 0);
+}
+
 /** Parses the multiplier of "5(4 sc, inc)" or "5 x (4 sc, inc)". */
 function parseLeadingMultiplier(stream: TokenStream): Multiplier | null {
   const startIndex = stream.index;
   const quantity = stream.acceptNumber();
   stream.index += stream.isAt('x') || stream.isAt('*') || stream.isAt('times') ? 1 : 0;
-  if (!quantity || !stream.isAt('(')) {
+  if (!quantity || !stream.isAt('(') || isAtTotal(stream, quantity)) {
     return stream.backtrack(startIndex);
   }
   return { count: { kind: 'total', quantity }, start: quantity.start, end: stream.getEnd() };

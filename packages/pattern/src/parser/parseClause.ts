@@ -74,6 +74,16 @@ function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNo
   );
 }
 
+/** Parses the "Decrease:" that titles a row. Before "yo, insert hook…" it is a stitch, which those words spell out. */
+function parseShapingTitle(stream: TokenStream, sequence: Sequence): InstructionNode | null {
+  const isTitle = !sequence.hasStitches && stream.isAt(':', 1) && (stream.isAt('inc') || stream.isAt('dec'));
+  if (!isTitle || isHookMovement(stream.peek(2), stream.peek(3))) {
+    return null;
+  }
+  const { start, end } = stream.next();
+  return createRemarkNode(start, end);
+}
+
 function parseNodes(stream: TokenStream, sequence: Sequence): InstructionNode[] | null {
   // "Shell of (3 dc, ch 1, 3 dc)" is the group itself.
   stream.index += stream.isAt('of', 1) && stream.isAt('(', 2) && stream.peek().stitch?.group === 'special' ? 2 : 0;
@@ -89,7 +99,9 @@ function parseNodes(stream: TokenStream, sequence: Sequence): InstructionNode[] 
   if (nodes) {
     return nodes;
   }
-  const node = isWord ? parseWordClause(stream, sequence) : parseWork(stream, sequence);
+  const node = isWord
+    ? parseWordClause(stream, sequence)
+    : (parseShapingTitle(stream, sequence) ?? parseWork(stream, sequence));
   return node && [node];
 }
 

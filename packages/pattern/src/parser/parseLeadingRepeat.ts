@@ -6,7 +6,7 @@ import { Sequence } from './Sequence';
 import { createWordSet, TokenStream } from './TokenStream';
 
 const INTRODUCTION_WORDS = createWordSet('rep work do next this these sequence steps pat');
-const SCOPE_END_TEXTS = createWordSet('. ; ) join turn fo');
+const SCOPE_END_TEXTS = createWordSet('. ; ) - / = join turn fo');
 const STEP_SEPARATORS = createWordSet(', and then');
 
 function isAtScopeEnd(stream: TokenStream, { nodes }: Sequence): boolean {

@@ -165,7 +165,7 @@ function parseCircularExtent(stream: TokenStream): Placement | null {
   return createPlacement('each', 'stitch', { start, end: stream.getEnd() });
 }
 
-/** Parses the extent after a position. "In next st around" then means every stitch. */
+/** Parses the extent after a position. "In next st around" and "in 1 st around" then mean every stitch. */
 function parseTrailingExtent(stream: TokenStream, placement: Placement, placements: Placement[]): void {
   const following = parseExtentPlacement(stream) ?? parseCircularExtent(stream);
   if (!following) {
@@ -176,7 +176,8 @@ function parseTrailingExtent(stream: TokenStream, placement: Placement, placemen
     return;
   }
   placement.isNextToEnd = placement.position === 'next' && following.extent?.kind === 'end';
-  if (placement.position === 'each' || (placement.position === 'next' && !placement.count)) {
+  if (placement.position === 'each' || (placement.position === 'next' && (placement.count?.values[0] ?? 1) === 1)) {
+    placement.count = null;
     placement.position = placement.target.kind === 'ring' ? 'next' : 'each';
     placement.extent = following.extent;
   }

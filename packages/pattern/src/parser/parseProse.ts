@@ -19,7 +19,8 @@ const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
   inch inches " spiral continuous increased decreased color yarn thicknesses layers knot`);
 /** A row that is worked through two layers does not consume the previous row one stitch at a time. */
-const LAYER_WORDS = createWordSet('thicknesses layers fold flatten tog');
+const LAYER_NOUNS = createWordSet('thicknesses layers');
+const FOLDING_VERBS = createWordSet('fold flatten');
 const REMARK_END_WORDS = createWordSet('facing hook yarn color');
 const INTRODUCTION_END_WORDS = createWordSet('row rnd work make do tail');
 const ASIDE_OPENERS = createWordSet('if or note tip alternatively alternative optional');
@@ -120,9 +121,8 @@ function isDescription(tokens: readonly Token[], followsPlacement: boolean): boo
 function mayBeInstruction(tokens: readonly Token[], stream: TokenStream): boolean {
   const isRecognized = REMARK_OPENERS.has(tokens[0]?.text ?? '') || tokens.some(({ text }) => REMARK_TOPICS.has(text));
   const isPhrase = tokens.length > 1 || stream.isAt(',');
-  return (
-    (isPhrase && !isRecognized && tokens.some(isUnfamiliarWord)) || tokens.some(({ text }) => LAYER_WORDS.has(text))
-  );
+  const mentionsLayers = tokens.some(({ text }) => LAYER_NOUNS.has(text) || FOLDING_VERBS.has(text) || text === 'tog');
+  return mentionsLayers || (isPhrase && !isRecognized && tokens.some(isUnfamiliarWord));
 }
 
 /** True at the start of an instruction that follows a remark without punctuation: "with RS facing join yarn". */
@@ -172,7 +172,9 @@ export function parseProse(stream: TokenStream, { hasStitches, nodes }: Sequence
   const isTitle =
     !hasStitches && stream.isAt(':') && tokens.every(({ kind, text }) => kind === 'word' && text !== 'rep');
   if (isTitle || isRemark(tokens, isAttached)) {
-    return createRemarkNode(start, end, !isTitle && mayBeInstruction(tokens, stream));
+    // After the stitches, "fold it in half" is a later step.
+    const joinsLayers = tokens.some(({ text }) => LAYER_NOUNS.has(text) || (!hasStitches && FOLDING_VERBS.has(text)));
+    return { ...createRemarkNode(start, end, !isTitle && mayBeInstruction(tokens, stream)), joinsLayers };
   }
   const previous = nodes.at(-1);
   if (

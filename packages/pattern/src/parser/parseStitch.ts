@@ -67,7 +67,9 @@ function parseTrailingQuantity(stream: TokenStream, stitch: StitchDefinition): Q
   if (stream.isAt('x') && stream.peek(1).kind === 'number' && stream.isAt('in', 2)) {
     stream.next();
   }
-  if (stream.peek().kind !== 'number' || stream.isAtAny(MULTIPLIER_WORDS, 1)) {
+  // In "inc 1 x 6" the sign belongs to the second number.
+  const precedesMultiplier = stream.isAt('x', 1) && stream.peek(2).kind === 'number' && !stream.peek(3).stitch;
+  if (stream.peek().kind !== 'number' || (stream.isAtAny(MULTIPLIER_WORDS, 1) && !precedesMultiplier)) {
     return null;
   }
   const following = stream.peek(1).stitch;

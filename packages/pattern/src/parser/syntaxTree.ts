@@ -204,6 +204,8 @@ export interface RemarkNode extends Span {
   kind: 'remark';
   /** True when the text may still change the work, as instructions after the row's total do. */
   isInstruction: boolean;
+  /** True for "through both layers" and "fold it in half". */
+  joinsLayers?: boolean;
 }
 
 /** "(shell made)": names the preceding instruction for the rest of the pattern. */

@@ -7,6 +7,7 @@ const LEADING_ABBREVIATIONS = new Set(['skip', 'beg', 'previous', 'approx', 'inv
 /** Words that continue the clause after an abbreviation's full stop, as in "rep. from" and "sc. in". */
 const CONTINUING_WORDS = new Set(['from', 'in', 'st', 'sp', 'of', 'tog', 'to', 'across', 'around', 'and', ',', ';']);
 const CLAUSE_SEPARATORS = new Set(['.', ',', ';', '(', '*']);
+const REPEAT_SYMBOLS = new Set(['"', '#', '^', '@']);
 /** Text recognition reads the digit 1 as one of these letters. */
 const MISREAD_ONES = new Set(['i', 'l']);
 
@@ -28,7 +29,11 @@ function isAbbreviationDot(before: Token | undefined, previous: Token, next: Tok
     return before?.text !== 'st';
   }
   const isTarget = before?.text === 'next' && next.text === 'in';
-  return LEADING_ABBREVIATIONS.has(previous.text) || (isAbbreviation && !isTarget && CONTINUING_WORDS.has(next.text));
+  const isSpelledOut = previous.end - previous.start > previous.text.length;
+  return (
+    (LEADING_ABBREVIATIONS.has(previous.text) && !isSpelledOut) ||
+    (isAbbreviation && !isTarget && CONTINUING_WORDS.has(next.text))
+  );
 }
 
 /** True for the hyphens of "V-st", "ch-2" and "3-dc", and false for the dash of "turn-15 sc". */
@@ -105,9 +110,17 @@ function repairWord(token: Token, index: number, tokens: readonly Token[], lexic
   return isQuantity ? createToken(createNumberLexeme(1), token.start, token.end) : token;
 }
 
+/** Turns the symbol that "rep from # to #" names into an asterisk. Quotation marks serve as such a symbol too. */
+function replaceRepeatSymbol(tokens: Token[]): Token[] {
+  const symbol = tokens.find(
+    ({ kind, text }, index) => kind === 'punctuation' && REPEAT_SYMBOLS.has(text) && tokens[index - 1]?.text === 'from',
+  );
+  return symbol ? tokens.map((token) => (token.text === symbol.text ? { ...token, text: '*' } : token)) : tokens;
+}
+
 /** Removes punctuation that does not separate clauses, and repairs words whose neighbors show their meaning. */
-export function repairTokens(tokens: readonly Token[], lexicon: Lexicon): Token[] {
-  return tokens
+export function repairTokens(tokens: Token[], lexicon: Lexicon): Token[] {
+  return replaceRepeatSymbol(tokens)
     .filter((token, index) => token.kind !== 'punctuation' || !isInsideTerm(token, index, tokens))
     .map((token, index, kept) => repairWord(token, index, kept, lexicon));
 }

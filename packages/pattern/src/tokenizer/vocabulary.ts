@@ -56,7 +56,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   made: 'formed, completed, created',
   continue: 'cont, continuing',
   pat: 'patt, pattern',
-  join: 'jn, rejoin, attach, reattach, connect, re join, draw up a lp of',
+  join: 'jn, invisible join, invisibly join, needle join, seamless join, rejoin, attach, reattach, connect, re join, draw up a lp of',
   joining: 'joined',
   change: 'changing, switch, switching',
   leave: 'leaving',
@@ -66,7 +66,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   not: "don't, doesn't, dont, doesnt, won't, never",
   with: 'using, use, w /',
   color: 'colour, colors, colours, col, shade, contrast',
-  fo: 'fasten off, finish off, tie off, bind off, cast off, end off, break off, f / o, f . o',
+  fo: 'fasten off, invisible fasten off, invisible finish, finish off, tie off, bind off, cast off, end off, break off, f / o, f . o',
   blo: 'bl, blp, blps, tbl, back lp only, back lp, back lp of',
   flo: 'fl, flp, flps, tfl, front lp only, front lp, front lp of',
   fp: 'front post',
@@ -82,7 +82,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 
 /** Words that can stand anywhere in an instruction and never affect it. */
 export const IGNORED_WORDS: ReadonlySet<string> = new Set(
-  'the very loosely tightly directly normally thereafter'.split(' '),
+  'the very loosely tightly directly normally thereafter clockwise counterclockwise anticlockwise'.split(' '),
 );
 
 export const NUMBER_WORDS = (
@@ -107,7 +107,7 @@ export const STITCH_SPELLINGS: Readonly<Record<'shared' | 'US' | 'UK', StitchSpe
     ch: 'chn, chaining',
     slst: 'ss, sl, slip, slp, sls, slipstitch, slipstitches, slp st, yoss, yoslst, yo sl st, yarn over sl st',
     inc: 'incr, increasing',
-    dec: 'decr, decreasing',
+    dec: 'decr, decreasing, st 2 tog',
     invdec: 'idec, invisible dec',
     sc2tog: 'setog',
     fpdc: 'rtrf',
