@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
-import { formatLength, type Units } from '../../formatting/formatMeasurements';
+import type { Units } from '../../formatting/formatMeasurements';
 import { useSavePattern } from '../../hooks/useSavePattern';
 import { useServices } from '../../hooks/useServices';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
@@ -16,7 +16,7 @@ import { VStack } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { useToolForm } from '../tools/useToolForm';
 import { createResizedPattern } from './createResizedPattern';
-import { describeDimensions, getMainChange, RESIZE_ERROR_MESSAGES } from './describeResize';
+import { describeDimensions, formatSize, getMainChange, RESIZE_ERROR_MESSAGES } from './describeResize';
 import { ResizeFields } from './ResizeFields';
 import { createResizeForm } from './resizeForm';
 import { ResizeResult } from './ResizeResult';
@@ -50,7 +50,7 @@ export function ResizeEditor({ pattern, plan }: { pattern: Pattern; plan: Resize
 
   function saveAndOpen(): void {
     if (resized) {
-      const sizeLabel = formatLength(getMainChange(resized, plan).resizedCm, units);
+      const sizeLabel = formatSize(getMainChange(resized, plan).resizedCm, units);
       savePattern(createResizedPattern(pattern, resized, patternId, sizeLabel));
       navigation.dispatch(StackActions.replace('UserPattern', { patternId }));
     }

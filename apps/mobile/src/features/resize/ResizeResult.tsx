@@ -2,13 +2,13 @@ import type { ResizedPattern, ResizePlan, ResizeTarget } from '@crochet/calculat
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import { formatLength, type Units } from '../../formatting/formatMeasurements';
+import type { Units } from '../../formatting/formatMeasurements';
 import { Badge } from '../../ui/Badge';
 import { HStack } from '../../ui/Stack';
 import { MaterialList } from '../patterns/MaterialList';
 import { ComparisonBars } from '../tools/ComparisonBars';
 import { ResultCard } from '../tools/ResultCard';
-import { describeResized, getMainChange } from './describeResize';
+import { describeResized, formatSize, getMainChange } from './describeResize';
 
 interface ResizeResultProps {
   resized: ResizedPattern;
@@ -23,8 +23,8 @@ export function ResizeResult({ resized, target, plan, units }: ResizeResultProps
     <>
       <ResultCard {...describeResized(resized, target, plan, units)}>
         <ComparisonBars
-          reference={{ label: 'As written', value: originalCm, valueText: formatLength(originalCm, units) }}
-          result={{ label: 'Resized', value: resizedCm, valueText: formatLength(resizedCm, units) }}
+          reference={{ label: 'As written', value: originalCm, valueText: formatSize(originalCm, units) }}
+          result={{ label: 'Resized', value: resizedCm, valueText: formatSize(resizedCm, units) }}
         />
         <HStack>
           <Badge label="Every new row adds up" tone="success" icon={CircleCheck} />

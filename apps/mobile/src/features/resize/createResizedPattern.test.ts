@@ -16,6 +16,6 @@ it('drops the image of the original size', () => {
   expect(resizeOriginal({ imageKey: 'mat.webp' }).imageKey).toBeUndefined();
 });
 
-it('replaces the size in the title of a pattern that is resized again', () => {
-  expect(resizeOriginal({ title: 'Mat (20 cm)' }).title).toBe('Mat (30\u00a0cm)');
+it.each(['Mat (20 cm)', 'Mat (7¾ in)'])('replaces the size in the title "%s"', (title) => {
+  expect(resizeOriginal({ title }).title).toBe('Mat (30\u00a0cm)');
 });

@@ -4,7 +4,7 @@ import { type Pattern, patternContentSchema } from '@crochet/pattern';
 import { preventLineBreaks } from '../../formatting/formatText';
 import { createUserPattern } from '../patterns/createUserPattern';
 
-const SIZE_SUFFIX = / \([\d.]+\s(?:cm|in)\)$/;
+const SIZE_SUFFIX = / \([\d.¼½¾]+\s(?:cm|in)\)$/;
 
 /** The copy needs the same entitlement as `original`, and has no image, since that shows the original size. */
 export function createResizedPattern(

@@ -1,6 +1,6 @@
 import type { Dimensions, ResizedPattern, ResizeErrorCode, ResizePlan, ResizeTarget } from '@crochet/calculators';
 
-import { formatLength, type Units } from '../../formatting/formatMeasurements';
+import { formatTapeReading, type Units } from '../../formatting/formatMeasurements';
 import { formatPercentage, joinSentences, preventLineBreaks } from '../../formatting/formatText';
 import type { ResultText } from '../tools/describeResults';
 
@@ -29,8 +29,13 @@ export function getSizeHint({ bodyPart, canSetWidth }: ResizePlan, units: Units)
   return canSetWidth ? undefined : 'The design sets the width, so only the length changes.';
 }
 
+/** Rounds as the pattern's own finished size is rounded. */
+export function formatSize(sizeCm: number, units: Units): string {
+  return `${formatTapeReading(sizeCm, units)} ${units}`;
+}
+
 function formatDimension(sizeCm: number, field: keyof typeof DIMENSION_WORDS, units: Units): string {
-  return `${preventLineBreaks(formatLength(sizeCm, units))} ${DIMENSION_WORDS[field]}`;
+  return `${preventLineBreaks(formatSize(sizeCm, units))} ${DIMENSION_WORDS[field]}`;
 }
 
 export function describeDimensions(

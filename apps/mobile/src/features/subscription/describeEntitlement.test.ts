@@ -18,7 +18,7 @@ it.each([
 
 it("states the date of an expiry and the server's limits", () => {
   expect(describeEntitlement({ tier: 'free', proExpiresAt }, LIMITS, Date.parse(proExpiresAt)).description).toBe(
-    'Pro ended on 1 March 2027. 1 active project, and 3 uses of each AI tool a month.',
+    'Pro ended on 1 March 2027. You can have 1 active project, and 3 uses of each AI tool a month.',
   );
 });
 

@@ -26,7 +26,7 @@ export function describeEntitlement(
       subscription?.renewal === 'automatic'
         ? `Pro was due to renew on ${date}, and returns once we can confirm the payment.`
         : `Pro ended on ${date}.`;
-    const description = hasExpired ? `${expiry} ${allowance}` : allowance;
+    const description = hasExpired ? `${expiry} You can have ${allowance}` : allowance;
     return { title: 'Free plan', description, tone: 'neutral' };
   }
   const title = tier === 'trial' ? 'Pro trial' : 'Pro';
