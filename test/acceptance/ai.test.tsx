@@ -161,6 +161,18 @@ describe('drafts', () => {
     expect(await findDraft()).toBeVisible();
   });
 
+  it('opens a draft without an image after the session has expired', async () => {
+    const services = await launchTool('Generate');
+    await server.call('setUnavailableAiModels', ['image']);
+    await submitPrompt();
+    await findDraft();
+    openTestAccountManager(services).authSession.expireSession();
+    await restartApp(services);
+    await openStudioTool('Generate');
+    expect(await screen.findByRole('button', { name: 'Draw the picture' })).toBeVisible();
+    expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen();
+  });
+
   it('recovers a charged draft whose response a restart has lost', async () => {
     const services = await launchTool('Generate');
     const responseLoss = loseResponse(services, 'POST /ai/generate');

@@ -1,9 +1,8 @@
 import { convertUnit } from '@crochet/calculators';
 import type { Settings } from '@crochet/contracts';
-import { capitalize, CM_PER_INCH, formatCount, type Gauge, type MaterialItem } from '@crochet/pattern';
+import { CM_PER_INCH, formatCount, type Gauge, type MaterialItem } from '@crochet/pattern';
 
-import { annotateLengths } from './annotateLengths';
-import { formatInteger, preventLineBreaks } from './formatText';
+import { formatInteger } from './formatText';
 
 export type Units = Settings['units'];
 
@@ -11,7 +10,6 @@ export const YARN_UNITS = { cm: 'm', in: 'yd' } as const;
 /** By convention, a 10 cm swatch and a 4 in swatch are the same. */
 export const SWATCH_SIZES = { cm: 10, in: 4 } as const;
 
-const COLOR_KEY_SUFFIX = / \(\w{1,3}\)$/;
 const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 const MAX_QUARTER_PRECISION_INCHES = 10;
 
@@ -49,10 +47,6 @@ export function formatTapeReading(lengthCm: number, units: Units): string {
     return String(convertLength(lengthCm, units));
   }
   return [Math.floor(quarterCount / 4) || '', QUARTER_SYMBOLS[quarterCount % 4]].join('');
-}
-
-export function formatMaterialName({ name }: MaterialItem, units: Units): string {
-  return capitalize(annotateLengths(name, units)).replace(COLOR_KEY_SUFFIX, preventLineBreaks);
 }
 
 export function formatQuantity({ qty, unit }: MaterialItem, units: Units): string {

@@ -29,7 +29,7 @@ export function FormSheet({ title, noun, isDirty, onDelete, onClose, children }:
 
   if (question === 'discard') {
     return (
-      <Sheet title="Discard what you typed?" onClose={returnToForm}>
+      <Sheet title="Discard your changes?" onClose={returnToForm}>
         <Button label="Keep editing" onPress={returnToForm} />
         <Button label="Discard" variant="destructive" onPress={onClose} />
       </Sheet>

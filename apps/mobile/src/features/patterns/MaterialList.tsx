@@ -2,7 +2,7 @@ import type { PatternContent } from '@crochet/pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMaterialName, formatQuantity } from '../../formatting/formatMeasurements';
+import { formatQuantity } from '../../formatting/formatMeasurements';
 import { useSettings } from '../../hooks/useSettings';
 import { HStack } from '../../ui/Stack';
 import { Swatch } from '../../ui/Swatch';
@@ -10,7 +10,7 @@ import { Caption, Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
 import { TitledGroup } from '../../ui/TitledGroup';
 import { useColors } from '../../ui/useColors';
-import { listMaterials, type MaterialSource } from './listMaterials';
+import { formatMaterialName, listMaterials, type MaterialSource } from './listMaterials';
 
 export function MaterialList({
   pattern,

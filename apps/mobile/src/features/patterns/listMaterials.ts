@@ -1,4 +1,10 @@
-import type { MaterialItem, PatternContent } from '@crochet/pattern';
+import { capitalize, type MaterialItem, type PatternContent } from '@crochet/pattern';
+
+import { annotateLengths } from '../../formatting/annotateLengths';
+import type { Units } from '../../formatting/formatMeasurements';
+import { preventLineBreaks } from '../../formatting/formatText';
+
+const COLOR_KEY_SUFFIX = / \(\w{1,3}\)$/;
 
 export type MaterialSource = Pick<PatternContent, 'materials' | 'hookMm'>;
 
@@ -11,4 +17,8 @@ export function listMaterials({ materials, hookMm }: MaterialSource): MaterialIt
   }
   const hookIndex = materials.findLastIndex(({ colorKey }) => colorKey !== undefined) + 1;
   return materials.toSpliced(hookIndex, 0, { name: `${hookMm} mm crochet hook`, qty: 1, unit: '' });
+}
+
+export function formatMaterialName({ name }: MaterialItem, units: Units): string {
+  return capitalize(annotateLengths(name, units)).replace(COLOR_KEY_SUFFIX, preventLineBreaks);
 }

@@ -3,11 +3,11 @@ import { buildStitchGraph, layoutChart, renderChartSvg } from '@crochet/geometry
 import { capitalize, convertPatternTerms, expandSection, listWorkedRows, type PatternContent } from '@crochet/pattern';
 
 import { annotateLengths } from '../../formatting/annotateLengths';
-import { formatGauge, formatMaterialName, formatQuantity } from '../../formatting/formatMeasurements';
+import { formatGauge, formatQuantity } from '../../formatting/formatMeasurements';
 import { joinLabelParts } from '../../formatting/formatText';
 import { createTolerantExpansion } from '../chart/createTolerantExpansion';
 import { type InstructionLine, listInstructionLines } from '../patterns/listInstructionLines';
-import { listMaterials } from '../patterns/listMaterials';
+import { formatMaterialName, listMaterials } from '../patterns/listMaterials';
 import { listPatternFacts } from '../patterns/listPatternFacts';
 import { listUsedStitches } from '../patterns/listUsedStitches';
 import { formatStitchName, GAUGE_LABELS, getSectionName } from '../patterns/patternLabels';
