@@ -40,6 +40,10 @@ const MAX_CANDIDATES_PER_PASS = 250;
 const MAX_SECOND_EDIT_TOTAL_CHANGE = 12;
 /** The fixed cost of checking one row, in the unit of the budget. */
 const ROW_OVERHEAD_CHARACTERS = 80;
+/** Ends the search for a row that has no fix. Over 99% of fixes in published patterns are found within it. */
+const ISSUE_BUDGET_CHARACTERS = 20_000;
+/** A long range consumes that budget with one candidate. */
+const MIN_CANDIDATES_PER_ISSUE = 40;
 const MAX_ROW_LENGTH = 1_500;
 /** Below this cost, no fix of two edits can be better. */
 const MIN_COST_OF_TWO_EDITS = 2;
@@ -70,10 +74,14 @@ function getFitPenalty({ rows, checkNextRow }: ReplacementResult): number {
   );
 }
 
+/** Returns the part of the budget that checking `text` in place of the issue's row consumes. */
+function measureCheck(text: string, { source, previousCount }: CheckIssue): number {
+  return (text.length + ROW_OVERHEAD_CHARACTERS) * source.rowNumbers.length + (previousCount ?? 0);
+}
+
 /** Returns `null` for a candidate that exceeds an input limit. */
 function checkCandidate(candidate: Candidate, issue: CheckIssue, search: FixSearch): CheckedCandidate | null {
-  search.remainingBudget -=
-    (candidate.text.length + ROW_OVERHEAD_CHARACTERS) * issue.source.rowNumbers.length + (issue.previousCount ?? 0);
+  search.remainingBudget -= measureCheck(candidate.text, issue);
   try {
     const result = search.checkReplacement(issue.source, candidate.text);
     const failedRow =
@@ -175,5 +183,13 @@ export function suggestFixes(row: CheckedRow, issue: CheckIssue, search: FixSear
     return [];
   }
   const searchFixes = issue.kind === 'unknownToken' ? searchSpellingFixes : searchCountFixes;
-  return selectFixes(searchFixes(row, issue, search)).map(({ kind, text }) => createRowFix(kind, row.source, text));
+  const issueBudget = Math.max(
+    ISSUE_BUDGET_CHARACTERS,
+    MIN_CANDIDATES_PER_ISSUE * measureCheck(row.source.text, issue),
+  );
+  const reservedBudget = Math.max(0, search.remainingBudget - issueBudget);
+  search.remainingBudget -= reservedBudget;
+  const candidates = searchFixes(row, issue, search);
+  search.remainingBudget += reservedBudget;
+  return selectFixes(candidates).map(({ kind, text }) => createRowFix(kind, row.source, text));
 }
