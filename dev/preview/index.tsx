@@ -28,6 +28,9 @@ const network = new FakeNetwork(process.env.EXPO_PUBLIC_API_URL);
 addEventListener('offline', () => network.setAirplaneMode(true));
 addEventListener('online', () => network.setAirplaneMode(false));
 
+// On a phone every focused view can be measured. The checkbox inside a browser's Switch cannot.
+Object.assign(HTMLInputElement.prototype, { measureInWindow: () => undefined });
+
 /** The real adapter where it works in a browser, and a fake elsewhere. */
 const services: Services = {
   ...createFakeServices(),

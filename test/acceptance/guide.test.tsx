@@ -44,7 +44,7 @@ async function publishFootage(id, stepStartSeconds) {
 }
 
 it('Mirror mode', async () => {
-  const { video } = await launchAtEntry('Single crochet');
+  const { video } = await launchAtEntry('Single crochet', await createSignedInServices(server));
   await pressButton('Play');
   act(() => video.advanceTime(3));
   await pressButton('Set A');

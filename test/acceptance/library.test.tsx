@@ -25,19 +25,21 @@ async function openPattern(buttonName) {
   await pressButton(buttonName);
 }
 
+it('Home banners', async () => {
+  const titles = bundledCatalog.index.collections.map(({ title }) => title);
+  await server.call('seedCatalog');
+  const services = { ...(await createSignedInServices(server)), bundledCatalog };
+
+  expect(titles.length).toBeGreaterThan(1);
+  for (const title of titles) {
+    await renderApp(services);
+    await pressButton(title);
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+    screen.unmount();
+  }
+});
+
 describe('offline, with the bundled catalog', () => {
-  it('Home banners', async () => {
-    const titles = bundledCatalog.index.collections.map(({ title }) => title);
-
-    expect(titles.length).toBeGreaterThan(1);
-    for (const title of titles) {
-      await renderApp({ ...createFakeServices(), bundledCatalog });
-      await pressButton(title);
-      expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
-      screen.unmount();
-    }
-  });
-
   it('reads no chunk or pattern for Home', async () => {
     const readData = jest.fn();
 

@@ -4,16 +4,21 @@ import { openTestStores } from '@crochet/mobile/src/testing/openTestStores';
 import { enterText, openTab, pressButton, renderApp, restartApp } from '@crochet/mobile/src/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createSignedInServices } from '../support/createDeviceServices';
+import { setUpServer } from '../support/setUpServer';
+
 const FIRST_TWO_ROUNDS = 'Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc in each st around (12)';
 const INCORRECT_PATTERN = 'Rnd 1: 6 sc in magic ring (6)\nRnd 2: inc × 6 (12)\nRnd 3: [sc 2, inc] × 6 (18)';
 
+const server = setUpServer();
+
 it('Correct row in Explain', async () => {
-  await renderApp();
+  const services = await createSignedInServices(server);
+  await renderApp(services);
   await checkText(`${FIRST_TWO_ROUNDS}\nRnd 3: [sc, inc] × 6 (18)`);
   expect(screen.getByRole('heading', { name: 'Every round adds up' })).toBeVisible();
 
-  screen.unmount();
-  await renderApp();
+  await restartApp(services);
   await openTab('AI Studio');
   await pressButton('Explain');
   await enterText('Row', '[sc, inc] × 6 (18)');
@@ -30,7 +35,7 @@ it('Correct row in Explain', async () => {
 });
 
 it('Incorrect row in Check', async () => {
-  await renderApp();
+  await renderApp(await createSignedInServices(server));
 
   await checkText(`${FIRST_TWO_ROUNDS}\nRnd 3: sc 5, inc (12)`);
   expect(screen.getByRole('heading', { name: 'Round 3: the count is off' })).toBeVisible();

@@ -45,7 +45,7 @@ async function launchPattern(overrides = {}) {
 }
 
 it('Hook converter', async () => {
-  await launchTool('Hook converter');
+  await launchTool('Hook converter', await createSignedInServices(server));
 
   await enterText('Hook size', '5.0 mm');
 

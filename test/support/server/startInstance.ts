@@ -4,6 +4,7 @@ import { FakeAiModels, type ModelKind } from '@crochet/dev-server/fakes/FakeAiMo
 import { FakeIdentityProvider } from '@crochet/dev-server/fakes/FakeIdentityProvider';
 import { FakeMailer } from '@crochet/dev-server/fakes/FakeMailer';
 import { createServer } from '@crochet/server/createServer';
+import { seedCatalogFromBuild } from '@crochet/server/modules/catalog/seedCatalogFromBuild';
 import type { Environment } from '@crochet/server/settings/environment';
 
 /**
@@ -27,6 +28,7 @@ export async function startInstance(environment: Environment) {
     setUnavailableAiModels: (kinds: ModelKind[]) => {
       aiModels.unavailableKinds = kinds;
     },
+    seedCatalog: () => seedCatalogFromBuild(context),
     runSql: async (statement: string, values?: unknown[]) =>
       (await context.database.systemPool.query(statement, values)).rows,
   };
