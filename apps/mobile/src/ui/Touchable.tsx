@@ -16,7 +16,7 @@ export function Touchable({ label, role = 'button', disabled, style, ...props }:
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, style, disabled && styles.disabled]}
       {...props}
     />
   );

@@ -7,8 +7,10 @@ import { PatternCounter } from '../counting/PatternCounter';
 import type { Contexts } from '../counting/rowContext';
 import type { DocumentRow, DocumentSection, DocumentStep, PatternDocument } from '../document/patternDocument';
 import { toPatternDocument } from '../document/toPatternDocument';
+import { getSizeValue } from '../parser/nodes';
 import type { PatternContent } from '../schema/pattern';
 import type { Section } from '../schema/section';
+import type { Span } from '../tokenizer/token';
 import type { ExpandedRow, ExpandedStitch, SectionExpansion, WorkedRow } from './expandedRow';
 import { listWorkedRows, type OpenRepeatRowCounts } from './listWorkedRows';
 import { type Recording, recordRow, resolveStitches } from './recordRow';
@@ -125,6 +127,16 @@ function createRowCounter(
   };
 }
 
+function findOtherRowTotal(
+  { statedCount }: CountedRow,
+  sourceText: string,
+  { parser, size }: PatternCounter,
+): Span | undefined {
+  const [total, secondTotal] = parser.parse(sourceText).totals;
+  const isSoleTotal = total?.unit === 'stitch' && !secondTotal;
+  return isSoleTotal && getSizeValue(total.quantity, size.sizeIndex) !== statedCount ? total.quantity : undefined;
+}
+
 function createExpansion(
   countSources: CountSources,
   contexts: Contexts,
@@ -157,6 +169,7 @@ function createExpansion(
       isTurned:
         workedRowIndex > 0 && (counted.assessment?.execution.setup.isTurned ?? section.constructionType === 'flatRows'),
       sourceText,
+      otherRowTotalSpan: findOtherRowTotal(counted, sourceText, countSources.counter),
     };
   };
   return { workedRows, expandRow: (index) => getOrCreate(expandedRows, index, () => createExpandedRow(index)) };

@@ -82,6 +82,8 @@ export interface ExpandedRow extends WorkedRow {
   isTurned: boolean;
   /** The text that the spans refer to: `row.text`, or for "Rep Row 2" the text of row 2. */
   sourceText: string;
+  /** The number of the total in `sourceText`, when it describes another row: the last of a range, or a repeated row. */
+  otherRowTotalSpan?: Span;
 }
 
 export interface SectionExpansion {

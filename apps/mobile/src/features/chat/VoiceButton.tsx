@@ -46,6 +46,7 @@ export function VoiceButton({ recording, disabled }: { recording: VoiceRecording
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.pill, paddingHorizontal: SPACING.sm },
+  /** The colors show the pressed state, so the label keeps its contrast while the button is held. */
+  button: { opacity: 1, borderRadius: RADIUS.pill, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

@@ -13,13 +13,20 @@ const SEPARATOR = /^[,;.]$/;
 
 /** Splits the text of `row` into one segment for each instruction and one for each word between instructions. */
 export function splitRowText(
-  { sourceText, runs, isReadable }: ExpandedRow,
+  { sourceText, runs, isReadable, otherRowTotalSpan, producedCount }: ExpandedRow,
   sizes?: PatternContent['sizes'],
 ): RowSegment[] {
   const instructions = isReadable ? runs.flatMap((run) => (run.span ? { ...run.span, run } : [])) : [];
   instructions.sort((first, second) => first.start - second.start);
 
-  const getText = (start: number, end?: number): string => selectSize(sourceText.slice(start, end), sizes);
+  const getText = (start: number, end = sourceText.length): string => {
+    const total = otherRowTotalSpan;
+    const text =
+      total && producedCount !== null && start <= total.start && total.end <= end
+        ? `${sourceText.slice(start, total.start)}${producedCount}${sourceText.slice(total.end, end)}`
+        : sourceText.slice(start, end);
+    return selectSize(text, sizes);
+  };
   const segments: RowSegment[] = [];
   let offset = 0;
   for (const { start, end, run } of instructions) {
