@@ -17,6 +17,8 @@ it.each([
   ['Ch 1, sc around, invisible join', 20, 20],
   ['5x (3 sc, 1 inc)', 20, 25],
   ['Now decrease: (3 sc, dec) x 4', 20, 16],
+  ['(dc2inc, 1dc) 5 times', 10, 15],
+  ['(dc2dec, 2dc) 5 times', 20, 15],
   ['st2tog, 6 sc, st2tog', 10, 8],
   ['hdc clockwise in each st around', 10, 10],
   ['(3 sc, dec) repeat between parentheses to end', 20, 16],
@@ -224,6 +226,6 @@ it.each([
   expect(checkRowAfter(20, `${text}, turn`).producedCount).toBe(20);
 });
 
-it('reads the total after the bare count of a ring', () => {
-  expect(checkLines(['Rnd 1: MR 7 (7)']).rows[0]).toMatchObject({ producedCount: 7, statedCount: 7 });
+it.each(['MR 7 (7)', 'MC 7 (7)'])('reads the total after the bare count of the ring %s', (text) => {
+  expect(checkLines([`Rnd 1: ${text}`]).rows[0]).toMatchObject({ producedCount: 7, statedCount: 7 });
 });

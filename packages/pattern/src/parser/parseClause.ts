@@ -76,7 +76,8 @@ function parseWordClause(stream: TokenStream, sequence: Sequence): InstructionNo
 
 /** Parses the "Decrease:" that titles a row. Before "yo, insert hook…" it is a stitch, which those words spell out. */
 function parseShapingTitle(stream: TokenStream, sequence: Sequence): InstructionNode | null {
-  const isTitle = !sequence.hasStitches && stream.isAt(':', 1) && (stream.isAt('inc') || stream.isAt('dec'));
+  const isIntroduction = stream.isAt(':', 1) || (stream.isAt('by', 1) && stream.isAt('working', 2));
+  const isTitle = !sequence.hasStitches && isIntroduction && (stream.isAt('inc') || stream.isAt('dec'));
   if (!isTitle || isHookMovement(stream.peek(2), stream.peek(3))) {
     return null;
   }

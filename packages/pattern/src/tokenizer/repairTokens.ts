@@ -70,6 +70,17 @@ function isInsideTerm(token: Token, index: number, tokens: readonly Token[]): bo
   }
 }
 
+/** True for the 2 of "dc2inc" and "dc2dec". With a space, "dc2 inc" is a run before an increase. */
+function isInsideShapingCode({ text, start, end }: Token, index: number, tokens: readonly Token[]): boolean {
+  const next = text === '2' && index > 0 ? tokens[index + 1] : undefined;
+  return (
+    next?.start === end &&
+    (next.text === 'inc' || next.text === 'dec') &&
+    tokens[index - 1]?.kind === 'stitch' &&
+    tokens[index - 1]?.end === start
+  );
+}
+
 /** True when the token at `index` is a clause of its own, with at most a quantity: "(sc, in) 6", "in 6". */
 function standsAlone(index: number, tokens: readonly Token[]): boolean {
   const hasLeadingNumber = tokens[index - 1]?.kind === 'number';
@@ -97,6 +108,11 @@ function repairWord(token: Token, index: number, tokens: readonly Token[], lexic
   if (canBeIncrease && standsAlone(index, tokens)) {
     return createToken(createStitchLexeme(STITCHES.inc), token.start, token.end);
   }
+  // Elsewhere MC is the main color.
+  const isRingCount = token.text === 'mc' && index === 0 && tokens[1]?.kind === 'number' && standsAlone(index, tokens);
+  if (isRingCount && tokens.every(({ text }) => text !== ',')) {
+    return createToken(createStitchLexeme(STITCHES.mr), token.start, token.end);
+  }
   const isLetterW = token.text === 'w' && tokens[index + 1]?.text !== ':';
   if (isLetterW && hasSingleCrochet(tokens) && (isPlaced || standsAlone(index, tokens))) {
     return createToken(createStitchLexeme(TRIPLE_INCREASE), token.start, token.end);
@@ -121,6 +137,8 @@ function replaceRepeatSymbol(tokens: Token[]): Token[] {
 /** Removes punctuation that does not separate clauses, and repairs words whose neighbors show their meaning. */
 export function repairTokens(tokens: Token[], lexicon: Lexicon): Token[] {
   return replaceRepeatSymbol(tokens)
-    .filter((token, index) => token.kind !== 'punctuation' || !isInsideTerm(token, index, tokens))
+    .filter((token, index) =>
+      token.kind === 'punctuation' ? !isInsideTerm(token, index, tokens) : !isInsideShapingCode(token, index, tokens),
+    )
     .map((token, index, kept) => repairWord(token, index, kept, lexicon));
 }
