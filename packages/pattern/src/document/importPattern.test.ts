@@ -38,6 +38,13 @@ describe('front matter', () => {
     ]);
   });
 
+  it('links a yarn to the color that it names', () => {
+    expect(importText('Materials\n- Cotton in caramel (A), 85 m\nRow 1: 9 sc')).toMatchObject({
+      materials: [{ colorKey: 'A' }],
+      colors: [{ key: 'A', hex: '#b9814a' }],
+    });
+  });
+
   it('reads a URL on a line of its own as the source', () => {
     expect(importText('Clover\nhttps://example.com/clover\nRow 1: 9 sc').sourceUrl).toBe('https://example.com/clover');
   });

@@ -9,7 +9,7 @@ export interface PageFragments {
   fragments: TextFragment[];
 }
 
-interface DocumentText {
+export interface DocumentText {
   /** Without the running headers and footers. */
   pageTexts: string[];
   /** Each running header or footer once, labelled so that `parsePattern` keeps it as a note. */
@@ -31,9 +31,13 @@ function getMedianFontSize(fragments: TextFragment[]): number {
 }
 
 /** Where the margins are narrow, rows and their totals also repeat at the same position of each page. */
-function isRowText(line: Line): boolean {
+export function isRowText(line: Line): boolean {
   const text = foldText(getLineText(line).replace(PAGE_NUMBER, ''));
   return text !== '' && (parseRowLabel(text)?.form === 'worded' || isInstruction(text) || !/\p{L}{4}/u.test(text));
+}
+
+export function removePageNumber({ text }: TextFragment): string {
+  return text.replace(PAGE_NUMBER, '').trim();
 }
 
 function getRepetitionKey(line: Line): string {
@@ -48,8 +52,8 @@ function selectRepeatedLines(lines: Line[], minCount: number): Line[] {
   return lines.filter((line) => (countsByKey.get(getRepetitionKey(line)) ?? 0) >= minCount);
 }
 
-function listLabelledTexts(label: string, lines: Line[]): string[] {
-  const texts = lines.flat().map(({ text }) => text.replace(PAGE_NUMBER, '').trim());
+export function listLabelledTexts(label: string, lines: Line[]): string[] {
+  const texts = lines.flat().map(removePageNumber);
   return [...new Set(texts)].filter(Boolean).map((text) => `${label}: ${text}`);
 }
 

@@ -92,7 +92,7 @@ it.each([0.1, Math.PI / 2])('reads the columns of a photo that is rotated by %f 
     }),
   );
 
-  expect(arrangePhotoText(lines).split('\n')).toEqual([...LEFT_COLUMN, ...RIGHT_COLUMN]);
+  expect(arrangePhotoText([lines]).pageTexts[0].split('\n')).toEqual([...LEFT_COLUMN, ...RIGHT_COLUMN]);
 });
 
 it('returns every fragment exactly once, wherever the fragments are', () => {

@@ -49,7 +49,7 @@ export function CheckScreen(): ReactElement {
           error={errorMessage}
           style={styles.input}
         />
-        <PhotoTextButtons onText={appendText} />
+        <PhotoTextButtons hasText={draft.text !== ''} onText={appendText} />
       </Screen>
     );
   }

@@ -56,7 +56,7 @@ export function ImportScreen(): ReactElement {
     <Screen footer={hasText && <Button label="Review pattern" onPress={submitDraft} />}>
       <AlternateDraftNotice draftKey={IMPORT_DRAFT} onSwitch={editDraft} />
       {!hasText && <PdfSource onRead={handlePdf} />}
-      <PhotoTextButtons onText={appendText} />
+      <PhotoTextButtons hasText={hasText} onText={appendText} />
       <PatternTextField
         label="Pattern text"
         hint={hasText ? hint : undefined}

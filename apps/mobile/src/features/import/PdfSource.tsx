@@ -54,7 +54,7 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
 
   const document = selection.data;
   if (extraction.isPending) {
-    return <ProgressCard message={`Reading “${extraction.variables.name}”…`} />;
+    return <ProgressCard message="Reading your PDF…" />;
   }
   if (!isOnline) {
     return <OfflineNotice message="Go online to import a PDF. Photos and pasted text work offline." />;
@@ -63,7 +63,7 @@ export function PdfSource({ onRead }: { onRead: (document: PickedDocument, pdfTe
     return (
       <Notice
         tone="primary"
-        title={`Send “${document.name}” to be read?`}
+        title="Send this PDF to be read?"
         message="Our server reads the text and sends it straight back. It keeps neither the file nor the text."
       >
         <Button label="Send and read" onPress={() => extraction.mutate(document)} />

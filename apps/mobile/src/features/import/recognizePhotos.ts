@@ -1,22 +1,22 @@
-import { arrangePhotoText } from '@crochet/pattern';
+import type { RecognizedLine } from '@crochet/pattern';
 
 import { type PhotoSource, pickPhotos } from '../../services/PhotoPicker';
 import type { Services } from '../../services/Services';
 
 const MAX_PHOTO_COUNT = 20;
 
-/** Lets the user pick photos, and resolves to the text of each. The photos are not kept. */
+/** Lets the user pick photos, and resolves to the lines of each. The photos are not kept. */
 export async function recognizePhotos(
   { photoPicker, textRecognizer, files }: Services,
   source: PhotoSource,
-): Promise<string[]> {
+): Promise<RecognizedLine[][]> {
   const photos = await pickPhotos(photoPicker, source, MAX_PHOTO_COUNT);
   try {
-    const texts: string[] = [];
+    const pages: RecognizedLine[][] = [];
     for (const { path } of photos) {
-      texts.push(arrangePhotoText(await textRecognizer.recognizeLines(files.getUri(path))));
+      pages.push(await textRecognizer.recognizeLines(files.getUri(path)));
     }
-    return texts;
+    return pages;
   } finally {
     photos.forEach(({ path }) => files.deleteFile(path));
   }

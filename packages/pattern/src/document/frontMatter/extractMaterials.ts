@@ -2,6 +2,7 @@ import type { MaterialItem } from '../../schema/pattern';
 import { foldText } from '../foldText';
 import { isPageFooter } from '../lineContinuation';
 import { METERS_PER_YARD } from '../units';
+import { findColors } from './findColors';
 
 const MATERIALS_HEADING =
   /^(?:(?:materials?|supplies|tools|notions)(?: (?:and|&) [a-z]+| needed| required| used| list)?|(?:what )?you(?: will|'ll)? need) *(?::|$) */;
@@ -22,6 +23,11 @@ function parseMaterial(text: string): MaterialItem {
   return { name: text.slice(match?.[0].length).replace(/[.;,]$/, ''), qty: Number(match?.[1] ?? 1), unit: '' };
 }
 
+function addColorKey(material: MaterialItem): MaterialItem {
+  const [color, ...otherColors] = findColors([material.name]);
+  return color && otherColors.length === 0 ? { ...material, colorKey: color.key } : material;
+}
+
 /** Moves the list under a "Materials" heading out of `notes`. */
 export function extractMaterials(notes: string[]): { materials: MaterialItem[]; remainingNotes: string[] } {
   const items: string[] = [];
@@ -40,5 +46,5 @@ export function extractMaterials(notes: string[]): { materials: MaterialItem[]; 
       (isInList ? items : remainingNotes).push(note);
     }
   }
-  return { materials: items.map(parseMaterial), remainingNotes };
+  return { materials: items.map(parseMaterial).map(addColorKey), remainingNotes };
 }
