@@ -1,5 +1,6 @@
 // Bundles checkFiles.ts in memory and runs it, which starts twice as fast as loading each module through tsx.
-import { fileURLToPath } from 'node:url';
+import { Buffer } from 'node:buffer';
+import { fileURLToPath, URL } from 'node:url';
 
 import { build } from 'esbuild';
 
