@@ -66,3 +66,55 @@ it('consumes no stitch when it skips an uncounted slip stitch', () => {
   ]);
   expect(rows.at(-1).producedCount).toBe(7);
 });
+
+describe('a repeat in plain words', () => {
+  it.each([
+    'Continue in this way around',
+    'Continue in this manner around',
+    'Continue alternating to the end',
+    'Continue alternating this way until the end',
+  ])('repeats the steps before "%s"', (sentence) => {
+    expect(checkRoundAfter(12, `Sc in first st, 2 sc in next st. ${sentence}.`).producedCount).toBe(18);
+  });
+});
+
+describe('"across" before a number of stitches', () => {
+  it('works that many stitches', () => {
+    expect(checkRowAfter(20, 'Ch 1, hdc across 8 sts, turn').producedCount).toBe(8);
+  });
+
+  it('travels over that many stitches with slip stitches', () => {
+    expect(checkRowAfter(20, 'Sl st across 3 sts, ch 1, sc to end, turn').producedCount).toBe(17);
+  });
+
+  it('states the total at the end of the text', () => {
+    expect(checkRowAfter(20, '2 sc in first st, sc across 21 sts').statedCount).toBe(21);
+  });
+});
+
+it('leaves the last stitches unworked when the row names no work for them', () => {
+  expect(checkRoundAfter(24, 'Ch 1, sc in each st until last 3 sts, ch 4, join (21)').status).toBe('verified');
+});
+
+it('continues from a ring that a paragraph works into one chain', () => {
+  const { rows } = checkLines(['Ch 2, 7 sc in 2nd ch from hook.', 'Rnd 1: 2 sc in each st']);
+  expect(rows.at(-1).producedCount).toBe(14);
+});
+
+it('reads "Rounds 2+" as an open range', () => {
+  const { rows } = checkLines(['Round 1: 8 sc in magic ring (8)', 'Rounds 2+ sc in each st around']);
+  expect(rows.at(-1)).toMatchObject({ producedCount: 8, source: { isOpenEnded: true } });
+});
+
+it('reads a bare row number before a loop', () => {
+  const { rows } = checkLines(['1. 8 sc in magic ring (8)', '2 BLO sc around (8)']);
+  expect(rows.map(({ rowIndex }) => rowIndex)).toEqual([1, 2]);
+});
+
+it('starts a section at a heading with "(4x)"', () => {
+  const { rows } = checkLines(['Rnd 1: 8 sc in magic ring.', 'Paw (4x)', 'Rnd 1: 5 sc in magic ring.']);
+  expect(rows.map(({ status, source }) => [status, source.text])).toEqual([
+    ['verified', '8 sc in magic ring.'],
+    ['verified', '5 sc in magic ring.'],
+  ]);
+});

@@ -124,3 +124,19 @@ it('checks the first size of a row that lists only some of the sizes', () => {
   const lines = ['Rnd 1: 6 (6, 8) sc in magic ring.', 'Rnd 2: 2 sc in each of next 6 (6) sts - 13 (12) sts.'];
   expect(checkLines(lines).issues).toMatchObject([{ expected: 12, found: 13 }]);
 });
+
+it('accepts a total that includes the chains of mesh but not those of its corner', () => {
+  const row = checkRowAfter(
+    9,
+    'Ch 3 (counts as dc). (Ch 1. Skip next dc. 1 dc in next dc) twice. Ch 3. (1 dc in next dc. Ch 1. Skip next dc) once. 1 dc in each of last 2 dc. 9 sts.',
+  );
+  expect(row.status).toBe('verified');
+});
+
+it('counts a row that continues a stripe pattern', () => {
+  expect(checkRowAfter(12, 'Cont in Stripe Pat, 1 hdc in each st to end of row. Turn.').producedCount).toBe(12);
+});
+
+it('counts the stitches of "evenly space 40 sc"', () => {
+  expect(checkRowAfter(12, 'Ch 1, evenly space 40 sc along the side edge, turn.').producedCount).toBe(40);
+});

@@ -25,6 +25,8 @@ export class RowOutput {
   slotCount = 0;
   spaceCount = 0;
   spaceChainCount = 0;
+  /** The ch-1 spaces that `producedCount` excludes. */
+  uncountedSingleChainCount = 0;
   /** The number of identical passes that the current pass stands for; 0 in a trial. Always 1 when recording. */
   weight: number;
   /** `null` until the row names a color. */
@@ -73,6 +75,7 @@ export class RowOutput {
   addSpace(chainCount: number, isCounted: boolean): void {
     this.spaceCount += chainCount > 0 ? this.weight : 0;
     this.spaceChainCount += chainCount * this.weight;
+    this.uncountedSingleChainCount += chainCount === 1 && !isCounted ? this.weight : 0;
     for (let index = 0; index < chainCount && this.weight > 0; index++) {
       if (isCounted) {
         this.addCounted(STITCHES.ch, 'spaceChain', NO_TARGET);

@@ -56,7 +56,10 @@ export function getTrailingChainLength({ trailingChainNodes: [chain] }: RowPlan,
   return chain?.kind === 'chain' && chain.quantity ? getSizeValue(chain.quantity, sizeIndex) : 0;
 }
 
-/** True for totals that treat a chain unusually: "25 dc + 3 ch", or one that includes a chain at the row's end. */
+/**
+ * True for totals that treat a chain unusually: "25 dc + 3 ch", one that includes a chain at the row's end, or one that
+ * includes the ch-1 spaces of mesh but not the longer chain of a corner.
+ */
 export function matchesByChain(
   { output, setup, turningChainLength }: Execution,
   totals: readonly TotalNode[],
@@ -65,6 +68,10 @@ export function matchesByChain(
   const trailingLength = getTrailingChainLength(setup.plan, setup.sizeIndex);
   if (trailingLength > MAX_TURNING_CHAIN_LENGTH) {
     return difference <= trailingLength && difference > trailingLength - MAX_TURNING_CHAIN_LENGTH;
+  }
+  const meshChainCount = output.uncountedSingleChainCount;
+  if (meshChainCount > 1 && meshChainCount < output.spaceChainCount && difference === meshChainCount) {
+    return true;
   }
   return (
     difference === -1 &&
@@ -85,8 +92,13 @@ function isIntentionallyPartial({ setup, output, isRejoined }: Execution): boole
     (plan.isFastenedOff && !hasCountedRepeat && plan.stitchNodes.every(({ stitch }) => stitch.group !== 'decrease'));
   const isOnlyJoin =
     plan.stitchNodes.length === 1 && plan.stitchNodes[0]?.stitch.id === 'slst' && output.producedCount === 1;
+  // "Hdc to last 2 sts, ch 2, join" names no work for those stitches.
+  const stopsAtLimit = plan.stitchNodes.at(-1)?.placements.at(-1)?.extent?.kind === 'toLast';
   return (
-    plan.leavesStitchesUnworked || isOnlyJoin || (!endsAtLastStitch && (stopsEarly || (isRejoined && !setup.isRound)))
+    plan.leavesStitchesUnworked ||
+    isOnlyJoin ||
+    stopsAtLimit ||
+    (!endsAtLastStitch && (stopsEarly || (isRejoined && !setup.isRound)))
   );
 }
 

@@ -25,7 +25,8 @@ const MAX_BARE_ROW_NUMBER = 999;
 /** An asterisk before it refers to a footnote. */
 const COLON = /(?:\.|\*+)? *:+(?:-(?= ))?/y;
 const PUNCTUATION = /\.\)|\.? ?-+>?|[.)|=,;→]/y;
-const OPEN_END = /(?:-|to\b) *(?:end|n|\?+)(?![a-z])|\+(?= *:)|(?:and )?onwards?\b|and (?:on|beyond|up)\b/y;
+const OPEN_END =
+  /(?:-|to\b) *(?:end|n|\?+)(?![a-z])|\+(?= *:)|(?<=\d)\+(?= [a-z])|(?:and )?onwards?\b|and (?:on|beyond|up)\b/y;
 /** The "b" of "Rnd 3b:". */
 const VARIANT_LETTER = /(?<=\d)[a-d](?= *[:(])/y;
 /** Any bracketed text is a remark when a colon follows it. */

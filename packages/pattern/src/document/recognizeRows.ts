@@ -19,7 +19,7 @@ export interface RecognitionState {
 const PROSE_AFTER_LABEL =
   /^ *(?:is|are|was|will|should|has|have|forms?|sets?|makes|until|of|and|or|for (?:pat|a total)|once|twice|again|times|(?:\d+|[a-z]+) (?:more )?times?)\b/;
 const NOTE_WORDING = /\b(?:counts? as|is|are|will|should|can|may)\b/;
-const TABLE_CELL_OPENING = /^ +(?:\d+ ?[a-z]|[([*]|[a-z]+ +(?:x ?)?(?:\d|in |around))/;
+const TABLE_CELL_OPENING = /^ +(?:\d+ ?[a-z]|[([*]|[bf]lo\b|[a-z]+ +(?:x ?)?(?:\d|in |around))/;
 const ABBREVIATION = /^[a-z ]+(?:[:=]| - ) *[a-z ]+$/;
 /** Accepts a row of unknown stitches, such as "3 xyz, abc (5)". */
 const COUNT_BEFORE_TOTAL = /^[^,\d]*[,\d].*\(/;

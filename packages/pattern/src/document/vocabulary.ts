@@ -10,7 +10,7 @@ const MID_SENTENCE_OPENING =
   /^(?:(?:across|and|around|from|into|next(?! r)|of|off|sts?|through|times|to (?:end|first|last|the|top))\b|in (?:any|each|first|last|next|same|the|top)\b|(?:sc|hdc|dc|tr|ch|stitch|stitches)[.,;)\]]|\d+[-;,])/;
 const WORD = /[a-z]{2,}/g;
 
-const BRACKETED_TOTAL_AT_END = /(?:[([{] *=? *\d+ *[a-z]*\.? *[)\]}]|= *\d+ *[a-z]*)[.;,]? *$/;
+const BRACKETED_TOTAL_AT_END = /(?:[([{] *=? *\d+ *(?!x\b)[a-z]*\.? *[)\]}]|= *\d+ *[a-z]*)[.;,]? *$/;
 const SENTENCE_TOTAL_AT_END = /[-.] *\d+ *(?:\([\d, -]+\) *)?(?:sts|stitches|sc|hdc|dc|htr|tr)(?: rem)?\.? *$/;
 
 const FOUNDATION_CHAIN =
@@ -19,6 +19,8 @@ const WORKED_STITCH = /(?:^|[^a-z])(?:[fb]p)?(?:sc|hdc|dc|htr|dtr|tr|inc|dec)(?:
 const ROW_WORDING =
   /\b(?:skip|miss|rep|repeat|counts?|counted|top of (?:beg|ch)|(?:ch|chain) ?[1-4]\W+(?:and )?turn)\b/;
 const RING_START = /\b(?:in|into) (?:a |the )?(?:magic )?(?:ring|circle|mr|mc)\b|\bmagic (?:ring|circle)\b/;
+/** The "ch 2, 6 sc in" of a ring that is made of one chain. */
+const CHAIN_RING_START = /\b(?:(?:ch|chain) ?2|2 ?(?:ch|chains?))\b\D{1,20}\d+ ?[a-z]{2,3} in/;
 
 const INSTRUCTION_WORDS: ReadonlySet<string> = new Set(
   `across after again all along and any are around as at back before beg beginning below between blo bobble both bpdc
@@ -81,5 +83,7 @@ export function isFoundation(foldedText: string): boolean {
 
 /** Whether the text makes a foundation or works the first stitches into a ring. */
 export function startsPiece(foldedText: string): boolean {
-  return isFoundation(foldedText) || (worksStitch(foldedText) && RING_START.test(foldedText));
+  const startsRing =
+    RING_START.test(foldedText) || (CHAIN_RING_START.test(foldedText) && !ROW_WORDING.test(foldedText));
+  return isFoundation(foldedText) || (worksStitch(foldedText) && startsRing);
 }

@@ -11,6 +11,8 @@ export const EDIT_COSTS = {
   runCount: 1,
   /** A count that becomes the 2 of "2 sc in next st". */
   restoredIncrease: 1,
+  /** The 2 of "2 sc in each of next 9 sts" that becomes 1. */
+  extraIncreases: 1.06,
   /** The 1 of "1 sc in last st" that becomes an increase. */
   missingIncrease: 1.07,
   /** The total of a row that uses exactly the stitches of the previous row. */
@@ -30,6 +32,8 @@ export const EDIT_COSTS = {
   unwrittenCount: 0.06,
   /** Added for each unit by which a run moves away from the most similar other run. */
   asymmetry: 0.004,
+  /** Added when a run stops being equal to the run at the same distance from the row's other end. */
+  brokenMirror: 0.03,
   /** Added when a run becomes 1, so that "1 sc, 1 inc" ranks before "2 sc, 2 inc". */
   countOfOne: -0.001,
   /** Added when a fix changes both the instruction and the total. */

@@ -12,13 +12,15 @@ export interface CountSlot extends Span {
   role: 'run' | 'perStitch' | 'total';
   /** True for a `perStitch` count in the first, the last or every stitch, where increases are usual. */
   isAtUsualIncrease?: boolean;
+  /** True for a `perStitch` count that applies to a run of stitches: "2 sc in each of next 9 sts". */
+  isInRun?: boolean;
   /** True for the 1 of "1 sc in next st" in a row that otherwise writes "sc in next st". */
   isOnlyWrittenOne?: boolean;
   /** Writes the phrase with another count. */
   format: (value: number) => string;
 }
 
-type SlotContent = Pick<CountSlot, 'value' | 'role' | 'isAtUsualIncrease' | 'format'>;
+type SlotContent = Pick<CountSlot, 'value' | 'role' | 'isAtUsualIncrease' | 'isInRun' | 'format'>;
 
 interface SlotForm {
   phrase: RegExp;
@@ -33,8 +35,9 @@ interface PhraseTexts {
 }
 
 const DIGITS = /\d+/;
-const SINGLE_POSITION = /^(?:tog| ?[a-z]+ (?:all )?in(?:to)? )/;
+const SINGLE_POSITION = /^ ?(?:tog|[a-z]+ (?:all )?in(?:to)? )/;
 const INCREASE_POSITION = /^ ?[a-z]+ +in +(?:first|last|same|each) +(?!of|\d)/;
+const RUN_POSITION = /^ ?[a-z]+ +in(?:to)? +(?:each|every)\b/;
 const STITCH_WITHOUT_COUNT = /(?:^|[,.;*([]) *(?:sc|hdc|dc|htr|tr) in/;
 const RING_POSITION = /^[^,.;]*\b(?:ring|circle|magic|mr|mc|from (?:the )?hook|(?:beg|first)\W+ch)/;
 
@@ -76,6 +79,7 @@ function createNumberSlot({ folded, following }: PhraseTexts): SlotContent {
     value: Number(folded),
     role: isPerStitch ? 'perStitch' : 'run',
     isAtUsualIncrease: INCREASE_POSITION.test(following),
+    isInRun: RUN_POSITION.test(following),
     format: String,
   };
 }

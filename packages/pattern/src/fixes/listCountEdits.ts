@@ -44,7 +44,7 @@ function getUsualIncrease(slot: CountSlot, slots: CountSlot[]): number {
 }
 
 function getCost(
-  { role, value, isAtUsualIncrease, isOnlyWrittenOne }: CountSlot,
+  { role, value, isAtUsualIncrease, isInRun, isOnlyWrittenOne }: CountSlot,
   newValue: number,
   counts: RowCounts,
   usualIncrease: number,
@@ -59,6 +59,9 @@ function getCost(
   }
   if (role === 'perStitch' && isAtUsualIncrease && newValue === usualIncrease) {
     return EDIT_COSTS.missingIncrease;
+  }
+  if (role === 'perStitch' && isInRun && value === 2 && newValue === 1) {
+    return EDIT_COSTS.extraIncreases;
   }
   const distance = isTransposition(value, newValue) ? 1 : Math.min(Math.abs(newValue - value), MAX_COUNTED_DISTANCE);
   return (role === 'run' ? EDIT_COSTS.runCount : EDIT_COSTS.perStitchCount) + distance * EDIT_COSTS.countDistance;
@@ -77,7 +80,9 @@ function getRegularityCost(slot: CountSlot, newValue: number, runSlots: CountSlo
   }
   const getAsymmetry = (value: number): number => Math.min(Math.abs(value - mirror.value), MAX_COUNTED_DISTANCE);
   const asymmetryCost = (getAsymmetry(newValue) - getAsymmetry(slot.value)) * EDIT_COSTS.asymmetry;
-  return asymmetryCost + (newValue === 1 ? EDIT_COSTS.countOfOne : 0);
+  const opposite = runSlots.at(-1 - runSlots.indexOf(slot));
+  const mirrorCost = opposite !== slot && opposite?.value === slot.value ? EDIT_COSTS.brokenMirror : 0;
+  return asymmetryCost + mirrorCost + (newValue === 1 ? EDIT_COSTS.countOfOne : 0);
 }
 
 /** Lists the changes of one count that could make a row with these `counts` add up. */

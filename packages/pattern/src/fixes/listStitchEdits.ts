@@ -13,16 +13,16 @@ interface RewriteRule {
 const { misspelledCode, oppositeShaping, otherCode, missingMultiplier, missingClause, extraClause } = EDIT_COSTS;
 
 const REWRITE_RULES: readonly RewriteRule[] = [
-  { phrase: /(?<=(?:^|[([*,.;]) ?\d* ?)dc\b(?! +in)/g, replacements: ['dec'], cost: misspelledCode },
+  { phrase: /(?<=(?:^|[([*,.;]) ?\d* ?)dc\b(?! +in| ?\d ?tog)/g, replacements: ['dec'], cost: misspelledCode },
   { phrase: /(?<![a-z])inc(?=(?:reases?)?\b)/g, replacements: ['dec'], cost: oppositeShaping },
   { phrase: /(?<![a-z])(?:inv ?)?dec(?=(?:reases?)?\b)/g, replacements: ['inc'], cost: oppositeShaping },
   { phrase: /(?<![a-z])v(?![a-z-])/g, replacements: ['a', 'x'], cost: oppositeShaping },
   { phrase: /(?<![a-z])a(?= *(?:[.,()]|$))/g, replacements: ['v', 'x'], cost: oppositeShaping },
   { phrase: /\b[a-z]{2,3}2tog\b/g, replacements: ['2 {code} in next st'], cost: oppositeShaping },
   { phrase: /\b2 ?[a-z]{2,3} in (?:the )?next [a-z]+\b/g, replacements: ['{code}2tog'], cost: oppositeShaping },
-  { phrase: /(?<![a-z])(?:inc|dec)\b/g, replacements: ['{code}'], cost: otherCode },
+  { phrase: /(?<![a-z]|[sd]c )(?:inc|dec)\b/g, replacements: ['{code}'], cost: otherCode },
   {
-    phrase: /(?<=(?:^|[([*,.;]) ?\d* ?)(?:sc|hdc|dc)\b(?! +(?:in|a?round|across))/g,
+    phrase: /(?<=(?:^|[([*,.;]) ?\d* ?)(?:sc|hdc|dc)\b(?! +(?:in|dec|a?round|across)| ?\d ?tog)/g,
     replacements: ['inc', 'dec'],
     cost: otherCode,
   },

@@ -24,6 +24,8 @@ const ELSEWHERE_WORDS = createWordSet('edge side sideways end');
 const UNWORKED_WORDS = createWordSet('unworked rem');
 const NOUN_PREFIXES = createWordSet('of first previous next');
 const USED_STITCH_WORDS = createWordSet('behind under underneath');
+/** Ends "continue alternating to end", which stays on the row. */
+const TO_END_PHRASE = /\b(?:to|until) end(?: of (?:row|rnd))?$/;
 
 /** Consumes the words of a clause, up to a stitch instruction that follows without punctuation. */
 function skipWords(stream: TokenStream): string[] {
@@ -56,7 +58,8 @@ function classifyDirection(texts: string[]): DirectiveNode['directive'] | null {
   }
   const namesRow = texts.some((text) => Number(text) > 0);
   const isFacing = texts.includes('right') || texts.includes('wrong');
-  return (isFreeLoops && !namesRow) || (hasWord(ELSEWHERE_WORDS) && !isFacing) ? 'workElsewhere' : null;
+  const isExtent = TO_END_PHRASE.test(texts.join(' '));
+  return (isFreeLoops && !namesRow) || (hasWord(ELSEWHERE_WORDS) && !isFacing && !isExtent) ? 'workElsewhere' : null;
 }
 
 function parseDirectiveKind(stream: TokenStream): DirectiveNode['directive'] | null {

@@ -79,8 +79,11 @@ function acceptPreposition(stream: TokenStream, stitch: StitchDefinition | null)
   if (stream.isAt('to')) {
     return stitch?.id === 'slst' && !stream.isAt('last', 1) && !stream.isAt('end', 1) && stream.accept('to');
   }
+  // At the end of the text, the number of "sc across 24 sts" is the total.
   const isBeforeCount =
-    stream.peek(1).kind === 'number' && stream.isAt('st', 2) && (stream.isAt('for') || stitch?.id === 'custom');
+    stream.peek(1).kind === 'number' &&
+    (stream.isAt('st', 2) || stream.peek(2).stitch?.group === 'basic') &&
+    (stream.isAt('for') || stitch?.id === 'custom' || (stream.isAt('across') && !stream.isAt('', 3)));
   const isPost = Boolean(stitch?.post) && !stream.isAtClauseEnd(1);
   return (stream.isAtAny(POSITION_WORDS, 1) || isBeforeCount || isPost) && stream.acceptAny(WEAK_PREPOSITIONS);
 }

@@ -17,7 +17,7 @@ const REMARK_OPENERS = createWordSet(`
 /** A clause with one of these is a remark unless it names a stitch to make. */
 const REMARK_TOPICS = createWordSet(`
   marker eyes eye safety nose stuff stuffing fiberfill fibrefill filling tail needle facing made apart twist hook mm cm
-  inch inches " spiral continuous increased decreased color yarn thicknesses layers knot`);
+  inch inches " spiral continuous increased decreased color stripe yarn thicknesses layers knot`);
 /** A row that is worked through two layers does not consume the previous row one stitch at a time. */
 const LAYER_NOUNS = createWordSet('thicknesses layers');
 const FOLDING_VERBS = createWordSet('fold flatten');

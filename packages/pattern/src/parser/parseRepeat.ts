@@ -14,7 +14,9 @@ import type { Marker, Sequence } from './Sequence';
 import type { InstructionNode, RepeatCount, RepeatNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
-const REPEAT_FILLERS = createWordSet('this that these pat sequence steps instructions it again all of : in brackets');
+const REPEAT_FILLERS = createWordSet(
+  'this that these way pat sequence steps instructions it again all of : in brackets',
+);
 const RANGE_OPENERS = createWordSet('from between');
 const RANGE_SEPARATORS = createWordSet('to and - .');
 const ENDING_VERBS = createWordSet('ending end finish');
@@ -132,7 +134,9 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
   const startIndex = stream.index;
   const { start } = stream.peek();
   const isBracketed = stream.acceptSequence('(', 'rep');
-  if (!isBracketed && !stream.accept('rep') && !(stream.isAt('from') && isMarker(stream.peek(1)))) {
+  const isContinuation = stream.isAt('continue') && stream.isAt('alternate', 1) && !stream.peek(2).stitch;
+  stream.index += isContinuation ? 2 : 0;
+  if (!isBracketed && !isContinuation && !stream.accept('rep') && !(stream.isAt('from') && isMarker(stream.peek(1)))) {
     return false;
   }
   stream.skipAll(REPEAT_FILLERS);

@@ -40,7 +40,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   skip: 'sk, miss, skp, skipping, missing',
   skipped: 'missed',
   unworked: 'unused, un worked, not worked, uncrocheted, unstitched',
-  rep: 'repeat, repete, repeats, reps, rpt, repeating, repeated, do this, do that, etc, keep rep, continue in this pat, continue this',
+  rep: 'repeat, repete, repeats, reps, rpt, repeating, repeated, do this, do that, etc, keep rep, continue in this pat, continue in this way, continue in this manner, continue this',
   times: 'time',
   brackets: 'bracket, parentheses, parenthesis',
   alternate: 'alternating',
@@ -50,7 +50,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   tog: 'together, tg',
   increased: "inc'd",
   decreased: "dec'd",
-  work: 'crochet, knit, works, worked',
+  work: 'crochet, knit, works, worked, evenly sp, evenly work',
   working: 'crocheting, having, placing, putting, work ing, make sure to put, make sure to work, make sure to place',
   make: 'making, create, creating, form, forming',
   made: 'formed, completed, created',
@@ -82,7 +82,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 
 /** Words that can stand anywhere in an instruction and never affect it. */
 export const IGNORED_WORDS: ReadonlySet<string> = new Set(
-  'the very loosely tightly directly normally thereafter clockwise counterclockwise anticlockwise'.split(' '),
+  'the very slim loosely tightly directly normally thereafter clockwise counterclockwise anticlockwise'.split(' '),
 );
 
 export const NUMBER_WORDS = (
