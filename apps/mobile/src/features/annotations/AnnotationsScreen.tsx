@@ -9,6 +9,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { HStack } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
@@ -20,6 +21,8 @@ import { type Annotation, getAnnotationText, locateAnnotation } from './annotati
 import { ANNOTATION_STYLES } from './annotationStyles';
 import { EditAnnotationSheet } from './EditAnnotationSheet';
 import { ResolveFlagButton } from './ResolveFlagButton';
+
+const PAGE_SIZE = 20;
 
 export function AnnotationsScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { projectId } = route.params;
@@ -42,14 +45,18 @@ export function AnnotationsScreen({ route }: StaticScreenProps<{ projectId: stri
           message="Use Note, Mistake or Checkpoint under the counter. Everything you add is listed here."
         />
       )}
-      {annotations.map((annotation) => (
-        <AnnotationCard
-          key={annotation.id}
-          annotation={annotation}
-          cursor={locateAnnotation(cursors, annotation)}
-          onEdit={() => setEditedAnnotation(annotation)}
-        />
-      ))}
+      <PagedList
+        items={annotations}
+        pageSize={PAGE_SIZE}
+        renderItem={(annotation) => (
+          <AnnotationCard
+            key={annotation.id}
+            annotation={annotation}
+            cursor={locateAnnotation(cursors, annotation)}
+            onEdit={() => setEditedAnnotation(annotation)}
+          />
+        )}
+      />
       {editedAnnotation && (
         <EditAnnotationSheet annotation={editedAnnotation} onClose={() => setEditedAnnotation(null)} />
       )}

@@ -1,5 +1,5 @@
 import type { PatternDraft } from '@crochet/contracts';
-import { capitalize, formatPattern } from '@crochet/pattern';
+import { formatPattern } from '@crochet/pattern';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
@@ -18,17 +18,13 @@ import { PatternView } from '../../patterns/PatternView';
 import { useProjectActivation } from '../../projects/useProjectActivation';
 import { ReportButton } from '../ReportButton';
 import { DRAFT_HISTORY_KEYS, type DraftTool, EMPTY_HISTORY } from './draftHistory';
+import { formatWarning } from './formatWarning';
 
 interface DraftViewProps extends Pick<ComponentProps<typeof PatternView>, 'image' | 'previousPattern' | 'children'> {
   tool: DraftTool;
   draft: PatternDraft;
   /** Replaces Save and Start project while the draft is changing. */
   progress?: ReactNode;
-}
-
-/** Turns "Tail: is never attached" into a sentence. */
-function formatWarning(warning: string): string {
-  return `${capitalize(warning.replace(': ', ' '))}.`;
 }
 
 /** A whole screen that shows an unsaved AI pattern, and saves, starts, reports or discards it. */
