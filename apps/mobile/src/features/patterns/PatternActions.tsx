@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { HStack } from '../../ui/Stack';
-import { SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { ToolbarButton } from '../../ui/ToolbarButton';
 import { PrintButton } from '../print/PrintButton';
 
@@ -39,6 +39,7 @@ export function PatternActions({ pattern }: { pattern: Pattern }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { rowGap: SPACING.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  /** The labels of two words wrap before the shortest one is cut. */
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: MIN_TARGET_SIZE + SPACING.sm },
   gridCell: { width: '50%' },
 });
