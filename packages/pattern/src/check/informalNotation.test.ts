@@ -76,6 +76,11 @@ describe('a repeat in plain words', () => {
   ])('repeats the steps before "%s"', (sentence) => {
     expect(checkRoundAfter(12, `Sc in first st, 2 sc in next st. ${sentence}.`).producedCount).toBe(18);
   });
+
+  it('keeps the total before a sentence about later rounds', () => {
+    const row = checkRoundAfter(12, '(sc, inc) x 6 (18). Continue in this way until the base is wide enough.');
+    expect(row).toMatchObject({ producedCount: 18, statedCount: 18 });
+  });
 });
 
 describe('"across" before a number of stitches', () => {
@@ -87,8 +92,12 @@ describe('"across" before a number of stitches', () => {
     expect(checkRowAfter(20, 'Sl st across 3 sts, ch 1, sc to end, turn').producedCount).toBe(17);
   });
 
-  it('states the total at the end of the text', () => {
-    expect(checkRowAfter(20, '2 sc in first st, sc across 21 sts').statedCount).toBe(21);
+  it.each(['21 sts', '21 sts.'])('states the total in a final "%s"', (ending) => {
+    expect(checkRowAfter(20, `2 sc in first st, sc across ${ending}`).statedCount).toBe(21);
+  });
+
+  it('ends before a next step that lacks its comma', () => {
+    expect(checkRowAfter(20, 'Ch 1, sc across 2 sc in last st, turn').producedCount).toBe(21);
   });
 });
 

@@ -11,7 +11,14 @@ import { parseLeadingRepeat } from './parseLeadingRepeat';
 import { parseMultiplier } from './parseMultiplier';
 import { parseCountChange, parseProse, parseProseSentence, parseRowCount } from './parseProse';
 import { parseReference } from './parseReference';
-import { applyBareMultiplier, closeMarkerPair, parseMarker, parseRepeatClause, parseRepeatEnding } from './parseRepeat';
+import {
+  applyBareMultiplier,
+  closeMarkerPair,
+  parseContinuation,
+  parseMarker,
+  parseRepeatClause,
+  parseRepeatEnding,
+} from './parseRepeat';
 import { absorbOpenRun, parseShaping } from './parseShaping';
 import { parseStitch } from './parseStitch';
 import { parsePatternStitch, parseStitchClause } from './parseStitchClause';
@@ -162,6 +169,7 @@ function parseInstruction(stream: TokenStream, sequence: Sequence): boolean {
   return (
     parseLeadingRepeat(stream, sequence, parseClause) ||
     parseRepeatClause(stream, sequence) ||
+    parseContinuation(stream, sequence) ||
     parseRepeatEnding(stream, sequence) ||
     parseDetachedPlacement(stream, sequence, parseClause) ||
     parseBareMultiplier(stream, sequence)

@@ -72,6 +72,14 @@ function parseBetweenPlacement(stream: TokenStream): Placement | null {
   return placement;
 }
 
+/** True at "across 8 sts," in the middle of a row. At the end of the text, that number is the total. */
+function isAtCountedAcross(stream: TokenStream): boolean {
+  if (!stream.isAt('across') || stream.peek(1).kind !== 'number' || !stream.isAtClauseEnd(3)) {
+    return false;
+  }
+  return (stream.isAt('st', 2) || stream.peek(2).stitch?.group === 'basic') && !stream.isAt('', 4);
+}
+
 function acceptPreposition(stream: TokenStream, stitch: StitchDefinition | null): boolean {
   if (stream.acceptAny(PREPOSITIONS) || stream.acceptSequence('all', 'in')) {
     return true;
@@ -79,11 +87,9 @@ function acceptPreposition(stream: TokenStream, stitch: StitchDefinition | null)
   if (stream.isAt('to')) {
     return stitch?.id === 'slst' && !stream.isAt('last', 1) && !stream.isAt('end', 1) && stream.accept('to');
   }
-  // At the end of the text, the number of "sc across 24 sts" is the total.
   const isBeforeCount =
-    stream.peek(1).kind === 'number' &&
-    (stream.isAt('st', 2) || stream.peek(2).stitch?.group === 'basic') &&
-    (stream.isAt('for') || stitch?.id === 'custom' || (stream.isAt('across') && !stream.isAt('', 3)));
+    (stream.peek(1).kind === 'number' && stream.isAt('st', 2) && (stream.isAt('for') || stitch?.id === 'custom')) ||
+    isAtCountedAcross(stream);
   const isPost = Boolean(stitch?.post) && !stream.isAtClauseEnd(1);
   return (stream.isAtAny(POSITION_WORDS, 1) || isBeforeCount || isPost) && stream.acceptAny(WEAK_PREPOSITIONS);
 }

@@ -8,15 +8,15 @@ import {
   type Multiplier,
   TO_END,
 } from './nodes';
+import { parseExtent } from './parseExtent';
 import { parseMultiplier, parseNumericMultiplier, parseRepeatCount } from './parseMultiplier';
 import { parseBracketedTotals } from './parseTotals';
 import type { Marker, Sequence } from './Sequence';
 import type { InstructionNode, RepeatCount, RepeatNode } from './syntaxTree';
 import { createWordSet, isMarker, type TokenStream } from './TokenStream';
 
-const REPEAT_FILLERS = createWordSet(
-  'this that these way pat sequence steps instructions it again all of : in brackets',
-);
+const REPEAT_FILLERS = createWordSet('this that these pat sequence steps instructions it again all of : in brackets');
+const MANNER_WORDS = createWordSet('alternate in this way manner');
 const RANGE_OPENERS = createWordSet('from between');
 const RANGE_SEPARATORS = createWordSet('to and - .');
 const ENDING_VERBS = createWordSet('ending end finish');
@@ -134,9 +134,7 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
   const startIndex = stream.index;
   const { start } = stream.peek();
   const isBracketed = stream.acceptSequence('(', 'rep');
-  const isContinuation = stream.isAt('continue') && stream.isAt('alternate', 1) && !stream.peek(2).stitch;
-  stream.index += isContinuation ? 2 : 0;
-  if (!isBracketed && !isContinuation && !stream.accept('rep') && !(stream.isAt('from') && isMarker(stream.peek(1)))) {
+  if (!isBracketed && !stream.accept('rep') && !(stream.isAt('from') && isMarker(stream.peek(1)))) {
     return false;
   }
   stream.skipAll(REPEAT_FILLERS);
@@ -151,6 +149,24 @@ export function parseRepeatClause(stream: TokenStream, sequence: Sequence): bool
     ? stream.accept(')')
     : count.kind !== 'unstated' || range !== null || (stream.isAtClauseEnd() && !isAtBracketedStitches(stream));
   if (isComplete && applyRepeat(sequence, range, { count, start, end: stream.getEnd() })) {
+    return true;
+  }
+  stream.backtrack(startIndex);
+  return false;
+}
+
+/** Parses "continue alternating to end" or "continue in this way around". Without that extent, it is about later rows. */
+export function parseContinuation(stream: TokenStream, sequence: Sequence): boolean {
+  const startIndex = stream.index;
+  const { start } = stream.peek();
+  if (!stream.isAt('continue') || !stream.isAtAny(MANNER_WORDS, 1)) {
+    return false;
+  }
+  stream.next();
+  stream.skipAll(MANNER_WORDS);
+  const extent = parseExtent(stream);
+  const multiplier: Multiplier = { count: { kind: 'open', extent: TO_END }, start, end: stream.getEnd() };
+  if (extent?.kind === 'end' && applyRepeat(sequence, null, multiplier)) {
     return true;
   }
   stream.backtrack(startIndex);

@@ -40,7 +40,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   skip: 'sk, miss, skp, skipping, missing',
   skipped: 'missed',
   unworked: 'unused, un worked, not worked, uncrocheted, unstitched',
-  rep: 'repeat, repete, repeats, reps, rpt, repeating, repeated, do this, do that, etc, keep rep, continue in this pat, continue in this way, continue in this manner, continue this',
+  rep: 'repeat, repete, repeats, reps, rpt, repeating, repeated, do this, do that, etc, keep rep, continue in this pat, continue this',
   times: 'time',
   brackets: 'bracket, parentheses, parenthesis',
   alternate: 'alternating',
