@@ -22,7 +22,7 @@ const VERB =
   /(?:(?:work|rep|repeat|crochet|do) +)?(?:(?:the )?same +)?(?:as|like)(?: +(?:given )?(?:for|in))?\b|(?:rep|rpt|repeat|repeating|work|follow)\b\.?(?: +(?:the )?(?:instructions|pattern|steps))?(?: +(?:for|from))?/y;
 const THEN = /[,;]? *(?:and +)?then(?: +(?:rep|repeat|work))?\b/y;
 const UNNUMBERED_ROWS =
-  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|(?:to )?(?:inc|dec)|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
+  /^(?:rep(?:eat)? (?:the )?(?:last|these|rows?|rnds?|rounds?|\d+(?:st|nd|rd|th))\b|cont(?:inue)? (?:even|as est|(?:to )?(?:inc|dec)|working (?:on|over) (?:rem )?\d|in (?:this|(?:the )?same) manner(?! (?:a?round|across|to (?:the )?end)\b)|in (?:[a-z]+ )?pat(?:tern)? (?:until|as|for))|work (?:even|in [a-z]+ (?:for|until)|\d+ (?:\([\d, -]+\) )?(?:more )?(?:rows|rnds|rounds)))/;
 /** "Dec 1 st at each end of next 3 rows" and "Rep from ** to ** as for Back". */
 const DESCRIBED_ROWS =
   /^(?:(?:inc|dec)(?:rease)? \d+ [a-z]+ at [^.]{1,40}\b(?:next|every)\b[^.]{0,30}\br(?:ow|nd|ound)|(?:rep(?:eat)?|work) from \*+ to \*+ as\b)/;

@@ -37,9 +37,9 @@ describe('the first fix', () => {
     ],
     [
       'the run that has no equal at the other end',
-      20,
-      '4 sc, inc, 11 sc, inc, 4 sc (22)',
-      '4 sc, inc, 10 sc, inc, 4 sc (22)',
+      50,
+      '6 sc, inc, 7 sc, inc, 21 sc, inc, 7 sc, inc, 6 sc (54)',
+      '6 sc, inc, 7 sc, inc, 20 sc, inc, 7 sc, inc, 6 sc (54)',
     ],
     ['the run before "sc 2 tog"', 20, '[sc 2, sc 2 tog] around (16)', '[sc 3, sc 2 tog] around (16)'],
     ['transposed digits', 45, '54 sc (45)', '45 sc (45)'],

@@ -32,8 +32,6 @@ export const EDIT_COSTS = {
   unwrittenCount: 0.06,
   /** Added for each unit by which a run moves away from the most similar other run. */
   asymmetry: 0.004,
-  /** Added when a run stops being equal to the run at the same distance from the row's other end. */
-  brokenMirror: 0.03,
   /** Added when a run becomes 1, so that "1 sc, 1 inc" ranks before "2 sc, 2 inc". */
   countOfOne: -0.001,
   /** Added when a fix changes both the instruction and the total. */

@@ -80,9 +80,7 @@ function getRegularityCost(slot: CountSlot, newValue: number, runSlots: CountSlo
   }
   const getAsymmetry = (value: number): number => Math.min(Math.abs(value - mirror.value), MAX_COUNTED_DISTANCE);
   const asymmetryCost = (getAsymmetry(newValue) - getAsymmetry(slot.value)) * EDIT_COSTS.asymmetry;
-  const opposite = runSlots.at(-1 - runSlots.indexOf(slot));
-  const mirrorCost = opposite !== slot && opposite?.value === slot.value ? EDIT_COSTS.brokenMirror : 0;
-  return asymmetryCost + mirrorCost + (newValue === 1 ? EDIT_COSTS.countOfOne : 0);
+  return asymmetryCost + (newValue === 1 ? EDIT_COSTS.countOfOne : 0);
 }
 
 /** Lists the changes of one count that could make a row with these `counts` add up. */
